@@ -1,0 +1,54 @@
+// Exports backend/openapi.json and derives the app's API types and form limits from it.
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { execa } from 'execa';
+import generateTypes, { astToString } from 'openapi-typescript';
+import { BACKEND_DIRECTORY, MOBILE_DIRECTORY, PYTHON_PATH } from './paths.mjs';
+
+const LIMIT_KEYWORDS = [
+  'enum',
+  'minLength',
+  'maxLength',
+  'minimum',
+  'maximum',
+  'minItems',
+  'maxItems',
+];
+
+/** Maps the values of object and drops the entries whose result is an empty object. */
+function mapNonEmptyValues(object, mapValue) {
+  const entries = Object.entries(object).map(([key, value]) => [key, mapValue(value)]);
+  return Object.fromEntries(entries.filter(([, value]) => Object.keys(value).length > 0));
+}
+
+function extractPropertyLimits(property) {
+  // A nullable property is anyOf: [schema, { type: 'null' }].
+  const schema = property.anyOf?.[0] ?? property;
+  return Object.fromEntries(Object.entries(schema).filter(([key]) => LIMIT_KEYWORDS.includes(key)));
+}
+
+function extractFieldLimits(openApiDocument) {
+  return mapNonEmptyValues(openApiDocument.components.schemas, (schema) =>
+    schema.properties
+      ? mapNonEmptyValues(schema.properties, extractPropertyLimits)
+      : extractPropertyLimits(schema),
+  );
+}
+
+function writeJson(filePath, value) {
+  return writeFile(filePath, `${JSON.stringify(value, null, 2)}\n`);
+}
+
+const { stdout } = await execa(PYTHON_PATH, ['-m', 'app.cli', 'export-openapi'], {
+  cwd: BACKEND_DIRECTORY,
+});
+const openApiDocument = JSON.parse(stdout);
+const apiDirectory = path.join(MOBILE_DIRECTORY, 'src/api');
+
+await mkdir(apiDirectory, { recursive: true });
+await writeJson(path.join(BACKEND_DIRECTORY, 'openapi.json'), openApiDocument);
+await writeJson(path.join(apiDirectory, 'fieldLimits.json'), extractFieldLimits(openApiDocument));
+await writeFile(
+  path.join(apiDirectory, 'schema.d.ts'),
+  astToString(await generateTypes(openApiDocument)),
+);
