@@ -1,0 +1,118 @@
+/** Tracks one playback at a time, and settles its promise with an outcome. */
+function createPlaybackSlot() {
+  let resolveOutcome = null;
+
+  function settlePlayback(outcome) {
+    resolveOutcome?.(outcome);
+    resolveOutcome = null;
+  }
+
+  return {
+    settlePlayback,
+    isActive: () => resolveOutcome !== null,
+    startPlayback() {
+      settlePlayback('stopped');
+      return new Promise((resolve) => {
+        resolveOutcome = resolve;
+      });
+    },
+  };
+}
+
+/**
+ * Stands in for `speech`. With `finishesImmediately` false, an utterance stays pending until
+ * `finishSpeaking` or `stopSpeaking` is called.
+ */
+export function createSpeechStandIn({ finishesImmediately = true } = {}) {
+  const slot = createPlaybackSlot();
+  const speech = {
+    finishesImmediately,
+    utterances: [],
+    speakText(text, { language }) {
+      speech.utterances.push({ text, language });
+      const outcome = slot.startPlayback();
+      if (speech.finishesImmediately) {
+        slot.settlePlayback('done');
+      }
+      return outcome;
+    },
+    stopSpeaking: async () => slot.settlePlayback('stopped'),
+    finishSpeaking: (outcome = 'done') => slot.settlePlayback(outcome),
+    isSpeaking: slot.isActive,
+  };
+  return speech;
+}
+
+/** Stands in for `audioPlayer`, with the same controls as the speech stand-in. */
+export function createAudioPlayerStandIn({ finishesImmediately = true } = {}) {
+  const slot = createPlaybackSlot();
+  const audioPlayer = {
+    finishesImmediately,
+    playedUris: [],
+    playAudio(uri) {
+      audioPlayer.playedUris.push(uri);
+      const outcome = slot.startPlayback();
+      if (audioPlayer.finishesImmediately) {
+        slot.settlePlayback('done');
+      }
+      return outcome;
+    },
+    stopAudio: async () => slot.settlePlayback('stopped'),
+    finishAudio: (outcome = 'done') => slot.settlePlayback(outcome),
+    isPlaying: slot.isActive,
+  };
+  return audioPlayer;
+}
+
+/** Stands in for `audioRecorder`. `emitProgress` also sets the duration of the resulting file. */
+export function createAudioRecorderStandIn() {
+  let session = null;
+  let recordingCount = 0;
+  return {
+    async startRecording({ onProgress }) {
+      session = { onProgress, durationMs: 3000 };
+    },
+    async stopRecording() {
+      if (!session) {
+        return null;
+      }
+      const { durationMs } = session;
+      session = null;
+      recordingCount += 1;
+      const fileName = `recording-${recordingCount}.m4a`;
+      return { uri: `file:///cache/${fileName}`, fileName, mimeType: 'audio/mp4', durationMs };
+    },
+    emitProgress({ durationMs, level = 0.5 }) {
+      session.durationMs = durationMs;
+      session.onProgress({ durationMs, level });
+    },
+    isRecording: () => session !== null,
+  };
+}
+
+/** Stands in for `recognition`. `emitEnd` simulates the recognizer stopping by itself. */
+export function createRecognitionStandIn({ isSupported = true } = {}) {
+  let session = null;
+  const recognition = {
+    isSupported,
+    sessionLanguages: [],
+    isAvailable: async () => recognition.isSupported,
+    async startListening(options) {
+      session = options;
+      recognition.sessionLanguages.push(options.language);
+    },
+    async stopListening() {
+      session = null;
+    },
+    emitTranscript(transcript, { isFinal = true } = {}) {
+      session?.onTranscript({ transcript, isFinal });
+    },
+    emitEnd({ canRestart = true } = {}) {
+      const endedSession = session;
+      session = null;
+      endedSession?.onEnd({ canRestart });
+    },
+    isListening: () => session !== null,
+  };
+  return recognition;
+}

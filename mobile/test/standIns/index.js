@@ -1,0 +1,68 @@
+import {
+  createAudioPlayerStandIn,
+  createAudioRecorderStandIn,
+  createRecognitionStandIn,
+  createSpeechStandIn,
+} from './audio';
+import { createBillingStandIn } from './billing';
+import DateTimePickerStandIn from './DateTimePickerStandIn';
+import { createFilesStandIn } from './files';
+import { createNotificationsStandIn } from './notifications';
+import { createPermissionsStandIn } from './permissions';
+import { createMediaPickerStandIn, createPhotoSourceStandIn } from './photos';
+import { ANDROID_MAX_VALUE_LENGTH, createStorageStandIn } from './storage';
+import {
+  createBatteryStandIn,
+  createCryptoStandIn,
+  createKeepAwakeStandIn,
+  createLocalizationStandIn,
+  createLocationStandIn,
+  createNetworkStandIn,
+  createPinningStandIn,
+  createSharingStandIn,
+  createSplashScreenStandIn,
+} from './system';
+
+export * from './audio';
+export * from './billing';
+export * from './files';
+export * from './notifications';
+export * from './permissions';
+export * from './photos';
+export * from './storage';
+export * from './system';
+
+/**
+ * Builds in-memory services for <App>; the adapters in src/device document each interface. The
+ * caller supplies `httpAdapter` and `createSocket` in `overrides`. This directory uses no Jest
+ * global, because the dev entry also imports it.
+ */
+export function createStandInServices(overrides) {
+  return {
+    serverUrl: 'http://veranda.test',
+    generateUuid: () => crypto.randomUUID(),
+    audioPlayer: createAudioPlayerStandIn(),
+    audioRecorder: createAudioRecorderStandIn(),
+    battery: createBatteryStandIn(),
+    billing: createBillingStandIn(),
+    crypto: createCryptoStandIn(),
+    DateTimePicker: DateTimePickerStandIn,
+    files: createFilesStandIn(),
+    keepAwake: createKeepAwakeStandIn(),
+    keyValueStorage: createStorageStandIn({ maxValueLength: ANDROID_MAX_VALUE_LENGTH }),
+    localization: createLocalizationStandIn(),
+    location: createLocationStandIn(),
+    mediaPicker: createMediaPickerStandIn(),
+    network: createNetworkStandIn(),
+    notifications: createNotificationsStandIn(),
+    permissions: createPermissionsStandIn(),
+    photoSources: { local: createPhotoSourceStandIn() },
+    pinning: createPinningStandIn(),
+    recognition: createRecognitionStandIn(),
+    secureStorage: createStorageStandIn(),
+    sharing: createSharingStandIn(),
+    speech: createSpeechStandIn(),
+    splashScreen: createSplashScreenStandIn(),
+    ...overrides,
+  };
+}
