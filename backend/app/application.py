@@ -1,0 +1,53 @@
+from collections.abc import AsyncIterator
+from contextlib import aclosing, asynccontextmanager
+
+import socketio
+from fastapi import FastAPI
+
+from app.config import Settings
+from app.discovery import import_submodules
+from app.gateways import Gateways
+from app.routes.body_limit import BodyLimitMiddleware
+from app.routes.error_handlers import register_error_handlers
+from app.runtime import Runtime
+from app.schemas.base import ErrorRead
+from app.sockets.dispatcher import SocketDispatcher
+
+
+@asynccontextmanager
+async def close_runtime_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+    async with aclosing(app.state.runtime) as runtime:
+        yield
+        await runtime.socket_server.shutdown()
+
+
+def build_http_api() -> FastAPI:
+    """Build the routes alone, which is enough to export the OpenAPI document."""
+    app = FastAPI(
+        title="Veranda",
+        version="1.0.0",
+        # The documentation pages load scripts from a CDN; backend/openapi.json is the reference.
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        lifespan=close_runtime_on_shutdown,
+        responses={"default": {"model": ErrorRead, "description": "Error"}},
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    register_error_handlers(app)
+    for module in import_submodules("app.routes", "_routes"):
+        app.include_router(module.router)
+    return app
+
+
+def build_app(settings: Settings, gateways: Gateways) -> FastAPI:
+    runtime = Runtime(settings, gateways)
+    socket_dispatcher = SocketDispatcher(runtime)
+    for module in import_submodules("app.sockets", "_handlers"):
+        socket_dispatcher.include_router(module.router)
+
+    app = build_http_api()
+    app.state.runtime = runtime
+    app.state.socket_dispatcher = socket_dispatcher
+    app.mount("/socket.io", socketio.ASGIApp(runtime.socket_server))
+    return app

@@ -1,0 +1,52 @@
+import asyncio
+
+from celery import Celery
+
+from app.config import Settings
+from app.errors import CONNECTION_ERRORS
+from app.gateways import Gateways
+from app.runtime import build_celery_client
+from app.tasks.definition import TaskDefinition, find_task_definitions
+from app.unit_of_work import open_standalone_unit_of_work
+
+FIRST_RETRY_DELAY_SEC = 5
+MAX_RETRY_DELAY_SEC = 1800
+MAX_RETRY_COUNT = 100
+
+
+def register_task(
+    celery: Celery, definition: TaskDefinition, settings: Settings, gateways: Gateways
+) -> None:
+    async def run_in_unit_of_work(arguments: dict[str, object]) -> None:
+        # Connections belong to one event loop, and asyncio.run creates a loop for each task.
+        async with open_standalone_unit_of_work(settings, gateways) as unit_of_work:
+            await definition.function(unit_of_work, **arguments)
+
+    @celery.task(
+        name=definition.name,
+        shared=False,
+        autoretry_for=(*CONNECTION_ERRORS, *definition.retry_on),
+        retry_backoff=FIRST_RETRY_DELAY_SEC,
+        retry_backoff_max=MAX_RETRY_DELAY_SEC,
+        # The next run of a periodic task is its retry.
+        max_retries=0 if definition.interval else MAX_RETRY_COUNT,
+    )
+    def run_task(**arguments: object) -> None:
+        asyncio.run(run_in_unit_of_work(arguments))
+
+
+def build_celery(settings: Settings, gateways: Gateways) -> Celery:
+    celery = build_celery_client(settings)
+    definitions = find_task_definitions().values()
+    celery.conf.update(
+        beat_schedule={
+            definition.name: {"task": definition.name, "schedule": definition.interval}
+            for definition in definitions
+            if definition.interval is not None
+        },
+        task_acks_late=True,
+        worker_prefetch_multiplier=1,
+    )
+    for definition in definitions:
+        register_task(celery, definition, settings, gateways)
+    return celery

@@ -1,0 +1,63 @@
+"""Server settings, read from environment variables of the same name in upper case."""
+
+from pathlib import Path
+from typing import Annotated
+
+from pydantic import Field, PositiveInt, SecretStr, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+MIN_SECRET_KEY_LENGTH = 32
+MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
+PLACEHOLDER_KEY_FRAGMENTS = ("changeme", "changethis", "replaceme", "yoursecret")
+
+
+class Settings(BaseSettings):
+    # A validation error must not print its input, which includes SECRET_KEY and passwords.
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+    redis_url: str = Field(pattern=r"^rediss?://", repr=False)
+    secret_key: SecretStr
+    smtp_url: str = Field(pattern=r"^smtps?://.", repr=False)
+    mail_from: str = Field(pattern=r".@.")
+    media_directory: Path
+    public_url: str = Field(pattern=r"^https?://.")
+
+    redis_key_prefix: str = "veranda"
+    group_storage_limit_bytes: PositiveInt = 50 * 1024**3
+    weather_api_url: str | None = Field(default=None, pattern=r"^https?://.")
+    turn_url: str | None = None
+    turn_secret: SecretStr | None = None
+    phone_number_pool: Annotated[list[str], NoDecode] = []
+    message_webhook_secret: SecretStr | None = None
+
+    @field_validator("secret_key")
+    @classmethod
+    def reject_weak_key(cls, secret_key: SecretStr) -> SecretStr:
+        key = secret_key.get_secret_value()
+        letters = "".join(filter(str.isalpha, key.lower()))
+        if (
+            len(key) < MIN_SECRET_KEY_LENGTH
+            or len(set(key)) < MIN_SECRET_KEY_DISTINCT_CHARACTERS
+            or any(fragment in letters for fragment in PLACEHOLDER_KEY_FRAGMENTS)
+        ):
+            raise ValueError(
+                f"SECRET_KEY must be at least {MIN_SECRET_KEY_LENGTH} random characters; "
+                "generate one with `openssl rand -hex 32`"
+            )
+        return secret_key
+
+    @field_validator("public_url")
+    @classmethod
+    def strip_trailing_slash(cls, url: str) -> str:
+        return url.rstrip("/")
+
+    @field_validator("phone_number_pool", mode="before")
+    @classmethod
+    def split_comma_separated(cls, value: object) -> object:
+        if isinstance(value, str):
+            return [item.strip() for item in value.split(",") if item.strip()]
+        return value
+
+    def build_redis_key(self, *parts: object) -> str:
+        return ":".join([self.redis_key_prefix, *map(str, parts)])

@@ -1,0 +1,15 @@
+"""Interfaces to everything outside the server. Entry points choose the implementations."""
+
+from dataclasses import dataclass
+
+from app.config import Settings
+from app.gateways.mail_gateway import MailGateway, SmtpMailGateway
+
+
+@dataclass
+class Gateways:
+    mail: MailGateway
+
+
+def build_gateways(settings: Settings) -> Gateways:
+    return Gateways(mail=SmtpMailGateway(settings.smtp_url))

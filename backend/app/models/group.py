@@ -1,0 +1,56 @@
+from datetime import datetime, timedelta
+from enum import StrEnum, auto
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.clock import get_current_time
+from app.models.base import Base
+
+PLAN_GRACE_PERIOD = timedelta(days=7)
+
+
+class Plan(StrEnum):
+    NONE = auto()
+    SHARE = auto()
+    SHARE_MESSAGING = auto()
+
+
+class PlanStatus(StrEnum):
+    NONE = auto()
+    ACTIVE = auto()
+    GRACE = auto()
+    EXPIRED = auto()
+
+
+class Group(Base):
+    __tablename__ = "groups"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    senior_user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    plan: Mapped[Plan] = mapped_column(default=Plan.NONE)
+    plan_expires_at: Mapped[datetime | None]
+    phone_number: Mapped[str | None] = mapped_column(unique=True)
+    country: Mapped[str]
+    time_zone: Mapped[str]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    @property
+    def plan_status(self) -> PlanStatus:
+        """Derived on every read, so that a late background job grants nothing."""
+        if self.plan is Plan.NONE or self.plan_expires_at is None:
+            return PlanStatus.NONE
+        now = get_current_time()
+        if now < self.plan_expires_at:
+            return PlanStatus.ACTIVE
+        if now < self.plan_expires_at + PLAN_GRACE_PERIOD:
+            return PlanStatus.GRACE
+        return PlanStatus.EXPIRED
+
+    @property
+    def has_active_plan(self) -> bool:
+        return self.plan_status in (PlanStatus.ACTIVE, PlanStatus.GRACE)

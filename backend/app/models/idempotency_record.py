@@ -1,0 +1,17 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.clock import get_current_time
+from app.models.base import Base
+
+
+class IdempotencyRecord(Base):
+    """An Idempotency-Key whose write to resource_id has been committed."""
+
+    __tablename__ = "idempotency_records"
+
+    resource_id: Mapped[UUID] = mapped_column(primary_key=True)
+    key: Mapped[str] = mapped_column(primary_key=True)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)

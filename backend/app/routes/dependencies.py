@@ -1,0 +1,49 @@
+"""Annotated dependencies for route functions."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends, Header, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from app.services.accounts.access_service import Identity, Member, require_enrolment
+from app.services.accounts.session_service import load_identity
+from app.services.accounts.token_service import decode_token
+from app.unit_of_work import UnitOfWork, open_unit_of_work
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+async def provide_unit_of_work(request: Request) -> AsyncIterator[UnitOfWork]:
+    async with open_unit_of_work(request.app.state.runtime) as unit_of_work:
+        yield unit_of_work
+
+
+# scope="function" commits before the response is sent, so a failed commit is never a 2xx.
+CurrentUnitOfWork = Annotated[UnitOfWork, Depends(provide_unit_of_work, scope="function")]
+
+
+async def authenticate_request(
+    unit_of_work: CurrentUnitOfWork,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+) -> Identity:
+    claims = decode_token(unit_of_work.settings, credentials and credentials.credentials)
+    return await load_identity(unit_of_work, claims.session_id)
+
+
+CurrentIdentity = Annotated[Identity, Depends(authenticate_request)]
+
+
+async def get_current_member(identity: CurrentIdentity) -> Member:
+    return require_enrolment(identity)
+
+
+async def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+CurrentMember = Annotated[Member, Depends(get_current_member)]
+ClientAddress = Annotated[str, Depends(get_client_address)]
+IdempotencyKey = Annotated[
+    str | None, Header(alias="Idempotency-Key", max_length=128, pattern=r"^[ -~]+$")
+]

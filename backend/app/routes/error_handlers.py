@@ -1,0 +1,65 @@
+"""Turns every failure of a request into a {code, detail} response."""
+
+import logging
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy.exc import DBAPIError
+from starlette.exceptions import HTTPException
+
+from app.errors import CONNECTION_ERRORS, ApiError, convert_unexpected_error
+from app.routes.dependencies import authenticate_request, bearer_scheme
+from app.schemas.base import convert_validation_errors
+from app.unit_of_work import open_unit_of_work
+
+logger = logging.getLogger(__name__)
+
+
+def build_error_response(error: ApiError) -> JSONResponse:
+    return JSONResponse(error.body, error.status_code, error.headers)
+
+
+def is_protected_route(request: Request) -> bool:
+    path_item = request.app.openapi()["paths"].get(request.scope["route"].path_format, {})
+    return "security" in path_item.get(request.method.lower(), {})
+
+
+async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
+    if error.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR:
+        logger.error("request failed with %s: %s", error.code, error.detail)
+    return build_error_response(error)
+
+
+async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+    body = {"code": HTTPStatus(error.status_code).name.lower(), "detail": error.detail}
+    return JSONResponse(body, error.status_code, error.headers)
+
+
+async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
+    # FastAPI parses JSON before it runs dependencies, so malformed JSON arrives here
+    # unauthenticated. A bad token raises, and is answered with 401 like any other.
+    if error.errors()[0]["type"] == "json_invalid" and is_protected_route(request):
+        async with open_unit_of_work(request.app.state.runtime) as unit_of_work:
+            await authenticate_request(unit_of_work, await bearer_scheme(request))
+    return build_error_response(convert_validation_errors(error.errors()))
+
+
+async def handle_backend_error(request: Request, error: Exception) -> JSONResponse:
+    logger.error("request failed in PostgreSQL or Redis", exc_info=error)
+    return build_error_response(convert_unexpected_error(error))
+
+
+async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+    """Starlette raises error again after this response, and the ASGI server logs it."""
+    return build_error_response(convert_unexpected_error(error))
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    app.exception_handler(ApiError)(handle_api_error)
+    app.exception_handler(HTTPException)(handle_http_error)
+    app.exception_handler(RequestValidationError)(handle_validation_error)
+    for error_class in (*CONNECTION_ERRORS, DBAPIError):
+        app.exception_handler(error_class)(handle_backend_error)
+    app.exception_handler(Exception)(handle_unexpected_error)

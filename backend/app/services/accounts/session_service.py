@@ -1,0 +1,65 @@
+"""Device sessions: creation, authentication and revocation."""
+
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select, update
+
+from app.clock import get_current_time
+from app.errors import UnauthorizedError
+from app.models.accounts.device_session import DeviceSession
+from app.models.group import Group
+from app.models.user import User
+from app.services.accounts.access_service import Identity
+from app.services.accounts.socket_registry_service import disconnect_session_sockets
+from app.services.accounts.token_service import encode_token
+from app.unit_of_work import UnitOfWork
+
+
+async def start_session(unit_of_work: UnitOfWork, user_id: UUID) -> str:
+    """Create a device session and return its first token."""
+    device_session = DeviceSession(user_id=user_id)
+    unit_of_work.session.add(device_session)
+    await unit_of_work.session.flush()
+    return encode_token(unit_of_work.settings, user_id, device_session.id)
+
+
+async def load_identity(unit_of_work: UnitOfWork, session_id: UUID) -> Identity:
+    result = await unit_of_work.session.execute(
+        select(DeviceSession.revoked_at, User, Group)
+        .select_from(DeviceSession)
+        .outerjoin(User, User.id == DeviceSession.user_id)
+        .outerjoin(Group, Group.id == User.group_id)
+        .where(DeviceSession.id == session_id)
+    )
+    row = result.one_or_none()
+    # session_revoked makes a device erase its data, so it is never the answer for a session that
+    # is merely unknown, as after the restore of an older backup.
+    if row is None:
+        raise UnauthorizedError("invalid_token", f"session {session_id} does not exist")
+    revoked_at, user, group = row
+    if revoked_at is not None or user is None:
+        raise UnauthorizedError("session_revoked", f"session {session_id} was revoked")
+    return Identity(user, group, session_id)
+
+
+async def revoke_session(unit_of_work: UnitOfWork, session_id: UUID) -> None:
+    await _revoke_sessions(unit_of_work, DeviceSession.id == session_id)
+
+
+async def revoke_user_sessions(unit_of_work: UnitOfWork, user_id: UUID) -> None:
+    """End HTTP and socket access on every device of user_id."""
+    await _revoke_sessions(unit_of_work, DeviceSession.user_id == user_id)
+
+
+async def _revoke_sessions(unit_of_work: UnitOfWork, condition: ColumnElement[bool]) -> None:
+    session_ids = await unit_of_work.session.scalars(
+        update(DeviceSession)
+        .where(condition, DeviceSession.revoked_at.is_(None))
+        .values(revoked_at=get_current_time())
+        .returning(DeviceSession.id)
+    )
+    for session_id in session_ids:
+        unit_of_work.run_after_commit(
+            partial(disconnect_session_sockets, unit_of_work.runtime, session_id)
+        )

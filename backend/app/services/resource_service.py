@@ -1,0 +1,180 @@
+"""The write contract of editable resources, described in docs/server.md.
+
+put_resource is the whole contract for a flat resource. A resource with child rows or rules of its
+own calls the same three steps itself: lock_resource, accept_write and save_resource.
+"""
+
+from collections.abc import Callable, Mapping
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import Select, delete, select
+from sqlalchemy.dialects.postgresql import insert
+
+from app.clock import get_current_time
+from app.database import acquire_lock
+from app.errors import ConflictError, GoneError, NotFoundError
+from app.models.base import EditableResource, GroupScoped
+from app.models.idempotency_record import IdempotencyRecord
+from app.unit_of_work import UnitOfWork
+
+# A device can stay offline, with an unacknowledged write, for as long as its token is valid.
+IDEMPOTENCY_RECORD_LIFETIME = timedelta(days=365)
+
+RowT = TypeVar("RowT", bound=GroupScoped)
+ResourceT = TypeVar("ResourceT", bound=EditableResource)
+
+
+@dataclass(frozen=True)
+class ResourceWrite:
+    """What identifies one PUT: the id in its path, its updatedAt and its Idempotency-Key."""
+
+    resource_id: UUID
+    updated_at: datetime
+    idempotency_key: str | None = None
+
+
+def select_resources(model: type[RowT], group_id: UUID) -> Select[RowT]:
+    """Build a query for the group's rows, without tombstones."""
+    query = select(model).where(model.group_id == group_id)
+    if issubclass(model, EditableResource):
+        return query.where(model.deleted_at.is_(None))
+    return query
+
+
+async def get_resource(
+    unit_of_work: UnitOfWork, model: type[RowT], group_id: UUID, resource_id: UUID
+) -> RowT:
+    """Return the row, or raise 404 when it is unknown, deleted or another group's."""
+    query = select_resources(model, group_id).where(model.id == resource_id)
+    row = await unit_of_work.session.scalar(query)
+    if row is None:
+        raise NotFoundError(model.__name__, resource_id)
+    return row
+
+
+async def lock_resource(
+    unit_of_work: UnitOfWork, model: type[RowT], group_id: UUID, resource_id: UUID
+) -> RowT | None:
+    """Serialize writes to resource_id, and return its row or None when the id is unused.
+
+    Raises 404 for another group's row and 410 for a tombstone.
+    """
+    await acquire_lock(unit_of_work.session, f"{model.__tablename__}:{resource_id}")
+    row = await unit_of_work.session.get(model, resource_id, populate_existing=True)
+    if row is not None and row.group_id != group_id:
+        raise NotFoundError(model.__name__, resource_id)
+    if isinstance(row, EditableResource) and row.deleted_at is not None:
+        raise GoneError("resource_deleted", f"{model.__name__} {resource_id} was deleted")
+    return row
+
+
+def has_values(row: EditableResource | None, values: Mapping[str, object]) -> bool:
+    return row is not None and all(getattr(row, name) == value for name, value in values.items())
+
+
+async def accept_write(
+    unit_of_work: UnitOfWork,
+    row: EditableResource | None,
+    write: ResourceWrite,
+    *,
+    is_identical: bool,
+) -> bool:
+    """Return whether write must be saved: False for a replay or for identical content.
+
+    row is the result of lock_resource. Raises 409 when write differs from it and is not newer.
+    """
+    is_first_delivery = await _record_idempotency_key(unit_of_work, write)
+    if row is None:
+        return True
+    if not is_first_delivery:
+        return False
+    now = get_current_time()
+    if is_identical:
+        # Saving the same content again still outranks an older edit that arrives later.
+        if row.updated_at < write.updated_at <= now:
+            row.updated_at = write.updated_at
+        return False
+    if min(write.updated_at, now) <= row.updated_at:
+        raise ConflictError(
+            "edit_conflict",
+            f"updatedAt {write.updated_at.isoformat()} is not after {row.updated_at.isoformat()}",
+        )
+    return True
+
+
+async def save_resource(
+    unit_of_work: UnitOfWork,
+    row: EditableResource,
+    write: ResourceWrite,
+    values: Mapping[str, object],
+) -> None:
+    """Assign values to a new or existing row, flush it and notify the group."""
+    for name, value in values.items():
+        setattr(row, name, value)
+    row.updated_at = min(write.updated_at, get_current_time())
+    unit_of_work.session.add(row)
+    await unit_of_work.session.flush()
+    unit_of_work.emit_resource_changed(row.group_id, *row.resource_names)
+
+
+async def put_resource(
+    unit_of_work: UnitOfWork,
+    model: type[ResourceT],
+    group_id: UUID,
+    write: ResourceWrite,
+    values: Mapping[str, object],
+) -> ResourceT:
+    """Create or update a row from values, keyed by attribute name, and return the current row."""
+    stored_row = await lock_resource(unit_of_work, model, group_id, write.resource_id)
+    is_identical = has_values(stored_row, values)
+    row = stored_row or model(id=write.resource_id, group_id=group_id)
+    if await accept_write(unit_of_work, stored_row, write, is_identical=is_identical):
+        await save_resource(unit_of_work, row, write, values)
+    return row
+
+
+async def delete_resource(
+    unit_of_work: UnitOfWork,
+    model: type[ResourceT],
+    group_id: UUID,
+    resource_id: UUID,
+    authorize: Callable[[ResourceT], None] | None = None,
+) -> ResourceT | None:
+    """Turn the row into a tombstone and return it, or None when there is nothing to delete.
+
+    authorize receives the row first, and raises to refuse.
+    """
+    try:
+        row = await lock_resource(unit_of_work, model, group_id, resource_id)
+    except GoneError:
+        return None
+    if row is None:
+        return None
+    if authorize is not None:
+        authorize(row)
+    row.deleted_at = get_current_time()
+    unit_of_work.emit_resource_changed(group_id, *row.resource_names)
+    return row
+
+
+async def purge_idempotency_records(unit_of_work: UnitOfWork) -> None:
+    cutoff = get_current_time() - IDEMPOTENCY_RECORD_LIFETIME
+    await unit_of_work.session.execute(
+        delete(IdempotencyRecord).where(IdempotencyRecord.created_at < cutoff)
+    )
+
+
+async def _record_idempotency_key(unit_of_work: UnitOfWork, write: ResourceWrite) -> bool:
+    """Return False when an earlier transaction has recorded the same key."""
+    if write.idempotency_key is None:
+        return True
+    inserted_key = await unit_of_work.session.scalar(
+        insert(IdempotencyRecord)
+        .values(resource_id=write.resource_id, key=write.idempotency_key)
+        .on_conflict_do_nothing()
+        .returning(IdempotencyRecord.key)
+    )
+    return inserted_key is not None

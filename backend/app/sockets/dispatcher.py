@@ -1,0 +1,97 @@
+"""Authenticates sockets and dispatches their events to the included routers."""
+
+import logging
+from functools import partial
+
+import socketio
+from fastapi.encoders import jsonable_encoder
+from pydantic import ValidationError
+
+from app.errors import ApiError, convert_unexpected_error
+from app.runtime import Runtime
+from app.schemas.base import convert_validation_errors
+from app.services.accounts.session_service import load_identity
+from app.services.accounts.socket_registry_service import register_socket, unregister_socket
+from app.services.accounts.token_service import decode_token
+from app.sockets.router import ConnectionCallback, EventRoute, SocketConnection, SocketRouter
+from app.unit_of_work import get_user_room, open_unit_of_work
+
+logger = logging.getLogger(__name__)
+
+
+def convert_handler_error(event_name: str, error: Exception) -> ApiError:
+    if isinstance(error, ApiError):
+        return error
+    if isinstance(error, ValidationError):
+        return convert_validation_errors(error.errors())
+    logger.error("socket event %s failed", event_name, exc_info=error)
+    return convert_unexpected_error(error)
+
+
+class SocketDispatcher:
+    def __init__(self, runtime: Runtime) -> None:
+        self._runtime = runtime
+        self._server = runtime.socket_server
+        self._connect_callbacks: list[ConnectionCallback] = []
+        self._disconnect_callbacks: list[ConnectionCallback] = []
+        self._server.on("connect", self._handle_connect)
+        self._server.on("disconnect", self._handle_disconnect)
+
+    def include_router(self, router: SocketRouter) -> None:
+        self._connect_callbacks += router.connect_callbacks
+        self._disconnect_callbacks += router.disconnect_callbacks
+        for route in router.event_routes:
+            self._server.on(route.event_name, partial(self._handle_event, route))
+
+    async def _handle_connect(self, socket_id: str, _environ: object, auth: object) -> None:
+        token = auth.get("token") if isinstance(auth, dict) else None
+        try:
+            connection = await self._authenticate_socket(socket_id, token)
+        except Exception as error:
+            refusal = convert_handler_error("connect", error)
+            # The client's connect_error has the code as its message and the body as its data.
+            raise socketio.exceptions.ConnectionRefusedError(refusal.code, refusal.body) from error
+        await self._server.save_session(socket_id, {"connection": connection})
+        await self._server.enter_room(socket_id, get_user_room(connection.user_id))
+        await self._run_callbacks(self._connect_callbacks, connection)
+
+    async def _authenticate_socket(self, socket_id: str, token: object) -> SocketConnection:
+        claims = decode_token(self._runtime.settings, token)
+        # Registering first lets a revocation that commits after the check find this socket.
+        await register_socket(self._runtime, claims.session_id, socket_id)
+        try:
+            async with open_unit_of_work(self._runtime) as unit_of_work:
+                await load_identity(unit_of_work, claims.session_id)
+        except Exception:
+            await unregister_socket(self._runtime, claims.session_id, socket_id)
+            raise
+        return SocketConnection(socket_id, claims.user_id, claims.session_id)
+
+    async def _handle_disconnect(self, socket_id: str, _reason: str) -> None:
+        connection = await self._get_connection(socket_id)
+        await self._run_callbacks(self._disconnect_callbacks, connection)
+        await unregister_socket(self._runtime, connection.session_id, socket_id)
+
+    async def _handle_event(self, route: EventRoute, socket_id: str, *arguments: object) -> object:
+        try:
+            connection = await self._get_connection(socket_id)
+            payload = route.payload_model.model_validate(arguments[0] if arguments else {})
+            async with open_unit_of_work(self._runtime) as unit_of_work:
+                result = await route.handler(unit_of_work, connection, payload)
+        except Exception as error:
+            return convert_handler_error(route.event_name, error).body
+        return {} if result is None else jsonable_encoder(result)
+
+    async def _get_connection(self, socket_id: str) -> SocketConnection:
+        connection: SocketConnection = (await self._server.get_session(socket_id))["connection"]
+        return connection
+
+    async def _run_callbacks(
+        self, callbacks: list[ConnectionCallback], connection: SocketConnection
+    ) -> None:
+        for callback in callbacks:
+            try:
+                async with open_unit_of_work(self._runtime) as unit_of_work:
+                    await callback(unit_of_work, connection)
+            except Exception:
+                logger.exception("socket callback %s failed", callback.__name__)

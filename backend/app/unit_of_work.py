@@ -1,0 +1,127 @@
+"""One transaction and its side effects. Every service function takes it as its first argument."""
+
+import asyncio
+import logging
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import aclosing, asynccontextmanager
+from functools import partial
+from typing import NamedTuple
+from uuid import UUID
+
+from fastapi.encoders import jsonable_encoder
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.config import Settings
+from app.gateways import Gateways
+from app.models.user import User
+from app.runtime import Runtime
+
+logger = logging.getLogger(__name__)
+
+AfterCommitAction = Callable[[], Awaitable[object]]
+
+
+class GroupEvent(NamedTuple):
+    group_id: UUID
+    name: str
+    payload: object
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+class UnitOfWork:
+    def __init__(self, runtime: Runtime, session: AsyncSession) -> None:
+        self.runtime = runtime
+        self.session = session
+        self.settings = runtime.settings
+        self.gateways = runtime.gateways
+        self.redis = runtime.redis
+        self._after_commit_actions: list[AfterCommitAction] = []
+        self._group_events: list[GroupEvent] = []
+
+    def run_after_commit(self, action: AfterCommitAction) -> None:
+        """Await action after the commit. It is dropped on rollback, and its failure is logged."""
+        self._after_commit_actions.append(action)
+
+    def emit_to_room(self, room: str | list[str], event_name: str, payload: object) -> None:
+        """Emit after the commit. A socket id is also the name of that socket's own room."""
+        emit = self.runtime.socket_server.emit
+        self.run_after_commit(partial(emit, event_name, jsonable_encoder(payload), to=room))
+
+    def emit_to_user(self, user_id: UUID, event_name: str, payload: object) -> None:
+        self.emit_to_room(get_user_room(user_id), event_name, payload)
+
+    def emit_to_group(self, group_id: UUID, event_name: str, payload: object) -> None:
+        """Emit after the commit to the users who are then in the group. Duplicates are merged."""
+        event = GroupEvent(group_id, event_name, payload)
+        if event not in self._group_events:
+            self._group_events.append(event)
+
+    def emit_resource_changed(self, group_id: UUID, *resource_names: str) -> None:
+        """Make the group's devices refetch. A name is the first element of an app query key."""
+        for resource_name in resource_names:
+            self.emit_to_group(group_id, "resource:changed", {"resource": resource_name})
+
+    def enqueue_task(self, task_name: str, **arguments: object) -> None:
+        """Enqueue after the commit. Arguments travel as JSON, so a UUID arrives as a string."""
+        send_task = partial(
+            self.runtime.celery.send_task,
+            task_name,
+            kwargs=jsonable_encoder(arguments),
+            # Celery logs kwargsrepr, and an argument can be a code or a signed URL.
+            kwargsrepr="(redacted)",
+        )
+        self.run_after_commit(lambda: asyncio.to_thread(send_task))
+
+    async def commit(self) -> None:
+        """Commit, return the connection to the pool, then run the after-commit actions.
+
+        Loaded rows stay readable, and the next statement starts a new transaction.
+        """
+        await self._address_group_events()
+        await self.session.commit()
+        actions, self._after_commit_actions = self._after_commit_actions, []
+        for action in actions:
+            try:
+                await action()
+            except Exception:
+                logger.exception("after-commit action failed; the transaction is committed")
+
+    async def _address_group_events(self) -> None:
+        # Recipients come from the database and not from a group room, so a socket never has to
+        # change rooms when its user changes groups.
+        events, self._group_events = self._group_events, []
+        if not events:
+            return
+        group_ids = {event.group_id for event in events}
+        query = select(User.id, User.group_id).where(User.group_id.in_(group_ids))
+        users = (await self.session.execute(query)).all()
+        for event in events:
+            rooms = [get_user_room(user.id) for user in users if user.group_id == event.group_id]
+            # Socket.IO treats an empty list of rooms as a broadcast to every client.
+            if rooms:
+                self.emit_to_room(rooms, event.name, event.payload)
+
+
+@asynccontextmanager
+async def open_unit_of_work(runtime: Runtime) -> AsyncIterator[UnitOfWork]:
+    """Commit when the block ends, or roll back when it raises."""
+    async with AsyncSession(runtime.engine, expire_on_commit=False) as session:
+        unit_of_work = UnitOfWork(runtime, session)
+        yield unit_of_work
+        await unit_of_work.commit()
+
+
+@asynccontextmanager
+async def open_standalone_unit_of_work(
+    settings: Settings, gateways: Gateways
+) -> AsyncIterator[UnitOfWork]:
+    """Open a unit of work on connections of its own, for a task or command under asyncio.run."""
+    async with (
+        aclosing(Runtime(settings, gateways)) as runtime,
+        open_unit_of_work(runtime) as unit_of_work,
+    ):
+        yield unit_of_work

@@ -1,0 +1,29 @@
+from app.tasks.definition import find_task_definitions
+from app.unit_of_work import open_unit_of_work
+
+
+class TaskQueue:
+    """Consumes the real Celery queue in the test's own event loop, in place of a worker."""
+
+    def __init__(self, runtime):
+        self._runtime = runtime
+
+    def pop_tasks(self):
+        """Remove the queued tasks and return them as (name, arguments), without running them."""
+        celery = self._runtime.celery
+        with (
+            celery.connection_for_read() as connection,
+            connection.SimpleQueue(celery.conf.task_default_queue, no_ack=True) as queue,
+        ):
+            messages = list(iter(lambda: queue.queue.get(no_ack=True), None))
+        return [(message.headers["task"], message.payload[1]) for message in messages]
+
+    async def run_task(self, task_name, **arguments):
+        async with open_unit_of_work(self._runtime) as unit_of_work:
+            await find_task_definitions()[task_name].function(unit_of_work, **arguments)
+
+    async def run_queued_tasks(self):
+        """Run the queued tasks, and those that they enqueue."""
+        while tasks := self.pop_tasks():
+            for task_name, arguments in tasks:
+                await self.run_task(task_name, **arguments)
