@@ -1,0 +1,26 @@
+import { defineResource } from './resource';
+
+/** @typedef {import('./schema').components['schemas']['AlbumRead']} Album */
+
+const PAGE_SIZE = 200;
+
+export const ALBUMS = defineResource({
+  name: 'albums',
+  path: '/albums',
+  fields: ['title', 'source', 'externalRef', 'updatedAt'],
+});
+
+/** @returns {Promise<{items: import('./media').MediaItem[], nextCursor: string | null}>} */
+export async function fetchAlbumMediaPage(client, albumId, cursor) {
+  const params = { cursor, limit: PAGE_SIZE };
+  return (await client.get(`/albums/${albumId}/media`, { params })).data;
+}
+
+export function buildAlbumMediaQuery(client, albumId) {
+  return {
+    queryKey: ['albumMedia', albumId],
+    queryFn: ({ pageParam }) => fetchAlbumMediaPage(client, albumId, pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  };
+}

@@ -1,0 +1,24 @@
+/** @typedef {import('./schema').components['schemas']['GroupRead']} Group */
+
+/** @returns {Promise<Group>} */
+export async function fetchGroup(client) {
+  return (await client.get('/group')).data;
+}
+
+/** @returns {Promise<{code: string, expiresAt: string}>} */
+export async function createPairingCode(client, { displayName, language }) {
+  return (await client.post('/group/pairing-codes', { displayName, language })).data;
+}
+
+export async function unpairSeniorDevice(client) {
+  await client.delete('/group/senior-device');
+}
+
+/** @returns {Promise<import('./auth').Credentials>} */
+export async function joinGroup(client, { code, timeZone }) {
+  return (await client.post('/group/join', { code, timeZone })).data;
+}
+
+export function buildGroupQuery(client) {
+  return { queryKey: ['group'], queryFn: () => fetchGroup(client) };
+}

@@ -1,0 +1,24 @@
+/** @typedef {import('./schema').components['schemas']['UserRead']} User */
+
+/** @returns {Promise<User>} */
+export async function fetchProfile(client) {
+  return (await client.get('/me')).data;
+}
+
+/** @returns {Promise<User>} */
+export async function saveProfile(client, fields) {
+  return (await client.put('/me', fields)).data;
+}
+
+/** @param uploadConfig The result of buildUploadConfig. */
+export async function uploadProfilePhoto(client, uploadConfig) {
+  await client.post('/me/photo', undefined, uploadConfig);
+}
+
+export async function deleteProfilePhoto(client) {
+  await client.delete('/me/photo');
+}
+
+export function buildProfileQuery(client) {
+  return { queryKey: ['me'], queryFn: () => fetchProfile(client) };
+}

@@ -1,0 +1,69 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useState, useSyncExternalStore } from 'react';
+import { fetchMediaItem } from '../../api/media';
+import { useDataRuntime } from '../../context/SessionContext';
+import { getVariantUrl } from '../../sync/media/downloadPlan';
+import { buildMediaKey } from '../../sync/media/localMedia';
+
+const NO_FAILURES = { localUris: [], remoteAttemptKey: null };
+
+/** Lists the local variants that can stand for variant, best first. */
+function listLocalVariants(kind, variant) {
+  // The original comes first, so that a finished upload or download does not change the URI.
+  if (variant === 'display') return ['original', 'display'];
+  if (kind === 'video') return [variant, 'poster'];
+  return ['original', 'thumbnail', 'display'];
+}
+
+function useLocalUri(mediaItemId, variants, failedUris) {
+  const { localMedia } = useDataRuntime();
+  return useSyncExternalStore(localMedia.subscribe, () =>
+    variants
+      .map((variant) => localMedia.findFile(mediaItemId, variant)?.uri)
+      .find((uri) => uri && !failedUris.includes(uri)),
+  );
+}
+
+/**
+ * Resolves a media item, an upload or a member's photo to a local file, else to its signed URL.
+ * Pass onError to the image or player: it moves on to the next source and renews an expired URL.
+ * `uri` is null while no source works. `cacheKey` stays the same when a signature changes.
+ * @param {'thumbnail' | 'display' | 'poster'} requestedVariant The poster of a photo is its display.
+ * @returns {{uri: string | null, cacheKey: string | undefined, onError: () => void}}
+ */
+export function useMediaSource(mediaItem, requestedVariant) {
+  const { client } = useDataRuntime();
+  const { id, kind = 'photo' } = mediaItem ?? {};
+  const variant = kind === 'photo' && requestedVariant === 'poster' ? 'display' : requestedVariant;
+  const mediaKey = buildMediaKey(id, variant);
+
+  // A recycled list row receives another item, so failures are stored with their mediaKey.
+  const [storedFailures, setFailures] = useState(NO_FAILURES);
+  const failures = storedFailures.mediaKey === mediaKey ? storedFailures : NO_FAILURES;
+
+  const isStillImage = kind === 'photo' || variant !== 'display';
+  const localUri = useLocalUri(id, listLocalVariants(kind, variant), failures.localUris);
+  const fallbackUri = useLocalUri(id, isStillImage ? ['thumbnail'] : [], failures.localUris);
+
+  const renewal = useQuery({
+    queryKey: ['mediaUrls', id],
+    queryFn: () => fetchMediaItem(client, id),
+    enabled: !localUri && failures.remoteAttemptKey !== null,
+    staleTime: 0,
+    gcTime: 0,
+    meta: { isEphemeral: true },
+  });
+  const signedUrl = getVariantUrl(renewal.data ?? mediaItem, variant);
+  // After an outage a renewal can return the same URL, which then gets another attempt.
+  const remoteAttemptKey = `${renewal.dataUpdatedAt} ${signedUrl}`;
+  const isRemote =
+    !localUri && signedUrl !== null && remoteAttemptKey !== failures.remoteAttemptKey;
+  const uri = isRemote ? signedUrl : (localUri ?? fallbackUri ?? null);
+
+  const onError = useCallback(() => {
+    const changes = isRemote ? { remoteAttemptKey } : { localUris: [...failures.localUris, uri] };
+    if (uri) setFailures({ ...failures, ...changes, mediaKey });
+  }, [failures, isRemote, mediaKey, remoteAttemptKey, uri]);
+
+  return { uri, cacheKey: isRemote ? mediaKey : undefined, onError };
+}

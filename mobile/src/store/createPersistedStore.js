@@ -1,0 +1,78 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { createMigrate, persistReducer, persistStore } from 'redux-persist';
+import { logWarning } from '../utils/logWarning';
+import { connectionSlice } from './connectionSlice';
+import { DeviceStorageError } from './DeviceStorageError';
+import { draftsSlice, userStateSlice } from './keyedSlices';
+import { outboxSlice } from './outboxSlice';
+import { sessionSlice } from './sessionSlice';
+import { settingsSlice } from './settingsSlice';
+import { uploadProgressSlice } from './uploadProgressSlice';
+import { uploadsSlice } from './uploadsSlice';
+import {
+  selectHasWriteFailed,
+  writeFailed,
+  writeFailuresSlice,
+  writeSucceeded,
+} from './writeFailuresSlice';
+
+/** Creates the Redux store. `rehydration` resolves when the persisted slices have been read. */
+export function createPersistedStore({ keyValueStorage, fileStorage }) {
+  /** To change a slice's stored format, raise its `version` and add `migrations[version]`. */
+  function persistSlice(slice, storage, { version, migrations = {}, whitelist }) {
+    async function setItem(key, text) {
+      await storage.setItem(key, text);
+      if (selectHasWriteFailed(store.getState(), key)) store.dispatch(writeSucceeded(key));
+    }
+    const config = {
+      key: slice.name,
+      keyPrefix: '',
+      storage: { getItem: (key) => storage.getItem(key), setItem },
+      version,
+      migrate: createMigrate(migrations),
+      whitelist,
+      // After the default timeout, a slow read is overwritten with the initial state.
+      timeout: 0,
+      writeFailHandler(error) {
+        logWarning(`Persisting slice ${slice.name} failed`, error);
+        store.dispatch(writeFailed(slice.name));
+      },
+    };
+    return persistReducer(config, slice.reducer);
+  }
+
+  const store = configureStore({
+    reducer: {
+      session: persistSlice(sessionSlice, keyValueStorage, {
+        version: 1,
+        whitelist: ['user', 'clockOffsetMs'],
+      }),
+      settings: persistSlice(settingsSlice, keyValueStorage, { version: 1 }),
+      outbox: persistSlice(outboxSlice, fileStorage, { version: 1, whitelist: ['entries'] }),
+      uploads: persistSlice(uploadsSlice, fileStorage, { version: 1, whitelist: ['queue'] }),
+      drafts: persistSlice(draftsSlice, fileStorage, { version: 1 }),
+      userState: persistSlice(userStateSlice, fileStorage, { version: 1 }),
+      connection: connectionSlice.reducer,
+      uploadProgress: uploadProgressSlice.reducer,
+      writeFailures: writeFailuresSlice.reducer,
+    },
+    // Both development checks traverse the whole state on every keystroke in a draft.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }),
+  });
+
+  let persistor;
+  const rehydration = new Promise((resolve) => {
+    persistor = persistStore(store, null, resolve);
+  });
+
+  /** Resolves when the current state of slice is on disk; rejects with DeviceStorageError. */
+  async function commitSlice(slice) {
+    // flush() also resolves after a failed write, which only writeFailHandler reports.
+    await persistor.flush();
+    if (selectHasWriteFailed(store.getState(), slice.name))
+      throw new DeviceStorageError(slice.name);
+  }
+
+  return { store, rehydration, commitSlice, flushStore: () => persistor.flush() };
+}

@@ -1,0 +1,78 @@
+import { QueryClient, QueryObserver } from '@tanstack/react-query';
+import { fetchRow, fetchRows } from '../../api/resource';
+
+const DETAIL_KEY = 'detail';
+
+/** Creates a client whose queries are refetched only by refetchTriggers.js. */
+export function createQueryClient() {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { staleTime: Infinity, gcTime: Infinity, networkMode: 'always', retry: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+export function buildListQuery(client, resource) {
+  return { queryKey: [resource.name], queryFn: () => fetchRows(client, resource) };
+}
+
+/** The key does not begin with resource.name, so a change to one row refetches no other detail. */
+export function buildDetailQuery(client, resource, rowId) {
+  return {
+    queryKey: [DETAIL_KEY, resource.name, rowId],
+    queryFn: () => fetchRow(client, resource, rowId),
+  };
+}
+
+export function isDetailQuery(query) {
+  return query.queryKey[0] === DETAIL_KEY;
+}
+
+/** Removes the unobserved details of the rows of resource that retainedRowIds lacks. */
+export function removeOtherDetails(queryClient, resource, retainedRowIds) {
+  queryClient.removeQueries({
+    queryKey: [DETAIL_KEY, resource.name],
+    predicate: (query) => query.getObserversCount() === 0 && !retainedRowIds.has(query.queryKey[2]),
+  });
+}
+
+/** Refetches the observed queries that match filters, and marks the others stale. Never rejects. */
+export async function refreshQueries(queryClient, filters) {
+  // invalidateQueries alone reuses a running first fetch, whose response can predate the change.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
+export function refreshResources(queryClient, resourceNames) {
+  return refreshQueries(queryClient, {
+    predicate: (query) => resourceNames.includes(query.queryKey[0]),
+  });
+}
+
+/** Calls listener(query) for each query action of actionType until signal aborts. */
+export function subscribeToQueryActions({ queryClient, signal }, actionType, listener) {
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ query, action }) => {
+    if (action?.type === actionType) listener(query);
+  });
+  signal.addEventListener('abort', unsubscribe);
+}
+
+/** Keeps a query refetched without a mounted hook, and calls onData after each success. */
+export function observeQuery(context, queryOptions, onData) {
+  const observer = new QueryObserver(context.queryClient, queryOptions);
+  subscribeToQueryActions(context, 'success', (query) => {
+    if (query === observer.getCurrentQuery()) onData(query.state.data);
+  });
+  // A query is active while its observer has a subscriber.
+  context.signal.addEventListener(
+    'abort',
+    observer.subscribe(() => undefined),
+  );
+}
+
+/** Drops all data. Unlike queryClient.clear(), this also empties the queries of mounted hooks. */
+export function clearQueries(queryClient) {
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  for (const query of queryClient.getQueryCache().getAll()) query.reset();
+}

@@ -1,0 +1,53 @@
+import { createApiClient } from '../api/client';
+import { createApiSocket } from '../api/socket';
+import { createPersistedStore } from '../store/createPersistedStore';
+import { createFileStorage } from '../store/fileStorage';
+import { logWarning } from '../utils/logWarning';
+import { createMutex } from '../utils/taskScheduling';
+import { createQueryClient } from './cache/queries';
+import { createLocalMedia } from './media/localMedia';
+import { measureClockOffset } from './session/serverClock';
+import { createSessionManager } from './session/sessionManager';
+
+/** Builds the data layer for one launch of the app. It does not depend on React. */
+export function createDataRuntime(services) {
+  const fileStorage = createFileStorage(services.files);
+  const { store, rehydration, commitSlice, flushStore } = createPersistedStore({
+    keyValueStorage: services.keyValueStorage,
+    fileStorage,
+  });
+  const getToken = () => session.getToken();
+
+  function onResponse({ status, headers, data }, requestToken) {
+    measureClockOffset(store, headers.get('date'));
+    if (status === 401) session.handleUnauthorized(data?.code, requestToken);
+  }
+
+  const dependencies = {
+    services,
+    fileStorage,
+    store,
+    commitSlice,
+    flushStore,
+    runOutboxCommit: createMutex(),
+    queryClient: createQueryClient(),
+    localMedia: createLocalMedia(services.files),
+    client: createApiClient(services, { getToken, onResponse }),
+    anonymousClient: createApiClient(services, { onResponse }),
+    socket: createApiSocket(services, getToken),
+  };
+  const session = createSessionManager(dependencies);
+
+  /** Resolves when local state is restored. An unreadable token leaves the device signed out. */
+  async function start() {
+    await rehydration;
+    await session.start().catch((error) => logWarning('Restoring the session failed', error));
+  }
+
+  async function stop() {
+    await rehydration;
+    await Promise.all([session.stop(), flushStore()]);
+  }
+
+  return { ...dependencies, session, start, stop };
+}

@@ -1,0 +1,59 @@
+import { buildMediaKey } from './localMedia';
+import { getExtension } from './uploadWrites';
+
+// The server reports only the size of the display rendition.
+const ESTIMATED_BYTE_COUNTS = { thumbnail: 50_000, poster: 400_000, display: 600_000 };
+
+/** Returns the signed URL of a variant, or null when the server has no such rendition. */
+export function getVariantUrl(mediaItem, variant) {
+  return mediaItem?.[`${variant}Url`] ?? null;
+}
+
+function describeDownloads(mediaItem, variants) {
+  return variants
+    .filter((variant) => getVariantUrl(mediaItem, variant))
+    .map((variant) => {
+      const isDisplay = variant === 'display';
+      return {
+        key: buildMediaKey(mediaItem.id, variant),
+        mediaItemId: mediaItem.id,
+        variant,
+        url: getVariantUrl(mediaItem, variant),
+        extension: getExtension({ kind: (isDisplay && mediaItem.kind) || 'photo' }),
+        byteCount: (isDisplay && mediaItem.displayByteSize) || ESTIMATED_BYTE_COUNTS[variant],
+      };
+    });
+}
+
+function describeCoverDownloads({ cover }) {
+  return describeDownloads(cover, ['thumbnail', cover?.kind === 'video' ? 'poster' : 'display']);
+}
+
+function describeStoryDownloads(story) {
+  return [
+    story.recording,
+    ...story.slides.flatMap((slide) => [slide.mediaItem, slide.recording]),
+  ].flatMap((mediaItem) => describeDownloads(mediaItem, ['poster', 'display']));
+}
+
+/**
+ * Lists the files that the device should hold, in download order and within maxByteCount: members'
+ * photos, the cover of every summary, then the content of `stories` in the given order.
+ */
+export function planDownloads({ members, summaries, stories, localMedia, maxByteCount }) {
+  const candidates = [
+    ...members.flatMap(({ photo }) => describeDownloads(photo, ['thumbnail', 'display'])),
+    ...summaries.flatMap(describeCoverDownloads),
+    ...stories.flatMap(describeStoryDownloads),
+  ];
+  const downloadsByKey = new Map();
+  let totalByteCount = 0;
+  for (const download of candidates) {
+    const file = localMedia.findFile(download.mediaItemId, download.variant);
+    const byteCount = file?.byteSize ?? download.byteCount;
+    if (downloadsByKey.has(download.key) || totalByteCount + byteCount > maxByteCount) continue;
+    downloadsByKey.set(download.key, download);
+    totalByteCount += byteCount;
+  }
+  return [...downloadsByKey.values()];
+}

@@ -1,0 +1,51 @@
+import { selectEntries } from '../../store/outboxSlice';
+import { selectCompletedUploads, selectUploads, uploadsRemoved } from '../../store/uploadsSlice';
+
+// An original is kept for this long after its import, until it is queued, and after its upload,
+// because an open screen can still be showing it.
+export const ORIGINAL_RETENTION_MS = 30 * 60 * 1000;
+
+function isRecent(timeMs) {
+  return Date.now() - timeMs < ORIGINAL_RETENTION_MS;
+}
+
+function expireCompletedUploads(store) {
+  const expiredIds = selectCompletedUploads(store.getState())
+    .filter(({ completedAtMs }) => !isRecent(completedAtMs))
+    .map(({ id }) => id);
+  if (expiredIds.length > 0) store.dispatch(uploadsRemoved(expiredIds));
+}
+
+function listUnreferencedOriginals({ store, localMedia }, plannedDownloads) {
+  const originals = localMedia.listFiles().filter(({ variant }) => variant === 'original');
+  // A long import queues its files only at the end, so the latest import protects all of them.
+  if (originals.some(({ importedAtMs }) => isRecent(importedAtMs))) return [];
+
+  const state = store.getState();
+  const referencedIds = new Set([
+    ...[...selectUploads(state), ...selectCompletedUploads(state)].map(({ id }) => id),
+    ...selectEntries(state).flatMap(({ dependencyIds }) => dependencyIds),
+    ...plannedDownloads
+      .filter(({ mediaItemId, variant }) => !localMedia.findFile(mediaItemId, variant))
+      .map(({ mediaItemId }) => mediaItemId),
+  ]);
+  // Each feature defines the shape of its drafts, so they are searched as text.
+  const draftsJson = JSON.stringify(state.drafts.values);
+  return originals.filter(
+    ({ mediaItemId }) => !referencedIds.has(mediaItemId) && !draftsJson.includes(mediaItemId),
+  );
+}
+
+/** Deletes the downloads outside plannedDownloads and the originals that nothing needs. */
+export async function deleteUnreferencedFiles(context, plannedDownloads) {
+  const { store, localMedia } = context;
+  expireCompletedUploads(store);
+  const plannedKeys = new Set(plannedDownloads.map(({ key }) => key));
+  const unreferencedFiles = [
+    ...localMedia
+      .listFiles()
+      .filter(({ variant, key }) => variant !== 'original' && !plannedKeys.has(key)),
+    ...listUnreferencedOriginals(context, plannedDownloads),
+  ];
+  for (const file of unreferencedFiles) await localMedia.deleteFile(file);
+}

@@ -1,0 +1,105 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { isTransientError } from '../../api/ApiError';
+import { buildUploadConfig } from '../../api/client';
+import { MEDIA_ITEMS, uploadAlbumMedia, uploadRecording } from '../../api/media';
+import { selectUncreatedRowIds } from '../../store/outboxSlice';
+import { selectIsAuthRejected } from '../../store/sessionSlice';
+import { progressCleared, progressReported } from '../../store/uploadProgressSlice';
+import {
+  selectUploads,
+  uploadCompleted,
+  uploadDeferred,
+  uploadFailed,
+} from '../../store/uploadsSlice';
+import { coalesceCalls, createRetryTimer } from '../../utils/taskScheduling';
+import { refreshResources } from '../cache/queries';
+
+export const MAX_CONCURRENT_UPLOADS = 3;
+
+/** Sorted by attemptCount, so that a file that keeps failing does not block the others. */
+const selectSendableUploads = createSelector(
+  [selectUploads, selectUncreatedRowIds],
+  (uploads, uncreatedRowIds) =>
+    uploads
+      .filter(
+        ({ uploadState, albumId }) =>
+          uploadState === 'queued' && !uncreatedRowIds.includes(albumId),
+      )
+      .sort(
+        (first, second) =>
+          first.attemptCount - second.attemptCount || first.sequenceNumber - second.sequenceNumber,
+      ),
+);
+
+/** Sends queued files with bounded concurrency until signal aborts. */
+export function startUploadSender({ services, store, queryClient, client, signal }) {
+  const controllersById = new Map();
+  const requestUpdate = coalesceCalls(updateTransfers);
+  const retryTimer = createRetryTimer(requestUpdate, signal);
+
+  function postFile(upload, transferSignal) {
+    function onProgress(fraction) {
+      if (controllersById.has(upload.id))
+        store.dispatch(progressReported({ uploadId: upload.id, fraction }));
+    }
+    onProgress(0);
+    const config = buildUploadConfig(services.files, {
+      ...upload,
+      onProgress,
+      signal: transferSignal,
+    });
+    return upload.kind === 'audio'
+      ? uploadRecording(client, config)
+      : uploadAlbumMedia(client, upload.albumId, config);
+  }
+
+  function handleSuccess(upload) {
+    retryTimer.reset();
+    store.dispatch(uploadCompleted({ upload, completedAtMs: Date.now() }));
+    if (selectSendableUploads(store.getState()).length === 0) {
+      refreshResources(queryClient, MEDIA_ITEMS.affectedNames);
+    }
+  }
+
+  function handleFailure(upload, error) {
+    if (isTransientError(error) || error.status === 401) {
+      retryTimer.scheduleRetry();
+      store.dispatch(uploadDeferred(upload.id));
+    } else {
+      store.dispatch(uploadFailed({ uploadId: upload.id, failureCode: error.code }));
+    }
+  }
+
+  async function sendUpload(upload) {
+    const controller = new AbortController();
+    controllersById.set(upload.id, controller);
+    try {
+      await postFile(upload, controller.signal);
+      if (!controller.signal.aborted) handleSuccess(upload);
+    } catch (error) {
+      if (!controller.signal.aborted) handleFailure(upload, error);
+    }
+    controllersById.delete(upload.id);
+    store.dispatch(progressCleared(upload.id));
+  }
+
+  /** Aborts the transfers of discarded uploads and fills the free slots. */
+  function updateTransfers() {
+    const state = store.getState();
+    for (const [uploadId, controller] of controllersById) {
+      if (!selectUploads(state).some(({ id }) => id === uploadId)) controller.abort();
+    }
+    if (signal.aborted || retryTimer.isWaiting() || selectIsAuthRejected(state)) return;
+    selectSendableUploads(state)
+      .filter(({ id }) => !controllersById.has(id))
+      .slice(0, MAX_CONCURRENT_UPLOADS - controllersById.size)
+      .forEach(sendUpload);
+  }
+
+  signal.addEventListener('abort', store.subscribe(requestUpdate));
+  signal.addEventListener('abort', () =>
+    controllersById.forEach((controller) => controller.abort()),
+  );
+  requestUpdate();
+  return { retryNow: retryTimer.retryNow };
+}

@@ -1,0 +1,95 @@
+import { DeviceStorageError } from '../../store/DeviceStorageError';
+import {
+  selectCompletedUploads,
+  selectUploads,
+  uploadsQueued,
+  uploadsRemoved,
+  uploadsSlice,
+} from '../../store/uploadsSlice';
+
+const DEFAULT_EXTENSIONS = { photo: 'jpg', video: 'mp4', audio: 'm4a' };
+// The size limit of a video. With more free space than this, a failed copy has another cause.
+const MAX_FILE_BYTE_COUNT = 1024 ** 3;
+
+/** Native players select a decoder by extension, so a file keeps the one that it came with. */
+export function getExtension({ kind, fileName, uri }) {
+  return /\.([a-z0-9]{2,4})$/i.exec(fileName ?? uri ?? '')?.[1] ?? DEFAULT_EXTENSIONS[kind];
+}
+
+async function describeCopyError(files, mediaItemId, cause) {
+  if ((await files.getAvailableByteCount()) < MAX_FILE_BYTE_COUNT) {
+    return new DeviceStorageError(`media item ${mediaItemId}`, cause);
+  }
+  const error = new Error(`Copying the source of media item ${mediaItemId} failed`, { cause });
+  return Object.assign(error, { code: 'file_missing' });
+}
+
+/**
+ * Copies a picked or recorded file into private storage and returns a local media item, which is
+ * plain JSON. Rejects with the code `device_storage_full` or `file_missing`.
+ */
+export async function importMediaFile({ services, localMedia }, file) {
+  const {
+    uri,
+    kind,
+    mimeType,
+    fileName = null,
+    width = null,
+    height = null,
+    durationMs = null,
+  } = file;
+  const id = services.generateUuid();
+  try {
+    const path = await localMedia.importOriginal(id, uri, getExtension(file));
+    return { id, kind, path, mimeType, fileName, width, height, durationMs };
+  } catch (error) {
+    throw await describeCopyError(services.files, id, error);
+  }
+}
+
+/**
+ * Queues those of localMediaItems that are not already queued. Recordings belong to no album.
+ * Resolves with the new uploads once the queue is on disk; rejects with DeviceStorageError.
+ */
+export async function queueUploads({ store, commitSlice }, albumId, localMediaItems) {
+  const state = store.getState();
+  const knownUploads = [...selectUploads(state), ...selectCompletedUploads(state)];
+  const knownIds = new Set(knownUploads.map(({ id }) => id));
+  const lastSequenceNumber = Math.max(0, ...knownUploads.map((upload) => upload.sequenceNumber));
+  const uploads = localMediaItems
+    .filter(({ id }) => !knownIds.has(id))
+    .map((mediaItem, index) => ({
+      ...mediaItem,
+      albumId: mediaItem.kind === 'audio' ? null : albumId,
+      uploaderId: state.session.user.id,
+      sequenceNumber: lastSequenceNumber + index + 1,
+      uploadState: 'queued',
+      failureCode: null,
+      attemptCount: 0,
+    }));
+  if (uploads.length === 0) return uploads;
+
+  store.dispatch(uploadsQueued(uploads));
+  try {
+    await commitSlice(uploadsSlice);
+  } catch (error) {
+    store.dispatch(uploadsRemoved(uploads.map(({ id }) => id)));
+    throw error;
+  }
+  return uploads;
+}
+
+/** Copies and queues pickedFiles one by one. A file that fails is reported, and the rest go on. */
+export async function uploadPickedFiles(runtime, albumId, pickedFiles) {
+  const uploads = [];
+  const failures = [];
+  for (const file of pickedFiles) {
+    try {
+      const mediaItem = await importMediaFile(runtime, file);
+      uploads.push(...(await queueUploads(runtime, albumId, [mediaItem])));
+    } catch (error) {
+      failures.push({ file, code: error.code });
+    }
+  }
+  return { uploads, failures };
+}

@@ -1,0 +1,162 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { jwtDecode } from 'jwt-decode';
+import { renewToken, revokeSession } from '../../api/auth';
+import { DeviceStorageError } from '../../store/DeviceStorageError';
+import { ACCOUNT_DIRECTORY } from '../../store/fileStorage';
+import {
+  accountDataCleared,
+  sessionEnded,
+  tokenAccepted,
+  tokenRejected,
+  userLoaded,
+} from '../../store/sessionSlice';
+import { logWarning } from '../../utils/logWarning';
+import { createMutex } from '../../utils/taskScheduling';
+import { clearQueries } from '../cache/queries';
+import { startSyncEngine } from '../syncEngine';
+import { watchProfile } from './profileWatcher';
+import { getServerTimeMs } from './serverClock';
+
+const TOKEN_KEY = 'sessionToken';
+const TOKEN_RENEWAL_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** Enrolment assigns the first groupId, which is not a change of group. */
+function isSameAccount(storedUser, user) {
+  return storedUser?.id === user.id && [null, user.groupId].includes(storedUser.groupId);
+}
+
+/** Owns the token, and starts, stops and clears the account's data as the session changes. */
+export function createSessionManager(runtime) {
+  const { services, store, flushStore, queryClient, client, socket, localMedia } = runtime;
+  // Transitions never overlap. Pairing revokes the previous session, and that revocation must not
+  // clear the device before the new token is stored.
+  const runTransition = createMutex();
+  const getStoredUser = () => store.getState().session.user;
+  let token = null;
+  let engine = null;
+  let stopProfileWatcher = null;
+
+  /** Runs transition unless the session of expectedToken has been replaced in the meantime. */
+  function runInBackground(expectedToken, transition) {
+    return runTransition(() => (token && token === expectedToken ? transition() : null)).catch(
+      (error) => logWarning('A session transition failed', error),
+    );
+  }
+
+  async function storeToken(nextToken) {
+    try {
+      await services.secureStorage.setItem(TOKEN_KEY, nextToken);
+    } catch (error) {
+      throw new DeviceStorageError(TOKEN_KEY, error);
+    }
+    token = nextToken;
+  }
+
+  async function stopSync() {
+    stopProfileWatcher?.();
+    stopProfileWatcher = null;
+    await engine?.stop();
+    engine = null;
+  }
+
+  async function clearAccountData() {
+    await stopSync();
+    store.dispatch(accountDataCleared());
+    clearQueries(queryClient);
+    localMedia.clearIndex();
+    await flushStore();
+    await services.files.deleteDirectory(ACCOUNT_DIRECTORY);
+  }
+
+  function startProfileWatcher() {
+    stopProfileWatcher ??= watchProfile(runtime, (user) => {
+      runInBackground(token, () => activateUser(user)).then(renewTokenIfDue);
+    });
+  }
+
+  async function activateUser(user, nextToken = token) {
+    // The previous account's data is deleted before the token changes, so that a kill between the
+    // two steps cannot leave it with the new account.
+    if (!isSameAccount(getStoredUser(), user)) await clearAccountData();
+    if (nextToken !== token) {
+      await stopSync();
+      await storeToken(nextToken);
+    }
+    if (user.role) engine ??= await startSyncEngine(runtime, user);
+    store.dispatch(userLoaded(replaceEqualDeep(getStoredUser(), user)));
+    store.dispatch(tokenAccepted());
+    startProfileWatcher();
+    await flushStore();
+  }
+
+  async function endSession() {
+    token = null;
+    store.dispatch(sessionEnded());
+    await Promise.all([services.secureStorage.removeItem(TOKEN_KEY), clearAccountData()]);
+  }
+
+  async function renewTokenIfDue() {
+    const currentToken = token;
+    if (!currentToken) return;
+    if (getServerTimeMs(store) - jwtDecode(currentToken).iat * 1000 < TOKEN_RENEWAL_AGE_MS) return;
+    try {
+      const renewedToken = await renewToken(client);
+      await runInBackground(currentToken, () => storeToken(renewedToken));
+    } catch (error) {
+      // currentToken stays valid, and the next profile fetch tries again.
+      logWarning('Renewing the token failed', error);
+    }
+  }
+
+  async function restoreSession() {
+    token = await services.secureStorage.getItem(TOKEN_KEY);
+    if (!token) return;
+    if (getStoredUser()?.id === jwtDecode(token).sub) await activateUser(getStoredUser());
+    else startProfileWatcher();
+  }
+
+  socket.on('session:revoked', () => runInBackground(token, endSession));
+
+  return {
+    getToken: () => token,
+
+    /** Resumes the stored session without awaiting a request. */
+    start: () => runTransition(restoreSession),
+
+    stop: () => runTransition(stopSync),
+
+    /** Sends, uploads, refetches and downloads now, without waiting for a backoff. */
+    syncNow: () => engine?.syncNow(),
+
+    /** Starts the session of the `{token, user}` that requestCredentials resolves with. */
+    signIn: (requestCredentials) =>
+      runTransition(async () => {
+        const credentials = await requestCredentials();
+        await activateUser(credentials.user, credentials.token);
+        return credentials.user;
+      }),
+
+    /** Stores the user that requestUser resolves with. A new groupId clears the device's data. */
+    updateUser: (requestUser) =>
+      runTransition(async () => {
+        const user = await requestUser();
+        // A running GET /me can predate this change.
+        await queryClient.cancelQueries({ queryKey: ['me'] });
+        await activateUser(user);
+        return user;
+      }),
+
+    /** Clears the device without awaiting the server, so that it also works offline. */
+    signOut: () =>
+      runTransition(() => {
+        revokeSession(client).catch((error) => logWarning('Revoking the session failed', error));
+        return endSession();
+      }),
+
+    handleUnauthorized(code, requestToken) {
+      runInBackground(requestToken, () =>
+        code === 'session_revoked' ? endSession() : store.dispatch(tokenRejected()),
+      );
+    },
+  };
+}

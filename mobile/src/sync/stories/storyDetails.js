@@ -1,0 +1,23 @@
+import { STORIES } from '../../api/stories';
+import { buildDetailQuery } from '../cache/queries';
+
+export function sortNewestFirst(stories) {
+  return [...stories].sort(
+    (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
+  );
+}
+
+export function getCachedStoryDetail({ queryClient, client }, storyId) {
+  return queryClient.getQueryData(buildDetailQuery(client, STORIES, storyId).queryKey);
+}
+
+export function isStoryDetailCurrent(runtime, { id, contentVersion }) {
+  return getCachedStoryDetail(runtime, id)?.contentVersion === contentVersion;
+}
+
+/** Fetches a story's detail unless the cached one has summary.contentVersion. Never rejects. */
+export async function refreshStoryDetail(runtime, summary) {
+  if (isStoryDetailCurrent(runtime, summary)) return;
+  const query = buildDetailQuery(runtime.client, STORIES, summary.id);
+  await runtime.queryClient.prefetchQuery({ ...query, staleTime: 0 });
+}

@@ -1,0 +1,37 @@
+import { STORIES } from '../../api/stories';
+import { coalesceCalls, createRetryTimer } from '../../utils/taskScheduling';
+import { buildListQuery, observeQuery, removeOtherDetails } from '../cache/queries';
+import { isStoryDetailCurrent, refreshStoryDetail, sortNewestFirst } from './storyDetails';
+
+/** Selects the stories to keep playable offline, newest first: all for a senior, else the user's. */
+export function selectOfflineSummaries(summaries, user) {
+  return sortNewestFirst(
+    summaries.filter(({ authorId }) => user.role === 'senior' || authorId === user.id),
+  );
+}
+
+/** Keeps the details of the offline stories current, and calls onUpdate after each pass. */
+export function startStoryPrefetcher(context, onUpdate) {
+  const { queryClient, client, user, signal } = context;
+  const listQuery = buildListQuery(client, STORIES);
+  const requestPass = coalesceCalls(prefetchDetails);
+  const retryTimer = createRetryTimer(requestPass, signal);
+
+  async function prefetchDetails() {
+    const summaries = queryClient.getQueryData(listQuery.queryKey);
+    if (!summaries || signal.aborted) return;
+    removeOtherDetails(queryClient, STORIES, new Set(summaries.map(({ id }) => id)));
+
+    const offlineSummaries = selectOfflineSummaries(summaries, user);
+    for (const summary of offlineSummaries) {
+      await refreshStoryDetail(context, summary);
+      if (signal.aborted) return;
+    }
+    if (offlineSummaries.every((summary) => isStoryDetailCurrent(context, summary)))
+      retryTimer.reset();
+    else retryTimer.scheduleRetry();
+    onUpdate();
+  }
+
+  observeQuery(context, listQuery, requestPass);
+}

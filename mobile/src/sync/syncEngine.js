@@ -1,0 +1,48 @@
+import { AppState } from 'react-native';
+import { createCachePersistence } from './cache/cachePersistence';
+import { refetchAllResources, refetchChangedResources } from './cache/refetchTriggers';
+import { maintainConnection } from './connection';
+import { startMediaDownloader } from './media/mediaDownloader';
+import { startUploadSender } from './media/uploadSender';
+import { startOutboxSender } from './outbox/outboxSender';
+
+export const SYNC_INTERVAL_MS = 5 * 60 * 1000;
+
+/** Restores the cached data of an enrolled user, then starts all background work. */
+export async function startSyncEngine(runtime, user) {
+  const controller = new AbortController();
+  const { signal } = controller;
+  const { restoreCache, saveCache } = createCachePersistence({ ...runtime, signal }, user.id);
+  await Promise.all([restoreCache(), runtime.localMedia.loadIndex()]);
+
+  const context = { ...runtime, user, signal, saveCache };
+  const workers = [
+    startOutboxSender(context),
+    startUploadSender(context),
+    startMediaDownloader(context),
+  ];
+
+  function syncNow() {
+    workers.forEach((worker) => worker.retryNow());
+    return refetchAllResources(context);
+  }
+
+  const intervalId = setInterval(syncNow, SYNC_INTERVAL_MS);
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') syncNow();
+    if (appState === 'background') saveCache();
+  });
+  refetchChangedResources(context);
+  maintainConnection(context, syncNow);
+  refetchAllResources(context);
+
+  async function stop() {
+    controller.abort();
+    clearInterval(intervalId);
+    appStateSubscription.remove();
+    // After the abort this writes nothing, and only awaits a write that is in progress.
+    await saveCache();
+  }
+
+  return { syncNow, stop };
+}
