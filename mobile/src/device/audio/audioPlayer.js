@@ -1,0 +1,36 @@
+import { createAudioPlayer } from 'expo-audio';
+import { createPlaybackController } from './playbackController';
+
+function startPlayer(uri, settle) {
+  // By default iOS deactivates the session 100 ms after a player stops, which would silence the
+  // speech or video of the next slide.
+  const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
+  const subscription = player.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
+    if (error) {
+      settle('failed');
+    } else if (didJustFinish) {
+      settle('done');
+    }
+  });
+  player.play();
+
+  return () => {
+    subscription.remove();
+    player.pause();
+    player.remove();
+    player.release();
+  };
+}
+
+export function createAudioPlayerAdapter() {
+  const { startPlayback, stopPlayback } = createPlaybackController();
+
+  return {
+    /**
+     * Stops the previous audio and plays the file or URL at `uri` to its end.
+     * @returns {Promise<import('./playbackController').PlaybackOutcome>} Never rejects.
+     */
+    playAudio: (uri) => startPlayback((settle) => startPlayer(uri, settle)),
+    stopAudio: stopPlayback,
+  };
+}

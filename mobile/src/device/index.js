@@ -1,0 +1,50 @@
+import { createAudioPlayerAdapter } from './audio/audioPlayer';
+import { createAudioRecorder } from './audio/audioRecorder';
+import { createRecognition } from './audio/recognition';
+import { createSpeech } from './audio/speech';
+import { billing } from './billing';
+import { createServerConnection } from './connection';
+import { crypto, generateUuid } from './crypto';
+import DateTimePicker from './DateTimePicker';
+import { createFiles } from './files';
+import { localization } from './localization';
+import { createNetwork } from './network';
+import { createNotifications } from './notifications';
+import { permissions } from './permissions';
+import { gallery } from './photos/gallery';
+import { mediaPicker } from './photos/mediaPicker';
+import { keyValueStorage, secureStorage } from './storage';
+import { battery } from './system/battery';
+import { location } from './system/location';
+import { pinning } from './system/pinning';
+import { createSplashScreen, keepAwake, sharing } from './system/systemUi';
+
+/** Builds the services that <App> receives on a phone. Call it once, before the first render. */
+export function createDeviceServices(serverUrl) {
+  return {
+    ...createServerConnection(serverUrl),
+    audioPlayer: createAudioPlayerAdapter(),
+    audioRecorder: createAudioRecorder(),
+    battery,
+    billing,
+    crypto,
+    DateTimePicker,
+    files: createFiles(),
+    generateUuid,
+    keepAwake,
+    keyValueStorage,
+    localization,
+    location,
+    mediaPicker,
+    network: createNetwork(),
+    notifications: createNotifications(),
+    permissions,
+    photoSources: { local: gallery },
+    pinning,
+    recognition: createRecognition(),
+    secureStorage,
+    sharing,
+    speech: createSpeech(),
+    splashScreen: createSplashScreen(),
+  };
+}

@@ -1,0 +1,114 @@
+import { addWeeks, set, setDay } from 'date-fns';
+import * as Notifications from 'expo-notifications';
+import { createTaskQueue } from './taskQueue';
+
+const CHANNEL_ID = 'default';
+const SCHEDULED_ID_PREFIX = 'scheduled-';
+const MAX_SCHEDULED_COUNT = 64; // iOS discards pending notifications beyond this count.
+
+/**
+ * A weekly trigger uses the device's time zone, and its weekday 0 is Sunday.
+ * @typedef {{type: 'weekly', weekday: number, hour: number, minute: number}
+ *   | {type: 'date', timestampMs: number}} Trigger
+ * @typedef {{title: string, body: string, data?: object}} Content
+ */
+
+function getNextFireTimeMs(trigger, nowMs) {
+  if (trigger.type === 'date') {
+    return trigger.timestampMs;
+  }
+  const timeOfDay = { hours: trigger.hour, minutes: trigger.minute, seconds: 0, milliseconds: 0 };
+  const fireDate = set(setDay(nowMs, trigger.weekday), timeOfDay);
+  return (fireDate.getTime() > nowMs ? fireDate : addWeeks(fireDate, 1)).getTime();
+}
+
+function selectEarliestNotifications(notifications) {
+  const nowMs = Date.now();
+  return notifications
+    .map((notification) => ({
+      ...notification,
+      fireTimeMs: getNextFireTimeMs(notification.trigger, nowMs),
+    }))
+    .filter(({ fireTimeMs }) => fireTimeMs > nowMs)
+    .sort((first, second) => first.fireTimeMs - second.fireTimeMs)
+    .slice(0, MAX_SCHEDULED_COUNT);
+}
+
+function buildExpoTrigger({ type, timestampMs, weekday, hour, minute }) {
+  const { DATE, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
+  return type === 'date'
+    ? { type: DATE, channelId: CHANNEL_ID, date: timestampMs }
+    : { type: WEEKLY, channelId: CHANNEL_ID, weekday: weekday + 1, hour, minute };
+}
+
+function buildExpoContent({ title, body, data = {} }) {
+  return { title, body, data, sound: true };
+}
+
+async function rescheduleNotifications(notifications) {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Promise.all(
+    selectEarliestNotifications(notifications).map((notification, index) =>
+      Notifications.scheduleNotificationAsync({
+        identifier: `${SCHEDULED_ID_PREFIX}${notification.fireTimeMs}-${index}`,
+        content: buildExpoContent(notification),
+        trigger: buildExpoTrigger(notification.trigger),
+      }),
+    ),
+  );
+}
+
+// In the foreground, in-app timers show prompts and reminders, so their notifications are hidden.
+async function getForegroundBehavior({ request }) {
+  const isShown = !request.identifier.startsWith(SCHEDULED_ID_PREFIX);
+  return {
+    shouldShowBanner: isShown,
+    shouldShowList: isShown,
+    shouldPlaySound: isShown,
+    shouldSetBadge: false,
+  };
+}
+
+/** Local notifications. Without the `notifications` permission the system shows none of them. */
+export function createNotifications() {
+  const enqueueTask = createTaskQueue();
+  Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
+
+  return {
+    /** Creates or renames the Android channel. `name` is shown in the system's settings. */
+    async configureChannel(name) {
+      const importance = Notifications.AndroidImportance.HIGH;
+      await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance });
+    },
+
+    /** @param {Content} content Shown at once, also in the foreground. */
+    async presentNotification(content) {
+      await Notifications.scheduleNotificationAsync({
+        content: buildExpoContent(content),
+        trigger: { channelId: CHANNEL_ID },
+      });
+    },
+
+    /**
+     * Replaces every pending notification with the 64 that fire first. Calls run in order.
+     * @param {(Content & {trigger: Trigger})[]} notifications
+     */
+    replaceScheduledNotifications: (notifications) =>
+      enqueueTask(() => rescheduleNotifications(notifications)),
+
+    /** Calls `listener(data)` for each tap. The first listener also gets the cold-start tap. */
+    subscribeToTaps(listener) {
+      function handleResponse(response) {
+        Notifications.clearLastNotificationResponse();
+        listener(response.notification.request.content.data);
+      }
+
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) {
+        handleResponse(launchResponse);
+      }
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import { File } from 'expo-file-system';
+import { Album, Asset, AssetField, MediaType, Query } from 'expo-media-library';
+import { permissions } from '../permissions';
+
+const ALL_PHOTOS_REF = 'all';
+const PAGE_SIZE = 120;
+
+function queryAssets(externalRef, offset, limit) {
+  const query = new Query()
+    .within(AssetField.MEDIA_TYPE, [MediaType.IMAGE, MediaType.VIDEO])
+    .orderBy({ key: AssetField.CREATION_TIME, ascending: false })
+    // Android has no creation time for downloads and scans; the second key orders those.
+    .orderBy({ key: AssetField.MODIFICATION_TIME, ascending: false })
+    .offset(offset)
+    .limit(limit);
+  const albumQuery = externalRef === ALL_PHOTOS_REF ? query : query.album(new Album(externalRef));
+  return albumQuery.exeForMetadata();
+}
+
+// The library has no count query, and counting would load every asset, so itemCount is null.
+async function describeAlbum(externalRef, title) {
+  const [cover] = await queryAssets(externalRef, 0, 1);
+  return { externalRef, title, itemCount: null, coverUri: cover?.id ?? null };
+}
+
+// An asset id is a ph:// or content:// URI, which expo-image renders, for a video too.
+function buildItem({ id, mediaType, width, height, duration }) {
+  const kind = mediaType === MediaType.VIDEO ? 'video' : 'photo';
+  return { externalRef: id, kind, previewUri: id, width, height, durationMs: duration };
+}
+
+async function getAssetFile(assetId) {
+  // iOS appends a fragment to the URI of a video, which is not part of its path.
+  const [uri] = (await new Asset(assetId).getUri()).split('#');
+  const file = new File(uri);
+  if (!file.exists) {
+    throw new Error(`No file exists at uri ${uri}`);
+  }
+  return file;
+}
+
+/** The PhotoSource for the device's own library. It needs the `photos` permission. */
+export const gallery = {
+  /** Lists the albums that hold a photo or video. The first has the title null: "All photos". */
+  async listAlbums() {
+    // Album.getAll rejects on iOS when access is limited to selected photos.
+    const hasFullAccess = (await permissions.getStatus('photos')) === 'granted';
+    const albums = hasFullAccess ? await Album.getAll() : [];
+    const descriptions = await Promise.all([
+      describeAlbum(ALL_PHOTOS_REF, null),
+      ...albums.map(async (album) => describeAlbum(album.id, await album.getTitle())),
+    ]);
+    return descriptions.filter(({ coverUri }) => coverUri !== null);
+  },
+
+  /** Resolves with one page, newest first. `cursor` is the previous page's `nextCursor`. */
+  async listItems(externalRef, cursor) {
+    const offset = Number(cursor ?? 0);
+    const assets = await queryAssets(externalRef, offset, PAGE_SIZE + 1);
+    return {
+      items: assets.slice(0, PAGE_SIZE).map(buildItem),
+      nextCursor: assets.length > PAGE_SIZE ? String(offset + PAGE_SIZE) : null,
+    };
+  },
+
+  /**
+   * Resolves with the original file, which iOS first downloads from iCloud if necessary. Rejects
+   * with the code `not_on_device` when that fails or the item has been deleted.
+   */
+  async resolveItemFile({ externalRef }) {
+    try {
+      const file = await getAssetFile(externalRef);
+      const mimeType = file.type || 'application/octet-stream';
+      return { uri: file.uri, fileName: file.name, mimeType };
+    } catch (cause) {
+      const message = `No local file exists for externalRef ${externalRef}`;
+      throw Object.assign(new Error(message, { cause }), { code: 'not_on_device' });
+    }
+  },
+};
