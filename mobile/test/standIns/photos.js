@@ -1,3 +1,5 @@
+import { createStorageStandIn } from './storage';
+
 /** Builds `count` PhotoSource items named `${prefix}-1` onwards. */
 export function buildSourceItems(count, { prefix = 'photo', ...overrides } = {}) {
   return Array.from({ length: count }, (_, index) => ({
@@ -11,7 +13,8 @@ export function buildSourceItems(count, { prefix = 'photo', ...overrides } = {})
   }));
 }
 
-function buildItemFile({ externalRef, kind }) {
+/** Builds the result of `resolveItemFile` for a PhotoSource item. */
+export function buildItemFile({ externalRef, kind }) {
   const [extension, mimeType] = kind === 'video' ? ['mp4', 'video/mp4'] : ['jpg', 'image/jpeg'];
   const fileName = `${externalRef}.${extension}`;
   return { uri: `file:///gallery/${fileName}`, fileName, mimeType };
@@ -68,18 +71,19 @@ export function createPhotoSourceStandIn({
   return source;
 }
 
-/** Stands in for a cloud PhotoSource. */
-export function createCloudSourceStandIn({ displayName, isLinked = false, ...options }) {
-  let isAccountLinked = isLinked;
+/** Stands in for a cloud PhotoSource. `isLinked` applies until `storage` holds a link state. */
+export function createCloudSourceStandIn({
+  displayName,
+  isLinked = false,
+  storage = createStorageStandIn(),
+  ...options
+}) {
+  const storageKey = `isLinked:${displayName}`;
   return Object.assign(createPhotoSourceStandIn(options), {
     displayName,
-    isLinked: async () => isAccountLinked,
-    async linkAccount() {
-      isAccountLinked = true;
-    },
-    async unlinkAccount() {
-      isAccountLinked = false;
-    },
+    isLinked: async () => JSON.parse(await storage.getItem(storageKey)) ?? isLinked,
+    linkAccount: () => storage.setItem(storageKey, 'true'),
+    unlinkAccount: () => storage.setItem(storageKey, 'false'),
   });
 }
 

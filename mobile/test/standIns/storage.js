@@ -4,9 +4,9 @@ export const ANDROID_MAX_VALUE_LENGTH = 2 * 1024 * 1024;
  * Stands in for `keyValueStorage` and `secureStorage`. Passing the same instance to a second
  * render simulates a restart. Set `isFull` or `maxValueLength` to make writes reject.
  */
-export function createStorageStandIn({ maxValueLength = Infinity } = {}) {
+export function createStorageStandIn({ maxValueLength = Infinity, values = new Map() } = {}) {
   const storage = {
-    values: new Map(),
+    values,
     isFull: false,
     maxValueLength,
     getItem: async (key) => storage.values.get(key) ?? null,

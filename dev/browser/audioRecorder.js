@@ -1,0 +1,64 @@
+import { createTaskQueue } from 'veranda-mobile/src/device/taskQueue';
+
+const PROGRESS_INTERVAL_MS = 100;
+
+function readPeakLevel(analyser) {
+  const samples = new Float32Array(analyser.fftSize);
+  analyser.getFloatTimeDomainData(samples);
+  return Math.min(1, Math.max(...samples.map(Math.abs)));
+}
+
+/** Starts a MediaRecorder, and resolves with a function that stops it and returns the file. */
+async function startMediaRecorder(onProgress) {
+  const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
+  const audioContext = new AudioContext();
+  const analyser = audioContext.createAnalyser();
+  audioContext.createMediaStreamSource(stream).connect(analyser);
+
+  const recorder = new MediaRecorder(stream);
+  const recordedBlob = new Promise((resolve) => {
+    recorder.ondataavailable = ({ data }) => resolve(data);
+  });
+  recorder.start();
+
+  const startTimeMs = performance.now();
+  const getDurationMs = () => Math.round(performance.now() - startTimeMs);
+  const intervalId = setInterval(
+    () => onProgress({ durationMs: getDurationMs(), level: readPeakLevel(analyser) }),
+    PROGRESS_INTERVAL_MS,
+  );
+
+  return async () => {
+    const durationMs = getDurationMs();
+    clearInterval(intervalId);
+    recorder.stop();
+    const blob = await recordedBlob;
+    stream.getTracks().forEach((track) => track.stop());
+    await audioContext.close();
+    const [mimeType] = blob.type.split(';');
+    const fileName = `recording.${mimeType.split('/').pop()}`;
+    return { uri: URL.createObjectURL(blob), fileName, mimeType, durationMs };
+  };
+}
+
+export function createBrowserAudioRecorder() {
+  const enqueueTask = createTaskQueue();
+  let stopMediaRecorder = null;
+
+  async function stopSession() {
+    const file = (await stopMediaRecorder?.()) ?? null;
+    stopMediaRecorder = null;
+    return file;
+  }
+
+  async function startSession(onProgress) {
+    await stopSession();
+    stopMediaRecorder = await startMediaRecorder(onProgress);
+  }
+
+  return {
+    startRecording: ({ onProgress }) => enqueueTask(() => startSession(onProgress)),
+    stopRecording: () => enqueueTask(stopSession),
+    isRecording: () => stopMediaRecorder !== null,
+  };
+}

@@ -1,0 +1,49 @@
+function chooseFiles({ allowsMultiple = false, includesVideos = false }) {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      hidden: true,
+      multiple: allowsMultiple,
+      accept: includesVideos ? 'image/*,.heic,video/*' : 'image/*,.heic',
+    });
+
+    function handleClose() {
+      input.remove();
+      resolve([...input.files]);
+    }
+
+    input.addEventListener('change', handleClose);
+    input.addEventListener('cancel', handleClose);
+    document.body.append(input);
+    input.click();
+  });
+}
+
+/** Resolves with a size of 0 by 0 for a format that the browser cannot decode. */
+function readMetadata(uri, kind) {
+  return new Promise((resolve) => {
+    const element = document.createElement(kind === 'video' ? 'video' : 'img');
+    const resolveMetadata = () =>
+      resolve({
+        width: element.videoWidth ?? element.naturalWidth,
+        height: element.videoHeight ?? element.naturalHeight,
+        durationMs: Number.isFinite(element.duration) ? Math.round(element.duration * 1000) : null,
+      });
+    ['load', 'loadedmetadata', 'error'].forEach((eventName) =>
+      element.addEventListener(eventName, resolveMetadata),
+    );
+    element.src = uri;
+  });
+}
+
+async function buildPickedFile(file) {
+  const uri = URL.createObjectURL(file);
+  const kind = file.type.startsWith('video/') ? 'video' : 'photo';
+  const mimeType = file.type || 'application/octet-stream';
+  return { uri, fileName: file.name, mimeType, kind, ...(await readMetadata(uri, kind)) };
+}
+
+// expo-image-picker's web build rejects a whole selection when one file has an unknown type.
+export const browserMediaPicker = {
+  pickMedia: async (options) => Promise.all((await chooseFiles(options)).map(buildPickedFile)),
+};
