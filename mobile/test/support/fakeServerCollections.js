@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { HttpError } from './fakeServerRouter';
+
+/**
+ * Adds a collection with the contract's write rules: 409 for an older edit, 410 after a delete, and
+ * no effect for a repeated Idempotency-Key. A resource from defineResource is valid as options.
+ * @param {object} options
+ * @param {(row: object) => object} [options.toDetail] Builds the response for one row.
+ * @param {(row: object) => object} [options.toSummary] Builds an element of the list.
+ * @param {(request: object, storedRow?: object) => object} [options.prepareWrite] Throws HttpError
+ *   for an invalid PUT, and returns the server-owned fields of a valid one.
+ */
+export function createCollection(server, options) {
+  const {
+    name,
+    path,
+    affectedNames = [],
+    toDetail = (row) => row,
+    toSummary = toDetail,
+    prepareWrite,
+  } = options;
+  const rowsById = new Map();
+  const deletedIds = new Set();
+  const idempotencyKeys = new Set();
+
+  const collection = {
+    /** Every version that a PUT stored, in order. */
+    appliedWrites: [],
+
+    getRow: (rowId) => rowsById.get(rowId),
+
+    listRows: (groupId) =>
+      [...rowsById.values()].filter((row) => !groupId || row.groupId === groupId),
+
+    /** Creates or updates a row as another device would, and notifies the group. */
+    storeRow(groupId, { id = randomUUID(), ...fields }) {
+      const row = { ...rowsById.get(id), updatedAt: server.getTimestamp(), ...fields, id, groupId };
+      rowsById.set(id, row);
+      server.notifyChange(groupId, name, ...affectedNames);
+      return row;
+    },
+
+    deleteRow(rowId) {
+      const row = rowsById.get(rowId);
+      if (!row) return;
+      rowsById.delete(rowId);
+      deletedIds.add(rowId);
+      server.notifyChange(row.groupId, name, ...affectedNames);
+    },
+  };
+
+  function findGroupRow({ params, group }) {
+    const row = rowsById.get(params.id);
+    if (row && row.groupId !== group.id) throw new HttpError(404, 'not_found');
+    return row;
+  }
+
+  function putRow(request) {
+    const { params, body, group, idempotencyKey } = request;
+    const storedRow = findGroupRow(request);
+    if (deletedIds.has(params.id)) throw new HttpError(410, 'resource_deleted');
+    if (idempotencyKeys.has(idempotencyKey)) return storedRow;
+
+    const { updatedAt = server.getTimestamp(), ...fields } = body;
+    const updatedAtMs = Math.min(Date.parse(updatedAt), server.getTimeMs());
+    if (storedRow && updatedAtMs <= Date.parse(storedRow.updatedAt)) {
+      if (JSON.stringify({ ...storedRow, ...fields }) === JSON.stringify(storedRow))
+        return storedRow;
+      // Under fake timers no time passes between two requests, so the cap alone is no conflict.
+      if (Date.parse(updatedAt) <= Date.parse(storedRow.updatedAt))
+        throw new HttpError(409, 'edit_conflict');
+    }
+
+    const row = collection.storeRow(group.id, {
+      ...fields,
+      ...prepareWrite?.(request, storedRow),
+      id: params.id,
+      updatedAt: new Date(updatedAtMs).toISOString(),
+    });
+    if (idempotencyKey) idempotencyKeys.add(idempotencyKey);
+    collection.appliedWrites.push(row);
+    return row;
+  }
+
+  server.addRoute(`GET ${path}`, ({ group }) => ({
+    items: collection.listRows(group.id).map(toSummary),
+  }));
+  server.addRoute(`GET ${path}/:id`, (request) => {
+    const row = findGroupRow(request);
+    if (!row) throw new HttpError(404, 'not_found');
+    return toDetail(row);
+  });
+  server.addRoute(`PUT ${path}/:id`, (request) => toDetail(putRow(request)));
+  server.addRoute(`DELETE ${path}/:id`, (request) =>
+    collection.deleteRow(findGroupRow(request)?.id),
+  );
+  return collection;
+}
