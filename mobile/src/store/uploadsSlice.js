@@ -11,6 +11,8 @@ import { resetWithAccount } from './sessionSlice';
  * @property {string} mimeType
  * @property {'queued' | 'failed' | 'done'} uploadState
  * @property {string | null} failureCode
+ * @property {string} [storyId] The story that the file was queued for, if any.
+ * @property {number} sequenceNumber The order in which the user picked the files.
  * @property {number} attemptCount The number of transient failures.
  */
 

@@ -12,7 +12,8 @@ export function useAccountQuery({ enabled = true, ...options }) {
  * Reduces a query to the states that a screen shows. Cached data hides the error of a failed
  * refetch.
  */
-export function getLoadState({ data, error, refetch }) {
+export function getLoadState(query, data = query.data) {
+  const { error, refetch } = query;
   const hasData = data !== undefined;
   return { isLoading: !hasData && !error, error: hasData ? null : error, refetch };
 }

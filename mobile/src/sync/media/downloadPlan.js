@@ -29,7 +29,7 @@ function describeCoverDownloads({ cover }) {
   return describeDownloads(cover, ['thumbnail', cover?.kind === 'video' ? 'poster' : 'display']);
 }
 
-function describeStoryDownloads(story) {
+export function describeStoryDownloads(story) {
   return [
     story.recording,
     ...story.slides.flatMap((slide) => [slide.mediaItem, slide.recording]),

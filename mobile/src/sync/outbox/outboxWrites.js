@@ -47,8 +47,11 @@ function commitEntry({ services, store, commitSlice, runOutboxCommit }, fields) 
     try {
       await commitSlice(outboxSlice);
     } catch (error) {
-      store.dispatch(entryRolledBack({ entry, supersededEntry }));
-      throw error;
+      // Nobody is told about a disposable write, so it is still sent from memory.
+      if (!entry.resource.isDisposable) {
+        store.dispatch(entryRolledBack({ entry, supersededEntry }));
+        throw error;
+      }
     }
     store.dispatch(entryCommitted(entry.id));
   });

@@ -1,12 +1,6 @@
 import { STORIES } from '../../api/stories';
 import { buildDetailQuery } from '../cache/queries';
 
-export function sortNewestFirst(stories) {
-  return [...stories].sort(
-    (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
-  );
-}
-
 export function getCachedStoryDetail({ queryClient, client }, storyId) {
   return queryClient.getQueryData(buildDetailQuery(client, STORIES, storyId).queryKey);
 }

@@ -1,7 +1,8 @@
 import { STORIES } from '../../api/stories';
+import { sortNewestFirst } from '../../utils/sortNewestFirst';
 import { coalesceCalls, createRetryTimer } from '../../utils/taskScheduling';
 import { buildListQuery, observeQuery, removeOtherDetails } from '../cache/queries';
-import { isStoryDetailCurrent, refreshStoryDetail, sortNewestFirst } from './storyDetails';
+import { isStoryDetailCurrent, refreshStoryDetail } from './storyDetails';
 
 /** Selects the stories to keep playable offline, newest first: all for a senior, else the user's. */
 export function selectOfflineSummaries(summaries, user) {

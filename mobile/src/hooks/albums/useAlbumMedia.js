@@ -1,0 +1,69 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { buildAlbumMediaQuery } from '../../api/albums';
+import { MEDIA_ITEMS } from '../../api/media';
+import { useDataRuntime } from '../../context/SessionContext';
+import { selectUncreatedRowIds } from '../../store/outboxSlice';
+import { selectIsSignedIn } from '../../store/sessionSlice';
+import { deleteRow } from '../../sync/outbox/outboxWrites';
+import { applyPendingMutations } from '../../sync/outbox/pendingMutations';
+import { discardUploads } from '../../sync/stories/storyWrites';
+import { getLoadState } from '../sync/useAccountQuery';
+import { useOutboxEntries } from '../sync/useCollection';
+import { useAlbumUploads } from './useAlbumUploads';
+
+function mergeItems(pages, uploads) {
+  const serverItems = pages.flatMap((page) => page.items);
+  const serverIds = new Set(serverItems.map(({ id }) => id));
+  return [...serverItems, ...uploads.filter(({ id }) => !serverIds.has(id))];
+}
+
+/**
+ * Returns the loaded pages of an album's items, followed by this device's uploads to it.
+ * removeMediaItem(id) hides the item at once. If the server refuses, the item returns with
+ * `syncError` (for `media_in_use`, with details.storyTitle) and useFailedWrites('mediaItems') lists it.
+ */
+export function useAlbumMedia(albumId) {
+  const runtime = useDataRuntime();
+  const canFetch = useSelector(
+    (state) =>
+      Boolean(albumId) &&
+      selectIsSignedIn(state) &&
+      !selectUncreatedRowIds(state).includes(albumId),
+  );
+  const query = useInfiniteQuery({
+    ...buildAlbumMediaQuery(runtime.client, albumId),
+    enabled: canFetch,
+  });
+  const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
+  const { uploads } = useAlbumUploads(albumId);
+  const removals = useOutboxEntries(MEDIA_ITEMS);
+  const items = useMemo(
+    () => applyPendingMutations(mergeItems(data?.pages ?? [], uploads), removals),
+    [data, uploads, removals],
+  );
+
+  const removeMediaItem = useCallback(
+    async (mediaItemId) => {
+      // A queued item is deleted too, because its upload can have arrived with the response lost.
+      await deleteRow(runtime, MEDIA_ITEMS, mediaItemId);
+      await discardUploads(runtime, [mediaItemId]);
+    },
+    [runtime],
+  );
+
+  const loadNextPage = useCallback(() => {
+    if (hasNextPage && !isFetchingNextPage) fetchNextPage();
+  }, [hasNextPage, isFetchingNextPage, fetchNextPage]);
+
+  return {
+    items,
+    hasNextPage,
+    isLoadingNextPage: isFetchingNextPage,
+    nextPageError: query.isFetchNextPageError ? query.error : null,
+    loadNextPage,
+    removeMediaItem,
+    ...getLoadState(query, items.length > 0 || !canFetch ? items : data),
+  };
+}

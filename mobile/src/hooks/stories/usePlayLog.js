@@ -1,0 +1,24 @@
+import { useCallback } from 'react';
+import { useStore } from 'react-redux';
+import { PLAY_LOGS } from '../../api/stories';
+import { selectClockOffsetMs } from '../../store/sessionSlice';
+import { useResourceWrites } from '../sync/useCollection';
+
+/**
+ * Returns logPlay({storyId, startedAtMs, secondsWatched, trigger}), which queues one play log.
+ * startedAtMs is a value of Date.now(), and is corrected here for a wrong device clock.
+ */
+export function usePlayLog() {
+  const store = useStore();
+  const { saveRow } = useResourceWrites(PLAY_LOGS);
+
+  const logPlay = useCallback(
+    ({ storyId, startedAtMs, secondsWatched, trigger }) => {
+      const startedAt = new Date(startedAtMs + selectClockOffsetMs(store.getState())).toISOString();
+      return saveRow({ storyId, startedAt, secondsWatched: Math.round(secondsWatched), trigger });
+    },
+    [store, saveRow],
+  );
+
+  return { logPlay };
+}

@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { useDataRuntime } from '../../context/SessionContext';
+import { importMediaFile } from '../../sync/media/uploadWrites';
+import { deleteStory, discardUploads, retryStory, saveStory } from '../../sync/stories/storyWrites';
+
+/** Returns the story writes, which storyWrites.js documents. All of them work offline. */
+export function useStoryActions() {
+  const runtime = useDataRuntime();
+
+  return useMemo(
+    () => ({
+      saveStory: (draft, options) => saveStory(runtime, draft, options),
+      deleteStory: (storyId) => deleteStory(runtime, storyId),
+      retryStory: (storyId) => retryStory(runtime, storyId),
+      /** Sends an element of useStories() without its failedUploads. */
+      discardFailedUploads: (story) =>
+        discardUploads(
+          runtime,
+          story.failedUploads.map(({ id }) => id),
+        ),
+      /** Turns the result of audioRecorder.stopRecording into a draft's durable `recording`. */
+      storeRecording: (recordedFile) =>
+        importMediaFile(runtime, { ...recordedFile, kind: 'audio' }),
+    }),
+    [runtime],
+  );
+}
