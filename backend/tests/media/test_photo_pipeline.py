@@ -1,0 +1,204 @@
+import struct
+from datetime import datetime
+
+import pytest
+from PIL import Image, ImageColor
+
+from app.services.media.errors import MediaCorruptError, TooManyPixelsError
+from app.services.media.pipelines.photo import create_photo_renditions
+from app.services.media.pipelines.signatures import has_photo_signature
+from tests.media.media_files import (
+    RED,
+    build_display_p3_profile,
+    build_exif,
+    create_marked_image,
+    encode_photo,
+    find_red_quadrant,
+)
+
+PHOTO_FORMATS = ["JPEG", "HEIF", "PNG", "WEBP", "AVIF", "TIFF", "GIF"]
+
+
+@pytest.fixture
+def render_photo(tmp_path):
+    def render_content(content):
+        (tmp_path / "original").write_bytes(content)
+        return create_photo_renditions(tmp_path / "original", tmp_path)
+
+    return render_content
+
+
+@pytest.fixture
+def read_rendition(tmp_path):
+    def read_file(file_name="display.jpg"):
+        with Image.open(tmp_path / file_name) as image:
+            return image.copy()
+
+    return read_file
+
+
+@pytest.mark.parametrize("image_format", PHOTO_FORMATS)
+def test_listed_format_is_recognized_and_rendered(render_photo, read_rendition, image_format):
+    content = encode_photo(image_format=image_format)
+
+    render_photo(content)
+
+    assert has_photo_signature(content)
+    assert find_red_quadrant(read_rendition()) == "top-left"
+
+
+@pytest.mark.parametrize("image_format", ["BMP", "EPS", "PDF", "ICO"])
+def test_unlisted_format_is_not_recognized(image_format):
+    assert not has_photo_signature(encode_photo(image_format=image_format))
+
+
+def test_mpo_renders_its_primary_image(render_photo, read_rendition):
+    gain_map = Image.new("RGB", (16, 12))
+
+    render_photo(encode_photo(image_format="MPO", save_all=True, append_images=[gain_map]))
+
+    assert read_rendition().size == (64, 48)
+
+
+@pytest.mark.parametrize(
+    ("orientation", "expected_size", "expected_quadrant"),
+    [
+        (1, (64, 48), "top-left"),
+        (2, (64, 48), "top-right"),
+        (3, (64, 48), "bottom-right"),
+        (4, (64, 48), "bottom-left"),
+        (5, (48, 64), "top-left"),
+        (6, (48, 64), "top-right"),
+        (7, (48, 64), "bottom-right"),
+        (8, (48, 64), "bottom-left"),
+    ],
+)
+@pytest.mark.parametrize("image_format", ["JPEG", "HEIF", "PNG", "WEBP", "AVIF", "TIFF"])
+def test_orientation_is_applied_once(
+    render_photo, read_rendition, image_format, orientation, expected_size, expected_quadrant
+):
+    properties = render_photo(encode_photo(image_format=image_format, exif=build_exif(orientation)))
+
+    assert (properties.width, properties.height) == read_rendition().size == expected_size
+    assert find_red_quadrant(read_rendition()) == expected_quadrant
+
+
+@pytest.mark.parametrize(
+    ("size", "expected_display_size", "expected_thumbnail_size"),
+    [
+        ((4000, 16000), (480, 1920), (120, 480)),
+        ((3000, 4000), (1440, 1920), (360, 480)),
+        ((8000, 1), (1920, 1), (480, 1)),
+        ((300, 200), (300, 200), (300, 200)),
+    ],
+)
+def test_renditions_are_bounded_and_neither_cropped_nor_enlarged(
+    render_photo, read_rendition, size, expected_display_size, expected_thumbnail_size
+):
+    properties = render_photo(encode_photo(Image.new("L", size)))
+
+    assert (properties.width, properties.height) == size
+    assert read_rendition().size == expected_display_size
+    assert read_rendition("thumbnail.jpg").size == expected_thumbnail_size
+
+
+@pytest.mark.parametrize("file_name", ["display.jpg", "thumbnail.jpg"])
+def test_rendition_has_no_metadata(render_photo, read_rendition, file_name):
+    metadata = {"comment": "home", "xmp": b"<x/>", "icc_profile": build_display_p3_profile()}
+
+    render_photo(encode_photo(exif=build_exif(), **metadata))
+
+    assert [key for key in read_rendition(file_name).info if not key.startswith("jfif")] == []
+
+
+@pytest.mark.parametrize(
+    ("mode", "color", "image_format", "expected_color"),
+    [
+        ("RGBA", (0, 0, 0, 0), "PNG", (255, 255, 255)),
+        ("LA", (0, 128), "PNG", (127, 127, 127)),
+        ("I;16", 0x8000, "PNG", (128, 128, 128)),
+        ("I;16B", 0x4040, "TIFF", (64, 64, 64)),
+        ("F", 0.5, "TIFF", (128, 128, 128)),
+        ("1", 1, "TIFF", (255, 255, 255)),
+        ("CMYK", (0, 255, 255, 0), "JPEG", (255, 0, 0)),
+    ],
+)
+def test_mode_becomes_opaque_8_bit_rgb(
+    render_photo, read_rendition, mode, color, image_format, expected_color
+):
+    render_photo(encode_photo(Image.new(mode, (8, 8), color), image_format))
+
+    assert read_rendition().getpixel((4, 4)) == pytest.approx(expected_color, abs=3)
+
+
+def test_transparent_palette_entry_becomes_white(render_photo, read_rendition):
+    render_photo(encode_photo(Image.new("P", (8, 8), RED), "PNG", transparency=0))
+
+    assert read_rendition().getpixel((4, 4)) == (255, 255, 255)
+
+
+def test_display_p3_is_converted_to_srgb(render_photo, read_rendition):
+    image = Image.new("RGB", (8, 8), (200, 100, 50))
+
+    render_photo(encode_photo(image, icc_profile=build_display_p3_profile()))
+
+    assert read_rendition().getpixel((4, 4)) == pytest.approx((215, 93, 31), abs=4)
+
+
+@pytest.mark.filterwarnings("ignore:Corrupt EXIF")
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.parametrize(
+    "metadata",
+    [
+        {"icc_profile": b"damaged"},
+        {"exif": b"Exif\0\0damaged"},
+        {"exif": b"Exif\0\0II*\0\xff\xff\0\0"},
+    ],
+)
+def test_damaged_metadata_is_ignored(render_photo, read_rendition, image_format, metadata):
+    render_photo(encode_photo(image_format=image_format, **metadata))
+
+    assert read_rendition().getpixel((4, 4)) == pytest.approx(RED, abs=5)
+
+
+@pytest.mark.parametrize(
+    ("capture_time", "expected_taken_at"),
+    [
+        (None, None),
+        ("0000:00:00 00:00:00", None),
+        ("    :  :     :  :  ", None),
+        ("2021:02:30 10:00:00", None),
+        ("1962:06:09 14:30:00", datetime(1962, 6, 9, 14, 30)),
+        ("2021-03-04 05:06:07\0", datetime(2021, 3, 4, 5, 6, 7)),
+    ],
+)
+@pytest.mark.parametrize("image_format", ["JPEG", "TIFF"])
+def test_taken_at_is_the_exif_capture_time(
+    render_photo, image_format, capture_time, expected_taken_at
+):
+    content = encode_photo(image_format=image_format, exif=build_exif(capture_time=capture_time))
+
+    assert render_photo(content).taken_at == expected_taken_at
+
+
+def test_placeholder_color_is_the_mean_color(render_photo):
+    properties = render_photo(encode_photo(create_marked_image(), "PNG"))
+
+    assert ImageColor.getrgb(properties.placeholder_color) == pytest.approx((72, 30, 158), abs=1)
+
+
+@pytest.mark.parametrize("image_format", PHOTO_FORMATS)
+def test_truncated_file_is_refused(render_photo, image_format):
+    content = encode_photo(Image.effect_noise((128, 128), 64).convert("RGB"), image_format)
+
+    with pytest.raises(MediaCorruptError):
+        render_photo(content[: len(content) * 2 // 3])
+
+
+def test_pixel_limit_is_checked_from_the_header(render_photo):
+    content = bytearray(encode_photo())
+    start_of_frame_offset = content.index(b"\xff\xc0")
+    struct.pack_into(">2H", content, start_of_frame_offset + 5, 15_000, 20_000)
+
+    with pytest.raises(TooManyPixelsError, match="300000000"):
+        render_photo(content)
