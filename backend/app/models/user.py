@@ -54,5 +54,8 @@ class User(Base):
     group_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("groups.id", ondelete="SET NULL", use_alter=True), index=True
     )
+    photo_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("media_items.id", ondelete="SET NULL", use_alter=True), index=True
+    )
     is_paired: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

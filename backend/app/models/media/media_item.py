@@ -1,0 +1,62 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.clock import get_current_time
+from app.models.base import GroupContent, WallClockColumn
+
+
+class MediaKind(StrEnum):
+    PHOTO = auto()
+    VIDEO = auto()
+    AUDIO = auto()
+
+
+class UploadState(StrEnum):
+    """Only a video is ever UPLOADING, while it converts, or FAILED."""
+
+    UPLOADING = auto()
+    DONE = auto()
+    FAILED = auto()
+
+
+class MediaItem(GroupContent):
+    """An uploaded file. album_id is null for a recording or a profile photo."""
+
+    __tablename__ = "media_items"
+    __table_args__ = (
+        Index(None, "album_id", "sequence_number"),
+        Index(None, "created_at", postgresql_where=text("upload_state = 'uploading'")),
+    )
+    resource_names = ("albums", "albumMedia")
+
+    # The upload order.
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+    album_id: Mapped[UUID | None] = mapped_column(ForeignKey("albums.id", ondelete="CASCADE"))
+    uploader_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    kind: Mapped[MediaKind]
+    # Names the item's directory. Each upload attempt has its own, so parallel ones never collide.
+    storage_key: Mapped[str] = mapped_column(unique=True)
+    # The original and its renditions together, as counted against the group's quota.
+    stored_byte_size: Mapped[int] = mapped_column(BigInteger)
+
+    width: Mapped[int | None]
+    height: Mapped[int | None]
+    taken_at: Mapped[WallClockColumn | None]
+    duration_ms: Mapped[int | None]
+    display_byte_size: Mapped[int | None]
+    placeholder_color: Mapped[str | None]
+
+    upload_state: Mapped[UploadState]
+    failure_code: Mapped[str | None]
+    conversion_attempt_count: Mapped[int] = mapped_column(default=0)
+
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    unreferenced_since: Mapped[datetime | None]
+    # A deleted row stays as a tombstone, so that a replayed upload cannot restore it.
+    deleted_at: Mapped[datetime | None]

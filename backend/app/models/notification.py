@@ -1,0 +1,24 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.clock import get_current_time
+from app.models.base import GroupScoped
+
+
+class Notification(GroupScoped):
+    """title and body are in the language that the recipient had when it was sent."""
+
+    __tablename__ = "notifications"
+    __table_args__ = (Index(None, "user_id", "sequence_number"),)
+
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    title: Mapped[str]
+    body: Mapped[str]
+    story_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("stories.id", ondelete="SET NULL"), index=True
+    )
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)

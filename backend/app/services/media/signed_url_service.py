@@ -1,0 +1,83 @@
+"""Signs and verifies rendition URLs, and builds the responses that carry them."""
+
+import hashlib
+import hmac
+from uuid import UUID
+
+from itsdangerous import Signer
+
+from app.clock import get_current_time
+from app.config import Settings
+from app.errors import ForbiddenError
+from app.models.media.media_item import MediaItem, MediaKind, UploadState
+from app.schemas.media.media_item import ImageRead, MediaItemRead
+from app.services.media.pipelines.renditions import (
+    AUDIO_FILE_NAME,
+    PHOTO_FILE_NAME,
+    POSTER_FILE_NAME,
+    THUMBNAIL_FILE_NAME,
+    VIDEO_FILE_NAME,
+)
+
+URL_LIFETIME_SEC = 24 * 3600
+# A URL stays the same for this long, so that clients can cache it.
+EXPIRY_ROUNDING_SEC = 3600
+
+FILE_NAMES_BY_KIND = {
+    MediaKind.PHOTO: {"display_url": PHOTO_FILE_NAME, "thumbnail_url": THUMBNAIL_FILE_NAME},
+    MediaKind.VIDEO: {
+        "display_url": VIDEO_FILE_NAME,
+        "thumbnail_url": THUMBNAIL_FILE_NAME,
+        "poster_url": POSTER_FILE_NAME,
+    },
+    MediaKind.AUDIO: {"display_url": AUDIO_FILE_NAME},
+}
+
+
+def build_media_item_read(settings: Settings, item: MediaItem) -> MediaItemRead:
+    item_read = MediaItemRead.model_validate(item)
+    if item.upload_state is UploadState.DONE:
+        for field_name, file_name in FILE_NAMES_BY_KIND[item.kind].items():
+            setattr(item_read, field_name, build_signed_url(settings, item.id, file_name))
+    return item_read
+
+
+def build_optional_item_read(settings: Settings, item: MediaItem | None) -> MediaItemRead | None:
+    return None if item is None else build_media_item_read(settings, item)
+
+
+def build_image_read(settings: Settings, photo_id: UUID) -> ImageRead:
+    return ImageRead(
+        id=photo_id,
+        display_url=build_signed_url(settings, photo_id, PHOTO_FILE_NAME),
+        thumbnail_url=build_signed_url(settings, photo_id, THUMBNAIL_FILE_NAME),
+    )
+
+
+def build_signed_url(settings: Settings, media_id: UUID, file_name: str) -> str:
+    timestamp = int(get_current_time().timestamp())
+    expires = timestamp - timestamp % EXPIRY_ROUNDING_SEC + URL_LIFETIME_SEC
+    signed_path = _build_signed_path(media_id, file_name, expires)
+    signature = _build_signer(settings).get_signature(signed_path).decode()
+    return f"{settings.public_url}{signed_path}&signature={signature}"
+
+
+def verify_signed_url(
+    settings: Settings, media_id: UUID, file_name: str, expires: int, signature: str
+) -> None:
+    signed_path = _build_signed_path(media_id, file_name, expires)
+    expected_signature = _build_signer(settings).get_signature(signed_path)
+    # Signer.verify_signature decodes base64 leniently, so it accepts some altered signatures.
+    if not hmac.compare_digest(signature.encode(), expected_signature):
+        raise ForbiddenError("invalid_signature", "signature does not match the URL")
+    if expires < get_current_time().timestamp():
+        raise ForbiddenError("url_expired", f"the URL expired; renew it with GET /media/{media_id}")
+
+
+def _build_signed_path(media_id: UUID, file_name: str, expires: int) -> str:
+    return f"/media/{media_id}/{file_name}?expires={expires}"
+
+
+def _build_signer(settings: Settings) -> Signer:
+    secret_key = settings.secret_key.get_secret_value()
+    return Signer(secret_key, salt="media-url", digest_method=hashlib.sha256)
