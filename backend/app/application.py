@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from app.config import Settings
 from app.discovery import import_submodules
 from app.gateways import Gateways
+from app.log_redaction import install_log_redaction
 from app.routes.body_limit import BodyLimitMiddleware
 from app.routes.error_handlers import register_error_handlers
 from app.runtime import Runtime
@@ -41,6 +42,7 @@ def build_http_api() -> FastAPI:
 
 
 def build_app(settings: Settings, gateways: Gateways) -> FastAPI:
+    install_log_redaction()
     runtime = Runtime(settings, gateways)
     socket_dispatcher = SocketDispatcher(runtime)
     for module in import_submodules("app.sockets", "_handlers"):

@@ -1,13 +1,21 @@
-from sqlalchemy import func, make_url, select
+import asyncpg
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 CONNECT_TIMEOUT_SEC = 5
 
 
 def build_engine(database_url: str) -> AsyncEngine:
+    async def open_connection() -> asyncpg.Connection:
+        # asyncpg parses the URL itself, so libpq parameters such as sslmode work.
+        try:
+            return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SEC)
+        except (OSError, asyncpg.PostgresError) as error:
+            raise ConnectionError(f"cannot connect to PostgreSQL: {error!r}") from error
+
     return create_async_engine(
-        make_url(database_url).set(drivername="postgresql+asyncpg"),
-        connect_args={"timeout": CONNECT_TIMEOUT_SEC},
+        "postgresql+asyncpg://",
+        async_creator=open_connection,
         # Keeps users' text and code hashes out of logged exceptions.
         hide_parameters=True,
         pool_pre_ping=True,

@@ -1,20 +1,13 @@
 """Errors that reach a client as {code, detail}. The app translates code; detail is for logs."""
 
-import socket
 from typing import ClassVar
 
-import asyncpg
 import redis
 from sqlalchemy import exc as sqlalchemy_errors
 from starlette.exceptions import HTTPException
 
 CONNECTION_ERRORS = (
     ConnectionError,
-    TimeoutError,
-    socket.gaierror,
-    asyncpg.OperatorInterventionError,
-    asyncpg.PostgresConnectionError,
-    asyncpg.TooManyConnectionsError,
     redis.ConnectionError,
     redis.TimeoutError,
     sqlalchemy_errors.OperationalError,

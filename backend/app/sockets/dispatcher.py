@@ -14,7 +14,7 @@ from app.services.accounts.session_service import load_identity
 from app.services.accounts.socket_registry_service import register_socket, unregister_socket
 from app.services.accounts.token_service import decode_token
 from app.sockets.router import ConnectionCallback, EventRoute, SocketConnection, SocketRouter
-from app.unit_of_work import get_user_room, open_unit_of_work
+from app.unit_of_work import UnitOfWork, get_user_room, open_unit_of_work
 
 logger = logging.getLogger(__name__)
 
@@ -28,12 +28,16 @@ def convert_handler_error(event_name: str, error: Exception) -> ApiError:
     return convert_unexpected_error(error)
 
 
+async def unregister_connection(unit_of_work: UnitOfWork, connection: SocketConnection) -> None:
+    await unregister_socket(unit_of_work.runtime, connection.session_id, connection.socket_id)
+
+
 class SocketDispatcher:
     def __init__(self, runtime: Runtime) -> None:
         self._runtime = runtime
         self._server = runtime.socket_server
         self._connect_callbacks: list[ConnectionCallback] = []
-        self._disconnect_callbacks: list[ConnectionCallback] = []
+        self._disconnect_callbacks: list[ConnectionCallback] = [unregister_connection]
         self._server.on("connect", self._handle_connect)
         self._server.on("disconnect", self._handle_disconnect)
 
@@ -70,7 +74,6 @@ class SocketDispatcher:
     async def _handle_disconnect(self, socket_id: str, _reason: str) -> None:
         connection = await self._get_connection(socket_id)
         await self._run_callbacks(self._disconnect_callbacks, connection)
-        await unregister_socket(self._runtime, connection.session_id, socket_id)
 
     async def _handle_event(self, route: EventRoute, socket_id: str, *arguments: object) -> object:
         try:

@@ -13,8 +13,13 @@ class SmtpSink:
     def __init__(self):
         self.url = None
         self.messages = []
+        self.recipient_reply = "250 OK"
 
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's hook name)
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        envelope.rcpt_tos.append(address)
+        return self.recipient_reply
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802
         self.messages.append(
             email.message_from_bytes(envelope.content, policy=email.policy.default)
         )

@@ -47,15 +47,19 @@ async def revoke_session(unit_of_work: UnitOfWork, session_id: UUID) -> None:
     await _revoke_sessions(unit_of_work, DeviceSession.id == session_id)
 
 
-async def revoke_user_sessions(unit_of_work: UnitOfWork, user_id: UUID) -> None:
-    """End HTTP and socket access on every device of user_id."""
-    await _revoke_sessions(unit_of_work, DeviceSession.user_id == user_id)
+async def revoke_user_sessions(
+    unit_of_work: UnitOfWork, user_id: UUID, except_session_id: UUID | None = None
+) -> None:
+    """End HTTP and socket access for the sessions of user_id."""
+    await _revoke_sessions(
+        unit_of_work, DeviceSession.user_id == user_id, DeviceSession.id != except_session_id
+    )
 
 
-async def _revoke_sessions(unit_of_work: UnitOfWork, condition: ColumnElement[bool]) -> None:
+async def _revoke_sessions(unit_of_work: UnitOfWork, *conditions: ColumnElement[bool]) -> None:
     session_ids = await unit_of_work.session.scalars(
         update(DeviceSession)
-        .where(condition, DeviceSession.revoked_at.is_(None))
+        .where(*conditions, DeviceSession.revoked_at.is_(None))
         .values(revoked_at=get_current_time())
         .returning(DeviceSession.id)
     )

@@ -8,8 +8,9 @@ from app.services.accounts.token_service import TOKEN_LIFETIME
 
 async def register_socket(runtime: Runtime, session_id: UUID, socket_id: str) -> None:
     key = _build_key(runtime, session_id)
+    await runtime.redis.sadd(key, socket_id)
     # The expiry removes the ids that a killed process could not unregister.
-    await runtime.redis.pipeline().sadd(key, socket_id).expire(key, TOKEN_LIFETIME).execute()
+    await runtime.redis.expire(key, TOKEN_LIFETIME)
 
 
 async def unregister_socket(runtime: Runtime, session_id: UUID, socket_id: str) -> None:

@@ -1,0 +1,21 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import Field
+
+from app.models.group import Plan, PlanStatus
+from app.schemas.accounts.user import UserRead
+from app.schemas.base import ApiModel
+
+
+class GroupRead(ApiModel):
+    id: UUID
+    owner_id: UUID
+    senior_user_id: UUID | None
+    plan: Plan
+    plan_status: PlanStatus
+    plan_expires_at: datetime | None
+    phone_number: str | None
+    country: str
+    time_zone: str
+    members: list[UserRead] = Field(default_factory=list)

@@ -1,0 +1,27 @@
+"""Builds the responses that describe users and groups."""
+
+from app.models.user import Role, User
+from app.schemas.accounts.auth import SessionRead
+from app.schemas.accounts.group import GroupRead
+from app.schemas.accounts.user import UserRead
+from app.services.accounts.access_service import Member
+from app.services.accounts.group_service import list_members
+from app.unit_of_work import UnitOfWork
+
+
+def build_user_read(unit_of_work: UnitOfWork, user: User) -> UserRead:
+    return UserRead.model_validate(user)
+
+
+def build_session_read(unit_of_work: UnitOfWork, user: User, token: str) -> SessionRead:
+    return SessionRead(token=token, user=build_user_read(unit_of_work, user))
+
+
+async def build_group_read(unit_of_work: UnitOfWork, reader: Member) -> GroupRead:
+    group_read = GroupRead.model_validate(reader.group)
+    for user in await list_members(unit_of_work, reader.group.id):
+        user_read = build_user_read(unit_of_work, user)
+        if reader.user.role is Role.SENIOR:
+            user_read.email = None
+        group_read.members.append(user_read)
+    return group_read

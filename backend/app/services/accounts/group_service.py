@@ -1,0 +1,114 @@
+"""Group membership. An enrolled user is in exactly one group."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select, update
+
+from app.errors import NotFoundError, UnprocessableError
+from app.models.base import Base, GroupContent
+from app.models.group import Group
+from app.models.user import Role, User
+from app.services.accounts.access_service import forbid_paired_device
+from app.services.accounts.session_service import revoke_user_sessions
+from app.unit_of_work import UnitOfWork
+
+
+async def lock_group(unit_of_work: UnitOfWork, group_id: UUID) -> Group:
+    """Reload the group, and block membership changes and new rows in it until the commit."""
+    await unit_of_work.session.flush()
+    group = await unit_of_work.session.get(
+        Group, group_id, populate_existing=True, with_for_update=True
+    )
+    if group is None:
+        raise NotFoundError(Group.__name__, group_id)
+    return group
+
+
+async def list_members(unit_of_work: UnitOfWork, group_id: UUID) -> Sequence[User]:
+    query = select(User).where(User.group_id == group_id).order_by(User.created_at, User.id)
+    return (await unit_of_work.session.scalars(query)).all()
+
+
+async def create_group(
+    unit_of_work: UnitOfWork, owner: User, time_zone: str, country: str
+) -> Group:
+    group = Group(
+        owner_id=owner.id,
+        senior_user_id=owner.id if owner.role is Role.SENIOR else None,
+        time_zone=time_zone,
+        country=country,
+    )
+    unit_of_work.session.add(group)
+    await unit_of_work.session.flush()
+    owner.group_id = group.id
+    unit_of_work.emit_resource_changed(group.id, "me", "group")
+    return group
+
+
+async def join_group(unit_of_work: UnitOfWork, group: Group, user: User) -> None:
+    """Move user into group, which the caller has locked. A sole member takes the content along."""
+    if user.group_id == group.id:
+        return
+    forbid_paired_device(user)
+    if user.group_id is not None:
+        previous_group = await lock_group(unit_of_work, user.group_id)
+        if previous_group.owner_id == user.id:
+            await _merge_group(unit_of_work, previous_group, group)
+        else:
+            _detach_member(unit_of_work, previous_group, user)
+    user.group_id = group.id
+    unit_of_work.emit_resource_changed(group.id, "me", "group")
+
+
+async def leave_group(unit_of_work: UnitOfWork, group: Group, user: User) -> None:
+    """Move user, who is not the owner, out of group and into a new, empty one."""
+    _detach_member(unit_of_work, group, user)
+    # A user with no email cannot sign in again; the row stays only for the group's history.
+    if user.email is not None:
+        await create_group(unit_of_work, user, group.time_zone, group.country)
+
+
+async def remove_member(unit_of_work: UnitOfWork, group: Group, user: User) -> None:
+    await revoke_user_sessions(unit_of_work, user.id)
+    await leave_group(unit_of_work, group, user)
+
+
+async def move_group_content(
+    unit_of_work: UnitOfWork, source_group_id: UUID, target_group_id: UUID
+) -> None:
+    """Reassign the rows of every model that derives from GroupContent."""
+    for mapper in Base.registry.mappers:
+        model = mapper.class_
+        if not issubclass(model, GroupContent):
+            continue
+        moved_row_id = await unit_of_work.session.scalar(
+            update(model)
+            .where(model.group_id == source_group_id)
+            .values(group_id=target_group_id)
+            .returning(model.id)
+        )
+        if moved_row_id is not None:
+            unit_of_work.emit_resource_changed(target_group_id, *model.resource_names)
+
+
+async def _merge_group(unit_of_work: UnitOfWork, source_group: Group, target_group: Group) -> None:
+    member_count = len(await list_members(unit_of_work, source_group.id))
+    if member_count > 1:
+        raise UnprocessableError(
+            "ownership_transfer_required",
+            f"the owner cannot leave a group whose member_count is {member_count}",
+        )
+    await move_group_content(unit_of_work, source_group.id, target_group.id)
+    if source_group.has_active_plan and not target_group.has_active_plan:
+        target_group.plan = source_group.plan
+        target_group.plan_expires_at = source_group.plan_expires_at
+    await unit_of_work.session.delete(source_group)
+
+
+def _detach_member(unit_of_work: UnitOfWork, group: Group, user: User) -> None:
+    if group.senior_user_id == user.id:
+        group.senior_user_id = None
+    user.group_id = None
+    user.is_paired = False
+    unit_of_work.emit_resource_changed(group.id, "group")

@@ -1,0 +1,162 @@
+"""Pairing: the owner's code signs a device in as the group's senior."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from app.clock import get_current_time
+from app.errors import ForbiddenError, UnprocessableError
+from app.models.accounts.pairing_code import PairingCode
+from app.models.group import Group
+from app.models.user import Role, User
+from app.schemas.accounts.pairing import (
+    PairingCodeRead,
+    PairingCodeRequest,
+    PairingPreviewRead,
+    PairRequest,
+)
+from app.services.accounts.access_service import Member, require_owner
+from app.services.accounts.code_service import generate_alphanumeric_code, hash_code
+from app.services.accounts.group_service import join_group, lock_group, remove_member
+from app.services.accounts.profile_service import rename_user
+from app.services.accounts.session_service import revoke_user_sessions
+from app.services.rate_limit_service import RateLimit
+from app.unit_of_work import UnitOfWork
+
+CODE_LIFETIME = timedelta(minutes=30)
+# An expired code is kept for a while, so that its holder gets code_expired and not invalid_code.
+EXPIRED_CODE_RETENTION = timedelta(days=1)
+CODE_PURPOSE = "pairing"
+
+CODES_PER_GROUP = RateLimit("pairing-codes-per-group", "60/hour")
+FAILURES_PER_CLIENT = RateLimit("pairing-failures-per-client", "30/minute")
+
+
+async def create_pairing_code(
+    unit_of_work: UnitOfWork, member: Member, request: PairingCodeRequest
+) -> PairingCodeRead:
+    require_owner(member)
+    await CODES_PER_GROUP.count_attempt(unit_of_work, member.group.id)
+    code = generate_alphanumeric_code()
+    pairing_code = PairingCode(
+        group_id=member.group.id,
+        code_hash=hash_code(unit_of_work.settings, CODE_PURPOSE, code),
+        senior_name=request.display_name,
+        senior_language=request.language,
+        expires_at=get_current_time() + CODE_LIFETIME,
+    )
+    unit_of_work.session.add(pairing_code)
+    return PairingCodeRead(code=code, expires_at=pairing_code.expires_at)
+
+
+async def preview_pairing(
+    unit_of_work: UnitOfWork, code: str, client_address: str
+) -> PairingPreviewRead:
+    pairing_code = await _get_valid_code(unit_of_work, code, client_address)
+    owner_name = await unit_of_work.session.scalar(
+        select(User.display_name)
+        .join(Group, Group.owner_id == User.id)
+        .where(Group.id == pairing_code.group_id)
+    )
+    return PairingPreviewRead(owner_name=owner_name, senior_name=pairing_code.senior_name)
+
+
+async def pair_device(unit_of_work: UnitOfWork, request: PairRequest, client_address: str) -> User:
+    """Return the group's senior, who keeps the same user id when a device is replaced."""
+    pairing_code = await _get_valid_code(unit_of_work, request.code, client_address)
+    group = await _consume_code(unit_of_work, pairing_code)
+    senior = await _find_senior(unit_of_work, group)
+    if senior is None:
+        senior = User(group_id=group.id, role=Role.SENIOR, language=pairing_code.senior_language)
+        unit_of_work.session.add(senior)
+        await unit_of_work.session.flush()
+    await revoke_user_sessions(unit_of_work, senior.id)
+    await _assign_senior(unit_of_work, group, senior, pairing_code, request.time_zone)
+    return senior
+
+
+async def pair_signed_in_senior(
+    unit_of_work: UnitOfWork, member: Member, request: PairRequest, client_address: str
+) -> None:
+    """Make the caller the senior of the code's group, replacing any previous senior."""
+    user = member.user
+    if user.role is not Role.SENIOR:
+        raise ForbiddenError("senior_required", f"role is {user.role}; only a senior can be paired")
+    pairing_code = await _get_valid_code(unit_of_work, request.code, client_address)
+    group = await _consume_code(unit_of_work, pairing_code)
+    previous_senior = await _find_senior(unit_of_work, group)
+    if previous_senior is not None and previous_senior.id != user.id:
+        if previous_senior.id == group.owner_id:
+            raise UnprocessableError(
+                "ownership_transfer_required", "the group's senior owns it and cannot be replaced"
+            )
+        await remove_member(unit_of_work, group, previous_senior)
+    await join_group(unit_of_work, group, user)
+    await revoke_user_sessions(unit_of_work, user.id, except_session_id=member.session_id)
+    await _assign_senior(unit_of_work, group, user, pairing_code, request.time_zone)
+
+
+async def unpair_senior_device(unit_of_work: UnitOfWork, member: Member) -> None:
+    require_owner(member)
+    group = await lock_group(unit_of_work, member.group.id)
+    await _delete_group_codes(unit_of_work, group.id)
+    senior = await _find_senior(unit_of_work, group)
+    if senior is None or not senior.is_paired:
+        return
+    if senior.email is not None:
+        # Revoking is not enough, because this senior could sign in again by e-mail.
+        await remove_member(unit_of_work, group, senior)
+        return
+    senior.is_paired = False
+    await revoke_user_sessions(unit_of_work, senior.id)
+    unit_of_work.emit_resource_changed(group.id, "group")
+
+
+async def purge_pairing_codes(unit_of_work: UnitOfWork) -> None:
+    cutoff = get_current_time() - EXPIRED_CODE_RETENTION
+    await unit_of_work.session.execute(delete(PairingCode).where(PairingCode.expires_at < cutoff))
+
+
+async def _get_valid_code(unit_of_work: UnitOfWork, code: str, client_address: str) -> PairingCode:
+    await FAILURES_PER_CLIENT.require_remaining_attempt(unit_of_work, client_address)
+    code_hash = hash_code(unit_of_work.settings, CODE_PURPOSE, code)
+    query = select(PairingCode).where(PairingCode.code_hash == code_hash)
+    pairing_code = await unit_of_work.session.scalar(query)
+    if pairing_code is None:
+        await FAILURES_PER_CLIENT.count_attempt(unit_of_work, client_address)
+        raise UnprocessableError("invalid_code", "code does not match a pairing code")
+    if pairing_code.expires_at <= get_current_time():
+        raise UnprocessableError("code_expired", f"code is older than {CODE_LIFETIME}")
+    return pairing_code
+
+
+async def _consume_code(unit_of_work: UnitOfWork, pairing_code: PairingCode) -> Group:
+    """Lock the group and delete all its codes, so that an older one cannot displace the device."""
+    group = await lock_group(unit_of_work, pairing_code.group_id)
+    if pairing_code.id not in await _delete_group_codes(unit_of_work, group.id):
+        raise UnprocessableError("invalid_code", "code was used by a parallel request")
+    return group
+
+
+async def _delete_group_codes(unit_of_work: UnitOfWork, group_id: UUID) -> set[UUID]:
+    statement = delete(PairingCode).filter_by(group_id=group_id).returning(PairingCode.id)
+    return set(await unit_of_work.session.scalars(statement))
+
+
+async def _find_senior(unit_of_work: UnitOfWork, group: Group) -> User | None:
+    if group.senior_user_id is None:
+        return None
+    return await unit_of_work.session.get(User, group.senior_user_id)
+
+
+async def _assign_senior(
+    unit_of_work: UnitOfWork, group: Group, senior: User, pairing_code: PairingCode, time_zone: str
+) -> None:
+    rename_user(unit_of_work, senior, pairing_code.senior_name)
+    senior.language = pairing_code.senior_language
+    # A senior who owns the group has nobody else to unpair the device.
+    senior.is_paired = senior.id != group.owner_id
+    group.senior_user_id = senior.id
+    group.time_zone = time_zone
+    unit_of_work.emit_resource_changed(group.id, "me", "group")

@@ -1,0 +1,72 @@
+"""Renders templates/email/<language>/<template_name>.jinja as text and HTML, and sends it."""
+
+from collections.abc import Mapping
+from email.message import EmailMessage
+from email.utils import format_datetime, make_msgid, parseaddr
+from pathlib import Path
+from typing import TypedDict, Unpack
+
+from jinja2 import Environment, FileSystemLoader, StrictUndefined
+
+from app.clock import get_current_time
+from app.models.user import Language
+from app.unit_of_work import UnitOfWork
+
+TEMPLATE_DIRECTORY = Path(__file__).parents[1] / "templates" / "email"
+
+
+class EmailContent(TypedDict):
+    subject: str
+    text: str
+    html: str
+
+
+def build_template_environment(output_format: str) -> Environment:
+    """layout.jinja and parts.jinja resolve to the directory named output_format."""
+    return Environment(
+        loader=FileSystemLoader([TEMPLATE_DIRECTORY / output_format, TEMPLATE_DIRECTORY]),
+        autoescape=output_format == "html",
+        undefined=StrictUndefined,
+        lstrip_blocks=True,
+        trim_blocks=True,
+    )
+
+
+TEXT_ENVIRONMENT = build_template_environment("text")
+HTML_ENVIRONMENT = build_template_environment("html")
+
+
+def render_email(
+    template_name: str, language: Language, variables: Mapping[str, object]
+) -> EmailContent:
+    template_path = f"{language}/{template_name}.jinja"
+    context = {**variables, "language": language}
+    text_module = TEXT_ENVIRONMENT.get_template(template_path).make_module(context)
+    return EmailContent(
+        # A subject can include a user's text, and a header must not hold a line break.
+        subject=" ".join(vars(text_module)["subject"].splitlines()),
+        text=str(text_module),
+        html=HTML_ENVIRONMENT.get_template(template_path).render(context),
+    )
+
+
+async def send_email(
+    unit_of_work: UnitOfWork, recipient: str, **content: Unpack[EmailContent]
+) -> None:
+    """Send now, and raise 503 mail_unavailable when SMTP is down."""
+    sender = unit_of_work.settings.mail_from
+    message = EmailMessage()
+    message["From"] = sender
+    message["To"] = recipient
+    message["Subject"] = content["subject"]
+    message["Date"] = format_datetime(get_current_time())
+    message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
+    message["Auto-Submitted"] = "auto-generated"
+    message.set_content(content["text"], cte="quoted-printable")
+    message.add_alternative(content["html"], subtype="html", cte="quoted-printable")
+    await unit_of_work.gateways.mail.send_message(message)
+
+
+def enqueue_email(unit_of_work: UnitOfWork, recipient: str, content: EmailContent) -> None:
+    """Send from Celery after the commit, and retry while SMTP is down."""
+    unit_of_work.enqueue_task(send_email.__name__, recipient=recipient, **content)
