@@ -22,6 +22,7 @@ from app.unit_of_work import open_unit_of_work
 from tests.support import databases
 from tests.support.factories import AccountFactory
 from tests.support.live_server import RecordingSocket, serve_app
+from tests.support.push_recorder import PushRecorder
 from tests.support.smtp_sink import SmtpSink, serve_smtp
 from tests.support.task_queue import TaskQueue
 
@@ -147,6 +148,13 @@ def fetch_rows(runtime):
 @pytest.fixture
 def task_queue(runtime):
     return TaskQueue(runtime)
+
+
+@pytest.fixture
+def push_recorder(gateways, monkeypatch):
+    recorder = PushRecorder()
+    monkeypatch.setattr(gateways, "push", recorder)
+    return recorder
 
 
 @pytest.fixture

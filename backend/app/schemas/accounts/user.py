@@ -4,6 +4,7 @@ from uuid import UUID
 from app.models.user import Language, Relationship, Role
 from app.schemas.base import ApiModel
 from app.schemas.fields import CountryCode, DisplayName, TimeZoneName
+from app.schemas.media.media_item import ImageRead
 
 
 class ProfileWrite(ApiModel):
@@ -24,6 +25,6 @@ class UserRead(ApiModel):
     role: Role | None
     group_id: UUID | None
     relationship: Relationship | None
-    photo: None = None
+    photo: ImageRead | None = None
     is_paired: bool
     created_at: datetime

@@ -6,11 +6,15 @@ from app.schemas.accounts.group import GroupRead
 from app.schemas.accounts.user import UserRead
 from app.services.accounts.access_service import Member
 from app.services.accounts.group_service import list_members
+from app.services.media.signed_url_service import build_image_read
 from app.unit_of_work import UnitOfWork
 
 
 def build_user_read(unit_of_work: UnitOfWork, user: User) -> UserRead:
-    return UserRead.model_validate(user)
+    user_read = UserRead.model_validate(user)
+    if user.photo_id is not None:
+        user_read.photo = build_image_read(unit_of_work.settings, user.photo_id)
+    return user_read
 
 
 def build_session_read(unit_of_work: UnitOfWork, user: User, token: str) -> SessionRead:

@@ -8,6 +8,7 @@ from sqlalchemy import select, update
 from app.errors import NotFoundError, UnprocessableError
 from app.models.base import Base, GroupContent
 from app.models.group import Group
+from app.models.media.media_item import MediaItem
 from app.models.user import Role, User
 from app.services.accounts.access_service import forbid_paired_device
 from app.services.accounts.session_service import revoke_user_sessions
@@ -41,8 +42,7 @@ async def create_group(
     )
     unit_of_work.session.add(group)
     await unit_of_work.session.flush()
-    owner.group_id = group.id
-    unit_of_work.emit_resource_changed(group.id, "me", "group")
+    await _attach_member(unit_of_work, group, owner)
     return group
 
 
@@ -57,8 +57,7 @@ async def join_group(unit_of_work: UnitOfWork, group: Group, user: User) -> None
             await _merge_group(unit_of_work, previous_group, group)
         else:
             _detach_member(unit_of_work, previous_group, user)
-    user.group_id = group.id
-    unit_of_work.emit_resource_changed(group.id, "me", "group")
+    await _attach_member(unit_of_work, group, user)
 
 
 async def leave_group(unit_of_work: UnitOfWork, group: Group, user: User) -> None:
@@ -104,6 +103,15 @@ async def _merge_group(unit_of_work: UnitOfWork, source_group: Group, target_gro
         target_group.plan = source_group.plan
         target_group.plan_expires_at = source_group.plan_expires_at
     await unit_of_work.session.delete(source_group)
+
+
+async def _attach_member(unit_of_work: UnitOfWork, group: Group, user: User) -> None:
+    user.group_id = group.id
+    if user.photo_id is not None:
+        await unit_of_work.session.execute(
+            update(MediaItem).where(MediaItem.id == user.photo_id).values(group_id=group.id)
+        )
+    unit_of_work.emit_resource_changed(group.id, "me", "group")
 
 
 def _detach_member(unit_of_work: UnitOfWork, group: Group, user: User) -> None:
