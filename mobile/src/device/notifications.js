@@ -1,5 +1,6 @@
 import { addWeeks, set, setDay } from 'date-fns';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { createTaskQueue } from './taskQueue';
 
 const CHANNEL_ID = 'default';
@@ -77,8 +78,10 @@ export function createNotifications() {
   return {
     /** Creates or renames the Android channel. `name` is shown in the system's settings. */
     async configureChannel(name) {
-      const importance = Notifications.AndroidImportance.HIGH;
-      await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance });
+      if (Platform.OS === 'android') {
+        const importance = Notifications.AndroidImportance.HIGH;
+        await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance });
+      }
     },
 
     /** @param {Content} content Shown at once, also in the foreground. */

@@ -1,0 +1,37 @@
+import './native';
+import { createAudioPlayerAdapter } from '../../src/device/audio/audioPlayer';
+
+const { AudioPlayer } = globalThis.expo.modules.ExpoAudio;
+
+jest.useFakeTimers();
+
+async function startPlayback() {
+  const audioPlayer = createAudioPlayerAdapter();
+  const outcome = audioPlayer.playAudio('file:///media/voice.m4a');
+  await jest.advanceTimersByTimeAsync(0);
+  return { audioPlayer, outcome, nativePlayer: AudioPlayer.lastInstance };
+}
+
+test('plays the file and keeps the audio session active for the next slide', async () => {
+  const { nativePlayer } = await startPlayback();
+  expect(nativePlayer.play).toHaveBeenCalled();
+  expect(nativePlayer.source).toEqual({ uri: 'file:///media/voice.m4a' });
+  expect(nativePlayer.keepAudioSessionActive).toBe(true);
+});
+
+test.each([
+  ['done', { didJustFinish: true, error: null }],
+  ['failed', { didJustFinish: false, error: 'Source error' }],
+])('resolves with %s and releases the player', async (expectedOutcome, status) => {
+  const { outcome, nativePlayer } = await startPlayback();
+  nativePlayer.emit('playbackStatusUpdate', status);
+  expect(await outcome).toBe(expectedOutcome);
+  expect(nativePlayer.isReleased).toBe(true);
+});
+
+test('stopAudio silences the player and resolves with stopped', async () => {
+  const { audioPlayer, outcome, nativePlayer } = await startPlayback();
+  await audioPlayer.stopAudio();
+  expect(await outcome).toBe('stopped');
+  expect(nativePlayer.pause).toHaveBeenCalled();
+});

@@ -1,0 +1,69 @@
+import './native';
+import { File, Paths } from 'expo-file-system';
+import { gallery } from '../../src/device/photos/gallery';
+
+const { library } = globalThis.expo.modules.ExpoMediaLibraryNext;
+
+function buildAsset(index, overrides) {
+  const metadata = { mediaType: 'image', width: 400, height: 300, duration: null };
+  return { id: `ph://${index}`, albumId: 'garden', ...metadata, ...overrides };
+}
+
+beforeEach(() => {
+  library.accessPrivileges = 'all';
+  library.albumTitles = { garden: 'Garden', music: 'Music' };
+  library.assets = [buildAsset(1), buildAsset(2, { albumId: 'music', mediaType: 'audio' })];
+});
+
+test('lists all photos first and omits albums without a photo or video', async () => {
+  expect(await gallery.listAlbums()).toEqual([
+    { externalRef: 'all', title: null, itemCount: null, coverUri: 'ph://1' },
+    { externalRef: 'garden', title: 'Garden', itemCount: null, coverUri: 'ph://1' },
+  ]);
+});
+
+test('lists only the selected photos under limited access', async () => {
+  library.accessPrivileges = 'limited';
+  expect(await gallery.listAlbums()).toMatchObject([{ title: null }]);
+});
+
+test('lists no album for an empty library', async () => {
+  library.assets = [];
+  expect(await gallery.listAlbums()).toEqual([]);
+});
+
+test('two full pages hold each item once and end without an empty page', async () => {
+  library.assets = Array.from({ length: 240 }, (_, index) => buildAsset(index));
+  const firstPage = await gallery.listItems('garden', null);
+  const lastPage = await gallery.listItems('garden', firstPage.nextCursor);
+  expect([...firstPage.items, ...lastPage.items].map((item) => item.externalRef)).toEqual(
+    library.assets.map((asset) => asset.id),
+  );
+  expect(lastPage.nextCursor).toBeNull();
+});
+
+test('a video item carries its duration', async () => {
+  library.assets = [buildAsset(1, { mediaType: 'video', duration: 2500 })];
+  const { items } = await gallery.listItems('all');
+  expect(items).toMatchObject([{ kind: 'video', durationMs: 2500 }]);
+});
+
+test('resolves the file of a video whose URI has a fragment', async () => {
+  const file = new File(Paths.cache, 'IMG_1.MOV');
+  file.write('video');
+  library.assets = [buildAsset(1, { uri: `${file.uri}#YnBsaXN0` })];
+  expect(await gallery.resolveItemFile({ externalRef: 'ph://1' })).toMatchObject({
+    uri: file.uri,
+    fileName: 'IMG_1.MOV',
+  });
+});
+
+test.each([
+  ['cannot be downloaded from iCloud', undefined],
+  ['has lost its file', 'file:///storage/deleted.jpg'],
+])('rejects with not_on_device when an item %s', async (_description, uri) => {
+  library.assets = [buildAsset(1, { uri })];
+  await expect(gallery.resolveItemFile({ externalRef: 'ph://1' })).rejects.toMatchObject({
+    code: 'not_on_device',
+  });
+});

@@ -1,0 +1,30 @@
+import './native';
+import { mediaPicker } from '../../src/device/photos/mediaPicker';
+
+const { launchImageLibraryAsync } = globalThis.expo.modules.ExponentImagePicker;
+
+beforeEach(() => {
+  launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+});
+
+test('resolves with an empty list when the user cancels', async () => {
+  expect(await mediaPicker.pickMedia({})).toEqual([]);
+});
+
+test('requests original files, also from iCloud', async () => {
+  await mediaPicker.pickMedia({ allowsMultiple: true, includesVideos: true });
+  expect(launchImageLibraryAsync.mock.calls[0][0]).toMatchObject({
+    mediaTypes: ['images', 'videos'],
+    quality: 1,
+    preferredAssetRepresentationMode: 'current',
+    shouldDownloadFromNetwork: true,
+  });
+});
+
+test('supplies a file name and a MIME type that the system omits', async () => {
+  const asset = { uri: 'file:///cache/a.mov', type: 'video', fileName: null, duration: 1500.4 };
+  launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [asset] });
+  expect(await mediaPicker.pickMedia({ includesVideos: true })).toMatchObject([
+    { fileName: 'a.mov', mimeType: 'application/octet-stream', kind: 'video', durationMs: 1500 },
+  ]);
+});

@@ -1,0 +1,70 @@
+class AudioPlayer extends globalThis.expo.SharedObject {
+  static lastInstance = null;
+  play = jest.fn();
+  pause = jest.fn();
+  remove = jest.fn();
+  isReleased = false;
+
+  constructor(source, updateInterval, keepAudioSessionActive) {
+    super();
+    Object.assign(this, { source, updateInterval, keepAudioSessionActive });
+    AudioPlayer.lastInstance = this;
+  }
+
+  release() {
+    this.isReleased = true;
+  }
+}
+
+class AudioRecorder {
+  static lastInstance = null;
+  uri = 'file:///cache/recording-1.m4a';
+  status = { durationMillis: 0 };
+  state = 'idle';
+
+  constructor(options) {
+    this.options = options;
+    AudioRecorder.lastInstance = this;
+  }
+
+  async prepareToRecordAsync() {
+    this.state = 'prepared';
+  }
+
+  record() {
+    this.state = 'recording';
+  }
+
+  async stop() {
+    this.status = { durationMillis: 0 };
+  }
+
+  getStatus() {
+    return this.status;
+  }
+
+  release() {
+    this.state = 'released';
+  }
+}
+
+export function buildAudioModules() {
+  return {
+    ExpoAudio: {
+      AudioPlayer,
+      AudioRecorder,
+      setAudioModeAsync: jest.fn(),
+      getRecordingPermissionsAsync: jest.fn(),
+      requestRecordingPermissionsAsync: jest.fn(),
+    },
+    ExpoSpeech: { speak: jest.fn(), stop: jest.fn() },
+    ExpoSpeechRecognition: {
+      start: jest.fn(),
+      abort: jest.fn(),
+      isRecognitionAvailable: () => true,
+      getSupportedLocales: jest.fn(async () => ({ installedLocales: [] })),
+      getPermissionsAsync: jest.fn(),
+      requestPermissionsAsync: jest.fn(),
+    },
+  };
+}

@@ -1,0 +1,44 @@
+function buildNotificationsEmitter() {
+  const state = { lastResponse: null };
+  return {
+    state,
+    getLastNotificationResponse: () => state.lastResponse,
+    clearLastNotificationResponse() {
+      state.lastResponse = null;
+    },
+  };
+}
+
+export function buildSystemModules() {
+  return {
+    ExpoBattery: {
+      getBatteryLevelAsync: jest.fn(async () => 0.5),
+      getBatteryStateAsync: jest.fn(async () => 1),
+    },
+    ExpoLinking: { getLinkingURL: () => null },
+    ExpoNotificationChannelGroupManager: {},
+    ExpoNotificationChannelManager: { setNotificationChannelAsync: jest.fn() },
+    ExpoNotificationPermissionsModule: {
+      getPermissionsAsync: jest.fn(),
+      requestPermissionsAsync: jest.fn(),
+    },
+    ExpoNotificationScheduler: {
+      scheduleNotificationAsync: jest.fn(),
+      cancelAllScheduledNotificationsAsync: jest.fn(),
+    },
+    ExpoNotificationsEmitter: buildNotificationsEmitter(),
+    ExpoNotificationsHandlerModule: { handleNotificationAsync: jest.fn() },
+    ExpoSecureStore: {
+      AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+      getValueWithKeyAsync: jest.fn(async () => null),
+      setValueWithKeyAsync: jest.fn(),
+      deleteValueWithKeyAsync: jest.fn(),
+    },
+    ExpoSplashScreen: { preventAutoHideAsync: jest.fn(), hide: jest.fn() },
+    ScreenPinning: {
+      isPinned: jest.fn(async () => false),
+      startPinning: jest.fn(),
+      stopPinning: jest.fn(),
+    },
+  };
+}

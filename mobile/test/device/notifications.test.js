@@ -1,0 +1,113 @@
+import './native';
+import { Platform } from 'react-native';
+import { createNotifications } from '../../src/device/notifications';
+
+const {
+  ExpoNotificationChannelManager: channelManager,
+  ExpoNotificationScheduler: scheduler,
+  ExpoNotificationsEmitter: emitter,
+  ExpoNotificationsHandlerModule: handler,
+} = globalThis.expo.modules;
+
+const WEDNESDAY_NOON_MS = new Date(2027, 0, 13, 12).getTime();
+const HOUR_MS = 60 * 60 * 1000;
+const CONTENT = { title: 'Veranda', body: 'Watch a story now?', data: { storyId: 'story-1' } };
+const TAP_RESPONSE = { notification: { request: { content: CONTENT } } };
+const notifications = createNotifications();
+
+jest.useFakeTimers({ now: WEDNESDAY_NOON_MS });
+
+const buildDateTrigger = (hourOffset) => ({
+  type: 'date',
+  timestampMs: WEDNESDAY_NOON_MS + hourOffset * HOUR_MS,
+});
+
+async function scheduleTriggers(triggers) {
+  await notifications.replaceScheduledNotifications(
+    triggers.map((trigger) => ({ ...CONTENT, trigger })),
+  );
+  return scheduler.scheduleNotificationAsync.mock.calls.map(([, , trigger]) => trigger);
+}
+
+async function deliverInForeground() {
+  const [identifier, content] = scheduler.scheduleNotificationAsync.mock.lastCall;
+  handler.emit('onHandleNotification', {
+    id: identifier,
+    notification: { request: { identifier, content } },
+  });
+  await jest.advanceTimersByTimeAsync(0);
+  return handler.handleNotificationAsync.mock.lastCall[1];
+}
+
+test('names the channel on Android', async () => {
+  await notifications.configureChannel('Rappels');
+  const channels = channelManager.setNotificationChannelAsync.mock.calls;
+  expect(channels).toMatchObject(
+    Platform.select({ android: [['default', { name: 'Rappels' }]], ios: [] }),
+  );
+});
+
+test('converts weekday 0 to the weekday 1 that Expo uses for Sunday', async () => {
+  expect(await scheduleTriggers([{ type: 'weekly', weekday: 0, hour: 10, minute: 30 }])).toEqual([
+    { type: 'weekly', weekday: 1, hour: 10, minute: 30, channelId: 'default' },
+  ]);
+});
+
+test('skips a date in the past', async () => {
+  expect(await scheduleTriggers([buildDateTrigger(-1), buildDateTrigger(1)])).toMatchObject([
+    { type: 'date', timestamp: WEDNESDAY_NOON_MS + HOUR_MS },
+  ]);
+});
+
+test('keeps the 64 notifications that fire first', async () => {
+  const scheduledTriggers = await scheduleTriggers([
+    { type: 'weekly', weekday: 3, hour: 11, minute: 0 },
+    ...Array.from({ length: 70 }, (_, index) => buildDateTrigger(index + 1)),
+    { type: 'weekly', weekday: 3, hour: 15, minute: 0 },
+  ]);
+  expect(scheduledTriggers).toHaveLength(64);
+  expect(scheduledTriggers.filter(({ type }) => type === 'weekly')).toMatchObject([{ hour: 15 }]);
+});
+
+test('a concurrent replacement cancels what the earlier one scheduled', async () => {
+  await Promise.all([scheduleTriggers([buildDateTrigger(1)]), scheduleTriggers([])]);
+  expect(
+    scheduler.cancelAllScheduledNotificationsAsync.mock.invocationCallOrder[1],
+  ).toBeGreaterThan(scheduler.scheduleNotificationAsync.mock.invocationCallOrder[0]);
+});
+
+test('a failed replacement does not block the next', async () => {
+  scheduler.cancelAllScheduledNotificationsAsync.mockRejectedValueOnce(new Error('Unavailable'));
+  await expect(scheduleTriggers([])).rejects.toThrow('Unavailable');
+  expect(await scheduleTriggers([buildDateTrigger(1)])).toHaveLength(1);
+});
+
+test('shows an immediate notification in the foreground', async () => {
+  await notifications.presentNotification(CONTENT);
+  expect(await deliverInForeground()).toMatchObject({ shouldShowBanner: true });
+});
+
+test('hides a scheduled notification in the foreground', async () => {
+  await scheduleTriggers([buildDateTrigger(1)]);
+  expect(await deliverInForeground()).toMatchObject({
+    shouldShowBanner: false,
+    shouldPlaySound: false,
+  });
+});
+
+test('reports taps until the listener unsubscribes', () => {
+  const listener = jest.fn();
+  const unsubscribe = notifications.subscribeToTaps(listener);
+  emitter.emit('onDidReceiveNotificationResponse', TAP_RESPONSE);
+  unsubscribe();
+  emitter.emit('onDidReceiveNotificationResponse', TAP_RESPONSE);
+  expect(listener.mock.calls).toEqual([[CONTENT.data]]);
+});
+
+test('reports the cold-start tap once', () => {
+  emitter.state.lastResponse = TAP_RESPONSE;
+  const listener = jest.fn();
+  notifications.subscribeToTaps(listener)();
+  notifications.subscribeToTaps(listener)();
+  expect(listener.mock.calls).toEqual([[CONTENT.data]]);
+});
