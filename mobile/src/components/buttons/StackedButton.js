@@ -1,0 +1,56 @@
+import { StyleSheet } from 'react-native';
+import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
+import { radius, sizes, spacing } from '../../theme';
+import Icon from '../text/Icon';
+import ScaledText from '../text/ScaledText';
+import ButtonSurface, { BUTTON_VARIANTS } from './ButtonSurface';
+
+const SHAPES = {
+  regular: { minHeight: 92, borderRadius: radius.button, iconSize: 32, textVariant: 'body' },
+  answer: {
+    minHeight: sizes.answerButton + spacing.md,
+    borderRadius: radius.sheet,
+    iconSize: 48,
+    textVariant: 'title',
+  },
+};
+
+/** An icon above a word. Buttons in one row share its width equally. */
+export default function StackedButton({
+  label,
+  icon,
+  variant = 'tinted',
+  shape = 'regular',
+  style,
+  ...pressableProps
+}) {
+  const [{ width }, handleLayout] = useMeasuredSize();
+  const { minHeight, borderRadius, iconSize, textVariant } = SHAPES[shape];
+  const color = BUTTON_VARIANTS[variant].content;
+
+  return (
+    <ButtonSurface
+      label={label}
+      variant={variant}
+      borderRadius={borderRadius}
+      onLayout={handleLayout}
+      style={[styles.button, { minHeight }, style]}
+      {...pressableProps}
+    >
+      <Icon name={icon} size={iconSize} color={color} />
+      <ScaledText
+        variant={textVariant}
+        weight="semibold"
+        color={color}
+        align="center"
+        availableWidth={width - spacing.lg}
+      >
+        {label}
+      </ScaledText>
+    </ButtonSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '../../context/PaletteContext';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { radius, sizes, spacing } from '../../theme';
+import Button from '../buttons/Button';
+import FadeInView from '../surfaces/FadeInView';
+import IconText from '../text/IconText';
+
+// Clears the floating tab bar and a screen's footer button.
+const BOTTOM_OFFSET = 104;
+
+const TONE_ICONS = {
+  success: 'checkmark-circle',
+  info: 'information-circle',
+  danger: 'alert-circle',
+};
+
+/** The message that useSnackbar() shows. Without an action, touches pass through it. */
+export default function Snackbar({ message, tone = 'success', action, onDismiss }) {
+  const palette = usePalette();
+  const safeArea = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  useAnnouncement(message);
+  const bottom = Math.max(safeArea.bottom, keyboardHeight) + BOTTOM_OFFSET;
+  const colors = { backgroundColor: palette.inverseBackground, boxShadow: palette.floatingShadow };
+
+  function handleActionPress() {
+    onDismiss();
+    action.onPress();
+  }
+
+  return (
+    <View style={[styles.container, { bottom, pointerEvents: action ? 'auto' : 'none' }]}>
+      <FadeInView role="status" style={[styles.snackbar, colors]}>
+        <IconText icon={TONE_ICONS[tone]} color="inverseText" weight="medium" maxScale={1.5}>
+          {message}
+        </IconText>
+        {action && (
+          <Button variant="tinted" shape="compact" label={action.label} onPress={handleActionPress} />
+        )}
+      </FadeInView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center' },
+  snackbar: {
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radius.button,
+  },
+});

@@ -1,0 +1,113 @@
+import { createContext, useContext, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { usePalette } from '../../context/PaletteContext';
+import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
+import { useScreenInsets } from '../../hooks/ui/useScreenInsets';
+import { sizes, spacing } from '../../theme';
+import CuedScrollView from './CuedScrollView';
+import ScreenBackground from './ScreenBackground';
+import ScreenHeader from './ScreenHeader';
+
+// Keeps a field's error message, or the button below it, visible above the keyboard.
+const KEYBOARD_CLEARANCE = 104;
+
+const BodyLayoutContext = createContext(null);
+
+/** Returns the enclosing ScreenFrame's `{padding, keyboardOffset}` for a scrolling body. */
+export function useBodyLayout() {
+  return useContext(BodyLayoutContext);
+}
+
+function ScreenBody({ body, contentStyle, children }) {
+  const { padding, keyboardOffset } = useBodyLayout();
+  const scrollProps = { bottomOffset: keyboardOffset, keyboardShouldPersistTaps: 'handled' };
+  const { paddingBottom, ...otherPadding } = padding;
+
+  if (body === 'scroll') {
+    return (
+      <KeyboardAwareScrollView
+        contentContainerStyle={[styles.scrollContent, padding, contentStyle]}
+        {...scrollProps}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+    );
+  }
+  if (body === 'cued') {
+    return (
+      <CuedScrollView
+        style={{ marginBottom: paddingBottom }}
+        contentContainerStyle={[styles.scrollContent, otherPadding, contentStyle]}
+        {...scrollProps}
+      >
+        {children}
+      </CuedScrollView>
+    );
+  }
+  return <View style={[styles.fixedContent, padding, contentStyle]}>{children}</View>;
+}
+
+/**
+ * The frame of a screen: gradient, safe areas, header, body and a footer that stays above the
+ * keyboard. body is `scroll`, `cued` (scrolls with a "More" button, for the senior) or `fixed`
+ * (for a ScreenList or a custom layout). Pass `maxWidth={Infinity}` to fill a tablet.
+ */
+export default function ScreenFrame({
+  title,
+  action,
+  onBack,
+  footer,
+  body = 'scroll',
+  maxWidth = sizes.readableWidth,
+  contentStyle,
+  children,
+}) {
+  const palette = usePalette();
+  const { top, bottom, horizontal } = useScreenInsets(maxWidth);
+  const [footerSize, handleFooterLayout] = useMeasuredSize();
+  const hasFooter = Boolean(footer);
+  const bodyLayout = useMemo(
+    () => ({
+      padding: {
+        paddingTop: spacing.xs,
+        paddingHorizontal: horizontal,
+        paddingBottom: hasFooter ? spacing.lg : bottom,
+      },
+      keyboardOffset: Math.max(KEYBOARD_CLEARANCE, footerSize.height + spacing.xxl),
+    }),
+    [horizontal, bottom, hasFooter, footerSize.height],
+  );
+  const footerStyle = {
+    paddingHorizontal: horizontal,
+    paddingBottom: bottom,
+    backgroundColor: palette.screenBackground,
+  };
+
+  return (
+    <ScreenBackground>
+      <View style={[styles.header, { paddingTop: top, paddingHorizontal: horizontal }]}>
+        {title ? <ScreenHeader title={title} action={action} onBack={onBack} /> : null}
+      </View>
+      <BodyLayoutContext value={bodyLayout}>
+        <ScreenBody body={body} contentStyle={contentStyle}>
+          {children}
+        </ScreenBody>
+      </BodyLayoutContext>
+      {hasFooter && (
+        <KeyboardStickyView offset={{ opened: bottom - spacing.md }}>
+          <View onLayout={handleFooterLayout} style={[styles.footer, footerStyle]}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </ScreenBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { zIndex: 1 },
+  scrollContent: { flexGrow: 1, gap: spacing.md },
+  fixedContent: { flex: 1, gap: spacing.md },
+  footer: { paddingTop: spacing.md, gap: spacing.sm },
+});

@@ -1,0 +1,17 @@
+import { useMediaSource } from '../../hooks/media/useMediaSource';
+import FittedImage from './FittedImage';
+
+/** A FittedImage of a media item's rendition. A null mediaItem shows the placeholder. */
+export default function CoverPhoto({ mediaItem, rendition = 'thumbnail', ...imageProps }) {
+  const { uri, onError } = useMediaSource(mediaItem, rendition);
+  return (
+    <FittedImage
+      uri={uri}
+      onError={onError}
+      imageSize={mediaItem}
+      placeholderColor={mediaItem?.placeholderColor}
+      recyclingKey={mediaItem?.id}
+      {...imageProps}
+    />
+  );
+}

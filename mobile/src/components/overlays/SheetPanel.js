@@ -1,0 +1,113 @@
+import { BlurView } from 'expo-blur';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocale } from '../../context/LocaleContext';
+import { usePalette } from '../../context/PaletteContext';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
+import { radius, sizes, spacing } from '../../theme';
+import IconButton from '../buttons/IconButton';
+import FadeInView from '../surfaces/FadeInView';
+import ScaledText from '../text/ScaledText';
+
+// The Close button is the accessible equivalent. Android shows the scrim without the blur.
+function Backdrop({ onPress }) {
+  const palette = usePalette();
+  return (
+    <BlurView aria-hidden intensity={16} tint="dark" style={StyleSheet.absoluteFill}>
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onPress}
+        style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
+      />
+    </BlurView>
+  );
+}
+
+function SheetHeader({ title, onClose }) {
+  const { translate } = useLocale();
+  const [titleSize, handleTitleLayout] = useMeasuredSize();
+  return (
+    <View style={styles.header}>
+      <ScaledText
+        role="heading"
+        variant="heading"
+        weight="bold"
+        maxScale={1.35}
+        numberOfLines={4}
+        availableWidth={titleSize.width}
+        onLayout={handleTitleLayout}
+        style={styles.title}
+      >
+        {title}
+      </ScaledText>
+      <IconButton
+        variant="surface"
+        icon="close"
+        label={translate('common.close')}
+        onPress={onClose}
+      />
+    </View>
+  );
+}
+
+/** The visible part of a BottomSheet. Without isScrollable it is full height, for a FlashList. */
+export default function SheetPanel({ title, footer, isScrollable = true, onClose, children }) {
+  const palette = usePalette();
+  const safeArea = useSafeAreaInsets();
+  useAnnouncement(title);
+  const panelStyle = {
+    marginTop: safeArea.top + spacing.xl,
+    paddingBottom: safeArea.bottom,
+    backgroundColor: palette.screenBackground,
+    borderColor: palette.cardBorder,
+    flexGrow: isScrollable ? 0 : 1,
+  };
+
+  return (
+    <FadeInView style={StyleSheet.absoluteFill}>
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Backdrop onPress={onClose} />
+        <View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, panelStyle]}
+        >
+          <SheetHeader title={title} onClose={onClose} />
+          {isScrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, styles.fixedContent]}>{children}</View>
+          )}
+          {footer && <View style={styles.content}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </FadeInView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  fixedContent: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import { Children } from 'react';
+import { Text } from 'react-native';
+import { useLayout } from '../../context/LayoutContext';
+import { usePalette } from '../../context/PaletteContext';
+import { resolveTextStyle } from '../../theme';
+
+// Screen padding, card padding and one icon: what usually shares a line with text.
+const DEFAULT_RESERVED_WIDTH = 100;
+
+function extractText(children) {
+  return Children.toArray(children)
+    .filter((child) => typeof child === 'string')
+    .join('');
+}
+
+/**
+ * All text in the app. variant and weight are defined in theme/typography.js; color is a palette
+ * token. In a narrow container, pass availableWidth so that the longest word still fits a line.
+ */
+export default function ScaledText({
+  variant = 'body',
+  weight,
+  color = 'primaryText',
+  align,
+  maxScale,
+  availableWidth,
+  style,
+  children,
+  ...textProps
+}) {
+  const palette = usePalette();
+  const { width, textScale, isTablet } = useLayout();
+  const textStyle = resolveTextStyle({
+    variant,
+    weight,
+    textScale,
+    maxScale,
+    isTablet,
+    text: extractText(children),
+    availableWidth: availableWidth > 0 ? availableWidth : width - DEFAULT_RESERVED_WIDTH,
+  });
+
+  return (
+    <Text
+      // textScale already includes the system's font scale.
+      allowFontScaling={false}
+      style={[textStyle, { color: palette[color], textAlign: align }, style]}
+      {...textProps}
+    >
+      {children}
+    </Text>
+  );
+}

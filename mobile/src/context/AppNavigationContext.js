@@ -1,0 +1,23 @@
+import { createContext, useContext } from 'react';
+
+export const AppNavigationContext = createContext(null);
+export const CurrentRouteContext = createContext(null);
+
+/**
+ * Navigation that works in screens, hosts and providers alike.
+ *
+ * @returns {{
+ *   openRoute: (name: string, params?: object) => void,
+ *   returnHome: () => void,
+ *   subscribeToReturnHome: (listener: () => void) => () => void,
+ *   familyRows: object[],
+ * }} openRoute also reaches tab routes. returnHome closes every sheet and skips discard guards.
+ */
+export function useAppNavigation() {
+  return useContext(AppNavigationContext);
+}
+
+/** @returns {{name: string, params?: object, autoReturn?: 'editor'|'never'}} */
+export function useCurrentRoute() {
+  return useContext(CurrentRouteContext);
+}

@@ -1,0 +1,40 @@
+import { useLocales } from 'expo-localization';
+import { createContext, useContext, useState } from 'react';
+import { useDeviceSettings } from '../hooks/settings/useDeviceSettings';
+import { selectSupportedLanguage } from '../i18n';
+import { LayoutProvider } from './LayoutContext';
+import { LocaleProvider } from './LocaleContext';
+import { PaletteProvider } from './PaletteContext';
+import { useSession } from './SessionContext';
+
+const GuestLanguageContext = createContext(null);
+
+/** Applies the language, theme and font scale from the device settings and the session. */
+export function PreferencesProvider({ children }) {
+  const { settings } = useDeviceSettings();
+  const { status, user } = useSession();
+  const systemLanguage = selectSupportedLanguage(useLocales());
+  const [guestLanguage, setGuestLanguage] = useState(null);
+  const language =
+    status === 'signedIn'
+      ? (settings.language ?? user.language)
+      : (guestLanguage ?? settings.language ?? systemLanguage);
+
+  return (
+    <GuestLanguageContext value={setGuestLanguage}>
+      <LocaleProvider language={language}>
+        <PaletteProvider theme={settings.theme}>
+          <LayoutProvider fontScale={settings.fontScale}>{children}</LayoutProvider>
+        </PaletteProvider>
+      </LocaleProvider>
+    </GuestLanguageContext>
+  );
+}
+
+/**
+ * Returns the setter of the language used until enrolment. It is not stored, so a relative who
+ * pairs a device in English does not override the senior's language.
+ */
+export function useSetGuestLanguage() {
+  return useContext(GuestLanguageContext);
+}

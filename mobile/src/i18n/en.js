@@ -1,0 +1,22 @@
+import account from './en/account';
+import albums from './en/albums';
+import calendar from './en/calendar';
+import calls from './en/calls';
+import care from './en/care';
+import common from './en/common';
+import family from './en/family';
+import home from './en/home';
+import messages from './en/messages';
+import noticeboard from './en/noticeboard';
+import notifications from './en/notifications';
+import plans from './en/plans';
+import player from './en/player';
+import privacy from './en/privacy';
+import prompts from './en/prompts';
+import schedules from './en/schedules';
+import settings from './en/settings';
+import stats from './en/stats';
+import stories from './en/stories';
+import weather from './en/weather';
+
+export default { account, albums, calendar, calls, care, common, family, home, messages, noticeboard, notifications, plans, player, privacy, prompts, schedules, settings, stats, stories, weather };

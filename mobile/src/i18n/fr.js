@@ -1,0 +1,22 @@
+import account from './fr/account';
+import albums from './fr/albums';
+import calendar from './fr/calendar';
+import calls from './fr/calls';
+import care from './fr/care';
+import common from './fr/common';
+import family from './fr/family';
+import home from './fr/home';
+import messages from './fr/messages';
+import noticeboard from './fr/noticeboard';
+import notifications from './fr/notifications';
+import plans from './fr/plans';
+import player from './fr/player';
+import privacy from './fr/privacy';
+import prompts from './fr/prompts';
+import schedules from './fr/schedules';
+import settings from './fr/settings';
+import stats from './fr/stats';
+import stories from './fr/stories';
+import weather from './fr/weather';
+
+export default { account, albums, calendar, calls, care, common, family, home, messages, noticeboard, notifications, plans, player, privacy, prompts, schedules, settings, stats, stories, weather };
