@@ -1,10 +1,9 @@
-import { useLocales } from 'expo-localization';
 import { createContext, useContext, useState } from 'react';
 import { useDeviceSettings } from '../hooks/settings/useDeviceSettings';
-import { selectSupportedLanguage } from '../i18n';
 import { LayoutProvider } from './LayoutContext';
 import { LocaleProvider } from './LocaleContext';
 import { PaletteProvider } from './PaletteContext';
+import { useServices } from './ServicesContext';
 import { useSession } from './SessionContext';
 
 const GuestLanguageContext = createContext(null);
@@ -13,7 +12,7 @@ const GuestLanguageContext = createContext(null);
 export function PreferencesProvider({ children }) {
   const { settings } = useDeviceSettings();
   const { status, user } = useSession();
-  const systemLanguage = selectSupportedLanguage(useLocales());
+  const systemLanguage = useServices().localization.getLocaleInfo().language;
   const [guestLanguage, setGuestLanguage] = useState(null);
   const language =
     status === 'signedIn'

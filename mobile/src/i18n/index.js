@@ -27,13 +27,6 @@ i18n.pluralization.register('fr', (_i18n, count) => {
 i18n.interpolate = (_i18n, message, values) =>
   message.replace(i18n.placeholder, (placeholder, name) => values[name] ?? placeholder);
 
-/** Returns the first of expo-localization's locales that the app supports, or English. */
-export function selectSupportedLanguage(locales) {
-  const isSupported = ({ languageCode }) =>
-    LANGUAGE_OPTIONS.some(({ value }) => value === languageCode);
-  return locales.find(isSupported)?.languageCode ?? 'en';
-}
-
 export function createLocale(language) {
   const translate = (key, values) => i18n.translate(key, { ...values, locale: language });
   const describeRelationship = (relationship) => translate(`family.relatives.${relationship}`);

@@ -3,11 +3,10 @@ import FittedImage from './FittedImage';
 
 /** A FittedImage of a media item's rendition. A null mediaItem shows the placeholder. */
 export default function CoverPhoto({ mediaItem, rendition = 'thumbnail', ...imageProps }) {
-  const { uri, onError } = useMediaSource(mediaItem, rendition);
+  const source = useMediaSource(mediaItem, rendition);
   return (
     <FittedImage
-      uri={uri}
-      onError={onError}
+      {...source}
       imageSize={mediaItem}
       placeholderColor={mediaItem?.placeholderColor}
       recyclingKey={mediaItem?.id}

@@ -16,6 +16,7 @@ const BLUR_RADIUS = 28;
  */
 export default function FittedImage({
   uri,
+  cacheKey,
   imageSize,
   contentFit,
   placeholderColor,
@@ -31,7 +32,7 @@ export default function FittedImage({
   const hasKnownSize = Boolean(imageSize?.width);
   const fit = contentFit ?? selectContentFit(hasKnownSize ? imageSize : loadedSize, frameSize);
   const backgroundColor = placeholderColor ?? palette.placeholderBackground;
-  const imageProps = { source: { uri }, recyclingKey };
+  const imageProps = { source: { uri, cacheKey }, recyclingKey };
 
   return (
     <View onLayout={handleLayout} style={[styles.frame, { backgroundColor }, style]}>

@@ -84,6 +84,8 @@ export default {
     mail_unavailable: 'We couldn’t send the e-mail. Please try again in a moment.',
     service_unavailable: 'Veranda is unavailable right now. Please try again in a moment.',
     storage_unavailable: 'Veranda can’t store files right now. Please try again later.',
+    unexpected_response: 'Veranda’s answer didn’t come through. Check your Wi-Fi and try again.',
+    device_storage_full: 'This device is out of space. Free some up, then try again.',
     file_missing: 'This file is no longer on this device.',
     not_on_device: 'This photo isn’t on this device. Download it in your photo app first.',
   },

@@ -1,0 +1,33 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DataProvider } from './src/context/DataProvider';
+import { PreferencesProvider } from './src/context/PreferencesContext';
+import { ServicesProvider } from './src/context/ServicesContext';
+import { SnackbarProvider } from './src/context/SnackbarContext';
+import AppNavigator from './src/navigation/AppNavigator';
+import { fontAssets } from './src/theme';
+
+export default function App({ services }) {
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ServicesProvider services={services}>
+            <DataProvider>
+              <PreferencesProvider>
+                <SnackbarProvider>
+                  {(areFontsLoaded || fontError) && <AppNavigator />}
+                </SnackbarProvider>
+              </PreferencesProvider>
+            </DataProvider>
+          </ServicesProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,68 @@
+import { parse } from 'date-fns';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useLocale } from '../../context/LocaleContext';
+import { usePalette } from '../../context/PaletteContext';
+import { useServices } from '../../context/ServicesContext';
+import { capitalizeFirstLetter } from '../../utils/text';
+import PickerField from './PickerField';
+
+// A date on which no time zone changes its clocks, so that every HH:MM exists.
+const REFERENCE_DATE = new Date(2001, 0, 15);
+
+/**
+ * A field that opens the platform's picker. value is YYYY-MM-DD for mode `date` and HH:MM for mode
+ * `time`. On iOS the picker opens inline, so the field needs the full width of its form.
+ */
+export default function DateTimeField({
+  label,
+  mode,
+  value,
+  minimumValue,
+  onChange,
+  style,
+  ...fieldProps
+}) {
+  const { DateTimePicker } = useServices();
+  const { language, translate, formatDate, formatTime } = useLocale();
+  const palette = usePalette();
+  const [isOpen, setIsOpen] = useState(false);
+  const valueText =
+    mode === 'date'
+      ? capitalizeFirstLetter(formatDate(parse(value, 'yyyy-MM-dd', REFERENCE_DATE), 'full'))
+      : formatTime(parse(value, 'HH:mm', REFERENCE_DATE));
+
+  function togglePicker() {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  }
+
+  return (
+    <View style={style}>
+      <PickerField
+        label={label}
+        valueText={valueText}
+        icon={mode === 'date' ? 'calendar' : 'time'}
+        aria-expanded={isOpen}
+        onPress={togglePicker}
+        {...fieldProps}
+      />
+      {isOpen && (
+        <DateTimePicker
+          mode={mode}
+          value={value}
+          minimumValue={minimumValue}
+          label={label}
+          language={language}
+          colorScheme={palette.isDark ? 'dark' : 'light'}
+          textColor={palette.primaryText}
+          accentColor={palette.accentText}
+          confirmLabel={translate('common.done')}
+          cancelLabel={translate('common.cancel')}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { useServices } from '../context/ServicesContext';
+import { useSession } from '../context/SessionContext';
+import RecoveryBoundary from './RecoveryBoundary';
+import SessionNavigator from './SessionNavigator';
+import { usePendingLink } from './useLinks';
+
+export default function AppNavigator() {
+  const { splashScreen } = useServices();
+  const { status, user } = useSession();
+  // It is held above SessionNavigator, so that a link outlives sign-in and opens only once.
+  const pendingLink = usePendingLink();
+
+  return (
+    <RecoveryBoundary onError={splashScreen.hideSplashScreen}>
+      <SessionNavigator
+        key={`${status}:${user?.id}`}
+        pendingLink={pendingLink}
+        onReady={splashScreen.hideSplashScreen}
+      />
+    </RecoveryBoundary>
+  );
+}

@@ -1,0 +1,103 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BasePressable, Icon, ScaledText, SurfaceCard } from '../components';
+import { useLayout } from '../context/LayoutContext';
+import { useLocale } from '../context/LocaleContext';
+import { usePalette } from '../context/PaletteContext';
+import { radius, sizes, spacing } from '../theme';
+import { findRoute } from './routes';
+
+// The window width that the four longest labels need at 100%.
+const LABEL_ROW_WIDTH = 330;
+const MAX_LABEL_SCALE = 1.4;
+
+function TabButton({ tab, isSelected, onPress }) {
+  const { translate } = useLocale();
+  const palette = usePalette();
+  const { width, isLandscape, isTablet } = useLayout();
+  const label = translate(tab.titleKey);
+  const color = isSelected ? 'accentText' : 'secondaryText';
+
+  return (
+    <BasePressable
+      role="tab"
+      label={label}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      style={[
+        styles.tab,
+        isLandscape && !isTablet && styles.inlineTab,
+        isSelected && { backgroundColor: palette.accentBackground },
+      ]}
+    >
+      <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={28} color={color} />
+      <ScaledText
+        variant="label"
+        weight={isSelected ? 'semibold' : 'regular'}
+        color={color}
+        maxScale={Math.min(MAX_LABEL_SCALE, Math.max(1, width / LABEL_ROW_WIDTH))}
+      >
+        {label}
+      </ScaledText>
+    </BasePressable>
+  );
+}
+
+export default function FloatingTabBar({ state, navigation, insets }) {
+  const palette = usePalette();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const paddingBottom = Math.max(insets.bottom, spacing.md);
+
+  function selectTab(route) {
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <View
+      onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
+      style={[styles.container, { paddingBottom }]}
+    >
+      <SurfaceCard role="tablist" style={[styles.bar, { boxShadow: palette.floatingShadow }]}>
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            tab={findRoute(route.name).tab}
+            isSelected={index === state.index}
+            onPress={() => selectTab(route)}
+          />
+        ))}
+      </SurfaceCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: 10,
+    right: 10,
+    bottom: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    flexDirection: 'row',
+    gap: 0,
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    padding: 6,
+    borderRadius: radius.sheet,
+  },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 7,
+    borderRadius: radius.sheet - 6,
+  },
+  inlineTab: { flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,0 +1,51 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSession } from '../context/SessionContext';
+import { FADE_DURATION_MS } from '../theme';
+import FloatingTabBar from './FloatingTabBar';
+import { selectRoutes, tabRoutes, TABS_ROUTE_NAME } from './routes';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} />}
+    >
+      {tabRoutes.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+/** The first route is the initial one. On the senior's device, tab routes are stack screens. */
+function listStackRoutes(status, isSenior) {
+  const otherRoutes = selectRoutes(status).filter(({ tab }) => !tab);
+  if (status !== 'signedIn') return otherRoutes;
+  const rootRoutes = isSenior ? tabRoutes : [{ name: TABS_ROUTE_NAME, component: TabNavigator }];
+  return [...rootRoutes, ...otherRoutes];
+}
+
+export default function ScreenStack() {
+  const { status, isSenior } = useSession();
+  const isMotionReduced = useReducedMotion();
+  const screenOptions = {
+    headerShown: false,
+    animation: isMotionReduced ? 'none' : 'fade',
+    animationDuration: FADE_DURATION_MS,
+    // A hand resting on the screen's edge must not close a screen.
+    gestureEnabled: !isSenior,
+  };
+
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      {listStackRoutes(status, isSenior).map(({ name, component, options }) => (
+        <Stack.Screen key={name} name={name} component={component} options={options} />
+      ))}
+    </Stack.Navigator>
+  );
+}

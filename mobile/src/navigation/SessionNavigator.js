@@ -1,0 +1,66 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { AppNavigationContext, CurrentRouteContext } from '../context/AppNavigationContext';
+import { usePalette } from '../context/PaletteContext';
+import { useSession } from '../context/SessionContext';
+import { createAppNavigation } from './appNavigation';
+import { findRoute, HOME_ROUTE_NAME } from './routes';
+import SessionShell from './SessionShell';
+import { useLinkRouting } from './useLinks';
+
+const DOCUMENT_TITLE_OPTIONS = { enabled: false };
+
+function buildNavigationTheme(palette) {
+  const colors = { ...DefaultTheme.colors, background: palette.screenBackground };
+  return { ...DefaultTheme, dark: palette.isDark, colors };
+}
+
+/** The navigation container of one session status and user. */
+export default function SessionNavigator({ pendingLink, onReady }) {
+  const { isSenior } = useSession();
+  const palette = usePalette();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const [{ name, params }, setFocusedRoute] = useState({ name: HOME_ROUTE_NAME });
+
+  const theme = useMemo(() => buildNavigationTheme(palette), [palette]);
+  const appNavigation = useMemo(
+    () => createAppNavigation(navigationRef, { hasTabs: !isSenior }),
+    [navigationRef, isSenior],
+  );
+  const currentRoute = useMemo(
+    () => ({ name, params, autoReturn: findRoute(name)?.autoReturn }),
+    [name, params],
+  );
+  useLinkRouting({ pendingLink, isReady, openRoute: appNavigation.openRoute });
+
+  function updateFocusedRoute() {
+    setFocusedRoute(navigationRef.getCurrentRoute());
+  }
+
+  function handleReady() {
+    updateFocusedRoute();
+    setIsReady(true);
+    onReady();
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE_OPTIONS}
+      onReady={handleReady}
+      onStateChange={updateFocusedRoute}
+    >
+      <AppNavigationContext value={appNavigation}>
+        <CurrentRouteContext value={currentRoute}>
+          <SessionShell isReady={isReady} />
+        </CurrentRouteContext>
+      </AppNavigationContext>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,31 @@
+import { memo } from 'react';
+import OverlayOutlet from '../components/overlays/OverlayOutlet';
+import { ConfirmationProvider } from '../context/ConfirmationContext';
+import { OverlayProvider } from '../context/OverlayContext';
+import { useSession } from '../context/SessionContext';
+import { hosts, providers } from './routes';
+import ScreenStack from './ScreenStack';
+
+function wrapInProviders(element) {
+  return providers.reduceRight((children, Provider) => <Provider>{children}</Provider>, element);
+}
+
+/** The screens and overlays, with the features' providers and hosts while signed in. */
+function SessionShell({ isReady }) {
+  const isSignedIn = useSession().status === 'signedIn';
+  const outlet = (
+    <OverlayOutlet>
+      <ScreenStack />
+      {isSignedIn && isReady && hosts.map((Host, index) => <Host key={index} />)}
+    </OverlayOutlet>
+  );
+
+  return (
+    <OverlayProvider>
+      <ConfirmationProvider>{isSignedIn ? wrapInProviders(outlet) : outlet}</ConfirmationProvider>
+    </OverlayProvider>
+  );
+}
+
+// The parent re-renders on every route change.
+export default memo(SessionShell);

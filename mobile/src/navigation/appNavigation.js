@@ -1,0 +1,34 @@
+import { CommonActions } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
+import { familyRows, findRoute, HOME_ROUTE_NAME, TABS_ROUTE_NAME } from './routes';
+
+/** Creates the value that useAppNavigation() returns. */
+export function createAppNavigation(navigationRef, { hasTabs }) {
+  const returnHomeListeners = new Set();
+
+  function buildNavigateAction(name, params) {
+    if (!findRoute(name)?.tab) return CommonActions.navigate(name, params);
+    return hasTabs
+      ? CommonActions.navigate(TABS_ROUTE_NAME, { screen: name, params }, { pop: true })
+      : CommonActions.navigate(name, params, { pop: true });
+  }
+
+  return {
+    familyRows,
+
+    openRoute(name, params) {
+      navigationRef.dispatch(buildNavigateAction(name, params));
+    },
+
+    returnHome() {
+      Keyboard.dismiss();
+      [...returnHomeListeners].forEach((listener) => listener());
+      navigationRef.dispatch({ ...buildNavigateAction(HOME_ROUTE_NAME), skipsDiscardGuard: true });
+    },
+
+    subscribeToReturnHome(listener) {
+      returnHomeListeners.add(listener);
+      return () => returnHomeListeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  ChoiceGroup,
+  FieldError,
+  FieldFrame,
+  FormTextField,
+  ScaledText,
+  ScreenFrame,
+} from '../../components';
+import { useLocale } from '../../context/LocaleContext';
+import { useSetGuestLanguage } from '../../context/PreferencesContext';
+import { useSession } from '../../context/SessionContext';
+import { useProfile } from '../../hooks/account/useProfile';
+import { useFieldLimits } from '../../hooks/forms/useFieldLimits';
+import { useRequestForm } from '../../hooks/forms/useRequestForm';
+import { spacing } from '../../theme';
+import LanguageField from './LanguageField';
+
+const ROLE_ICONS = { family: 'people', senior: 'tablet-portrait' };
+
+function RoleField({ control }) {
+  const { translate } = useLocale();
+  const { field } = useController({ control, name: 'role' });
+  const label = translate('account.enrol.role');
+  const options = Object.entries(ROLE_ICONS).map(([role, icon]) => ({
+    value: role,
+    icon,
+    label: translate(`account.enrol.roles.${role}.title`),
+    subtitle: translate(`account.enrol.roles.${role}.description`),
+  }));
+  return (
+    <FieldFrame label={label}>
+      <ChoiceGroup label={label} options={options} value={field.value} onChange={field.onChange} />
+    </FieldFrame>
+  );
+}
+
+export default function EnrolScreen() {
+  const { language, translate } = useLocale();
+  const setGuestLanguage = useSetGuestLanguage();
+  const { signOut } = useSession();
+  const { updateProfile } = useProfile();
+  const limits = useFieldLimits('ProfileWrite');
+  const { control, formState, submitForm } = useRequestForm({
+    defaultValues: { displayName: '', language, role: 'family' },
+    onSubmit: updateProfile,
+  });
+
+  const footer = (
+    <>
+      <FieldError message={formState.errors.root?.message} />
+      <Button
+        label={translate('common.continue')}
+        isLoading={formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  );
+
+  return (
+    <ScreenFrame title={translate('account.enrol.title')} footer={footer} contentStyle={styles.form}>
+      <ScaledText color="secondaryText">{translate('account.enrol.introduction')}</ScaledText>
+      <FormTextField
+        control={control}
+        name="displayName"
+        limits={limits.displayName}
+        label={translate('account.yourName')}
+        autoCapitalize="words"
+        autoComplete="given-name"
+        enterKeyHint="done"
+      />
+      <LanguageField
+        control={control}
+        label={translate('account.language')}
+        onChange={setGuestLanguage}
+      />
+      <RoleField control={control} />
+      <Button
+        variant="text"
+        shape="compact"
+        label={translate('account.signIn.changeEmail')}
+        onPress={signOut}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.lg },
+});

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import {
+  LinkRow,
+  Row,
+  RowGroup,
+  ScaledText,
+  ScreenFrame,
+  SectionHeading,
+} from '../../../components';
+import { useConfirmation } from '../../../context/ConfirmationContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useSnackbar } from '../../../context/SnackbarContext';
+import { usePairing } from '../../../hooks/account/usePairing';
+import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import { spacing } from '../../../theme';
+import DeviceIllustration from './DeviceIllustration';
+
+export default function PairedDeviceStep({ senior, onReplace }) {
+  const navigation = useNavigation();
+  const { translate, formatDate } = useLocale();
+  const { unpairSeniorDevice } = usePairing();
+  const requestConfirmation = useConfirmation();
+  const showSnackbar = useSnackbar();
+  const name = senior.displayName;
+
+  const [unpairDevice, isUnpairing] = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: translate('account.pairing.unpairTitle'),
+      message: translate('account.pairing.unpairMessage', { name }),
+      confirmLabel: translate('account.pairing.unpair'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await unpairSeniorDevice();
+    showSnackbar({ message: translate('account.pairing.unpaired') });
+    navigation.goBack();
+  });
+
+  return (
+    <ScreenFrame title={translate('account.pairing.pairedTitle')}>
+      <DeviceIllustration icon="checkmark" tone="success" />
+      <View style={styles.summary}>
+        <SectionHeading variant="heading" align="center">
+          {name}
+        </SectionHeading>
+        <ScaledText color="secondaryText" align="center">
+          {translate('account.pairing.pairedSince', { date: formatDate(new Date(senior.pairedAt)) })}
+        </ScaledText>
+      </View>
+      <RowGroup>
+        <LinkRow
+          icon="swap-horizontal"
+          title={translate('account.pairing.replace')}
+          subtitle={translate('account.pairing.replaceHint')}
+          onPress={onReplace}
+        />
+        <Row
+          icon="unlink"
+          tone="danger"
+          title={translate('account.pairing.unpair')}
+          isDisabled={isUnpairing}
+          onPress={unpairDevice}
+        />
+      </RowGroup>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs, marginBottom: spacing.md },
+});

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { EmptyState, QueryState, ScreenFrame } from '../../../components';
+import { useLocale } from '../../../context/LocaleContext';
+import { useSession } from '../../../context/SessionContext';
+import { useGroup } from '../../../hooks/account/useGroup';
+import { usePairing } from '../../../hooks/account/usePairing';
+import PairedDeviceStep from './PairedDeviceStep';
+import PairingCodeStep from './PairingCodeStep';
+import PairingSuccessStep from './PairingSuccessStep';
+import SeniorDetailsStep from './SeniorDetailsStep';
+
+/** The owner's screen to pair, replace or unpair the senior's device. */
+export default function PairingScreen({ navigation }) {
+  const { translate } = useLocale();
+  const { isSenior } = useSession();
+  const { group, senior, isOwner, ...groupQuery } = useGroup();
+  const { createPairingCode } = usePairing();
+  const [isReplacing, setIsReplacing] = useState(false);
+  const [pairing, setPairing] = useState(null);
+  const pairedAt = senior?.pairedAt ?? null;
+
+  async function startPairing(seniorDetails) {
+    const { code, expiresAt } = await createPairingCode(seniorDetails);
+    setPairing({ code, expiresAt, seniorDetails, previousPairedAt: pairedAt });
+  }
+
+  if (!isOwner || isSenior) {
+    return (
+      <ScreenFrame title={translate('account.pairing.title')}>
+        <QueryState query={groupQuery} isEmpty={!group}>
+          <EmptyState icon="key" message={translate('account.pairing.ownerOnly')} />
+        </QueryState>
+      </ScreenFrame>
+    );
+  }
+  if (pairing && pairedAt && pairedAt !== pairing.previousPairedAt) {
+    return <PairingSuccessStep senior={senior} onDone={navigation.goBack} />;
+  }
+  if (pairing) {
+    return <PairingCodeStep pairing={pairing} onRenew={() => startPairing(pairing.seniorDetails)} />;
+  }
+  if (senior?.isPaired && !isReplacing) {
+    return <PairedDeviceStep senior={senior} onReplace={() => setIsReplacing(true)} />;
+  }
+  return <SeniorDetailsStep senior={senior} onSubmit={startPairing} />;
+}

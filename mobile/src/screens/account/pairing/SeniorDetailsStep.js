@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+import { Button, FieldError, FormTextField, ScaledText, ScreenFrame } from '../../../components';
+import { useLocale } from '../../../context/LocaleContext';
+import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
+import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
+import { useRequestForm } from '../../../hooks/forms/useRequestForm';
+import { spacing } from '../../../theme';
+import LanguageField from '../LanguageField';
+import DeviceIllustration from './DeviceIllustration';
+
+export default function SeniorDetailsStep({ senior, onSubmit }) {
+  const { language, translate } = useLocale();
+  const limits = useFieldLimits('PairingCodeRequest');
+  const { control, formState, submitForm } = useRequestForm({
+    defaultValues: {
+      displayName: senior?.displayName ?? '',
+      language: senior?.language ?? language,
+    },
+    onSubmit,
+  });
+  useDiscardGuard(formState.isDirty);
+
+  const footer = (
+    <>
+      <FieldError message={formState.errors.root?.message} />
+      <Button
+        label={translate('account.pairing.createCode')}
+        isLoading={formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  );
+
+  return (
+    <ScreenFrame
+      title={translate('account.pairing.title')}
+      footer={footer}
+      contentStyle={styles.form}
+    >
+      <DeviceIllustration icon="link" tone="accent" />
+      <ScaledText color="secondaryText" align="center">
+        {translate(
+          senior?.isPaired ? 'account.pairing.replaceIntroduction' : 'account.pairing.introduction',
+        )}
+      </ScaledText>
+      <FormTextField
+        control={control}
+        name="displayName"
+        limits={limits.displayName}
+        label={translate('account.pairing.seniorName')}
+        autoCapitalize="words"
+        autoComplete="off"
+        enterKeyHint="done"
+      />
+      <LanguageField control={control} label={translate('account.pairing.seniorLanguage')} />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.lg },
+});

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton, MemberAvatar, SurfaceCard } from '../../../components';
+import { useConfirmation } from '../../../context/ConfirmationContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useServices } from '../../../context/ServicesContext';
+import { useSession } from '../../../context/SessionContext';
+import { useProfilePhoto } from '../../../hooks/account/useProfilePhoto';
+import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import { spacing } from '../../../theme';
+
+export default function ProfilePhotoPicker() {
+  const { translate } = useLocale();
+  const { mediaPicker } = useServices();
+  const { user } = useSession();
+  const { saveProfilePhoto, removeProfilePhoto } = useProfilePhoto();
+  const requestConfirmation = useConfirmation();
+
+  const [choosePhoto, isSaving] = useAsyncAction(async () => {
+    const [file] = await mediaPicker.pickMedia({ allowsMultiple: false, includesVideos: false });
+    if (file) await saveProfilePhoto(file);
+  });
+
+  const [removePhoto, isRemoving] = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: translate('account.profile.removePhotoTitle'),
+      message: translate('account.profile.removePhotoMessage'),
+      confirmLabel: translate('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await removeProfilePhoto();
+  });
+
+  return (
+    <SurfaceCard style={styles.card}>
+      <MemberAvatar member={user} size={128} hasRing />
+      <View style={styles.actions}>
+        <Button
+          variant="tinted"
+          shape="pill"
+          icon="camera"
+          label={translate(user.photo ? 'account.profile.changePhoto' : 'account.profile.addPhoto')}
+          isLoading={isSaving}
+          onPress={choosePhoto}
+          style={styles.chooseButton}
+        />
+        {user.photo && (
+          <IconButton
+            variant="dangerTinted"
+            icon="trash-outline"
+            label={translate('account.profile.removePhoto')}
+            isDisabled={isSaving || isRemoving}
+            onPress={removePhoto}
+          />
+        )}
+      </View>
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center' },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
+  chooseButton: { flexShrink: 1 },
+});

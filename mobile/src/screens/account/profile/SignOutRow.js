@@ -1,0 +1,36 @@
+import { Row, RowGroup } from '../../../components';
+import { useConfirmation } from '../../../context/ConfirmationContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useSession } from '../../../context/SessionContext';
+import { useSyncStatus } from '../../../hooks/sync/useSyncStatus';
+
+export default function SignOutRow() {
+  const { translate } = useLocale();
+  const { user, isSenior, signOut } = useSession();
+  const { unsentCount, failedCount } = useSyncStatus();
+  const requestConfirmation = useConfirmation();
+
+  async function confirmSignOut() {
+    const count = unsentCount + failedCount;
+    const isConfirmed = await requestConfirmation({
+      title: translate('account.signOut.title'),
+      message: translate('account.signOut.message', { count }),
+      confirmLabel: translate(count > 0 ? 'account.signOut.anyway' : 'account.signOut.action'),
+      isDestructive: count > 0,
+    });
+    if (isConfirmed) await signOut();
+  }
+
+  return (
+    <RowGroup>
+      <Row
+        icon="log-out"
+        tone="danger"
+        title={translate('account.signOut.action')}
+        label={translate('account.signOut.action')}
+        subtitle={isSenior ? null : user.email}
+        onPress={confirmSignOut}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton, ScaledText } from '../../../components';
+import { useLayout } from '../../../context/LayoutContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useSession } from '../../../context/SessionContext';
+import { useSnackbar } from '../../../context/SnackbarContext';
+import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import { spacing } from '../../../theme';
+import CodeForm from './CodeForm';
+
+const SIGN_IN_CODE_LENGTH = 6;
+
+export default function CodeStep({ email, onEditEmail }) {
+  const { language, translate } = useLocale();
+  const { shouldStack } = useLayout();
+  const { requestSignInCode, verifySignInCode } = useSession();
+  const showSnackbar = useSnackbar();
+  const [resendCount, setResendCount] = useState(0);
+
+  const [resendCode, isResending] = useAsyncAction(async () => {
+    await requestSignInCode(email, language);
+    setResendCount((count) => count + 1);
+    showSnackbar({ message: translate('account.signIn.codeResent') });
+  });
+
+  return (
+    <>
+      <View style={[styles.recipient, !shouldStack && styles.row]}>
+        <View style={!shouldStack && styles.rowText}>
+          <ScaledText variant="secondary" color="secondaryText">
+            {translate('account.signIn.codeSent')}
+          </ScaledText>
+          <ScaledText variant="secondary" weight="medium">
+            {email}
+          </ScaledText>
+        </View>
+        <IconButton
+          icon="pencil"
+          label={translate('account.signIn.changeEmail')}
+          onPress={onEditEmail}
+        />
+      </View>
+      <CodeForm
+        key={resendCount}
+        label={translate('account.signIn.code')}
+        length={SIGN_IN_CODE_LENGTH}
+        onSubmit={(code) => verifySignInCode(email, code)}
+      />
+      <Button
+        variant="text"
+        shape="compact"
+        label={translate('account.signIn.resendCode')}
+        isLoading={isResending}
+        onPress={resendCode}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  recipient: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  rowText: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import {
+  LinkRow,
+  MemberAvatar,
+  OfflineBanner,
+  QueryState,
+  RowGroup,
+  ScreenFrame,
+  Skeleton,
+} from '../../components';
+import { useAppNavigation } from '../../context/AppNavigationContext';
+import { useLayout } from '../../context/LayoutContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useSession } from '../../context/SessionContext';
+import { useGroup } from '../../hooks/account/useGroup';
+import FeatureRows from './FeatureRows';
+import PairingInvitationCard from './PairingInvitationCard';
+import SeniorCard from './SeniorCard';
+
+export default function FamilyOverviewScreen() {
+  const { translate } = useLocale();
+  const { shouldStack } = useLayout();
+  const { openRoute } = useAppNavigation();
+  const { user, isSenior } = useSession();
+  const { group, senior, isOwner, ...groupQuery } = useGroup();
+  const hasSeniorDevice = Boolean(senior) && (senior.isPaired || isSenior);
+
+  return (
+    <ScreenFrame title={translate('common.tabs.family')}>
+      <OfflineBanner />
+      <QueryState query={groupQuery} isEmpty={!group} skeleton={<Skeleton count={1} />}>
+        {hasSeniorDevice ? <SeniorCard senior={senior} group={group} /> : <PairingInvitationCard />}
+      </QueryState>
+      <FeatureRows isOwner={isOwner} />
+      <RowGroup>
+        {isOwner && senior?.isPaired && (
+          <LinkRow
+            icon="tablet-portrait"
+            title={translate('account.pairing.pairedTitle')}
+            onPress={() => openRoute('Pairing')}
+          />
+        )}
+        <LinkRow
+          leading={!shouldStack && <MemberAvatar member={user} />}
+          title={translate('account.profile.title')}
+          subtitle={user.displayName}
+          onPress={() => openRoute('Profile')}
+        />
+      </RowGroup>
+    </ScreenFrame>
+  );
+}
