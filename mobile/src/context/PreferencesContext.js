@@ -1,4 +1,5 @@
 import { createContext, useContext, useState } from 'react';
+import { useAccessStatus } from '../hooks/account/useAccessStatus';
 import { useDeviceSettings } from '../hooks/settings/useDeviceSettings';
 import { LayoutProvider } from './LayoutContext';
 import { LocaleProvider } from './LocaleContext';
@@ -11,7 +12,8 @@ const GuestLanguageContext = createContext(null);
 /** Applies the language, theme and font scale from the device settings and the session. */
 export function PreferencesProvider({ children }) {
   const { settings } = useDeviceSettings();
-  const { status, user } = useSession();
+  const { user } = useSession();
+  const status = useAccessStatus();
   const systemLanguage = useServices().localization.getLocaleInfo().language;
   const [guestLanguage, setGuestLanguage] = useState(null);
   const language =

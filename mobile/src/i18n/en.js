@@ -19,4 +19,25 @@ import stats from './en/stats';
 import stories from './en/stories';
 import weather from './en/weather';
 
-export default { account, albums, calendar, calls, care, common, family, home, messages, noticeboard, notifications, plans, player, privacy, prompts, schedules, settings, stats, stories, weather };
+export default {
+  account,
+  albums,
+  calendar,
+  calls,
+  care,
+  common,
+  family,
+  home,
+  messages,
+  noticeboard,
+  notifications,
+  plans,
+  player,
+  privacy,
+  prompts,
+  schedules,
+  settings,
+  stats,
+  stories,
+  weather,
+};

@@ -19,4 +19,25 @@ import stats from './fr/stats';
 import stories from './fr/stories';
 import weather from './fr/weather';
 
-export default { account, albums, calendar, calls, care, common, family, home, messages, noticeboard, notifications, plans, player, privacy, prompts, schedules, settings, stats, stories, weather };
+export default {
+  account,
+  albums,
+  calendar,
+  calls,
+  care,
+  common,
+  family,
+  home,
+  messages,
+  noticeboard,
+  notifications,
+  plans,
+  player,
+  privacy,
+  prompts,
+  schedules,
+  settings,
+  stats,
+  stories,
+  weather,
+};

@@ -1,12 +1,14 @@
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
+import { useAccessStatus } from '../hooks/account/useAccessStatus';
 import RecoveryBoundary from './RecoveryBoundary';
 import SessionNavigator from './SessionNavigator';
 import { usePendingLink } from './useLinks';
 
 export default function AppNavigator() {
   const { splashScreen } = useServices();
-  const { status, user } = useSession();
+  const { user } = useSession();
+  const status = useAccessStatus();
   // It is held above SessionNavigator, so that a link outlives sign-in and opens only once.
   const pendingLink = usePendingLink();
 

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSession } from '../context/SessionContext';
+import { useAccessStatus } from '../hooks/account/useAccessStatus';
 import { FADE_DURATION_MS } from '../theme';
 import FloatingTabBar from './FloatingTabBar';
 import { selectRoutes, tabRoutes, TABS_ROUTE_NAME } from './routes';
@@ -31,7 +32,8 @@ function listStackRoutes(status, isSenior) {
 }
 
 export default function ScreenStack() {
-  const { status, isSenior } = useSession();
+  const { isSenior } = useSession();
+  const status = useAccessStatus();
   const isMotionReduced = useReducedMotion();
   const screenOptions = {
     headerShown: false,

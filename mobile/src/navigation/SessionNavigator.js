@@ -23,14 +23,14 @@ function buildNavigationTheme(palette) {
 export default function SessionNavigator({ pendingLink, onReady }) {
   const { isSenior } = useSession();
   const palette = usePalette();
-  const navigationRef = useNavigationContainerRef();
+  const container = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const [{ name, params }, setFocusedRoute] = useState({ name: HOME_ROUTE_NAME });
 
   const theme = useMemo(() => buildNavigationTheme(palette), [palette]);
   const appNavigation = useMemo(
-    () => createAppNavigation(navigationRef, { hasTabs: !isSenior }),
-    [navigationRef, isSenior],
+    () => createAppNavigation(container, { hasTabs: !isSenior }),
+    [container, isSenior],
   );
   const currentRoute = useMemo(
     () => ({ name, params, autoReturn: findRoute(name)?.autoReturn }),
@@ -39,7 +39,7 @@ export default function SessionNavigator({ pendingLink, onReady }) {
   useLinkRouting({ pendingLink, isReady, openRoute: appNavigation.openRoute });
 
   function updateFocusedRoute() {
-    setFocusedRoute(navigationRef.getCurrentRoute());
+    setFocusedRoute(container.getCurrentRoute());
   }
 
   function handleReady() {
@@ -50,7 +50,7 @@ export default function SessionNavigator({ pendingLink, onReady }) {
 
   return (
     <NavigationContainer
-      ref={navigationRef}
+      ref={container}
       theme={theme}
       documentTitle={DOCUMENT_TITLE_OPTIONS}
       onReady={handleReady}

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import OverlayOutlet from '../components/overlays/OverlayOutlet';
 import { ConfirmationProvider } from '../context/ConfirmationContext';
 import { OverlayProvider } from '../context/OverlayContext';
-import { useSession } from '../context/SessionContext';
+import { useAccessStatus } from '../hooks/account/useAccessStatus';
 import { hosts, providers } from './routes';
 import ScreenStack from './ScreenStack';
 
@@ -12,7 +12,7 @@ function wrapInProviders(element) {
 
 /** The screens and overlays, with the features' providers and hosts while signed in. */
 function SessionShell({ isReady }) {
-  const isSignedIn = useSession().status === 'signedIn';
+  const isSignedIn = useAccessStatus() === 'signedIn';
   const outlet = (
     <OverlayOutlet>
       <ScreenStack />

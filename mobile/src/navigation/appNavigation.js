@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { familyRows, findRoute, HOME_ROUTE_NAME, TABS_ROUTE_NAME } from './routes';
 
 /** Creates the value that useAppNavigation() returns. */
-export function createAppNavigation(navigationRef, { hasTabs }) {
+export function createAppNavigation(container, { hasTabs }) {
   const returnHomeListeners = new Set();
 
   function buildNavigateAction(name, params) {
@@ -17,13 +17,13 @@ export function createAppNavigation(navigationRef, { hasTabs }) {
     familyRows,
 
     openRoute(name, params) {
-      navigationRef.dispatch(buildNavigateAction(name, params));
+      container.dispatch(buildNavigateAction(name, params));
     },
 
     returnHome() {
       Keyboard.dismiss();
       [...returnHomeListeners].forEach((listener) => listener());
-      navigationRef.dispatch({ ...buildNavigateAction(HOME_ROUTE_NAME), skipsDiscardGuard: true });
+      container.dispatch({ ...buildNavigateAction(HOME_ROUTE_NAME), skipsDiscardGuard: true });
     },
 
     subscribeToReturnHome(listener) {

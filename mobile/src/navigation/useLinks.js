@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useLocale } from '../context/LocaleContext';
 import { useSession } from '../context/SessionContext';
 import { useSnackbar } from '../context/SnackbarContext';
+import { useAccessStatus } from '../hooks/account/useAccessStatus';
 import { matchLink } from '../utils/links';
 import { selectRoutes } from './routes';
 
@@ -20,7 +21,8 @@ export function usePendingLink() {
 
 /** Opens the route whose `link` matches. A link for a later session status stays pending. */
 export function useLinkRouting({ pendingLink: { url, clearUrl }, isReady, openRoute }) {
-  const { status, isSenior } = useSession();
+  const { isSenior } = useSession();
+  const status = useAccessStatus();
   const { translate } = useLocale();
   const showSnackbar = useSnackbar();
 

@@ -5,6 +5,7 @@ const sharedTokens = {
   answerBackground: '#065F46',
   declineBackground: '#991B1B',
   avatarRingGradient: ['#8B5CF6', '#38BDF8'],
+  printBorder: '#FFFFFF',
   qrCodeBackground: '#FFFFFF',
   qrCodeForeground: '#0F172A',
   nightBackground: '#000000',

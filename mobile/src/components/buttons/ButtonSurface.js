@@ -26,7 +26,13 @@ export const BUTTON_VARIANTS = {
   text: { content: 'accentText', background: 'transparent' },
 };
 
-export default function ButtonSurface({ variant, borderRadius, style, children, ...pressableProps }) {
+export default function ButtonSurface({
+  variant,
+  borderRadius,
+  style,
+  children,
+  ...pressableProps
+}) {
   const palette = usePalette();
   const tokens = BUTTON_VARIANTS[variant];
   const variantStyle = {

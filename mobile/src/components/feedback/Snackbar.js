@@ -38,7 +38,12 @@ export default function Snackbar({ message, tone = 'success', action, onDismiss 
           {message}
         </IconText>
         {action && (
-          <Button variant="tinted" shape="compact" label={action.label} onPress={handleActionPress} />
+          <Button
+            variant="tinted"
+            shape="compact"
+            label={action.label}
+            onPress={handleActionPress}
+          />
         )}
       </FadeInView>
     </View>

@@ -11,5 +11,7 @@ export default function SyncBadge({ status, style }) {
   const { translate } = useLocale();
   const badge = BADGES[status];
   if (!badge) return null;
-  return <Badge tone={badge.tone} icon={badge.icon} label={translate(badge.labelKey)} style={style} />;
+  return (
+    <Badge tone={badge.tone} icon={badge.icon} label={translate(badge.labelKey)} style={style} />
+  );
 }

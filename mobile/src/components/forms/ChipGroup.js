@@ -43,7 +43,8 @@ export default function ChipGroup({
   isMultiple = false,
   ...frameProps
 }) {
-  const isChecked = (option) => (isMultiple ? value.includes(option.value) : value === option.value);
+  const isChecked = (option) =>
+    isMultiple ? value.includes(option.value) : value === option.value;
 
   function toggleOption(toggledOption) {
     const checkedOptions = options.filter((option) =>

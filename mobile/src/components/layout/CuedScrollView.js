@@ -35,7 +35,7 @@ export default function CuedScrollView({ style, ...scrollProps }) {
   }
 
   return (
-    <View testID="cued-scroll-frame" onLayout={handleLayout} style={[styles.frame, style]}>
+    <View onLayout={handleLayout} style={[styles.frame, style]}>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         onContentSizeChange={(_width, newHeight) => setContentHeight(newHeight)}

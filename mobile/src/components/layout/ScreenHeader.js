@@ -76,7 +76,12 @@ export default function ScreenHeader({ title, action, onBack }) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
   wrappingRow: { flexWrap: 'wrap', gap: spacing.sm },
   title: { flex: 1 },
   action: { marginLeft: 'auto' },

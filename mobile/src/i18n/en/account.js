@@ -30,7 +30,10 @@ export default {
     role: 'Who uses this device?',
     roles: {
       family: { title: 'Family member', description: 'I share photos and plan the days.' },
-      senior: { title: 'Senior', description: 'One simple screen, with stories and the day ahead.' },
+      senior: {
+        title: 'Senior',
+        description: 'One simple screen, with stories and the day ahead.',
+      },
     },
   },
   profile: {

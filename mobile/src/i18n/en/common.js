@@ -60,7 +60,8 @@ export default {
     session_revoked: 'This device has been signed out.',
     enrolment_required: 'Finish setting up your account first.',
     owner_required: 'Only the group’s owner can do this.',
-    author_or_owner_required: 'Only the person who added this, or the group’s owner, can change it.',
+    author_or_owner_required:
+      'Only the person who added this, or the group’s owner, can change it.',
     paired_device_forbidden: 'This can only be done from a family member’s phone.',
     plan_required: 'This needs the Share Plan.',
     not_found: 'This is no longer available.',

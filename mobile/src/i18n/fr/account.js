@@ -29,7 +29,10 @@ export default {
     introduction: 'Trois questions, et c’est prêt.',
     role: 'Qui utilise cet appareil\u00A0?',
     roles: {
-      family: { title: 'Un proche', description: 'Je partage des photos et j’organise les journées.' },
+      family: {
+        title: 'Un proche',
+        description: 'Je partage des photos et j’organise les journées.',
+      },
       senior: {
         title: 'Une personne aînée',
         description: 'Un seul écran, avec les histoires et la journée.',
@@ -77,7 +80,8 @@ export default {
     expired: 'Ce code a expiré.',
     renewCode: 'Obtenir un nouveau code',
     successTitle: 'Tout est prêt pour {{name}}',
-    successMessage: 'Vos histoires, rendez-vous et notes arrivent désormais tout seuls sur cet appareil.',
+    successMessage:
+      'Vos histoires, rendez-vous et notes arrivent désormais tout seuls sur cet appareil.',
     pairedTitle: 'Appareil jumelé',
     pairedSince: 'Appareil jumelé le {{date}}',
     replace: 'Remplacer l’appareil',

@@ -87,8 +87,10 @@ export default {
     rate_limited: 'Trop d’essais. Patientez un peu, puis réessayez.',
     mail_unavailable: 'L’e-mail n’a pas pu être envoyé. Réessayez dans un instant.',
     service_unavailable: 'Veranda ne répond pas pour le moment. Réessayez dans un instant.',
-    storage_unavailable: 'Veranda ne peut pas garder de fichiers pour le moment. Réessayez plus tard.',
-    unexpected_response: 'La réponse de Veranda n’est pas arrivée. Vérifiez le Wi-Fi, puis réessayez.',
+    storage_unavailable:
+      'Veranda ne peut pas garder de fichiers pour le moment. Réessayez plus tard.',
+    unexpected_response:
+      'La réponse de Veranda n’est pas arrivée. Vérifiez le Wi-Fi, puis réessayez.',
     device_storage_full: 'Cet appareil est plein. Libérez de l’espace, puis réessayez.',
     file_missing: 'Ce fichier n’est plus sur cet appareil.',
     not_on_device:

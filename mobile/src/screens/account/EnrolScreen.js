@@ -60,7 +60,11 @@ export default function EnrolScreen() {
   );
 
   return (
-    <ScreenFrame title={translate('account.enrol.title')} footer={footer} contentStyle={styles.form}>
+    <ScreenFrame
+      title={translate('account.enrol.title')}
+      footer={footer}
+      contentStyle={styles.form}
+    >
       <ScaledText color="secondaryText">{translate('account.enrol.introduction')}</ScaledText>
       <FormTextField
         control={control}

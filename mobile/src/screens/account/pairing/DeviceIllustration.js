@@ -22,7 +22,9 @@ export default function DeviceIllustration({ icon, tone }) {
         <View style={styles.column}>
           <GradientSurface style={styles.eventTile}>
             <View style={[styles.textLine, { backgroundColor: palette.actionText }]} />
-            <View style={[styles.textLine, styles.short, { backgroundColor: palette.actionText }]} />
+            <View
+              style={[styles.textLine, styles.short, { backgroundColor: palette.actionText }]}
+            />
           </GradientSurface>
           <View style={styles.row}>
             <Image source={beachPrint} accessibilityLabel="" style={styles.tile} />

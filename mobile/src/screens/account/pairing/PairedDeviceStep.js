@@ -45,7 +45,9 @@ export default function PairedDeviceStep({ senior, onReplace }) {
           {name}
         </SectionHeading>
         <ScaledText color="secondaryText" align="center">
-          {translate('account.pairing.pairedSince', { date: formatDate(new Date(senior.pairedAt)) })}
+          {translate('account.pairing.pairedSince', {
+            date: formatDate(new Date(senior.pairedAt)),
+          })}
         </ScaledText>
       </View>
       <RowGroup>

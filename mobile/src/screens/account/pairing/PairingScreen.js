@@ -37,7 +37,9 @@ export default function PairingScreen({ navigation }) {
     return <PairingSuccessStep senior={senior} onDone={navigation.goBack} />;
   }
   if (pairing) {
-    return <PairingCodeStep pairing={pairing} onRenew={() => startPairing(pairing.seniorDetails)} />;
+    return (
+      <PairingCodeStep pairing={pairing} onRenew={() => startPairing(pairing.seniorDetails)} />
+    );
   }
   if (senior?.isPaired && !isReplacing) {
     return <PairedDeviceStep senior={senior} onReplace={() => setIsReplacing(true)} />;

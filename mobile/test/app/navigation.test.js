@@ -1,0 +1,117 @@
+import { act, screen } from '@testing-library/react-native';
+import { useCurrentRoute } from '../../src/context/AppNavigationContext';
+import { createFakeServer } from '../support/fakeServer';
+import {
+  fillField,
+  getCurrentRoute,
+  openLink,
+  openRoute,
+  pressControl,
+  renderApp,
+  renderFamilyApp,
+  renderSeniorApp,
+  returnHome,
+} from '../support/renderApp';
+
+function ThrowOnProfile() {
+  if (useCurrentRoute().name === 'Profile') throw new Error('Injected render error');
+  return null;
+}
+
+async function renderWithRejectedToken(memberKey) {
+  const server = createFakeServer();
+  const user = server.addFamily()[memberKey];
+  const device = server.createDevice({ user });
+  server.rejectSessions(user, 'invalid_token');
+  await renderApp({ server, device });
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('a family member starts on the Home tab', async () => {
+  await renderFamilyApp();
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('the senior has no tab bar', async () => {
+  await renderSeniorApp({ settings: { isSetupComplete: true } });
+
+  expect(getCurrentRoute().name).toBe('Home');
+  expect(screen.queryAllByRole('tab')).toEqual([]);
+});
+
+test('the Home button leaves an organizer screen on the senior’s device', async () => {
+  await renderSeniorApp({ route: 'Family', settings: { isSetupComplete: true } });
+
+  await pressControl('Home');
+
+  expect(getCurrentRoute().name).toBe('Home');
+});
+
+test('openRoute reaches a tab from a pushed screen', async () => {
+  await renderFamilyApp({ route: 'Profile' });
+
+  await openRoute('Family');
+
+  expect(screen.getByRole('tab', { name: 'Family' })).toBeSelected();
+});
+
+test('returnHome selects the Home tab every time', async () => {
+  await renderFamilyApp({ route: 'Family' });
+  await returnHome();
+  await pressControl('Family', 'tab');
+
+  await returnHome();
+
+  expect(getCurrentRoute().name).toBe('Home');
+});
+
+test('returnHome skips the discard guard', async () => {
+  await renderFamilyApp({ route: 'Profile' });
+  await fillField('Your name', 'Clara');
+
+  await returnHome();
+
+  expect(getCurrentRoute().name).toBe('Home');
+});
+
+test('the current route carries its auto-return exception', async () => {
+  await renderFamilyApp({ route: 'Profile' });
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Profile', autoReturn: 'editor' });
+});
+
+test('a pairing link on a signed-in phone explains where to open it', async () => {
+  await renderFamilyApp();
+
+  await openLink('veranda://pair/ACDE3456');
+
+  expect(screen.getByText(/Open this link on the device/)).toBeOnTheScreen();
+});
+
+test('a family member whose token is rejected is asked to sign in', async () => {
+  await renderWithRejectedToken('owner');
+
+  expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+});
+
+test('a senior whose token is rejected is not asked to sign in', async () => {
+  await renderWithRejectedToken('senior');
+
+  expect(screen.queryByLabelText('E-mail address')).toBeNull();
+});
+
+test('the device returns to Home by itself after a render error', async () => {
+  jest.useFakeTimers();
+  await renderSeniorApp({ element: <ThrowOnProfile />, settings: { isSetupComplete: true } });
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  await openRoute('Profile');
+  consoleError.mockRestore();
+  expect(screen.getByText('One moment…')).toBeOnTheScreen();
+
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.queryByText('One moment…')).toBeNull();
+  expect(getCurrentRoute().name).toBe('Home');
+});

@@ -1,0 +1,79 @@
+import { act, screen } from '@testing-library/react-native';
+import { createFakeServer } from '../../support/fakeServer';
+import { fillField, pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
+
+async function findDisplayedCode() {
+  return (await screen.findByTestId('pairing-code')).props.children.replace(/\s/, '');
+}
+
+async function renderWithNewCode() {
+  const server = createFakeServer();
+  const app = await renderApp({ server, user: server.addUser(), route: 'Pairing' });
+  await fillField('Their name', 'Rose');
+  await pressControl('Français', 'radio');
+  await pressControl('Get a pairing code');
+  return { ...app, code: await findDisplayedCode() };
+}
+
+function redeemCode(server, code) {
+  const body = { code, timeZone: 'Europe/Paris' };
+  return act(() => server.handleRequest({ method: 'POST', path: '/auth/pair', body }));
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('the code is created for the senior’s name and language', async () => {
+  const { server } = await renderWithNewCode();
+
+  expect(server.getRequests('POST /group/pairing-codes')).toMatchObject([
+    { body: { displayName: 'Rose', language: 'fr' } },
+  ]);
+});
+
+test('Share sends the pairing link', async () => {
+  const { services, code } = await renderWithNewCode();
+
+  await pressControl('Share the link');
+
+  expect(services.sharing.sharedTexts).toEqual([expect.stringContaining(`veranda://pair/${code}`)]);
+});
+
+test('the screen reports success when the device pairs', async () => {
+  const { server, code } = await renderWithNewCode();
+
+  await redeemCode(server, code);
+
+  expect(await screen.findByText('Rose is all set')).toBeOnTheScreen();
+});
+
+test('an expired code can be replaced with a new one', async () => {
+  jest.useFakeTimers();
+  const { code: expiredCode } = await renderWithNewCode();
+
+  await act(() => jest.advanceTimersByTimeAsync(31 * 60_000));
+  await pressControl('Get a new code');
+
+  expect(await findDisplayedCode()).not.toBe(expiredCode);
+});
+
+test('a replacement reports success only after the new device pairs', async () => {
+  const { server } = await renderFamilyApp({ route: 'Pairing' });
+  await pressControl(/^Replace the device/);
+  await pressControl('Get a pairing code');
+
+  await redeemCode(server, await findDisplayedCode());
+
+  expect(await screen.findByText('Margaret is all set')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Unpair', false],
+  ['Cancel', true],
+])('answering "%s" to the unpair question leaves isPaired %s', async (answer, expected) => {
+  const { senior } = await renderFamilyApp({ route: 'Pairing' });
+
+  await pressControl('Unpair');
+  await pressControl(answer);
+
+  expect(senior.isPaired).toBe(expected);
+});

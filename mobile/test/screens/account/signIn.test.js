@@ -1,0 +1,127 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeServer, SIGN_IN_CODE } from '../../support/fakeServer';
+import { fillField, openLink, pressControl, renderApp } from '../../support/renderApp';
+
+async function requestCode(email = 'claire@example.com') {
+  await fillField('E-mail address', email);
+  await pressControl('Send me a code');
+}
+
+async function submitCode(code, label = '6-digit code') {
+  await fillField(label, code);
+  await pressControl('Continue');
+}
+
+async function renderWithPairingCode() {
+  const server = createFakeServer();
+  const code = server.addPairingCode(server.addUser());
+  return { code, ...(await renderApp({ server })) };
+}
+
+test('a known e-mail and the correct code open Home', async () => {
+  const { server } = await renderApp();
+  server.addUser({ email: 'claire@example.com' });
+
+  await requestCode(' Claire@Example.com ');
+  await submitCode('123-456');
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('a new e-mail opens Enrol', async () => {
+  await renderApp();
+
+  await requestCode();
+  await submitCode(SIGN_IN_CODE);
+
+  expect(await screen.findByRole('heading', { name: 'Welcome' })).toBeOnTheScreen();
+});
+
+test('an address without @ is refused before any request', async () => {
+  const { server } = await renderApp();
+
+  await requestCode('claire');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/like name@example.com/);
+  expect(server.getRequests('POST /auth/code')).toEqual([]);
+});
+
+test('an unreachable server is reported and the e-mail is kept', async () => {
+  const { server } = await renderApp();
+  server.setReachable(false);
+
+  await requestCode();
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/can’t reach Veranda/);
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('claire@example.com');
+});
+
+test.each([
+  ['000000', 'Wrong code'],
+  ['123', 'Enter all 6 characters of the code.'],
+])('the code %s shows "%s"', async (code, expectedMessage) => {
+  await renderApp();
+  await requestCode();
+
+  await submitCode(code);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+test('a locked sign-in says when to try again', async () => {
+  const { server } = await renderApp();
+  await requestCode();
+  server.failNext('POST /auth/verify', { status: 429, code: 'sign_in_locked' });
+
+  await submitCode(SIGN_IN_CODE);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/try again in 15 minutes/);
+});
+
+test('Send a new code requests another code and clears the boxes', async () => {
+  const { server } = await renderApp();
+  await requestCode();
+  await submitCode('000000');
+
+  await pressControl('Send a new code');
+
+  expect(await screen.findByText('A new code is on its way.')).toBeOnTheScreen();
+  expect(server.getRequests('POST /auth/code')).toHaveLength(2);
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
+test('the e-mail can be corrected from the code step', async () => {
+  await renderApp();
+  await requestCode('clare@example.com');
+
+  await pressControl('Use another e-mail');
+
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('clare@example.com');
+});
+
+test('the language switch also sets the language of the e-mail', async () => {
+  const { server } = await renderApp();
+
+  await pressControl('Français');
+  await fillField('Adresse e-mail', 'claire@example.com');
+  await pressControl('Recevoir un code');
+
+  expect(server.getRequests('POST /auth/code')).toMatchObject([{ body: { language: 'fr' } }]);
+});
+
+test('a pairing code in lower case with a dash signs the device in', async () => {
+  const { code, services } = await renderWithPairingCode();
+  await pressControl('I have a pairing code');
+
+  await submitCode(`${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase(), 'Pairing code');
+
+  expect(await services.secureStorage.getItem('sessionToken')).toEqual(expect.any(String));
+});
+
+test('a pairing link fills in the code', async () => {
+  const { code } = await renderWithPairingCode();
+
+  await openLink(`veranda://pair/${code}`);
+
+  expect(await screen.findByLabelText('Pairing code')).toHaveDisplayValue(code);
+});

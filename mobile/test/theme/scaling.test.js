@@ -1,0 +1,55 @@
+import { resolveTextStyle } from '../../src/theme';
+import { computeLayout } from '../../src/theme/layout';
+
+function buildLayout(overrides) {
+  return computeLayout({
+    width: 390,
+    height: 844,
+    fontScale: 100,
+    systemFontScale: 1,
+    ...overrides,
+  });
+}
+
+test('the app scale and the system scale multiply', () => {
+  expect(buildLayout({ fontScale: 150, systemFontScale: 1.2 }).textScale).toBeCloseTo(1.8);
+});
+
+test('the combined scale is capped at 200%', () => {
+  expect(buildLayout({ fontScale: 200, systemFontScale: 3 }).textScale).toBe(2);
+});
+
+test('a small system font does not reduce the text below 100%', () => {
+  expect(buildLayout({ systemFontScale: 0.8 }).textScale).toBe(1);
+});
+
+test.each([
+  [{ width: 320 }, false],
+  [{ fontScale: 200 }, true],
+  [{ width: 1180, fontScale: 200 }, false],
+])('shouldStack for %j is %s', (overrides, expected) => {
+  expect(buildLayout(overrides).shouldStack).toBe(expected);
+});
+
+test('a phone in landscape is not a tablet', () => {
+  expect(buildLayout({ width: 844, height: 390 })).toMatchObject({
+    isTablet: false,
+    isLandscape: true,
+  });
+});
+
+test.each([
+  [{ textScale: 1 }, 20],
+  [{ textScale: 2 }, 40],
+  [{ textScale: 1, isTablet: true }, 25],
+])('body text for %j has fontSize %d', (options, expectedSize) => {
+  expect(resolveTextStyle({ variant: 'body', ...options }).fontSize).toBe(expectedSize);
+});
+
+test('text is reduced only when its longest word would not fit a line', () => {
+  const getFontSize = (text) =>
+    resolveTextStyle({ variant: 'body', textScale: 2, text, availableWidth: 220 }).fontSize;
+
+  expect(getFontSize('Thé avec Claire et Marc')).toBe(40);
+  expect(getFontSize('Un enregistrement')).toBeLessThan(30);
+});
