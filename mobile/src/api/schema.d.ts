@@ -222,10 +222,303 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/albums": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Albums */
+        get: operations["list_albums"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/albums/{album_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Album */
+        get: operations["get_album"];
+        /** Put Album */
+        put: operations["put_album"];
+        post?: never;
+        /** Delete Album */
+        delete: operations["delete_album"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/albums/{album_id}/media": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Album Media
+         * @description List an album's items in upload order.
+         */
+        get: operations["list_album_media"];
+        put?: never;
+        /** Upload Album Media */
+        post: operations["upload_album_media"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media/{media_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Media Item */
+        get: operations["get_media_item"];
+        put?: never;
+        post?: never;
+        /** Delete Media Item */
+        delete: operations["delete_media_item"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media/{media_id}/{file_name}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Download Rendition
+         * @description Serve a signed URL. It takes no token, so that image and video players can load it.
+         */
+        get: operations["download_rendition"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/photo": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Upload Profile Photo */
+        post: operations["upload_profile_photo"];
+        /** Delete Profile Photo */
+        delete: operations["delete_profile_photo"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/recordings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Upload Recording */
+        post: operations["upload_recording"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notifications": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Notifications
+         * @description List the caller's notifications, newest first.
+         */
+        get: operations["list_notifications"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/play-logs/{play_log_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Put Play Log */
+        put: operations["put_play_log"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stats": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Stats */
+        get: operations["get_stats"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/story-reactions/{reaction_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Put Story Reaction */
+        put: operations["put_story_reaction"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stories": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Stories */
+        get: operations["list_stories"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stories/{story_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Story */
+        get: operations["get_story"];
+        /** Put Story */
+        put: operations["put_story"];
+        post?: never;
+        /** Delete Story */
+        delete: operations["delete_story"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /** AlbumList */
+        AlbumList: {
+            /** Items */
+            items: components["schemas"]["AlbumRead"][];
+        };
+        /** AlbumRead */
+        AlbumRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Title */
+            title: string;
+            source: components["schemas"]["AlbumSource"];
+            /** Externalref */
+            externalRef: string | null;
+            /** Creatorid */
+            creatorId: string | null;
+            /** Itemcount */
+            itemCount: number;
+            cover: components["schemas"]["MediaItemRead"] | null;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+        };
+        /**
+         * AlbumSource
+         * @enum {string}
+         */
+        AlbumSource: "local" | "cloud_a" | "cloud_b" | "group";
+        /** AlbumWrite */
+        AlbumWrite: {
+            /** Title */
+            title: string;
+            source: components["schemas"]["AlbumSource"];
+            /** Externalref */
+            externalRef?: string | null;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+        };
+        /** DailyPlayCountRead */
+        DailyPlayCountRead: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Playcount */
+            playCount: number;
+        };
         /** ErrorRead */
         ErrorRead: {
             /** Code */
@@ -279,6 +572,81 @@ export interface components {
          * @enum {string}
          */
         Language: "en" | "fr";
+        /** MediaItemList */
+        MediaItemList: {
+            /** Items */
+            items: components["schemas"]["MediaItemRead"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /**
+         * MediaItemRead
+         * @description The URLs are null unless uploadState is done.
+         */
+        MediaItemRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Albumid */
+            albumId: string | null;
+            /** Uploaderid */
+            uploaderId: string | null;
+            kind: components["schemas"]["MediaKind"];
+            /** Width */
+            width: number | null;
+            /** Height */
+            height: number | null;
+            /** Takenat */
+            takenAt: string | null;
+            /** Durationms */
+            durationMs: number | null;
+            uploadState: components["schemas"]["UploadState"];
+            /** Failurecode */
+            failureCode: string | null;
+            /** Displaybytesize */
+            displayByteSize: number | null;
+            /** Placeholdercolor */
+            placeholderColor: string | null;
+            /** Displayurl */
+            displayUrl: string | null;
+            /** Thumbnailurl */
+            thumbnailUrl: string | null;
+            /** Posterurl */
+            posterUrl: string | null;
+        };
+        /**
+         * MediaKind
+         * @enum {string}
+         */
+        MediaKind: "photo" | "video" | "audio";
+        /** NotificationList */
+        NotificationList: {
+            /** Items */
+            items: components["schemas"]["NotificationRead"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** NotificationRead */
+        NotificationRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Title */
+            title: string;
+            /** Body */
+            body: string;
+            /** Storyid */
+            storyId: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
         /** PairRequest */
         PairRequest: {
             /** Code */
@@ -324,6 +692,50 @@ export interface components {
          * @enum {string}
          */
         PlanStatus: "none" | "active" | "grace" | "expired";
+        /** PlayLogRead */
+        PlayLogRead: {
+            /**
+             * Storyid
+             * Format: uuid
+             */
+            storyId: string;
+            /**
+             * Startedat
+             * Format: date-time
+             */
+            startedAt: string;
+            /** Secondswatched */
+            secondsWatched: number;
+            trigger: components["schemas"]["PlayTrigger"];
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Deviceuserid */
+            deviceUserId: string | null;
+        };
+        /** PlayLogWrite */
+        PlayLogWrite: {
+            /**
+             * Storyid
+             * Format: uuid
+             */
+            storyId: string;
+            /**
+             * Startedat
+             * Format: date-time
+             */
+            startedAt: string;
+            /** Secondswatched */
+            secondsWatched: number;
+            trigger: components["schemas"]["PlayTrigger"];
+        };
+        /**
+         * PlayTrigger
+         * @enum {string}
+         */
+        PlayTrigger: "featured" | "schedule" | "guided" | "manual";
         /** ProfileWrite */
         ProfileWrite: {
             /** Displayname */
@@ -359,11 +771,220 @@ export interface components {
             email: string;
             language?: components["schemas"]["Language"] | null;
         };
+        /** SlideRead */
+        SlideRead: {
+            /**
+             * Mediaitemid
+             * Format: uuid
+             */
+            mediaItemId: string;
+            /** Caption */
+            caption: string;
+            /** Recordingid */
+            recordingId: string | null;
+            recording: components["schemas"]["MediaItemRead"] | null;
+            mediaItem: components["schemas"]["MediaItemRead"];
+        };
+        /** SlideWrite */
+        SlideWrite: {
+            /**
+             * Mediaitemid
+             * Format: uuid
+             */
+            mediaItemId: string;
+            /**
+             * Caption
+             * @default
+             */
+            caption: string;
+            /** Recordingid */
+            recordingId?: string | null;
+        };
+        /**
+         * StatsRead
+         * @description dailyPlayCounts ends with today, in the group's time zone.
+         */
+        StatsRead: {
+            /** Dailyplaycounts */
+            dailyPlayCounts: components["schemas"]["DailyPlayCountRead"][];
+            /** Topstories */
+            topStories: components["schemas"]["TopStoryRead"][];
+        };
+        /** StoryList */
+        StoryList: {
+            /** Items */
+            items: components["schemas"]["StorySummary"][];
+        };
+        /**
+         * StoryMode
+         * @enum {string}
+         */
+        StoryMode: "album" | "photo";
+        /** StoryReactionRead */
+        StoryReactionRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Storyid
+             * Format: uuid
+             */
+            storyId: string;
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** StoryReactionWrite */
+        StoryReactionWrite: {
+            /**
+             * Storyid
+             * Format: uuid
+             */
+            storyId: string;
+        };
+        /** StoryRead */
+        StoryRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Albumid
+             * Format: uuid
+             */
+            albumId: string;
+            /** Authorid */
+            authorId: string | null;
+            /** Authorname */
+            authorName: string;
+            /** Title */
+            title: string;
+            mode: components["schemas"]["StoryMode"];
+            /** Featured */
+            featured: boolean;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Slidecount */
+            slideCount: number;
+            /** Contentversion */
+            contentVersion: string;
+            cover: components["schemas"]["MediaItemRead"] | null;
+            /** Reactionuserids */
+            reactionUserIds: string[];
+            /** Narration */
+            narration: string;
+            /** Recordingid */
+            recordingId: string | null;
+            recording: components["schemas"]["MediaItemRead"] | null;
+            /** Slides */
+            slides: components["schemas"]["SlideRead"][];
+        };
+        /**
+         * StorySummary
+         * @description contentVersion changes whenever the full story does, apart from its URLs and reactions.
+         */
+        StorySummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Albumid
+             * Format: uuid
+             */
+            albumId: string;
+            /** Authorid */
+            authorId: string | null;
+            /** Authorname */
+            authorName: string;
+            /** Title */
+            title: string;
+            mode: components["schemas"]["StoryMode"];
+            /** Featured */
+            featured: boolean;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Slidecount */
+            slideCount: number;
+            /** Contentversion */
+            contentVersion: string;
+            cover: components["schemas"]["MediaItemRead"] | null;
+            /** Reactionuserids */
+            reactionUserIds: string[];
+        };
+        /** StoryWrite */
+        StoryWrite: {
+            /**
+             * Albumid
+             * Format: uuid
+             */
+            albumId: string;
+            /** Title */
+            title: string;
+            mode: components["schemas"]["StoryMode"];
+            /**
+             * Narration
+             * @default
+             */
+            narration: string;
+            /**
+             * Featured
+             * @default true
+             */
+            featured: boolean;
+            /** Recordingid */
+            recordingId?: string | null;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Slides */
+            slides: components["schemas"]["SlideWrite"][];
+        };
         /** TokenRead */
         TokenRead: {
             /** Token */
             token: string;
         };
+        /** TopStoryRead */
+        TopStoryRead: {
+            /**
+             * Storyid
+             * Format: uuid
+             */
+            storyId: string;
+            /** Title */
+            title: string;
+            /** Authorname */
+            authorName: string;
+            /** Playcount */
+            playCount: number;
+            cover: components["schemas"]["MediaItemRead"] | null;
+        };
+        /**
+         * UploadState
+         * @description Only a video is ever UPLOADING, while it converts, or FAILED.
+         * @enum {string}
+         */
+        UploadState: "uploading" | "done" | "failed";
         /** UserRead */
         UserRead: {
             /**
@@ -794,6 +1415,659 @@ export interface operations {
                         [key: string]: string;
                     };
                 };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    list_albums: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AlbumList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    get_album: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                album_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AlbumRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    put_album: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                album_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AlbumWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AlbumRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    delete_album: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                album_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    list_album_media: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                album_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MediaItemList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    upload_album_media: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                album_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": {
+                    /** Format: uuid */
+                    id: string;
+                    /** Format: binary */
+                    file: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MediaItemRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    get_media_item: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                media_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MediaItemRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    delete_media_item: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                media_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    download_rendition: {
+        parameters: {
+            query?: {
+                expires?: number;
+                signature?: string;
+            };
+            header?: never;
+            path: {
+                media_id: string;
+                file_name: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    upload_profile_photo: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": {
+                    /** Format: uuid */
+                    id: string;
+                    /** Format: binary */
+                    file: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImageRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    delete_profile_photo: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    upload_recording: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": {
+                    /** Format: uuid */
+                    id: string;
+                    /** Format: binary */
+                    file: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MediaItemRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    list_notifications: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NotificationList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    put_play_log: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                play_log_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PlayLogWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PlayLogRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    get_stats: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StatsRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    put_story_reaction: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                reaction_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StoryReactionWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StoryReactionRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    list_stories: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StoryList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    get_story: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                story_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StoryRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    put_story: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                story_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StoryWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StoryRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    delete_story: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                story_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Error */
             default: {

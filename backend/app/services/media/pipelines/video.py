@@ -74,11 +74,11 @@ def transcode_video(source_path: Path, output_path: Path) -> None:
             encoders[audio_stream.index] = add_aac_encoder(output, "stereo", start_time_sec)
 
         for packet in source.demux(list(encoders)):
-            for frame in packet.stream.decode(packet):
+            for frame in source.streams[packet.stream_index].decode(packet):
                 if isinstance(frame, av.VideoFrame):
                     # x264 would otherwise copy the source's frame types: all key frames for MJPEG.
                     frame.pict_type = PictureType.NONE
-                encoders[packet.stream.index].encode_frame(frame)
+                encoders[packet.stream_index].encode_frame(frame)
         for encoder in encoders.values():
             encoder.flush_frames()
 

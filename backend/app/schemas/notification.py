@@ -1,0 +1,17 @@
+from datetime import datetime
+from uuid import UUID
+
+from app.schemas.base import ApiModel
+
+
+class NotificationRead(ApiModel):
+    id: UUID
+    title: str
+    body: str
+    story_id: UUID | None
+    created_at: datetime
+
+
+class NotificationList(ApiModel):
+    items: list[NotificationRead]
+    next_cursor: str | None

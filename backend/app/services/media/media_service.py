@@ -1,0 +1,100 @@
+"""Reads and removes media items."""
+
+from functools import partial
+from pathlib import Path
+from uuid import UUID
+
+import aiofiles.os
+from sqlalchemy import ColumnElement, Select, delete, select, update
+
+from app.clock import get_current_time
+from app.database import acquire_lock
+from app.errors import NotFoundError, UnprocessableError
+from app.models.media.media_item import MediaItem
+from app.models.stories.story import Story, StorySlide
+from app.services.accounts.access_service import Member, require_author_or_owner
+from app.services.media.storage import delete_directories, get_item_directory
+from app.services.resource_service import lock_resource, select_resources
+from app.unit_of_work import UnitOfWork
+
+
+async def lock_group_media(unit_of_work: UnitOfWork, group_id: UUID) -> None:
+    """Serialize the transactions that check a rule across the group's albums, items and stories.
+
+    Take it before any lock_resource, so that locks are always acquired in one order.
+    """
+    await acquire_lock(unit_of_work.session, f"group-media:{group_id}")
+
+
+def select_media_items(group_id: UUID) -> Select[MediaItem]:
+    return select_resources(MediaItem, group_id).where(MediaItem.deleted_at.is_(None))
+
+
+async def get_media_item(unit_of_work: UnitOfWork, group_id: UUID, media_id: UUID) -> MediaItem:
+    query = select_media_items(group_id).where(MediaItem.id == media_id)
+    item = await unit_of_work.session.scalar(query)
+    if item is None:
+        raise NotFoundError("MediaItem", media_id)
+    return item
+
+
+async def get_rendition_path(unit_of_work: UnitOfWork, media_id: UUID, file_name: str) -> Path:
+    """The caller has verified a signed URL, which stands in for the group check."""
+    storage_key = await unit_of_work.session.scalar(
+        select(MediaItem.storage_key).where(
+            MediaItem.id == media_id, MediaItem.deleted_at.is_(None)
+        )
+    )
+    if storage_key is None:
+        raise NotFoundError("MediaItem", media_id)
+    path = get_item_directory(unit_of_work.settings, storage_key) / file_name
+    if not await aiofiles.os.path.isfile(path):
+        raise NotFoundError("Rendition", f"{media_id}/{file_name}")
+    return path
+
+
+async def remove_album_item(unit_of_work: UnitOfWork, member: Member, media_id: UUID) -> None:
+    """Remove a photo or video from its album, and from the member's own stories."""
+    group_id = member.group.id
+    await lock_group_media(unit_of_work, group_id)
+    item = await lock_resource(unit_of_work, MediaItem, group_id, media_id)
+    if item is None or item.deleted_at is not None:
+        return
+    if item.album_id is None:
+        raise NotFoundError("Album item", media_id)
+    require_author_or_owner(member, item.uploader_id)
+    listing_story_ids = select(StorySlide.story_id).where(StorySlide.media_item_id == media_id)
+    await require_no_story(
+        unit_of_work,
+        group_id,
+        Story.id.in_(listing_story_ids) & Story.author_id.is_distinct_from(member.user.id),
+    )
+
+    await unit_of_work.session.execute(
+        delete(StorySlide).where(StorySlide.media_item_id == media_id)
+    )
+    await delete_media_items(unit_of_work, MediaItem.id == media_id)
+    unit_of_work.emit_resource_changed(group_id, *MediaItem.resource_names, *Story.resource_names)
+
+
+async def require_no_story(
+    unit_of_work: UnitOfWork, group_id: UUID, condition: ColumnElement[bool]
+) -> None:
+    """Raise media_in_use, naming the story, when one of the group's stories matches condition."""
+    query = select_resources(Story, group_id).where(condition).order_by(Story.title).limit(1)
+    if story := await unit_of_work.session.scalar(query):
+        raise UnprocessableError(
+            "media_in_use", f"story {story.id} uses this media", storyTitle=story.title
+        )
+
+
+async def delete_media_items(unit_of_work: UnitOfWork, condition: ColumnElement[bool]) -> None:
+    """Turn the matching rows into tombstones, and delete their files after the commit."""
+    storage_keys = await unit_of_work.session.scalars(
+        update(MediaItem)
+        .where(condition, MediaItem.deleted_at.is_(None))
+        .values(deleted_at=get_current_time())
+        .returning(MediaItem.storage_key)
+    )
+    directories = [get_item_directory(unit_of_work.settings, key) for key in storage_keys]
+    unit_of_work.run_after_commit(partial(delete_directories, directories))

@@ -1,0 +1,139 @@
+"""Turns a stream of bytes into a media item, whichever route or webhook received it."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from dataclasses import asdict, dataclass
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from app.errors import ConflictError, ContentTooLargeError, GoneError, UnprocessableError
+from app.models.media.album import Album, AlbumSource
+from app.models.media.media_item import MediaItem, MediaKind, UploadState
+from app.services.media import ingest, storage
+from app.services.media.media_service import lock_group_media
+from app.services.resource_service import get_resource, lock_resource
+from app.services.stories.story_notification_service import announce_playable_stories
+from app.unit_of_work import UnitOfWork
+
+
+@dataclass
+class IncomingFile:
+    """media_id may be set as late as the end of chunks. min_byte_size allows an early refusal."""
+
+    chunks: AsyncIterator[bytes]
+    media_id: UUID | None = None
+    min_byte_size: int = 0
+
+
+@dataclass(frozen=True)
+class UploadTarget:
+    group_id: UUID
+    uploader_id: UUID | None
+    accepted_kinds: tuple[MediaKind, ...]
+    album_id: UUID | None = None
+
+
+async def store_upload(
+    unit_of_work: UnitOfWork, target: UploadTarget, incoming_file: IncomingFile
+) -> MediaItem:
+    """Store the file and return its item, or the existing item when the upload is a replay.
+
+    Commits unit_of_work before it reads incoming_file, so that no connection is held meanwhile.
+    The new row is flushed after its files are on disk, and commits with the caller's changes.
+    """
+    await _find_target_album(unit_of_work, target)
+    await unit_of_work.commit()
+
+    header = await ingest.receive_header(incoming_file.chunks)
+    kind = ingest.detect_kind(header, target.accepted_kinds)
+    ingest.require_byte_size_within_limit(kind, incoming_file.min_byte_size)
+    if incoming_file.media_id is not None:
+        if replayed_item := await _find_replayed_item(unit_of_work, target, incoming_file.media_id):
+            return replayed_item
+        await _require_quota(unit_of_work, target.group_id, incoming_file.min_byte_size)
+        await unit_of_work.commit()
+
+    async with storage.create_item_directory(unit_of_work.settings) as directory:
+        with storage.translate_storage_errors():
+            await ingest.write_original(directory, kind, header, incoming_file.chunks)
+            if incoming_file.media_id is None:
+                raise UnprocessableError("validation_failed", "the upload has no id")
+            properties = await ingest.process_original(directory, kind)
+            stored_byte_size = await asyncio.to_thread(storage.sync_item_directory, directory)
+
+        await lock_group_media(unit_of_work, target.group_id)
+        if replayed_item := await _find_replayed_item(unit_of_work, target, incoming_file.media_id):
+            await storage.delete_directories([directory])
+            return replayed_item
+        item = MediaItem(
+            id=incoming_file.media_id,
+            group_id=target.group_id,
+            album_id=target.album_id,
+            uploader_id=target.uploader_id,
+            kind=kind,
+            storage_key=directory.name,
+            stored_byte_size=stored_byte_size,
+            upload_state=UploadState.UPLOADING if kind is MediaKind.VIDEO else UploadState.DONE,
+            **asdict(properties),
+        )
+        await _insert_item(unit_of_work, target, item)
+        return item
+
+
+async def publish_album_addition(unit_of_work: UnitOfWork, album: Album) -> None:
+    """Tell the group's devices that album has a new item."""
+    unit_of_work.emit_resource_changed(album.group_id, *MediaItem.resource_names)
+    # Whole-album stories include the items of a group album without listing them.
+    if album.source is AlbumSource.GROUP:
+        unit_of_work.emit_resource_changed(album.group_id, "stories")
+        await announce_playable_stories(unit_of_work, album.group_id)
+
+
+async def _insert_item(unit_of_work: UnitOfWork, target: UploadTarget, item: MediaItem) -> None:
+    # The album can have been deleted, and the quota used up, while the file arrived.
+    album = await _find_target_album(unit_of_work, target)
+    await _require_quota(unit_of_work, target.group_id, item.stored_byte_size)
+    unit_of_work.session.add(item)
+    await unit_of_work.session.flush()
+    if album is not None:
+        await publish_album_addition(unit_of_work, album)
+    if item.kind is MediaKind.VIDEO:
+        unit_of_work.enqueue_task("convert_uploaded_video", media_id=item.id)
+
+
+async def _find_target_album(unit_of_work: UnitOfWork, target: UploadTarget) -> Album | None:
+    """Return None for a target without an album. Raises 404 for an album that does not exist."""
+    if target.album_id is None:
+        return None
+    return await get_resource(unit_of_work, Album, target.group_id, target.album_id)
+
+
+async def _find_replayed_item(
+    unit_of_work: UnitOfWork, target: UploadTarget, media_id: UUID
+) -> MediaItem | None:
+    item = await lock_resource(unit_of_work, MediaItem, target.group_id, media_id)
+    if item is None:
+        return None
+    if item.deleted_at is not None:
+        raise GoneError("resource_deleted", f"MediaItem {media_id} was deleted")
+    has_same_target = (item.album_id, item.uploader_id) == (target.album_id, target.uploader_id)
+    if not has_same_target or item.kind not in target.accepted_kinds:
+        raise ConflictError("edit_conflict", f"id {media_id} belongs to a different upload")
+    return item
+
+
+async def _require_quota(unit_of_work: UnitOfWork, group_id: UUID, added_byte_size: int) -> None:
+    used_byte_size = await unit_of_work.session.scalar(
+        select(func.sum(MediaItem.stored_byte_size)).where(
+            MediaItem.group_id == group_id, MediaItem.deleted_at.is_(None)
+        )
+    )
+    total_byte_size = (used_byte_size or 0) + added_byte_size
+    limit = unit_of_work.settings.group_storage_limit_bytes
+    if total_byte_size > limit:
+        raise ContentTooLargeError(
+            "storage_quota_exceeded",
+            f"{total_byte_size} bytes exceed GROUP_STORAGE_LIMIT_BYTES {limit}",
+            limit=limit,
+        )

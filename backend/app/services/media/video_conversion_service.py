@@ -1,0 +1,96 @@
+"""Converts uploaded videos in Celery.
+
+A worker holds an advisory lock on a video while it converts. PostgreSQL releases the lock when
+the worker dies, so a task for any unconverted video can safely be enqueued again at any time.
+"""
+
+import asyncio
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from app.clock import get_current_time
+from app.errors import ApiError, InsufficientStorageError
+from app.models.media.media_item import MediaItem, UploadState
+from app.models.stories.story import Story
+from app.services.media import storage
+from app.services.media.media_service import lock_group_media
+from app.services.media.pipelines.renditions import ORIGINAL_FILE_NAME
+from app.services.media.pipelines.video import convert_video
+from app.services.stories.story_notification_service import announce_playable_stories
+from app.unit_of_work import UnitOfWork, open_unit_of_work
+
+MAX_CONVERSION_ATTEMPT_COUNT = 3
+REQUEUE_INTERVAL = timedelta(minutes=1)
+
+IS_UNCONVERTED = (MediaItem.upload_state == UploadState.UPLOADING) & MediaItem.deleted_at.is_(None)
+
+
+async def convert_uploaded_video(unit_of_work: UnitOfWork, media_id: str) -> None:
+    # The lock has its own transaction, because unit_of_work commits before it converts.
+    async with open_unit_of_work(unit_of_work.runtime) as lock_holder:
+        lock_key = func.hashtextextended(f"video-conversion:{media_id}", 0)
+        if not await lock_holder.session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+            return
+        query = select(MediaItem).where(MediaItem.id == UUID(media_id), IS_UNCONVERTED)
+        if item := await unit_of_work.session.scalar(query):
+            await _attempt_conversion(unit_of_work, item)
+
+
+async def requeue_unconverted_videos(unit_of_work: UnitOfWork) -> None:
+    """Recover from a dead worker, a full disk, or an enqueue that Redis never received."""
+    cutoff = get_current_time() - REQUEUE_INTERVAL
+    query = select(MediaItem.id).where(IS_UNCONVERTED, MediaItem.created_at < cutoff)
+    for media_id in await unit_of_work.session.scalars(query):
+        unit_of_work.enqueue_task("convert_uploaded_video", media_id=media_id)
+
+
+async def _attempt_conversion(unit_of_work: UnitOfWork, item: MediaItem) -> None:
+    if item.conversion_attempt_count >= MAX_CONVERSION_ATTEMPT_COUNT:
+        await _finish_conversion(unit_of_work, item, failure_code="conversion_failed")
+        return
+    # Committed first, so that a video that crashes the worker uses up its attempts.
+    item.conversion_attempt_count += 1
+    await unit_of_work.commit()
+    try:
+        await _write_renditions(unit_of_work, item)
+    except InsufficientStorageError:
+        # The video is not at fault, so it keeps its attempts until storage recovers.
+        item.conversion_attempt_count -= 1
+        await unit_of_work.commit()
+        raise
+    except ApiError as error:
+        await _finish_conversion(unit_of_work, item, failure_code=error.code)
+    else:
+        await _finish_conversion(unit_of_work, item, failure_code=None)
+
+
+async def _write_renditions(unit_of_work: UnitOfWork, item: MediaItem) -> None:
+    item_directory = storage.get_item_directory(unit_of_work.settings, item.storage_key)
+    source_path = item_directory / ORIGINAL_FILE_NAME
+    # Partial output stays out of item_directory; delete_orphaned_files removes a dead worker's.
+    async with storage.create_item_directory(unit_of_work.settings) as output_directory:
+        with storage.translate_storage_errors():
+            properties = await asyncio.to_thread(convert_video, source_path, output_directory)
+            await asyncio.to_thread(storage.move_files, output_directory, item_directory)
+            stored_byte_size = await asyncio.to_thread(storage.sync_item_directory, item_directory)
+    await storage.delete_directories([output_directory])
+    item.stored_byte_size = stored_byte_size
+    item.display_byte_size = properties.display_byte_size
+    item.placeholder_color = properties.placeholder_color
+
+
+async def _finish_conversion(
+    unit_of_work: UnitOfWork, item: MediaItem, *, failure_code: str | None
+) -> None:
+    # Flushing item would lock its row before lock_group_media, the reverse of a removal's order.
+    with unit_of_work.session.no_autoflush:
+        await lock_group_media(unit_of_work, item.group_id)
+    item.upload_state = UploadState.DONE if failure_code is None else UploadState.FAILED
+    item.failure_code = failure_code
+    await announce_playable_stories(unit_of_work, item.group_id)
+    unit_of_work.emit_resource_changed(
+        item.group_id, *MediaItem.resource_names, *Story.resource_names
+    )
+    await unit_of_work.commit()

@@ -1,0 +1,81 @@
+from datetime import datetime, time, timedelta
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ARRAY, DateTime, func, literal, select
+
+from app.clock import get_current_time
+from app.models.stories.play_log import PlayLog
+from app.models.stories.story import Story
+from app.schemas.stories.stats import DailyPlayCountRead, StatsRead, TopStoryRead
+from app.services.accounts.access_service import Member
+from app.services.stories.story_read_service import list_summaries
+from app.unit_of_work import UnitOfWork
+
+STATS_DAY_COUNT = 30
+TOP_STORY_COUNT = 5
+
+
+async def get_stats(unit_of_work: UnitOfWork, member: Member) -> StatsRead:
+    time_zone = ZoneInfo(member.group.time_zone)
+    today = get_current_time().astimezone(time_zone).date()
+    dates = [today - timedelta(days=offset) for offset in reversed(range(STATS_DAY_COUNT))]
+    # Computed here because PostgreSQL's time zone data can be older than the tzdata package's.
+    day_starts = [datetime.combine(date, time.min, time_zone) for date in dates]
+
+    play_counts = await _count_plays_per_day(unit_of_work, member.group.id, day_starts)
+    return StatsRead(
+        daily_play_counts=[
+            DailyPlayCountRead(date=date, play_count=play_count)
+            for date, play_count in zip(dates, play_counts, strict=True)
+        ],
+        top_stories=await _list_top_stories(unit_of_work, member, since=day_starts[0]),
+    )
+
+
+async def _count_plays_per_day(
+    unit_of_work: UnitOfWork, group_id: UUID, day_starts: list[datetime]
+) -> list[int]:
+    # width_bucket returns the 1-based index of the last threshold that is not after started_at.
+    thresholds = literal(day_starts, ARRAY(DateTime(timezone=True)))
+    day_number_column = func.width_bucket(PlayLog.started_at, thresholds).label("day_number")
+    rows = await unit_of_work.session.execute(
+        select(day_number_column, func.count())
+        .where(PlayLog.group_id == group_id, PlayLog.started_at >= day_starts[0])
+        .group_by("day_number")
+    )
+    play_counts = [0] * len(day_starts)
+    for day_number, play_count in rows:
+        play_counts[day_number - 1] = play_count
+    return play_counts
+
+
+async def _list_top_stories(
+    unit_of_work: UnitOfWork, member: Member, since: datetime
+) -> list[TopStoryRead]:
+    rows = await unit_of_work.session.execute(
+        select(PlayLog.story_id, func.count().label("play_count"))
+        .join(Story, Story.id == PlayLog.story_id)
+        .where(
+            PlayLog.group_id == member.group.id,
+            PlayLog.started_at >= since,
+            Story.group_id == member.group.id,
+            Story.deleted_at.is_(None),
+        )
+        .group_by(PlayLog.story_id)
+        .order_by(func.count().desc(), PlayLog.story_id)
+        .limit(TOP_STORY_COUNT)
+    )
+    play_count_by_story_id = {row.story_id: row.play_count for row in rows}
+    summaries = await list_summaries(unit_of_work, member, Story.id.in_(play_count_by_story_id))
+    top_stories = [
+        TopStoryRead(
+            story_id=summary.id,
+            title=summary.title,
+            author_name=summary.author_name,
+            play_count=play_count_by_story_id[summary.id],
+            cover=summary.cover,
+        )
+        for summary in summaries
+    ]
+    return sorted(top_stories, key=lambda top_story: top_story.play_count, reverse=True)

@@ -1,0 +1,67 @@
+"""Words the notifications about stories in each recipient's language, and sends them."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, select
+
+from app.models.stories.story import Story
+from app.models.user import Language, User
+from app.services.resource_service import select_resources
+from app.services.stories.slide_queries import build_playable_condition, build_slides_subquery
+from app.services.stories.story_read_service import AUTHOR_NAME
+from app.unit_of_work import UnitOfWork
+
+NEW_STORY_TITLES = {Language.EN: "New story", Language.FR: "Nouvelle histoire"}
+UPDATED_STORY_TITLES = {Language.EN: "Story updated", Language.FR: "Histoire mise à jour"}
+STORY_BODIES = {Language.EN: "{title} by {author}", Language.FR: "{title} par {author}"}
+REACTION_TITLES = {
+    Language.EN: "{name} loved your story",
+    Language.FR: "{name} a adoré votre histoire",
+}
+
+
+async def announce_story_edit(unit_of_work: UnitOfWork, story: Story, editor_id: UUID) -> None:
+    await _announce_stories(unit_of_work, story.group_id, Story.id == story.id, editor_id)
+
+
+async def announce_playable_stories(unit_of_work: UnitOfWork, group_id: UUID) -> None:
+    """Announce the stories that had nothing to play when they were saved, and now do."""
+    await _announce_stories(unit_of_work, group_id, ~Story.is_announced)
+
+
+async def announce_reaction(unit_of_work: UnitOfWork, story: Story, reacting_user: User) -> None:
+    recipient_query = _select_recipients(story.group_id, reacting_user.id)
+    if author := await unit_of_work.session.scalar(recipient_query.filter_by(id=story.author_id)):
+        title = REACTION_TITLES[author.language].format(name=reacting_user.display_name)
+        unit_of_work.gateways.push.send_notification(
+            unit_of_work, author.id, title, story.title, story.id
+        )
+
+
+async def _announce_stories(
+    unit_of_work: UnitOfWork,
+    group_id: UUID,
+    condition: ColumnElement[bool],
+    editor_id: UUID | None = None,
+) -> None:
+    """Notify all but editor_id (by default the author) of the matching stories that can play."""
+    slides = build_slides_subquery()
+    playable_slides = select(slides).where(build_playable_condition(slides))
+    rows = await unit_of_work.session.execute(
+        select_resources(Story, group_id)
+        .add_columns(AUTHOR_NAME)
+        .where(condition, playable_slides.exists())
+    )
+    for story, author_name in rows:
+        titles = UPDATED_STORY_TITLES if story.is_announced else NEW_STORY_TITLES
+        story.is_announced = True
+        recipient_query = _select_recipients(group_id, editor_id or story.author_id)
+        for recipient in await unit_of_work.session.scalars(recipient_query):
+            body = STORY_BODIES[recipient.language].format(title=story.title, author=author_name)
+            unit_of_work.gateways.push.send_notification(
+                unit_of_work, recipient.id, titles[recipient.language], body, story.id
+            )
+
+
+def _select_recipients(group_id: UUID, excluded_user_id: UUID | None) -> Select[User]:
+    return select(User).where(User.group_id == group_id, User.id != excluded_user_id)

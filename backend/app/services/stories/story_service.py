@@ -1,0 +1,144 @@
+"""Saves and deletes stories."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, insert, select, update
+
+from app.errors import NotFoundError, UnprocessableError
+from app.models.media.album import Album, AlbumSource
+from app.models.media.media_item import MediaItem, MediaKind
+from app.models.stories.story import Story, StorySlide
+from app.models.user import Role
+from app.schemas.stories.story import SlideWrite, StoryWrite
+from app.services.accounts.access_service import (
+    Member,
+    require_active_plan,
+    require_author_or_owner,
+)
+from app.services.media.media_service import lock_group_media
+from app.services.resource_service import (
+    ResourceWrite,
+    accept_write,
+    delete_resource,
+    get_resource,
+    has_values,
+    lock_resource,
+    save_resource,
+)
+from app.services.stories.story_notification_service import announce_story_edit
+from app.unit_of_work import UnitOfWork
+
+CLOUD_SOURCES = (AlbumSource.CLOUD_A, AlbumSource.CLOUD_B)
+
+
+async def put_story(
+    unit_of_work: UnitOfWork, member: Member, write: ResourceWrite, body: StoryWrite
+) -> None:
+    group_id = member.group.id
+    await lock_group_media(unit_of_work, group_id)
+    story = await lock_resource(unit_of_work, Story, group_id, write.resource_id)
+    if story is not None:
+        require_author_or_owner(member, story.author_id)
+
+    values = body.model_dump(exclude={"updated_at", "slides"})
+    is_identical = has_values(story, values) and (
+        await _list_stored_slides(unit_of_work, write.resource_id) == body.slides
+    )
+    if not await accept_write(unit_of_work, story, write, is_identical=is_identical):
+        return
+
+    album = await get_resource(unit_of_work, Album, group_id, body.album_id)
+    if album.source in CLOUD_SOURCES and member.user.role is Role.FAMILY:
+        require_active_plan(member.group)
+    await _reference_media(unit_of_work, group_id, body)
+
+    story = story or Story(
+        id=write.resource_id,
+        group_id=group_id,
+        author_id=member.user.id,
+        fallback_author_name=member.user.display_name,
+    )
+    await save_resource(unit_of_work, story, write, values)
+    await _replace_slides(unit_of_work, story.id, body.slides)
+    await announce_story_edit(unit_of_work, story, member.user.id)
+
+
+async def delete_story(unit_of_work: UnitOfWork, member: Member, story_id: UUID) -> None:
+    await lock_group_media(unit_of_work, member.group.id)
+    story = await delete_resource(
+        unit_of_work,
+        Story,
+        member.group.id,
+        story_id,
+        authorize=lambda row: require_author_or_owner(member, row.author_id),
+    )
+    if story is None:
+        return
+    story.recording_id = None
+    await _replace_slides(unit_of_work, story_id, [])
+
+
+async def get_story_or_tombstone(unit_of_work: UnitOfWork, group_id: UUID, story_id: UUID) -> Story:
+    """A device that was offline can report on a story that has since been deleted."""
+    story = await unit_of_work.session.get(Story, story_id)
+    if story is None or story.group_id != group_id:
+        raise NotFoundError("Story", story_id)
+    return story
+
+
+async def _list_stored_slides(unit_of_work: UnitOfWork, story_id: UUID) -> list[SlideWrite]:
+    rows = await unit_of_work.session.execute(
+        select(StorySlide.media_item_id, StorySlide.caption, StorySlide.recording_id)
+        .where(StorySlide.story_id == story_id)
+        .order_by(StorySlide.position)
+    )
+    return [SlideWrite(**row) for row in rows.mappings()]
+
+
+async def _reference_media(unit_of_work: UnitOfWork, group_id: UUID, body: StoryWrite) -> None:
+    """Check that the media of body exists, and keep delete_unreferenced_media from deleting it."""
+    item_ids = {slide.media_item_id for slide in body.slides}
+    recording_ids = {slide.recording_id for slide in body.slides} | {body.recording_id}
+    recording_ids.discard(None)
+    is_referenced = MediaItem.id.in_(item_ids | recording_ids) & MediaItem.deleted_at.is_(None)
+
+    await unit_of_work.session.execute(
+        update(MediaItem)
+        .where(
+            is_referenced, MediaItem.group_id == group_id, MediaItem.unreferenced_since.is_not(None)
+        )
+        .values(unreferenced_since=None)
+    )
+    rows = await unit_of_work.session.execute(
+        select(MediaItem.id, MediaItem.group_id, MediaItem.album_id, MediaItem.kind).where(
+            is_referenced
+        )
+    )
+    for row in rows:
+        if row.group_id != group_id:
+            raise NotFoundError("MediaItem", row.id)
+        if row.album_id is not None:
+            item_ids.discard(row.id)
+        elif row.kind is MediaKind.AUDIO:
+            recording_ids.discard(row.id)
+
+    if missing_ids := sorted(map(str, item_ids | recording_ids)):
+        raise UnprocessableError(
+            "media_missing",
+            f"{len(missing_ids)} referenced ids are not uploaded, deleted or of the wrong kind",
+            mediaIds=missing_ids,
+        )
+
+
+async def _replace_slides(
+    unit_of_work: UnitOfWork, story_id: UUID, slides: list[SlideWrite]
+) -> None:
+    await unit_of_work.session.execute(delete(StorySlide).where(StorySlide.story_id == story_id))
+    slide_rows = [
+        {"story_id": story_id, "position": position, **slide.model_dump()}
+        for position, slide in enumerate(slides)
+    ]
+    if slide_rows:
+        # Without render_nulls, the ORM starts a new batch wherever recording_id turns null.
+        statement = insert(StorySlide).execution_options(render_nulls=True)
+        await unit_of_work.session.execute(statement, slide_rows)

@@ -1,0 +1,16 @@
+from datetime import timedelta
+
+from app.services.media.cleanup_service import delete_orphaned_files, delete_unreferenced_media
+from app.services.media.video_conversion_service import (
+    REQUEUE_INTERVAL,
+    convert_uploaded_video,
+    requeue_unconverted_videos,
+)
+from app.tasks.definition import TaskDefinition
+
+TASKS = [
+    TaskDefinition(convert_uploaded_video),
+    TaskDefinition(requeue_unconverted_videos, interval=REQUEUE_INTERVAL),
+    TaskDefinition(delete_orphaned_files, interval=timedelta(hours=12)),
+    TaskDefinition(delete_unreferenced_media, interval=timedelta(hours=12)),
+]
