@@ -18,12 +18,21 @@ import {
 
 /** Creates the Redux store. `rehydration` resolves when the persisted slices have been read. */
 export function createPersistedStore({ keyValueStorage, fileStorage }) {
+  const rewritersBySliceName = new Map();
+
   /** To change a slice's stored format, raise its `version` and add `migrations[version]`. */
   function persistSlice(slice, storage, { version, migrations = {}, whitelist }) {
+    function writeFailHandler(error) {
+      logWarning(`Persisting slice ${slice.name} failed`, error);
+      store.dispatch(writeFailed(slice.name));
+    }
+
     async function setItem(key, text) {
+      rewritersBySliceName.set(key, () => setItem(key, text).catch(writeFailHandler));
       await storage.setItem(key, text);
       if (selectHasWriteFailed(store.getState(), key)) store.dispatch(writeSucceeded(key));
     }
+
     const config = {
       key: slice.name,
       keyPrefix: '',
@@ -33,10 +42,7 @@ export function createPersistedStore({ keyValueStorage, fileStorage }) {
       whitelist,
       // After the default timeout, a slow read is overwritten with the initial state.
       timeout: 0,
-      writeFailHandler(error) {
-        logWarning(`Persisting slice ${slice.name} failed`, error);
-        store.dispatch(writeFailed(slice.name));
-      },
+      writeFailHandler,
     };
     return persistReducer(config, slice.reducer);
   }
@@ -74,5 +80,16 @@ export function createPersistedStore({ keyValueStorage, fileStorage }) {
       throw new DeviceStorageError(slice.name);
   }
 
-  return { store, rehydration, commitSlice, flushStore: () => persistor.flush() };
+  /** redux-persist writes a slice again only when it changes, which can be never. */
+  function rewriteFailedSlices() {
+    Object.keys(store.getState().writeFailures).forEach((name) => rewritersBySliceName.get(name)());
+  }
+
+  return {
+    store,
+    rehydration,
+    commitSlice,
+    rewriteFailedSlices,
+    flushStore: () => persistor.flush(),
+  };
 }

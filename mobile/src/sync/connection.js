@@ -1,10 +1,10 @@
 import { connectionChanged } from '../store/connectionSlice';
-import { createRetryTimer } from '../utils/taskScheduling';
+import { createRetryTimer, runOnAbort } from '../utils/taskScheduling';
 import { refreshResources } from './cache/queries';
 
 export function subscribeToSocketEvent({ socket, signal }, eventName, listener) {
   socket.on(eventName, listener);
-  signal.addEventListener('abort', () => socket.off(eventName, listener));
+  runOnAbort(signal, () => socket.off(eventName, listener));
 }
 
 /** Keeps the socket connected until signal aborts, and calls onReconnect after each outage. */
@@ -39,7 +39,7 @@ export function maintainConnection(context, onReconnect) {
   });
   subscribeToSocketEvent(context, 'disconnect', handleConnectionLoss);
   subscribeToSocketEvent(context, 'connect_error', handleConnectionLoss);
-  signal.addEventListener('abort', services.network.subscribe(handleNetworkChange));
-  signal.addEventListener('abort', () => socket.disconnect());
+  runOnAbort(signal, services.network.subscribe(handleNetworkChange));
+  runOnAbort(signal, () => socket.disconnect());
   socket.connect();
 }

@@ -12,10 +12,11 @@ import { createSessionManager } from './session/sessionManager';
 /** Builds the data layer for one launch of the app. It does not depend on React. */
 export function createDataRuntime(services) {
   const fileStorage = createFileStorage(services.files);
-  const { store, rehydration, commitSlice, flushStore } = createPersistedStore({
+  const persistedStore = createPersistedStore({
     keyValueStorage: services.keyValueStorage,
     fileStorage,
   });
+  const { store, rehydration, flushStore } = persistedStore;
   const getToken = () => session.getToken();
 
   function onResponse({ status, headers, data }, requestToken) {
@@ -24,11 +25,9 @@ export function createDataRuntime(services) {
   }
 
   const dependencies = {
+    ...persistedStore,
     services,
     fileStorage,
-    store,
-    commitSlice,
-    flushStore,
     runOutboxCommit: createMutex(),
     queryClient: createQueryClient(),
     localMedia: createLocalMedia(services.files),

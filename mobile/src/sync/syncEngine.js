@@ -22,9 +22,12 @@ export async function startSyncEngine(runtime, user) {
     startMediaDownloader(context),
   ];
 
+  const retryNow = () => workers.forEach((worker) => worker.retryNow());
+
   function syncNow() {
-    workers.forEach((worker) => worker.retryNow());
-    return refetchAllResources(context);
+    runtime.rewriteFailedSlices();
+    retryNow();
+    refetchAllResources(context);
   }
 
   const intervalId = setInterval(syncNow, SYNC_INTERVAL_MS);
@@ -40,9 +43,8 @@ export async function startSyncEngine(runtime, user) {
     controller.abort();
     clearInterval(intervalId);
     appStateSubscription.remove();
-    // After the abort this writes nothing, and only awaits a write that is in progress.
     await saveCache();
   }
 
-  return { syncNow, stop };
+  return { retryNow, stop };
 }

@@ -1,6 +1,18 @@
 const BASE_RETRY_DELAY_MS = 1000;
 export const MAX_RETRY_DELAY_MS = 60_000;
 
+const cleanupsBySignal = new WeakMap();
+
+/** Registers cleanup for signal. All cleanups share one listener, because Node warns above ten. */
+export function runOnAbort(signal, cleanup) {
+  if (!cleanupsBySignal.has(signal)) {
+    const cleanups = [];
+    cleanupsBySignal.set(signal, cleanups);
+    signal.addEventListener('abort', () => cleanups.forEach((runCleanup) => runCleanup()));
+  }
+  cleanupsBySignal.get(signal).push(cleanup);
+}
+
 /** Returns a capped exponential delay, reduced by a random jitter of up to 50%. */
 export function computeRetryDelayMs(failureCount) {
   const delayMs = Math.min(BASE_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
@@ -32,7 +44,7 @@ export function createRetryTimer(onRetry, signal) {
     onRetry();
   }
 
-  signal.addEventListener('abort', reset);
+  runOnAbort(signal, reset);
   return { scheduleRetry, retryNow, reset, isWaiting: () => timeoutId !== null };
 }
 

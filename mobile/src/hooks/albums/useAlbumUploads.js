@@ -29,7 +29,7 @@ export function useAlbumUploads(albumId) {
       discardUpload: (uploadId) => discardUploads(runtime, [uploadId]),
       retryUpload(uploadId) {
         runtime.store.dispatch(uploadRetried(uploadId));
-        runtime.session.syncNow();
+        runtime.session.retryNow();
       },
     }),
     [runtime, albumId],

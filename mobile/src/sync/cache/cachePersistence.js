@@ -3,7 +3,7 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import { logWarning } from '../../utils/logWarning';
-import { coalesceCalls } from '../../utils/taskScheduling';
+import { coalesceCalls, runOnAbort } from '../../utils/taskScheduling';
 import { subscribeToQueryActions } from './queries';
 
 // A file with another version is discarded and its data is fetched again.
@@ -43,7 +43,6 @@ export function createCachePersistence({ queryClient, fileStorage, signal }, use
   const saveCache = coalesceCalls(async () => {
     clearTimeout(timeoutId);
     timeoutId = null;
-    if (signal.aborted) return;
     try {
       await persistQueryClientSave(options);
     } catch (error) {
@@ -54,7 +53,7 @@ export function createCachePersistence({ queryClient, fileStorage, signal }, use
   subscribeToQueryActions({ queryClient, signal }, 'success', (query) => {
     if (shouldDehydrateQuery(query)) timeoutId ??= setTimeout(saveCache, CACHE_SAVE_DELAY_MS);
   });
-  signal.addEventListener('abort', () => clearTimeout(timeoutId));
+  runOnAbort(signal, () => clearTimeout(timeoutId));
 
   return { restoreCache, saveCache };
 }

@@ -1,5 +1,6 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { fetchRow, fetchRows } from '../../api/resource';
+import { runOnAbort } from '../../utils/taskScheduling';
 
 const DETAIL_KEY = 'detail';
 
@@ -55,7 +56,7 @@ export function subscribeToQueryActions({ queryClient, signal }, actionType, lis
   const unsubscribe = queryClient.getQueryCache().subscribe(({ query, action }) => {
     if (action?.type === actionType) listener(query);
   });
-  signal.addEventListener('abort', unsubscribe);
+  runOnAbort(signal, unsubscribe);
 }
 
 /** Keeps a query refetched without a mounted hook, and calls onData after each success. */
@@ -65,8 +66,8 @@ export function observeQuery(context, queryOptions, onData) {
     if (query === observer.getCurrentQuery()) onData(query.state.data);
   });
   // A query is active while its observer has a subscriber.
-  context.signal.addEventListener(
-    'abort',
+  runOnAbort(
+    context.signal,
     observer.subscribe(() => undefined),
   );
 }

@@ -11,7 +11,7 @@ import {
   uploadDeferred,
   uploadFailed,
 } from '../../store/uploadsSlice';
-import { coalesceCalls, createRetryTimer } from '../../utils/taskScheduling';
+import { coalesceCalls, createRetryTimer, runOnAbort } from '../../utils/taskScheduling';
 import { refreshResources } from '../cache/queries';
 
 export const MAX_CONCURRENT_UPLOADS = 3;
@@ -96,10 +96,8 @@ export function startUploadSender({ services, store, queryClient, client, signal
       .forEach(sendUpload);
   }
 
-  signal.addEventListener('abort', store.subscribe(requestUpdate));
-  signal.addEventListener('abort', () =>
-    controllersById.forEach((controller) => controller.abort()),
-  );
+  runOnAbort(signal, store.subscribe(requestUpdate));
+  runOnAbort(signal, () => controllersById.forEach((controller) => controller.abort()));
   requestUpdate();
   return { retryNow: retryTimer.retryNow };
 }

@@ -10,7 +10,7 @@ import {
 } from '../../store/outboxSlice';
 import { selectIsAuthRejected } from '../../store/sessionSlice';
 import { selectUploads } from '../../store/uploadsSlice';
-import { createRetryTimer } from '../../utils/taskScheduling';
+import { createRetryTimer, runOnAbort } from '../../utils/taskScheduling';
 import { refreshResources } from '../cache/queries';
 import { cacheConfirmedWrite } from './confirmedWrites';
 
@@ -79,7 +79,7 @@ export function startOutboxSender(context) {
     sendNextEntry();
   }
 
-  signal.addEventListener('abort', store.subscribe(sendNextEntry));
+  runOnAbort(signal, store.subscribe(sendNextEntry));
   sendNextEntry();
   return { retryNow: retryTimer.retryNow };
 }

@@ -70,7 +70,9 @@ export function createSessionManager(runtime) {
 
   function startProfileWatcher() {
     stopProfileWatcher ??= watchProfile(runtime, (user) => {
-      runInBackground(token, () => activateUser(user)).then(renewTokenIfDue);
+      // A transition that is ahead in the queue can replace this profile.
+      const isLatest = () => queryClient.getQueryData(['me']) === user;
+      runInBackground(token, () => isLatest() && activateUser(user)).then(renewTokenIfDue);
     });
   }
 
@@ -125,8 +127,8 @@ export function createSessionManager(runtime) {
 
     stop: () => runTransition(stopSync),
 
-    /** Sends, uploads, refetches and downloads now, without waiting for a backoff. */
-    syncNow: () => engine?.syncNow(),
+    /** Sends, uploads and downloads now, without waiting for a backoff. */
+    retryNow: () => engine?.retryNow(),
 
     /** Starts the session of the `{token, user}` that requestCredentials resolves with. */
     signIn: (requestCredentials) =>
@@ -142,6 +144,7 @@ export function createSessionManager(runtime) {
         const user = await requestUser();
         // A running GET /me can predate this change.
         await queryClient.cancelQueries({ queryKey: ['me'] });
+        queryClient.setQueryData(['me'], user);
         await activateUser(user);
         return user;
       }),
