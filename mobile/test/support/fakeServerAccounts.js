@@ -3,6 +3,7 @@ import { HttpError } from './fakeServerRouter';
 
 export const SIGN_IN_CODE = '123456';
 const PAIRING_CODE_LIFETIME_MS = 30 * 60 * 1000;
+const EARLIER_PAIRING_TIMESTAMP = '2026-01-01T12:00:00.000Z';
 const PUBLIC = { isPublic: true };
 
 function normalizeCode(code) {
@@ -43,6 +44,7 @@ export function installAccounts(server) {
       relationship: null,
       photo: null,
       isPaired: false,
+      pairedAt: null,
       createdAt: server.getTimestamp(),
       ...fields,
     };
@@ -58,6 +60,7 @@ export function installAccounts(server) {
       role: 'senior',
       groupId: group.id,
       isPaired: true,
+      pairedAt: EARLIER_PAIRING_TIMESTAMP,
       ...fields,
     });
     group.seniorUserId = senior.id;
@@ -89,7 +92,11 @@ export function installAccounts(server) {
     pairingsByCode.delete(normalizeCode(code));
     const group = server.groups.get(owner.groupId);
     const senior = server.users.get(group.seniorUserId) ?? joiningUser ?? addSenior(group);
-    Object.assign(senior, profile, { groupId: group.id, isPaired: true });
+    Object.assign(senior, profile, {
+      groupId: group.id,
+      isPaired: true,
+      pairedAt: server.getTimestamp(),
+    });
     Object.assign(group, { timeZone, seniorUserId: senior.id });
     server.rejectSessions(senior, 'session_revoked');
     server.notifyChange(group.id, 'group');
@@ -140,7 +147,7 @@ export function installAccounts(server) {
   server.addRoute('POST /group/join', ({ user, body }) => redeemPairingCode(body, user));
   server.addRoute('DELETE /group/senior-device', ({ group }) => {
     const senior = server.users.get(group.seniorUserId);
-    senior.isPaired = false;
+    Object.assign(senior, { isPaired: false, pairedAt: null });
     server.rejectSessions(senior, 'session_revoked');
     server.notifyChange(group.id, 'group');
   });

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { HttpError } from './fakeServerRouter';
 
+function requireGroupId({ group }) {
+  if (!group) throw new HttpError(403, 'enrolment_required');
+  return group.id;
+}
+
 /**
  * Adds a collection with the contract's write rules: 409 for an older edit, 410 after a delete, and
  * no effect for a repeated Idempotency-Key. A resource from defineResource is valid as options.
@@ -82,8 +87,8 @@ export function createCollection(server, options) {
     return row;
   }
 
-  server.addRoute(`GET ${path}`, ({ group }) => ({
-    items: collection.listRows(group.id).map(toSummary),
+  server.addRoute(`GET ${path}`, (request) => ({
+    items: collection.listRows(requireGroupId(request)).map(toSummary),
   }));
   server.addRoute(`GET ${path}/:id`, (request) => {
     const row = findGroupRow(request);

@@ -1,0 +1,126 @@
+import { useDataRuntime } from '../../../src/context/SessionContext';
+import { useAlbumMedia } from '../../../src/hooks/albums/useAlbumMedia';
+import { useAlbums } from '../../../src/hooks/albums/useAlbums';
+import { useAlbumUploads, useUploadProgress } from '../../../src/hooks/albums/useAlbumUploads';
+import { progressReported } from '../../../src/store/uploadProgressSlice';
+import { buildPickedFiles } from '../../standIns';
+import {
+  createHousehold,
+  performAction,
+  renderDataHook,
+  setUpDataTests,
+} from '../../support/dataRuntime';
+
+setUpDataTests();
+
+const UPLOAD_ROUTE = 'POST /albums/:id/media';
+
+function useAlbum(albumId) {
+  const albumUploads = useAlbumUploads(albumId);
+  const firstProgress = useUploadProgress(albumUploads.uploads[0]?.id);
+  return {
+    ...useAlbumMedia(albumId),
+    ...albumUploads,
+    firstProgress,
+    store: useDataRuntime().store,
+  };
+}
+
+async function renderAlbum(itemCount) {
+  const household = createHousehold();
+  const album = household.server.addAlbum(household.owner, { itemCount });
+  return {
+    ...household,
+    ...(await renderDataHook(household.phone, useAlbum, { initialProps: album.id })),
+  };
+}
+
+test('useAlbums lists a new group album first and omits the albums of gallery stories', async () => {
+  const { server, owner, phone } = createHousehold();
+  server.addAlbum(owner, { title: 'Summer' });
+  server.addAlbum(owner, { source: 'local' });
+  const { result } = await renderDataHook(phone, useAlbums);
+  await performAction(() => result.current.createAlbum('Winter'));
+
+  expect(result.current.albums).toMatchObject([{ title: 'Winter' }, { title: 'Summer' }]);
+});
+
+test('useAlbumMedia loads further pages on request', async () => {
+  const { result } = await renderAlbum(250);
+  expect(result.current.hasNextPage).toBe(true);
+
+  await performAction(result.current.loadNextPage);
+
+  expect(result.current.items).toHaveLength(250);
+});
+
+test("a queued item follows the server's items, and is listed once after its upload", async () => {
+  const { phone, result } = await renderAlbum(1);
+  await performAction(() => phone.setOnline(false));
+  await performAction(() => result.current.uploadFiles(buildPickedFiles(1)));
+  expect(result.current.items).toMatchObject([{ uploadState: 'done' }, { uploadState: 'queued' }]);
+
+  await performAction(() => phone.setOnline(true));
+
+  expect(result.current.items).toMatchObject([{ uploadState: 'done' }, { uploadState: 'done' }]);
+});
+
+test('useUploadProgress reports the fraction sent while the upload runs', async () => {
+  const { phone, result } = await renderAlbum(0);
+  const releaseUpload = phone.holdNextResponse(UPLOAD_ROUTE);
+  await performAction(() => result.current.uploadFiles(buildPickedFiles(1)));
+  expect(result.current.firstProgress).toBe(0.5);
+
+  await performAction(releaseUpload);
+
+  expect(result.current.firstProgress).toBeNull();
+});
+
+test("an upload's progress writes no file and re-renders neither the list nor another row", async () => {
+  const { phone, result } = await renderAlbum(0);
+  await performAction(() => phone.setOnline(false));
+  await performAction(() => result.current.uploadFiles(buildPickedFiles(2)));
+  const previousResult = result.current;
+  const writeText = jest.spyOn(phone.services.files, 'writeText');
+
+  await performAction(() =>
+    previousResult.store.dispatch(
+      progressReported({ uploadId: previousResult.uploads[1].id, fraction: 0.3 }),
+    ),
+  );
+
+  expect(result.current).toBe(previousResult);
+  expect(writeText).not.toHaveBeenCalled();
+});
+
+test('retryUpload sends a failed upload again', async () => {
+  const { server, result } = await renderAlbum(0);
+  server.failNext(UPLOAD_ROUTE, { status: 413, code: 'storage_quota_exceeded' });
+  await performAction(() => result.current.uploadFiles(buildPickedFiles(1)));
+  expect(result.current.uploads).toMatchObject([{ failureCode: 'storage_quota_exceeded' }]);
+
+  await performAction(() => result.current.retryUpload(result.current.uploads[0].id));
+
+  expect(result.current.uploads).toMatchObject([{ uploadState: 'done' }]);
+});
+
+test('a photo that was just uploaded can be removed', async () => {
+  const { server, result } = await renderAlbum(0);
+  await performAction(() => result.current.uploadFiles(buildPickedFiles(1)));
+  await performAction(() => result.current.removeMediaItem(result.current.items[0].id));
+
+  expect(result.current.items).toEqual([]);
+  expect(server.mediaItems.size).toBe(0);
+});
+
+test("removing a photo in another member's story reports media_in_use with its title", async () => {
+  const { server, senior, phone } = createHousehold();
+  const story = server.addStory(senior, { title: 'Wedding' });
+  const { result } = await renderDataHook(phone, useAlbum, { initialProps: story.albumId });
+  await performAction(() => result.current.removeMediaItem(story.cover.id));
+
+  expect(result.current.items[0].syncError).toEqual({
+    code: 'media_in_use',
+    details: { storyTitle: 'Wedding' },
+  });
+});

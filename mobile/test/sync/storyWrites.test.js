@@ -1,0 +1,134 @@
+import { PLAY_LOGS, STORIES } from '../../src/api/stories';
+import { saveRow } from '../../src/sync/outbox/outboxWrites';
+import { deleteStory, saveStory } from '../../src/sync/stories/storyWrites';
+import { buildSourceItems } from '../standIns';
+import {
+  advanceTime,
+  buildGalleryDraft,
+  createHousehold,
+  launchRuntime,
+  NOTES,
+  setUpDataTests,
+} from '../support/dataRuntime';
+
+setUpDataTests();
+
+async function launchPhone() {
+  const household = createHousehold();
+  return {
+    ...household,
+    ...household.server.collections,
+    app: await launchRuntime(household.phone),
+  };
+}
+
+test('of 12 picked photos with 2 not on the device, 10 queue and 2 give their reason', async () => {
+  const { app, phone, stories } = await launchPhone();
+  phone.services.photoSources.local.unavailableRefs = new Set(['photo-4', 'photo-9']);
+  const { failures } = await saveStory(
+    app,
+    buildGalleryDraft({ sourceItems: buildSourceItems(12) }),
+  );
+  await advanceTime();
+
+  expect(stories.listRows()[0].slides).toHaveLength(10);
+  expect(failures).toMatchObject([
+    { sourceItem: { externalRef: 'photo-4' }, code: 'not_on_device' },
+    { sourceItem: { externalRef: 'photo-9' }, code: 'not_on_device' },
+  ]);
+});
+
+test('nothing is queued when no photo is on the device', async () => {
+  const { app, phone } = await launchPhone();
+  phone.services.photoSources.local.unavailableRefs.add('photo-1');
+  const { story } = await saveStory(app, buildGalleryDraft({ sourceItems: buildSourceItems(1) }));
+
+  expect(story).toBeNull();
+  expect(app.getEntries()).toEqual([]);
+});
+
+test('a story made offline survives a kill and arrives exactly once', async () => {
+  const { app, server, phone, stories } = await launchPhone();
+  phone.setOnline(false);
+  await saveStory(app, buildGalleryDraft());
+  const nextApp = await app.restart();
+  expect(nextApp.getRows(STORIES)).toMatchObject([{ title: 'Picnic', isPending: true }]);
+
+  phone.setOnline(true);
+  await advanceTime();
+
+  expect(stories.appliedWrites).toMatchObject([{ title: 'Picnic' }]);
+  expect(server.mediaItems.size).toBe(3);
+});
+
+test("no timer stands between the last upload and the senior's story list", async () => {
+  const { app, phone, tablet } = await launchPhone();
+  const seniorApp = await launchRuntime(tablet);
+  const releaseUpload = phone.holdNextResponse('POST /albums/:id/media');
+  await saveStory(app, buildGalleryDraft());
+  await advanceTime();
+  expect(seniorApp.getRows(STORIES)).toEqual([]);
+
+  releaseUpload();
+  await advanceTime(0);
+
+  expect(seniorApp.getRows(STORIES)).toMatchObject([{ title: 'Picnic', slideCount: 3 }]);
+});
+
+test('a story that waits for uploads delays its own later entries and no others', async () => {
+  const { app, phone, notes } = await launchPhone();
+  const releaseUpload = phone.holdNextResponse('POST /albums/:id/media');
+  const { story } = await saveStory(app, buildGalleryDraft());
+  await saveRow(app, NOTES, { text: 'dependent', storyId: story.id });
+  await saveRow(app, NOTES, { text: 'independent' });
+  await advanceTime();
+  expect(notes.appliedWrites).toMatchObject([{ text: 'independent' }]);
+
+  releaseUpload();
+  await advanceTime();
+
+  expect(notes.appliedWrites).toHaveLength(2);
+});
+
+test('removing a slide from an unsent story cancels its upload', async () => {
+  const { app, phone } = await launchPhone();
+  phone.setOnline(false);
+  const { story } = await saveStory(app, buildGalleryDraft());
+  await saveStory(app, { ...story, slides: story.slides.slice(2) });
+
+  expect(app.getUploads()).toMatchObject([{ id: story.slides[2].mediaItemId }]);
+});
+
+test('deleting an unsent story leaves nothing on the server or in the queues', async () => {
+  const { app, server, phone, stories, albums, notes } = await launchPhone();
+  phone.setOnline(false);
+  const { story } = await saveStory(app, buildGalleryDraft());
+  await saveRow(app, NOTES, { text: 'dependent', storyId: story.id });
+  await deleteStory(app, story.id);
+  phone.setOnline(true);
+  await advanceTime();
+
+  expect([stories, albums, notes].flatMap((collection) => collection.listRows())).toEqual([]);
+  expect(server.mediaItems.size).toBe(0);
+  expect([...app.getEntries(), ...app.getUploads()]).toEqual([]);
+});
+
+test('deleting a story whose PUT response was lost deletes it on the server', async () => {
+  const { app, phone, stories } = await launchPhone();
+  phone.loseNextResponse('PUT /stories/:id');
+  const { story } = await saveStory(app, buildGalleryDraft());
+  await advanceTime();
+  await deleteStory(app, story.id);
+  await advanceTime(1000);
+
+  expect(stories.appliedWrites).toHaveLength(1);
+  expect(stories.listRows()).toEqual([]);
+});
+
+test('the play log of a deleted story is dropped without a failed entry', async () => {
+  const { app } = await launchPhone();
+  await saveRow(app, PLAY_LOGS, { storyId: 'deleted-story', secondsWatched: 5, trigger: 'manual' });
+  await advanceTime();
+
+  expect(app.getEntries()).toEqual([]);
+});
