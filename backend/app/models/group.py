@@ -32,6 +32,7 @@ class Group(Base):
     senior_user_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
+    last_paired_at: Mapped[datetime | None]
     plan: Mapped[Plan] = mapped_column(default=Plan.NONE)
     plan_expires_at: Mapped[datetime | None]
     phone_number: Mapped[str | None] = mapped_column(unique=True)

@@ -60,6 +60,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("senior_user_id", sa.Uuid(), nullable=True),
+        sa.Column("last_paired_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("plan", sa.String(32), nullable=False),
         sa.Column("plan_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("phone_number", sa.Text(), nullable=True),

@@ -108,6 +108,15 @@ async def test_pairing_again_keeps_user_id_and_revokes_previous_device(client, h
     assert get_error(await household.senior.client.get("/me")) == (401, "session_revoked")
 
 
+async def test_pairing_again_changes_paired_at(client, owner):
+    await pair_device(client, await create_pairing_code(owner))
+    first_paired_at = (await fetch_group(owner))["members"][-1]["pairedAt"]
+
+    await pair_device(client, await create_pairing_code(owner))
+
+    assert (await fetch_group(owner))["members"][-1]["pairedAt"] > first_paired_at
+
+
 async def test_unpairing_revokes_device_and_keeps_senior_in_group(household):
     await household.owner.client.delete("/group/senior-device")
 

@@ -30,7 +30,7 @@ async def test_enrolment_creates_free_group_owned_by_user(new_user):
         "phoneNumber": None,
         "country": "GB",
         "timeZone": "Europe/London",
-        "members": [user],
+        "members": [user | {"pairedAt": None}],
     }
 
 

@@ -8,6 +8,11 @@ from app.schemas.accounts.user import UserRead
 from app.schemas.base import ApiModel
 
 
+class MemberRead(UserRead):
+    # Changes when a device is replaced, while is_paired stays true.
+    paired_at: datetime | None
+
+
 class GroupRead(ApiModel):
     id: UUID
     owner_id: UUID
@@ -18,4 +23,4 @@ class GroupRead(ApiModel):
     phone_number: str | None
     country: str
     time_zone: str
-    members: list[UserRead] = Field(default_factory=list)
+    members: list[MemberRead] = Field(default_factory=list)

@@ -2,7 +2,7 @@
 
 from app.models.user import Role, User
 from app.schemas.accounts.auth import SessionRead
-from app.schemas.accounts.group import GroupRead
+from app.schemas.accounts.group import GroupRead, MemberRead
 from app.schemas.accounts.user import UserRead
 from app.services.accounts.access_service import Member
 from app.services.accounts.group_service import list_members
@@ -24,8 +24,9 @@ def build_session_read(unit_of_work: UnitOfWork, user: User, token: str) -> Sess
 async def build_group_read(unit_of_work: UnitOfWork, reader: Member) -> GroupRead:
     group_read = GroupRead.model_validate(reader.group)
     for user in await list_members(unit_of_work, reader.group.id):
-        user_read = build_user_read(unit_of_work, user)
+        paired_at = reader.group.last_paired_at if user.is_paired else None
+        member_read = MemberRead(**dict(build_user_read(unit_of_work, user)), paired_at=paired_at)
         if reader.user.role is Role.SENIOR:
-            user_read.email = None
-        group_read.members.append(user_read)
+            member_read.email = None
+        group_read.members.append(member_read)
     return group_read

@@ -158,5 +158,6 @@ async def _assign_senior(
     # A senior who owns the group has nobody else to unpair the device.
     senior.is_paired = senior.id != group.owner_id
     group.senior_user_id = senior.id
+    group.last_paired_at = get_current_time()
     group.time_zone = time_zone
     unit_of_work.emit_resource_changed(group.id, "me", "group")
