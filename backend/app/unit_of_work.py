@@ -48,6 +48,9 @@ class UnitOfWork:
 
     def emit_to_room(self, room: str | list[str], event_name: str, payload: object) -> None:
         """Emit after the commit. A socket id is also the name of that socket's own room."""
+        # Socket.IO treats an empty list of rooms as a broadcast to every client.
+        if not room:
+            return
         emit = self.runtime.socket_server.emit
         self.run_after_commit(partial(emit, event_name, jsonable_encoder(payload), to=room))
 
@@ -101,9 +104,7 @@ class UnitOfWork:
         users = (await self.session.execute(query)).all()
         for event in events:
             rooms = [get_user_room(user.id) for user in users if user.group_id == event.group_id]
-            # Socket.IO treats an empty list of rooms as a broadcast to every client.
-            if rooms:
-                self.emit_to_room(rooms, event.name, event.payload)
+            self.emit_to_room(rooms, event.name, event.payload)
 
 
 @asynccontextmanager
