@@ -3,13 +3,14 @@
 import logging
 from http import HTTPStatus
 
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import DBAPIError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
-from app.errors import CONNECTION_ERRORS, ApiError, convert_unexpected_error
+from app.errors import CONNECTION_ERRORS, ApiError, UnprocessableError, convert_unexpected_error
 from app.routes.dependencies import authenticate_request, bearer_scheme
 from app.schemas.base import convert_validation_errors
 from app.unit_of_work import open_unit_of_work
@@ -32,18 +33,31 @@ async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
     return build_error_response(error)
 
 
+async def reject_malformed_body(request: Request) -> JSONResponse:
+    # FastAPI parses the body before it runs dependencies, so request is not authenticated yet.
+    # A bad token raises here, and is answered with 401 like any other.
+    if is_protected_route(request):
+        async with open_unit_of_work(request.app.state.runtime) as unit_of_work:
+            await authenticate_request(unit_of_work, await bearer_scheme(request))
+    return build_error_response(UnprocessableError("validation_failed", "body is not UTF-8 JSON"))
+
+
 async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+    if isinstance(error.__cause__, ValueError | RecursionError):
+        return await reject_malformed_body(request)
     body = {"code": HTTPStatus(error.status_code).name.lower(), "detail": error.detail}
     return JSONResponse(body, error.status_code, error.headers)
 
 
 async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
-    # FastAPI parses JSON before it runs dependencies, so malformed JSON arrives here
-    # unauthenticated. A bad token raises, and is answered with 401 like any other.
-    if error.errors()[0]["type"] == "json_invalid" and is_protected_route(request):
-        async with open_unit_of_work(request.app.state.runtime) as unit_of_work:
-            await authenticate_request(unit_of_work, await bearer_scheme(request))
+    if error.errors()[0]["type"] == "json_invalid":
+        return await reject_malformed_body(request)
     return build_error_response(convert_validation_errors(error.errors()))
+
+
+async def handle_client_disconnect(request: Request, error: ClientDisconnect) -> Response:
+    """An interrupted upload is routine, so it gets an access log line and no traceback."""
+    return Response(status_code=HTTPStatus.REQUEST_TIMEOUT)
 
 
 async def handle_backend_error(request: Request, error: Exception) -> JSONResponse:
@@ -60,6 +74,7 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(handle_api_error)
     app.exception_handler(HTTPException)(handle_http_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
+    app.exception_handler(ClientDisconnect)(handle_client_disconnect)
     for error_class in (*CONNECTION_ERRORS, DBAPIError):
         app.exception_handler(error_class)(handle_backend_error)
     app.exception_handler(Exception)(handle_unexpected_error)

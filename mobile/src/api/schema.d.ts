@@ -553,7 +553,7 @@ export interface components {
             /** Timezone */
             timeZone: string;
             /** Members */
-            members: components["schemas"]["UserRead"][];
+            members: components["schemas"]["MemberRead"][];
         };
         /** ImageRead */
         ImageRead: {
@@ -621,6 +621,33 @@ export interface components {
          * @enum {string}
          */
         MediaKind: "photo" | "video" | "audio";
+        /** MemberRead */
+        MemberRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Email */
+            email: string | null;
+            /** Displayname */
+            displayName: string | null;
+            language: components["schemas"]["Language"];
+            role: components["schemas"]["Role"] | null;
+            /** Groupid */
+            groupId: string | null;
+            relationship: components["schemas"]["Relationship"] | null;
+            photo: components["schemas"]["ImageRead"] | null;
+            /** Ispaired */
+            isPaired: boolean;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Pairedat */
+            pairedAt: string | null;
+        };
         /** NotificationList */
         NotificationList: {
             /** Items */
