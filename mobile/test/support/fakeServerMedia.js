@@ -39,9 +39,10 @@ export function installMedia(server) {
   const albums = server.addCollection({
     name: 'albums',
     path: '/albums',
+    prepareWrite: ({ user }, storedAlbum) => ({ creatorId: storedAlbum?.creatorId ?? user.id }),
     toDetail(album) {
       const items = listAlbumItems(album.id);
-      return { externalRef: null, ...album, itemCount: items.length, cover: items[0] ?? null };
+      return { externalRef: null, ...album, itemCount: items.length, cover: items.at(-1) ?? null };
     },
   });
 
@@ -68,6 +69,7 @@ export function installMedia(server) {
   /** Adds a group album with itemCount photos, and returns it with its `items`. */
   server.addAlbum = (uploader, { itemCount = 0, ...fields } = {}) => {
     const album = albums.storeRow(uploader.groupId, {
+      creatorId: uploader.id,
       title: 'Summer',
       source: 'group',
       ...fields,

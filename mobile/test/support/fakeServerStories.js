@@ -41,8 +41,8 @@ export function installStories(server) {
         mediaItemId,
         recordingId,
       ]);
-      if (mediaItemIds.some((id) => id && !server.mediaItems.has(id)))
-        throw new HttpError(422, 'media_missing');
+      const mediaIds = mediaItemIds.filter((id) => id && !server.mediaItems.has(id));
+      if (mediaIds.length > 0) throw new HttpError(422, 'media_missing', { mediaIds });
       return { authorId: storedStory?.authorId ?? user.id };
     },
   });

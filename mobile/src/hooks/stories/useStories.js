@@ -7,7 +7,7 @@ import { addSyncFlags } from '../../sync/outbox/pendingMutations';
 import { sortNewestFirst } from '../../utils/sortNewestFirst';
 import { useCollection, useOutboxEntries } from '../sync/useCollection';
 
-function addUploadState(story, { storyEntries, albumEntries, uploads }) {
+function describeWaitingStory(story, { storyEntries, albumEntries, uploads }) {
   const { dependencyIds } = storyEntries.find(
     ({ rowId, status }) => rowId === story.id && status === 'pending',
   );
@@ -22,14 +22,25 @@ function addUploadState(story, { storyEntries, albumEntries, uploads }) {
   return {
     ...addSyncFlags(story, albumError ?? uploadError),
     pendingUploadCount: storyUploads.length - failedUploads.length,
-    failedUploads,
+    rejectedMediaIds: failedUploads.map(({ id }) => id),
+  };
+}
+
+function addUploadState(story, queues) {
+  if (story.isPending) return describeWaitingStory(story, queues);
+  if (!story.isFailed) return story;
+  // `media_missing` lists the items that another member removed in the meantime.
+  return {
+    ...story,
+    pendingUploadCount: 0,
+    rejectedMediaIds: story.syncError.details.mediaIds ?? [],
   };
 }
 
 /**
  * Returns the story summaries, newest first, with unsent edits applied. An unsent story has
- * `isPending`, or `isFailed` and `syncError` when it, its album or an upload was rejected. While it
- * waits for its files it also has `pendingUploadCount` and `failedUploads`.
+ * `isPending`, or `isFailed` and `syncError` when it, its album or an upload was rejected. It also
+ * has `pendingUploadCount`, and `rejectedMediaIds`, which omitRejectedMedia sends it without.
  */
 export function useStories() {
   const { rows, isLoading, error, refetch } = useCollection(STORIES);
@@ -43,7 +54,7 @@ export function useStories() {
   const stories = useMemo(
     () =>
       sortNewestFirst(rows).map((story) =>
-        story.isPending ? addUploadState(story, { storyEntries, albumEntries, uploads }) : story,
+        addUploadState(story, { storyEntries, albumEntries, uploads }),
       ),
     [rows, storyEntries, albumEntries, uploads],
   );

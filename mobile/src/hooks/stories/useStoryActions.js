@@ -12,12 +12,8 @@ export function useStoryActions() {
       saveStory: (draft, options) => saveStory(runtime, draft, options),
       deleteStory: (storyId) => deleteStory(runtime, storyId),
       retryStory: (storyId) => retryStory(runtime, storyId),
-      /** Sends an element of useStories() without its failedUploads. */
-      discardFailedUploads: (story) =>
-        discardUploads(
-          runtime,
-          story.failedUploads.map(({ id }) => id),
-        ),
+      /** Sends an element of useStories() without its rejectedMediaIds. */
+      omitRejectedMedia: (story) => discardUploads(runtime, story.rejectedMediaIds),
       /** Turns the result of audioRecorder.stopRecording into a draft's durable `recording`. */
       storeRecording: (recordedFile) =>
         importMediaFile(runtime, { ...recordedFile, kind: 'audio' }),

@@ -113,7 +113,14 @@ function cancelUnlistedUploads({ store }, storyId) {
 
 /** Queues a new album. `fields` has title, source and optionally externalRef. */
 export function createAlbum(runtime, fields) {
-  return saveRow(runtime, ALBUMS, { externalRef: null, itemCount: 0, cover: null, ...fields });
+  const creatorId = selectUser(runtime.store.getState()).id;
+  return saveRow(runtime, ALBUMS, {
+    creatorId,
+    externalRef: null,
+    itemCount: 0,
+    cover: null,
+    ...fields,
+  });
 }
 
 function createStoryAlbum(runtime, { title, sourceAlbum: { source, externalRef } }) {

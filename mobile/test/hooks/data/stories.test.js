@@ -67,10 +67,27 @@ describe('an unsent story', () => {
       syncError: { code: 'media_corrupt' },
     });
 
-    await performAction(() => result.current.discardFailedUploads(result.current.summary));
+    await performAction(() => result.current.omitRejectedMedia(result.current.summary));
 
     expect(server.collections.stories.listRows()).toMatchObject([
       { slides: [{ caption: 'photo-1' }, { caption: 'photo-2' }] },
+    ]);
+  });
+
+  test('can go without a photo that another member removed meanwhile', async () => {
+    const { server, owner, phone } = createHousehold();
+    const { id: albumId, items } = server.addAlbum(owner, { itemCount: 2 });
+    const { result } = await renderDataHook(phone, useNewestStory);
+    server.mediaItems.delete(items[0].id);
+    const slides = items.map((mediaItem) => ({ mediaItem }));
+    await performAction(() =>
+      result.current.saveStory({ albumId, title: 'Picnic', mode: 'photo', slides }),
+    );
+
+    await performAction(() => result.current.omitRejectedMedia(result.current.summary));
+
+    expect(server.collections.stories.listRows()).toMatchObject([
+      { slides: [{ mediaItemId: items[1].id }] },
     ]);
   });
 
