@@ -1,0 +1,14 @@
+from dev.demo.photos import upload_photo
+from dev.household import Household
+
+SEED_ORDER = 0
+PHOTO_NAMES = {
+    "claire": "profile-picture-woman-06",
+    "marc": "profile-picture-man-01",
+    "rose": "profile-picture-woman-07",
+}
+
+
+async def seed_demo_data(household: Household) -> None:
+    for user_name, account in household.accounts.items():
+        await upload_photo(account.client, "/me/photo", PHOTO_NAMES[user_name])

@@ -1,0 +1,47 @@
+"""Test logins. These routes exist only on dev.main:app."""
+
+from typing import Literal
+from uuid import UUID, uuid4
+
+from fastapi import APIRouter, HTTPException, Request
+
+from app.models.user import User
+from app.schemas.base import ApiModel
+from app.services.accounts import session_service
+from app.unit_of_work import open_unit_of_work
+from dev.household import DemoUserName, HouseholdOptions, create_household, get_demo_user_id
+
+router = APIRouter(prefix="/dev", include_in_schema=False)
+
+
+class DemoSessionRequest(ApiModel):
+    demo_user: DemoUserName
+
+
+class DemoAccountRead(ApiModel):
+    id: UUID
+    email: str | None
+    token: str
+
+
+@router.post("/sessions")
+async def create_demo_session(
+    body: DemoSessionRequest, request: Request
+) -> dict[Literal["token"], str]:
+    async with open_unit_of_work(request.app.state.runtime) as unit_of_work:
+        user = await unit_of_work.session.get(User, get_demo_user_id(body.demo_user))
+        if user is None:
+            raise HTTPException(404, f"demo_user {body.demo_user} is not in this database")
+        return {"token": await session_service.start_session(unit_of_work, user.id)}
+
+
+@router.post("/households")
+async def create_test_household(
+    options: HouseholdOptions, request: Request
+) -> dict[DemoUserName, DemoAccountRead]:
+    """Create a separate copy of the demo family, so that tests share no data."""
+    household = await create_household(request.app, options, name_suffix=f".{uuid4().hex[:6]}")
+    return {
+        name: DemoAccountRead(id=account.user_id, email=account.email, token=account.token)
+        for name, account in household.accounts.items()
+    }
