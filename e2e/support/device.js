@@ -1,0 +1,113 @@
+import path from 'node:path';
+import { WEB_EXPORT_DIRECTORY } from '../../scripts/paths.mjs';
+import { getTestServer } from './server.js';
+
+export const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  small: { width: 320, height: 640 },
+  landscape: { width: 844, height: 390 },
+  tablet: { width: 1180, height: 820 },
+};
+const SAFE_AREA_INSETS = {
+  phone: { top: 47, right: 0, bottom: 34, left: 0 },
+  small: { top: 20, right: 0, bottom: 0, left: 0 },
+  landscape: { top: 0, right: 47, bottom: 21, left: 47 },
+  tablet: { top: 24, right: 0, bottom: 20, left: 0 },
+};
+
+/** Runs in the page before the app. It fills the storage stand-ins on the first launch only. */
+function prepareLaunch({ apiUrl, settings, standIns, token }) {
+  globalThis.verandaServerUrl = apiUrl;
+  globalThis.verandaStandInOptions = standIns;
+  if (location.protocol !== 'http:' || localStorage.length > 0) {
+    return;
+  }
+  if (token) {
+    localStorage.setItem('veranda:default:secure:sessionToken', token);
+  }
+  // redux-persist serializes each key of a slice separately.
+  const entries = Object.entries(settings).map(([key, value]) => [key, JSON.stringify(value)]);
+  localStorage.setItem(
+    'veranda:default:keyValue:settings',
+    JSON.stringify(Object.fromEntries(entries)),
+  );
+}
+
+/** Runs in the page. Chromium's offline mode only delays the frames of an open WebSocket. */
+function closeSocketsWhenOffline() {
+  globalThis.WebSocket = class extends WebSocket {
+    constructor(...parameters) {
+      super(...parameters);
+      addEventListener('offline', () => this.close(), { once: true });
+    }
+  };
+}
+
+/** Applies the size and safe areas of a VIEWPORTS entry. */
+export async function setViewport(page, viewportName) {
+  const cdpSession = await page.context().newCDPSession(page);
+  await cdpSession.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: SAFE_AREA_INSETS[viewportName],
+  });
+  await page.setViewportSize(VIEWPORTS[viewportName]);
+}
+
+/**
+ * Opens the app in a browser context of its own and returns the page.
+ * @param {object} [options.account] Signs in with account.token; omit it for a fresh install.
+ * @param {object} [options.settings] Device settings at first launch.
+ * @param {object} [options.standIns] Stand-in options; see dev/README.md.
+ * @param {number} [options.apiIndex] Selects one of the two API processes.
+ * @param {Date} [options.clockTime] Installs page.clock, running from this time.
+ */
+export async function launchDevice(
+  browser,
+  {
+    account,
+    apiIndex = 0,
+    clockTime,
+    language = 'en',
+    settings = {},
+    standIns = {},
+    timeZone = 'America/Toronto',
+    urlPath = '/',
+    viewportName = 'phone',
+  },
+) {
+  const { apiUrls, appUrl } = getTestServer();
+  const context = await browser.newContext({
+    hasTouch: true,
+    isMobile: true,
+    locale: `${language}-CA`,
+    timezoneId: timeZone,
+    viewport: VIEWPORTS[viewportName],
+  });
+  await context.addInitScript(closeSocketsWhenOffline);
+  await context.addInitScript(prepareLaunch, {
+    apiUrl: apiUrls[apiIndex],
+    settings: { isSetupComplete: Boolean(account), ...settings },
+    standIns,
+    token: account?.token,
+  });
+  const page = await context.newPage();
+  if (clockTime) {
+    await page.clock.install({ time: clockTime });
+  }
+  await setViewport(page, viewportName);
+  await page.goto(appUrl + urlPath);
+  return page;
+}
+
+/** Cuts the network. The app's own files still load, as on a phone, so page.reload() restarts it. */
+export async function disconnectNetwork(page) {
+  await page.context().route(`${getTestServer().appUrl}/**`, (route) => {
+    const urlPath = decodeURIComponent(new URL(route.request().url()).pathname);
+    const filePath = route.request().isNavigationRequest() ? 'index.html' : urlPath;
+    return route.fulfill({ path: path.join(WEB_EXPORT_DIRECTORY, filePath) });
+  });
+  await page.context().setOffline(true);
+}
+
+export async function reconnectNetwork(page) {
+  await page.context().setOffline(false);
+}

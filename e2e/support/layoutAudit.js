@@ -1,0 +1,105 @@
+/**
+ * Runs in the page and returns one description for each control without a role, a label or a 56 pt
+ * target, and for each text that is clipped, off screen or broken inside a word.
+ */
+export function findLayoutViolations() {
+  const MIN_TARGET_SIZE = 56;
+  const TOLERANCE_PX = 1.5;
+  // Longer tokens, such as e-mail addresses, cannot fit one line at every text size.
+  const MAX_UNBREAKABLE_WORD_LENGTH = 16;
+  const CONTROL_SELECTOR =
+    'button, input, textarea, [role=button], [role=checkbox], [role=link], [role=radio], [role=switch], [role=tab]';
+  const rootElement = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
+  const violations = [];
+
+  const isExposed = (element) =>
+    element.checkVisibility({ visibilityProperty: true }) &&
+    !element.closest('[aria-hidden=true], [inert]');
+  const isScrollable = (overflow) => overflow === 'auto' || overflow === 'scroll';
+
+  function checkControl(element) {
+    const label = (element.getAttribute('aria-label') ?? element.innerText).trim();
+    const { width, height } = element.getBoundingClientRect();
+    if (!element.matches(CONTROL_SELECTOR)) {
+      violations.push(`control has no role: "${label}"`);
+    }
+    if (!/[\p{L}\p{N}]/u.test(label)) {
+      violations.push(`control has no label: ${element.outerHTML.slice(0, 120)}`);
+    }
+    if (Math.min(width, height) < MIN_TARGET_SIZE - TOLERANCE_PX) {
+      violations.push(`target is ${Math.round(width)}x${Math.round(height)}: "${label}"`);
+    }
+  }
+
+  /** Tests one axis against each clipping ancestor up to the first that scrolls on that axis. */
+  function isClipped(
+    textBounds,
+    element,
+    { start, end, overflowProperty, viewportSize, tolerance },
+  ) {
+    const exceedsBounds = (bounds) =>
+      textBounds[start] < bounds[start] - tolerance || textBounds[end] > bounds[end] + tolerance;
+    for (let ancestor = element; ancestor !== document.body; ancestor = ancestor.parentElement) {
+      const overflow = getComputedStyle(ancestor)[overflowProperty];
+      if (isScrollable(overflow)) {
+        return false;
+      }
+      if (overflow !== 'visible' && exceedsBounds(ancestor.getBoundingClientRect())) {
+        return true;
+      }
+    }
+    return exceedsBounds({ [start]: 0, [end]: viewportSize });
+  }
+
+  function checkText(textNode) {
+    const element = textNode.parentElement;
+    const range = document.createRange();
+    // A glyph box is taller than a tight line box, although no ink lies outside the line.
+    const verticalTolerance = parseFloat(getComputedStyle(element).fontSize) / 4;
+    const axes = [
+      {
+        start: 'left',
+        end: 'right',
+        overflowProperty: 'overflowX',
+        viewportSize: innerWidth,
+        tolerance: TOLERANCE_PX,
+      },
+      {
+        start: 'top',
+        end: 'bottom',
+        overflowProperty: 'overflowY',
+        viewportSize: innerHeight,
+        tolerance: verticalTolerance,
+      },
+    ];
+    for (const { 0: word, index } of textNode.data.matchAll(/[^\s\-–/]+/gu)) {
+      range.setStart(textNode, index);
+      range.setEnd(textNode, index + word.length);
+      const lineCount = new Set([...range.getClientRects()].map(({ top }) => Math.round(top))).size;
+      if (lineCount > 1 && word.length <= MAX_UNBREAKABLE_WORD_LENGTH) {
+        violations.push(`word is broken across lines: "${word}"`);
+      }
+      if (axes.some((axis) => isClipped(range.getBoundingClientRect(), element, axis))) {
+        violations.push(`text is clipped or off screen: "${textNode.data.slice(0, 60)}"`);
+        return;
+      }
+    }
+  }
+
+  [...rootElement.querySelectorAll(`${CONTROL_SELECTOR}, [tabindex="0"]`)]
+    .filter(
+      (element) =>
+        element.matches(CONTROL_SELECTOR) || getComputedStyle(element).cursor === 'pointer',
+    )
+    .filter(isExposed)
+    .forEach(checkControl);
+
+  const textWalker = document.createTreeWalker(rootElement, NodeFilter.SHOW_TEXT);
+  while (textWalker.nextNode()) {
+    const { parentElement } = textWalker.currentNode;
+    if (isExposed(parentElement) && !parentElement.matches('textarea')) {
+      checkText(textWalker.currentNode);
+    }
+  }
+  return violations;
+}

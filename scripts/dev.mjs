@@ -1,0 +1,122 @@
+// Starts the API, Celery, the SMTP sink and Expo. With --phone, a phone on the network can connect.
+import { existsSync, mkdirSync } from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import concurrently from 'concurrently';
+import { execa } from 'execa';
+import getPort from 'get-port';
+import { OFFLINE_EXPO_ENVIRONMENT } from './expo.mjs';
+import { BACKEND_DIRECTORY, DEV_DIRECTORY, PYTHON_PATH, ROOT_DIRECTORY } from './paths.mjs';
+import {
+  buildApiArguments,
+  buildCeleryArguments,
+  buildServerEnvironment,
+  buildSmtpSinkArguments,
+  DEV_DATABASE_URL,
+} from './serverCommands.mjs';
+import { waitForUrl } from './waitForUrl.mjs';
+
+const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.data');
+const LOOPBACK_ADDRESS = '127.0.0.1';
+const DEMO_USER_LABELS = {
+  claire: 'Claire (family, owner)',
+  marc: 'Marc (family)',
+  rose: 'Rose (senior)',
+};
+
+function exitWithError(message) {
+  console.error(message);
+  process.exit(1);
+}
+
+function findNetworkAddress() {
+  const addresses = Object.values(os.networkInterfaces()).flat();
+  const networkAddress = addresses.find(({ family, internal }) => family === 'IPv4' && !internal);
+  return (
+    networkAddress?.address ??
+    exitWithError('--phone needs an IPv4 network address; this machine has none.')
+  );
+}
+
+function printLinks(appUrl, apiUrl) {
+  const links = [
+    ...Object.entries(DEMO_USER_LABELS).map(([name, label]) => [
+      label,
+      `${appUrl}/?demoUser=${name}`,
+    ]),
+    ['New family phone', `${appUrl}/?device=phone`],
+    ['New tablet to pair', `${appUrl}/?device=tablet`],
+    ['API', apiUrl],
+  ];
+  console.log(
+    '\nVeranda is ready. Each link is a separate device, so they can be open side by side.\n',
+  );
+  links.forEach(([label, url]) => console.log(`  ${label.padEnd(24)}${url}`));
+  console.log('\nE-mails, with their sign-in codes, are printed here. Ctrl-C stops everything.\n');
+}
+
+const { values: options } = parseArgs({ options: { phone: { type: 'boolean' } } });
+if (!existsSync(PYTHON_PATH)) {
+  exitWithError(
+    'backend/.venv is missing. Run: python3 -m venv backend/.venv && backend/.venv/bin/pip install -r backend/requirements-dev.lock',
+  );
+}
+
+const listenAddress = options.phone ? '0.0.0.0' : LOOPBACK_ADDRESS;
+const apiPort = await getPort({ host: listenAddress, port: 8000 });
+const expoPort = await getPort({ port: 8081 });
+const smtpPort = await getPort({ host: LOOPBACK_ADDRESS, port: 1025 });
+const apiUrl = `http://${options.phone ? findNetworkAddress() : LOOPBACK_ADDRESS}:${apiPort}`;
+const appUrl = `http://localhost:${expoPort}`;
+const serverOptions = {
+  cwd: BACKEND_DIRECTORY,
+  env: buildServerEnvironment({
+    databaseUrl: DEV_DATABASE_URL,
+    dataDirectory: DATA_DIRECTORY,
+    publicUrl: apiUrl,
+    smtpPort,
+  }),
+};
+
+mkdirSync(DATA_DIRECTORY, { recursive: true });
+const preparation = await execa(PYTHON_PATH, ['-m', 'dev.cli', 'prepare-database', '--seed'], {
+  ...serverOptions,
+  reject: false,
+  stdio: 'inherit',
+});
+if (preparation.failed) {
+  process.exit(1);
+}
+
+function buildPythonCommand(name, pythonArguments) {
+  const command = [PYTHON_PATH, ...pythonArguments].map((argument) => `"${argument}"`).join(' ');
+  return { name, command, ...serverOptions };
+}
+
+const { result } = concurrently(
+  [
+    buildPythonCommand('api', buildApiArguments(listenAddress, apiPort)),
+    buildPythonCommand('jobs', buildCeleryArguments(DATA_DIRECTORY)),
+    buildPythonCommand('mail', buildSmtpSinkArguments(smtpPort, DATA_DIRECTORY)),
+    {
+      name: 'expo',
+      command: `expo start --port ${expoPort} ${options.phone ? '--dev-client --lan' : '--localhost'}`,
+      cwd: DEV_DIRECTORY,
+      env: {
+        ...OFFLINE_EXPO_ENVIRONMENT,
+        EXPO_PUBLIC_API_URL: apiUrl,
+        EXPO_UNSTABLE_HEADLESS: options.phone ? '0' : '1',
+      },
+    },
+  ],
+  { killOthersOn: ['failure', 'success'], prefixColors: 'auto' },
+);
+
+Promise.all([waitForUrl(`${apiUrl}/health`), waitForUrl(`${appUrl}/status`)]).then(() =>
+  printLinks(appUrl, apiUrl),
+);
+result.then(
+  () => process.exit(0),
+  () => process.exit(1),
+);
