@@ -1,0 +1,94 @@
+import { StyleSheet, View } from 'react-native';
+import { AdaptiveRow, Banner, Button, ScaledText, SurfaceCard } from '../../components';
+import { useAppNavigation } from '../../context/AppNavigationContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useSession } from '../../context/SessionContext';
+import { useFailedWrites } from '../../hooks/sync/useFailedWrites';
+import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { spacing } from '../../theme';
+
+/** The reason for a rejected write, with a retry and a discard action (Button props). */
+export function WriteFailureNotice({ error, message, retryAction, discardAction }) {
+  const { translate, describeError } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const { isSenior } = useSession();
+  const planAction = {
+    icon: 'sparkles',
+    label: translate('stories.failedWrites.seePlan'),
+    onPress: () => openRoute('PlanOffer'),
+  };
+
+  return (
+    <View style={styles.column}>
+      <Banner
+        tone="danger"
+        message={message ?? describeError(error)}
+        action={error.code === 'plan_required' && !isSenior ? planAction : undefined}
+      />
+      <AdaptiveRow gap={spacing.sm}>
+        <Button variant="surface" shape="compact" style={styles.button} {...discardAction} />
+        <Button variant="tinted" shape="compact" style={styles.button} {...retryAction} />
+      </AdaptiveRow>
+    </View>
+  );
+}
+
+function FailedWriteCard({ entry, name, onRetry, onDiscard }) {
+  const { translate } = useLocale();
+  const [retryWrite, isRetrying] = useAsyncAction(onRetry);
+  const titleKey = entry.method === 'DELETE' ? 'notDeleted' : 'notSaved';
+
+  return (
+    <SurfaceCard>
+      <ScaledText weight="semibold">
+        {translate(`stories.failedWrites.${name ? titleKey : 'unnamed'}`, { name })}
+      </ScaledText>
+      <WriteFailureNotice
+        error={entry.error}
+        retryAction={{
+          label: translate(`stories.failedWrites.retry.${entry.status}`),
+          isLoading: isRetrying,
+          onPress: () => retryWrite(entry),
+        }}
+        discardAction={{
+          label: translate(`stories.failedWrites.discard.${entry.status}`),
+          onPress: () => onDiscard(entry),
+        }}
+      />
+    </SurfaceCard>
+  );
+}
+
+/**
+ * One card for each rejected write of resourceName; nothing when there is none. It can be tall, so
+ * put it in scrolling content. getRowName(row) names the row; `status` keeps only that status.
+ */
+export default function FailedWritesBanner({
+  resourceName,
+  status,
+  getRowName = (row) => row.title ?? row.label,
+  style,
+}) {
+  const { failedWrites, retryWrite, discardWrite } = useFailedWrites(resourceName);
+  const entries = failedWrites.filter((entry) => !status || entry.status === status);
+  if (entries.length === 0) return null;
+
+  return (
+    <View style={[styles.column, style]}>
+      {entries.map((entry) => (
+        <FailedWriteCard
+          key={entry.id}
+          entry={entry}
+          name={getRowName(entry.row)}
+          onRetry={retryWrite}
+          onDiscard={discardWrite}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: spacing.md },
+  button: { flexGrow: 1 },
+});
