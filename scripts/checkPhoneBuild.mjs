@@ -1,0 +1,99 @@
+// Checks what can be checked of the iOS and Android builds without compiling native code.
+import assert from 'node:assert/strict';
+import { existsSync, readFileSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+import { execa } from 'execa';
+import { OFFLINE_EXPO_ENVIRONMENT } from './expo.mjs';
+import { MOBILE_DIRECTORY, ROOT_DIRECTORY } from './paths.mjs';
+
+const EXPORT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
+const FORBIDDEN_SOURCE_PATTERN =
+  /^\/(dev|e2e|mobile\/test)\/|node_modules\/(@solid-design-system|@testing-library|idb-keyval|react-native-web)\//;
+const MANIFEST_PERMISSION_PATTERN = /<uses-permission[^>]*android:name="([^"]+)"/g;
+
+const runCommand = execa({
+  cwd: MOBILE_DIRECTORY,
+  env: OFFLINE_EXPO_ENVIRONMENT,
+  preferLocal: true,
+});
+
+function readJson(filePath) {
+  return JSON.parse(readFileSync(path.resolve(MOBILE_DIRECTORY, filePath), 'utf8'));
+}
+
+function assertSameMembers(actual, expected, subject) {
+  const unexpected = actual.filter((value) => !expected.includes(value));
+  const missing = expected.filter((value) => !actual.includes(value));
+  assert(
+    unexpected.length + missing.length === 0,
+    `${subject}: unexpected [${unexpected}], missing [${missing}]`,
+  );
+}
+
+function checkIosPermissions(infoPlist) {
+  const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  const englishTexts = readJson('locales/en.json').ios;
+  const frenchTexts = readJson('locales/fr.json').ios;
+  assertSameMembers(usageKeys, Object.keys(englishTexts), 'Info.plist permissions');
+  assertSameMembers(Object.keys(frenchTexts), usageKeys, 'locales/fr.json');
+  for (const key of usageKeys) {
+    assert.equal(infoPlist[key], englishTexts[key], `A config plugin replaced the text of ${key}`);
+    assert.notEqual(frenchTexts[key], englishTexts[key], `${key} is not translated`);
+  }
+}
+
+// Gradle merges each library's manifest into the app's; introspection does not.
+function listLibraryPermissions() {
+  return Object.keys(readJson('package.json').dependencies)
+    .map((name) =>
+      path.join(ROOT_DIRECTORY, 'node_modules', name, 'android/src/main/AndroidManifest.xml'),
+    )
+    .filter((manifestPath) => existsSync(manifestPath))
+    .flatMap((manifestPath) => [
+      ...readFileSync(manifestPath, 'utf8').matchAll(MANIFEST_PERMISSION_PATTERN),
+    ])
+    .map(([, permission]) => permission);
+}
+
+function checkAndroidPermissions(manifest) {
+  const { permissions, blockedPermissions } = readJson('app.json').expo.android;
+  const mergedPermissions = [
+    ...manifest['uses-permission'].map((element) => element.$['android:name']),
+    ...listLibraryPermissions(),
+  ].filter((permission) => !blockedPermissions.includes(permission));
+  assertSameMembers(mergedPermissions, permissions, 'Android permissions');
+}
+
+async function checkPermissions() {
+  const { stdout } = await runCommand`expo config --type introspect --json`;
+  const { ios, android } = JSON.parse(stdout)._internal.modResults;
+  checkIosPermissions(ios.infoPlist);
+  checkAndroidPermissions(android.manifest.manifest);
+  console.log('Permissions match app.json and have English and French texts');
+}
+
+async function checkAutolinking(platform) {
+  const { stdout } =
+    await runCommand`expo-modules-autolinking resolve --platform ${platform} --json`;
+  const isLinked = JSON.parse(stdout).modules.some(
+    ({ packageName }) => packageName === 'screen-pinning',
+  );
+  assert(isLinked, `Autolinking did not resolve screen-pinning for platform ${platform}`);
+  console.log(`Autolinking resolves screen-pinning for ${platform}`);
+}
+
+function checkBundle(platform) {
+  const bundleDirectory = path.join(EXPORT_DIRECTORY, '_expo/static/js', platform);
+  const sourceMapName = readdirSync(bundleDirectory).find((name) => name.endsWith('.map'));
+  const { sources } = readJson(path.join(bundleDirectory, sourceMapName));
+  assert(sources.includes('/mobile/App.js'), `The ${platform} bundle lacks /mobile/App.js`);
+  const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
+  assertSameMembers(forbiddenSources, [], `Dev or test code in the ${platform} bundle`);
+  console.log(`The ${platform} bundle has ${sources.length} modules and no dev or test code`);
+}
+
+await checkPermissions();
+await Promise.all(['apple', 'android'].map(checkAutolinking));
+await runCommand`expo export --platform ios --platform android --no-bytecode --no-minify
+  --source-maps --output-dir ${EXPORT_DIRECTORY}`;
+['ios', 'android'].forEach(checkBundle);
