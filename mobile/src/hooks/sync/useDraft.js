@@ -34,5 +34,5 @@ export function useDraft(key) {
     };
   }, [flushDraft]);
 
-  return { initialDraft, hasDraft, hasSaveFailed, saveDraft, clearDraft };
+  return { initialDraft, hasDraft, hasSaveFailed, saveDraft, flushDraft, clearDraft };
 }
