@@ -1,0 +1,40 @@
+import { useEffect, useMemo, useState } from 'react';
+import { advanceRotation, EMPTY_ROTATION, reconcileRotation } from '../../utils/home/rotation';
+import { usePersistedState } from '../sync/usePersistedState';
+
+const ROTATION_INTERVAL_MS = 60_000;
+
+/**
+ * Returns the slotCount stories to show out of stories, which must not be empty.
+ * setPressedStoryId(id) freezes the slots until it is called with null.
+ */
+export function useRotation(stories, slotCount) {
+  const [storedRotation, storeRotation] = usePersistedState('featuredRotation', EMPTY_ROTATION);
+  const [pressedStoryId, setPressedStoryId] = useState(null);
+  const storiesById = useMemo(() => new Map(stories.map((story) => [story.id, story])), [stories]);
+  // A tile that unmounts during a press never reports its release.
+  const isPressed = storiesById.has(pressedStoryId);
+
+  const storyIds = isPressed
+    ? storedRotation.storyIds.filter((id) => storiesById.has(id))
+    : [...storiesById.keys()];
+  const rotation = reconcileRotation(storedRotation, storyIds, slotCount);
+
+  useEffect(() => {
+    if (JSON.stringify(rotation) !== JSON.stringify(storedRotation)) storeRotation(rotation);
+  }, [rotation, storedRotation, storeRotation]);
+
+  useEffect(() => {
+    if (isPressed) return undefined;
+    const timeoutId = setTimeout(
+      () => storeRotation(advanceRotation(storedRotation, Math.random)),
+      ROTATION_INTERVAL_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [isPressed, storedRotation, storeRotation]);
+
+  return {
+    visibleStories: rotation.visibleIds.map((id) => storiesById.get(id)),
+    setPressedStoryId,
+  };
+}
