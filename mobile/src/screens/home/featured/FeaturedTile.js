@@ -54,7 +54,7 @@ export default function FeaturedTile({
     >
       <CrossFadingCover
         mediaItem={story.cover}
-        rendition={isPrimary || isTablet ? 'display' : 'thumbnail'}
+        rendition={isPrimary || isTablet ? 'poster' : 'thumbnail'}
         style={[isHorizontal ? styles.sidePhoto : styles.photo, { minHeight: minPhotoHeight }]}
       />
       <FadeInView
