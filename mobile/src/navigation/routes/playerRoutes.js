@@ -1,1 +1,4 @@
-export const routes = [];
+import { ActivityProvider } from '../../context/ActivityContext';
+import { NarratorProvider } from '../../context/NarratorContext';
+
+export const providers = [ActivityProvider, NarratorProvider];
