@@ -1,1 +1,5 @@
-export default {};
+export default {
+  next: 'Next',
+  nowUntil: 'Now · Until {{time}}',
+  dayAndTime: '{{day}} at {{time}}',
+};

@@ -1,1 +1,5 @@
-export default {};
+export default {
+  next: 'À venir',
+  nowUntil: 'En ce moment · Jusqu’à {{time}}',
+  dayAndTime: '{{day}} à {{time}}',
+};

@@ -1,0 +1,9 @@
+import { useServices } from '../../context/ServicesContext';
+import { useGroup } from '../account/useGroup';
+
+/** Returns the zone of the group's wall-clock times, or the device's until the group has loaded. */
+export function useGroupTimeZone() {
+  const { localization } = useServices();
+  const { group } = useGroup();
+  return group?.timeZone ?? localization.getLocaleInfo().timeZone;
+}

@@ -1,0 +1,54 @@
+// A wall-clock time is what a clock in the group's time zone reads. It is held as the timestamp
+// that this reading would have in UTC, so every day has 24 hours and the device's zone is unused.
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+function getOffsetMs(instant, timeZone) {
+  return tzOffset(timeZone, new Date(instant)) * millisecondsInMinute;
+}
+
+/** Returns the wall-clock time in timeZone at instant, which is a Date or a timestamp. */
+export function convertToWallClock(instant, timeZone) {
+  return Number(instant) + getOffsetMs(instant, timeZone);
+}
+
+/**
+ * Returns the Date at which timeZone reads wallClockMs. A time that a clock change repeats is its
+ * first instant, and one that it skips is later by the length of the gap.
+ */
+export function convertToInstant(wallClockMs, timeZone) {
+  const candidates = [-millisecondsInDay, millisecondsInDay].map(
+    (distanceMs) => wallClockMs - getOffsetMs(wallClockMs + distanceMs, timeZone),
+  );
+  const match = candidates.find((instant) => convertToWallClock(instant, timeZone) === wallClockMs);
+  return new Date(match ?? candidates[0]);
+}
+
+/** Returns a Date whose getters read wallClockMs, for the locale's formatters. */
+export function convertToDisplayDate(wallClockMs) {
+  return new TZDate(wallClockMs, 'UTC');
+}
+
+/** Parses `YYYY-MM-DD`, or `YYYY-MM-DDTHH:MM` with optional seconds. */
+export function parseWallClock(text) {
+  return Date.parse(text.includes('T') ? `${text}Z` : text);
+}
+
+/** `YYYY-MM-DDTHH:MM:SS`, as in the API. */
+export function formatWallClock(wallClockMs) {
+  return new Date(wallClockMs).toISOString().slice(0, 19);
+}
+
+/** `YYYY-MM-DD` */
+export function formatWallClockDate(wallClockMs) {
+  return formatWallClock(wallClockMs).slice(0, 10);
+}
+
+/** `HH:MM` */
+export function formatWallClockTime(wallClockMs) {
+  return formatWallClock(wallClockMs).slice(11, 16);
+}
+
+export function getDayStart(wallClockMs) {
+  return Math.floor(wallClockMs / millisecondsInDay) * millisecondsInDay;
+}
