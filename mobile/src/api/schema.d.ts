@@ -202,6 +202,114 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Events */
+        get: operations["list_events"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events/{event_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Event */
+        get: operations["get_event"];
+        /** Put Event */
+        put: operations["put_event"];
+        post?: never;
+        /** Delete Event */
+        delete: operations["delete_event"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notice-cards": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Notice Cards */
+        get: operations["list_notice_cards"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notice-cards/{notice_card_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Notice Card */
+        get: operations["get_notice_card"];
+        /** Put Notice Card */
+        put: operations["put_notice_card"];
+        post?: never;
+        /** Delete Notice Card */
+        delete: operations["delete_notice_card"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/schedules": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Schedules */
+        get: operations["list_schedules"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/schedules/{schedule_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Schedule */
+        get: operations["get_schedule"];
+        /** Put Schedule */
+        put: operations["put_schedule"];
+        post?: never;
+        /** Delete Schedule */
+        delete: operations["delete_schedule"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -528,6 +636,99 @@ export interface components {
         } & {
             [key: string]: unknown;
         };
+        /** EventList */
+        EventList: {
+            /** Items */
+            items: components["schemas"]["EventRead"][];
+        };
+        /** EventRead */
+        EventRead: {
+            /** Title */
+            title: string;
+            /**
+             * Start
+             * Format: date-time
+             * @description Wall-clock time in the group's zone. A time with an offset is converted.
+             */
+            start: string;
+            /**
+             * End
+             * Format: date-time
+             * @description Wall-clock time in the group's zone. A time with an offset is converted.
+             */
+            end: string;
+            /**
+             * Allday
+             * @default false
+             */
+            allDay: boolean;
+            /** Note */
+            note: string | null;
+            /** Remindermin */
+            reminderMin: number | null;
+            recurrence: components["schemas"]["Recurrence"] | null;
+            /** Lastdate */
+            lastDate: string | null;
+            /**
+             * Exceptions
+             * @default []
+             */
+            exceptions: components["schemas"]["OccurrenceException-Output"][];
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Groupid
+             * Format: uuid
+             */
+            groupId: string;
+        };
+        /** EventWrite */
+        EventWrite: {
+            /** Title */
+            title: string;
+            /**
+             * Start
+             * Format: date-time
+             * @description Wall-clock time in the group's zone. A time with an offset is converted.
+             */
+            start: string;
+            /**
+             * End
+             * Format: date-time
+             * @description Wall-clock time in the group's zone. A time with an offset is converted.
+             */
+            end: string;
+            /**
+             * Allday
+             * @default false
+             */
+            allDay: boolean;
+            /** Note */
+            note?: string | null;
+            /** Remindermin */
+            reminderMin?: number | null;
+            recurrence?: components["schemas"]["Recurrence"] | null;
+            /** Lastdate */
+            lastDate?: string | null;
+            /**
+             * Exceptions
+             * @default []
+             */
+            exceptions: components["schemas"]["OccurrenceException-Input"][];
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+        };
         /** GroupRead */
         GroupRead: {
             /**
@@ -648,6 +849,49 @@ export interface components {
             /** Pairedat */
             pairedAt: string | null;
         };
+        /** NoticeCardList */
+        NoticeCardList: {
+            /** Items */
+            items: components["schemas"]["NoticeCardRead"][];
+        };
+        /** NoticeCardRead */
+        NoticeCardRead: {
+            /** Label */
+            label: string;
+            /** Value */
+            value: string;
+            /** Order */
+            order: number;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Groupid
+             * Format: uuid
+             */
+            groupId: string;
+        };
+        /** NoticeCardWrite */
+        NoticeCardWrite: {
+            /** Label */
+            label: string;
+            /** Value */
+            value: string;
+            /** Order */
+            order: number;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+        };
         /** NotificationList */
         NotificationList: {
             /** Items */
@@ -673,6 +917,78 @@ export interface components {
              * Format: date-time
              */
             createdAt: string;
+        };
+        /**
+         * OccurrenceException
+         * @description Replaces the occurrence that the series has on date, or cancels it when override is null.
+         */
+        "OccurrenceException-Input": {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            override?: components["schemas"]["OccurrenceOverride-Input"] | null;
+        };
+        /**
+         * OccurrenceException
+         * @description Replaces the occurrence that the series has on date, or cancels it when override is null.
+         */
+        "OccurrenceException-Output": {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            override: components["schemas"]["OccurrenceOverride-Output"] | null;
+        };
+        /** OccurrenceOverride */
+        "OccurrenceOverride-Input": {
+            /** Title */
+            title: string;
+            /**
+             * Start
+             * Format: date-time
+             */
+            start: string;
+            /**
+             * End
+             * Format: date-time
+             */
+            end: string;
+            /**
+             * Allday
+             * @default false
+             */
+            allDay: boolean;
+            /** Note */
+            note?: string | null;
+            /** Remindermin */
+            reminderMin?: number | null;
+        };
+        /** OccurrenceOverride */
+        "OccurrenceOverride-Output": {
+            /** Title */
+            title: string;
+            /**
+             * Start
+             * Format: date-time
+             */
+            start: string;
+            /**
+             * End
+             * Format: date-time
+             */
+            end: string;
+            /**
+             * Allday
+             * @default false
+             */
+            allDay: boolean;
+            /** Note */
+            note: string | null;
+            /** Remindermin */
+            reminderMin: number | null;
         };
         /** PairRequest */
         PairRequest: {
@@ -776,6 +1092,11 @@ export interface components {
             relationship?: components["schemas"]["Relationship"] | null;
         };
         /**
+         * Recurrence
+         * @enum {string}
+         */
+        Recurrence: "daily" | "weekly" | "biweekly" | "monthly" | "yearly";
+        /**
          * Relationship
          * @description What a member is to the senior. An enum, so that the app can translate it.
          * @enum {string}
@@ -786,6 +1107,60 @@ export interface components {
          * @enum {string}
          */
         Role: "senior" | "family";
+        /** ScheduleList */
+        ScheduleList: {
+            /** Items */
+            items: components["schemas"]["ScheduleRead"][];
+        };
+        /** ScheduleRead */
+        ScheduleRead: {
+            /**
+             * Storyid
+             * Format: uuid
+             */
+            storyId: string;
+            /** Timeofday */
+            timeOfDay: string;
+            /** Days */
+            days: number[];
+            /**
+             * Enabled
+             * @default true
+             */
+            enabled: boolean;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+        };
+        /** ScheduleWrite */
+        ScheduleWrite: {
+            /**
+             * Storyid
+             * Format: uuid
+             */
+            storyId: string;
+            /** Timeofday */
+            timeOfDay: string;
+            /** Days */
+            days: number[];
+            /**
+             * Enabled
+             * @default true
+             */
+            enabled: boolean;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+        };
         /** SessionRead */
         SessionRead: {
             /** Token */
@@ -1411,6 +1786,384 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["UserRead"];
                 };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    list_events: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EventList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    get_event: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                event_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EventRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    put_event: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                event_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EventWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EventRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    delete_event: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                event_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    list_notice_cards: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NoticeCardList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    get_notice_card: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                notice_card_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NoticeCardRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    put_notice_card: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                notice_card_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NoticeCardWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NoticeCardRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    delete_notice_card: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                notice_card_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    list_schedules: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ScheduleList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    get_schedule: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                schedule_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ScheduleRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    put_schedule: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                schedule_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ScheduleWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ScheduleRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    delete_schedule: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                schedule_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Error */
             default: {

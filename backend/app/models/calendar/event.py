@@ -1,0 +1,33 @@
+from datetime import date
+from enum import StrEnum, auto
+
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.models.base import EditableResource, WallClockColumn
+
+
+class Recurrence(StrEnum):
+    DAILY = auto()
+    WEEKLY = auto()
+    BIWEEKLY = auto()
+    MONTHLY = auto()
+    YEARLY = auto()
+
+
+class Event(EditableResource):
+    """A single event, or a series whose occurrences each device computes."""
+
+    __tablename__ = "events"
+    resource_names = ("events",)
+
+    title: Mapped[str]
+    start: Mapped[WallClockColumn]
+    end: Mapped[WallClockColumn]
+    all_day: Mapped[bool]
+    note: Mapped[str | None]
+    reminder_min: Mapped[int | None]
+    recurrence: Mapped[Recurrence | None]
+    last_date: Mapped[date | None]
+    # Serialized OccurrenceException schemas, always read and written with the series.
+    exceptions: Mapped[list[dict[str, object]]] = mapped_column(JSONB)

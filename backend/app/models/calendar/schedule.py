@@ -1,0 +1,18 @@
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ForeignKey, SmallInteger
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.models.base import EditableResource
+
+
+class Schedule(EditableResource):
+    __tablename__ = "schedules"
+    resource_names = ("schedules",)
+
+    story_id: Mapped[UUID] = mapped_column(ForeignKey("stories.id", ondelete="CASCADE"), index=True)
+    # HH:MM in the group's time zone.
+    time_of_day: Mapped[str]
+    # 0 is Sunday.
+    days: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger))
+    enabled: Mapped[bool]

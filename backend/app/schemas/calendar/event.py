@@ -1,0 +1,65 @@
+from datetime import datetime
+from typing import Annotated, Self
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, model_validator
+
+from app.models.calendar.event import Recurrence
+from app.schemas.base import ApiModel
+from app.schemas.fields import CalendarDate, CleanText, Instant, WallClockDateTime, validate_year
+
+MAX_REMINDER_MIN = 4 * 7 * 24 * 60
+MAX_EXCEPTION_COUNT = 1000
+
+EventDateTime = Annotated[
+    datetime,
+    Field(description="Wall-clock time in the group's zone. A time with an offset is converted."),
+    AfterValidator(validate_year),
+]
+
+
+class EventDetails(ApiModel):
+    """An all-day event covers every date from that of start to that of end, inclusive."""
+
+    title: Annotated[str, Field(min_length=1, max_length=100), CleanText]
+    start: EventDateTime
+    end: EventDateTime
+    all_day: bool = False
+    note: Annotated[str, Field(max_length=2000), CleanText] | None = None
+    reminder_min: Annotated[int, Field(ge=0, le=MAX_REMINDER_MIN)] | None = None
+
+
+class OccurrenceOverride(EventDetails):
+    start: WallClockDateTime
+    end: WallClockDateTime
+
+
+class OccurrenceException(ApiModel):
+    """Replaces the occurrence that the series has on date, or cancels it when override is null."""
+
+    date: CalendarDate
+    override: OccurrenceOverride | None = None
+
+
+class EventWrite(EventDetails):
+    recurrence: Recurrence | None = None
+    last_date: CalendarDate | None = None
+    exceptions: list[OccurrenceException] = Field(default=[], max_length=MAX_EXCEPTION_COUNT)
+    updated_at: Instant
+
+    @model_validator(mode="after")
+    def validate_series(self) -> Self:
+        if self.recurrence is None and (self.last_date or self.exceptions):
+            raise ValueError("lastDate and exceptions require a recurrence")
+        if len({exception.date for exception in self.exceptions}) < len(self.exceptions):
+            raise ValueError("exceptions contains a date more than once")
+        return self
+
+
+class EventRead(EventWrite):
+    id: UUID
+    group_id: UUID
+
+
+class EventList(ApiModel):
+    items: list[EventRead]

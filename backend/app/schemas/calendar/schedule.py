@@ -1,0 +1,31 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+
+from app.schemas.base import ApiModel
+from app.schemas.fields import Instant
+
+Weekday = Annotated[int, Field(ge=0, le=6, description="0 is Sunday.")]
+
+
+def normalize_days(days: list[int]) -> list[int]:
+    return sorted(set(days))
+
+
+class ScheduleWrite(ApiModel):
+    story_id: UUID
+    time_of_day: Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+    days: Annotated[
+        list[Weekday], Field(min_length=1, max_length=7), AfterValidator(normalize_days)
+    ]
+    enabled: bool = True
+    updated_at: Instant
+
+
+class ScheduleRead(ScheduleWrite):
+    id: UUID
+
+
+class ScheduleList(ApiModel):
+    items: list[ScheduleRead]

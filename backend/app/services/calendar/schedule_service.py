@@ -1,0 +1,20 @@
+from uuid import UUID
+
+from app.models.calendar.schedule import Schedule
+from app.schemas.calendar.schedule import ScheduleWrite
+from app.services.media.media_service import lock_group_media
+from app.services.resource_service import ResourceWrite, put_resource
+from app.services.stories.story_service import get_story_or_tombstone
+from app.unit_of_work import UnitOfWork
+
+
+async def put_schedule(
+    unit_of_work: UnitOfWork, group_id: UUID, write: ResourceWrite, body: ScheduleWrite
+) -> Schedule:
+    """Save a schedule. It is stored as disabled when its story has been deleted."""
+    # delete_story holds this lock, so it cannot miss a schedule that is being saved.
+    await lock_group_media(unit_of_work, group_id)
+    story = await get_story_or_tombstone(unit_of_work, group_id, body.story_id)
+    values = body.model_dump(exclude={"updated_at"})
+    values["enabled"] = body.enabled and story.deleted_at is None
+    return await put_resource(unit_of_work, Schedule, group_id, write, values)
