@@ -7,7 +7,8 @@ function getMinuteStartMs() {
   return startOfMinute(Date.now()).getTime();
 }
 
-function subscribeToMinutes(onChange) {
+/** Calls onChange at the start of each minute, and returns an unsubscribe function. */
+export function subscribeToMinutes(onChange) {
   let timeoutId;
 
   function scheduleTick() {
