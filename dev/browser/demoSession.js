@@ -1,4 +1,8 @@
 const TOKEN_KEY = 'sessionToken';
+const SETTINGS_KEY = 'settings';
+const DEMO_SETTINGS = {
+  weatherLocation: { name: 'Montréal', latitude: 45.5, longitude: -73.6 },
+};
 
 async function storeDemoToken(secureStorage, serverUrl, demoUser) {
   if (await secureStorage.getItem(TOKEN_KEY)) {
@@ -23,5 +27,16 @@ export function addDemoSession(secureStorage, serverUrl, demoUser) {
   return {
     ...secureStorage,
     getItem: (key) => signInAttempt.then(() => secureStorage.getItem(key)),
+  };
+}
+
+/** Wraps `keyValueStorage` so that a device with no stored settings starts with DEMO_SETTINGS. */
+export function addDemoSettings(keyValueStorage) {
+  // redux-persist serializes each key of a slice separately.
+  const entries = Object.entries(DEMO_SETTINGS).map(([key, value]) => [key, JSON.stringify(value)]);
+  const defaultItems = { [SETTINGS_KEY]: JSON.stringify(Object.fromEntries(entries)) };
+  return {
+    ...keyValueStorage,
+    getItem: async (key) => (await keyValueStorage.getItem(key)) ?? defaultItems[key] ?? null,
   };
 }

@@ -12,7 +12,7 @@ import {
 import { createCloudSources } from '../cloudSources';
 import { createBrowserAudioRecorder } from './audioRecorder';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
-import { addDemoSession } from './demoSession';
+import { addDemoSession, addDemoSettings } from './demoSession';
 import { createBrowserFiles } from './files';
 import { createBrowserGallery } from './gallery';
 import { browserMediaPicker } from './mediaPicker';
@@ -48,7 +48,7 @@ export function createBrowserServices() {
     DateTimePicker: BrowserDateTimePicker,
     files: createBrowserFiles(namespace),
     generateUuid,
-    keyValueStorage,
+    keyValueStorage: demoUser ? addDemoSettings(keyValueStorage) : keyValueStorage,
     localization,
     location: createLocationStandIn(options.location),
     mediaPicker: browserMediaPicker,

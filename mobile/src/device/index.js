@@ -17,6 +17,7 @@ import { keyValueStorage, secureStorage } from './storage';
 import { battery } from './system/battery';
 import { location } from './system/location';
 import { pinning } from './system/pinning';
+import { screenReader } from './system/screenReader';
 import { createSplashScreen, keepAwake, sharing } from './system/systemUi';
 
 /** Builds the services that <App> receives on a phone. Call it once, before the first render. */
@@ -42,6 +43,7 @@ export function createDeviceServices(serverUrl) {
     photoSources: { local: gallery },
     pinning,
     recognition: createRecognition(),
+    screenReader,
     secureStorage,
     sharing,
     speech: createSpeech(),

@@ -19,6 +19,7 @@ import {
   createLocationStandIn,
   createNetworkStandIn,
   createPinningStandIn,
+  createScreenReaderStandIn,
   createSharingStandIn,
   createSplashScreenStandIn,
 } from './system';
@@ -59,6 +60,7 @@ export function createStandInServices(overrides) {
     photoSources: { local: createPhotoSourceStandIn() },
     pinning: createPinningStandIn(),
     recognition: createRecognitionStandIn(),
+    screenReader: createScreenReaderStandIn(),
     secureStorage: createStorageStandIn(),
     sharing: createSharingStandIn(),
     speech: createSpeechStandIn(),

@@ -36,6 +36,10 @@ export function createBatteryStandIn(initialState) {
   return createStateStandIn({ level: 0.8, isCharging: false, ...initialState });
 }
 
+export function createScreenReaderStandIn({ isEnabled = false } = {}) {
+  return createStateStandIn({ isEnabled });
+}
+
 /** Stands in for `pinning`. As on iOS, an app cannot start or stop `guidedAccess`. */
 export function createPinningStandIn({ mechanism = 'screenPinning', isPinned = false } = {}) {
   const pinning = createStateStandIn({ mechanism, isPinned });

@@ -3,12 +3,12 @@ import { FADE_DURATION_MS } from '../../theme';
 
 const FADE_ANIMATION = {
   animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
-  animationDuration: FADE_DURATION_MS,
   animationTimingFunction: 'ease-out',
 };
 
 /** A view that fades in when it mounts, unless Reduce Motion is on. */
-export default function FadeInView({ style, ...viewProps }) {
+export default function FadeInView({ durationMs = FADE_DURATION_MS, style, ...viewProps }) {
   const isMotionReduced = useReducedMotion();
-  return <Animated.View style={[style, !isMotionReduced && FADE_ANIMATION]} {...viewProps} />;
+  const animation = { ...FADE_ANIMATION, animationDuration: durationMs };
+  return <Animated.View style={[style, !isMotionReduced && animation]} {...viewProps} />;
 }
