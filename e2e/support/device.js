@@ -7,12 +7,14 @@ export const VIEWPORTS = {
   small: { width: 320, height: 640 },
   landscape: { width: 844, height: 390 },
   tablet: { width: 1180, height: 820 },
+  tabletPortrait: { width: 820, height: 1180 },
 };
 const SAFE_AREA_INSETS = {
   phone: { top: 47, right: 0, bottom: 34, left: 0 },
   small: { top: 20, right: 0, bottom: 0, left: 0 },
   landscape: { top: 0, right: 47, bottom: 21, left: 47 },
   tablet: { top: 24, right: 0, bottom: 20, left: 0 },
+  tabletPortrait: { top: 24, right: 0, bottom: 20, left: 0 },
 };
 
 /** Runs in the page before the app. It fills the storage stand-ins on the first launch only. */

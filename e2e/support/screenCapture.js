@@ -2,10 +2,11 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../scripts/paths.mjs';
-import { setViewport, VIEWPORTS } from './device.js';
+import { setViewport } from './device.js';
 import { findLayoutViolations } from './layoutAudit.js';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+const VARIANT_VIEWPORT_NAMES = ['phone', 'small', 'landscape', 'tablet'];
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
 /** Runs in the page. Resolves when images have loaded and the layout has stopped changing. */
@@ -63,10 +64,10 @@ export async function captureScreen(page, name) {
   expect.soft(await findAxeViolations(page), `axe findings of ${name}`).toEqual([]);
 }
 
-/** Like captureScreen, and then at every size in VIEWPORTS in both themes. */
+/** Like captureScreen, and then at each of VARIANT_VIEWPORT_NAMES in both themes. */
 export async function captureScreenVariants(page, name) {
   await captureScreen(page, name);
-  for (const viewportName of Object.keys(VIEWPORTS)) {
+  for (const viewportName of VARIANT_VIEWPORT_NAMES) {
     await setViewport(page, viewportName);
     for (const colorScheme of viewportName === 'phone' ? ['dark'] : ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
