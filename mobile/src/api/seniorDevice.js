@@ -1,0 +1,26 @@
+/** @typedef {import('./schema').components['schemas']['SeniorDeviceRead']} SeniorDevice */
+/** @typedef {import('./schema').components['schemas']['DeviceReportWrite']} DeviceReport */
+
+export const SENIOR_DEVICE_RESOURCE_NAME = 'seniorDevice';
+
+/** @returns {Promise<SeniorDevice>} */
+async function fetchSeniorDevice(client) {
+  return (await client.get('/group/senior-device')).data;
+}
+
+export function buildSeniorDeviceQuery(client) {
+  return { queryKey: [SENIOR_DEVICE_RESOURCE_NAME], queryFn: () => fetchSeniorDevice(client) };
+}
+
+/** @returns {Promise<SeniorDevice>} */
+export async function changeRemoteSettings(client, changes) {
+  return (await client.patch('/group/senior-device/settings', changes)).data;
+}
+
+/**
+ * @param {DeviceReport} report
+ * @returns {Promise<object>} The settings that the device still has to apply.
+ */
+export async function sendDeviceReport(client, report) {
+  return (await client.put('/group/senior-device/report', report)).data.pendingSettings;
+}

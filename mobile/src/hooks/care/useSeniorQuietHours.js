@@ -1,0 +1,16 @@
+import { TZDate } from '@date-fns/tz';
+import { isWithinQuietHours } from '../../utils/care/quietHours';
+import { useGroup } from '../account/useGroup';
+import { useCurrentMinute } from '../ui/useCurrentMinute';
+import { useSeniorDevice } from './useSeniorDevice';
+
+/** Returns the senior's local time, as a TZDate, and whether it is in the senior's quiet hours. */
+export function useSeniorQuietHours() {
+  const { group } = useGroup();
+  const { remoteSettings } = useSeniorDevice();
+  const seniorTime = new TZDate(useCurrentMinute(), group?.timeZone);
+  return {
+    seniorTime,
+    isQuietHours: isWithinQuietHours(remoteSettings?.values.quietHours, seniorTime),
+  };
+}
