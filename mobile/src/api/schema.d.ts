@@ -171,11 +171,46 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        get?: never;
+        /** Get Senior Device */
+        get: operations["get_senior_device"];
         put?: never;
         post?: never;
         /** Unpair Senior Device */
         delete: operations["unpair_senior_device"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/pin-reset/code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Send Pin Reset Code */
+        post: operations["send_pin_reset_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/pin-reset/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Verify Pin Reset Code */
+        post: operations["verify_pin_reset_code"];
+        delete?: never;
         options?: never;
         head?: never;
         patch?: never;
@@ -480,6 +515,46 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/group/senior-device/settings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /**
+         * Change Remote Settings
+         * @description Queue the fields that the body names for the senior's device. The others do not change.
+         */
+        patch: operations["change_remote_settings"];
+        trace?: never;
+    };
+    "/group/senior-device/report": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Put Device Report
+         * @description Store the state of the senior's device, and return the settings that it has yet to apply.
+         */
+        put: operations["put_device_report"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/play-logs/{play_log_id}": {
         parameters: {
             query?: never;
@@ -626,6 +701,66 @@ export interface components {
             date: string;
             /** Playcount */
             playCount: number;
+        };
+        /**
+         * DeviceHealth
+         * @enum {string}
+         */
+        DeviceHealth: "normal" | "low_battery" | "offline";
+        /**
+         * DeviceReportRead
+         * @description pendingSettings is a subset of SettingValues.
+         */
+        DeviceReportRead: {
+            /** Pendingsettings */
+            pendingSettings: {
+                [key: string]: unknown;
+            };
+        };
+        /** DeviceReportWrite */
+        DeviceReportWrite: {
+            state: components["schemas"]["DeviceState"];
+            settings: components["schemas"]["SettingValues-Input"];
+            /** Socketid */
+            socketId: string | null;
+            /** Timezone */
+            timeZone: string;
+            /** Isnewdevice */
+            isNewDevice: boolean;
+        };
+        /** DeviceState */
+        DeviceState: {
+            /** Batterypercent */
+            batteryPercent: number | null;
+            /** Ischarging */
+            isCharging: boolean;
+            /** Ispinned */
+            isPinned: boolean;
+            /** Missingpermissions */
+            missingPermissions: ("microphone" | "camera" | "notifications")[];
+            /** Isneweststorydownloaded */
+            isNewestStoryDownloaded: boolean | null;
+        };
+        /** DeviceStatusRead */
+        DeviceStatusRead: {
+            /** Batterypercent */
+            batteryPercent: number | null;
+            /** Ischarging */
+            isCharging: boolean;
+            /** Ispinned */
+            isPinned: boolean;
+            /** Missingpermissions */
+            missingPermissions: ("microphone" | "camera" | "notifications")[];
+            /** Isneweststorydownloaded */
+            isNewestStoryDownloaded: boolean | null;
+            /** Isonline */
+            isOnline: boolean;
+            /**
+             * Lastseenat
+             * Format: date-time
+             */
+            lastSeenAt: string;
+            health: components["schemas"]["DeviceHealth"];
         };
         /** ErrorRead */
         ErrorRead: {
@@ -1025,6 +1160,11 @@ export interface components {
             /** Code */
             code: string;
         };
+        /** PinResetRequest */
+        PinResetRequest: {
+            /** Code */
+            code: string;
+        };
         /**
          * Plan
          * @enum {string}
@@ -1091,6 +1231,13 @@ export interface components {
             country: string;
             relationship?: components["schemas"]["Relationship"] | null;
         };
+        /** QuietHours */
+        QuietHours: {
+            /** Start */
+            start: string;
+            /** End */
+            end: string;
+        };
         /**
          * Recurrence
          * @enum {string}
@@ -1102,6 +1249,17 @@ export interface components {
          * @enum {string}
          */
         Relationship: "daughter" | "son" | "granddaughter" | "grandson" | "wife" | "husband" | "partner" | "sister" | "brother" | "niece" | "nephew" | "daughter_in_law" | "son_in_law" | "female_friend" | "male_friend" | "caregiver";
+        /**
+         * RemoteSettingsRead
+         * @description values includes the changes that are still pending.
+         */
+        RemoteSettingsRead: {
+            values: components["schemas"]["SettingValues-Output"];
+            /** Ispending */
+            isPending: boolean;
+            /** Appliedat */
+            appliedAt: string | null;
+        };
         /**
          * Role
          * @enum {string}
@@ -1161,11 +1319,85 @@ export interface components {
              */
             updatedAt: string;
         };
+        /**
+         * SeniorDeviceRead
+         * @description Both fields are null until the senior's device has reported.
+         */
+        SeniorDeviceRead: {
+            status: components["schemas"]["DeviceStatusRead"] | null;
+            settings: components["schemas"]["RemoteSettingsRead"] | null;
+        };
         /** SessionRead */
         SessionRead: {
             /** Token */
             token: string;
             user: components["schemas"]["UserRead"];
+        };
+        /**
+         * SettingValues
+         * @description The settings that the owner can change remotely, with the app's defaults.
+         *
+         *     The PIN, pinned mode and auto-answer are absent by design: they change only at the device.
+         */
+        "SettingValues-Input": {
+            /** @default en */
+            language: components["schemas"]["Language"];
+            /**
+             * Fontscale
+             * @default 100
+             */
+            fontScale: number;
+            /**
+             * Simplemode
+             * @default false
+             */
+            simpleMode: boolean;
+            /**
+             * Theme
+             * @default system
+             * @enum {string}
+             */
+            theme: "system" | "light" | "dark";
+            /**
+             * Autoreturnsec
+             * @default 90
+             */
+            autoReturnSec: number;
+            weatherLocation?: components["schemas"]["WeatherLocationSetting"] | null;
+            quietHours?: components["schemas"]["QuietHours"] | null;
+        };
+        /**
+         * SettingValues
+         * @description The settings that the owner can change remotely, with the app's defaults.
+         *
+         *     The PIN, pinned mode and auto-answer are absent by design: they change only at the device.
+         */
+        "SettingValues-Output": {
+            /** @default en */
+            language: components["schemas"]["Language"];
+            /**
+             * Fontscale
+             * @default 100
+             */
+            fontScale: number;
+            /**
+             * Simplemode
+             * @default false
+             */
+            simpleMode: boolean;
+            /**
+             * Theme
+             * @default system
+             * @enum {string}
+             */
+            theme: "system" | "light" | "dark";
+            /**
+             * Autoreturnsec
+             * @default 90
+             */
+            autoReturnSec: number;
+            weatherLocation: components["schemas"]["WeatherLocationSetting"] | null;
+            quietHours: components["schemas"]["QuietHours"] | null;
         };
         /** SignInCodeRequest */
         SignInCodeRequest: {
@@ -1418,6 +1650,15 @@ export interface components {
             email: string;
             /** Code */
             code: string;
+        };
+        /** WeatherLocationSetting */
+        WeatherLocationSetting: {
+            /** Name */
+            name: string | null;
+            /** Latitude */
+            latitude: number;
+            /** Longitude */
+            longitude: number;
         };
     };
     responses: never;
@@ -1709,6 +1950,35 @@ export interface operations {
             };
         };
     };
+    get_senior_device: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SeniorDeviceRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
     unpair_senior_device: {
         parameters: {
             query?: never;
@@ -1717,6 +1987,64 @@ export interface operations {
             cookie?: never;
         };
         requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    send_pin_reset_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    verify_pin_reset_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PinResetRequest"];
+            };
+        };
         responses: {
             /** @description Successful Response */
             204: {
@@ -2622,6 +2950,72 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["NotificationList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    change_remote_settings: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SettingValues-Input"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SeniorDeviceRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    put_device_report: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DeviceReportWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DeviceReportRead"];
                 };
             };
             /** @description Error */

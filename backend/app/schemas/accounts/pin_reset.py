@@ -1,0 +1,6 @@
+from app.schemas.base import ApiModel
+from app.schemas.fields import TypedCode
+
+
+class PinResetRequest(ApiModel):
+    code: TypedCode

@@ -1,0 +1,83 @@
+from datetime import datetime
+from typing import Annotated, Any, Literal
+
+from pydantic import Field
+
+from app.models.senior_device import DeviceHealth
+from app.models.user import Language
+from app.schemas.base import ApiModel
+from app.schemas.fields import CleanText
+
+PermissionName = Literal["microphone", "camera", "notifications"]
+TimeOfDay = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+Identifier = Annotated[str, Field(max_length=64), CleanText]
+
+
+class WeatherLocationSetting(ApiModel):
+    name: Annotated[str, Field(max_length=200), CleanText] | None
+    latitude: Annotated[float, Field(ge=-90, le=90)]
+    longitude: Annotated[float, Field(ge=-180, le=180)]
+
+
+class QuietHours(ApiModel):
+    start: TimeOfDay
+    end: TimeOfDay
+
+
+class SettingValues(ApiModel):
+    """The settings that the owner can change remotely, with the app's defaults.
+
+    The PIN, pinned mode and auto-answer are absent by design: they change only at the device.
+    """
+
+    language: Language = Language.EN
+    font_scale: Annotated[int, Field(ge=100, le=200)] = 100
+    simple_mode: bool = False
+    theme: Literal["system", "light", "dark"] = "system"
+    auto_return_sec: Annotated[int, Field(ge=30, le=600)] = 90
+    weather_location: WeatherLocationSetting | None = None
+    quiet_hours: QuietHours | None = None
+
+
+class DeviceState(ApiModel):
+    battery_percent: Annotated[int, Field(ge=0, le=100)] | None
+    is_charging: bool
+    is_pinned: bool
+    missing_permissions: Annotated[list[PermissionName], Field(max_length=3)]
+    is_newest_story_downloaded: bool | None
+
+
+class DeviceReportWrite(ApiModel):
+    state: DeviceState
+    settings: SettingValues
+    socket_id: Identifier | None
+    # Not a TimeZoneName: an unknown zone must not reject the report and cause an offline alert.
+    time_zone: Identifier
+    is_new_device: bool
+
+
+class DeviceReportRead(ApiModel):
+    """pendingSettings is a subset of SettingValues."""
+
+    pending_settings: dict[str, Any]
+
+
+class DeviceStatusRead(DeviceState):
+    is_online: bool
+    last_seen_at: datetime
+    health: DeviceHealth
+
+
+class RemoteSettingsRead(ApiModel):
+    """values includes the changes that are still pending."""
+
+    values: SettingValues
+    is_pending: bool
+    applied_at: datetime | None
+
+
+class SeniorDeviceRead(ApiModel):
+    """Both fields are null until the senior's device has reported."""
+
+    status: DeviceStatusRead | None
+    settings: RemoteSettingsRead | None

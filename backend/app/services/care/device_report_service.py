@@ -1,0 +1,98 @@
+"""Records what the senior's device reports about itself."""
+
+from uuid import UUID
+
+from sqlalchemy import update
+
+from app.clock import get_current_time
+from app.errors import ForbiddenError
+from app.models.senior_device import DeviceHealth, SeniorDevice
+from app.models.user import Language
+from app.schemas.fields import TIME_ZONE_NAMES
+from app.schemas.senior_device import DeviceReportRead, DeviceReportWrite, SettingValues
+from app.services.accounts.access_service import Member
+from app.services.accounts.group_service import lock_group
+from app.services.care.device_alert_service import update_health_from_report
+from app.services.care.senior_device_service import RESOURCE_NAME, select_device
+from app.unit_of_work import UnitOfWork
+
+
+async def record_report(
+    unit_of_work: UnitOfWork, member: Member, report: DeviceReportWrite
+) -> DeviceReportRead:
+    device = await _lock_own_device(unit_of_work, member)
+    was_online = device.is_online
+    device.socket_id = report.socket_id
+    for field_name, value in report.state:
+        setattr(device, field_name, value)
+    if report.is_new_device:
+        # The language that was chosen at pairing is newer than the previous device's.
+        device.pending_settings = device.target_settings | {"language": member.user.language}
+    _store_reported_settings(device, report.settings)
+
+    # last_seen_at is set after this check, so that an unchanged report causes no refetch.
+    if unit_of_work.session.is_modified(device) or not was_online:
+        unit_of_work.emit_resource_changed(device.group_id, RESOURCE_NAME)
+    device.last_seen_at = get_current_time()
+    language = Language(device.target_settings["language"])
+    _update_locale(unit_of_work, member, language, report.time_zone)
+    await update_health_from_report(unit_of_work, device, member.user)
+
+    pending_settings = SettingValues.model_validate(device.pending_settings)
+    return DeviceReportRead(
+        pending_settings=pending_settings.model_dump(by_alias=True, exclude_unset=True)
+    )
+
+
+async def record_disconnection(unit_of_work: UnitOfWork, user_id: UUID, socket_id: str) -> None:
+    """Mark the device offline, unless it has already reported from a newer socket."""
+    group_id = await unit_of_work.session.scalar(
+        update(SeniorDevice)
+        .filter_by(user_id=user_id, socket_id=socket_id)
+        .values(socket_id=None, last_seen_at=get_current_time())
+        .returning(SeniorDevice.group_id)
+    )
+    if group_id is not None:
+        unit_of_work.emit_resource_changed(group_id, RESOURCE_NAME)
+
+
+async def _lock_own_device(unit_of_work: UnitOfWork, member: Member) -> SeniorDevice:
+    """Return the caller's row, which the first report creates."""
+    group = await lock_group(unit_of_work, member.group.id)
+    if member.user.id != group.senior_user_id:
+        raise ForbiddenError("senior_required", f"user {member.user.id} is not the group's senior")
+    device = await unit_of_work.session.scalar(select_device(group).with_for_update())
+    if device is None:
+        device = SeniorDevice(
+            group_id=group.id,
+            user_id=member.user.id,
+            last_seen_at=get_current_time(),
+            health=DeviceHealth.NORMAL,
+            reported_settings={},
+            pending_settings={},
+        )
+        unit_of_work.session.add(device)
+    return device
+
+
+def _store_reported_settings(device: SeniorDevice, settings: SettingValues) -> None:
+    """A change stays pending until the device reports its value, so no response can lose it."""
+    device.reported_settings = settings.model_dump()
+    remaining_settings = {
+        name: value
+        for name, value in device.pending_settings.items()
+        if value != device.reported_settings[name]
+    }
+    if device.pending_settings and not remaining_settings:
+        device.settings_applied_at = get_current_time()
+    device.pending_settings = remaining_settings
+
+
+def _update_locale(
+    unit_of_work: UnitOfWork, member: Member, language: Language, time_zone: str
+) -> None:
+    member.user.language = language
+    if time_zone in TIME_ZONE_NAMES:
+        member.group.time_zone = time_zone
+    if any(map(unit_of_work.session.is_modified, (member.user, member.group))):
+        unit_of_work.emit_resource_changed(member.group.id, "me", "group")

@@ -1,0 +1,22 @@
+from dev.household import Household
+
+SEED_ORDER = 90
+
+
+async def seed_demo_data(household: Household) -> None:
+    if "rose" not in household.accounts:
+        return
+    report = {
+        "state": {
+            "batteryPercent": 82,
+            "isCharging": True,
+            "isPinned": True,
+            "missingPermissions": [],
+            "isNewestStoryDownloaded": True,
+        },
+        "settings": {"language": household.options.language},
+        "socketId": "demo",
+        "timeZone": household.options.time_zone,
+        "isNewDevice": False,
+    }
+    await household.get_client("rose").put("/group/senior-device/report", json=report)

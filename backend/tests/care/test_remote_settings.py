@@ -1,0 +1,117 @@
+import pytest
+
+from tests.care.requests import SETTINGS_PATH, change_settings, fetch_device, send_report
+from tests.support.responses import get_error
+
+MONTREAL = {"name": "Montréal", "latitude": 45.50884, "longitude": -73.58781}
+QUIET_HOURS = {"start": "22:00", "end": "07:00"}
+
+
+@pytest.fixture(autouse=True)
+async def send_first_report(household):
+    await send_report(household.senior)
+
+
+async def fetch_settings(account):
+    return (await fetch_device(account))["settings"]
+
+
+async def test_change_is_offered_until_the_device_reports_it(household):
+    await change_settings(household.owner, fontScale=150)
+
+    assert await send_report(household.senior) == {"fontScale": 150}
+    assert await send_report(household.senior) == {"fontScale": 150}
+    assert (await fetch_settings(household.owner))["isPending"] is True
+
+
+async def test_change_is_applied_once_the_device_reports_it(household):
+    await change_settings(household.owner, weatherLocation=MONTREAL, quietHours=QUIET_HOURS)
+
+    await send_report(household.senior, settings=await send_report(household.senior))
+
+    settings = await fetch_settings(household.owner)
+    assert settings["isPending"] is False
+    assert settings["appliedAt"] is not None
+
+
+async def test_change_signals_the_device(household, connect_socket):
+    socket = await connect_socket(household.senior.token)
+
+    await change_settings(household.owner, simpleMode=True)
+
+    assert await socket.wait_for_event("settings:pending") == {}
+
+
+async def test_remote_and_local_changes_to_different_fields_both_survive(household):
+    await change_settings(household.owner, fontScale=150)
+
+    await send_report(household.senior, settings={"theme": "dark"})
+
+    values = (await fetch_settings(household.owner))["values"]
+    assert (values["fontScale"], values["theme"]) == (150, "dark")
+
+
+async def test_reverting_a_change_reaches_a_device_that_already_applied_it(household):
+    await change_settings(household.owner, fontScale=150)
+    await change_settings(household.owner, fontScale=100)
+
+    assert await send_report(household.senior, settings={"fontScale": 150}) == {"fontScale": 100}
+
+
+async def test_null_turns_quiet_hours_off(household):
+    await change_settings(household.owner, quietHours=None)
+
+    pending_settings = await send_report(household.senior, settings={"quietHours": QUIET_HOURS})
+
+    assert pending_settings == {"quietHours": None}
+
+
+async def test_new_device_gets_the_previous_settings_despite_a_lost_response(household):
+    previous_settings = {"fontScale": 180, "weatherLocation": MONTREAL}
+    await send_report(household.senior, settings=previous_settings)
+
+    await send_report(household.senior, isNewDevice=True)
+
+    assert await send_report(household.senior, isNewDevice=True) == previous_settings
+
+
+async def test_new_device_gets_the_language_chosen_at_pairing(household):
+    pending_settings = await send_report(
+        household.senior, settings={"language": "en"}, isNewDevice=True
+    )
+
+    assert pending_settings == {"language": "fr"}
+
+
+async def test_senior_language_follows_the_device(household):
+    await send_report(household.senior, settings={"language": "en"})
+
+    assert (await household.senior.client.get("/me")).json()["language"] == "en"
+
+
+async def test_device_only_settings_are_not_forwarded(household):
+    await change_settings(household.owner, pinned=False, autoAnswerUserIds=["id"], pin="1234")
+
+    assert await send_report(household.senior) == {}
+
+
+async def test_only_the_owner_changes_settings(household):
+    response = await household.relative.client.patch(SETTINGS_PATH, json={"fontScale": 150})
+
+    assert get_error(response) == (403, "owner_required")
+
+
+@pytest.mark.parametrize(
+    "changes",
+    [
+        {"fontScale": 201},
+        {"fontScale": None},
+        {"autoReturnSec": 29},
+        {"quietHours": {"start": "24:00", "end": "07:00"}},
+        {"weatherLocation": MONTREAL | {"name": "a\x00b"}},
+    ],
+)
+async def test_invalid_change_is_rejected(household, changes):
+    response = await household.owner.client.patch(SETTINGS_PATH, json=changes)
+
+    assert get_error(response) == (422, "validation_failed")
