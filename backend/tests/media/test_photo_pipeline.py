@@ -8,6 +8,7 @@ from app.services.media.errors import MediaCorruptError, TooManyPixelsError
 from app.services.media.pipelines.photo import create_photo_renditions
 from app.services.media.pipelines.signatures import has_photo_signature
 from tests.media.media_files import (
+    BLUE,
     RED,
     build_display_p3_profile,
     build_exif,
@@ -100,6 +101,16 @@ def test_renditions_are_bounded_and_neither_cropped_nor_enlarged(
     assert (properties.width, properties.height) == size
     assert read_rendition().size == expected_display_size
     assert read_rendition("thumbnail.jpg").size == expected_thumbnail_size
+
+
+@pytest.mark.parametrize(
+    ("mode", "size"), [("RGB", (2001, 37)), ("RGBA", (9001, 301)), ("CMYK", (37, 2001))]
+)
+def test_downscaling_keeps_colors(render_photo, read_rendition, mode, size):
+    render_photo(encode_photo(create_marked_image(size).convert(mode), "TIFF"))
+
+    assert read_rendition().getpixel((0, 0)) == pytest.approx(RED, abs=3)
+    assert read_rendition().getpixel((-1, -1)) == pytest.approx(BLUE, abs=3)
 
 
 @pytest.mark.parametrize("file_name", ["display.jpg", "thumbnail.jpg"])

@@ -13,6 +13,7 @@ from pillow_heif import register_heif_opener
 from app.services.media.errors import MediaCorruptError, TooManyPixelsError
 from app.services.media.limits import MAX_PHOTO_PIXEL_COUNT
 from app.services.media.pipelines.capture_time import parse_capture_time
+from app.services.media.pipelines.downscale import downscale_image
 from app.services.media.pipelines.photo_color import (
     convert_to_resizable_mode,
     convert_to_srgb,
@@ -81,7 +82,7 @@ def create_photo_renditions(source_path: Path, output_directory: Path) -> MediaP
             raise MediaCorruptError(f"photo decoding raised {type(error).__name__}") from error
 
     # Colour conversion and rotation cost time per pixel, so they follow the downscale.
-    display_image = convert_to_srgb(flatten_alpha(photo.image), photo.icc_profile)
+    display_image = convert_to_srgb(photo.image, photo.icc_profile)
     if photo.orientation in TRANSPOSE_BY_ORIENTATION:
         display_image = display_image.transpose(TRANSPOSE_BY_ORIENTATION[photo.orientation])
     thumbnail = create_thumbnail(display_image)
@@ -115,10 +116,8 @@ def decode_photo(source_file: BinaryIO) -> DecodedPhoto:
         image.load()
         # Loading a TIFF applies and removes its orientation, so EXIF is read afterwards.
         orientation, taken_at = read_exif_fields(image)
-        # For downscaling, HAMMING is about as sharp as BICUBIC at two thirds of its cost.
-        resized_image = convert_to_resizable_mode(image).resize(
-            display_size, Image.Resampling.HAMMING, reducing_gap=2
-        )
+        opaque_image = flatten_alpha(convert_to_resizable_mode(image))
+        resized_image = downscale_image(opaque_image, display_size)
         return DecodedPhoto(
             resized_image, original_size, image.info.get("icc_profile"), orientation, taken_at
         )
