@@ -16,6 +16,7 @@ from tests.media.requests import (
     post_upload,
     upload_photo,
 )
+from tests.stories.requests import create_story
 from tests.support.responses import get_error
 
 
@@ -37,12 +38,19 @@ async def test_upload_keeps_the_original(owner, media_path, settings):
     assert (directory / "original").read_bytes() == content
 
 
-async def test_upload_makes_devices_refetch(owner, album, connect_socket):
+@pytest.mark.parametrize(
+    ("story_mode", "expected_resources"),
+    [("photo", {"albums", "albumMedia"}), ("album", {"albums", "albumMedia", "stories"})],
+)
+async def test_upload_makes_devices_refetch_what_changed(
+    owner, album, connect_socket, story_mode, expected_resources
+):
+    await create_story(owner, album, mode=story_mode)
     socket = await connect_socket(owner.token)
 
     await upload_photo(owner, album)
 
-    assert await socket.drain_changed_resources() == {"albums", "albumMedia", "stories"}
+    assert await socket.drain_changed_resources() == expected_resources
 
 
 @pytest.mark.parametrize(

@@ -51,6 +51,14 @@ async def test_edit_reorders_slides(owner):
     assert await fetch_slide_item_ids(owner, story) == [photo["id"] for photo in photos[::-1]]
 
 
+async def test_edit_removes_the_last_slide(owner):
+    story = await create_story(owner)
+
+    await edit_story(owner, story, slides=[])
+
+    assert await fetch_slide_item_ids(owner, story) == []
+
+
 @pytest.mark.parametrize(
     "changes",
     [

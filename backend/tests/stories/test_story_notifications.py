@@ -54,6 +54,17 @@ async def test_unchanged_or_refused_save_emits_nothing(household, connect_socket
     assert await socket.drain_events() == []
 
 
+async def test_saving_appended_slides_back_is_not_a_change(household, push_recorder):
+    album = await create_album(household.owner)
+    story = await create_story(household.owner, album, mode="album")
+    await upload_photo(household.relative, album)
+    push_recorder.notifications.clear()
+
+    response = await edit_story(household.owner, await fetch_story(household.owner, story))
+
+    assert (response.json()["slideCount"], push_recorder.notifications) == (2, [])
+
+
 async def test_story_of_videos_is_announced_once_when_it_can_play(household, task_queue):
     album = await create_album(household.owner)
     videos = [await upload_video(household.owner, album) for _ in range(2)]

@@ -10,9 +10,10 @@ from sqlalchemy import func, select
 from app.errors import ConflictError, ContentTooLargeError, GoneError, UnprocessableError
 from app.models.media.album import Album, AlbumSource
 from app.models.media.media_item import MediaItem, MediaKind, UploadState
+from app.models.stories.story import Story, StoryMode
 from app.services.media import ingest, storage
 from app.services.media.media_service import lock_group_media
-from app.services.resource_service import get_resource, lock_resource
+from app.services.resource_service import get_resource, lock_resource, select_resources
 from app.services.stories.story_notification_service import announce_playable_stories
 from app.unit_of_work import UnitOfWork
 
@@ -85,7 +86,12 @@ async def publish_album_addition(unit_of_work: UnitOfWork, album: Album) -> None
     """Tell the group's devices that album has a new item."""
     unit_of_work.emit_resource_changed(album.group_id, *MediaItem.resource_names)
     # Whole-album stories include the items of a group album without listing them.
-    if album.source is AlbumSource.GROUP:
+    story_query = select_resources(Story, album.group_id).filter_by(
+        album_id=album.id, mode=StoryMode.ALBUM
+    )
+    if album.source is AlbumSource.GROUP and await unit_of_work.session.scalar(
+        story_query.limit(1)
+    ):
         unit_of_work.emit_resource_changed(album.group_id, "stories")
         await announce_playable_stories(unit_of_work, album.group_id)
 

@@ -24,7 +24,8 @@ def build_slides_subquery() -> LateralFromClause:
     """Select position, media_item_id, caption, recording_id and upload_state for each slide.
 
     The listed slides come first. A whole-album story on a group album continues with the
-    album's other items in upload order, up to MAX_SLIDE_COUNT.
+    album's other items in upload order, up to MAX_SLIDE_COUNT slides in all. Those appended
+    slides have positions above MAX_SLIDE_COUNT.
     """
     is_story_slide = StorySlide.story_id == Story.id
     listed_slides = (

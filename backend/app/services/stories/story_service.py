@@ -2,12 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, insert, select, update
+from sqlalchemy import delete, insert, select, true, update
 
 from app.errors import NotFoundError, UnprocessableError
 from app.models.media.album import Album, AlbumSource
 from app.models.media.media_item import MediaItem, MediaKind
-from app.models.stories.story import Story, StorySlide
+from app.models.stories.story import MAX_SLIDE_COUNT, Story, StorySlide
 from app.models.user import Role
 from app.schemas.stories.story import SlideWrite, StoryWrite
 from app.services.accounts.access_service import (
@@ -25,6 +25,7 @@ from app.services.resource_service import (
     lock_resource,
     save_resource,
 )
+from app.services.stories.slide_queries import build_slides_subquery
 from app.services.stories.story_notification_service import announce_story_edit
 from app.unit_of_work import UnitOfWork
 
@@ -42,7 +43,7 @@ async def put_story(
 
     values = body.model_dump(exclude={"updated_at", "slides"})
     is_identical = has_values(story, values) and (
-        await _list_stored_slides(unit_of_work, write.resource_id) == body.slides
+        await _has_slides(unit_of_work, write.resource_id, body.slides)
     )
     if not await accept_write(unit_of_work, story, write, is_identical=is_identical):
         return
@@ -86,13 +87,19 @@ async def get_story_or_tombstone(unit_of_work: UnitOfWork, group_id: UUID, story
     return story
 
 
-async def _list_stored_slides(unit_of_work: UnitOfWork, story_id: UUID) -> list[SlideWrite]:
-    rows = await unit_of_work.session.execute(
-        select(StorySlide.media_item_id, StorySlide.caption, StorySlide.recording_id)
-        .where(StorySlide.story_id == story_id)
-        .order_by(StorySlide.position)
+async def _has_slides(unit_of_work: UnitOfWork, story_id: UUID, slides: list[SlideWrite]) -> bool:
+    """An editor sends back the appended slides that it read, which is not a change."""
+    current_slides = build_slides_subquery()
+    result = await unit_of_work.session.execute(
+        select(current_slides)
+        .join_from(Story, current_slides, true())
+        .where(Story.id == story_id)
+        .order_by(current_slides.c.position)
     )
-    return [SlideWrite(**row) for row in rows.mappings()]
+    rows = result.all()
+    listed_count = sum(row.position < MAX_SLIDE_COUNT for row in rows)
+    compared_rows = rows[: max(listed_count, len(slides))]
+    return slides == [SlideWrite.model_validate(row) for row in compared_rows]
 
 
 async def _reference_media(unit_of_work: UnitOfWork, group_id: UUID, body: StoryWrite) -> None:
