@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import delete, insert, select, true, update
 
 from app.errors import NotFoundError, UnprocessableError
+from app.models.calendar.schedule import Schedule
 from app.models.media.album import Album, AlbumSource
 from app.models.media.media_item import MediaItem, MediaKind
 from app.models.stories.story import MAX_SLIDE_COUNT, Story, StorySlide
@@ -77,6 +78,7 @@ async def delete_story(unit_of_work: UnitOfWork, member: Member, story_id: UUID)
         return
     story.recording_id = None
     await _replace_slides(unit_of_work, story_id, [])
+    await _disable_schedules(unit_of_work, story)
 
 
 async def get_story_or_tombstone(unit_of_work: UnitOfWork, group_id: UUID, story_id: UUID) -> Story:
@@ -85,6 +87,17 @@ async def get_story_or_tombstone(unit_of_work: UnitOfWork, group_id: UUID, story
     if story is None or story.group_id != group_id:
         raise NotFoundError("Story", story_id)
     return story
+
+
+async def _disable_schedules(unit_of_work: UnitOfWork, story: Story) -> None:
+    disabled_ids = await unit_of_work.session.scalars(
+        update(Schedule)
+        .where(Schedule.story_id == story.id, Schedule.enabled)
+        .values(enabled=False)
+        .returning(Schedule.id)
+    )
+    if disabled_ids.all():
+        unit_of_work.emit_resource_changed(story.group_id, *Schedule.resource_names)
 
 
 async def _has_slides(unit_of_work: UnitOfWork, story_id: UUID, slides: list[SlideWrite]) -> bool:
