@@ -1,0 +1,47 @@
+import { createContext, useContext, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+function createInteractionEmitter() {
+  const listeners = new Set();
+  return {
+    reportInteraction: () => listeners.forEach((listener) => listener()),
+    subscribeToInteractions(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+// The default value serves the signed-out screens, where nothing subscribes.
+const InteractionContext = createContext(createInteractionEmitter());
+
+/** Reports every touch on children as an interaction, without claiming it. */
+export function InteractionProvider({ children }) {
+  const [emitter] = useState(createInteractionEmitter);
+
+  function observeTouch() {
+    emitter.reportInteraction();
+    return false;
+  }
+
+  return (
+    <InteractionContext value={emitter}>
+      <View
+        onStartShouldSetResponderCapture={observeTouch}
+        onMoveShouldSetResponderCapture={observeTouch}
+        style={styles.container}
+      >
+        {children}
+      </View>
+    </InteractionContext>
+  );
+}
+
+/** Controls call reportInteraction(), because typing and a screen reader produce no touch. */
+export function useInteractions() {
+  return useContext(InteractionContext);
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});
