@@ -34,6 +34,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_senior_devices")),
         sa.UniqueConstraint("user_id", "group_id", name=op.f("uq_senior_devices_user_id_group_id")),
     )
+    op.create_index(op.f("ix_senior_devices_group_id"), "senior_devices", ["group_id"])
 
 
 def downgrade() -> None:
