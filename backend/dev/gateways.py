@@ -1,6 +1,9 @@
 from app.config import Settings
 from app.gateways import Gateways, build_gateways
+from dev.weather_provider import SampleWeatherProvider
 
 
 def build_dev_gateways(settings: Settings) -> Gateways:
-    return build_gateways(settings)
+    gateways = build_gateways(settings)
+    gateways.weather = gateways.weather or SampleWeatherProvider()
+    return gateways

@@ -5,13 +5,19 @@ from dataclasses import dataclass
 from app.config import Settings
 from app.gateways.mail_gateway import MailGateway, SmtpMailGateway
 from app.gateways.push_gateway import PushGateway, SocketPushGateway
+from app.gateways.weather_provider import HttpWeatherProvider, WeatherProvider
 
 
 @dataclass
 class Gateways:
     mail: MailGateway
     push: PushGateway
+    weather: WeatherProvider | None
 
 
 def build_gateways(settings: Settings) -> Gateways:
-    return Gateways(mail=SmtpMailGateway(settings.smtp_url), push=SocketPushGateway())
+    return Gateways(
+        mail=SmtpMailGateway(settings.smtp_url),
+        push=SocketPushGateway(),
+        weather=HttpWeatherProvider(settings.weather_api_url) if settings.weather_api_url else None,
+    )

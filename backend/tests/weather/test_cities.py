@@ -1,0 +1,63 @@
+import pytest
+
+from tests.support.responses import get_error
+
+
+async def search_cities(account, query):
+    response = await account.client.get("/cities", params={"query": query})
+    return [
+        (city["name"], city["regionCode"] or city["countryCode"])
+        for city in response.json()["items"]
+    ]
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_city"),
+    [
+        ("montreal", ("Montréal", "QC")),
+        ("  MONTRÉAL ", ("Montréal", "QC")),
+        ("montr", ("Montréal", "QC")),
+        ("trois rivieres", ("Trois-Rivières", "QC")),
+        ("St Jean sur", ("Saint-Jean-sur-Richelieu", "QC")),
+        ("saint john’s", ("St. John's", "NL")),
+        ("ste-therese", ("Sainte-Thérèse", "QC")),
+        ("Londres", ("London", "GB")),
+        ("Quebec City", ("Québec", "QC")),
+        ("marcq en baroeul", ("Marcq-en-Barœul", "FR")),
+        ("London, Ontario", ("London", "ON")),
+        ("portland me", ("Portland", "ME")),
+        ("Paris, France", ("Paris", "FR")),
+    ],
+)
+async def test_first_result_is_the_city_as_people_type_it(owner, query, expected_city):
+    assert (await search_cities(owner, query))[0] == expected_city
+
+
+async def test_abbreviation_finds_the_same_cities_as_the_full_word(owner):
+    cities = await search_cities(owner, "St Jean")
+
+    assert ("Saint-Jean-sur-Richelieu", "QC") in cities
+    assert cities == await search_cities(owner, "Saint-Jean")
+
+
+async def test_groups_country_outranks_a_larger_city_abroad(owner):
+    assert (await search_cities(owner, "Kingston"))[:2] == [("Kingston", "ON"), ("Kingston", "JM")]
+
+
+@pytest.mark.parametrize("query", ["", "|", ".*", "🌦", "zzqxw"])
+async def test_query_that_names_no_city_finds_nothing(owner, query):
+    assert await search_cities(owner, query) == []
+
+
+async def test_overlong_query_returns_422(owner):
+    response = await owner.client.get("/cities", params={"query": "a" * 201})
+
+    assert get_error(response) == (422, "validation_failed")
+
+
+async def test_nearest_city_is_preferred_to_its_districts(owner):
+    coordinates = {"latitude": 45.5, "longitude": -73.6}
+
+    response = await owner.client.get("/cities/nearest", params=coordinates)
+
+    assert response.json()["name"] == "Montréal"
