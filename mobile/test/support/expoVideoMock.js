@@ -1,0 +1,23 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+// expo-video needs its native module at import. A test reaches the player through the view's props.
+class VideoPlayer extends globalThis.expo.EventEmitter {
+  playing = false;
+
+  play() {
+    this.playing = true;
+  }
+
+  pause() {
+    this.playing = false;
+  }
+}
+
+export function useVideoPlayer(source) {
+  return useMemo(() => Object.assign(new VideoPlayer(), { source }), [source]);
+}
+
+export function VideoView(viewProps) {
+  return <View testID="video-view" {...viewProps} />;
+}
