@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { jwtDecode } from 'jwt-decode';
+import { EVENTS } from '../../src/api/events';
+import { NOTICE_CARDS } from '../../src/api/noticeCards';
+import { SCHEDULES } from '../../src/api/schedules';
 import { installAccounts } from './fakeServerAccounts';
 import { createCollection } from './fakeServerCollections';
 import { createDevice } from './fakeServerDevice';
@@ -105,5 +108,6 @@ export function createFakeServer() {
   installAccounts(server);
   installMedia(server);
   installStories(server);
+  [EVENTS, NOTICE_CARDS, SCHEDULES].forEach(server.addCollection);
   return server;
 }
