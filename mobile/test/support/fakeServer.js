@@ -4,6 +4,7 @@ import { EVENTS } from '../../src/api/events';
 import { NOTICE_CARDS } from '../../src/api/noticeCards';
 import { SCHEDULES } from '../../src/api/schedules';
 import { installAccounts } from './fakeServerAccounts';
+import { installCare } from './fakeServerCare';
 import { createCollection } from './fakeServerCollections';
 import { createDevice } from './fakeServerDevice';
 import { installMedia } from './fakeServerMedia';
@@ -106,6 +107,7 @@ export function createFakeServer() {
   };
 
   installAccounts(server);
+  installCare(server);
   installMedia(server);
   installStories(server);
   [EVENTS, NOTICE_CARDS, SCHEDULES].forEach(server.addCollection);

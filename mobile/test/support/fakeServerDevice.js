@@ -67,7 +67,7 @@ export function createDevice(server, { user, settings, services: overrides } = {
   };
   services.network.subscribe(() => server.sockets.forEach((socket) => socket.updateConnection()));
 
-  if (settings) seedSlice(services, 'settings', settings);
+  seedSlice(services, 'settings', { isSetupComplete: Boolean(user), ...settings });
   if (user) {
     services.secureStorage.values.set('sessionToken', server.issueToken(user));
     seedSlice(services, 'session', { user });

@@ -1,5 +1,6 @@
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import { Pressable, StyleSheet } from 'react-native';
+import { useInteractions } from '../../context/InteractionContext';
 import { useRepeatGuard } from '../../hooks/ui/useRepeatGuard';
 import { sizes } from '../../theme';
 
@@ -17,10 +18,12 @@ export default function BasePressable({
   ...pressableProps
 }) {
   const acceptPress = useRepeatGuard();
+  const { reportInteraction } = useInteractions();
   if (!label) throw new Error(`BasePressable with role ${role} requires a label`);
 
   function handlePress() {
     if (hasRepeatGuard && !acceptPress()) return;
+    reportInteraction();
     impactAsync(ImpactFeedbackStyle.Light);
     onPress();
   }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useInteractions } from '../../context/InteractionContext';
 import { usePalette } from '../../context/PaletteContext';
 import { radius, sizes, spacing } from '../../theme';
 import ScaledText from '../text/ScaledText';
@@ -51,11 +52,13 @@ export default function CodeField({
   ...inputProps
 }) {
   const palette = usePalette();
+  const { reportInteraction } = useInteractions();
   const [isFocused, setIsFocused] = useState(false);
   const { ignoredPattern, inputProps: keyboardProps } = CHARACTER_SETS[characterSet];
   const isGrouped = length > MAX_UNGROUPED_LENGTH;
 
   function handleChangeText(text) {
+    reportInteraction();
     onChangeText(text.replace(ignoredPattern, '').slice(0, length).toUpperCase());
   }
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import { useInteractions } from '../../context/InteractionContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
@@ -37,6 +38,7 @@ export default function TextField({
   error,
   maxLength,
   multiline = false,
+  onChangeText,
   onFocus,
   onBlur,
   style,
@@ -44,6 +46,7 @@ export default function TextField({
   ...inputProps
 }) {
   const palette = usePalette();
+  const { reportInteraction } = useInteractions();
   const { textScale, isTablet } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize } = resolveTextStyle({ variant: 'body', textScale, isTablet });
@@ -58,6 +61,11 @@ export default function TextField({
     outlineWidth: isFocused ? 1.5 : 0,
     minHeight: multiline ? 2 * sizes.touchTarget * textScale : sizes.touchTarget,
   };
+
+  function handleChangeText(text) {
+    reportInteraction();
+    onChangeText(text);
+  }
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -80,6 +88,7 @@ export default function TextField({
         textAlignVertical={multiline ? 'top' : 'center'}
         multiline={multiline}
         value={value}
+        onChangeText={handleChangeText}
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[styles.input, themedStyle, inputStyle]}

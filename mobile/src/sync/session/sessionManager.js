@@ -3,6 +3,7 @@ import { jwtDecode } from 'jwt-decode';
 import { renewToken, revokeSession } from '../../api/auth';
 import { DeviceStorageError } from '../../store/DeviceStorageError';
 import { ACCOUNT_DIRECTORY } from '../../store/fileStorage';
+import { deletePinRecord } from '../../store/pinStorage';
 import {
   accountDataCleared,
   sessionEnded,
@@ -94,7 +95,11 @@ export function createSessionManager(runtime) {
   async function endSession() {
     token = null;
     store.dispatch(sessionEnded());
-    await Promise.all([services.secureStorage.removeItem(TOKEN_KEY), clearAccountData()]);
+    await Promise.all([
+      services.secureStorage.removeItem(TOKEN_KEY),
+      deletePinRecord(services.secureStorage),
+      clearAccountData(),
+    ]);
   }
 
   async function renewTokenIfDue() {
