@@ -5,9 +5,9 @@ const { AudioPlayer } = globalThis.expo.modules.ExpoAudio;
 
 jest.useFakeTimers();
 
-async function startPlayback() {
+async function startPlayback(options) {
   const audioPlayer = createAudioPlayerAdapter();
-  const outcome = audioPlayer.playAudio('file:///media/voice.m4a');
+  const outcome = audioPlayer.playAudio('file:///media/voice.m4a', options);
   await jest.advanceTimersByTimeAsync(0);
   return { audioPlayer, outcome, nativePlayer: AudioPlayer.lastInstance };
 }
@@ -17,6 +17,11 @@ test('plays the file and keeps the audio session active for the next slide', asy
   expect(nativePlayer.play).toHaveBeenCalled();
   expect(nativePlayer.source).toEqual({ uri: 'file:///media/voice.m4a' });
   expect(nativePlayer.keepAudioSessionActive).toBe(true);
+});
+
+test('seeks to offsetMs, in seconds', async () => {
+  const { nativePlayer } = await startPlayback({ offsetMs: 42_500 });
+  expect(nativePlayer.seekTo).toHaveBeenCalledWith(42.5);
 });
 
 test.each([

@@ -14,6 +14,8 @@ jest.mock(
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
+jest.mock('expo-video', () => require('./expoVideoMock'));
+
 // Jest performs no layout, so FlashList gets fixed measurements.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

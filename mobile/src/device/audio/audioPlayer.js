@@ -1,7 +1,7 @@
 import { createAudioPlayer } from 'expo-audio';
 import { createPlaybackController } from './playbackController';
 
-function startPlayer(uri, settle) {
+function startPlayer(uri, offsetMs, settle) {
   // By default iOS deactivates the session 100 ms after a player stops, which would silence the
   // speech or video of the next slide.
   const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
@@ -12,6 +12,9 @@ function startPlayer(uri, settle) {
       settle('done');
     }
   });
+  if (offsetMs > 0) {
+    player.seekTo(offsetMs / 1000).catch(() => settle('failed'));
+  }
   player.play();
 
   return () => {
@@ -27,10 +30,11 @@ export function createAudioPlayerAdapter() {
 
   return {
     /**
-     * Stops the previous audio and plays the file or URL at `uri` to its end.
+     * Stops the previous audio and plays the file or URL at `uri` from `offsetMs` to its end.
      * @returns {Promise<import('./playbackController').PlaybackOutcome>} Never rejects.
      */
-    playAudio: (uri) => startPlayback((settle) => startPlayer(uri, settle)),
+    playAudio: (uri, { offsetMs = 0 } = {}) =>
+      startPlayback((settle) => startPlayer(uri, offsetMs, settle)),
     stopAudio: stopPlayback,
   };
 }

@@ -5,7 +5,8 @@ import { selectClockOffsetMs } from '../../store/sessionSlice';
 import { useResourceWrites } from '../sync/useCollection';
 
 /**
- * Returns logPlay({storyId, startedAtMs, secondsWatched, trigger}), which queues one play log.
+ * Returns logPlay({id, storyId, startedAtMs, secondsWatched, trigger}), which queues one play log.
+ * The server stores each optional id once.
  * startedAtMs is a value of Date.now(), and is corrected here for a wrong device clock.
  */
 export function usePlayLog() {
@@ -13,9 +14,15 @@ export function usePlayLog() {
   const { saveRow } = useResourceWrites(PLAY_LOGS);
 
   const logPlay = useCallback(
-    ({ storyId, startedAtMs, secondsWatched, trigger }) => {
+    ({ id, storyId, startedAtMs, secondsWatched, trigger }) => {
       const startedAt = new Date(startedAtMs + selectClockOffsetMs(store.getState())).toISOString();
-      return saveRow({ storyId, startedAt, secondsWatched: Math.round(secondsWatched), trigger });
+      return saveRow({
+        id,
+        storyId,
+        startedAt,
+        secondsWatched: Math.round(secondsWatched),
+        trigger,
+      });
     },
     [store, saveRow],
   );

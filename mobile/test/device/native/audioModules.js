@@ -3,6 +3,7 @@ class AudioPlayer extends globalThis.expo.SharedObject {
   play = jest.fn();
   pause = jest.fn();
   remove = jest.fn();
+  seekTo = jest.fn().mockResolvedValue();
   isReleased = false;
 
   constructor(source, updateInterval, keepAudioSessionActive) {
