@@ -1,6 +1,7 @@
 const TOKEN_KEY = 'sessionToken';
 const SETTINGS_KEY = 'settings';
 const DEMO_SETTINGS = {
+  isSetupComplete: true,
   weatherLocation: { name: 'Montréal', latitude: 45.5, longitude: -73.6 },
 };
 
