@@ -6,10 +6,9 @@ import {
 import { useMemo, useState } from 'react';
 import { AppNavigationContext, CurrentRouteContext } from '../context/AppNavigationContext';
 import { usePalette } from '../context/PaletteContext';
-import { useSession } from '../context/SessionContext';
-import { createAppNavigation } from './appNavigation';
 import { findRoute, HOME_ROUTE_NAME } from './routes';
 import SessionShell from './SessionShell';
+import { useContainerNavigation } from './useContainerNavigation';
 import { useLinkRouting } from './useLinks';
 
 const DOCUMENT_TITLE_OPTIONS = { enabled: false };
@@ -19,30 +18,23 @@ function buildNavigationTheme(palette) {
   return { ...DefaultTheme, dark: palette.isDark, colors };
 }
 
-/** A screen that opens above an editor inherits its exception, so that the edits are kept. */
-function findAutoReturn(container) {
-  const { routes } = container.getRootState();
-  return routes.map(({ name }) => findRoute(name)?.autoReturn).findLast(Boolean);
-}
-
 /** The navigation container of one session status and user. */
 export default function SessionNavigator({ pendingLink, onReady }) {
-  const { isSenior } = useSession();
   const palette = usePalette();
-  const container = useNavigationContainerRef();
+  const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
-  const [{ name, params, autoReturn }, setFocusedRoute] = useState({ name: HOME_ROUTE_NAME });
+  const [{ name, params }, setFocusedRoute] = useState({ name: HOME_ROUTE_NAME });
 
   const theme = useMemo(() => buildNavigationTheme(palette), [palette]);
-  const appNavigation = useMemo(
-    () => createAppNavigation(container, { hasTabs: !isSenior }),
-    [container, isSenior],
+  const appNavigation = useContainerNavigation(navigationRef);
+  const currentRoute = useMemo(
+    () => ({ name, params, autoReturn: findRoute(name)?.autoReturn }),
+    [name, params],
   );
-  const currentRoute = useMemo(() => ({ name, params, autoReturn }), [name, params, autoReturn]);
   useLinkRouting({ pendingLink, isReady, openRoute: appNavigation.openRoute });
 
   function updateFocusedRoute() {
-    setFocusedRoute({ ...container.getCurrentRoute(), autoReturn: findAutoReturn(container) });
+    setFocusedRoute(navigationRef.getCurrentRoute());
   }
 
   function handleReady() {
@@ -53,7 +45,7 @@ export default function SessionNavigator({ pendingLink, onReady }) {
 
   return (
     <NavigationContainer
-      ref={container}
+      ref={navigationRef}
       theme={theme}
       documentTitle={DOCUMENT_TITLE_OPTIONS}
       onReady={handleReady}

@@ -63,6 +63,8 @@ export default {
     author_or_owner_required:
       'Only the person who added this, or the group’s owner, can change it.',
     paired_device_forbidden: 'This can only be done from a family member’s phone.',
+    role_fixed: 'An account can’t change between family and senior.',
+    senior_required: 'This can only be done on the senior’s device.',
     plan_required: 'This needs the Share Plan.',
     not_found: 'This is no longer available.',
     edit_conflict: 'Someone changed this more recently.',

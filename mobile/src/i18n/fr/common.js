@@ -63,6 +63,8 @@ export default {
     author_or_owner_required:
       'Seule la personne qui l’a ajouté, ou celle qui gère le groupe, peut le modifier.',
     paired_device_forbidden: 'Cela se fait depuis le téléphone d’un proche.',
+    role_fixed: 'Le rôle d’un compte ne peut pas être changé.',
+    senior_required: 'Cela se fait sur l’appareil de la personne aînée.',
     plan_required: 'Il faut le forfait Partage pour cela.',
     not_found: 'Cet élément n’est plus disponible.',
     edit_conflict: 'Quelqu’un l’a modifié plus récemment.',

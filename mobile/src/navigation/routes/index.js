@@ -27,13 +27,14 @@ import * as story from './storyRoutes';
  */
 
 const features = [
+  // First, because its ActivityProvider must wrap the other features' providers.
+  player,
   account,
   family,
   home,
   settings,
   story,
   album,
-  player,
   calendar,
   noticeboard,
   schedule,

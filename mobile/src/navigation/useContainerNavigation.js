@@ -1,9 +1,10 @@
 import { CommonActions } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
+import { useSession } from '../context/SessionContext';
 import { familyRows, findRoute, HOME_ROUTE_NAME, TABS_ROUTE_NAME } from './routes';
 
-/** Creates the value that useAppNavigation() returns. */
-export function createAppNavigation(container, { hasTabs }) {
+function createAppNavigation(container, { hasTabs }) {
   const returnHomeListeners = new Set();
 
   function buildNavigateAction(name, params) {
@@ -31,4 +32,10 @@ export function createAppNavigation(container, { hasTabs }) {
       return () => returnHomeListeners.delete(listener);
     },
   };
+}
+
+/** Returns the value of AppNavigationContext for the ref of a NavigationContainer. */
+export function useContainerNavigation(container) {
+  const hasTabs = !useSession().isSenior;
+  return useMemo(() => createAppNavigation(container, { hasTabs }), [container, hasTabs]);
 }
