@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useDataRuntime } from '../../context/SessionContext';
 import { importMediaFile } from '../../sync/media/uploadWrites';
-import { deleteStory, discardUploads, retryStory, saveStory } from '../../sync/stories/storyWrites';
+import { buildPreviewStory } from '../../sync/stories/storyPreview';
+import { deleteStory, discardStoryWrite, discardUploads, retryStory, saveStory } from '../../sync/stories/storyWrites';
 
 /** Returns the story writes, which storyWrites.js documents. All of them work offline. */
 export function useStoryActions() {
@@ -11,6 +12,8 @@ export function useStoryActions() {
     () => ({
       saveStory: (draft, options) => saveStory(runtime, draft, options),
       deleteStory: (storyId) => deleteStory(runtime, storyId),
+      discardStoryWrite: (storyId) => discardStoryWrite(runtime, storyId),
+      buildPreviewStory: (draft) => buildPreviewStory(runtime, draft),
       retryStory: (storyId) => retryStory(runtime, storyId),
       /** Sends an element of useStories() without its rejectedMediaIds. */
       omitRejectedMedia: (story) => discardUploads(runtime, story.rejectedMediaIds),

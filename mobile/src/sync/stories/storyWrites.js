@@ -11,7 +11,7 @@ import { deleteRow, findLatestRow, saveRow } from '../outbox/outboxWrites';
  * @typedef {object} StoryDraft
  * @property {string} [id] Absent for a new story.
  * @property {string} [albumId] Absent for a new gallery or cloud story, which gets its own album.
- * @property {{source: string, externalRef: string}} [sourceAlbum] Required with any sourceItem;
+ * @property {{source: string, externalRef: string}} [sourceAlbum] Required without an albumId;
  *   `source` is a key of services.photoSources.
  * @property {string} title
  * @property {'album' | 'photo'} mode
@@ -19,12 +19,12 @@ import { deleteRow, findLatestRow, saveRow } from '../outbox/outboxWrites';
  * @property {boolean} [featured]
  * @property {object | null} [recording] A MediaItem, or the result of storeRecording.
  * @property {{mediaItem?: object, sourceItem?: object, caption?: string, recording?: object}[]} slides
- *   Each has either the mediaItem of an album or the sourceItem of a PhotoSource.
+ *   Each has either the mediaItem of an album or the sourceItem of a PhotoSource. A slide's own
+ *   `source` overrides that of sourceAlbum.
  */
 
 /** Copies the file of each sourceItem. A slide whose file fails is reported and left out. */
 async function importSlides(runtime, { slides: draftSlides, sourceAlbum }, onProgress) {
-  const photoSource = runtime.services.photoSources[sourceAlbum?.source];
   const slides = [];
   const importedItems = [];
   const failures = [];
@@ -34,6 +34,7 @@ async function importSlides(runtime, { slides: draftSlides, sourceAlbum }, onPro
       continue;
     }
     try {
+      const photoSource = runtime.services.photoSources[slide.source ?? sourceAlbum.source];
       const file = await photoSource.resolveItemFile(sourceItem);
       const mediaItem = await importMediaFile(runtime, { ...sourceItem, ...file });
       importedItems.push(mediaItem);
@@ -52,8 +53,8 @@ function listLocalRecordings({ localMedia }, story) {
     .filter((recording) => recording?.path && localMedia.findFile(recording.id, 'original'));
 }
 
-/** Queues the PUT, with a row in the shape of the server's Story so that it plays at once. */
-function queueStory(
+/** Builds a row in the shape of the server's Story, so that it plays before it has been sent. */
+export function buildStoryRow(
   runtime,
   {
     id,
@@ -74,7 +75,7 @@ function queueStory(
     recordingId: slide.recording?.id ?? null,
     recording: slide.recording ?? null,
   }));
-  const row = {
+  return {
     authorId: user.id,
     authorName: user.displayName,
     reactionUserIds: [],
@@ -91,7 +92,11 @@ function queueStory(
     slideCount: slides.length,
     cover: slides[0].mediaItem,
   };
-  const requestSlides = slides.map(({ mediaItemId, caption, recordingId }) => ({
+}
+
+function queueStory(runtime, story) {
+  const row = buildStoryRow(runtime, story);
+  const requestSlides = row.slides.map(({ mediaItemId, caption, recordingId }) => ({
     mediaItemId,
     caption,
     recordingId,
@@ -168,6 +173,17 @@ export async function deleteStory(runtime, storyId) {
   dependentEntries.forEach(({ id }) => store.dispatch(entryRemoved(id)));
   const album = findLatestRow(runtime, ALBUMS, unsentEntry.row.albumId);
   if (album && album.source !== 'group') await deleteRow(runtime, ALBUMS, album.id);
+}
+
+/** Drops a story's unsent write and its uploads. A story that never arrived is deleted. */
+export async function discardStoryWrite(runtime, storyId) {
+  const entry = selectRowEntry(runtime.store.getState(), storyId);
+  if (entry?.isCreation) {
+    await deleteStory(runtime, storyId);
+  } else if (entry) {
+    runtime.store.dispatch(entryRemoved(entry.id));
+    cancelUnlistedUploads(runtime, storyId);
+  }
 }
 
 /** Retries whatever was rejected: the story itself, its album or its uploads. */

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { useServices } from '../../../context/ServicesContext';
+import {
+  createDraftFromStory,
+  createEmptyDraft,
+  describeGroupAlbum,
+} from '../../../utils/stories/storyDraft';
+import { useAlbums } from '../../albums/useAlbums';
+import { useStory } from '../useStory';
+import { useStoredStoryDraft } from '../useStoryDrafts';
+
+/**
+ * Returns the draft that the editor starts from: the unfinished one of storyId, else that story's
+ * latest version, else an empty one on the optional group album. `draft` is null while the story
+ * loads, and never changes afterwards.
+ */
+export function useInitialDraft({ storyId, albumId }) {
+  const { generateUuid } = useServices();
+  const album = useAlbums().albums.find(({ id }) => id === albumId);
+  const { initialDraft: storedDraft } = useStoredStoryDraft(storyId);
+  const [draft, setDraft] = useState(() =>
+    storyId ? storedDraft : createEmptyDraft(generateUuid(), album && describeGroupAlbum(album)),
+  );
+  const { story, isRefreshing, error, refetch } = useStory(draft ? null : storyId);
+  if (story && !isRefreshing) setDraft(createDraftFromStory(story));
+
+  return { draft, isLoading: !draft, error, refetch };
+}

@@ -1,0 +1,94 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
+import { useServices } from '../../../context/ServicesContext';
+import { usePermission } from '../../permissions/usePermission';
+import { useStoryActions } from '../useStoryActions';
+
+export const MAX_RECORDING_DURATION_MS = 5 * 60 * 1000;
+export const LEVEL_SAMPLE_COUNT = 32;
+// The recorder runs on briefly after the request to stop, and the server refuses a longer file.
+const STOP_MARGIN_MS = 500;
+const KEEP_AWAKE_TAG = 'voiceRecording';
+const INITIAL_PROGRESS = { durationMs: 0, levels: [] };
+
+/**
+ * Records from the microphone and passes the stored file to onRecorded. It stops, and keeps what it
+ * has, at the duration limit, when isInterrupted turns true, when the app leaves the foreground and
+ * on unmount. `progress` is `{durationMs, levels}` while recording, else null. `stopReason` is
+ * `limit` or `interruption` after an automatic stop.
+ */
+export function useVoiceRecorder({ isInterrupted, onRecorded }) {
+  const { audioRecorder, keepAwake } = useServices();
+  const { storeRecording } = useStoryActions();
+  const { status: permissionStatus, requestPermission } = usePermission('microphone');
+  const [isRecording, setIsRecording] = useState(false);
+  const [progress, setProgress] = useState(INITIAL_PROGRESS);
+  const [stopReason, setStopReason] = useState(null);
+  const [error, setError] = useState(null);
+
+  function reportFailure(cause) {
+    setIsRecording(false);
+    setError(cause.code === 'device_storage_full' ? cause : { code: 'recording_failed' });
+  }
+
+  async function stopRecording(reason = null) {
+    try {
+      const recordedFile = await audioRecorder.stopRecording();
+      if (!recordedFile) return;
+      onRecorded(await storeRecording(recordedFile));
+      setIsRecording(false);
+      setStopReason(reason);
+    } catch (cause) {
+      reportFailure(cause);
+    }
+  }
+
+  function handleProgress({ durationMs, level }) {
+    setProgress(({ levels }) => ({
+      durationMs,
+      levels: [...levels, level].slice(-LEVEL_SAMPLE_COUNT),
+    }));
+    if (durationMs >= MAX_RECORDING_DURATION_MS - STOP_MARGIN_MS) stopRecording('limit');
+  }
+
+  async function startRecording() {
+    if ((await requestPermission()) !== 'granted') return;
+    setProgress(INITIAL_PROGRESS);
+    setStopReason(null);
+    setError(null);
+    setIsRecording(true);
+  }
+
+  const openMicrophone = useEffectEvent(() =>
+    audioRecorder.startRecording({ onProgress: handleProgress }).catch(reportFailure),
+  );
+  const interruptRecording = useEffectEvent(() => stopRecording('interruption'));
+
+  useEffect(() => {
+    if (!isRecording) return undefined;
+    openMicrophone();
+    // Auto-lock would otherwise end a long narration.
+    keepAwake.activateKeepAwake(KEEP_AWAKE_TAG);
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') interruptRecording();
+    });
+    return () => {
+      subscription.remove();
+      keepAwake.deactivateKeepAwake(KEEP_AWAKE_TAG);
+      interruptRecording();
+    };
+  }, [isRecording, keepAwake]);
+
+  useEffect(() => {
+    if (isRecording && isInterrupted) interruptRecording();
+  }, [isRecording, isInterrupted]);
+
+  return {
+    progress: isRecording ? progress : null,
+    stopReason,
+    error,
+    isPermissionDenied: permissionStatus === 'denied',
+    startRecording,
+    stopRecording,
+  };
+}
