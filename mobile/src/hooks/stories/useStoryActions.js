@@ -1,8 +1,13 @@
 import { useMemo } from 'react';
 import { useDataRuntime } from '../../context/SessionContext';
 import { importMediaFile } from '../../sync/media/uploadWrites';
-import { buildPreviewStory } from '../../sync/stories/storyPreview';
-import { deleteStory, discardStoryWrite, discardUploads, retryStory, saveStory } from '../../sync/stories/storyWrites';
+import {
+  deleteStory,
+  discardStoryWrite,
+  discardUploads,
+  retryStory,
+  saveStory,
+} from '../../sync/stories/storyWrites';
 
 /** Returns the story writes, which storyWrites.js documents. All of them work offline. */
 export function useStoryActions() {
@@ -13,7 +18,6 @@ export function useStoryActions() {
       saveStory: (draft, options) => saveStory(runtime, draft, options),
       deleteStory: (storyId) => deleteStory(runtime, storyId),
       discardStoryWrite: (storyId) => discardStoryWrite(runtime, storyId),
-      buildPreviewStory: (draft) => buildPreviewStory(runtime, draft),
       retryStory: (storyId) => retryStory(runtime, storyId),
       /** Sends an element of useStories() without its rejectedMediaIds. */
       omitRejectedMedia: (story) => discardUploads(runtime, story.rejectedMediaIds),

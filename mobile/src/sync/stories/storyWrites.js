@@ -54,7 +54,7 @@ function listLocalRecordings({ localMedia }, story) {
 }
 
 /** Builds a row in the shape of the server's Story, so that it plays before it has been sent. */
-export function buildStoryRow(
+function buildStoryRow(
   runtime,
   {
     id,

@@ -12,7 +12,9 @@ function usePhotoSourceAlbums(sources) {
   const queries = useQueries({
     queries: sources.map((source) =>
       buildPhotoSourceQuery([source, 'albums'], async () =>
-        (await photoSources[source].listAlbums()).map((album) => describeSourceAlbum(source, album)),
+        (await photoSources[source].listAlbums()).map((album) =>
+          describeSourceAlbum(source, album),
+        ),
       ),
     ),
   });

@@ -6,8 +6,6 @@ import { useStoryActions } from '../useStoryActions';
 
 export const MAX_RECORDING_DURATION_MS = 5 * 60 * 1000;
 export const LEVEL_SAMPLE_COUNT = 32;
-// The recorder runs on briefly after the request to stop, and the server refuses a longer file.
-const STOP_MARGIN_MS = 500;
 const KEEP_AWAKE_TAG = 'voiceRecording';
 const INITIAL_PROGRESS = { durationMs: 0, levels: [] };
 
@@ -48,7 +46,7 @@ export function useVoiceRecorder({ isInterrupted, onRecorded }) {
       durationMs,
       levels: [...levels, level].slice(-LEVEL_SAMPLE_COUNT),
     }));
-    if (durationMs >= MAX_RECORDING_DURATION_MS - STOP_MARGIN_MS) stopRecording('limit');
+    if (durationMs >= MAX_RECORDING_DURATION_MS) stopRecording('limit');
   }
 
   async function startRecording() {
@@ -65,7 +63,7 @@ export function useVoiceRecorder({ isInterrupted, onRecorded }) {
   const interruptRecording = useEffectEvent(() => stopRecording('interruption'));
 
   useEffect(() => {
-    if (!isRecording) return undefined;
+    if (!isRecording || isInterrupted) return undefined;
     openMicrophone();
     // Auto-lock would otherwise end a long narration.
     keepAwake.activateKeepAwake(KEEP_AWAKE_TAG);
@@ -77,11 +75,7 @@ export function useVoiceRecorder({ isInterrupted, onRecorded }) {
       keepAwake.deactivateKeepAwake(KEEP_AWAKE_TAG);
       interruptRecording();
     };
-  }, [isRecording, keepAwake]);
-
-  useEffect(() => {
-    if (isRecording && isInterrupted) interruptRecording();
-  }, [isRecording, isInterrupted]);
+  }, [isRecording, isInterrupted, keepAwake]);
 
   return {
     progress: isRecording ? progress : null,
