@@ -19,15 +19,19 @@ export function useDiscardConfirmation() {
 
 /**
  * Asks before the screen is removed while hasChanges is true; returnHome() is exempt.
+ * onDiscard is called when the user agrees to lose their edits.
  * Call the returned allowRemoval() before navigating away after a save.
  */
-export function useDiscardGuard(hasChanges) {
+export function useDiscardGuard(hasChanges, onDiscard) {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
   const isRemovalAllowedRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data: { action } }) => {
-    if (isRemovalAllowedRef.current || action.skipsDiscardGuard || (await confirmDiscard())) {
+    if (isRemovalAllowedRef.current || action.skipsDiscardGuard) {
+      navigation.dispatch(action);
+    } else if (await confirmDiscard()) {
+      onDiscard?.();
       navigation.dispatch(action);
     }
   });
