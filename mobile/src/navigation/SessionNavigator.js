@@ -18,23 +18,29 @@ function buildNavigationTheme(palette) {
   return { ...DefaultTheme, dark: palette.isDark, colors };
 }
 
+/** A screen that opens above an editor inherits its exception, so that the edits are kept. */
+function findAutoReturn(container) {
+  const { routes } = container.getRootState();
+  return routes.map(({ name }) => findRoute(name)?.autoReturn).findLast(Boolean);
+}
+
 /** The navigation container of one session status and user. */
 export default function SessionNavigator({ pendingLink, onReady }) {
   const palette = usePalette();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
-  const [{ name, params }, setFocusedRoute] = useState({ name: HOME_ROUTE_NAME });
+  const [{ name, params, autoReturn }, setFocusedRoute] = useState({ name: HOME_ROUTE_NAME });
 
   const theme = useMemo(() => buildNavigationTheme(palette), [palette]);
   const appNavigation = useContainerNavigation(navigationRef);
-  const currentRoute = useMemo(
-    () => ({ name, params, autoReturn: findRoute(name)?.autoReturn }),
-    [name, params],
-  );
+  const currentRoute = useMemo(() => ({ name, params, autoReturn }), [name, params, autoReturn]);
   useLinkRouting({ pendingLink, isReady, openRoute: appNavigation.openRoute });
 
   function updateFocusedRoute() {
-    setFocusedRoute(navigationRef.getCurrentRoute());
+    setFocusedRoute({
+      ...navigationRef.getCurrentRoute(),
+      autoReturn: findAutoReturn(navigationRef),
+    });
   }
 
   function handleReady() {

@@ -52,6 +52,7 @@ export async function renderApp({
 } = {}) {
   const { services } = device;
   extraElement = element;
+  Linking.addEventListener.mockClear();
   services.splashScreen.isVisible = true;
   Dimensions.set({ window: { ...Dimensions.get('window'), ...windowOverrides } });
 
@@ -96,8 +97,8 @@ export function returnHome() {
 
 /** Delivers a deep link to the running App. */
 export function openLink(url) {
-  const [, listener] = Linking.addEventListener.mock.calls.findLast(([type]) => type === 'url');
-  return act(async () => listener({ url }));
+  const { calls } = Linking.addEventListener.mock;
+  return act(async () => calls.forEach(([, listener]) => listener({ url })));
 }
 
 /** Waits for the control with this accessible name, presses it and flushes the resulting updates. */
