@@ -26,9 +26,10 @@ export const editorDraftSlice = createSlice({
       Object.assign(draft, changes);
     },
     albumSelected(draft, { payload: album }) {
-      if (draft.album?.key !== album.key) setSlideKeys(draft, []);
+      if (draft.album?.key === album.key) return;
+      setSlideKeys(draft, []);
       // The title that wholeAlbumSelected suggested does not carry over to another album.
-      if (draft.title === draft.album?.title && draft.album.key !== album.key) draft.title = '';
+      if (draft.title === draft.album?.title) draft.title = '';
       draft.album = album;
     },
     wholeAlbumSelected(draft, { payload: slides }) {
@@ -44,6 +45,9 @@ export const editorDraftSlice = createSlice({
         draft,
         draft.slideKeys.filter((key) => !removedKeys.has(key)),
       );
+    },
+    slidesReversed(draft) {
+      draft.slideKeys.reverse();
     },
     slideChanged(draft, { payload: { key, ...changes } }) {
       Object.assign(draft.slidesByKey[key], changes);
@@ -62,6 +66,7 @@ export const {
   slideMoved,
   slidesAdded,
   slidesRemoved,
+  slidesReversed,
   wholeAlbumSelected,
 } = editorDraftSlice.actions;
 

@@ -12,7 +12,7 @@ const INITIAL_PROGRESS = { durationMs: 0, levels: [] };
 /**
  * Records from the microphone and passes the stored file to onRecorded. It stops, and keeps what it
  * has, at the duration limit, when isInterrupted turns true, when the app leaves the foreground and
- * on unmount. `progress` is `{durationMs, levels}` while recording, else null. `stopReason` is
+ * on unmount. `progress` is the `{durationMs, levels}` of the latest recording. `stopReason` is
  * `limit` or `interruption` after an automatic stop.
  */
 export function useVoiceRecorder({ isInterrupted, onRecorded }) {
@@ -78,7 +78,8 @@ export function useVoiceRecorder({ isInterrupted, onRecorded }) {
   }, [isRecording, isInterrupted, keepAwake]);
 
   return {
-    progress: isRecording ? progress : null,
+    isRecording,
+    progress,
     stopReason,
     error,
     isPermissionDenied: permissionStatus === 'denied',

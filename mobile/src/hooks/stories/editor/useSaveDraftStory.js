@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useAppNavigation } from '../../../context/AppNavigationContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useSnackbar } from '../../../context/SnackbarContext';
+import { useAsyncAction } from '../../ui/useAsyncAction';
+import { useStoryActions } from '../useStoryActions';
+import { useDraftStorage } from './useEditorDraft';
+
+/**
+ * saveDraftStory(storyDraft) queues the story, deletes its draft and opens the Story List. If some
+ * files were unreadable, `report` is `{story, skippedSlides}` until closeReport() is called; its
+ * `story` is null when all were, and the draft is then kept. `copiedFraction` is null unless
+ * files are being copied.
+ */
+export function useSaveDraftStory() {
+  const navigation = useNavigation();
+  const { openRoute } = useAppNavigation();
+  const { translate } = useLocale();
+  const showSnackbar = useSnackbar();
+  const { saveStory } = useStoryActions();
+  const { clearDraft } = useDraftStorage();
+  const [copiedFraction, setCopiedFraction] = useState(null);
+  const [isSaved, setIsSaved] = useState(false);
+  const [report, setReport] = useState(null);
+
+  function showSavedStory(story) {
+    showSnackbar({ message: translate('stories.details.saved') });
+    if (navigation.isFocused()) openRoute('Stories', { savedAt: story.updatedAt });
+  }
+
+  const [saveDraftStory, isPending] = useAsyncAction(async (storyDraft) => {
+    if (storyDraft.slides.some(({ sourceItem }) => sourceItem)) setCopiedFraction(0);
+    const { story, failures } = await saveStory(storyDraft, { onProgress: setCopiedFraction });
+    if (story) await clearDraft();
+    setIsSaved(Boolean(story));
+    const skippedSlides = failures.map(({ sourceItem, code }) => {
+      const index = storyDraft.slides.findIndex((slide) => slide.sourceItem === sourceItem);
+      return { ...storyDraft.slides[index], index, code };
+    });
+    if (skippedSlides.length > 0) setReport({ story, skippedSlides });
+    else showSavedStory(story);
+  });
+
+  function closeReport() {
+    if (report.story) showSavedStory(report.story);
+    else setReport(null);
+  }
+
+  // A saved story stays in this state while its screen fades out.
+  const isSaving = isPending || isSaved;
+  return {
+    saveDraftStory,
+    isSaving,
+    copiedFraction: isSaving ? copiedFraction : null,
+    report,
+    closeReport,
+  };
+}

@@ -1,0 +1,113 @@
+import { useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Button, IconButton, ScreenList } from '../../../components';
+import { useAppNavigation } from '../../../context/AppNavigationContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useSnackbar } from '../../../context/SnackbarContext';
+import { useAlbums } from '../../../hooks/albums/useAlbums';
+import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
+import { useDraftSelector, useDraftStore } from '../../../hooks/stories/editor/useEditorDraft';
+import { spacing } from '../../../theme';
+import { buildStoryDraft, findInvalidField } from '../../../utils/stories/storyDraft';
+import DraftRecorderSheet from './DraftRecorderSheet';
+import SlideActionSheet from './SlideActionSheet';
+import SlideRow from './SlideRow';
+import StepFrame from './StepFrame';
+import StoryFields from './StoryFields';
+import StoryOptions from './StoryOptions';
+
+/** The last step: title, narration or captions, and the order. */
+export default function DetailsStep({ isSaving, onSave, onAddPhotos, onBack }) {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const showSnackbar = useSnackbar();
+  const store = useDraftStore();
+  const listRef = useRef(null);
+  const limits = { ...useFieldLimits('StoryWrite'), ...useFieldLimits('SlideWrite') };
+  const slideKeys = useDraftSelector((draft) => draft.slideKeys);
+  const isWholeAlbum = useDraftSelector((draft) => draft.mode === 'album');
+  const albumId = useDraftSelector((draft) => draft.album.id);
+  // The server appends every unlisted item of a group album, so such a story cannot omit one.
+  const followsAlbum = useAlbums().albums.some(({ id }) => id === albumId) && isWholeAlbum;
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [sheet, setSheet] = useState(null);
+  const isEmpty = slideKeys.length === 0;
+
+  function handleSave() {
+    Keyboard.dismiss();
+    setIsSubmitted(true);
+    const storyDraft = buildStoryDraft(store.getState());
+    const invalidField = findInvalidField(storyDraft, limits);
+    if (!invalidField) {
+      onSave(storyDraft);
+    } else if (invalidField.name === 'caption') {
+      const index = invalidField.slideIndex;
+      const message = translate('stories.details.captionTooLong', { number: index + 1 });
+      showSnackbar({ tone: 'danger', message });
+      listRef.current.scrollToIndex({ index });
+    } else {
+      listRef.current.scrollToOffset({ offset: 0 });
+    }
+  }
+
+  const options = <StoryOptions followsAlbum={followsAlbum} onAddPhotos={onAddPhotos} />;
+  const sheetProps = { slideKey: sheet?.slideKey, onClose: () => setSheet(null) };
+
+  return (
+    <StepFrame
+      title={translate('stories.details.title')}
+      stepNumber={onBack ? 3 : null}
+      onBack={onBack}
+      action={
+        <IconButton
+          variant="surface"
+          icon="play"
+          label={translate('stories.details.preview')}
+          isDisabled={isEmpty || isSaving}
+          onPress={() => openRoute('StoryPreview', { story: buildStoryDraft(store.getState()) })}
+        />
+      }
+      footer={
+        <Button
+          label={translate('stories.details.save')}
+          isDisabled={isEmpty}
+          isLoading={isSaving}
+          onPress={handleSave}
+        />
+      }
+    >
+      <ScreenList
+        ref={listRef}
+        hasTextFields
+        data={slideKeys}
+        keyExtractor={(slideKey) => slideKey}
+        renderItem={({ item, index }) => (
+          <SlideRow
+            slideKey={item}
+            index={index}
+            isLast={index === slideKeys.length - 1}
+            hasCaption={!isWholeAlbum}
+            onOpenSheet={setSheet}
+          />
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <StoryFields
+              isSubmitted={isSubmitted}
+              onRecord={() => setSheet({ name: 'recorder' })}
+            />
+            {isWholeAlbum && options}
+          </View>
+        }
+        ListFooterComponent={isWholeAlbum ? null : <View style={styles.footer}>{options}</View>}
+      />
+      {sheet?.name === 'recorder' && <DraftRecorderSheet {...sheetProps} />}
+      {sheet?.name === 'actions' && <SlideActionSheet canRemove={!followsAlbum} {...sheetProps} />}
+    </StepFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { paddingTop: spacing.md },
+});

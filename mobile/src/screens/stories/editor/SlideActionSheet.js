@@ -1,0 +1,55 @@
+import { ActionSheet } from '../../../components';
+import { useLocale } from '../../../context/LocaleContext';
+import { useSnackbar } from '../../../context/SnackbarContext';
+import { useDraftDispatch, useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';
+import { slideMoved, slidesAdded, slidesRemoved } from '../../../utils/stories/editorDraftSlice';
+
+export default function SlideActionSheet({ slideKey, canRemove, onClose }) {
+  const { translate } = useLocale();
+  const showSnackbar = useSnackbar();
+  const dispatch = useDraftDispatch();
+  const slideKeys = useDraftSelector((draft) => draft.slideKeys);
+  const slide = useDraftSelector((draft) => draft.slidesByKey[slideKey]);
+  const index = slideKeys.indexOf(slideKey);
+  const lastIndex = slideKeys.length - 1;
+
+  function removeSlide() {
+    dispatch(slidesRemoved([slideKey]));
+    showSnackbar({
+      message: translate('stories.slides.removed'),
+      action: {
+        label: translate('stories.slides.undo'),
+        onPress: () => dispatch(slidesAdded({ slides: [slide], index })),
+      },
+    });
+  }
+
+  const actions = [
+    {
+      icon: 'arrow-up',
+      label: translate('stories.slides.moveFirst'),
+      isDisabled: index === 0,
+      onPress: () => dispatch(slideMoved({ key: slideKey, index: 0 })),
+    },
+    {
+      icon: 'arrow-down',
+      label: translate('stories.slides.moveLast'),
+      isDisabled: index === lastIndex,
+      onPress: () => dispatch(slideMoved({ key: slideKey, index: lastIndex })),
+    },
+    canRemove && {
+      icon: 'trash',
+      label: translate('stories.slides.remove'),
+      isDestructive: true,
+      onPress: removeSlide,
+    },
+  ];
+
+  return (
+    <ActionSheet
+      title={translate('stories.itemNames.photo', { number: index + 1 })}
+      actions={actions.filter(Boolean)}
+      onClose={onClose}
+    />
+  );
+}

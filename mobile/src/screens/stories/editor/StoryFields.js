@@ -1,0 +1,42 @@
+import { Banner } from '../../../components';
+import { useLocale } from '../../../context/LocaleContext';
+import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
+import {
+  useDraftDispatch,
+  useDraftSelector,
+  useDraftStorage,
+} from '../../../hooks/stories/editor/useEditorDraft';
+import { fieldsChanged } from '../../../utils/stories/editorDraftSlice';
+import RecordingButton from '../recorder/RecordingButton';
+import DraftTextField from './DraftTextField';
+
+function StoryField({ name, ...fieldProps }) {
+  const { translate } = useLocale();
+  const dispatch = useDraftDispatch();
+  return (
+    <DraftTextField
+      label={translate(`stories.details.labels.${name}`)}
+      placeholder={translate(`stories.details.placeholders.${name}`)}
+      limits={useFieldLimits('StoryWrite')[name]}
+      value={useDraftSelector((draft) => draft[name])}
+      onChangeText={(text) => dispatch(fieldsChanged({ [name]: text }))}
+      {...fieldProps}
+    />
+  );
+}
+
+/** The title and, for a whole-album story, the narration and its recording. */
+export default function StoryFields({ isSubmitted, onRecord }) {
+  const { translate } = useLocale();
+  const { hasSaveFailed } = useDraftStorage();
+  const isWholeAlbum = useDraftSelector((draft) => draft.mode === 'album');
+  const recording = useDraftSelector((draft) => draft.recording);
+  return (
+    <>
+      {hasSaveFailed && <Banner message={translate('stories.drafts.notStored')} />}
+      <StoryField name="title" isSubmitted={isSubmitted} returnKeyType="done" />
+      {isWholeAlbum && <StoryField name="narration" multiline />}
+      {isWholeAlbum && <RecordingButton recording={recording} onPress={onRecord} />}
+    </>
+  );
+}

@@ -1,0 +1,175 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  AdaptiveRow,
+  Banner,
+  BottomSheet,
+  Button,
+  ScaledText,
+  SurfaceCard,
+} from '../../../components';
+import MediaTile from '../../../components/media/MediaTile';
+import { useActivity, useHasActivity } from '../../../context/ActivityContext';
+import { useConfirmation } from '../../../context/ConfirmationContext';
+import { useLayout } from '../../../context/LayoutContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useServices } from '../../../context/ServicesContext';
+import { useRecordingPlayback } from '../../../hooks/stories/editor/useRecordingPlayback';
+import {
+  MAX_RECORDING_DURATION_MS,
+  useVoiceRecorder,
+} from '../../../hooks/stories/editor/useVoiceRecorder';
+import { spacing } from '../../../theme';
+import LevelBars from './LevelBars';
+
+const THUMBNAIL_SIZE = 80;
+
+function RecorderNotice({ recorder: { isPermissionDenied, error, stopReason }, playback }) {
+  const { translate, describeError, formatDuration } = useLocale();
+  const { permissions } = useServices();
+  if (isPermissionDenied) {
+    return (
+      <Banner
+        icon="mic-off"
+        message={translate('stories.recorder.denied')}
+        action={{
+          label: translate('common.openSystemSettings'),
+          onPress: () => permissions.openSystemSettings(),
+        }}
+      />
+    );
+  }
+  if (error) return <Banner tone="danger" message={describeError(error)} />;
+  if (playback.isUnavailable) return <Banner message={translate('stories.recorder.unplayable')} />;
+  if (!stopReason) return null;
+  const limit = formatDuration(MAX_RECORDING_DURATION_MS / 1000);
+  return <Banner message={translate(`stories.recorder.stopReasons.${stopReason}`, { limit })} />;
+}
+
+function Meter({ recorder: { isRecording, progress }, recording }) {
+  const { translate, formatDuration, formatTimer } = useLocale();
+  const idleState = recording ? 'recorded' : 'empty';
+  const state = isRecording ? 'recording' : idleState;
+  const limit = formatDuration(MAX_RECORDING_DURATION_MS / 1000);
+  return (
+    <SurfaceCard style={styles.meter}>
+      <LevelBars levels={state === 'empty' ? [] : progress.levels} />
+      <ScaledText
+        role="timer"
+        variant="display"
+        weight="medium"
+        align="center"
+        style={styles.timer}
+      >
+        {formatTimer((isRecording ? progress : recording)?.durationMs ?? 0)}
+      </ScaledText>
+      <ScaledText
+        variant="secondary"
+        weight={isRecording ? 'semibold' : 'regular'}
+        color={isRecording ? 'dangerText' : 'secondaryText'}
+        align="center"
+      >
+        {translate(`stories.recorder.states.${state}`, { limit })}
+      </ScaledText>
+    </SurfaceCard>
+  );
+}
+
+/**
+ * Records, plays, replaces or removes one recording. `script` is the text to read, shown beside the
+ * optional slide. onChange gets each new recording at once, so closing the sheet loses nothing.
+ */
+export default function RecorderSheet({ recording, script, slide, onChange, onClose }) {
+  const { translate } = useLocale();
+  const { shouldStack } = useLayout();
+  const requestConfirmation = useConfirmation();
+  const isInterrupted = useHasActivity('call', 'reminder');
+  const recorder = useVoiceRecorder({ isInterrupted, onRecorded: onChange });
+  const playback = useRecordingPlayback(recording, { isInterrupted });
+  const { isRecording } = recorder;
+  const { isPlaying, setIsPlaying } = playback;
+  useActivity('playback', isRecording || isPlaying);
+
+  function startRecording() {
+    setIsPlaying(false);
+    recorder.startRecording();
+  }
+
+  async function confirmRemoval() {
+    setIsPlaying(false);
+    const isConfirmed = await requestConfirmation({
+      title: translate('stories.recorder.removeTitle'),
+      message: translate('stories.recorder.removeMessage'),
+      confirmLabel: translate('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) onChange(null);
+  }
+
+  function selectMainAction() {
+    if (isRecording) {
+      const label = translate('stories.recorder.stop');
+      return { variant: 'danger', icon: 'stop', label, onPress: recorder.stopRecording };
+    }
+    if (recording) return { icon: 'checkmark', label: translate('common.done'), onPress: onClose };
+    return { icon: 'mic', label: translate('stories.recorder.start'), onPress: startRecording };
+  }
+
+  return (
+    <BottomSheet
+      title={translate('stories.recorder.title')}
+      footer={<Button {...selectMainAction()} />}
+      onClose={onClose}
+    >
+      <RecorderNotice recorder={recorder} playback={playback} />
+      <Meter recorder={recorder} recording={recording} />
+      {recording && !isRecording ? (
+        <>
+          <Button
+            variant="tinted"
+            icon={isPlaying ? 'stop' : 'play'}
+            label={translate(isPlaying ? 'stories.recorder.stop' : 'stories.recorder.listen')}
+            isDisabled={playback.isUnavailable}
+            onPress={() => setIsPlaying(!isPlaying)}
+          />
+          <AdaptiveRow>
+            <Button
+              variant="surface"
+              shape="compact"
+              icon="refresh"
+              label={translate('stories.recorder.redo')}
+              onPress={startRecording}
+            />
+            <Button
+              variant="dangerTinted"
+              shape="compact"
+              icon="trash"
+              label={translate('common.remove')}
+              onPress={confirmRemoval}
+            />
+          </AdaptiveRow>
+        </>
+      ) : (
+        <View style={[styles.script, !shouldStack && styles.scriptRow]}>
+          {slide && (
+            <MediaTile
+              mediaItem={slide.mediaItem}
+              sourceItem={slide.sourceItem}
+              size={THUMBNAIL_SIZE}
+            />
+          )}
+          <ScaledText color={script ? 'primaryText' : 'secondaryText'} style={styles.scriptText}>
+            {script || translate('stories.recorder.hint')}
+          </ScaledText>
+        </View>
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { gap: spacing.xs },
+  timer: { fontVariant: ['tabular-nums'] },
+  script: { gap: spacing.md },
+  scriptRow: { flexDirection: 'row', alignItems: 'center' },
+  scriptText: { flexShrink: 1 },
+});
