@@ -1,17 +1,23 @@
-import { useMemo } from 'react';
-import { listOccurrences } from '../../utils/calendar/occurrences';
+import { useMemo, useSyncExternalStore } from 'react';
+import { createUpcomingSelector } from '../../utils/calendar/upcomingSelector';
 import { convertToWallClock } from '../../utils/calendar/wallClock';
-import { useCurrentMinute } from '../ui/useCurrentMinute';
+import { subscribeToMinutes } from '../ui/useCurrentMinute';
 import { useEvents } from './useEvents';
 import { useGroupTimeZone } from './useGroupTimeZone';
 
-/** Returns the first maxCount occurrences that have not ended, and the wall-clock time nowMs. */
+/**
+ * Returns the first maxCount occurrences that have not ended, as of the wall-clock time nowMs.
+ * The clock re-renders the caller only at midnight and when one of them starts or ends.
+ */
 export function useUpcomingEvents(maxCount) {
   const { events, isLoading, error, refetch } = useEvents();
-  const nowMs = convertToWallClock(useCurrentMinute(), useGroupTimeZone());
-  const occurrences = useMemo(
-    () => listOccurrences(events, { afterMs: nowMs, maxCount }),
-    [events, nowMs, maxCount],
+  const timeZone = useGroupTimeZone();
+  const selectUpcoming = useMemo(
+    () => createUpcomingSelector(events, maxCount),
+    [events, maxCount],
   );
-  return { occurrences, nowMs, isLoading, error, refetch };
+  const upcoming = useSyncExternalStore(subscribeToMinutes, () =>
+    selectUpcoming(convertToWallClock(Date.now(), timeZone)),
+  );
+  return { ...upcoming, isLoading, error, refetch };
 }

@@ -1,3 +1,4 @@
+import { getLastDayStart } from './occurrences';
 import { convertToDisplayDate, getDayStart } from './wallClock';
 
 /**
@@ -25,4 +26,27 @@ export function describeOccurrence({ startMs, endMs, allDay }, nowMs, locale) {
   }
 
   return { day, time, dayAndTime, headline: buildHeadline() };
+}
+
+/** "All day", "2:30 to 4:00 p.m." or "Jan 12 to Jan 17" */
+export function describeTimeSpan(occurrence, locale) {
+  const { translate, formatDate, formatTime, formatTimeRange } = locale;
+  const { startMs, endMs, allDay } = occurrence;
+  const lastDayMs = getLastDayStart(occurrence);
+  const start = convertToDisplayDate(startMs);
+  const end = convertToDisplayDate(allDay ? lastDayMs : endMs);
+
+  function describeBound(date) {
+    const day = formatDate(date, 'short');
+    return allDay ? day : translate('calendar.dayAndTime', { day, time: formatTime(date) });
+  }
+
+  if (lastDayMs > startMs) {
+    return translate('calendar.dateRange', {
+      start: describeBound(start),
+      end: describeBound(end),
+    });
+  }
+  if (allDay) return translate('calendar.allDay');
+  return endMs > startMs ? formatTimeRange(start, end) : formatTime(start);
 }

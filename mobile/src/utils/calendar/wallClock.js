@@ -52,3 +52,13 @@ export function formatWallClockTime(wallClockMs) {
 export function getDayStart(wallClockMs) {
   return Math.floor(wallClockMs / millisecondsInDay) * millisecondsInDay;
 }
+
+/** Returns the same time of day on date, which is `YYYY-MM-DD`. */
+export function replaceDate(wallClockMs, date) {
+  return parseWallClock(`${date}T${formatWallClockTime(wallClockMs)}`);
+}
+
+/** Returns timeOfDay, which is `HH:MM`, on the same date. */
+export function replaceTime(wallClockMs, timeOfDay) {
+  return parseWallClock(`${formatWallClockDate(wallClockMs)}T${timeOfDay}`);
+}

@@ -1,0 +1,97 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScreenList, SectionHeading } from '../../components';
+import { useAppNavigation } from '../../context/AppNavigationContext';
+import { useLocale } from '../../context/LocaleContext';
+import { spacing } from '../../theme';
+import { convertToDisplayDate, getDayStart } from '../../utils/calendar/wallClock';
+import ListNotices from '../editors/ListNotices';
+import OccurrenceRow from './OccurrenceRow';
+import SeriesActionSheet from './SeriesActionSheet';
+import TimeZoneNote from './TimeZoneNote';
+
+export const AGENDA_PAGE_SIZE = 40;
+
+function DayHeading({ dayMs, nowMs, action }) {
+  const { formatDayHeading } = useLocale();
+  return (
+    <View style={[styles.heading, action && styles.headingWithAction]}>
+      <SectionHeading
+        color={dayMs === getDayStart(nowMs) ? 'accentText' : 'secondaryText'}
+        style={styles.headingText}
+      >
+        {formatDayHeading(convertToDisplayDate(dayMs), convertToDisplayDate(nowMs))}
+      </SectionHeading>
+      {action}
+    </View>
+  );
+}
+
+/**
+ * The items of buildAgendaItems, each opening its editor. nextOccurrence is highlighted, and
+ * headingAction is shown beside the first day's heading.
+ */
+export default function AgendaList({ items, nowMs, nextOccurrence, headingAction, ...listProps }) {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const [selectedKey, setSelectedKey] = useState(null);
+  const selectedOccurrence = items.find(({ key }) => key === selectedKey)?.occurrence;
+
+  const openOccurrence = useCallback(
+    ({ key, event }) =>
+      event.recurrence ? setSelectedKey(key) : openRoute('EventEditor', { eventId: event.id }),
+    [openRoute],
+  );
+
+  function getHighlightLabel(occurrence) {
+    if (occurrence !== nextOccurrence) return null;
+    if (occurrence.startMs > nowMs) return translate('calendar.next');
+    return translate(occurrence.allDay ? 'common.time.today' : 'calendar.now');
+  }
+
+  function renderItem({ item: { dayMs, occurrence }, index }) {
+    return occurrence ? (
+      <OccurrenceRow
+        occurrence={occurrence}
+        highlightLabel={getHighlightLabel(occurrence)}
+        onPress={openOccurrence}
+      />
+    ) : (
+      <DayHeading dayMs={dayMs} nowMs={nowMs} action={index === 0 ? headingAction : null} />
+    );
+  }
+
+  return (
+    <>
+      {selectedOccurrence?.event.recurrence ? (
+        <SeriesActionSheet occurrence={selectedOccurrence} onClose={() => setSelectedKey(null)} />
+      ) : null}
+      <ScreenList
+        data={items}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        renderItem={renderItem}
+        onEndReachedThreshold={2}
+        ListHeaderComponent={
+          <ListNotices resourceName="events">
+            <TimeZoneNote />
+          </ListNotices>
+        }
+        {...listProps}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.xs, marginBottom: -spacing.xs },
+  headingWithAction: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: 0,
+    marginBottom: -spacing.md,
+  },
+  headingText: { flexShrink: 1 },
+});

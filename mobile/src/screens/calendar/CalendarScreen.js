@@ -1,0 +1,57 @@
+import { useMemo, useState } from 'react';
+import { Button, EmptyState, QueryState, ScreenFrame } from '../../components';
+import { useAppNavigation } from '../../context/AppNavigationContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useEvents } from '../../hooks/calendar/useEvents';
+import { useUpcomingEvents } from '../../hooks/calendar/useUpcomingEvents';
+import { buildAgendaItems } from '../../utils/calendar/agenda';
+import AgendaList, { AGENDA_PAGE_SIZE } from './AgendaList';
+
+export default function CalendarScreen() {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const { events } = useEvents();
+  const [maxCount, setMaxCount] = useState(AGENDA_PAGE_SIZE);
+  const { occurrences, nowMs, ...query } = useUpcomingEvents(maxCount);
+  const items = useMemo(() => buildAgendaItems(occurrences, nowMs), [occurrences, nowMs]);
+  const addAction = { icon: 'add', onPress: () => openRoute('EventEditor') };
+
+  const pastEventsButton = (
+    <Button
+      variant="text"
+      shape="compact"
+      icon="time-outline"
+      label={translate('calendar.past.shortTitle')}
+      aria-label={translate('calendar.past.title')}
+      maxScale={1.3}
+      onPress={() => openRoute('PastEvents')}
+    />
+  );
+  const emptyState = (
+    <EmptyState
+      icon="calendar"
+      title={translate('calendar.empty.title')}
+      message={translate('calendar.empty.message')}
+      action={{ ...addAction, label: translate('calendar.empty.action') }}
+    >
+      {events.length > 0 && pastEventsButton}
+    </EmptyState>
+  );
+
+  return (
+    <ScreenFrame
+      title={translate('common.tabs.calendar')}
+      action={<Button shape="pill" label={translate('common.add')} {...addAction} />}
+      body="fixed"
+    >
+      <AgendaList
+        items={items}
+        nowMs={nowMs}
+        nextOccurrence={occurrences[0]}
+        headingAction={pastEventsButton}
+        ListEmptyComponent={<QueryState isEmpty query={query} emptyState={emptyState} />}
+        onEndReached={() => setMaxCount(occurrences.length + AGENDA_PAGE_SIZE)}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,82 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GradientSurface, Icon, ScaledText, SurfaceCard, SyncBadge } from '../../components';
+import { useLocale } from '../../context/LocaleContext';
+import { usePalette } from '../../context/PaletteContext';
+import { useRowSyncStatus } from '../../hooks/sync/useRowSyncStatus';
+import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
+import { radius, spacing } from '../../theme';
+import { describeTimeSpan } from '../../utils/calendar/occurrenceText';
+import { hasReminder } from '../../utils/calendar/reminders';
+
+function selectIconName(occurrence) {
+  if (hasReminder(occurrence)) return 'notifications';
+  return occurrence.event.recurrence ? 'repeat' : 'chevron-forward';
+}
+
+/** One occurrence in the agenda. highlightLabel, such as "Next", puts it on the gradient. */
+function OccurrenceRow({ occurrence, highlightLabel, onPress }) {
+  const locale = useLocale();
+  const palette = usePalette();
+  const syncStatus = useRowSyncStatus(occurrence.event);
+  const [{ width }, handleTextLayout] = useMeasuredSize();
+  const { translate } = locale;
+  const { recurrence } = occurrence.event;
+  const recurrenceText = recurrence && translate(`calendar.recurrences.${recurrence}`);
+  const timeText = [highlightLabel, describeTimeSpan(occurrence, locale)]
+    .filter(Boolean)
+    .join(' · ');
+  const label = [
+    occurrence.title,
+    timeText,
+    recurrenceText,
+    hasReminder(occurrence) && translate('calendar.reminder.label'),
+    syncStatus && translate(`common.${syncStatus}`),
+  ];
+  const detailProps = {
+    variant: 'secondary',
+    color: highlightLabel ? 'actionText' : 'secondaryText',
+    availableWidth: width,
+  };
+
+  return (
+    <SurfaceCard
+      label={label.filter(Boolean).join(', ')}
+      style={[styles.card, highlightLabel && { borderWidth: 0, boxShadow: palette.actionShadow }]}
+      onPress={() => onPress(occurrence)}
+    >
+      {highlightLabel ? (
+        <GradientSurface style={[StyleSheet.absoluteFill, styles.gradient]} />
+      ) : (
+        <View style={[styles.accentBar, { backgroundColor: palette.accentText }]} />
+      )}
+      <View onLayout={handleTextLayout} style={styles.text}>
+        <View style={highlightLabel && styles.reversed}>
+          <ScaledText
+            variant={highlightLabel ? 'heading' : 'body'}
+            weight="semibold"
+            color={highlightLabel ? 'actionText' : 'primaryText'}
+            availableWidth={width}
+          >
+            {occurrence.title}
+          </ScaledText>
+          <ScaledText {...detailProps}>{timeText}</ScaledText>
+        </View>
+        {recurrenceText ? <ScaledText {...detailProps}>{recurrenceText}</ScaledText> : null}
+        <SyncBadge status={syncStatus} style={styles.badge} />
+      </View>
+      <Icon name={selectIconName(occurrence)} color={detailProps.color} />
+    </SurfaceCard>
+  );
+}
+
+export default memo(OccurrenceRow);
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 14 },
+  gradient: { borderRadius: radius.card },
+  accentBar: { alignSelf: 'stretch', width: 5, borderRadius: radius.round },
+  text: { flex: 1 },
+  reversed: { flexDirection: 'column-reverse' },
+  badge: { marginTop: spacing.sm },
+});

@@ -1,0 +1,22 @@
+import { IconText } from '../../components';
+import { useLocale } from '../../context/LocaleContext';
+import { useServices } from '../../context/ServicesContext';
+import { useGroup } from '../../hooks/account/useGroup';
+import { getTimeZoneCity } from '../../utils/timeZoneCity';
+
+/** Says whose time is shown, on a device in another zone than the group's. */
+export default function TimeZoneNote() {
+  const { translate } = useLocale();
+  const { localization } = useServices();
+  const { group, senior } = useGroup();
+  if (!group || group.timeZone === localization.getLocaleInfo().timeZone) return null;
+
+  return (
+    <IconText icon="globe-outline">
+      {translate(senior ? 'calendar.seniorTimeZone' : 'calendar.groupTimeZone', {
+        name: senior?.displayName,
+        city: getTimeZoneCity(group.timeZone),
+      })}
+    </IconText>
+  );
+}

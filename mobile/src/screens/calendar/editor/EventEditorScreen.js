@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { Banner, FormTextField } from '../../../components';
+import { useLocale } from '../../../context/LocaleContext';
+import { useEvents } from '../../../hooks/calendar/useEvents';
+import { useGroupTimeZone } from '../../../hooks/calendar/useGroupTimeZone';
+import { useEditedRow } from '../../../hooks/forms/useEditedRow';
+import { useEditorForm } from '../../../hooks/forms/useEditorForm';
+import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
+import {
+  buildDefaultDetails,
+  buildDetails,
+  buildEvent,
+  buildFormValues,
+} from '../../../utils/calendar/eventForm';
+import { getOccurrenceDetails } from '../../../utils/calendar/seriesEdits';
+import { convertToWallClock } from '../../../utils/calendar/wallClock';
+import EditorFrame from '../../editors/EditorFrame';
+import ExceptionList from './ExceptionList';
+import RecurrenceFields from './RecurrenceFields';
+import ReminderField from './ReminderField';
+import TimingFields from './TimingFields';
+
+/** Adds an event, edits the one with params.eventId, or only its occurrence on params.date. */
+export default function EventEditorScreen({ route }) {
+  const { eventId, date } = route.params ?? {};
+  const { translate } = useLocale();
+  const limits = useFieldLimits('EventWrite');
+  const timeZone = useGroupTimeZone();
+  const [openedAtMs] = useState(() => convertToWallClock(Date.now(), timeZone));
+  const { events, saveEvent, saveException, deleteEvent } = useEvents();
+  const event = useEditedRow(events, eventId);
+  const isSeries = Boolean(event?.recurrence);
+  const isOccurrence = isSeries && Boolean(date);
+  const details = isOccurrence ? getOccurrenceDetails(event, date) : event;
+
+  const form = useEditorForm({
+    draftKey: `event:${eventId ?? 'new'}:${date ?? 'all'}`,
+    defaultValues: buildFormValues(details ?? buildDefaultDetails(openedAtMs)),
+    onSubmit: (values) =>
+      isOccurrence
+        ? saveException(event, { date, override: buildDetails(values) })
+        : saveEvent(buildEvent(event, values)),
+  });
+  const { control } = form;
+  const deletion = event &&
+    !isOccurrence && {
+      label: translate(isSeries ? 'calendar.series.deleteAll' : 'calendar.editor.delete'),
+      question: translate('calendar.editor.deleteQuestion'),
+      message: translate(`calendar.${isSeries ? 'series' : 'editor'}.deleteMessage`, {
+        title: event.title,
+      }),
+      onDelete: () => deleteEvent(event.id),
+    };
+
+  return (
+    <EditorFrame
+      title={translate(event ? 'calendar.editor.editTitle' : 'calendar.editor.newTitle')}
+      form={form}
+      saveLabel={translate('calendar.editor.save')}
+      savedMessage={translate('calendar.editor.saved')}
+      deletion={deletion}
+    >
+      {isSeries && (
+        <Banner
+          tone="accent"
+          icon="repeat"
+          message={translate(`calendar.series.${isOccurrence ? 'editingOne' : 'editingAll'}`)}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="title"
+        limits={limits.title}
+        label={translate('calendar.editor.title')}
+        enterKeyHint="done"
+      />
+      <TimingFields control={control} />
+      {!isOccurrence && <RecurrenceFields control={control} />}
+      {!isOccurrence && event?.exceptions?.length > 0 && (
+        <ExceptionList control={control} event={event} nowMs={openedAtMs} />
+      )}
+      <ReminderField control={control} />
+      <FormTextField
+        multiline
+        control={control}
+        name="note"
+        limits={limits.note}
+        label={translate('calendar.editor.note')}
+        hint={translate('calendar.editor.noteHint')}
+      />
+    </EditorFrame>
+  );
+}

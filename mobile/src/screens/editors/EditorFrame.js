@@ -1,0 +1,72 @@
+import { StyleSheet } from 'react-native';
+import { Button, FieldError, ScreenFrame } from '../../components';
+import { useConfirmation } from '../../context/ConfirmationContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useSnackbar } from '../../context/SnackbarContext';
+import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { spacing } from '../../theme';
+
+function DeleteButton({ label, question, message, onDelete, onDeleted }) {
+  const { translate } = useLocale();
+  const requestConfirmation = useConfirmation();
+  const [confirmAndDelete] = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: question,
+      message,
+      confirmLabel: translate('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await onDelete();
+    onDeleted();
+  });
+
+  return (
+    <Button
+      variant="dangerTinted"
+      icon="trash"
+      label={label}
+      style={styles.deleteButton}
+      onPress={confirmAndDelete}
+    />
+  );
+}
+
+/**
+ * The screen around a form from useEditorForm, with Save in its footer. For a stored row, deletion
+ * is `{label, question, message?, onDelete}`.
+ */
+export default function EditorFrame({ title, form, saveLabel, savedMessage, deletion, children }) {
+  const { translate } = useLocale();
+  const showSnackbar = useSnackbar();
+  const { formState, submitForm, closeEditor } = form;
+  const { root: saveError, ...fieldErrors } = formState.errors;
+  // The invalid field can be scrolled out of view.
+  const validationMessage =
+    Object.keys(fieldErrors).length > 0 ? translate('errors.validation_failed') : null;
+
+  async function saveAndClose() {
+    if (!(await submitForm())) return;
+    closeEditor();
+    showSnackbar({ message: savedMessage });
+  }
+
+  const footer = (
+    <>
+      <FieldError message={saveError?.message ?? validationMessage} />
+      <Button label={saveLabel} isLoading={formState.isSubmitting} onPress={saveAndClose} />
+    </>
+  );
+
+  return (
+    <ScreenFrame title={title} footer={footer} contentStyle={styles.form}>
+      {children}
+      {deletion && <DeleteButton {...deletion} onDeleted={closeEditor} />}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.lg },
+  deleteButton: { marginTop: spacing.sm },
+});

@@ -1,0 +1,54 @@
+import { pickKeys } from '../objectKeys';
+import { isSeriesDate } from './occurrences';
+import { formatWallClock, getDayStart, parseWallClock } from './wallClock';
+
+// An override inherits each group as a whole, so that its end cannot precede its start.
+const DETAIL_GROUPS = [['title'], ['note'], ['reminderMin'], ['start', 'end', 'allDay']];
+
+/** Returns the details that the series gives its occurrence on date. */
+function getSeriesDetails(event, date) {
+  const shiftMs = parseWallClock(date) - getDayStart(parseWallClock(event.start));
+  return {
+    ...pickKeys(event, DETAIL_GROUPS.flat()),
+    start: formatWallClock(parseWallClock(event.start) + shiftMs),
+    end: formatWallClock(parseWallClock(event.end) + shiftMs),
+  };
+}
+
+/** Returns the details of the occurrence on date, with its override applied. */
+export function getOccurrenceDetails(event, date) {
+  const exception = event.exceptions?.find((candidate) => candidate.date === date);
+  return exception?.override ?? getSeriesDetails(event, date);
+}
+
+/** Adds or replaces the exception of one date. Beyond maxCount, the earliest dates are dropped. */
+export function addException(event, exception, maxCount) {
+  const otherExceptions = (event.exceptions ?? []).filter(({ date }) => date !== exception.date);
+  const exceptions = [...otherExceptions, exception]
+    .sort((first, second) => (first.date < second.date ? -1 : 1))
+    .slice(-maxCount);
+  return { ...event, exceptions };
+}
+
+function inheritDetails({ date, override }, previousEvent, editedEvent) {
+  const previousDetails = getSeriesDetails(previousEvent, date);
+  const inheritedKeys = DETAIL_GROUPS.filter((keys) =>
+    keys.every((key) => override[key] === previousDetails[key]),
+  ).flat();
+  return { ...override, ...pickKeys(getSeriesDetails(editedEvent, date), inheritedKeys) };
+}
+
+/**
+ * Returns event with changes applied. An exception stays while its date is in the series, and an
+ * override follows the series in the details that it did not change.
+ */
+export function applySeriesEdit(event, changes) {
+  const editedEvent = { exceptions: [], ...event, ...changes };
+  const exceptions = editedEvent.exceptions
+    .filter(({ date }) => editedEvent.recurrence && isSeriesDate(editedEvent, date))
+    .map((exception) => ({
+      date: exception.date,
+      override: exception.override && inheritDetails(exception, event, editedEvent),
+    }));
+  return { ...editedEvent, exceptions };
+}
