@@ -35,6 +35,11 @@ class Group(Base):
     last_paired_at: Mapped[datetime | None]
     plan: Mapped[Plan] = mapped_column(default=Plan.NONE)
     plan_expires_at: Mapped[datetime | None]
+    # The status that the owner was last told about. Access checks read plan_status.
+    stored_plan_status: Mapped[PlanStatus] = mapped_column(server_default=PlanStatus.NONE)
+    subscription_id: Mapped[str | None] = mapped_column(unique=True)
+    # Verified again at each expiry. Deferred, because every request loads the group.
+    receipt: Mapped[str | None] = mapped_column(deferred=True)
     phone_number: Mapped[str | None] = mapped_column(unique=True)
     country: Mapped[str]
     time_zone: Mapped[str]
@@ -51,6 +56,10 @@ class Group(Base):
         if now < self.plan_expires_at + PLAN_GRACE_PERIOD:
             return PlanStatus.GRACE
         return PlanStatus.EXPIRED
+
+    @property
+    def plan_grace_ends_at(self) -> datetime | None:
+        return self.plan_expires_at and self.plan_expires_at + PLAN_GRACE_PERIOD
 
     @property
     def has_active_plan(self) -> bool:

@@ -515,6 +515,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/group/purchases": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Redeem Receipt
+         * @description Apply the receipt of a new or a restored purchase.
+         */
+        post: operations["redeem_receipt"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/group/senior-device/settings": {
         parameters: {
             query?: never;
@@ -956,6 +976,8 @@ export interface components {
             planStatus: components["schemas"]["PlanStatus"];
             /** Planexpiresat */
             planExpiresAt: string | null;
+            /** Plangraceendsat */
+            planGraceEndsAt: string | null;
             /** Phonenumber */
             phoneNumber: string | null;
             /** Country */
@@ -1304,6 +1326,11 @@ export interface components {
             /** Country */
             country: string;
             relationship?: components["schemas"]["Relationship"] | null;
+        };
+        /** PurchaseRequest */
+        PurchaseRequest: {
+            /** Receipt */
+            receipt: string;
         };
         /** QuietHours */
         QuietHours: {
@@ -3045,6 +3072,39 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["NotificationList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    redeem_receipt: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PurchaseRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GroupRead"];
                 };
             };
             /** @description Error */

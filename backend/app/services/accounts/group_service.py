@@ -10,7 +10,7 @@ from app.models.base import Base, GroupContent
 from app.models.group import Group
 from app.models.media.media_item import MediaItem
 from app.models.user import Role, User
-from app.services.accounts.access_service import forbid_paired_device
+from app.services.accounts.access_service import Member, forbid_paired_device, require_owner
 from app.services.accounts.session_service import revoke_user_sessions
 from app.unit_of_work import UnitOfWork
 
@@ -23,6 +23,13 @@ async def lock_group(unit_of_work: UnitOfWork, group_id: UUID) -> Group:
     )
     if group is None:
         raise NotFoundError(Group.__name__, group_id)
+    return group
+
+
+async def lock_owned_group(unit_of_work: UnitOfWork, member: Member) -> Group:
+    """Check ownership under the lock, because a parallel request can transfer it."""
+    group = await lock_group(unit_of_work, member.group.id)
+    require_owner(member)
     return group
 
 
