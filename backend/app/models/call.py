@@ -1,0 +1,91 @@
+from datetime import datetime, timedelta
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.models.base import GroupScoped
+
+RING_TIMEOUT = timedelta(seconds=60)
+# A device in a call sends call:sync every 10 seconds.
+HEARTBEAT_TIMEOUT = timedelta(seconds=45)
+
+
+class CallKind(StrEnum):
+    VOICE = auto()
+    VIDEO = auto()
+    GUIDED = auto()
+
+
+class CallState(StrEnum):
+    RINGING = auto()
+    ACTIVE = auto()
+    ENDED = auto()
+    MISSED = auto()
+    DECLINED = auto()
+
+
+class CallEndReason(StrEnum):
+    HUNG_UP = auto()
+    DECLINED = auto()
+    NO_ANSWER = auto()
+    BUSY = auto()
+    CONNECTION_LOST = auto()
+
+
+class Call(GroupScoped):
+    """Each side is bound to the device session that rang or answered."""
+
+    __tablename__ = "calls"
+    __table_args__ = (
+        Index("ix_calls_open_group_id", "group_id", postgresql_where=text("ended_at IS NULL")),
+    )
+
+    caller_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    callee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    kind: Mapped[CallKind]
+    story_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("stories.id", ondelete="SET NULL"), index=True
+    )
+    started_at: Mapped[datetime]
+    answered_at: Mapped[datetime | None]
+    ended_at: Mapped[datetime | None]
+    end_reason: Mapped[CallEndReason | None]
+    caller_session_id: Mapped[UUID]
+    caller_socket_id: Mapped[str]
+    caller_seen_at: Mapped[datetime]
+    callee_session_id: Mapped[UUID | None]
+    callee_socket_id: Mapped[str | None]
+    # Null until one of the callee's devices confirms that it is ringing.
+    callee_seen_at: Mapped[datetime | None]
+
+    @property
+    def room_name(self) -> str:
+        return get_room_name(self.id)
+
+    @property
+    def state(self) -> CallState:
+        if self.ended_at is None:
+            return CallState.ACTIVE if self.answered_at else CallState.RINGING
+        if self.answered_at:
+            return CallState.ENDED
+        return CallState.DECLINED if self.end_reason is CallEndReason.DECLINED else CallState.MISSED
+
+    @property
+    def expires_at(self) -> datetime:
+        """When an open call is over, unless it is answered or a heartbeat arrives first."""
+        caller_deadline = self.caller_seen_at + HEARTBEAT_TIMEOUT
+        if self.answered_at and self.callee_seen_at:
+            return min(caller_deadline, self.callee_seen_at + HEARTBEAT_TIMEOUT)
+        return min(caller_deadline, self.started_at + RING_TIMEOUT)
+
+    def has_user(self, user_id: UUID) -> bool:
+        return user_id in (self.caller_id, self.callee_id)
+
+    def has_session(self, session_id: UUID) -> bool:
+        return session_id in (self.caller_session_id, self.callee_session_id)
+
+
+def get_room_name(call_id: UUID) -> str:
+    return f"call:{call_id}"

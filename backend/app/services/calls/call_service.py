@@ -1,0 +1,172 @@
+"""The transitions that a device requests: ring, answer, end and synchronize."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from app.clock import get_current_time
+from app.errors import ConflictError, NotFoundError, UnprocessableError
+from app.models.call import Call, CallEndReason, CallState
+from app.models.stories.story import Story
+from app.models.user import User
+from app.schemas.call import CallRead, CallSnapshot, EndRequest, RingRequest
+from app.services.accounts.access_service import Member, require_active_plan
+from app.services.calls.call_expiry_service import close_call, lock_open_calls
+from app.services.calls.relay_service import load_guided_state, save_room
+from app.services.calls.turn_service import build_ice_servers
+from app.services.rate_limit_service import RateLimit
+from app.services.resource_service import get_resource
+from app.unit_of_work import UnitOfWork, get_user_room
+
+RING_LIMIT = RateLimit("call_ring", "120/hour")
+
+
+async def start_call(
+    unit_of_work: UnitOfWork, member: Member, socket_id: str, request: RingRequest
+) -> CallSnapshot:
+    require_active_plan(member.group)
+    await RING_LIMIT.count_attempt(unit_of_work, member.user.id)
+    open_calls = await lock_open_calls(unit_of_work, member.group.id)
+    await _validate_ring(unit_of_work, member, request)
+
+    if own_call := _find_user_call(open_calls, member.user.id):
+        # Two members are calling each other, so the later ring answers the earlier one.
+        if _is_ringing_for(own_call, member) and own_call.caller_id == request.callee_id:
+            return await _accept_call(unit_of_work, member, socket_id, own_call)
+        if not own_call.has_session(member.session_id):
+            raise ConflictError("already_in_call", f"user is already in call {own_call.id}")
+        await close_call(unit_of_work, own_call, CallEndReason.CONNECTION_LOST)
+        open_calls.remove(own_call)
+
+    call = await _insert_call(unit_of_work, member, socket_id, request)
+    if _find_user_call(open_calls, call.callee_id):
+        await close_call(unit_of_work, call, CallEndReason.BUSY)
+    else:
+        unit_of_work.emit_to_user(call.callee_id, "call:ring", CallRead.model_validate(call))
+    return await _build_snapshot(unit_of_work, member, call)
+
+
+async def answer_call(
+    unit_of_work: UnitOfWork, member: Member, socket_id: str, call_id: UUID
+) -> CallSnapshot:
+    require_active_plan(member.group)
+    call = await _lock_own_call(unit_of_work, member)
+    if call is None or call.id != call_id or not _is_ringing_for(call, member):
+        raise ConflictError("call_not_ringing", f"call {call_id} is not ringing for this user")
+    return await _accept_call(unit_of_work, member, socket_id, call)
+
+
+async def end_call(unit_of_work: UnitOfWork, member: Member, request: EndRequest) -> None:
+    """Decline, cancel or hang up. It does nothing when this device is not in the call."""
+    call = await _lock_own_call(unit_of_work, member)
+    if call is None or call.id != request.call_id:
+        return
+    if _is_ringing_for(call, member):
+        await close_call(unit_of_work, call, CallEndReason.DECLINED)
+    elif call.has_session(member.session_id):
+        is_lost = request.is_connection_lost
+        reason = CallEndReason.CONNECTION_LOST if is_lost else CallEndReason.HUNG_UP
+        await close_call(unit_of_work, call, reason)
+
+
+async def sync_call(
+    unit_of_work: UnitOfWork, member: Member, socket_id: str, call_id: UUID | None
+) -> CallSnapshot:
+    """Record a heartbeat for call_id and return its state. For None, return any incoming call."""
+    call = await _lock_own_call(unit_of_work, member)
+    if call and _is_ringing_for(call, member) and call_id in (None, call.id):
+        call.callee_seen_at = get_current_time()
+        return await _build_snapshot(unit_of_work, member, call)
+    if call and call.has_session(member.session_id):
+        if call.id == call_id:
+            await _record_heartbeat(unit_of_work, member, socket_id, call)
+            return await _build_snapshot(unit_of_work, member, call)
+        # The app was restarted, or it hung up while offline.
+        await close_call(unit_of_work, call, CallEndReason.CONNECTION_LOST)
+
+    ended_call = await unit_of_work.session.scalar(
+        select(Call).where(
+            Call.id == call_id, Call.group_id == member.group.id, Call.ended_at.is_not(None)
+        )
+    )
+    if ended_call and ended_call.has_user(member.user.id):
+        return await _build_snapshot(unit_of_work, member, ended_call)
+    return CallSnapshot()
+
+
+def _find_user_call(calls: list[Call], user_id: UUID) -> Call | None:
+    return next((call for call in calls if call.has_user(user_id)), None)
+
+
+def _is_ringing_for(call: Call, member: Member) -> bool:
+    return call.state is CallState.RINGING and call.callee_id == member.user.id
+
+
+async def _lock_own_call(unit_of_work: UnitOfWork, member: Member) -> Call | None:
+    return _find_user_call(await lock_open_calls(unit_of_work, member.group.id), member.user.id)
+
+
+async def _validate_ring(unit_of_work: UnitOfWork, member: Member, request: RingRequest) -> None:
+    if request.callee_id == member.user.id:
+        raise UnprocessableError("validation_failed", "calleeId must differ from the caller's id")
+    callee = await unit_of_work.session.get(User, request.callee_id)
+    if callee is None or callee.group_id != member.group.id:
+        raise NotFoundError("member", request.callee_id)
+    if request.story_id:
+        await get_resource(unit_of_work, Story, member.group.id, request.story_id)
+    if await unit_of_work.session.get(Call, request.call_id):
+        raise UnprocessableError("validation_failed", f"callId {request.call_id} is already used")
+
+
+async def _insert_call(
+    unit_of_work: UnitOfWork, member: Member, socket_id: str, request: RingRequest
+) -> Call:
+    now = get_current_time()
+    call = Call(
+        id=request.call_id,
+        group_id=member.group.id,
+        caller_id=member.user.id,
+        callee_id=request.callee_id,
+        kind=request.kind,
+        story_id=request.story_id,
+        started_at=now,
+        caller_session_id=member.session_id,
+        caller_socket_id=socket_id,
+        caller_seen_at=now,
+    )
+    unit_of_work.session.add(call)
+    await unit_of_work.session.flush()
+    return call
+
+
+async def _accept_call(
+    unit_of_work: UnitOfWork, member: Member, socket_id: str, call: Call
+) -> CallSnapshot:
+    call.answered_at = get_current_time()
+    call.callee_session_id = member.session_id
+    await _record_heartbeat(unit_of_work, member, socket_id, call)
+    # The callee's other devices stop ringing on the same event.
+    rooms = [call.caller_socket_id, get_user_room(call.callee_id)]
+    unit_of_work.emit_to_room(rooms, "call:answer", CallRead.model_validate(call))
+    return await _build_snapshot(unit_of_work, member, call)
+
+
+async def _record_heartbeat(
+    unit_of_work: UnitOfWork, member: Member, socket_id: str, call: Call
+) -> None:
+    if call.caller_id == member.user.id:
+        call.caller_socket_id, call.caller_seen_at = socket_id, get_current_time()
+    else:
+        call.callee_socket_id, call.callee_seen_at = socket_id, get_current_time()
+    if call.state is CallState.ACTIVE:
+        await save_room(unit_of_work, call)
+
+
+async def _build_snapshot(unit_of_work: UnitOfWork, member: Member, call: Call) -> CallSnapshot:
+    if call.ended_at:
+        return CallSnapshot(call=CallRead.model_validate(call))
+    return CallSnapshot(
+        call=CallRead.model_validate(call),
+        ice_servers=build_ice_servers(unit_of_work.settings, member.user.id),
+        guided_state=await load_guided_state(unit_of_work, call.id),
+    )
