@@ -345,6 +345,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/calls": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Calls
+         * @description List the user's most recent finished calls, newest first. It needs the Share Plan.
+         */
+        get: operations["list_calls"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -763,6 +783,60 @@ export interface components {
              */
             updatedAt: string;
         };
+        /**
+         * CallEndReason
+         * @enum {string}
+         */
+        CallEndReason: "hung_up" | "declined" | "no_answer" | "busy" | "connection_lost";
+        /**
+         * CallKind
+         * @enum {string}
+         */
+        CallKind: "voice" | "video" | "guided";
+        /** CallList */
+        CallList: {
+            /** Items */
+            items: components["schemas"]["CallRead"][];
+        };
+        /** CallRead */
+        CallRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Roomname */
+            roomName: string;
+            /**
+             * Callerid
+             * Format: uuid
+             */
+            callerId: string;
+            /**
+             * Calleeid
+             * Format: uuid
+             */
+            calleeId: string;
+            kind: components["schemas"]["CallKind"];
+            /** Storyid */
+            storyId: string | null;
+            state: components["schemas"]["CallState"];
+            /**
+             * Startedat
+             * Format: date-time
+             */
+            startedAt: string;
+            /** Answeredat */
+            answeredAt: string | null;
+            /** Endedat */
+            endedAt: string | null;
+            endReason: components["schemas"]["CallEndReason"] | null;
+        };
+        /**
+         * CallState
+         * @enum {string}
+         */
+        CallState: "ringing" | "active" | "ended" | "missed" | "declined";
         /** CityList */
         CityList: {
             /** Items */
@@ -2614,6 +2688,35 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    list_calls: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CallList"];
+                };
             };
             /** @description Error */
             default: {

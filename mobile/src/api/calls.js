@@ -1,0 +1,35 @@
+import { ApiError } from './ApiError';
+
+/** @typedef {import('./schema').components['schemas']['CallRead']} Call */
+
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 8000;
+
+/** @returns {Promise<Call[]>} */
+async function fetchCalls(client) {
+  return (await client.get('/calls')).data.items;
+}
+
+export function buildCallsQuery(client) {
+  return { queryKey: ['calls'], queryFn: () => fetchCalls(client) };
+}
+
+/** Emits eventName and resolves with its acknowledgement, or rejects with an ApiError. */
+export async function sendCallRequest(socket, eventName, payload) {
+  // socket.io would buffer the event, and a call must never start later by itself.
+  if (!socket.connected) throw new ApiError({ code: 'network_error' });
+  let response;
+  try {
+    response = await socket.timeout(ACKNOWLEDGEMENT_TIMEOUT_MS).emitWithAck(eventName, payload);
+  } catch (cause) {
+    // After a change of network, socket.io takes up to 45 s to detect a half-open connection.
+    if (socket.connected) socket.disconnect().connect();
+    throw new ApiError({ code: 'network_error', cause });
+  }
+  if (response.code) throw new ApiError({ code: response.code });
+  return response;
+}
+
+/** Emits eventName to the call's other device. It is dropped while the socket is disconnected. */
+export function relayCallEvent(socket, eventName, payload) {
+  if (socket.connected) socket.emit(eventName, payload);
+}
