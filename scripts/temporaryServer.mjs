@@ -22,19 +22,20 @@ import { waitForUrl } from './waitForUrl.mjs';
 const HOST = '127.0.0.1';
 
 /** Starts two API processes, Celery and the SMTP sink. stopServer() removes all of their data. */
-export async function startTemporaryServer() {
+export async function startTemporaryServer(environmentOverrides = {}) {
   const dataDirectory = await mkdtemp(path.join(os.tmpdir(), 'veranda-'));
   const databaseUrl = new URL(DEV_DATABASE_URL);
   databaseUrl.pathname = `/veranda_temporary_${randomBytes(6).toString('hex')}`;
   const smtpPort = await getPort({ host: HOST });
   const apiPorts = [await getPort({ host: HOST }), await getPort({ host: HOST })];
   const apiUrls = apiPorts.map((port) => `http://${HOST}:${port}`);
-  const environment = buildServerEnvironment({
+  const defaultEnvironment = buildServerEnvironment({
     databaseUrl: databaseUrl.href,
     dataDirectory,
     publicUrl: apiUrls[0],
     smtpPort,
   });
+  const environment = { ...defaultEnvironment, ...environmentOverrides };
   const runPython = execa({
     cwd: BACKEND_DIRECTORY,
     env: environment,
