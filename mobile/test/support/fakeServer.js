@@ -4,6 +4,7 @@ import { EVENTS } from '../../src/api/events';
 import { NOTICE_CARDS } from '../../src/api/noticeCards';
 import { SCHEDULES } from '../../src/api/schedules';
 import { installAccounts } from './fakeServerAccounts';
+import { installCalls } from './fakeServerCalls';
 import { installCare } from './fakeServerCare';
 import { createCollection } from './fakeServerCollections';
 import { createDevice } from './fakeServerDevice';
@@ -107,6 +108,7 @@ export function createFakeServer() {
   };
 
   installAccounts(server);
+  installCalls(server);
   installCare(server);
   installMedia(server);
   installStories(server);
