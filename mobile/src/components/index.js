@@ -20,6 +20,7 @@ export { default as FormTextField } from './forms/FormTextField';
 export { default as PickerField } from './forms/PickerField';
 export { default as SegmentedControl } from './forms/SegmentedControl';
 export { default as Stepper } from './forms/Stepper';
+export { default as SubmitFooter } from './forms/SubmitFooter';
 export { default as TextField } from './forms/TextField';
 export { default as AdaptiveRow } from './layout/AdaptiveRow';
 export { default as CuedScrollView } from './layout/CuedScrollView';

@@ -38,6 +38,7 @@ export default function CuedScrollView({ style, ...scrollProps }) {
     <View onLayout={handleLayout} style={[styles.frame, style]}>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
+        tabIndex={0}
         onContentSizeChange={(_width, newHeight) => setContentHeight(newHeight)}
         onScroll={handleScroll}
         scrollEventThrottle={16}

@@ -27,6 +27,8 @@ function ScreenBody({ body, contentStyle, children }) {
   if (body === 'scroll') {
     return (
       <KeyboardAwareScrollView
+        // Lets a hardware keyboard scroll content that has no control.
+        tabIndex={0}
         contentContainerStyle={[styles.scrollContent, padding, contentStyle]}
         {...scrollProps}
       >

@@ -27,6 +27,7 @@ export default function ScreenList({ hasTextFields = false, ...listProps }) {
       style={[styles.list, { marginHorizontal: -paddingHorizontal, marginBottom: -paddingBottom }]}
     >
       <FlashList
+        tabIndex={0}
         contentContainerStyle={{ paddingHorizontal, paddingBottom }}
         ItemSeparatorComponent={ItemSeparator}
         keyboardShouldPersistTaps="handled"

@@ -77,7 +77,11 @@ export default function SheetPanel({ title, footer, isScrollable = true, onClose
         >
           <SheetHeader title={title} onClose={onClose} />
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           ) : (

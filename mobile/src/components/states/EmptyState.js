@@ -14,7 +14,7 @@ export default function EmptyState({ icon, tone = 'accent', title, message, acti
   const palette = usePalette();
   const discColors = { backgroundColor: palette.cardBackground, boxShadow: palette.cardShadow };
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <View style={[styles.ring, { backgroundColor: palette[`${tone}Background`] }]}>
         <View style={[styles.disc, discColors]}>
           <Icon name={icon} size={44} color={`${tone}Text`} />

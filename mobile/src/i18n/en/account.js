@@ -7,7 +7,6 @@ export default {
     tagline: 'Your family, always in view',
     title: 'Sign in',
     email: 'E-mail address',
-    emailPlaceholder: 'name@example.com',
     emailHint: 'No password needed.',
     sendCode: 'Send me a code',
     havePairingCode: 'I have a pairing code',
@@ -68,7 +67,7 @@ export default {
     qrCode: 'QR code of the pairing link',
     expiry: 'Works once, until {{time}}',
     stepsTitle: 'On {{name}}’s device',
-    typeStep: 'Open Veranda and press “I have a pairing code”.',
+    typeStep: 'Open Veranda and press “I\u00A0have a pairing code”.',
     scanStep: 'Or scan the square with its camera.',
     shareLink: 'Share the link',
     shareMessage:

@@ -7,7 +7,6 @@ export default {
     tagline: 'Votre famille, toujours tout près',
     title: 'Connexion',
     email: 'Adresse e-mail',
-    emailPlaceholder: 'nom@exemple.com',
     emailHint: 'Aucun mot de passe à retenir.',
     sendCode: 'Recevoir un code',
     havePairingCode: 'J’ai un code de jumelage',

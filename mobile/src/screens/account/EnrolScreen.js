@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import {
   Button,
   ChoiceGroup,
-  FieldError,
   FieldFrame,
   FormTextField,
   ScaledText,
   ScreenFrame,
+  SubmitFooter,
 } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useSetGuestLanguage } from '../../context/PreferencesContext';
@@ -18,7 +18,7 @@ import { useRequestForm } from '../../hooks/forms/useRequestForm';
 import { spacing } from '../../theme';
 import LanguageField from './LanguageField';
 
-const ROLE_ICONS = { family: 'people', senior: 'tablet-portrait' };
+const ROLE_ICONS = { family: 'people', senior: 'glasses' };
 
 function RoleField({ control }) {
   const { translate } = useLocale();
@@ -43,20 +43,13 @@ export default function EnrolScreen() {
   const { signOut } = useSession();
   const { updateProfile } = useProfile();
   const limits = useFieldLimits('ProfileWrite');
-  const { control, formState, submitForm } = useRequestForm({
+  const { control, submitForm } = useRequestForm({
     defaultValues: { displayName: '', language, role: 'family' },
     onSubmit: updateProfile,
   });
 
   const footer = (
-    <>
-      <FieldError message={formState.errors.root?.message} />
-      <Button
-        label={translate('common.continue')}
-        isLoading={formState.isSubmitting}
-        onPress={submitForm}
-      />
-    </>
+    <SubmitFooter control={control} label={translate('common.continue')} onPress={submitForm} />
   );
 
   return (

@@ -34,7 +34,7 @@ export default function FamilyOverviewScreen() {
       <RowGroup>
         {isOwner && senior?.isPaired && (
           <LinkRow
-            icon="tablet-portrait"
+            icon="link"
             title={translate('account.pairing.pairedTitle')}
             onPress={() => openRoute('Pairing')}
           />

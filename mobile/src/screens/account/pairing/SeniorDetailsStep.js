@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Button, FieldError, FormTextField, ScaledText, ScreenFrame } from '../../../components';
+import { FormTextField, ScaledText, ScreenFrame, SubmitFooter } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
@@ -21,14 +21,11 @@ export default function SeniorDetailsStep({ senior, onSubmit }) {
   useDiscardGuard(formState.isDirty);
 
   const footer = (
-    <>
-      <FieldError message={formState.errors.root?.message} />
-      <Button
-        label={translate('account.pairing.createCode')}
-        isLoading={formState.isSubmitting}
-        onPress={submitForm}
-      />
-    </>
+    <SubmitFooter
+      control={control}
+      label={translate('account.pairing.createCode')}
+      onPress={submitForm}
+    />
   );
 
   return (

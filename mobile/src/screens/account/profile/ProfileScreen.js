@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Button, ChoiceField, FieldError, FormTextField, ScreenFrame } from '../../../components';
+import { ChoiceField, FormTextField, ScreenFrame, SubmitFooter } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 import { useProfile } from '../../../hooks/account/useProfile';
@@ -57,14 +57,7 @@ export default function ProfileScreen({ navigation }) {
   }
 
   const footer = formState.isDirty && (
-    <>
-      <FieldError message={formState.errors.root?.message} />
-      <Button
-        label={translate('common.save')}
-        isLoading={formState.isSubmitting}
-        onPress={saveAndClose}
-      />
-    </>
+    <SubmitFooter control={control} label={translate('common.save')} onPress={saveAndClose} />
   );
 
   return (

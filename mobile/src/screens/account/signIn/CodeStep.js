@@ -13,10 +13,12 @@ const SIGN_IN_CODE_LENGTH = 6;
 
 export default function CodeStep({ email, onEditEmail }) {
   const { language, translate } = useLocale();
-  const { shouldStack } = useLayout();
+  const { shouldStack, sizeClass } = useLayout();
   const { requestSignInCode, verifySignInCode } = useSession();
   const showSnackbar = useSnackbar();
   const [resendCount, setResendCount] = useState(0);
+  const isNarrow = shouldStack || sizeClass === 'compact';
+  const editButtonProps = { label: translate('account.signIn.changeEmail'), onPress: onEditEmail };
 
   const [resendCode, isResending] = useAsyncAction(async () => {
     await requestSignInCode(email, language);
@@ -26,8 +28,8 @@ export default function CodeStep({ email, onEditEmail }) {
 
   return (
     <>
-      <View style={[styles.recipient, !shouldStack && styles.row]}>
-        <View style={!shouldStack && styles.rowText}>
+      <View style={styles.recipient}>
+        <View style={styles.recipientText}>
           <ScaledText variant="secondary" color="secondaryText">
             {translate('account.signIn.codeSent')}
           </ScaledText>
@@ -35,11 +37,7 @@ export default function CodeStep({ email, onEditEmail }) {
             {email}
           </ScaledText>
         </View>
-        <IconButton
-          icon="pencil"
-          label={translate('account.signIn.changeEmail')}
-          onPress={onEditEmail}
-        />
+        {!isNarrow && <IconButton icon="create-outline" {...editButtonProps} />}
       </View>
       <CodeForm
         key={resendCount}
@@ -54,12 +52,12 @@ export default function CodeStep({ email, onEditEmail }) {
         isLoading={isResending}
         onPress={resendCode}
       />
+      {isNarrow && <Button variant="text" shape="compact" {...editButtonProps} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  recipient: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  rowText: { flex: 1 },
+  recipient: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  recipientText: { flex: 1 },
 });

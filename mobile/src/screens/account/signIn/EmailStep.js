@@ -26,7 +26,6 @@ export default function EmailStep({ initialEmail, onCodeSent, onEnterPairingCode
         name="email"
         label={translate('account.signIn.email')}
         hint={translate('account.signIn.emailHint')}
-        placeholder={translate('account.signIn.emailPlaceholder')}
         // The server validates the rest of the address.
         validate={(email) => email.includes('@') || translate('errors.invalid_email')}
         inputMode="email"

@@ -45,7 +45,7 @@ export default function SignInLayout({ title, children }) {
         <ScaledText role="heading" variant="prompt" style={styles.appName}>
           {translate('common.appName')}
         </ScaledText>
-        <ScaledText color="secondaryText" align="center">
+        <ScaledText color="secondaryText" align="center" maxScale={1.25}>
           {translate('account.signIn.tagline')}
         </ScaledText>
       </View>
