@@ -1,1 +1,33 @@
-export default {};
+export default {
+  title: 'Weather',
+  updated: 'updated {{time}}',
+  unsupported: 'Weather isn’t available from your Veranda service yet.',
+  credit: 'Weather data by Open-Meteo.com (CC BY 4.0)',
+  conditions: {
+    sunny: 'Sunny',
+    clear: 'Clear',
+    cloudy: 'Cloudy',
+    overcast: 'Overcast',
+    fog: 'Fog',
+    drizzle: 'Drizzle',
+    freezingRain: 'Icy rain',
+    rain: 'Rain',
+    snow: 'Snow',
+    showers: 'Showers',
+    thunderstorm: 'Storms',
+  },
+  search: {
+    label: 'Town or city',
+    placeholder: 'Type a name',
+    noMatch: 'We can’t find that place. Check the spelling, or try a larger town nearby.',
+    credit: 'Place names from GeoNames (CC BY 4.0)',
+  },
+  location: {
+    locate: 'Use my location',
+    denied: 'Veranda isn’t allowed to see this device’s location. Type a town or city instead.',
+    failed: 'This device can’t tell where it is. Type a town or city instead.',
+    current: 'Shown on Home',
+    unnamed: 'This device’s location',
+    remove: 'Hide the weather',
+  },
+};

@@ -1,1 +1,33 @@
-export default {};
+export default {
+  title: 'Météo',
+  updated: 'mis à jour à\u00A0{{time}}',
+  unsupported: 'Votre service Veranda ne propose pas encore la météo.',
+  credit: 'Données météo\u00A0: Open-Meteo.com (CC BY 4.0)',
+  conditions: {
+    sunny: 'Soleil',
+    clear: 'Dégagé',
+    cloudy: 'Nuageux',
+    overcast: 'Couvert',
+    fog: 'Brouillard',
+    drizzle: 'Bruine',
+    freezingRain: 'Verglas',
+    rain: 'Pluie',
+    snow: 'Neige',
+    showers: 'Averses',
+    thunderstorm: 'Orages',
+  },
+  search: {
+    label: 'Ville',
+    placeholder: 'Tapez un nom',
+    noMatch: 'Ce lieu est introuvable. Vérifiez le nom ou essayez une ville voisine plus grande.',
+    credit: 'Noms de lieux\u00A0: GeoNames (CC BY 4.0)',
+  },
+  location: {
+    locate: 'Utiliser ma position',
+    denied: 'Veranda n’a pas accès à la position de cet appareil. Tapez plutôt une ville.',
+    failed: 'Cet appareil ne trouve pas sa position. Tapez plutôt une ville.',
+    current: 'Affichée à l’accueil',
+    unnamed: 'Position de cet appareil',
+    remove: 'Masquer la météo',
+  },
+};

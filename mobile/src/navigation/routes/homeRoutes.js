@@ -1,4 +1,5 @@
 import HomeScreen from '../../screens/home/HomeScreen';
+import WeatherLocationScreen from '../../screens/weather/WeatherLocationScreen';
 
 export const routes = [
   {
@@ -6,4 +7,5 @@ export const routes = [
     component: HomeScreen,
     tab: { order: 1, icon: 'home', titleKey: 'common.tabs.home' },
   },
+  { name: 'WeatherLocation', component: WeatherLocationScreen },
 ];

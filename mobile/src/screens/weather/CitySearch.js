@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner, Row, RowGroup, Skeleton, TextField } from '../../components';
+import { useLocale } from '../../context/LocaleContext';
+import { useCitySearch } from '../../hooks/weather/useCitySearch';
+import { spacing } from '../../theme';
+
+function CityResults({ search: { cities, isLoading, error, refetch }, onSelect }) {
+  const { translate, describeError } = useLocale();
+  if (error) {
+    const action = { label: translate('common.retry'), onPress: refetch };
+    return <Banner message={describeError(error)} action={action} />;
+  }
+  if (cities.length === 0) {
+    if (isLoading) return <Skeleton count={2} />;
+    return <Banner icon="search" message={translate('weather.search.noMatch')} />;
+  }
+
+  return (
+    <RowGroup note={translate('weather.search.credit')}>
+      {cities.map(({ name, latitude, longitude, regionCode, countryName }) => (
+        <Row
+          key={`${name} ${latitude} ${longitude}`}
+          icon="location"
+          title={name}
+          subtitle={[regionCode, countryName].filter(Boolean).join(', ')}
+          hasRepeatGuard
+          onPress={() => onSelect({ name, latitude, longitude })}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+/** A field that lists cities as the user types. onSelect receives `{name, latitude, longitude}`. */
+export default function CitySearch({ onSelect }) {
+  const { translate } = useLocale();
+  const [text, setText] = useState('');
+  const query = text.trim();
+  const search = useCitySearch(query);
+
+  return (
+    <View style={styles.search}>
+      <TextField
+        label={translate('weather.search.label')}
+        placeholder={translate('weather.search.placeholder')}
+        value={text}
+        onChangeText={setText}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="search"
+        textContentType="addressCity"
+      />
+      {query ? <CityResults search={search} onSelect={onSelect} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { gap: spacing.md },
+});

@@ -1,0 +1,70 @@
+import { TZDate } from '@date-fns/tz';
+import { StyleSheet } from 'react-native';
+import { Icon, ScaledText, SurfaceCard } from '../../components';
+import { useLayout } from '../../context/LayoutContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useGroup } from '../../hooks/account/useGroup';
+import { useWeather } from '../../hooks/weather/useWeather';
+import { spacing } from '../../theme';
+import { formatTemperature, getCondition } from '../../utils/weather/readings';
+
+/**
+ * The current weather, or nothing without a reading. With width it is a vertical tile, and
+ * otherwise a row. An outdated reading shows its time, in timeZone.
+ */
+export default function WeatherTile({ timeZone, width }) {
+  const { translate, formatTime } = useLocale();
+  const { isTablet } = useLayout();
+  const { group } = useGroup();
+  const { reading, isOutdated } = useWeather();
+  if (!reading) return null;
+
+  const { name, icon } = getCondition(reading);
+  const temperature = formatTemperature(reading.tempC, group?.country);
+  const condition = translate(`weather.conditions.${name}`);
+  const updateNote = isOutdated
+    ? translate('weather.updated', { time: formatTime(new TZDate(reading.fetchedAt, timeZone)) })
+    : null;
+  const labelParts = [translate('weather.title'), temperature, condition, updateNote];
+
+  return (
+    <SurfaceCard
+      accessible
+      role="img"
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      style={width ? [styles.tile, { width }] : styles.row}
+    >
+      <Icon name={icon} size={isTablet || !isOutdated ? 40 : 28} color="weatherIcon" />
+      <ScaledText variant="heading" weight="bold">
+        {temperature}
+      </ScaledText>
+      <ScaledText
+        variant={isOutdated || isTablet ? 'label' : 'secondary'}
+        color="secondaryText"
+        align="center"
+        style={styles.note}
+      >
+        {updateNote ?? condition}
+      </ScaledText>
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 0,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 6,
+  },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    rowGap: 0,
+    paddingVertical: 6,
+  },
+  note: { maxWidth: '100%' },
+});
