@@ -1,6 +1,8 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { advanceRotation, EMPTY_ROTATION, reconcileRotation } from '../../utils/home/rotation';
 import { usePersistedState } from '../sync/usePersistedState';
+import { useIsScreenReaderEnabled } from '../ui/useIsScreenReaderEnabled';
 
 const ROTATION_INTERVAL_MS = 60_000;
 
@@ -14,6 +16,11 @@ export function useRotation(stories, slotCount) {
   const storiesById = useMemo(() => new Map(stories.map((story) => [story.id, story])), [stories]);
   // A tile that unmounts during a press never reports its release.
   const isPressed = storiesById.has(pressedStoryId);
+  const isFocused = useIsFocused();
+  // React Native does not report where the screen reader's focus is, so it can be on a tile
+  // whenever Home is the focused screen.
+  const canHaveScreenReaderFocus = useIsScreenReaderEnabled() && isFocused;
+  const isPaused = isPressed || canHaveScreenReaderFocus;
 
   const storyIds = isPressed
     ? storedRotation.storyIds.filter((id) => storiesById.has(id))
@@ -24,17 +31,21 @@ export function useRotation(stories, slotCount) {
     if (JSON.stringify(rotation) !== JSON.stringify(storedRotation)) storeRotation(rotation);
   }, [rotation, storedRotation, storeRotation]);
 
+  const showNextStories = useCallback(
+    () => storeRotation(advanceRotation(storedRotation, Math.random)),
+    [storedRotation, storeRotation],
+  );
+
+  // Every change to the rotation restarts the timeout, so a new story gets a full interval.
   useEffect(() => {
-    if (isPressed) return undefined;
-    const timeoutId = setTimeout(
-      () => storeRotation(advanceRotation(storedRotation, Math.random)),
-      ROTATION_INTERVAL_MS,
-    );
+    if (isPaused) return undefined;
+    const timeoutId = setTimeout(showNextStories, ROTATION_INTERVAL_MS);
     return () => clearTimeout(timeoutId);
-  }, [isPressed, storedRotation, storeRotation]);
+  }, [isPaused, showNextStories]);
 
   return {
     visibleStories: rotation.visibleIds.map((id) => storiesById.get(id)),
     setPressedStoryId,
+    showNextStories,
   };
 }

@@ -1,9 +1,28 @@
 export default {
+  seniorTime: '{{name}}’s time',
+  groupTime: 'Time in {{city}}',
   featured: {
     byline: 'From {{name}}',
+    showOthers: 'Show other stories',
     empty: 'Turn a few photos into a story. It will appear here, ready to watch.',
     addFirstStory: 'Add your first story',
     noneFeatured: 'None of your stories is shown on Home right now.',
     openStories: 'See your stories',
+  },
+  events: {
+    openHint: 'Opens the calendar',
+    add: 'Add an event',
+    examples: 'Visits and birthdays',
+  },
+  noticeboard: {
+    openHint: 'Opens the noticeboard',
+    add: 'Add to the noticeboard',
+    examples: 'Numbers to remember',
+  },
+  actions: {
+    call: 'Call',
+    missedCalls: { one: '1 missed call', other: '{{count}} missed calls' },
+    messages: 'Messages',
+    unreadMessages: { one: '1 new message', other: '{{count}} new messages' },
   },
 };

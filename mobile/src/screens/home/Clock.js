@@ -1,30 +1,64 @@
+import { TZDate } from '@date-fns/tz';
 import { StyleSheet, View } from 'react-native';
 import { ScaledText } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
 import { spacing } from '../../theme';
+import { usePaneWidth } from './HomePane';
 
-export default function Clock() {
-  const { formatClock, formatDate, formatDayPart } = useLocale();
-  const now = useCurrentMinute();
-  const { time, period } = formatClock(now);
+// The fraction of the pane's width that the digits can take when "a.m." or "p.m." follows them.
+const DIGITS_WIDTH_FRACTION = 0.76;
+
+export function ClockTime({ timeZone, isLarge }) {
+  const { formatClock } = useLocale();
+  const paneWidth = usePaneWidth();
+  const { time, period } = formatClock(new TZDate(useCurrentMinute(), timeZone));
   return (
-    <View accessible role="timer">
-      <View style={styles.timeRow}>
-        <ScaledText variant="clock">{time}</ScaledText>
-        {period && <ScaledText variant="subheading">{period}</ScaledText>}
-      </View>
-      <ScaledText variant="heading">{formatDayPart(now)}</ScaledText>
-      <ScaledText color="secondaryText">{formatDate(now)}</ScaledText>
+    <View accessible role="timer" style={styles.time}>
+      <ScaledText
+        variant={isLarge ? 'largeClock' : 'clock'}
+        availableWidth={paneWidth * (period ? DIGITS_WIDTH_FRACTION : 1)}
+      >
+        {time}
+      </ScaledText>
+      {period && (
+        <ScaledText variant={isLarge ? 'heading' : 'subheading'} maxScale={1.2}>
+          {period}
+        </ScaledText>
+      )}
+    </View>
+  );
+}
+
+/** The weekday with the part of the day, above the date. */
+export function ClockDate({ timeZone, isCentered }) {
+  const { formatDate, formatDayPart } = useLocale();
+  const now = new TZDate(useCurrentMinute(), timeZone);
+  const align = isCentered ? 'center' : 'left';
+  return (
+    <View accessible style={styles.date}>
+      <ScaledText variant={isCentered ? 'subtitle' : 'subheading'} weight="semibold" align={align}>
+        {formatDayPart(now)}
+      </ScaledText>
+      <ScaledText
+        variant={isCentered ? 'heading' : 'body'}
+        weight="regular"
+        color="secondaryText"
+        align={align}
+      >
+        {formatDate(now)}
+      </ScaledText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  timeRow: {
+  time: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: spacing.sm,
+    // Digits have no descenders, so their line box has unused height.
+    marginBottom: -6,
   },
+  date: { flexShrink: 1 },
 });

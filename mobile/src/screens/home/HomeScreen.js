@@ -1,21 +1,72 @@
-import { ScreenFrame } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useSession } from '../../context/SessionContext';
+import { useUpcomingEvents } from '../../hooks/calendar/useUpcomingEvents';
 import { useFeaturedStories } from '../../hooks/home/useFeaturedStories';
+import { useNoticeCards } from '../../hooks/noticeboard/useNoticeCards';
 import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
-import Clock from './Clock';
+import SettingsCorner from '../settings/SettingsCorner';
+import EmptySectionCard from './EmptySectionCard';
+import EventsCard from './EventsCard';
 import FeaturedArea from './featured/FeaturedArea';
 import FeaturedEmptyState from './featured/FeaturedEmptyState';
+import HomeHeader from './HomeHeader';
+import HomeLayout from './HomeLayout';
+import NoticeCardGrid from './NoticeCardGrid';
 
+const STORY_SLOT_COUNT = 3;
+const EVENT_COUNT = 4;
+
+/** An empty, loading or failed section is left out on the senior's device. */
 export default function HomeScreen() {
   const { isSenior } = useSession();
-  const { simpleMode } = useDeviceSettings().settings;
+  const { openRoute } = useAppNavigation();
+  const isSimple = useDeviceSettings().settings.simpleMode;
   const storiesQuery = useFeaturedStories();
-  const hasStories = storiesQuery.stories.length > 0;
+  const eventsQuery = useUpcomingEvents(isSimple ? 1 : EVENT_COUNT);
+  const cardsQuery = useNoticeCards();
+
+  function renderFeatured() {
+    const { stories } = storiesQuery;
+    if (stories.length === 0) return isSenior ? null : <FeaturedEmptyState query={storiesQuery} />;
+    return <FeaturedArea stories={stories} slotCount={isSimple ? 1 : STORY_SLOT_COUNT} />;
+  }
+
+  function renderEvents() {
+    const { occurrences, nowMs, isLoading } = eventsQuery;
+    if (occurrences.length === 0) {
+      return isSenior || isLoading ? null : <EmptySectionCard section="events" />;
+    }
+    const onPress = isSenior ? undefined : () => openRoute('Calendar');
+    return (
+      <EventsCard occurrences={occurrences} nowMs={nowMs} isLarge={isSimple} onPress={onPress} />
+    );
+  }
+
+  function renderNoticeboard() {
+    const { cards, isLoading } = cardsQuery;
+    if (cards.length === 0) {
+      return isSenior || isLoading ? null : <EmptySectionCard section="noticeboard" />;
+    }
+    const onPress = isSenior ? undefined : () => openRoute('Noticeboard');
+    return <NoticeCardGrid cards={cards} onPress={onPress} />;
+  }
+
+  const featured = renderFeatured();
   return (
-    <ScreenFrame body="cued" maxWidth={Infinity}>
-      <Clock />
-      {hasStories && <FeaturedArea stories={storiesQuery.stories} slotCount={simpleMode ? 1 : 3} />}
-      {!hasStories && !isSenior && <FeaturedEmptyState query={storiesQuery} />}
-    </ScreenFrame>
+    <View style={styles.screen}>
+      <HomeLayout
+        isSimple={isSimple}
+        header={<HomeHeader isCentered={isSimple || !featured} hasWeather={!isSimple} />}
+        featured={featured}
+        events={renderEvents()}
+        noticeboard={isSimple ? null : renderNoticeboard()}
+      />
+      <SettingsCorner />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

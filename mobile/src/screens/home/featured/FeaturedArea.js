@@ -1,21 +1,44 @@
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLayout } from '../../../context/LayoutContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useHomeMetrics } from '../../../hooks/home/useHomeMetrics';
 import { useRotation } from '../../../hooks/home/useRotation';
 import { useRepeatGuard } from '../../../hooks/ui/useRepeatGuard';
-import { spacing } from '../../../theme';
+import { selectFeaturedArrangement } from '../../../utils/home/featuredArrangement';
+import { usePaneWidth } from '../HomePane';
 import FeaturedTile from './FeaturedTile';
 
+// Minimum photo heights, as fractions of the area's width. Photos grow into any spare height.
+const MIN_PHOTO_HEIGHTS = {
+  beside: { primary: 0.34, secondary: 0.16 },
+  below: { primary: 0.42, secondary: 0.24 },
+  rows: { primary: 0.5, secondary: 0.26 },
+  stack: { primary: 0.6, secondary: 0.5 },
+};
+
+/** The rotating story tiles. stories must not be empty. */
 export default function FeaturedArea({ stories, slotCount }) {
+  const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
-  const { shouldStack } = useLayout();
-  const { visibleStories, setPressedStoryId } = useRotation(stories, slotCount);
+  const { isTablet, isLandscape } = useLayout();
+  const { em, gap } = useHomeMetrics();
+  const width = usePaneWidth();
   const acceptPress = useRepeatGuard();
+  const { visibleStories, setPressedStoryId, showNextStories } = useRotation(stories, slotCount);
   const [primaryStory, ...secondaryStories] = visibleStories;
+  const { kind, secondaryFraction } = selectFeaturedArrangement({
+    widthEm: width / em,
+    isTall: isTablet && isLandscape && secondaryStories.length > 1,
+    secondaryTitles: secondaryStories.map(({ title }) => title),
+  });
+  const isBeside = kind === 'beside';
 
   function getTileProps(story) {
     return {
       story,
+      accessibilityActions: [{ name: 'showOthers', label: translate('home.featured.showOthers') }],
+      onAccessibilityAction: showNextStories,
       onPress: () =>
         acceptPress() && openRoute('StoryPlayer', { storyId: story.id, trigger: 'featured' }),
       onPressIn: () => setPressedStoryId(story.id),
@@ -24,14 +47,30 @@ export default function FeaturedArea({ stories, slotCount }) {
   }
 
   return (
-    <View style={[styles.area, !shouldStack && styles.row]}>
-      <View style={!shouldStack && styles.primaryColumn}>
-        <FeaturedTile isPrimary minPhotoHeight={180} {...getTileProps(primaryStory)} />
-      </View>
+    <View style={[styles.growing, isBeside && styles.row, { gap }]}>
+      <FeaturedTile
+        isPrimary
+        minPhotoHeight={width * MIN_PHOTO_HEIGHTS[kind].primary}
+        style={isBeside ? styles.column : styles.primaryRow}
+        {...getTileProps(primaryStory)}
+      />
       {secondaryStories.length > 0 && (
-        <View style={[styles.area, !shouldStack && styles.secondaryColumn]}>
+        <View
+          style={[
+            isBeside && { width: width * secondaryFraction },
+            kind === 'below' && [styles.growing, styles.row],
+            { gap },
+          ]}
+        >
           {secondaryStories.map((story, slotIndex) => (
-            <FeaturedTile key={slotIndex} minPhotoHeight={120} {...getTileProps(story)} />
+            <FeaturedTile
+              // A slot keeps its tile, which cross-fades from one story to the next.
+              key={slotIndex}
+              isHorizontal={kind === 'rows'}
+              minPhotoHeight={width * MIN_PHOTO_HEIGHTS[kind].secondary}
+              style={kind === 'below' ? styles.column : styles.growing}
+              {...getTileProps(story)}
+            />
           ))}
         </View>
       )}
@@ -40,8 +79,8 @@ export default function FeaturedArea({ stories, slotCount }) {
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, gap: spacing.md },
+  growing: { flexGrow: 1 },
   row: { flexDirection: 'row' },
-  primaryColumn: { flexGrow: 3, flexBasis: 0 },
-  secondaryColumn: { flexGrow: 2, flexBasis: 0 },
+  column: { flex: 1 },
+  primaryRow: { flexGrow: 2.5 },
 });

@@ -11,13 +11,15 @@ import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 import { useGroup } from '../../../hooks/account/useGroup';
+import { useHomeMetrics } from '../../../hooks/home/useHomeMetrics';
 import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
 import { radius, spacing } from '../../../theme';
 import CrossFadingCover from './CrossFadingCover';
 
-// Tile widths, at 100% text, from which the primary tile has room for each detail.
-const MIN_WIDTH_FOR_PLAY_ICON = 280;
-const MIN_WIDTH_FOR_AVATAR = 480;
+// The primary tile's widths from which a title of ordinary length leaves room for each detail.
+const MIN_PLAY_ICON_WIDTH_EM = 14;
+const MIN_AVATAR_WIDTH_EM = 22;
+const MAX_LARGE_TITLE_LENGTH = 40;
 
 function useAuthor(story, hasRelationship) {
   const { translate, describeMember } = useLocale();
@@ -36,11 +38,15 @@ export default function FeaturedTile({
   style,
   ...pressableProps
 }) {
-  const { isTablet, textScale } = useLayout();
+  const { isTablet } = useLayout();
+  const { em } = useHomeMetrics();
   const [tileSize, handleTileLayout] = useMeasuredSize();
   const [textSize, handleTextLayout] = useMeasuredSize();
-  const hasPlayIcon = isPrimary && tileSize.width >= MIN_WIDTH_FOR_PLAY_ICON * textScale;
-  const hasAvatar = isPrimary && tileSize.width >= MIN_WIDTH_FOR_AVATAR * textScale;
+  const hasAvatar = isPrimary && tileSize.width >= MIN_AVATAR_WIDTH_EM * em;
+  const hasPlayIcon =
+    isPrimary &&
+    tileSize.width >= MIN_PLAY_ICON_WIDTH_EM * em &&
+    story.title.length <= MAX_LARGE_TITLE_LENGTH;
   const { author, byline } = useAuthor(story, hasAvatar);
   const compactTitleVariant = isPrimary || isTablet ? 'body' : 'secondary';
 
@@ -49,7 +55,7 @@ export default function FeaturedTile({
       label={[story.title, byline].filter(Boolean).join(', ')}
       isPadded={false}
       onLayout={handleTileLayout}
-      style={[styles.tile, isHorizontal && styles.horizontalTile, style]}
+      style={[isHorizontal && styles.horizontalTile, style]}
       {...pressableProps}
     >
       <CrossFadingCover
@@ -91,8 +97,7 @@ export default function FeaturedTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
-  horizontalTile: { flexDirection: 'row', flexGrow: 0 },
+  horizontalTile: { flexDirection: 'row' },
   photo: { flexGrow: 1 },
   sidePhoto: { width: '36%' },
   caption: {

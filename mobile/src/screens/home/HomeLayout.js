@@ -1,0 +1,73 @@
+import { StyleSheet } from 'react-native';
+import { ScreenFrame } from '../../components';
+import { useLayout } from '../../context/LayoutContext';
+import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
+import { useScreenInsets } from '../../hooks/ui/useScreenInsets';
+import HomePane from './HomePane';
+
+const MIN_TWO_PANE_WIDTH_EM = 21;
+const CLOCK_PANE_WIDTH_EM = 18.5;
+// In a shorter window, pinned buttons would leave too little height for the scrolling sections.
+const MIN_PINNED_ACTIONS_HEIGHT_EM = 33;
+
+function SinglePane({ isSimple, header, featured, events, noticeboard, actions }) {
+  const { height } = useLayout();
+  const { contentWidth } = useScreenInsets();
+  const { em } = useHomeMetrics();
+  const hasPinnedActions = height >= MIN_PINNED_ACTIONS_HEIGHT_EM * em;
+  // When Home is several screens long, the next event must not be below three stories.
+  const hasEventsFirst = isSimple || !hasPinnedActions;
+  return (
+    <HomePane width={contentWidth} footer={hasPinnedActions && actions}>
+      {header}
+      {!hasPinnedActions && actions}
+      {hasEventsFirst && events}
+      {featured}
+      {!hasEventsFirst && events}
+      {noticeboard}
+    </HomePane>
+  );
+}
+
+function TwoPanes({ header, featured, events, noticeboard, actions }) {
+  const { isTablet } = useLayout();
+  const { contentWidth } = useScreenInsets();
+  const { em, gap } = useHomeMetrics();
+  const panesWidth = contentWidth - 1.75 * gap;
+  const clockPaneWidth = Math.min(panesWidth / 2, featured ? CLOCK_PANE_WIDTH_EM * em : Infinity);
+  const details = (
+    <>
+      {events}
+      {noticeboard}
+    </>
+  );
+  return (
+    <>
+      <HomePane width={clockPaneWidth} footer={(isTablet || !featured) && actions}>
+        {header}
+        {featured && details}
+      </HomePane>
+      <HomePane width={panesWidth - clockPaneWidth} footer={!isTablet && featured && actions}>
+        {featured ?? details}
+      </HomePane>
+    </>
+  );
+}
+
+/** Arranges Home's sections for the window. Each section but header can be null. */
+export default function HomeLayout(sections) {
+  const { isLandscape } = useLayout();
+  const { contentWidth } = useScreenInsets();
+  const { em } = useHomeMetrics();
+  const hasSecondPane = Boolean(sections.featured ?? sections.events ?? sections.noticeboard);
+  const fitsTwoPanes = isLandscape && contentWidth >= MIN_TWO_PANE_WIDTH_EM * em;
+  return (
+    <ScreenFrame body="fixed" maxWidth={Infinity} contentStyle={styles.panes}>
+      {hasSecondPane && fitsTwoPanes ? <TwoPanes {...sections} /> : <SinglePane {...sections} />}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flexDirection: 'row', justifyContent: 'space-between', gap: 0, paddingTop: 0 },
+});

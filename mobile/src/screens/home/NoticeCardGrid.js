@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../../context/LocaleContext';
+import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
+import { usePaneWidth } from './HomePane';
+import NoticeCardTile from './NoticeCardTile';
+
+/** Two cards a row. A card whose text is wider takes a whole row, so a phone number never wraps. */
+export default function NoticeCardGrid({ cards, onPress }) {
+  const { translate } = useLocale();
+  const { gap } = useHomeMetrics();
+  const minWidth = Math.floor((usePaneWidth() - gap) / 2) - 1;
+  return (
+    <View style={[styles.grid, { gap }]}>
+      {cards.map(({ id, label, value }) => (
+        <NoticeCardTile
+          key={id}
+          label={label}
+          value={value}
+          accessibilityHint={translate('home.noticeboard.openHint')}
+          onPress={onPress}
+          style={[styles.card, { minWidth }]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  card: { flexGrow: 1, maxWidth: '100%' },
+});

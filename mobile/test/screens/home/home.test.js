@@ -1,0 +1,159 @@
+import { screen } from '@testing-library/react-native';
+import ScaledText from '../../../src/components/text/ScaledText';
+import { createLocalizationStandIn } from '../../standIns';
+import { getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
+import { advanceTime, advanceTimeTo, createHousehold, MONTREAL } from './homeHousehold';
+
+// The real component, wrapped to record each text that is rendered.
+jest.mock('../../../src/components/text/ScaledText', () => ({
+  __esModule: true,
+  default: jest.fn(jest.requireActual('../../../src/components/text/ScaledText').default),
+}));
+
+afterEach(() => jest.useRealTimers());
+
+const FULL_HOME = {
+  storyCount: 3,
+  cards: [{ label: 'Dr. Roy', value: '514 555-0142' }],
+  events: [
+    { title: 'Tea', start: '2027-01-12T14:30:00', end: '2027-01-12T16:00:00' },
+    { title: 'Hairdresser', start: '2027-01-13T10:00:00' },
+    { title: 'Nurse', start: '2027-01-15T09:00:00' },
+    { title: 'Birthday', start: '2027-01-17T12:00:00' },
+    { title: 'Choir', start: '2027-01-18T15:00:00' },
+  ],
+};
+
+async function renderFullHome(userKey, { settings, ...options } = {}) {
+  const household = createHousehold(FULL_HOME);
+  const app = await renderApp({
+    server: household.server,
+    user: household[userKey],
+    settings: { isSetupComplete: true, weatherLocation: MONTREAL, ...settings },
+    ...options,
+  });
+  await advanceTime(5000);
+  return app;
+}
+
+function getTexts(pattern) {
+  return screen.queryAllByText(pattern).map(({ props }) => props.children);
+}
+
+function getEventTitles() {
+  return getTexts(/^(Tea|Hairdresser|Nurse|Birthday|Choir)$/);
+}
+
+test('the next event is highlighted above three more', async () => {
+  await renderFullHome('senior');
+
+  expect(screen.getByText('Next · Today at 2:30 p.m.')).toBeOnTheScreen();
+  expect(getEventTitles()).toEqual(['Tea', 'Hairdresser', 'Nurse', 'Birthday']);
+});
+
+test('an event leaves when it ends', async () => {
+  await renderFullHome('senior');
+
+  await advanceTimeTo('2027-01-12T16:00:00-05:00');
+  await advanceTime(60_000);
+
+  expect(getEventTitles()).toEqual(['Hairdresser', 'Nurse', 'Birthday', 'Choir']);
+});
+
+test('the date and the events roll over at midnight', async () => {
+  await renderFullHome('senior');
+  await advanceTimeTo('2027-01-12T23:59:00-05:00');
+
+  await advanceTime(60_000);
+
+  expect(screen.getByText('January 13, 2027')).toBeOnTheScreen();
+  expect(screen.getByText('Next · Today at 10:00 a.m.')).toBeOnTheScreen();
+});
+
+test('a clock tick re-renders only the clock', async () => {
+  await renderFullHome('senior');
+  ScaledText.mockClear();
+
+  await advanceTime(30_000);
+
+  const renderedTexts = ScaledText.mock.calls.map(([{ children }]) => children);
+  expect(renderedTexts).toEqual(['10:25', 'a.m.', 'Tuesday morning', 'January 12, 2027']);
+});
+
+test('a launch with the server down shows the same Home at once', async () => {
+  const { server, device, unmount } = await renderFullHome('senior');
+  const expectedTexts = getTexts(/\w/).filter((text) => text !== 'Overcast');
+  unmount();
+  server.setReachable(false);
+
+  await renderApp({ server, device });
+
+  expect(getTexts(/\w/)).toEqual(expect.arrayContaining(expectedTexts));
+});
+
+test('a senior with no cache and no server sees only the clock', async () => {
+  const { server, senior } = createHousehold(FULL_HOME);
+  server.setReachable(false);
+
+  await renderApp({ server, user: senior, settings: { isSetupComplete: true } });
+  await advanceTime(5000);
+
+  expect(getTexts(/\w/)).toEqual(['10:24', 'a.m.', 'Tuesday morning', 'January 12, 2027']);
+  expect(screen.queryByRole('progressbar')).toBeNull();
+});
+
+test('simple mode shows only the clock, the next event and one story', async () => {
+  await renderFullHome('senior', { settings: { simpleMode: true } });
+
+  expect(getTexts(/\w/)).toEqual([
+    '10:24',
+    'a.m.',
+    'Tuesday morning',
+    'January 12, 2027',
+    'Next · Today at 2:30\u00A0p.m.',
+    'Tea',
+    expect.stringMatching(/^Story/),
+    'From Claire',
+  ]);
+});
+
+test('the senior’s events and cards are not buttons', async () => {
+  await renderFullHome('senior');
+
+  expect(screen.getByText('514 555-0142')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Tea|Dr\. Roy/ })).toBeNull();
+});
+
+test.each([
+  [/^Tea, Today/, 'Calendar'],
+  [/^Dr\. Roy/, 'Noticeboard'],
+])('on a family phone, %s opens %s', async (name, expectedRouteName) => {
+  await renderFullHome('owner');
+
+  await pressControl(name);
+
+  expect(getCurrentRoute().name).toBe(expectedRouteName);
+});
+
+test.each([
+  [/^Add an event/, 'EventEditor'],
+  [/^Add to the noticeboard/, 'NoticeCardEditor'],
+])('on an empty family Home, %s opens %s', async (name, expectedRouteName) => {
+  const { server, owner } = createHousehold();
+  await renderApp({ server, user: owner });
+
+  await pressControl(name);
+
+  expect(getCurrentRoute().name).toBe(expectedRouteName);
+});
+
+test.each([
+  ['Europe/London', ['10:24', 'Margaret’s time']],
+  ['America/New_York', ['10:24']],
+])('a family phone in %s shows %j', async (timeZone, expectedTexts) => {
+  const localization = createLocalizationStandIn({ timeZone });
+
+  await renderFullHome('owner', { services: { localization } });
+
+  expect(getTexts(/^\d+:\d+$|’s time/)).toEqual(expectedTexts);
+});
