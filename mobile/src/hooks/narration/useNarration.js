@@ -2,14 +2,18 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useActivity } from '../../context/ActivityContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useNarrator } from '../../context/NarratorContext';
+import { FOCUS_ANNOUNCEMENT_MS } from '../../utils/narration/narrator';
 import { computeResumePosition } from '../../utils/narration/resumePosition';
 import { usePlaybackSource } from '../media/usePlaybackSource';
+import { useIsScreenReaderEnabled } from '../ui/useIsScreenReaderEnabled';
 import { useKeyedState } from '../ui/useKeyedState';
+import { useTimeout } from '../ui/useTimeout';
 import { useIsSuspended } from './useIsSuspended';
 
 /**
  * Reads text aloud once, in the user's language, and stops when the caller unmounts. It pauses in
  * the background and while `activity` is preempted, and then resumes near where it stopped.
+ * With a screen reader on, the screen reader speaks text.
  *
  * @param {object} options
  * @param {string|null} [options.text] Without text or a recording, `isFinished` is true at once.
@@ -30,15 +34,25 @@ export function useNarration({
 }) {
   const narrator = useNarrator();
   const { language } = useLocale();
+  const hasScreenReader = useIsScreenReaderEnabled();
   const isSuspended = useIsSuspended(activity);
   const { uri, onError } = usePlaybackSource(recording);
   const narrationKey = JSON.stringify([replayKey, recording?.id, text]);
   const [hasEnded, setHasEnded] = useKeyedState(narrationKey, false);
+  const [hasDelayElapsed, setHasDelayElapsed] = useKeyedState(narrationKey, false);
   const positionRef = useRef(null);
 
   const isFinished = hasEnded || (!text && !uri);
-  const isSpeaking = !isFinished && !isPaused && !isSuspended;
+  const isSpeaking = !isFinished && !isPaused && !isSuspended && hasScreenReader !== null;
   useActivity('playback', isSpeaking);
+
+  // A recording cannot join the screen reader's queue, so it starts after a delay.
+  const isDelayed = hasScreenReader && Boolean(uri) && !hasDelayElapsed;
+  useTimeout(
+    () => setHasDelayElapsed(true),
+    isDelayed ? FOCUS_ANNOUNCEMENT_MS : null,
+    narrationKey,
+  );
 
   const handleEnd = useEffectEvent((outcome) => {
     if (uri && outcome === 'failed') {
@@ -51,9 +65,9 @@ export function useNarration({
 
   const startNarration = useEffectEvent(({ offsetMs, unspokenText }) => {
     const onEnd = (outcome) => handleEnd(outcome);
-    return uri
-      ? narrator.startAudio({ uri, durationMs: recording.durationMs, offsetMs }, onEnd)
-      : narrator.startSpeech({ text: unspokenText, language }, onEnd);
+    if (uri) return narrator.startAudio({ uri, durationMs: recording.durationMs, offsetMs }, onEnd);
+    const startVoice = hasScreenReader ? narrator.startAnnouncement : narrator.startSpeech;
+    return startVoice({ text: unspokenText, language }, onEnd);
   });
 
   // React runs the next effect's cleanup before this effect, so new content starts at offset 0.
@@ -62,14 +76,14 @@ export function useNarration({
   }, [narrationKey, text, uri]);
 
   useEffect(() => {
-    if (!isSpeaking) return undefined;
+    if (!isSpeaking || isDelayed) return undefined;
     const startedAtMs = Date.now();
     const cancelNarration = startNarration(positionRef.current);
     return () => {
       cancelNarration();
       positionRef.current = computeResumePosition(positionRef.current, Date.now() - startedAtMs);
     };
-  }, [isSpeaking, narrationKey, uri]);
+  }, [isSpeaking, isDelayed, hasScreenReader, narrationKey, uri]);
 
   return { isSpeaking, isFinished };
 }

@@ -1,15 +1,14 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useActivity } from '../../context/ActivityContext';
+import { useActivity, useIsPreempted } from '../../context/ActivityContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { listenForAnswer } from '../../utils/prompts/answerListener';
+import { PROMPT_TIMEOUT_MS } from '../../utils/prompts/promptTimeout';
 import { useIsSuspended } from '../narration/useIsSuspended';
 import { useNarration } from '../narration/useNarration';
 import { useKeyedState } from '../ui/useKeyedState';
 import { useTimeout } from '../ui/useTimeout';
 import { useCanListen } from './useCanListen';
-
-export const PROMPT_TIMEOUT_MS = 120_000;
 
 /**
  * While the caller is mounted: registers `activity`, speaks text, then listens for one answer.
@@ -21,7 +20,7 @@ export const PROMPT_TIMEOUT_MS = 120_000;
  * @param {'yesNo'|'acknowledge'|'call'} [options.vocabulary]
  * @param {() => void} options.onAccept
  * @param {() => void} [options.onDecline]
- * @param {() => void} [options.onTimeout] Called after PROMPT_TIMEOUT_MS.
+ * @param {() => void} [options.onTimeout] Called after PROMPT_TIMEOUT_MS without preemption.
  * @returns {{isSpeaking: boolean, isListening: boolean, voiceHint: string|null}} voiceHint is for
  *   PromptLayout, and is null when only the buttons work.
  */
@@ -36,12 +35,13 @@ export function useSpokenPrompt({
   const { recognition } = useServices();
   const { language, translate } = useLocale();
   const canListen = useCanListen();
+  const isPreempted = useIsPreempted(activity);
   const isSuspended = useIsSuspended(activity);
   const [hasStoppedListening, setHasStoppedListening] = useKeyedState(text, false);
   const instruction = translate(`prompts.voiceHints.${vocabulary}`);
 
   useActivity(activity);
-  useTimeout(onTimeout, onTimeout ? PROMPT_TIMEOUT_MS : null);
+  useTimeout(onTimeout, onTimeout && !isPreempted ? PROMPT_TIMEOUT_MS : null);
   const { isSpeaking, isFinished } = useNarration({
     text: canListen ? `${text} ${instruction}` : text,
     activity,

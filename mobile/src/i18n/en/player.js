@@ -1,1 +1,27 @@
-export default {};
+export default {
+  position: '{{number}} of {{total}}',
+  progress: 'Story progress',
+  photoLabel: 'Photo {{number}} of {{total}}',
+  videoLabel: 'Video {{number}} of {{total}}',
+  play: 'Play',
+  pause: 'Pause',
+  finish: 'Finish',
+  zoom: 'Zoom',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  pauseNarration: 'Stop the voice',
+  replayNarration: 'Listen again',
+  sendReaction: 'I love it',
+  reactionSent: 'You loved this story',
+  photoUnavailable: 'This photo isn’t here yet.',
+  videoUnavailable: 'This video can’t play right now.',
+  notReady: {
+    title: 'This story isn’t ready yet',
+    message: 'There is nothing to show for now. Please try again a little later.',
+  },
+  notDownloaded: {
+    title: 'This story isn’t here yet',
+    message: 'It’s on its way. Please try again a little later.',
+  },
+  deleted: { title: 'This story has been removed', message: 'Your other stories are still here.' },
+};

@@ -1,1 +1,30 @@
-export default {};
+export default {
+  position: '{{number}} sur {{total}}',
+  progress: 'Progression de l’histoire',
+  photoLabel: 'Photo {{number}} sur {{total}}',
+  videoLabel: 'Vidéo {{number}} sur {{total}}',
+  play: 'Lecture',
+  pause: 'Pause',
+  finish: 'Fin',
+  zoom: 'Zoom',
+  zoomIn: 'Zoom avant',
+  zoomOut: 'Zoom arrière',
+  pauseNarration: 'Arrêter la voix',
+  replayNarration: 'Réécouter',
+  sendReaction: 'J’adore',
+  reactionSent: 'Vous avez adoré',
+  photoUnavailable: 'Cette photo n’est pas encore arrivée.',
+  videoUnavailable: 'Cette vidéo ne peut pas être lue pour le moment.',
+  notReady: {
+    title: 'Cette histoire n’est pas encore prête',
+    message: 'Il n’y a rien à voir pour le moment. Réessayez un peu plus tard.',
+  },
+  notDownloaded: {
+    title: 'Cette histoire n’est pas encore arrivée',
+    message: 'Elle est en route. Réessayez un peu plus tard.',
+  },
+  deleted: {
+    title: 'Cette histoire a été retirée',
+    message: 'Vos autres histoires sont toujours là.',
+  },
+};

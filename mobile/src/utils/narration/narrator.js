@@ -1,11 +1,10 @@
-const TIMEOUT_MARGIN_MS = 5000;
-// A slow voice takes about 90 ms per character.
-const SPEECH_TIMEOUT_MS_PER_CHARACTER = 130;
-const MAX_RECORDING_DURATION_MS = 300_000;
+import { AccessibilityInfo } from 'react-native';
+import { computeSpeechTimeoutMs, estimateSpeechDurationMs } from './speechDuration';
 
-export function computeSpeechTimeoutMs(text) {
-  return TIMEOUT_MARGIN_MS + text.length * SPEECH_TIMEOUT_MS_PER_CHARACTER;
-}
+const AUDIO_TIMEOUT_MARGIN_MS = 10_000;
+const MAX_RECORDING_DURATION_MS = 300_000;
+// The time that a screen reader takes to name the control that has just received focus.
+export const FOCUS_ANNOUNCEMENT_MS = 2000;
 
 /**
  * Runs one voice at a time across the speech engine and the audio player. Each start function
@@ -50,12 +49,21 @@ export function createNarrator({ speech, audioPlayer }) {
         onEnd,
       ),
 
+    /** Has the screen reader speak text. Android reports no end, so the duration is estimated. */
+    startAnnouncement({ text }, onEnd) {
+      activeNarration?.stopEngine();
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+      const durationMs = FOCUS_ANNOUNCEMENT_MS + estimateSpeechDurationMs(text);
+      const timeoutId = setTimeout(() => onEnd('done'), durationMs);
+      return () => clearTimeout(timeoutId);
+    },
+
     startAudio: ({ uri, durationMs, offsetMs }, onEnd) =>
       startNarration(
         {
           startEngine: () => audioPlayer.playAudio(uri, { offsetMs }),
           stopEngine: audioPlayer.stopAudio,
-          timeoutMs: (durationMs ?? MAX_RECORDING_DURATION_MS) - offsetMs + 2 * TIMEOUT_MARGIN_MS,
+          timeoutMs: (durationMs ?? MAX_RECORDING_DURATION_MS) - offsetMs + AUDIO_TIMEOUT_MARGIN_MS,
         },
         onEnd,
       ),

@@ -1,6 +1,6 @@
 /**
  * The spoken phrases of each kind of prompt, by language. The longest match wins, so a `neutral`
- * phrase hides the answer word inside it.
+ * phrase hides the answer word inside it. A `denial` declines, and also acts as a negation.
  */
 export const VOCABULARIES = {
   yesNo: {
@@ -32,12 +32,12 @@ export const VOCABULARIES = {
         'not right now',
         'not today',
         'not yet',
-        'not really',
         'rather not',
         "don't want",
         'later',
         'another time',
       ],
+      denial: ['not really', 'not at all'],
       neutral: ['not sure', 'not so sure', 'not really sure', 'no idea'],
     },
     fr: {
@@ -67,13 +67,12 @@ export const VOCABULARIES = {
         'pas tout de suite',
         'pas encore',
         'pas envie',
-        'pas du tout',
-        'pas vraiment',
         'veux pas',
         'bien sûr que non',
         'plus tard',
         'une autre fois',
       ],
+      denial: ['pas vraiment', 'pas du tout'],
       neutral: ['sais pas'],
     },
   },

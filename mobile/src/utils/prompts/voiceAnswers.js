@@ -33,7 +33,8 @@ function tokenizeWords(words, phrases) {
 /** A negation precedes its phrase ("not okay") or directly follows it ("ne réponds pas"). */
 function applyNegation(token, index, tokens) {
   const nearbyTokens = tokens.slice(Math.max(0, index - NEGATION_LOOKBEHIND_COUNT), index + 2);
-  return token === 'accept' && nearbyTokens.includes('negation') ? 'decline' : token;
+  const isNegated = nearbyTokens.includes('negation') || nearbyTokens.includes('denial');
+  return token === 'denial' || (token === 'accept' && isNegated) ? 'decline' : token;
 }
 
 /**

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { useServices } from '../../context/ServicesContext';
+import { logWarning } from '../../utils/logWarning';
+import { useReminderNotifications } from '../calendar/useReminderNotifications';
+import { usePermission } from '../permissions/usePermission';
+import { useScheduleNotifications } from '../schedules/useScheduleNotifications';
+
+function replaceNotifications(notifications, scheduledNotifications) {
+  notifications
+    .replaceScheduledNotifications(scheduledNotifications)
+    .catch((error) => logWarning('replaceScheduledNotifications failed', error));
+}
+
+/**
+ * Keeps the system's pending notifications equal to the upcoming schedules and event reminders.
+ * It is the only caller of replaceScheduledNotifications, which replaces the whole set.
+ */
+export function useBackgroundNotifications() {
+  const { notifications } = useServices();
+  const { status: permissionStatus } = usePermission('notifications');
+  const scheduleNotifications = useScheduleNotifications();
+  const reminderNotifications = useReminderNotifications().map(({ title, body, date }) => ({
+    title,
+    body,
+    trigger: { type: 'date', timestampMs: date.getTime() },
+  }));
+  // Comparing by value avoids up to 64 native calls after each unrelated edit.
+  const serializedSet = JSON.stringify([...scheduleNotifications, ...reminderNotifications]);
+
+  useEffect(() => {
+    if (permissionStatus === 'granted')
+      replaceNotifications(notifications, JSON.parse(serializedSet));
+  }, [notifications, permissionStatus, serializedSet]);
+
+  // An unpaired device must not go on showing the group's titles.
+  useEffect(() => () => replaceNotifications(notifications, []), [notifications]);
+}

@@ -1,0 +1,125 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScreenBackground, StackedButton } from '../../components';
+import { useLayout } from '../../context/LayoutContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useKeyedState } from '../../hooks/ui/useKeyedState';
+import { MIN_INTENDED_ZOOM } from '../../utils/player/viewport';
+import LandscapeControls from './controls/LandscapeControls';
+import PlayerHeader from './controls/PlayerHeader';
+import PortraitControls from './controls/PortraitControls';
+import ZoomButton from './controls/ZoomButton';
+import SlideViewer from './viewer/SlideViewer';
+
+/**
+ * The player's slides and controls, without narration or timing, so that a guided session can use
+ * them too. Render it inside `<PaletteProvider theme="player">`.
+ *
+ * @param {object} props
+ * @param {import('../../utils/player/slides').Slide[]} props.slides
+ * @param {number} props.slideIndex
+ * @param {(step: 1|-1) => void} [props.onStep] Called by Back, Next and swipes, within bounds.
+ * @param {boolean} [props.canFinish] Also allows onStep(1) on the last slide, as "Finish".
+ * @param {(viewport: Viewport) => void} [props.onViewportChange] Called on every frame of a zoom
+ *   or pan. Each slide starts at INITIAL_VIEWPORT, which is not reported.
+ * @param {Viewport} [props.followedViewport] Makes this a follower: it interpolates to the value,
+ *   ignores gestures, and has no Back, Next or Zoom button.
+ * @param {{key, isPlaying, onEnd, onFailure}} [props.video] Without it, a video shows its poster.
+ * @param {ReactNode} props.exitButton The top left corner.
+ * @param {ReactNode} [props.middleButton] A StackedButton between Back and Next.
+ * @param {ReactNode} [props.caption] A CaptionPanel.
+ * @param {ReactNode} [props.callToAction] Shown between the caption and the buttons.
+ * @param {ReactNode} [props.children] Drawn above the photo, inside its frame.
+ */
+export default function PlayerLayout({
+  slides,
+  slideIndex,
+  onStep,
+  canFinish = false,
+  onViewportChange,
+  followedViewport,
+  video,
+  exitButton,
+  middleButton,
+  caption,
+  callToAction,
+  children,
+}) {
+  const { translate } = useLocale();
+  const { isLandscape } = useLayout();
+  const zoomRef = useRef(null);
+  const [isZoomed, setIsZoomed] = useKeyedState(slides[slideIndex].key, false);
+  const [photoInset, setPhotoInset] = useState(0);
+  const isLastSlide = slideIndex === slides.length - 1;
+  const showsFinish = isLastSlide && canFinish;
+  const canStep = (step) => (step < 0 ? slideIndex > 0 : !isLastSlide || canFinish);
+
+  function handleSwipe(step) {
+    if (canStep(step)) onStep(step);
+  }
+
+  function handleViewportChange(viewport) {
+    setIsZoomed(viewport.zoom >= MIN_INTENDED_ZOOM);
+    onViewportChange?.(viewport);
+  }
+
+  const controlProps = {
+    caption,
+    callToAction,
+    middleButton,
+    backButton: !followedViewport && (
+      <StackedButton
+        icon="chevron-back"
+        label={translate('common.back')}
+        isDisabled={!canStep(-1)}
+        hasRepeatGuard
+        onPress={() => onStep(-1)}
+      />
+    ),
+    nextButton: !followedViewport && (
+      <StackedButton
+        variant="primary"
+        icon={showsFinish ? 'checkmark' : 'chevron-forward'}
+        label={translate(showsFinish ? 'player.finish' : 'common.next')}
+        isDisabled={!canStep(1)}
+        hasRepeatGuard
+        onPress={() => onStep(1)}
+      />
+    ),
+  };
+
+  // The viewer keeps its position in the tree, so rotating the device does not restart a video.
+  return (
+    <ScreenBackground style={styles.screen}>
+      <PlayerHeader slideNumber={slideIndex + 1} slideCount={slides.length} exitButton={exitButton}>
+        {!followedViewport && (
+          <ZoomButton isZoomed={isZoomed} onPress={() => zoomRef.current.toggleZoom()} />
+        )}
+      </PlayerHeader>
+      <View
+        style={isLandscape ? [StyleSheet.absoluteFill, { bottom: photoInset }] : styles.photoArea}
+      >
+        <SlideViewer
+          slides={slides}
+          slideIndex={slideIndex}
+          zoomRef={zoomRef}
+          video={video}
+          followedViewport={followedViewport}
+          onViewportChange={handleViewportChange}
+          onSwipe={handleSwipe}
+        />
+        {children}
+      </View>
+      {isLandscape ? (
+        <LandscapeControls {...controlProps} onPhotoInsetChange={setPhotoInset} />
+      ) : (
+        <PortraitControls {...controlProps} />
+      )}
+    </ScreenBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { justifyContent: 'flex-end' },
+  photoArea: { flexGrow: 1, flexBasis: '30%' },
+});

@@ -1,0 +1,77 @@
+import { useIsFocused } from '@react-navigation/native';
+import { IconButton, StackedButton } from '../../components';
+import { useActivity } from '../../context/ActivityContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useSession } from '../../context/SessionContext';
+import { useIsSuspended } from '../../hooks/narration/useIsSuspended';
+import { useStoryPlayback } from '../../hooks/player/useStoryPlayback';
+import { useStoryAuthor } from '../../hooks/stories/useStoryAuthor';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useKeepAwake } from '../../hooks/ui/useKeepAwake';
+import { selectNarration } from '../../utils/player/slides';
+import { MIN_INTENDED_ZOOM } from '../../utils/player/viewport';
+import CaptionPanel from './controls/CaptionPanel';
+import ReactionButton from './controls/ReactionButton';
+import PlayerLayout from './PlayerLayout';
+import PlayTracker from './PlayTracker';
+
+/** Plays the non-empty slides of story. Without a trigger it is a preview, which is not logged. */
+export default function StoryPlayback({
+  story,
+  slides,
+  trigger,
+  startsInAutoplay,
+  exitButton,
+  onFinish,
+}) {
+  const { translate } = useLocale();
+  const { isSenior } = useSession();
+  const author = useStoryAuthor(story);
+  const isFocused = useIsFocused();
+  const isSuspended = useIsSuspended('story') || !isFocused;
+  const playback = useStoryPlayback({ story, slides, startsInAutoplay, isSuspended, onFinish });
+  const { slideIndex, isLastSlide, isRunning, isSpeaking, canPause } = playback;
+  const { text, recording } = selectNarration(story, slides[slideIndex]);
+  const hasNarration = Boolean(text || recording);
+  const position = translate('player.position', { number: slideIndex + 1, total: slides.length });
+
+  useActivity('story', isFocused);
+  useKeepAwake('story-player', isRunning);
+  useAnnouncement(hasNarration ? null : position);
+
+  const narrationButton = hasNarration && (
+    <IconButton
+      variant="text"
+      icon={isSpeaking ? 'volume-high' : 'volume-medium-outline'}
+      label={translate(isSpeaking ? 'player.pauseNarration' : 'player.replayNarration')}
+      hasRepeatGuard
+      onPress={isSpeaking ? playback.pausePlayback : playback.replaySlide}
+    />
+  );
+  const playButton = (
+    <StackedButton
+      icon={canPause ? 'pause' : 'play'}
+      label={translate(canPause ? 'player.pause' : 'player.play')}
+      hasRepeatGuard
+      onPress={canPause ? playback.pausePlayback : playback.startAutoplay}
+    />
+  );
+
+  return (
+    <>
+      {trigger && <PlayTracker storyId={story.id} trigger={trigger} isRunning={isRunning} />}
+      <PlayerLayout
+        slides={slides}
+        slideIndex={slideIndex}
+        canFinish
+        onStep={playback.moveBySteps}
+        onViewportChange={({ zoom }) => playback.setIsZoomed(zoom >= MIN_INTENDED_ZOOM)}
+        video={playback.video}
+        exitButton={exitButton}
+        middleButton={playButton}
+        caption={<CaptionPanel author={author} text={text} action={narrationButton} />}
+        callToAction={trigger && isSenior && isLastSlide && <ReactionButton storyId={story.id} />}
+      />
+    </>
+  );
+}

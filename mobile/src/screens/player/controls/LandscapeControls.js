@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../../context/LayoutContext';
+import { useScreenInsets } from '../../../hooks/ui/useScreenInsets';
+import { spacing } from '../../../theme';
+
+const BUTTON_WIDTHS = { phone: 104, tablet: 148 };
+const MAX_COVERED_HEIGHT_RATIO = 0.24;
+
+/**
+ * Floats the buttons at the sides of the photo, and the caption at its foot. A caption that would
+ * cover more than MAX_COVERED_HEIGHT_RATIO moves the photo up, through onPhotoInsetChange(height).
+ */
+export default function LandscapeControls({
+  caption,
+  callToAction,
+  backButton,
+  middleButton,
+  nextButton,
+  onPhotoInsetChange,
+}) {
+  const { height, isTablet } = useLayout();
+  const { bottom, horizontal } = useScreenInsets();
+  const slotStyle = [styles.slot, { width: BUTTON_WIDTHS[isTablet ? 'tablet' : 'phone'] }];
+
+  function handleCenterLayout({ nativeEvent: { layout } }) {
+    const hidesPhoto = layout.height > height * MAX_COVERED_HEIGHT_RATIO;
+    onPhotoInsetChange(hidesPhoto ? layout.height + bottom + spacing.sm : 0);
+  }
+
+  return (
+    <View style={[styles.row, { paddingBottom: bottom, paddingHorizontal: horizontal }]}>
+      <View style={slotStyle}>{backButton}</View>
+      <View onLayout={handleCenterLayout} style={[styles.center, { maxHeight: height / 2 }]}>
+        {caption}
+        {callToAction}
+      </View>
+      <View style={styles.column}>
+        <View style={slotStyle}>{middleButton}</View>
+        <View style={slotStyle}>{nextButton}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, pointerEvents: 'box-none' },
+  center: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
+  column: { gap: spacing.md },
+  slot: { flexDirection: 'row' },
+});

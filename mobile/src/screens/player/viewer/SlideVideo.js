@@ -1,0 +1,57 @@
+import { useEventListener } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLocale } from '../../../context/LocaleContext';
+import { usePlaybackSource } from '../../../hooks/media/usePlaybackSource';
+import { useTimeout } from '../../../hooks/ui/useTimeout';
+import SlideNotice from './SlideNotice';
+
+// Long enough to renew an expired URL, and to read the notice.
+const SOURCE_TIMEOUT_MS = 3000;
+const STALL_MARGIN_MS = 30_000;
+const MAX_VIDEO_DURATION_MS = 600_000;
+
+function VideoSurface({ uri, isPlaying, onEnd, onError }) {
+  const player = useVideoPlayer(uri);
+  useEventListener(player, 'playToEnd', onEnd);
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (status === 'error') onError();
+  });
+
+  useEffect(() => {
+    if (isPlaying) player.play();
+    else player.pause();
+  }, [player, isPlaying]);
+
+  return (
+    <VideoView
+      player={player}
+      contentFit="contain"
+      nativeControls={false}
+      allowsVideoFrameAnalysis={false}
+      playsInline
+      // Android's default SurfaceView ignores transforms, and its shutter would hide the poster.
+      surfaceType="textureView"
+      useExoShutter={false}
+      style={styles.video}
+    />
+  );
+}
+
+/** Calls playback.onFailure when no source plays, or when playback stalls. */
+export default function SlideVideo({ mediaItem, playback: { isPlaying, onEnd, onFailure } }) {
+  const { translate } = useLocale();
+  const { uri, onError } = usePlaybackSource(mediaItem);
+  const stallTimeoutMs = (mediaItem.durationMs ?? MAX_VIDEO_DURATION_MS) + STALL_MARGIN_MS;
+  const timeoutMs = uri ? stallTimeoutMs : SOURCE_TIMEOUT_MS;
+  useTimeout(onFailure, isPlaying ? timeoutMs : null);
+
+  if (!uri)
+    return <SlideNotice icon="videocam-off" message={translate('player.videoUnavailable')} />;
+  return <VideoSurface key={uri} uri={uri} isPlaying={isPlaying} onEnd={onEnd} onError={onError} />;
+}
+
+const styles = StyleSheet.create({
+  video: { position: 'absolute', width: '100%', height: '100%' },
+});

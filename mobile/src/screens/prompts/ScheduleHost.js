@@ -1,0 +1,15 @@
+import { useSession } from '../../context/SessionContext';
+import { useBackgroundNotifications } from '../../hooks/prompts/useBackgroundNotifications';
+import { useScheduledPrompt } from '../../hooks/schedules/useScheduledPrompt';
+import StoryPrompt from './StoryPrompt';
+
+function SeniorSchedules() {
+  const { story, acceptPrompt, dismissPrompt } = useScheduledPrompt();
+  useBackgroundNotifications();
+  return story && <StoryPrompt story={story} onAccept={acceptPrompt} onDismiss={dismissPrompt} />;
+}
+
+/** Schedules fire only on the senior's device. */
+export default function ScheduleHost() {
+  return useSession().isSenior && <SeniorSchedules />;
+}

@@ -1,0 +1,1 @@
+export const PROMPT_TIMEOUT_MS = 120_000;

@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { createScreenReaderStandIn } from '../../standIns';
+import {
+  advanceSeconds,
+  pressAndWait,
+  renderPlayer,
+  setActivity,
+  setAppState,
+} from '../../support/playback';
+
+jest.useFakeTimers();
+
+const RECORDED_STORY = { slides: [{ caption: 'First', hasRecording: true }] };
+
+function renderWithScreenReader(story) {
+  const screenReader = createScreenReaderStandIn({ isEnabled: true });
+  return renderPlayer({ story, services: { screenReader } });
+}
+
+test('a caption is spoken in the language of the user', async () => {
+  const { services } = await renderPlayer({ settings: { language: 'fr' } });
+  expect(services.speech.utterances).toEqual([{ text: 'First', language: 'fr' }]);
+});
+
+test('album narration continues across slides', async () => {
+  const app = await renderPlayer({ story: { mode: 'album', narration: 'Our summer.' } });
+  await pressAndWait('Next');
+  expect(app.listSpokenTexts()).toEqual(['Our summer.']);
+  expect(app.services.speech.isSpeaking()).toBe(true);
+});
+
+test('a downloaded recording replaces speech, and the caption still shows', async () => {
+  const { services, listSpokenTexts } = await renderPlayer({ story: RECORDED_STORY });
+  expect(services.audioPlayer.playedUris).toEqual([expect.stringMatching(/^file:/)]);
+  expect(listSpokenTexts()).toEqual([]);
+  expect(screen.getByText('First')).toBeOnTheScreen();
+});
+
+test('speech replaces a recording whose file and URL both fail', async () => {
+  const audioPlayer = { playAudio: async () => 'failed', stopAudio: jest.fn() };
+  const app = await renderPlayer({ story: RECORDED_STORY, services: { audioPlayer } });
+  await advanceSeconds(2);
+  expect(app.listSpokenTexts()).toContain('First');
+  expect(app.services.speech.isSpeaking()).toBe(true);
+});
+
+test('Listen again repeats a finished caption', async () => {
+  const { finishSpeaking, listSpokenTexts } = await renderPlayer();
+  await finishSpeaking();
+  await pressAndWait('Listen again');
+  expect(listSpokenTexts()).toEqual(['First', 'First']);
+});
+
+test('leaving the player stops the narration', async () => {
+  const { services } = await renderPlayer();
+  await pressAndWait('Home');
+  expect(services.speech.isSpeaking()).toBe(false);
+});
+
+test('the narration stops in the background', async () => {
+  const { services } = await renderPlayer();
+  await setAppState('background');
+  expect(services.speech.isSpeaking()).toBe(false);
+});
+
+test.each(['call', 'reminder'])('the narration pauses for a %s, then resumes', async (activity) => {
+  const { services } = await renderPlayer();
+  await setActivity(activity);
+  expect(services.speech.isSpeaking()).toBe(false);
+  await setActivity(null);
+  expect(services.speech.isSpeaking()).toBe(true);
+});
+
+test('a paused recording resumes shortly before the pause', async () => {
+  const { services } = await renderPlayer({ story: RECORDED_STORY });
+  const playAudio = jest.spyOn(services.audioPlayer, 'playAudio');
+  await advanceSeconds(20);
+  await pressAndWait('Stop the voice');
+  await pressAndWait('Play');
+  expect(playAudio).toHaveBeenCalledWith(expect.any(String), { offsetMs: 17_000 });
+});
+
+test('with a screen reader, a caption is queued there and the speech engine is silent', async () => {
+  const { services } = await renderWithScreenReader();
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith('First', {
+    queue: true,
+  });
+  expect(services.speech.isSpeaking()).toBe(false);
+});
+
+test('with a screen reader, a recording waits for the focus announcement', async () => {
+  const { services } = await renderWithScreenReader(RECORDED_STORY);
+  expect(services.audioPlayer.isPlaying()).toBe(false);
+  await advanceSeconds(2);
+  expect(services.audioPlayer.isPlaying()).toBe(true);
+});

@@ -1,0 +1,61 @@
+import { act } from '@testing-library/react-native';
+import {
+  advanceSeconds,
+  pressAndWait,
+  renderPlayer,
+  renderWithStory,
+  setActivity,
+} from '../../support/playback';
+import { openRoute, renderApp } from '../../support/renderApp';
+
+jest.useFakeTimers();
+
+test.each(['featured', 'manual', 'schedule'])('a %s play is logged once', async (trigger) => {
+  const { story, listPlayLogs } = await renderPlayer({ params: { trigger } });
+  await advanceSeconds(12);
+  await pressAndWait('Home');
+  expect(listPlayLogs()).toMatchObject([{ storyId: story.id, trigger, secondsWatched: 12 }]);
+});
+
+test('time in a call is not counted as watched', async () => {
+  const { listPlayLogs } = await renderPlayer();
+  await advanceSeconds(5);
+  await setActivity('call');
+  await advanceSeconds(20);
+  await setActivity(null);
+  await pressAndWait('Home');
+  expect(listPlayLogs()).toMatchObject([{ secondsWatched: 5 }]);
+});
+
+test('an offline play is logged after reconnecting', async () => {
+  const { device, listPlayLogs } = await renderPlayer();
+  act(() => device.setOnline(false));
+  await pressAndWait('Home');
+  act(() => device.setOnline(true));
+  await advanceSeconds(2);
+  expect(listPlayLogs()).toHaveLength(1);
+});
+
+test('a play during which the app was killed is logged at the next launch', async () => {
+  const { server, device, services, unmount, listPlayLogs } = await renderPlayer();
+  await advanceSeconds(15);
+  // A killed app runs no cleanup, so nothing more reaches the disk or the server.
+  const writeText = jest.spyOn(services.files, 'writeText').mockResolvedValue();
+  act(() => device.setOnline(false));
+  unmount();
+  await advanceSeconds(2);
+  writeText.mockRestore();
+  device.setOnline(true);
+
+  await renderApp({ server, device });
+  await advanceSeconds(2);
+  expect(listPlayLogs()).toMatchObject([{ secondsWatched: 10 }]);
+});
+
+test('a preview is not logged', async () => {
+  const { story, listPlayLogs } = await renderWithStory({ member: 'owner' });
+  await openRoute('StoryPreview', { story });
+  await advanceSeconds(12);
+  await pressAndWait('Close');
+  expect(listPlayLogs()).toEqual([]);
+});

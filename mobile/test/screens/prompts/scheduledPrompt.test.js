@@ -1,0 +1,125 @@
+import { act } from '@testing-library/react-native';
+import { addHours, format } from 'date-fns';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { advanceSeconds, pressAndWait, setActivity, setAppState } from '../../support/playback';
+import { getCurrentRoute, renderApp } from '../../support/renderApp';
+import {
+  DUE_TIME_MS,
+  queryPrompt,
+  renderBeforeSchedule,
+  renderSpokenPrompt,
+  waitUntilDue,
+} from './support';
+
+const QUIET_HOURS = {
+  start: format(addHours(DUE_TIME_MS, -1), 'HH:mm'),
+  end: format(addHours(DUE_TIME_MS, 1), 'HH:mm'),
+};
+
+async function stayInBackground(lateMinuteCount) {
+  await setAppState('background');
+  jest.setSystemTime(DUE_TIME_MS + lateMinuteCount * millisecondsInMinute);
+  await setAppState('active');
+  await advanceSeconds(1);
+}
+
+test('a schedule fires offline', async () => {
+  const { device } = await renderBeforeSchedule();
+  act(() => device.setOnline(false));
+  expect(queryPrompt()).toBeNull();
+  await waitUntilDue();
+  expect(queryPrompt()).toBeOnTheScreen();
+});
+
+test('an unanswered prompt closes after two minutes', async () => {
+  await renderSpokenPrompt();
+  await advanceSeconds(119);
+  expect(queryPrompt()).toBeOnTheScreen();
+  await advanceSeconds(1);
+  expect(queryPrompt()).toBeNull();
+});
+
+test('a declined schedule does not fire again after a restart', async () => {
+  const { server, device, unmount } = await renderSpokenPrompt();
+  await pressAndWait('No');
+  unmount();
+  await renderApp({ server, device });
+  await advanceSeconds(3);
+  expect(queryPrompt()).toBeNull();
+});
+
+test.each([
+  ['call', false],
+  ['story', false],
+  ['prompt', false],
+  ['reminder', true],
+])('after a %s at the due time, the prompt shows: %s', async (activity, isExpected) => {
+  await renderBeforeSchedule();
+  await setActivity(activity);
+  await waitUntilDue();
+  await setActivity(null);
+  await advanceSeconds(1);
+  expect(Boolean(queryPrompt())).toBe(isExpected);
+});
+
+test('a call closes an open prompt', async () => {
+  await renderSpokenPrompt();
+  await setActivity('call');
+  expect(queryPrompt()).toBeNull();
+});
+
+test.each([
+  ['in quiet hours', { settings: { quietHours: QUIET_HOURS } }],
+  ['on a family phone', { member: 'owner' }],
+])('there is no prompt and no notification %s', async (_condition, options) => {
+  const { services, listSpokenTexts } = await renderSpokenPrompt(options);
+  expect(listSpokenTexts()).toEqual([]);
+  expect(services.notifications.scheduledNotifications).toEqual([]);
+});
+
+test.each([
+  [4, true],
+  [6, false],
+])('returning to the app %i minutes late shows the prompt: %s', async (minuteCount, isExpected) => {
+  await renderBeforeSchedule();
+  await stayInBackground(minuteCount);
+  expect(Boolean(queryPrompt())).toBe(isExpected);
+});
+
+test('a tap on the notification plays the story without asking again', async () => {
+  const { notifications } = (await renderBeforeSchedule()).services;
+  const [{ data, trigger }] = notifications.scheduledNotifications;
+  expect(trigger).toEqual({ type: 'date', timestampMs: DUE_TIME_MS });
+  await stayInBackground(1);
+  await act(async () => notifications.emitTap(data));
+  expect(getCurrentRoute()).toMatchObject({ name: 'StoryPlayer', params: { trigger: 'schedule' } });
+  expect(queryPrompt()).toBeNull();
+});
+
+test('event reminders share the scheduled notification set', async () => {
+  const { server, owner, services } = await renderBeforeSchedule();
+  const start = '2027-01-12T15:00:00';
+  const event = {
+    title: 'Tea',
+    start,
+    end: start,
+    allDay: false,
+    reminderMin: 30,
+    recurrence: null,
+    exceptions: [],
+  };
+  act(() => {
+    server.collections.events.storeRow(owner.groupId, event);
+  });
+  await advanceSeconds(2);
+  const titles = services.notifications.scheduledNotifications.map(({ title }) => title);
+  expect(new Set(titles)).toEqual(new Set(['Watch a story now?', 'Tea']));
+});
+
+test('deleting the story closes its prompt and cancels its notifications', async () => {
+  const { server, services, story } = await renderSpokenPrompt();
+  act(() => server.collections.stories.deleteRow(story.id));
+  await advanceSeconds(2);
+  expect(queryPrompt()).toBeNull();
+  expect(services.notifications.scheduledNotifications).toEqual([]);
+});
