@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 
+/** Returns null until the state is known. */
 export function useIsScreenReaderEnabled() {
   const { screenReader } = useServices();
-  const [isEnabled, setIsEnabled] = useState(false);
+  const [isEnabled, setIsEnabled] = useState(null);
 
   useEffect(() => {
     const applyState = (state) => setIsEnabled(state.isEnabled);
