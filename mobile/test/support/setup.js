@@ -16,6 +16,10 @@ jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => tr
 
 jest.mock('expo-video', () => require('./expoVideoMock'));
 
+// StatusBar keeps a setImmediate handle between tests. Clearing a fake handle with the real
+// clearImmediate corrupts Node's immediate queue, and the process hangs.
+jest.mock('expo-status-bar', () => ({ StatusBar: () => null }));
+
 // Jest performs no layout, so FlashList gets fixed measurements.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
