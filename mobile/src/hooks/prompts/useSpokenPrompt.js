@@ -18,6 +18,7 @@ import { useCanListen } from './useCanListen';
  * @param {'call'|'reminder'|'prompt'} [options.activity]
  * @param {string} options.text Followed by "Say yes or no" when voice commands can run.
  * @param {'yesNo'|'acknowledge'|'call'} [options.vocabulary]
+ * @param {boolean} [options.isPaused] Stops speaking and listening; text is repeated afterwards.
  * @param {() => void} options.onAccept
  * @param {() => void} [options.onDecline]
  * @param {() => void} [options.onTimeout] Called after PROMPT_TIMEOUT_MS without preemption.
@@ -28,6 +29,7 @@ export function useSpokenPrompt({
   activity = 'prompt',
   text,
   vocabulary = 'yesNo',
+  isPaused = false,
   onAccept,
   onDecline,
   onTimeout,
@@ -45,7 +47,8 @@ export function useSpokenPrompt({
   const { isSpeaking, isFinished } = useNarration({
     text: canListen ? `${text} ${instruction}` : text,
     activity,
-    isPaused: canListen === null,
+    replayKey: String(isPaused),
+    isPaused: isPaused || canListen === null,
   });
 
   const acceptsVoice = Boolean(canListen) && !hasStoppedListening;
