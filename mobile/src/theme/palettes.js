@@ -4,6 +4,7 @@ const sharedTokens = {
   actionText: '#FFFFFF',
   answerBackground: '#065F46',
   declineBackground: '#991B1B',
+  reactionBackground: '#9D174D',
   avatarRingGradient: ['#8B5CF6', '#38BDF8'],
   printBorder: '#FFFFFF',
   qrCodeBackground: '#FFFFFF',

@@ -22,6 +22,7 @@ export const BUTTON_VARIANTS = {
   },
   success: { content: 'actionText', background: 'answerBackground' },
   danger: { content: 'actionText', background: 'declineBackground' },
+  reaction: { content: 'actionText', background: 'reactionBackground' },
   dangerTinted: { content: 'dangerText', background: 'dangerBackground' },
   text: { content: 'accentText', background: 'transparent' },
 };

@@ -21,6 +21,7 @@ export default function StackedButton({
   icon,
   variant = 'tinted',
   shape = 'regular',
+  maxScale,
   style,
   ...pressableProps
 }) {
@@ -43,6 +44,7 @@ export default function StackedButton({
         weight="semibold"
         color={color}
         align="center"
+        maxScale={maxScale}
         availableWidth={width - spacing.lg}
       >
         {label}
