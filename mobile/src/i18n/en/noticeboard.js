@@ -1,1 +1,26 @@
-export default {};
+export default {
+  title: 'Noticeboard',
+  editCard: 'Edit: {{label}}',
+  moveUp: 'Move up: {{label}}',
+  moveDown: 'Move down: {{label}}',
+  position: 'Card {{position}} of {{total}}',
+  empty: {
+    title: 'No cards yet',
+    message: 'Keep phone numbers, TV channels and other hard-to-remember things on Home.',
+    action: 'Add a card',
+  },
+  editor: {
+    newTitle: 'New card',
+    editTitle: 'Edit card',
+    label: 'Label',
+    labelHint: 'For example, “TV news”',
+    value: 'Text',
+    valueHint: 'For example, “Channel 6”',
+    preview: 'How it looks on Home',
+    save: 'Save card',
+    saved: 'Card saved',
+    delete: 'Delete card',
+    deleteQuestion: 'Delete this card?',
+    deleteMessage: '“{{label}}” will be removed from the noticeboard.',
+  },
+};

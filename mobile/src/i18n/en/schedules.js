@@ -1,1 +1,39 @@
-export default {};
+export default {
+  title: 'Story times',
+  everyDay: 'Every day',
+  weekdays: 'Monday to Friday',
+  weekends: 'Weekends',
+  enabled: 'On',
+  disabled: 'Off',
+  switchLabel: 'Offer “{{title}}” at {{time}}',
+  storyDeleted: 'This story was deleted',
+  chooseAnotherStory: 'Choose another story',
+  overlapBadge: 'Overlaps another',
+  empty: {
+    title: 'No story times yet',
+    message: 'At the time you choose, Veranda offers a story aloud. Saying “yes” is all it takes.',
+    action: 'Add a story time',
+  },
+  noStories: {
+    title: 'First, a story',
+    message: 'Once you have a story, you can choose when it is offered.',
+    action: 'Create a story',
+  },
+  editor: {
+    newTitle: 'New story time',
+    editTitle: 'Edit story time',
+    story: 'Story',
+    chooseStory: 'Choose a story',
+    storyRequired: 'Please choose a story.',
+    time: 'Time',
+    days: 'Days',
+    daysRequired: 'Please choose at least one day.',
+    overlap:
+      'Another story is set for {{time}} on one of these days. Only the earlier one will be offered.',
+    save: 'Save story time',
+    saved: 'Story time saved',
+    delete: 'Delete story time',
+    deleteQuestion: 'Delete this story time?',
+    deleteMessage: 'The story itself is not deleted.',
+  },
+};

@@ -1,1 +1,26 @@
-export default {};
+export default {
+  title: 'Aide-mémoire',
+  editCard: 'Modifier\u00A0: {{label}}',
+  moveUp: 'Monter\u00A0: {{label}}',
+  moveDown: 'Descendre\u00A0: {{label}}',
+  position: 'Fiche {{position}} sur {{total}}',
+  empty: {
+    title: 'Aucune fiche',
+    message: 'Gardez à l’accueil les numéros, les chaînes de télé et tout ce qui s’oublie vite.',
+    action: 'Ajouter une fiche',
+  },
+  editor: {
+    newTitle: 'Nouvelle fiche',
+    editTitle: 'Modifier la fiche',
+    label: 'Titre',
+    labelHint: 'Par exemple «\u00A0Nouvelles\u00A0»',
+    value: 'Texte',
+    valueHint: 'Par exemple «\u00A0Chaîne\u00A06\u00A0»',
+    preview: 'Aperçu à l’accueil',
+    save: 'Enregistrer',
+    saved: 'Fiche enregistrée',
+    delete: 'Supprimer la fiche',
+    deleteQuestion: 'Supprimer cette fiche\u00A0?',
+    deleteMessage: '«\u00A0{{label}}\u00A0» disparaîtra de l’aide-mémoire.',
+  },
+};

@@ -1,1 +1,40 @@
-export default {};
+export default {
+  title: 'Heures d’histoire',
+  everyDay: 'Tous les jours',
+  weekdays: 'Du lundi au vendredi',
+  weekends: 'Samedi et dimanche',
+  enabled: 'Activée',
+  disabled: 'Désactivée',
+  switchLabel: 'Proposer «\u00A0{{title}}\u00A0» à {{time}}',
+  storyDeleted: 'Cette histoire a été supprimée',
+  chooseAnotherStory: 'Choisir une autre histoire',
+  overlapBadge: 'En chevauche une autre',
+  empty: {
+    title: 'Aucune heure d’histoire',
+    message:
+      'À l’heure choisie, Veranda propose une histoire à voix haute. Un «\u00A0oui\u00A0» suffit.',
+    action: 'Ajouter une heure',
+  },
+  noStories: {
+    title: 'D’abord, une histoire',
+    message: 'Dès que vous aurez une histoire, vous pourrez choisir quand la proposer.',
+    action: 'Créer une histoire',
+  },
+  editor: {
+    newTitle: 'Nouvelle heure',
+    editTitle: 'Heure d’histoire',
+    story: 'Histoire',
+    chooseStory: 'Choisir une histoire',
+    storyRequired: 'Veuillez choisir une histoire.',
+    time: 'Heure',
+    days: 'Jours',
+    daysRequired: 'Veuillez choisir au moins un jour.',
+    overlap:
+      'Une autre histoire est prévue à {{time}} l’un de ces jours. Seule la première sera proposée.',
+    save: 'Enregistrer',
+    saved: 'Heure d’histoire enregistrée',
+    delete: 'Supprimer cette heure',
+    deleteQuestion: 'Supprimer cette heure d’histoire\u00A0?',
+    deleteMessage: 'L’histoire elle-même n’est pas supprimée.',
+  },
+};

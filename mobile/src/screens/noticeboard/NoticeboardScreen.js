@@ -1,0 +1,59 @@
+import { AccessibilityInfo } from 'react-native';
+import { Button, EmptyState, QueryState, ScreenFrame, ScreenList } from '../../components';
+import { useAppNavigation } from '../../context/AppNavigationContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useNoticeCards } from '../../hooks/noticeboard/useNoticeCards';
+import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import ListNotices from '../editors/ListNotices';
+import NoticeCardRow from './NoticeCardRow';
+
+export default function NoticeboardScreen() {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const { cards, moveCard, ...query } = useNoticeCards();
+  const addAction = { icon: 'add', onPress: () => openRoute('NoticeCardEditor') };
+
+  const [moveAndAnnounce] = useAsyncAction(async ({ fromIndex, toIndex }) => {
+    await moveCard(fromIndex, toIndex);
+    AccessibilityInfo.announceForAccessibility(
+      translate('noticeboard.position', { position: toIndex + 1, total: cards.length }),
+    );
+  });
+
+  function renderCard({ item: card, index }) {
+    return (
+      <NoticeCardRow
+        card={card}
+        isFirst={index === 0}
+        isLast={index === cards.length - 1}
+        onEdit={() => openRoute('NoticeCardEditor', { cardId: card.id })}
+        onMove={(offset) => moveAndAnnounce({ fromIndex: index, toIndex: index + offset })}
+      />
+    );
+  }
+
+  const emptyState = (
+    <EmptyState
+      icon="reader"
+      title={translate('noticeboard.empty.title')}
+      message={translate('noticeboard.empty.message')}
+      action={{ ...addAction, label: translate('noticeboard.empty.action') }}
+    />
+  );
+
+  return (
+    <ScreenFrame
+      title={translate('noticeboard.title')}
+      action={<Button shape="pill" label={translate('common.add')} {...addAction} />}
+      body="fixed"
+    >
+      <ScreenList
+        data={cards}
+        keyExtractor={({ id }) => id}
+        renderItem={renderCard}
+        ListHeaderComponent={<ListNotices resourceName="noticeCards" />}
+        ListEmptyComponent={<QueryState isEmpty query={query} emptyState={emptyState} />}
+      />
+    </ScreenFrame>
+  );
+}

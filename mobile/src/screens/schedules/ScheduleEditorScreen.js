@@ -1,0 +1,79 @@
+import { EmptyState, QueryState, ScreenFrame } from '../../components';
+import { useAppNavigation } from '../../context/AppNavigationContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useEditedRow } from '../../hooks/forms/useEditedRow';
+import { useEditorForm } from '../../hooks/forms/useEditorForm';
+import { useSchedules } from '../../hooks/schedules/useSchedules';
+import { useStories } from '../../hooks/stories/useStories';
+import { DAYS_FROM_MONDAY } from '../../utils/schedules/scheduleText';
+import EditorFrame from '../editors/EditorFrame';
+import ScheduleTimeFields from './ScheduleTimeFields';
+import StoryField from './StoryField';
+
+const DEFAULT_TIME_OF_DAY = '15:00';
+
+function NoStoriesState() {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  return (
+    <EmptyState
+      icon="images"
+      title={translate('schedules.noStories.title')}
+      message={translate('schedules.noStories.message')}
+      action={{
+        icon: 'add',
+        label: translate('schedules.noStories.action'),
+        onPress: () => openRoute('StoryEditor'),
+      }}
+    />
+  );
+}
+
+/** Edits the schedule with params.scheduleId, or adds one, optionally for params.storyId. */
+export default function ScheduleEditorScreen({ route }) {
+  const { scheduleId, storyId = null } = route.params ?? {};
+  const { translate } = useLocale();
+  const { stories, ...storyQuery } = useStories();
+  const { schedules, saveSchedule, deleteSchedule } = useSchedules();
+  const schedule = useEditedRow(schedules, scheduleId);
+  // A schedule that its story's deletion disabled resumes once it has another story.
+  const enabled = stories.some(({ id }) => id === schedule?.storyId) ? schedule.enabled : true;
+
+  const form = useEditorForm({
+    draftKey: `schedule:${scheduleId ?? storyId ?? 'new'}`,
+    defaultValues: {
+      storyId: schedule?.storyId ?? storyId,
+      timeOfDay: schedule?.timeOfDay ?? DEFAULT_TIME_OF_DAY,
+      days: schedule?.days ?? DAYS_FROM_MONDAY,
+    },
+    onSubmit: (values) => saveSchedule({ id: schedule?.id, ...values, enabled }),
+  });
+  const title = translate(schedule ? 'schedules.editor.editTitle' : 'schedules.editor.newTitle');
+  const deletion = schedule && {
+    label: translate('schedules.editor.delete'),
+    question: translate('schedules.editor.deleteQuestion'),
+    message: translate('schedules.editor.deleteMessage'),
+    onDelete: () => deleteSchedule(schedule.id),
+  };
+
+  if (!schedule && stories.length === 0) {
+    return (
+      <ScreenFrame title={title} body="fixed">
+        <QueryState isEmpty query={storyQuery} emptyState={<NoStoriesState />} />
+      </ScreenFrame>
+    );
+  }
+
+  return (
+    <EditorFrame
+      title={title}
+      form={form}
+      saveLabel={translate('schedules.editor.save')}
+      savedMessage={translate('schedules.editor.saved')}
+      deletion={deletion}
+    >
+      <StoryField control={form.control} stories={stories} />
+      <ScheduleTimeFields control={form.control} scheduleId={scheduleId} schedules={schedules} />
+    </EditorFrame>
+  );
+}

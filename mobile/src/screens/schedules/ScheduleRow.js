@@ -1,0 +1,80 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  Badge,
+  BasePressable,
+  Icon,
+  LinkRow,
+  RowGroup,
+  ScaledText,
+  SwitchRow,
+  SyncBadge,
+} from '../../components';
+import { useLayout } from '../../context/LayoutContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useRowSyncStatus } from '../../hooks/sync/useRowSyncStatus';
+import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
+import { spacing } from '../../theme';
+import { describeDays, describeTimeOfDay } from '../../utils/schedules/scheduleText';
+import StoryThumbnail from './StoryThumbnail';
+
+/** story is undefined when it has been deleted, and the schedule then cannot be enabled. */
+export default function ScheduleRow({ schedule, story, hasOverlap, onEdit, onToggle }) {
+  const locale = useLocale();
+  const { shouldStack } = useLayout();
+  const syncStatus = useRowSyncStatus(schedule);
+  const [{ width }, handleTextLayout] = useMeasuredSize();
+  const { translate } = locale;
+  const time = describeTimeOfDay(schedule.timeOfDay, locale);
+  const days = describeDays(schedule.days, locale);
+  const title = story?.title ?? translate('schedules.storyDeleted');
+  const overlapText = hasOverlap && translate('schedules.overlapBadge');
+  const label = [time, title, days, overlapText, syncStatus && translate(`common.${syncStatus}`)];
+
+  return (
+    <RowGroup>
+      <BasePressable
+        label={label.filter(Boolean).join(', ')}
+        style={styles.summary}
+        onPress={onEdit}
+      >
+        <View style={styles.row}>
+          {!shouldStack && <StoryThumbnail story={story} size={84} />}
+          <View onLayout={handleTextLayout} style={styles.text}>
+            <ScaledText
+              variant="heading"
+              color={schedule.enabled && story ? 'accentText' : 'secondaryText'}
+              availableWidth={width}
+            >
+              {time}
+            </ScaledText>
+            <ScaledText weight="medium" availableWidth={width}>
+              {title}
+            </ScaledText>
+            <ScaledText variant="secondary" color="secondaryText" availableWidth={width}>
+              {days}
+            </ScaledText>
+          </View>
+          <Icon name="chevron-forward" size={24} color="secondaryText" />
+        </View>
+        {hasOverlap && <Badge tone="warning" icon="warning" label={overlapText} />}
+        <SyncBadge status={syncStatus} />
+      </BasePressable>
+      {story ? (
+        <SwitchRow
+          title={translate(schedule.enabled ? 'schedules.enabled' : 'schedules.disabled')}
+          label={translate('schedules.switchLabel', { title, time })}
+          value={schedule.enabled}
+          onChange={onToggle}
+        />
+      ) : (
+        <LinkRow title={translate('schedules.chooseAnotherStory')} onPress={onEdit} />
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, padding: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

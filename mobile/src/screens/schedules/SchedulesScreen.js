@@ -1,0 +1,69 @@
+import { Button, EmptyState, QueryState, ScreenFrame, ScreenList } from '../../components';
+import { useAppNavigation } from '../../context/AppNavigationContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useSchedules } from '../../hooks/schedules/useSchedules';
+import { useStories } from '../../hooks/stories/useStories';
+import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { findOverlappingSchedule } from '../../utils/schedules/scheduleFiring';
+import { describeTimeOfDay } from '../../utils/schedules/scheduleText';
+import TimeZoneNote from '../calendar/TimeZoneNote';
+import ListNotices from '../editors/ListNotices';
+import ScheduleRow from './ScheduleRow';
+
+export default function SchedulesScreen() {
+  const locale = useLocale();
+  const { openRoute } = useAppNavigation();
+  const { schedules, saveSchedule, ...scheduleQuery } = useSchedules();
+  const { stories, ...storyQuery } = useStories();
+  const [updateSchedule] = useAsyncAction(saveSchedule);
+  const { translate } = locale;
+  // Until the stories have loaded, every schedule would look as if its story were deleted.
+  const hasLoadedStories = !storyQuery.isLoading && !storyQuery.error;
+  const query = hasLoadedStories ? scheduleQuery : storyQuery;
+  const addAction = { icon: 'add', onPress: () => openRoute('ScheduleEditor') };
+
+  function renderSchedule({ item: schedule }) {
+    return (
+      <ScheduleRow
+        schedule={schedule}
+        story={stories.find(({ id }) => id === schedule.storyId)}
+        hasOverlap={schedule.enabled && Boolean(findOverlappingSchedule(schedule, schedules))}
+        onEdit={() => openRoute('ScheduleEditor', { scheduleId: schedule.id })}
+        onToggle={(enabled) => updateSchedule({ id: schedule.id, enabled })}
+      />
+    );
+  }
+
+  const header = (
+    <ListNotices
+      resourceName="schedules"
+      getRowName={({ timeOfDay }) => timeOfDay && describeTimeOfDay(timeOfDay, locale)}
+    >
+      <TimeZoneNote />
+    </ListNotices>
+  );
+  const emptyState = (
+    <EmptyState
+      icon="alarm"
+      title={translate('schedules.empty.title')}
+      message={translate('schedules.empty.message')}
+      action={{ ...addAction, label: translate('schedules.empty.action') }}
+    />
+  );
+
+  return (
+    <ScreenFrame
+      title={translate('schedules.title')}
+      action={<Button shape="pill" label={translate('common.add')} {...addAction} />}
+      body="fixed"
+    >
+      <ScreenList
+        data={hasLoadedStories ? schedules : []}
+        keyExtractor={({ id }) => id}
+        renderItem={renderSchedule}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<QueryState isEmpty query={query} emptyState={emptyState} />}
+      />
+    </ScreenFrame>
+  );
+}

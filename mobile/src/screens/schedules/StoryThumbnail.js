@@ -1,0 +1,12 @@
+import { CoverPhoto } from '../../components';
+import { radius } from '../../theme';
+
+/** A square cover, or its placeholder when story is undefined. */
+export default function StoryThumbnail({ story, size }) {
+  return (
+    <CoverPhoto
+      mediaItem={story?.cover ?? null}
+      style={{ width: size, height: size, borderRadius: radius.input }}
+    />
+  );
+}

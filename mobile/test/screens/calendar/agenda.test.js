@@ -1,0 +1,104 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import AgendaList from '../../../src/screens/calendar/AgendaList';
+import { createLocalizationStandIn } from '../../standIns/system';
+import { CURRENT_TIME, pickValue, renderCalendarApp } from '../../support/calendar';
+import { buildAllDayRow, buildEventRow } from '../../support/events';
+import { pressControl } from '../../support/renderApp';
+
+const SERIES = buildEventRow({ recurrence: 'weekly', lastDate: '2027-01-19' });
+const SERIES_WITH_CANCELLATION = {
+  ...SERIES,
+  exceptions: [{ date: '2027-01-19', override: null }],
+};
+
+beforeEach(() => jest.useFakeTimers({ now: CURRENT_TIME }));
+afterEach(() => jest.useRealTimers());
+
+async function renderSeriesAction(event, actionName) {
+  const app = await renderCalendarApp({ route: 'Calendar', events: [event] });
+  await pressControl(/^Tea with Claire, Next/);
+  await pressControl(actionName);
+  return app;
+}
+
+test('events are listed by day with the next one highlighted', async () => {
+  const birthday = buildAllDayRow('2027-01-17', { id: 'birthday', title: 'Birthday' });
+  await renderCalendarApp({ route: 'Calendar', events: [birthday, buildEventRow()] });
+
+  expect(await screen.findByText('Next · 2:30 to 4:00 p.m.')).toBeOnTheScreen();
+  expect(screen.getByText('Today, January 12')).toBeOnTheScreen();
+  expect(screen.getByText('Sunday, January 17')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Birthday, All day' })).toBeOnTheScreen();
+});
+
+test('a phone in another zone says whose time it shows', async () => {
+  const localization = createLocalizationStandIn({ timeZone: 'Europe/London' });
+  await renderCalendarApp({ route: 'Calendar', services: { localization } });
+
+  expect(await screen.findByText('Times are Margaret’s, in Toronto')).toBeOnTheScreen();
+});
+
+test('reaching the end of the list adds later occurrences', async () => {
+  await renderCalendarApp({ route: 'Calendar', events: [buildEventRow({ recurrence: 'daily' })] });
+  const heading = await screen.findByText('Today, January 12');
+  const countItems = () => screen.UNSAFE_getByType(AgendaList).props.items.length;
+  const initialCount = countItems();
+
+  fireEvent(heading, 'endReached');
+
+  expect(countItems()).toBeGreaterThan(initialCount);
+});
+
+test('an event that has ended is under Past events', async () => {
+  await renderCalendarApp({ route: 'Calendar', events: [buildAllDayRow('2027-01-11')] });
+
+  await pressControl('Past events');
+
+  expect(await screen.findByText('Yesterday, January 11')).toBeOnTheScreen();
+});
+
+test('Cancel this one keeps the other occurrences', async () => {
+  await renderSeriesAction(SERIES, /^Cancel this one/);
+
+  await pressControl('Cancel this one');
+
+  expect(screen.queryByText('Today, January 12')).not.toBeOnTheScreen();
+  expect(screen.getByText('Tuesday, January 19')).toBeOnTheScreen();
+});
+
+test('Change this one saves an override and leaves the series', async () => {
+  const { server } = await renderSeriesAction(SERIES, /^Change this one/);
+
+  await pickValue('Date', '2027-01-14');
+  await pressControl('Save event');
+
+  expect(server.collections.events.getRow('tea')).toMatchObject({
+    start: SERIES.start,
+    exceptions: [{ date: '2027-01-12', override: { start: '2027-01-14T14:30:00' } }],
+  });
+});
+
+test('Delete all removes the series after a confirmation', async () => {
+  const { server } = await renderSeriesAction(SERIES, /^Delete all/);
+
+  await pressControl('Delete');
+
+  expect(server.collections.events.listRows()).toEqual([]);
+});
+
+test('Change all can restore a cancelled occurrence', async () => {
+  await renderSeriesAction(SERIES_WITH_CANCELLATION, /^Change all/);
+
+  await pressControl('Undo: Tuesday, January 19');
+  await pressControl('Save event');
+
+  expect(screen.getAllByRole('button', { name: /^Tea with Claire/ })).toHaveLength(2);
+});
+
+test('moving a series to another weekday warns that its cancellation is dropped', async () => {
+  await renderSeriesAction(SERIES_WITH_CANCELLATION, /^Change all/);
+
+  await pickValue('Date', '2027-01-13');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/no longer part of this event/);
+});

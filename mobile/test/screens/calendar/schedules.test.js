@@ -1,0 +1,101 @@
+import { screen } from '@testing-library/react-native';
+import { pickValue } from '../../support/calendar';
+import { createFakeServer } from '../../support/fakeServer';
+import { openRoute, pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
+
+/** Renders the list with one story, and with one schedule when scheduleOverrides is given. */
+async function renderSchedules(scheduleOverrides) {
+  const server = createFakeServer();
+  const { owner, group } = server.addFamily();
+  const story = server.addStory(owner, { title: 'Picnic' });
+  const { schedules } = server.collections;
+  if (scheduleOverrides) {
+    schedules.storeRow(group.id, {
+      storyId: story.id,
+      timeOfDay: '10:00',
+      days: [0, 3],
+      enabled: true,
+      ...scheduleOverrides,
+    });
+  }
+  await renderApp({ server, user: owner, route: 'Schedules' });
+  return { schedules, story };
+}
+
+test('a schedule is saved with its story, time and days', async () => {
+  const { schedules, story } = await renderSchedules();
+  await openRoute('ScheduleEditor', { storyId: story.id });
+
+  await pickValue('Time', '16:30');
+  await pressControl('Saturday', 'checkbox');
+  await pressControl('Sunday', 'checkbox');
+  await pressControl('Save story time');
+
+  expect(await screen.findByText('Monday to Friday')).toBeOnTheScreen();
+  expect(schedules.listRows()).toMatchObject([
+    { storyId: story.id, timeOfDay: '16:30', days: [1, 2, 3, 4, 5], enabled: true },
+  ]);
+});
+
+test('a schedule needs a story', async () => {
+  await renderSchedules();
+
+  await pressControl('Add');
+  await pressControl('Save story time');
+
+  expect(screen.getByText('Please choose a story.')).toBeOnTheScreen();
+});
+
+test('a schedule needs a day', async () => {
+  await renderSchedules({ days: [3] });
+
+  await pressControl(/Picnic, Wednesday$/);
+  await pressControl('Wednesday', 'checkbox');
+  await pressControl('Save story time');
+
+  expect(screen.getByText('Please choose at least one day.')).toBeOnTheScreen();
+});
+
+test('the switch disables a schedule', async () => {
+  const { schedules } = await renderSchedules({});
+
+  await pressControl(/^Offer “Picnic”/, 'switch');
+
+  expect(schedules.listRows()).toMatchObject([{ enabled: false }]);
+});
+
+test('the editor warns of an overlap with another schedule', async () => {
+  await renderSchedules({});
+
+  await pressControl('Add');
+  await pickValue('Time', '10:01');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Only the earlier one will be offered/);
+});
+
+test('a schedule whose story was deleted resumes with another story', async () => {
+  const { schedules, story } = await renderSchedules({ storyId: 'deleted', enabled: false });
+
+  await pressControl('Choose another story');
+  await pressControl('Choose a story');
+  await pressControl(/^Picnic/);
+  await pressControl('Save story time');
+
+  expect(schedules.listRows()).toMatchObject([{ storyId: story.id, enabled: true }]);
+});
+
+test('Delete story time removes the schedule after a confirmation', async () => {
+  const { schedules } = await renderSchedules({});
+
+  await pressControl(/Picnic, Wed, Sun$/);
+  await pressControl('Delete story time');
+  await pressControl('Delete');
+
+  expect(schedules.listRows()).toEqual([]);
+});
+
+test('without a story the editor offers to create one', async () => {
+  await renderFamilyApp({ route: 'ScheduleEditor' });
+
+  expect(await screen.findByRole('button', { name: 'Create a story' })).toBeOnTheScreen();
+});

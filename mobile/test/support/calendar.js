@@ -1,0 +1,31 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createFakeServer } from './fakeServer';
+import { flushPromises, pressControl, renderApp } from './renderApp';
+
+/** Tuesday, January 12, 2027, 10:24 in the group's zone. */
+export const CURRENT_TIME = new Date('2027-01-12T10:24:00-05:00');
+
+/** Renders the App for a family whose server holds events and cards. memberKey selects the user. */
+export async function renderCalendarApp({
+  events = [],
+  cards = [],
+  memberKey = 'owner',
+  ...options
+}) {
+  const server = createFakeServer();
+  const family = server.addFamily();
+  events.forEach((event) => server.collections.events.storeRow(family.group.id, event));
+  cards.forEach((card) => server.collections.noticeCards.storeRow(family.group.id, card));
+  return { ...family, ...(await renderApp({ server, user: family[memberKey], ...options })) };
+}
+
+/** Opens the date or time field with this label and picks value. */
+export async function pickValue(label, value) {
+  await pressControl(new RegExp(`^${label},`));
+  fireEvent.changeText(screen.getByTestId(/-picker$/), value);
+  await flushPromises();
+}
+
+export function advanceMinutes(minuteCount) {
+  return act(() => jest.advanceTimersByTimeAsync(minuteCount * 60_000));
+}

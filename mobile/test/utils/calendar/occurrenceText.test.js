@@ -1,0 +1,53 @@
+import { createLocale } from '../../../src/i18n';
+import { listOccurrences } from '../../../src/utils/calendar/occurrences';
+import { describeOccurrence, describeTimeSpan } from '../../../src/utils/calendar/occurrenceText';
+import { convertToWallClock, parseWallClock } from '../../../src/utils/calendar/wallClock';
+import { buildAllDayRow, buildEventRow } from '../../support/events';
+
+function findNextOccurrence(event, afterMs) {
+  return listOccurrences([event], { afterMs, maxCount: 1 })[0];
+}
+
+function normalizeSpaces(text) {
+  return text.replaceAll('\u00A0', ' ');
+}
+
+test.each([
+  ['2027-01-16T21:00:00-05:00', 'Demain'],
+  ['2027-01-17T00:00:00-05:00', 'Aujourd’hui'],
+  ['2027-01-17T23:59:00-05:00', 'Aujourd’hui'],
+])('in Montréal at %s, a birthday on January 17 is "%s"', (instant, expectedDay) => {
+  const nowMs = convertToWallClock(new Date(instant), 'America/Montreal');
+  const occurrence = findNextOccurrence(
+    buildAllDayRow('1968-01-17', { recurrence: 'yearly' }),
+    nowMs,
+  );
+
+  expect(describeOccurrence(occurrence, nowMs, createLocale('fr')).dayAndTime).toBe(expectedDay);
+});
+
+test.each([
+  ['2027-01-11T20:00', 'Next · Tomorrow at 2:30 p.m.'],
+  ['2027-01-12T10:24', 'Next · Today at 2:30 p.m.'],
+  ['2027-01-12T14:30', 'Now · Until 4:00 p.m.'],
+])('at %s the headline is "%s"', (time, expectedHeadline) => {
+  const nowMs = parseWallClock(time);
+  const occurrence = findNextOccurrence(buildEventRow(), nowMs);
+
+  const { headline } = describeOccurrence(occurrence, nowMs, createLocale('en'));
+
+  expect(normalizeSpaces(headline)).toBe(expectedHeadline);
+});
+
+test.each([
+  [{}, '2:30 to 4:00 p.m.'],
+  [{ end: '2027-01-12T14:30:00' }, '2:30 p.m.'],
+  [{ end: '2027-01-13T00:00:00' }, '2:30 p.m. to 12:00 a.m.'],
+  [{ end: '2027-01-13T09:00:00' }, 'Jan 12 at 2:30 p.m. to Jan 13 at 9:00 a.m.'],
+  [{ allDay: true }, 'All day'],
+  [{ allDay: true, end: '2027-01-17T23:59:00' }, 'Jan 12 to Jan 17'],
+])('the time span with %j is "%s"', (overrides, expectedText) => {
+  const occurrence = findNextOccurrence(buildEventRow(overrides), 0);
+
+  expect(normalizeSpaces(describeTimeSpan(occurrence, createLocale('en')))).toBe(expectedText);
+});

@@ -1,0 +1,64 @@
+import { listDueReminders, listReminders } from '../../../src/utils/calendar/reminders';
+import { formatWallClock, parseWallClock } from '../../../src/utils/calendar/wallClock';
+import { buildAllDayRow, buildEventRow, buildException } from '../../support/events';
+
+function listDueTimes(event) {
+  const reminders = listReminders(
+    [event],
+    parseWallClock('2027-01-01'),
+    parseWallClock('2027-02-10'),
+  );
+  return reminders.map(({ dueMs }) => formatWallClock(dueMs));
+}
+
+test('reminders follow cancelled and moved occurrences', () => {
+  const event = buildEventRow({ recurrence: 'weekly', reminderMin: 30 });
+  const exceptions = [
+    { date: '2027-01-19', override: null },
+    { date: '2027-01-26', override: null },
+    buildException(event, '2027-02-02', {
+      start: '2027-02-03T09:00:00',
+      end: '2027-02-03T10:00:00',
+    }),
+  ];
+
+  expect(listDueTimes({ ...event, exceptions })).toEqual([
+    '2027-01-12T14:00:00',
+    '2027-02-03T08:30:00',
+    '2027-02-09T14:00:00',
+  ]);
+});
+
+test('one occurrence can have a reminder that its series lacks', () => {
+  const event = buildEventRow({ recurrence: 'weekly' });
+  const changes = { start: '2027-01-19T14:30:00', end: '2027-01-19T16:00:00', reminderMin: 1440 };
+  const exceptions = [buildException(event, '2027-01-19', changes)];
+
+  expect(listDueTimes({ ...event, exceptions })).toEqual(['2027-01-18T14:30:00']);
+});
+
+test.each([
+  [0, '2027-01-17T09:00:00'],
+  [30, '2027-01-17T09:00:00'],
+  [1440, '2027-01-16T09:00:00'],
+])('an all-day event with reminderMin %i is announced at %s', (reminderMin, expectedTime) => {
+  expect(listDueTimes(buildAllDayRow('2027-01-17', { reminderMin }))).toEqual([expectedTime]);
+});
+
+test.each([
+  ['is not due early', { reminderMin: 30 }, '2027-01-12T13:59', 0],
+  ['is due on time', { reminderMin: 30 }, '2027-01-12T14:00', 1],
+  ['stays due while its event lasts', { reminderMin: 30 }, '2027-01-12T15:59', 1],
+  ['expires when its event ends', { reminderMin: 30 }, '2027-01-12T16:00', 0],
+  ['expires after three hours', { reminderMin: 1440 }, '2027-01-11T17:31', 0],
+  [
+    'is due for an event without duration',
+    { reminderMin: 0, end: '2027-01-12T14:30:00' },
+    '2027-01-12T14:30',
+    1,
+  ],
+])('a reminder %s', (_description, overrides, time, expectedCount) => {
+  expect(listDueReminders([buildEventRow(overrides)], parseWallClock(time))).toHaveLength(
+    expectedCount,
+  );
+});
