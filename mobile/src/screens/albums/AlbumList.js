@@ -1,0 +1,67 @@
+import { Button, EmptyState, QueryState, Skeleton, SyncBadge } from '../../components';
+import ScreenGrid from '../../components/layout/ScreenGrid';
+import { useAppNavigation } from '../../context/AppNavigationContext';
+import { useLayout } from '../../context/LayoutContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useAlbums } from '../../hooks/albums/useAlbums';
+import { useRowSyncStatus } from '../../hooks/sync/useRowSyncStatus';
+import ListNotices from '../editors/ListNotices';
+import AlbumTile, { MIN_ALBUM_TILE_WIDTH } from '../stories/AlbumTile';
+import AlbumTitleSheet from './AlbumTitleSheet';
+
+function AlbumListItem({ album, width, onOpen }) {
+  return (
+    <AlbumTile album={album} width={width} onPress={() => onOpen(album.id)}>
+      <SyncBadge status={useRowSyncStatus(album)} />
+    </AlbumTile>
+  );
+}
+
+/** The group albums. header scrolls with them; isCreating shows the sheet for a new album. */
+export default function AlbumList({ header, isCreating, onCloseCreation }) {
+  const { translate } = useLocale();
+  const { textScale, isTablet } = useLayout();
+  const { openRoute } = useAppNavigation();
+  const { albums, ...query } = useAlbums();
+  const openAlbum = (albumId) => openRoute('Album', { albumId });
+  const uploadAction = {
+    icon: 'cloud-upload',
+    label: translate('albums.addPhotos'),
+    onPress: () => openRoute('Upload'),
+  };
+
+  return (
+    <>
+      <ScreenGrid
+        data={albums}
+        keyExtractor={({ id }) => id}
+        minColumnWidth={MIN_ALBUM_TILE_WIDTH * Math.max(textScale, isTablet ? 1.5 : 1)}
+        renderItem={({ item, columnWidth }) => (
+          <AlbumListItem album={item} width={columnWidth} onOpen={openAlbum} />
+        )}
+        ListHeaderComponent={
+          <ListNotices resourceName="albums">
+            {header}
+            {albums.length > 0 && <Button variant="surface" shape="compact" {...uploadAction} />}
+          </ListNotices>
+        }
+        ListEmptyComponent={
+          <QueryState
+            query={query}
+            isEmpty
+            skeleton={<Skeleton count={2} coverHeight={130} />}
+            emptyState={
+              <EmptyState
+                icon="albums"
+                title={translate('albums.list.emptyTitle')}
+                message={translate('albums.list.emptyMessage')}
+                action={uploadAction}
+              />
+            }
+          />
+        }
+      />
+      {isCreating && <AlbumTitleSheet onCreated={openAlbum} onClose={onCloseCreation} />}
+    </>
+  );
+}
