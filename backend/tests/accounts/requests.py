@@ -27,3 +27,19 @@ async def create_pairing_code(owner, **overrides):
 
 async def fetch_group(account):
     return (await account.client.get("/group")).raise_for_status().json()
+
+
+async def post_invite(owner, email="lea@example.com", **fields):
+    return await owner.client.post("/group/invites", json={"email": email} | fields)
+
+
+async def create_invite(owner, email="lea@example.com", **fields):
+    return (await post_invite(owner, email, **fields)).raise_for_status().json()
+
+
+async def accept_invite(account, invite):
+    return await account.client.post(f"/me/invites/{invite['id']}/accept")
+
+
+async def transfer_ownership(owner, new_owner):
+    return await owner.client.put("/group/owner", json={"userId": str(new_owner.id)})

@@ -3,6 +3,7 @@ from datetime import datetime
 from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped
 
+from app.clock import get_current_time
 from app.models.base import GroupScoped
 
 
@@ -14,3 +15,7 @@ class Invite(GroupScoped):
 
     email: Mapped[str]
     expires_at: Mapped[datetime]
+
+    @property
+    def is_expired(self) -> bool:
+        return self.expires_at <= get_current_time()

@@ -15,6 +15,8 @@ class ProfileWrite(ApiModel):
     country: CountryCode
     # Omitted keeps the stored value, and null clears it.
     relationship: Relationship | None = None
+    # At enrolment, accepts this invite in place of creating the user's own group.
+    invite_id: UUID | None = None
 
 
 class UserRead(ApiModel):

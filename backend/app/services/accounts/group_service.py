@@ -12,6 +12,7 @@ from app.models.media.media_item import MediaItem
 from app.models.user import Role, User
 from app.services.accounts.access_service import Member, forbid_paired_device, require_owner
 from app.services.accounts.session_service import revoke_user_sessions
+from app.services.accounts.user_deletion_service import delete_user
 from app.unit_of_work import UnitOfWork
 
 
@@ -53,6 +54,13 @@ async def create_group(
     return group
 
 
+async def set_country(unit_of_work: UnitOfWork, member: Member, country: str) -> None:
+    require_owner(member)
+    if member.group.country != country:
+        member.group.country = country
+        unit_of_work.emit_resource_changed(member.group.id, "group")
+
+
 async def join_group(unit_of_work: UnitOfWork, group: Group, user: User) -> None:
     """Move user into group, which the caller has locked. A sole member takes the content along."""
     if user.group_id == group.id:
@@ -70,8 +78,10 @@ async def join_group(unit_of_work: UnitOfWork, group: Group, user: User) -> None
 async def leave_group(unit_of_work: UnitOfWork, group: Group, user: User) -> None:
     """Move user, who is not the owner, out of group and into a new, empty one."""
     _detach_member(unit_of_work, group, user)
-    # A user with no email cannot sign in again; the row stays only for the group's history.
-    if user.email is not None:
+    # A user with no email cannot sign in again, so nobody could delete the account later.
+    if user.email is None:
+        await delete_user(unit_of_work, user)
+    else:
         await create_group(unit_of_work, user, group.time_zone, group.country)
 
 
@@ -106,10 +116,15 @@ async def _merge_group(unit_of_work: UnitOfWork, source_group: Group, target_gro
             f"the owner cannot leave a group whose member_count is {member_count}",
         )
     await move_group_content(unit_of_work, source_group.id, target_group.id)
+    await unit_of_work.session.refresh(source_group, ["receipt"])
+    # subscription_id is unique, so source_group is deleted before target_group takes it.
+    await unit_of_work.session.delete(source_group)
+    await unit_of_work.session.flush()
     if source_group.has_active_plan and not target_group.has_active_plan:
         target_group.plan = source_group.plan
         target_group.plan_expires_at = source_group.plan_expires_at
-    await unit_of_work.session.delete(source_group)
+        target_group.subscription_id = source_group.subscription_id
+        target_group.receipt = source_group.receipt
 
 
 async def _attach_member(unit_of_work: UnitOfWork, group: Group, user: User) -> None:

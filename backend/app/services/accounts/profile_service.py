@@ -5,11 +5,12 @@ from app.errors import UnprocessableError
 from app.models.user import User
 from app.schemas.accounts.user import ProfileWrite
 from app.services.accounts.group_service import create_group, lock_group
+from app.services.accounts.invite_service import accept_invite
 from app.unit_of_work import UnitOfWork
 
 
 async def save_profile(unit_of_work: UnitOfWork, user: User, profile: ProfileWrite) -> None:
-    """The first call enrols user: it fixes the role and creates the user's own group."""
+    """The first call enrols user: it fixes the role and gives the user a group."""
     # Parallel first calls must create one group.
     await acquire_lock(unit_of_work.session, f"profile:{user.id}")
     await unit_of_work.session.refresh(user)
@@ -22,6 +23,9 @@ async def save_profile(unit_of_work: UnitOfWork, user: User, profile: ProfileWri
     user.role = profile.role
     if "relationship" in profile.model_fields_set:
         user.relationship = profile.relationship
+    if group is None and profile.invite_id is not None:
+        await accept_invite(unit_of_work, user, profile.invite_id)
+        return
     if group is None:
         await create_group(unit_of_work, user, profile.time_zone, profile.country)
         return

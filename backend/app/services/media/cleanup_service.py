@@ -20,6 +20,16 @@ ORPHANED_FILE_RETENTION = timedelta(days=1)
 # A device can upload a story's files and then stay offline before it sends the story.
 UNREFERENCED_MEDIA_RETENTION = timedelta(days=30)
 
+EXISTS_ONLY_FOR_STORIES = or_(
+    MediaItem.kind == MediaKind.AUDIO,
+    exists().where(Album.id == MediaItem.album_id, Album.source != AlbumSource.GROUP),
+)
+IS_REFERENCED = or_(
+    exists().where(Story.recording_id == MediaItem.id),
+    exists().where(StorySlide.recording_id == MediaItem.id),
+    exists().where(StorySlide.media_item_id == MediaItem.id),
+)
+
 
 async def delete_orphaned_files(unit_of_work: UnitOfWork) -> None:
     """Delete directories without a live row, which a killed process or a deleted group leaves."""
@@ -39,28 +49,19 @@ async def delete_orphaned_files(unit_of_work: UnitOfWork) -> None:
 async def delete_unreferenced_media(unit_of_work: UnitOfWork) -> None:
     """Delete recordings, and copies from a gallery or cloud album, that no story uses any more."""
     now = get_current_time()
-    exists_only_for_stories = or_(
-        MediaItem.kind == MediaKind.AUDIO,
-        exists().where(Album.id == MediaItem.album_id, Album.source != AlbumSource.GROUP),
-    )
-    is_referenced = or_(
-        exists().where(Story.recording_id == MediaItem.id),
-        exists().where(StorySlide.recording_id == MediaItem.id),
-        exists().where(StorySlide.media_item_id == MediaItem.id),
-    )
     await unit_of_work.session.execute(
         update(MediaItem)
         .where(
             MediaItem.deleted_at.is_(None),
             MediaItem.unreferenced_since.is_(None),
-            exists_only_for_stories,
-            ~is_referenced,
+            EXISTS_ONLY_FOR_STORIES,
+            ~IS_REFERENCED,
         )
         .values(unreferenced_since=now)
     )
     # Saving a story clears unreferenced_since on the items that it uses.
     is_expired = MediaItem.unreferenced_since < now - UNREFERENCED_MEDIA_RETENTION
-    await delete_media_items(unit_of_work, is_expired & ~is_referenced)
+    await delete_media_items(unit_of_work, is_expired & ~IS_REFERENCED)
 
 
 def _list_unmodified_since(parent_directory: Path, cutoff: datetime) -> list[Path]:

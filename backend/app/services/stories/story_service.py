@@ -1,5 +1,6 @@
 """Saves and deletes stories."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, insert, select, true, update
@@ -74,11 +75,25 @@ async def delete_story(unit_of_work: UnitOfWork, member: Member, story_id: UUID)
         story_id,
         authorize=lambda row: require_author_or_owner(member, row.author_id),
     )
-    if story is None:
-        return
-    story.recording_id = None
-    await _replace_slides(unit_of_work, story_id, [])
-    await _disable_schedules(unit_of_work, story)
+    if story is not None:
+        await detach_deleted_stories(unit_of_work, member.group.id, [story_id])
+
+
+async def detach_deleted_stories(
+    unit_of_work: UnitOfWork, group_id: UUID, story_ids: Sequence[UUID]
+) -> None:
+    """Release the media of the tombstones story_ids, and disable their schedules."""
+    session = unit_of_work.session
+    await session.execute(update(Story).where(Story.id.in_(story_ids)).values(recording_id=None))
+    await session.execute(delete(StorySlide).where(StorySlide.story_id.in_(story_ids)))
+    disabled_ids = await session.scalars(
+        update(Schedule)
+        .where(Schedule.story_id.in_(story_ids), Schedule.enabled)
+        .values(enabled=False)
+        .returning(Schedule.id)
+    )
+    if disabled_ids.all():
+        unit_of_work.emit_resource_changed(group_id, *Schedule.resource_names)
 
 
 async def get_story_or_tombstone(unit_of_work: UnitOfWork, group_id: UUID, story_id: UUID) -> Story:
@@ -87,17 +102,6 @@ async def get_story_or_tombstone(unit_of_work: UnitOfWork, group_id: UUID, story
     if story is None or story.group_id != group_id:
         raise NotFoundError("Story", story_id)
     return story
-
-
-async def _disable_schedules(unit_of_work: UnitOfWork, story: Story) -> None:
-    disabled_ids = await unit_of_work.session.scalars(
-        update(Schedule)
-        .where(Schedule.story_id == story.id, Schedule.enabled)
-        .values(enabled=False)
-        .returning(Schedule.id)
-    )
-    if disabled_ids.all():
-        unit_of_work.emit_resource_changed(story.group_id, *Schedule.resource_names)
 
 
 async def _has_slides(unit_of_work: UnitOfWork, story_id: UUID, slides: list[SlideWrite]) -> bool:

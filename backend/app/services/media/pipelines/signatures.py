@@ -5,14 +5,16 @@ from pathlib import Path
 
 HEADER_BYTE_COUNT = 512
 
-PHOTO_SIGNATURES = (
-    rb"\xff\xd8\xff",  # JPEG, MPO
-    rb"\x89PNG",
-    rb"GIF8[79]a",
-    rb"II[*+]\x00|MM\x00[*+]",  # TIFF, BigTIFF
-    rb"RIFF.{4}WEBP",
-    rb".{4}ftyp(he[iv][cxms]|mif1|msf1|avi[fs])",  # HEIF, AVIF
-)
+# Keyed by file extension.
+PHOTO_SIGNATURES = {
+    "jpg": rb"\xff\xd8\xff",  # Also MPO
+    "png": rb"\x89PNG",
+    "gif": rb"GIF8[79]a",
+    "tiff": rb"II[*+]\x00|MM\x00[*+]",  # Also BigTIFF
+    "webp": rb"RIFF.{4}WEBP",
+    "heic": rb".{4}ftyp(he[iv][cxms]|mif1|msf1)",
+    "avif": rb".{4}ftypavi[fs]",
+}
 
 # The allowlist of FFmpeg demuxers. Formats that reference other files or URLs (HLS, DASH,
 # concat) must stay out of it.
@@ -27,6 +29,19 @@ DEMUXER_SIGNATURES = {
     "wav": rb"RIFF.{4}WAVE",
 }
 
+# The first match applies. Where none precedes it, a demuxer's name is also its file extension.
+EXTENSION_SIGNATURES = {
+    **PHOTO_SIGNATURES,
+    "m4a": rb".{4}ftypM4A ",
+    "3gp": rb".{4}ftyp3g",
+    "mp4": rb".{4}ftyp(?!qt)",
+    "webm": DEMUXER_SIGNATURES["matroska"] + rb".{0,64}webm",
+    "mkv": DEMUXER_SIGNATURES["matroska"],
+    "wmv": DEMUXER_SIGNATURES["asf"],
+    "mts": DEMUXER_SIGNATURES["mpegts"],
+    **DEMUXER_SIGNATURES,
+}
+
 
 def read_header(path: Path) -> bytes:
     with path.open("rb") as file:
@@ -34,7 +49,7 @@ def read_header(path: Path) -> bytes:
 
 
 def has_photo_signature(header: bytes) -> bool:
-    return any(re.match(signature, header, re.DOTALL) for signature in PHOTO_SIGNATURES)
+    return _find_matching_key(PHOTO_SIGNATURES, header) is not None
 
 
 def find_demuxer_name(header: bytes) -> str | None:
@@ -42,7 +57,15 @@ def find_demuxer_name(header: bytes) -> str | None:
     # HEIF and AVIF share MP4's box structure.
     if has_photo_signature(header):
         return None
-    for demuxer_name, signature in DEMUXER_SIGNATURES.items():
+    return _find_matching_key(DEMUXER_SIGNATURES, header)
+
+
+def find_file_extension(header: bytes) -> str | None:
+    return _find_matching_key(EXTENSION_SIGNATURES, header)
+
+
+def _find_matching_key(signatures: dict[str, bytes], header: bytes) -> str | None:
+    for key, signature in signatures.items():
         if re.match(signature, header, re.DOTALL):
-            return demuxer_name
+            return key
     return None

@@ -1,0 +1,56 @@
+from collections.abc import Iterator
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+from fastapi.responses import StreamingResponse
+
+from app.clock import get_current_time
+from app.routes.dependencies import CurrentIdentity, CurrentMember, CurrentUnitOfWork
+from app.schemas.accounts.group import DepartureRequest
+from app.schemas.export import ExportLinkRead
+from app.services.privacy import account_deletion_service, export_service
+
+router = APIRouter(tags=["privacy"])
+
+
+def build_archive_response(chunks: Iterator[bytes]) -> StreamingResponse:
+    file_name = f"Veranda-{get_current_time():%Y-%m-%d}.zip"
+    return StreamingResponse(
+        chunks,
+        media_type="application/zip",
+        headers={
+            "Cache-Control": "no-store",
+            "Content-Disposition": f'attachment; filename="{file_name}"',
+        },
+    )
+
+
+@router.get("/group/export", response_class=StreamingResponse)
+async def export_group(unit_of_work: CurrentUnitOfWork, member: CurrentMember) -> StreamingResponse:
+    return build_archive_response(await export_service.export_group(unit_of_work, member))
+
+
+@router.post("/group/export/links")
+async def create_export_link(
+    unit_of_work: CurrentUnitOfWork, member: CurrentMember
+) -> ExportLinkRead:
+    return ExportLinkRead(url=export_service.build_export_url(unit_of_work.settings, member))
+
+
+@router.get("/group/export/download", response_class=StreamingResponse)
+async def download_export(unit_of_work: CurrentUnitOfWork, token: str = "") -> StreamingResponse:
+    """Serve an export link. It takes no bearer token, so that a browser can download it."""
+    member = await export_service.authenticate_export_token(unit_of_work, token)
+    return build_archive_response(await export_service.export_group(unit_of_work, member))
+
+
+@router.delete("/me", status_code=204)
+async def delete_account(
+    unit_of_work: CurrentUnitOfWork,
+    identity: CurrentIdentity,
+    query: Annotated[DepartureRequest, Query()],
+) -> None:
+    """For an owner who is the only family member, this also deletes the group."""
+    await account_deletion_service.delete_account(
+        unit_of_work, identity, remove_stories=query.remove_stories
+    )

@@ -1,0 +1,57 @@
+"""The export's link, and the JSON documents that have no equivalent in the API."""
+
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import PlainSerializer, SerializationInfo
+
+from app.models.stories.story import StoryMode
+from app.models.user import Relationship, Role
+from app.schemas.base import ApiModel
+
+
+def find_archive_path(media_id: UUID, info: SerializationInfo[dict[UUID, str]]) -> str | None:
+    return info.context.get(media_id)
+
+
+# A media id that is serialized as its file's path. The context maps ids to paths in the archive.
+FileReference = Annotated[UUID, PlainSerializer(find_archive_path)]
+
+
+class ExportLinkRead(ApiModel):
+    url: str
+
+
+class MemberExport(ApiModel):
+    display_name: str
+    role: Role
+    relationship: Relationship | None
+
+
+class GroupExport(ApiModel):
+    time_zone: str
+    country: str
+    members: list[MemberExport]
+
+
+class SlideExport(ApiModel):
+    file: FileReference
+    caption: str
+    recording: FileReference | None
+
+
+class StoryExport(ApiModel):
+    id: UUID
+    title: str
+    author_name: str
+    mode: StoryMode
+    featured: bool
+    updated_at: datetime
+    narration: str
+    recording: FileReference | None
+    slides: list[SlideExport]
+
+
+class StoryExportList(ApiModel):
+    items: list[StoryExport]

@@ -1,0 +1,44 @@
+"""Streams a snapshot as a ZIP archive. zipstream adds ZIP64 records where sizes need them."""
+
+import logging
+import os
+from collections.abc import Generator
+from functools import partial
+
+from zipstream import ZipStream
+
+from app.config import Settings
+from app.schemas.export import StoryExportList
+from app.services.media.pipelines.renditions import ORIGINAL_FILE_NAME
+from app.services.media.pipelines.signatures import find_file_extension
+from app.services.media.storage import get_item_directory
+from app.services.privacy.export_snapshot import ExportSnapshot
+
+logger = logging.getLogger(__name__)
+
+CHUNK_BYTE_COUNT = 1024**2
+
+
+def stream_archive(settings: Settings, snapshot: ExportSnapshot) -> Generator[bytes, None, None]:
+    """Files are stored without compression, because media is already compressed."""
+    archive = ZipStream()
+    paths_by_media_id = {}
+    for media_id, storage_key, path_stem in snapshot.files:
+        try:
+            file = (get_item_directory(settings, storage_key) / ORIGINAL_FILE_NAME).open("rb")
+        except FileNotFoundError:
+            # A member can delete a photo during a long download.
+            logger.warning("the export omits media item %s, whose original is missing", media_id)
+            continue
+        with file:
+            path = f"{path_stem}.{find_file_extension(file.peek()) or 'bin'}"
+            chunks = iter(partial(file.read, CHUNK_BYTE_COUNT), b"")
+            archive.add(chunks, path, size=os.fstat(file.fileno()).st_size)
+            yield from archive.all_files()
+        paths_by_media_id[media_id] = path
+
+    documents = {"stories.json": StoryExportList(items=snapshot.stories), **snapshot.documents}
+    for file_name, document in documents.items():
+        text = document.model_dump_json(by_alias=True, indent=2, context=paths_by_media_id)
+        archive.add(text, file_name)
+    yield from archive.finalize()

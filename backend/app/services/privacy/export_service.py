@@ -1,0 +1,49 @@
+"""The owner's export, and the short-lived link that lets a browser download it."""
+
+import hashlib
+from collections.abc import Iterator
+from uuid import UUID
+
+from itsdangerous import BadData, URLSafeTimedSerializer
+
+from app.config import Settings
+from app.errors import ForbiddenError
+from app.services.accounts.access_service import Member, require_enrolment, require_owner
+from app.services.accounts.session_service import load_identity
+from app.services.privacy.export_archive import stream_archive
+from app.services.privacy.export_snapshot import load_export_snapshot
+from app.unit_of_work import UnitOfWork
+
+LINK_LIFETIME_SEC = 5 * 60
+
+
+async def export_group(unit_of_work: UnitOfWork, member: Member) -> Iterator[bytes]:
+    require_owner(member)
+    snapshot = await load_export_snapshot(unit_of_work, member.group)
+    return stream_archive(unit_of_work.settings, snapshot)
+
+
+def build_export_url(settings: Settings, member: Member) -> str:
+    require_owner(member)
+    token = _build_serializer(settings).dumps(str(member.session_id))
+    return f"{settings.public_url}/group/export/download?token={token}"
+
+
+async def authenticate_export_token(unit_of_work: UnitOfWork, token: str) -> Member:
+    """token names a device session, so that signing out also revokes the link."""
+    try:
+        session_id = _build_serializer(unit_of_work.settings).loads(token, LINK_LIFETIME_SEC)
+    except BadData as error:
+        raise ForbiddenError(
+            "invalid_signature",
+            f"token is altered or older than {LINK_LIFETIME_SEC} s; start the export again",
+        ) from error
+    return require_enrolment(await load_identity(unit_of_work, UUID(session_id)))
+
+
+def _build_serializer(settings: Settings) -> URLSafeTimedSerializer:
+    return URLSafeTimedSerializer(
+        settings.secret_key.get_secret_value(),
+        salt="export-link",
+        signer_kwargs={"digest_method": hashlib.sha256},
+    )

@@ -1,0 +1,47 @@
+from uuid import UUID
+
+from sqlalchemy import delete, exists, update
+
+from app.clock import get_current_time
+from app.models.media.album import Album, AlbumSource
+from app.models.media.media_item import MediaItem
+from app.models.notification import Notification
+from app.models.stories.story import Story
+from app.services.media.cleanup_service import EXISTS_ONLY_FOR_STORIES, IS_REFERENCED
+from app.services.media.media_service import delete_media_items
+from app.services.stories.story_service import detach_deleted_stories
+from app.unit_of_work import UnitOfWork
+
+
+async def erase_authored_stories(unit_of_work: UnitOfWork, group_id: UUID, author_id: UUID) -> None:
+    """Delete the stories of author_id, with the files that were uploaded only for them.
+
+    The tombstones keep no text. The caller holds lock_group_media.
+    """
+    session = unit_of_work.session
+    now = get_current_time()
+    erased_ids = await session.scalars(
+        update(Story)
+        .filter_by(group_id=group_id, author_id=author_id)
+        .values(deleted_at=now, title="", narration="", fallback_author_name="")
+        .returning(Story.id)
+    )
+    story_ids = erased_ids.all()
+    await detach_deleted_stories(unit_of_work, group_id, story_ids)
+    await session.execute(delete(Notification).where(Notification.story_id.in_(story_ids)))
+
+    is_own_upload = (MediaItem.group_id == group_id) & (MediaItem.uploader_id == author_id)
+    await delete_media_items(unit_of_work, is_own_upload & EXISTS_ONLY_FOR_STORIES & ~IS_REFERENCED)
+    await session.execute(
+        update(Album)
+        .filter_by(group_id=group_id, creator_id=author_id)
+        .where(
+            Album.source != AlbumSource.GROUP,
+            ~exists().where(MediaItem.album_id == Album.id, MediaItem.deleted_at.is_(None)),
+            ~exists().where(Story.album_id == Album.id, Story.deleted_at.is_(None)),
+        )
+        .values(deleted_at=now, title="", external_ref=None)
+    )
+    unit_of_work.emit_resource_changed(
+        group_id, *Story.resource_names, *MediaItem.resource_names, "notifications"
+    )

@@ -1,0 +1,225 @@
+import io
+import json
+import os
+import tracemalloc
+from datetime import timedelta
+from zipfile import ZipFile
+
+import pytest
+from httpx import AsyncClient
+
+from app.models.group import Group
+from app.services.privacy.export_archive import CHUNK_BYTE_COUNT, stream_archive
+from app.services.privacy.export_snapshot import load_export_snapshot
+from app.unit_of_work import open_unit_of_work
+from tests.accounts.requests import transfer_ownership
+from tests.media.media_files import build_exif, encode_photo, encode_video
+from tests.media.requests import (
+    build_media_path,
+    create_album,
+    list_item_directories,
+    post_upload,
+    upload_photo,
+)
+from tests.privacy.household_content import STORY_NARRATION, create_core_content
+from tests.stories.requests import create_story
+from tests.support.responses import get_error
+
+
+async def fetch_archive(client, url="/group/export"):
+    return ZipFile(io.BytesIO((await client.get(url)).raise_for_status().content))
+
+
+def read_items(archive, file_name):
+    return json.loads(archive.read(file_name))["items"]
+
+
+async def create_export_url(owner):
+    return (await owner.client.post("/group/export/links")).raise_for_status().json()["url"]
+
+
+async def start_export(runtime, owner):
+    async with open_unit_of_work(runtime) as unit_of_work:
+        group = await unit_of_work.session.get_one(Group, owner.group_id)
+        return stream_archive(runtime.settings, await load_export_snapshot(unit_of_work, group))
+
+
+async def create_sparse_original(owner, settings, byte_count):
+    await create_story(owner)
+    [directory] = list_item_directories(settings)
+    os.truncate(directory / "original", byte_count)
+
+
+async def test_archive_has_readable_paths(household):
+    await create_core_content(household, household.relative)
+
+    archive = await fetch_archive(household.owner.client)
+
+    assert sorted(archive.namelist()) == [
+        "Albums/The lake house/0001.jpg",
+        "Profile photos/Odette.jpg",
+        "Profile photos/Tom.jpg",
+        "Recordings/The lake house/Narration.m4a",
+        "events.json",
+        "group.json",
+        "notice-cards.json",
+        "schedules.json",
+        "stories.json",
+    ]
+
+
+@pytest.mark.parametrize(
+    ("encode_file", "expected_name"),
+    [
+        (
+            lambda: encode_photo(exif=build_exif(capture_time="1962:07:14 10:00:00")),
+            "0001 1962-07-14.jpg",
+        ),
+        (lambda: encode_photo(image_format="PNG"), "0001.png"),
+        (lambda: encode_photo(image_format="HEIF"), "0001.heic"),
+        (encode_video, "0001.mp4"),
+    ],
+)
+async def test_original_is_exported_unchanged(owner, encode_file, expected_name):
+    content = encode_file()
+    await post_upload(owner, build_media_path(await create_album(owner)), content)
+
+    archive = await fetch_archive(owner.client)
+
+    assert archive.read(f"Albums/Summer/{expected_name}") == content
+
+
+async def test_albums_with_one_unsafe_title_get_separate_directories(owner):
+    for _ in range(2):
+        await upload_photo(owner, await create_album(owner, title="../Noël"))
+
+    archive = await fetch_archive(owner.client)
+
+    assert archive.namelist()[:2] == ["Albums/Noël/0001.jpg", "Albums/Noël (2)/0001.jpg"]
+
+
+@pytest.mark.parametrize(
+    ("file_name", "field_name", "expected_value"),
+    [
+        ("stories.json", "narration", STORY_NARRATION),
+        ("stories.json", "recording", "Recordings/The lake house/Narration.m4a"),
+        ("events.json", "start", "2027-01-12T14:30:00"),
+        ("notice-cards.json", "value", "514 555-0142"),
+        ("schedules.json", "timeOfDay", "10:00"),
+    ],
+)
+async def test_document_holds_content(household, file_name, field_name, expected_value):
+    await create_core_content(household, household.relative)
+
+    [item] = read_items(await fetch_archive(household.owner.client), file_name)
+
+    assert item[field_name] == expected_value
+
+
+async def test_whole_album_story_lists_photos_added_later(owner):
+    album = await create_album(owner)
+    await create_story(owner, album, mode="album")
+    await upload_photo(owner, album)
+
+    [story] = read_items(await fetch_archive(owner.client), "stories.json")
+
+    slide_paths = [slide["file"] for slide in story["slides"]]
+    assert slide_paths == ["Albums/Summer/0001.jpg", "Albums/Summer/0002.jpg"]
+
+
+async def test_photo_deleted_during_download_is_omitted(owner, runtime):
+    story = await create_story(owner)
+    chunks = await start_export(runtime, owner)
+
+    await owner.client.delete(f"/media/{story['cover']['id']}")
+
+    [exported_story] = read_items(ZipFile(io.BytesIO(b"".join(chunks))), "stories.json")
+    assert exported_story["slides"][0]["file"] is None
+
+
+async def test_archive_over_4_gib_streams_in_constant_memory(owner, runtime, settings, tmp_path):
+    byte_count = 2**32 + CHUNK_BYTE_COUNT
+    await create_sparse_original(owner, settings, byte_count)
+    chunks = await start_export(runtime, owner)
+    zero_chunk = bytes(CHUNK_BYTE_COUNT)
+
+    tracemalloc.start()
+    with (tmp_path / "export.zip").open("wb") as sparse_file:
+        for chunk in chunks:
+            if chunk == zero_chunk:
+                sparse_file.seek(len(chunk), os.SEEK_CUR)
+            else:
+                sparse_file.write(chunk)
+    _, peak_byte_count = tracemalloc.get_traced_memory()
+    tracemalloc.stop()
+
+    assert peak_byte_count < 8 * CHUNK_BYTE_COUNT
+    with ZipFile(tmp_path / "export.zip") as archive:
+        assert archive.getinfo("Albums/Summer/0001.jpg").file_size == byte_count
+        assert len(read_items(archive, "stories.json")) == 1
+
+
+async def test_download_holds_no_database_connection(owner, runtime, settings, server_url):
+    await create_sparse_original(owner, settings, 1024**3)
+
+    async with (
+        AsyncClient(base_url=server_url, headers=owner.client.headers, trust_env=False) as client,
+        client.stream("GET", "/group/export") as response,
+    ):
+        assert (await anext(response.aiter_raw())).startswith(b"PK")
+        assert runtime.engine.pool.checkedout() == 0
+
+
+async def test_query_count_does_not_depend_on_content(owner, household, record_queries):
+    for author in (household.owner, household.relative):
+        await create_core_content(household, author)
+
+    with record_queries() as empty_group_statements:
+        await fetch_archive(owner.client)
+    with record_queries() as full_group_statements:
+        await fetch_archive(household.owner.client)
+
+    assert len(full_group_statements) == len(empty_group_statements)
+
+
+@pytest.mark.parametrize("operation", ["GET /group/export", "POST /group/export/links"])
+async def test_only_owner_exports(household, operation):
+    response = await household.relative.client.request(*operation.split())
+
+    assert get_error(response) == (403, "owner_required")
+
+
+async def test_link_downloads_archive_without_bearer_token(owner, client):
+    response = await client.get(await create_export_url(owner))
+
+    assert response.headers["Content-Disposition"].startswith('attachment; filename="Veranda-')
+    assert ZipFile(io.BytesIO(response.content)).testzip() is None
+
+
+async def test_link_expires_after_five_minutes(clock, owner, client):
+    url = await create_export_url(owner)
+    clock.shift(timedelta(seconds=302))
+
+    assert get_error(await client.get(url)) == (403, "invalid_signature")
+
+
+async def test_altered_link_is_refused(owner, client):
+    url = (await create_export_url(owner)).replace("token=", "token=é")
+
+    assert get_error(await client.get(url)) == (403, "invalid_signature")
+
+
+async def test_link_ends_with_its_session(owner, client):
+    url = await create_export_url(owner)
+
+    await owner.client.post("/auth/sign-out")
+
+    assert get_error(await client.get(url)) == (401, "session_revoked")
+
+
+async def test_link_ends_with_ownership(household, client):
+    url = await create_export_url(household.owner)
+
+    await transfer_ownership(household.owner, household.relative)
+
+    assert get_error(await client.get(url)) == (403, "owner_required")
