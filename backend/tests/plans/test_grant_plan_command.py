@@ -39,7 +39,7 @@ async def test_command_grants_plan_to_group_of_any_member(household, run_grant_p
         (["nobody@example.com", "share", "--days", "1"], "nobody@example.com"),
         (["nobody", "share", "--days", "1"], "@-sign"),
         (["nobody@example.com", "gold", "--days", "1"], "share_messaging"),
-        (["nobody@example.com", "share", "--days", "-1"], "range"),
+        (["nobody@example.com", "share", "--days", "-1"], "greater than"),
     ],
 )
 async def test_command_names_invalid_argument(run_grant_plan, arguments, expected_text):

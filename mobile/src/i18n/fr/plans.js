@@ -1,5 +1,128 @@
 export default {
-  offline: 'Vous êtes hors ligne. Reconnectez-vous pour faire des changements ici.',
+  title: 'Groupe et forfait',
+  offline: 'Vous êtes hors ligne. Reconnectez-vous pour continuer.',
+  unsentChanges: {
+    one: '{{count}} modification faite sur cet appareil n’a pas été envoyée et serait perdue.',
+    other:
+      '{{count}} modifications faites sur cet appareil n’ont pas été envoyées et seraient perdues.',
+  },
+  seePlans: 'Voir les forfaits',
+  names: { none: 'Gratuit', share: 'Forfait Partage', share_messaging: 'Partage + Messages' },
+  statuses: { active: 'Actif', grace: 'Non renouvelé', expired: 'Terminé' },
+  statusDescriptions: {
+    none: 'Prenez un forfait pour appeler, regarder des histoires ensemble et inviter vos proches.',
+    active: 'Tout le monde en profite jusqu’au {{date}}.',
+    grace: 'Tout fonctionne jusqu’au {{date}}. Renouvelez-le d’ici là pour garder les appels.',
+    expired: 'Les appels ont cessé le {{date}}. Vos histoires et vos proches sont toujours là.',
+  },
+  members: {
+    title: 'Membres',
+    open: 'Voir les membres',
+    self: '{{name}} (vous)',
+    roles: { owner: 'Responsable', family: 'Famille', senior: 'Personne aînée' },
+  },
+  transfer: {
+    action: 'Nommer responsable',
+    title: 'Confier le groupe à {{name}}\u00A0?',
+    message:
+      '{{name}} gérera les membres, l’appareil jumelé et le forfait. Vous restez dans le groupe. Un abonnement que vous payez continue jusqu’à sa résiliation dans votre boutique d’applications.',
+    done: '{{name}} est maintenant responsable du groupe.',
+  },
+  removeMember: {
+    action: 'Retirer du groupe',
+    title: 'Retirer {{name}}\u00A0?',
+    message:
+      '{{name}} perd tout de suite l’accès au groupe. Ses histoires restent dans la famille.',
+    done: '{{name}} ne fait plus partie du groupe.',
+  },
+  removeSenior: {
+    action: 'Retirer du groupe',
+    title: 'Retirer {{name}}\u00A0?',
+    message:
+      '{{name}} ne recevra plus d’histoires, de rappels ni d’appels, et son appareil sera vidé tout de suite. Vos histoires restent ici.',
+    done: '{{name}} ne fait plus partie du groupe.',
+  },
+  leave: {
+    title: 'Quitter le groupe',
+    question: 'Quitter ce groupe\u00A0?',
+    confirm: 'Quitter',
+    done: 'Vous avez quitté le groupe.',
+    effects: {
+      access: {
+        title: 'Vous perdez l’accès',
+        description: 'Pour revenir, il faudra une nouvelle invitation.',
+      },
+      account: {
+        title: 'Vous gardez votre compte',
+        description: 'Il repart dans un groupe vide, bien à vous.',
+      },
+    },
+  },
+  country: {
+    title: 'Pays',
+    question: 'Où vit votre proche\u00A0?',
+    questionWithName: 'Où vit {{name}}\u00A0?',
+    search: 'Rechercher',
+    noMatch: 'Aucun pays ne porte ce nom. Essayez ses premières lettres.',
+  },
+  invite: {
+    title: 'Inviter un proche',
+    introduction:
+      'Cette personne verra vos histoires et votre agenda, pourra y contribuer et appeler.',
+    email: 'Son adresse e-mail',
+    language: 'Sa langue',
+    lifetime: 'L’invitation est valable 7 jours, pour cette adresse seulement.',
+    seniorNote:
+      'La personne aînée n’en a pas besoin\u00A0: jumelez son appareil dans l’onglet Famille.',
+    send: 'Envoyer l’invitation',
+    sent: 'L’invitation est en route.',
+  },
+  sentInvites: {
+    title: 'Invitations',
+    pending: 'Jusqu’au {{date}}',
+    expired: 'Expirée le {{date}}',
+    resend: 'Renvoyer',
+    revoke: 'Annuler l’invitation',
+    revoked: 'L’invitation est annulée.',
+    loadFailed: 'Impossible de charger vos invitations.',
+  },
+  receivedInvite: {
+    title: 'Invitation',
+    headline: '{{name}} vous invite à rejoindre la famille',
+    open: 'Voir l’invitation',
+    benefits: {
+      stories: { title: 'Photos et histoires', description: 'Les leurs et les vôtres' },
+      calendar: { title: 'Un seul agenda', description: 'Pour s’organiser ensemble' },
+    },
+    accept: 'Rejoindre la famille',
+    acceptQuestion: 'Rejoindre {{name}} et son groupe\u00A0?',
+    confirmAccept: 'Oui, rejoindre',
+    accepted: 'Bienvenue dans la famille\u00A0!',
+    decline: 'Non, merci',
+    declineQuestion: 'Refuser l’invitation\u00A0?',
+    declineMessage: 'Si vous changez d’avis, {{name}} devra vous inviter de nouveau.',
+    confirmDecline: 'Refuser',
+    declined: 'L’invitation est refusée.',
+    consequences: {
+      soleMember:
+        'Vos histoires, photos, événements et notes vous suivent, et tout le groupe les verra.',
+      member:
+        'Vous quittez votre groupe actuel. Les histoires et les photos que vous y avez ajoutées y restent.',
+      ownerWithFamily:
+        'Vous êtes responsable d’un groupe qui a d’autres membres. Confiez-le d’abord à l’un d’eux, puis revenez ici.',
+      ownerWithSenior:
+        'Vous veillez sur une personne aînée dans votre propre groupe. Confiez-le d’abord à un proche, ou retirez-en cette personne.',
+    },
+    unavailableTitle: 'Aucune invitation ici',
+    unavailable:
+      'L’invitation a déjà servi, a été annulée, a expiré ou concerne une autre adresse. Vous utilisez {{email}}',
+  },
+  enrolment: {
+    question: 'On vous invite\u00A0! Voulez-vous accepter\u00A0?',
+    join: 'Rejoindre {{name}} et sa famille',
+    ownGroup: 'Pas maintenant',
+    required: 'Veuillez faire un choix.',
+  },
   offer: {
     title: 'Forfaits',
     headline: 'Soyez là, même de loin',
@@ -10,7 +133,7 @@ export default {
     currentPlan: 'Votre forfait actuel',
     restore: 'Restaurer un achat',
     askOwner: '{{name}} est responsable du groupe et peut prendre un forfait pour tout le monde.',
-    freeFeatures: 'Les histoires, le calendrier et les mémos restent gratuits, sans publicité.',
+    freeFeatures: 'Les histoires, l’agenda et les mémos restent gratuits, sans publicité.',
     terms:
       'Votre boutique d’applications affiche le prix avant le paiement. Le forfait se renouvelle jusqu’à ce que vous l’y résiliiez.',
   },
@@ -31,6 +154,11 @@ export default {
     expired: 'Ce forfait a pris fin. Prenez-en un nouveau pour continuer.',
   },
   errors: {
+    already_member: 'Cette personne fait déjà partie de votre groupe.',
+    invite_expired: 'Cette invitation a expiré. Demandez-en une nouvelle.',
+    family_required:
+      'Ceci est réservé à la famille. L’appareil d’une personne aînée utilise un code de jumelage.',
+    ownership_transfer_required: 'Confiez d’abord le groupe à un autre membre de la famille.',
     billing_unavailable:
       'L’achat n’est pas disponible dans l’application pour le moment. L’équipe qui gère Veranda pour vous peut activer un forfait.',
     invalid_receipt:

@@ -5,8 +5,6 @@ import {
   IconText,
   OfflineBanner,
   QueryState,
-  Row,
-  RowGroup,
   ScreenFrame,
   SegmentedControl,
 } from '../../../components';
@@ -14,6 +12,7 @@ import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { useBilling } from '../../../hooks/plans/useBilling';
+import ExplanationRows from '../ExplanationRows';
 import OfferHero from './OfferHero';
 import PurchaseButton from './PurchaseButton';
 import RestoreButton from './RestoreButton';
@@ -43,16 +42,7 @@ function PlanBenefits({ plan, onChangePlan }) {
         value={plan}
         onChange={onChangePlan}
       />
-      <RowGroup>
-        {Object.entries(BENEFIT_ICONS_BY_PLAN[plan]).map(([benefit, icon]) => (
-          <Row
-            key={benefit}
-            icon={icon}
-            title={translate(`plans.benefits.${benefit}.title`)}
-            subtitle={translate(`plans.benefits.${benefit}.description`)}
-          />
-        ))}
-      </RowGroup>
+      <ExplanationRows scope="plans.benefits" icons={BENEFIT_ICONS_BY_PLAN[plan]} />
     </>
   );
 }

@@ -1,29 +1,27 @@
-import { Button } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useBilling } from '../../../hooks/plans/useBilling';
-import { useSyncStatus } from '../../../hooks/sync/useSyncStatus';
-import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import OnlineActionButton from '../OnlineActionButton';
 
 export default function PurchaseButton({ plan, isCurrentPlan, onPurchased }) {
   const { translate } = useLocale();
   const showSnackbar = useSnackbar();
-  const { isOnline } = useSyncStatus();
-  const [purchasePlan, isPurchasing] = useAsyncAction(useBilling().purchasePlan);
+  const { purchasePlan } = useBilling();
 
-  /** group is null when the user cancelled in the store. */
-  function handleResult(group) {
+  async function purchaseSelectedPlan() {
+    const group = await purchasePlan(plan);
+    // group is null when the user cancelled in the store.
     if (!group) return;
     showSnackbar({ message: translate(`plans.purchaseResults.${group.planStatus}`) });
     onPurchased();
   }
 
   return (
-    <Button
+    <OnlineActionButton
       label={translate(isCurrentPlan ? 'plans.offer.currentPlan' : `plans.offer.buy.${plan}`)}
-      isLoading={isPurchasing}
-      isDisabled={isCurrentPlan || !isOnline}
-      onPress={() => purchasePlan(plan, { onSuccess: handleResult })}
+      maxScale={1.4}
+      isDisabled={isCurrentPlan}
+      action={purchaseSelectedPlan}
     />
   );
 }

@@ -1,0 +1,41 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { acceptInvite, declineInvite, fetchReceivedInvites } from '../../api/invites';
+import { useDataRuntime, useSession } from '../../context/SessionContext';
+import { refreshResources } from '../../sync/cache/queries';
+import { getLoadState } from '../sync/useAccountQuery';
+import { usePersistedState } from '../sync/usePersistedState';
+
+const QUERY_KEY = ['receivedInvites'];
+const NO_INVITES = [];
+
+/** Returns the invites to the user's address, also before enrolment. No request is queued. */
+export function useReceivedInvites() {
+  const { session, client, queryClient } = useDataRuntime();
+  const { user, isSenior } = useSession();
+  const [seenIds, setSeenIds] = usePersistedState('seenInviteIds', []);
+  const query = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => fetchReceivedInvites(client),
+    enabled: Boolean(user) && !isSenior,
+    // A link can name an invite that is newer than the cached list.
+    refetchOnMount: 'always',
+    meta: { isEphemeral: true },
+  });
+  const invites = query.data ?? NO_INVITES;
+  const markInvitesSeen = useCallback(() => {
+    if (invites.length > 0) setSeenIds(invites.map(({ id }) => id));
+  }, [invites, setSeenIds]);
+
+  return {
+    invites,
+    unseenInvite: invites.find(({ id }) => !seenIds.includes(id)),
+    ...getLoadState(query),
+    markInvitesSeen,
+    acceptInvite: (inviteId) => session.updateUser(() => acceptInvite(client, inviteId)),
+    async declineInvite(inviteId) {
+      await declineInvite(client, inviteId);
+      await refreshResources(queryClient, QUERY_KEY);
+    },
+  };
+}

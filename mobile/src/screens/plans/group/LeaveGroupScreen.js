@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { Banner, OfflineBanner, ScreenFrame } from '../../../components';
+import { useAppNavigation } from '../../../context/AppNavigationContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useSnackbar } from '../../../context/SnackbarContext';
+import { useMembership } from '../../../hooks/plans/useMembership';
+import { useUnsentChangesWarning } from '../../../hooks/plans/useUnsentChangesWarning';
+import StoryRemovalChoice from '../../privacy/StoryRemovalChoice';
+import ExplanationRows from '../ExplanationRows';
+import OnlineActionButton from '../OnlineActionButton';
+
+const EFFECT_ICONS = { access: 'eye-off', account: 'person' };
+
+export default function LeaveGroupScreen() {
+  const { translate } = useLocale();
+  const { returnHome } = useAppNavigation();
+  const showSnackbar = useSnackbar();
+  const { leaveGroup } = useMembership();
+  const unsentWarning = useUnsentChangesWarning();
+  const [removeStories, setRemoveStories] = useState(false);
+  const storyOutcome = translate(`privacy.stories.${removeStories ? 'remove' : 'keep'}.outcome`);
+
+  async function leaveAndReturnHome() {
+    await leaveGroup({ removeStories });
+    returnHome();
+    showSnackbar({ message: translate('plans.leave.done') });
+  }
+
+  const footer = (
+    <OnlineActionButton
+      variant="dangerTinted"
+      label={translate('plans.leave.title')}
+      maxScale={1.4}
+      confirmation={{
+        title: translate('plans.leave.question'),
+        message: [storyOutcome, unsentWarning].filter(Boolean).join(' '),
+        confirmLabel: translate('plans.leave.confirm'),
+        isDestructive: true,
+      }}
+      action={leaveAndReturnHome}
+    />
+  );
+
+  return (
+    <ScreenFrame title={translate('plans.leave.title')} footer={footer}>
+      <OfflineBanner message={translate('plans.offline')} />
+      {unsentWarning && <Banner message={unsentWarning} />}
+      <ExplanationRows scope="plans.leave.effects" icons={EFFECT_ICONS} />
+      <StoryRemovalChoice value={removeStories} onChange={setRemoveStories} />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { ActionSheet, Icon, MemberAvatar, Row } from '../../../components';
+import { useAppNavigation } from '../../../context/AppNavigationContext';
+import { useConfirmation } from '../../../context/ConfirmationContext';
+import { useLayout } from '../../../context/LayoutContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useSession } from '../../../context/SessionContext';
+import { useSnackbar } from '../../../context/SnackbarContext';
+import { useMembership } from '../../../hooks/plans/useMembership';
+import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+
+/** Returns the owner's ActionSheet actions for another member. */
+function useMemberActions(member) {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const requestConfirmation = useConfirmation();
+  const showSnackbar = useSnackbar();
+  const { transferOwnership, removeMember } = useMembership();
+  const values = { name: member.displayName };
+
+  const [confirmAndSend] = useAsyncAction(async ({ scope, sendRequest, isDestructive }) => {
+    const isConfirmed = await requestConfirmation({
+      title: translate(`${scope}.title`, values),
+      message: translate(`${scope}.message`, values),
+      confirmLabel: translate(`${scope}.action`),
+      isDestructive,
+    });
+    if (!isConfirmed) return;
+    await sendRequest(member.id);
+    showSnackbar({ message: translate(`${scope}.done`, values) });
+  });
+
+  function buildAction({ icon, scope, sendRequest, isDestructive }) {
+    const onPress = () => confirmAndSend({ scope, sendRequest, isDestructive });
+    return { icon, isDestructive, label: translate(`${scope}.action`), onPress };
+  }
+
+  const removal = { icon: 'person-remove', sendRequest: removeMember, isDestructive: true };
+  if (member.role === 'senior') {
+    const label = translate(`account.pairing.${member.isPaired ? 'pairedTitle' : 'title'}`);
+    return [
+      { icon: 'tablet-portrait', label, onPress: () => openRoute('Pairing') },
+      buildAction({ ...removal, scope: 'plans.removeSenior' }),
+    ];
+  }
+  return [
+    buildAction({ icon: 'key', scope: 'plans.transfer', sendRequest: transferOwnership }),
+    buildAction({ ...removal, scope: 'plans.removeMember' }),
+  ];
+}
+
+export default function MemberRow({ member, ownerId }) {
+  const { translate } = useLocale();
+  const { shouldStack } = useLayout();
+  const { user } = useSession();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const actions = useMemberActions(member);
+  const isSelf = member.id === user.id;
+  const isManageable = user.id === ownerId && !isSelf;
+  const role = translate(`plans.members.roles.${member.id === ownerId ? 'owner' : member.role}`);
+  const relationship =
+    member.relationship && translate(`family.relationships.${member.relationship}`);
+
+  return (
+    <>
+      <Row
+        leading={!shouldStack && <MemberAvatar member={member} />}
+        title={
+          isSelf
+            ? translate('plans.members.self', { name: member.displayName })
+            : member.displayName
+        }
+        subtitle={[role, relationship].filter(Boolean).join(' · ')}
+        trailing={isManageable && <Icon name="ellipsis-horizontal" color="accentText" />}
+        onPress={isManageable ? () => setIsMenuOpen(true) : undefined}
+      />
+      <ActionSheet
+        isVisible={isMenuOpen}
+        title={member.displayName}
+        actions={actions}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </>
+  );
+}

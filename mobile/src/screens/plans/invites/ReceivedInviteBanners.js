@@ -1,0 +1,23 @@
+import { Banner } from '../../../components';
+import { useAppNavigation } from '../../../context/AppNavigationContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useReceivedInvites } from '../../../hooks/plans/useReceivedInvites';
+
+export default function ReceivedInviteBanners() {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const { invites } = useReceivedInvites();
+
+  return invites.map(({ id, ownerName }) => (
+    <Banner
+      key={id}
+      tone="success"
+      icon="mail-unread"
+      message={translate('plans.receivedInvite.headline', { name: ownerName })}
+      action={{
+        label: translate('plans.receivedInvite.open'),
+        onPress: () => openRoute('ReceivedInvite', { inviteId: id }),
+      }}
+    />
+  ));
+}

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { ActionSheet, Banner, Icon, Row, RowGroup } from '../../../components';
+import { useAppNavigation } from '../../../context/AppNavigationContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useSnackbar } from '../../../context/SnackbarContext';
+import { usePlanGate } from '../../../hooks/plans/usePlanGate';
+import { useSentInvites } from '../../../hooks/plans/useSentInvites';
+import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+
+function SentInviteRow({ invite, onRevoke }) {
+  const { translate, formatDate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const { requirePlan } = usePlanGate();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const date = formatDate(new Date(invite.expiresAt), 'short');
+  const actions = [
+    {
+      icon: 'refresh',
+      label: translate('plans.sentInvites.resend'),
+      onPress: () => requirePlan() && openRoute('Invite', { email: invite.email }),
+    },
+    {
+      icon: 'close-circle',
+      label: translate('plans.sentInvites.revoke'),
+      isDestructive: true,
+      onPress: () => onRevoke(invite.id),
+    },
+  ];
+
+  return (
+    <>
+      <Row
+        icon={invite.isExpired ? 'hourglass' : 'mail'}
+        title={invite.email}
+        subtitle={translate(`plans.sentInvites.${invite.isExpired ? 'expired' : 'pending'}`, {
+          date,
+        })}
+        trailing={<Icon name="ellipsis-horizontal" color="accentText" />}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <ActionSheet
+        isVisible={isMenuOpen}
+        title={invite.email}
+        actions={actions}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </>
+  );
+}
+
+export default function SentInviteRows() {
+  const { translate } = useLocale();
+  const showSnackbar = useSnackbar();
+  const { invites, error, refetch, revokeInvite } = useSentInvites();
+  const [revokeAndNotify] = useAsyncAction(async (inviteId) => {
+    await revokeInvite(inviteId);
+    showSnackbar({ message: translate('plans.sentInvites.revoked') });
+  });
+
+  if (error) {
+    const action = { label: translate('common.retry'), onPress: () => refetch() };
+    return <Banner message={translate('plans.sentInvites.loadFailed')} action={action} />;
+  }
+  if (invites.length === 0) return null;
+  return (
+    <RowGroup title={translate('plans.sentInvites.title')}>
+      {invites.map((invite) => (
+        <SentInviteRow key={invite.id} invite={invite} onRevoke={revokeAndNotify} />
+      ))}
+    </RowGroup>
+  );
+}

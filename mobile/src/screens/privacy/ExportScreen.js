@@ -1,0 +1,37 @@
+import { IconText, OfflineBanner, ScreenFrame } from '../../components';
+import { useLocale } from '../../context/LocaleContext';
+import { useSnackbar } from '../../context/SnackbarContext';
+import { usePrivacyActions } from '../../hooks/privacy/usePrivacyActions';
+import ExplanationRows from '../plans/ExplanationRows';
+import OnlineActionButton from '../plans/OnlineActionButton';
+import PrintsHeading from '../plans/PrintsHeading';
+
+const CONTENT_ICONS = { originals: 'images', recordings: 'mic', text: 'document-text' };
+
+export default function ExportScreen() {
+  const { translate } = useLocale();
+  const showSnackbar = useSnackbar();
+  const { downloadExport } = usePrivacyActions();
+
+  async function startDownload() {
+    await downloadExport();
+    showSnackbar({ message: translate('privacy.export.started') });
+  }
+
+  return (
+    <ScreenFrame title={translate('privacy.export.title')}>
+      <OfflineBanner message={translate('plans.offline')} />
+      <PrintsHeading
+        title={translate('privacy.export.headline')}
+        subtitle={translate('privacy.export.introduction')}
+      />
+      <ExplanationRows scope="privacy.export.contents" icons={CONTENT_ICONS} />
+      <OnlineActionButton
+        icon="download"
+        label={translate('privacy.export.action')}
+        action={startDownload}
+      />
+      <IconText icon="wifi">{translate('privacy.export.sizeNote')}</IconText>
+    </ScreenFrame>
+  );
+}

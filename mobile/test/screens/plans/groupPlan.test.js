@@ -1,0 +1,124 @@
+import { screen } from '@testing-library/react-native';
+import { ACTIVE_PLAN, createPlansFamily } from '../../support/fakeServerPlans';
+import { fillField, getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
+
+async function renderGroupPlan(family = createPlansFamily(), memberKey = 'owner') {
+  await renderApp({ server: family.server, user: family[memberKey], route: 'GroupPlan' });
+  return family;
+}
+
+async function submitInvite() {
+  await pressControl('Invite someone');
+  await fillField('Their e-mail address', 'lea@example.com');
+  await pressControl('Send the invitation');
+}
+
+test.each([
+  ['active', /covered until February 8, 2027/],
+  ['grace', /works until February 15, 2027/],
+  ['expired', /stopped on February 15, 2027/],
+])('the %s status shows its date', async (planStatus, expectedText) => {
+  await renderGroupPlan(createPlansFamily({ ...ACTIVE_PLAN, planStatus }));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the senior’s device shows members, with no offer, invite or way out', async () => {
+  await renderGroupPlan(createPlansFamily({}), 'senior');
+
+  expect(await screen.findByText('Marc')).toBeOnTheScreen();
+  expect(screen.queryByText(/plans|Messaging|Invite|Leave|Delete/)).not.toBeOnTheScreen();
+});
+
+test('inviting without a plan opens the offer', async () => {
+  await renderGroupPlan(createPlansFamily({}));
+
+  await pressControl('Invite someone');
+
+  expect(getCurrentRoute().name).toBe('PlanOffer');
+});
+
+test('an invite that the server answers with plan_required opens the offer', async () => {
+  const { server } = await renderGroupPlan();
+  server.failNext('POST /group/invites', { status: 403, code: 'plan_required' });
+
+  await submitInvite();
+
+  expect(await screen.findByText('One plan for the whole family.')).toBeOnTheScreen();
+});
+
+test('a sent invite is listed', async () => {
+  await renderGroupPlan();
+
+  await submitInvite();
+
+  expect(await screen.findByLabelText('lea@example.com, Can join until Jan 16')).toBeOnTheScreen();
+});
+
+test('a refused invite keeps the typed address beside its reason', async () => {
+  const { server } = await renderGroupPlan();
+  server.failNext('POST /group/invites', { status: 422, code: 'already_member' });
+
+  await submitInvite();
+
+  expect(await screen.findByText('This person is already in your group.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('lea@example.com')).toBeOnTheScreen();
+});
+
+test('a revoked invite leaves the list', async () => {
+  const family = createPlansFamily();
+  family.server.addInvite(family.owner, 'lea@example.com');
+  await renderGroupPlan(family);
+
+  await pressControl(/^lea@example.com/);
+  await pressControl('Cancel the invitation');
+
+  await screen.findByText('The invitation is cancelled.');
+  expect(screen.queryByText('lea@example.com')).not.toBeOnTheScreen();
+});
+
+test.each([
+  ['Remove from the group', 1],
+  ['Cancel', 0],
+])('answering a removal with “%s” sends %i requests', async (answer, expectedCount) => {
+  const { server, relative } = await renderGroupPlan();
+  await pressControl(/^Marc/);
+  await pressControl('Remove from the group');
+
+  await pressControl(answer);
+
+  expect(server.getRequests(`DELETE /group/members/${relative.id}`)).toHaveLength(expectedCount);
+});
+
+test('an owner who transfers ownership can then leave', async () => {
+  await renderGroupPlan();
+  await pressControl(/^Marc/);
+  await pressControl('Make owner');
+
+  await pressControl('Make owner');
+
+  expect(await screen.findByText('Leave the group')).toBeOnTheScreen();
+});
+
+test('leaving sends the choice about stories and returns to Home', async () => {
+  const { server } = await renderGroupPlan(createPlansFamily(), 'relative');
+  await pressControl('Leave the group');
+  await pressControl('Remove them', 'radio');
+  await pressControl('Leave the group');
+
+  await pressControl('Leave');
+
+  await screen.findByText('You have left the group.');
+  expect(server.getRequests('POST /group/leave')[0].body).toEqual({ removeStories: true });
+  expect(getCurrentRoute().name).toBe('Home');
+});
+
+test('the owner changes the country', async () => {
+  await renderGroupPlan();
+  await pressControl('Country, Canada');
+  await fillField('Where does Margaret live?', 'britain');
+
+  await pressControl('United Kingdom', 'radio');
+
+  expect(await screen.findByLabelText('Country, United Kingdom')).toBeOnTheScreen();
+});
