@@ -27,6 +27,7 @@ async def test_enrolment_creates_free_group_owned_by_user(new_user):
         "plan": "none",
         "planStatus": "none",
         "planExpiresAt": None,
+        "planGraceEndsAt": None,
         "phoneNumber": None,
         "country": "GB",
         "timeZone": "Europe/London",

@@ -16,11 +16,15 @@ RELATIVE_NAME = "Bartholomew"
 
 
 @pytest.fixture(autouse=True)
-async def fill_every_table(factory, household, client):
+async def fill_every_table(factory, household, client, connect_socket):
     owner, relative = household.owner, household.relative
     await factory.grant_plan(household.group_id, Plan.SHARE_MESSAGING)
     await factory.update_row(User, relative.id, display_name=RELATIVE_NAME)
     await create_core_content(household, relative)
+    socket = await connect_socket(relative.token)
+    await socket.call(
+        "call:ring", {"callId": str(uuid4()), "calleeId": str(owner.id), "kind": "voice"}
+    )
     await create_pairing_code(owner)
     await create_invite(owner)
     await client.post("/auth/code", json={"email": relative.email})

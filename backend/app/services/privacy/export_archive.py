@@ -8,6 +8,7 @@ from functools import partial
 from zipstream import ZipStream
 
 from app.config import Settings
+from app.models.media.media_item import MediaKind
 from app.schemas.export import StoryExportList
 from app.services.media.pipelines.renditions import ORIGINAL_FILE_NAME
 from app.services.media.pipelines.signatures import find_file_extension
@@ -23,7 +24,7 @@ def stream_archive(settings: Settings, snapshot: ExportSnapshot) -> Generator[by
     """Files are stored without compression, because media is already compressed."""
     archive = ZipStream()
     paths_by_media_id = {}
-    for media_id, storage_key, path_stem in snapshot.files:
+    for media_id, kind, storage_key, path_stem in snapshot.files:
         try:
             file = (get_item_directory(settings, storage_key) / ORIGINAL_FILE_NAME).open("rb")
         except FileNotFoundError:
@@ -31,7 +32,7 @@ def stream_archive(settings: Settings, snapshot: ExportSnapshot) -> Generator[by
             logger.warning("the export omits media item %s, whose original is missing", media_id)
             continue
         with file:
-            path = f"{path_stem}.{find_file_extension(file.peek()) or 'bin'}"
+            path = f"{path_stem}.{_select_extension(kind, file.peek())}"
             chunks = iter(partial(file.read, CHUNK_BYTE_COUNT), b"")
             archive.add(chunks, path, size=os.fstat(file.fileno()).st_size)
             yield from archive.all_files()
@@ -42,3 +43,9 @@ def stream_archive(settings: Settings, snapshot: ExportSnapshot) -> Generator[by
         text = document.model_dump_json(by_alias=True, indent=2, context=paths_by_media_id)
         archive.add(text, file_name)
     yield from archive.finalize()
+
+
+def _select_extension(kind: MediaKind, header: bytes) -> str:
+    extension = find_file_extension(header) or "bin"
+    # The header of an MP4 file does not tell audio from video.
+    return "m4a" if kind is MediaKind.AUDIO and extension == "mp4" else extension

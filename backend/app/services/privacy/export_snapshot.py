@@ -32,6 +32,7 @@ from app.unit_of_work import UnitOfWork
 
 class ExportedFile(NamedTuple):
     media_id: UUID
+    kind: MediaKind
     storage_key: str
     # The path in the archive. Its extension follows from the file's content.
     path_stem: str
@@ -146,5 +147,5 @@ async def _list_files(
             file_counts[directory] += 1
             date_suffix = f" {taken_at:%Y-%m-%d}" if taken_at else ""
             path_stem = f"{directory}/{file_counts[directory]:04}{date_suffix}"
-        files.append(ExportedFile(media_id, storage_key, path_stem))
+        files.append(ExportedFile(media_id, kind, storage_key, path_stem))
     return files

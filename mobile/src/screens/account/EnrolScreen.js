@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import {
   Button,
@@ -16,6 +16,7 @@ import { useProfile } from '../../hooks/account/useProfile';
 import { useFieldLimits } from '../../hooks/forms/useFieldLimits';
 import { useRequestForm } from '../../hooks/forms/useRequestForm';
 import { spacing } from '../../theme';
+import EnrolmentInviteField from '../plans/invites/EnrolmentInviteField';
 import LanguageField from './LanguageField';
 
 const ROLE_ICONS = { family: 'people', senior: 'glasses' };
@@ -37,7 +38,7 @@ function RoleField({ control }) {
   );
 }
 
-export default function EnrolScreen() {
+export default function EnrolScreen({ route }) {
   const { language, translate } = useLocale();
   const setGuestLanguage = useSetGuestLanguage();
   const { signOut } = useSession();
@@ -45,8 +46,10 @@ export default function EnrolScreen() {
   const limits = useFieldLimits('ProfileWrite');
   const { control, submitForm } = useRequestForm({
     defaultValues: { displayName: '', language, role: 'family' },
-    onSubmit: updateProfile,
+    // An invite is for a family member; a senior joins by pairing.
+    onSubmit: (fields) => updateProfile(fields.inviteId ? { ...fields, role: 'family' } : fields),
   });
+  const inviteId = useWatch({ control, name: 'inviteId' });
 
   const footer = (
     <SubmitFooter control={control} label={translate('common.continue')} onPress={submitForm} />
@@ -59,6 +62,7 @@ export default function EnrolScreen() {
       contentStyle={styles.form}
     >
       <ScaledText color="secondaryText">{translate('account.enrol.introduction')}</ScaledText>
+      <EnrolmentInviteField control={control} linkedInviteId={route.params?.inviteId} />
       <FormTextField
         control={control}
         name="displayName"
@@ -73,7 +77,7 @@ export default function EnrolScreen() {
         label={translate('account.language')}
         onChange={setGuestLanguage}
       />
-      <RoleField control={control} />
+      {!inviteId && <RoleField control={control} />}
       <Button
         variant="text"
         shape="compact"

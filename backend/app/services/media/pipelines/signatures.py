@@ -32,7 +32,6 @@ DEMUXER_SIGNATURES = {
 # The first match applies. Where none precedes it, a demuxer's name is also its file extension.
 EXTENSION_SIGNATURES = {
     **PHOTO_SIGNATURES,
-    "m4a": rb".{4}ftypM4A ",
     "3gp": rb".{4}ftyp3g",
     "mp4": rb".{4}ftyp(?!qt)",
     "webm": DEMUXER_SIGNATURES["matroska"] + rb".{0,64}webm",

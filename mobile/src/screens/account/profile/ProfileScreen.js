@@ -1,6 +1,12 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { ChoiceField, FormTextField, ScreenFrame, SubmitFooter } from '../../../components';
+import {
+  ChoiceField,
+  FormTextField,
+  RowGroup,
+  ScreenFrame,
+  SubmitFooter,
+} from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 import { useProfile } from '../../../hooks/account/useProfile';
@@ -8,6 +14,7 @@ import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
 import { useRequestForm } from '../../../hooks/forms/useRequestForm';
 import { spacing } from '../../../theme';
+import DeleteAccountRow from '../../privacy/DeleteAccountRow';
 import LanguageField from '../LanguageField';
 import ProfilePhotoPicker from './ProfilePhotoPicker';
 import SignOutRow from './SignOutRow';
@@ -77,7 +84,12 @@ export default function ProfileScreen({ navigation }) {
       />
       {!isSenior && <RelationshipField control={control} />}
       <LanguageField control={control} label={translate('account.language')} />
-      {!user.isPaired && <SignOutRow />}
+      {!user.isPaired && (
+        <RowGroup>
+          <SignOutRow />
+          <DeleteAccountRow />
+        </RowGroup>
+      )}
     </ScreenFrame>
   );
 }

@@ -1,4 +1,4 @@
-import { Row, RowGroup } from '../../../components';
+import { Row } from '../../../components';
 import { useConfirmation } from '../../../context/ConfirmationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
@@ -22,15 +22,13 @@ export default function SignOutRow() {
   }
 
   return (
-    <RowGroup>
-      <Row
-        icon="log-out"
-        tone="danger"
-        title={translate('account.signOut.action')}
-        label={translate('account.signOut.action')}
-        subtitle={isSenior ? null : user.email}
-        onPress={confirmSignOut}
-      />
-    </RowGroup>
+    <Row
+      icon="log-out"
+      tone="danger"
+      title={translate('account.signOut.action')}
+      label={translate('account.signOut.action')}
+      subtitle={isSenior ? null : user.email}
+      onPress={confirmSignOut}
+    />
   );
 }

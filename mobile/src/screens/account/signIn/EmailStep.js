@@ -1,7 +1,8 @@
-import { Button, FormTextField } from '../../../components';
+import { Button } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 import { useRequestForm } from '../../../hooks/forms/useRequestForm';
+import EmailField from '../EmailField';
 
 export default function EmailStep({ initialEmail, onCodeSent, onEnterPairingCode }) {
   const { language, translate } = useLocale();
@@ -21,18 +22,11 @@ export default function EmailStep({ initialEmail, onCodeSent, onEnterPairingCode
 
   return (
     <>
-      <FormTextField
+      <EmailField
         control={control}
-        name="email"
         label={translate('account.signIn.email')}
         hint={translate('account.signIn.emailHint')}
-        // The server validates the rest of the address.
-        validate={(email) => email.includes('@') || translate('errors.invalid_email')}
-        inputMode="email"
-        autoCapitalize="none"
         autoComplete="email"
-        autoCorrect={false}
-        enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
       <Button

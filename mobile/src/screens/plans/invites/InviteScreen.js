@@ -1,5 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { Button, IconText, OfflineBanner, ScaledText, ScreenFrame } from '../../../components';
+import {
+  IconText,
+  OfflineBanner,
+  ScaledText,
+  ScreenFrame,
+  SubmitFooter,
+} from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
@@ -41,12 +47,10 @@ export default function InviteScreen({ navigation, route }) {
   }
 
   const footer = (
-    <Button
-      icon="send"
+    <SubmitFooter
       label={translate('plans.invite.send')}
-      maxScale={1.4}
-      isLoading={formState.isSubmitting}
-      onPress={sendAndClose}
+      formState={formState}
+      onSubmit={sendAndClose}
     />
   );
 
