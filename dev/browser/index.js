@@ -12,6 +12,7 @@ import {
 import { createCloudSources } from '../cloudSources';
 import { createBrowserAudioRecorder } from './audioRecorder';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
+import { createBrowserCallMedia } from './callMedia';
 import { addDemoSession, addDemoSettings } from './demoSession';
 import { createBrowserFiles } from './files';
 import { createBrowserGallery } from './gallery';
@@ -25,12 +26,16 @@ function readLaunchParameters() {
   const demoUser = query.get('demoUser');
   // window.name belongs to one tab or frame, and survives a reload after the URL has changed.
   window.name = query.get('device') || demoUser || window.name || 'default';
-  return { demoUser, namespace: `veranda:${window.name}` };
+  return {
+    demoUser,
+    namespace: `veranda:${window.name}`,
+    simulatesCalls: query.has('simulateCalls'),
+  };
 }
 
 /** Builds the services for the browser preview. dev/README.md lists its parameters and controls. */
 export function createBrowserServices() {
-  const { demoUser, namespace } = readLaunchParameters();
+  const { demoUser, namespace, simulatesCalls } = readLaunchParameters();
   const options = globalThis.verandaStandInOptions ?? {};
   const connection = createServerConnection(
     globalThis.verandaServerUrl ?? process.env.EXPO_PUBLIC_API_URL,
@@ -44,6 +49,7 @@ export function createBrowserServices() {
     audioRecorder: createBrowserAudioRecorder(),
     battery: createBatteryStandIn(options.battery),
     billing: createBillingStandIn(options.billing),
+    callMedia: createBrowserCallMedia({ isSimulated: simulatesCalls, ...options.callMedia }),
     crypto,
     DateTimePicker: BrowserDateTimePicker,
     files: createBrowserFiles(namespace),

@@ -3,6 +3,7 @@ import { createAudioRecorder } from './audio/audioRecorder';
 import { createRecognition } from './audio/recognition';
 import { createSpeech } from './audio/speech';
 import { billing } from './billing';
+import { callMedia } from './calls';
 import { createServerConnection } from './connection';
 import { crypto, generateUuid } from './crypto';
 import DateTimePicker from './DateTimePicker';
@@ -28,6 +29,7 @@ export function createDeviceServices(serverUrl) {
     audioRecorder: createAudioRecorder(),
     battery,
     billing,
+    callMedia,
     crypto,
     DateTimePicker,
     files: createFiles(),

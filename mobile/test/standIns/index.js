@@ -5,6 +5,7 @@ import {
   createSpeechStandIn,
 } from './audio';
 import { createBillingStandIn } from './billing';
+import { createCallMediaStandIn } from './callMedia';
 import DateTimePickerStandIn from './DateTimePickerStandIn';
 import { createFilesStandIn } from './files';
 import { createNotificationsStandIn } from './notifications';
@@ -26,6 +27,7 @@ import {
 
 export * from './audio';
 export * from './billing';
+export * from './callMedia';
 export * from './files';
 export * from './notifications';
 export * from './permissions';
@@ -46,6 +48,7 @@ export function createStandInServices(overrides) {
     audioRecorder: createAudioRecorderStandIn(),
     battery: createBatteryStandIn(),
     billing: createBillingStandIn(),
+    callMedia: createCallMediaStandIn(),
     crypto: createCryptoStandIn(),
     DateTimePicker: DateTimePickerStandIn,
     files: createFilesStandIn(),

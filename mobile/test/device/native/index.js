@@ -2,6 +2,7 @@
 // adapter tests. Import it before any adapter; tests read the fakes from globalThis.expo.modules.
 import { NativeModules } from 'react-native';
 import { buildAudioModules } from './audioModules';
+import { buildCallModules } from './callModules';
 import { buildPhotoModules } from './photoModules';
 import { buildSystemModules } from './systemModules';
 
@@ -39,6 +40,8 @@ Object.entries({ ...buildAudioModules(), ...buildPhotoModules(), ...buildSystemM
     NativeModules[name] = {};
   },
 );
+
+Object.assign(NativeModules, buildCallModules());
 
 beforeEach(() => {
   jest.clearAllMocks();
