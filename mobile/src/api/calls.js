@@ -1,3 +1,5 @@
+import { logWarning } from '../utils/logWarning';
+import { createMutex } from '../utils/taskScheduling';
 import { ApiError } from './ApiError';
 
 /** @typedef {import('./schema').components['schemas']['CallRead']} Call */
@@ -14,7 +16,7 @@ export function buildCallsQuery(client) {
 }
 
 /** Emits eventName and resolves with its acknowledgement, or rejects with an ApiError. */
-export async function sendCallRequest(socket, eventName, payload) {
+async function sendCallRequest(socket, eventName, payload) {
   // socket.io would buffer the event, and a call must never start later by itself.
   if (!socket.connected) throw new ApiError({ code: 'network_error' });
   let response;
@@ -27,6 +29,25 @@ export async function sendCallRequest(socket, eventName, payload) {
   }
   if (response.code) throw new ApiError({ code: response.code });
   return response;
+}
+
+/** The server handles a socket's events concurrently, so this sends one request at a time. */
+export function createCallRequestQueue(socket) {
+  const runExclusive = createMutex();
+  const sendRequest = (eventName, payload) =>
+    runExclusive(() => sendCallRequest(socket, eventName, payload));
+
+  /** For a request whose loss the next call:sync repairs. Resolves with null on failure. */
+  async function trySendRequest(eventName, payload) {
+    try {
+      return await sendRequest(eventName, payload);
+    } catch (error) {
+      if (error.code !== 'network_error') logWarning(`${eventName} failed`, error);
+      return null;
+    }
+  }
+
+  return { sendRequest, trySendRequest };
 }
 
 /** Emits eventName to the call's other device. It is dropped while the socket is disconnected. */

@@ -8,8 +8,8 @@ export function useCallAvailability() {
   const { group, hasActivePlan } = useGroup();
   const { isOnline } = useSyncStatus();
   const microphone = usePermission('microphone');
-  const { missedCallCount } = useCallHistory();
+  const { missedCalls } = useCallHistory();
   const canCall =
     hasActivePlan && group.members.length > 1 && isOnline && microphone.status !== 'denied';
-  return { canCall, missedCallCount };
+  return { canCall, missedCallCount: missedCalls.length };
 }

@@ -1,7 +1,6 @@
-import { useCallback } from 'react';
 import { buildCallsQuery } from '../../api/calls';
 import { useApiClient, useSession } from '../../context/SessionContext';
-import { countMissedCalls, getPeerId } from '../../utils/calls/callHistory';
+import { getPeerId, listNewMissedCalls } from '../../utils/calls/callHistory';
 import { useGroup } from '../account/useGroup';
 import { useAccountQuery } from '../sync/useAccountQuery';
 import { usePersistedState } from '../sync/usePersistedState';
@@ -16,15 +15,14 @@ export function useCallHistory() {
   });
   const [lastSeenCallId, setLastSeenCallId] = usePersistedState('lastSeenCallId', null);
   const calls = data.filter((call) => findMember(getPeerId(call, user.id)));
-  const newestCallId = calls[0]?.id;
 
-  const markCallsSeen = useCallback(() => {
-    if (newestCallId) setLastSeenCallId(newestCallId);
-  }, [newestCallId, setLastSeenCallId]);
+  function markCallsSeen() {
+    if (calls.length > 0) setLastSeenCallId(calls[0].id);
+  }
 
   return {
     calls,
-    missedCallCount: countMissedCalls(calls, user.id, lastSeenCallId),
+    missedCalls: listNewMissedCalls(calls, user.id, lastSeenCallId),
     markCallsSeen,
   };
 }

@@ -1,0 +1,55 @@
+import { useEffect, useState } from 'react';
+import { useCallController } from '../../context/CallContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useServices } from '../../context/ServicesContext';
+import { useSpokenPrompt } from '../prompts/useSpokenPrompt';
+import { useKeyedState } from '../ui/useKeyedState';
+import { useTimeout } from '../ui/useTimeout';
+import { useCanAutoAnswer } from './useCanAutoAnswer';
+
+export const RINGTONE_DURATION_MS = 3000;
+export const LISTENING_DURATION_MS = 9000;
+const SILENCE_DURATION_MS = 1500;
+const AUTO_ANSWER_DELAY_SEC = 10;
+
+/**
+ * Rings, speaks announcement, listens for an answer, and repeats; the three never overlap. With
+ * auto-answer it rings once, and then counts remainingSec down while it listens.
+ * @returns {{voiceHint: string|null, isListening: boolean, remainingSec: number|null}}
+ */
+export function useRingCycle({ callerId, announcement }) {
+  const { callMedia } = useServices();
+  const { translate } = useLocale();
+  const { answerCall, declineCall } = useCallController();
+  const canAutoAnswer = useCanAutoAnswer(callerId);
+  const [isRinging, setIsRinging] = useState(true);
+  const [remainingSec, setRemainingSec] = useKeyedState(canAutoAnswer, AUTO_ANSWER_DELAY_SEC);
+  const countdown = translate('calls.incoming.countdown', { count: AUTO_ANSWER_DELAY_SEC });
+
+  const { isSpeaking, isListening, voiceHint } = useSpokenPrompt({
+    activity: 'call',
+    vocabulary: 'call',
+    text: canAutoAnswer ? `${announcement} ${countdown}.` : announcement,
+    isPaused: isRinging,
+    onAccept: answerCall,
+    onDecline: declineCall,
+  });
+  const isSilent = !isRinging && !isSpeaking;
+  const silenceDurationMs = isListening ? LISTENING_DURATION_MS : SILENCE_DURATION_MS;
+
+  function advanceCountdown() {
+    if (remainingSec > 1) setRemainingSec(remainingSec - 1);
+    else answerCall();
+  }
+
+  useEffect(() => {
+    if (!isRinging) return undefined;
+    callMedia.startRingtone();
+    return () => callMedia.stopRingtone();
+  }, [callMedia, isRinging]);
+  useTimeout(() => setIsRinging(false), isRinging ? RINGTONE_DURATION_MS : null);
+  useTimeout(() => setIsRinging(true), isSilent && !canAutoAnswer ? silenceDurationMs : null);
+  useTimeout(advanceCountdown, isSilent && canAutoAnswer ? 1000 : null, remainingSec);
+
+  return { voiceHint, isListening, remainingSec: canAutoAnswer ? remainingSec : null };
+}

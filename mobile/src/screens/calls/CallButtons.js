@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { AdaptiveRow, Button } from '../../components';
+import { useAppNavigation } from '../../context/AppNavigationContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useSession } from '../../context/SessionContext';
+import { useStartCall } from '../../hooks/calls/useStartCall';
+import { usePlanGate } from '../../hooks/plans/usePlanGate';
+import { spacing } from '../../theme';
+
+/** Voice and Video for member, and Watch together when member is the senior. */
+export default function CallButtons({ member }) {
+  const { translate } = useLocale();
+  const { isSenior } = useSession();
+  const { openRoute } = useAppNavigation();
+  const { requirePlan } = usePlanGate();
+  const startCall = useStartCall();
+  const name = member.displayName;
+
+  return (
+    <View style={styles.buttons}>
+      <AdaptiveRow gap={isSenior ? spacing.lg : spacing.sm}>
+        <Button
+          variant="tinted"
+          shape={isSenior ? 'regular' : 'compact'}
+          icon="call"
+          label={translate('calls.voice')}
+          aria-label={translate('calls.voiceCallTo', { name })}
+          hasRepeatGuard
+          onPress={() => startCall(member, 'voice')}
+        />
+        <Button
+          variant={isSenior ? 'primary' : 'tinted'}
+          shape={isSenior ? 'regular' : 'compact'}
+          icon="videocam"
+          label={translate('calls.video')}
+          aria-label={translate('calls.videoCallTo', { name })}
+          hasRepeatGuard
+          onPress={() => startCall(member, 'video')}
+        />
+      </AdaptiveRow>
+      {member.role === 'senior' && (
+        <Button
+          icon="images"
+          label={translate('calls.guided.title')}
+          onPress={() => requirePlan() && openRoute('GuidedStoryPicker', { member })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.md },
+});

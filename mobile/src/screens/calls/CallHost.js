@@ -1,0 +1,88 @@
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FullScreenOverlay } from '../../components';
+import { useActivity } from '../../context/ActivityContext';
+import { useCallController, useCallState } from '../../context/CallContext';
+import { useLocale } from '../../context/LocaleContext';
+import { PaletteProvider } from '../../context/PaletteContext';
+import { useSession } from '../../context/SessionContext';
+import { useGroup } from '../../hooks/account/useGroup';
+import { usePlanGate } from '../../hooks/plans/usePlanGate';
+import { useKeepAwake } from '../../hooks/ui/useKeepAwake';
+import { useKeyedState } from '../../hooks/ui/useKeyedState';
+import { useTimeout } from '../../hooks/ui/useTimeout';
+import { getPeerId } from '../../utils/calls/callHistory';
+import ActiveCall from './active/ActiveCall';
+import EndedCall from './EndedCall';
+import GuidedSession from './guided/GuidedSession';
+import IncomingCall from './IncomingCall';
+import OutgoingCall from './OutgoingCall';
+
+const INPUT_LOCK_DURATION_MS = 800;
+
+const PHASE_SCREENS = {
+  incoming: IncomingCall,
+  starting: OutgoingCall,
+  outgoing: OutgoingCall,
+  active: ActiveCall,
+  ended: EndedCall,
+};
+
+/** End call appears where Answer was, so the senior's touches are ignored after each transition. */
+function useIsInputLocked(phase) {
+  const { isSenior } = useSession();
+  const [isLocked, setIsLocked] = useKeyedState(phase, isSenior);
+  useTimeout(() => setIsLocked(false), isLocked ? INPUT_LOCK_DURATION_MS : null, phase);
+  return isLocked;
+}
+
+/** Replaces the outcome with the plan offer when the server refused a family member's call. */
+function usePlanOffer(outcome) {
+  const { isSenior } = useSession();
+  const { dismissOutcome } = useCallController();
+  const { openPlanOffer } = usePlanGate();
+  const showOffer = useEffectEvent(() => {
+    dismissOutcome();
+    openPlanOffer();
+  });
+
+  useEffect(() => {
+    if (outcome === 'plan_required' && !isSenior) showOffer();
+  }, [outcome, isSenior]);
+}
+
+// The overlay renders one commit later, so its screens get the state as props of one snapshot.
+function CallOverlay({ state }) {
+  const { phase, call, outcome } = state;
+  const { translate } = useLocale();
+  const { user } = useSession();
+  const { findMember } = useGroup();
+  const isInputLocked = useIsInputLocked(phase);
+  const peer = findMember(getPeerId(call, user.id)) ?? {
+    displayName: translate('calls.unknownMember'),
+  };
+  const isGuided = phase === 'active' && call.kind === 'guided';
+  const Screen = isGuided ? GuidedSession : PHASE_SCREENS[phase];
+
+  useActivity('call');
+  useKeepAwake('call');
+  usePlanOffer(outcome);
+
+  return (
+    <PaletteProvider theme={isGuided ? 'player' : 'dark'}>
+      <FullScreenOverlay
+        layer="call"
+        label={translate('calls.callWith', { name: peer.displayName })}
+      >
+        <Screen key={call.id} {...state} peer={peer} isCaller={call.callerId === user.id} />
+        {isInputLocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      </FullScreenOverlay>
+    </PaletteProvider>
+  );
+}
+
+/** Covers every screen for as long as a call rings, runs or shows its outcome. */
+export default function CallHost() {
+  const state = useCallState();
+  return state.phase === 'idle' ? null : <CallOverlay state={state} />;
+}

@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+import { Button, ScaledText } from '../../components';
+import { useAppNavigation, useCurrentRoute } from '../../context/AppNavigationContext';
+import { useCallController } from '../../context/CallContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useServices } from '../../context/ServicesContext';
+import { useSession } from '../../context/SessionContext';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useTimeout } from '../../hooks/ui/useTimeout';
+import { spacing } from '../../theme';
+import { describeOutcome } from '../../utils/calls/callOutcomes';
+import PromptLayout from '../prompts/PromptLayout';
+import CallIdentity from './CallIdentity';
+
+/** Says how the call ended, then closes by itself. The senior's device returns to Home. */
+export default function EndedCall({ call, outcome, peer, isCaller }) {
+  const { translate } = useLocale();
+  const { isSenior } = useSession();
+  const { permissions } = useServices();
+  const { returnHome } = useAppNavigation();
+  const { autoReturn } = useCurrentRoute();
+  const { startCall, dismissOutcome } = useCallController();
+  const { name, hasHint, canRetry, displayDurationMs } = describeOutcome(outcome, isCaller);
+  const status = translate(`calls.outcomes.${name}`, { name: peer.displayName });
+  // An open editor stays, so that its unsaved input is kept.
+  const returnsHome = isSenior && !autoReturn;
+
+  function closeScreen() {
+    if (returnsHome) returnHome();
+    dismissOutcome();
+  }
+
+  useAnnouncement(status);
+  useTimeout(closeScreen, displayDurationMs);
+
+  const actions = (
+    <View style={styles.actions}>
+      {canRetry && (
+        <Button
+          icon="call"
+          label={translate('calls.callAgain')}
+          maxScale={1.4}
+          onPress={() => startCall(call)}
+        />
+      )}
+      {name === 'microphone_denied' && !isSenior && (
+        <Button
+          icon="settings"
+          label={translate('common.openSystemSettings')}
+          maxScale={1.4}
+          onPress={() => permissions.openSystemSettings()}
+        />
+      )}
+      <Button
+        variant="tinted"
+        icon={returnsHome ? 'home' : 'close'}
+        label={translate(returnsHome ? 'common.home' : 'common.close')}
+        maxScale={1.4}
+        onPress={closeScreen}
+      />
+    </View>
+  );
+
+  return (
+    <PromptLayout actions={actions}>
+      <CallIdentity member={peer} status={status}>
+        {hasHint && (
+          <ScaledText color="accentText" align="center" maxScale={1.35}>
+            {translate(`calls.outcomeHints.${name}`, { name: peer.displayName })}
+          </ScaledText>
+        )}
+      </CallIdentity>
+    </PromptLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.lg },
+});

@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { AnswerButtons } from '../../components';
+import { useCallController } from '../../context/CallContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useServices } from '../../context/ServicesContext';
+import { useSession } from '../../context/SessionContext';
+import { useRingCycle } from '../../hooks/calls/useRingCycle';
+import { useIsForeground } from '../../hooks/ui/useIsForeground';
+import { capitalizeFirstLetter } from '../../utils/text';
+import PromptLayout from '../prompts/PromptLayout';
+import VoiceHint from '../prompts/VoiceHint';
+import CallIdentity from './CallIdentity';
+
+function useBackgroundNotification(title, body) {
+  const { notifications } = useServices();
+  const isForeground = useIsForeground();
+  useEffect(() => {
+    if (!isForeground) notifications.presentNotification({ title, body });
+  }, [notifications, isForeground, title, body]);
+}
+
+export default function IncomingCall({ call, peer }) {
+  const { translate, describeRelationship } = useLocale();
+  const { isSenior } = useSession();
+  const { answerCall, declineCall } = useCallController();
+  const name = peer.displayName;
+  // A relationship describes the member to the senior only.
+  const relative = isSenior && peer.relationship && describeRelationship(peer.relationship);
+  const { voiceHint, isListening, remainingSec } = useRingCycle({
+    callerId: call.callerId,
+    announcement: relative
+      ? translate('calls.incoming.spokenWithRelative', { name, relative })
+      : translate('calls.incoming.spoken', { name }),
+  });
+
+  useBackgroundNotification(
+    translate('calls.incoming.title', { name }),
+    translate('calls.incoming.notificationBody'),
+  );
+
+  function describeStatus() {
+    if (remainingSec !== null)
+      return translate('calls.incoming.countdown', { count: remainingSec });
+    if (call.kind === 'guided' || !relative) return translate(`calls.incoming.kinds.${call.kind}`);
+    return translate('calls.incoming.title', { name: capitalizeFirstLetter(relative) });
+  }
+
+  const actions = (
+    <AnswerButtons
+      onDecline={declineCall}
+      onAccept={answerCall}
+      decline={{ variant: 'danger', label: translate('calls.decline') }}
+      accept={{
+        variant: 'success',
+        icon: call.kind === 'voice' ? 'call' : 'videocam',
+        label: translate('calls.answer'),
+      }}
+    />
+  );
+
+  return (
+    <PromptLayout actions={actions}>
+      <CallIdentity member={peer} status={describeStatus()} isRinging>
+        {voiceHint ? <VoiceHint text={voiceHint} isListening={isListening} /> : null}
+      </CallIdentity>
+    </PromptLayout>
+  );
+}

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme';
+import PromptLayout from '../../prompts/PromptLayout';
+import CallIdentity from '../CallIdentity';
+import CallControls from './CallControls';
+import CallDuration from './CallDuration';
+import CallNotice from './CallNotice';
+import HangUpButton from './HangUpButton';
+import VideoCallLayout from './VideoCallLayout';
+
+export default function ActiveCall({ call, media, connectedAtMs, peer }) {
+  const status = <CallDuration connectedAtMs={connectedAtMs} />;
+  const notice = <CallNotice call={call} media={media} connectedAtMs={connectedAtMs} peer={peer} />;
+  const actions = (
+    <View style={styles.actions}>
+      <CallControls media={media} />
+      <HangUpButton />
+    </View>
+  );
+
+  if (call.kind === 'voice') {
+    return (
+      <PromptLayout actions={actions}>
+        <CallIdentity member={peer} status={status}>
+          {notice}
+        </CallIdentity>
+      </PromptLayout>
+    );
+  }
+  return (
+    <VideoCallLayout media={media} peer={peer} status={status} notice={notice} actions={actions} />
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.xl },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { IconButton, StackedButton } from '../../../components';
+import { useLayout } from '../../../context/LayoutContext';
+import { useSession } from '../../../context/SessionContext';
+import { useCallControls } from '../../../hooks/calls/useCallControls';
+import { useDeviceSettings } from '../../../hooks/settings/useDeviceSettings';
+import { sizes, spacing } from '../../../theme';
+
+/** A family member gets every control. The senior gets two, with words, and none in simple mode. */
+export default function CallControls({ media }) {
+  const { isSenior } = useSession();
+  const { sizeClass } = useLayout();
+  const { simpleMode } = useDeviceSettings().settings;
+  const { microphone, camera, flip, speaker } = useCallControls(media);
+  if (isSenior && simpleMode) return null;
+
+  const controls = (isSenior ? [microphone, camera] : [microphone, camera, flip, speaker]).filter(
+    Boolean,
+  );
+  const hasWords = controls.length <= 2;
+  const iconSize = sizeClass === 'compact' ? sizes.touchTarget : sizes.button;
+  return (
+    <View style={styles.row}>
+      {controls.map((control) =>
+        hasWords ? (
+          <StackedButton key={control.label} hasRepeatGuard={isSenior} {...control} />
+        ) : (
+          <IconButton key={control.label} size={iconSize} {...control} />
+        ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'space-around', gap: spacing.md },
+});

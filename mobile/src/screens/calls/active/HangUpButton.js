@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components';
+import { useCallController } from '../../../context/CallContext';
+import { useLayout } from '../../../context/LayoutContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useSession } from '../../../context/SessionContext';
+
+export default function HangUpButton({ isCompact = false }) {
+  const { translate } = useLocale();
+  const { isSenior } = useSession();
+  const { isLandscape, isTablet } = useLayout();
+  const { hangUp } = useCallController();
+  const isLarge = isSenior && (isTablet || !isLandscape);
+  return (
+    <Button
+      variant="danger"
+      shape={isCompact ? 'compact' : 'regular'}
+      icon="call"
+      label={translate('calls.hangUp')}
+      maxScale={isCompact ? 1.15 : 1.5}
+      onPress={hangUp}
+      style={isCompact ? styles.compact : isLarge && styles.large}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  compact: { alignSelf: 'flex-start' },
+  large: { minHeight: 92 },
+});

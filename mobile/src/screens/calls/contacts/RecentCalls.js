@@ -1,0 +1,44 @@
+import { IconTile, MemberAvatar, Row, RowGroup } from '../../../components';
+import { useLayout } from '../../../context/LayoutContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useSession } from '../../../context/SessionContext';
+import { useGroup } from '../../../hooks/account/useGroup';
+import { useStartCall } from '../../../hooks/calls/useStartCall';
+import { useCurrentMinute } from '../../../hooks/ui/useCurrentMinute';
+import { classifyCall, getDurationMin, getPeerId } from '../../../utils/calls/callHistory';
+
+/** Finished calls, newest first. Pressing one calls back. */
+export default function RecentCalls({ calls }) {
+  const { translate, formatRelativeDay, formatTime } = useLocale();
+  const { user } = useSession();
+  const { shouldStack } = useLayout();
+  const { findMember } = useGroup();
+  const startCall = useStartCall();
+  const now = useCurrentMinute();
+
+  function renderCall(call) {
+    const member = findMember(getPeerId(call, user.id));
+    const category = classifyCall(call, user.id);
+    const kind = call.kind === 'voice' ? 'voice' : 'video';
+    const tone = category === 'missed' ? 'danger' : 'accent';
+    const startedAt = new Date(call.startedAt);
+    const summary = translate(`calls.history.${category}`, { minutes: getDurationMin(call) });
+    const time = `${formatRelativeDay(startedAt, now)}, ${formatTime(startedAt)}`;
+
+    return (
+      <Row
+        key={call.id}
+        label={`${translate('calls.callBack', { name: member.displayName })}, ${summary}, ${time}`}
+        leading={!shouldStack && <MemberAvatar member={member} />}
+        tone={tone}
+        title={member.displayName}
+        subtitle={`${summary}\n${time}`}
+        trailing={<IconTile icon={kind === 'voice' ? 'call' : 'videocam'} tone={tone} />}
+        hasRepeatGuard
+        onPress={() => startCall(member, kind)}
+      />
+    );
+  }
+
+  return <RowGroup title={translate('calls.history.title')}>{calls.map(renderCall)}</RowGroup>;
+}

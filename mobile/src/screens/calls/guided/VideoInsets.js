@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../../context/LayoutContext';
+import { spacing } from '../../../theme';
+import VideoTile from '../active/VideoTile';
+
+// Fractions of the window's height. In portrait, the host also needs room for Back and Next.
+const HEIGHT_RATIOS = { regular: 0.25, portraitHost: 0.17 };
+const SELF_VIEW_RATIO = 0.6;
+
+/** Both members' video during a guided session. */
+export default function VideoInsets({ media, peer, isHost }) {
+  const { width, height, isLandscape } = useLayout();
+  const heightRatio = HEIGHT_RATIOS[isHost && !isLandscape ? 'portraitHost' : 'regular'];
+  const size = Math.round(Math.min(height * heightRatio, width / 2));
+  const selfViewSize = Math.round(size * SELF_VIEW_RATIO);
+
+  return (
+    <View style={[styles.row, isLandscape && styles.trailing]}>
+      <VideoTile media={media} peer={peer} isInset style={{ width: size, height: size }} />
+      {media.isCameraOn && (
+        <VideoTile media={media} isInset style={{ width: selfViewSize, height: selfViewSize }} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: spacing.md,
+    pointerEvents: 'none',
+  },
+  trailing: { flexDirection: 'row-reverse', justifyContent: 'flex-start' },
+});

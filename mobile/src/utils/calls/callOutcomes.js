@@ -1,0 +1,29 @@
+const EXPECTED_END = { hasHint: false, canRetry: false, displayDurationMs: 2500 };
+const FINAL_FAILURE = { hasHint: true, canRetry: false, displayDurationMs: 12_000 };
+const TRANSIENT_FAILURE = { ...FINAL_FAILURE, canRetry: true };
+
+const OUTCOMES = {
+  hung_up: EXPECTED_END,
+  declined_locally: EXPECTED_END,
+  call_not_ringing: EXPECTED_END,
+  declined: FINAL_FAILURE,
+  already_in_call: FINAL_FAILURE,
+  microphone_denied: FINAL_FAILURE,
+  no_answer: TRANSIENT_FAILURE,
+  busy: TRANSIENT_FAILURE,
+  connection_lost: TRANSIENT_FAILURE,
+  network_error: TRANSIENT_FAILURE,
+  microphone_unavailable: TRANSIENT_FAILURE,
+  failed: TRANSIENT_FAILURE,
+};
+
+function getOutcomeName(outcome, isCaller) {
+  if (outcome === 'declined' && !isCaller) return 'declined_locally';
+  return outcome in OUTCOMES ? outcome : 'failed';
+}
+
+/** Returns how to present outcome, which is an endReason or an error code. */
+export function describeOutcome(outcome, isCaller) {
+  const name = getOutcomeName(outcome, isCaller);
+  return { ...OUTCOMES[name], name, canRetry: isCaller && OUTCOMES[name].canRetry };
+}
