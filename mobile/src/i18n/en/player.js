@@ -12,7 +12,7 @@ export default {
   pauseNarration: 'Stop the voice',
   replayNarration: 'Listen again',
   sendReaction: 'I love it',
-  reactionSent: 'You loved this story',
+  reactionSent: 'Heart sent',
   photoUnavailable: 'This photo isn’t here yet.',
   videoUnavailable: 'This video can’t play right now.',
   notReady: {
@@ -23,5 +23,5 @@ export default {
     title: 'This story isn’t here yet',
     message: 'It’s on its way. Please try again a little later.',
   },
-  deleted: { title: 'This story has been removed', message: 'Your other stories are still here.' },
+  deleted: { title: 'This story has been removed', message: 'It can no longer be watched.' },
 };

@@ -12,7 +12,7 @@ export default {
   pauseNarration: 'Arrêter la voix',
   replayNarration: 'Réécouter',
   sendReaction: 'J’adore',
-  reactionSent: 'Vous avez adoré',
+  reactionSent: 'Cœur envoyé',
   photoUnavailable: 'Cette photo n’est pas encore arrivée.',
   videoUnavailable: 'Cette vidéo ne peut pas être lue pour le moment.',
   notReady: {
@@ -25,6 +25,6 @@ export default {
   },
   deleted: {
     title: 'Cette histoire a été retirée',
-    message: 'Vos autres histoires sont toujours là.',
+    message: 'Elle n’est plus disponible.',
   },
 };

@@ -1,11 +1,12 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ScreenBackground, StackedButton } from '../../components';
+import { ScreenBackground } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useKeyedState } from '../../hooks/ui/useKeyedState';
 import { MIN_INTENDED_ZOOM } from '../../utils/player/viewport';
 import LandscapeControls from './controls/LandscapeControls';
+import PlayerButton from './controls/PlayerButton';
 import PlayerHeader from './controls/PlayerHeader';
 import PortraitControls from './controls/PortraitControls';
 import ZoomButton from './controls/ZoomButton';
@@ -26,9 +27,10 @@ import SlideViewer from './viewer/SlideViewer';
  *   ignores gestures, and has no Back, Next or Zoom button.
  * @param {{key, isPlaying, onEnd, onFailure}} [props.video] Without it, a video shows its poster.
  * @param {ReactNode} props.exitButton The top left corner.
- * @param {ReactNode} [props.middleButton] A StackedButton between Back and Next.
+ * @param {ReactNode} [props.middleButton] A PlayerButton between Back and Next.
  * @param {ReactNode} [props.caption] A CaptionPanel.
  * @param {ReactNode} [props.callToAction] Shown between the caption and the buttons.
+ * @param {ReactNode} [props.sideButton] A StackedButton above Back, in landscape only.
  * @param {ReactNode} [props.children] Drawn above the photo, inside its frame.
  */
 export default function PlayerLayout({
@@ -43,6 +45,7 @@ export default function PlayerLayout({
   middleButton,
   caption,
   callToAction,
+  sideButton,
   children,
 }) {
   const { translate } = useLocale();
@@ -68,21 +71,19 @@ export default function PlayerLayout({
     callToAction,
     middleButton,
     backButton: !followedViewport && (
-      <StackedButton
+      <PlayerButton
         icon="chevron-back"
         label={translate('common.back')}
         isDisabled={!canStep(-1)}
-        hasRepeatGuard
         onPress={() => onStep(-1)}
       />
     ),
     nextButton: !followedViewport && (
-      <StackedButton
+      <PlayerButton
         variant="primary"
         icon={showsFinish ? 'checkmark' : 'chevron-forward'}
         label={translate(showsFinish ? 'player.finish' : 'common.next')}
         isDisabled={!canStep(1)}
-        hasRepeatGuard
         onPress={() => onStep(1)}
       />
     ),
@@ -111,7 +112,11 @@ export default function PlayerLayout({
         {children}
       </View>
       {isLandscape ? (
-        <LandscapeControls {...controlProps} onPhotoInsetChange={setPhotoInset} />
+        <LandscapeControls
+          {...controlProps}
+          sideButton={sideButton}
+          onPhotoInsetChange={setPhotoInset}
+        />
       ) : (
         <PortraitControls {...controlProps} />
       )}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { IconButton, StackedButton } from '../../components';
+import { IconButton } from '../../components';
 import { useActivity } from '../../context/ActivityContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
@@ -8,9 +8,11 @@ import { useStoryPlayback } from '../../hooks/player/useStoryPlayback';
 import { useStoryAuthor } from '../../hooks/stories/useStoryAuthor';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useKeepAwake } from '../../hooks/ui/useKeepAwake';
+import { estimateNarrationMs } from '../../utils/narration/speechDuration';
 import { selectNarration } from '../../utils/player/slides';
 import { MIN_INTENDED_ZOOM } from '../../utils/player/viewport';
 import CaptionPanel from './controls/CaptionPanel';
+import PlayerButton from './controls/PlayerButton';
 import ReactionButton from './controls/ReactionButton';
 import PlayerLayout from './PlayerLayout';
 import PlayTracker from './PlayTracker';
@@ -49,11 +51,21 @@ export default function StoryPlayback({
     />
   );
   const playButton = (
-    <StackedButton
+    <PlayerButton
       icon={canPause ? 'pause' : 'play'}
       label={translate(canPause ? 'player.pause' : 'player.play')}
-      hasRepeatGuard
       onPress={canPause ? playback.pausePlayback : playback.startAutoplay}
+    />
+  );
+  const canReact = Boolean(trigger) && isSenior && isLastSlide;
+  const reactionButton = canReact && <ReactionButton storyId={story.id} />;
+  const caption = (
+    <CaptionPanel
+      author={author}
+      text={text}
+      narrationMs={isSpeaking ? estimateNarrationMs({ text, recording }) : null}
+      action={narrationButton}
+      callToAction={reactionButton}
     />
   );
 
@@ -69,8 +81,8 @@ export default function StoryPlayback({
         video={playback.video}
         exitButton={exitButton}
         middleButton={playButton}
-        caption={<CaptionPanel author={author} text={text} action={narrationButton} />}
-        callToAction={trigger && isSenior && isLastSlide && <ReactionButton storyId={story.id} />}
+        caption={caption}
+        sideButton={reactionButton}
       />
     </>
   );

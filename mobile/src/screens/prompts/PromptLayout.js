@@ -32,13 +32,15 @@ export default function PromptLayout({ question, voiceHint, isListening, actions
 
   if (isLandscape) {
     return (
-      <ScreenFrame body="fixed" maxWidth={Infinity} contentStyle={styles.columns}>
-        <CuedScrollView contentContainerStyle={styles.centered}>{children}</CuedScrollView>
-        <View style={styles.column}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.centered}>
-            {questionBlock}
-          </ScrollView>
-          {actions}
+      <ScreenFrame body="fixed" maxWidth={Infinity} contentStyle={styles.centered}>
+        <View style={[styles.columns, { maxHeight: width / 2 }]}>
+          <CuedScrollView contentContainerStyle={styles.centered}>{children}</CuedScrollView>
+          <View style={styles.column}>
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.centered}>
+              {questionBlock}
+            </ScrollView>
+            {actions}
+          </View>
         </View>
       </ScreenFrame>
     );
@@ -58,7 +60,7 @@ export default function PromptLayout({ question, voiceHint, isListening, actions
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: spacing.xl },
+  columns: { flex: 1, flexDirection: 'row', gap: spacing.xl },
   column: { flex: 1 },
   centered: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
   question: { gap: spacing.sm, paddingBottom: spacing.md },

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { Icon, ScaledText } from '../../components';
+import { useLayout } from '../../context/LayoutContext';
 import { spacing } from '../../theme';
 
 const PULSE_ANIMATION = {
@@ -13,6 +14,7 @@ const PULSE_ANIMATION = {
 /** "Say “yes” or “no”", with a microphone that pulses while isListening. */
 export default function VoiceHint({ text, isListening }) {
   const isMotionReduced = useReducedMotion();
+  const { sizeClass } = useLayout();
   return (
     <View style={styles.row}>
       <Animated.View style={[isListening && !isMotionReduced && PULSE_ANIMATION]}>
@@ -22,7 +24,7 @@ export default function VoiceHint({ text, isListening }) {
         variant="subheading"
         weight="regular"
         color="accentText"
-        maxScale={1.2}
+        maxScale={sizeClass === 'compact' ? 0.9 : 1.2}
         style={styles.text}
       >
         {text}

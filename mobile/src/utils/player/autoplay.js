@@ -1,4 +1,4 @@
-import { estimateSpeechDurationMs } from '../narration/speechDuration';
+import { estimateNarrationMs } from '../narration/speechDuration';
 
 const MIN_SLIDE_DURATION_MS = 8000;
 const SLIDE_GAP_MS = 1000;
@@ -7,8 +7,7 @@ const LAST_SLIDE_GAP_MS = 5000;
 const ZOOMED_SLIDE_GAP_MS = 30_000;
 
 function estimateAlbumNarrationMs({ mode, narration, recording }) {
-  if (mode !== 'album') return 0;
-  return recording?.durationMs ?? estimateSpeechDurationMs(narration ?? '');
+  return mode === 'album' ? estimateNarrationMs({ text: narration, recording }) : 0;
 }
 
 /** Returns the least time before a slide's gap. Album narration is spread over all the slides. */

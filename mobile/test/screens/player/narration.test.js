@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 import { createScreenReaderStandIn } from '../../standIns';
 import {
   advanceSeconds,
@@ -94,4 +94,16 @@ test('with a screen reader, a recording waits for the focus announcement', async
   expect(services.audioPlayer.isPlaying()).toBe(false);
   await advanceSeconds(2);
   expect(services.audioPlayer.isPlaying()).toBe(true);
+});
+
+test('a long caption turns its page at the pace of the recording', async () => {
+  await renderPlayer({ story: RECORDED_STORY });
+  const caption = screen.getByText('First');
+  const pageHeight = 4 * StyleSheet.flatten(caption.props.style).lineHeight;
+  fireEvent(caption, 'layout', { nativeEvent: { layout: { width: 358, height: 6 * pageHeight } } });
+  const { scrollTo } = ScrollView.prototype;
+  await advanceSeconds(9);
+  expect(scrollTo).not.toHaveBeenCalled();
+  await advanceSeconds(1);
+  expect(scrollTo).toHaveBeenCalledWith({ y: pageHeight, animated: true });
 });

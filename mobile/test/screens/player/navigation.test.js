@@ -99,7 +99,7 @@ test.each([
 test('the reaction on the last slide is sent and confirmed', async () => {
   const { server, story } = await renderPlayer({ story: { slides: [{}] } });
   await pressAndWait('I love it');
-  expect(screen.getByText('You loved this story')).toBeOnTheScreen();
+  expect(screen.getByText('Heart sent')).toBeOnTheScreen();
   expect(server.collections.storyReactions.listRows()).toMatchObject([{ storyId: story.id }]);
 });
 

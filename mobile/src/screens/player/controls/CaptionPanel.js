@@ -1,68 +1,87 @@
-import { StyleSheet, View } from 'react-native';
-import { CuedScrollView, MemberAvatar, ScaledText } from '../../../components';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { IconButton, MemberAvatar, ScaledText } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { usePalette } from '../../../context/PaletteContext';
+import { useCaptionPaging } from '../../../hooks/player/useCaptionPaging';
 import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
-import { radius, sizes, spacing } from '../../../theme';
+import { radius, resolveTextStyle, sizes, spacing } from '../../../theme';
 
-// Fractions of the window's height, beyond which the text scrolls.
-const MAX_HEIGHT_RATIOS = { regular: 0.3, compact: 0.38 };
+const TEXT_STYLES = {
+  regular: { variant: 'caption' },
+  compact: { variant: 'subheading', weight: 'medium', maxScale: 1.4 },
+};
 
-function CaptionText({ text, isCompact }) {
-  const { height } = useLayout();
-  const [textSize, handleTextLayout] = useMeasuredSize();
-  const maxHeight = height * MAX_HEIGHT_RATIOS[isCompact ? 'compact' : 'regular'];
-  return (
-    <View style={[styles.shrinking, { height: Math.min(textSize.height, maxHeight) }]}>
-      {/* The key resets the scroll position for each caption. */}
-      <CuedScrollView key={text} tabIndex={0} alwaysBounceVertical={false}>
-        <ScaledText
-          variant={isCompact ? 'subheading' : 'caption'}
-          weight="medium"
-          maxScale={isCompact ? 1.4 : undefined}
-          availableWidth={textSize.width}
-          onLayout={handleTextLayout}
-        >
-          {text}
-        </ScaledText>
-      </CuedScrollView>
-    </View>
-  );
-}
-
-/** A slide's text with its author, a group member. action is an optional IconButton. */
-export default function CaptionPanel({ author, text, action }) {
-  const { describeMember } = useLocale();
+/**
+ * A slide's text with its author, a group member. action is an optional IconButton. In portrait,
+ * callToAction replaces the author. useCaptionPaging documents narrationMs.
+ */
+export default function CaptionPanel({ author, text, narrationMs = null, action, callToAction }) {
+  const { translate, describeMember } = useLocale();
   const palette = usePalette();
-  const { isLandscape, isTablet } = useLayout();
+  const { width, sizeClass, isLandscape, isTablet, textScale } = useLayout();
+  const [textSize, handleTextLayout] = useMeasuredSize();
+  const isCompact = sizeClass === 'compact' || (isLandscape && !isTablet);
+  const textStyle = resolveTextStyle({
+    ...TEXT_STYLES[isCompact ? 'compact' : 'regular'],
+    textScale,
+    isTablet,
+    text,
+    availableWidth: textSize.width || width,
+  });
+  const { hasPages, isLastPage, showNextPage, scrollProps } = useCaptionPaging({
+    text,
+    textHeight: textSize.height,
+    lineHeight: textStyle.lineHeight,
+    narrationMs,
+  });
+
   const captionText = text ? (
-    <CaptionText text={text} isCompact={isLandscape && !isTablet} />
+    <ScrollView key={text} tabIndex={0} alwaysBounceVertical={false} {...scrollProps}>
+      <ScaledText onLayout={handleTextLayout} style={textStyle}>
+        {text}
+      </ScaledText>
+    </ScrollView>
   ) : null;
+  const pageButton = hasPages && (
+    <IconButton
+      icon={isLastPage ? 'arrow-up' : 'arrow-down'}
+      label={translate(isLastPage ? 'common.scrollToTop' : 'common.scrollDown')}
+      hasRepeatGuard
+      onPress={showNextPage}
+    />
+  );
   const authorName = (
-    <ScaledText color="secondaryText" maxScale={1.15}>
-      {describeMember(author)}
+    <ScaledText color="secondaryText" maxScale={1.15} style={styles.shrinking}>
+      {hasPages && !isTablet ? author.displayName : describeMember(author)}
     </ScaledText>
   );
+  const avatar = <MemberAvatar member={author} size={isTablet ? 56 : 44} />;
 
   if (isLandscape) {
     if (!text && !action) return null;
     return (
-      <View style={[styles.card, { backgroundColor: palette.screenBackground }]}>
-        <View style={styles.centered}>
-          <MemberAvatar member={author} />
-        </View>
-        <View style={[styles.centered, styles.fill]}>{captionText ?? authorName}</View>
-        <View style={styles.centered}>{action}</View>
+      <View style={[styles.row, styles.card, { backgroundColor: palette.screenBackground }]}>
+        {avatar}
+        <View style={styles.fill}>{captionText ?? authorName}</View>
+        {pageButton}
+        {action}
       </View>
     );
   }
 
   return (
-    <View style={styles.shrinking}>
-      <View style={styles.authorRow}>
-        <MemberAvatar member={author} size={isTablet ? 56 : 44} />
-        <View style={styles.fill}>{authorName}</View>
+    <View style={[styles.shrinking, styles.column]}>
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          {callToAction || (
+            <View style={styles.row}>
+              {avatar}
+              {authorName}
+            </View>
+          )}
+        </View>
+        {pageButton}
         {action}
       </View>
       {captionText}
@@ -71,21 +90,14 @@ export default function CaptionPanel({ author, text, action }) {
 }
 
 const styles = StyleSheet.create({
-  shrinking: { flexShrink: 1, gap: spacing.xs },
-  authorRow: {
+  column: { gap: spacing.sm },
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
-  card: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.button,
-  },
-  centered: { justifyContent: 'center' },
+  card: { paddingVertical: spacing.sm, paddingHorizontal: spacing.md, borderRadius: radius.button },
   fill: { flex: 1 },
+  shrinking: { flexShrink: 1 },
 });

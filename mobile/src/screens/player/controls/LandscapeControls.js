@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../../context/LayoutContext';
+import { usePalette } from '../../../context/PaletteContext';
 import { useScreenInsets } from '../../../hooks/ui/useScreenInsets';
-import { spacing } from '../../../theme';
+import { radius, spacing } from '../../../theme';
 
 const BUTTON_WIDTHS = { phone: 104, tablet: 148 };
 const MAX_COVERED_HEIGHT_RATIO = 0.24;
@@ -13,6 +14,7 @@ const MAX_COVERED_HEIGHT_RATIO = 0.24;
 export default function LandscapeControls({
   caption,
   callToAction,
+  sideButton,
   backButton,
   middleButton,
   nextButton,
@@ -20,7 +22,9 @@ export default function LandscapeControls({
 }) {
   const { height, isTablet } = useLayout();
   const { bottom, horizontal } = useScreenInsets();
-  const slotStyle = [styles.slot, { width: BUTTON_WIDTHS[isTablet ? 'tablet' : 'phone'] }];
+  const width = BUTTON_WIDTHS[isTablet ? 'tablet' : 'phone'];
+  // The background keeps the photo from showing through a pressed or disabled button.
+  const slotStyle = [styles.slot, { width, backgroundColor: usePalette().screenBackground }];
 
   function handleCenterLayout({ nativeEvent: { layout } }) {
     const hidesPhoto = layout.height > height * MAX_COVERED_HEIGHT_RATIO;
@@ -29,7 +33,10 @@ export default function LandscapeControls({
 
   return (
     <View style={[styles.row, { paddingBottom: bottom, paddingHorizontal: horizontal }]}>
-      <View style={slotStyle}>{backButton}</View>
+      <View style={styles.column}>
+        <View style={slotStyle}>{sideButton}</View>
+        <View style={slotStyle}>{backButton}</View>
+      </View>
       <View onLayout={handleCenterLayout} style={[styles.center, { maxHeight: height / 2 }]}>
         {caption}
         {callToAction}
@@ -46,5 +53,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, pointerEvents: 'box-none' },
   center: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
   column: { gap: spacing.md },
-  slot: { flexDirection: 'row' },
+  slot: { flexDirection: 'row', borderRadius: radius.button },
 });

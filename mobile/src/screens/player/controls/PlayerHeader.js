@@ -10,9 +10,10 @@ import { radius, spacing } from '../../../theme';
 export default function PlayerHeader({ slideNumber, slideCount, exitButton, children }) {
   const { translate } = useLocale();
   const palette = usePalette();
-  const { isLandscape } = useLayout();
+  const { isLandscape, sizeClass, textScale } = useLayout();
   const { top, horizontal } = useScreenInsets();
   const padding = { paddingTop: top, paddingHorizontal: horizontal };
+  const hasSpaceForPosition = sizeClass !== 'compact' || textScale === 1;
   const position = (
     <ScaledText color="secondaryText" align="center" maxScale={1.2} style={styles.position}>
       {translate('player.position', { number: slideNumber, total: slideCount })}
@@ -42,7 +43,7 @@ export default function PlayerHeader({ slideNumber, slideCount, exitButton, chil
       />
       <View style={styles.row}>
         {exitButton}
-        {position}
+        {hasSpaceForPosition && position}
         {children}
       </View>
     </View>

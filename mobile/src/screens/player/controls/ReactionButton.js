@@ -1,51 +1,36 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, IconText } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Button, StackedButton } from '../../../components';
+import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
-import { usePalette } from '../../../context/PaletteContext';
 import { useStoryReaction } from '../../../hooks/stories/useStoryReaction';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
-import { radius, sizes, spacing } from '../../../theme';
 
 /** Sends the senior's StoryReaction, and then confirms it. */
 export default function ReactionButton({ storyId }) {
   const { translate } = useLocale();
-  const palette = usePalette();
+  const { isLandscape } = useLayout();
   const { hasReacted, sendReaction } = useStoryReaction(storyId);
   const [hadReacted] = useState(hasReacted);
-  const confirmation = translate('player.reactionSent');
-  useAnnouncement(hasReacted && !hadReacted ? confirmation : null);
+  const label = translate(hasReacted ? 'player.reactionSent' : 'player.sendReaction');
+  useAnnouncement(hasReacted && !hadReacted ? label : null);
 
-  if (!hasReacted) {
-    return (
-      <Button
-        variant="danger"
-        icon="heart"
-        label={translate('player.sendReaction')}
-        maxScale={1.4}
-        hasRepeatGuard
-        onPress={sendReaction}
-        style={styles.control}
-      />
-    );
-  }
+  const ButtonComponent = isLandscape ? StackedButton : Button;
   return (
-    <View
-      style={[styles.control, styles.confirmation, { backgroundColor: palette.dangerBackground }]}
-    >
-      <IconText icon="heart" variant="body" weight="semibold" color="dangerText" maxScale={1.2}>
-        {confirmation}
-      </IconText>
-    </View>
+    <ButtonComponent
+      variant={hasReacted ? 'dangerTinted' : 'reaction'}
+      icon="heart"
+      label={label}
+      maxScale={hasReacted ? 1 : 1.2}
+      isDisabled={hasReacted}
+      hasRepeatGuard
+      onPress={sendReaction}
+      style={styles.button}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  control: { minHeight: sizes.button + spacing.sm },
-  confirmation: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.button,
-  },
+  // The confirmation is a disabled button, but must stay readable.
+  button: { opacity: 1 },
 });
