@@ -68,10 +68,12 @@ class DeviceStatusRead(DeviceState):
     health: DeviceHealth
 
 
-class RemoteSettingsRead(ApiModel):
-    """values includes the changes that are still pending."""
+class SettingValuesRead(SettingValues):
+    """The reported settings with the pending changes applied."""
 
-    values: SettingValues
+
+class RemoteSettingsRead(ApiModel):
+    values: SettingValuesRead
     is_pending: bool
     applied_at: datetime | None
 

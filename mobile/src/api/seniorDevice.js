@@ -1,7 +1,7 @@
 /** @typedef {import('./schema').components['schemas']['SeniorDeviceRead']} SeniorDevice */
 /** @typedef {import('./schema').components['schemas']['DeviceReportWrite']} DeviceReport */
 
-export const SENIOR_DEVICE_RESOURCE_NAME = 'seniorDevice';
+export const SENIOR_DEVICE_QUERY_KEY = ['seniorDevice'];
 
 /** @returns {Promise<SeniorDevice>} */
 async function fetchSeniorDevice(client) {
@@ -9,7 +9,7 @@ async function fetchSeniorDevice(client) {
 }
 
 export function buildSeniorDeviceQuery(client) {
-  return { queryKey: [SENIOR_DEVICE_RESOURCE_NAME], queryFn: () => fetchSeniorDevice(client) };
+  return { queryKey: SENIOR_DEVICE_QUERY_KEY, queryFn: () => fetchSeniorDevice(client) };
 }
 
 /** @returns {Promise<SeniorDevice>} */

@@ -10,6 +10,7 @@ from app.schemas.senior_device import (
     RemoteSettingsRead,
     SeniorDeviceRead,
     SettingValues,
+    SettingValuesRead,
 )
 from app.services.accounts.access_service import Member, require_owner
 from app.unit_of_work import UnitOfWork
@@ -45,7 +46,7 @@ def _build_device_read(device: SeniorDevice) -> SeniorDeviceRead:
     return SeniorDeviceRead(
         status=DeviceStatusRead.model_validate(device),
         settings=RemoteSettingsRead(
-            values=SettingValues.model_validate(device.target_settings),
+            values=SettingValuesRead.model_validate(device.target_settings),
             is_pending=bool(device.pending_settings),
             applied_at=device.settings_applied_at,
         ),

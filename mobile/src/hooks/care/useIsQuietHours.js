@@ -1,9 +1,10 @@
+import { useSyncExternalStore } from 'react';
 import { isWithinQuietHours } from '../../utils/care/quietHours';
 import { useDeviceSettings } from '../settings/useDeviceSettings';
-import { useCurrentMinute } from '../ui/useCurrentMinute';
+import { subscribeToMinutes } from '../ui/useCurrentMinute';
 
-/** Returns whether this device is in its quiet hours. */
+/** Returns whether this device is in its quiet hours, and does not re-render on other minutes. */
 export function useIsQuietHours() {
-  const { settings } = useDeviceSettings();
-  return isWithinQuietHours(settings.quietHours, useCurrentMinute());
+  const { quietHours } = useDeviceSettings().settings;
+  return useSyncExternalStore(subscribeToMinutes, () => isWithinQuietHours(quietHours, new Date()));
 }

@@ -1,1 +1,32 @@
-export const routes = [];
+import { InteractionProvider } from '../../context/InteractionContext';
+import { PinProvider } from '../../context/PinContext';
+import { SystemSheetProvider } from '../../context/SystemSheetContext';
+import AutoAnswerScreen from '../../screens/settings/AutoAnswerScreen';
+import AutoReturnHost from '../../screens/settings/hosts/AutoReturnHost';
+import KeepAwakeHost from '../../screens/settings/hosts/KeepAwakeHost';
+import PinnedModeHost from '../../screens/settings/hosts/PinnedModeHost';
+import SetupHost from '../../screens/settings/hosts/SetupHost';
+import PinChangeScreen from '../../screens/settings/pin/PinChangeScreen';
+import PinResetScreen from '../../screens/settings/pin/PinResetScreen';
+import PinnedModeScreen from '../../screens/settings/PinnedModeScreen';
+import SeniorPairingScreen from '../../screens/settings/SeniorPairingScreen';
+import SettingsScreen from '../../screens/settings/SettingsScreen';
+import SetupScreen from '../../screens/settings/setup/SetupScreen';
+
+export const routes = [
+  { name: 'Settings', component: SettingsScreen },
+  { name: 'Setup', component: SetupScreen, autoReturn: 'never' },
+  { name: 'PinChange', component: PinChangeScreen },
+  { name: 'PinReset', component: PinResetScreen, autoReturn: 'editor' },
+  { name: 'PinnedMode', component: PinnedModeScreen },
+  { name: 'AutoAnswer', component: AutoAnswerScreen },
+  { name: 'SeniorPairing', component: SeniorPairingScreen, autoReturn: 'editor' },
+];
+
+export const providers = [InteractionProvider, SystemSheetProvider, PinProvider];
+
+export const hosts = [SetupHost, AutoReturnHost, PinnedModeHost, KeepAwakeHost];
+
+export const familyRows = [
+  { order: 190, section: 'account', icon: 'settings', titleKey: 'settings.title', routeName: 'Settings' },
+];

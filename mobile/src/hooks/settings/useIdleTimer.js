@@ -1,0 +1,23 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useInteractions } from '../../context/InteractionContext';
+
+/** Calls onIdle after timeoutMs without an interaction, and onInteraction on each one. */
+export function useIdleTimer({ timeoutMs, onIdle, onInteraction }) {
+  const { subscribeToInteractions } = useInteractions();
+  const handleIdle = useEffectEvent(onIdle);
+  const handleInteraction = useEffectEvent(onInteraction);
+
+  useEffect(() => {
+    const startTimer = () => setTimeout(() => handleIdle(), timeoutMs);
+    let timeoutId = startTimer();
+    const unsubscribe = subscribeToInteractions(() => {
+      clearTimeout(timeoutId);
+      timeoutId = startTimer();
+      handleInteraction();
+    });
+    return () => {
+      clearTimeout(timeoutId);
+      unsubscribe();
+    };
+  }, [subscribeToInteractions, timeoutMs]);
+}

@@ -1,0 +1,24 @@
+import { Banner } from '../../components';
+import { useLocale } from '../../context/LocaleContext';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
+
+function AppliedBanner({ appliedAt }) {
+  const { translate, formatRelativeTime } = useLocale();
+  const time = formatRelativeTime(new Date(appliedAt), useCurrentMinute());
+  useAnnouncement(translate('care.remote.upToDate'));
+  return <Banner tone="success" message={translate('care.remote.applied', { time })} />;
+}
+
+/** Says whether the owner's latest change has reached the senior's device. */
+export default function DeliveryBanner({ saveError, isPending, isDeviceOnline, appliedAt }) {
+  const { translate, describeError } = useLocale();
+  if (saveError) {
+    return <Banner tone="danger" message={translate('care.remote.failed', { reason: describeError(saveError) })} />;
+  }
+  if (isPending) {
+    return <Banner icon="time" message={translate(isDeviceOnline ? 'care.remote.waiting' : 'care.remote.waitingOffline')} />;
+  }
+  if (appliedAt) return <AppliedBanner appliedAt={appliedAt} />;
+  return <Banner tone="accent" icon="checkmark-circle" message={translate('care.remote.upToDate')} />;
+}

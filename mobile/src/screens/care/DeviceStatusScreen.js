@@ -1,0 +1,40 @@
+import { Banner, LinkRow, OfflineBanner, QueryState, RowGroup, ScreenFrame, SurfaceCard } from '../../components';
+import { useAppNavigation } from '../../context/AppNavigationContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useSession } from '../../context/SessionContext';
+import { useGroup } from '../../hooks/account/useGroup';
+import { useSeniorDevice } from '../../hooks/care/useSeniorDevice';
+import AwaitingReportState from './AwaitingReportState';
+import DeviceStatusRows from './DeviceStatusRows';
+import SeniorSummary from './SeniorSummary';
+
+export default function DeviceStatusScreen() {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const { isSenior } = useSession();
+  const { group, senior, isOwner } = useGroup();
+  const { status, ...deviceQuery } = useSeniorDevice();
+
+  return (
+    <ScreenFrame title={translate('care.status.title', { name: senior?.displayName ?? '' })}>
+      <OfflineBanner message={translate('care.status.viewerOffline')} />
+      <QueryState query={deviceQuery} isEmpty={!status || !senior} emptyState={<AwaitingReportState />}>
+        <SurfaceCard>
+          <SeniorSummary senior={senior} status={status} timeZone={group?.timeZone} />
+        </SurfaceCard>
+        {status?.health === 'offline' && <Banner message={translate('care.status.offlineAdvice')} />}
+        <DeviceStatusRows status={status} />
+        {isOwner && !isSenior && (
+          <RowGroup>
+            <LinkRow
+              icon="options"
+              title={translate('care.remote.title')}
+              subtitle={translate('care.remote.description')}
+              onPress={() => openRoute('RemoteSettings')}
+            />
+          </RowGroup>
+        )}
+      </QueryState>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,47 @@
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+import { BasePressable, Icon, ScaledText } from '../../components';
+import { useLayout } from '../../context/LayoutContext';
+import { useLocale } from '../../context/LocaleContext';
+import { usePalette } from '../../context/PaletteContext';
+import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
+import { spacing } from '../../theme';
+import { capitalizeFirstLetter } from '../../utils/text';
+
+function NightText(textProps) {
+  return <ScaledText color="nightText" weight="regular" align="center" {...textProps} />;
+}
+
+/** The whole screen is one button that calls onWake. */
+export default function NightClock({ onWake }) {
+  const { translate, formatClock, formatDate, formatTime } = useLocale();
+  const { isLandscape, isTablet } = useLayout();
+  const palette = usePalette();
+  const now = useCurrentMinute();
+  const { time, period } = formatClock(now);
+  const title = translate('care.night.title');
+  const hint = translate('care.night.hint');
+
+  return (
+    <View style={[styles.background, { backgroundColor: palette.nightBackground }]}>
+      <StatusBar hidden />
+      <BasePressable label={[title, formatTime(now), hint].join(', ')} onPress={onWake} style={styles.content}>
+        {(isTablet || !isLandscape) && <Icon name="moon" size={56} color="nightText" />}
+        <View style={styles.timeRow}>
+          <NightText variant="largeClock" weight="medium">{time}</NightText>
+          {period && <NightText variant="heading" maxScale={1.2}>{period}</NightText>}
+        </View>
+        <NightText variant="title" weight="medium">{title}</NightText>
+        <NightText maxScale={1.4}>{capitalizeFirstLetter(formatDate(now, 'weekdayMonthDay'))}</NightText>
+        <NightText variant="secondary" maxScale={1.3} style={styles.hint}>{hint}</NightText>
+      </BasePressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { flex: 1 },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
+  timeRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'center', columnGap: spacing.sm },
+  hint: { marginTop: spacing.xxl },
+});

@@ -1,0 +1,44 @@
+import { LinkRow, Row, RowGroup } from '../../components';
+import { useAppNavigation } from '../../context/AppNavigationContext';
+import { useConfirmation } from '../../context/ConfirmationContext';
+import { useLocale } from '../../context/LocaleContext';
+import { usePin } from '../../context/PinContext';
+import { useSession } from '../../context/SessionContext';
+import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
+import { usePinnedModeStatus } from '../../hooks/settings/usePinnedModeStatus';
+import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import PinnedModeRow from './PinnedModeRow';
+
+export default function ProtectionRows() {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const { isSenior } = useSession();
+  const { hasPin, removePin } = usePin();
+  const { pinned } = useDeviceSettings().settings;
+  const { status } = usePinnedModeStatus();
+  const requestConfirmation = useConfirmation();
+
+  const [confirmRemoval] = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: translate('settings.pin.removeTitle'),
+      message: translate('settings.pin.removeMessage'),
+      confirmLabel: translate('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await removePin();
+  });
+
+  return (
+    <RowGroup title={translate('settings.sections.protection')}>
+      <PinnedModeRow status={status} />
+      <LinkRow
+        icon="keypad"
+        title={translate(hasPin ? 'settings.pin.change' : 'settings.pin.chooseTitle')}
+        onPress={() => openRoute('PinChange')}
+      />
+      {hasPin && !isSenior && !pinned && (
+        <Row icon="lock-open" tone="danger" title={translate('settings.pin.remove')} onPress={confirmRemoval} />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,94 @@
+import { useEffect } from 'react';
+import { Banner, LinkRow, RowGroup, ScreenBackground, ScreenFrame } from '../../components';
+import { useAppNavigation } from '../../context/AppNavigationContext';
+import { useLocale } from '../../context/LocaleContext';
+import { usePin } from '../../context/PinContext';
+import { useSession } from '../../context/SessionContext';
+import { useProfile } from '../../hooks/account/useProfile';
+import { useDevicePermissions } from '../../hooks/settings/useDevicePermissions';
+import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
+import { logWarning } from '../../utils/logWarning';
+import FeatureSettingRows from './FeatureSettingRows';
+import SettingsForm from './form/SettingsForm';
+import PinUnlock from './pin/PinUnlock';
+import ProtectionRows from './ProtectionRows';
+import PermissionRow from './setup/PermissionRow';
+
+const ORGANIZER_LINKS = [
+  { routeName: 'Stories', icon: 'images', titleKey: 'common.tabs.stories' },
+  { routeName: 'Calendar', icon: 'calendar', titleKey: 'common.tabs.calendar' },
+  { routeName: 'Family', icon: 'people', titleKey: 'common.tabs.family' },
+];
+
+function OrganizerRows() {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  return (
+    <RowGroup title={translate('settings.sections.organizer')}>
+      {ORGANIZER_LINKS.map(({ routeName, icon, titleKey }) => (
+        <LinkRow key={routeName} icon={icon} title={translate(titleKey)} onPress={() => openRoute(routeName)} />
+      ))}
+    </RowGroup>
+  );
+}
+
+function MissingPermissionRows() {
+  const { translate } = useLocale();
+  const missingPermissions = useDevicePermissions().filter(({ isGranted }) => !isGranted);
+  if (missingPermissions.length === 0) return null;
+  return (
+    <RowGroup title={translate('settings.sections.permissions')}>
+      {missingPermissions.map((permission) => (
+        <PermissionRow key={permission.name} permission={permission} />
+      ))}
+    </RowGroup>
+  );
+}
+
+function UnlockedSettings() {
+  const { language, translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const { user, isSenior, isAuthRejected } = useSession();
+  const { settings, updateSettings } = useDeviceSettings();
+  const { updateProfile } = useProfile();
+
+  function applyChanges(changes) {
+    updateSettings(changes);
+    // Notices use the profile's language. The senior's profile follows the device's reports.
+    if (changes.language && !isSenior) {
+      const { displayName, role } = user;
+      updateProfile({ displayName, role, language: changes.language }).catch((error) =>
+        logWarning('Saving the language to the profile failed', error),
+      );
+    }
+  }
+
+  return (
+    <ScreenFrame title={translate('settings.title')}>
+      {isAuthRejected && (
+        <Banner
+          message={translate('settings.pairing.rejected')}
+          action={{ label: translate('settings.pairing.title'), onPress: () => openRoute('SeniorPairing') }}
+        />
+      )}
+      <SettingsForm
+        values={{ ...settings, language }}
+        hasQuietHours={isSenior}
+        onChange={applyChanges}
+        onEditWeatherLocation={() => openRoute('WeatherLocation')}
+      />
+      {isSenior && <OrganizerRows />}
+      <ProtectionRows />
+      <FeatureSettingRows />
+      {isSenior && <MissingPermissionRows />}
+    </ScreenFrame>
+  );
+}
+
+export default function SettingsScreen() {
+  const { isLoading, hasPin, isUnlocked, lockSettings } = usePin();
+  useEffect(() => lockSettings, [lockSettings]);
+
+  if (isLoading) return <ScreenBackground />;
+  return hasPin && !isUnlocked ? <PinUnlock /> : <UnlockedSettings />;
+}

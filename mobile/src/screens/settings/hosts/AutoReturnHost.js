@@ -1,0 +1,49 @@
+import { useEffect, useState } from 'react';
+import { useHasActivity } from '../../../context/ActivityContext';
+import { useAppNavigation, useCurrentRoute } from '../../../context/AppNavigationContext';
+import { usePin } from '../../../context/PinContext';
+import { useSession } from '../../../context/SessionContext';
+import { useIsSystemSheetOpen } from '../../../context/SystemSheetContext';
+import { useDeviceSettings } from '../../../hooks/settings/useDeviceSettings';
+import { useIdleTimer } from '../../../hooks/settings/useIdleTimer';
+import { useResumeAfterAbsence } from '../../../hooks/settings/useResumeAfterAbsence';
+import { useIsForeground } from '../../../hooks/ui/useIsForeground';
+import { useIsScreenReaderEnabled } from '../../../hooks/ui/useIsScreenReaderEnabled';
+import { EXTENDED_IDLE_TIMEOUT_MS, getAutoReturnTimeoutMs } from '../../../utils/settings/autoReturn';
+
+/** Playback does not restart the countdown; it only delays the return until it has finished. */
+function AutoReturnCountdown({ timeoutMs }) {
+  const { returnHome } = useAppNavigation();
+  const isPlaying = useHasActivity('playback');
+  const [isIdle, setIsIdle] = useState(false);
+  useIdleTimer({ timeoutMs, onIdle: () => setIsIdle(true), onInteraction: () => setIsIdle(false) });
+
+  useEffect(() => {
+    if (isIdle && !isPlaying) returnHome();
+  }, [isIdle, isPlaying, returnHome]);
+
+  return null;
+}
+
+/** Returns to Home when the device is left alone. A new route or timeout restarts the countdown. */
+export default function AutoReturnHost() {
+  const { name, autoReturn } = useCurrentRoute();
+  const { returnHome } = useAppNavigation();
+  const { isSenior } = useSession();
+  const { isUnlocked } = usePin();
+  const { autoReturnSec } = useDeviceSettings().settings;
+  const isScreenOccupied = useHasActivity('call', 'reminder', 'prompt');
+  const isSystemSheetOpen = useIsSystemSheetOpen();
+  const isForeground = useIsForeground();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const timeoutMs = getAutoReturnTimeoutMs({ autoReturn, autoReturnSec, isSenior, isScreenReaderEnabled });
+  const canReturn = timeoutMs !== null && !isScreenOccupied && !isSystemSheetOpen;
+
+  // The countdown stops in the background, so a device that slept would wake in unlocked Settings.
+  useResumeAfterAbsence(EXTENDED_IDLE_TIMEOUT_MS, () => {
+    if (canReturn && isUnlocked) returnHome();
+  });
+
+  if (!canReturn || !isForeground) return null;
+  return <AutoReturnCountdown key={`${name}:${timeoutMs}`} timeoutMs={timeoutMs} />;
+}

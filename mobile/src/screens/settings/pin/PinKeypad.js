@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { BasePressable, Icon, ScaledText, SurfaceCard } from '../../../components';
+import { useLayout } from '../../../context/LayoutContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { sizes, spacing } from '../../../theme';
+
+const DIGIT_ROWS = ['123', '456', '789'];
+const KEY_HEIGHT = 76;
+const MIN_TALL_WINDOW_HEIGHT = 760;
+
+export default function PinKeypad({ onDigit, onDelete }) {
+  const { translate } = useLocale();
+  const isTall = useLayout().height >= MIN_TALL_WINDOW_HEIGHT;
+  const gapStyle = { gap: isTall ? spacing.md : spacing.xs };
+  const keyStyle = [styles.key, { height: isTall ? KEY_HEIGHT : sizes.touchTarget }];
+
+  const renderDigitKey = (digit) => (
+    <View key={digit} style={styles.cell}>
+      <SurfaceCard label={digit} onPress={() => onDigit(digit)} style={keyStyle}>
+        <ScaledText variant="title" weight="semibold" maxScale={1.25}>
+          {digit}
+        </ScaledText>
+      </SurfaceCard>
+    </View>
+  );
+
+  return (
+    <View style={gapStyle}>
+      {DIGIT_ROWS.map((digits) => (
+        <View key={digits} style={[styles.row, gapStyle]}>
+          {[...digits].map(renderDigitKey)}
+        </View>
+      ))}
+      <View style={[styles.row, gapStyle]}>
+        <View style={styles.cell} />
+        {renderDigitKey('0')}
+        <BasePressable
+          label={translate('settings.pin.deleteDigit')}
+          onPress={onDelete}
+          style={[styles.cell, keyStyle]}
+        >
+          <Icon name="backspace" size={36} color="accentText" />
+        </BasePressable>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  cell: { flex: 1 },
+  key: { alignItems: 'center', justifyContent: 'center', padding: 0 },
+});

@@ -1,0 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Button, Row, RowGroup, ScaledText, ScreenFrame, SegmentedProgress } from '../../../components';
+import { useAppNavigation } from '../../../context/AppNavigationContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { usePin } from '../../../context/PinContext';
+import { useDevicePermissions } from '../../../hooks/settings/useDevicePermissions';
+import { useDeviceSettings } from '../../../hooks/settings/useDeviceSettings';
+import { usePinnedModeStatus } from '../../../hooks/settings/usePinnedModeStatus';
+import { useAndroidBack } from '../../../hooks/ui/useAndroidBack';
+import WeatherLocationRow from '../form/WeatherLocationRow';
+import PinnedModeRow from '../PinnedModeRow';
+import ChecklistMark from './ChecklistMark';
+import PermissionRow from './PermissionRow';
+
+/** The checklist that follows pairing. It has no header, because Home is not available yet. */
+export default function SetupScreen() {
+  const { translate } = useLocale();
+  const { openRoute, returnHome } = useAppNavigation();
+  const { hasPin } = usePin();
+  const { settings, updateSettings } = useDeviceSettings();
+  const permissions = useDevicePermissions();
+  const pinnedStatus = usePinnedModeStatus().status;
+  useAndroidBack(useIsFocused());
+
+  const hasCity = settings.weatherLocation !== null;
+  const isPinned = pinnedStatus === 'pinned';
+  const stepResults = [hasPin, ...permissions.map(({ isGranted }) => isGranted), hasCity, isPinned];
+  const progress = { segmentCount: stepResults.length, completedCount: stepResults.filter(Boolean).length };
+  const choosePin = () => openRoute('PinChange');
+
+  function finishSetup() {
+    updateSettings({ isSetupComplete: true });
+    returnHome();
+  }
+
+  const footer = hasPin ? (
+    <Button icon="checkmark" label={translate('settings.setup.finish')} onPress={finishSetup} />
+  ) : (
+    <Button icon="keypad" label={translate('settings.pin.chooseTitle')} onPress={choosePin} />
+  );
+
+  return (
+    <ScreenFrame footer={footer}>
+      <ScaledText role="heading" variant="title">
+        {translate('settings.setup.title')}
+      </ScaledText>
+      <ScaledText variant="secondary" color="secondaryText">
+        {translate('settings.setup.introduction')}
+      </ScaledText>
+      <SegmentedProgress label={translate('settings.setup.progress', progress)} {...progress} />
+      <RowGroup>
+        <Row
+          icon="keypad"
+          title={translate('settings.pin.title')}
+          subtitle={translate(hasPin ? 'settings.setup.pinChosen' : 'settings.setup.pinRequired')}
+          trailing={<ChecklistMark isDone={hasPin} />}
+          onPress={choosePin}
+        />
+        {permissions.map((permission) => (
+          <PermissionRow key={permission.name} permission={permission} />
+        ))}
+        <WeatherLocationRow
+          weatherLocation={settings.weatherLocation}
+          trailing={<ChecklistMark isDone={hasCity} />}
+          onPress={() => openRoute('WeatherLocation')}
+        />
+        <PinnedModeRow status={pinnedStatus} trailing={<ChecklistMark isDone={isPinned} />} />
+      </RowGroup>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,102 @@
+import { AppState } from 'react-native';
+import { isTransientError } from '../api/ApiError';
+import { sendDeviceReport } from '../api/seniorDevice';
+import { userStateSlice } from '../store/keyedSlices';
+import { selectIsAuthRejected, selectUser } from '../store/sessionSlice';
+import { selectSettings, settingsUpdated } from '../store/settingsSlice';
+import { DEVICE_PERMISSIONS } from '../utils/care/devicePermissions';
+import { logWarning } from '../utils/logWarning';
+import { pickKeys } from '../utils/objectKeys';
+import { coalesceCalls, createRetryTimer, runOnAbort } from '../utils/taskScheduling';
+import { subscribeToSocketEvent } from './connection';
+import { SYNC_INTERVAL_MS } from './syncEngine';
+
+// Only these settings leave the device, and only these are accepted from the server.
+const REMOTE_SETTING_KEYS = [
+  'language', 'fontScale', 'simpleMode', 'theme', 'autoReturnSec', 'weatherLocation', 'quietHours',
+];
+const HAS_REPORTED_KEY = 'hasReportedDevice';
+
+async function listMissingPermissions(permissions) {
+  const missingNames = [];
+  for (const [name, systemNames] of Object.entries(DEVICE_PERMISSIONS)) {
+    const statuses = await Promise.all(systemNames.map((systemName) => permissions.getStatus(systemName)));
+    if (statuses.some((status) => status !== 'granted')) missingNames.push(name);
+  }
+  return missingNames;
+}
+
+async function readSystemState({ battery, permissions, pinning }) {
+  const { level, isCharging } = await battery.getState();
+  return {
+    batteryPercent: level === null ? null : Math.round(level * 100),
+    isCharging,
+    isPinned: (await pinning.getState()).isPinned,
+    missingPermissions: await listMissingPermissions(permissions),
+  };
+}
+
+function buildReport({ services, socket, store }, deviceState) {
+  const storeState = store.getState();
+  const settings = selectSettings(storeState);
+  const hasReported = userStateSlice.selectors.selectValue(storeState, HAS_REPORTED_KEY);
+  return {
+    state: deviceState,
+    settings: {
+      ...pickKeys(settings, REMOTE_SETTING_KEYS),
+      language: settings.language ?? selectUser(storeState).language,
+    },
+    socketId: socket.id ?? null,
+    timeZone: services.localization.getLocaleInfo().timeZone,
+    isNewDevice: !settings.isSetupComplete && !hasReported,
+  };
+}
+
+function subscribeToSettings(store, listener) {
+  let settings = selectSettings(store.getState());
+  return store.subscribe(() => {
+    const previousSettings = settings;
+    settings = selectSettings(store.getState());
+    if (settings !== previousSettings) listener();
+  });
+}
+
+/**
+ * Reports the senior's device on every change and every SYNC_INTERVAL_MS, and applies the owner's
+ * pending settings, until context.signal aborts. Returns requestReport().
+ */
+export function startDeviceReporter(context, getIsNewestStoryDownloaded) {
+  const { client, services, signal, store } = context;
+  const canReport = () =>
+    !signal.aborted && selectUser(store.getState()) !== null && !selectIsAuthRejected(store.getState());
+
+  async function sendReport() {
+    const systemState = await readSystemState(services);
+    if (!canReport()) return;
+    const deviceState = { ...systemState, isNewestStoryDownloaded: getIsNewestStoryDownloaded() };
+    const pendingSettings = await sendDeviceReport(client, buildReport(context, deviceState));
+    if (!canReport()) return;
+    retryTimer.reset();
+    store.dispatch(settingsUpdated(pickKeys(pendingSettings, REMOTE_SETTING_KEYS)));
+    store.dispatch(userStateSlice.actions.valueStored({ key: HAS_REPORTED_KEY, value: true }));
+  }
+
+  function handleFailure(error) {
+    if (isTransientError(error)) retryTimer.scheduleRetry();
+    else logWarning('Reporting the device state failed', error);
+  }
+
+  const requestReport = coalesceCalls(() => sendReport().catch(handleFailure));
+  const retryTimer = createRetryTimer(requestReport, signal);
+  const intervalId = setInterval(requestReport, SYNC_INTERVAL_MS);
+  const appStateSubscription = AppState.addEventListener('change', requestReport);
+
+  runOnAbort(signal, () => clearInterval(intervalId));
+  runOnAbort(signal, () => appStateSubscription.remove());
+  runOnAbort(signal, subscribeToSettings(store, requestReport));
+  runOnAbort(signal, services.battery.subscribe(requestReport));
+  runOnAbort(signal, services.pinning.subscribe(requestReport));
+  subscribeToSocketEvent(context, 'connect', requestReport);
+  subscribeToSocketEvent(context, 'settings:pending', requestReport);
+  return requestReport;
+}
