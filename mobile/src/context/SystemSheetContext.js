@@ -21,7 +21,10 @@ export function SystemSheetProvider({ children }) {
 
     return {
       ...services,
-      mediaPicker: { ...mediaPicker, pickMedia: (options) => trackSheet(mediaPicker.pickMedia(options)) },
+      mediaPicker: {
+        ...mediaPicker,
+        pickMedia: (options) => trackSheet(mediaPicker.pickMedia(options)),
+      },
       sharing: { ...sharing, shareText: (text) => trackSheet(sharing.shareText(text)) },
     };
   }, [services]);

@@ -13,14 +13,22 @@ import { SYNC_INTERVAL_MS } from './syncEngine';
 
 // Only these settings leave the device, and only these are accepted from the server.
 const REMOTE_SETTING_KEYS = [
-  'language', 'fontScale', 'simpleMode', 'theme', 'autoReturnSec', 'weatherLocation', 'quietHours',
+  'language',
+  'fontScale',
+  'simpleMode',
+  'theme',
+  'autoReturnSec',
+  'weatherLocation',
+  'quietHours',
 ];
 const HAS_REPORTED_KEY = 'hasReportedDevice';
 
 async function listMissingPermissions(permissions) {
   const missingNames = [];
   for (const [name, systemNames] of Object.entries(DEVICE_PERMISSIONS)) {
-    const statuses = await Promise.all(systemNames.map((systemName) => permissions.getStatus(systemName)));
+    const statuses = await Promise.all(
+      systemNames.map((systemName) => permissions.getStatus(systemName)),
+    );
     if (statuses.some((status) => status !== 'granted')) missingNames.push(name);
   }
   return missingNames;
@@ -68,7 +76,9 @@ function subscribeToSettings(store, listener) {
 export function startDeviceReporter(context, getIsNewestStoryDownloaded) {
   const { client, services, signal, store } = context;
   const canReport = () =>
-    !signal.aborted && selectUser(store.getState()) !== null && !selectIsAuthRejected(store.getState());
+    !signal.aborted &&
+    selectUser(store.getState()) !== null &&
+    !selectIsAuthRejected(store.getState());
 
   async function sendReport() {
     const systemState = await readSystemState(services);

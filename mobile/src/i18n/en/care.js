@@ -5,10 +5,12 @@ export default {
     onlineWithBattery: 'Online · Battery {{percent}}%',
     lastSeen: 'Last seen {{time}}',
     whenLastSeen: 'When it was last seen',
-    offlineAdvice: 'Ask someone nearby to check that it is plugged in, that the Wi-Fi works and that Veranda is open.',
+    offlineAdvice:
+      'Ask someone nearby to check that it is plugged in, that the Wi-Fi works and that Veranda is open.',
     viewerOffline: 'You’re offline, so this may be out of date.',
     noReportTitle: 'No news yet',
-    noReportMessage: 'Open Veranda on the paired device while it is online, and it will appear here.',
+    noReportMessage:
+      'Open Veranda on the paired device while it is online, and it will appear here.',
     battery: {
       title: 'Battery {{percent}}%',
       charging: 'Plugged in',
@@ -20,7 +22,10 @@ export default {
     permissions: 'Permissions',
     allPermissions: 'Everything is allowed',
     missingPermissions: 'To allow on the device: {{names}}',
-    permissionWarning: { one: 'A permission is missing', other: '{{count}} permissions are missing' },
+    permissionWarning: {
+      one: 'A permission is missing',
+      other: '{{count}} permissions are missing',
+    },
     newestStory: 'Newest story',
     downloaded: 'Downloaded',
     notDownloaded: 'Not downloaded yet',
@@ -34,7 +39,8 @@ export default {
     applied: 'Applied {{time}}',
     failed: 'Not changed. {{reason}}',
     viewerOffline: 'You’re offline. Reconnect to change these settings.',
-    deviceOnlyNote: 'The PIN, pinned mode and auto-answer can only be changed on the device itself.',
+    deviceOnlyNote:
+      'The PIN, pinned mode and auto-answer can only be changed on the device itself.',
   },
   quietHours: {
     title: 'Quiet hours',
@@ -47,12 +53,14 @@ export default {
   autoAnswer: {
     title: 'Auto-answer',
     off: 'Off',
-    introduction: 'A call from someone you choose is answered by itself, after a spoken 10-second countdown. It can still be declined.',
+    introduction:
+      'A call from someone you choose is answered by itself, after a spoken 10-second countdown. It can still be declined.',
     members: 'Answer calls from',
     note: 'Never during quiet hours.',
     empty: 'Once this device is paired with your family, you can choose whose calls are answered.',
     confirmTitle: 'Answer {{name}}’s calls automatically?',
-    confirmMessage: '{{name}} will see and hear this room without anyone pressing Answer. Only turn this on if the person who lives here agrees.',
+    confirmMessage:
+      '{{name}} will see and hear this room without anyone pressing Answer. Only turn this on if the person who lives here agrees.',
     confirm: 'Turn on',
   },
 };

@@ -23,7 +23,8 @@ export default {
   },
   setup: {
     title: 'Set up this device',
-    introduction: 'To change any of this later, hold a finger on Home’s top left corner for 2 seconds.',
+    introduction:
+      'To change any of this later, hold a finger on Home’s top left corner for 2 seconds.',
     progress: '{{completedCount}} of {{segmentCount}} steps done',
     pinRequired: 'Required',
     pinChosen: 'Chosen',
@@ -67,7 +68,12 @@ export default {
     title: 'Pinned mode',
     switch: 'Keep Veranda open',
     description: 'The screen stays on. Turning this off needs the PIN.',
-    statuses: { off: 'Off', pinned: 'On', notPinned: 'One step left', systemOnly: 'Off, but still pinned' },
+    statuses: {
+      off: 'Off',
+      pinned: 'On',
+      notPinned: 'One step left',
+      systemOnly: 'Off, but still pinned',
+    },
     pinNow: 'Pin the screen',
     stepsTitle: 'How to set it up',
     screenPinning: {
@@ -91,7 +97,8 @@ export default {
     title: 'Enter a pairing code',
     rejected: 'This device no longer gets news from the family. Pair it again to reconnect.',
     confirmTitle: 'Join {{ownerName}}’s group?',
-    confirmMessage: '{{ownerName}} will look after this device for {{seniorName}}. The group will see its stories, events and notes.',
+    confirmMessage:
+      '{{ownerName}} will look after this device for {{seniorName}}. The group will see its stories, events and notes.',
     unsentWarning: {
       one: '{{count}} change on this device has not been sent, and may be lost.',
       other: '{{count}} changes on this device have not been sent, and may be lost.',

@@ -5,10 +5,12 @@ export default {
     onlineWithBattery: 'En ligne · Batterie\u00A0{{percent}}\u00A0%',
     lastSeen: 'Dernier contact {{time}}',
     whenLastSeen: 'Au dernier contact',
-    offlineAdvice: 'Demandez à un proche de vérifier que l’appareil est branché, que le Wi-Fi fonctionne et que Veranda est à l’écran.',
+    offlineAdvice:
+      'Demandez à un proche de vérifier que l’appareil est branché, que le Wi-Fi fonctionne et que Veranda est à l’écran.',
     viewerOffline: 'Vous êtes hors ligne\u00A0: ces informations ne sont peut-être plus à jour.',
     noReportTitle: 'Pas encore de nouvelles',
-    noReportMessage: 'Ouvrez Veranda sur l’appareil jumelé, connecté à Internet, et il apparaîtra ici.',
+    noReportMessage:
+      'Ouvrez Veranda sur l’appareil jumelé, connecté à Internet, et il apparaîtra ici.',
     battery: {
       title: 'Batterie {{percent}}\u00A0%',
       charging: 'Appareil branché',
@@ -20,7 +22,10 @@ export default {
     permissions: 'Autorisations',
     allPermissions: 'Tout est autorisé',
     missingPermissions: 'À autoriser sur l’appareil\u00A0: {{names}}',
-    permissionWarning: { one: 'Il manque une autorisation', other: 'Il manque {{count}} autorisations' },
+    permissionWarning: {
+      one: 'Il manque une autorisation',
+      other: 'Il manque {{count}} autorisations',
+    },
     newestStory: 'Dernière histoire',
     downloaded: 'Téléchargée',
     notDownloaded: 'Pas encore téléchargée',
@@ -34,7 +39,8 @@ export default {
     applied: 'Appliqué {{time}}',
     failed: 'Rien n’a changé. {{reason}}',
     viewerOffline: 'Vous êtes hors ligne. Reconnectez-vous pour modifier ces réglages.',
-    deviceOnlyNote: 'Le PIN, le mode épinglé et la réponse automatique se règlent uniquement sur l’appareil.',
+    deviceOnlyNote:
+      'Le PIN, le mode épinglé et la réponse automatique se règlent uniquement sur l’appareil.',
   },
   quietHours: {
     title: 'Heures calmes',
@@ -47,12 +53,14 @@ export default {
   autoAnswer: {
     title: 'Réponse automatique',
     off: 'Désactivée',
-    introduction: 'L’appareil répond seul aux proches choisis, après un décompte vocal de 10\u00A0secondes. On peut toujours refuser.',
+    introduction:
+      'L’appareil répond seul aux proches choisis, après un décompte vocal de 10\u00A0secondes. On peut toujours refuser.',
     members: 'Répondre à',
     note: 'Jamais pendant les heures calmes.',
     empty: 'Une fois cet appareil jumelé avec votre famille, vous pourrez choisir à qui il répond.',
     confirmTitle: 'Toujours répondre à {{name}}\u00A0?',
-    confirmMessage: '{{name}} pourra voir et entendre cette pièce sans que personne n’appuie sur Répondre. Demandez d’abord l’accord de la personne qui vit ici.',
+    confirmMessage:
+      '{{name}} pourra voir et entendre cette pièce sans que personne n’appuie sur Répondre. Demandez d’abord l’accord de la personne qui vit ici.',
     confirm: 'Activer',
   },
 };

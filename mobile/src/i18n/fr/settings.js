@@ -10,10 +10,20 @@ export default {
   },
   textSize: { title: 'Taille du texte', preview: 'Aperçu', sample: 'Thé au jardin' },
   theme: { title: 'Mode sombre', system: 'Comme l’appareil', light: 'Désactivé', dark: 'Activé' },
-  simpleMode: { title: 'Mode simple', description: 'L’heure, le prochain événement et une histoire' },
-  weather: { title: 'Ville pour la météo', none: 'À choisir', unnamed: 'Là où se trouve l’appareil' },
+  simpleMode: {
+    title: 'Mode simple',
+    description: 'L’heure, le prochain événement et une histoire',
+  },
+  weather: {
+    title: 'Ville pour la météo',
+    none: 'À choisir',
+    unnamed: 'Là où se trouve l’appareil',
+  },
   autoReturn: { title: 'Retour à l’accueil après' },
-  voice: { title: 'Commandes vocales', description: 'Répondre en disant «\u00A0oui\u00A0» ou «\u00A0non\u00A0»' },
+  voice: {
+    title: 'Commandes vocales',
+    description: 'Répondre en disant «\u00A0oui\u00A0» ou «\u00A0non\u00A0»',
+  },
   permissions: {
     granted: 'Accès autorisé',
     denied: 'Accès bloqué. Appuyez pour l’autoriser dans les réglages de l’appareil.',
@@ -38,7 +48,10 @@ export default {
     confirmTitle: 'Répétez le PIN',
     confirmHint: 'Saisissez encore une fois les mêmes 4\u00A0chiffres.',
     mismatch: 'Les deux PIN sont différents. Veuillez recommencer.',
-    wrong: { one: 'PIN incorrect. Il reste un essai.', other: 'PIN incorrect. Il reste {{count}}\u00A0essais.' },
+    wrong: {
+      one: 'PIN incorrect. Il reste un essai.',
+      other: 'PIN incorrect. Il reste {{count}}\u00A0essais.',
+    },
     lockedTitle: 'Trop d’essais',
     lockedMessage: 'Réessayez dans',
     progress: 'Chiffres saisis\u00A0: {{enteredCount}} sur {{length}}',
@@ -67,21 +80,29 @@ export default {
     title: 'Mode épinglé',
     switch: 'Garder Veranda à l’écran',
     description: 'L’écran reste allumé. Il faut le PIN pour quitter ce mode.',
-    statuses: { off: 'Désactivé', pinned: 'Activé', notPinned: 'Encore une étape', systemOnly: 'Désactivé, mais l’écran reste épinglé' },
+    statuses: {
+      off: 'Désactivé',
+      pinned: 'Activé',
+      notPinned: 'Encore une étape',
+      systemOnly: 'Désactivé, mais l’écran reste épinglé',
+    },
     pinNow: 'Épingler l’écran',
     stepsTitle: 'Marche à suivre',
     screenPinning: {
       pinned: 'L’écran est épinglé. Impossible de fermer Veranda par erreur.',
       notPinned: 'Android n’a pas épinglé l’écran\u00A0: on peut encore fermer Veranda.',
-      systemOnly: 'Android épingle encore l’écran. Pour le libérer, balayez vers le haut et maintenez.',
+      systemOnly:
+        'Android épingle encore l’écran. Pour le libérer, balayez vers le haut et maintenez.',
       enable: 'Dans les paramètres d’Android, cherchez et activez l’épinglage d’application.',
       start: 'Activez l’option ci-dessus, puis acceptez la demande d’Android.',
       secure: 'Après un redémarrage, ouvrez Veranda et acceptez de nouveau.',
     },
     guidedAccess: {
       pinned: 'L’accès guidé est actif. Impossible de fermer Veranda par erreur.',
-      notPinned: 'L’accès guidé est inactif\u00A0: on peut encore fermer Veranda. Suivez les étapes ci-dessous.',
-      systemOnly: 'L’accès guidé est encore actif. Pour l’arrêter, appuyez trois fois sur le bouton latéral ou principal.',
+      notPinned:
+        'L’accès guidé est inactif\u00A0: on peut encore fermer Veranda. Suivez les étapes ci-dessous.',
+      systemOnly:
+        'L’accès guidé est encore actif. Pour l’arrêter, appuyez trois fois sur le bouton latéral ou principal.',
       enable: 'Dans l’app Réglages, ouvrez Accessibilité et activez Accès guidé.',
       start: 'Revenez ici, appuyez trois fois sur le bouton latéral ou principal, puis sur Début.',
       secure: 'Choisissez un code d’accès guidé et confiez-le à la famille.',
@@ -91,7 +112,8 @@ export default {
     title: 'Saisir un code de jumelage',
     rejected: 'Cet appareil ne reçoit plus les nouvelles de la famille. Jumelez-le de nouveau.',
     confirmTitle: 'Rejoindre le groupe que gère {{ownerName}}\u00A0?',
-    confirmMessage: '{{ownerName}} veillera sur cet appareil pour {{seniorName}}. Le groupe verra ses histoires, ses événements et ses notes.',
+    confirmMessage:
+      '{{ownerName}} veillera sur cet appareil pour {{seniorName}}. Le groupe verra ses histoires, ses événements et ses notes.',
     unsentWarning: {
       one: '{{count}} modification n’a pas été envoyée et risque d’être perdue.',
       other: '{{count}} modifications n’ont pas été envoyées et risquent d’être perdues.',

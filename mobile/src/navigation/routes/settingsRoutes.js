@@ -28,5 +28,11 @@ export const providers = [InteractionProvider, SystemSheetProvider, PinProvider]
 export const hosts = [SetupHost, AutoReturnHost, PinnedModeHost, KeepAwakeHost];
 
 export const familyRows = [
-  { order: 190, section: 'account', icon: 'settings', titleKey: 'settings.title', routeName: 'Settings' },
+  {
+    order: 190,
+    section: 'account',
+    icon: 'settings',
+    titleKey: 'settings.title',
+    routeName: 'Settings',
+  },
 ];

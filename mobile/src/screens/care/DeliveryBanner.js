@@ -14,11 +14,23 @@ function AppliedBanner({ appliedAt }) {
 export default function DeliveryBanner({ saveError, isPending, isDeviceOnline, appliedAt }) {
   const { translate, describeError } = useLocale();
   if (saveError) {
-    return <Banner tone="danger" message={translate('care.remote.failed', { reason: describeError(saveError) })} />;
+    return (
+      <Banner
+        tone="danger"
+        message={translate('care.remote.failed', { reason: describeError(saveError) })}
+      />
+    );
   }
   if (isPending) {
-    return <Banner icon="time" message={translate(isDeviceOnline ? 'care.remote.waiting' : 'care.remote.waitingOffline')} />;
+    return (
+      <Banner
+        icon="time"
+        message={translate(isDeviceOnline ? 'care.remote.waiting' : 'care.remote.waitingOffline')}
+      />
+    );
   }
   if (appliedAt) return <AppliedBanner appliedAt={appliedAt} />;
-  return <Banner tone="accent" icon="checkmark-circle" message={translate('care.remote.upToDate')} />;
+  return (
+    <Banner tone="accent" icon="checkmark-circle" message={translate('care.remote.upToDate')} />
+  );
 }

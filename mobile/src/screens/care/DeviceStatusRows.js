@@ -12,7 +12,9 @@ export default function DeviceStatusRows({ status }) {
   const { translate } = useLocale();
   const { batteryPercent, isPinned, missingPermissions, isNewestStoryDownloaded } = status;
   const batteryState = getBatteryState(status);
-  const missingNames = missingPermissions.map((name) => translate(`settings.permissions.${name}.title`));
+  const missingNames = missingPermissions.map((name) =>
+    translate(`settings.permissions.${name}.title`),
+  );
 
   return (
     <RowGroup title={status.isOnline ? null : translate('care.status.whenLastSeen')}>
@@ -44,7 +46,9 @@ export default function DeviceStatusRows({ status }) {
           icon={isNewestStoryDownloaded ? 'images' : 'cloud-download'}
           tone={isNewestStoryDownloaded ? 'success' : 'warning'}
           title={translate('care.status.newestStory')}
-          subtitle={translate(isNewestStoryDownloaded ? 'care.status.downloaded' : 'care.status.notDownloaded')}
+          subtitle={translate(
+            isNewestStoryDownloaded ? 'care.status.downloaded' : 'care.status.notDownloaded',
+          )}
         />
       )}
     </RowGroup>

@@ -1,4 +1,12 @@
-import { Banner, LinkRow, OfflineBanner, QueryState, RowGroup, ScreenFrame, SurfaceCard } from '../../components';
+import {
+  Banner,
+  LinkRow,
+  OfflineBanner,
+  QueryState,
+  RowGroup,
+  ScreenFrame,
+  SurfaceCard,
+} from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
@@ -18,11 +26,17 @@ export default function DeviceStatusScreen() {
   return (
     <ScreenFrame title={translate('care.status.title', { name: senior?.displayName ?? '' })}>
       <OfflineBanner message={translate('care.status.viewerOffline')} />
-      <QueryState query={deviceQuery} isEmpty={!status || !senior} emptyState={<AwaitingReportState />}>
+      <QueryState
+        query={deviceQuery}
+        isEmpty={!status || !senior}
+        emptyState={<AwaitingReportState />}
+      >
         <SurfaceCard>
           <SeniorSummary senior={senior} status={status} timeZone={group?.timeZone} />
         </SurfaceCard>
-        {status?.health === 'offline' && <Banner message={translate('care.status.offlineAdvice')} />}
+        {status?.health === 'offline' && (
+          <Banner message={translate('care.status.offlineAdvice')} />
+        )}
         <DeviceStatusRows status={status} />
         {isOwner && !isSenior && (
           <RowGroup>

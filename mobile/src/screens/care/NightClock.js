@@ -25,15 +25,31 @@ export default function NightClock({ onWake }) {
   return (
     <View style={[styles.background, { backgroundColor: palette.nightBackground }]}>
       <StatusBar hidden />
-      <BasePressable label={[title, formatTime(now), hint].join(', ')} onPress={onWake} style={styles.content}>
+      <BasePressable
+        label={[title, formatTime(now), hint].join(', ')}
+        onPress={onWake}
+        style={styles.content}
+      >
         {(isTablet || !isLandscape) && <Icon name="moon" size={56} color="nightText" />}
         <View style={styles.timeRow}>
-          <NightText variant="largeClock" weight="medium">{time}</NightText>
-          {period && <NightText variant="heading" maxScale={1.2}>{period}</NightText>}
+          <NightText variant="largeClock" weight="medium">
+            {time}
+          </NightText>
+          {period && (
+            <NightText variant="heading" maxScale={1.2}>
+              {period}
+            </NightText>
+          )}
         </View>
-        <NightText variant="title" weight="medium">{title}</NightText>
-        <NightText maxScale={1.4}>{capitalizeFirstLetter(formatDate(now, 'weekdayMonthDay'))}</NightText>
-        <NightText variant="secondary" maxScale={1.3} style={styles.hint}>{hint}</NightText>
+        <NightText variant="title" weight="medium">
+          {title}
+        </NightText>
+        <NightText maxScale={1.4}>
+          {capitalizeFirstLetter(formatDate(now, 'weekdayMonthDay'))}
+        </NightText>
+        <NightText variant="secondary" maxScale={1.3} style={styles.hint}>
+          {hint}
+        </NightText>
       </BasePressable>
     </View>
   );
@@ -41,7 +57,19 @@ export default function NightClock({ onWake }) {
 
 const styles = StyleSheet.create({
   background: { flex: 1 },
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
-  timeRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'center', columnGap: spacing.sm },
+  content: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
+  timeRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
   hint: { marginTop: spacing.xxl },
 });

@@ -18,7 +18,10 @@ export default function RemoteSettingsScreen() {
   }
 
   return (
-    <ScreenFrame title={translate('care.remote.title')} footer={values && <DeliveryBanner {...delivery} />}>
+    <ScreenFrame
+      title={translate('care.remote.title')}
+      footer={values && <DeliveryBanner {...delivery} />}
+    >
       <OfflineBanner message={translate('care.remote.viewerOffline')} />
       <QueryState query={settingsQuery} isEmpty={!values} emptyState={<AwaitingReportState />}>
         <SettingsForm
@@ -31,7 +34,11 @@ export default function RemoteSettingsScreen() {
           {translate('care.remote.deviceOnlyNote')}
         </ScaledText>
       </QueryState>
-      <BottomSheet isVisible={isChoosingCity} title={translate('settings.weather.title')} onClose={() => setIsChoosingCity(false)}>
+      <BottomSheet
+        isVisible={isChoosingCity}
+        title={translate('settings.weather.title')}
+        onClose={() => setIsChoosingCity(false)}
+      >
         <CitySearch onSelect={selectCity} />
       </BottomSheet>
     </ScreenFrame>

@@ -1,4 +1,12 @@
-import { EmptyState, MemberAvatar, QueryState, RowGroup, ScaledText, ScreenFrame, SwitchRow } from '../../components';
+import {
+  EmptyState,
+  MemberAvatar,
+  QueryState,
+  RowGroup,
+  ScaledText,
+  ScreenFrame,
+  SwitchRow,
+} from '../../components';
 import { useConfirmation } from '../../context/ConfirmationContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
@@ -28,7 +36,9 @@ function MemberSwitchRow({ member }) {
       title={member.displayName}
       subtitle={member.relationship && translate(`family.relationships.${member.relationship}`)}
       value={settings.autoAnswerUserIds.includes(member.id)}
-      onChange={(isOn) => (isOn ? allowMember() : updateSettings({ autoAnswerUserIds: otherUserIds }))}
+      onChange={(isOn) =>
+        isOn ? allowMember() : updateSettings({ autoAnswerUserIds: otherUserIds })
+      }
     />
   );
 }
@@ -46,7 +56,10 @@ export default function AutoAnswerScreen() {
         emptyState={<EmptyState icon="people" message={translate('care.autoAnswer.empty')} />}
       >
         <ScaledText color="secondaryText">{translate('care.autoAnswer.introduction')}</ScaledText>
-        <RowGroup title={translate('care.autoAnswer.members')} note={translate('care.autoAnswer.note')}>
+        <RowGroup
+          title={translate('care.autoAnswer.members')}
+          note={translate('care.autoAnswer.note')}
+        >
           {members.map((member) => (
             <MemberSwitchRow key={member.id} member={member} />
           ))}

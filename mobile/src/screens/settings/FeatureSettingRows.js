@@ -13,7 +13,9 @@ export default function FeatureSettingRows() {
   const { findMember } = useGroup();
   const { settings, updateSettings } = useDeviceSettings();
   const hasCloudSources = useHasCloudSources();
-  const autoAnswerNames = settings.autoAnswerUserIds.flatMap((userId) => findMember(userId)?.displayName ?? []);
+  const autoAnswerNames = settings.autoAnswerUserIds.flatMap(
+    (userId) => findMember(userId)?.displayName ?? [],
+  );
 
   return (
     <RowGroup title={translate('settings.sections.device')}>
@@ -33,10 +35,18 @@ export default function FeatureSettingRows() {
         />
       )}
       {hasCloudSources && (
-        <LinkRow icon="cloud" title={translate('stories.photoServices.title')} onPress={() => openRoute('PhotoServices')} />
+        <LinkRow
+          icon="cloud"
+          title={translate('stories.photoServices.title')}
+          onPress={() => openRoute('PhotoServices')}
+        />
       )}
       {isSenior && !user.isPaired && (
-        <LinkRow icon="link" title={translate('settings.pairing.title')} onPress={() => openRoute('SeniorPairing')} />
+        <LinkRow
+          icon="link"
+          title={translate('settings.pairing.title')}
+          onPress={() => openRoute('SeniorPairing')}
+        />
       )}
     </RowGroup>
   );

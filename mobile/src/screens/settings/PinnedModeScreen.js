@@ -55,7 +55,12 @@ export default function PinnedModeScreen() {
         <Banner
           tone={BANNER_TONES[status]}
           message={translate(`settings.pinnedMode.${mechanism}.${status}`)}
-          action={canStartPinning && { label: translate('settings.pinnedMode.pinNow'), onPress: startPinning }}
+          action={
+            canStartPinning && {
+              label: translate('settings.pinnedMode.pinNow'),
+              onPress: startPinning,
+            }
+          }
         />
       )}
       {mechanism && (

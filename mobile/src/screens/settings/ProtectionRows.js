@@ -37,7 +37,12 @@ export default function ProtectionRows() {
         onPress={() => openRoute('PinChange')}
       />
       {hasPin && !isSenior && !pinned && (
-        <Row icon="lock-open" tone="danger" title={translate('settings.pin.remove')} onPress={confirmRemoval} />
+        <Row
+          icon="lock-open"
+          tone="danger"
+          title={translate('settings.pin.remove')}
+          onPress={confirmRemoval}
+        />
       )}
     </RowGroup>
   );

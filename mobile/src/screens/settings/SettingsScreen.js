@@ -26,7 +26,12 @@ function OrganizerRows() {
   return (
     <RowGroup title={translate('settings.sections.organizer')}>
       {ORGANIZER_LINKS.map(({ routeName, icon, titleKey }) => (
-        <LinkRow key={routeName} icon={icon} title={translate(titleKey)} onPress={() => openRoute(routeName)} />
+        <LinkRow
+          key={routeName}
+          icon={icon}
+          title={translate(titleKey)}
+          onPress={() => openRoute(routeName)}
+        />
       ))}
     </RowGroup>
   );
@@ -68,7 +73,10 @@ function UnlockedSettings() {
       {isAuthRejected && (
         <Banner
           message={translate('settings.pairing.rejected')}
-          action={{ label: translate('settings.pairing.title'), onPress: () => openRoute('SeniorPairing') }}
+          action={{
+            label: translate('settings.pairing.title'),
+            onPress: () => openRoute('SeniorPairing'),
+          }}
         />
       )}
       <SettingsForm

@@ -9,7 +9,8 @@ export function getBatteryState({ health, isCharging }) {
  * status is null until the device has reported.
  */
 export function summarizeDeviceStatus(status, now, { translate, formatRelativeTime }) {
-  if (!status) return { icon: 'link', color: 'secondaryText', text: translate('family.devicePaired') };
+  if (!status)
+    return { icon: 'link', color: 'secondaryText', text: translate('family.devicePaired') };
   if (!status.isOnline) {
     const time = formatRelativeTime(new Date(status.lastSeenAt), now);
     const color = status.health === 'offline' ? 'dangerText' : 'warningText';

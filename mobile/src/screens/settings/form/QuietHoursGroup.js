@@ -27,7 +27,9 @@ export default function QuietHoursGroup({ quietHours, onChange }) {
             mode="time"
             label={translate('care.quietHours.end')}
             value={quietHours.end}
-            error={quietHours.start === quietHours.end ? translate('care.quietHours.sameTime') : null}
+            error={
+              quietHours.start === quietHours.end ? translate('care.quietHours.sameTime') : null
+            }
             onChange={(end) => onChange({ ...quietHours, end })}
           />
         </View>

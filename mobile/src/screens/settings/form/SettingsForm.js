@@ -23,7 +23,10 @@ export default function SettingsForm({ values, hasQuietHours, onChange, onEditWe
 
   return (
     <>
-      <TextSizeCard fontScale={values.fontScale} onChange={(fontScale) => onChange({ fontScale })} />
+      <TextSizeCard
+        fontScale={values.fontScale}
+        onChange={(fontScale) => onChange({ fontScale })}
+      />
       <RowGroup>
         <ChoiceRow
           icon="language"
@@ -48,7 +51,10 @@ export default function SettingsForm({ values, hasQuietHours, onChange, onEditWe
           value={values.simpleMode}
           onChange={(simpleMode) => onChange({ simpleMode })}
         />
-        <WeatherLocationRow weatherLocation={values.weatherLocation} onPress={onEditWeatherLocation} />
+        <WeatherLocationRow
+          weatherLocation={values.weatherLocation}
+          onPress={onEditWeatherLocation}
+        />
         <ChoiceRow
           icon="timer"
           title={translate('settings.autoReturn.title')}
@@ -58,7 +64,10 @@ export default function SettingsForm({ values, hasQuietHours, onChange, onEditWe
         />
       </RowGroup>
       {hasQuietHours && (
-        <QuietHoursGroup quietHours={values.quietHours} onChange={(quietHours) => onChange({ quietHours })} />
+        <QuietHoursGroup
+          quietHours={values.quietHours}
+          onChange={(quietHours) => onChange({ quietHours })}
+        />
       )}
     </>
   );

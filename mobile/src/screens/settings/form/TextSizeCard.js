@@ -38,5 +38,9 @@ export default function TextSizeCard({ fontScale, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  preview: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radius.button },
+  preview: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.button,
+  },
 });

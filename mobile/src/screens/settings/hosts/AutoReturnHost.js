@@ -9,7 +9,10 @@ import { useIdleTimer } from '../../../hooks/settings/useIdleTimer';
 import { useResumeAfterAbsence } from '../../../hooks/settings/useResumeAfterAbsence';
 import { useIsForeground } from '../../../hooks/ui/useIsForeground';
 import { useIsScreenReaderEnabled } from '../../../hooks/ui/useIsScreenReaderEnabled';
-import { EXTENDED_IDLE_TIMEOUT_MS, getAutoReturnTimeoutMs } from '../../../utils/settings/autoReturn';
+import {
+  EXTENDED_IDLE_TIMEOUT_MS,
+  getAutoReturnTimeoutMs,
+} from '../../../utils/settings/autoReturn';
 
 /** Playback does not restart the countdown; it only delays the return until it has finished. */
 function AutoReturnCountdown({ timeoutMs }) {
@@ -36,7 +39,12 @@ export default function AutoReturnHost() {
   const isSystemSheetOpen = useIsSystemSheetOpen();
   const isForeground = useIsForeground();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const timeoutMs = getAutoReturnTimeoutMs({ autoReturn, autoReturnSec, isSenior, isScreenReaderEnabled });
+  const timeoutMs = getAutoReturnTimeoutMs({
+    autoReturn,
+    autoReturnSec,
+    isSenior,
+    isScreenReaderEnabled,
+  });
   const canReturn = timeoutMs !== null && !isScreenOccupied && !isSystemSheetOpen;
 
   // The countdown stops in the background, so a device that slept would wake in unlocked Settings.

@@ -23,7 +23,10 @@ function PinDots({ enteredCount }) {
       {Array.from({ length: PIN_LENGTH }, (_, index) => (
         <View
           key={index}
-          style={[styles.dot, index < enteredCount ? filledColors : { borderColor: palette.inputBorder }]}
+          style={[
+            styles.dot,
+            index < enteredCount ? filledColors : { borderColor: palette.inputBorder },
+          ]}
         />
       ))}
     </View>

@@ -14,7 +14,8 @@ export default function PinResetScreen({ navigation }) {
   const { group, isOwner, findMember } = useGroup();
   const { requestResetCode, verifyResetCode } = usePinReset();
   const [step, setStep] = useState('request');
-  const name = findMember(group?.ownerId)?.displayName ?? translate('settings.pinReset.unknownOwner');
+  const name =
+    findMember(group?.ownerId)?.displayName ?? translate('settings.pinReset.unknownOwner');
   const recipient = isOwner ? 'self' : 'owner';
 
   const [sendCode, isSending] = useAsyncAction(async () => {
@@ -34,7 +35,11 @@ export default function PinResetScreen({ navigation }) {
         <EmptyState
           icon="mail"
           message={translate(`settings.pinReset.introduction.${recipient}`, { name })}
-          action={{ label: translate('settings.pinReset.sendCode'), isLoading: isSending, onPress: sendCode }}
+          action={{
+            label: translate('settings.pinReset.sendCode'),
+            isLoading: isSending,
+            onPress: sendCode,
+          }}
         >
           <Button
             variant="text"
@@ -46,7 +51,11 @@ export default function PinResetScreen({ navigation }) {
       ) : (
         <SurfaceCard>
           <ScaledText>{translate(`settings.pinReset.codeHint.${recipient}`, { name })}</ScaledText>
-          <CodeForm label={translate('account.signIn.code')} length={RESET_CODE_LENGTH} onSubmit={submitCode} />
+          <CodeForm
+            label={translate('account.signIn.code')}
+            length={RESET_CODE_LENGTH}
+            onSubmit={submitCode}
+          />
           <Button
             variant="text"
             shape="compact"

@@ -19,7 +19,12 @@ function LockoutNotice({ lockedUntilMs, action }) {
   useAnnouncement(title);
 
   return (
-    <EmptyState icon="lock-closed" tone="warning" title={title} message={translate('settings.pin.lockedMessage')}>
+    <EmptyState
+      icon="lock-closed"
+      tone="warning"
+      title={title}
+      message={translate('settings.pin.lockedMessage')}
+    >
       <ScaledText role="timer" variant="display" align="center">
         {formatTimer(computeRemainingLockoutMs(lockedUntilMs, nowMs))}
       </ScaledText>
@@ -48,7 +53,9 @@ export default function PinUnlock() {
       {lockedUntilMs === null ? (
         <PinInput
           hint={translate('settings.pin.unlockHint')}
-          error={wasRejected ? translate('settings.pin.wrong', { count: remainingAttemptCount }) : null}
+          error={
+            wasRejected ? translate('settings.pin.wrong', { count: remainingAttemptCount }) : null
+          }
           action={resetButton}
           onComplete={async (pin) => setWasRejected(!(await verifyPin(pin)))}
         />

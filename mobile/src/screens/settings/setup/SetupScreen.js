@@ -1,5 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Button, Row, RowGroup, ScaledText, ScreenFrame, SegmentedProgress } from '../../../components';
+import {
+  Button,
+  Row,
+  RowGroup,
+  ScaledText,
+  ScreenFrame,
+  SegmentedProgress,
+} from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { usePin } from '../../../context/PinContext';
@@ -25,7 +32,10 @@ export default function SetupScreen() {
   const hasCity = settings.weatherLocation !== null;
   const isPinned = pinnedStatus === 'pinned';
   const stepResults = [hasPin, ...permissions.map(({ isGranted }) => isGranted), hasCity, isPinned];
-  const progress = { segmentCount: stepResults.length, completedCount: stepResults.filter(Boolean).length };
+  const progress = {
+    segmentCount: stepResults.length,
+    completedCount: stepResults.filter(Boolean).length,
+  };
   const choosePin = () => openRoute('PinChange');
 
   function finishSetup() {

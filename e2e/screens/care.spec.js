@@ -1,0 +1,52 @@
+import { disconnectNetwork } from '../support/device.js';
+import { expect, test } from '../support/fixtures.js';
+import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
+
+const FAULTY_STATE = { batteryPercent: 9, isCharging: false, isPinned: false, missingPermissions: ['microphone', 'camera'], isNewestStoryDownloaded: false };
+
+test('device status and remote settings', async ({ createHousehold, language, openDevice, translate }) => {
+  const { claire, rose } = await createHousehold({ demoData: ['profiles', 'care'] });
+  const page = await openDevice({ account: claire, settings: { autoReturnSec: 300 } });
+  const backButton = page.getByRole('button', { name: translate('common.back'), exact: true });
+  await page.getByRole('tab', { name: translate('common.tabs.family') }).tap();
+  await expect(page.getByText(translate('care.status.onlineWithBattery', { percent: 82 }))).toBeVisible();
+  await captureScreen(page, 'family-device-online');
+  await page.getByRole('button', { name: translate('care.status.title', { name: 'Rose' }) }).tap();
+  await captureScreenVariants(page, 'device-status');
+
+  await page.getByRole('button', { name: translate('care.remote.title') }).tap();
+  await captureScreen(page, 'remote-settings');
+  await page.getByRole('switch', { name: translate('care.quietHours.title') }).tap();
+  await page.getByText(translate('care.remote.deviceOnlyNote')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'remote-settings-waiting');
+
+  await rose.api.put('/group/senior-device/report', {
+    state: FAULTY_STATE,
+    settings: { language, quietHours: { start: '22:00', end: '07:00' } },
+    socketId: null,
+    timeZone: 'America/Toronto',
+    isNewDevice: false,
+  });
+  await expect(page.getByText(translate('care.remote.applied', { time: '' }))).toBeVisible();
+  await captureScreen(page, 'remote-settings-applied');
+
+  await disconnectNetwork(page);
+  await page.getByRole('switch', { name: translate('settings.simpleMode.title') }).tap();
+  await expect(page.getByText(translate('errors.network_error'))).toBeVisible();
+  await captureScreen(page, 'remote-settings-failed');
+  await backButton.tap();
+  await captureScreen(page, 'device-status-faults');
+  await backButton.tap();
+  await captureScreen(page, 'family-device-faults');
+});
+
+test('night clock', async ({ createHousehold, openDevice, translate }) => {
+  const { rose } = await createHousehold({ demoData: [] });
+  const page = await openDevice({
+    account: rose,
+    clockTime: new Date('2027-01-12T23:40-05:00'),
+    settings: { quietHours: { start: '22:00', end: '07:00' } },
+  });
+  await expect(page.getByText(translate('care.night.hint'))).toBeVisible();
+  await captureScreenVariants(page, 'night-clock');
+});

@@ -1,0 +1,89 @@
+import { expect, test } from '../support/fixtures.js';
+import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
+import { waitForSignInCode } from '../support/server.js';
+import { completeSetup, enterPin, getSettingsCorner, holdSettingsCorner } from '../support/settings.js';
+
+function tapButton(page, name) {
+  return page.getByRole('button', { name }).tap();
+}
+
+function scrollToText(page, text) {
+  return page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
+}
+
+test('setup checklist and PIN', async ({ createHousehold, openDevice, translate }) => {
+  const { claire, rose } = await createHousehold({ demoData: [] });
+  const page = await openDevice({
+    account: rose,
+    settings: { isSetupComplete: false },
+    standIns: { permissions: { requestResults: { camera: 'denied' } } },
+  });
+  await tapButton(page, translate('settings.permissions.microphone.title'));
+  await captureScreenVariants(page, 'setup');
+  await tapButton(page, translate('settings.permissions.camera.title'));
+  await captureScreen(page, 'setup-permission-denied');
+
+  await completeSetup(page, translate);
+  await holdSettingsCorner(page, translate);
+  await enterPin(page, '13');
+  await captureScreenVariants(page, 'pin');
+  await enterPin(page, '97');
+  await captureScreen(page, 'pin-wrong');
+  for (const count of [4, 3, 2, 1]) {
+    await expect(page.getByText(translate('settings.pin.wrong', { count }))).toBeVisible();
+    await enterPin(page, '1397');
+  }
+  await captureScreen(page, 'pin-locked');
+
+  await tapButton(page, translate('settings.pinReset.title'));
+  await captureScreen(page, 'pin-reset');
+  await tapButton(page, translate('settings.pinReset.sendCode'));
+  await page.getByRole('textbox').fill(await waitForSignInCode(claire.email));
+  await captureScreen(page, 'pin-reset-code');
+  await tapButton(page, translate('common.continue'));
+  await expect(page.getByText(translate('settings.pin.chooseHint'))).toBeVisible();
+  await captureScreen(page, 'pin-choose');
+});
+
+test('settings on the senior’s device', async ({ createHousehold, openDevice, translate }) => {
+  const { rose } = await createHousehold({ demoData: ['profiles'] });
+  const page = await openDevice({ account: rose, settings: { pinned: true, autoReturnSec: 300 }, standIns: { pinning: { mechanism: 'guidedAccess' } } });
+  await holdSettingsCorner(page, translate);
+  await captureScreenVariants(page, 'settings');
+  for (const section of ['organizer', 'device']) {
+    await scrollToText(page, translate(`settings.sections.${section}`));
+    await captureScreen(page, `settings-${section}`);
+  }
+
+  await tapButton(page, translate('settings.pinnedMode.title'));
+  await captureScreen(page, 'pinned-mode-ios');
+  await page.evaluate(() => globalThis.verandaStandIns.pinning.setState({ mechanism: 'screenPinning', isPinned: true }));
+  await captureScreen(page, 'pinned-mode-android');
+
+  await page.getByRole('button', { name: translate('common.back'), exact: true }).tap();
+  await tapButton(page, translate('care.autoAnswer.title'));
+  await page.getByRole('switch', { name: 'Claire' }).tap();
+  await captureScreen(page, 'auto-answer-confirmation');
+  await tapButton(page, translate('care.autoAnswer.confirm'));
+  await captureScreen(page, 'auto-answer-members');
+});
+
+test('pairing a device whose token is rejected', async ({ createHousehold, language, openDevice, translate }) => {
+  const { claire, rose } = await createHousehold({ demoData: [] });
+  const { data } = await claire.api.post('/group/pairing-codes', { displayName: 'Rose', language });
+  const page = await openDevice({ account: rose });
+  await expect(getSettingsCorner(page, translate)).toBeVisible();
+  await page.route('**/me', (route) =>
+    route.fulfill({ status: 401, json: { code: 'invalid_token' }, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await page.reload();
+  await holdSettingsCorner(page, translate);
+  await captureScreen(page, 'settings-disconnected');
+
+  await tapButton(page, translate('settings.pairing.title'));
+  await page.getByRole('textbox').fill(data.code);
+  await captureScreen(page, 'settings-pairing');
+  await tapButton(page, translate('common.continue'));
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'settings-pairing-confirmation');
+});

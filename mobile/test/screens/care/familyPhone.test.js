@@ -1,0 +1,79 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { subHours } from 'date-fns';
+import { createFakeServer } from '../../support/fakeServer';
+import { pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
+
+const SETTINGS_ROUTE = 'PATCH /group/senior-device/settings';
+const STATE = { batteryPercent: 82, isCharging: true, isPinned: true, missingPermissions: [], isNewestStoryDownloaded: true };
+const SETTINGS = { language: 'fr', fontScale: 100, simpleMode: false, theme: 'system', autoReturnSec: 90, weatherLocation: null, quietHours: null };
+
+async function renderWithReport({ route, state, isOwner = true }) {
+  const server = createFakeServer();
+  const { owner, group } = server.addFamily();
+  server.recordDeviceReport(group, { state: { ...STATE, ...state }, settings: SETTINGS });
+  const user = isOwner ? owner : server.addUser({ groupId: group.id });
+  return { group, ...(await renderApp({ server, user, route })) };
+}
+
+test('the senior’s card follows the device’s reports', async () => {
+  const { server, group } = await renderWithReport({ route: 'Family' });
+  expect(await screen.findByText('Online · Battery 82%')).toBeOnTheScreen();
+  const state = { ...STATE, isOnline: false, lastSeenAt: subHours(new Date(), 3.5).toISOString() };
+
+  await act(async () => server.recordDeviceReport(group, { state, settings: SETTINGS }));
+
+  expect(await screen.findByText('Last seen 3 hours ago')).toBeOnTheScreen();
+});
+
+test('the card opens the details, which name a missing permission', async () => {
+  await renderWithReport({ route: 'Family', state: { missingPermissions: ['camera'] } });
+
+  await pressControl(/^Margaret’s device/);
+
+  expect(await screen.findByText('To allow on the device: Camera')).toBeOnTheScreen();
+});
+
+test('the details say what to do before the first report', async () => {
+  await renderFamilyApp({ route: 'DeviceStatus' });
+
+  expect(await screen.findByText('No news yet')).toBeOnTheScreen();
+});
+
+test('only the owner is offered the remote settings', async () => {
+  await renderWithReport({ route: 'DeviceStatus', isOwner: false });
+
+  expect(await screen.findByText('Plugged in')).toBeOnTheScreen();
+  expect(screen.queryByText('Remote settings')).toBeNull();
+});
+
+test('a remote change shows as waiting, then as applied', async () => {
+  const { server, group } = await renderWithReport({ route: 'RemoteSettings' });
+
+  await pressControl('Simple mode', 'switch');
+  expect(await screen.findByText('Waiting for the device…')).toBeOnTheScreen();
+  await act(async () => server.recordDeviceReport(group, { state: STATE, settings: { ...SETTINGS, simpleMode: true } }));
+
+  expect(await screen.findByText('Applied just now')).toBeOnTheScreen();
+});
+
+test('presses during a slow request accumulate and send only the changed field', async () => {
+  const { server, device } = await renderWithReport({ route: 'RemoteSettings' });
+  const releaseResponse = device.holdNextResponse(SETTINGS_ROUTE);
+
+  await pressControl('Increase: Text size');
+  await screen.findByText('110%');
+  await pressControl('Increase: Text size');
+  releaseResponse();
+
+  await waitFor(() => expect(server.getRequests(SETTINGS_ROUTE).map(({ body }) => body)).toEqual([{ fontScale: 110 }, { fontScale: 120 }]));
+});
+
+test('a remote change that fails says so and reverts', async () => {
+  const { server } = await renderWithReport({ route: 'RemoteSettings' });
+  server.failNext(SETTINGS_ROUTE, { status: 503, code: 'service_unavailable' });
+
+  await pressControl('Simple mode', 'switch');
+
+  expect(await screen.findByText(/^Not changed\./)).toBeOnTheScreen();
+  expect(await screen.findByRole('switch', { name: 'Simple mode', checked: false })).toBeOnTheScreen();
+});

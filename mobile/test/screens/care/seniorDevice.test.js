@@ -1,0 +1,105 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { FullScreenOverlay, ScaledText } from '../../../src/components';
+import { DEFAULT_QUIET_HOURS } from '../../../src/utils/care/quietHours';
+import { createPermissionsStandIn } from '../../standIns';
+import { pressControl, renderSeniorApp } from '../../support/renderApp';
+import { advanceTime, MINUTE_MS } from '../settings/support';
+
+const REPORT_ROUTE = 'PUT /group/senior-device/report';
+
+const listReports = (server) => server.getRequests(REPORT_ROUTE).map(({ body }) => body);
+const queryNightClock = () => screen.queryByText('It’s night-time');
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 12, 6, 50) }));
+afterEach(() => jest.useRealTimers());
+
+describe('reports', () => {
+  test('a battery change is reported with the rest of the state', async () => {
+    const permissions = createPermissionsStandIn({ statuses: { speechRecognition: 'denied' } });
+    const { server, services } = await renderSeniorApp({ services: { permissions } });
+
+    await act(async () => services.battery.setState({ level: 0.149 }));
+
+    expect(listReports(server).at(-1).state).toEqual({
+      batteryPercent: 15,
+      isCharging: false,
+      isPinned: false,
+      missingPermissions: ['microphone'],
+      isNewestStoryDownloaded: null,
+    });
+  });
+
+  test('an untouched device reports once every five minutes', async () => {
+    const { server } = await renderSeniorApp();
+    await advanceTime(MINUTE_MS);
+    const initialCount = listReports(server).length;
+
+    await advanceTime(10 * MINUTE_MS);
+
+    expect(listReports(server)).toHaveLength(initialCount + 2);
+  });
+
+  test('only the first report of a newly paired device asks for the previous settings', async () => {
+    const { server } = await renderSeniorApp({ settings: { isSetupComplete: false } });
+
+    await advanceTime(5 * MINUTE_MS);
+
+    const [firstFlag, ...laterFlags] = listReports(server).map(({ isNewDevice }) => isNewDevice);
+    expect([firstFlag, ...new Set(laterFlags)]).toEqual([true, false]);
+  });
+
+  test('a remote change is applied and acknowledged despite a lost response', async () => {
+    const { server, device, group } = await renderSeniorApp({ route: 'Settings' });
+    device.loseNextResponse(REPORT_ROUTE);
+
+    server.changeRemoteSettings(group, { language: 'fr' });
+    await advanceTime(2000);
+
+    expect(screen.getByText('Taille du texte')).toBeOnTheScreen();
+    await waitFor(() => expect(listReports(server).at(-1).settings.language).toBe('fr'));
+  });
+
+  test('the device ignores a remote change to a device-only setting', async () => {
+    const { server, group, owner } = await renderSeniorApp({ route: 'AutoAnswer' });
+
+    server.changeRemoteSettings(group, { autoAnswerUserIds: [owner.id] });
+    await advanceTime(1000);
+
+    expect(screen.getByRole('switch', { name: 'Claire' })).not.toBeChecked();
+  });
+});
+
+describe('quiet hours', () => {
+  const settings = { quietHours: DEFAULT_QUIET_HOURS };
+
+  test('a touch hides the night clock until the device is idle again', async () => {
+    await renderSeniorApp({ settings });
+
+    await pressControl(/^It’s night-time/);
+    expect(queryNightClock()).toBeNull();
+    await advanceTime(90_000);
+
+    expect(queryNightClock()).toBeOnTheScreen();
+  });
+
+  test('the night clock closes by itself in the morning', async () => {
+    await renderSeniorApp({ settings });
+    expect(queryNightClock()).toBeOnTheScreen();
+
+    await advanceTime(10 * MINUTE_MS);
+
+    expect(queryNightClock()).toBeNull();
+  });
+
+  test('a reminder shows above the night clock', async () => {
+    const element = (
+      <FullScreenOverlay layer="reminder" label="Reminder">
+        <ScaledText>Take your pills</ScaledText>
+      </FullScreenOverlay>
+    );
+
+    await renderSeniorApp({ settings, element });
+
+    expect(screen.getByText('Take your pills')).toBeOnTheScreen();
+  });
+});

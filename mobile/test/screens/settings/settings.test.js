@@ -1,0 +1,77 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createFakeServer } from '../../support/fakeServer';
+import { fillField, getCurrentRoute, pressControl, renderApp, renderFamilyApp, renderSeniorApp } from '../../support/renderApp';
+
+async function submitPairingCode(code) {
+  await pressControl('Enter a pairing code');
+  await fillField('Pairing code', code);
+  await pressControl('Continue');
+}
+
+test('a larger text size enlarges the preview at once', async () => {
+  await renderSeniorApp({ route: 'Settings', settings: { fontScale: 140 } });
+
+  await pressControl('Increase: Text size');
+
+  expect(screen.getByText('Tea in the garden')).toHaveStyle({ fontSize: 33 });
+});
+
+test('a family member’s language changes on the screen and in the profile', async () => {
+  const { owner } = await renderFamilyApp({ route: 'Settings' });
+
+  await pressControl(/^Language/);
+  await pressControl('Français', 'radio');
+
+  expect(screen.getByText('Taille du texte')).toBeOnTheScreen();
+  expect(owner.language).toBe('fr');
+});
+
+test('photo services are not offered without a cloud source', async () => {
+  await renderFamilyApp({ route: 'Settings' });
+
+  expect(screen.getByText('Voice commands')).toBeOnTheScreen();
+  expect(screen.queryByText('Photo services')).toBeNull();
+});
+
+test('the senior’s Settings opens the organizer screens', async () => {
+  await renderSeniorApp({ route: 'Settings' });
+
+  await pressControl('Family');
+
+  expect(getCurrentRoute().name).toBe('Family');
+});
+
+test('auto-answer is off for a member until it is confirmed', async () => {
+  await renderSeniorApp({ route: 'AutoAnswer' });
+  expect(await screen.findByRole('switch', { name: 'Claire' })).not.toBeChecked();
+
+  await pressControl('Claire', 'switch');
+  await pressControl('Turn on');
+
+  expect(screen.getByRole('switch', { name: 'Claire' })).toBeChecked();
+});
+
+test('a senior who signed in by e-mail joins a group only after seeing whose it is', async () => {
+  const server = createFakeServer();
+  const owner = server.addUser({ displayName: 'Claire' });
+  const senior = server.addUser({ role: 'senior' });
+  await renderApp({ server, user: senior, route: 'Settings' });
+
+  await submitPairingCode(server.addPairingCode(owner));
+  expect(await screen.findByText('Join Claire’s group?')).toBeOnTheScreen();
+  expect(senior.groupId).not.toBe(owner.groupId);
+  await pressControl('Pair this device');
+
+  expect(await screen.findByText('This device is paired.')).toBeOnTheScreen();
+  expect(senior.groupId).toBe(owner.groupId);
+});
+
+test('a pairing code reconnects a device whose token was rejected', async () => {
+  const { server, owner, senior } = await renderSeniorApp({ route: 'Settings' });
+  await act(async () => server.rejectSessions(senior, 'invalid_token'));
+
+  await submitPairingCode(server.addPairingCode(owner));
+  await pressControl('Pair this device');
+
+  await waitFor(() => expect(server.getSockets(senior)).toHaveLength(1));
+});

@@ -1,0 +1,39 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { writePinRecord } from '../../../src/store/pinStorage';
+import { NO_LOCKOUT } from '../../../src/utils/settings/pinLockout';
+import { createCryptoStandIn, createStorageStandIn } from '../../standIns';
+import { flushPromises } from '../../support/renderApp';
+
+export const PIN = '2580';
+export const MINUTE_MS = 60 * 1000;
+
+/** Returns service overrides for a device on which PIN is already set. */
+export async function createServicesWithPin(recordOverrides) {
+  const secureStorage = createStorageStandIn();
+  const hash = await createCryptoStandIn().hashSecret(PIN, 'salt');
+  await writePinRecord(secureStorage, { salt: 'salt', hash, ...NO_LOCKOUT, ...recordOverrides });
+  return { secureStorage };
+}
+
+export async function enterPins(...pins) {
+  for (const digit of pins.join('')) {
+    fireEvent.press(screen.getByLabelText(digit));
+    await flushPromises();
+  }
+}
+
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Notifies the AppState listeners that have not been removed. */
+export function changeAppState(appState) {
+  const { calls, results } = AppState.addEventListener.mock;
+  AppState.currentState = appState;
+  return act(async () =>
+    calls
+      .filter((_, index) => results[index].value.remove.mock.calls.length === 0)
+      .forEach(([, listener]) => listener(appState)),
+  );
+}
