@@ -1,12 +1,16 @@
 import { disconnectNetwork, reconnectNetwork } from '../support/device.js';
 import { expect, test } from '../support/fixtures.js';
 
-test('a remote font change reaches a device that was offline at the time', async ({ createHousehold, openDevice }) => {
+test('a remote font change reaches a device that was offline at the time', async ({
+  createHousehold,
+  openDevice,
+}) => {
   const { claire, rose } = await createHousehold({ demoData: [] });
   const seniorPage = await openDevice({ account: rose, apiIndex: 1 });
   const ownerPage = await openDevice({ account: claire });
   const dayPart = seniorPage.getByText(/day (morning|afternoon|evening|night)/);
-  const getFontSize = () => dayPart.evaluate((element) => parseFloat(getComputedStyle(element).fontSize));
+  const getFontSize = () =>
+    dayPart.evaluate((element) => parseFloat(getComputedStyle(element).fontSize));
   await ownerPage.getByRole('tab', { name: 'Family' }).tap();
   await expect(ownerPage.getByText('Online · Battery 80%')).toBeVisible();
   const initialFontSize = await getFontSize();

@@ -1,11 +1,21 @@
 import { expect, test } from '../support/fixtures.js';
-import { completeSetup, enterPin, getSettingsCorner, holdSettingsCorner, PIN } from '../support/settings.js';
+import {
+  completeSetup,
+  enterPin,
+  getSettingsCorner,
+  holdSettingsCorner,
+  PIN,
+} from '../support/settings.js';
 
 function getIsPinned(page) {
   return page.evaluate(async () => (await globalThis.verandaStandIns.pinning.getState()).isPinned);
 }
 
-test('acceptance 5: an untouched player returns to Home after 30 s', async ({ createHousehold, openDevice, translate }) => {
+test('acceptance 5: an untouched player returns to Home after 30 s', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
   const { rose } = await createHousehold({ demoData: ['stories'] });
   const page = await openDevice({
     account: rose,
@@ -14,7 +24,10 @@ test('acceptance 5: an untouched player returns to Home after 30 s', async ({ cr
     standIns: { speech: { finishesImmediately: true }, audioPlayer: { finishesImmediately: true } },
   });
   const nextButton = page.getByRole('button', { name: /^Next/ });
-  await page.getByRole('button', { name: /From (Claire|Marc)/ }).first().tap();
+  await page
+    .getByRole('button', { name: /From (Claire|Marc)/ })
+    .first()
+    .tap();
   await expect(nextButton).toBeVisible();
 
   await page.clock.fastForward('00:15');
@@ -26,9 +39,17 @@ test('acceptance 5: an untouched player returns to Home after 30 s', async ({ cr
   await expect(getSettingsCorner(page, translate)).toBeVisible();
 });
 
-test('acceptance 6: five wrong PINs keep the app pinned and lock entry for 5 min', async ({ createHousehold, openDevice, translate }) => {
+test('acceptance 6: five wrong PINs keep the app pinned and lock entry for 5 min', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
   const { rose } = await createHousehold({ demoData: [] });
-  const page = await openDevice({ account: rose, clockTime: new Date(), settings: { isSetupComplete: false, pinned: true } });
+  const page = await openDevice({
+    account: rose,
+    clockTime: new Date(),
+    settings: { isSetupComplete: false, pinned: true },
+  });
   const lockoutNotice = page.getByText('Too many wrong tries');
   await completeSetup(page, translate);
 

@@ -2,14 +2,27 @@ import { disconnectNetwork } from '../support/device.js';
 import { expect, test } from '../support/fixtures.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
 
-const FAULTY_STATE = { batteryPercent: 9, isCharging: false, isPinned: false, missingPermissions: ['microphone', 'camera'], isNewestStoryDownloaded: false };
+const FAULTY_STATE = {
+  batteryPercent: 9,
+  isCharging: false,
+  isPinned: false,
+  missingPermissions: ['microphone', 'camera'],
+  isNewestStoryDownloaded: false,
+};
 
-test('device status and remote settings', async ({ createHousehold, language, openDevice, translate }) => {
+test('device status and remote settings', async ({
+  createHousehold,
+  language,
+  openDevice,
+  translate,
+}) => {
   const { claire, rose } = await createHousehold({ demoData: ['profiles', 'care'] });
   const page = await openDevice({ account: claire, settings: { autoReturnSec: 300 } });
   const backButton = page.getByRole('button', { name: translate('common.back'), exact: true });
   await page.getByRole('tab', { name: translate('common.tabs.family') }).tap();
-  await expect(page.getByText(translate('care.status.onlineWithBattery', { percent: 82 }))).toBeVisible();
+  await expect(
+    page.getByText(translate('care.status.onlineWithBattery', { percent: 82 })),
+  ).toBeVisible();
   await captureScreen(page, 'family-device-online');
   await page.getByRole('button', { name: translate('care.status.title', { name: 'Rose' }) }).tap();
   await captureScreenVariants(page, 'device-status');

@@ -1,7 +1,12 @@
 import { expect, test } from '../support/fixtures.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
 import { waitForSignInCode } from '../support/server.js';
-import { completeSetup, enterPin, getSettingsCorner, holdSettingsCorner } from '../support/settings.js';
+import {
+  completeSetup,
+  enterPin,
+  getSettingsCorner,
+  holdSettingsCorner,
+} from '../support/settings.js';
 
 function tapButton(page, name) {
   return page.getByRole('button', { name }).tap();
@@ -47,7 +52,11 @@ test('setup checklist and PIN', async ({ createHousehold, openDevice, translate 
 
 test('settings on the senior’s device', async ({ createHousehold, openDevice, translate }) => {
   const { rose } = await createHousehold({ demoData: ['profiles'] });
-  const page = await openDevice({ account: rose, settings: { pinned: true, autoReturnSec: 300 }, standIns: { pinning: { mechanism: 'guidedAccess' } } });
+  const page = await openDevice({
+    account: rose,
+    settings: { pinned: true, autoReturnSec: 300 },
+    standIns: { pinning: { mechanism: 'guidedAccess' } },
+  });
   await holdSettingsCorner(page, translate);
   await captureScreenVariants(page, 'settings');
   for (const section of ['organizer', 'device']) {
@@ -57,7 +66,9 @@ test('settings on the senior’s device', async ({ createHousehold, openDevice, 
 
   await tapButton(page, translate('settings.pinnedMode.title'));
   await captureScreen(page, 'pinned-mode-ios');
-  await page.evaluate(() => globalThis.verandaStandIns.pinning.setState({ mechanism: 'screenPinning', isPinned: true }));
+  await page.evaluate(() =>
+    globalThis.verandaStandIns.pinning.setState({ mechanism: 'screenPinning', isPinned: true }),
+  );
   await captureScreen(page, 'pinned-mode-android');
 
   await page.getByRole('button', { name: translate('common.back'), exact: true }).tap();
@@ -68,13 +79,22 @@ test('settings on the senior’s device', async ({ createHousehold, openDevice, 
   await captureScreen(page, 'auto-answer-members');
 });
 
-test('pairing a device whose token is rejected', async ({ createHousehold, language, openDevice, translate }) => {
+test('pairing a device whose token is rejected', async ({
+  createHousehold,
+  language,
+  openDevice,
+  translate,
+}) => {
   const { claire, rose } = await createHousehold({ demoData: [] });
   const { data } = await claire.api.post('/group/pairing-codes', { displayName: 'Rose', language });
   const page = await openDevice({ account: rose });
   await expect(getSettingsCorner(page, translate)).toBeVisible();
   await page.route('**/me', (route) =>
-    route.fulfill({ status: 401, json: { code: 'invalid_token' }, headers: { 'Access-Control-Allow-Origin': '*' } }),
+    route.fulfill({
+      status: 401,
+      json: { code: 'invalid_token' },
+      headers: { 'Access-Control-Allow-Origin': '*' },
+    }),
   );
   await page.reload();
   await holdSettingsCorner(page, translate);

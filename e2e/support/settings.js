@@ -25,8 +25,7 @@ export async function enterPin(page, pin) {
   }
 }
 
-/** Presses "Choose a PIN" in the checklist or in Settings, and sets PIN. */
-export async function choosePin(page, translate) {
+async function choosePin(page, translate) {
   await getButton(page, translate('settings.pin.chooseTitle')).tap();
   await enterPin(page, PIN);
   await expect(page.getByText(translate('settings.pin.confirmHint'))).toBeVisible();

@@ -1139,7 +1139,7 @@ export interface components {
         /** DeviceReportWrite */
         DeviceReportWrite: {
             state: components["schemas"]["DeviceState"];
-            settings: components["schemas"]["SettingValues-Input"];
+            settings: components["schemas"]["SettingValues"];
             /** Socketid */
             socketId: string | null;
             /** Timezone */
@@ -1716,12 +1716,9 @@ export interface components {
          * @enum {string}
          */
         Relationship: "daughter" | "son" | "granddaughter" | "grandson" | "wife" | "husband" | "partner" | "sister" | "brother" | "niece" | "nephew" | "daughter_in_law" | "son_in_law" | "female_friend" | "male_friend" | "caregiver";
-        /**
-         * RemoteSettingsRead
-         * @description values includes the changes that are still pending.
-         */
+        /** RemoteSettingsRead */
         RemoteSettingsRead: {
-            values: components["schemas"]["SettingValues-Output"];
+            values: components["schemas"]["SettingValuesRead"];
             /** Ispending */
             isPending: boolean;
             /** Appliedat */
@@ -1828,7 +1825,7 @@ export interface components {
          *
          *     The PIN, pinned mode and auto-answer are absent by design: they change only at the device.
          */
-        "SettingValues-Input": {
+        SettingValues: {
             /** @default en */
             language: components["schemas"]["Language"];
             /**
@@ -1856,12 +1853,10 @@ export interface components {
             quietHours?: components["schemas"]["QuietHours"] | null;
         };
         /**
-         * SettingValues
-         * @description The settings that the owner can change remotely, with the app's defaults.
-         *
-         *     The PIN, pinned mode and auto-answer are absent by design: they change only at the device.
+         * SettingValuesRead
+         * @description The reported settings with the pending changes applied.
          */
-        "SettingValues-Output": {
+        SettingValuesRead: {
             /** @default en */
             language: components["schemas"]["Language"];
             /**
@@ -3995,7 +3990,7 @@ export interface operations {
         };
         requestBody: {
             content: {
-                "application/json": components["schemas"]["SettingValues-Input"];
+                "application/json": components["schemas"]["SettingValues"];
             };
         };
         responses: {

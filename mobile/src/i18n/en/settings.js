@@ -11,7 +11,7 @@ export default {
   textSize: { title: 'Text size', preview: 'Preview', sample: 'Tea in the garden' },
   theme: { title: 'Dark mode', system: 'Same as the device', light: 'Off', dark: 'On' },
   simpleMode: { title: 'Simple mode', description: 'Clock, next event and one story' },
-  weather: { title: 'Weather city', none: 'Not chosen', unnamed: 'Where the device is' },
+  weather: { title: 'Weather city', none: 'Not chosen' },
   autoReturn: { title: 'Return to Home after' },
   voice: { title: 'Voice commands', description: 'Answer by saying “yes” or “no”' },
   permissions: {
@@ -23,8 +23,7 @@ export default {
   },
   setup: {
     title: 'Set up this device',
-    introduction:
-      'To change any of this later, hold a finger on Home’s top left corner for 2 seconds.',
+    note: 'To change any of this later, hold a finger on Home’s top left corner for 2 seconds.',
     progress: '{{completedCount}} of {{segmentCount}} steps done',
     pinRequired: 'Required',
     pinChosen: 'Chosen',

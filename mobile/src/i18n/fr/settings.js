@@ -17,7 +17,6 @@ export default {
   weather: {
     title: 'Ville pour la météo',
     none: 'À choisir',
-    unnamed: 'Là où se trouve l’appareil',
   },
   autoReturn: { title: 'Retour à l’accueil après' },
   voice: {
@@ -33,7 +32,7 @@ export default {
   },
   setup: {
     title: 'Préparer cet appareil',
-    introduction: 'Pour y revenir, gardez le doigt 2\u00A0secondes en haut à gauche de l’accueil.',
+    note: 'Pour y revenir, gardez le doigt 2\u00A0secondes en haut à gauche de l’accueil.',
     progress: 'Étapes terminées\u00A0: {{completedCount}} sur {{segmentCount}}',
     pinRequired: 'Obligatoire',
     pinChosen: 'Choisi',

@@ -4,8 +4,22 @@ import { createFakeServer } from '../../support/fakeServer';
 import { pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
 
 const SETTINGS_ROUTE = 'PATCH /group/senior-device/settings';
-const STATE = { batteryPercent: 82, isCharging: true, isPinned: true, missingPermissions: [], isNewestStoryDownloaded: true };
-const SETTINGS = { language: 'fr', fontScale: 100, simpleMode: false, theme: 'system', autoReturnSec: 90, weatherLocation: null, quietHours: null };
+const STATE = {
+  batteryPercent: 82,
+  isCharging: true,
+  isPinned: true,
+  missingPermissions: [],
+  isNewestStoryDownloaded: true,
+};
+const SETTINGS = {
+  language: 'fr',
+  fontScale: 100,
+  simpleMode: false,
+  theme: 'system',
+  autoReturnSec: 90,
+  weatherLocation: null,
+  quietHours: null,
+};
 
 async function renderWithReport({ route, state, isOwner = true }) {
   const server = createFakeServer();
@@ -51,7 +65,9 @@ test('a remote change shows as waiting, then as applied', async () => {
 
   await pressControl('Simple mode', 'switch');
   expect(await screen.findByText('Waiting for the device…')).toBeOnTheScreen();
-  await act(async () => server.recordDeviceReport(group, { state: STATE, settings: { ...SETTINGS, simpleMode: true } }));
+  await act(async () =>
+    server.recordDeviceReport(group, { state: STATE, settings: { ...SETTINGS, simpleMode: true } }),
+  );
 
   expect(await screen.findByText('Applied just now')).toBeOnTheScreen();
 });
@@ -65,7 +81,12 @@ test('presses during a slow request accumulate and send only the changed field',
   await pressControl('Increase: Text size');
   releaseResponse();
 
-  await waitFor(() => expect(server.getRequests(SETTINGS_ROUTE).map(({ body }) => body)).toEqual([{ fontScale: 110 }, { fontScale: 120 }]));
+  await waitFor(() =>
+    expect(server.getRequests(SETTINGS_ROUTE).map(({ body }) => body)).toEqual([
+      { fontScale: 110 },
+      { fontScale: 120 },
+    ]),
+  );
 });
 
 test('a remote change that fails says so and reverts', async () => {
@@ -75,5 +96,7 @@ test('a remote change that fails says so and reverts', async () => {
   await pressControl('Simple mode', 'switch');
 
   expect(await screen.findByText(/^Not changed\./)).toBeOnTheScreen();
-  expect(await screen.findByRole('switch', { name: 'Simple mode', checked: false })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('switch', { name: 'Simple mode', checked: false }),
+  ).toBeOnTheScreen();
 });

@@ -2,8 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { useActivity } from '../../../src/context/ActivityContext';
 import { useTimeout } from '../../../src/hooks/ui/useTimeout';
-import { fillField, getCurrentRoute, openRoute, pressControl, renderFamilyApp, renderSeniorApp } from '../../support/renderApp';
-import { advanceTime, changeAppState, MINUTE_MS } from './support';
+import { setAppState } from '../../support/playback';
+import {
+  fillField,
+  getCurrentRoute,
+  openRoute,
+  pressControl,
+  renderFamilyApp,
+  renderSeniorApp,
+} from '../../support/renderApp';
+import { advanceTime, MINUTE_MS } from './support';
 
 const settings = { autoReturnSec: 30 };
 
@@ -42,7 +50,11 @@ test.each(['call', 'prompt', 'reminder'])('the countdown starts again after a %s
 });
 
 test('playback delays the return only until it finishes', async () => {
-  await renderSeniorApp({ route: 'Family', settings, element: <OneMinuteActivity name="playback" /> });
+  await renderSeniorApp({
+    route: 'Family',
+    settings,
+    element: <OneMinuteActivity name="playback" />,
+  });
 
   expect(await getRouteNameAfter(58_000)).toBe('Family');
   expect(await getRouteNameAfter(2000)).toBe('Home');
@@ -77,9 +89,9 @@ test('time in the photo picker does not count', async () => {
 test('time in the background does not count', async () => {
   await renderSeniorApp({ route: 'Family', settings });
 
-  await changeAppState('background');
+  await setAppState('background');
   await advanceTime(2 * MINUTE_MS);
-  await changeAppState('active');
+  await setAppState('active');
 
   expect(await getRouteNameAfter(29_000)).toBe('Family');
 });

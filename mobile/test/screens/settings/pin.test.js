@@ -1,8 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { readPinRecord } from '../../../src/store/pinStorage';
 import { PIN_RESET_CODE } from '../../support/fakeServerCare';
-import { fillField, flushPromises, openRoute, pressControl, renderApp, renderFamilyApp, renderSeniorApp, returnHome } from '../../support/renderApp';
-import { advanceTime, changeAppState, createServicesWithPin, enterPins, MINUTE_MS, PIN } from './support';
+import { setAppState } from '../../support/playback';
+import {
+  fillField,
+  flushPromises,
+  openRoute,
+  pressControl,
+  renderApp,
+  renderFamilyApp,
+  renderSeniorApp,
+  returnHome,
+} from '../../support/renderApp';
+import { advanceTime, createServicesWithPin, enterPins, MINUTE_MS, PIN } from './support';
 
 const WRONG_PIN = '1111';
 
@@ -10,7 +20,10 @@ const queryUnlockedSettings = () => screen.queryByText('Text size');
 const queryLockoutNotice = () => screen.queryByText('Too many wrong tries');
 
 async function renderLockedSettings(recordOverrides) {
-  return renderSeniorApp({ route: 'Settings', services: await createServicesWithPin(recordOverrides) });
+  return renderSeniorApp({
+    route: 'Settings',
+    services: await createServicesWithPin(recordOverrides),
+  });
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -122,9 +135,9 @@ test('Settings is locked when the device wakes after ten minutes', async () => {
   await renderLockedSettings();
   await enterPins(PIN);
 
-  await changeAppState('background');
+  await setAppState('background');
   await advanceTime(10 * MINUTE_MS);
-  await changeAppState('active');
+  await setAppState('active');
 
   expect(queryUnlockedSettings()).toBeNull();
 });

@@ -1,8 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { createPinningStandIn } from '../../standIns';
-import { getCurrentRoute, pressControl, renderFamilyApp, renderSeniorApp } from '../../support/renderApp';
-import { changeAppState, enterPins, PIN } from './support';
+import { setAppState } from '../../support/playback';
+import {
+  getCurrentRoute,
+  pressControl,
+  renderFamilyApp,
+  renderSeniorApp,
+} from '../../support/renderApp';
+import { enterPins, PIN } from './support';
 
 const settings = { pinned: true };
 
@@ -21,8 +27,8 @@ test('the app pins the screen again when it returns after a system gesture', asy
   const { services } = await renderSeniorApp({ settings });
   await act(async () => services.pinning.setState({ isPinned: false }));
 
-  await changeAppState('background');
-  await changeAppState('active');
+  await setAppState('background');
+  await setAppState('active');
 
   expect(await getIsPinned(services)).toBe(true);
 });

@@ -1,6 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServer } from '../../support/fakeServer';
-import { fillField, getCurrentRoute, pressControl, renderApp, renderFamilyApp, renderSeniorApp } from '../../support/renderApp';
+import {
+  fillField,
+  getCurrentRoute,
+  pressControl,
+  renderApp,
+  renderFamilyApp,
+  renderSeniorApp,
+} from '../../support/renderApp';
 
 async function submitPairingCode(code) {
   await pressControl('Enter a pairing code');

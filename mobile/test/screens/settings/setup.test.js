@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createPermissionsStandIn } from '../../standIns';
-import { getCurrentRoute, openRoute, pressControl, renderFamilyApp, renderSeniorApp, returnHome } from '../../support/renderApp';
+import {
+  getCurrentRoute,
+  openRoute,
+  pressControl,
+  renderFamilyApp,
+  renderSeniorApp,
+  returnHome,
+} from '../../support/renderApp';
 import { enterPins, PIN } from './support';
 
 const settings = { isSetupComplete: false };

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { writePinRecord } from '../../../src/store/pinStorage';
 import { NO_LOCKOUT } from '../../../src/utils/settings/pinLockout';
 import { createCryptoStandIn, createStorageStandIn } from '../../standIns';
@@ -25,15 +24,4 @@ export async function enterPins(...pins) {
 
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-/** Notifies the AppState listeners that have not been removed. */
-export function changeAppState(appState) {
-  const { calls, results } = AppState.addEventListener.mock;
-  AppState.currentState = appState;
-  return act(async () =>
-    calls
-      .filter((_, index) => results[index].value.remove.mock.calls.length === 0)
-      .forEach(([, listener]) => listener(appState)),
-  );
 }

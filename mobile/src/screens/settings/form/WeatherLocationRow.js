@@ -3,7 +3,7 @@ import { useLocale } from '../../../context/LocaleContext';
 
 export default function WeatherLocationRow({ weatherLocation, ...rowProps }) {
   const { translate } = useLocale();
-  const fallbackKey = weatherLocation ? 'settings.weather.unnamed' : 'settings.weather.none';
+  const fallbackKey = weatherLocation ? 'weather.location.unnamed' : 'settings.weather.none';
   return (
     <LinkRow
       icon="partly-sunny"

@@ -49,7 +49,9 @@ export default function PinUnlock() {
   );
 
   return (
-    <ScreenFrame title={translate('settings.pin.unlockTitle')}>
+    <ScreenFrame
+      title={translate(lockedUntilMs === null ? 'settings.pin.unlockTitle' : 'settings.title')}
+    >
       {lockedUntilMs === null ? (
         <PinInput
           hint={translate('settings.pin.unlockHint')}

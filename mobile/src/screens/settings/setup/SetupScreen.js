@@ -46,7 +46,7 @@ export default function SetupScreen() {
   const footer = hasPin ? (
     <Button icon="checkmark" label={translate('settings.setup.finish')} onPress={finishSetup} />
   ) : (
-    <Button icon="keypad" label={translate('settings.pin.chooseTitle')} onPress={choosePin} />
+    <Button label={translate('settings.pin.chooseTitle')} onPress={choosePin} />
   );
 
   return (
@@ -54,11 +54,8 @@ export default function SetupScreen() {
       <ScaledText role="heading" variant="title">
         {translate('settings.setup.title')}
       </ScaledText>
-      <ScaledText variant="secondary" color="secondaryText">
-        {translate('settings.setup.introduction')}
-      </ScaledText>
       <SegmentedProgress label={translate('settings.setup.progress', progress)} {...progress} />
-      <RowGroup>
+      <RowGroup note={translate('settings.setup.note')}>
         <Row
           icon="keypad"
           title={translate('settings.pin.title')}
