@@ -1,0 +1,40 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { createFakeServer } from '../../support/fakeServer';
+import { fillField, pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
+
+export function renderNewStory(options) {
+  return renderFamilyApp({ route: 'StoryEditor', ...options });
+}
+
+/** Renders route, as the group's owner, for a story of theirs with storyFields. */
+export async function renderStory(route, storyFields, options) {
+  const server = createFakeServer();
+  const { owner, senior } = server.addFamily();
+  const story = server.addStory(owner, { title: 'Picnic', ...storyFields });
+  const params = { storyId: story.id };
+  return { owner, senior, story, ...(await renderApp({ server, user: owner, route, params, ...options })) };
+}
+
+/** Goes from the first step to a titled story with every gallery photo. */
+export async function composeGalleryStory() {
+  await pressControl(/^All photos/);
+  await pressControl('Select all');
+  await pressControl('Continue');
+  await fillField('Title', 'Picnic');
+}
+
+export function waitForStoredStory(server, expectedFields) {
+  return waitFor(() => {
+    const stories = server.collections.stories.listRows();
+    expect(stories).toMatchObject([expectedFields]);
+    return stories[0];
+  });
+}
+
+/** Calls the AppState listeners that have not been removed. */
+export function changeAppState(appState) {
+  const { calls, results } = AppState.addEventListener.mock;
+  const activeCalls = calls.filter((_, index) => results[index].value.remove.mock.calls.length === 0);
+  return act(async () => activeCalls.forEach(([, listener]) => listener(appState)));
+}
