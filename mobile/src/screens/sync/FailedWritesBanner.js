@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AdaptiveRow, Banner, Button, ScaledText, SurfaceCard } from '../../components';
-import { useAppNavigation } from '../../context/AppNavigationContext';
+import { usePlanGate } from '../../hooks/plans/usePlanGate';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
 import { useFailedWrites } from '../../hooks/sync/useFailedWrites';
@@ -10,12 +10,12 @@ import { spacing } from '../../theme';
 /** The reason for a rejected write, with a retry and a discard action (Button props). */
 export function WriteFailureNotice({ error, message, retryAction, discardAction }) {
   const { translate, describeError } = useLocale();
-  const { openRoute } = useAppNavigation();
+  const { openPlanOffer } = usePlanGate();
   const { isSenior } = useSession();
   const planAction = {
     icon: 'sparkles',
     label: translate('stories.failedWrites.seePlan'),
-    onPress: () => openRoute('PlanOffer'),
+    onPress: openPlanOffer,
   };
 
   return (

@@ -169,5 +169,5 @@ test('a preview reads the unsaved caption and logs no play', async () => {
   await waitFor(() => expect(services.speech.utterances.at(-1)?.text).toBe('The lake'));
   await openRoute('Stories');
 
-  expect(server.requests.filter(({ path }) => path.startsWith('/play-logs'))).toEqual([]);
+  expect(server.getRequests('PUT /play-logs/:id')).toEqual([]);
 });

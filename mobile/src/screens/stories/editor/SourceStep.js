@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, QueryState, SegmentedControl, Skeleton } from '../../../components';
 import ScreenGrid from '../../../components/layout/ScreenGrid';
-import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
-import { useGroup } from '../../../hooks/account/useGroup';
+import { usePlanGate } from '../../../hooks/plans/usePlanGate';
 import { usePermission } from '../../../hooks/permissions/usePermission';
 import { useSourceAlbums } from '../../../hooks/stories/editor/useSourceAlbums';
 import { useHasCloudSources } from '../../../hooks/stories/useCloudSources';
@@ -26,18 +25,16 @@ function getCategory(source) {
 export default function SourceStep({ previousAlbum, isAdding, onSelect, onBack }) {
   const { translate, describeError } = useLocale();
   const { textScale, isTablet } = useLayout();
-  const { openRoute } = useAppNavigation();
   const { permissions, photoSources } = useServices();
   const { isSenior } = useSession();
-  const { hasActivePlan } = useGroup();
+  const { requirePlan } = usePlanGate();
   const permission = usePermission('photos');
   const [category, setCategory] = useState(getCategory(previousAlbum?.source ?? 'local'));
   const { albums, isAccessible, ...query } = useSourceAlbums(category, permission.status);
   const categories = useHasCloudSources() ? [...BUILT_IN_CATEGORIES, 'cloud'] : BUILT_IN_CATEGORIES;
 
   function selectAlbum(album) {
-    if (category === 'cloud' && !isSenior && !hasActivePlan) openRoute('PlanOffer');
-    else onSelect(album);
+    if (category !== 'cloud' || isSenior || requirePlan()) onSelect(album);
   }
 
   const header = (
