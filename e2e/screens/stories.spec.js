@@ -85,6 +85,42 @@ test('Story List while empty, sending and rejected', async ({
   await captureScreen(page, 'story-list-rejected');
 });
 
+test('Story List while loading, after an error and with unplayable videos', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
+  const { claire } = await createHousehold({ demoData: ['stories'] });
+  const page = await openDevice({ account: claire });
+  const editor = createStoryEditor(page, translate);
+  await editor.openList();
+  await page.waitForLoadState('networkidle');
+  const heldRequests = [];
+  await page.route('**/stories', (route) => heldRequests.push(route));
+  await page.evaluate(() => globalThis.verandaStandIns.files.deleteDirectory('account'));
+  await page.reload();
+  await editor.openList();
+  await expect(editor.getControl('progressbar', 'common.loading')).toBeVisible();
+  await captureScreen(page, 'story-list-loading');
+
+  await page.route('**/stories', (route) => route.abort());
+  await Promise.all(heldRequests.map((route) => route.abort()));
+  await expect(editor.getControl('button', 'common.retry')).toBeVisible();
+  await captureScreen(page, 'story-list-error');
+
+  const uploadStates = ['failed', 'uploading'];
+  await page.route('**/stories/*', async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    const uploadState = uploadStates.shift();
+    Object.assign(json.slides[1].mediaItem, { uploadState, failureCode: 'conversion_failed' });
+    await route.fulfill({ response, json });
+  });
+  await page.unroute('**/stories');
+  await expect(editor.getControl('button', 'common.edit')).toBeVisible();
+  await captureScreen(page, 'story-list-video');
+});
+
 test('Story Editor', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: [] });
   const page = await openDevice({ account: claire, standIns: GRANTED_PERMISSIONS });

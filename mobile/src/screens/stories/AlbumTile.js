@@ -3,7 +3,7 @@ import { CoverPhoto, FittedImage, Icon, ScaledText, SurfaceCard } from '../../co
 import { useLocale } from '../../context/LocaleContext';
 import { spacing } from '../../theme';
 
-export const MIN_ALBUM_TILE_WIDTH = 160;
+export const MIN_ALBUM_TILE_WIDTH = 136;
 
 /** An album's cover, title and size. The cover is album.coverUri or the media item album.cover. */
 export default function AlbumTile({ album, subtitle, width, onPress, children }) {

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { AdaptiveRow, Banner, Button, ScaledText, SurfaceCard } from '../../components';
-import { usePlanGate } from '../../hooks/plans/usePlanGate';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
+import { usePlanGate } from '../../hooks/plans/usePlanGate';
 import { useFailedWrites } from '../../hooks/sync/useFailedWrites';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { spacing } from '../../theme';
 
-/** The reason for a rejected write, with a retry and a discard action (Button props). */
-export function WriteFailureNotice({ error, message, retryAction, discardAction }) {
+/** The reason for a rejected write and its actions (Button props); remedyAction is optional. */
+export function WriteFailureNotice({ error, message, remedyAction, retryAction, discardAction }) {
   const { translate, describeError } = useLocale();
   const { openPlanOffer } = usePlanGate();
   const { isSenior } = useSession();
@@ -23,7 +23,7 @@ export function WriteFailureNotice({ error, message, retryAction, discardAction 
       <Banner
         tone="danger"
         message={message ?? describeError(error)}
-        action={error.code === 'plan_required' && !isSenior ? planAction : undefined}
+        action={error.code === 'plan_required' && !isSenior ? planAction : remedyAction}
       />
       <AdaptiveRow gap={spacing.sm}>
         <Button variant="surface" shape="compact" style={styles.button} {...discardAction} />

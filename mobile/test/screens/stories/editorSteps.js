@@ -13,7 +13,12 @@ export async function renderStory(route, storyFields, options) {
   const { owner, senior } = server.addFamily();
   const story = server.addStory(owner, { title: 'Picnic', ...storyFields });
   const params = { storyId: story.id };
-  return { owner, senior, story, ...(await renderApp({ server, user: owner, route, params, ...options })) };
+  return {
+    owner,
+    senior,
+    story,
+    ...(await renderApp({ server, user: owner, route, params, ...options })),
+  };
 }
 
 /** Goes from the first step to a titled story with every gallery photo. */
@@ -35,6 +40,8 @@ export function waitForStoredStory(server, expectedFields) {
 /** Calls the AppState listeners that have not been removed. */
 export function changeAppState(appState) {
   const { calls, results } = AppState.addEventListener.mock;
-  const activeCalls = calls.filter((_, index) => results[index].value.remove.mock.calls.length === 0);
+  const activeCalls = calls.filter(
+    (_, index) => results[index].value.remove.mock.calls.length === 0,
+  );
   return act(async () => activeCalls.forEach(([, listener]) => listener(appState)));
 }

@@ -13,7 +13,11 @@ function CallActivity() {
 }
 
 async function openRecorder() {
-  const context = await renderStory('StoryEditor', { slideCount: 1 }, { element: <CallActivity /> });
+  const context = await renderStory(
+    'StoryEditor',
+    { slideCount: 1 },
+    { element: <CallActivity /> },
+  );
   await pressControl('Record, Photo 1');
   return context;
 }
@@ -84,7 +88,9 @@ test.each([
 
   expect(audioRecorder.isRecording()).toBe(false);
   await waitFor(async () =>
-    expect(await files.readText('account/drafts.json')).toMatch(new RegExp(`durationMs\\W+${durationMs}`)),
+    expect(await files.readText('account/drafts.json')).toMatch(
+      new RegExp(`durationMs\\W+${durationMs}`),
+    ),
   );
 });
 

@@ -48,6 +48,7 @@ test('params.albumId starts a story on that group album', async () => {
 
   await pressControl('Whole album', 'radio');
   await pressControl('Continue');
+  await fillField('Title', 'Summer');
   await fillField('Narration', 'Our summer');
   await pressControl('Save story');
 

@@ -2,16 +2,24 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildSourceItems, createPhotoSourceStandIn } from '../../standIns';
 import { createFakeServer } from '../../support/fakeServer';
 import { fillField, getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
-import { composeGalleryStory, renderNewStory, renderStory, waitForStoredStory } from './editorSteps';
+import {
+  composeGalleryStory,
+  renderNewStory,
+  renderStory,
+  waitForStoredStory,
+} from './editorSteps';
 
 test('a story shows its author, age and reactions', async () => {
   const { server, senior, story } = await renderStory('Stories');
 
   await act(async () => {
-    server.collections.storyReactions.storeRow(senior.groupId, { storyId: story.id, userId: senior.id });
+    server.collections.storyReactions.storeRow(senior.groupId, {
+      storyId: story.id,
+      userId: senior.id,
+    });
   });
 
-  expect(await screen.findByText('Rose loved this story')).toBeOnTheScreen();
+  expect(await screen.findByText('Margaret loved this story')).toBeOnTheScreen();
   expect(screen.getByText('Claire · just now')).toBeOnTheScreen();
 });
 

@@ -21,8 +21,15 @@ function buildPermissionOptions(status) {
 }
 
 function buildCloudServices({ isLinked = true, ...albumFields } = {}) {
-  const albums = [{ externalRef: 'trip', title: 'Trip', items: buildSourceItems(12), ...albumFields }];
-  const cloudSource = createCloudSourceStandIn({ displayName: 'Cirrus', isLinked, albums, pageSize: 5 });
+  const albums = [
+    { externalRef: 'trip', title: 'Trip', items: buildSourceItems(12), ...albumFields },
+  ];
+  const cloudSource = createCloudSourceStandIn({
+    displayName: 'Cirrus',
+    isLinked,
+    albums,
+    pageSize: 5,
+  });
   return { photoSources: { local: createPhotoSourceStandIn(), cloud_a: cloudSource } };
 }
 

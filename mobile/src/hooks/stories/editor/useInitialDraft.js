@@ -16,10 +16,11 @@ import { useStoredStoryDraft } from '../useStoryDrafts';
  */
 export function useInitialDraft({ storyId, albumId }) {
   const { generateUuid } = useServices();
-  const album = useAlbums().albums.find(({ id }) => id === albumId);
+  const cachedAlbum = useAlbums().albums.find(({ id }) => id === albumId);
+  const album = albumId ? describeGroupAlbum(cachedAlbum ?? { id: albumId }) : null;
   const { initialDraft: storedDraft } = useStoredStoryDraft(storyId);
   const [draft, setDraft] = useState(() =>
-    storyId ? storedDraft : createEmptyDraft(generateUuid(), album && describeGroupAlbum(album)),
+    storyId ? storedDraft : createEmptyDraft(generateUuid(), album),
   );
   const { story, isRefreshing, error, refetch } = useStory(draft ? null : storyId);
   if (story && !isRefreshing) setDraft(createDraftFromStory(story));

@@ -16,6 +16,9 @@ import StepFrame from './StepFrame';
 import StoryFields from './StoryFields';
 import StoryOptions from './StoryOptions';
 
+// Below more slides than this, the options would be too far to scroll to, so they go first.
+const MAX_SLIDE_COUNT_ABOVE_OPTIONS = 20;
+
 /** The last step: title, narration or captions, and the order. */
 export default function DetailsStep({ isSaving, onSave, onAddPhotos, onBack }) {
   const { translate } = useLocale();
@@ -31,6 +34,7 @@ export default function DetailsStep({ isSaving, onSave, onAddPhotos, onBack }) {
   const followsAlbum = useAlbums().albums.some(({ id }) => id === albumId) && isWholeAlbum;
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [sheet, setSheet] = useState(null);
+  const isLongList = slideKeys.length > MAX_SLIDE_COUNT_ABOVE_OPTIONS;
   const isEmpty = slideKeys.length === 0;
 
   function handleSave() {
@@ -96,10 +100,10 @@ export default function DetailsStep({ isSaving, onSave, onAddPhotos, onBack }) {
               isSubmitted={isSubmitted}
               onRecord={() => setSheet({ name: 'recorder' })}
             />
-            {isWholeAlbum && options}
+            {isLongList && options}
           </View>
         }
-        ListFooterComponent={isWholeAlbum ? null : <View style={styles.footer}>{options}</View>}
+        ListFooterComponent={isLongList ? null : <View style={styles.footer}>{options}</View>}
       />
       {sheet?.name === 'recorder' && <DraftRecorderSheet {...sheetProps} />}
       {sheet?.name === 'actions' && <SlideActionSheet canRemove={!followsAlbum} {...sheetProps} />}

@@ -7,7 +7,7 @@ import { usePalette } from '../../../context/PaletteContext';
 import { useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';
 import { radius, spacing } from '../../../theme';
 
-const MARKER_SIZE = 32;
+const MARKER_SIZE = 28;
 
 /** A photo of the selection grid. When selected, it shows its position in the story. */
 function SelectableTile({ slide, index, size, onToggle }) {
@@ -50,8 +50,8 @@ const styles = StyleSheet.create({
   outline: { flex: 1, borderWidth: 3, borderRadius: radius.input },
   marker: {
     position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
+    top: 6,
+    right: 6,
     minWidth: MARKER_SIZE,
     height: MARKER_SIZE,
     paddingHorizontal: spacing.xs,

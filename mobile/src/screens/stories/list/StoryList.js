@@ -13,11 +13,11 @@ import DraftCards from './DraftCards';
 import StoryActionSheet from './StoryActionSheet';
 import StoryListItem from './StoryListItem';
 
-const MIN_COLUMN_WIDTH = 340;
+const MIN_COLUMN_WIDTHS = { phone: 320, tablet: 370 };
 
 export default function StoryList({ header }) {
   const { translate } = useLocale();
-  const { textScale } = useLayout();
+  const { textScale, isTablet } = useLayout();
   const { openRoute } = useAppNavigation();
   const isFocused = useIsFocused();
   const { stories, ...query } = useStories();
@@ -42,7 +42,7 @@ export default function StoryList({ header }) {
       <ScreenGrid
         data={stories}
         keyExtractor={({ id }) => id}
-        minColumnWidth={MIN_COLUMN_WIDTH * Math.sqrt(textScale)}
+        minColumnWidth={MIN_COLUMN_WIDTHS[isTablet ? 'tablet' : 'phone'] * Math.sqrt(textScale)}
         renderItem={({ item, columnWidth }) => (
           <StoryListItem story={item} width={columnWidth} onOpenMenu={setMenuStoryId} />
         )}

@@ -53,10 +53,12 @@ function FailedStatus({ story }) {
       error={syncError}
       message={translate('stories.status.rejected', { count, reason })}
       retryAction={{ label: translate('common.retry'), onPress: () => retryStory(id) }}
-      discardAction={
-        canOmitMedia
-          ? { label: translate('stories.status.omitMedia', { count }), onPress: omitMedia }
-          : { label: translate('stories.discard'), onPress: discardWrite }
+      discardAction={{ label: translate('stories.discard'), onPress: discardWrite }}
+      remedyAction={
+        canOmitMedia && {
+          label: translate('stories.status.omitMedia', { count }),
+          onPress: omitMedia,
+        }
       }
     />
   );

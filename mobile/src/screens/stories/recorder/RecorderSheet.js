@@ -52,7 +52,7 @@ function Meter({ recorder: { isRecording, progress }, recording }) {
   const limit = formatDuration(MAX_RECORDING_DURATION_MS / 1000);
   return (
     <SurfaceCard style={styles.meter}>
-      <LevelBars levels={state === 'empty' ? [] : progress.levels} />
+      {state !== 'recorded' && <LevelBars levels={isRecording ? progress.levels : []} />}
       <ScaledText
         role="timer"
         variant="display"
