@@ -78,6 +78,7 @@ test('reminder', async ({ createHousehold, language, openDevice, translate }) =>
   });
   const page = await openDevice({
     account: rose,
+    standIns: { permissions: { defaultStatus: 'granted' } },
     clockTime: new Date('2027-01-12T14:00:00-05:00'),
   });
   await expect(
@@ -112,7 +113,7 @@ test('schedules', async ({ createHousehold, openDevice, translate }) => {
   await tapButton(page, translate('schedules.title'));
   await captureScreenVariants(page, 'schedules');
 
-  await tapButton(page, translate('common.add'));
+  await tapButton(page, translate('schedules.add'));
   await tapButton(page, translate('schedules.editor.chooseStory'));
   await captureScreen(page, 'schedule-story-sheet');
   await tapButton(page, /, Claire$/);

@@ -39,5 +39,6 @@ export function useEditorForm({ draftKey, defaultValues, onSubmit }) {
     navigation.goBack();
   }
 
-  return { ...form, closeEditor };
+  const hasRestoredDraft = Object.keys(initialDraft ?? {}).length > 0;
+  return { ...form, hasRestoredDraft, closeEditor };
 }

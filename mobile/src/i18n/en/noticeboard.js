@@ -1,5 +1,6 @@
 export default {
   title: 'Noticeboard',
+  add: 'Add a card',
   editCard: 'Edit: {{label}}',
   moveUp: 'Move up: {{label}}',
   moveDown: 'Move down: {{label}}',
@@ -7,7 +8,6 @@ export default {
   empty: {
     title: 'No cards yet',
     message: 'Keep phone numbers, TV channels and other hard-to-remember things on Home.',
-    action: 'Add a card',
   },
   editor: {
     newTitle: 'New card',

@@ -1,5 +1,6 @@
 export default {
   title: 'Story times',
+  add: 'Add a story time',
   everyDay: 'Every day',
   weekdays: 'Monday to Friday',
   weekends: 'Weekends',
@@ -12,7 +13,6 @@ export default {
   empty: {
     title: 'No story times yet',
     message: 'At the time you choose, Veranda offers a story aloud. Saying “yes” is all it takes.',
-    action: 'Add a story time',
   },
   noStories: {
     title: 'First, a story',

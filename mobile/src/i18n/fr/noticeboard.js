@@ -1,5 +1,6 @@
 export default {
   title: 'Aide-mémoire',
+  add: 'Ajouter une fiche',
   editCard: 'Modifier\u00A0: {{label}}',
   moveUp: 'Monter\u00A0: {{label}}',
   moveDown: 'Descendre\u00A0: {{label}}',
@@ -7,7 +8,6 @@ export default {
   empty: {
     title: 'Aucune fiche',
     message: 'Gardez à l’accueil les numéros, les chaînes de télé et tout ce qui s’oublie vite.',
-    action: 'Ajouter une fiche',
   },
   editor: {
     newTitle: 'Nouvelle fiche',

@@ -1,5 +1,6 @@
 export default {
   title: 'Heures d’histoire',
+  add: 'Ajouter une heure',
   everyDay: 'Tous les jours',
   weekdays: 'Du lundi au vendredi',
   weekends: 'Samedi et dimanche',
@@ -13,7 +14,6 @@ export default {
     title: 'Aucune heure d’histoire',
     message:
       'À l’heure choisie, Veranda propose une histoire à voix haute. Un «\u00A0oui\u00A0» suffit.',
-    action: 'Ajouter une heure',
   },
   noStories: {
     title: 'D’abord, une histoire',

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenList, SectionHeading } from '../../components';
@@ -15,7 +16,7 @@ export const AGENDA_PAGE_SIZE = 40;
 function DayHeading({ dayMs, nowMs, action }) {
   const { formatDayHeading } = useLocale();
   return (
-    <View style={[styles.heading, action && styles.headingWithAction]}>
+    <View style={styles.heading}>
       <SectionHeading
         color={dayMs === getDayStart(nowMs) ? 'accentText' : 'secondaryText'}
         style={styles.headingText}
@@ -31,8 +32,16 @@ function DayHeading({ dayMs, nowMs, action }) {
  * The items of buildAgendaItems, each opening its editor. nextOccurrence is highlighted, and
  * headingAction is shown beside the first day's heading.
  */
-export default function AgendaList({ items, nowMs, nextOccurrence, headingAction, ...listProps }) {
+export default function AgendaList({
+  items,
+  nowMs,
+  nextOccurrence,
+  headingAction,
+  onEndReached,
+  ...listProps
+}) {
   const { translate } = useLocale();
+  const navigation = useNavigation();
   const { openRoute } = useAppNavigation();
   const [selectedKey, setSelectedKey] = useState(null);
   const selectedOccurrence = items.find(({ key }) => key === selectedKey)?.occurrence;
@@ -71,6 +80,8 @@ export default function AgendaList({ items, nowMs, nextOccurrence, headingAction
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={renderItem}
+        // A hidden list can measure its rows as empty, and would page an endless series forever.
+        onEndReached={() => navigation.isFocused() && onEndReached()}
         onEndReachedThreshold={2}
         ListHeaderComponent={
           <ListNotices resourceName="events">
@@ -84,14 +95,12 @@ export default function AgendaList({ items, nowMs, nextOccurrence, headingAction
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.xs, marginBottom: -spacing.xs },
-  headingWithAction: {
+  heading: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingTop: 0,
     marginBottom: -spacing.md,
   },
-  headingText: { flexShrink: 1 },
+  headingText: { flexShrink: 1, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -23,21 +23,17 @@ function OccurrenceRow({ occurrence, highlightLabel, onPress }) {
   const { translate } = locale;
   const { recurrence } = occurrence.event;
   const recurrenceText = recurrence && translate(`calendar.recurrences.${recurrence}`);
-  const timeText = [highlightLabel, describeTimeSpan(occurrence, locale)]
-    .filter(Boolean)
-    .join(' · ');
+  const details = highlightLabel
+    ? [highlightLabel, describeTimeSpan(occurrence, locale)]
+    : [describeTimeSpan(occurrence, locale, { includesEndTime: !recurrence }), recurrenceText];
+  const detailText = details.filter(Boolean).join(' · ');
   const label = [
     occurrence.title,
-    timeText,
-    recurrenceText,
+    detailText,
     hasReminder(occurrence) && translate('calendar.reminder.label'),
     syncStatus && translate(`common.${syncStatus}`),
   ];
-  const detailProps = {
-    variant: 'secondary',
-    color: highlightLabel ? 'actionText' : 'secondaryText',
-    availableWidth: width,
-  };
+  const detailColor = highlightLabel ? 'actionText' : 'secondaryText';
 
   return (
     <SurfaceCard
@@ -60,12 +56,13 @@ function OccurrenceRow({ occurrence, highlightLabel, onPress }) {
           >
             {occurrence.title}
           </ScaledText>
-          <ScaledText {...detailProps}>{timeText}</ScaledText>
+          <ScaledText variant="secondary" color={detailColor} availableWidth={width}>
+            {detailText}
+          </ScaledText>
         </View>
-        {recurrenceText ? <ScaledText {...detailProps}>{recurrenceText}</ScaledText> : null}
         <SyncBadge status={syncStatus} style={styles.badge} />
       </View>
-      <Icon name={selectIconName(occurrence)} color={detailProps.color} />
+      <Icon name={selectIconName(occurrence)} color={detailColor} />
     </SurfaceCard>
   );
 }

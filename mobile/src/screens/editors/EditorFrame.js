@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Button, FieldError, ScreenFrame } from '../../components';
+import { Banner, Button, FieldError, ScreenFrame } from '../../components';
 import { useConfirmation } from '../../context/ConfirmationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSnackbar } from '../../context/SnackbarContext';
@@ -39,7 +39,7 @@ function DeleteButton({ label, question, message, onDelete, onDeleted }) {
 export default function EditorFrame({ title, form, saveLabel, savedMessage, deletion, children }) {
   const { translate } = useLocale();
   const showSnackbar = useSnackbar();
-  const { formState, submitForm, closeEditor } = form;
+  const { formState, submitForm, hasRestoredDraft, closeEditor } = form;
   const { root: saveError, ...fieldErrors } = formState.errors;
   // The invalid field can be scrolled out of view.
   const validationMessage =
@@ -60,6 +60,7 @@ export default function EditorFrame({ title, form, saveLabel, savedMessage, dele
 
   return (
     <ScreenFrame title={title} footer={footer} contentStyle={styles.form}>
+      {hasRestoredDraft && <Banner tone="accent" message={translate('calendar.draftRestored')} />}
       {children}
       {deletion && <DeleteButton {...deletion} onDeleted={closeEditor} />}
     </ScreenFrame>

@@ -11,7 +11,11 @@ export default function NoticeboardScreen() {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
   const { cards, moveCard, ...query } = useNoticeCards();
-  const addAction = { icon: 'add', onPress: () => openRoute('NoticeCardEditor') };
+  const addAction = {
+    icon: 'add',
+    label: translate('noticeboard.add'),
+    onPress: () => openRoute('NoticeCardEditor'),
+  };
 
   const [moveAndAnnounce] = useAsyncAction(async ({ fromIndex, toIndex }) => {
     await moveCard(fromIndex, toIndex);
@@ -37,14 +41,14 @@ export default function NoticeboardScreen() {
       icon="reader"
       title={translate('noticeboard.empty.title')}
       message={translate('noticeboard.empty.message')}
-      action={{ ...addAction, label: translate('noticeboard.empty.action') }}
+      action={addAction}
     />
   );
 
   return (
     <ScreenFrame
       title={translate('noticeboard.title')}
-      action={<Button shape="pill" label={translate('common.add')} {...addAction} />}
+      footer={cards.length > 0 && <Button maxScale={1.4} {...addAction} />}
       body="fixed"
     >
       <ScreenList

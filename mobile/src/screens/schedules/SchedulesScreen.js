@@ -20,7 +20,11 @@ export default function SchedulesScreen() {
   // Until the stories have loaded, every schedule would look as if its story were deleted.
   const hasLoadedStories = !storyQuery.isLoading && !storyQuery.error;
   const query = hasLoadedStories ? scheduleQuery : storyQuery;
-  const addAction = { icon: 'add', onPress: () => openRoute('ScheduleEditor') };
+  const addAction = {
+    icon: 'add',
+    label: translate('schedules.add'),
+    onPress: () => openRoute('ScheduleEditor'),
+  };
 
   function renderSchedule({ item: schedule }) {
     return (
@@ -47,14 +51,14 @@ export default function SchedulesScreen() {
       icon="alarm"
       title={translate('schedules.empty.title')}
       message={translate('schedules.empty.message')}
-      action={{ ...addAction, label: translate('schedules.empty.action') }}
+      action={addAction}
     />
   );
 
   return (
     <ScreenFrame
       title={translate('schedules.title')}
-      action={<Button shape="pill" label={translate('common.add')} {...addAction} />}
+      footer={schedules.length > 0 && <Button maxScale={1.4} {...addAction} />}
       body="fixed"
     >
       <ScreenList

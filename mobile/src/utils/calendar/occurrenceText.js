@@ -1,5 +1,5 @@
 import { getLastDayStart } from './occurrences';
-import { convertToDisplayDate, getDayStart } from './wallClock';
+import { convertToDisplayDate, convertToDisplayTime, getDayStart } from './wallClock';
 
 /**
  * Words an upcoming occurrence for Home and for reminders.
@@ -16,37 +16,38 @@ export function describeOccurrence({ startMs, endMs, allDay }, nowMs, locale) {
     convertToDisplayDate(Math.max(startMs, nowMs)),
     convertToDisplayDate(nowMs),
   );
-  const time = allDay || startMs < todayMs ? null : formatTime(convertToDisplayDate(startMs));
+  const time = allDay || startMs < todayMs ? null : formatTime(convertToDisplayTime(startMs));
   const dayAndTime = time ? translate('calendar.dayAndTime', { day, time }) : day;
 
   function buildHeadline() {
     if (startMs > nowMs) return `${translate('calendar.next')} · ${dayAndTime}`;
     if (allDay || getDayStart(endMs) > todayMs) return day;
-    return translate('calendar.nowUntil', { time: formatTime(convertToDisplayDate(endMs)) });
+    return translate('calendar.nowUntil', { time: formatTime(convertToDisplayTime(endMs)) });
   }
 
   return { day, time, dayAndTime, headline: buildHeadline() };
 }
 
 /** "All day", "2:30 to 4:00 p.m." or "Jan 12 to Jan 17" */
-export function describeTimeSpan(occurrence, locale) {
+export function describeTimeSpan(occurrence, locale, { includesEndTime = true } = {}) {
   const { translate, formatDate, formatTime, formatTimeRange } = locale;
   const { startMs, endMs, allDay } = occurrence;
   const lastDayMs = getLastDayStart(occurrence);
-  const start = convertToDisplayDate(startMs);
-  const end = convertToDisplayDate(allDay ? lastDayMs : endMs);
 
-  function describeBound(date) {
-    const day = formatDate(date, 'short');
-    return allDay ? day : translate('calendar.dayAndTime', { day, time: formatTime(date) });
+  function describeBound(timeMs) {
+    const day = formatDate(convertToDisplayDate(timeMs), 'short');
+    const time = formatTime(convertToDisplayTime(timeMs));
+    return allDay ? day : translate('calendar.dayAndTime', { day, time });
   }
 
   if (lastDayMs > startMs) {
     return translate('calendar.dateRange', {
-      start: describeBound(start),
-      end: describeBound(end),
+      start: describeBound(startMs),
+      end: describeBound(allDay ? lastDayMs : endMs),
     });
   }
   if (allDay) return translate('calendar.allDay');
-  return endMs > startMs ? formatTimeRange(start, end) : formatTime(start);
+  const start = convertToDisplayTime(startMs);
+  const end = convertToDisplayTime(endMs, lastDayMs);
+  return includesEndTime && endMs > startMs ? formatTimeRange(start, end) : formatTime(start);
 }

@@ -1,6 +1,6 @@
 // A wall-clock time is what a clock in the group's time zone reads. It is held as the timestamp
 // that this reading would have in UTC, so every day has 24 hours and the device's zone is unused.
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 function getOffsetMs(instant, timeZone) {
@@ -24,9 +24,18 @@ export function convertToInstant(wallClockMs, timeZone) {
   return new Date(match ?? candidates[0]);
 }
 
-/** Returns a Date whose getters read wallClockMs, for the locale's formatters. */
+/** Returns the date of wallClockMs as a local Date at noon, for the locale's date formatters. */
 export function convertToDisplayDate(wallClockMs) {
-  return new TZDate(wallClockMs, 'UTC');
+  const date = new Date(wallClockMs);
+  return new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), 12);
+}
+
+/**
+ * Returns the time since dayStartMs as a local Date, for the locale's time formatters. Its date is
+ * one on which no zone changes its clocks, so that every time exists.
+ */
+export function convertToDisplayTime(wallClockMs, dayStartMs = getDayStart(wallClockMs)) {
+  return new Date(2001, 0, 15, 0, 0, 0, wallClockMs - dayStartMs);
 }
 
 /** Parses `YYYY-MM-DD`, or `YYYY-MM-DDTHH:MM` with optional seconds. */

@@ -1,6 +1,6 @@
 import { createLocale } from '../../../src/i18n';
 import {
-  convertToDisplayDate,
+  convertToDisplayTime,
   convertToInstant,
   convertToWallClock,
   formatWallClock,
@@ -27,8 +27,8 @@ test.each([
   );
 });
 
-test('a display date is formatted as its wall-clock time', () => {
-  const date = convertToDisplayDate(parseWallClock('2027-03-14T02:30'));
+test('a time that a clock change skips is displayed unchanged', () => {
+  const date = convertToDisplayTime(parseWallClock('2027-03-14T02:30'));
 
   expect(createLocale('en').formatTime(date)).toBe('2:30\u00A0a.m.');
 });

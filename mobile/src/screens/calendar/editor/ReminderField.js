@@ -4,7 +4,7 @@ import { ChoiceField } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { ALL_DAY_REMINDER_TIME_MS, normalizeReminderMin } from '../../../utils/calendar/reminders';
-import { convertToDisplayDate } from '../../../utils/calendar/wallClock';
+import { convertToDisplayTime } from '../../../utils/calendar/wallClock';
 
 const TIMED_CHOICES_MIN = [null, 0, 10, 30, 60, 120, minutesInDay];
 const ALL_DAY_CHOICES_MIN = [null, 0, minutesInDay, 2 * minutesInDay, 7 * minutesInDay];
@@ -13,7 +13,7 @@ function describeReminder(reminderMin, allDay, { translate, formatDuration, form
   if (reminderMin === null) return translate('calendar.reminder.none');
   const count = reminderMin / minutesInDay;
   if (allDay) {
-    const time = formatTime(convertToDisplayDate(ALL_DAY_REMINDER_TIME_MS));
+    const time = formatTime(convertToDisplayTime(ALL_DAY_REMINDER_TIME_MS));
     return translate('calendar.reminder.daysBeforeAt', { count, time });
   }
   if (Number.isInteger(count)) return translate('calendar.reminder.daysBefore', { count });
