@@ -45,6 +45,14 @@ function closeSocketsWhenOffline() {
   };
 }
 
+/** Runs in the page. page.clock's Date ignores new.target, which makes a TZDate a plain Date. */
+function allowDateSubclasses() {
+  globalThis.Date = new Proxy(Date, {
+    construct: (ClockDate, parameters, newTarget) =>
+      Object.setPrototypeOf(new ClockDate(...parameters), newTarget.prototype),
+  });
+}
+
 /** Applies the size and safe areas of a VIEWPORTS entry. */
 export async function setViewport(page, viewportName) {
   const cdpSession = await page.context().newCDPSession(page);
@@ -94,6 +102,7 @@ export async function launchDevice(
   const page = await context.newPage();
   if (clockTime) {
     await page.clock.install({ time: clockTime });
+    await context.addInitScript(allowDateSubclasses);
   }
   await setViewport(page, viewportName);
   await page.goto(appUrl + urlPath);
