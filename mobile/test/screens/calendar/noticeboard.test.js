@@ -19,7 +19,7 @@ test('a new card is added last', async () => {
   const { listLabels } = await renderNoticeboard();
   await screen.findByText('Channel 6');
 
-  await pressControl('Add');
+  await pressControl('Add a card');
   await fillField('Label', 'Lunch');
   await fillField('Text', 'At noon');
   await pressControl('Save card');

@@ -40,7 +40,7 @@ test('a schedule is saved with its story, time and days', async () => {
 test('a schedule needs a story', async () => {
   await renderSchedules();
 
-  await pressControl('Add');
+  await pressControl('Add a story time');
   await pressControl('Save story time');
 
   expect(screen.getByText('Please choose a story.')).toBeOnTheScreen();
@@ -67,7 +67,7 @@ test('the switch disables a schedule', async () => {
 test('the editor warns of an overlap with another schedule', async () => {
   await renderSchedules({});
 
-  await pressControl('Add');
+  await pressControl('Add a story time');
   await pickValue('Time', '10:01');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Only the earlier one will be offered/);
