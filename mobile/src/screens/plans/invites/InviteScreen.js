@@ -47,11 +47,7 @@ export default function InviteScreen({ navigation, route }) {
   }
 
   const footer = (
-    <SubmitFooter
-      label={translate('plans.invite.send')}
-      formState={formState}
-      onSubmit={sendAndClose}
-    />
+    <SubmitFooter label={translate('plans.invite.send')} control={control} onPress={sendAndClose} />
   );
 
   return (
