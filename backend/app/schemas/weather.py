@@ -38,7 +38,6 @@ class CityRead(Coordinates):
     name: str
     region_code: str | None
     country_code: str
-    country_name: str
 
 
 class CityList(ApiModel):

@@ -40,7 +40,6 @@ class Area(NamedTuple):
 
     region_code: str | None
     country_code: str
-    country_name: str
     search_keys: str
 
 
@@ -85,7 +84,7 @@ def load_cities() -> list[City]:
         country = countries[country_code]
         names = region_names.get(country_code, {}).get(admin_code, ())
         search_keys = build_search_keys(*names, country_code, country["iso3"], country["name"])
-        return Area(names[0] if names else None, country_code, country["name"], search_keys)
+        return Area(names[0] if names else None, country_code, search_keys)
 
     def convert_object(record: dict[str, Any]) -> City | list[City]:
         if "name" not in record:

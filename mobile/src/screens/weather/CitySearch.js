@@ -4,9 +4,10 @@ import { Banner, Row, RowGroup, Skeleton, TextField } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useCitySearch } from '../../hooks/weather/useCitySearch';
 import { spacing } from '../../theme';
+import { getCountryName } from '../../utils/plans/countries';
 
 function CityResults({ search: { cities, isLoading, error, refetch }, onSelect }) {
-  const { translate, describeError } = useLocale();
+  const { language, translate, describeError } = useLocale();
   if (error) {
     const action = { label: translate('common.retry'), onPress: refetch };
     return <Banner message={describeError(error)} action={action} />;
@@ -18,12 +19,12 @@ function CityResults({ search: { cities, isLoading, error, refetch }, onSelect }
 
   return (
     <RowGroup note={translate('weather.search.credit')}>
-      {cities.map(({ name, latitude, longitude, regionCode, countryName }) => (
+      {cities.map(({ name, latitude, longitude, regionCode, countryCode }) => (
         <Row
           key={`${name} ${latitude} ${longitude}`}
           icon="location"
           title={name}
-          subtitle={[regionCode, countryName].filter(Boolean).join(', ')}
+          subtitle={[regionCode, getCountryName(countryCode, language)].filter(Boolean).join(', ')}
           hasRepeatGuard
           onPress={() => onSelect({ name, latitude, longitude })}
         />

@@ -5,7 +5,7 @@ import { createHousehold, MONTREAL } from '../home/homeHousehold';
 
 afterEach(() => jest.useRealTimers());
 
-const CITY = { ...MONTREAL, regionCode: 'QC', countryCode: 'CA', countryName: 'Canada' };
+const CITY = { ...MONTREAL, regionCode: 'QC', countryCode: 'CA' };
 
 function renderLocationScreen({ household = createHousehold(), ...options } = {}) {
   const { server, owner } = household;
