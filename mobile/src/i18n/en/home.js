@@ -1,6 +1,4 @@
 export default {
-  seniorTime: '{{name}}’s time',
-  groupTime: 'Time in {{city}}',
   featured: {
     byline: 'From {{name}}',
     showOthers: 'Show other stories',

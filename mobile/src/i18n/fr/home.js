@@ -1,6 +1,4 @@
 export default {
-  seniorTime: 'L’heure chez {{name}}',
-  groupTime: 'L’heure à {{city}}',
   featured: {
     byline: 'Par {{name}}',
     showOthers: 'Afficher d’autres histoires',

@@ -1,6 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { StyleSheet, View } from 'react-native';
 import { ScaledText } from '../../components';
+import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
 import { spacing } from '../../theme';
@@ -34,15 +35,24 @@ export function ClockTime({ timeZone, isLarge }) {
 export function ClockDate({ timeZone, isCentered }) {
   const { formatDate, formatDayPart } = useLocale();
   const now = new TZDate(useCurrentMinute(), timeZone);
+  const regularVariant = useLayout().isTablet ? 'heading' : 'subheading';
+  // At these scales the weekday and the part of the day still share one line on a phone.
+  const maxScale = isCentered ? 1.25 : 1.55;
   const align = isCentered ? 'center' : 'left';
   return (
     <View accessible style={styles.date}>
-      <ScaledText variant={isCentered ? 'subtitle' : 'subheading'} weight="semibold" align={align}>
+      <ScaledText
+        variant={isCentered ? 'subtitle' : regularVariant}
+        weight="semibold"
+        maxScale={maxScale}
+        align={align}
+      >
         {formatDayPart(now)}
       </ScaledText>
       <ScaledText
         variant={isCentered ? 'heading' : 'body'}
         weight="regular"
+        maxScale={maxScale}
         color="secondaryText"
         align={align}
       >

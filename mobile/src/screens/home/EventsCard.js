@@ -6,16 +6,19 @@ import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
 import { spacing } from '../../theme';
 import { describeOccurrence } from '../../utils/calendar/occurrenceText';
 import { getDayStart } from '../../utils/calendar/wallClock';
+import { isLongTitle } from '../../utils/home/isLongTitle';
 import { usePaneWidth } from './HomePane';
 
 const MIN_COLUMNS_WIDTH_EM = 16;
+const MIN_TIME_COLUMN_WIDTH_EM = 24;
 const DAY_COLUMN_WIDTH_EM = 5.3;
 
 function LaterEventRow({ occurrence, nowMs, hasColumns }) {
   const { em } = useHomeMetrics();
   const { day, time, dayAndTime } = describeOccurrence(occurrence, nowMs, useLocale());
   const isToday = getDayStart(occurrence.startMs) === getDayStart(nowMs);
-  const shortLabel = isToday && time ? time : day;
+  const hasTimeColumn = usePaneWidth() >= MIN_TIME_COLUMN_WIDTH_EM * em;
+  const shortLabel = isToday && time && !hasTimeColumn ? time : day;
   return (
     <View accessible style={hasColumns && styles.columns}>
       <ScaledText
@@ -28,6 +31,11 @@ function LaterEventRow({ occurrence, nowMs, hasColumns }) {
       <ScaledText weight="semibold" style={hasColumns && styles.text}>
         {occurrence.title}
       </ScaledText>
+      {hasTimeColumn && time && (
+        <ScaledText variant="secondary" color="secondaryText">
+          {time}
+        </ScaledText>
+      )}
     </View>
   );
 }
@@ -40,6 +48,10 @@ export default function EventsCard({ occurrences, nowMs, isLarge, onPress }) {
   const hasColumns = usePaneWidth() >= MIN_COLUMNS_WIDTH_EM * em;
   const [nextOccurrence, ...laterOccurrences] = occurrences;
   const padding = isLarge || isTablet ? styles.largePadding : styles.padding;
+  const { headline, dayAndTime } = describeOccurrence(nextOccurrence, nowMs, locale);
+  const hasShortHeadline = (isLarge || !hasColumns) && nextOccurrence.startMs > nowMs;
+  const hasLongTitle = isLongTitle(nextOccurrence.title);
+  const titleVariant = isLarge || isTablet ? 'subtitle' : 'heading';
   const buttonProps = onPress && {
     label: occurrences
       .map((item) => `${item.title}, ${describeOccurrence(item, nowMs, locale).dayAndTime}`)
@@ -52,21 +64,23 @@ export default function EventsCard({ occurrences, nowMs, isLarge, onPress }) {
     <SurfaceCard isPadded={false} {...buttonProps}>
       <GradientSurface accessible style={[styles.nextEvent, padding]}>
         <View style={styles.text}>
-          <ScaledText variant={isLarge ? 'body' : 'secondary'} color="actionText">
-            {describeOccurrence(nextOccurrence, nowMs, locale).headline}
+          <ScaledText variant={isLarge && hasColumns ? 'body' : 'secondary'} color="actionText">
+            {hasShortHeadline ? dayAndTime : headline}
           </ScaledText>
           <ScaledText
-            variant={isLarge || isTablet ? 'subtitle' : 'heading'}
+            variant={hasLongTitle ? 'body' : titleVariant}
             weight="semibold"
             color="actionText"
           >
             {nextOccurrence.title}
           </ScaledText>
         </View>
-        {hasColumns && !isLarge && <Icon name="calendar" size={32} color="actionText" />}
+        {hasColumns && !isLarge && !hasLongTitle && (
+          <Icon name="calendar" size={32} color="actionText" />
+        )}
       </GradientSurface>
       {laterOccurrences.length > 0 && (
-        <View style={[padding, { gap: hasColumns && !isTablet ? 2 : spacing.sm }]}>
+        <View style={[padding, { gap: hasColumns ? em / 10 : spacing.sm }]}>
           {laterOccurrences.map((occurrence) => (
             <LaterEventRow
               key={occurrence.key}

@@ -1,28 +1,38 @@
 import { StyleSheet, View } from 'react-native';
-import { Badge, OfflineBanner } from '../../components';
+import { OfflineBanner } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
-import { useClockZone } from '../../hooks/home/useClockZone';
+import { useServices } from '../../context/ServicesContext';
+import { useSession } from '../../context/SessionContext';
+import { useGroupTimeZone } from '../../hooks/calendar/useGroupTimeZone';
 import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
 import { spacing } from '../../theme';
+import TimeZoneNote from '../calendar/TimeZoneNote';
 import WeatherTile from '../weather/WeatherTile';
 import { ClockDate, ClockTime } from './Clock';
 import { usePaneWidth } from './HomePane';
 
 const WEATHER_TILE_WIDTH_EM = 5.2;
-// The pane widths from which the weather tile fits beside the regular and the large clock.
-const MIN_WIDTH_EM = { regularClock: 16.4, largeClock: 22 };
+// The pane widths from which the weather tile fits beside each element.
+const MIN_WIDTH_EM = { date: 13.5, regularClock: 16.4, largeClock: 22 };
+
+function selectWeatherPosition({ widthEm, isTablet, isCentered }) {
+  if (isCentered || widthEm < MIN_WIDTH_EM.date) return 'below';
+  const minWidthEm = isTablet ? MIN_WIDTH_EM.largeClock : MIN_WIDTH_EM.regularClock;
+  return widthEm < minWidthEm ? 'besideDate' : 'besideClock';
+}
 
 /** The clock and the weather. isCentered makes the clock large, for a Home with few sections. */
 export default function HomeHeader({ isCentered, hasWeather }) {
   const { isTablet } = useLayout();
   const { em, gap } = useHomeMetrics();
-  const { timeZone, zoneNote } = useClockZone();
+  const { isSenior } = useSession();
+  const { localization } = useServices();
+  const groupTimeZone = useGroupTimeZone();
+  // A family phone shows the group's time, to match the events below the clock.
+  const timeZone = isSenior ? localization.getLocaleInfo().timeZone : groupTimeZone;
   const widthEm = usePaneWidth() / em;
-  const isWeatherBelow = isCentered || widthEm < MIN_WIDTH_EM.regularClock;
-  const isWeatherBesideDate = isTablet && widthEm < MIN_WIDTH_EM.largeClock;
-  const weatherTile = hasWeather && !isWeatherBelow && (
-    <WeatherTile timeZone={timeZone} width={WEATHER_TILE_WIDTH_EM * em} />
-  );
+  const weatherPosition = hasWeather && selectWeatherPosition({ widthEm, isTablet, isCentered });
+  const tileProps = { timeZone, width: WEATHER_TILE_WIDTH_EM * em };
 
   return (
     <>
@@ -32,13 +42,13 @@ export default function HomeHeader({ isCentered, hasWeather }) {
             <ClockTime timeZone={timeZone} isLarge={isCentered || isTablet} />
             <View style={styles.row}>
               <ClockDate timeZone={timeZone} isCentered={isCentered} />
-              {isWeatherBesideDate && weatherTile}
+              {weatherPosition === 'besideDate' && <WeatherTile isCompact {...tileProps} />}
             </View>
           </View>
-          {!isWeatherBesideDate && weatherTile}
+          {weatherPosition === 'besideClock' && <WeatherTile {...tileProps} />}
         </View>
-        {zoneNote && <Badge icon="earth" label={zoneNote} style={isCentered && styles.zoneNote} />}
-        {hasWeather && isWeatherBelow && <WeatherTile timeZone={timeZone} />}
+        {!isSenior && <TimeZoneNote />}
+        {weatherPosition === 'below' && <WeatherTile timeZone={timeZone} />}
       </View>
       <OfflineBanner />
     </>
@@ -56,5 +66,4 @@ const styles = StyleSheet.create({
   clock: { flexGrow: 1, flexShrink: 1 },
   centered: { alignItems: 'center' },
   centeredHeader: { alignItems: 'center', paddingBottom: spacing.sm },
-  zoneNote: { alignSelf: 'center' },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { ScreenFrame } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
+import { useSession } from '../../context/SessionContext';
 import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
 import { useScreenInsets } from '../../hooks/ui/useScreenInsets';
 import HomePane from './HomePane';
@@ -8,15 +9,15 @@ import HomePane from './HomePane';
 const MIN_TWO_PANE_WIDTH_EM = 21;
 const CLOCK_PANE_WIDTH_EM = 18.5;
 // In a shorter window, pinned buttons would leave too little height for the scrolling sections.
-const MIN_PINNED_ACTIONS_HEIGHT_EM = 33;
+const MIN_PINNED_ACTIONS_HEIGHT = 600;
 
 function SinglePane({ isSimple, header, featured, events, noticeboard, actions }) {
-  const { height } = useLayout();
+  const { height, shouldStack } = useLayout();
   const { contentWidth } = useScreenInsets();
-  const { em } = useHomeMetrics();
-  const hasPinnedActions = height >= MIN_PINNED_ACTIONS_HEIGHT_EM * em;
-  // When Home is several screens long, the next event must not be below three stories.
-  const hasEventsFirst = isSimple || !hasPinnedActions;
+  const { isSenior } = useSession();
+  const hasPinnedActions = height >= MIN_PINNED_ACTIONS_HEIGHT;
+  // When Home is several screens long, the senior's next event must not be below three stories.
+  const hasEventsFirst = isSimple || (isSenior && shouldStack);
   return (
     <HomePane width={contentWidth} footer={hasPinnedActions && actions}>
       {header}

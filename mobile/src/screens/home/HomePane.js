@@ -1,7 +1,9 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { CuedScrollView } from '../../components';
+import { useSession } from '../../context/SessionContext';
 import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
+import { useScreenInsets } from '../../hooks/ui/useScreenInsets';
 import { spacing } from '../../theme';
 
 // The scroll view clips its content, so it extends this far past the cards for their shadows.
@@ -14,20 +16,27 @@ export function usePaneWidth() {
   return useContext(PaneWidthContext);
 }
 
-/** A column of sections that scrolls, with a cue, when they overflow. footer does not scroll. */
+/**
+ * A column of sections above a footer. When they overflow, the senior gets a "More" button, and
+ * on a family phone they scroll under the tab bar.
+ */
 export default function HomePane({ width, footer, children }) {
+  const { isSenior } = useSession();
   const { gap } = useHomeMetrics();
+  const { bottom } = useScreenInsets();
+  const ScrollContainer = isSenior ? CuedScrollView : ScrollView;
+  const tabBarOverlap = isSenior ? 0 : bottom;
   return (
     <PaneWidthContext value={width}>
-      <View style={{ width, gap }}>
-        <CuedScrollView
+      <View style={{ width, gap, marginBottom: -tabBarOverlap }}>
+        <ScrollContainer
           tabIndex={0}
           alwaysBounceVertical={false}
           style={styles.scrollView}
-          contentContainerStyle={[styles.content, { gap }]}
+          contentContainerStyle={[styles.content, { gap, paddingBottom: tabBarOverlap }]}
         >
           {children}
-        </CuedScrollView>
+        </ScrollContainer>
         {footer}
       </View>
     </PaneWidthContext>

@@ -10,6 +10,7 @@ import EmptySectionCard from './EmptySectionCard';
 import EventsCard from './EventsCard';
 import FeaturedArea from './featured/FeaturedArea';
 import FeaturedEmptyState from './featured/FeaturedEmptyState';
+import HomeActions from './HomeActions';
 import HomeHeader from './HomeHeader';
 import HomeLayout from './HomeLayout';
 import NoticeCardGrid from './NoticeCardGrid';
@@ -61,6 +62,7 @@ export default function HomeScreen() {
         featured={featured}
         events={renderEvents()}
         noticeboard={isSimple ? null : renderNoticeboard()}
+        actions={isSenior && !isSimple ? <HomeActions /> : null}
       />
       <SettingsCorner />
     </View>

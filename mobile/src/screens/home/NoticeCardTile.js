@@ -33,5 +33,5 @@ export default function NoticeCardTile({ label, value, style, ...pressableProps 
 
 const styles = StyleSheet.create({
   tile: { paddingHorizontal: spacing.lg, paddingVertical: 6, borderRadius: radius.button },
-  tabletTile: { paddingHorizontal: 20, paddingVertical: spacing.sm },
+  tabletTile: { paddingHorizontal: 20 },
 });

@@ -1,7 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { StyleSheet } from 'react-native';
 import { Icon, ScaledText, SurfaceCard } from '../../components';
-import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useGroup } from '../../hooks/account/useGroup';
 import { useWeather } from '../../hooks/weather/useWeather';
@@ -10,11 +9,11 @@ import { formatTemperature, getCondition } from '../../utils/weather/readings';
 
 /**
  * The current weather, or nothing without a reading. With width it is a vertical tile, and
- * otherwise a row. An outdated reading shows its time, in timeZone.
+ * otherwise a row. An outdated reading shows its time, in timeZone. isCompact leaves the
+ * condition to the icon.
  */
-export default function WeatherTile({ timeZone, width }) {
+export default function WeatherTile({ timeZone, width, isCompact = false }) {
   const { translate, formatTime } = useLocale();
-  const { isTablet } = useLayout();
   const { group } = useGroup();
   const { reading, isOutdated } = useWeather();
   if (!reading) return null;
@@ -34,18 +33,21 @@ export default function WeatherTile({ timeZone, width }) {
       aria-label={labelParts.filter(Boolean).join(', ')}
       style={width ? [styles.tile, { width }] : styles.row}
     >
-      <Icon name={icon} size={isTablet || !isOutdated ? 40 : 28} color="weatherIcon" />
+      <Icon name={icon} size={isOutdated ? 28 : 40} color="weatherIcon" />
       <ScaledText variant="heading" weight="bold">
         {temperature}
       </ScaledText>
-      <ScaledText
-        variant={isOutdated || isTablet ? 'label' : 'secondary'}
-        color="secondaryText"
-        align="center"
-        style={styles.note}
-      >
-        {updateNote ?? condition}
-      </ScaledText>
+      {(isOutdated || !isCompact) && (
+        <ScaledText
+          variant={isOutdated ? 'label' : 'secondary'}
+          color="secondaryText"
+          align="center"
+          maxScale={1.6}
+          style={styles.note}
+        >
+          {updateNote ?? condition}
+        </ScaledText>
+      )}
     </SurfaceCard>
   );
 }

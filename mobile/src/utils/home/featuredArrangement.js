@@ -1,10 +1,11 @@
+import { isLongTitle } from './isLongTitle';
+
 // Widths are in em of the body text, so that they hold at every text size.
 const TITLE_CHARACTER_WIDTH = 0.5;
 const WORD_CHARACTER_WIDTH = 0.56;
 const CAPTION_PADDING = 1.3;
 const MIN_TILE_WIDTH = 6;
-const MIN_WIDTH_FOR_ROWS = 14;
-const MIN_WIDTH_FOR_COLUMNS = 15.5;
+const MIN_TWO_COLUMN_WIDTH = 14;
 
 const MIN_SECONDARY_FRACTION = 0.39;
 const MAX_SECONDARY_FRACTION = 0.48;
@@ -22,11 +23,13 @@ function estimateTileWidth(titles, lineCount) {
  * Chooses where the secondary tiles go: `beside` the primary tile, in secondaryFraction of the
  * width; side by side `below` it; in `rows` with the photo on the left; or in a full-width `stack`.
  */
-export function selectFeaturedArrangement({ widthEm, isTall, secondaryTitles }) {
+export function selectFeaturedArrangement({ widthEm, isTall, titles }) {
+  const [primaryTitle, ...secondaryTitles] = titles;
   if (estimateTileWidth(secondaryTitles, 3) > widthEm * MAX_SECONDARY_FRACTION) {
-    return { kind: widthEm >= MIN_WIDTH_FOR_ROWS ? 'rows' : 'stack' };
+    return { kind: widthEm >= MIN_TWO_COLUMN_WIDTH ? 'rows' : 'stack' };
   }
-  if (isTall || widthEm < MIN_WIDTH_FOR_COLUMNS) return { kind: 'below' };
+  if (isTall || widthEm < MIN_TWO_COLUMN_WIDTH || isLongTitle(primaryTitle))
+    return { kind: 'below' };
   const fraction = Math.max(
     MIN_SECONDARY_FRACTION,
     estimateTileWidth(secondaryTitles, 2) / widthEm,

@@ -1,19 +1,25 @@
 import { selectFeaturedArrangement } from '../../../src/utils/home/featuredArrangement';
 
-const PHONE = { widthEm: 17.9, isTall: false, secondaryTitles: ['The beach', 'Theo is five'] };
+const LONG_TITLE = 'Our lake. '.repeat(8);
+const PHONE = {
+  widthEm: 17.9,
+  isTall: false,
+  titles: ['A day in the hills', 'The beach', 'Theo is five'],
+};
 
 test.each([
   ['a phone', {}, 'beside'],
-  ['a split screen', { widthEm: 14.4 }, 'below'],
+  ['130% text', { widthEm: 13.8 }, 'below'],
   ['a tall pane', { widthEm: 25, isTall: true }, 'below'],
-  ['an 80-character title', { secondaryTitles: ['Our lake. '.repeat(8)] }, 'rows'],
+  ['an 80-character primary title', { titles: [LONG_TITLE, 'The beach'] }, 'below'],
+  ['an 80-character secondary title', { titles: ['The beach', LONG_TITLE] }, 'rows'],
   ['200% text', { widthEm: 9 }, 'stack'],
 ])('the arrangement for %s', (_description, overrides, expectedKind) => {
   expect(selectFeaturedArrangement({ ...PHONE, ...overrides }).kind).toBe(expectedKind);
 });
 
 test('a long word widens the secondary tiles', () => {
-  const arrangement = selectFeaturedArrangement({ ...PHONE, secondaryTitles: ['Anniversaire'] });
+  const arrangement = selectFeaturedArrangement({ ...PHONE, titles: ['Le lac', 'Anniversaire'] });
 
   expect(arrangement.secondaryFraction).toBeGreaterThan(
     selectFeaturedArrangement(PHONE).secondaryFraction,

@@ -1,11 +1,25 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CoverPhoto, FadeInView } from '../../../components';
+import { usePalette } from '../../../context/PaletteContext';
 
 const CROSS_FADE_DURATION_MS = 900;
 
-/** A CoverPhoto that fades in over the previous one when mediaItem changes. */
-export default function CrossFadingCover({ mediaItem, rendition, style }) {
+/** With isLarge, the thumbnail shows until the full-size rendition has loaded over it. */
+function ProgressiveCover({ mediaItem, isLarge }) {
+  const palette = usePalette();
+  const photoProps = { mediaItem, style: StyleSheet.absoluteFill };
+  return (
+    <CoverPhoto {...photoProps}>
+      {isLarge && (
+        <CoverPhoto rendition="poster" placeholderColor={palette.transparent} {...photoProps} />
+      )}
+    </CoverPhoto>
+  );
+}
+
+/** A cover that fades in over the previous one when mediaItem changes. */
+export default function CrossFadingCover({ mediaItem, isLarge, style }) {
   const [layers, setLayers] = useState([{ key: 0, mediaItem }]);
   const topLayer = layers.at(-1);
   if (topLayer.mediaItem?.id !== mediaItem?.id) {
@@ -16,10 +30,9 @@ export default function CrossFadingCover({ mediaItem, rendition, style }) {
     <View style={style}>
       {layers.map((layer) => (
         <FadeInView key={layer.key} durationMs={layer.durationMs} style={StyleSheet.absoluteFill}>
-          <CoverPhoto
+          <ProgressiveCover
             mediaItem={layer === topLayer ? mediaItem : layer.mediaItem}
-            rendition={rendition}
-            style={StyleSheet.absoluteFill}
+            isLarge={isLarge}
           />
         </FadeInView>
       ))}

@@ -30,7 +30,7 @@ export default function FeaturedArea({ stories, slotCount }) {
   const { kind, secondaryFraction } = selectFeaturedArrangement({
     widthEm: width / em,
     isTall: isTablet && isLandscape && secondaryStories.length > 1,
-    secondaryTitles: secondaryStories.map(({ title }) => title),
+    titles: visibleStories.map(({ title }) => title),
   });
   const isBeside = kind === 'beside';
 

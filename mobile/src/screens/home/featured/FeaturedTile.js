@@ -14,12 +14,14 @@ import { useGroup } from '../../../hooks/account/useGroup';
 import { useHomeMetrics } from '../../../hooks/home/useHomeMetrics';
 import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
 import { radius, spacing } from '../../../theme';
+import { isLongTitle } from '../../../utils/home/isLongTitle';
 import CrossFadingCover from './CrossFadingCover';
 
 // The primary tile's widths from which a title of ordinary length leaves room for each detail.
 const MIN_PLAY_ICON_WIDTH_EM = 14;
 const MIN_AVATAR_WIDTH_EM = 22;
-const MAX_LARGE_TITLE_LENGTH = 40;
+// A 480 px thumbnail is sharp up to this width on a 3× screen.
+const MAX_THUMBNAIL_WIDTH = 160;
 
 function useAuthor(story, hasRelationship) {
   const { translate, describeMember } = useLocale();
@@ -44,9 +46,7 @@ export default function FeaturedTile({
   const [textSize, handleTextLayout] = useMeasuredSize();
   const hasAvatar = isPrimary && tileSize.width >= MIN_AVATAR_WIDTH_EM * em;
   const hasPlayIcon =
-    isPrimary &&
-    tileSize.width >= MIN_PLAY_ICON_WIDTH_EM * em &&
-    story.title.length <= MAX_LARGE_TITLE_LENGTH;
+    isPrimary && tileSize.width >= MIN_PLAY_ICON_WIDTH_EM * em && !isLongTitle(story.title);
   const { author, byline } = useAuthor(story, hasAvatar);
   const compactTitleVariant = isPrimary || isTablet ? 'body' : 'secondary';
 
@@ -60,7 +60,7 @@ export default function FeaturedTile({
     >
       <CrossFadingCover
         mediaItem={story.cover}
-        rendition={isPrimary || isTablet ? 'poster' : 'thumbnail'}
+        isLarge={tileSize.width > MAX_THUMBNAIL_WIDTH}
         style={[isHorizontal ? styles.sidePhoto : styles.photo, { minHeight: minPhotoHeight }]}
       />
       <FadeInView

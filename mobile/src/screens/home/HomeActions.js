@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+import { Button, ScaledText } from '../../components';
+import { useAppNavigation } from '../../context/AppNavigationContext';
+import { useLayout } from '../../context/LayoutContext';
+import { useLocale } from '../../context/LocaleContext';
+import { usePalette } from '../../context/PaletteContext';
+import { useHomeActions } from '../../hooks/home/useHomeActions';
+import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
+import { radius, spacing } from '../../theme';
+import { usePaneWidth } from './HomePane';
+
+const MIN_EQUAL_COLUMNS_WIDTH_EM = 15.5;
+const MAX_SHOWN_COUNT = 99;
+
+function ActionButton({ action: { icon, labelKey, routeName, count, countKey }, style }) {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const { isTablet } = useLayout();
+  const palette = usePalette();
+  const label = translate(labelKey);
+  const countColors = {
+    backgroundColor: palette.declineBackground,
+    borderColor: palette.screenBackground,
+  };
+
+  return (
+    <View style={style}>
+      <Button
+        variant="tinted"
+        shape={isTablet ? 'regular' : 'compact'}
+        icon={icon}
+        label={label}
+        aria-label={count > 0 ? `${label}, ${translate(countKey, { count })}` : label}
+        // The buttons do not scroll, so their labels grow less than other text.
+        maxScale={1.3}
+        hasRepeatGuard
+        onPress={() => openRoute(routeName)}
+        style={styles.button}
+      />
+      {count > 0 && (
+        <View aria-hidden style={[styles.count, countColors]}>
+          <ScaledText variant="label" weight="bold" color="actionText" maxScale={1.1}>
+            {Math.min(count, MAX_SHOWN_COUNT)}
+          </ScaledText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The senior's buttons. Each is shown only while it would work. */
+export default function HomeActions() {
+  const { em, gap } = useHomeMetrics();
+  const hasEqualColumns = usePaneWidth() >= MIN_EQUAL_COLUMNS_WIDTH_EM * em;
+  const actions = useHomeActions();
+  if (actions.length === 0) return null;
+
+  return (
+    <View style={[styles.row, { gap }]}>
+      {actions.map((action) => (
+        <ActionButton
+          key={action.routeName}
+          action={action}
+          style={hasEqualColumns ? styles.equalColumn : styles.contentColumn}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  equalColumn: { flex: 1 },
+  contentColumn: { flexGrow: 1, maxWidth: '100%' },
+  button: { paddingHorizontal: spacing.sm },
+  count: {
+    position: 'absolute',
+    top: -spacing.sm,
+    right: -spacing.xs,
+    minWidth: 32,
+    minHeight: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderWidth: 2,
+    borderRadius: radius.round,
+    pointerEvents: 'none',
+  },
+});

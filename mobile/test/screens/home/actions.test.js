@@ -1,0 +1,45 @@
+import { act, screen } from '@testing-library/react-native';
+import { getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
+import { advanceTime, createHousehold } from './homeHousehold';
+
+afterEach(() => jest.useRealTimers());
+
+const ACTIVE_PLAN = { group: { plan: 'share', planStatus: 'active' } };
+
+async function renderSeniorHome({ server, senior }) {
+  const app = await renderApp({ server, user: senior, settings: { isSetupComplete: true } });
+  await advanceTime(1000);
+  return app;
+}
+
+test('Call opens Contacts', async () => {
+  await renderSeniorHome(createHousehold(ACTIVE_PLAN));
+
+  await pressControl('Call');
+
+  expect(getCurrentRoute().name).toBe('Contacts');
+});
+
+test('Call counts the missed calls', async () => {
+  const { server, owner, senior } = createHousehold(ACTIVE_PLAN);
+  server.endCall(server.ringCall(owner, senior), 'hung_up');
+
+  await renderSeniorHome({ server, senior });
+
+  expect(await screen.findByRole('button', { name: 'Call, 1 missed call' })).toBeOnTheScreen();
+});
+
+test('Call is hidden without a plan', async () => {
+  await renderSeniorHome(createHousehold());
+
+  expect(screen.queryByRole('button', { name: 'Call' })).toBeNull();
+});
+
+test('Call is hidden while the device is offline', async () => {
+  const { device } = await renderSeniorHome(createHousehold(ACTIVE_PLAN));
+  await screen.findByRole('button', { name: 'Call' });
+
+  await act(async () => device.setOnline(false));
+
+  expect(screen.queryByRole('button', { name: 'Call' })).toBeNull();
+});
