@@ -1095,8 +1095,6 @@ export interface components {
             regionCode: string | null;
             /** Countrycode */
             countryCode: string;
-            /** Countryname */
-            countryName: string;
         };
         /** CountryWrite */
         CountryWrite: {
