@@ -6,7 +6,7 @@ export default {
     other: '{{count}} changes on this device have not been sent, and would be lost.',
   },
   seePlans: 'See the plans',
-  names: { none: 'Free', share: 'Share Plan', share_messaging: 'Share + Messaging' },
+  names: { none: 'Free plan', share: 'Share Plan', share_messaging: 'Share + Messaging' },
   statuses: { active: 'Active', grace: 'Not renewed', expired: 'Ended' },
   statusDescriptions: {
     none: 'Add a plan to call, watch stories together and invite more family.',
@@ -55,6 +55,7 @@ export default {
     },
   },
   country: {
+    section: 'Location',
     title: 'Country',
     question: 'Where does the senior live?',
     questionWithName: 'Where does {{name}} live?',

@@ -7,7 +7,11 @@ export default {
       '{{count}} modifications faites sur cet appareil n’ont pas été envoyées et seraient perdues.',
   },
   seePlans: 'Voir les forfaits',
-  names: { none: 'Gratuit', share: 'Forfait Partage', share_messaging: 'Partage + Messages' },
+  names: {
+    none: 'Formule gratuite',
+    share: 'Forfait Partage',
+    share_messaging: 'Partage + Messages',
+  },
   statuses: { active: 'Actif', grace: 'Non renouvelé', expired: 'Terminé' },
   statusDescriptions: {
     none: 'Prenez un forfait pour appeler, regarder des histoires ensemble et inviter vos proches.',
@@ -59,6 +63,7 @@ export default {
     },
   },
   country: {
+    section: 'Lieu de vie',
     title: 'Pays',
     question: 'Où vit votre proche\u00A0?',
     questionWithName: 'Où vit {{name}}\u00A0?',

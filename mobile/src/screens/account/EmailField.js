@@ -7,7 +7,6 @@ export default function EmailField(fieldProps) {
   return (
     <FormTextField
       name="email"
-      placeholder={translate('account.signIn.emailPlaceholder')}
       // The server validates the rest of the address.
       validate={(email) => email.includes('@') || translate('errors.invalid_email')}
       inputMode="email"

@@ -10,11 +10,14 @@ const UNSUPPORTED_CODES = ['AQ', 'BV', 'GS', 'HM', 'PN', 'TF', 'UM'];
 // For these, the library's alias is the everyday name and its default is the formal one.
 const ALIASED_CODES = ['CN', 'GM', 'IR', 'MK', 'PS', 'RU', 'TW', 'TZ', 'US'];
 
+/** Every word follows a space, so that one key matches another only at the start of a word. */
 function buildSearchKey(text) {
-  return text
+  return ` ${text}`
     .normalize('NFD')
     .toLowerCase()
-    .replace(/[^a-z]/g, '');
+    .replace(/[\u0300-\u036f.]/g, '')
+    .replace(/[^a-z]+/g, ' ')
+    .trimEnd();
 }
 
 export function getCountryName(code, language) {
@@ -24,7 +27,7 @@ export function getCountryName(code, language) {
 
 /**
  * Lists `{code, name}` by name, with firstCode first. searchText matches any name of a country,
- * ignoring letter case, accents, spaces and punctuation.
+ * ignoring letter case, accents and punctuation.
  */
 export function searchCountries({ language, searchText, firstCode }) {
   const searchKey = buildSearchKey(searchText);

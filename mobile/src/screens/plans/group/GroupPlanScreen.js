@@ -42,7 +42,7 @@ function CountryRow({ country, isOwner }) {
     value: getCountryName(country, language),
   };
   return (
-    <RowGroup>
+    <RowGroup title={translate('plans.country.section')}>
       {isOwner ? (
         <LinkRow {...rowProps} onPress={() => openRoute('GroupCountry')} />
       ) : (

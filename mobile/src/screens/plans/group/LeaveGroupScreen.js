@@ -26,27 +26,23 @@ export default function LeaveGroupScreen() {
     showSnackbar({ message: translate('plans.leave.done') });
   }
 
-  const footer = (
-    <OnlineActionButton
-      variant="dangerTinted"
-      label={translate('plans.leave.title')}
-      maxScale={1.4}
-      confirmation={{
-        title: translate('plans.leave.question'),
-        message: [storyOutcome, unsentWarning].filter(Boolean).join(' '),
-        confirmLabel: translate('plans.leave.confirm'),
-        isDestructive: true,
-      }}
-      action={leaveAndReturnHome}
-    />
-  );
-
   return (
-    <ScreenFrame title={translate('plans.leave.title')} footer={footer}>
+    <ScreenFrame title={translate('plans.leave.title')}>
       <OfflineBanner message={translate('plans.offline')} />
       {unsentWarning && <Banner message={unsentWarning} />}
       <ExplanationRows scope="plans.leave.effects" icons={EFFECT_ICONS} />
       <StoryRemovalChoice value={removeStories} onChange={setRemoveStories} />
+      <OnlineActionButton
+        variant="danger"
+        label={translate('plans.leave.title')}
+        confirmation={{
+          title: translate('plans.leave.question'),
+          message: [storyOutcome, unsentWarning].filter(Boolean).join(' '),
+          confirmLabel: translate('plans.leave.confirm'),
+          isDestructive: true,
+        }}
+        action={leaveAndReturnHome}
+      />
     </ScreenFrame>
   );
 }

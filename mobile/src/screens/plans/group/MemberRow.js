@@ -57,7 +57,9 @@ export default function MemberRow({ member, ownerId }) {
   const actions = useMemberActions(member);
   const isSelf = member.id === user.id;
   const isManageable = user.id === ownerId && !isSelf;
-  const role = translate(`plans.members.roles.${member.id === ownerId ? 'owner' : member.role}`);
+  const role = member.id === ownerId ? 'owner' : member.role;
+  const isRoleImplied = role === 'family' && member.relationship;
+  const roleName = !isRoleImplied && translate(`plans.members.roles.${role}`);
   const relationship =
     member.relationship && translate(`family.relationships.${member.relationship}`);
 
@@ -70,7 +72,7 @@ export default function MemberRow({ member, ownerId }) {
             ? translate('plans.members.self', { name: member.displayName })
             : member.displayName
         }
-        subtitle={[role, relationship].filter(Boolean).join(' · ')}
+        subtitle={[roleName, relationship].filter(Boolean).join(' · ')}
         trailing={isManageable && <Icon name="ellipsis-horizontal" color="accentText" />}
         onPress={isManageable ? () => setIsMenuOpen(true) : undefined}
       />

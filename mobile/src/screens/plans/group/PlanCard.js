@@ -1,8 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { Badge, Button, ScaledText, SectionHeading, SurfaceCard } from '../../../components';
+import {
+  Badge,
+  Button,
+  GradientSurface,
+  Icon,
+  ScaledText,
+  SectionHeading,
+  SurfaceCard,
+} from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
+import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
-import { spacing } from '../../../theme';
+import { radius, spacing } from '../../../theme';
 
 const STATUS_BADGES = {
   active: { tone: 'success', icon: 'checkmark-circle' },
@@ -13,6 +22,7 @@ const STATUS_BADGES = {
 export default function PlanCard({ group }) {
   const { translate, formatDate } = useLocale();
   const { openRoute } = useAppNavigation();
+  const { shouldStack } = useLayout();
   const { plan, planStatus } = group;
   const isActive = planStatus === 'active';
   const endsAt = isActive ? group.planExpiresAt : group.planGraceEndsAt;
@@ -21,17 +31,16 @@ export default function PlanCard({ group }) {
 
   return (
     <SurfaceCard>
-      <View style={styles.heading}>
-        <SectionHeading variant="subheading" style={styles.shrinkable}>
-          {translate(`plans.names.${plan}`)}
-        </SectionHeading>
-        {badge && (
-          <Badge
-            label={translate(`plans.statuses.${planStatus}`)}
-            style={styles.shrinkable}
-            {...badge}
-          />
+      <View style={styles.header}>
+        {!shouldStack && (
+          <GradientSurface style={styles.emblem}>
+            <Icon name={plan === 'none' ? 'heart' : 'sparkles'} size={30} color="actionText" />
+          </GradientSurface>
         )}
+        <View style={styles.titles}>
+          <SectionHeading variant="subheading">{translate(`plans.names.${plan}`)}</SectionHeading>
+          {badge && <Badge label={translate(`plans.statuses.${planStatus}`)} {...badge} />}
+        </View>
       </View>
       <ScaledText variant="secondary" color="secondaryText">
         {translate(`plans.statusDescriptions.${planStatus}`, { date })}
@@ -39,7 +48,6 @@ export default function PlanCard({ group }) {
       <Button
         variant={isActive ? 'tinted' : 'primary'}
         shape="compact"
-        icon="sparkles"
         label={translate('plans.seePlans')}
         onPress={() => openRoute('PlanOffer', plan === 'none' ? undefined : { plan })}
       />
@@ -48,12 +56,13 @@ export default function PlanCard({ group }) {
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  emblem: {
+    width: 60,
+    height: 60,
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
+    justifyContent: 'center',
+    borderRadius: radius.button,
   },
-  shrinkable: { flexShrink: 1 },
+  titles: { flex: 1, gap: spacing.xs },
 });
