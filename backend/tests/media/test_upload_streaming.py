@@ -5,37 +5,18 @@ import httpx
 import pytest
 
 from app.services.media.limits import MAX_PHOTO_BYTE_SIZE, MAX_VIDEO_BYTE_SIZE
-from tests.media.media_files import encode_photo
+from tests.media.multipart_bodies import (
+    CLOSING_BOUNDARY,
+    FILE_PART,
+    HEADERS,
+    ID_PART,
+    MEDIA_ID,
+    encode_part,
+    post_chunks,
+)
 from tests.media.requests import fetch_items, list_item_directories
 from tests.support.responses import get_error
 from tests.support.waiting import wait_until
-
-HEADERS = {"Content-Type": "multipart/form-data; boundary=boundary"}
-CLOSING_BOUNDARY = b"--boundary--\r\n"
-
-
-def encode_part(name, content):
-    header = f'--boundary\r\nContent-Disposition: form-data; name="{name}"\r\n\r\n'
-    return header.encode() + content + b"\r\n"
-
-
-MEDIA_ID = str(uuid4())
-ID_PART = encode_part("id", MEDIA_ID.encode())
-FILE_PART = encode_part("file", encode_photo())
-
-
-async def post_chunks(client, path, chunks, content_length=None):
-    """Return the response and the number of chunks that the server read."""
-    read_chunks = []
-
-    async def stream_body():
-        for chunk in chunks:
-            read_chunks.append(chunk)
-            yield chunk
-
-    headers = HEADERS | ({"Content-Length": str(content_length)} if content_length else {})
-    response = await client.post(path, content=stream_body(), headers=headers)
-    return response, len(read_chunks)
 
 
 @pytest.mark.parametrize(

@@ -24,7 +24,7 @@ class UploadState(StrEnum):
 
 
 class MediaItem(GroupContent):
-    """An uploaded file. album_id is null for a recording or a profile photo."""
+    """An uploaded file. Recordings, profile photos and pending guest photos have no album_id."""
 
     __tablename__ = "media_items"
     __table_args__ = (
@@ -39,6 +39,10 @@ class MediaItem(GroupContent):
     uploader_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
+    upload_link_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("upload_links.id", ondelete="CASCADE"), index=True
+    )
+    guest_name: Mapped[str | None]
     kind: Mapped[MediaKind]
     # Names the item's directory. Each upload attempt has its own, so parallel ones never collide.
     storage_key: Mapped[str] = mapped_column(unique=True)

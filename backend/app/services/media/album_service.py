@@ -11,6 +11,7 @@ from app.schemas.media.album import AlbumRead, AlbumWrite
 from app.schemas.media.media_item import MediaItemList
 from app.schemas.page import PageRequest
 from app.services.accounts.access_service import Member, require_author_or_owner
+from app.services.guest_uploads.upload_link_service import revoke_album_links
 from app.services.media.media_service import (
     delete_media_items,
     lock_group_media,
@@ -134,4 +135,5 @@ async def delete_album(unit_of_work: UnitOfWork, member: Member, album_id: UUID)
     await require_no_story(
         unit_of_work, group_id, (Story.album_id == album_id) | Story.id.in_(listing_story_ids)
     )
+    await revoke_album_links(unit_of_work, member, album_id)
     await delete_media_items(unit_of_work, is_album_item)

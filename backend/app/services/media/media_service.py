@@ -17,6 +17,13 @@ from app.services.media.storage import delete_directories, get_item_directory
 from app.services.resource_service import lock_resource, select_resources
 from app.unit_of_work import UnitOfWork
 
+# A guest's photo that has been neither accepted nor rejected. Only its reviewer may see it.
+IS_PENDING_REVIEW = (
+    MediaItem.upload_link_id.is_not(None)
+    & MediaItem.album_id.is_(None)
+    & MediaItem.deleted_at.is_(None)
+)
+
 
 async def lock_group_media(unit_of_work: UnitOfWork, group_id: UUID) -> None:
     """Serialize the transactions that check a rule across the group's albums, items and stories.
@@ -27,7 +34,9 @@ async def lock_group_media(unit_of_work: UnitOfWork, group_id: UUID) -> None:
 
 
 def select_media_items(group_id: UUID) -> Select[MediaItem]:
-    return select_resources(MediaItem, group_id).where(MediaItem.deleted_at.is_(None))
+    return select_resources(MediaItem, group_id).where(
+        MediaItem.deleted_at.is_(None), ~IS_PENDING_REVIEW
+    )
 
 
 async def get_media_item(unit_of_work: UnitOfWork, group_id: UUID, media_id: UUID) -> MediaItem:

@@ -11,6 +11,7 @@ from app.errors import ConflictError, ContentTooLargeError, GoneError, Unprocess
 from app.models.media.album import Album, AlbumSource
 from app.models.media.media_item import MediaItem, MediaKind, UploadState
 from app.models.stories.story import Story, StoryMode
+from app.services.guest_uploads.link_access_service import consume_link_quota
 from app.services.media import ingest, storage
 from app.services.media.media_service import lock_group_media
 from app.services.resource_service import get_resource, lock_resource, select_resources
@@ -33,6 +34,8 @@ class UploadTarget:
     uploader_id: UUID | None
     accepted_kinds: tuple[MediaKind, ...]
     album_id: UUID | None = None
+    upload_link_id: UUID | None = None
+    guest_name: str | None = None
 
 
 async def store_upload(
@@ -72,6 +75,8 @@ async def store_upload(
             group_id=target.group_id,
             album_id=target.album_id,
             uploader_id=target.uploader_id,
+            upload_link_id=target.upload_link_id,
+            guest_name=target.guest_name,
             kind=kind,
             storage_key=directory.name,
             stored_byte_size=stored_byte_size,
@@ -97,9 +102,11 @@ async def publish_album_addition(unit_of_work: UnitOfWork, album: Album) -> None
 
 
 async def _insert_item(unit_of_work: UnitOfWork, target: UploadTarget, item: MediaItem) -> None:
-    # The album can have been deleted, and the quota used up, while the file arrived.
+    # The album can have been deleted, the link revoked or a quota used up while the file arrived.
     album = await _find_target_album(unit_of_work, target)
     await _require_quota(unit_of_work, target.group_id, item.stored_byte_size)
+    if target.upload_link_id is not None:
+        await consume_link_quota(unit_of_work, target.upload_link_id, item.stored_byte_size)
     unit_of_work.session.add(item)
     await unit_of_work.session.flush()
     if album is not None:
@@ -123,10 +130,16 @@ async def _find_replayed_item(
         return None
     if item.deleted_at is not None:
         raise GoneError("resource_deleted", f"MediaItem {media_id} was deleted")
-    has_same_target = (item.album_id, item.uploader_id) == (target.album_id, target.uploader_id)
-    if not has_same_target or item.kind not in target.accepted_kinds:
+    if not _has_same_target(item, target) or item.kind not in target.accepted_kinds:
         raise ConflictError("edit_conflict", f"id {media_id} belongs to a different upload")
     return item
+
+
+def _has_same_target(item: MediaItem, target: UploadTarget) -> bool:
+    # Accepting a guest's photo changes its album_id and uploader_id.
+    if item.upload_link_id or target.upload_link_id:
+        return item.upload_link_id == target.upload_link_id
+    return (item.album_id, item.uploader_id) == (target.album_id, target.uploader_id)
 
 
 async def _require_quota(unit_of_work: UnitOfWork, group_id: UUID, added_byte_size: int) -> None:
