@@ -4,15 +4,24 @@ import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useAlbums } from '../../hooks/albums/useAlbums';
+import { useAlbumUploads } from '../../hooks/albums/useAlbumUploads';
+import { useOrphanedUploads } from '../../hooks/albums/useOrphanedUploads';
 import { useRowSyncStatus } from '../../hooks/sync/useRowSyncStatus';
+import { countUploads } from '../../utils/albums/itemStatus';
 import ListNotices from '../editors/ListNotices';
 import AlbumTile, { MIN_ALBUM_TILE_WIDTH } from '../stories/AlbumTile';
 import AlbumTitleSheet from './AlbumTitleSheet';
+import AttentionRows from './AttentionRows';
 
 function AlbumListItem({ album, width, onOpen }) {
+  const { uploads } = useAlbumUploads(album.id);
+  const syncStatus = useRowSyncStatus({
+    isPending: album.isPending || countUploads(uploads, 'queued') > 0,
+    isFailed: album.isFailed || countUploads(uploads, 'failed') > 0,
+  });
   return (
     <AlbumTile album={album} width={width} onPress={() => onOpen(album.id)}>
-      <SyncBadge status={useRowSyncStatus(album)} />
+      <SyncBadge status={syncStatus} />
     </AlbumTile>
   );
 }
@@ -23,6 +32,7 @@ export default function AlbumList({ header, isCreating, onCloseCreation }) {
   const { textScale, isTablet } = useLayout();
   const { openRoute } = useAppNavigation();
   const { albums, ...query } = useAlbums();
+  const { orphanedCount } = useOrphanedUploads();
   const openAlbum = (albumId) => openRoute('Album', { albumId });
   const uploadAction = {
     icon: 'cloud-upload',
@@ -42,6 +52,7 @@ export default function AlbumList({ header, isCreating, onCloseCreation }) {
         ListHeaderComponent={
           <ListNotices resourceName="albums">
             {header}
+            <AttentionRows failedCount={orphanedCount} />
             {albums.length > 0 && <Button variant="surface" shape="compact" {...uploadAction} />}
           </ListNotices>
         }

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { ActionSheet, IconButton } from '../../components';
+import { useConfirmation } from '../../context/ConfirmationContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useIsAuthorOrOwner } from '../../hooks/account/useIsAuthorOrOwner';
+import { useAlbums } from '../../hooks/albums/useAlbums';
+import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import AlbumTitleSheet from './AlbumTitleSheet';
+
+/** The header button that renames or deletes album. */
+export default function AlbumMenu({ album, onDeleted }) {
+  const { translate } = useLocale();
+  const requestConfirmation = useConfirmation();
+  const { deleteAlbum } = useAlbums();
+  const canDelete = useIsAuthorOrOwner(album.creatorId);
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
+
+  const [confirmDeletion] = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: translate('albums.album.deleteTitle'),
+      message: translate('albums.album.deleteMessage', { title: album.title }),
+      confirmLabel: translate('albums.album.delete'),
+      icon: 'trash',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteAlbum(album.id);
+    onDeleted();
+  });
+
+  const actions = [
+    {
+      icon: 'create',
+      label: translate('albums.form.renameTitle'),
+      onPress: () => setSheetName('title'),
+    },
+    canDelete && {
+      icon: 'trash',
+      label: translate('albums.album.delete'),
+      isDestructive: true,
+      onPress: confirmDeletion,
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        variant="surface"
+        icon="ellipsis-horizontal"
+        label={translate('albums.album.menu')}
+        onPress={() => setSheetName('menu')}
+      />
+      {sheetName === 'menu' && (
+        <ActionSheet title={album.title} actions={actions.filter(Boolean)} onClose={closeSheet} />
+      )}
+      {sheetName === 'title' && <AlbumTitleSheet album={album} onClose={closeSheet} />}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { Banner, IconText, ScaledText, SurfaceCard } from '../../../components';
+import QrCode from '../../../components/media/QrCode';
+import { useLocale } from '../../../context/LocaleContext';
+
+export default function UploadLinkCard({ link, albumTitle }) {
+  const { translate, formatDate } = useLocale();
+  const { url, expiresAt, photoCount, maxPhotoCount, isFull } = link;
+  if (isFull) return <Banner message={translate('albums.link.full')} />;
+
+  return (
+    <SurfaceCard>
+      <ScaledText variant="subheading" weight="semibold" align="center">
+        {albumTitle}
+      </ScaledText>
+      <QrCode value={url} label={translate('albums.link.qrCode')} />
+      <IconText icon="time-outline">
+        {translate('albums.link.expiry', { date: formatDate(new Date(expiresAt), 'monthDay') })}
+      </IconText>
+      <IconText icon="images-outline">
+        {translate('albums.link.usage', { photoCount, maxPhotoCount })}
+      </IconText>
+    </SurfaceCard>
+  );
+}

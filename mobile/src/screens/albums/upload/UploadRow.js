@@ -1,0 +1,113 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  IconButton,
+  IconText,
+  ProgressBar,
+  ScaledText,
+  SurfaceCard,
+} from '../../../components';
+import MediaTile from '../../../components/media/MediaTile';
+import { useLayout } from '../../../context/LayoutContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useUploadProgress } from '../../../hooks/albums/useAlbumUploads';
+import { spacing } from '../../../theme';
+import { canRetryUpload } from '../../../utils/albums/itemStatus';
+
+const THUMBNAIL_SIZE = 88;
+
+function UploadStatus({ upload: { id, uploadState, failureCode, attemptCount }, name, isOnline }) {
+  const { translate, describeError } = useLocale();
+  const fraction = useUploadProgress(id);
+
+  if (uploadState === 'failed') {
+    return (
+      <ScaledText variant="secondary" color="dangerText">
+        {describeError({ code: failureCode })}
+      </ScaledText>
+    );
+  }
+  if (uploadState === 'done') {
+    return (
+      <IconText icon="checkmark-circle" color="successText">
+        {translate('albums.upload.states.done')}
+      </IconText>
+    );
+  }
+  if (!isOnline) {
+    return (
+      <ScaledText variant="secondary" color="warningText">
+        {translate('albums.upload.states.offline')}
+      </ScaledText>
+    );
+  }
+  if (fraction === null) {
+    return (
+      <ScaledText variant="secondary" color="secondaryText">
+        {translate(`albums.upload.states.${attemptCount > 0 ? 'deferred' : 'queued'}`)}
+      </ScaledText>
+    );
+  }
+  return (
+    <>
+      <ScaledText variant="secondary" color="secondaryText">
+        {translate('albums.upload.percentage', { percentage: Math.round(fraction * 100) })}
+      </ScaledText>
+      <ProgressBar
+        label={translate('albums.upload.progressLabel', { name })}
+        fraction={fraction}
+        height={8}
+      />
+    </>
+  );
+}
+
+function UploadRow({ upload, index, isOnline, onRetry, onDiscard }) {
+  const { translate } = useLocale();
+  const { shouldStack, sizeClass } = useLayout();
+  const isNarrow = shouldStack || sizeClass === 'compact';
+  const name = translate(`stories.itemNames.${upload.kind}`, { number: index + 1 });
+  const status = <UploadStatus upload={upload} name={name} isOnline={isOnline} />;
+
+  return (
+    <SurfaceCard style={styles.card}>
+      <View style={styles.row}>
+        <MediaTile mediaItem={upload} size={THUMBNAIL_SIZE} />
+        <View style={styles.text}>
+          <ScaledText weight="semibold" maxScale={1.3}>
+            {name}
+          </ScaledText>
+          {!isNarrow && status}
+        </View>
+        {upload.uploadState !== 'done' && (
+          <IconButton
+            variant="text"
+            icon="close"
+            label={translate('albums.upload.discardLabel', { name })}
+            onPress={() => onDiscard(upload.id)}
+          />
+        )}
+      </View>
+      {isNarrow && status}
+      {canRetryUpload(upload) && (
+        <Button
+          variant="tinted"
+          shape="compact"
+          icon="refresh"
+          label={translate('common.retry')}
+          aria-label={translate('albums.upload.retryLabel', { name })}
+          onPress={() => onRetry(upload.id)}
+        />
+      )}
+    </SurfaceCard>
+  );
+}
+
+export default memo(UploadRow);
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md, gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1, gap: spacing.xs, marginLeft: spacing.md },
+});

@@ -1,0 +1,104 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  OfflineBanner,
+  ScreenFrame,
+  ScreenList,
+} from '../../../components';
+import { useLocale } from '../../../context/LocaleContext';
+import { useAlbums } from '../../../hooks/albums/useAlbums';
+import { useUploadPicker } from '../../../hooks/albums/useUploadPicker';
+import { useSyncStatus } from '../../../hooks/sync/useSyncStatus';
+import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import { useKeepAwake } from '../../../hooks/ui/useKeepAwake';
+import { useKeyedState } from '../../../hooks/ui/useKeyedState';
+import { spacing } from '../../../theme';
+import { countUploads } from '../../../utils/albums/itemStatus';
+import AlbumField from './AlbumField';
+import OrphanedUploadsNotice from './OrphanedUploadsNotice';
+import UploadRow from './UploadRow';
+import UploadSummary from './UploadSummary';
+
+/** Route params: `{albumId?}`. */
+export default function UploadScreen({ navigation, route }) {
+  const { translate } = useLocale();
+  const { isOnline } = useSyncStatus();
+  const { albums } = useAlbums();
+  const album = albums.find(({ id }) => id === route.params?.albumId);
+  const albumId = album?.id;
+  const { uploads, pickerStatus, pickFiles, retryUpload, discardUpload } = useUploadPicker(albumId);
+  const [handleDiscard] = useAsyncAction(discardUpload);
+  const [hasAlbumError, setHasAlbumError] = useKeyedState(albumId, false);
+  const hasUploads = uploads.length > 0;
+  // A locked phone suspends the app, and its uploads with it.
+  useKeepAwake('upload', isOnline && countUploads(uploads, 'queued') > 0);
+
+  const pickButtonProps = {
+    icon: 'images',
+    maxScale: 1.4,
+    isLoading: pickerStatus === 'pending',
+    onPress: album ? pickFiles : () => setHasAlbumError(true),
+  };
+  const footer = hasUploads ? (
+    <Button
+      label={translate('albums.upload.openAlbum')}
+      maxScale={1.4}
+      onPress={() => navigation.popTo('Album', { albumId })}
+    />
+  ) : (
+    <Button label={translate('albums.upload.pick')} {...pickButtonProps} />
+  );
+
+  const header = (
+    <View style={styles.header}>
+      <AlbumField
+        albums={albums}
+        selectedAlbum={album}
+        error={hasAlbumError ? translate('albums.upload.albumRequired') : undefined}
+        onChange={(selectedId) => navigation.setParams({ albumId: selectedId })}
+      />
+      {hasUploads && (
+        <Button
+          variant="surface"
+          shape="compact"
+          label={translate('albums.upload.pickMore')}
+          {...pickButtonProps}
+        />
+      )}
+      {pickerStatus === 'failed' && (
+        <Banner tone="danger" message={translate('albums.upload.pickFailed')} />
+      )}
+      <OfflineBanner message={translate('albums.upload.offline')} />
+      <OrphanedUploadsNotice albumId={albumId} />
+      {hasUploads && <UploadSummary uploads={uploads} />}
+    </View>
+  );
+
+  return (
+    <ScreenFrame body="fixed" title={translate('albums.addPhotos')} footer={footer}>
+      <ScreenList
+        data={uploads}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <UploadRow
+            upload={item}
+            index={index}
+            isOnline={isOnline}
+            onRetry={retryUpload}
+            onDiscard={handleDiscard}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState icon="cloud-upload" message={translate('albums.upload.emptyMessage')} />
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+});

@@ -1,0 +1,83 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button, StackedButton } from '../../../components';
+import { useActivity } from '../../../context/ActivityContext';
+import { useConfirmation } from '../../../context/ConfirmationContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useIsAuthorOrOwner } from '../../../hooks/account/useIsAuthorOrOwner';
+import { useIsSuspended } from '../../../hooks/narration/useIsSuspended';
+import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import { useKeyedState } from '../../../hooks/ui/useKeyedState';
+import PlayerLayout from '../../player/PlayerLayout';
+import ItemDetails from './ItemDetails';
+
+/** Returns PlayerLayout's video and callToAction for slide, or nothing unless it can play. */
+function useVideoControls({ key, isVideo, mediaItem }) {
+  const { translate } = useLocale();
+  const isFocused = useIsFocused();
+  const isSuspended = useIsSuspended('story');
+  const [isStarted, setIsStarted] = useKeyedState(key, false);
+  const [playCount, setPlayCount] = useState(0);
+  const isPlaying = isStarted && isFocused && !isSuspended;
+  useActivity('story', isPlaying);
+  useActivity('playback', isPlaying);
+  if (!isVideo || mediaItem.displayUrl === null) return {};
+
+  function resetVideo() {
+    setIsStarted(false);
+    setPlayCount(playCount + 1);
+  }
+
+  return {
+    video: { key: playCount, isPlaying, onEnd: resetVideo, onFailure: resetVideo },
+    callToAction: (
+      <Button
+        variant="surface"
+        shape="compact"
+        icon={isStarted ? 'pause' : 'play'}
+        label={translate(isStarted ? 'player.pause' : 'player.play')}
+        maxScale={1.3}
+        onPress={() => setIsStarted(!isStarted)}
+      />
+    ),
+  };
+}
+
+/** The Story Player's layout for an album item. The remaining props go to PlayerLayout. */
+export default function ItemViewer({ onRemove, ...layoutProps }) {
+  const { translate } = useLocale();
+  const requestConfirmation = useConfirmation();
+  const slide = layoutProps.slides[layoutProps.slideIndex];
+  const { mediaItem } = slide;
+  const canRemove = useIsAuthorOrOwner(mediaItem.uploaderId);
+  const videoProps = useVideoControls(slide);
+
+  const [confirmRemoval] = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: translate(`albums.viewer.removeTitles.${mediaItem.kind}`),
+      message: translate('albums.viewer.removeMessage'),
+      confirmLabel: translate('albums.viewer.removeConfirm'),
+      icon: 'trash',
+      isDestructive: true,
+    });
+    if (isConfirmed) await onRemove(mediaItem.id);
+  });
+
+  return (
+    <PlayerLayout
+      caption={<ItemDetails mediaItem={mediaItem} />}
+      middleButton={
+        canRemove && (
+          <StackedButton
+            variant="dangerTinted"
+            icon="trash"
+            label={translate('common.remove')}
+            onPress={confirmRemoval}
+          />
+        )
+      }
+      {...videoProps}
+      {...layoutProps}
+    />
+  );
+}

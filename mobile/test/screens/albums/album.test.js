@@ -1,0 +1,107 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fillField, getCurrentRoute, pressControl } from '../../support/renderApp';
+import { createAlbumFamily } from './albumFamily';
+
+async function removeFirstPhoto() {
+  await pressControl('Photo 1');
+  await pressControl('Remove');
+  await pressControl('Remove from album');
+}
+
+test('an album of 1,000 items mounts few tiles and fetches one page at a time', async () => {
+  const { server, renderRoute } = createAlbumFamily({ itemCount: 1000 });
+  const listCursors = () =>
+    server.getRequests('GET /albums/:id/media').map(({ query }) => query.cursor);
+  await renderRoute('Album');
+  expect((await screen.findAllByLabelText(/^Photo \d+$/)).length).toBeLessThan(100);
+  expect(listCursors()).toEqual([null]);
+
+  fireEvent(screen.getByTestId('album-grid'), 'endReached');
+
+  await waitFor(() => expect(listCursors()).toEqual([null, '200']));
+});
+
+test('renaming sends the trimmed title', async () => {
+  const { server, album, renderRoute } = createAlbumFamily();
+  await renderRoute('Album');
+
+  await pressControl('Album options');
+  await pressControl('Rename album');
+  await fillField('Album name', ' Winter ');
+  await pressControl('Save');
+
+  await waitFor(() => expect(server.collections.albums.getRow(album.id).title).toBe('Winter'));
+});
+
+test('a confirmed deletion is sent and closes the album', async () => {
+  const { server, renderRoute } = createAlbumFamily();
+  await renderRoute('Album');
+
+  await pressControl('Album options');
+  await pressControl('Delete album');
+  await screen.findByText('Delete this album?');
+  await pressControl('Delete album');
+
+  await waitFor(() => expect(server.getRequests('DELETE /albums/:id')).toHaveLength(1));
+  expect(getCurrentRoute().name).not.toBe('Album');
+});
+
+test('the viewer moves on after a removal', async () => {
+  const { server, renderRoute } = createAlbumFamily({ itemCount: 2 });
+  server.addRoute('DELETE /media/:id', ({ params }) => {
+    server.mediaItems.delete(params.id);
+  });
+  await renderRoute('Album');
+
+  await removeFirstPhoto();
+
+  expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
+  await waitFor(() => expect(server.mediaItems.size).toBe(1));
+});
+
+test('a refused removal names the story that uses the photo', async () => {
+  const { server, renderRoute } = createAlbumFamily({ itemCount: 2 });
+  server.failNext('DELETE /media/:id', { status: 422, code: 'media_in_use', storyTitle: 'Picnic' });
+  await renderRoute('Album');
+
+  await removeFirstPhoto();
+
+  expect(await screen.findByText('This photo is part of the story “Picnic”.')).toBeOnTheScreen();
+});
+
+test('a member cannot remove another member’s photo', async () => {
+  const { senior, renderRoute } = createAlbumFamily({ itemCount: 1 });
+  await renderRoute('Album', { user: senior });
+
+  await pressControl('Photo 1');
+
+  await screen.findByText('1 of 1');
+  expect(screen.queryByRole('button', { name: 'Remove' })).toBeNull();
+});
+
+test.each([
+  [{ uploadState: 'uploading' }, 'Getting ready', /is getting ready/],
+  [{ uploadState: 'failed', failureCode: 'conversion_failed' }, 'Can’t be played', /send it again/],
+])('a video with %j says why it cannot play', async (fields, statusLabel, expectedMessage) => {
+  const { server, owner, album, renderRoute } = createAlbumFamily();
+  server.addMediaItem(owner, { albumId: album.id, kind: 'video', durationMs: 6000, ...fields });
+  await renderRoute('Album');
+
+  await pressControl(`Video 1, 6 seconds, ${statusLabel}`);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Play' })).toBeNull();
+});
+
+test('a video plays only after Play is pressed', async () => {
+  const { server, owner, album, renderRoute } = createAlbumFamily();
+  server.addMediaItem(owner, { albumId: album.id, kind: 'video' });
+  await renderRoute('Album');
+  await pressControl('Video 1');
+  const { player } = (await screen.findByTestId('video-view')).props;
+  expect(player.playing).toBe(false);
+
+  await pressControl('Play');
+
+  expect(player.playing).toBe(true);
+});

@@ -1,0 +1,12 @@
+import { createFakeServer } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+
+/** Creates a family with the album "Summer". renderRoute opens a route for it as the owner. */
+export function createAlbumFamily(albumFields) {
+  const server = createFakeServer();
+  const members = server.addFamily();
+  const album = server.addAlbum(members.owner, albumFields);
+  const renderRoute = (route, options) =>
+    renderApp({ server, user: members.owner, route, params: { albumId: album.id }, ...options });
+  return { ...members, server, album, renderRoute };
+}

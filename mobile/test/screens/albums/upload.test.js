@@ -1,0 +1,122 @@
+import { act, screen } from '@testing-library/react-native';
+import * as mediaTileModule from '../../../src/components/media/MediaTile';
+import { buildPickedFiles } from '../../standIns/photos';
+import { fillField, pressControl } from '../../support/renderApp';
+import { createAlbumFamily } from './albumFamily';
+
+const UPLOAD_ROUTE = 'POST /albums/:id/media';
+
+async function renderUpload({ pickedFiles = buildPickedFiles(1), ...options } = {}) {
+  const app = await createAlbumFamily().renderRoute('Upload', options);
+  app.services.mediaPicker.pickedFiles = pickedFiles;
+  return app;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a damaged file fails alone, with its reason and no Retry', async () => {
+  const pickedFiles = [...buildPickedFiles(1, { prefix: 'corrupt' }), ...buildPickedFiles(2)];
+  await renderUpload({ pickedFiles });
+
+  await pressControl('Choose photos');
+
+  await screen.findByText('2 of 3 sent');
+  expect(screen.getByText('This file is damaged and can’t be opened.')).toBeOnTheScreen();
+  expect(screen.queryByText('Retry')).toBeNull();
+});
+
+test('the picker does not open until an album is chosen', async () => {
+  const { services } = await renderUpload({ params: {} });
+
+  await pressControl('Choose photos');
+
+  expect(screen.getByText('Choose or create an album first.')).toBeOnTheScreen();
+  expect(services.mediaPicker.requests).toEqual([]);
+});
+
+test('photos go to an album created on the same screen', async () => {
+  const { server } = await renderUpload();
+  await pressControl('Album, Summer');
+  await pressControl('New album');
+  await fillField('Album name', 'Winter');
+  await pressControl('Create album');
+  await screen.findByLabelText('Album, Winter');
+
+  await pressControl('Choose photos');
+
+  await screen.findByText('1 of 1 sent');
+  const [{ albumId }] = server.mediaItems.values();
+  expect(server.collections.albums.getRow(albumId).title).toBe('Winter');
+});
+
+test('progress updates its own status and re-renders no row', async () => {
+  const { services } = await renderUpload({ pickedFiles: buildPickedFiles(3) });
+  const transfers = [];
+  services.files.transferHandler.handleUpload = (request) =>
+    new Promise(() => transfers.push(request));
+  const renderTile = jest.spyOn(mediaTileModule, 'default');
+  await pressControl('Choose photos');
+  await screen.findByRole('button', { name: 'Choose more', busy: false });
+  const initialRenderCount = renderTile.mock.calls.length;
+
+  await act(async () => transfers[1].onProgress(0.4));
+
+  expect(screen.getByText('Sending, 40%')).toBeOnTheScreen();
+  expect(initialRenderCount).toBeGreaterThan(0);
+  expect(renderTile).toHaveBeenCalledTimes(initialRenderCount);
+});
+
+test('a photo picked offline waits, and is sent on reconnection', async () => {
+  const { device } = await renderUpload();
+  await screen.findByLabelText('Album, Summer');
+  await act(async () => device.setOnline(false));
+  await pressControl('Choose photos');
+  await screen.findByText('Waiting for a connection');
+
+  await act(async () => device.setOnline(true));
+
+  expect(await screen.findByText('1 of 1 sent')).toBeOnTheScreen();
+});
+
+test.each([
+  ['storage_quota_exceeded', 413, 'Retry Photo 1'],
+  ['not_found', 404, 'Send here'],
+])('an upload refused with %s can be sent again', async (code, status, buttonName) => {
+  const { server } = await renderUpload();
+  server.failNext(UPLOAD_ROUTE, { status, code });
+  await pressControl('Choose photos');
+
+  await pressControl(buttonName);
+
+  expect(await screen.findByText('1 of 1 sent')).toBeOnTheScreen();
+});
+
+test('a discarded upload leaves the list', async () => {
+  const pickedFiles = [...buildPickedFiles(1), ...buildPickedFiles(1, { prefix: 'corrupt' })];
+  await renderUpload({ pickedFiles });
+  await pressControl('Choose photos');
+
+  await pressControl('Don’t send Photo 2');
+
+  expect(await screen.findByText('1 of 1 sent')).toBeOnTheScreen();
+});
+
+test('a file that cannot be copied is listed with its reason', async () => {
+  const { services } = await renderUpload({ pickedFiles: buildPickedFiles(2) });
+  jest.spyOn(services.files, 'importFile').mockRejectedValueOnce(new Error('ENOENT'));
+
+  await pressControl('Choose photos');
+
+  await screen.findByText('1 of 2 sent');
+  expect(screen.getByText('This file is no longer on this device.')).toBeOnTheScreen();
+});
+
+test('a selection that the picker rejects as a whole is explained', async () => {
+  const { services } = await renderUpload();
+  jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(services.mediaPicker, 'pickMedia').mockRejectedValue(new Error('Export failed'));
+
+  await pressControl('Choose photos');
+
+  expect(await screen.findByText(/Your selection couldn’t be opened/)).toBeOnTheScreen();
+});
