@@ -1,0 +1,112 @@
+import { createAlbumActions, readPhoto, readTruncatedPhoto } from '../support/albums.js';
+import { disconnectNetwork } from '../support/device.js';
+import { expect, test } from '../support/fixtures.js';
+import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
+
+const UPLOAD_URL = '**/albums/*/media';
+const UNPLAYABLE_VIDEO = {
+  kind: 'video',
+  durationMs: 42_000,
+  displayUrl: null,
+  thumbnailUrl: null,
+  placeholderColor: null,
+};
+
+/** Appends a ready, a converting and a failed video to the album's items. */
+async function appendVideos(route) {
+  const response = await route.fetch();
+  const { items } = await response.json();
+  const videos = [
+    { kind: 'video', durationMs: 75_000, posterUrl: items[0].displayUrl },
+    { ...UNPLAYABLE_VIDEO, uploadState: 'uploading' },
+    { ...UNPLAYABLE_VIDEO, uploadState: 'failed', failureCode: 'conversion_failed' },
+  ].map((fields, index) => ({ ...items[0], id: `video-${index}`, ...fields }));
+  await route.fulfill({ response, json: { items: [...items, ...videos], nextCursor: null } });
+}
+
+test('Albums', async ({ createHousehold, openDevice, translate }) => {
+  const { claire } = await createHousehold({ demoData: ['profiles', 'stories', 'albums'] });
+  const [album, , storyAlbum] = (await claire.api.get('/albums')).data.items;
+  const page = await openDevice({ account: claire });
+  const albums = createAlbumActions(page, translate);
+  await page.route(`**/albums/${album.id}/media?*`, appendVideos);
+
+  await albums.openAlbumList();
+  await captureScreenVariants(page, 'album-list');
+  await albums.openAlbum(album.title);
+  await captureScreenVariants(page, 'album');
+  await albums.pressButton('albums.album.menu');
+  await captureScreen(page, 'album-menu');
+  await albums.pressButton('common.close');
+  await page.getByRole('button', { name: translate('albums.statuses.converting') }).click();
+  await captureScreen(page, 'album-item-converting');
+  await albums.pressButton('common.next');
+  await captureScreen(page, 'album-item-failed');
+  await albums.pressButton('common.close');
+  await albums.pressButton('common.back');
+
+  await albums.openAlbum(storyAlbum.title);
+  await albums.pressButton('stories.itemNames.photo', { number: 1 });
+  await captureScreenVariants(page, 'album-item');
+  await albums.pressButton('common.remove');
+  await albums.pressButton('albums.viewer.removeConfirm');
+  await expect(albums.getControl('button', 'albums.viewer.keep')).toBeVisible();
+  await captureScreen(page, 'album-item-in-use');
+});
+
+test('Upload', async ({ createHousehold, openDevice, translate }) => {
+  const { claire } = await createHousehold({ demoData: [] });
+  const page = await openDevice({ account: claire });
+  const albums = createAlbumActions(page, translate);
+
+  await albums.openAlbumList();
+  await captureScreen(page, 'album-list-empty');
+  await albums.pressButton('stories.list.newLabels.albums');
+  await albums
+    .getControl('textbox', 'albums.form.label')
+    .fill(translate('albums.form.placeholder'));
+  await captureScreen(page, 'album-new');
+  await albums.pressButton('albums.form.create');
+  await captureScreen(page, 'album-empty');
+  await albums.pressButton('albums.addPhotos');
+  await captureScreen(page, 'upload-empty');
+
+  await albums.uploadFiles([readPhoto('family'), readTruncatedPhoto('skyline')]);
+  await expect(
+    page.getByText(translate('albums.upload.states.done'), { exact: true }),
+  ).toBeVisible();
+  await expect(page.getByText(translate('errors.media_corrupt'))).toBeVisible();
+  // The request is never answered, so the upload stays in progress.
+  await page.route(UPLOAD_URL, () => undefined);
+  await albums.uploadFiles([readPhoto('friends')], 'albums.upload.pickMore');
+  await captureScreenVariants(page, 'upload');
+  await disconnectNetwork(page);
+  await expect(page.getByText(translate('albums.upload.offline'))).toBeVisible();
+  await captureScreen(page, 'upload-offline');
+  await albums.pressButton('albums.upload.openAlbum');
+  await captureScreen(page, 'album-offline');
+});
+
+test('Upload link and review', async ({ createHousehold, openDevice, translate }) => {
+  const { claire } = await createHousehold({ demoData: ['albums'] });
+  const [album] = (await claire.api.get('/albums')).data.items;
+  const page = await openDevice({ account: claire });
+  const albums = createAlbumActions(page, translate);
+  await albums.openAlbumList();
+  await albums.openAlbum(album.title);
+
+  await albums.pressButton('albums.link.title');
+  await captureScreenVariants(page, 'upload-link');
+  await albums.pressButton('albums.review.pendingCount', { count: 2 });
+  await captureScreenVariants(page, 'guest-review');
+  await albums.pressButton('albums.review.rejectAll');
+  await captureScreen(page, 'guest-review-reject');
+  await albums.pressButton('albums.review.rejectConfirm');
+  await expect(page.getByText(translate('albums.review.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'guest-review-empty');
+  await albums.pressButton('common.done');
+  await albums.pressButton('albums.link.revoke');
+  await albums.pressButton('albums.link.revokeConfirm');
+  await expect(albums.getControl('button', 'albums.link.create')).toBeVisible();
+  await captureScreen(page, 'upload-link-introduction');
+});
