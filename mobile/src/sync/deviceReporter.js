@@ -92,6 +92,8 @@ export function startDeviceReporter(context, getIsNewestStoryDownloaded) {
   }
 
   function handleFailure(error) {
+    // The session manager handles a rejected token.
+    if (error.status === 401) return;
     if (isTransientError(error)) retryTimer.scheduleRetry();
     else logWarning('Reporting the device state failed', error);
   }

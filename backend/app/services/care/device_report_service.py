@@ -5,13 +5,13 @@ from uuid import UUID
 from sqlalchemy import update
 
 from app.clock import get_current_time
+from app.database import acquire_lock
 from app.errors import ForbiddenError
 from app.models.senior_device import DeviceHealth, SeniorDevice
 from app.models.user import Language
 from app.schemas.fields import TIME_ZONE_NAMES
 from app.schemas.senior_device import DeviceReportRead, DeviceReportWrite, SettingValues
 from app.services.accounts.access_service import Member
-from app.services.accounts.group_service import lock_group
 from app.services.care.device_alert_service import update_health_from_report
 from app.services.care.senior_device_service import RESOURCE_NAME, select_device
 from app.unit_of_work import UnitOfWork
@@ -58,9 +58,11 @@ async def record_disconnection(unit_of_work: UnitOfWork, user_id: UUID, socket_i
 
 async def _lock_own_device(unit_of_work: UnitOfWork, member: Member) -> SeniorDevice:
     """Return the caller's row, which the first report creates."""
-    group = await lock_group(unit_of_work, member.group.id)
+    group = member.group
     if member.user.id != group.senior_user_id:
         raise ForbiddenError("senior_required", f"user {member.user.id} is not the group's senior")
+    # Parallel first reports must create one row.
+    await acquire_lock(unit_of_work.session, f"senior-device:{group.id}")
     device = await unit_of_work.session.scalar(select_device(group).with_for_update())
     if device is None:
         device = SeniorDevice(

@@ -1,6 +1,8 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { changeRemoteSettings, SENIOR_DEVICE_QUERY_KEY } from '../../api/seniorDevice';
+import { useLocale } from '../../context/LocaleContext';
 import { useDataRuntime } from '../../context/SessionContext';
+import { useSnackbar } from '../../context/SnackbarContext';
 import { refreshQueries } from '../../sync/cache/queries';
 import { useSeniorDevice } from './useSeniorDevice';
 
@@ -8,16 +10,19 @@ const MUTATION_KEY = ['remoteSettings'];
 
 /**
  * Returns the senior's settings, with the changes in flight applied, and changeSettings(changes).
- * A change is not queued: when its request fails, the value reverts and saveError is set.
+ * A change is not queued: when its request fails, the value reverts and a snackbar names the cause.
  */
 export function useRemoteSettings() {
   const { client, queryClient } = useDataRuntime();
+  const { describeError } = useLocale();
+  const showSnackbar = useSnackbar();
   const { status, remoteSettings, ...loadState } = useSeniorDevice();
-  const { mutate, error } = useMutation({
+  const { mutate, isError } = useMutation({
     mutationKey: MUTATION_KEY,
     // Requests in one scope run in order, so the last press on a stepper wins.
     scope: { id: 'remoteSettings' },
     mutationFn: (changes) => changeRemoteSettings(client, changes),
+    onError: (error) => showSnackbar({ tone: 'danger', message: describeError(error) }),
     onSuccess(device) {
       queryClient.setQueryData(SENIOR_DEVICE_QUERY_KEY, device);
       // The senior's device can have applied the change before this response arrived.
@@ -35,7 +40,7 @@ export function useRemoteSettings() {
       isPending: unsavedChanges.length > 0 || remoteSettings?.isPending,
       isDeviceOnline: status?.isOnline,
       appliedAt: remoteSettings?.appliedAt,
-      saveError: error,
+      hasFailed: isError,
     },
     changeSettings: mutate,
     ...loadState,

@@ -37,7 +37,7 @@ export default {
     waiting: 'Waiting for the device…',
     waitingOffline: 'Waiting for the device to reconnect',
     applied: 'Applied {{time}}',
-    failed: 'Not changed. {{reason}}',
+    failed: 'That change was not sent',
     viewerOffline: 'You’re offline. Reconnect to change these settings.',
     deviceOnlyNote:
       'The PIN, pinned mode and auto-answer can only be changed on the device itself.',

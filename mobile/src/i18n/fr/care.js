@@ -37,7 +37,7 @@ export default {
     waiting: 'En attente…',
     waitingOffline: 'En attente de sa reconnexion',
     applied: 'Appliqué {{time}}',
-    failed: 'Rien n’a changé. {{reason}}',
+    failed: 'Modification non envoyée',
     viewerOffline: 'Vous êtes hors ligne. Reconnectez-vous pour modifier ces réglages.',
     deviceOnlyNote:
       'Le PIN, le mode épinglé et la réponse automatique se règlent uniquement sur l’appareil.',

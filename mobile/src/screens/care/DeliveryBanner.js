@@ -11,16 +11,9 @@ function AppliedBanner({ appliedAt }) {
 }
 
 /** Says whether the owner's latest change has reached the senior's device. */
-export default function DeliveryBanner({ saveError, isPending, isDeviceOnline, appliedAt }) {
-  const { translate, describeError } = useLocale();
-  if (saveError) {
-    return (
-      <Banner
-        tone="danger"
-        message={translate('care.remote.failed', { reason: describeError(saveError) })}
-      />
-    );
-  }
+export default function DeliveryBanner({ hasFailed, isPending, isDeviceOnline, appliedAt }) {
+  const { translate } = useLocale();
+  if (hasFailed) return <Banner tone="danger" message={translate('care.remote.failed')} />;
   if (isPending) {
     return (
       <Banner

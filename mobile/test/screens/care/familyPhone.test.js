@@ -95,7 +95,7 @@ test('a remote change that fails says so and reverts', async () => {
 
   await pressControl('Simple mode', 'switch');
 
-  expect(await screen.findByText(/^Not changed\./)).toBeOnTheScreen();
+  expect(await screen.findByText('That change was not sent')).toBeOnTheScreen();
   expect(
     await screen.findByRole('switch', { name: 'Simple mode', checked: false }),
   ).toBeOnTheScreen();

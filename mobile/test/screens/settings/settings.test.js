@@ -1,4 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { useEffect } from 'react';
+import { useResourceWrites } from '../../../src/hooks/sync/useCollection';
+import { NOTES } from '../../support/dataRuntime';
 import { createFakeServer } from '../../support/fakeServer';
 import {
   fillField,
@@ -8,6 +11,15 @@ import {
   renderFamilyApp,
   renderSeniorApp,
 } from '../../support/renderApp';
+
+/** The fake server has no route for NOTES, so this write stays in the outbox. */
+function UnsentWrite() {
+  const { saveRow } = useResourceWrites(NOTES);
+  useEffect(() => {
+    saveRow({ text: 'Milk' });
+  }, [saveRow]);
+  return null;
+}
 
 async function submitPairingCode(code) {
   await pressControl('Enter a pairing code');
@@ -71,6 +83,16 @@ test('a senior who signed in by e-mail joins a group only after seeing whose it 
 
   expect(await screen.findByText('This device is paired.')).toBeOnTheScreen();
   expect(senior.groupId).toBe(owner.groupId);
+});
+
+test('pairing warns of unsent changes', async () => {
+  const server = createFakeServer();
+  const user = server.addUser({ role: 'senior' });
+  await renderApp({ server, user, route: 'Settings', element: <UnsentWrite /> });
+
+  await submitPairingCode(server.addPairingCode(server.addUser()));
+
+  expect(await screen.findByText(/1 change on this device has not been sent/)).toBeOnTheScreen();
 });
 
 test('a pairing code reconnects a device whose token was rejected', async () => {
