@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import {
   Button,
   EmptyState,
@@ -10,6 +9,7 @@ import {
   ScreenFrame,
   SurfaceCard,
 } from '../../../components';
+import QrCode from '../../../components/media/QrCode';
 import { useLocale } from '../../../context/LocaleContext';
 import { usePalette } from '../../../context/PaletteContext';
 import { useServices } from '../../../context/ServicesContext';
@@ -17,8 +17,6 @@ import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 import { useCurrentMinute } from '../../../hooks/ui/useCurrentMinute';
 import { radius, spacing } from '../../../theme';
 import { buildPairingLink } from '../../../utils/links';
-
-const QR_CODE_SIZE = 200;
 
 /** Splits code into two halves with a no-break space, which makes it easier to read out. */
 function formatPairingCode(code) {
@@ -44,20 +42,7 @@ function PairingCodeCard({ code, expiryDate }) {
           {formatPairingCode(code)}
         </ScaledText>
       </View>
-      <View
-        accessible
-        role="img"
-        aria-label={translate('account.pairing.qrCode')}
-        style={styles.qrCode}
-      >
-        <QRCode
-          value={buildPairingLink(code)}
-          size={QR_CODE_SIZE}
-          quietZone={spacing.lg}
-          color={palette.qrCodeForeground}
-          backgroundColor={palette.qrCodeBackground}
-        />
-      </View>
+      <QrCode value={buildPairingLink(code)} label={translate('account.pairing.qrCode')} />
       <IconText icon="time-outline" style={styles.expiry}>
         {translate('account.pairing.expiry', { time: formatTime(expiryDate) })}
       </IconText>
@@ -120,6 +105,5 @@ export default function PairingCodeStep({ pairing: { code, expiresAt, seniorDeta
 const styles = StyleSheet.create({
   card: { alignItems: 'center' },
   code: { alignSelf: 'stretch', paddingVertical: spacing.md, borderRadius: radius.button },
-  qrCode: { borderRadius: radius.input, overflow: 'hidden' },
   expiry: { maxWidth: '100%' },
 });
