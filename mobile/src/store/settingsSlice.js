@@ -1,4 +1,5 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { omitKeys, pickKeys } from '../utils/objectKeys';
 import { sessionEnded } from './sessionSlice';
 
@@ -36,6 +37,9 @@ export const settingsSlice = createSlice({
 
 export const { settingsUpdated } = settingsSlice.actions;
 
-export const selectSettings = createSelector([(state) => state.settings], (settings) =>
-  omitKeys(settings, ['_persist']),
+// redux-persist replaces the slice object on every flush, although no setting has changed.
+export const selectSettings = createSelector(
+  [(state) => state.settings],
+  (settings) => omitKeys(settings, ['_persist']),
+  { memoize: lruMemoize, memoizeOptions: { equalityCheck: shallowEqual } },
 );
