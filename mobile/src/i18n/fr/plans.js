@@ -110,7 +110,7 @@ export default {
     declined: 'L’invitation est refusée.',
     consequences: {
       soleMember:
-        'Vos histoires, photos, événements et notes vous suivent, et tout le groupe les verra.',
+        'Vos histoires, photos, événements et fiches vous suivent, et tout le groupe les verra.',
       member:
         'Vous quittez votre groupe actuel. Les histoires et les photos que vous y avez ajoutées y restent.',
       ownerWithFamily:
@@ -138,7 +138,7 @@ export default {
     currentPlan: 'Votre forfait actuel',
     restore: 'Restaurer un achat',
     askOwner: '{{name}} est responsable du groupe et peut prendre un forfait pour tout le monde.',
-    freeFeatures: 'Les histoires, l’agenda et les mémos restent gratuits, sans publicité.',
+    freeFeatures: 'Les histoires, l’agenda et l’aide-mémoire restent gratuits, sans publicité.',
     terms:
       'Votre boutique d’applications affiche le prix avant le paiement. Le forfait se renouvelle jusqu’à ce que vous l’y résiliiez.',
   },

@@ -2,7 +2,7 @@ export default {
   title: 'Vos données',
   stories: {
     title: 'Vos histoires',
-    note: 'Les photos ajoutées aux albums partagés restent dans tous les cas, comme les événements et les notes.',
+    note: 'Les photos ajoutées aux albums partagés restent dans tous les cas, comme les événements et les fiches.',
     keep: {
       title: 'Les laisser à la famille',
       description: 'Elles gardent votre nom.',
@@ -21,7 +21,7 @@ export default {
     contents: {
       originals: { title: 'Photos et vidéos', description: 'Les originaux, par album' },
       recordings: { title: 'Voix enregistrées', description: 'Classées par histoire' },
-      text: { title: 'Tous les textes', description: 'Histoires, événements et notes' },
+      text: { title: 'Tous les textes', description: 'Histoires, événements et fiches' },
     },
     action: 'Télécharger',
     sizeNote: 'Le fichier peut être lourd\u00A0: préférez le Wi-Fi.',
