@@ -92,7 +92,7 @@ test('received invites', async ({ createHousehold, openDevice, tapButton, transl
   await captureScreen(page, 'invite-received-confirmation');
   await tapButton(page, 'plans.receivedInvite.confirmAccept');
   await page.getByRole('tab', { name: translate('common.tabs.family') }).tap();
-  await expect(page.getByRole('heading', { name: 'Rose' })).toBeVisible();
+  await expect(page.getByText('Rose', { exact: true })).toBeVisible();
 
   await page.goto(new URL(`/invite/${randomUUID()}`, page.url()).href);
   await expect(page.getByText(translate('plans.receivedInvite.unavailableTitle'))).toBeVisible();

@@ -8,6 +8,7 @@ from app.models.base import Base
 from app.models.group import Plan
 from app.models.user import User
 from tests.accounts.requests import create_invite, create_pairing_code
+from tests.guest_uploads.requests import Guest, create_link, get_link_token, upload_guest_photo
 from tests.isolation.snapshot import fetch_all_rows, take_group_snapshot
 from tests.media.requests import build_album_body, list_item_directories
 from tests.privacy.household_content import STORY_NARRATION, STORY_TITLE, create_core_content
@@ -16,7 +17,7 @@ RELATIVE_NAME = "Bartholomew"
 
 
 @pytest.fixture(autouse=True)
-async def fill_every_table(factory, household, client, connect_socket):
+async def fill_every_table(factory, household, client, build_client, connect_socket):
     owner, relative = household.owner, household.relative
     await factory.grant_plan(household.group_id, Plan.SHARE_MESSAGING)
     await factory.update_row(User, relative.id, display_name=RELATIVE_NAME)
@@ -28,9 +29,11 @@ async def fill_every_table(factory, household, client, connect_socket):
     await create_pairing_code(owner)
     await create_invite(owner)
     await client.post("/auth/code", json={"email": relative.email})
-    await relative.client.put(
+    album_response = await relative.client.put(
         f"/albums/{uuid4()}", json=build_album_body(), headers={"Idempotency-Key": "entry-1"}
     )
+    link = await create_link(relative, album_response.json())
+    await upload_guest_photo(Guest(build_client(get_link_token(link))))
 
 
 async def test_fixture_fills_every_table(runtime):

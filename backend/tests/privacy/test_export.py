@@ -13,6 +13,7 @@ from app.services.privacy.export_archive import CHUNK_BYTE_COUNT, stream_archive
 from app.services.privacy.export_snapshot import load_export_snapshot
 from app.unit_of_work import open_unit_of_work
 from tests.accounts.requests import transfer_ownership
+from tests.guest_uploads.requests import Guest, create_link, get_link_token, upload_guest_photo
 from tests.media.media_files import build_exif, encode_photo, encode_video
 from tests.media.requests import (
     build_media_path,
@@ -125,6 +126,15 @@ async def test_whole_album_story_lists_photos_added_later(owner):
 
     slide_paths = [slide["file"] for slide in story["slides"]]
     assert slide_paths == ["Albums/Summer/0001.jpg", "Albums/Summer/0002.jpg"]
+
+
+async def test_unreviewed_guest_photo_is_omitted(household, build_client):
+    link = await create_link(household.relative, await create_album(household.relative))
+    await upload_guest_photo(Guest(build_client(get_link_token(link))))
+
+    archive = await fetch_archive(household.owner.client)
+
+    assert [name for name in archive.namelist() if not name.endswith(".json")] == []
 
 
 async def test_photo_deleted_during_download_is_omitted(owner, runtime):

@@ -25,7 +25,7 @@ export default {
   },
   enrol: {
     title: 'Welcome',
-    introduction: 'Three quick questions, and you’re in.',
+    introduction: 'A few quick questions, and you’re in.',
     role: 'Who uses this device?',
     roles: {
       family: { title: 'Family member', description: 'I share photos and plan the days.' },

@@ -25,7 +25,7 @@ export default {
   },
   enrol: {
     title: 'Bienvenue',
-    introduction: 'Trois questions, et c’est prêt.',
+    introduction: 'Quelques questions, et c’est prêt.',
     role: 'Qui utilise cet appareil\u00A0?',
     roles: {
       family: {

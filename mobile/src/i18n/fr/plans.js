@@ -140,7 +140,7 @@ export default {
     askOwner: '{{name}} est responsable du groupe et peut prendre un forfait pour tout le monde.',
     freeFeatures: 'Les histoires, l’agenda et l’aide-mémoire restent gratuits, sans publicité.',
     terms:
-      'Votre boutique d’applications affiche le prix avant le paiement. Le forfait se renouvelle jusqu’à ce que vous l’y résiliiez.',
+      'Votre boutique d’applications affiche le prix avant le paiement. Le forfait se renouvelle automatiquement et se résilie au même endroit.',
   },
   benefits: {
     calls: { title: 'Appels audio et vidéo', description: 'Sans limite de durée' },

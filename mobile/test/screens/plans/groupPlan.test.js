@@ -23,7 +23,7 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-test('the senior’s device shows members, with no offer, invite or way out', async () => {
+test('the senior’s device shows members, with no offer, invite or account action', async () => {
   await renderGroupPlan(createPlansFamily({}), 'senior');
 
   expect(await screen.findByText('Marc')).toBeOnTheScreen();

@@ -1,11 +1,5 @@
 import { StyleSheet } from 'react-native';
-import {
-  IconText,
-  OfflineBanner,
-  ScaledText,
-  ScreenFrame,
-  SubmitFooter,
-} from '../../../components';
+import { IconText, OfflineBanner, ScreenFrame, SubmitFooter } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
@@ -53,13 +47,13 @@ export default function InviteScreen({ navigation, route }) {
   return (
     <ScreenFrame title={translate('plans.invite.title')} footer={footer} contentStyle={styles.form}>
       <OfflineBanner message={translate('plans.offline')} />
-      <ScaledText color="secondaryText">{translate('plans.invite.introduction')}</ScaledText>
       <EmailField
         control={control}
         label={translate('plans.invite.email')}
         onSubmitEditing={sendAndClose}
       />
       <LanguageField control={control} label={translate('plans.invite.language')} />
+      <IconText icon="people">{translate('plans.invite.introduction')}</IconText>
       <IconText icon="time">{translate('plans.invite.lifetime')}</IconText>
       <IconText icon="tablet-portrait">{translate('plans.invite.seniorNote')}</IconText>
     </ScreenFrame>
