@@ -2,7 +2,7 @@ export default {
   title: 'Weather',
   updated: 'updated {{time}}',
   unsupported: 'Weather isn’t available from your Veranda service yet.',
-  credit: 'Weather data by Open-Meteo.com (CC BY 4.0)',
+  credit: 'Weather data by Open-Meteo.com (CC\u00A0BY\u00A04.0)',
   conditions: {
     sunny: 'Sunny',
     clear: 'Clear',
@@ -20,7 +20,7 @@ export default {
     label: 'Town or city',
     placeholder: 'Type a name',
     noMatch: 'We can’t find that place. Check the spelling, or try a larger town nearby.',
-    credit: 'Place names from GeoNames (CC BY 4.0)',
+    credit: 'Place names from GeoNames (CC\u00A0BY\u00A04.0)',
   },
   location: {
     locate: 'Use my location',

@@ -2,7 +2,7 @@ export default {
   title: 'Météo',
   updated: 'mis à jour à\u00A0{{time}}',
   unsupported: 'Votre service Veranda ne propose pas encore la météo.',
-  credit: 'Données météo\u00A0: Open-Meteo.com (CC BY 4.0)',
+  credit: 'Données météo\u00A0: Open-Meteo.com (CC\u00A0BY\u00A04.0)',
   conditions: {
     sunny: 'Soleil',
     clear: 'Dégagé',
@@ -20,7 +20,7 @@ export default {
     label: 'Ville',
     placeholder: 'Tapez un nom',
     noMatch: 'Ce lieu est introuvable. Vérifiez le nom ou essayez une ville voisine plus grande.',
-    credit: 'Noms de lieux\u00A0: GeoNames (CC BY 4.0)',
+    credit: 'Noms de lieux\u00A0: GeoNames (CC\u00A0BY\u00A04.0)',
   },
   location: {
     locate: 'Utiliser ma position',

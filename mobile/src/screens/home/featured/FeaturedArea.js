@@ -10,12 +10,14 @@ import { usePaneWidth } from '../HomePane';
 import FeaturedTile from './FeaturedTile';
 
 // Minimum photo heights, as fractions of the area's width. Photos grow into any spare height.
-const MIN_PHOTO_HEIGHTS = {
+const MIN_PHOTO_FRACTIONS = {
   beside: { primary: 0.34, secondary: 0.16 },
   below: { primary: 0.42, secondary: 0.24 },
   rows: { primary: 0.5, secondary: 0.26 },
-  stack: { primary: 0.6, secondary: 0.5 },
+  stack: { primary: 0.56, secondary: 0.5 },
 };
+// In a narrow window, a lower photo would be too wide a strip to crop.
+const MIN_PHOTO_HEIGHT = 58;
 
 /** The rotating story tiles. stories must not be empty. */
 export default function FeaturedArea({ stories, slotCount }) {
@@ -50,7 +52,7 @@ export default function FeaturedArea({ stories, slotCount }) {
     <View style={[styles.growing, isBeside && styles.row, { gap }]}>
       <FeaturedTile
         isPrimary
-        minPhotoHeight={width * MIN_PHOTO_HEIGHTS[kind].primary}
+        minPhotoHeight={width * MIN_PHOTO_FRACTIONS[kind].primary}
         style={isBeside ? styles.column : styles.primaryRow}
         {...getTileProps(primaryStory)}
       />
@@ -67,7 +69,10 @@ export default function FeaturedArea({ stories, slotCount }) {
               // A slot keeps its tile, which cross-fades from one story to the next.
               key={slotIndex}
               isHorizontal={kind === 'rows'}
-              minPhotoHeight={width * MIN_PHOTO_HEIGHTS[kind].secondary}
+              minPhotoHeight={Math.max(
+                MIN_PHOTO_HEIGHT,
+                width * MIN_PHOTO_FRACTIONS[kind].secondary,
+              )}
               style={kind === 'below' ? styles.column : styles.growing}
               {...getTileProps(story)}
             />
