@@ -1,9 +1,11 @@
 from app.config import Settings
 from app.gateways import Gateways, build_gateways
+from dev.receipt_verifier import DevReceiptVerifier
 from dev.weather_provider import SampleWeatherProvider
 
 
 def build_dev_gateways(settings: Settings) -> Gateways:
     gateways = build_gateways(settings)
     gateways.weather = gateways.weather or SampleWeatherProvider()
+    gateways.receipt_verifier = DevReceiptVerifier()
     return gateways

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from app.config import Settings
 from app.gateways.mail_gateway import MailGateway, SmtpMailGateway
 from app.gateways.push_gateway import PushGateway, SocketPushGateway
+from app.gateways.receipt_verifier import ReceiptVerifier
 from app.gateways.weather_provider import HttpWeatherProvider, WeatherProvider
 
 
@@ -13,6 +14,8 @@ class Gateways:
     mail: MailGateway
     push: PushGateway
     weather: WeatherProvider | None
+    # No store is connected in production, which therefore accepts no receipt.
+    receipt_verifier: ReceiptVerifier | None = None
 
 
 def build_gateways(settings: Settings) -> Gateways:
