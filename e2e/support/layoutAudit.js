@@ -48,6 +48,13 @@ export function findLayoutViolations() {
         return true;
       }
     }
+    // The guest page scrolls as a document, and only vertically. The app's body hides its overflow.
+    if (
+      overflowProperty === 'overflowY' &&
+      getComputedStyle(document.body).overflowY === 'visible'
+    ) {
+      return false;
+    }
     return exceedsBounds({ [start]: 0, [end]: viewportSize });
   }
 
