@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { disconnectNetwork, reconnectNetwork } from '../support/device.js';
 import { expect, test } from '../support/fixtures.js';
+import { waitForDownloads } from '../support/player.js';
 import { waitForSignInCode } from '../support/server.js';
 import { completeSetup } from '../support/settings.js';
 import { createStoryEditor, GRANTED_PERMISSIONS } from '../support/storyEditor.js';
@@ -37,11 +38,10 @@ function getFeaturedTile(page) {
   return page.getByRole('button', { name: `${STORY.title}, From Claire` });
 }
 
-function countDownloadedPhotos(page) {
-  return page.evaluate(async () => {
-    const files = await globalThis.verandaStandIns.files.listFiles('account/media');
-    return files.filter(({ name }) => name.includes('.display.')).length;
-  });
+function waitForStoryResponse(page) {
+  return page.waitForResponse(
+    (response) => response.url().includes('/stories/') && response.request().method() === 'PUT',
+  );
 }
 
 async function expectSlideToPlay(page, slideIndex) {
@@ -74,9 +74,7 @@ test('acceptance 2: a per-photo story is listed and featured', async ({
   const editor = createStoryEditor(page, translate);
   await editor.composeStory(STORY);
 
-  const storyResponse = page.waitForResponse(
-    (response) => response.url().includes('/stories/') && response.request().method() === 'PUT',
-  );
+  const storyResponse = waitForStoryResponse(page);
   await editor.saveStory();
 
   await expect(page.getByRole('heading', { name: STORY.title })).toBeVisible();
@@ -103,6 +101,7 @@ test('a new family’s first story reaches the senior and plays aloud, offline t
   });
   const editor = createStoryEditor(familyPage, translate);
   await editor.composeStory(STORY);
+  const storyResponse = waitForStoryResponse(familyPage);
   await editor.saveStory();
   const arrivalTime = await seniorPage.waitForFunction(
     (title) => document.body.textContent.includes(title) && Date.now(),
@@ -113,7 +112,11 @@ test('a new family’s first story reaches the senior and plays aloud, offline t
   await getFeaturedTile(seniorPage).tap();
   await expectSlideToPlay(seniorPage, 0);
 
-  await expect.poll(() => countDownloadedPhotos(seniorPage)).toBe(12);
+  const { slides } = await (await storyResponse).json();
+  await waitForDownloads(
+    seniorPage,
+    slides.map(({ mediaItemId }) => mediaItemId),
+  );
   await disconnectNetwork(seniorPage);
   await seniorPage.reload();
   await getFeaturedTile(seniorPage).tap();
@@ -143,6 +146,9 @@ test('a story made offline survives a restart and arrives exactly once', async (
   await editor.openList();
   await expect(page.getByText('Waiting to send')).toBeVisible();
   await reconnectNetwork(page);
+  // Chromium denies loopback requests to a document that page.route served, so launch it online.
+  await page.context().unrouteAll();
+  await page.reload();
 
   await expect
     .poll(() => listItems('/stories'))
