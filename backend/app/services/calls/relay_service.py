@@ -4,6 +4,7 @@ A call's room is a Redis hash. Every heartbeat rewrites it from the Call row, so
 restart of Redis.
 """
 
+from typing import cast
 from uuid import UUID
 
 from app.errors import ForbiddenError, NotFoundError
@@ -57,7 +58,8 @@ async def relay_guided_state(unit_of_work: UnitOfWork, socket_id: str, state: Gu
 
 
 async def _load_room(unit_of_work: UnitOfWork, socket_id: str, call_id: UUID) -> dict[str, str]:
-    room: dict[str, str] = await unit_of_work.redis.hgetall(_build_key(unit_of_work, call_id))
+    # The client is created with decode_responses, which its type annotations cannot express.
+    room = cast(dict[str, str], await unit_of_work.redis.hgetall(_build_key(unit_of_work, call_id)))
     if socket_id not in (room.get("caller"), room.get("callee")):
         raise NotFoundError("call", call_id)
     return room
