@@ -1,0 +1,192 @@
+import { randomUUID } from 'node:crypto';
+import { addDays, format } from 'date-fns';
+import { createCallActions, expectMediaToArrive } from '../support/calls.js';
+import { disconnectNetwork, reconnectNetwork } from '../support/device.js';
+import { expect, test } from '../support/fixtures.js';
+import { dragTouch, pinchTouch } from '../support/touch.js';
+
+const SWIPE_OFFSET = { x: -150 };
+
+const getPhoto = (page, number) => page.getByRole('img', { name: `Photo ${number} of` });
+
+/** Resolves with the time at which page first shows text. */
+async function waitForDisplayTime(page, text) {
+  const timeHandle = await page.waitForFunction(
+    (expectedText) => document.body.textContent.includes(expectedText) && Date.now(),
+    text,
+    { polling: 10 },
+  );
+  return timeHandle.jsonValue();
+}
+
+/** Returns the zoom, and the horizontal fraction of the photo that is at the frame's centre. */
+function readDisplayedViewport(photo) {
+  return photo.evaluate((frame) => {
+    const layer = [...frame.querySelectorAll('*')].find(({ style }) =>
+      style.transform.includes('scale'),
+    );
+    const { a: zoom, e: offsetX } = new DOMMatrix(getComputedStyle(layer).transform);
+    const { naturalWidth, naturalHeight } = layer.querySelector('img');
+    const photoWidth = Math.min(layer.offsetWidth, (layer.offsetHeight * naturalWidth) / naturalHeight);
+    return { zoom, panX: 0.5 - offsetX / (photoWidth * zoom) };
+  });
+}
+
+async function startGuidedSession({ createHousehold, openDevice, translate }) {
+  const { answerCall, getButton, openContacts } = createCallActions(translate);
+  const { claire, rose } = await createHousehold({ demoData: ['stories'] });
+  const [hostPage, seniorPage] = await Promise.all([
+    openDevice({ account: claire, apiIndex: 0 }),
+    openDevice({ account: rose, apiIndex: 1, viewportName: 'tablet' }),
+  ]);
+  await openContacts(hostPage);
+  await getButton(hostPage, 'calls.guided.title').tap();
+  await hostPage.getByRole('button', { name: /^Julie’s new home, \d+ photos/ }).tap();
+  await answerCall(seniorPage);
+  await expect(getPhoto(seniorPage, 1)).toBeVisible();
+  await expect(getPhoto(hostPage, 1)).toBeVisible();
+  return { hostPage, seniorPage };
+}
+
+test('acceptance 8: without a plan, Call shows the offer and starts no call', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
+  const { openContacts, placeCall } = createCallActions(translate);
+  const { claire } = await createHousehold({ plan: 'none', demoData: [] });
+  const page = await openDevice({ account: claire });
+  const cdpSession = await page.context().newCDPSession(page);
+  const sentFrames = [];
+  cdpSession.on('Network.webSocketFrameSent', ({ response }) =>
+    sentFrames.push(response.payloadData),
+  );
+  await cdpSession.send('Network.enable');
+  await openContacts(page);
+
+  await placeCall(page, 'video', 'Rose');
+
+  await expect(
+    page.getByRole('button', { name: translate('plans.offer.buy.share') }),
+  ).toBeVisible();
+  expect(sentFrames.join()).not.toContain('call:ring');
+});
+
+test('acceptance 9: the senior sees slide 3 within 1 s of the swipe, across API processes', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
+  const { hostPage, seniorPage } = await startGuidedSession({
+    createHousehold,
+    openDevice,
+    translate,
+  });
+  await dragTouch(getPhoto(hostPage, 1), SWIPE_OFFSET);
+  await expect(getPhoto(seniorPage, 2)).toBeVisible();
+  await hostPage.evaluate(() =>
+    addEventListener('pointerup', () => (globalThis.swipeEndTimeMs = Date.now()), {
+      capture: true,
+    }),
+  );
+
+  const [displayTimeMs] = await Promise.all([
+    waitForDisplayTime(seniorPage, '3 of'),
+    dragTouch(getPhoto(hostPage, 2), SWIPE_OFFSET),
+  ]);
+
+  await expect(getPhoto(seniorPage, 3)).toBeVisible();
+  expect(displayTimeMs - (await hostPage.evaluate(() => globalThis.swipeEndTimeMs))).toBeLessThan(
+    1000,
+  );
+});
+
+test('a guided session restores the same part of the photo after an outage, and ends on Home', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
+  const { hostPage, seniorPage } = await startGuidedSession({
+    createHousehold,
+    openDevice,
+    translate,
+  });
+  await disconnectNetwork(seniorPage);
+  await dragTouch(getPhoto(hostPage, 1), SWIPE_OFFSET);
+  await pinchTouch(getPhoto(hostPage, 2), 60, 300);
+  await dragTouch(getPhoto(hostPage, 2), { x: 120 });
+  const { zoom, panX } = await readDisplayedViewport(getPhoto(hostPage, 2));
+  expect(panX).toBeLessThan(0.48);
+
+  await reconnectNetwork(seniorPage);
+
+  await expect
+    .poll(() => readDisplayedViewport(getPhoto(seniorPage, 2)))
+    .toEqual({ zoom: expect.closeTo(zoom), panX: expect.closeTo(panX) });
+  await expectMediaToArrive(seniorPage);
+
+  const playLogResponse = seniorPage.waitForResponse(
+    (response) =>
+      response.url().includes('/play-logs/') &&
+      response.request().method() === 'PUT' &&
+      response.ok(),
+  );
+  await createCallActions(translate).hangUp(hostPage);
+  expect((await playLogResponse).request().postDataJSON().trigger).toBe('guided');
+  await expect(
+    seniorPage.getByRole('button', { name: translate('home.actions.call'), exact: true }),
+  ).toBeVisible();
+});
+
+test('a video call carries audio and video both ways, and ends when one app restarts', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
+  const { answerCall, openContacts, placeCall } = createCallActions(translate);
+  const { claire, rose } = await createHousehold({ demoData: [] });
+  const pages = await Promise.all([
+    openDevice({ account: claire }),
+    openDevice({ account: rose, apiIndex: 1 }),
+  ]);
+  const [callerPage, seniorPage] = pages;
+  await openContacts(callerPage);
+
+  await placeCall(callerPage, 'video', 'Rose');
+  await answerCall(seniorPage);
+  await Promise.all(pages.map(expectMediaToArrive));
+
+  await callerPage.reload();
+  await expect(seniorPage.getByText(translate('calls.outcomes.connection_lost'))).toBeVisible();
+});
+
+test('after the socket returns, a cancelled event is gone and a call rings', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
+  const { openContacts, placeCall } = createCallActions(translate);
+  const { claire, rose } = await createHousehold({ demoData: [] });
+  const eventPath = `/events/${randomUUID()}`;
+  const start = format(addDays(new Date(), 2), "yyyy-MM-dd'T10:00:00'");
+  await claire.api.put(eventPath, {
+    title: 'Dentist',
+    start,
+    end: start,
+    updatedAt: new Date().toISOString(),
+  });
+  const [callerPage, seniorPage] = await Promise.all([
+    openDevice({ account: claire }),
+    openDevice({ account: rose }),
+  ]);
+  await expect(seniorPage.getByText('Dentist')).toBeVisible();
+
+  await disconnectNetwork(seniorPage);
+  await claire.api.delete(eventPath);
+  await openContacts(callerPage);
+  await reconnectNetwork(seniorPage);
+
+  await expect(seniorPage.getByText('Dentist')).toBeHidden();
+  await placeCall(callerPage, 'voice', 'Rose');
+  await expect(seniorPage.getByText('Your daughter is calling')).toBeVisible();
+});
