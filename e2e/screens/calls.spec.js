@@ -5,7 +5,8 @@ import { disconnectNetwork } from '../support/device.js';
 import { expect, test } from '../support/fixtures.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
 
-const SIMULATED_MEDIA = { callMedia: { isSimulated: true } };
+const GRANTED_PERMISSIONS = { permissions: { defaultStatus: 'granted' } };
+const SIMULATED_MEDIA = { ...GRANTED_PERMISSIONS, callMedia: { isSimulated: true } };
 
 function buildCurrentQuietHours() {
   const now = TZDate.tz('America/Toronto');
@@ -69,7 +70,7 @@ test('a video call to the senior', async ({ createHousehold, openDevice, transla
   const { answerCall, openContacts, placeCall } = createCallActions(translate);
   const { claire, rose } = await createHousehold({ demoData: ['profiles'] });
   const [familyPage, seniorPage] = await Promise.all(
-    [claire, rose].map((account) => openDevice({ account })),
+    [claire, rose].map((account) => openDevice({ account, standIns: GRANTED_PERMISSIONS })),
   );
   await openContacts(familyPage);
   await placeCall(familyPage, 'video', 'Rose');

@@ -17,7 +17,7 @@ export function useStartCall() {
 
   function confirmQuietHoursCall({ displayName: name }) {
     return requestConfirmation({
-      icon: 'moon',
+      icon: 'call',
       title: translate('calls.quietHours.title', { name, time: formatTime(seniorTime) }),
       message: translate('calls.quietHours.message', { name }),
       confirmLabel: translate('calls.quietHours.confirm'),

@@ -34,6 +34,8 @@ export function createCallController({ socket, services, userId }) {
     if (!callId) return;
     finishCall(outcome);
     trySendRequest(eventName, { callId, isConnectionLost: outcome === 'connection_lost' });
+    // A call that came in during the `starting` phase was ignored, and can still be open.
+    syncCall();
   }
 
   function startTimers() {
@@ -133,10 +135,7 @@ export function createCallController({ socket, services, userId }) {
       const snapshot = await sendRequest(eventName, payload);
       if (!signal.aborted) applyAcknowledgement(snapshot);
     } catch (error) {
-      if (signal.aborted) return;
-      endCall(error.code ?? 'connection_lost');
-      // A call that came in during the `starting` phase was ignored, and can still be ringing.
-      syncCall();
+      if (!signal.aborted) endCall(error.code ?? 'connection_lost');
     }
   }
 
