@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../../../context/ServicesContext';
 import { usePermission } from '../../permissions/usePermission';
+import { useKeepAwake } from '../../ui/useKeepAwake';
 import { useStoryActions } from '../useStoryActions';
 
 export const MAX_RECORDING_DURATION_MS = 5 * 60 * 1000;
 export const LEVEL_SAMPLE_COUNT = 32;
-const KEEP_AWAKE_TAG = 'voiceRecording';
 const INITIAL_PROGRESS = { durationMs: 0, levels: [] };
 
 /**
@@ -16,13 +16,15 @@ const INITIAL_PROGRESS = { durationMs: 0, levels: [] };
  * `limit` or `interruption` after an automatic stop.
  */
 export function useVoiceRecorder({ isInterrupted, onRecorded }) {
-  const { audioRecorder, keepAwake } = useServices();
+  const { audioRecorder } = useServices();
   const { storeRecording } = useStoryActions();
   const { status: permissionStatus, requestPermission } = usePermission('microphone');
   const [isRecording, setIsRecording] = useState(false);
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const [stopReason, setStopReason] = useState(null);
   const [error, setError] = useState(null);
+  // Auto-lock would otherwise end a long narration.
+  useKeepAwake('voiceRecording', isRecording);
 
   function reportFailure(cause) {
     setIsRecording(false);
@@ -65,17 +67,14 @@ export function useVoiceRecorder({ isInterrupted, onRecorded }) {
   useEffect(() => {
     if (!isRecording || isInterrupted) return undefined;
     openMicrophone();
-    // Auto-lock would otherwise end a long narration.
-    keepAwake.activateKeepAwake(KEEP_AWAKE_TAG);
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') interruptRecording();
     });
     return () => {
       subscription.remove();
-      keepAwake.deactivateKeepAwake(KEEP_AWAKE_TAG);
       interruptRecording();
     };
-  }, [isRecording, isInterrupted, keepAwake]);
+  }, [isRecording, isInterrupted]);
 
   return {
     isRecording,
