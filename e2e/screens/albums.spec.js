@@ -1,9 +1,16 @@
-import { createAlbumActions, readPhoto, readTruncatedPhoto } from '../support/albums.js';
+import {
+  createAlbum,
+  createAlbumActions,
+  readPhoto,
+  readTruncatedPhoto,
+} from '../support/albums.js';
 import { disconnectNetwork } from '../support/device.js';
 import { expect, test } from '../support/fixtures.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
 
-const UPLOAD_URL = '**/albums/*/media';
+const LONGEST_TITLE =
+  'The summer when all the cousins came to the lake and it rained every single day';
+const ALBUM_MEDIA_URL = '**/albums/*/media';
 const UNPLAYABLE_VIDEO = {
   kind: 'video',
   durationMs: 42_000,
@@ -54,6 +61,30 @@ test('Albums', async ({ createHousehold, openDevice, translate }) => {
   await captureScreen(page, 'album-item-in-use');
 });
 
+test('Album while loading and after an error', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
+  const { claire } = await createHousehold({ demoData: [] });
+  await createAlbum(claire, LONGEST_TITLE);
+  const page = await openDevice({ account: claire });
+  const albums = createAlbumActions(page, translate);
+  const heldRoutes = [];
+  await page.route(`${ALBUM_MEDIA_URL}?*`, (route) => heldRoutes.push(route));
+
+  await albums.openAlbumList();
+  await albums.openAlbum(LONGEST_TITLE);
+  await captureScreen(page, 'album-loading');
+  await heldRoutes[0].fulfill({
+    status: 404,
+    json: { code: 'not_found' },
+    headers: { 'access-control-allow-origin': '*' },
+  });
+  await expect(page.getByText(translate('common.loadFailed'))).toBeVisible();
+  await captureScreen(page, 'album-error');
+});
+
 test('Upload', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: [] });
   const page = await openDevice({ account: claire });
@@ -77,7 +108,7 @@ test('Upload', async ({ createHousehold, openDevice, translate }) => {
   ).toBeVisible();
   await expect(page.getByText(translate('errors.media_corrupt'))).toBeVisible();
   // The request is never answered, so the upload stays in progress.
-  await page.route(UPLOAD_URL, () => undefined);
+  await page.route(ALBUM_MEDIA_URL, () => undefined);
   await albums.uploadFiles([readPhoto('friends')], 'albums.upload.pickMore');
   await captureScreenVariants(page, 'upload');
   await disconnectNetwork(page);

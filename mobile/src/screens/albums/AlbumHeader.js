@@ -16,8 +16,16 @@ import { countUploads } from '../../utils/albums/itemStatus';
 import FailedWritesBanner from '../sync/FailedWritesBanner';
 import AttentionRows from './AttentionRows';
 
+// The screen's header does not scroll and has three lines, which a longer title can exceed.
+const MAX_SCREEN_TITLE_LENGTH = 24;
+
+export function hasLongTitle({ title }) {
+  return title.length > MAX_SCREEN_TITLE_LENGTH;
+}
+
 /** An album's actions and notices, which scroll with its grid. */
-export default function AlbumHeader({ album: { id: albumId, itemCount }, hasItems }) {
+export default function AlbumHeader({ album, hasItems }) {
+  const { id: albumId, title, itemCount } = album;
   const { translate } = useLocale();
   const { shouldStack, sizeClass } = useLayout();
   const { openRoute } = useAppNavigation();
@@ -27,12 +35,17 @@ export default function AlbumHeader({ album: { id: albumId, itemCount }, hasItem
 
   return (
     <View style={styles.header}>
+      {hasLongTitle(album) && (
+        <SectionHeading variant="heading" maxScale={1.3}>
+          {title}
+        </SectionHeading>
+      )}
       <AdaptiveRow>
         <ActionButton
           variant="surface"
           icon="book"
           label={translate('albums.album.makeStory')}
-          maxScale={1.4}
+          maxScale={1.3}
           isDisabled={!hasItems}
           onPress={() => openRoute('StoryEditor', { albumId })}
           style={styles.button}
@@ -42,7 +55,7 @@ export default function AlbumHeader({ album: { id: albumId, itemCount }, hasItem
             variant="surface"
             icon="link"
             label={translate('albums.link.title')}
-            maxScale={1.4}
+            maxScale={1.3}
             onPress={() => openRoute('UploadLink', { albumId })}
             style={styles.button}
           />
@@ -64,5 +77,5 @@ export default function AlbumHeader({ album: { id: albumId, itemCount }, hasItem
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.sm },
-  button: { flexGrow: 1, flexBasis: 'auto' },
+  button: { flexGrow: 1, flexBasis: 'auto', paddingHorizontal: spacing.sm },
 });

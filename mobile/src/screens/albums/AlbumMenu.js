@@ -52,7 +52,11 @@ export default function AlbumMenu({ album, onDeleted }) {
         onPress={() => setSheetName('menu')}
       />
       {sheetName === 'menu' && (
-        <ActionSheet title={album.title} actions={actions.filter(Boolean)} onClose={closeSheet} />
+        <ActionSheet
+          title={translate('albums.album.menu')}
+          actions={actions.filter(Boolean)}
+          onClose={closeSheet}
+        />
       )}
       {sheetName === 'title' && <AlbumTitleSheet album={album} onClose={closeSheet} />}
     </>

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Banner, Button, EmptyState, QueryState, ScreenFrame, Skeleton } from '../../components';
 import ScreenGrid from '../../components/layout/ScreenGrid';
 import { useAppNavigation } from '../../context/AppNavigationContext';
@@ -6,7 +7,7 @@ import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useAlbumMedia } from '../../hooks/albums/useAlbumMedia';
 import { spacing } from '../../theme';
-import AlbumHeader from './AlbumHeader';
+import AlbumHeader, { hasLongTitle } from './AlbumHeader';
 import AlbumItemTile from './AlbumItemTile';
 import AlbumLoader from './AlbumLoader';
 import AlbumMenu from './AlbumMenu';
@@ -69,6 +70,17 @@ export default function AlbumScreen({ navigation, route }) {
   const { albumId } = route.params;
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
+  // On a phone in landscape, a footer would leave no height for the grid.
+  const isWide = useLayout().sizeClass === 'wide';
+  const uploadButton = (
+    <Button
+      shape={isWide ? 'pill' : 'regular'}
+      icon="add"
+      label={translate('albums.addPhotos')}
+      maxScale={1.3}
+      onPress={() => openRoute('Upload', { albumId })}
+    />
+  );
 
   return (
     <AlbumLoader albumId={albumId}>
@@ -76,16 +88,14 @@ export default function AlbumScreen({ navigation, route }) {
         <ScreenFrame
           body="fixed"
           maxWidth={Infinity}
-          title={album.title}
-          action={<AlbumMenu album={album} onDeleted={navigation.goBack} />}
-          footer={
-            <Button
-              icon="add"
-              label={translate('albums.addPhotos')}
-              maxScale={1.4}
-              onPress={() => openRoute('Upload', { albumId })}
-            />
+          title={hasLongTitle(album) ? translate('albums.album.title') : album.title}
+          action={
+            <View style={styles.actions}>
+              {isWide && uploadButton}
+              <AlbumMenu album={album} onDeleted={navigation.goBack} />
+            </View>
           }
+          footer={!isWide && uploadButton}
         >
           <AlbumGrid album={album} />
         </ScreenFrame>
@@ -93,3 +103,7 @@ export default function AlbumScreen({ navigation, route }) {
     </AlbumLoader>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -6,9 +6,6 @@ import { useAlbumMedia } from '../../../hooks/albums/useAlbumMedia';
 import { findSlideIndex } from '../../../utils/player/slides';
 import ItemViewer from './ItemViewer';
 
-// The next page is fetched this many items before the end of the loaded ones.
-const PREFETCH_DISTANCE = 5;
-
 function buildSlide(mediaItem) {
   const { id, kind, width, height } = mediaItem;
   return { key: id, mediaItem, mediaSize: { width, height }, isVideo: kind === 'video' };
@@ -24,10 +21,10 @@ export default function AlbumItemScreen({ navigation, route }) {
   const slideIndex = findSlideIndex(slides, position);
   const selectSlide = (index) => setPosition({ key: slides[index].key, index });
 
-  const needsNextPage = slideIndex >= slides.length - PREFETCH_DISTANCE && !nextPageError;
+  // Every page is fetched, so that the position shows the album's real total.
   useEffect(() => {
-    if (needsNextPage) loadNextPage();
-  }, [needsNextPage, loadNextPage]);
+    if (!nextPageError) loadNextPage();
+  }, [nextPageError, loadNextPage, items.length]);
 
   function handleRemove(removedItemId) {
     // position keeps the item's key, so the viewer returns to it if the server refuses the removal.

@@ -8,7 +8,9 @@ import { useIsAuthorOrOwner } from '../../../hooks/account/useIsAuthorOrOwner';
 import { useIsSuspended } from '../../../hooks/narration/useIsSuspended';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 import { useKeyedState } from '../../../hooks/ui/useKeyedState';
+import { getItemStatus } from '../../../utils/albums/itemStatus';
 import PlayerLayout from '../../player/PlayerLayout';
+import SlideNotice from '../../player/viewer/SlideNotice';
 import ItemDetails from './ItemDetails';
 
 /** Returns PlayerLayout's video and callToAction for slide, or nothing unless it can play. */
@@ -78,6 +80,13 @@ export default function ItemViewer({ onRemove, ...layoutProps }) {
       }
       {...videoProps}
       {...layoutProps}
-    />
+    >
+      {mediaItem.displayUrl === null && (
+        <SlideNotice
+          icon="videocam"
+          message={translate(`albums.statuses.${getItemStatus(mediaItem)}`)}
+        />
+      )}
+    </PlayerLayout>
   );
 }
