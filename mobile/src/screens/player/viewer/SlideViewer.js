@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../../context/LocaleContext';
 import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
@@ -10,6 +11,9 @@ import SlideView from './SlideView';
 export default function SlideViewer({ slides, slideIndex, zoomRef, ...slideProps }) {
   const { translate } = useLocale();
   const [frameSize, handleLayout] = useMeasuredSize();
+  // After one step the new slide is already mounted, so its next neighbour waits for a later render.
+  const deferredIndex = useDeferredValue(slideIndex);
+  const centerIndex = Math.abs(slideIndex - deferredIndex) <= 1 ? deferredIndex : slideIndex;
   const currentSlide = slides[slideIndex];
   const label = translate(currentSlide.isVideo ? 'player.videoLabel' : 'player.photoLabel', {
     number: slideIndex + 1,
@@ -18,7 +22,7 @@ export default function SlideViewer({ slides, slideIndex, zoomRef, ...slideProps
 
   return (
     <View onLayout={handleLayout} style={[StyleSheet.absoluteFill, styles.frame]}>
-      {slides.slice(Math.max(0, slideIndex - 1), slideIndex + 2).map((slide) => (
+      {slides.slice(Math.max(0, centerIndex - 1), centerIndex + 2).map((slide) => (
         <SlideView
           key={slide.key}
           slide={slide}
