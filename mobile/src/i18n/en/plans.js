@@ -107,6 +107,7 @@ export default {
       ownerWithSenior:
         'You look after a senior in your own group. First make another family member its owner, or remove the senior from it.',
     },
+    familyOnly: 'This is for family members. A senior’s device joins with a pairing code.',
     unavailableTitle: 'No invitation here',
     unavailable:
       'The invitation was used, was cancelled, has expired or is for another address. You are signed in as {{email}}',
@@ -150,7 +151,6 @@ export default {
   errors: {
     already_member: 'This person is already in your group.',
     invite_expired: 'This invitation has expired. Ask for a new one.',
-    family_required: 'This is for family members. A senior’s device joins with a pairing code.',
     ownership_transfer_required: 'Make another family member the group’s owner first.',
     billing_unavailable:
       'Buying is unavailable in this app for now. The people who run Veranda for you can switch a plan on.',

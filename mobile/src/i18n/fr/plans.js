@@ -118,6 +118,8 @@ export default {
       ownerWithSenior:
         'Vous veillez sur une personne aînée dans votre propre groupe. Confiez-le d’abord à un proche, ou retirez-en cette personne.',
     },
+    familyOnly:
+      'Ceci est réservé à la famille. L’appareil d’une personne aînée utilise un code de jumelage.',
     unavailableTitle: 'Aucune invitation ici',
     unavailable:
       'L’invitation a déjà servi, a été annulée, a expiré ou concerne une autre adresse. Vous utilisez {{email}}',
@@ -161,8 +163,6 @@ export default {
   errors: {
     already_member: 'Cette personne fait déjà partie de votre groupe.',
     invite_expired: 'Cette invitation a expiré. Demandez-en une nouvelle.',
-    family_required:
-      'Ceci est réservé à la famille. L’appareil d’une personne aînée utilise un code de jumelage.',
     ownership_transfer_required: 'Confiez d’abord le groupe à un autre membre de la famille.',
     billing_unavailable:
       'L’achat n’est pas disponible dans l’application pour le moment. L’équipe qui gère Veranda pour vous peut activer un forfait.',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { ACTIVE_PLAN, createPlansFamily } from '../../support/fakeServerPlans';
 import { fillField, getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
 
@@ -87,6 +87,7 @@ test.each([
 
   await pressControl(answer);
 
+  await waitFor(() => expect(screen.queryByText('Remove Marc?')).not.toBeOnTheScreen());
   expect(server.getRequests(`DELETE /group/members/${relative.id}`)).toHaveLength(expectedCount);
 });
 

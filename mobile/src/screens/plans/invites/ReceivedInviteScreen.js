@@ -48,7 +48,7 @@ function UnavailableInviteState() {
   const { returnHome } = useAppNavigation();
   const { user, isSenior } = useSession();
   const message = isSenior
-    ? translate('errors.family_required')
+    ? translate('plans.receivedInvite.familyOnly')
     : translate('plans.receivedInvite.unavailable', { email: user.email });
   return (
     <EmptyState
