@@ -113,6 +113,5 @@ export default {
   },
   errors: {
     conversion_failed: 'We couldn’t get this video ready. Remove it and send it again.',
-    family_required: 'Only a family member can do this.',
   },
 };

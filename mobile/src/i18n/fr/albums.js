@@ -117,6 +117,5 @@ export default {
   },
   errors: {
     conversion_failed: 'Cette vidéo n’a pas pu être préparée. Retirez-la, puis renvoyez-la.',
-    family_required: 'Seul un membre de la famille peut le faire.',
   },
 };
