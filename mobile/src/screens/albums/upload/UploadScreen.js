@@ -25,9 +25,9 @@ import UploadSummary from './UploadSummary';
 export default function UploadScreen({ navigation, route }) {
   const { translate } = useLocale();
   const { isOnline } = useSyncStatus();
-  const { albums } = useAlbums();
+  const { albums, isLoading } = useAlbums();
   const album = albums.find(({ id }) => id === route.params?.albumId);
-  const albumId = album?.id;
+  const albumId = isLoading ? route.params?.albumId : album?.id;
   const { uploads, pickerStatus, pickFiles, retryUpload, discardUpload } = useUploadPicker(albumId);
   const [handleDiscard] = useAsyncAction(discardUpload);
   const [hasAlbumError, setHasAlbumError] = useKeyedState(albumId, false);
@@ -39,7 +39,7 @@ export default function UploadScreen({ navigation, route }) {
     icon: 'images',
     maxScale: 1.4,
     isLoading: pickerStatus === 'pending',
-    onPress: album ? pickFiles : () => setHasAlbumError(true),
+    onPress: albumId ? pickFiles : () => setHasAlbumError(true),
   };
   const footer = hasUploads ? (
     <Button
