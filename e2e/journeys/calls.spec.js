@@ -3,6 +3,7 @@ import { addDays, format } from 'date-fns';
 import { createCallActions, expectMediaToArrive } from '../support/calls.js';
 import { disconnectNetwork, reconnectNetwork } from '../support/device.js';
 import { expect, test } from '../support/fixtures.js';
+import { getSlide, readSlideTransform } from '../support/player.js';
 import { dragTouch, pinchTouch } from '../support/touch.js';
 
 const SWIPE_OFFSET = { x: -150 };
@@ -20,16 +21,13 @@ async function waitForDisplayTime(page, text) {
 }
 
 /** Returns the zoom, and the horizontal fraction of the photo that is at the frame's centre. */
-function readDisplayedViewport(photo) {
-  return photo.evaluate((frame) => {
-    const layer = [...frame.querySelectorAll('*')].find(({ style }) =>
-      style.transform.includes('scale'),
-    );
-    const { a: zoom, e: offsetX } = new DOMMatrix(getComputedStyle(layer).transform);
-    const { naturalWidth, naturalHeight } = layer.querySelector('img');
-    const photoWidth = Math.min(layer.offsetWidth, (layer.offsetHeight * naturalWidth) / naturalHeight);
-    return { zoom, panX: 0.5 - offsetX / (photoWidth * zoom) };
+async function readDisplayedViewport(page) {
+  const { zoom, offsetX } = await readSlideTransform(page);
+  const photoWidth = await getSlide(page).evaluate((frame) => {
+    const { naturalWidth, naturalHeight } = frame.querySelector('img');
+    return Math.min(frame.offsetWidth, (frame.offsetHeight * naturalWidth) / naturalHeight);
   });
+  return { zoom, panX: 0.5 - offsetX / (photoWidth * zoom) };
 }
 
 async function startGuidedSession({ createHousehold, openDevice, translate }) {
@@ -115,13 +113,14 @@ test('a guided session restores the same part of the photo after an outage, and 
   await dragTouch(getPhoto(hostPage, 1), SWIPE_OFFSET);
   await pinchTouch(getPhoto(hostPage, 2), 60, 300);
   await dragTouch(getPhoto(hostPage, 2), { x: 120 });
-  const { zoom, panX } = await readDisplayedViewport(getPhoto(hostPage, 2));
+  const { zoom, panX } = await readDisplayedViewport(hostPage);
   expect(panX).toBeLessThan(0.48);
 
   await reconnectNetwork(seniorPage);
 
+  await expect(getPhoto(seniorPage, 2)).toBeVisible();
   await expect
-    .poll(() => readDisplayedViewport(getPhoto(seniorPage, 2)))
+    .poll(() => readDisplayedViewport(seniorPage))
     .toEqual({ zoom: expect.closeTo(zoom), panX: expect.closeTo(panX) });
   await expectMediaToArrive(seniorPage);
 

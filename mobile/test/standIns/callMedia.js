@@ -6,7 +6,7 @@
 export function createCallMediaStandIn({ connectsImmediately = true } = {}) {
   function createSession({ hasVideo, onChange }) {
     let state = {
-      localStream: {},
+      localStream: null,
       remoteStream: null,
       isConnected: false,
       isMuted: false,
@@ -32,7 +32,7 @@ export function createCallMediaStandIn({ connectsImmediately = true } = {}) {
       connectPeer({ receivesVideo }) {
         callMedia.activeTone = null;
         if (!connectsImmediately) return;
-        updateState({ isConnected: true, remoteStream: {}, isRemoteCameraOn: receivesVideo });
+        updateState({ isConnected: true, isRemoteCameraOn: receivesVideo });
       },
       restartIce() {
         callMedia.iceRestartCount += 1;

@@ -5,8 +5,8 @@ import { useLayout } from '../../context/LayoutContext';
 import { usePalette } from '../../context/PaletteContext';
 import { radius, spacing } from '../../theme';
 
-const MAX_AVATAR_SIZE = 320;
-const AVATAR_HEIGHT_RATIOS = { regular: 0.275, short: 0.22 };
+const TABLET_AVATAR_SIZE = 300;
+const AVATAR_HEIGHT_RATIOS = { regular: 0.275, short: 0.24, landscape: 0.36 };
 const HALO_RATIO = 0.07;
 const SHORT_WINDOW_HEIGHT = 700;
 
@@ -17,14 +17,20 @@ const PULSE_ANIMATION = {
   animationIterationCount: 'infinite',
 };
 
+function computeAvatarSize({ height, textScale, isTablet, isLandscape }) {
+  const portraitShape = height < SHORT_WINDOW_HEIGHT ? 'short' : 'regular';
+  const heightRatio = AVATAR_HEIGHT_RATIOS[isLandscape ? 'landscape' : portraitShape];
+  const fullSize = isTablet ? TABLET_AVATAR_SIZE : height * heightRatio;
+  return Math.round(fullSize / Math.sqrt(textScale));
+}
+
 /** The other member's face and name, a status line, and children below. */
 export default function CallIdentity({ member, status, isRinging = false, children }) {
   const palette = usePalette();
-  const { height, textScale, isTablet } = useLayout();
+  const layout = useLayout();
   const isMotionReduced = useReducedMotion();
-  const isShort = height < SHORT_WINDOW_HEIGHT;
-  const preferredSize = height * AVATAR_HEIGHT_RATIOS[isShort ? 'short' : 'regular'];
-  const size = isTablet ? MAX_AVATAR_SIZE : Math.round(preferredSize / Math.sqrt(textScale));
+  const isShort = layout.height < SHORT_WINDOW_HEIGHT;
+  const size = computeAvatarSize(layout);
 
   return (
     <View style={styles.identity}>

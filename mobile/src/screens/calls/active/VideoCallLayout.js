@@ -4,12 +4,13 @@ import { useLayout } from '../../../context/LayoutContext';
 import { spacing } from '../../../theme';
 import VideoTile from './VideoTile';
 
-const SIDE_PANEL_WIDTH = 300;
+const SIDE_PANEL_WIDTHS = { phone: 300, tablet: 360 };
 const SELF_VIEW_RATIO = 0.24;
 
 /** The other member's video with the self view inset; actions go below it, or beside it. */
 export default function VideoCallLayout({ media, peer, status, notice, actions }) {
-  const { width, height, isLandscape } = useLayout();
+  const { width, height, isLandscape, isTablet } = useLayout();
+  const sidePanelWidth = SIDE_PANEL_WIDTHS[isTablet ? 'tablet' : 'phone'];
   const selfViewSize = Math.round(Math.min(width, height) * SELF_VIEW_RATIO);
 
   const header = (
@@ -18,7 +19,7 @@ export default function VideoCallLayout({ media, peer, status, notice, actions }
         role="heading"
         variant="title"
         maxScale={1.2}
-        availableWidth={SIDE_PANEL_WIDTH}
+        availableWidth={sidePanelWidth}
         style={styles.name}
       >
         {peer.displayName}
@@ -44,7 +45,7 @@ export default function VideoCallLayout({ media, peer, status, notice, actions }
     return (
       <ScreenFrame body="fixed" maxWidth={Infinity} contentStyle={styles.row}>
         {videos}
-        <View style={styles.sidePanel}>
+        <View style={[styles.sidePanel, { width: sidePanelWidth }]}>
           {header}
           {actions}
         </View>
@@ -64,7 +65,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.xl },
-  sidePanel: { width: SIDE_PANEL_WIDTH, justifyContent: 'space-between' },
+  sidePanel: { justifyContent: 'space-between' },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

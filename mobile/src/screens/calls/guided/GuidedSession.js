@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
-import { StackedButton } from '../../../components';
 import { useCallController } from '../../../context/CallContext';
+import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useCallControls } from '../../../hooks/calls/useCallControls';
 import { useStory } from '../../../hooks/stories/useStory';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { listPlayableSlides } from '../../../utils/player/slides';
+import PlayerButton from '../../player/controls/PlayerButton';
 import PlayerLayout from '../../player/PlayerLayout';
 import PlayTracker from '../../player/PlayTracker';
 import ActiveCall from '../active/ActiveCall';
@@ -16,17 +17,23 @@ import VideoInsets from './VideoInsets';
 function GuidedPlayer({ slides, ...callProps }) {
   const { call, media, guidedState, peer, isCaller } = callProps;
   const { translate } = useLocale();
+  const { isLandscape } = useLayout();
   const { showSlide, shareViewport } = useCallController();
   const { microphone } = useCallControls(media);
   const slideIndex = Math.min(guidedState.slideIndex, slides.length - 1);
   useAnnouncement(translate('player.position', { number: slideIndex + 1, total: slides.length }));
 
+  // The host's Next button occupies the corner.
+  const isInCorner = isLandscape && !isCaller;
+  const insets = (
+    <VideoInsets media={media} peer={peer} isHost={isCaller} isInCorner={isInCorner} />
+  );
   const roleProps = isCaller
     ? {
         onStep: (step) => showSlide(slideIndex + step),
         onViewportChange: shareViewport,
         middleButton: (
-          <StackedButton {...microphone} label={translate('calls.controls.microphoneShort')} />
+          <PlayerButton {...microphone} label={translate('calls.controls.microphoneShort')} />
         ),
       }
     : { followedViewport: guidedState };
@@ -38,10 +45,12 @@ function GuidedPlayer({ slides, ...callProps }) {
         slides={slides}
         slideIndex={slideIndex}
         exitButton={<HangUpButton isCompact />}
-        caption={<VideoInsets media={media} peer={peer} isHost={isCaller} />}
+        caption={!isInCorner && insets}
         callToAction={<CallNotice {...callProps} />}
         {...roleProps}
-      />
+      >
+        {isInCorner && insets}
+      </PlayerLayout>
     </>
   );
 }

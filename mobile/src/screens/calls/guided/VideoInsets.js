@@ -1,21 +1,29 @@
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../../context/LayoutContext';
+import { useScreenInsets } from '../../../hooks/ui/useScreenInsets';
 import { spacing } from '../../../theme';
 import VideoTile from '../active/VideoTile';
 
 // Fractions of the window's height. In portrait, the host also needs room for Back and Next.
-const HEIGHT_RATIOS = { regular: 0.25, portraitHost: 0.17 };
+const HEIGHT_RATIOS = { regular: 0.23, portraitHost: 0.17 };
 const SELF_VIEW_RATIO = 0.6;
 
 /** Both members' video during a guided session. */
-export default function VideoInsets({ media, peer, isHost }) {
+export default function VideoInsets({ media, peer, isHost, isInCorner }) {
   const { width, height, isLandscape } = useLayout();
+  const { bottom, horizontal } = useScreenInsets();
   const heightRatio = HEIGHT_RATIOS[isHost && !isLandscape ? 'portraitHost' : 'regular'];
   const size = Math.round(Math.min(height * heightRatio, width / 2));
   const selfViewSize = Math.round(size * SELF_VIEW_RATIO);
 
   return (
-    <View style={[styles.row, isLandscape && styles.trailing]}>
+    <View
+      style={[
+        styles.row,
+        isLandscape && styles.trailing,
+        isInCorner && [styles.corner, { bottom, right: horizontal }],
+      ]}
+    >
       <VideoTile media={media} peer={peer} isInset style={{ width: size, height: size }} />
       {media.isCameraOn && (
         <VideoTile media={media} isInset style={{ width: selfViewSize, height: selfViewSize }} />
@@ -32,5 +40,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     pointerEvents: 'none',
   },
+  corner: { position: 'absolute', zIndex: 2, flexDirection: 'column-reverse' },
   trailing: { flexDirection: 'row-reverse', justifyContent: 'flex-start' },
 });
