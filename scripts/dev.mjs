@@ -1,5 +1,5 @@
 // Starts the API, Celery, the SMTP sink and Expo. With --phone, a phone on the network can connect.
-import { existsSync, mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -7,7 +7,13 @@ import concurrently from 'concurrently';
 import { execa } from 'execa';
 import getPort from 'get-port';
 import { OFFLINE_EXPO_ENVIRONMENT } from './expo.mjs';
-import { BACKEND_DIRECTORY, DEV_DIRECTORY, PYTHON_PATH, ROOT_DIRECTORY } from './paths.mjs';
+import {
+  BACKEND_DIRECTORY,
+  DEV_DIRECTORY,
+  DEV_ENVIRONMENT_PATH,
+  PYTHON_PATH,
+  ROOT_DIRECTORY,
+} from './paths.mjs';
 import {
   buildApiArguments,
   buildCeleryArguments,
@@ -80,6 +86,8 @@ const serverOptions = {
 };
 
 mkdirSync(DATA_DIRECTORY, { recursive: true });
+writeFileSync(DEV_ENVIRONMENT_PATH, JSON.stringify(serverOptions.env));
+process.on('exit', () => rmSync(DEV_ENVIRONMENT_PATH, { force: true }));
 const preparation = await execa(PYTHON_PATH, ['-m', 'dev.cli', 'prepare-database', '--seed'], {
   ...serverOptions,
   reject: false,

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import PlainSerializer, SerializationInfo
+from pydantic import Field, PlainSerializer, SerializationInfo
 
 from app.models.stories.story import StoryMode
 from app.models.user import Relationship, Role
@@ -55,3 +55,19 @@ class StoryExport(ApiModel):
 
 class StoryExportList(ApiModel):
     items: list[StoryExport]
+
+
+class SenderExport(ApiModel):
+    phone_number: str
+    name: str | None
+
+
+class MessageExport(ApiModel):
+    sender: SenderExport
+    received_at: datetime
+    body: str
+    photo_ids: list[FileReference] = Field(serialization_alias="photos")
+
+
+class MessageExportList(ApiModel):
+    items: list[MessageExport]

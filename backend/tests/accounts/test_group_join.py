@@ -68,6 +68,14 @@ async def test_sole_member_takes_active_plan_along(factory, senior, owner):
     assert (await fetch_group(owner))["planStatus"] == "active"
 
 
+async def test_sole_member_takes_phone_number_along(factory, senior, owner):
+    await factory.update_row(Group, senior.group_id, phone_number="+14385550100")
+
+    await join_group(senior, owner)
+
+    assert (await fetch_group(owner))["phoneNumber"] == "+14385550100"
+
+
 async def test_members_refetch_moved_content(senior, owner, connect_socket):
     socket = await connect_socket(owner.token)
 

@@ -22,6 +22,7 @@ from tests.media.requests import (
     post_upload,
     upload_photo,
 )
+from tests.messages.requests import ENCODED_PHOTO, deliver_message, enable_messaging, enable_webhook
 from tests.privacy.household_content import STORY_NARRATION, create_core_content
 from tests.stories.requests import create_story
 from tests.support.responses import get_error
@@ -63,6 +64,7 @@ async def test_archive_has_readable_paths(household):
         "Recordings/The lake house/Narration.m4a",
         "events.json",
         "group.json",
+        "messages.json",
         "notice-cards.json",
         "schedules.json",
         "stories.json",
@@ -233,3 +235,13 @@ async def test_link_ends_with_ownership(household, client):
     await transfer_ownership(household.owner, household.relative)
 
     assert get_error(await client.get(url)) == (403, "owner_required")
+
+
+async def test_exported_message_names_its_photo_file(factory, owner, settings, monkeypatch):
+    enable_webhook(monkeypatch, settings)
+    await enable_messaging(factory, owner.group_id)
+    await deliver_message(owner.client, photos=[ENCODED_PHOTO])
+
+    [message] = read_items(await fetch_archive(owner.client), "messages.json")
+
+    assert (message["body"], message["photos"]) == ("Hello", ["Other photos/0001.jpg"])

@@ -117,9 +117,10 @@ async def _merge_group(unit_of_work: UnitOfWork, source_group: Group, target_gro
         )
     await move_group_content(unit_of_work, source_group.id, target_group.id)
     await unit_of_work.session.refresh(source_group, ["receipt"])
-    # subscription_id is unique, so source_group is deleted before target_group takes it.
+    # subscription_id and phone_number are unique, so source_group is deleted before they move.
     await unit_of_work.session.delete(source_group)
     await unit_of_work.session.flush()
+    target_group.phone_number = target_group.phone_number or source_group.phone_number
     if source_group.has_active_plan and not target_group.has_active_plan:
         target_group.plan = source_group.plan
         target_group.plan_expires_at = source_group.plan_expires_at

@@ -7,6 +7,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import true
+from sqlalchemy.orm import joinedload
 
 from app.models.calendar.event import Event
 from app.models.calendar.notice_card import NoticeCard
@@ -14,13 +15,14 @@ from app.models.calendar.schedule import Schedule
 from app.models.group import Group
 from app.models.media.album import Album
 from app.models.media.media_item import MediaItem, MediaKind
+from app.models.messages.inbound_message import InboundMessage
 from app.models.stories.story import Story
 from app.models.user import User
 from app.schemas.base import ApiModel
 from app.schemas.calendar.event import EventList
 from app.schemas.calendar.notice_card import NoticeCardList
 from app.schemas.calendar.schedule import ScheduleList
-from app.schemas.export import GroupExport, SlideExport, StoryExport
+from app.schemas.export import GroupExport, MessageExportList, SlideExport, StoryExport
 from app.services.accounts.group_service import list_members
 from app.services.media.media_service import select_media_items
 from app.services.privacy.archive_names import assign_unique_names
@@ -53,6 +55,11 @@ async def load_export_snapshot(unit_of_work: UnitOfWork, group: Group) -> Export
     events = await scalars(select_resources(Event, group.id).order_by(Event.start))
     cards = await scalars(select_resources(NoticeCard, group.id).order_by(NoticeCard.order))
     schedules = await scalars(select_resources(Schedule, group.id).order_by(Schedule.time_of_day))
+    messages = await scalars(
+        select_resources(InboundMessage, group.id)
+        .options(joinedload(InboundMessage.sender))
+        .order_by(InboundMessage.sequence_number)
+    )
     return ExportSnapshot(
         files=await _list_files(unit_of_work, group.id, _name_attachments(members, stories)),
         stories=stories,
@@ -61,6 +68,7 @@ async def load_export_snapshot(unit_of_work: UnitOfWork, group: Group) -> Export
                 time_zone=group.time_zone, country=group.country, members=members
             ),
             "events.json": EventList(items=events.all()),
+            "messages.json": MessageExportList(items=messages.all()),
             "notice-cards.json": NoticeCardList(items=cards.all()),
             "schedules.json": ScheduleList(items=schedules.all()),
         },

@@ -1,0 +1,15 @@
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.models.base import GroupContent
+
+
+class MessageSender(GroupContent):
+    """A number that has sent a message, or that the family has named or blocked."""
+
+    __tablename__ = "message_senders"
+    resource_names = ("messageSenders", "messages")
+
+    # Not unique in a group, because two merged groups can each have a row for it.
+    phone_number: Mapped[str]
+    name: Mapped[str | None]
+    is_blocked: Mapped[bool] = mapped_column(default=False)

@@ -1,0 +1,31 @@
+from datetime import datetime
+from uuid import UUID
+
+from app.schemas.base import ApiModel
+from app.schemas.fields import Instant
+from app.schemas.media.media_item import MediaItemRead
+from app.schemas.messages.sender import SenderRead
+
+
+class MessageRead(ApiModel):
+    id: UUID
+    sender: SenderRead
+    body: str
+    photos: list[MediaItemRead]
+    rejected_photo_count: int
+    received_at: datetime
+    read_at: datetime | None
+
+
+class MessageList(ApiModel):
+    """unreadCount covers all pages."""
+
+    items: list[MessageRead]
+    next_cursor: str | None
+    unread_count: int
+
+
+class ReadReceiptWrite(ApiModel):
+    """updatedAt is when the message was opened."""
+
+    updated_at: Instant

@@ -1,0 +1,88 @@
+"""Stores a message that the webhook has authenticated."""
+
+import base64
+import logging
+from collections.abc import AsyncIterator
+from uuid import UUID, uuid5
+
+from sqlalchemy import select
+
+from app.errors import (
+    ContentTooLargeError,
+    NotFoundError,
+    UnprocessableError,
+    UnsupportedMediaError,
+)
+from app.models.group import Group
+from app.models.media.media_item import MediaKind
+from app.models.messages.inbound_message import InboundMessage
+from app.phone_numbers import normalize_number
+from app.schemas.messages.webhook import MessageDeliveryRequest
+from app.services.media.errors import MediaCorruptError
+from app.services.media.upload_service import IncomingFile, UploadTarget, store_upload
+from app.services.messages.sender_service import lock_senders
+from app.services.resource_service import lock_resource
+from app.unit_of_work import UnitOfWork
+
+logger = logging.getLogger(__name__)
+
+MAX_PHOTO_COUNT = 10
+
+
+async def deliver_message(unit_of_work: UnitOfWork, delivery: MessageDeliveryRequest) -> None:
+    """Store delivery once. It checks no plan, so that a renewal finds the messages of the lapse."""
+    if not delivery.body and not delivery.photos:
+        raise UnprocessableError("validation_failed", "body and photos are both empty")
+    group = await _get_recipient_group(unit_of_work, normalize_number(delivery.to_number))
+    from_number = normalize_number(delivery.from_number, group.country)
+    if any(sender.is_blocked for sender in await lock_senders(unit_of_work, group.id, from_number)):
+        return
+    message_id = uuid5(group.id, delivery.id)
+    photo_ids = await _store_photos(unit_of_work, group.id, message_id, delivery.photos)
+
+    # Storing a photo commits, which releases the first lock.
+    sender, *_ = await lock_senders(unit_of_work, group.id, from_number)
+    if await lock_resource(unit_of_work, InboundMessage, group.id, message_id):
+        return
+    unit_of_work.session.add(
+        InboundMessage(
+            id=message_id,
+            group_id=group.id,
+            sender=sender,
+            body=delivery.body or "",
+            photo_ids=photo_ids,
+            rejected_photo_count=len(delivery.photos) - len(photo_ids),
+        )
+    )
+    unit_of_work.emit_resource_changed(group.id, *InboundMessage.resource_names)
+
+
+async def _get_recipient_group(unit_of_work: UnitOfWork, phone_number: str) -> Group:
+    group = await unit_of_work.session.scalar(select(Group).filter_by(phone_number=phone_number))
+    if group is None:
+        raise NotFoundError("Group with toNumber", phone_number)
+    return group
+
+
+async def _store_photos(
+    unit_of_work: UnitOfWork, group_id: UUID, message_id: UUID, encoded_photos: list[str]
+) -> list[UUID]:
+    """Return the ids of the accepted photos. A retry derives the same ids, and stores no copy."""
+    target = UploadTarget(group_id, uploader_id=None, accepted_kinds=(MediaKind.PHOTO,))
+    photo_ids = []
+    for index, encoded_photo in enumerate(encoded_photos[:MAX_PHOTO_COUNT]):
+        incoming_file = IncomingFile(_decode_photo(encoded_photo), uuid5(message_id, str(index)))
+        try:
+            photo_ids.append((await store_upload(unit_of_work, target, incoming_file)).id)
+        except (ContentTooLargeError, UnprocessableError, UnsupportedMediaError) as error:
+            logger.warning("photo %d of message %s rejected: %s", index, message_id, error.detail)
+        await unit_of_work.commit()
+    return photo_ids
+
+
+async def _decode_photo(encoded_photo: str) -> AsyncIterator[bytes]:
+    try:
+        content = base64.b64decode(encoded_photo)
+    except ValueError as error:
+        raise MediaCorruptError("the photo is not base64") from error
+    yield content
