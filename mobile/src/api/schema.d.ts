@@ -872,6 +872,128 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/group/inbox": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Inbox */
+        get: operations["get_inbox"];
+        /** Put Inbox */
+        put: operations["put_inbox"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/group/phone-number": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Assign Phone Number
+         * @description Give the group a number of its country, unless it has one.
+         */
+        post: operations["assign_phone_number"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Messages
+         * @description List the messages of accepted senders, newest first.
+         */
+        get: operations["list_messages"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/read-receipts/{message_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Put Read Receipt
+         * @description Mark a message as read. Only the senior's first receipt has an effect.
+         */
+        put: operations["put_read_receipt"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/message-senders": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Senders
+         * @description List the unknown senders, then the named ones, then the blocked ones.
+         */
+        get: operations["list_senders"];
+        /**
+         * Put Sender
+         * @description Name or block a number. A sender with no name, block or message is removed.
+         */
+        put: operations["put_sender"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/webhooks/messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Receive Message
+         * @description Accept a text or photo message from the operator's SMS gateway.
+         */
+        post: operations["receive_message"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/notifications": {
         parameters: {
             query?: never;
@@ -1538,6 +1660,24 @@ export interface components {
             /** Thumbnailurl */
             thumbnailUrl: string;
         };
+        /** InboxRead */
+        InboxRead: {
+            /** Acceptsnamedsendersonly */
+            acceptsNamedSendersOnly: boolean;
+            /** Phonenumber */
+            phoneNumber: string | null;
+            /** Displaynumber */
+            displayNumber: string | null;
+            /** Iscountrysupported */
+            isCountrySupported: boolean;
+            /** Numberreleaseat */
+            numberReleaseAt: string | null;
+        };
+        /** InboxWrite */
+        InboxWrite: {
+            /** Acceptsnamedsendersonly */
+            acceptsNamedSendersOnly: boolean;
+        };
         /** InviteRequest */
         InviteRequest: {
             /** Email */
@@ -1624,6 +1764,40 @@ export interface components {
             createdAt: string;
             /** Pairedat */
             pairedAt: string | null;
+        };
+        /**
+         * MessageList
+         * @description unreadCount covers all pages.
+         */
+        MessageList: {
+            /** Items */
+            items: components["schemas"]["MessageRead"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+            /** Unreadcount */
+            unreadCount: number;
+        };
+        /** MessageRead */
+        MessageRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            sender: components["schemas"]["SenderRead"];
+            /** Body */
+            body: string;
+            /** Photos */
+            photos: components["schemas"]["MediaItemRead"][];
+            /** Rejectedphotocount */
+            rejectedPhotoCount: number;
+            /**
+             * Receivedat
+             * Format: date-time
+             */
+            receivedAt: string;
+            /** Readat */
+            readAt: string | null;
         };
         /** NoticeCardList */
         NoticeCardList: {
@@ -1894,6 +2068,17 @@ export interface components {
             /** End */
             end: string;
         };
+        /**
+         * ReadReceiptWrite
+         * @description updatedAt is when the message was opened.
+         */
+        ReadReceiptWrite: {
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+        };
         /** ReceivedInviteList */
         ReceivedInviteList: {
             /** Items */
@@ -1996,6 +2181,60 @@ export interface components {
              * Format: date-time
              */
             updatedAt: string;
+        };
+        /** SenderList */
+        SenderList: {
+            /** Items */
+            items: components["schemas"]["SenderSummary"][];
+        };
+        /** SenderRead */
+        SenderRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Phonenumber */
+            phoneNumber: string;
+            /** Displaynumber */
+            displayNumber: string;
+            /** Name */
+            name: string | null;
+            /** Isblocked */
+            isBlocked: boolean;
+        };
+        /**
+         * SenderSummary
+         * @description latestExcerpt is null without a message, and empty for a message without text.
+         */
+        SenderSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Phonenumber */
+            phoneNumber: string;
+            /** Displaynumber */
+            displayNumber: string;
+            /** Name */
+            name: string | null;
+            /** Isblocked */
+            isBlocked: boolean;
+            /** Latestexcerpt */
+            latestExcerpt: string | null;
+        };
+        /**
+         * SenderWrite
+         * @description phoneNumber is in any usual notation. An empty name makes the sender unknown.
+         */
+        SenderWrite: {
+            /** Phonenumber */
+            phoneNumber: string;
+            /** Name */
+            name: string;
+            /** Isblocked */
+            isBlocked: boolean;
         };
         /**
          * SeniorDeviceRead
@@ -4375,6 +4614,267 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["MediaItemRead"];
                 };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    get_inbox: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InboxRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    put_inbox: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["InboxWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InboxRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    assign_phone_number: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InboxRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    list_messages: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MessageList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    put_read_receipt: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                message_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReadReceiptWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    list_senders: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SenderList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    put_sender: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SenderWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    receive_message: {
+        parameters: {
+            query?: never;
+            header: {
+                "Veranda-Timestamp": number;
+                "Veranda-Signature": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** Id */
+                    id: string;
+                    /** Fromnumber */
+                    fromNumber: string;
+                    /** Tonumber */
+                    toNumber: string;
+                    /** Body */
+                    body?: string | null;
+                    /** Photos */
+                    photos?: string[];
+                };
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Error */
             default: {

@@ -9,6 +9,7 @@ import { installCare } from './fakeServerCare';
 import { createCollection } from './fakeServerCollections';
 import { createDevice } from './fakeServerDevice';
 import { installMedia } from './fakeServerMedia';
+import { installMessages } from './fakeServerMessages';
 import { createRouter, HttpError } from './fakeServerRouter';
 import { installStories } from './fakeServerStories';
 
@@ -111,6 +112,7 @@ export function createFakeServer() {
   installCalls(server);
   installCare(server);
   installMedia(server);
+  installMessages(server);
   installStories(server);
   [EVENTS, NOTICE_CARDS, SCHEDULES].forEach(server.addCollection);
   return server;

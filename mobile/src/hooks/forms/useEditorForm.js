@@ -17,11 +17,11 @@ function selectChanges(values, initialValues) {
  * Extends useRequestForm for a screen. Unsaved changes are kept under draftKey across a restart or
  * a return to Home, and Back asks before discarding them. closeEditor() leaves without asking.
  */
-export function useEditorForm({ draftKey, defaultValues, onSubmit }) {
+export function useEditorForm({ draftKey, defaultValues, ...requestOptions }) {
   const navigation = useNavigation();
   const [initialValues] = useState(defaultValues);
   const { initialDraft, saveDraft, clearDraft } = useDraft(draftKey);
-  const form = useRequestForm({ defaultValues: initialValues, onSubmit });
+  const form = useRequestForm({ defaultValues: initialValues, ...requestOptions });
   const { formState, reset, subscribe } = form;
   const { allowRemoval } = useDiscardGuard(formState.isDirty, clearDraft);
 

@@ -1,8 +1,10 @@
 import { useCallAvailability } from '../calls/useCallAvailability';
+import { useMessageAvailability } from '../messages/useMessageAvailability';
 
 /** Lists the senior's Home buttons that would work now. countKey words count for a screen reader. */
 export function useHomeActions() {
   const { canCall, missedCallCount } = useCallAvailability();
+  const { canReadMessages, unreadCount } = useMessageAvailability();
   return [
     {
       isAvailable: canCall,
@@ -11,6 +13,14 @@ export function useHomeActions() {
       labelKey: 'home.actions.call',
       count: missedCallCount,
       countKey: 'home.actions.missedCalls',
+    },
+    {
+      isAvailable: canReadMessages,
+      routeName: 'Messages',
+      icon: 'chatbubble',
+      labelKey: 'home.actions.messages',
+      count: unreadCount,
+      countKey: 'home.actions.unreadMessages',
     },
   ].filter(({ isAvailable }) => isAvailable);
 }

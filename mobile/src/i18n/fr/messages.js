@@ -1,1 +1,79 @@
-export default {};
+export default {
+  title: 'Messages',
+  readAloud: 'Écouter',
+  stopReading: 'Arrêter',
+  unknownSender: 'Expéditeur inconnu',
+  unknownSenderAdvice: 'Parlez-en à vos proches avant d’y donner suite.',
+  rejectedPhotos: {
+    one: 'Une pièce jointe ne peut pas être affichée.',
+    other: '{{count}} pièces jointes ne peuvent pas être affichées.',
+  },
+  offline: 'Vous êtes hors ligne. Il faut une connexion pour modifier ces réglages.',
+  empty: {
+    title: 'Aucun message',
+    message: 'Les messages et les photos qu’on vous envoie apparaîtront ici.',
+  },
+  speech: {
+    namedSender: '{{name}} vous a envoyé un message.',
+    unknownSender: 'Un message d’un expéditeur inconnu.',
+    photos: { one: 'Il contient une photo.', other: 'Il contient {{count}} photos.' },
+  },
+  prompt: { subject: 'vous a écrit', question: 'Lire le message\u00A0?' },
+  inbox: {
+    read: 'Lu',
+    unread: 'Pas encore lu',
+    nameOrBlock: 'Nommer ou bloquer',
+    empty: 'Donnez le numéro à la famille et aux amis. Ils n’ont rien à installer.',
+  },
+  number: {
+    title: 'Numéro pour les textos',
+    get: 'Obtenir un numéro',
+    keep: 'Garder ce numéro',
+    share: 'Partager le numéro',
+    shareText:
+      'Envoyez vos textos et vos photos au {{number}}. Ils s’afficheront en grand sur Veranda.',
+    paused: 'Les messages sont suspendus, car le forfait ne les comprend plus.',
+    release: 'Les messages sont suspendus. Ce numéro sera libéré le {{date}}.',
+    notes: {
+      assigned: 'Il reçoit les textos et les photos, mais pas les appels.',
+      available: 'Recevez des textos et des photos de n’importe quel téléphone.',
+      countries:
+        'Les numéros sont proposés uniquement au Canada, au Royaume-Uni et aux États-Unis.',
+      none: 'Ce groupe n’a pas de numéro.',
+      ownerRequired: 'La personne responsable du groupe peut obtenir un numéro.',
+      planRequired:
+        'Avec Partage + Messages, recevez des textos et des photos de n’importe quel téléphone.',
+      unavailable: 'Cette information s’affichera au retour de la connexion.',
+    },
+  },
+  senders: {
+    title: 'Expéditeurs',
+    add: 'Ajouter un numéro',
+    blocked: 'Bloqué',
+    namedOnly: 'Numéros nommés seulement',
+    namedOnlyNote:
+      'Avec cette option, les autres messages attendent que vous nommiez leur expéditeur.',
+    empty: 'Ajoutez vos proches pour que leurs messages arrivent avec un nom.',
+  },
+  editor: {
+    title: 'Expéditeur',
+    latest: 'Dernier message',
+    number: 'Numéro de téléphone',
+    numberHint: 'Pour un autre pays, commencez par + et son indicatif.',
+    name: 'Nom',
+    nameHint: 'Affiché et prononcé avec chaque message.',
+    nameRequired: 'Indiquez un nom ou bloquez le numéro.',
+    block: 'Bloquer ce numéro',
+    blockNote: 'Ses anciens messages sont masqués et les nouveaux ne sont pas conservés.',
+    saved: 'Expéditeur enregistré',
+    delete: 'Supprimer ce numéro',
+    deleteQuestion: 'Supprimer ce numéro\u00A0?',
+  },
+  errors: {
+    country_not_supported: 'Aucun numéro n’est proposé dans le pays de ce groupe.',
+    invalid_phone_number:
+      'Vérifiez le numéro et son indicatif. Pour un autre pays, commencez par +.',
+    no_number_available:
+      'Aucun numéro n’est libre dans votre pays pour le moment. Réessayez plus tard.',
+  },
+};

@@ -29,6 +29,10 @@ function describeCoverDownloads({ cover }) {
   return describeDownloads(cover, ['thumbnail', cover?.kind === 'video' ? 'poster' : 'display']);
 }
 
+function describeMessageDownloads({ photos }) {
+  return photos.flatMap((photo) => describeDownloads(photo, ['display']));
+}
+
 export function describeStoryDownloads(story) {
   return [
     story.recording,
@@ -38,12 +42,13 @@ export function describeStoryDownloads(story) {
 
 /**
  * Lists the files that the device should hold, in download order and within maxByteCount: members'
- * photos, the cover of every summary, then the content of `stories` in the given order.
+ * photos, the cover of every summary, messages' photos, then the content of `stories` in order.
  */
-export function planDownloads({ members, summaries, stories, localMedia, maxByteCount }) {
+export function planDownloads({ members, messages, summaries, stories, localMedia, maxByteCount }) {
   const candidates = [
     ...members.flatMap(({ photo }) => describeDownloads(photo, ['thumbnail', 'display'])),
     ...summaries.flatMap(describeCoverDownloads),
+    ...messages.flatMap(describeMessageDownloads),
     ...stories.flatMap(describeStoryDownloads),
   ];
   const downloadsByKey = new Map();

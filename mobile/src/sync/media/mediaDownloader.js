@@ -1,11 +1,12 @@
 import { isTransientError } from '../../api/ApiError';
 import { buildGroupQuery } from '../../api/group';
 import { fetchMediaItem } from '../../api/media';
+import { MESSAGES_RESOURCE_NAME } from '../../api/messages';
 import { STORIES } from '../../api/stories';
 import { logWarning } from '../../utils/logWarning';
 import { sortNewestFirst } from '../../utils/sortNewestFirst';
 import { coalesceCalls, createRetryTimer } from '../../utils/taskScheduling';
-import { observeQuery } from '../cache/queries';
+import { observeQuery, subscribeToQueryActions } from '../cache/queries';
 import { getCachedStoryDetail } from '../stories/storyDetails';
 import { selectOfflineSummaries, startStoryPrefetcher } from '../stories/storyPrefetcher';
 import { getVariantUrl, planDownloads } from './downloadPlan';
@@ -26,6 +27,12 @@ async function computeMaxByteCount({ services, localMedia, user }) {
   return Math.min(BUDGET_BYTE_COUNTS[user.role], usedByteCount + Math.max(spareByteCount, 0));
 }
 
+/** The senior's device keeps the photos of the newest page of messages. */
+function listOfflineMessages({ queryClient, user }) {
+  if (user.role !== 'senior') return [];
+  return queryClient.getQueryData([MESSAGES_RESOURCE_NAME])?.pages[0].items ?? [];
+}
+
 /** `isComplete` is false while the cache lacks data, as it does after a damaged cache file. */
 async function buildPlan(context) {
   const { queryClient, client, localMedia, user } = context;
@@ -37,6 +44,7 @@ async function buildPlan(context) {
   );
   const downloads = planDownloads({
     members: group?.members ?? [],
+    messages: listOfflineMessages(context),
     summaries: sortNewestFirst(summaries ?? []),
     stories: stories.filter(Boolean),
     localMedia,
@@ -98,5 +106,8 @@ export function startMediaDownloader(context) {
 
   observeQuery(context, buildGroupQuery(client), requestPass);
   startStoryPrefetcher(context, requestPass);
+  subscribeToQueryActions(context, 'success', ({ queryKey }) => {
+    if (queryKey[0] === MESSAGES_RESOURCE_NAME) requestPass();
+  });
   return { retryNow: retryTimer.retryNow };
 }

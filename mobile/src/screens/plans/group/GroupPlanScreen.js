@@ -13,6 +13,7 @@ import { useSession } from '../../../context/SessionContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { usePlanGate } from '../../../hooks/plans/usePlanGate';
 import { getCountryName } from '../../../utils/plans/countries';
+import PhoneNumberCard from '../../messages/PhoneNumberCard';
 import ReceivedInviteBanners from '../invites/ReceivedInviteBanners';
 import SentInviteRows from '../invites/SentInviteRows';
 import AccountRows from './AccountRows';
@@ -69,6 +70,7 @@ function GroupSections({ group, isOwner }) {
       {canInvite && <InviteButton isMainAction={group.planStatus === 'active'} />}
       {canInvite && <SentInviteRows />}
       <CountryRow country={group.country} isOwner={isOwner} />
+      <PhoneNumberCard />
       {!user.isPaired && <AccountRows isOwner={isOwner} />}
     </>
   );

@@ -1,0 +1,73 @@
+import path from 'node:path';
+import { execa } from 'execa';
+import { BACKEND_DIRECTORY, MOBILE_DIRECTORY, PYTHON_PATH } from '../../scripts/paths.mjs';
+import { expect, test } from '../support/fixtures.js';
+import { getTestServer } from '../support/server.js';
+
+const PHOTO_PATH = path.join(MOBILE_DIRECTORY, 'assets/icon.png');
+
+function sendMessage(...commandArguments) {
+  return execa(PYTHON_PATH, ['-m', 'dev.cli', 'send-message', ...commandArguments], {
+    cwd: BACKEND_DIRECTORY,
+    env: getTestServer().environment,
+  });
+}
+
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+test('acceptance 10: a group in France cannot get a phone number', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
+  const { claire } = await createHousehold({ country: 'FR', demoData: [] });
+  const page = await openDevice({ account: claire });
+
+  await page.getByRole('tab', { name: translate('common.tabs.family') }).tap();
+  await getButton(page, translate('plans.title')).tap();
+
+  await expect(getButton(page, translate('messages.number.get'))).toBeDisabled();
+  await expect(page.getByText(translate('messages.number.notes.countries'))).toBeVisible();
+  await expect(claire.api.post('/group/phone-number')).rejects.toMatchObject({
+    response: { data: { code: 'country_not_supported' } },
+  });
+});
+
+test('a photo message reaches the senior, and the family names its sender', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
+  const { claire, rose } = await createHousehold({ demoData: [] });
+  const [familyPage, seniorPage] = await Promise.all([
+    openDevice({ account: claire }),
+    openDevice({ account: rose, apiIndex: 1 }),
+  ]);
+  await familyPage.getByRole('tab', { name: translate('common.tabs.family') }).tap();
+  await getButton(familyPage, translate('messages.title')).tap();
+  await getButton(familyPage, translate('messages.number.get')).tap();
+  await expect(getButton(familyPage, translate('messages.number.share'))).toBeVisible();
+
+  const { phoneNumber } = (await claire.api.get('/group')).data;
+  await sendMessage('See you on Sunday!', '--to', phoneNumber, '--photo', PHOTO_PATH);
+  await seniorPage
+    .getByRole('button', { name: translate('home.actions.unreadMessages', { count: 1 }) })
+    .tap();
+  await expect(seniorPage.getByText('See you on Sunday!')).toBeVisible();
+  await expect(
+    seniorPage.getByAltText(translate('player.photoLabel', { number: 1, total: 1 })),
+  ).toBeVisible();
+  await expect(
+    seniorPage.getByText(translate('messages.unknownSender'), { exact: true }),
+  ).toBeVisible();
+  await expect(
+    familyPage.getByText(translate('messages.inbox.read'), { exact: true }),
+  ).toBeVisible();
+
+  await getButton(familyPage, translate('messages.inbox.nameOrBlock')).tap();
+  await familyPage.getByRole('textbox', { name: translate('messages.editor.name') }).fill('Léa');
+  await getButton(familyPage, translate('common.save')).tap();
+  await expect(seniorPage.getByText('Léa', { exact: true })).toBeVisible();
+});

@@ -1,0 +1,64 @@
+import { defineResource } from './resource';
+
+/** @typedef {import('./schema').components['schemas']['MessageList']} MessagePage */
+/** @typedef {import('./schema').components['schemas']['InboxRead']} Inbox */
+/** @typedef {import('./schema').components['schemas']['SenderSummary']} Sender */
+
+const PAGE_SIZE = 50;
+
+export const MESSAGES_RESOURCE_NAME = 'messages';
+
+/** A receipt has the id of its message. */
+export const READ_RECEIPTS = defineResource({
+  name: 'readReceipts',
+  path: '/read-receipts',
+  fields: ['updatedAt'],
+  methods: ['PUT'],
+  affectedNames: [MESSAGES_RESOURCE_NAME],
+  isDisposable: true,
+});
+
+/** @returns {Promise<MessagePage>} */
+async function fetchMessagePage(client, cursor) {
+  return (await client.get('/messages', { params: { cursor, limit: PAGE_SIZE } })).data;
+}
+
+/** @returns {Promise<Inbox>} */
+async function fetchInbox(client) {
+  return (await client.get('/group/inbox')).data;
+}
+
+/** @returns {Promise<Sender[]>} */
+async function fetchSenders(client) {
+  return (await client.get('/message-senders')).data.items;
+}
+
+export function buildMessagesQuery(client) {
+  return {
+    queryKey: [MESSAGES_RESOURCE_NAME],
+    queryFn: ({ pageParam }) => fetchMessagePage(client, pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
+/** The key begins with `group`, because the inbox depends on the group's country and plan. */
+export function buildInboxQuery(client) {
+  return { queryKey: ['group', 'inbox'], queryFn: () => fetchInbox(client) };
+}
+
+export function buildSendersQuery(client) {
+  return { queryKey: ['messageSenders'], queryFn: () => fetchSenders(client) };
+}
+
+export async function assignPhoneNumber(client) {
+  await client.post('/group/phone-number');
+}
+
+export async function saveInbox(client, { acceptsNamedSendersOnly }) {
+  await client.put('/group/inbox', { acceptsNamedSendersOnly });
+}
+
+export async function saveSender(client, { phoneNumber, name, isBlocked }) {
+  await client.put('/message-senders', { phoneNumber, name, isBlocked });
+}

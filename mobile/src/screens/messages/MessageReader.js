@@ -1,0 +1,77 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CuedScrollView, HomeButton, ScaledText, ScreenFrame } from '../../components';
+import { useLayout } from '../../context/LayoutContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useReadReceipt } from '../../hooks/messages/useReadReceipt';
+import { useNarration } from '../../hooks/narration/useNarration';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useKeyedState } from '../../hooks/ui/useKeyedState';
+import { sizes, spacing } from '../../theme';
+import { buildIntroduction, buildSpokenText } from '../../utils/messages/spokenText';
+import MessagePanel from './MessagePanel';
+import ReaderControls from './ReaderControls';
+
+const PREFETCH_MESSAGE_COUNT = 5;
+
+/**
+ * Shows one of messages at a time, so that "read" means that the senior had it on screen.
+ * It starts at initialMessageId, or at the newest unread one. With readsAloud, each is spoken.
+ */
+export default function MessageReader({ messages, initialMessageId, readsAloud, loadNextPage }) {
+  const { translate } = useLocale();
+  const { isLandscape } = useLayout();
+  const [messageId, setMessageId] = useState(
+    initialMessageId ?? messages.find(({ isRead }) => !isRead)?.id,
+  );
+  const message = messages.find(({ id }) => id === messageId) ?? messages[0];
+  // Holding the id keeps this message on screen when a newer one arrives.
+  if (message.id !== messageId) setMessageId(message.id);
+  const index = messages.indexOf(message);
+  const [isReadingAloud, setIsReadingAloud] = useKeyedState(message.id, readsAloud);
+
+  useReadReceipt(message);
+  useAnnouncement(readsAloud ? null : buildIntroduction(message, translate));
+  useNarration({
+    text: isReadingAloud ? buildSpokenText(message, translate) : null,
+    onFinish: () => setIsReadingAloud(false),
+  });
+  useEffect(() => {
+    if (messages.length - index <= PREFETCH_MESSAGE_COUNT) loadNextPage();
+  }, [index, messages, loadNextPage]);
+
+  const buildOpenHandler = (target) => target && (() => setMessageId(target.id));
+
+  return (
+    <ScreenFrame body="fixed" maxWidth={isLandscape ? Infinity : sizes.readableWidth}>
+      <View style={styles.header}>
+        <HomeButton />
+        <ScaledText role="heading" variant="heading" maxScale={1.1}>
+          {translate('messages.title')}
+        </ScaledText>
+      </View>
+      <View style={[styles.content, isLandscape && styles.columns]}>
+        <CuedScrollView key={message.id} contentContainerStyle={styles.scrollContent}>
+          <MessagePanel
+            message={message}
+            textVariant="caption"
+            warning={!message.sender.name && translate('messages.unknownSenderAdvice')}
+          />
+        </CuedScrollView>
+        <ReaderControls
+          isReadingAloud={isReadingAloud}
+          onToggleReading={() => setIsReadingAloud(!isReadingAloud)}
+          onBack={buildOpenHandler(messages[index - 1])}
+          onNext={buildOpenHandler(messages[index + 1])}
+        />
+      </View>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  content: { flex: 1, gap: spacing.md },
+  columns: { flexDirection: 'row', gap: spacing.xl },
+  scrollContent: { paddingBottom: spacing.sm },
+});

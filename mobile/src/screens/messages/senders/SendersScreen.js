@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  OfflineBanner,
+  QueryState,
+  RowGroup,
+  ScreenFrame,
+  ScreenList,
+  SwitchRow,
+} from '../../../components';
+import { useAppNavigation } from '../../../context/AppNavigationContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useInbox } from '../../../hooks/messages/useInbox';
+import { useSenders } from '../../../hooks/messages/useSenders';
+import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import { spacing } from '../../../theme';
+import SenderRow from './SenderRow';
+
+function SendersHeader() {
+  const { translate } = useLocale();
+  const { inbox, saveInbox } = useInbox();
+  const [runSave, isSaving] = useAsyncAction(saveInbox);
+  return (
+    <View style={styles.header}>
+      <OfflineBanner message={translate('messages.offline')} />
+      {inbox && (
+        <RowGroup note={translate('messages.senders.namedOnlyNote')}>
+          <SwitchRow
+            icon="shield-checkmark"
+            title={translate('messages.senders.namedOnly')}
+            value={inbox.acceptsNamedSendersOnly}
+            isDisabled={isSaving}
+            onChange={(acceptsNamedSendersOnly) => runSave({ acceptsNamedSendersOnly })}
+          />
+        </RowGroup>
+      )}
+    </View>
+  );
+}
+
+export default function SendersScreen() {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const { senders, ...query } = useSenders();
+  const emptyState = <EmptyState icon="people" message={translate('messages.senders.empty')} />;
+  const addButton = (
+    <Button
+      icon="add"
+      label={translate('messages.senders.add')}
+      maxScale={1.4}
+      onPress={() => openRoute('SenderEditor')}
+    />
+  );
+
+  return (
+    <ScreenFrame title={translate('messages.senders.title')} footer={addButton} body="fixed">
+      <ScreenList
+        data={senders}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: sender }) => (
+          <SenderRow sender={sender} onPress={() => openRoute('SenderEditor', { sender })} />
+        )}
+        ListHeaderComponent={<SendersHeader />}
+        ListEmptyComponent={<QueryState isEmpty query={query} emptyState={emptyState} />}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,18 @@
+/** "A message from Claire." */
+export function buildIntroduction({ sender: { name } }, translate) {
+  return translate(name ? 'messages.speech.namedSender' : 'messages.speech.unknownSender', {
+    name,
+  });
+}
+
+export function buildSpokenText(message, translate) {
+  const count = message.photos.length;
+  return [
+    buildIntroduction(message, translate),
+    !message.sender.name && translate('messages.unknownSenderAdvice'),
+    count > 0 && translate('messages.speech.photos', { count }),
+    message.body,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

@@ -1,0 +1,101 @@
+import { act, screen } from '@testing-library/react-native';
+import { advanceSeconds, pressAndWait } from '../../support/playback';
+import { openRoute, returnHome } from '../../support/renderApp';
+import { renderWithMessages } from './support';
+
+const RECEIPT_ROUTE = 'PUT /read-receipts/:id';
+
+test.each([{ phoneNumber: null }, { planStatus: 'expired' }, { plan: 'share' }])(
+  'Home has no Messages button for a group with %j',
+  async (group) => {
+    await renderWithMessages([], { group });
+
+    expect(screen.queryByRole('button', { name: /Messages/ })).toBeNull();
+  },
+);
+
+test('only the message that was shown leaves the unread count', async () => {
+  await renderWithMessages([{}, {}]);
+
+  await pressAndWait('Messages, 2 new messages');
+  await returnHome();
+
+  expect(screen.getByRole('button', { name: 'Messages, 1 new message' })).toBeOnTheScreen();
+});
+
+test('a message read offline counts at once, and its receipt follows', async () => {
+  const { server, device } = await renderWithMessages([{}]);
+  await act(async () => device.setOnline(false));
+  await pressAndWait('Messages, 1 new message');
+  await returnHome();
+  expect(screen.queryByLabelText(/new message/)).toBeNull();
+
+  await act(async () => device.setOnline(true));
+  await advanceSeconds(3);
+
+  expect(server.getRequests(RECEIPT_ROUTE)).toHaveLength(1);
+});
+
+test('a photo that was never opened shows offline from a local file', async () => {
+  const { device } = await renderWithMessages([{ hasPhoto: true }]);
+  await act(async () => device.setOnline(false));
+
+  await openRoute('Messages');
+
+  expect(JSON.stringify(screen.getByLabelText('Photo 1 of 1').props.source)).toContain(
+    'account/media/',
+  );
+});
+
+test('an arriving message does not replace the one on screen', async () => {
+  const { server, senior } = await renderWithMessages([{ body: 'First' }]);
+  await openRoute('Messages');
+
+  await act(async () => server.addMessage(senior.groupId, { body: 'Second' }));
+  await advanceSeconds(1);
+
+  expect(screen.getByText('First')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Back' })).toBeEnabled();
+});
+
+test('Next continues into the following page', async () => {
+  await renderWithMessages([{ body: 'Oldest' }, { id: 'last-of-page' }, ...Array(49).fill({})]);
+  await openRoute('Messages', { messageId: 'last-of-page' });
+  await advanceSeconds(1);
+
+  await pressAndWait('Next');
+
+  expect(screen.getByText('Oldest')).toBeOnTheScreen();
+});
+
+test('Read aloud warns about an unknown sender before the text', async () => {
+  const { listSpokenTexts } = await renderWithMessages([{ senderName: null, body: 'Pay now' }]);
+  await openRoute('Messages');
+
+  await pressAndWait('Read aloud');
+
+  expect(listSpokenTexts()).toEqual([
+    'A message from an unknown sender. Ask your family before doing what it says. Pay now',
+  ]);
+});
+
+test.each(['Stop', 'Next'])('%s ends the speech', async (buttonName) => {
+  const { services } = await renderWithMessages([{}, {}]);
+  await openRoute('Messages');
+  await pressAndWait('Read aloud');
+
+  await pressAndWait(buttonName);
+
+  expect(services.speech.isSpeaking()).toBe(false);
+});
+
+test('a link is inert text', async () => {
+  await renderWithMessages([{ body: 'https://parcel.example/pay' }]);
+
+  await openRoute('Messages');
+
+  const { onPress, selectable, dataDetectorType } = screen.getByText(
+    'https://parcel.example/pay',
+  ).props;
+  expect({ onPress, selectable, dataDetectorType }).toEqual({});
+});
