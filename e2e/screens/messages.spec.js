@@ -38,7 +38,11 @@ test('message reader', async ({ createHousehold, openDevice, tapButton, translat
 
 test('message prompt', async ({ createHousehold, openDevice, translate }) => {
   const { rose } = await createHousehold({ demoData });
-  const page = await openDevice({ account: rose, settings: { simpleMode: true } });
+  const page = await openDevice({
+    account: rose,
+    settings: { simpleMode: true },
+    standIns: { permissions: { defaultStatus: 'granted' } },
+  });
   await expect(page.getByText(translate('messages.prompt.question'))).toBeVisible();
   await captureScreenVariants(page, 'messages-prompt');
 });

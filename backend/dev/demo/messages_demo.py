@@ -46,7 +46,7 @@ DEMO_MESSAGES = [
         MARC_NUMBER,
         timedelta(hours=22),
         "Hi Mom! I’ll pick you up on Sunday at 11. The children are baking a cake.",
-        "Bonjour maman, je passe te prendre dimanche à 11 h. Les enfants préparent un gâteau.",
+        "Bonjour maman, je passe te prendre dimanche matin. Les enfants préparent un gâteau.",
     ),
     DemoMessage(
         CLAIRE_NUMBER,

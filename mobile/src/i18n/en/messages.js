@@ -14,6 +14,7 @@ export default {
     message: 'Texts and photos that people send you will appear here.',
   },
   speech: {
+    link: 'A web link.',
     namedSender: 'A message from {{name}}.',
     unknownSender: 'A message from an unknown sender.',
     photos: { one: 'It has a photo.', other: 'It has {{count}} photos.' },

@@ -14,6 +14,7 @@ export default {
     message: 'Les messages et les photos qu’on vous envoie apparaîtront ici.',
   },
   speech: {
+    link: 'Un lien Internet.',
     namedSender: '{{name}} vous a envoyé un message.',
     unknownSender: 'Un message d’un expéditeur inconnu.',
     photos: { one: 'Il contient une photo.', other: 'Il contient {{count}} photos.' },

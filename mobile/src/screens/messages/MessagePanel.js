@@ -4,6 +4,7 @@ import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
 import { radius, spacing } from '../../theme';
+import { splitBody } from '../../utils/messages/bodySegments';
 import SenderAvatar from './SenderAvatar';
 
 const MAX_PHOTO_HEIGHT_FRACTION = 0.55;
@@ -50,7 +51,16 @@ export default function MessagePanel({ message, textVariant = 'body', warning, c
     <SurfaceCard>
       <Byline message={message} />
       {warning && <Banner tone="warning" icon="shield" message={warning} />}
-      {body !== '' && <ScaledText variant={textVariant}>{body}</ScaledText>}
+      {/* ScaledText shrinks to fit its longest word, so each link is a separate text. */}
+      {splitBody(body).map(({ text, isLink }, index) => (
+        <ScaledText
+          key={index}
+          variant={isLink ? 'secondary' : textVariant}
+          color={isLink ? 'secondaryText' : 'primaryText'}
+        >
+          {text}
+        </ScaledText>
+      ))}
       {photos.map((photo, index) => (
         <MessagePhoto
           key={photo.id}

@@ -7,11 +7,13 @@ import { buildIntroduction } from '../../utils/messages/spokenText';
 import PromptLayout from '../prompts/PromptLayout';
 import SenderAvatar from './SenderAvatar';
 
+const AVATAR_HEIGHT_FRACTION = 0.25;
+
 /** Names the sender, and shows nothing of the message before a yes. */
 export default function MessagePrompt({ message, onClose }) {
   const { translate } = useLocale();
-  const { height, sizeClass } = useLayout();
-  const avatarSize = sizeClass === 'compact' ? 88 : Math.round(height / 4);
+  const { height } = useLayout();
+  const avatarSize = Math.round(height * AVATAR_HEIGHT_FRACTION);
   const question = translate('messages.prompt.question');
   const answers = { onAccept: () => onClose('accepted'), onDecline: () => onClose('declined') };
   const { isListening, voiceHint } = useSpokenPrompt({

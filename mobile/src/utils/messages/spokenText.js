@@ -1,3 +1,5 @@
+import { splitBody } from './bodySegments';
+
 /** "A message from Claire." */
 export function buildIntroduction({ sender: { name } }, translate) {
   return translate(name ? 'messages.speech.namedSender' : 'messages.speech.unknownSender', {
@@ -11,7 +13,9 @@ export function buildSpokenText(message, translate) {
     buildIntroduction(message, translate),
     !message.sender.name && translate('messages.unknownSenderAdvice'),
     count > 0 && translate('messages.speech.photos', { count }),
-    message.body,
+    ...splitBody(message.body).map(({ text, isLink }) =>
+      isLink ? translate('messages.speech.link') : text,
+    ),
   ]
     .filter(Boolean)
     .join(' ');

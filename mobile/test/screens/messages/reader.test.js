@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { advanceSeconds, pressAndWait } from '../../support/playback';
 import { openRoute, returnHome } from '../../support/renderApp';
 import { renderWithMessages } from './support';
@@ -98,4 +99,12 @@ test('a link is inert text', async () => {
     'https://parcel.example/pay',
   ).props;
   expect({ onPress, selectable, dataDetectorType }).toEqual({});
+});
+
+test('a long link does not shrink the text around it', async () => {
+  await renderWithMessages([{ body: `Look https://photos.example/${'a'.repeat(80)}` }]);
+
+  await openRoute('Messages');
+
+  expect(StyleSheet.flatten(screen.getByText('Look').props.style).fontSize).toBeGreaterThan(24);
 });
