@@ -99,7 +99,8 @@ if (preparation.failed) {
 
 function buildPythonCommand(name, pythonArguments) {
   const command = [PYTHON_PATH, ...pythonArguments].map((argument) => `"${argument}"`).join(' ');
-  return { name, command, ...serverOptions };
+  // concurrently strips the outer quotes of a command that begins with one.
+  return { name, command: `exec ${command}`, ...serverOptions };
 }
 
 const { result } = concurrently(
