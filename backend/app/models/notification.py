@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index
@@ -6,6 +7,16 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from app.clock import get_current_time
 from app.models.base import GroupScoped
+
+
+class NotificationKind(StrEnum):
+    """Selects a notification's icon, and the screen that it opens."""
+
+    STORY = auto()
+    REACTION = auto()
+    GUEST_PHOTOS = auto()
+    DEVICE_ALERT = auto()
+    DEVICE_RECOVERY = auto()
 
 
 class Notification(GroupScoped):
@@ -16,6 +27,7 @@ class Notification(GroupScoped):
 
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    kind: Mapped[NotificationKind]
     title: Mapped[str]
     body: Mapped[str]
     story_id: Mapped[UUID | None] = mapped_column(

@@ -7,6 +7,7 @@ from sqlalchemy.orm import aliased
 
 from app.clock import get_current_time
 from app.models.group import Group
+from app.models.notification import NotificationKind
 from app.models.senior_device import DeviceHealth, SeniorDevice
 from app.models.user import Language, Role, User
 from app.services.care.senior_device_service import RESOURCE_NAME
@@ -86,8 +87,10 @@ def _announce_health(
     )
     variables = {"name": senior.display_name, "summary": body}
     content = render_email(f"device_{device.health}", recipient.language, variables)
+    has_recovered = device.health is DeviceHealth.NORMAL
+    kind = NotificationKind.DEVICE_RECOVERY if has_recovered else NotificationKind.DEVICE_ALERT
     unit_of_work.gateways.push.send_notification(
-        unit_of_work, recipient.id, content["subject"], body
+        unit_of_work, recipient.id, content["subject"], body, kind
     )
     if recipient.email is not None:
         enqueue_email(unit_of_work, recipient.email, content)

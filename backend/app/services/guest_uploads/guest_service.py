@@ -9,6 +9,7 @@ from app.errors import GoneError
 from app.models.media.album import Album
 from app.models.media.media_item import MediaItem, MediaKind
 from app.models.media.upload_link import UploadLink
+from app.models.notification import NotificationKind
 from app.models.user import Language, User
 from app.schemas.media.upload_link import GuestLinkRead
 from app.services.guest_uploads import link_access_service
@@ -79,6 +80,7 @@ async def _announce_batch(unit_of_work: UnitOfWork, link: UploadLink, item: Medi
         reviewer.id,
         NOTIFICATION_TITLES[language].format(name=item.guest_name or UNNAMED_GUESTS[language]),
         NOTIFICATION_BODIES[language].format(title=album_title),
+        NotificationKind.GUEST_PHOTOS,
     )
 
 

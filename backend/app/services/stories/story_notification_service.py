@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, select
 
+from app.models.notification import NotificationKind
 from app.models.stories.story import Story
 from app.models.user import Language, User
 from app.services.resource_service import select_resources
@@ -34,7 +35,7 @@ async def announce_reaction(unit_of_work: UnitOfWork, story: Story, reacting_use
     if author := await unit_of_work.session.scalar(recipient_query.filter_by(id=story.author_id)):
         title = REACTION_TITLES[author.language].format(name=reacting_user.display_name)
         unit_of_work.gateways.push.send_notification(
-            unit_of_work, author.id, title, story.title, story.id
+            unit_of_work, author.id, title, story.title, NotificationKind.REACTION, story.id
         )
 
 
@@ -59,7 +60,12 @@ async def _announce_stories(
         for recipient in await unit_of_work.session.scalars(recipient_query):
             body = STORY_BODIES[recipient.language].format(title=story.title, author=author_name)
             unit_of_work.gateways.push.send_notification(
-                unit_of_work, recipient.id, titles[recipient.language], body, story.id
+                unit_of_work,
+                recipient.id,
+                titles[recipient.language],
+                body,
+                NotificationKind.STORY,
+                story.id,
             )
 
 
