@@ -9,13 +9,13 @@ import {
   SwitchRow,
   SyncBadge,
 } from '../../components';
+import StoryThumbnail from '../../components/media/StoryThumbnail';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useRowSyncStatus } from '../../hooks/sync/useRowSyncStatus';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { spacing } from '../../theme';
 import { describeDays, describeTimeOfDay } from '../../utils/schedules/scheduleText';
-import StoryThumbnail from './StoryThumbnail';
 
 /** story is undefined when it has been deleted, and the schedule then cannot be enabled. */
 export default function ScheduleRow({ schedule, story, hasOverlap, onEdit, onToggle }) {

@@ -11,8 +11,8 @@ import {
   RowGroup,
   SurfaceCard,
 } from '../../components';
+import StoryThumbnail from '../../components/media/StoryThumbnail';
 import { useLocale } from '../../context/LocaleContext';
-import StoryThumbnail from './StoryThumbnail';
 
 const THUMBNAIL_SIZE = 64;
 

@@ -1,5 +1,5 @@
-import { CoverPhoto } from '../../components';
 import { radius } from '../../theme';
+import CoverPhoto from './CoverPhoto';
 
 /** A square cover, or its placeholder when story is undefined. */
 export default function StoryThumbnail({ story, size }) {
