@@ -1,1 +1,18 @@
-export default {};
+export default {
+  title: 'Stats',
+  playsToday: { one: 'Play today', other: 'Plays today' },
+  playsInPeriod: 'In 30 days',
+  playCount: { zero: 'No plays', one: '1 play', other: '{{count}} plays' },
+  topStories: 'Top stories',
+  offline: 'You’re offline. Recent plays may be missing.',
+  chart: {
+    title: 'Plays per day',
+    summary:
+      'Plays per day. Today: {{todayCount}}. Highest: {{peakCount}}, on {{peakDate}}. Show every day.',
+  },
+  empty: {
+    title: 'No plays in 30 days',
+    message: 'Each time a story is watched, you’ll see it here.',
+    action: 'Go to Stories',
+  },
+};

@@ -67,7 +67,8 @@ export const hosts = collectExports('hosts');
 export const providers = collectExports('providers');
 
 /**
- * The Family tab's rows: `{order, section, icon, titleKey, routeName, isOwnerOnly?}`.
+ * The Family tab's rows: `{order, section, icon, titleKey, routeName, isOwnerOnly?, component?}`.
+ * component replaces LinkRow and receives its props.
  * Rows of one section, `activities` (order below 100) or `account`, share a card.
  */
 export const familyRows = collectExports('familyRows').sort(

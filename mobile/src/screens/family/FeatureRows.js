@@ -13,8 +13,8 @@ export default function FeatureRows({ isOwner }) {
     <RowGroup key={section}>
       {visibleRows
         .filter((row) => row.section === section)
-        .map(({ icon, titleKey, routeName }) => (
-          <LinkRow
+        .map(({ icon, titleKey, routeName, component: RowComponent = LinkRow }) => (
+          <RowComponent
             key={routeName}
             icon={icon}
             title={translate(titleKey)}

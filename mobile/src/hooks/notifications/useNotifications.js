@@ -1,0 +1,24 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { buildNotificationsQuery } from '../../api/notifications';
+import { useApiClient, useSession } from '../../context/SessionContext';
+import { getLoadState } from '../sync/useAccountQuery';
+
+/** Returns the loaded pages of the user's notifications, newest first. */
+export function useNotifications() {
+  const query = useInfiniteQuery({
+    ...buildNotificationsQuery(useApiClient()),
+    enabled: useSession().status === 'signedIn',
+  });
+  const { data, hasNextPage, fetchNextPage } = query;
+  const notifications = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+
+  return {
+    notifications,
+    hasNextPage,
+    nextPageError: query.isFetchNextPageError ? query.error : null,
+    // The default would cancel a refetch that is loading a new notification.
+    loadNextPage: () => fetchNextPage({ cancelRefetch: false }),
+    ...getLoadState(query),
+  };
+}

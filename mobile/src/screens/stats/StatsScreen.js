@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  AdaptiveRow,
+  EmptyState,
+  OfflineBanner,
+  QueryState,
+  ScreenFrame,
+  Skeleton,
+} from '../../components';
+import { useAppNavigation } from '../../context/AppNavigationContext';
+import { useLayout } from '../../context/LayoutContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useStats } from '../../hooks/stats/useStats';
+import { sizes, spacing } from '../../theme';
+import { sumPlayCounts } from '../../utils/stats/dailyPlayCounts';
+import TimeZoneNote from '../calendar/TimeZoneNote';
+import DailyPlaysCard from './DailyPlaysCard';
+import PlayCountTile from './PlayCountTile';
+import TopStories from './TopStories';
+
+const SKELETON_CHART_HEIGHT = 180;
+
+function StatsContent({ days, topStories, hasTwoColumns }) {
+  const { translate } = useLocale();
+  return (
+    <>
+      <OfflineBanner message={translate('stats.offline')} />
+      <View style={hasTwoColumns ? styles.columns : styles.stack}>
+        <View style={[styles.stack, hasTwoColumns && styles.chartColumn]}>
+          <AdaptiveRow>
+            <PlayCountTile labelKey="stats.playsToday" playCount={days.at(-1).playCount} />
+            <PlayCountTile labelKey="stats.playsInPeriod" playCount={sumPlayCounts(days)} />
+          </AdaptiveRow>
+          <DailyPlaysCard days={days} />
+          <TimeZoneNote />
+        </View>
+        {topStories.length > 0 && (
+          <View style={hasTwoColumns && styles.storyColumn}>
+            <TopStories stories={topStories} />
+          </View>
+        )}
+      </View>
+    </>
+  );
+}
+
+export default function StatsScreen() {
+  const { translate } = useLocale();
+  const { sizeClass, isLandscape } = useLayout();
+  const { openRoute } = useAppNavigation();
+  const { days, topStories, ...query } = useStats();
+  const hasTwoColumns = sizeClass === 'wide' && isLandscape;
+
+  const emptyState = (
+    <EmptyState
+      icon="bar-chart"
+      title={translate('stats.empty.title')}
+      message={translate('stats.empty.message')}
+      action={{
+        icon: 'images',
+        label: translate('stats.empty.action'),
+        onPress: () => openRoute('Stories'),
+      }}
+    />
+  );
+
+  return (
+    <ScreenFrame
+      title={translate('stats.title')}
+      maxWidth={hasTwoColumns ? Infinity : sizes.readableWidth}
+    >
+      <QueryState
+        query={query}
+        isEmpty={sumPlayCounts(days) === 0}
+        skeleton={<Skeleton count={2} coverHeight={SKELETON_CHART_HEIGHT} />}
+        emptyState={emptyState}
+      >
+        <StatsContent days={days} topStories={topStories} hasTwoColumns={hasTwoColumns} />
+      </QueryState>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.md },
+  columns: { flexDirection: 'row', gap: spacing.xl },
+  chartColumn: { flex: 4 },
+  storyColumn: { flex: 3 },
+});

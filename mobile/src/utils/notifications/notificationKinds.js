@@ -1,0 +1,18 @@
+/** The appearance and destination of each `kind` of the API's notifications. */
+export const NOTIFICATION_KINDS = {
+  story: { icon: 'images', tone: 'accent', routeName: 'StoryPlayer' },
+  reaction: { icon: 'heart', tone: 'danger', routeName: 'StoryPlayer' },
+  guest_photos: { icon: 'camera', tone: 'accent', routeName: 'GuestPhotos' },
+  device_alert: { icon: 'warning', tone: 'warning', routeName: 'DeviceStatus' },
+  device_recovery: { icon: 'checkmark-circle', tone: 'success', routeName: 'DeviceStatus' },
+};
+
+/** Returns the `{routeName, params}` that a tap on a notification opens. */
+export function getDestination({ kind, storyId }) {
+  const { routeName } = NOTIFICATION_KINDS[kind];
+  return { routeName, params: storyId ? { storyId, trigger: 'manual' } : {} };
+}
+
+export function isAboutStory({ kind }) {
+  return NOTIFICATION_KINDS[kind].routeName === 'StoryPlayer';
+}

@@ -1,0 +1,23 @@
+import { addDays, differenceInCalendarDays, parseISO } from 'date-fns';
+
+/**
+ * Returns the API's dailyPlayCounts with each date as a local Date. Counts that were cached before
+ * todayDate (`YYYY-MM-DD`) are shifted, so that an earlier day is never shown as today.
+ */
+export function listChartDays(dailyPlayCounts, todayDate) {
+  const lastDate = parseISO(dailyPlayCounts.at(-1).date);
+  const dayOffset = Math.max(0, differenceInCalendarDays(parseISO(todayDate), lastDate));
+  return dailyPlayCounts.map(({ date }, index) => ({
+    date: addDays(parseISO(date), dayOffset),
+    playCount: dailyPlayCounts[index + dayOffset]?.playCount ?? 0,
+  }));
+}
+
+export function sumPlayCounts(days) {
+  return days.reduce((sum, { playCount }) => sum + playCount, 0);
+}
+
+/** Returns the latest of the days with the highest playCount. */
+export function findPeakDay(days) {
+  return days.reduce((peakDay, day) => (day.playCount >= peakDay.playCount ? day : peakDay));
+}

@@ -1,0 +1,90 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { NOTIFICATION_PAGE_SIZE } from '../../../src/api/notifications';
+import { createPermissionsStandIn } from '../../standIns/permissions';
+import { openRoute, pressControl, renderFamilyApp } from '../../support/renderApp';
+import { runAndSettle, sendNotifications } from './support';
+
+const OFFER_TITLE = 'Turn on notifications?';
+
+async function renderWithPermission(status, route) {
+  const permissions = createPermissionsStandIn({ statuses: { notifications: status } });
+  return { permissions, ...(await renderFamilyApp({ services: { permissions }, route })) };
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+test('a notification is marked as new during the first visit only', async () => {
+  const { server, owner } = await renderFamilyApp({ route: 'Family' });
+  await runAndSettle(() => sendNotifications(server, owner, 1));
+
+  await pressControl('Notices, 1 new');
+  expect(await screen.findByRole('button', { name: /^New, Alert 0/ })).toBeOnTheScreen();
+
+  await pressControl('Back');
+  await pressControl('Notices');
+  expect(await screen.findByRole('button', { name: /^Alert 0/ })).toBeOnTheScreen();
+});
+
+test('a notification of a deleted story is not a button', async () => {
+  const { server, owner } = await renderFamilyApp({ route: 'Notifications' });
+
+  await runAndSettle(() => server.sendNotification(owner, { storyId: 'deleted' }));
+
+  expect(screen.getByText('Story deleted')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Picnic by Marc/ })).toBeNull();
+});
+
+test('a failed next page can be retried', async () => {
+  const { server, owner } = await renderFamilyApp();
+  await runAndSettle(() => sendNotifications(server, owner, NOTIFICATION_PAGE_SIZE + 1));
+  server.failNext('GET /notifications', { status: 404, code: 'not_found' });
+  await openRoute('Notifications');
+  await runAndSettle(() => fireEvent(screen.getByTestId('notification-list'), 'endReached'));
+
+  await pressControl('Retry');
+  await runAndSettle();
+
+  expect(server.getRequests('GET /notifications').at(-1).query.cursor).toBe(
+    String(NOTIFICATION_PAGE_SIZE),
+  );
+  expect(screen.queryByText('Older notices didn’t load.')).toBeNull();
+});
+
+test('the permission is explained before it is requested', async () => {
+  const { permissions } = await renderWithPermission('undetermined', 'Family');
+  await screen.findByText(OFFER_TITLE);
+  expect(permissions.requestedNames).toEqual([]);
+
+  await pressControl('Turn on');
+
+  expect(permissions.requestedNames).toEqual(['notifications']);
+});
+
+test('a dismissed offer disappears and requests nothing', async () => {
+  const { permissions } = await renderWithPermission('undetermined', 'Family');
+
+  await pressControl('Not now');
+
+  expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+  expect(permissions.requestedNames).toEqual([]);
+});
+
+test('the list requests the permission after the offer was dismissed', async () => {
+  const { permissions } = await renderWithPermission('undetermined', 'Family');
+  await pressControl('Not now');
+
+  await pressControl('Notices');
+  await pressControl('Turn on');
+
+  expect(permissions.requestedNames).toEqual(['notifications']);
+});
+
+test('a denied permission leads to the system settings', async () => {
+  const { permissions } = await renderWithPermission('denied', 'Notifications');
+
+  await pressControl('Open Settings');
+
+  expect(permissions.openedSettingsCount).toBe(1);
+});

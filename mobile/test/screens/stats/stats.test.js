@@ -1,0 +1,73 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BarChart } from 'react-native-gifted-charts';
+import { palettes } from '../../../src/theme';
+import { createFakeServer } from '../../support/fakeServer';
+import { getCurrentRoute, pressControl, renderFamilyApp } from '../../support/renderApp';
+
+const STATS = {
+  dailyPlayCounts: [
+    { date: '2027-01-10', playCount: 7 },
+    { date: '2027-01-11', playCount: 0 },
+    { date: '2027-01-12', playCount: 5 },
+  ],
+  topStories: [{ storyId: 'picnic', title: 'Picnic', playCount: 12, cover: null }],
+};
+
+function renderStats(server = createFakeServer()) {
+  server.addRoute('GET /stats', () => STATS);
+  return renderFamilyApp({ server, family: { group: { timeZone: 'UTC' } }, route: 'Stats' });
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-12T23:59:45Z') });
+});
+
+test('the chart has a bar for each day and highlights only today', async () => {
+  await renderStats();
+
+  const plot = await screen.findByTestId('daily-play-bars', { includeHiddenElements: true });
+  fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 300, height: 150 } } });
+
+  const bars = screen.UNSAFE_getByType(BarChart).props.data;
+  expect(bars.map(({ value }) => value)).toEqual([7, 0, 5]);
+  expect(bars.findIndex(({ frontColor }) => frontColor === palettes.light.chartHighlightBar)).toBe(
+    2,
+  );
+});
+
+test('the chart opens the count of every day as text', async () => {
+  await renderStats();
+
+  await pressControl(/Today: 5\. Highest: 7, on January 10/);
+
+  expect(await screen.findByText('Yesterday, January 11')).toBeOnTheScreen();
+  expect(screen.getByText('No plays')).toBeOnTheScreen();
+  expect(screen.getByText('7 plays')).toBeOnTheScreen();
+});
+
+test('a top story opens in the player', async () => {
+  await renderStats();
+
+  await pressControl('Picnic, 12 plays');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'StoryPlayer', params: { storyId: 'picnic' } });
+});
+
+test('the count of today restarts at midnight in the time zone of the group', async () => {
+  await renderStats();
+  await screen.findByRole('button', { name: /Today: 5/ });
+
+  await act(() => jest.advanceTimersByTimeAsync(16_000));
+
+  expect(screen.getByRole('button', { name: /Today: 0/ })).toBeOnTheScreen();
+});
+
+test('a failed load can be retried', async () => {
+  const server = createFakeServer();
+  server.failNext('GET /stats', { status: 404, code: 'not_found' });
+  await renderStats(server);
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Top stories')).toBeOnTheScreen();
+});
