@@ -1842,6 +1842,12 @@ export interface components {
              */
             updatedAt: string;
         };
+        /**
+         * NotificationKind
+         * @description Selects a notification's icon, and the screen that it opens.
+         * @enum {string}
+         */
+        NotificationKind: "story" | "reaction" | "guest_photos" | "device_alert" | "device_recovery";
         /** NotificationList */
         NotificationList: {
             /** Items */
@@ -1856,6 +1862,7 @@ export interface components {
              * Format: uuid
              */
             id: string;
+            kind: components["schemas"]["NotificationKind"];
             /** Title */
             title: string;
             /** Body */
