@@ -7,13 +7,7 @@ import concurrently from 'concurrently';
 import { execa } from 'execa';
 import getPort from 'get-port';
 import { OFFLINE_EXPO_ENVIRONMENT } from './expo.mjs';
-import {
-  BACKEND_DIRECTORY,
-  DEV_DIRECTORY,
-  DEV_ENVIRONMENT_PATH,
-  PYTHON_PATH,
-  ROOT_DIRECTORY,
-} from './paths.mjs';
+import { BACKEND_DIRECTORY, DEV_DIRECTORY, DEV_ENVIRONMENT_PATH, PYTHON_PATH } from './paths.mjs';
 import {
   buildApiArguments,
   buildCeleryArguments,
@@ -23,7 +17,8 @@ import {
 } from './serverCommands.mjs';
 import { waitForUrl } from './waitForUrl.mjs';
 
-const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.data');
+// Checkouts that share a database must also share its media files.
+const DATA_DIRECTORY = path.join(os.homedir(), '.veranda', new URL(DEV_DATABASE_URL).pathname);
 const LOOPBACK_ADDRESS = '127.0.0.1';
 const DEMO_USER_LABELS = {
   claire: 'Claire (family, owner)',
@@ -71,7 +66,7 @@ if (!existsSync(PYTHON_PATH)) {
 
 const listenAddress = options.phone ? '0.0.0.0' : LOOPBACK_ADDRESS;
 const apiPort = await getPort({ host: listenAddress, port: 8000 });
-const expoPort = await getPort({ port: 8081 });
+const expoPort = await getPort({ host: listenAddress, port: 8081 });
 const smtpPort = await getPort({ host: LOOPBACK_ADDRESS, port: 1025 });
 const apiUrl = `http://${options.phone ? findNetworkAddress() : LOOPBACK_ADDRESS}:${apiPort}`;
 const appUrl = `http://localhost:${expoPort}`;
@@ -86,6 +81,7 @@ const serverOptions = {
 };
 
 mkdirSync(DATA_DIRECTORY, { recursive: true });
+mkdirSync(path.dirname(DEV_ENVIRONMENT_PATH), { recursive: true });
 writeFileSync(DEV_ENVIRONMENT_PATH, JSON.stringify(serverOptions.env));
 process.on('exit', () => rmSync(DEV_ENVIRONMENT_PATH, { force: true }));
 const preparation = await execa(PYTHON_PATH, ['-m', 'dev.cli', 'prepare-database', '--seed'], {
