@@ -10,6 +10,7 @@ import { createCollection } from './fakeServerCollections';
 import { createDevice } from './fakeServerDevice';
 import { installMedia } from './fakeServerMedia';
 import { installMessages } from './fakeServerMessages';
+import { installNotifications } from './fakeServerNotifications';
 import { createRouter, HttpError } from './fakeServerRouter';
 import { installStories } from './fakeServerStories';
 
@@ -113,6 +114,7 @@ export function createFakeServer() {
   installCare(server);
   installMedia(server);
   installMessages(server);
+  installNotifications(server);
   installStories(server);
   [EVENTS, NOTICE_CARDS, SCHEDULES].forEach(server.addCollection);
   return server;

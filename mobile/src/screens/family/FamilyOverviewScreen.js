@@ -12,6 +12,7 @@ import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
 import { useGroup } from '../../hooks/account/useGroup';
+import PermissionOffer from '../notifications/PermissionOffer';
 import FeatureRows from './FeatureRows';
 import PairingInvitationCard from './PairingInvitationCard';
 import SeniorCard from './SeniorCard';
@@ -30,6 +31,7 @@ export default function FamilyOverviewScreen() {
       <QueryState query={groupQuery} isEmpty={!group} skeleton={<Skeleton count={1} />}>
         {hasSeniorDevice ? <SeniorCard senior={senior} group={group} /> : <PairingInvitationCard />}
       </QueryState>
+      {!isSenior && <PermissionOffer />}
       <FeatureRows isOwner={isOwner} />
       <RowGroup>
         {isOwner && senior?.isPaired && (
