@@ -1,7 +1,12 @@
+import { fillTextbox, openTab, tapButton, tapRadio } from '../support/controls.js';
 import { expect, test } from '../support/fixtures.js';
+import { listUtterances } from '../support/player.js';
+import { TORONTO_TIME_ZONE } from '../support/timeZone.js';
 
 // 19:30 on Monday for the senior in Toronto, and already Tuesday in London.
 const CLOCK_TIME = new Date('2027-01-12T00:30:00Z');
+
+test.use({ timezoneId: TORONTO_TIME_ZONE });
 
 test('a series entered in another zone reaches Home without its cancelled date, and reminds aloud', async ({
   createHousehold,
@@ -12,23 +17,22 @@ test('a series entered in another zone reaches Home without its cancelled date, 
     openDevice({ account: claire, clockTime: CLOCK_TIME, timeZone: 'Europe/London' }),
     openDevice({ account: rose, clockTime: CLOCK_TIME, apiIndex: 1 }),
   ]);
-  const tapButton = (name) => phone.getByRole('button', { name, exact: true }).tap();
 
-  await phone.getByRole('tab', { name: 'Calendar' }).tap();
+  await openTab(phone, 'Calendar');
   await expect(phone.getByText('Times are Rose’s, in Toronto').last()).toBeVisible();
-  await tapButton('Add');
-  await phone.getByRole('textbox', { name: 'Title' }).fill('Bridge club');
-  await tapButton(/^Repeat,/);
-  await phone.getByRole('radio', { name: 'Every day' }).tap();
-  await tapButton(/^Reminder,/);
-  await phone.getByRole('radio', { name: '10 minutes before' }).tap();
-  await tapButton('Save event');
+  await tapButton(phone, 'Add');
+  await fillTextbox(phone, 'Title', 'Bridge club');
+  await tapButton(phone, /^Repeat,/);
+  await tapRadio(phone, 'Every day');
+  await tapButton(phone, /^Reminder,/);
+  await tapRadio(phone, '10 minutes before');
+  await tapButton(phone, 'Save event');
   await phone
     .getByRole('button', { name: /^Bridge club, 8:00/ })
     .first()
     .tap();
-  await tapButton('Cancel this one, Only January 12');
-  await tapButton('Cancel this one');
+  await tapButton(phone, 'Cancel this one, Only January 12');
+  await tapButton(phone, 'Cancel this one');
 
   await expect(seniorDevice.getByText('Next · Today at 8:00 p.m.')).toBeVisible();
   await expect(seniorDevice.getByText('Friday')).toBeVisible();
@@ -38,8 +42,8 @@ test('a series entered in another zone reaches Home without its cancelled date, 
   const reminder = seniorDevice.getByRole('dialog', { name: 'Reminder' });
   await expect(reminder.getByText('Bridge club')).toBeVisible();
   await expect
-    .poll(() => seniorDevice.evaluate(() => globalThis.verandaStandIns.speech.utterances[0]?.text))
+    .poll(async () => (await listUtterances(seniorDevice))[0]?.text)
     .toMatch(/^Reminder\. Bridge club\. Today at 8:00/);
-  await reminder.getByRole('button', { name: 'Okay' }).tap();
+  await tapButton(reminder, 'Okay');
   await expect(reminder).toBeHidden();
 });

@@ -1,3 +1,4 @@
+import { openTab, tapButton } from '../support/controls.js';
 import { disconnectNetwork, reconnectNetwork } from '../support/device.js';
 import { expect, test } from '../support/fixtures.js';
 
@@ -11,7 +12,7 @@ test('a remote font change reaches a device that was offline at the time', async
   const dayPart = seniorPage.getByText(/day (morning|afternoon|evening|night)/);
   const getFontSize = () =>
     dayPart.evaluate((element) => parseFloat(getComputedStyle(element).fontSize));
-  await ownerPage.getByRole('tab', { name: 'Family' }).tap();
+  await openTab(ownerPage, 'Family');
   await expect(ownerPage.getByText('Online · Battery 80%')).toBeVisible();
   const initialFontSize = await getFontSize();
 
@@ -19,7 +20,7 @@ test('a remote font change reaches a device that was offline at the time', async
   await ownerPage.getByRole('button', { name: 'Rose’s device' }).tap();
   await ownerPage.getByRole('button', { name: 'Remote settings' }).tap();
   for (const expectedText of ['110%', '120%', '130%']) {
-    await ownerPage.getByRole('button', { name: 'Increase: Text size' }).tap();
+    await tapButton(ownerPage, 'Increase: Text size');
     await expect(ownerPage.getByText(expectedText)).toBeVisible();
   }
   await expect(ownerPage.getByText('Waiting for the device')).toBeVisible();

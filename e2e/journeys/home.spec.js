@@ -1,13 +1,10 @@
-import { randomUUID } from 'node:crypto';
+import { fillTextbox, tapButton } from '../support/controls.js';
 import { disconnectNetwork, reconnectNetwork } from '../support/device.js';
 import { expect, test } from '../support/fixtures.js';
+import { createEvent } from '../support/server.js';
+import { TORONTO_TIME_ZONE } from '../support/timeZone.js';
 
 const weatherLocation = { name: 'Montréal', latitude: 45.5, longitude: -73.6 };
-
-function putEvent({ api }, event) {
-  const updatedAt = new Date().toISOString();
-  return api.put(`/events/${randomUUID()}`, { end: event.start, updatedAt, ...event });
-}
 
 test('acceptance 7: offline, the weather shows its time and a new card syncs to the senior later', async ({
   createHousehold,
@@ -21,9 +18,9 @@ test('acceptance 7: offline, the weather shows its time and a new card syncs to 
   await disconnectNetwork(page);
   await expect(page.getByText(/^updated \d+:\d\d/)).toBeVisible();
   await page.getByRole('button', { name: 'Add to the noticeboard' }).tap();
-  await page.getByRole('textbox', { name: 'Label' }).fill('Pharmacy');
-  await page.getByRole('textbox', { name: 'Text' }).fill('514 555-0199');
-  await page.getByRole('button', { name: 'Save card' }).tap();
+  await fillTextbox(page, 'Label', 'Pharmacy');
+  await fillTextbox(page, 'Text', '514 555-0199');
+  await tapButton(page, 'Save card');
   await expect(page.getByRole('button', { name: 'Pharmacy, 514 555-0199' })).toBeVisible();
   expect((await claire.api.get('/notice-cards')).data.items).toEqual([]);
 
@@ -35,13 +32,14 @@ test('acceptance 12: in French, Home shows its labels and the date in French', a
   createHousehold,
   openDevice,
 }) => {
-  const { claire } = await createHousehold({ demoData: [] });
-  await putEvent(claire, { title: 'Thé avec Claire', start: '2027-02-01T14:30:00' });
+  const { claire } = await createHousehold({ demoData: [], timeZone: TORONTO_TIME_ZONE });
+  await createEvent(claire, { title: 'Thé avec Claire', start: '2027-02-01T14:30:00' });
 
   const page = await openDevice({
     account: claire,
     clockTime: new Date('2027-02-01T10:24:00-05:00'),
     settings: { language: 'fr', weatherLocation },
+    timeZone: TORONTO_TIME_ZONE,
   });
 
   for (const text of ['Lundi matin', '1er février 2027', 'À venir · Aujourd’hui à 14 h 30']) {
@@ -64,7 +62,7 @@ test('a family edit appears on the senior’s Home, which still fits one screen'
   await expect(page.getByText('Hairdresser')).toBeVisible();
   await expect(page.getByText('Theo is five')).toBeVisible();
 
-  await putEvent(claire, {
+  await createEvent(claire, {
     title: 'Garden walk',
     start: '2020-01-01T00:00:00',
     allDay: true,

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { signInByEmail } from '../support/account.js';
+import { fillTextbox, openTab, tapButton } from '../support/controls.js';
 import { expect, test } from '../support/fixtures.js';
-import { createApiClient, waitForEmailText, waitForSignInCode } from '../support/server.js';
-
-function tapButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
+import { createApiClient, waitForEmailText } from '../support/server.js';
 
 test('the owner buys a plan and invites a relative, who joins and sees the stories', async ({
   createHousehold,
@@ -14,7 +12,7 @@ test('the owner buys a plan and invites a relative, who joins and sees the stori
   const email = `lea.${randomUUID().slice(0, 4)}@example.com`;
   const { claire } = await createHousehold({ plan: 'none', demoData: ['stories'] });
   const ownerPage = await openDevice({ account: claire });
-  await ownerPage.getByRole('tab', { name: translate('common.tabs.family') }).tap();
+  await openTab(ownerPage, translate('common.tabs.family'));
   await tapButton(ownerPage, translate('plans.title'));
   await tapButton(ownerPage, translate('plans.invite.title'));
   await tapButton(ownerPage, translate('plans.offer.buy.share'));
@@ -23,7 +21,7 @@ test('the owner buys a plan and invites a relative, who joins and sees the stori
   ).toBeVisible();
 
   await tapButton(ownerPage, translate('plans.invite.title'));
-  await ownerPage.getByRole('textbox', { name: translate('plans.invite.email') }).fill(email);
+  await fillTextbox(ownerPage, translate('plans.invite.email'), email);
   await tapButton(ownerPage, translate('plans.invite.send'));
   const { data: invitePage } = await createApiClient().get(
     await waitForEmailText(email, /http\S+/),
@@ -31,18 +29,14 @@ test('the owner buys a plan and invites a relative, who joins and sees the stori
   const [, appPath] = invitePage.match(/href="veranda:\/([^"]+)"/);
 
   const page = await openDevice({ apiIndex: 1, urlPath: appPath });
-  await page.getByRole('textbox', { name: translate('account.signIn.email') }).fill(email);
-  await tapButton(page, translate('account.signIn.sendCode'));
-  const code = await waitForSignInCode(email);
-  await page.getByRole('textbox', { name: translate('account.signIn.code') }).fill(code);
-  await tapButton(page, translate('common.continue'));
+  await signInByEmail(page, translate, email);
   await page
     .getByRole('radio', { name: translate('plans.enrolment.join', { name: 'Claire' }) })
     .tap();
-  await page.getByRole('textbox', { name: translate('account.yourName') }).fill('Léa');
+  await fillTextbox(page, translate('account.yourName'), 'Léa');
   await tapButton(page, translate('common.continue'));
 
-  await page.getByRole('tab', { name: translate('common.tabs.stories') }).tap();
+  await openTab(page, translate('common.tabs.stories'));
   const [story] = (await claire.api.get('/stories')).data.items;
   await expect(page.getByRole('button', { name: story.title }).first()).toBeVisible();
   await expect(ownerPage.getByRole('button', { name: /^Léa/ })).toBeVisible();

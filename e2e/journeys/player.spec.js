@@ -6,6 +6,7 @@ import { expect, test } from '../support/fixtures.js';
 import {
   getSlide,
   keepNewestStory,
+  listUtterances,
   openFeaturedStory,
   readSlideTransform,
   updateStory,
@@ -57,7 +58,7 @@ test('acceptance 3: a photo zooms and pans, and is narrated in French', async ({
   await dragTouch(slide, { x: -150, y: 40 });
   await expect(page.getByText('2 sur 3')).toBeVisible();
   await expect
-    .poll(() => page.evaluate(() => globalThis.verandaStandIns.speech.utterances))
+    .poll(() => listUtterances(page))
     .toEqual(story.slides.slice(0, 2).map(({ caption }) => ({ text: caption, language: 'fr' })));
 });
 

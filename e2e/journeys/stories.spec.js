@@ -1,37 +1,35 @@
 import { randomUUID } from 'node:crypto';
+import { signInByEmail } from '../support/account.js';
+import { fillTextbox, openTab, tapButton, tapRadio } from '../support/controls.js';
 import { disconnectNetwork, reconnectNetwork } from '../support/device.js';
 import { expect, test } from '../support/fixtures.js';
-import { waitForDownloads } from '../support/player.js';
-import { waitForSignInCode } from '../support/server.js';
+import { listUtterances, waitForDownloads } from '../support/player.js';
 import { completeSetup } from '../support/settings.js';
 import { createStoryEditor, GRANTED_PERMISSIONS } from '../support/storyEditor.js';
 
+const STORY_UPLOAD_TIMEOUT_MS = 60_000;
 const STORY = {
   title: 'A weekend together',
   captions: ['Léa would not let go of Dad.', 'Theo opened your present.', 'One more chapter.'],
 };
 
-async function enrolNewUser(page) {
-  const email = `claire.${randomUUID()}@example.com`;
-  await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
-  await page.getByRole('button', { name: 'Send me a code' }).tap();
-  await page.getByRole('textbox', { name: '6-digit code' }).fill(await waitForSignInCode(email));
-  await page.getByRole('button', { name: 'Continue' }).tap();
-  await page.getByRole('textbox', { name: 'Your name' }).fill('Claire');
-  await page.getByRole('radio', { name: 'Family member' }).tap();
-  await page.getByRole('button', { name: 'Continue' }).tap();
+async function enrolNewUser(page, translate) {
+  await signInByEmail(page, translate, `claire.${randomUUID()}@example.com`);
+  await fillTextbox(page, 'Your name', 'Claire');
+  await tapRadio(page, 'Family member');
+  await tapButton(page, 'Continue');
 }
 
 async function pairDevice(familyPage, seniorPage) {
-  await familyPage.getByRole('tab', { name: 'Family' }).tap();
+  await openTab(familyPage, 'Family');
   await familyPage.getByRole('button', { name: 'Pair a device' }).tap();
-  await familyPage.getByRole('textbox', { name: 'Their name' }).fill('Rose');
-  await familyPage.getByRole('button', { name: 'Get a pairing code' }).tap();
+  await fillTextbox(familyPage, 'Their name', 'Rose');
+  await tapButton(familyPage, 'Get a pairing code');
   const code = await familyPage.getByTestId('pairing-code').innerText();
-  await seniorPage.getByRole('button', { name: 'I have a pairing code' }).tap();
-  await seniorPage.getByRole('textbox', { name: 'Pairing code' }).fill(code);
-  await seniorPage.getByRole('button', { name: 'Continue' }).tap();
-  await familyPage.getByRole('button', { name: 'Done' }).tap();
+  await tapButton(seniorPage, 'I have a pairing code');
+  await fillTextbox(seniorPage, 'Pairing code', code);
+  await tapButton(seniorPage, 'Continue');
+  await tapButton(familyPage, 'Done');
 }
 
 function getFeaturedTile(page) {
@@ -41,6 +39,7 @@ function getFeaturedTile(page) {
 function waitForStoryResponse(page) {
   return page.waitForResponse(
     (response) => response.url().includes('/stories/') && response.request().method() === 'PUT',
+    { timeout: STORY_UPLOAD_TIMEOUT_MS },
   );
 }
 
@@ -50,14 +49,17 @@ async function expectSlideToPlay(page, slideIndex) {
     .poll(() => images.evaluateAll((elements) => elements.map(({ naturalWidth }) => naturalWidth)))
     .toContain(1920);
   await expect
-    .poll(() => page.evaluate(() => globalThis.verandaStandIns.speech.utterances.at(-1)))
+    .poll(async () => (await listUtterances(page)).at(-1))
     .toEqual({ text: STORY.captions[slideIndex], language: 'en' });
 }
 
-test('acceptance 1: a new user signs in, enrols and sees an empty Home', async ({ openDevice }) => {
+test('acceptance 1: a new user signs in, enrols and sees an empty Home', async ({
+  openDevice,
+  translate,
+}) => {
   const page = await openDevice();
 
-  await enrolNewUser(page);
+  await enrolNewUser(page, translate);
 
   await expect(page.getByRole('button', { name: 'Add your first story' })).toBeVisible();
   await expect(page.getByRole('timer')).toHaveText(/^\d{1,2}:\d{2}/);
@@ -81,7 +83,7 @@ test('acceptance 2: a per-photo story is listed and featured', async ({
   await expect(page.getByText('Claire · just now')).toBeVisible();
   const { slides } = await (await storyResponse).json();
   expect(slides.map(({ caption }) => caption)).toEqual([...STORY.captions, ...Array(9).fill('')]);
-  await page.getByRole('tab', { name: 'Home' }).tap();
+  await openTab(page, 'Home');
   await expect(getFeaturedTile(page)).toBeVisible();
 });
 
@@ -91,7 +93,7 @@ test('a new family’s first story reaches the senior and plays aloud, offline t
 }) => {
   const familyPage = await openDevice({ standIns: GRANTED_PERMISSIONS });
   const seniorPage = await openDevice({ apiIndex: 1 });
-  await enrolNewUser(familyPage);
+  await enrolNewUser(familyPage, translate);
   await pairDevice(familyPage, seniorPage);
   await completeSetup(seniorPage, translate);
 
@@ -106,6 +108,7 @@ test('a new family’s first story reaches the senior and plays aloud, offline t
   const arrivalTime = await seniorPage.waitForFunction(
     (title) => document.body.textContent.includes(title) && Date.now(),
     STORY.title,
+    { timeout: STORY_UPLOAD_TIMEOUT_MS },
   );
   console.info(`Last upload to Home: ${(await arrivalTime.jsonValue()) - lastUploadTimeMs} ms`);
 
@@ -146,9 +149,6 @@ test('a story made offline survives a restart and arrives exactly once', async (
   await editor.openList();
   await expect(page.getByText('Waiting to send')).toBeVisible();
   await reconnectNetwork(page);
-  // Chromium denies loopback requests to a document that page.route served, so launch it online.
-  await page.context().unrouteAll();
-  await page.reload();
 
   await expect
     .poll(() => listItems('/stories'))

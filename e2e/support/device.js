@@ -53,6 +53,12 @@ function allowDateSubclasses() {
   });
 }
 
+/** Installs page.clock, running from time, for the next launch of the app. */
+export async function installClock(page, time) {
+  await page.clock.install({ time });
+  await page.context().addInitScript(allowDateSubclasses);
+}
+
 /** Applies the size and safe areas of a VIEWPORTS entry. */
 export async function setViewport(page, viewportName) {
   const cdpSession = await page.context().newCDPSession(page);
@@ -68,6 +74,7 @@ export async function setViewport(page, viewportName) {
  * @param {object} [options.settings] Device settings at first launch.
  * @param {object} [options.standIns] Stand-in options; see dev/README.md.
  * @param {number} [options.apiIndex] Selects one of the two API processes.
+ * @param {(page) => Promise<void>} [options.beforeLaunch] Runs before the app loads.
  * @param {Date} [options.clockTime] Installs page.clock, running from this time.
  */
 export async function launchDevice(
@@ -75,11 +82,12 @@ export async function launchDevice(
   {
     account,
     apiIndex = 0,
+    beforeLaunch,
     clockTime,
     language = 'en',
     settings = {},
     standIns = {},
-    timeZone = 'America/Toronto',
+    timeZone,
     urlPath = '/',
     viewportName = 'phone',
   },
@@ -101,17 +109,20 @@ export async function launchDevice(
   });
   const page = await context.newPage();
   if (clockTime) {
-    await page.clock.install({ time: clockTime });
-    await context.addInitScript(allowDateSubclasses);
+    await installClock(page, clockTime);
   }
   await setViewport(page, viewportName);
+  await beforeLaunch?.(page);
   await page.goto(appUrl + urlPath);
   return page;
 }
 
 /** Cuts the network. The app's own files still load, as on a phone, so page.reload() restarts it. */
 export async function disconnectNetwork(page) {
-  await page.context().route(`${getTestServer().appUrl}/**`, (route) => {
+  const { appUrl } = getTestServer();
+  // Chromium treats a fulfilled document as public, so it needs this permission to reach the API.
+  await page.context().grantPermissions(['local-network-access'], { origin: appUrl });
+  await page.context().route(`${appUrl}/**`, (route) => {
     const urlPath = decodeURIComponent(new URL(route.request().url()).pathname);
     const filePath = route.request().isNavigationRequest() ? 'index.html' : urlPath;
     return route.fulfill({ path: path.join(WEB_EXPORT_DIRECTORY, filePath) });

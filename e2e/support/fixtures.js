@@ -13,16 +13,16 @@ export const test = baseTest.extend({
   /** translate(key, values) returns the app's text in the project's language. */
   translate: ({ language }, use) => use(createLocale(language).translate),
 
-  createHousehold: ({ language }, use) =>
-    use((options) => createHousehold({ language, ...options })),
+  createHousehold: ({ language, timezoneId: timeZone }, use) =>
+    use((options) => createHousehold({ language, timeZone, ...options })),
 
   /** openDevice(options) calls launchDevice. An uncaught error in any page fails the test. */
-  openDevice: async ({ browser, fontScale, language }, use) => {
+  openDevice: async ({ browser, fontScale, language, timezoneId: timeZone }, use) => {
     const pages = [];
     const uncaughtErrors = [];
     await use(async (options = {}) => {
       const settings = { fontScale, ...options.settings };
-      const page = await launchDevice(browser, { language, ...options, settings });
+      const page = await launchDevice(browser, { language, timeZone, ...options, settings });
       page.on('pageerror', (error) => uncaughtErrors.push(error.stack));
       pages.push(page);
       return page;

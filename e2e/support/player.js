@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { TZDate } from '@date-fns/tz';
 import { expect } from '@playwright/test';
+import { parse } from 'date-fns/parse';
 
 export const SCHEDULE_TIME_OF_DAY = '10:00';
 /** The options of createHousehold and openDevice that make the group's wall clock read UTC. */
 export const UTC_ZONE = { timeZone: 'UTC' };
 
-/** Returns today's SCHEDULE_TIME_OF_DAY in UTC, moved by offsetSec. */
-export function getScheduleTime(offsetSec = 0) {
-  const date = new Date().toISOString().slice(0, 10);
-  return new Date(Date.parse(`${date}T${SCHEDULE_TIME_OF_DAY}Z`) + offsetSec * 1000);
+/** Returns today's SCHEDULE_TIME_OF_DAY in timeZone, moved by offsetSec. */
+export function getScheduleTime(offsetSec, timeZone = UTC_ZONE.timeZone) {
+  const scheduleTime = parse(SCHEDULE_TIME_OF_DAY, 'HH:mm', TZDate.tz(timeZone));
+  return new Date(scheduleTime.getTime() + offsetSec * 1000);
 }
 
 /** Deletes all demo stories but the newest, which has three photos, and returns its detail. */
@@ -52,7 +54,11 @@ export async function waitForScheduleSync(page) {
 
 /** Moves the page's clock to the schedule's time, and fires the timers on the way once. */
 export async function advanceToSchedule(page) {
-  await page.clock.fastForward(getScheduleTime() - (await page.evaluate(() => Date.now())));
+  const remainingMs = await page.evaluate(
+    ([hour, minute]) => new Date().setHours(hour, minute, 0, 0) - Date.now(),
+    SCHEDULE_TIME_OF_DAY.split(':'),
+  );
+  await page.clock.fastForward(Math.max(remainingMs, 0));
 }
 
 export async function waitForDownloads(page, mediaItemIds) {
@@ -71,6 +77,11 @@ export async function speakAnswer(page, transcript) {
     (text) => globalThis.verandaStandIns.recognition.emitTranscript(text),
     transcript,
   );
+}
+
+/** Returns every `{text, language}` that the page has spoken. */
+export function listUtterances(page) {
+  return page.evaluate(() => globalThis.verandaStandIns.speech.utterances);
 }
 
 export function openFeaturedStory(page, story) {

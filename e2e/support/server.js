@@ -26,6 +26,13 @@ export async function createHousehold(options) {
   );
 }
 
+/** Creates an event as account and returns its API path. event.end defaults to event.start. */
+export async function createEvent({ api }, event) {
+  const eventPath = `/events/${crypto.randomUUID()}`;
+  await api.put(eventPath, { end: event.start, updatedAt: new Date().toISOString(), ...event });
+  return eventPath;
+}
+
 async function findLatestEmail(recipient, textPattern) {
   const mailbox = await readFile(getTestServer().mailboxPath, { encoding: 'utf8', flag: 'a+' });
   const emails = mailbox

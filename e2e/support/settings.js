@@ -1,10 +1,7 @@
 import { expect } from '@playwright/test';
+import { getButton } from './controls.js';
 
 export const PIN = '2580';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Returns the hidden corner, which exists only on Home. */
 export function getSettingsCorner(page, translate) {
