@@ -14,9 +14,22 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+// Tests whose subject can differ by platform. These screens handle Android Back or screen pinning.
+const PLATFORM_DEPENDENT_TESTS = [
+  '<rootDir>/test/{app,components,device}/**/*.test.js',
+  '<rootDir>/test/screens/{calls,prompts}/*.test.js',
+  '<rootDir>/test/screens/account/signIn.test.js',
+  '<rootDir>/test/screens/settings/{pinnedMode,setup}.test.js',
+  '<rootDir>/test/screens/stories/storyEditor.test.js',
+];
+
+// Workers inherit TZ. A test file cannot set it, because its process.env is a copy.
+process.env.TZ = 'UTC';
+
 function buildProject(platform, testMatch) {
   return {
     displayName: platform,
+    fakeTimers: { now: Date.parse('2027-03-01T17:00:00Z') },
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
@@ -26,10 +39,11 @@ function buildProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  maxWorkers: '100%',
+  // With an empty cache, the first test of a worker includes the transform of its lazy imports.
+  testTimeout: 180_000,
   projects: [
     buildProject('ios', ['<rootDir>/test/**/*.test.js']),
-    // The remaining test directories cover code that does not depend on the platform.
-    buildProject('android', ['<rootDir>/test/{app,components,device,screens}/**/*.test.js']),
+    buildProject('android', PLATFORM_DEPENDENT_TESTS),
   ],
 };

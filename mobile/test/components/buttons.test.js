@@ -2,9 +2,6 @@ import { act } from '@testing-library/react-native';
 import { AnswerButtons, Button } from '../../src/components';
 import { pressControl, renderSeniorApp } from '../support/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test.each([
   [500, 1],
   [600, 2],

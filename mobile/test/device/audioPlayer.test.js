@@ -3,8 +3,6 @@ import { createAudioPlayerAdapter } from '../../src/device/audio/audioPlayer';
 
 const { AudioPlayer } = globalThis.expo.modules.ExpoAudio;
 
-jest.useFakeTimers();
-
 async function startPlayback(options) {
   const audioPlayer = createAudioPlayerAdapter();
   const outcome = audioPlayer.playAudio('file:///media/voice.m4a', options);

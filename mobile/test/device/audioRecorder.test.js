@@ -4,7 +4,6 @@ import { createAudioRecorder } from '../../src/device/audio/audioRecorder';
 
 const { AudioRecorder, setAudioModeAsync } = globalThis.expo.modules.ExpoAudio;
 
-jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
 async function startRecording() {

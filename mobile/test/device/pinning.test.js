@@ -4,8 +4,6 @@ import { pinning } from '../../src/device/system/pinning';
 
 const { ScreenPinning } = globalThis.expo.modules;
 
-jest.useFakeTimers();
-
 test('reports the state with the mechanism of the platform', async () => {
   ScreenPinning.isPinned.mockResolvedValueOnce(true);
   expect(await pinning.getState()).toEqual({

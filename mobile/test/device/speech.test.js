@@ -5,8 +5,6 @@ import { createSpeech } from '../../src/device/audio/speech';
 
 const { ExpoAudio, ExpoSpeech } = globalThis.expo.modules;
 
-jest.useFakeTimers();
-
 function listUtterances() {
   return ExpoSpeech.speak.mock.calls.map(([id, text, options]) => ({ id, text, ...options }));
 }

@@ -92,7 +92,6 @@ export function createLocalizationStandIn(localeInfo) {
       language: 'en',
       region: 'CA',
       timeZone: 'America/Toronto',
-      temperatureUnit: 'celsius',
       ...localeInfo,
     }),
   };

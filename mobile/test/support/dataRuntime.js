@@ -23,10 +23,10 @@ export const NOTES = defineResource({
 
 const consoleSpies = [];
 
-/** Enables fake timers and silences logWarning for each test of the calling file. */
+/** Sets the clock and silences logWarning for each test of the calling file. */
 export function setUpDataTests() {
   beforeEach(() => {
-    jest.useFakeTimers({ now: new Date('2027-03-01T12:00:00Z') });
+    jest.setSystemTime(new Date('2027-03-01T12:00:00Z'));
     consoleSpies.push(jest.spyOn(console, 'warn').mockReturnValue());
   });
   afterEach(() => {
@@ -142,7 +142,7 @@ export async function launchRuntime(device) {
   };
 }
 
-/** Renders useHook inside DataProvider and lets the first requests finish. Needs fake timers. */
+/** Renders useHook inside DataProvider and lets the first requests finish. */
 export async function renderDataHook(device, useHook, options) {
   function Providers({ children }) {
     return (

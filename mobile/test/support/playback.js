@@ -68,7 +68,7 @@ function addStory(server, author, { slides, hasRecording, ...storyFields }) {
 const DEFAULT_SLIDES = [{ caption: 'First' }, { caption: 'Second' }, { caption: 'Third' }];
 
 /**
- * Renders the app on Home, under fake timers, with one synchronized story. Speech and recordings
+ * Renders the app on Home, with one synchronized story. Speech and recordings
  * end only when the test says so. prepareServer({server, owner, story}) runs before the launch.
  */
 export async function renderWithStory({
@@ -79,7 +79,6 @@ export async function renderWithStory({
   services: serviceOverrides,
   prepareServer,
 } = {}) {
-  AppState.currentState = 'active';
   const server = createFakeServer();
   const members = server.addFamily(family);
   const story = addStory(server, members.owner, { slides: DEFAULT_SLIDES, ...storyFields });

@@ -1,7 +1,12 @@
-import { Dimensions } from 'react-native';
+// TZDate must load before the fake Date is installed, which cannot be subclassed.
+import '@date-fns/tz';
+import { AppState, Dimensions } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -29,5 +34,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 beforeEach(() => {
+  jest.useFakeTimers();
+  AppState.currentState = 'active';
   Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
 });

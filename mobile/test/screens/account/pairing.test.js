@@ -20,8 +20,6 @@ function redeemCode(server, code) {
   return act(() => server.handleRequest({ method: 'POST', path: '/auth/pair', body }));
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('the code is created for the senior’s name and language', async () => {
   const { server } = await renderWithNewCode();
 
@@ -47,7 +45,6 @@ test('the screen reports success when the device pairs', async () => {
 });
 
 test('an expired code can be replaced with a new one', async () => {
-  jest.useFakeTimers();
   const { code: expiredCode } = await renderWithNewCode();
 
   await act(() => jest.advanceTimersByTimeAsync(31 * 60_000));

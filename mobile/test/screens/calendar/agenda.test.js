@@ -11,8 +11,7 @@ const SERIES_WITH_CANCELLATION = {
   exceptions: [{ date: '2027-01-19', override: null }],
 };
 
-beforeEach(() => jest.useFakeTimers({ now: CURRENT_TIME }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(CURRENT_TIME));
 
 async function renderSeriesAction(event, actionName) {
   const app = await renderCalendarApp({ route: 'Calendar', events: [event] });

@@ -3,8 +3,7 @@ import { advanceMinutes, CURRENT_TIME, pickValue, renderCalendarApp } from '../.
 import { buildEventRow } from '../../support/events';
 import { fillField, openRoute, pressControl, renderApp, returnHome } from '../../support/renderApp';
 
-beforeEach(() => jest.useFakeTimers({ now: CURRENT_TIME }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(CURRENT_TIME));
 
 async function renderNewEvent() {
   const app = await renderCalendarApp({ route: 'Calendar' });

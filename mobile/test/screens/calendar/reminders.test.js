@@ -8,8 +8,7 @@ import { pressControl, renderApp } from '../../support/renderApp';
 
 const EVENT = buildEventRow({ reminderMin: 30, note: 'She is bringing scones' });
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-12T13:59:00-05:00') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-01-12T13:59:00-05:00')));
 
 function renderBeforeReminder(options) {
   return renderCalendarApp({ memberKey: 'senior', events: [EVENT], ...options });

@@ -10,8 +10,7 @@ const REPORT_ROUTE = 'PUT /group/senior-device/report';
 const listReports = (server) => server.getRequests(REPORT_ROUTE).map(({ body }) => body);
 const queryNightClock = () => screen.queryByText('It’s night-time');
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 12, 6, 50) }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date(2027, 0, 12, 6, 50)));
 
 describe('reports', () => {
   test('a battery change is reported with the rest of the state', async () => {

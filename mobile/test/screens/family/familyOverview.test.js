@@ -2,10 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeServer } from '../../support/fakeServer';
 import { getCurrentRoute, pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
 
-afterEach(() => jest.useRealTimers());
-
 test('the senior’s card shows the time in the senior’s zone', async () => {
-  jest.useFakeTimers({ now: new Date('2027-01-12T15:24:00Z') });
+  jest.setSystemTime(new Date('2027-01-12T15:24:00Z'));
 
   await renderFamilyApp({ route: 'Family', family: { group: { timeZone: 'America/New_York' } } });
 

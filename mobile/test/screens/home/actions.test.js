@@ -2,8 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import { getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
 import { advanceTime, createHousehold } from './homeHousehold';
 
-afterEach(() => jest.useRealTimers());
-
 const ACTIVE_PLAN = { group: { plan: 'share', planStatus: 'active' } };
 
 async function renderSeniorHome({ server, senior }) {

@@ -3,8 +3,6 @@ import { createScreenReaderStandIn } from '../../standIns';
 import { getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
 import { advanceTime, createHousehold } from './homeHousehold';
 
-afterEach(() => jest.useRealTimers());
-
 const TILE_QUERY = ['button', { name: /From Claire$/ }];
 
 function getTitles() {

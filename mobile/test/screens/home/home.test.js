@@ -10,8 +10,6 @@ jest.mock('../../../src/components/text/ScaledText', () => ({
   default: jest.fn(jest.requireActual('../../../src/components/text/ScaledText').default),
 }));
 
-afterEach(() => jest.useRealTimers());
-
 const FULL_HOME = {
   storyCount: 3,
   cards: [{ label: 'Dr. Roy', value: '514 555-0142' }],

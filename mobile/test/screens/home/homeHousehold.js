@@ -18,9 +18,9 @@ export function advanceTimeTo(instant) {
   return advanceTime(60_000);
 }
 
-/** Starts fake timers, and creates a family on a fake server that has all of Home's routes. */
+/** Sets the clock, and creates a family on a fake server that has all of Home's routes. */
 export function createHousehold({ storyCount = 0, events = [], cards = [], weather, group } = {}) {
-  jest.useFakeTimers({ now: START_TIME });
+  jest.setSystemTime(START_TIME);
   const server = createFakeServer();
   const { owner, senior } = server.addFamily({ group: { timeZone: 'America/Toronto', ...group } });
   const eventCollection = server.addCollection(EVENTS);

@@ -74,7 +74,7 @@ test('a revoked invite leaves the list', async () => {
   await pressControl('Cancel the invitation');
 
   await screen.findByText('The invitation is cancelled.');
-  expect(screen.queryByText('lea@example.com')).not.toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('lea@example.com')).not.toBeOnTheScreen());
 });
 
 test.each([

@@ -2,8 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { advanceSeconds, pressAndWait, renderPlayer, setActivity } from '../../support/playback';
 import { getCurrentRoute } from '../../support/renderApp';
 
-jest.useFakeTimers();
-
 const SILENT_STORY = { slides: [{}, {}, {}] };
 
 function renderAutoplay(story = SILENT_STORY, settings = {}) {

@@ -9,8 +9,6 @@ import {
   setAppState,
 } from '../../support/playback';
 
-jest.useFakeTimers();
-
 const RECORDED_STORY = { slides: [{ caption: 'First', hasRecording: true }] };
 
 function renderWithScreenReader(story) {

@@ -7,8 +7,6 @@ import {
 } from '../../support/playback';
 import { getCurrentRoute, openRoute } from '../../support/renderApp';
 
-jest.useFakeTimers();
-
 async function editSlides({ server, story, owner }, selectSlides) {
   const { stories } = server.collections;
   const row = stories.getRow(story.id);

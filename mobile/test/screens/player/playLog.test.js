@@ -8,8 +8,6 @@ import {
 } from '../../support/playback';
 import { openRoute, renderApp } from '../../support/renderApp';
 
-jest.useFakeTimers();
-
 test.each(['featured', 'manual', 'schedule'])('a %s play is logged once', async (trigger) => {
   const { story, listPlayLogs } = await renderPlayer({ params: { trigger } });
   await advanceSeconds(12);

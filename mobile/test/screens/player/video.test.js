@@ -7,8 +7,6 @@ import {
   renderPlayer,
 } from '../../support/playback';
 
-jest.useFakeTimers();
-
 const VIDEO = { kind: 'video', durationMs: 20_000 };
 
 /** Fails the local file and then the URL, on a device that cannot renew the URL. */

@@ -5,7 +5,7 @@ export const DUE_TIME_MS = Date.parse('2027-01-12T10:00:00-05:00');
 
 /** Renders the app 3 seconds before a daily schedule is due. */
 export function renderBeforeSchedule(options) {
-  jest.useFakeTimers({ now: DUE_TIME_MS - 5000 });
+  jest.setSystemTime(DUE_TIME_MS - 5000);
   return renderWithStory({
     family: { group: { timeZone: 'America/Toronto' } },
     prepareServer: ({ server, owner, story }) =>

@@ -27,9 +27,6 @@ async function getRouteNameAfter(durationMs) {
   return getCurrentRoute().name;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('a press restarts the countdown, and the return closes the sheet that it opened', async () => {
   await renderSeniorApp({ route: 'Settings', settings });
   await advanceTime(20_000);

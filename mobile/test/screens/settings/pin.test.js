@@ -26,9 +26,6 @@ async function renderLockedSettings(recordOverrides) {
   });
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('the corner’s accessibility action asks for the PIN', async () => {
   await renderSeniorApp({ services: await createServicesWithPin() });
 

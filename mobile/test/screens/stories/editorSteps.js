@@ -1,5 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { waitFor } from '@testing-library/react-native';
 import { createFakeServer } from '../../support/fakeServer';
 import { fillField, pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
 
@@ -35,13 +34,4 @@ export function waitForStoredStory(server, expectedFields) {
     expect(stories).toMatchObject([expectedFields]);
     return stories[0];
   });
-}
-
-/** Calls the AppState listeners that have not been removed. */
-export function changeAppState(appState) {
-  const { calls, results } = AppState.addEventListener.mock;
-  const activeCalls = calls.filter(
-    (_, index) => results[index].value.remove.mock.calls.length === 0,
-  );
-  return act(async () => activeCalls.forEach(([, listener]) => listener(appState)));
 }

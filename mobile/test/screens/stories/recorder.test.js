@@ -2,8 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { useActivity } from '../../../src/context/ActivityContext';
 import { useSocketEvent } from '../../../src/hooks/sync/useSocket';
+import { setAppState } from '../../support/playback';
 import { pressControl } from '../../support/renderApp';
-import { changeAppState, renderStory, waitForStoredStory } from './editorSteps';
+import { renderStory, waitForStoredStory } from './editorSteps';
 
 function CallActivity() {
   const [isRinging, setIsRinging] = useState(false);
@@ -77,7 +78,7 @@ test('a recording is removed after a confirmation', async () => {
 
 test.each([
   ['a call', 6000, ({ server, owner }) => act(async () => server.emitToUser(owner, 'test:ring'))],
-  ['leaving the app', 6000, () => changeAppState('background')],
+  ['leaving the app', 6000, () => setAppState('background')],
   ['closing the sheet', 6000, () => pressControl('Close')],
   ['the five-minute limit', 300_000, ({ services }) => emitProgress(services, 300_000)],
 ])('%s stops the microphone and stores %i ms', async (_description, durationMs, interrupt) => {

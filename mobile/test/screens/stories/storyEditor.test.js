@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildSourceItems } from '../../standIns';
+import { setAppState } from '../../support/playback';
 import {
   fillField,
   getCurrentRoute,
@@ -8,7 +9,6 @@ import {
   renderApp,
 } from '../../support/renderApp';
 import {
-  changeAppState,
   composeGalleryStory,
   renderNewStory,
   renderStory,
@@ -132,7 +132,7 @@ test('a draft can be resumed after a restart', async () => {
   const { server, device, unmount } = await renderNewStory();
   await composeGalleryStory();
   await fillField('Caption for photo 1', 'The lake');
-  await changeAppState('background');
+  await setAppState('background');
   unmount();
 
   await renderApp({ server, device, route: 'Stories' });
@@ -144,7 +144,7 @@ test('a draft can be resumed after a restart', async () => {
 test('saving deletes the draft', async () => {
   const { server } = await renderStory('StoryEditor');
   await fillField('Title', 'Lunch');
-  await changeAppState('inactive');
+  await setAppState('inactive');
 
   await pressControl('Save story');
 

@@ -5,6 +5,7 @@ import {
   createPermissionsStandIn,
   createPhotoSourceStandIn,
 } from '../../standIns';
+import { setAppState } from '../../support/playback';
 import {
   getCurrentRoute,
   openRoute,
@@ -12,7 +13,7 @@ import {
   renderFamilyApp,
   renderSeniorApp,
 } from '../../support/renderApp';
-import { changeAppState, renderNewStory, renderStory } from './editorSteps';
+import { renderNewStory, renderStory } from './editorSteps';
 
 const ACTIVE_PLAN = { group: { plan: 'share', planStatus: 'active' } };
 
@@ -62,7 +63,7 @@ test('the gallery appears after the permission is granted in the system’s sett
 
   await pressControl('Open Settings');
   services.permissions.setStatus('photos', 'limited');
-  await changeAppState('active');
+  await setAppState('active');
 
   expect(services.permissions.openedSettingsCount).toBe(1);
   expect(await screen.findByText('All photos')).toBeOnTheScreen();

@@ -3,8 +3,6 @@ import { createLocationStandIn, createPermissionsStandIn } from '../../standIns'
 import { fillField, pressControl, renderApp, returnHome } from '../../support/renderApp';
 import { createHousehold, MONTREAL } from '../home/homeHousehold';
 
-afterEach(() => jest.useRealTimers());
-
 const CITY = { ...MONTREAL, regionCode: 'QC', countryCode: 'CA' };
 
 function renderLocationScreen({ household = createHousehold(), ...options } = {}) {

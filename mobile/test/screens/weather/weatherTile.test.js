@@ -2,8 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import { renderApp } from '../../support/renderApp';
 import { advanceTimeTo, createHousehold, MONTREAL } from '../home/homeHousehold';
 
-afterEach(() => jest.useRealTimers());
-
 async function renderTile(householdOptions) {
   const { server, senior } = createHousehold(householdOptions);
   const settings = { isSetupComplete: true, weatherLocation: MONTREAL };

@@ -2,8 +2,6 @@ import { createNarrator } from '../../../src/utils/narration/narrator';
 import { computeResumePosition } from '../../../src/utils/narration/resumePosition';
 import { createAudioPlayerStandIn, createSpeechStandIn } from '../../standIns';
 
-jest.useFakeTimers();
-
 function createTestNarrator() {
   const speech = createSpeechStandIn({ finishesImmediately: false });
   const audioPlayer = createAudioPlayerStandIn({ finishesImmediately: false });
