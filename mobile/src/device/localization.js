@@ -1,4 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { resolveTimeZone } from '../utils/timeZones';
 
 // Regions that have both a voice and a recognizer on iOS and Android. The first is the default.
 const VOICE_REGIONS = { en: ['US', 'AU', 'GB', 'IE', 'IN', 'ZA'], fr: ['FR', 'CA'] };
@@ -24,7 +25,7 @@ export const localization = {
         locales.find((locale) => locale.languageCode in VOICE_REGIONS)?.languageCode ?? 'en',
       // A numeric region such as 419 (Latin America) is not a country code.
       region: /^[A-Z]{2}$/.test(regionCode) ? regionCode : null,
-      timeZone: getCalendars()[0].timeZone ?? 'UTC',
+      timeZone: resolveTimeZone(getCalendars()[0].timeZone ?? 'UTC'),
       temperatureUnit: temperatureUnit ?? 'celsius',
     };
   },

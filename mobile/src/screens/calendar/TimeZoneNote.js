@@ -2,7 +2,7 @@ import { IconText } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useGroup } from '../../hooks/account/useGroup';
-import { getTimeZoneCity } from '../../utils/timeZoneCity';
+import { getTimeZoneCity } from '../../utils/timeZones';
 
 /** Says whose time is shown, on a device in another zone than the group's. */
 export default function TimeZoneNote() {

@@ -20,7 +20,7 @@ export default function DeviceStatusScreen() {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
   const { isSenior } = useSession();
-  const { group, senior, isOwner } = useGroup();
+  const { senior, isOwner } = useGroup();
   const { status, ...deviceQuery } = useSeniorDevice();
 
   return (
@@ -32,7 +32,7 @@ export default function DeviceStatusScreen() {
         emptyState={<AwaitingReportState />}
       >
         <SurfaceCard>
-          <SeniorSummary senior={senior} status={status} timeZone={group?.timeZone} />
+          <SeniorSummary senior={senior} status={status} />
         </SurfaceCard>
         {status?.health === 'offline' && (
           <Banner message={translate('care.status.offlineAdvice')} />

@@ -3,16 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { BasePressable, Icon, IconText, MemberAvatar, ScaledText } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
+import { useGroupTimeZone } from '../../hooks/calendar/useGroupTimeZone';
 import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
 import { spacing } from '../../theme';
 import { summarizeDeviceStatus } from '../../utils/care/deviceStatus';
-import { getTimeZoneCity } from '../../utils/timeZoneCity';
+import { getTimeZoneCity } from '../../utils/timeZones';
 
 /** The senior's photo, name, device status and local time. With onPress it is one button. */
-export default function SeniorSummary({ senior, status, timeZone, onPress }) {
+export default function SeniorSummary({ senior, status, onPress }) {
   const locale = useLocale();
   const { shouldStack } = useLayout();
   const now = useCurrentMinute();
+  const timeZone = useGroupTimeZone();
   const { icon, color, text } = summarizeDeviceStatus(status, now, locale);
   const localTime = locale.translate('family.localTime', {
     time: locale.formatTime(new TZDate(now, timeZone)),

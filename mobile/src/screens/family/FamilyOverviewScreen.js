@@ -29,7 +29,7 @@ export default function FamilyOverviewScreen() {
     <ScreenFrame title={translate('common.tabs.family')}>
       <OfflineBanner />
       <QueryState query={groupQuery} isEmpty={!group} skeleton={<Skeleton count={1} />}>
-        {hasSeniorDevice ? <SeniorCard senior={senior} group={group} /> : <PairingInvitationCard />}
+        {hasSeniorDevice ? <SeniorCard senior={senior} /> : <PairingInvitationCard />}
       </QueryState>
       {!isSenior && <PermissionOffer />}
       <FeatureRows isOwner={isOwner} />

@@ -6,7 +6,7 @@ import { useSeniorDevice } from '../../hooks/care/useSeniorDevice';
 import CallButtons from '../calls/CallButtons';
 import SeniorSummary from '../care/SeniorSummary';
 
-export default function SeniorCard({ senior, group }) {
+export default function SeniorCard({ senior }) {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
   const { isSenior } = useSession();
@@ -18,7 +18,7 @@ export default function SeniorCard({ senior, group }) {
       <SeniorSummary
         senior={senior}
         status={status}
-        timeZone={group.timeZone}
+
         onPress={() => openRoute('DeviceStatus')}
       />
       {missingPermissionCount > 0 && (

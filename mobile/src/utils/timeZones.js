@@ -1,0 +1,33 @@
+import { tzOffset } from '@date-fns/tz';
+
+// Hermes on iOS accepts only NSTimeZone.knownTimeZoneNames, which can lack either name of a pair.
+const TIME_ZONE_ALIASES = [
+  ['America/Argentina/Buenos_Aires', 'America/Buenos_Aires'],
+  ['America/Indiana/Indianapolis', 'America/Indianapolis'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['America/Toronto', 'America/Montreal'],
+  ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
+  ['Asia/Kathmandu', 'Asia/Katmandu'],
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+];
+
+function isSupportedTimeZone(timeZone) {
+  return !Number.isNaN(tzOffset(timeZone, new Date()));
+}
+
+/**
+ * Returns timeZone if Intl accepts it, else its alias, else the device's zone. With a name that
+ * Intl rejects, every date is invalid and formatting one throws.
+ */
+export function resolveTimeZone(timeZone) {
+  if (isSupportedTimeZone(timeZone)) return timeZone;
+  const aliases = TIME_ZONE_ALIASES.find((names) => names.includes(timeZone)) ?? [];
+  return aliases.find(isSupportedTimeZone) ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** Returns the city in an IANA time zone name: "New York" for America/New_York. */
+export function getTimeZoneCity(timeZone) {
+  return timeZone.split('/').at(-1).replaceAll('_', ' ');
+}

@@ -1,0 +1,26 @@
+import { resolveTimeZone } from '../../src/utils/timeZones';
+
+const { DateTimeFormat } = Intl;
+
+function rejectTimeZone(rejectedName) {
+  jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options?.timeZone === rejectedName) throw new RangeError('Incorrect timeZone');
+    return new DateTimeFormat(locale, options);
+  });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('keeps a name that Intl accepts', () => {
+  expect(resolveTimeZone('America/Montreal')).toBe('America/Montreal');
+});
+
+test('replaces a rejected name with its alias', () => {
+  rejectTimeZone('Asia/Kolkata');
+
+  expect(resolveTimeZone('Asia/Kolkata')).toBe('Asia/Calcutta');
+});
+
+test('replaces an unknown name with the zone of the device', () => {
+  expect(resolveTimeZone('Europe/Unknown')).toBe(new DateTimeFormat().resolvedOptions().timeZone);
+});
