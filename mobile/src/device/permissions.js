@@ -8,6 +8,13 @@ import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 
 const GALLERY_MEDIA_TYPES = ['photo', 'video'];
 
+// From Android 13, the library reports `denied` before the first request.
+async function getNotificationPermission() {
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  const canRequest = status === 'denied' && !granted && canAskAgain;
+  return { status: canRequest ? 'undetermined' : status };
+}
+
 const PERMISSION_APIS = {
   camera: {
     get: ImagePicker.getCameraPermissionsAsync,
@@ -22,7 +29,7 @@ const PERMISSION_APIS = {
     request: Audio.requestRecordingPermissionsAsync,
   },
   notifications: {
-    get: Notifications.getPermissionsAsync,
+    get: getNotificationPermission,
     request: Notifications.requestPermissionsAsync,
   },
   photos: {
@@ -43,6 +50,10 @@ function parseStatus({ status, accessPrivileges }) {
 /** A status is `granted`, `limited` (photos only), `denied` or `undetermined`. */
 export const permissions = {
   getStatus: async (name) => parseStatus(await PERMISSION_APIS[name].get()),
-  requestPermission: async (name) => parseStatus(await PERMISSION_APIS[name].request()),
+  async requestPermission(name) {
+    // On Android a request pauses the activity even when it shows no dialog.
+    if ((await permissions.getStatus(name)) === 'granted') return 'granted';
+    return parseStatus(await PERMISSION_APIS[name].request());
+  },
   openSystemSettings: openSettings,
 };

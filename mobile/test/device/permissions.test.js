@@ -16,7 +16,14 @@ describe.each([
     expect(modules[moduleName][`request${methodSuffix}`]).not.toHaveBeenCalled();
   });
 
+  test('requestPermission makes no request for a granted permission', async () => {
+    modules[moduleName][`get${methodSuffix}`].mockResolvedValueOnce({ status: 'granted' });
+    expect(await permissions.requestPermission(name)).toBe('granted');
+    expect(modules[moduleName][`request${methodSuffix}`]).not.toHaveBeenCalled();
+  });
+
   test('requestPermission returns the answer', async () => {
+    modules[moduleName][`get${methodSuffix}`].mockResolvedValueOnce({ status: 'undetermined' });
     modules[moduleName][`request${methodSuffix}`].mockResolvedValueOnce({ status: 'denied' });
     expect(await permissions.requestPermission(name)).toBe('denied');
   });
@@ -25,4 +32,16 @@ describe.each([
 test('access to selected photos is limited', async () => {
   modules.ExpoMediaLibraryNext.library.accessPrivileges = 'limited';
   expect(await permissions.getStatus('photos')).toBe('limited');
+});
+
+test.each([
+  [true, 'undetermined'],
+  [false, 'denied'],
+])('disabled notifications with canAskAgain %s are %s', async (canAskAgain, expectedStatus) => {
+  modules.ExpoNotificationPermissionsModule.getPermissionsAsync.mockResolvedValueOnce({
+    status: 'denied',
+    granted: false,
+    canAskAgain,
+  });
+  expect(await permissions.getStatus('notifications')).toBe(expectedStatus);
 });
