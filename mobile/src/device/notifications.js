@@ -99,10 +99,11 @@ export function createNotifications() {
     replaceScheduledNotifications: (notifications) =>
       enqueueTask(() => rescheduleNotifications(notifications)),
 
-    /** Calls `listener(data)` for each tap. The first listener also gets the cold-start tap. */
+    /** Calls `listener(data)` for each tap, including one that preceded the first subscription. */
     subscribeToTaps(listener) {
       function handleResponse(response) {
-        Notifications.clearLastNotificationResponse();
+        // Deferred, so that every listener that subscribes in the same commit gets a cold-start tap.
+        Promise.resolve().then(() => Notifications.clearLastNotificationResponse());
         listener(response.notification.request.content.data);
       }
 

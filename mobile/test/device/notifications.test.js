@@ -104,10 +104,19 @@ test('reports taps until the listener unsubscribes', () => {
   expect(listener.mock.calls).toEqual([[CONTENT.data]]);
 });
 
-test('reports the cold-start tap once', () => {
+test('reports the cold-start tap to every initial listener', () => {
   emitter.state.lastResponse = TAP_RESPONSE;
-  const listener = jest.fn();
-  notifications.subscribeToTaps(listener)();
-  notifications.subscribeToTaps(listener)();
-  expect(listener.mock.calls).toEqual([[CONTENT.data]]);
+  const secondListener = jest.fn();
+  notifications.subscribeToTaps(jest.fn())();
+  notifications.subscribeToTaps(secondListener)();
+  expect(secondListener.mock.calls).toEqual([[CONTENT.data]]);
+});
+
+test('does not repeat the cold-start tap to a later listener', async () => {
+  emitter.state.lastResponse = TAP_RESPONSE;
+  const laterListener = jest.fn();
+  notifications.subscribeToTaps(jest.fn())();
+  await jest.advanceTimersByTimeAsync(0);
+  notifications.subscribeToTaps(laterListener)();
+  expect(laterListener).not.toHaveBeenCalled();
 });

@@ -20,7 +20,9 @@ export function createNotificationsStandIn() {
     subscribeToTaps(listener) {
       if (launchTapData) {
         listener(launchTapData);
-        launchTapData = null;
+        Promise.resolve().then(() => {
+          launchTapData = null;
+        });
       }
       return tapEmitter.subscribe(listener);
     },
