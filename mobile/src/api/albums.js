@@ -11,7 +11,7 @@ export const ALBUMS = defineResource({
 });
 
 /** @returns {Promise<{items: import('./media').MediaItem[], nextCursor: string | null}>} */
-export async function fetchAlbumMediaPage(client, albumId, cursor) {
+async function fetchAlbumMediaPage(client, albumId, cursor) {
   const params = { cursor, limit: PAGE_SIZE };
   return (await client.get(`/albums/${albumId}/media`, { params })).data;
 }

@@ -1,7 +1,7 @@
 /** @typedef {import('./schema').components['schemas']['GroupRead']} Group */
 
 /** @returns {Promise<Group>} */
-export async function fetchGroup(client) {
+async function fetchGroup(client) {
   return (await client.get('/group')).data;
 }
 

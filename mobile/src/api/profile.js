@@ -1,7 +1,7 @@
 /** @typedef {import('./schema').components['schemas']['UserRead']} User */
 
 /** @returns {Promise<User>} */
-export async function fetchProfile(client) {
+async function fetchProfile(client) {
   return (await client.get('/me')).data;
 }
 

@@ -14,19 +14,17 @@ export function getVoiceLocale(language) {
 export const localization = {
   /**
    * Synchronous. `language` is the first of the device's languages that the app supports.
-   * @returns {{language: 'en'|'fr', region: string|null, timeZone: string,
-   *   temperatureUnit: 'celsius'|'fahrenheit'}}
+   * @returns {{language: 'en'|'fr', region: string|null, timeZone: string}}
    */
   getLocaleInfo() {
     const locales = getLocales();
-    const [{ regionCode, temperatureUnit }] = locales;
+    const [{ regionCode }] = locales;
     return {
       language:
         locales.find((locale) => locale.languageCode in VOICE_REGIONS)?.languageCode ?? 'en',
       // A numeric region such as 419 (Latin America) is not a country code.
       region: /^[A-Z]{2}$/.test(regionCode) ? regionCode : null,
       timeZone: resolveTimeZone(getCalendars()[0].timeZone ?? 'UTC'),
-      temperatureUnit: temperatureUnit ?? 'celsius',
     };
   },
 };

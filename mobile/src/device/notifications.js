@@ -1,4 +1,3 @@
-import { addWeeks, set, setDay } from 'date-fns';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createTaskQueue } from './taskQueue';
@@ -8,38 +7,20 @@ const SCHEDULED_ID_PREFIX = 'scheduled-';
 const MAX_SCHEDULED_COUNT = 64; // iOS discards pending notifications beyond this count.
 
 /**
- * A weekly trigger uses the device's time zone, and its weekday 0 is Sunday.
- * @typedef {{type: 'weekly', weekday: number, hour: number, minute: number}
- *   | {type: 'date', timestampMs: number}} Trigger
+ * @typedef {{type: 'date', timestampMs: number}} Trigger
  * @typedef {{title: string, body: string, data?: object}} Content
  */
 
-function getNextFireTimeMs(trigger, nowMs) {
-  if (trigger.type === 'date') {
-    return trigger.timestampMs;
-  }
-  const timeOfDay = { hours: trigger.hour, minutes: trigger.minute, seconds: 0, milliseconds: 0 };
-  const fireDate = set(setDay(nowMs, trigger.weekday), timeOfDay);
-  return (fireDate.getTime() > nowMs ? fireDate : addWeeks(fireDate, 1)).getTime();
-}
-
 function selectEarliestNotifications(notifications) {
-  const nowMs = Date.now();
   return notifications
-    .map((notification) => ({
-      ...notification,
-      fireTimeMs: getNextFireTimeMs(notification.trigger, nowMs),
-    }))
-    .filter(({ fireTimeMs }) => fireTimeMs > nowMs)
-    .sort((first, second) => first.fireTimeMs - second.fireTimeMs)
+    .filter(({ trigger }) => trigger.timestampMs > Date.now())
+    .sort((first, second) => first.trigger.timestampMs - second.trigger.timestampMs)
     .slice(0, MAX_SCHEDULED_COUNT);
 }
 
-function buildExpoTrigger({ type, timestampMs, weekday, hour, minute }) {
-  const { DATE, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
-  return type === 'date'
-    ? { type: DATE, channelId: CHANNEL_ID, date: timestampMs }
-    : { type: WEEKLY, channelId: CHANNEL_ID, weekday: weekday + 1, hour, minute };
+function buildExpoTrigger({ timestampMs }) {
+  const type = Notifications.SchedulableTriggerInputTypes.DATE;
+  return { type, channelId: CHANNEL_ID, date: timestampMs };
 }
 
 function buildExpoContent({ title, body, data = {} }) {
@@ -51,7 +32,7 @@ async function rescheduleNotifications(notifications) {
   await Promise.all(
     selectEarliestNotifications(notifications).map((notification, index) =>
       Notifications.scheduleNotificationAsync({
-        identifier: `${SCHEDULED_ID_PREFIX}${notification.fireTimeMs}-${index}`,
+        identifier: `${SCHEDULED_ID_PREFIX}${notification.trigger.timestampMs}-${index}`,
         content: buildExpoContent(notification),
         trigger: buildExpoTrigger(notification.trigger),
       }),

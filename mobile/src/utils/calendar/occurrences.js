@@ -17,7 +17,7 @@ import { formatWallClockDate, getDayStart, parseWallClock } from './wallClock';
  */
 
 /** Returns the startMs and endMs of an event or of an exception's override. */
-export function parseTimes({ start, end, allDay }) {
+function parseTimes({ start, end, allDay }) {
   const startMs = parseWallClock(start);
   const endMs = parseWallClock(end);
   return allDay

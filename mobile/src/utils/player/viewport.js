@@ -33,7 +33,7 @@ function clampPan(pan, frameLength, photoLength) {
 }
 
 /** Keeps the photo's edges outside the frame, and centres it on an axis where it is smaller. */
-export function clampViewport(viewport, { frame, photo }) {
+function clampViewport(viewport, { frame, photo }) {
   'worklet';
   const zoom = clampValue(viewport.zoom, 1, MAX_ZOOM);
   return {
