@@ -1,9 +1,20 @@
+import { EmptyState, ScreenBackground } from '../components';
+import { useLocale } from '../context/LocaleContext';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { useAccessStatus } from '../hooks/account/useAccessStatus';
 import RecoveryBoundary from './RecoveryBoundary';
 import SessionNavigator from './SessionNavigator';
 import { usePendingLink } from './useLinks';
+
+function RecoveryView() {
+  const { translate } = useLocale();
+  return (
+    <ScreenBackground>
+      <EmptyState icon="home" title={translate('common.recovering')} />
+    </ScreenBackground>
+  );
+}
 
 export default function AppNavigator() {
   const { splashScreen } = useServices();
@@ -13,7 +24,7 @@ export default function AppNavigator() {
   const pendingLink = usePendingLink();
 
   return (
-    <RecoveryBoundary onError={splashScreen.hideSplashScreen}>
+    <RecoveryBoundary fallback={<RecoveryView />} onError={splashScreen.hideSplashScreen}>
       <SessionNavigator
         key={`${status}:${user?.id}`}
         pendingLink={pendingLink}

@@ -1,22 +1,11 @@
 import { Component } from 'react';
-import { EmptyState, ScreenBackground } from '../components';
-import { useLocale } from '../context/LocaleContext';
 import { computeRetryDelayMs, MAX_RETRY_DELAY_MS } from '../utils/taskScheduling';
 
 const BACKOFF_RESET_MS = 2 * MAX_RETRY_DELAY_MS;
 
-function RecoveryView() {
-  const { translate } = useLocale();
-  return (
-    <ScreenBackground>
-      <EmptyState icon="home" title={translate('common.recovering')} />
-    </ScreenBackground>
-  );
-}
-
 /**
- * Catches a render error, then remounts children, which start again at Home. Repeated errors
- * back off, so that a Home that cannot render is retried as new data arrives.
+ * Catches a render error, shows the optional fallback, then remounts children. Repeated errors
+ * back off, so that children that cannot render are retried as new data arrives.
  */
 export default class RecoveryBoundary extends Component {
   state = { hasError: false };
@@ -36,7 +25,7 @@ export default class RecoveryBoundary extends Component {
     );
     this.failureCount += 1;
     this.lastFailureTimeMs = Date.now();
-    this.props.onError();
+    this.props.onError?.();
   }
 
   componentWillUnmount() {
@@ -44,6 +33,6 @@ export default class RecoveryBoundary extends Component {
   }
 
   render() {
-    return this.state.hasError ? <RecoveryView /> : this.props.children;
+    return this.state.hasError ? this.props.fallback : this.props.children;
   }
 }

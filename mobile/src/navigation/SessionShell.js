@@ -3,11 +3,21 @@ import OverlayOutlet from '../components/overlays/OverlayOutlet';
 import { ConfirmationProvider } from '../context/ConfirmationContext';
 import { OverlayProvider } from '../context/OverlayContext';
 import { useAccessStatus } from '../hooks/account/useAccessStatus';
+import RecoveryBoundary from './RecoveryBoundary';
 import { hosts, providers } from './routes';
 import ScreenStack from './ScreenStack';
 
 function wrapInProviders(element) {
   return providers.reduceRight((children, Provider) => <Provider>{children}</Provider>, element);
+}
+
+/** Each host recovers by itself, so that its error neither removes Home nor ends a call. */
+function renderHost(Host, index) {
+  return (
+    <RecoveryBoundary key={index}>
+      <Host />
+    </RecoveryBoundary>
+  );
 }
 
 /** The screens and overlays, with the features' providers and hosts while signed in. */
@@ -16,7 +26,7 @@ function SessionShell({ isReady }) {
   const outlet = (
     <OverlayOutlet>
       <ScreenStack />
-      {isSignedIn && isReady && hosts.map((Host, index) => <Host key={index} />)}
+      {isSignedIn && isReady && hosts.map(renderHost)}
     </OverlayOutlet>
   );
 

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { FullScreenOverlay } from '../../src/components';
 import { useCurrentRoute } from '../../src/context/AppNavigationContext';
 import { createFakeServer } from '../support/fakeServer';
 import {
@@ -104,7 +105,12 @@ test('a senior whose token is rejected is not asked to sign in', async () => {
 
 test('the device returns to Home by itself after a render error', async () => {
   jest.useFakeTimers();
-  await renderSeniorApp({ element: <ThrowOnProfile />, settings: { isSetupComplete: true } });
+  const element = (
+    <FullScreenOverlay layer="prompt" label="Prompt">
+      <ThrowOnProfile />
+    </FullScreenOverlay>
+  );
+  await renderSeniorApp({ element });
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   await openRoute('Profile');
   consoleError.mockRestore();
@@ -114,4 +120,14 @@ test('the device returns to Home by itself after a render error', async () => {
 
   expect(screen.queryByText('One moment…')).toBeNull();
   expect(getCurrentRoute().name).toBe('Home');
+});
+
+test('an error in a host leaves the current screen open', async () => {
+  await renderSeniorApp({ element: <ThrowOnProfile /> });
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+
+  await openRoute('Profile');
+  consoleError.mockRestore();
+
+  expect(screen.getByText('Your profile')).toBeOnTheScreen();
 });
