@@ -1,13 +1,16 @@
-import { createContext, useCallback, useContext, useEffect, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect } from 'react';
 import ConfirmationSheet from '../components/overlays/ConfirmationSheet';
+import { useKeyedState } from '../hooks/ui/useKeyedState';
+import { useCurrentRoute } from './AppNavigationContext';
 
 const ConfirmationContext = createContext(null);
 
 export function ConfirmationProvider({ children }) {
-  const [request, setRequest] = useState(null);
+  // A prompt, a link or a notification can open another route while a request is unanswered.
+  const [request, setRequest] = useKeyedState(useCurrentRoute().name, null);
   const requestConfirmation = useCallback(
     (options) => new Promise((resolve) => setRequest({ options, resolve })),
-    [],
+    [setRequest],
   );
 
   // A request that is replaced or unmounted before it is answered resolves to false.
