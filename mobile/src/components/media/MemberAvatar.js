@@ -12,7 +12,8 @@ function Portrait({ member, size }) {
   const initials = getInitials(member?.displayName ?? '');
   const fontSize = Math.round(size * (initials.length > 1 ? 0.36 : 0.44));
   return (
-    <GradientSurface aria-hidden style={[styles.portrait, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.portrait, { width: size, height: size }]}>
+      <GradientSurface style={StyleSheet.absoluteFill} />
       {initials ? (
         <ScaledText
           weight="semibold"
@@ -32,7 +33,7 @@ function Portrait({ member, size }) {
           style={StyleSheet.absoluteFill}
         />
       )}
-    </GradientSurface>
+    </View>
   );
 }
 

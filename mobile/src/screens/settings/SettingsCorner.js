@@ -26,9 +26,11 @@ export default function SettingsCorner() {
     <Pressable
       role="button"
       aria-label={label}
-      accessibilityActions={[{ name: 'activate' }, { name: 'longpress', label }]}
+      accessibilityActions={[{ name: 'activate', label }]}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onAccessibilityAction={openSettings}
+      // VoiceOver's double tap does not perform the `activate` action.
+      onAccessibilityTap={openSettings}
       onLongPress={openSettings}
       style={[styles.corner, { top, left }]}
     />
