@@ -81,7 +81,6 @@ export default function CodeField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           autoCorrect={false}
-          caretHidden
           keyboardAppearance={palette.isDark ? 'dark' : 'light'}
           value={value}
           onChangeText={handleChangeText}
@@ -101,6 +100,7 @@ const styles = StyleSheet.create({
   narrowBoxes: { gap: spacing.xs },
   box: { flex: 1, height: sizes.button, alignItems: 'center', justifyContent: 'center' },
   groupStart: { marginLeft: spacing.sm },
-  // iOS does not deliver touches to a view whose opacity is 0.01 or less.
+  // iOS does not deliver touches to a view whose opacity is 0.01 or less. The opacity also hides
+  // the caret, because caretHidden would disable Android's Paste menu.
   input: { opacity: 0.02 },
 });

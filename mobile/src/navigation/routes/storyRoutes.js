@@ -8,6 +8,12 @@ export const routes = [
     component: StoriesScreen,
     tab: { order: 2, icon: 'images', titleKey: 'common.tabs.stories' },
   },
-  { name: 'StoryEditor', component: StoryEditorScreen, autoReturn: 'editor' },
+  // The steps are not routes, so iOS's back gesture would close the editor, also during a save.
+  {
+    name: 'StoryEditor',
+    component: StoryEditorScreen,
+    options: { gestureEnabled: false },
+    autoReturn: 'editor',
+  },
   { name: 'PhotoServices', component: PhotoServicesScreen },
 ];
