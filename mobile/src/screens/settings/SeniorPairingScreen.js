@@ -1,4 +1,4 @@
-import { ScaledText, ScreenFrame, SurfaceCard } from '../../components';
+import { Banner, ScaledText, ScreenFrame, SurfaceCard } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useConfirmation } from '../../context/ConfirmationContext';
 import { useLocale } from '../../context/LocaleContext';
@@ -46,6 +46,7 @@ export default function SeniorPairingScreen() {
   return (
     <ScreenFrame title={translate('account.pairingCode')}>
       <DeviceIllustration icon="link" tone="accent" />
+      {isAuthRejected && <Banner message={translate('settings.pairing.rejected')} />}
       <SurfaceCard>
         <ScaledText variant="secondary" color="secondaryText">
           {translate('account.codeEntry.hint')}

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { Button, EmptyState, ScaledText, ScreenFrame, SurfaceCard } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
+import { useSession } from '../../../context/SessionContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { usePinReset } from '../../../hooks/settings/usePinReset';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 import CodeForm from '../../account/signIn/CodeForm';
+import SeniorPairingScreen from '../SeniorPairingScreen';
 import PinChangeScreen from './PinChangeScreen';
 
 const RESET_CODE_LENGTH = 6;
@@ -13,6 +15,7 @@ export default function PinResetScreen({ navigation }) {
   const { translate } = useLocale();
   const { group, isOwner, findMember } = useGroup();
   const { requestResetCode, verifyResetCode } = usePinReset();
+  const { isAuthRejected } = useSession();
   const [step, setStep] = useState('request');
   const name =
     findMember(group?.ownerId)?.displayName ?? translate('settings.pinReset.unknownOwner');
@@ -28,6 +31,8 @@ export default function PinResetScreen({ navigation }) {
     setStep('pin');
   }
 
+  // A reset needs a valid token, and the PIN guards the only other way to pair again.
+  if (isAuthRejected) return <SeniorPairingScreen />;
   if (step === 'pin') return <PinChangeScreen navigation={navigation} />;
   return (
     <ScreenFrame title={translate('settings.pinReset.title')}>
