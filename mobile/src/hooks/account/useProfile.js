@@ -1,22 +1,25 @@
+import { useStore } from 'react-redux';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
-import { useDeviceSettings } from '../settings/useDeviceSettings';
+import { selectSettings, settingsUpdated } from '../../store/settingsSlice';
 
-// Used when the device reports no region, or a numeric one such as 419. The owner can change it.
+// Used when the device reports no country. The owner can change it.
 const FALLBACK_COUNTRY = 'US';
 
 /** Returns updateProfile(fields), which enrols or updates the user with the device's location. */
 export function useProfile() {
   const { localization } = useServices();
   const { saveProfile } = useSession();
-  const { updateSettings } = useDeviceSettings();
+  const store = useStore();
+  const getLanguageSetting = () => selectSettings(store.getState()).language;
 
   async function updateProfile(fields) {
     const { timeZone, region } = localization.getLocaleInfo();
-    const country = region?.length === 2 ? region : FALLBACK_COUNTRY;
-    await saveProfile({ ...fields, timeZone, country });
-    // The device's language setting would otherwise override the one that was just saved.
-    updateSettings({ language: null });
+    const languageSetting = getLanguageSetting();
+    await saveProfile({ ...fields, timeZone, country: region ?? FALLBACK_COUNTRY });
+    // The setting overrides the profile's language, so it is kept only if it changed in the meantime.
+    if (getLanguageSetting() === languageSetting)
+      store.dispatch(settingsUpdated({ language: null }));
   }
 
   return { updateProfile };

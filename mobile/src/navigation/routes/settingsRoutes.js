@@ -5,6 +5,7 @@ import AutoAnswerScreen from '../../screens/settings/AutoAnswerScreen';
 import AutoReturnHost from '../../screens/settings/hosts/AutoReturnHost';
 import KeepAwakeHost from '../../screens/settings/hosts/KeepAwakeHost';
 import PinnedModeHost from '../../screens/settings/hosts/PinnedModeHost';
+import ProfileLanguageHost from '../../screens/settings/hosts/ProfileLanguageHost';
 import SetupHost from '../../screens/settings/hosts/SetupHost';
 import PinChangeScreen from '../../screens/settings/pin/PinChangeScreen';
 import PinResetScreen from '../../screens/settings/pin/PinResetScreen';
@@ -25,7 +26,13 @@ export const routes = [
 
 export const providers = [InteractionProvider, SystemSheetProvider, PinProvider];
 
-export const hosts = [SetupHost, AutoReturnHost, PinnedModeHost, KeepAwakeHost];
+export const hosts = [
+  SetupHost,
+  AutoReturnHost,
+  PinnedModeHost,
+  KeepAwakeHost,
+  ProfileLanguageHost,
+];
 
 export const familyRows = [
   {

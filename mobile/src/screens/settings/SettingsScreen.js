@@ -4,10 +4,8 @@ import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { usePin } from '../../context/PinContext';
 import { useSession } from '../../context/SessionContext';
-import { useProfile } from '../../hooks/account/useProfile';
 import { useDevicePermissions } from '../../hooks/settings/useDevicePermissions';
 import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
-import { logWarning } from '../../utils/logWarning';
 import FeatureSettingRows from './FeatureSettingRows';
 import SettingsForm from './form/SettingsForm';
 import PinUnlock from './pin/PinUnlock';
@@ -53,20 +51,8 @@ function MissingPermissionRows() {
 function UnlockedSettings() {
   const { language, translate } = useLocale();
   const { openRoute } = useAppNavigation();
-  const { user, isSenior, isAuthRejected } = useSession();
+  const { isSenior, isAuthRejected } = useSession();
   const { settings, updateSettings } = useDeviceSettings();
-  const { updateProfile } = useProfile();
-
-  function applyChanges(changes) {
-    updateSettings(changes);
-    // Notices use the profile's language. The senior's profile follows the device's reports.
-    if (changes.language && !isSenior) {
-      const { displayName, role } = user;
-      updateProfile({ displayName, role, language: changes.language }).catch((error) =>
-        logWarning('Saving the language to the profile failed', error),
-      );
-    }
-  }
 
   return (
     <ScreenFrame title={translate('settings.title')}>
@@ -82,7 +68,7 @@ function UnlockedSettings() {
       <SettingsForm
         values={{ ...settings, language }}
         hasQuietHours={isSenior}
-        onChange={applyChanges}
+        onChange={updateSettings}
         onEditWeatherLocation={() => openRoute('WeatherLocation')}
       />
       {isSenior && <OrganizerRows />}

@@ -1,0 +1,29 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressControl, renderFamilyApp } from '../../support/renderApp';
+
+async function selectLanguage(label) {
+  await pressControl(/^Langu/);
+  await pressControl(label, 'radio');
+}
+
+test('a language chosen offline reaches the profile after reconnection', async () => {
+  const { device, owner } = await renderFamilyApp({ route: 'Settings' });
+  await act(async () => device.setOnline(false));
+  await selectLanguage('Français');
+
+  await act(async () => device.setOnline(true));
+
+  await waitFor(() => expect(owner.language).toBe('fr'));
+});
+
+test('a language chosen during the previous request is kept', async () => {
+  const { device, owner } = await renderFamilyApp({ route: 'Settings' });
+  const releaseResponse = device.holdNextResponse('PUT /me');
+  await selectLanguage('Français');
+  await selectLanguage('English');
+
+  await act(async () => releaseResponse());
+
+  await waitFor(() => expect(owner.language).toBe('en'));
+  expect(screen.getByText('Text size')).toBeOnTheScreen();
+});
