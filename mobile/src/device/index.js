@@ -13,6 +13,7 @@ import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { permissions } from './permissions';
 import { gallery } from './photos/gallery';
+import { imageCache } from './photos/imageCache';
 import { mediaPicker } from './photos/mediaPicker';
 import { keyValueStorage, secureStorage } from './storage';
 import { battery } from './system/battery';
@@ -34,6 +35,7 @@ export function createDeviceServices(serverUrl) {
     DateTimePicker,
     files: createFiles(),
     generateUuid,
+    imageCache,
     keepAwake,
     keyValueStorage,
     localization,

@@ -3,6 +3,7 @@ import { useLocale } from '../context/LocaleContext';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { useAccessStatus } from '../hooks/account/useAccessStatus';
+import { useImageCacheCleanup } from '../hooks/account/useImageCacheCleanup';
 import RecoveryBoundary from './RecoveryBoundary';
 import SessionNavigator from './SessionNavigator';
 import { usePendingLink } from './useLinks';
@@ -22,6 +23,7 @@ export default function AppNavigator() {
   const status = useAccessStatus();
   // It is held above SessionNavigator, so that a link outlives sign-in and opens only once.
   const pendingLink = usePendingLink();
+  useImageCacheCleanup();
 
   return (
     <RecoveryBoundary fallback={<RecoveryView />} onError={splashScreen.hideSplashScreen}>

@@ -52,6 +52,7 @@ export function createStandInServices(overrides) {
     crypto: createCryptoStandIn(),
     DateTimePicker: DateTimePickerStandIn,
     files: createFilesStandIn(),
+    imageCache: { clearCache: async () => true },
     keepAwake: createKeepAwakeStandIn(),
     keyValueStorage: createStorageStandIn({ maxValueLength: ANDROID_MAX_VALUE_LENGTH }),
     localization: createLocalizationStandIn(),
