@@ -1,4 +1,4 @@
-import { createTaskQueue } from 'veranda-mobile/src/device/taskQueue';
+import { createMutex } from 'veranda-mobile/src/utils/taskScheduling';
 
 const PROGRESS_INTERVAL_MS = 100;
 
@@ -42,7 +42,7 @@ async function startMediaRecorder(onProgress) {
 }
 
 export function createBrowserAudioRecorder() {
-  const enqueueTask = createTaskQueue();
+  const runExclusive = createMutex();
   let stopMediaRecorder = null;
 
   async function stopSession() {
@@ -57,8 +57,8 @@ export function createBrowserAudioRecorder() {
   }
 
   return {
-    startRecording: ({ onProgress }) => enqueueTask(() => startSession(onProgress)),
-    stopRecording: () => enqueueTask(stopSession),
+    startRecording: ({ onProgress }) => runExclusive(() => startSession(onProgress)),
+    stopRecording: () => runExclusive(stopSession),
     isRecording: () => stopMediaRecorder !== null,
   };
 }

@@ -1,4 +1,5 @@
 import { createContext, useContext, useLayoutEffect, useState, useSyncExternalStore } from 'react';
+import { createEmitter } from '../utils/createEmitter';
 
 /**
  * `story` is an open player. `playback` is running speech, a recording, a video or autoplay; it has
@@ -12,11 +13,11 @@ const ActivityContext = createContext(null);
 
 function createActivityRegistry() {
   const counts = new Map();
-  const listeners = new Set();
+  const { subscribe, notifyListeners } = createEmitter();
 
   function changeCount(name, delta) {
     counts.set(name, (counts.get(name) ?? 0) + delta);
-    listeners.forEach((listener) => listener());
+    notifyListeners();
   }
 
   return {
@@ -25,10 +26,7 @@ function createActivityRegistry() {
       changeCount(name, 1);
       return () => changeCount(name, -1);
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }
 

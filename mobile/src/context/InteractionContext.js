@@ -1,15 +1,10 @@
 import { createContext, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createEmitter } from '../utils/createEmitter';
 
 function createInteractionEmitter() {
-  const listeners = new Set();
-  return {
-    reportInteraction: () => listeners.forEach((listener) => listener()),
-    subscribeToInteractions(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+  const { subscribe, notifyListeners } = createEmitter();
+  return { reportInteraction: notifyListeners, subscribeToInteractions: subscribe };
 }
 
 // The default value serves the signed-out screens, where nothing subscribes.

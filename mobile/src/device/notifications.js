@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { createTaskQueue } from './taskQueue';
+import { createMutex } from '../utils/taskScheduling';
 
 const CHANNEL_ID = 'default';
 const SCHEDULED_ID_PREFIX = 'scheduled-';
@@ -53,7 +53,7 @@ async function getForegroundBehavior({ request }) {
 
 /** Local notifications. Without the `notifications` permission the system shows none of them. */
 export function createNotifications() {
-  const enqueueTask = createTaskQueue();
+  const runExclusive = createMutex();
   Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
 
   return {
@@ -78,7 +78,7 @@ export function createNotifications() {
      * @param {(Content & {trigger: Trigger})[]} notifications
      */
     replaceScheduledNotifications: (notifications) =>
-      enqueueTask(() => rescheduleNotifications(notifications)),
+      runExclusive(() => rescheduleNotifications(notifications)),
 
     /** Calls `listener(data)` for each tap, including one that preceded the first subscription. */
     subscribeToTaps(listener) {

@@ -2,10 +2,11 @@ import { CommonActions } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
 import { useSession } from '../context/SessionContext';
+import { createEmitter } from '../utils/createEmitter';
 import { familyRows, findRoute, HOME_ROUTE_NAME, TABS_ROUTE_NAME } from './routes';
 
 function createAppNavigation(container, { hasTabs }) {
-  const returnHomeListeners = new Set();
+  const returnHomeEmitter = createEmitter();
 
   function buildNavigateAction(name, params) {
     if (!findRoute(name)?.tab) return CommonActions.navigate(name, params);
@@ -23,14 +24,11 @@ function createAppNavigation(container, { hasTabs }) {
 
     returnHome() {
       Keyboard.dismiss();
-      [...returnHomeListeners].forEach((listener) => listener());
+      returnHomeEmitter.notifyListeners();
       container.dispatch({ ...buildNavigateAction(HOME_ROUTE_NAME), skipsDiscardGuard: true });
     },
 
-    subscribeToReturnHome(listener) {
-      returnHomeListeners.add(listener);
-      return () => returnHomeListeners.delete(listener);
-    },
+    subscribeToReturnHome: returnHomeEmitter.subscribe,
   };
 }
 

@@ -1,14 +1,15 @@
-import { parse } from 'date-fns';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useServices } from '../../context/ServicesContext';
+import {
+  convertToDisplayDate,
+  parseDisplayTime,
+  parseWallClock,
+} from '../../utils/calendar/wallClock';
 import { capitalizeFirstLetter } from '../../utils/text';
 import PickerField from './PickerField';
-
-// A date on which no time zone changes its clocks, so that every HH:MM exists.
-const REFERENCE_DATE = new Date(2001, 0, 15);
 
 /**
  * A field that opens the platform's picker. value is YYYY-MM-DD for mode `date` and HH:MM for mode
@@ -29,8 +30,8 @@ export default function DateTimeField({
   const [isOpen, setIsOpen] = useState(false);
   const valueText =
     mode === 'date'
-      ? capitalizeFirstLetter(formatDate(parse(value, 'yyyy-MM-dd', REFERENCE_DATE), 'full'))
-      : formatTime(parse(value, 'HH:mm', REFERENCE_DATE));
+      ? capitalizeFirstLetter(formatDate(convertToDisplayDate(parseWallClock(value)), 'full'))
+      : formatTime(parseDisplayTime(value));
 
   function togglePicker() {
     Keyboard.dismiss();

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useLocale } from '../../context/LocaleContext';
-import { countCharacters } from '../../utils/text';
+import { findTextViolation } from '../../utils/text';
 import TextField from './TextField';
 
 /**
@@ -9,7 +9,7 @@ import TextField from './TextField';
  */
 export default function FormTextField({ control, name, limits = {}, validate, ...fieldProps }) {
   const { translate } = useLocale();
-  const { minLength = 0, maxLength } = limits;
+
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -18,8 +18,8 @@ export default function FormTextField({ control, name, limits = {}, validate, ..
     name,
     rules: {
       validate: {
-        required: (text) => countCharacters(text ?? '') >= minLength,
-        maxLength: (text) => countCharacters(text ?? '') <= (maxLength ?? Infinity),
+        required: (text) => findTextViolation(text ?? '', limits) !== 'required',
+        maxLength: (text) => findTextViolation(text ?? '', limits) !== 'maxLength',
         ...(validate && { custom: validate }),
       },
     },
@@ -31,7 +31,7 @@ export default function FormTextField({ control, name, limits = {}, validate, ..
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
-      maxLength={maxLength}
+      maxLength={limits.maxLength}
       error={error && (error.message || translate(`common.validation.${error.type}`, limits))}
       {...fieldProps}
     />

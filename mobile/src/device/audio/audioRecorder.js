@@ -1,6 +1,6 @@
 import { AudioModule, RecordingPresets } from 'expo-audio';
 import { Platform } from 'react-native';
-import { createTaskQueue } from '../taskQueue';
+import { createMutex } from '../../utils/taskScheduling';
 import { applyPlaybackMode, applyRecordingMode } from './audioMode';
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -27,7 +27,7 @@ async function releaseRecorder(recorder) {
 
 export function createAudioRecorder() {
   // Calls run in order, so a stop that arrives during a start still turns the microphone off.
-  const enqueueTask = createTaskQueue();
+  const runExclusive = createMutex();
   let session = null;
 
   async function startSession(onProgress) {
@@ -68,11 +68,11 @@ export function createAudioRecorder() {
      * Calls `onProgress({durationMs, level})` ten times a second; `level` is 0 to 1. Rejects
      * without the `microphone` permission.
      */
-    startRecording: ({ onProgress }) => enqueueTask(() => startSession(onProgress)),
+    startRecording: ({ onProgress }) => runExclusive(() => startSession(onProgress)),
     /**
      * Resolves with `{uri, fileName, mimeType, durationMs}` for a file in the cache directory, or
      * with null when no recording is active.
      */
-    stopRecording: () => enqueueTask(stopSession),
+    stopRecording: () => runExclusive(stopSession),
   };
 }

@@ -1,5 +1,11 @@
 import { useEffect } from 'react';
 import { useServices } from '../../context/ServicesContext';
+import { logWarning } from '../../utils/logWarning';
+
+// Android rejects both calls once the activity has been destroyed.
+function logFailure(error) {
+  logWarning('Changing the keep-awake state failed', error);
+}
 
 /** Keeps the screen on while the caller is mounted and isEnabled. Each caller needs its own tag. */
 export function useKeepAwake(tag, isEnabled = true) {
@@ -7,9 +13,9 @@ export function useKeepAwake(tag, isEnabled = true) {
 
   useEffect(() => {
     if (!isEnabled) return undefined;
-    keepAwake.activateKeepAwake(tag);
+    keepAwake.activateKeepAwake(tag).catch(logFailure);
     return () => {
-      keepAwake.deactivateKeepAwake(tag);
+      keepAwake.deactivateKeepAwake(tag).catch(logFailure);
     };
   }, [keepAwake, tag, isEnabled]);
 }

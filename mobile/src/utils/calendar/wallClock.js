@@ -38,6 +38,11 @@ export function convertToDisplayTime(wallClockMs, dayStartMs = getDayStart(wallC
   return new Date(2001, 0, 15, 0, 0, 0, wallClockMs - dayStartMs);
 }
 
+/** Returns timeOfDay, which is `HH:MM`, as a local Date for the locale's time formatters. */
+export function parseDisplayTime(timeOfDay) {
+  return convertToDisplayTime(replaceTime(0, timeOfDay));
+}
+
 /** Parses `YYYY-MM-DD`, or `YYYY-MM-DDTHH:MM` with optional seconds. */
 export function parseWallClock(text) {
   return Date.parse(text.includes('T') ? `${text}Z` : text);

@@ -1,4 +1,4 @@
-import { convertToDisplayTime, replaceTime } from '../calendar/wallClock';
+import { parseDisplayTime } from '../calendar/wallClock';
 import { capitalizeFirstLetter } from '../text';
 
 /** The values of Schedule.days in display order. 0 is Sunday. */
@@ -21,5 +21,5 @@ export function describeDays(days, { translate, formatWeekday }) {
 
 /** "2:30 p.m." for the timeOfDay 14:30. */
 export function describeTimeOfDay(timeOfDay, { formatTime }) {
-  return formatTime(convertToDisplayTime(replaceTime(0, timeOfDay)));
+  return formatTime(parseDisplayTime(timeOfDay));
 }

@@ -1,4 +1,4 @@
-import { countCharacters } from '../text';
+import { findTextViolation } from '../text';
 
 /**
  * The Story Editor's state, which is plain JSON.
@@ -95,13 +95,6 @@ export function buildStoryDraft({ isNew, album, slideKeys, slidesByKey, ...field
       .map((key) => slidesByKey[key])
       .map((slide) => ({ ...slide, caption: slide.caption.trim(), ...hiddenSlideFields })),
   };
-}
-
-/** Returns `required`, `maxLength` or null for text and its entry in fieldLimits. */
-export function findTextViolation(text, { minLength = 0, maxLength }) {
-  const characterCount = countCharacters(text);
-  if (characterCount < minLength) return 'required';
-  return characterCount > maxLength ? 'maxLength' : null;
 }
 
 /** Returns the first invalid field of a StoryDraft as `{name, slideIndex?}`, or null. */

@@ -1,6 +1,6 @@
 import { TextField } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
-import { findTextViolation } from '../../../utils/stories/storyDraft';
+import { findTextViolation } from '../../../utils/text';
 
 /** A TextField checked against limits while typing. A missing value is an error once isSubmitted. */
 export default function DraftTextField({ value, limits, isSubmitted = false, ...fieldProps }) {

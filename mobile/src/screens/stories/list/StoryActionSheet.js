@@ -3,7 +3,7 @@ import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useConfirmation } from '../../../context/ConfirmationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
-import { useCanEditStory } from '../../../hooks/stories/useCanEditStory';
+import { useIsAuthorOrOwner } from '../../../hooks/account/useIsAuthorOrOwner';
 import { useStoryActions } from '../../../hooks/stories/useStoryActions';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 
@@ -13,7 +13,7 @@ export default function StoryActionSheet({ story, onClose }) {
   const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
   const { deleteStory } = useStoryActions();
-  const canEdit = useCanEditStory(story);
+  const canEdit = useIsAuthorOrOwner(story.authorId);
   const { id: storyId, title } = story;
 
   const [confirmDeletion] = useAsyncAction(async () => {
