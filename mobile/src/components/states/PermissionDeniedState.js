@@ -1,20 +1,14 @@
-import { useLocale } from '../../context/LocaleContext';
-import { useServices } from '../../context/ServicesContext';
+import { useSystemSettingsAction } from '../../hooks/permissions/useSystemSettingsAction';
 import EmptyState from './EmptyState';
 
 /** An EmptyState that explains a denied permission and opens the system's settings. */
 export default function PermissionDeniedState(stateProps) {
-  const { translate } = useLocale();
-  const { permissions } = useServices();
+  const settingsAction = useSystemSettingsAction();
   return (
     <EmptyState
       icon="lock-closed"
       tone="warning"
-      action={{
-        icon: 'settings',
-        label: translate('common.openSystemSettings'),
-        onPress: () => permissions.openSystemSettings(),
-      }}
+      action={{ icon: 'settings', ...settingsAction }}
       {...stateProps}
     />
   );

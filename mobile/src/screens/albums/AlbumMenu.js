@@ -1,33 +1,32 @@
 import { useState } from 'react';
 import { ActionSheet, IconButton } from '../../components';
-import { useConfirmation } from '../../context/ConfirmationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useIsAuthorOrOwner } from '../../hooks/account/useIsAuthorOrOwner';
 import { useAlbums } from '../../hooks/albums/useAlbums';
-import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useConfirmedAction } from '../../hooks/ui/useConfirmedAction';
 import AlbumTitleSheet from './AlbumTitleSheet';
 
 /** The header button that renames or deletes album. */
 export default function AlbumMenu({ album, onDeleted }) {
   const { translate } = useLocale();
-  const requestConfirmation = useConfirmation();
   const { deleteAlbum } = useAlbums();
   const canDelete = useIsAuthorOrOwner(album.creatorId);
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
 
-  const [confirmDeletion] = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const [confirmDeletion] = useConfirmedAction(
+    {
       title: translate('albums.album.deleteTitle'),
       message: translate('albums.album.deleteMessage', { title: album.title }),
       confirmLabel: translate('albums.album.delete'),
       icon: 'trash',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteAlbum(album.id);
-    onDeleted();
-  });
+    },
+    async () => {
+      await deleteAlbum(album.id);
+      onDeleted();
+    },
+  );
 
   const actions = [
     {

@@ -1,25 +1,24 @@
 import { StyleSheet } from 'react-native';
 import { Banner, Button, FieldError, ScreenFrame } from '../../components';
-import { useConfirmation } from '../../context/ConfirmationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSnackbar } from '../../context/SnackbarContext';
-import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useConfirmedAction } from '../../hooks/ui/useConfirmedAction';
 import { spacing } from '../../theme';
 
 function DeleteButton({ label, question, message, onDelete, onDeleted }) {
   const { translate } = useLocale();
-  const requestConfirmation = useConfirmation();
-  const [confirmAndDelete] = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const [confirmAndDelete] = useConfirmedAction(
+    {
       title: question,
       message,
       confirmLabel: translate('common.delete'),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await onDelete();
-    onDeleted();
-  });
+    },
+    async () => {
+      await onDelete();
+      onDeleted();
+    },
+  );
 
   return (
     <Button

@@ -1,12 +1,11 @@
 import { LinkRow, Row, RowGroup } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
-import { useConfirmation } from '../../context/ConfirmationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { usePin } from '../../context/PinContext';
 import { useSession } from '../../context/SessionContext';
 import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
 import { usePinnedModeStatus } from '../../hooks/settings/usePinnedModeStatus';
-import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useConfirmedAction } from '../../hooks/ui/useConfirmedAction';
 import PinnedModeRow from './PinnedModeRow';
 
 export default function ProtectionRows() {
@@ -16,17 +15,16 @@ export default function ProtectionRows() {
   const { hasPin, removePin } = usePin();
   const { pinned } = useDeviceSettings().settings;
   const { status } = usePinnedModeStatus();
-  const requestConfirmation = useConfirmation();
 
-  const [confirmRemoval] = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const [confirmRemoval] = useConfirmedAction(
+    {
       title: translate('settings.pin.removeTitle'),
       message: translate('settings.pin.removeMessage'),
       confirmLabel: translate('common.remove'),
       isDestructive: true,
-    });
-    if (isConfirmed) await removePin();
-  });
+    },
+    removePin,
+  );
 
   return (
     <RowGroup title={translate('settings.sections.protection')}>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Banner, Button, Row, RowGroup, ScaledText, ScreenFrame } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
-import { useServices } from '../../context/ServicesContext';
+import { useSystemSettingsAction } from '../../hooks/permissions/useSystemSettingsAction';
 import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
 import { useDeviceLocation } from '../../hooks/weather/useDeviceLocation';
 import { useWeather } from '../../hooks/weather/useWeather';
@@ -9,7 +9,7 @@ import CitySearch from './CitySearch';
 
 export default function WeatherLocationScreen({ navigation }) {
   const { translate } = useLocale();
-  const { permissions } = useServices();
+  const settingsAction = useSystemSettingsAction();
   const { settings, updateSettings } = useDeviceSettings();
   const { isUnsupported } = useWeather();
 
@@ -35,10 +35,7 @@ export default function WeatherLocationScreen({ navigation }) {
         <Banner
           icon="lock-closed"
           message={translate('weather.location.denied')}
-          action={{
-            label: translate('common.openSystemSettings'),
-            onPress: () => permissions.openSystemSettings(),
-          }}
+          action={settingsAction}
         />
       )}
       {hasFailed && <Banner message={translate('weather.location.failed')} />}

@@ -8,11 +8,10 @@ import {
   ScreenFrame,
   SectionHeading,
 } from '../../../components';
-import { useConfirmation } from '../../../context/ConfirmationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { usePairing } from '../../../hooks/account/usePairing';
-import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
 import { spacing } from '../../../theme';
 import DeviceIllustration from './DeviceIllustration';
 
@@ -20,22 +19,22 @@ export default function PairedDeviceStep({ senior, onReplace }) {
   const navigation = useNavigation();
   const { translate, formatDate } = useLocale();
   const { unpairSeniorDevice } = usePairing();
-  const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
   const name = senior.displayName;
 
-  const [unpairDevice, isUnpairing] = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const [unpairDevice, isUnpairing] = useConfirmedAction(
+    {
       title: translate('account.pairing.unpairTitle'),
       message: translate('account.pairing.unpairMessage', { name }),
       confirmLabel: translate('account.pairing.unpair'),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await unpairSeniorDevice();
-    showSnackbar({ message: translate('account.pairing.unpaired') });
-    navigation.goBack();
-  });
+    },
+    async () => {
+      await unpairSeniorDevice();
+      showSnackbar({ message: translate('account.pairing.unpaired') });
+      navigation.goBack();
+    },
+  );
 
   return (
     <ScreenFrame title={translate('account.pairing.pairedTitle')}>

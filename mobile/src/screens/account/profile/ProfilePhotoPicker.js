@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, MemberAvatar, SurfaceCard } from '../../../components';
-import { useConfirmation } from '../../../context/ConfirmationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
 import { useProfilePhoto } from '../../../hooks/account/useProfilePhoto';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
 import { spacing } from '../../../theme';
 
 export default function ProfilePhotoPicker() {
@@ -13,22 +13,21 @@ export default function ProfilePhotoPicker() {
   const { mediaPicker } = useServices();
   const { user } = useSession();
   const { saveProfilePhoto, removeProfilePhoto } = useProfilePhoto();
-  const requestConfirmation = useConfirmation();
 
   const [choosePhoto, isSaving] = useAsyncAction(async () => {
     const [file] = await mediaPicker.pickMedia({ allowsMultiple: false, includesVideos: false });
     if (file) await saveProfilePhoto(file);
   });
 
-  const [removePhoto, isRemoving] = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const [removePhoto, isRemoving] = useConfirmedAction(
+    {
       title: translate('account.profile.removePhotoTitle'),
       message: translate('account.profile.removePhotoMessage'),
       confirmLabel: translate('common.remove'),
       isDestructive: true,
-    });
-    if (isConfirmed) await removeProfilePhoto();
-  });
+    },
+    removeProfilePhoto,
+  );
 
   return (
     <SurfaceCard style={styles.card}>

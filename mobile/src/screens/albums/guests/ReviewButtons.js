@@ -1,29 +1,27 @@
 import { StyleSheet } from 'react-native';
 import { AdaptiveRow, Button } from '../../../components';
-import { useConfirmation } from '../../../context/ConfirmationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useGuestPhotoReview } from '../../../hooks/albums/useGuestPhotos';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
 import { spacing } from '../../../theme';
 
 /** Rejects or accepts photos. rejectProps and acceptProps are Button props. */
 export default function ReviewButtons({ photos, rejectProps, acceptProps }) {
   const { translate } = useLocale();
-  const requestConfirmation = useConfirmation();
   const { acceptPhotos, rejectPhotos } = useGuestPhotoReview();
   const [handleAccept, isAccepting] = useAsyncAction(acceptPhotos);
-  const [handleReject, isRejecting] = useAsyncAction(rejectPhotos);
 
-  async function confirmRejection() {
-    const isConfirmed = await requestConfirmation({
+  const [confirmRejection, isRejecting] = useConfirmedAction(
+    {
       title: translate('albums.review.rejectTitle', { count: photos.length }),
       message: translate('albums.review.rejectMessage'),
       confirmLabel: translate('albums.review.rejectConfirm'),
       icon: 'trash',
       isDestructive: true,
-    });
-    if (isConfirmed) handleReject(photos);
-  }
+    },
+    () => rejectPhotos(photos),
+  );
 
   const sharedProps = {
     shape: 'compact',

@@ -8,13 +8,13 @@ import {
   ScreenFrame,
   Skeleton,
 } from '../../../components';
-import { useConfirmation } from '../../../context/ConfirmationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { useUploadLinks } from '../../../hooks/albums/useUploadLinks';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
 import AlbumLoader from '../AlbumLoader';
 import AttentionRows from '../AttentionRows';
 import UploadLinkCard from './UploadLinkCard';
@@ -40,21 +40,21 @@ function LinkIntroduction({ albumTitle }) {
 function RevocationRows({ ownLink, otherLinks, revokeLink }) {
   const { translate } = useLocale();
   const { findMember } = useGroup();
-  const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
 
-  const [confirmRevocation] = useAsyncAction(async (linkId) => {
-    const isConfirmed = await requestConfirmation({
+  const [confirmRevocation] = useConfirmedAction(
+    {
       title: translate('albums.link.revokeTitle'),
       message: translate('albums.link.revokeMessage'),
       confirmLabel: translate('albums.link.revokeConfirm'),
       icon: 'power',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await revokeLink(linkId);
-    showSnackbar({ message: translate('albums.link.revoked') });
-  });
+    },
+    async (linkId) => {
+      await revokeLink(linkId);
+      showSnackbar({ message: translate('albums.link.revoked') });
+    },
+  );
 
   function getRowTitle(link) {
     if (link === ownLink) return translate('albums.link.revoke');

@@ -2,11 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, StackedButton } from '../../../components';
 import { useActivity } from '../../../context/ActivityContext';
-import { useConfirmation } from '../../../context/ConfirmationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useIsAuthorOrOwner } from '../../../hooks/account/useIsAuthorOrOwner';
 import { useIsSuspended } from '../../../hooks/narration/useIsSuspended';
-import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
 import { useKeyedState } from '../../../hooks/ui/useKeyedState';
 import { getItemStatus } from '../../../utils/albums/itemStatus';
 import PlayerLayout from '../../player/PlayerLayout';
@@ -48,22 +47,21 @@ function useVideoControls({ key, isVideo, mediaItem }) {
 /** The Story Player's layout for an album item. The remaining props go to PlayerLayout. */
 export default function ItemViewer({ onRemove, ...layoutProps }) {
   const { translate } = useLocale();
-  const requestConfirmation = useConfirmation();
   const slide = layoutProps.slides[layoutProps.slideIndex];
   const { mediaItem } = slide;
   const canRemove = useIsAuthorOrOwner(mediaItem.uploaderId);
   const videoProps = useVideoControls(slide);
 
-  const [confirmRemoval] = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const [confirmRemoval] = useConfirmedAction(
+    {
       title: translate(`albums.viewer.removeTitles.${mediaItem.kind}`),
       message: translate('albums.viewer.removeMessage'),
       confirmLabel: translate('albums.viewer.removeConfirm'),
       icon: 'trash',
       isDestructive: true,
-    });
-    if (isConfirmed) await onRemove(mediaItem.id);
-  });
+    },
+    () => onRemove(mediaItem.id),
+  );
 
   return (
     <PlayerLayout

@@ -7,6 +7,7 @@ import { useLocale } from '../../../context/LocaleContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
 import { usePermission } from '../../../hooks/permissions/usePermission';
+import { useSystemSettingsAction } from '../../../hooks/permissions/useSystemSettingsAction';
 import { usePlanGate } from '../../../hooks/plans/usePlanGate';
 import { useSourceAlbums } from '../../../hooks/stories/editor/useSourceAlbums';
 import { useHasCloudSources } from '../../../hooks/stories/useCloudSources';
@@ -25,7 +26,8 @@ function getCategory(source) {
 export default function SourceStep({ previousAlbum, isAdding, onSelect, onBack }) {
   const { translate, describeError } = useLocale();
   const { textScale, isTablet } = useLayout();
-  const { permissions, photoSources } = useServices();
+  const { photoSources } = useServices();
+  const settingsAction = useSystemSettingsAction();
   const { isSenior } = useSession();
   const { requirePlan } = usePlanGate();
   const permission = usePermission('photos');
@@ -52,10 +54,7 @@ export default function SourceStep({ previousAlbum, isAdding, onSelect, onBack }
         <Banner
           tone="accent"
           message={translate('stories.source.limitedAccess')}
-          action={{
-            label: translate('common.openSystemSettings'),
-            onPress: () => permissions.openSystemSettings(),
-          }}
+          action={settingsAction}
         />
       )}
       {query.error && albums.length > 0 && (

@@ -2,30 +2,29 @@ import { StyleSheet } from 'react-native';
 import { AdaptiveRow, Button, Row, SurfaceCard } from '../../../components';
 import MediaTile from '../../../components/media/MediaTile';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
-import { useConfirmation } from '../../../context/ConfirmationContext';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useStoredStoryDraft, useStoryDrafts } from '../../../hooks/stories/useStoryDrafts';
+import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
 import { sizes, spacing } from '../../../theme';
 
 function DraftCard({ draft }) {
   const { translate } = useLocale();
   const { shouldStack } = useLayout();
   const { openRoute } = useAppNavigation();
-  const requestConfirmation = useConfirmation();
   const { clearDraft } = useStoredStoryDraft(draft.id);
   const { mediaItem, sourceItem } = draft.slidesByKey[draft.slideKeys[0]] ?? {};
   const hasThumbnail = draft.slideKeys.length > 0 && !shouldStack;
 
-  async function confirmDiscard() {
-    const isConfirmed = await requestConfirmation({
+  const [confirmDiscard] = useConfirmedAction(
+    {
       title: translate('stories.drafts.discardTitle'),
       message: translate('stories.drafts.discardMessage'),
       confirmLabel: translate('stories.drafts.discardConfirm'),
       isDestructive: true,
-    });
-    if (isConfirmed) await clearDraft();
-  }
+    },
+    clearDraft,
+  );
 
   return (
     <SurfaceCard isPadded={false} style={styles.card}>

@@ -1,33 +1,32 @@
 import { ActionSheet } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
-import { useConfirmation } from '../../../context/ConfirmationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useIsAuthorOrOwner } from '../../../hooks/account/useIsAuthorOrOwner';
 import { useStoryActions } from '../../../hooks/stories/useStoryActions';
-import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
 
 export default function StoryActionSheet({ story, onClose }) {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
-  const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
   const { deleteStory } = useStoryActions();
   const canEdit = useIsAuthorOrOwner(story.authorId);
   const { id: storyId, title } = story;
 
-  const [confirmDeletion] = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const [confirmDeletion] = useConfirmedAction(
+    {
       title: translate('stories.list.deleteTitle'),
       message: translate('stories.list.deleteMessage', { title }),
       confirmLabel: translate('stories.list.deleteConfirm'),
       icon: 'trash',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteStory(storyId);
-    showSnackbar({ message: translate('stories.list.deleted') });
-  });
+    },
+    async () => {
+      await deleteStory(storyId);
+      showSnackbar({ message: translate('stories.list.deleted') });
+    },
+  );
 
   const actions = [
     story.cover && {

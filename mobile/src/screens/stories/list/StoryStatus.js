@@ -1,6 +1,5 @@
 import { Banner, IconText, ProgressBar, SyncBadge } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
-import { useConfirmation } from '../../../context/ConfirmationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 import { useStory } from '../../../hooks/stories/useStory';
@@ -8,6 +7,7 @@ import { useStoryActions } from '../../../hooks/stories/useStoryActions';
 import { useStoryUploadProgress } from '../../../hooks/stories/useStoryUploadProgress';
 import { useSyncStatus } from '../../../hooks/sync/useSyncStatus';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
 import { WriteFailureNotice } from '../../sync/FailedWritesBanner';
 
 function PendingStatus({ story: { id, pendingUploadCount } }) {
@@ -29,7 +29,6 @@ function PendingStatus({ story: { id, pendingUploadCount } }) {
 
 function FailedStatus({ story }) {
   const { translate, describeError } = useLocale();
-  const requestConfirmation = useConfirmation();
   const { retryStory, omitRejectedMedia, discardStoryWrite } = useStoryActions();
   const { id, syncError, rejectedMediaIds, slides } = story;
   const count = rejectedMediaIds.length;
@@ -37,15 +36,15 @@ function FailedStatus({ story }) {
     count > 0 && slides.some(({ mediaItemId }) => !rejectedMediaIds.includes(mediaItemId));
 
   const [omitMedia] = useAsyncAction(() => omitRejectedMedia(story));
-  const [discardWrite] = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const [discardWrite] = useConfirmedAction(
+    {
       title: translate('stories.status.discardTitle'),
       message: translate('stories.status.discardMessage'),
       confirmLabel: translate('stories.discard'),
       isDestructive: true,
-    });
-    if (isConfirmed) await discardStoryWrite(id);
-  });
+    },
+    () => discardStoryWrite(id),
+  );
 
   const reason = describeError(syncError);
   return (

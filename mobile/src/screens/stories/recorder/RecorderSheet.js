@@ -12,7 +12,7 @@ import { useActivity, useHasActivity } from '../../../context/ActivityContext';
 import { useConfirmation } from '../../../context/ConfirmationContext';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
-import { useServices } from '../../../context/ServicesContext';
+import { useSystemSettingsAction } from '../../../hooks/permissions/useSystemSettingsAction';
 import { useRecordingPlayback } from '../../../hooks/stories/editor/useRecordingPlayback';
 import {
   MAX_RECORDING_DURATION_MS,
@@ -25,16 +25,13 @@ const THUMBNAIL_SIZE = 80;
 
 function RecorderNotice({ recorder: { isPermissionDenied, error, stopReason }, playback }) {
   const { translate, describeError, formatDuration } = useLocale();
-  const { permissions } = useServices();
+  const settingsAction = useSystemSettingsAction();
   if (isPermissionDenied) {
     return (
       <Banner
         icon="mic-off"
         message={translate('stories.recorder.denied')}
-        action={{
-          label: translate('common.openSystemSettings'),
-          onPress: () => permissions.openSystemSettings(),
-        }}
+        action={settingsAction}
       />
     );
   }
