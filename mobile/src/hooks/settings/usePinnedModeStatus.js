@@ -1,6 +1,6 @@
 import { useServices } from '../../context/ServicesContext';
+import { useServiceState } from '../ui/useServiceState';
 import { useDeviceSettings } from './useDeviceSettings';
-import { useServiceState } from './useServiceState';
 
 function getStatus(isEnabled, isSystemPinned) {
   if (isEnabled) return isSystemPinned ? 'pinned' : 'notPinned';

@@ -1,22 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
 import { refreshResources } from '../../sync/cache/queries';
-
-const QUERY_NAME = 'photoSources';
-
-/** Builds the options of a query on a PhotoSource. Its URIs expire, so it is never persisted. */
-export function buildPhotoSourceQuery(keyParts, fetchData) {
-  return {
-    queryKey: [QUERY_NAME, ...keyParts],
-    queryFn: (context) =>
-      fetchData(context).catch((cause) => {
-        const error = new Error(`The PhotoSource query ${keyParts.join('/')} failed`, { cause });
-        throw Object.assign(error, { code: 'photo_source_unavailable' });
-      }),
-    gcTime: 0,
-    meta: { isEphemeral: true },
-  };
-}
+import {
+  buildPhotoSourceQuery,
+  PHOTO_SOURCES_QUERY_NAME,
+} from '../../utils/stories/photoSourceQuery';
 
 function listCloudSourceKeys(photoSources) {
   return Object.keys(photoSources).filter((source) => source !== 'local');
@@ -44,7 +32,7 @@ export function useCloudSources() {
 
   async function setLinked(source, isLinked) {
     await (isLinked ? photoSources[source].linkAccount() : photoSources[source].unlinkAccount());
-    await refreshResources(queryClient, [QUERY_NAME]);
+    await refreshResources(queryClient, [PHOTO_SOURCES_QUERY_NAME]);
   }
 
   return { cloudSources: data ?? [], isLoading, error, refetch, setLinked };

@@ -1,5 +1,5 @@
 import { useServices } from '../../context/ServicesContext';
-import { useServiceState } from '../settings/useServiceState';
+import { useServiceState } from './useServiceState';
 
 export function useIsScreenReaderEnabled() {
   return useServiceState(useServices().screenReader)?.isEnabled ?? false;

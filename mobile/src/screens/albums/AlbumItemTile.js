@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BasePressable, IconTile } from '../../components';
-import MediaTile from '../../components/media/MediaTile';
+import { BasePressable, IconTile, MediaTile } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { spacing } from '../../theme';
 import { getItemStatus } from '../../utils/albums/itemStatus';

@@ -1,5 +1,4 @@
-import { Button, EmptyState, QueryState, Skeleton, SyncBadge } from '../../components';
-import ScreenGrid from '../../components/layout/ScreenGrid';
+import { Button, EmptyState, QueryState, ScreenGrid, Skeleton, SyncBadge } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';

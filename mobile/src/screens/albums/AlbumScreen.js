@@ -1,7 +1,14 @@
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, EmptyState, QueryState, ScreenFrame, Skeleton } from '../../components';
-import ScreenGrid from '../../components/layout/ScreenGrid';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  QueryState,
+  ScreenFrame,
+  ScreenGrid,
+  Skeleton,
+} from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';

@@ -1,8 +1,13 @@
-import { Button, ScaledText, SectionHeading, SurfaceCard } from '../../components';
+import {
+  Button,
+  DeviceIllustration,
+  ScaledText,
+  SectionHeading,
+  SurfaceCard,
+} from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useGroup } from '../../hooks/account/useGroup';
-import DeviceIllustration from '../account/pairing/DeviceIllustration';
 
 /** Shown in place of SeniorCard while no device is paired. Only the owner can pair one. */
 export default function PairingInvitationCard() {

@@ -3,6 +3,7 @@ import {
   Banner,
   Button,
   EmptyState,
+  ExplanationRows,
   OfflineBanner,
   QueryState,
   ScaledText,
@@ -16,7 +17,6 @@ import { useBilling } from '../../hooks/plans/useBilling';
 import { useUnsentChangesWarning } from '../../hooks/plans/useUnsentChangesWarning';
 import { usePrivacyActions } from '../../hooks/privacy/usePrivacyActions';
 import { getMembershipKind } from '../../utils/plans/membershipKind';
-import ExplanationRows from '../plans/ExplanationRows';
 import OnlineActionButton from '../plans/OnlineActionButton';
 import StoryRemovalChoice from './StoryRemovalChoice';
 

@@ -1,10 +1,14 @@
-import { IconText, OfflineBanner, ScreenFrame } from '../../components';
+import {
+  CollageHeading,
+  ExplanationRows,
+  IconText,
+  OfflineBanner,
+  ScreenFrame,
+} from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { usePrivacyActions } from '../../hooks/privacy/usePrivacyActions';
-import ExplanationRows from '../plans/ExplanationRows';
 import OnlineActionButton from '../plans/OnlineActionButton';
-import PrintsHeading from '../plans/PrintsHeading';
 
 const CONTENT_ICONS = { originals: 'images', recordings: 'mic', text: 'document-text' };
 
@@ -21,7 +25,7 @@ export default function ExportScreen() {
   return (
     <ScreenFrame title={translate('privacy.export.title')}>
       <OfflineBanner message={translate('plans.offline')} />
-      <PrintsHeading
+      <CollageHeading
         title={translate('privacy.export.headline')}
         subtitle={translate('privacy.export.introduction')}
       />

@@ -1,4 +1,4 @@
-import { Banner, ScaledText, ScreenFrame, SurfaceCard } from '../../components';
+import { Banner, DeviceIllustration, ScaledText, ScreenFrame, SurfaceCard } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useConfirmation } from '../../context/ConfirmationContext';
 import { useLocale } from '../../context/LocaleContext';
@@ -7,7 +7,6 @@ import { useSession } from '../../context/SessionContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { usePairing } from '../../hooks/account/usePairing';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
-import DeviceIllustration from '../account/pairing/DeviceIllustration';
 import PairingCodeForm from '../account/signIn/PairingCodeForm';
 
 /** Pairs a senior who signed in by e-mail, or a device whose token the server rejects. */

@@ -1,37 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { AdaptiveRow, Banner, Button, ScaledText, SurfaceCard } from '../../components';
+import { ScaledText, SurfaceCard } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
-import { useSession } from '../../context/SessionContext';
-import { usePlanGate } from '../../hooks/plans/usePlanGate';
 import { useFailedWrites } from '../../hooks/sync/useFailedWrites';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { spacing } from '../../theme';
-
-/** The reason for a rejected write and its actions (Button props); remedyAction is optional. */
-export function WriteFailureNotice({ error, message, remedyAction, retryAction, discardAction }) {
-  const { translate, describeError } = useLocale();
-  const { openPlanOffer } = usePlanGate();
-  const { isSenior } = useSession();
-  const planAction = {
-    icon: 'sparkles',
-    label: translate('stories.failedWrites.seePlan'),
-    onPress: openPlanOffer,
-  };
-
-  return (
-    <View style={styles.column}>
-      <Banner
-        tone="danger"
-        message={message ?? describeError(error)}
-        action={error.code === 'plan_required' && !isSenior ? planAction : remedyAction}
-      />
-      <AdaptiveRow gap={spacing.sm}>
-        <Button variant="surface" shape="compact" style={styles.button} {...discardAction} />
-        <Button variant="tinted" shape="compact" style={styles.button} {...retryAction} />
-      </AdaptiveRow>
-    </View>
-  );
-}
+import WriteFailureNotice from './WriteFailureNotice';
 
 function FailedWriteCard({ entry, name, onRetry, onDiscard }) {
   const { translate } = useLocale();
@@ -90,5 +63,4 @@ export default function FailedWritesBanner({
 
 const styles = StyleSheet.create({
   column: { gap: spacing.md },
-  button: { flexGrow: 1 },
 });

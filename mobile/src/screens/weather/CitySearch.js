@@ -4,7 +4,7 @@ import { Banner, Row, RowGroup, Skeleton, TextField } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useCitySearch } from '../../hooks/weather/useCitySearch';
 import { spacing } from '../../theme';
-import { getCountryName } from '../../utils/plans/countries';
+import { getCountryName } from '../../utils/countries';
 
 function CityResults({ search: { cities, isLoading, error, refetch }, onSelect }) {
   const { language, translate, describeError } = useLocale();

@@ -1,11 +1,11 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useServices } from '../../../context/ServicesContext';
+import { buildPhotoSourceQuery } from '../../../utils/stories/photoSourceQuery';
 import { buildMediaSlide, buildSourceSlide } from '../../../utils/stories/storyDraft';
 import { useAlbumMedia } from '../../albums/useAlbumMedia';
 import { useFieldLimits } from '../../forms/useFieldLimits';
 import { getLoadState } from '../../sync/useAccountQuery';
-import { buildPhotoSourceQuery } from '../useCloudSources';
 
 function useGroupAlbumSlides(albumId) {
   const { items, ...pageState } = useAlbumMedia(albumId);

@@ -1,8 +1,9 @@
 import { useQueries } from '@tanstack/react-query';
 import { useServices } from '../../../context/ServicesContext';
+import { buildPhotoSourceQuery } from '../../../utils/stories/photoSourceQuery';
 import { describeGroupAlbum, describeSourceAlbum } from '../../../utils/stories/storyDraft';
 import { useAlbums } from '../../albums/useAlbums';
-import { buildPhotoSourceQuery, useCloudSources } from '../useCloudSources';
+import { useCloudSources } from '../useCloudSources';
 
 const READABLE_STATUSES = ['granted', 'limited'];
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import {
+  DeviceIllustration,
   LinkRow,
   Row,
   RowGroup,
@@ -13,7 +14,6 @@ import { useSnackbar } from '../../../context/SnackbarContext';
 import { usePairing } from '../../../hooks/account/usePairing';
 import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
 import { spacing } from '../../../theme';
-import DeviceIllustration from './DeviceIllustration';
 
 export default function PairedDeviceStep({ senior, onReplace }) {
   const navigation = useNavigation();

@@ -3,13 +3,13 @@ import {
   Button,
   EmptyState,
   IconText,
+  QrCode,
   Row,
   RowGroup,
   ScaledText,
   ScreenFrame,
   SurfaceCard,
 } from '../../../components';
-import QrCode from '../../../components/media/QrCode';
 import { useLocale } from '../../../context/LocaleContext';
 import { usePalette } from '../../../context/PaletteContext';
 import { useServices } from '../../../context/ServicesContext';

@@ -1,8 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { Button, ScaledText, ScreenFrame, SectionHeading } from '../../../components';
+import {
+  Button,
+  DeviceIllustration,
+  ScaledText,
+  ScreenFrame,
+  SectionHeading,
+} from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
-import DeviceIllustration from './DeviceIllustration';
 
 export default function PairingSuccessStep({ senior, onDone }) {
   const { translate } = useLocale();

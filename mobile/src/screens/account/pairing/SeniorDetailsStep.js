@@ -1,12 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { FormTextField, ScaledText, ScreenFrame, SubmitFooter } from '../../../components';
+import {
+  DeviceIllustration,
+  FormTextField,
+  ScaledText,
+  ScreenFrame,
+  SubmitFooter,
+} from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
 import { useRequestForm } from '../../../hooks/forms/useRequestForm';
 import { spacing } from '../../../theme';
 import LanguageField from '../LanguageField';
-import DeviceIllustration from './DeviceIllustration';
 
 export default function SeniorDetailsStep({ senior, onSubmit }) {
   const { language, translate } = useLocale();

@@ -1,12 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { Button, ScaledText, ScreenFrame, SectionHeading, SurfaceCard } from '../../../components';
+import {
+  Button,
+  PrintCollage,
+  ScaledText,
+  ScreenFrame,
+  SectionHeading,
+  SurfaceCard,
+} from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSetGuestLanguage } from '../../../context/PreferencesContext';
 import { useScreenInsets } from '../../../hooks/ui/useScreenInsets';
 import { LANGUAGE_OPTIONS } from '../../../i18n';
 import { spacing } from '../../../theme';
-import PrintCollage from './PrintCollage';
 
 const COLUMN_WIDTH = 520;
 

@@ -5,9 +5,9 @@ import {
   QueryState,
   ScaledText,
   ScreenFrame,
+  ScreenGrid,
   Skeleton,
 } from '../../../components';
-import ScreenGrid from '../../../components/layout/ScreenGrid';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useGuestPhotos } from '../../../hooks/albums/useGuestPhotos';

@@ -1,5 +1,4 @@
-import { Banner, IconText, ScaledText, SurfaceCard } from '../../../components';
-import QrCode from '../../../components/media/QrCode';
+import { Banner, IconText, QrCode, ScaledText, SurfaceCard } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 
 export default function UploadLinkCard({ link, albumTitle }) {

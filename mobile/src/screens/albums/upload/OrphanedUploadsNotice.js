@@ -1,6 +1,6 @@
 import { useLocale } from '../../../context/LocaleContext';
 import { useOrphanedUploads } from '../../../hooks/albums/useOrphanedUploads';
-import { WriteFailureNotice } from '../../sync/FailedWritesBanner';
+import WriteFailureNotice from '../../sync/WriteFailureNotice';
 
 /** Offers to send the uploads of a deleted album to albumId instead. */
 export default function OrphanedUploadsNotice({ albumId }) {

@@ -4,11 +4,11 @@ import {
   Button,
   IconButton,
   IconText,
+  MediaTile,
   ProgressBar,
   ScaledText,
   SurfaceCard,
 } from '../../../components';
-import MediaTile from '../../../components/media/MediaTile';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useUploadProgress } from '../../../hooks/albums/useAlbumUploads';

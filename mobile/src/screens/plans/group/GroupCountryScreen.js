@@ -12,7 +12,7 @@ import { useLocale } from '../../../context/LocaleContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { useMembership } from '../../../hooks/plans/useMembership';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
-import { searchCountries } from '../../../utils/plans/countries';
+import { searchCountries } from '../../../utils/countries';
 
 export default function GroupCountryScreen({ navigation }) {
   const { language, translate } = useLocale();

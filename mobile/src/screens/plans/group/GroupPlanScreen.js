@@ -12,7 +12,7 @@ import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { usePlanGate } from '../../../hooks/plans/usePlanGate';
-import { getCountryName } from '../../../utils/plans/countries';
+import { getCountryName } from '../../../utils/countries';
 import PhoneNumberCard from '../../messages/PhoneNumberCard';
 import ReceivedInviteBanners from '../invites/ReceivedInviteBanners';
 import SentInviteRows from '../invites/SentInviteRows';

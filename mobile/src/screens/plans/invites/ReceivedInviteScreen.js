@@ -1,13 +1,19 @@
 import { useEffect } from 'react';
-import { Banner, EmptyState, OfflineBanner, QueryState, ScreenFrame } from '../../../components';
+import {
+  Banner,
+  CollageHeading,
+  EmptyState,
+  ExplanationRows,
+  OfflineBanner,
+  QueryState,
+  ScreenFrame,
+} from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { useReceivedInvites } from '../../../hooks/plans/useReceivedInvites';
 import { getMembershipKind } from '../../../utils/plans/membershipKind';
-import ExplanationRows from '../ExplanationRows';
-import PrintsHeading from '../PrintsHeading';
 import InviteAnswerButtons from './InviteAnswerButtons';
 
 const BENEFIT_ICONS = { stories: 'images', calendar: 'calendar' };
@@ -22,7 +28,7 @@ function InviteDetails({ invite, group, ...answerProps }) {
 
   return (
     <>
-      <PrintsHeading
+      <CollageHeading
         title={translate('plans.receivedInvite.headline', { name: invite.ownerName })}
         subtitle={invite.ownerEmail}
       />

@@ -1,9 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { GradientSurface, MemberAvatar, ScaledText, SectionHeading } from '../../../components';
+import {
+  GradientSurface,
+  MemberAvatar,
+  PrintCollage,
+  ScaledText,
+  SectionHeading,
+} from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 import { radius, spacing } from '../../../theme';
-import PrintCollage from '../../account/signIn/PrintCollage';
 
 const AVATAR_SIZE = 68;
 const COLLAGE_WIDTH = 164;

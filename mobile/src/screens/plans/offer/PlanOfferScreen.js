@@ -2,6 +2,7 @@ import { useState } from 'react';
 import {
   Banner,
   EmptyState,
+  ExplanationRows,
   IconText,
   OfflineBanner,
   QueryState,
@@ -12,7 +13,6 @@ import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { useBilling } from '../../../hooks/plans/useBilling';
-import ExplanationRows from '../ExplanationRows';
 import OfferHero from './OfferHero';
 import PurchaseButton from './PurchaseButton';
 import RestoreButton from './RestoreButton';

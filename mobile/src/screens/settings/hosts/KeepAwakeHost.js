@@ -1,8 +1,8 @@
 import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
 import { useDeviceSettings } from '../../../hooks/settings/useDeviceSettings';
-import { useServiceState } from '../../../hooks/settings/useServiceState';
 import { useKeepAwake } from '../../../hooks/ui/useKeepAwake';
+import { useServiceState } from '../../../hooks/ui/useServiceState';
 
 /** Keeps the screen on in pinned mode, and on the senior's device while it charges. */
 export default function KeepAwakeHost() {

@@ -3,13 +3,13 @@ import {
   Banner,
   Button,
   EmptyState,
+  MediaTile,
   QueryState,
   ScaledText,
+  ScreenGrid,
   SegmentedControl,
   Skeleton,
 } from '../../../components';
-import ScreenGrid from '../../../components/layout/ScreenGrid';
-import MediaTile from '../../../components/media/MediaTile';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useAlbumSlides } from '../../../hooks/stories/editor/useAlbumSlides';

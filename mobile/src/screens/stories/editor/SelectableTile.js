@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BasePressable, ScaledText } from '../../../components';
-import MediaTile from '../../../components/media/MediaTile';
+import { BasePressable, MediaTile, ScaledText } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { usePalette } from '../../../context/PaletteContext';
 import { useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';

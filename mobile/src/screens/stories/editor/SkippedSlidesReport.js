@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, Row, ScreenList, SurfaceCard } from '../../../components';
-import MediaTile from '../../../components/media/MediaTile';
+import { Banner, Button, MediaTile, Row, ScreenList, SurfaceCard } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { spacing } from '../../../theme';
 import StepFrame from './StepFrame';

@@ -6,10 +6,10 @@ import {
   Icon,
   IconButton,
   IconText,
+  MediaTile,
   ScaledText,
   SurfaceCard,
 } from '../../../components';
-import MediaTile from '../../../components/media/MediaTile';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { usePalette } from '../../../context/PaletteContext';

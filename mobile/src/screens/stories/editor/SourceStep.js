@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner, QueryState, SegmentedControl, Skeleton } from '../../../components';
-import ScreenGrid from '../../../components/layout/ScreenGrid';
+import { Banner, QueryState, ScreenGrid, SegmentedControl, Skeleton } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useServices } from '../../../context/ServicesContext';

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { AdaptiveRow, Button, Row, SurfaceCard } from '../../../components';
-import MediaTile from '../../../components/media/MediaTile';
+import { AdaptiveRow, Button, MediaTile, Row, SurfaceCard } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';

@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, OfflineBanner, QueryState, Skeleton } from '../../../components';
-import ScreenGrid from '../../../components/layout/ScreenGrid';
+import { EmptyState, OfflineBanner, QueryState, ScreenGrid, Skeleton } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';

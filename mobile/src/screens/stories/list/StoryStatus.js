@@ -8,7 +8,7 @@ import { useStoryUploadProgress } from '../../../hooks/stories/useStoryUploadPro
 import { useSyncStatus } from '../../../hooks/sync/useSyncStatus';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
-import { WriteFailureNotice } from '../../sync/FailedWritesBanner';
+import WriteFailureNotice from '../../sync/WriteFailureNotice';
 
 function PendingStatus({ story: { id, pendingUploadCount } }) {
   const { translate } = useLocale();

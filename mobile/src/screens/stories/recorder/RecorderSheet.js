@@ -4,10 +4,10 @@ import {
   Banner,
   BottomSheet,
   Button,
+  MediaTile,
   ScaledText,
   SurfaceCard,
 } from '../../../components';
-import MediaTile from '../../../components/media/MediaTile';
 import { useActivity, useHasActivity } from '../../../context/ActivityContext';
 import { useConfirmation } from '../../../context/ConfirmationContext';
 import { useLayout } from '../../../context/LayoutContext';

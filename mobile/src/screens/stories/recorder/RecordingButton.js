@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { IconText } from '../../../components';
-import ButtonSurface from '../../../components/buttons/ButtonSurface';
+import { ButtonSurface, IconText } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 import { radius, spacing } from '../../../theme';

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { ScaledText, SectionHeading } from '../../components';
 import { spacing } from '../../theme';
-import PrintCollage from '../account/signIn/PrintCollage';
+import ScaledText from '../text/ScaledText';
+import SectionHeading from '../text/SectionHeading';
+import PrintCollage from './PrintCollage';
 
 const COLLAGE_WIDTH = 220;
 
-export default function PrintsHeading({ title, subtitle }) {
+export default function CollageHeading({ title, subtitle }) {
   return (
     <View style={styles.heading}>
       <View style={styles.artwork}>

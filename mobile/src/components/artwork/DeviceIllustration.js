@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import beachPrint from '../../../../assets/prints/beach.svg';
-import birthdayPrint from '../../../../assets/prints/birthday.svg';
-import hillsPrint from '../../../../assets/prints/hills.svg';
-import { GradientSurface, IconTile } from '../../../components';
-import { usePalette } from '../../../context/PaletteContext';
-import { radius, spacing } from '../../../theme';
+import beachPrint from '../../../assets/prints/beach.svg';
+import birthdayPrint from '../../../assets/prints/birthday.svg';
+import hillsPrint from '../../../assets/prints/hills.svg';
+import { usePalette } from '../../context/PaletteContext';
+import { radius, spacing } from '../../theme';
+import GradientSurface from '../surfaces/GradientSurface';
+import IconTile from '../surfaces/IconTile';
 
 /** A decorative tablet that shows the senior's Home, with a status icon on its corner. */
 export default function DeviceIllustration({ icon, tone }) {

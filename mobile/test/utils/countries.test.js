@@ -1,4 +1,4 @@
-import { getCountryName, searchCountries } from '../../../src/utils/plans/countries';
+import { getCountryName, searchCountries } from '../../src/utils/countries';
 
 test.each([
   ['fr', ' etats unis', 'US'],

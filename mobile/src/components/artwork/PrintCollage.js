@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import beachPrint from '../../../../assets/prints/beach.svg';
-import birthdayPrint from '../../../../assets/prints/birthday.svg';
-import hillsPrint from '../../../../assets/prints/hills.svg';
-import { usePalette } from '../../../context/PaletteContext';
+import beachPrint from '../../../assets/prints/beach.svg';
+import birthdayPrint from '../../../assets/prints/birthday.svg';
+import hillsPrint from '../../../assets/prints/hills.svg';
+import { usePalette } from '../../context/PaletteContext';
 
 const HEIGHT_RATIO = 0.63;
 const PRINT_ASPECT_RATIO = 0.8;

@@ -1,5 +1,6 @@
-import { Row, RowGroup } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
+import Row from './Row';
+import RowGroup from './RowGroup';
 
 /** One row for each key of icons, with the `title` and `description` under `scope.key`. */
 export default function ExplanationRows({ scope, icons, values, tone }) {
