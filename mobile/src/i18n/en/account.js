@@ -75,7 +75,7 @@ export default {
     expired: 'This code has expired.',
     renewCode: 'Get a new code',
     successTitle: '{{name}} is all set',
-    successMessage: 'Your stories, events and notes now appear on that device by themselves.',
+    successMessage: 'Your stories, events and cards now appear on that device by themselves.',
     pairedTitle: 'Paired device',
     pairedSince: 'Paired on {{date}}',
     replace: 'Replace the device',

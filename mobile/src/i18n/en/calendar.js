@@ -7,10 +7,6 @@ export default {
   dateRange: '{{start}} to {{end}}',
   seniorTimeZone: 'Times are {{name}}’s, in {{city}}',
   groupTimeZone: 'Times are local to {{city}}',
-  form: {
-    draftRestored: 'Here are the changes you had not saved yet.',
-    invalid: 'Check the form.',
-  },
   empty: {
     title: 'Nothing coming up',
     message: 'Visits, appointments and birthdays that you add here appear on Home.',

@@ -38,7 +38,7 @@ export default {
     waitingOffline: 'Waiting for the device to reconnect',
     applied: 'Applied {{time}}',
     failed: 'That change was not sent',
-    viewerOffline: 'You’re offline. Reconnect to change these settings.',
+    viewerOffline: 'You’re offline. Changes here need a connection.',
     deviceOnlyNote:
       'The PIN, pinned mode and auto-answer can only be changed on the device itself.',
   },

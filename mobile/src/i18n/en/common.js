@@ -36,6 +36,17 @@ export default {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  form: {
+    draftRestored: 'Here are the changes you had not saved yet.',
+    invalid: 'Check the form.',
+  },
+  failedWrites: {
+    notSaved: 'Your change to “{{name}}” wasn’t saved',
+    notDeleted: '“{{name}}” wasn’t deleted',
+    unnamed: 'Your change wasn’t saved',
+    retry: { failed: 'Retry', conflict: 'Restore mine' },
+    discard: { failed: 'Discard', conflict: 'Discard mine' },
+  },
   validation: {
     required: 'Please fill this in.',
     maxLength: 'Please use {{maxLength}} characters or fewer.',

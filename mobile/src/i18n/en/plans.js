@@ -1,6 +1,6 @@
 export default {
   title: 'Group & Plan',
-  offline: 'You’re offline. Reconnect to continue.',
+  offline: 'You’re offline. This needs a connection.',
   unsentChanges: {
     one: '{{count}} change on this device has not been sent, and would be lost.',
     other: '{{count}} changes on this device have not been sent, and would be lost.',
@@ -100,7 +100,7 @@ export default {
     declined: 'The invitation is declined.',
     consequences: {
       soleMember:
-        'Your stories, photos, events and notes come with you, and everyone in the group will see them.',
+        'Your stories, photos, events and cards come with you, and everyone in the group will see them.',
       member: 'You leave your current group. The stories and photos that you added stay there.',
       ownerWithFamily:
         'You own a group with other members. Make one of them the owner first, then come back to join.',

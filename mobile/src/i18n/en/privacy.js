@@ -2,7 +2,7 @@ export default {
   title: 'Your data',
   stories: {
     title: 'Your stories',
-    note: 'Photos that you added to shared albums stay either way, as do events and notes.',
+    note: 'Photos that you added to shared albums stay either way, as do events and cards.',
     keep: {
       title: 'Leave them with the family',
       description: 'They keep your name.',
@@ -21,7 +21,7 @@ export default {
     contents: {
       originals: { title: 'Photos and videos', description: 'The originals, by album' },
       recordings: { title: 'Voice recordings', description: 'Sorted by story' },
-      text: { title: 'Everything written', description: 'Stories, events and notes' },
+      text: { title: 'Everything written', description: 'Stories, events and cards' },
     },
     action: 'Download',
     sizeNote: 'The file can be large, so use Wi-Fi.',
@@ -50,11 +50,11 @@ export default {
       contentWarning: 'Every story, photo and recording is erased from Veranda.',
       deviceWarning: '{{name}} will no longer see them, or get reminders or calls.',
     },
-    irreversible: 'This cannot be undone.',
+    irreversible: 'This can’t be undone.',
     confirm: 'Delete for good',
     done: 'Your account has been deleted.',
     transferTitle: 'Hand over the group first',
     transferMessage:
-      'Your family still uses it. Tap a member and choose “Make owner”, then come back here.',
+      'Your family still uses it. Press a member’s name and choose “Make owner”, then come back here.',
   },
 };

@@ -17,7 +17,7 @@ export default {
   noStories: {
     title: 'First, a story',
     message: 'Once you have a story, you can choose when it is offered.',
-    action: 'Create a story',
+    action: 'Make a story',
   },
   editor: {
     newTitle: 'New story time',

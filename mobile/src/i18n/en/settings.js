@@ -16,7 +16,7 @@ export default {
   voice: { title: 'Voice commands', description: 'Answer by saying “yes” or “no”' },
   permissions: {
     granted: 'Allowed',
-    denied: 'Blocked. Press to allow it in the device’s settings.',
+    denied: 'Blocked. Press to allow it in this device’s settings.',
     microphone: { title: 'Microphone', purpose: 'Calls, spoken answers' },
     camera: { title: 'Camera', purpose: 'Video calls' },
     notifications: { title: 'Notifications', purpose: 'Reminders, story times' },
@@ -34,7 +34,7 @@ export default {
     unlockTitle: 'Enter the PIN',
     unlockHint: 'Settings are locked, so that nothing changes by accident.',
     chooseTitle: 'Choose a PIN',
-    chooseHint: 'Pick 4 digits that the family will remember.',
+    chooseHint: 'Choose 4 digits that the family will remember.',
     confirmTitle: 'Repeat the PIN',
     confirmHint: 'Enter the same 4 digits once more, to be sure.',
     mismatch: 'Those two PINs were different. Please start again.',
@@ -97,7 +97,7 @@ export default {
     rejected: 'This device no longer gets news from the family. Pair it again to reconnect.',
     confirmTitle: 'Join {{ownerName}}’s group?',
     confirmMessage:
-      '{{ownerName}} will look after this device for {{seniorName}}. The group will see its stories, events and notes.',
+      '{{ownerName}} will look after this device for {{seniorName}}. The group will see its stories, events and cards.',
     unsentWarning: {
       one: '{{count}} change on this device has not been sent, and may be lost.',
       other: '{{count}} changes on this device have not been sent, and may be lost.',

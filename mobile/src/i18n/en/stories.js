@@ -19,7 +19,7 @@ export default {
     schedule: 'Schedule',
     deleteTitle: 'Delete this story?',
     deleteMessage:
-      '“{{title}}” will be deleted for the whole family, and its schedules turned off.',
+      '“{{title}}” will be deleted for the whole family, and its story times turned off.',
     deleteConfirm: 'Delete story',
     deleted: 'Story deleted',
   },
@@ -47,7 +47,7 @@ export default {
     notStored: 'This device is out of space, so this draft will be lost if Veranda closes.',
   },
   source: {
-    title: 'Pick an album',
+    title: 'Choose an album',
     categoriesLabel: 'Where the photos are',
     categories: { local: 'Gallery', group: 'Family', cloud: 'Online' },
     allPhotos: 'All photos',
@@ -58,10 +58,11 @@ export default {
     },
     permissionTitle: 'Start from your photos',
     permissionMessage:
-      'Veranda will ask to see your photos. Only the ones you pick are sent to your family.',
+      'Veranda will ask to see your photos. Only the ones you choose are sent to your family.',
     deniedTitle: 'Veranda can’t see your photos',
-    deniedMessage: 'To pick from this device, allow photos for Veranda in Settings.',
-    limitedAccess: 'Veranda sees only the photos you allowed. You can allow more in Settings.',
+    deniedMessage: 'To choose from them, allow photos in this device’s settings.',
+    limitedAccess:
+      'Veranda sees only the photos you allowed. You can allow more in this device’s settings.',
     useGroupAlbum: 'Use a family album',
     useGallery: 'Use my gallery',
     linkService: 'Link a service',
@@ -80,7 +81,7 @@ export default {
     limit: 'A story holds up to {{maxItems}} photos.',
     pageFailed: 'Some of this album’s photos didn’t load.',
     empty: 'This album has no photos yet.',
-    chooseOtherAlbum: 'Pick another album',
+    chooseOtherAlbum: 'Choose another album',
   },
   details: {
     title: 'Tell the story',
@@ -134,7 +135,7 @@ export default {
     redo: 'Redo',
     removeTitle: 'Remove this recording?',
     removeMessage: 'The text will be read aloud instead.',
-    denied: 'To record your voice, allow the microphone for Veranda in Settings.',
+    denied: 'To record your voice, allow the microphone in this device’s settings.',
     unplayable: 'This recording can’t be played right now. Check your connection.',
     stopReasons: {
       limit: 'The limit is {{limit}}. Your recording is kept.',
@@ -154,13 +155,5 @@ export default {
   errors: {
     photo_source_unavailable: 'We couldn’t get these photos. Please try again.',
     recording_failed: 'The recording didn’t work. Another app may be using the microphone.',
-  },
-  failedWrites: {
-    notSaved: 'Your change to “{{name}}” wasn’t saved',
-    notDeleted: '“{{name}}” wasn’t deleted',
-    unnamed: 'Your change wasn’t saved',
-    retry: { failed: 'Retry', conflict: 'Restore mine' },
-    discard: { failed: 'Discard', conflict: 'Discard mine' },
-    seePlan: 'See the plan',
   },
 };

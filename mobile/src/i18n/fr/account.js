@@ -20,7 +20,7 @@ export default {
   codeEntry: {
     title: 'Saisissez le code',
     hint: 'Votre famille obtient ce code dans Veranda, sur son téléphone.',
-    linkHint: 'Le code est déjà saisi. Appuyez sur Continuer pour installer cet appareil.',
+    linkHint: 'Le code est déjà saisi. Appuyez sur Continuer pour préparer cet appareil.',
     useEmail: 'Se connecter par e-mail',
   },
   enrol: {
@@ -75,12 +75,12 @@ export default {
     scanStep: 'Ou scannez le carré avec sa caméra.',
     shareLink: 'Partager le lien',
     shareMessage:
-      'Pour installer Veranda pour {{name}}, saisissez le code {{code}} sur son appareil, ou ouvrez-y ce lien\u00A0: {{link}}',
+      'Sur l’appareil destiné à {{name}}, saisissez le code {{code}} dans Veranda ou ouvrez ce lien\u00A0: {{link}}',
     expired: 'Ce code a expiré.',
     renewCode: 'Obtenir un nouveau code',
     successTitle: 'Tout est prêt pour {{name}}',
     successMessage:
-      'Vos histoires, rendez-vous et notes arrivent désormais tout seuls sur cet appareil.',
+      'Vos histoires, événements et fiches arrivent désormais tout seuls sur cet appareil.',
     pairedTitle: 'Appareil jumelé',
     pairedSince: 'Appareil jumelé le {{date}}',
     replace: 'Remplacer l’appareil',

@@ -7,10 +7,6 @@ export default {
   dateRange: 'Du {{start}} au {{end}}',
   seniorTimeZone: 'Heures chez {{name}}, à {{city}}',
   groupTimeZone: 'Heures locales à {{city}}',
-  form: {
-    draftRestored: 'Voici ce que vous n’aviez pas encore enregistré.',
-    invalid: 'Champ à revoir.',
-  },
   empty: {
     title: 'Rien de prévu',
     message: 'Les visites, rendez-vous et anniversaires ajoutés ici s’affichent à l’accueil.',

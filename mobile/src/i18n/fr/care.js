@@ -38,7 +38,7 @@ export default {
     waitingOffline: 'En attente de sa reconnexion',
     applied: 'Appliqué {{time}}',
     failed: 'Modification non envoyée',
-    viewerOffline: 'Vous êtes hors ligne. Reconnectez-vous pour modifier ces réglages.',
+    viewerOffline: 'Vous êtes hors ligne. Il faut une connexion pour modifier ces réglages.',
     deviceOnlyNote:
       'Le PIN, le mode épinglé et la réponse automatique se règlent uniquement sur l’appareil.',
   },

@@ -6,7 +6,7 @@ export default {
   moveDown: 'Descendre\u00A0: {{label}}',
   position: 'Fiche {{position}} sur {{total}}',
   empty: {
-    title: 'Aucune fiche',
+    title: 'Pas encore de fiche',
     message: 'Gardez à l’accueil les numéros, les chaînes de télé et tout ce qui s’oublie vite.',
   },
   editor: {

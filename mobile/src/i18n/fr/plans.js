@@ -1,6 +1,6 @@
 export default {
   title: 'Groupe et forfait',
-  offline: 'Vous êtes hors ligne. Reconnectez-vous pour continuer.',
+  offline: 'Vous êtes hors ligne. Il faut une connexion pour continuer.',
   unsentChanges: {
     one: '{{count}} modification faite sur cet appareil n’a pas été envoyée et serait perdue.',
     other:
@@ -8,7 +8,7 @@ export default {
   },
   seePlans: 'Voir les forfaits',
   names: {
-    none: 'Formule gratuite',
+    none: 'Forfait gratuit',
     share: 'Forfait Partage',
     share_messaging: 'Partage + Messages',
   },

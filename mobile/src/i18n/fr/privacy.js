@@ -60,6 +60,6 @@ export default {
     done: 'Votre compte a été supprimé.',
     transferTitle: 'Confiez d’abord le groupe',
     transferMessage:
-      'Votre famille s’en sert encore. Touchez un membre, choisissez «\u00A0Nommer responsable\u00A0», puis revenez ici.',
+      'Votre famille s’en sert encore. Appuyez sur le nom d’un membre, choisissez «\u00A0Nommer responsable\u00A0», puis revenez ici.',
   },
 };

@@ -1,7 +1,7 @@
 export default {
   title: 'Heures d’histoire',
   add: 'Ajouter une heure',
-  everyDay: 'Tous les jours',
+  everyDay: 'Chaque jour',
   weekdays: 'Du lundi au vendredi',
   weekends: 'Samedi et dimanche',
   enabled: 'Activée',
@@ -9,9 +9,9 @@ export default {
   switchLabel: 'Proposer «\u00A0{{title}}\u00A0» à {{time}}',
   storyDeleted: 'Cette histoire a été supprimée',
   chooseAnotherStory: 'Choisir une autre histoire',
-  overlapBadge: 'En chevauche une autre',
+  overlapBadge: 'Trop proche d’une autre',
   empty: {
-    title: 'Aucune heure d’histoire',
+    title: 'Pas encore d’heure d’histoire',
     message:
       'À l’heure choisie, Veranda propose une histoire à voix haute. Un «\u00A0oui\u00A0» suffit.',
   },

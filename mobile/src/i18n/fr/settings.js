@@ -28,7 +28,7 @@ export default {
     denied: 'Accès bloqué. Appuyez pour l’autoriser dans les réglages de l’appareil.',
     microphone: { title: 'Micro', purpose: 'Appels, réponses à voix haute' },
     camera: { title: 'Caméra', purpose: 'Appels vidéo' },
-    notifications: { title: 'Notifications', purpose: 'Rappels, heure des histoires' },
+    notifications: { title: 'Notifications', purpose: 'Rappels, heures d’histoire' },
   },
   setup: {
     title: 'Préparer cet appareil',
@@ -112,7 +112,7 @@ export default {
     rejected: 'Cet appareil ne reçoit plus les nouvelles de la famille. Jumelez-le de nouveau.',
     confirmTitle: 'Rejoindre le groupe que gère {{ownerName}}\u00A0?',
     confirmMessage:
-      '{{ownerName}} veillera sur cet appareil pour {{seniorName}}. Le groupe verra ses histoires, ses événements et ses notes.',
+      '{{ownerName}} veillera sur cet appareil pour {{seniorName}}. Le groupe verra ses histoires, ses événements et ses fiches.',
     unsentWarning: {
       one: '{{count}} modification n’a pas été envoyée et risque d’être perdue.',
       other: '{{count}} modifications n’ont pas été envoyées et risquent d’être perdues.',

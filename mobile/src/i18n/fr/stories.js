@@ -10,7 +10,7 @@ export default {
     newLabels: { stories: 'Créer une histoire', albums: 'Créer un album' },
     emptyTitle: 'Pas encore d’histoire',
     emptyMessage: 'Quelques photos et quelques mots suffisent.',
-    emptyAction: 'Raconter une histoire',
+    emptyAction: 'Créer une histoire',
     playStory: 'Regarder «\u00A0{{title}}\u00A0»',
     storyMenu: 'Options de «\u00A0{{title}}\u00A0»',
     reactions: {
@@ -98,7 +98,7 @@ export default {
     addPhotos: 'Ajouter des photos',
     reverse: 'Inverser l’ordre',
     reversed: 'Ordre inversé',
-    featured: 'Montrer à l’accueil',
+    featured: 'Afficher à l’accueil',
     followsAlbum: 'Les photos ajoutées plus tard à l’album rejoindront cette histoire.',
     preview: 'Aperçu',
     save: 'Enregistrer',
@@ -159,13 +159,5 @@ export default {
   errors: {
     photo_source_unavailable: 'Impossible d’obtenir ces photos. Veuillez réessayer.',
     recording_failed: 'Impossible d’enregistrer. Une autre application utilise peut-être le micro.',
-  },
-  failedWrites: {
-    notSaved: 'Votre version de «\u00A0{{name}}\u00A0» n’a pas été enregistrée',
-    notDeleted: 'Impossible de supprimer «\u00A0{{name}}\u00A0»',
-    unnamed: 'Votre changement n’a pas été enregistré',
-    retry: { failed: 'Réessayer', conflict: 'Rétablir ma version' },
-    discard: { failed: 'Abandonner', conflict: 'Abandonner ma version' },
-    seePlan: 'Voir le forfait',
   },
 };

@@ -18,14 +18,14 @@ export default {
   },
   search: {
     label: 'Ville',
-    placeholder: 'Tapez un nom',
+    placeholder: 'Nom de la ville',
     noMatch: 'Ce lieu est introuvable. Vérifiez le nom ou essayez une ville voisine plus grande.',
     credit: 'Noms de lieux\u00A0: GeoNames (CC\u00A0BY\u00A04.0)',
   },
   location: {
     locate: 'Utiliser ma position',
-    denied: 'Veranda n’a pas accès à la position de cet appareil. Tapez plutôt une ville.',
-    failed: 'Cet appareil ne trouve pas sa position. Tapez plutôt une ville.',
+    denied: 'Veranda n’a pas accès à la position de cet appareil. Saisissez plutôt une ville.',
+    failed: 'Cet appareil ne trouve pas sa position. Saisissez plutôt une ville.',
     current: 'Affichée à l’accueil',
     unnamed: 'Position de cet appareil',
     remove: 'Masquer la météo',

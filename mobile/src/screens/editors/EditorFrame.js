@@ -42,7 +42,7 @@ export default function EditorFrame({ title, form, saveLabel, savedMessage, dele
   const { root: saveError, ...fieldErrors } = formState.errors;
   // The invalid field can be scrolled out of view.
   const validationMessage =
-    Object.keys(fieldErrors).length > 0 ? translate('calendar.form.invalid') : null;
+    Object.keys(fieldErrors).length > 0 ? translate('common.form.invalid') : null;
 
   async function saveAndClose() {
     if (!(await submitForm())) return;
@@ -60,7 +60,7 @@ export default function EditorFrame({ title, form, saveLabel, savedMessage, dele
   return (
     <ScreenFrame title={title} footer={footer} contentStyle={styles.form}>
       {hasRestoredDraft && (
-        <Banner tone="accent" message={translate('calendar.form.draftRestored')} />
+        <Banner tone="accent" message={translate('common.form.draftRestored')} />
       )}
       {children}
       {deletion && <DeleteButton {...deletion} onDeleted={closeEditor} />}

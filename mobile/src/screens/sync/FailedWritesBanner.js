@@ -14,17 +14,17 @@ function FailedWriteCard({ entry, name, onRetry, onDiscard }) {
   return (
     <SurfaceCard>
       <ScaledText weight="semibold">
-        {translate(`stories.failedWrites.${name ? titleKey : 'unnamed'}`, { name })}
+        {translate(`common.failedWrites.${name ? titleKey : 'unnamed'}`, { name })}
       </ScaledText>
       <WriteFailureNotice
         error={entry.error}
         retryAction={{
-          label: translate(`stories.failedWrites.retry.${entry.status}`),
+          label: translate(`common.failedWrites.retry.${entry.status}`),
           isLoading: isRetrying,
           onPress: () => retryWrite(entry),
         }}
         discardAction={{
-          label: translate(`stories.failedWrites.discard.${entry.status}`),
+          label: translate(`common.failedWrites.discard.${entry.status}`),
           onPress: () => onDiscard(entry),
         }}
       />

@@ -18,7 +18,7 @@ export default function WriteFailureNotice({
   const { isSenior } = useSession();
   const planAction = {
     icon: 'sparkles',
-    label: translate('stories.failedWrites.seePlan'),
+    label: translate('plans.seePlans'),
     onPress: openPlanOffer,
   };
 

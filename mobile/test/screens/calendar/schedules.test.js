@@ -97,5 +97,5 @@ test('Delete story time removes the schedule after a confirmation', async () => 
 test('without a story the editor offers to create one', async () => {
   await renderFamilyApp({ route: 'ScheduleEditor' });
 
-  expect(await screen.findByRole('button', { name: 'Create a story' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Make a story' })).toBeOnTheScreen();
 });

@@ -89,7 +89,7 @@ test('discarding a rejected edit shows the stored story again', async () => {
   server.failNext('PUT /stories/:id', { status: 403, code: 'plan_required' });
   await fillField('Title', 'Lunch');
   await pressControl('Save story');
-  await screen.findByText('See the plan');
+  await screen.findByText('See the plans');
 
   await pressControl('Discard');
   await pressControl('Discard');
