@@ -12,6 +12,43 @@ const BROWSER_GLOBALS = [
 ];
 const HERMES_MESSAGE = 'Hermes does not implement this API; use date-fns or i18n-js.';
 
+const TEXT_NAMES =
+  'accessibilityHint|hint|label|message|note|placeholder|question|subtitle|title|.+(Label|Message|Title)';
+const TEXT_PROP_PATTERN = `/^(${TEXT_NAMES}|aria-label|error|text)$/`;
+const TEXT_KEY_PATTERN = `/^(${TEXT_NAMES}|body)$/`;
+const WORD_PATTERN = '/[A-Za-z]{2}/';
+
+/** Selects a string with words that is the value of parent, directly or as a branch. */
+function buildTextSelectors(parent, field = '') {
+  const text = `:matches(Literal[raw=/^['"]/][value=${WORD_PATTERN}], TemplateLiteral:has(> TemplateElement[value.cooked=${WORD_PATTERN}]))`;
+  return [
+    `${parent} > ${text}${field}`,
+    `${parent} > :matches(ConditionalExpression, LogicalExpression) > ${text}`,
+  ];
+}
+
+const UNTRANSLATED_TEXT_RULES = [
+  `JSXText[value=${WORD_PATTERN}]`,
+  ...buildTextSelectors(':matches(JSXElement, JSXFragment) > JSXExpressionContainer'),
+  ...buildTextSelectors(`JSXAttribute[name.name=${TEXT_PROP_PATTERN}]`),
+  ...buildTextSelectors(`JSXAttribute[name.name=${TEXT_PROP_PATTERN}] > JSXExpressionContainer`),
+  ...buildTextSelectors(`Property[key.name=${TEXT_KEY_PATTERN}]`, '.value'),
+  ...buildTextSelectors('CallExpression[callee.name="useAnnouncement"]'),
+].map((selector) => ({ selector, message: 'User-visible text must come from translate().' }));
+
+const NATIVE_RENDERER_RULES = [
+  {
+    selector:
+      'Program:has(CallExpression[callee.name=/^(forwardRef|memo)$/]) CallExpression[callee.name=/^use(AndroidBack|EffectEvent|Narration|SocketEvent|Timeout)$/]',
+    message: 'React 19.2 never updates an effect event in a memo or forwardRef component.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(GradientSurface|Image|LinearGradient)$/] > JSXAttribute[name.name=/^aria-/]',
+    message: 'Expo native views ignore aria-* props; set them on a View.',
+  },
+];
+
 /** Builds an import/no-restricted-paths zone from directory names under mobile/src. */
 function buildImportZone(targetDirectories, forbiddenDirectories) {
   const toPath = (directory) => `./mobile/src/${directory}`;
@@ -77,9 +114,18 @@ module.exports = defineConfig([
             message: HERMES_MESSAGE,
           }),
         ),
+        { property: 'groupBy', message: 'Hermes does not implement groupBy.' },
+        { property: 'throwIfAborted', message: 'React Native lacks it; read signal.aborted.' },
         { property: 'formatRange', message: HERMES_MESSAGE },
         { property: 'toSorted', message: 'Hermes does not implement toSorted; sort a copy.' },
       ],
+    },
+  },
+  {
+    files: ['mobile/App.js', 'mobile/src/**/*.js'],
+    ignores: ['mobile/src/i18n/**', 'mobile/src/theme/**'],
+    rules: {
+      'no-restricted-syntax': ['error', ...UNTRANSLATED_TEXT_RULES, ...NATIVE_RENDERER_RULES],
     },
   },
   {
