@@ -27,8 +27,6 @@ async function renderWithRejectedToken(memberKey) {
   await renderApp({ server, device });
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('a family member starts on the Home tab', async () => {
   await renderFamilyApp();
 
@@ -104,7 +102,6 @@ test('a senior whose token is rejected is not asked to sign in', async () => {
 });
 
 test('the device returns to Home by itself after a render error', async () => {
-  jest.useFakeTimers();
   const element = (
     <FullScreenOverlay layer="prompt" label="Prompt">
       <ThrowOnProfile />

@@ -15,7 +15,7 @@ const CONTENT = { title: 'Veranda', body: 'Watch a story now?', data: { storyId:
 const TAP_RESPONSE = { notification: { request: { content: CONTENT } } };
 const notifications = createNotifications();
 
-jest.useFakeTimers({ now: WEDNESDAY_NOON_MS });
+beforeEach(() => jest.setSystemTime(WEDNESDAY_NOON_MS));
 
 const buildDateTrigger = (hourOffset) => ({
   type: 'date',
