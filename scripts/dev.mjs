@@ -2,6 +2,7 @@
 import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { PassThrough } from 'node:stream';
 import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
 import { execa } from 'execa';
@@ -99,6 +100,11 @@ function buildPythonCommand(name, pythonArguments) {
   return { name, command: `exec ${command}`, ...serverOptions };
 }
 
+// After Ctrl-C, the processes' shutdown messages are discarded.
+const outputStream = new PassThrough();
+outputStream.pipe(process.stdout);
+process.once('SIGINT', () => outputStream.unpipe().resume());
+
 const { result } = concurrently(
   [
     buildPythonCommand('api', buildApiArguments(listenAddress, apiPort)),
@@ -115,7 +121,7 @@ const { result } = concurrently(
       },
     },
   ],
-  { killOthersOn: ['failure', 'success'], prefixColors: 'auto' },
+  { killOthersOn: ['failure', 'success'], outputStream, prefixColors: 'auto' },
 );
 
 Promise.all([waitForUrl(`${apiUrl}/health`), waitForUrl(`${appUrl}/status`)]).then(() =>
