@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { fetchMediaItem } from '../../api/media';
 import { useDataRuntime } from '../../context/SessionContext';
 import { getVariantUrl } from '../../sync/media/downloadPlan';
 import { buildMediaKey } from '../../sync/media/localMedia';
+import { useKeyedState } from '../ui/useKeyedState';
 
 const NO_FAILURES = { localUris: [], remoteAttemptKey: null };
 
@@ -24,14 +25,8 @@ function useLocalUri(mediaItemId, variants, failedUris) {
   );
 }
 
-/**
- * Resolves a media item, an upload or a member's photo to a local file, else to its signed URL.
- * Pass onError to the image or player: it moves on to the next source and renews an expired URL.
- * `uri` is null while no source works. `cacheKey` stays the same when a signature changes.
- * @param {'thumbnail' | 'display' | 'poster'} requestedVariant The poster of a photo is its display.
- * @returns {{uri: string | null, cacheKey: string | undefined, onError: () => void}}
- */
-export function useMediaSource(mediaItem, requestedVariant) {
+/** Returns the best source that has not failed. With isFallback, it is a thumbnail or null. */
+function useBestSource(mediaItem, requestedVariant) {
   const { client } = useDataRuntime();
   const { id, kind = 'photo' } = mediaItem ?? {};
   const variant = kind === 'photo' && requestedVariant === 'poster' ? 'display' : requestedVariant;
@@ -60,10 +55,33 @@ export function useMediaSource(mediaItem, requestedVariant) {
     !localUri && signedUrl !== null && remoteAttemptKey !== failures.remoteAttemptKey;
   const uri = isRemote ? signedUrl : (localUri ?? fallbackUri ?? null);
 
-  const onError = useCallback(() => {
+  function markFailed() {
     const changes = isRemote ? { remoteAttemptKey } : { localUris: [...failures.localUris, uri] };
     if (uri) setFailures({ ...failures, ...changes, mediaKey });
-  }, [failures, isRemote, mediaKey, remoteAttemptKey, uri]);
+  }
 
-  return { uri, cacheKey: isRemote ? mediaKey : undefined, onError };
+  const source = { uri, cacheKey: isRemote ? mediaKey : undefined };
+  return { source, mediaKey, isFallback: !isRemote && !localUri, markFailed };
+}
+
+/**
+ * Resolves a media item, an upload or a member's photo to a local file, else to its signed URL.
+ * Pass onError to the image or player: it moves on to the next source and renews an expired URL.
+ * A source is kept until then, so that a finished download or a new signature neither reloads a
+ * picture nor restarts playback. `uri` is null while no source works.
+ * @param {'thumbnail' | 'display' | 'poster'} variant The poster of a photo is its display.
+ * @returns {{uri: string | null, cacheKey: string | undefined, onError: () => void}}
+ */
+export function useMediaSource(mediaItem, variant) {
+  const { source, mediaKey, isFallback, markFailed } = useBestSource(mediaItem, variant);
+  const [activeSource, setActiveSource] = useKeyedState(mediaKey, isFallback ? null : source);
+  if (!activeSource && !isFallback) setActiveSource(source);
+  const { uri, cacheKey } = activeSource ?? source;
+
+  function handleError() {
+    if (uri === source.uri) markFailed();
+    setActiveSource(null);
+  }
+
+  return { uri, cacheKey, onError: handleError };
 }

@@ -4,7 +4,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useNarrator } from '../../context/NarratorContext';
 import { FOCUS_ANNOUNCEMENT_MS } from '../../utils/narration/narrator';
 import { computeResumePosition } from '../../utils/narration/resumePosition';
-import { usePlaybackSource } from '../media/usePlaybackSource';
+import { useMediaSource } from '../media/useMediaSource';
 import { useIsScreenReaderEnabled } from '../ui/useIsScreenReaderEnabled';
 import { useKeyedState } from '../ui/useKeyedState';
 import { useTimeout } from '../ui/useTimeout';
@@ -36,7 +36,7 @@ export function useNarration({
   const { language } = useLocale();
   const hasScreenReader = useIsScreenReaderEnabled();
   const isSuspended = useIsSuspended(activity);
-  const { uri, onError } = usePlaybackSource(recording);
+  const { uri, onError } = useMediaSource(recording, 'display');
   const narrationKey = JSON.stringify([replayKey, recording?.id, text]);
   const [hasEnded, setHasEnded] = useKeyedState(narrationKey, false);
   const [hasDelayElapsed, setHasDelayElapsed] = useKeyedState(narrationKey, false);

@@ -160,6 +160,19 @@ describe('useMediaSource', () => {
     expect(result.current.source.uri).toBe(uri);
   });
 
+  test('a URL in use is replaced by the downloaded file only after it fails', async () => {
+    const { server, owner, tablet } = createHousehold();
+    const story = server.addStory(owner);
+    const releaseDownloads = tablet.holdNextResponse('GET /files/:id/:variant/:expiryHour');
+    const { result } = await renderDataHook(tablet, useNewestStory);
+    await performAction(releaseDownloads);
+    expect(result.current.source.uri).toBe(story.slides.at(-1).mediaItem.displayUrl);
+
+    await performAction(result.current.source.onError);
+
+    expect(result.current.source.uri).toMatch(/^file:/);
+  });
+
   test('an unreadable local file falls back to the signed URL', async () => {
     const { server, owner, tablet } = createHousehold();
     const story = server.addStory(owner);

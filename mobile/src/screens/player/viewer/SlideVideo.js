@@ -3,7 +3,8 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../../context/LocaleContext';
-import { usePlaybackSource } from '../../../hooks/media/usePlaybackSource';
+import { useMediaSource } from '../../../hooks/media/useMediaSource';
+import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { useTimeout } from '../../../hooks/ui/useTimeout';
 import SlideNotice from './SlideNotice';
 
@@ -42,13 +43,15 @@ function VideoSurface({ uri, isPlaying, onEnd, onError }) {
 /** Calls playback.onFailure when no source plays, or when playback stalls. */
 export default function SlideVideo({ mediaItem, playback: { isPlaying, onEnd, onFailure } }) {
   const { translate } = useLocale();
-  const { uri, onError } = usePlaybackSource(mediaItem);
+  const { uri, onError } = useMediaSource(mediaItem, 'display');
   const stallTimeoutMs = (mediaItem.durationMs ?? MAX_VIDEO_DURATION_MS) + STALL_MARGIN_MS;
   const timeoutMs = uri ? stallTimeoutMs : SOURCE_TIMEOUT_MS;
   useTimeout(onFailure, isPlaying ? timeoutMs : null);
+  const failureMessage = uri ? null : translate('player.videoUnavailable');
+  // The slide is one accessibility element, so a screen reader cannot reach the notice.
+  useAnnouncement(failureMessage);
 
-  if (!uri)
-    return <SlideNotice icon="videocam-off" message={translate('player.videoUnavailable')} />;
+  if (!uri) return <SlideNotice icon="videocam-off" message={failureMessage} />;
   return <VideoSurface key={uri} uri={uri} isPlaying={isPlaying} onEnd={onEnd} onError={onError} />;
 }
 
