@@ -21,6 +21,10 @@ export function createFileStorage(files) {
   return {
     getItem: (key) => files.readText(getPath(key)),
     removeItem: (key) => files.deleteFile(getPath(key)),
+    async listKeys(directory) {
+      const fileEntries = await files.listFiles(`${ACCOUNT_DIRECTORY}/${directory}`);
+      return fileEntries.map(({ name }) => `${directory}/${name.split('.')[0]}`);
+    },
     // Writes to one key never overlap, so an older text cannot replace a newer one.
     setItem(key, text) {
       latestTexts.set(key, text);

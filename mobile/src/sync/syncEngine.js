@@ -12,10 +12,14 @@ export const SYNC_INTERVAL_MS = 5 * 60 * 1000;
 export async function startSyncEngine(runtime, user) {
   const controller = new AbortController();
   const { signal } = controller;
-  const { restoreCache, saveCache } = createCachePersistence({ ...runtime, signal }, user.id);
-  await Promise.all([restoreCache(), runtime.localMedia.loadIndex()]);
+  const { restoreLists, restoreDetails, saveCache } = createCachePersistence(
+    { ...runtime, signal },
+    user.id,
+  );
+  await Promise.all([restoreLists(), runtime.localMedia.loadIndex()]);
 
-  const context = { ...runtime, user, signal, saveCache };
+  // Home needs no detail, so only the workers that read details await detailRestoration.
+  const context = { ...runtime, user, signal, saveCache, detailRestoration: restoreDetails() };
   const workers = [
     startOutboxSender(context),
     startUploadSender(context),

@@ -210,7 +210,8 @@ test('settings, an outbox over 2 MB and a 3 MB cache survive a restart', async (
   phone.setOnline(false);
   app.store.dispatch(settingsUpdated({ fontScale: 180 }));
   for (const story of stories.slice(0, 2)) await saveStory(app, { ...story, title: 'Edited' });
-  expect(files.contents.get(getCachePath(owner)).length).toBeGreaterThan(3_000_000);
+  const detailFiles = await files.listFiles('account/details');
+  expect(detailFiles.reduce((sum, { byteSize }) => sum + byteSize, 0)).toBeGreaterThan(3_000_000);
   expect(files.contents.get('account/outbox.json').length).toBeGreaterThan(
     ANDROID_MAX_VALUE_LENGTH,
   );

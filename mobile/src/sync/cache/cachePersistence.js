@@ -1,59 +1,62 @@
-import {
-  persistQueryClientRestore,
-  persistQueryClientSave,
-} from '@tanstack/react-query-persist-client';
 import { logWarning } from '../../utils/logWarning';
 import { coalesceCalls, runOnAbort } from '../../utils/taskScheduling';
-import { subscribeToQueryActions } from './queries';
+import { createCacheFiles, isPersistedQuery } from './cacheFiles';
+import { isDetailQuery } from './queries';
 
-// A file with another version is discarded and its data is fetched again.
-const CACHE_FORMAT_VERSION = '1';
 export const CACHE_SAVE_DELAY_MS = 1000;
 
-// The library's default requires status 'success', so one failed refetch would drop the data.
-function shouldDehydrateQuery(query) {
-  return query.state.data !== undefined && !query.meta?.isEphemeral;
+function logRestoreFailure(error) {
+  logWarning('Restoring the query cache failed', error);
 }
 
-/** Mirrors the query cache to one file for userId until signal aborts. No method rejects. */
-export function createCachePersistence({ queryClient, fileStorage, signal }, userId) {
-  const key = `queryCache-${userId}`;
-  const options = {
-    queryClient,
-    buster: CACHE_FORMAT_VERSION,
-    maxAge: Infinity,
-    dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
-    // The library's throttled persister resolves before its write, but the outbox must await it.
-    persister: {
-      persistClient: (snapshot) => fileStorage.setItem(key, JSON.stringify(snapshot)),
-      restoreClient: async () => JSON.parse(await fileStorage.getItem(key)),
-      removeClient: () => fileStorage.removeItem(key),
-    },
-  };
+/** Mirrors the query cache of userId to files until context.signal aborts. No method rejects. */
+export function createCachePersistence(context, userId) {
+  const { queryClient, signal } = context;
+  const files = createCacheFiles(context, userId);
+  const dirtyFileKeys = new Set();
+  const previousDataByQuery = new WeakMap();
+  const restoreFile = (fileKey) => files.restoreFile(fileKey).catch(logRestoreFailure);
   let timeoutId = null;
 
-  async function restoreCache() {
-    try {
-      await persistQueryClientRestore(options);
-    } catch (error) {
-      logWarning('Restoring the query cache failed', error);
-    }
+  async function restoreDetails() {
+    const fileKeys = await files.listDetailFileKeys().catch(logRestoreFailure);
+    for (const fileKey of fileKeys ?? []) await restoreFile(fileKey);
   }
 
   const saveCache = coalesceCalls(async () => {
     clearTimeout(timeoutId);
     timeoutId = null;
-    try {
-      await persistQueryClientSave(options);
-    } catch (error) {
-      logWarning('Saving the query cache failed', error);
+    for (const fileKey of [...dirtyFileKeys]) {
+      dirtyFileKeys.delete(fileKey);
+      try {
+        await files.saveFile(fileKey);
+      } catch (error) {
+        dirtyFileKeys.add(fileKey);
+        logWarning(`Saving query cache file ${fileKey} failed`, error);
+      }
     }
   });
 
-  subscribeToQueryActions({ queryClient, signal }, 'success', (query) => {
-    if (shouldDehydrateQuery(query)) timeoutId ??= setTimeout(saveCache, CACHE_SAVE_DELAY_MS);
-  });
+  function scheduleSave(query, isRemoved) {
+    // Structural sharing keeps the identity of the data when a refetch returns the same content.
+    const hasChanged = isRemoved || previousDataByQuery.get(query) !== query.state.data;
+    previousDataByQuery.set(query, query.state.data);
+    if (hasChanged) dirtyFileKeys.add(files.getFileKey(query));
+    if (dirtyFileKeys.size > 0) timeoutId ??= setTimeout(saveCache, CACHE_SAVE_DELAY_MS);
+  }
+
+  function handleCacheEvent({ type, query, action }) {
+    if (isPersistedQuery(query)) {
+      const isRemoved = type === 'removed';
+      if (isRemoved || action?.type === 'success') scheduleSave(query, isRemoved);
+    } else if (type === 'observerAdded' && isDetailQuery(query)) {
+      // A screen can need a detail before restoreDetails has reached its file.
+      restoreFile(files.getFileKey(query));
+    }
+  }
+
+  runOnAbort(signal, queryClient.getQueryCache().subscribe(handleCacheEvent));
   runOnAbort(signal, () => clearTimeout(timeoutId));
 
-  return { restoreCache, saveCache };
+  return { restoreLists: () => restoreFile(files.mainFileKey), restoreDetails, saveCache };
 }

@@ -88,6 +88,7 @@ export function startMediaDownloader(context) {
   }
 
   async function synchronizeFiles() {
+    await context.detailRestoration;
     isPlanStale = false;
     const { downloads, isComplete } = await buildPlan(context);
     if (signal.aborted) return;

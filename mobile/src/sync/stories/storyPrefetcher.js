@@ -19,6 +19,7 @@ export function startStoryPrefetcher(context, onUpdate) {
   const retryTimer = createRetryTimer(requestPass, signal);
 
   async function prefetchDetails() {
+    await context.detailRestoration;
     const summaries = queryClient.getQueryData(listQuery.queryKey);
     if (!summaries || signal.aborted) return;
     removeOtherDetails(queryClient, STORIES, new Set(summaries.map(({ id }) => id)));
