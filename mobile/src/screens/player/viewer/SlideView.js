@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useImperativeHandle } from 'react';
+import { memo, useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -15,7 +15,7 @@ import SlideVideo from './SlideVideo';
 const BACKDROP_BLUR_RADIUS = 32;
 
 /** One slide: the whole photo, or a video over its poster, above a blurred copy. */
-export default function SlideView({
+function SlideView({
   slide,
   label,
   frameSize,
@@ -37,7 +37,7 @@ export default function SlideView({
   const { gesture, transformStyle, toggleZoom } = useSlideGestures({
     viewport,
     geometry,
-    isEnabled: !followedViewport,
+    isEnabled: isCurrent && !followedViewport,
     onSwipe,
   });
   useImperativeHandle(zoomRef, () => ({ toggleZoom }));
@@ -89,6 +89,8 @@ export default function SlideView({
     </Animated.View>
   );
 }
+
+export default memo(SlideView);
 
 const styles = StyleSheet.create({
   neighbour: { zIndex: 1, pointerEvents: 'none' },
