@@ -1,6 +1,7 @@
 /** Returns a copy of rows in descending order of updatedAt. */
 export function sortNewestFirst(rows) {
-  return [...rows].sort(
-    (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
-  );
+  return rows
+    .map((row) => ({ row, updatedAtMs: Date.parse(row.updatedAt) }))
+    .sort((first, second) => second.updatedAtMs - first.updatedAtMs)
+    .map(({ row }) => row);
 }

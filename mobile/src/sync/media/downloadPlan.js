@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { buildMediaKey } from './localMedia';
 import { getExtension } from './uploadWrites';
 
@@ -33,12 +34,12 @@ function describeMessageDownloads({ photos }) {
   return photos.flatMap((photo) => describeDownloads(photo, ['display']));
 }
 
-export function describeStoryDownloads(story) {
-  return [
-    story.recording,
-    ...story.slides.flatMap((slide) => [slide.mediaItem, slide.recording]),
-  ].flatMap((mediaItem) => describeDownloads(mediaItem, ['poster', 'display']));
-}
+/** Memoized, because every synchronization plans all stories and few of them change. */
+export const describeStoryDownloads = weakMapMemoize((story) =>
+  [story.recording, ...story.slides.flatMap((slide) => [slide.mediaItem, slide.recording])].flatMap(
+    (mediaItem) => describeDownloads(mediaItem, ['poster', 'display']),
+  ),
+);
 
 /**
  * Lists the files that the device should hold, in download order and within maxByteCount: members'

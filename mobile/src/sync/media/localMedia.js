@@ -1,4 +1,5 @@
 import { ACCOUNT_DIRECTORY } from '../../store/fileStorage';
+import { createEmitter } from '../../utils/createEmitter';
 import { logWarning } from '../../utils/logWarning';
 
 const MEDIA_DIRECTORY = `${ACCOUNT_DIRECTORY}/media`;
@@ -20,8 +21,7 @@ function buildPath(mediaItemId, variant, extension) {
  */
 export function createLocalMedia(files) {
   const filesByKey = new Map();
-  const listeners = new Set();
-  const notifyListeners = () => listeners.forEach((listener) => listener());
+  const { subscribe, notifyListeners } = createEmitter();
 
   function indexFile(fileEntry, importedAtMs = 0) {
     const [, mediaItemId, variant] = FILE_NAME_PATTERN.exec(fileEntry.name) ?? [];
@@ -35,10 +35,7 @@ export function createLocalMedia(files) {
 
     listFiles: () => [...filesByKey.values()],
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
 
     async loadIndex() {
       try {
