@@ -13,14 +13,14 @@ const MIN_COLUMNS_WIDTH_EM = 16;
 const MIN_TIME_COLUMN_WIDTH_EM = 24;
 const DAY_COLUMN_WIDTH_EM = 5.3;
 
-function LaterEventRow({ occurrence, nowMs, hasColumns }) {
+function LaterEventRow({ occurrence, nowMs, hasColumns, accessible }) {
   const { em } = useHomeMetrics();
   const { day, time, dayAndTime } = describeOccurrence(occurrence, nowMs, useLocale());
   const isToday = getDayStart(occurrence.startMs) === getDayStart(nowMs);
   const hasTimeColumn = usePaneWidth() >= MIN_TIME_COLUMN_WIDTH_EM * em;
   const shortLabel = isToday && time && !hasTimeColumn ? time : day;
   return (
-    <View accessible style={hasColumns && styles.columns}>
+    <View accessible={accessible} style={hasColumns && styles.columns}>
       <ScaledText
         variant="secondary"
         color="secondaryText"
@@ -62,7 +62,7 @@ export default function EventsCard({ occurrences, nowMs, isLarge, onPress }) {
 
   return (
     <SurfaceCard isPadded={false} {...buttonProps}>
-      <GradientSurface accessible style={[styles.nextEvent, padding]}>
+      <GradientSurface accessible={!onPress} style={[styles.nextEvent, padding]}>
         <View style={styles.text}>
           <ScaledText variant={isLarge && hasColumns ? 'body' : 'secondary'} color="actionText">
             {hasShortHeadline ? dayAndTime : headline}
@@ -87,6 +87,7 @@ export default function EventsCard({ occurrences, nowMs, isLarge, onPress }) {
               occurrence={occurrence}
               nowMs={nowMs}
               hasColumns={hasColumns}
+              accessible={!onPress}
             />
           ))}
         </View>
