@@ -14,9 +14,8 @@ export const writeFailuresSlice = createSlice({
   },
   selectors: {
     selectHasWriteFailed: (state, sliceName) => sliceName in state,
-    selectHasAnyWriteFailed: (state) => Object.keys(state).length > 0,
   },
 });
 
 export const { writeFailed, writeSucceeded } = writeFailuresSlice.actions;
-export const { selectHasWriteFailed, selectHasAnyWriteFailed } = writeFailuresSlice.selectors;
+export const { selectHasWriteFailed } = writeFailuresSlice.selectors;

@@ -23,7 +23,6 @@ export function useDraft(key) {
     () => createDraftWriter(runtime, key),
     [runtime, key],
   );
-  const hasDraft = useSelector((state) => selectValue(state, key) !== undefined);
   const hasSaveFailed = useSelector((state) => selectHasWriteFailed(state, draftsSlice.name));
 
   useEffect(() => {
@@ -34,5 +33,5 @@ export function useDraft(key) {
     };
   }, [flushDraft]);
 
-  return { initialDraft, hasDraft, hasSaveFailed, saveDraft, flushDraft, clearDraft };
+  return { initialDraft, hasSaveFailed, saveDraft, flushDraft, clearDraft };
 }

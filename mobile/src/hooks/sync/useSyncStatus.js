@@ -3,23 +3,21 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { selectIsOnline } from '../../store/connectionSlice';
 import { selectEntries } from '../../store/outboxSlice';
 import { selectUploads } from '../../store/uploadsSlice';
-import { selectHasAnyWriteFailed } from '../../store/writeFailuresSlice';
 
 const selectSyncStatus = createSelector(
-  [selectIsOnline, selectEntries, selectUploads, selectHasAnyWriteFailed],
-  (isOnline, entries, uploads, isStorageFull) => {
+  [selectIsOnline, selectEntries, selectUploads],
+  (isOnline, entries, uploads) => {
     const unsentCount =
       entries.filter(({ status }) => status === 'pending').length +
       uploads.filter(({ uploadState }) => uploadState === 'queued').length;
     const failedCount = entries.length + uploads.length - unsentCount;
-    return { isOnline, unsentCount, failedCount, isStorageFull };
+    return { isOnline, unsentCount, failedCount };
   },
 );
 
 /**
- * The counts cover outbox entries and uploads; failedCount includes conflicts. isStorageFull is
- * true while the latest write of a persisted slice has failed.
- * @returns {{isOnline: boolean, unsentCount: number, failedCount: number, isStorageFull: boolean}}
+ * The counts cover outbox entries and uploads; failedCount includes conflicts.
+ * @returns {{isOnline: boolean, unsentCount: number, failedCount: number}}
  */
 export function useSyncStatus() {
   return useSelector(selectSyncStatus, shallowEqual);
