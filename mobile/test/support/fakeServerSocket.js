@@ -35,6 +35,7 @@ export function createFakeSocket(server, canReachServer, { auth }) {
     on: (eventName, listener) => emitter.on(eventName, listener),
     off: (eventName, listener) => emitter.off(eventName, listener),
     timeout: () => socket,
+    getListenerCount: () => emitter.eventNames().flatMap((name) => emitter.listeners(name)).length,
 
     connect() {
       socket.active = true;
