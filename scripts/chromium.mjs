@@ -1,6 +1,18 @@
 import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const DISABLED_FEATURES = [
+  'WebRtcHideLocalIpsWithMdns',
+  // These preload the address bar's popups, at over 1 s of CPU time for each browser context.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's, which disables these background services.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
 
 function findChromiumPath() {
   const executablePath =
@@ -20,9 +32,9 @@ export function buildChromiumLaunchOptions() {
       '--allow-loopback-in-peer-connection',
       '--autoplay-policy=no-user-gesture-required',
       '--disable-background-networking',
-      '--disable-features=WebRtcHideLocalIpsWithMdns',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--disable-gpu',
-      '--use-fake-device-for-media-stream',
+      '--use-fake-device-for-media-stream=fps=5',
       '--use-fake-ui-for-media-stream',
     ],
   };
