@@ -25,6 +25,7 @@ export default {
   openSystemSettings: 'Open Settings',
   loadFailed: 'This didn’t load',
   recovering: 'One moment…',
+  tryLater: 'Please try again a little later.',
   offline: 'You’re offline. Changes will be sent when you’re back online.',
   linkNeedsSignedOutDevice: 'Open this link on the device that you want to set up.',
   pending: 'Waiting to send',

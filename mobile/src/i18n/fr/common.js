@@ -25,6 +25,7 @@ export default {
   openSystemSettings: 'Ouvrir les réglages',
   loadFailed: 'Le chargement a échoué',
   recovering: 'Un instant…',
+  tryLater: 'Réessayez un peu plus tard.',
   offline: 'Vous êtes hors ligne. Tout sera envoyé au retour de la connexion.',
   linkNeedsSignedOutDevice: 'Ouvrez ce lien sur l’appareil à préparer.',
   pending: 'En attente d’envoi',
