@@ -55,6 +55,7 @@ export { default as Skeleton } from './states/Skeleton';
 export { default as FadeInView } from './surfaces/FadeInView';
 export { default as GradientSurface } from './surfaces/GradientSurface';
 export { default as IconTile } from './surfaces/IconTile';
+export { default as PulseView } from './surfaces/PulseView';
 export { default as SurfaceCard } from './surfaces/SurfaceCard';
 export { default as Icon } from './text/Icon';
 export { default as IconText } from './text/IconText';

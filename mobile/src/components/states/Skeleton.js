@@ -1,28 +1,23 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
 import { radius, sizes, spacing } from '../../theme';
+import PulseView from '../surfaces/PulseView';
 import SurfaceCard from '../surfaces/SurfaceCard';
 
-const PULSE_ANIMATION = {
-  animationName: { from: { opacity: 1 }, to: { opacity: 0.55 } },
-  animationDuration: 900,
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-};
+const PULSE_KEYFRAMES = { from: { opacity: 1 }, to: { opacity: 0.55 } };
 
 /** count placeholder cards, each with a photo area when coverHeight is given. */
 export default function Skeleton({ count = 3, coverHeight = 0, style }) {
   const { translate } = useLocale();
-  const isMotionReduced = useReducedMotion();
   const fill = { backgroundColor: usePalette().placeholderBackground };
   return (
-    <Animated.View
+    <PulseView
+      keyframes={PULSE_KEYFRAMES}
       accessible
       role="progressbar"
       aria-label={translate('common.loading')}
-      style={[styles.list, style, !isMotionReduced && PULSE_ANIMATION]}
+      style={[styles.list, style]}
     >
       {Array.from({ length: count }, (_, index) => (
         <SurfaceCard key={index} isPadded={false}>
@@ -36,7 +31,7 @@ export default function Skeleton({ count = 3, coverHeight = 0, style }) {
           </View>
         </SurfaceCard>
       ))}
-    </Animated.View>
+    </PulseView>
   );
 }
 

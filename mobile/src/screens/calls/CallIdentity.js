@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { MemberAvatar, ScaledText } from '../../components';
+import { MemberAvatar, PulseView, ScaledText } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { usePalette } from '../../context/PaletteContext';
 import { radius, spacing } from '../../theme';
@@ -10,11 +9,9 @@ const AVATAR_HEIGHT_RATIOS = { regular: 0.275, short: 0.24, landscape: 0.36 };
 const HALO_RATIO = 0.07;
 const SHORT_WINDOW_HEIGHT = 700;
 
-const PULSE_ANIMATION = {
-  animationName: { from: { transform: [{ scale: 1 }] }, to: { transform: [{ scale: 0.92 }] } },
-  animationDuration: 1000,
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
+const PULSE_KEYFRAMES = {
+  from: { transform: [{ scale: 1 }] },
+  to: { transform: [{ scale: 0.92 }] },
 };
 
 function computeAvatarSize({ height, textScale, isTablet, isLandscape }) {
@@ -28,18 +25,18 @@ function computeAvatarSize({ height, textScale, isTablet, isLandscape }) {
 export default function CallIdentity({ member, status, isRinging = false, children }) {
   const palette = usePalette();
   const layout = useLayout();
-  const isMotionReduced = useReducedMotion();
   const isShort = layout.height < SHORT_WINDOW_HEIGHT;
   const size = computeAvatarSize(layout);
 
   return (
     <View style={styles.identity}>
       <View style={{ padding: size * HALO_RATIO, marginBottom: isShort ? 0 : spacing.md }}>
-        <Animated.View
+        <PulseView
+          keyframes={PULSE_KEYFRAMES}
+          isActive={isRinging}
           style={[
             StyleSheet.absoluteFill,
             { borderRadius: radius.round, backgroundColor: palette.accentBackground },
-            isRinging && !isMotionReduced && PULSE_ANIMATION,
           ]}
         />
         <MemberAvatar member={member} size={size} hasRing />

@@ -3,8 +3,8 @@ import { Button, ScaledText } from '../../components';
 import { useAppNavigation, useCurrentRoute } from '../../context/AppNavigationContext';
 import { useCallController } from '../../context/CallContext';
 import { useLocale } from '../../context/LocaleContext';
-import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
+import { useSystemSettingsAction } from '../../hooks/permissions/useSystemSettingsAction';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useTimeout } from '../../hooks/ui/useTimeout';
 import { spacing } from '../../theme';
@@ -16,7 +16,7 @@ import CallIdentity from './CallIdentity';
 export default function EndedCall({ call, outcome, peer, isCaller }) {
   const { translate } = useLocale();
   const { isSenior } = useSession();
-  const { permissions } = useServices();
+  const settingsAction = useSystemSettingsAction();
   const { returnHome } = useAppNavigation();
   const { autoReturn } = useCurrentRoute();
   const { startCall, dismissOutcome } = useCallController();
@@ -44,12 +44,7 @@ export default function EndedCall({ call, outcome, peer, isCaller }) {
         />
       )}
       {name === 'microphone_denied' && !isSenior && (
-        <Button
-          icon="settings"
-          label={translate('common.openSystemSettings')}
-          maxScale={1.4}
-          onPress={() => permissions.openSystemSettings()}
-        />
+        <Button icon="settings" maxScale={1.4} {...settingsAction} />
       )}
       <Button
         variant="tinted"

@@ -6,6 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useRingCycle } from '../../hooks/calls/useRingCycle';
 import { useIsForeground } from '../../hooks/ui/useIsForeground';
+import { logWarning } from '../../utils/logWarning';
 import { capitalizeFirstLetter } from '../../utils/text';
 import PromptLayout from '../prompts/PromptLayout';
 import VoiceHint from '../prompts/VoiceHint';
@@ -15,7 +16,10 @@ function useBackgroundNotification(title, body) {
   const { notifications } = useServices();
   const isForeground = useIsForeground();
   useEffect(() => {
-    if (!isForeground) notifications.presentNotification({ title, body });
+    if (isForeground) return;
+    notifications
+      .presentNotification({ title, body })
+      .catch((error) => logWarning('presentNotification failed', error));
   }, [notifications, isForeground, title, body]);
 }
 

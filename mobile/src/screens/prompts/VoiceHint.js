@@ -1,25 +1,21 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { Icon, ScaledText } from '../../components';
+import { Icon, PulseView, ScaledText } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { spacing } from '../../theme';
 
-const PULSE_ANIMATION = {
-  animationName: { from: { transform: [{ scale: 1 }] }, to: { transform: [{ scale: 1.2 }] } },
-  animationDuration: 800,
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
+const PULSE_KEYFRAMES = {
+  from: { transform: [{ scale: 1 }] },
+  to: { transform: [{ scale: 1.2 }] },
 };
 
 /** "Say “yes” or “no”", with a microphone that pulses while isListening. */
 export default function VoiceHint({ text, isListening }) {
-  const isMotionReduced = useReducedMotion();
   const { sizeClass } = useLayout();
   return (
     <View style={styles.row}>
-      <Animated.View style={[isListening && !isMotionReduced && PULSE_ANIMATION]}>
+      <PulseView keyframes={PULSE_KEYFRAMES} isActive={isListening}>
         <Icon name={isListening ? 'mic' : 'mic-outline'} color="accentText" />
-      </Animated.View>
+      </PulseView>
       <ScaledText
         variant="subheading"
         weight="regular"
