@@ -1,6 +1,6 @@
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import { Pressable, StyleSheet } from 'react-native';
-import { useInteractions } from '../../context/InteractionContext';
+import { useInteractions } from '../../context/settings/InteractionContext';
 import { useRepeatGuard } from '../../hooks/ui/useRepeatGuard';
 import { sizes } from '../../theme';
 

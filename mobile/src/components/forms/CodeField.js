@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useInteractions } from '../../context/InteractionContext';
 import { usePalette } from '../../context/PaletteContext';
+import { useInteractions } from '../../context/settings/InteractionContext';
 import { radius, sizes, spacing } from '../../theme';
 import ScaledText from '../text/ScaledText';
 import FieldFrame from './FieldFrame';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { useInteractions } from '../../context/InteractionContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
+import { useInteractions } from '../../context/settings/InteractionContext';
 import { radius, resolveTextStyle, sizes, spacing } from '../../theme';
 import { countCharacters } from '../../utils/text';
 import ScaledText from '../text/ScaledText';

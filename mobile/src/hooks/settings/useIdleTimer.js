@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useInteractions } from '../../context/InteractionContext';
+import { useInteractions } from '../../context/settings/InteractionContext';
 
 /** Calls onIdle after timeoutMs without an interaction, and onInteraction on each one. */
 export function useIdleTimer({ timeoutMs, onIdle, onInteraction }) {

@@ -1,6 +1,6 @@
-import { InteractionProvider } from '../../context/InteractionContext';
-import { PinProvider } from '../../context/PinContext';
-import { SystemSheetProvider } from '../../context/SystemSheetContext';
+import { InteractionProvider } from '../../context/settings/InteractionContext';
+import { PinProvider } from '../../context/settings/PinContext';
+import { SystemSheetProvider } from '../../context/settings/SystemSheetContext';
 import AutoAnswerScreen from '../../screens/settings/AutoAnswerScreen';
 import AutoReturnHost from '../../screens/settings/hosts/AutoReturnHost';
 import KeepAwakeHost from '../../screens/settings/hosts/KeepAwakeHost';

@@ -3,6 +3,7 @@ import {
   Banner,
   Button,
   IconTile,
+  OnlineActionButton,
   ScaledText,
   SectionHeading,
   Skeleton,
@@ -17,7 +18,6 @@ import { useInbox } from '../../hooks/messages/useInbox';
 import { usePlanGate } from '../../hooks/plans/usePlanGate';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { spacing } from '../../theme';
-import OnlineActionButton from '../plans/OnlineActionButton';
 
 function NumberNote({ name }) {
   const { translate } = useLocale();

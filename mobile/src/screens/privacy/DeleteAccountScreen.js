@@ -5,6 +5,7 @@ import {
   EmptyState,
   ExplanationRows,
   OfflineBanner,
+  OnlineActionButton,
   QueryState,
   ScaledText,
   ScreenFrame,
@@ -17,7 +18,6 @@ import { useBilling } from '../../hooks/plans/useBilling';
 import { useUnsentChangesWarning } from '../../hooks/plans/useUnsentChangesWarning';
 import { usePrivacyActions } from '../../hooks/privacy/usePrivacyActions';
 import { getMembershipKind } from '../../utils/plans/membershipKind';
-import OnlineActionButton from '../plans/OnlineActionButton';
 import StoryRemovalChoice from './StoryRemovalChoice';
 
 const ACCOUNT_ICONS = { account: 'person' };

@@ -1,8 +1,8 @@
 import { LinkRow, Row, RowGroup } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
-import { usePin } from '../../context/PinContext';
 import { useSession } from '../../context/SessionContext';
+import { usePin } from '../../context/settings/PinContext';
 import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
 import { usePinnedModeStatus } from '../../hooks/settings/usePinnedModeStatus';
 import { useConfirmedAction } from '../../hooks/ui/useConfirmedAction';

@@ -1,12 +1,17 @@
 import { useState } from 'react';
-import { Banner, ExplanationRows, OfflineBanner, ScreenFrame } from '../../../components';
+import {
+  Banner,
+  ExplanationRows,
+  OfflineBanner,
+  OnlineActionButton,
+  ScreenFrame,
+} from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useMembership } from '../../../hooks/plans/useMembership';
 import { useUnsentChangesWarning } from '../../../hooks/plans/useUnsentChangesWarning';
 import StoryRemovalChoice from '../../privacy/StoryRemovalChoice';
-import OnlineActionButton from '../OnlineActionButton';
 
 const EFFECT_ICONS = { access: 'eye-off', account: 'person' };
 

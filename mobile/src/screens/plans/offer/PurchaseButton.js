@@ -1,7 +1,7 @@
+import { OnlineActionButton } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useBilling } from '../../../hooks/plans/useBilling';
-import OnlineActionButton from '../OnlineActionButton';
 
 export default function PurchaseButton({ plan, isCurrentPlan, onPurchased }) {
   const { translate } = useLocale();

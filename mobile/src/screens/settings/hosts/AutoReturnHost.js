@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useHasActivity } from '../../../context/ActivityContext';
 import { useAppNavigation, useCurrentRoute } from '../../../context/AppNavigationContext';
-import { usePin } from '../../../context/PinContext';
 import { useSession } from '../../../context/SessionContext';
-import { useIsSystemSheetOpen } from '../../../context/SystemSheetContext';
+import { usePin } from '../../../context/settings/PinContext';
+import { useIsSystemSheetOpen } from '../../../context/settings/SystemSheetContext';
 import { useDeviceSettings } from '../../../hooks/settings/useDeviceSettings';
 import { useIdleTimer } from '../../../hooks/settings/useIdleTimer';
 import { useResumeAfterAbsence } from '../../../hooks/settings/useResumeAfterAbsence';

@@ -1,5 +1,5 @@
 import { useLocale } from '../../../context/LocaleContext';
-import { usePin } from '../../../context/PinContext';
+import { usePin } from '../../../context/settings/PinContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import PinCreation from './PinCreation';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScreenFrame } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
-import { usePin } from '../../../context/PinContext';
+import { usePin } from '../../../context/settings/PinContext';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import PinInput from './PinInput';
 

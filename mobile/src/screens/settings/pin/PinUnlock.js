@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button, EmptyState, ScaledText, ScreenFrame } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
-import { usePin } from '../../../context/PinContext';
+import { usePin } from '../../../context/settings/PinContext';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { useKeyedState } from '../../../hooks/ui/useKeyedState';
 import { useTimeout } from '../../../hooks/ui/useTimeout';

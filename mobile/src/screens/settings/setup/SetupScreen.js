@@ -9,7 +9,7 @@ import {
 } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
-import { usePin } from '../../../context/PinContext';
+import { usePin } from '../../../context/settings/PinContext';
 import { useDevicePermissions } from '../../../hooks/settings/useDevicePermissions';
 import { useDeviceSettings } from '../../../hooks/settings/useDeviceSettings';
 import { usePinnedModeStatus } from '../../../hooks/settings/usePinnedModeStatus';

@@ -1,14 +1,14 @@
 import { createContext, useCallback, useContext, useEffect, useEffectEvent, useState } from 'react';
-import { deletePinRecord, readPinRecord, writePinRecord } from '../store/pinStorage';
-import { logWarning } from '../utils/logWarning';
+import { deletePinRecord, readPinRecord, writePinRecord } from '../../store/pinStorage';
+import { logWarning } from '../../utils/logWarning';
 import {
   computeRemainingLockoutMs,
   countFailedAttempt,
   MAX_FAILED_ATTEMPT_COUNT,
   NO_LOCKOUT,
-} from '../utils/settings/pinLockout';
-import { useAppNavigation } from './AppNavigationContext';
-import { useServices } from './ServicesContext';
+} from '../../utils/settings/pinLockout';
+import { useAppNavigation } from '../AppNavigationContext';
+import { useServices } from '../ServicesContext';
 
 // No PIN matches this record, so Settings stays locked until the PIN is reset by e-mail.
 const UNREADABLE_RECORD = { salt: '', hash: '', ...NO_LOCKOUT };

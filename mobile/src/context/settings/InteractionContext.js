@@ -1,6 +1,6 @@
 import { createContext, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createEmitter } from '../utils/createEmitter';
+import { createEmitter } from '../../utils/createEmitter';
 
 function createInteractionEmitter() {
   const { subscribe, notifyListeners } = createEmitter();

@@ -1,5 +1,5 @@
 import { createContext, useContext, useMemo, useState } from 'react';
-import { ServicesProvider, useServices } from './ServicesContext';
+import { ServicesProvider, useServices } from '../ServicesContext';
 
 const SystemSheetContext = createContext(false);
 
