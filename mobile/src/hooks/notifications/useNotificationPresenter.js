@@ -3,7 +3,7 @@ import { NOTIFICATION_PAGE_SIZE } from '../../api/notifications';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { logWarning } from '../../utils/logWarning';
-import { getDestination } from '../../utils/notifications/notificationKinds';
+import { getDestination, hasKnownKind } from '../../utils/notifications/notificationKinds';
 import { usePersistedState } from '../sync/usePersistedState';
 import { useSocketEvent } from '../sync/useSocket';
 import { useNotifications } from './useNotifications';
@@ -39,7 +39,7 @@ export function useNotificationPresenter() {
   }
 
   function presentUnhandled(batch) {
-    const unhandledBatch = batch.filter(({ id }) => !handledIds.includes(id));
+    const unhandledBatch = batch.filter(hasKnownKind).filter(({ id }) => !handledIds.includes(id));
     if (unhandledBatch.length === 0) return;
     markHandled(unhandledBatch);
     for (const content of buildContents(unhandledBatch, translate)) {

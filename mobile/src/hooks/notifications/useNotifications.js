@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { buildNotificationsQuery } from '../../api/notifications';
 import { useApiClient, useSession } from '../../context/SessionContext';
+import { hasKnownKind } from '../../utils/notifications/notificationKinds';
 import { getLoadState } from '../sync/useAccountQuery';
 
 /** Returns the loaded pages of the user's notifications, newest first. */
@@ -11,7 +12,10 @@ export function useNotifications() {
     enabled: useSession().status === 'signedIn',
   });
   const { data, hasNextPage, fetchNextPage } = query;
-  const notifications = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const notifications = useMemo(
+    () => data?.pages.flatMap((page) => page.items).filter(hasKnownKind) ?? [],
+    [data],
+  );
 
   return {
     notifications,

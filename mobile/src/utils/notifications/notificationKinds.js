@@ -7,6 +7,11 @@ export const NOTIFICATION_KINDS = {
   device_recovery: { icon: 'checkmark-circle', tone: 'success', routeName: 'DeviceStatus' },
 };
 
+/** A newer server can send a kind that this version of the app cannot show. */
+export function hasKnownKind({ kind }) {
+  return kind in NOTIFICATION_KINDS;
+}
+
 /** Returns the `{routeName, params}` that a tap on a notification opens. */
 export function getDestination({ kind, storyId }) {
   const { routeName } = NOTIFICATION_KINDS[kind];
