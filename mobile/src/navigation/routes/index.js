@@ -67,7 +67,7 @@ export const hosts = collectExports('hosts');
 export const providers = collectExports('providers');
 
 /**
- * The Family tab's rows: `{order, section, icon, titleKey, routeName, isOwnerOnly?, component?}`.
+ * The Family tab's rows: `{order, section, icon, titleKey, routeName, component?}`.
  * component replaces LinkRow and receives its props.
  * Rows of one section, `activities` (order below 100) or `account`, share a card.
  */

@@ -32,7 +32,7 @@ export default function FamilyOverviewScreen() {
         {hasSeniorDevice ? <SeniorCard senior={senior} /> : <PairingInvitationCard />}
       </QueryState>
       {!isSenior && <PermissionOffer />}
-      <FeatureRows isOwner={isOwner} />
+      <FeatureRows />
       <RowGroup>
         {isOwner && senior?.isPaired && (
           <LinkRow

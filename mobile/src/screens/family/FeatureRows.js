@@ -3,15 +3,14 @@ import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 
 /** The `familyRows` that the route files declare, in one card per section. */
-export default function FeatureRows({ isOwner }) {
+export default function FeatureRows() {
   const { translate } = useLocale();
   const { familyRows, openRoute } = useAppNavigation();
-  const visibleRows = familyRows.filter(({ isOwnerOnly }) => isOwner || !isOwnerOnly);
-  const sections = [...new Set(visibleRows.map(({ section }) => section))];
+  const sections = [...new Set(familyRows.map(({ section }) => section))];
 
   return sections.map((section) => (
     <RowGroup key={section}>
-      {visibleRows
+      {familyRows
         .filter((row) => row.section === section)
         .map(({ icon, titleKey, routeName, component: RowComponent = LinkRow }) => (
           <RowComponent

@@ -1,11 +1,11 @@
 import { Banner } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
-import { useServices } from '../../context/ServicesContext';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
+import { useSystemSettingsAction } from '../../hooks/permissions/useSystemSettingsAction';
 
 export default function PermissionBanner() {
   const { translate } = useLocale();
-  const { permissions } = useServices();
+  const settingsAction = useSystemSettingsAction();
   const { status, acceptOffer } = useNotificationPermission();
 
   if (status === 'undetermined') {
@@ -23,10 +23,7 @@ export default function PermissionBanner() {
     <Banner
       icon="notifications-off"
       message={translate('notifications.permission.denied')}
-      action={{
-        label: translate('common.openSystemSettings'),
-        onPress: () => permissions.openSystemSettings(),
-      }}
+      action={settingsAction}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { createEmitter } from '../../utils/createEmitter';
 import { INITIAL_VIEWPORT } from '../../utils/player/viewport';
 
 /**
@@ -23,7 +24,7 @@ export const IDLE_STATE = {
 
 /** Holds the CallUiState outside Redux, because media streams are not serializable. */
 export function createCallStore() {
-  const listeners = new Set();
+  const { subscribe, notifyListeners } = createEmitter();
   let state = IDLE_STATE;
 
   return {
@@ -34,12 +35,9 @@ export function createCallStore() {
 
     updateState(changes) {
       state = { ...state, ...changes };
-      listeners.forEach((listener) => listener());
+      notifyListeners();
     },
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }
