@@ -1,7 +1,7 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { pairDevice, requestSignInCode, verifySignInCode } from '../api/auth';
-import { saveProfile } from '../api/profile';
+import { pairDevice, requestSignInCode, verifySignInCode } from '../api/account/auth';
+import { saveProfile } from '../api/account/profile';
 import { selectIsAuthRejected, selectSessionStatus, selectUser } from '../store/sessionSlice';
 
 export const DataRuntimeContext = createContext(null);

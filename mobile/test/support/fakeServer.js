@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { jwtDecode } from 'jwt-decode';
-import { EVENTS } from '../../src/api/events';
-import { NOTICE_CARDS } from '../../src/api/noticeCards';
-import { SCHEDULES } from '../../src/api/schedules';
+import { EVENTS } from '../../src/api/calendar/events';
+import { NOTICE_CARDS } from '../../src/api/calendar/noticeCards';
+import { SCHEDULES } from '../../src/api/calendar/schedules';
 import { installAccounts } from './fakeServerAccounts';
 import { installCalls } from './fakeServerCalls';
 import { installCare } from './fakeServerCare';

@@ -1,5 +1,5 @@
-import { pairDevice, verifySignInCode } from '../../src/api/auth';
-import { saveProfile } from '../../src/api/profile';
+import { pairDevice, verifySignInCode } from '../../src/api/account/auth';
+import { saveProfile } from '../../src/api/account/profile';
 import { STORIES } from '../../src/api/stories';
 import {
   selectIsAuthRejected,

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { buildGroupQuery } from '../../api/group';
+import { buildGroupQuery } from '../../api/account/group';
 import { useApiClient, useSession } from '../../context/SessionContext';
 import { getLoadState, useAccountQuery } from '../sync/useAccountQuery';
 

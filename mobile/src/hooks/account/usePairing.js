@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { previewPairingCode } from '../../api/auth';
-import { createPairingCode, joinGroup, unpairSeniorDevice } from '../../api/group';
+import { previewPairingCode } from '../../api/account/auth';
+import { createPairingCode, joinGroup, unpairSeniorDevice } from '../../api/account/group';
 import { useDataRuntime } from '../../context/SessionContext';
 import { refreshResources } from '../../sync/cache/queries';
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
+import { deleteProfilePhoto, uploadProfilePhoto } from '../../api/account/profile';
 import { buildUploadConfig } from '../../api/client';
-import { deleteProfilePhoto, uploadProfilePhoto } from '../../api/profile';
 import { useDataRuntime } from '../../context/SessionContext';
 import { refreshResources } from '../../sync/cache/queries';
 import { importMediaFile } from '../../sync/media/uploadWrites';

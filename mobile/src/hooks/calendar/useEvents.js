@@ -1,4 +1,4 @@
-import { EVENTS } from '../../api/events';
+import { EVENTS } from '../../api/calendar/events';
 import { addException } from '../../utils/calendar/seriesEdits';
 import { useFieldLimits } from '../forms/useFieldLimits';
 import { useCollection } from '../sync/useCollection';

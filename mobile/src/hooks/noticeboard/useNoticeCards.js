@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { NOTICE_CARDS } from '../../api/noticeCards';
+import { NOTICE_CARDS } from '../../api/calendar/noticeCards';
 import { getNextOrder, planCardMove, sortCards } from '../../utils/noticeboard/cardOrder';
 import { useCollection } from '../sync/useCollection';
 

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { redeemReceipt } from '../../api/plans';
+import { redeemReceipt } from '../../api/account/plans';
 import { useDataRuntime } from '../../context/SessionContext';
 import { refreshResources } from '../../sync/cache/queries';
 

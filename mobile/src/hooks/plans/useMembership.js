@@ -1,5 +1,10 @@
 import { useMemo } from 'react';
-import { leaveGroup, removeMember, saveCountry, transferOwnership } from '../../api/membership';
+import {
+  leaveGroup,
+  removeMember,
+  saveCountry,
+  transferOwnership,
+} from '../../api/account/membership';
 import { useDataRuntime } from '../../context/SessionContext';
 import { refreshResources } from '../../sync/cache/queries';
 

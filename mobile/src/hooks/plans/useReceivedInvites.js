@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { acceptInvite, declineInvite, fetchReceivedInvites } from '../../api/invites';
+import { acceptInvite, declineInvite, fetchReceivedInvites } from '../../api/account/invites';
 import { useDataRuntime, useSession } from '../../context/SessionContext';
 import { refreshResources } from '../../sync/cache/queries';
 import { getLoadState } from '../sync/useAccountQuery';

@@ -1,4 +1,4 @@
-import { fetchSentInvites, revokeInvite, sendInvite } from '../../api/invites';
+import { fetchSentInvites, revokeInvite, sendInvite } from '../../api/account/invites';
 import { useDataRuntime } from '../../context/SessionContext';
 import { refreshResources } from '../../sync/cache/queries';
 import { getLoadState, useAccountQuery } from '../sync/useAccountQuery';

@@ -1,4 +1,4 @@
-import { createExportUrl, deleteAccount } from '../../api/privacy';
+import { createExportUrl, deleteAccount } from '../../api/account/privacy';
 import { useDataRuntime } from '../../context/SessionContext';
 
 /** Neither request is queued. */

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { SCHEDULES } from '../../api/schedules';
+import { SCHEDULES } from '../../api/calendar/schedules';
 import { useCollection } from '../sync/useCollection';
 
 function compareSchedules(first, second) {

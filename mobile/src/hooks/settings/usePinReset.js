@@ -1,4 +1,4 @@
-import { requestPinResetCode, verifyPinResetCode } from '../../api/pinReset';
+import { requestPinResetCode, verifyPinResetCode } from '../../api/account/pinReset';
 import { useApiClient } from '../../context/SessionContext';
 
 /** Returns the requests of the PIN reset. Neither is queued; each rejects with ApiError. */

@@ -1,5 +1,5 @@
+import { buildGroupQuery } from '../../api/account/group';
 import { isTransientError } from '../../api/ApiError';
-import { buildGroupQuery } from '../../api/group';
 import { fetchMediaItem } from '../../api/media';
 import { MESSAGES_RESOURCE_NAME } from '../../api/messages';
 import { STORIES } from '../../api/stories';

@@ -1,4 +1,4 @@
-import { buildProfileQuery } from '../../api/profile';
+import { buildProfileQuery } from '../../api/account/profile';
 import { observeQuery } from '../cache/queries';
 import { refetchFailedQueries } from '../cache/refetchTriggers';
 

@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { jwtDecode } from 'jwt-decode';
-import { renewToken, revokeSession } from '../../api/auth';
+import { renewToken, revokeSession } from '../../api/account/auth';
 import { DeviceStorageError } from '../../store/DeviceStorageError';
 import { ACCOUNT_DIRECTORY } from '../../store/fileStorage';
 import { deletePinRecord } from '../../store/pinStorage';

@@ -6,7 +6,7 @@ import { formatWallClockDate, getDayStart, parseWallClock } from './wallClock';
 /**
  * @typedef {object} Occurrence
  * @property {string} key Unique among all occurrences.
- * @property {import('../../api/events').Event} event
+ * @property {import('../../api/calendar/events').Event} event
  * @property {string} date The `YYYY-MM-DD` that the series gives it, also after it was moved.
  * @property {string} title
  * @property {string|null} note

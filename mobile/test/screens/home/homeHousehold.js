@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
-import { EVENTS } from '../../../src/api/events';
-import { NOTICE_CARDS } from '../../../src/api/noticeCards';
+import { EVENTS } from '../../../src/api/calendar/events';
+import { NOTICE_CARDS } from '../../../src/api/calendar/noticeCards';
 import { createFakeServer } from '../../support/fakeServer';
 
 /** 10:24:30 a.m. on a Tuesday, in the stand-in device's zone. */

@@ -1,6 +1,6 @@
-import { defineResource } from './resource';
+import { defineResource } from '../resource';
 
-/** @typedef {import('./schema').components['schemas']['EventRead']} Event */
+/** @typedef {import('../schema').components['schemas']['EventRead']} Event */
 
 export const EVENTS = defineResource({
   name: 'events',

@@ -1,6 +1,6 @@
-import { defineResource } from './resource';
+import { defineResource } from '../resource';
 
-/** @typedef {import('./schema').components['schemas']['ScheduleRead']} Schedule */
+/** @typedef {import('../schema').components['schemas']['ScheduleRead']} Schedule */
 
 export const SCHEDULES = defineResource({
   name: 'schedules',

@@ -1,5 +1,5 @@
-/** @typedef {import('./schema').components['schemas']['SentInviteRead']} SentInvite */
-/** @typedef {import('./schema').components['schemas']['ReceivedInviteRead']} ReceivedInvite */
+/** @typedef {import('../schema').components['schemas']['SentInviteRead']} SentInvite */
+/** @typedef {import('../schema').components['schemas']['ReceivedInviteRead']} ReceivedInvite */
 
 /** @returns {Promise<SentInvite[]>} */
 export async function fetchSentInvites(client) {

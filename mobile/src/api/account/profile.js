@@ -1,4 +1,4 @@
-/** @typedef {import('./schema').components['schemas']['UserRead']} User */
+/** @typedef {import('../schema').components['schemas']['UserRead']} User */
 
 /** @returns {Promise<User>} */
 async function fetchProfile(client) {

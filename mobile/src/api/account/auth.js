@@ -1,4 +1,4 @@
-/** @typedef {import('./schema').components['schemas']['UserRead']} User */
+/** @typedef {import('../schema').components['schemas']['UserRead']} User */
 /** @typedef {{token: string, user: User}} Credentials */
 
 export async function requestSignInCode(client, email, language) {

@@ -1,6 +1,6 @@
-import { defineResource } from './resource';
+import { defineResource } from '../resource';
 
-/** @typedef {import('./schema').components['schemas']['NoticeCardRead']} NoticeCard */
+/** @typedef {import('../schema').components['schemas']['NoticeCardRead']} NoticeCard */
 
 export const NOTICE_CARDS = defineResource({
   name: 'noticeCards',

@@ -1,4 +1,4 @@
-/** @typedef {import('./schema').components['schemas']['GroupRead']} Group */
+/** @typedef {import('../schema').components['schemas']['GroupRead']} Group */
 
 /** @returns {Promise<Group>} */
 async function fetchGroup(client) {
