@@ -2,9 +2,9 @@ import { logWarning } from '../logWarning';
 import { listExpectedPhrases, parseVoiceAnswer } from './voiceAnswers';
 
 // Prevents a busy loop when the recognizer ends as soon as it starts.
-export const RESTART_DELAY_MS = 250;
+const RESTART_DELAY_MS = 250;
 // iOS finalizes a result seconds late, so an interim result counts once it has stopped changing.
-export const INTERIM_DEBOUNCE_MS = 1200;
+const INTERIM_DEBOUNCE_MS = 1200;
 
 /**
  * Listens until one answer is recognized, and restarts the recognizer whenever it stops by itself.

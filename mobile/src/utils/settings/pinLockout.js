@@ -1,5 +1,5 @@
 export const MAX_FAILED_ATTEMPT_COUNT = 5;
-export const LOCKOUT_DURATION_MS = 5 * 60 * 1000;
+const LOCKOUT_DURATION_MS = 5 * 60 * 1000;
 
 export const NO_LOCKOUT = { failedAttemptCount: 0, lockedUntilMs: null };
 
