@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 
@@ -16,9 +17,11 @@ from app.sockets.dispatcher import SocketDispatcher
 
 
 @asynccontextmanager
-async def close_runtime_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     async with aclosing(app.state.runtime) as runtime:
+        poll_task = asyncio.create_task(app.state.socket_dispatcher.poll_revocations())
         yield
+        poll_task.cancel()
         await runtime.socket_server.shutdown()
 
 
@@ -31,7 +34,7 @@ def build_http_api() -> FastAPI:
         docs_url=None,
         redoc_url=None,
         generate_unique_id_function=lambda route: route.name,
-        lifespan=close_runtime_on_shutdown,
+        lifespan=manage_lifespan,
         responses={"default": {"model": ErrorRead, "description": "Error"}},
     )
     app.add_middleware(BodyLimitMiddleware)

@@ -25,7 +25,7 @@ def register_task(
     @celery.task(
         name=definition.name,
         shared=False,
-        autoretry_for=(*CONNECTION_ERRORS, *definition.retry_on),
+        autoretry_for=CONNECTION_ERRORS,
         retry_backoff=FIRST_RETRY_DELAY_SEC,
         retry_backoff_max=MAX_RETRY_DELAY_SEC,
         # The next run of a periodic task is its retry.

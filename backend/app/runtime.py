@@ -1,15 +1,21 @@
 """The connections that one process shares. Each of them connects on first use."""
 
 from celery import Celery
+from kombu import Queue
 from limits.aio.storage import RedisStorage
 from limits.aio.strategies import MovingWindowRateLimiter
 from redis.asyncio import BlockingConnectionPool, Redis
-from socketio import AsyncRedisManager, AsyncServer
+from socketio import AsyncServer
 
 from app.config import Settings
 from app.database import CONNECT_TIMEOUT_SEC, build_engine
 from app.discovery import import_submodules
 from app.gateways import Gateways
+from app.socket_manager import RedisSocketManager
+
+DEFAULT_QUEUE_NAME = "default"
+VIDEO_QUEUE_NAME = "video"
+QUEUE_NAMES = (DEFAULT_QUEUE_NAME, VIDEO_QUEUE_NAME)
 
 
 def build_celery_client(settings: Settings) -> Celery:
@@ -20,17 +26,19 @@ def build_celery_client(settings: Settings) -> Celery:
             "global_keyprefix": settings.build_redis_key("tasks", ""),
             "socket_connect_timeout": CONNECT_TIMEOUT_SEC,
         },
+        task_default_queue=DEFAULT_QUEUE_NAME,
         task_ignore_result=True,
+        # A worker consumes all of these, unless --queues selects some.
+        task_queues=[Queue(name, routing_key=name) for name in QUEUE_NAMES],
+        task_routes={"convert_uploaded_video": {"queue": VIDEO_QUEUE_NAME}},
     )
     return celery
 
 
-def build_socket_server(settings: Settings) -> AsyncServer:
+def build_socket_server(socket_manager: RedisSocketManager) -> AsyncServer:
     return AsyncServer(
         async_mode="asgi",
-        client_manager=AsyncRedisManager(
-            settings.redis_url, channel=settings.build_redis_key("socketio")
-        ),
+        client_manager=socket_manager,
         # A socket authenticates with a token and never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
         transports=["websocket"],
@@ -45,11 +53,12 @@ class Runtime:
         self.gateways = gateways
         self.engine = build_engine(settings.database_url)
         self.celery = build_celery_client(settings)
-        self.socket_server = build_socket_server(settings)
         redis_pool = BlockingConnectionPool.from_url(
             settings.redis_url, decode_responses=True, socket_timeout=CONNECT_TIMEOUT_SEC
         )
         self.redis = Redis.from_pool(redis_pool)
+        self.socket_manager = RedisSocketManager(self.redis, settings.build_redis_key("socketio"))
+        self.socket_server = build_socket_server(self.socket_manager)
         self.rate_limiter = MovingWindowRateLimiter(
             RedisStorage(
                 f"async+{settings.redis_url}",
@@ -60,8 +69,7 @@ class Runtime:
         )
 
     async def aclose(self) -> None:
+        await self.socket_manager.aclose()
         await self.engine.dispose()
         await self.redis.aclose()
-        if self.socket_server.manager.redis is not None:
-            await self.socket_server.manager.redis.aclose()
         self.celery.close()

@@ -69,7 +69,10 @@ class UnitOfWork:
             self.emit_to_group(group_id, "resource:changed", {"resource": resource_name})
 
     def enqueue_task(self, task_name: str, **arguments: object) -> None:
-        """Enqueue after the commit. Arguments travel as JSON, so a UUID arrives as a string."""
+        """Enqueue after the commit. Arguments travel as JSON, so a UUID arrives as a string.
+
+        Redis can lose the task, so a periodic task must enqueue it again while its work is undone.
+        """
         send_task = partial(
             self.runtime.celery.send_task,
             task_name,

@@ -7,6 +7,7 @@ change its settings or gateways for one test with monkeypatch.setattr.
 import os
 import secrets
 from contextlib import aclosing, contextmanager
+from types import SimpleNamespace
 from uuid import uuid4
 
 import pytest
@@ -19,8 +20,10 @@ from app.clock import get_current_time
 from app.config import Settings
 from app.gateways import build_gateways
 from app.unit_of_work import open_unit_of_work
+from tests.messages.requests import enable_webhook
 from tests.support import databases
 from tests.support.factories import AccountFactory
+from tests.support.filled_database import fill_every_table
 from tests.support.live_server import RecordingSocket, serve_app
 from tests.support.push_recorder import PushRecorder
 from tests.support.smtp_sink import SmtpSink, serve_smtp
@@ -91,8 +94,7 @@ async def isolate_test(runtime, smtp_sink, tmp_path_factory):
     yield
     smtp_sink.messages.clear()
     await databases.delete_all_rows(runtime.engine)
-    if keys := await runtime.redis.keys(runtime.settings.build_redis_key("*")):
-        await runtime.redis.delete(*keys)
+    await databases.delete_redis_keys(runtime)
 
 
 @pytest.fixture
@@ -132,6 +134,14 @@ async def owner(factory):
 @pytest.fixture
 async def household(factory):
     return await factory.create_household()
+
+
+@pytest.fixture
+async def filled_database(factory, household, build_client, connect_socket, settings, monkeypatch):
+    """Gives household a row in every table."""
+    enable_webhook(monkeypatch, settings)
+    guest = await fill_every_table(factory, household, build_client, connect_socket)
+    return SimpleNamespace(guest=guest)
 
 
 @pytest.fixture

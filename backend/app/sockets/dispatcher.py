@@ -1,5 +1,6 @@
 """Authenticates sockets and dispatches their events to the included routers."""
 
+import asyncio
 import logging
 from functools import partial
 
@@ -10,13 +11,18 @@ from pydantic import ValidationError
 from app.errors import ApiError, convert_unexpected_error
 from app.runtime import Runtime
 from app.schemas.base import convert_validation_errors
-from app.services.accounts.session_service import load_identity
-from app.services.accounts.socket_registry_service import register_socket, unregister_socket
+from app.services.accounts.session_service import (
+    disconnect_revoked_sessions,
+    get_session_room,
+    load_identity,
+)
 from app.services.accounts.token_service import decode_token
 from app.sockets.router import ConnectionCallback, EventRoute, SocketConnection, SocketRouter
-from app.unit_of_work import UnitOfWork, get_user_room, open_unit_of_work
+from app.unit_of_work import get_user_room, open_unit_of_work
 
 logger = logging.getLogger(__name__)
+
+REVOCATION_POLL_INTERVAL_SEC = 5
 
 
 def convert_handler_error(event_name: str, error: Exception) -> ApiError:
@@ -28,16 +34,13 @@ def convert_handler_error(event_name: str, error: Exception) -> ApiError:
     return convert_unexpected_error(error)
 
 
-async def unregister_connection(unit_of_work: UnitOfWork, connection: SocketConnection) -> None:
-    await unregister_socket(unit_of_work.runtime, connection.session_id, connection.socket_id)
-
-
 class SocketDispatcher:
     def __init__(self, runtime: Runtime) -> None:
         self._runtime = runtime
         self._server = runtime.socket_server
+        self._connections: dict[str, SocketConnection] = {}
         self._connect_callbacks: list[ConnectionCallback] = []
-        self._disconnect_callbacks: list[ConnectionCallback] = [unregister_connection]
+        self._disconnect_callbacks: list[ConnectionCallback] = []
         self._server.on("connect", self._handle_connect)
         self._server.on("disconnect", self._handle_disconnect)
 
@@ -47,6 +50,17 @@ class SocketDispatcher:
         for route in router.event_routes:
             self._server.on(route.event_name, partial(self._handle_event, route))
 
+    async def poll_revocations(self) -> None:
+        """Until cancelled, find in PostgreSQL the revocations that Redis did not deliver."""
+        while True:
+            await asyncio.sleep(REVOCATION_POLL_INTERVAL_SEC)
+            session_ids = [connection.session_id for connection in self._connections.values()]
+            try:
+                async with open_unit_of_work(self._runtime) as unit_of_work:
+                    await disconnect_revoked_sessions(unit_of_work, session_ids)
+            except Exception:
+                logger.exception("revocation poll of %d sessions failed", len(session_ids))
+
     async def _handle_connect(self, socket_id: str, _environ: object, auth: object) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
@@ -55,39 +69,35 @@ class SocketDispatcher:
             refusal = convert_handler_error("connect", error)
             # The client's connect_error has the code as its message and the body as its data.
             raise socketio.exceptions.ConnectionRefusedError(refusal.code, refusal.body) from error
-        await self._server.save_session(socket_id, {"connection": connection})
+        self._connections[socket_id] = connection
         await self._server.enter_room(socket_id, get_user_room(connection.user_id))
         await self._run_callbacks(self._connect_callbacks, connection)
 
     async def _authenticate_socket(self, socket_id: str, token: object) -> SocketConnection:
         claims = decode_token(self._runtime.settings, token)
-        # Registering first lets a revocation that commits after the check find this socket.
-        await register_socket(self._runtime, claims.session_id, socket_id)
-        try:
-            async with open_unit_of_work(self._runtime) as unit_of_work:
-                await load_identity(unit_of_work, claims.session_id)
-        except Exception:
-            await unregister_socket(self._runtime, claims.session_id, socket_id)
-            raise
+        # Without Redis, the socket would appear connected and receive no events.
+        await self._runtime.redis.ping()
+        # Entering the room first lets a revocation that commits after the check find this socket.
+        await self._server.enter_room(socket_id, get_session_room(claims.session_id))
+        async with open_unit_of_work(self._runtime) as unit_of_work:
+            await load_identity(unit_of_work, claims.session_id)
         return SocketConnection(socket_id, claims.user_id, claims.session_id)
 
     async def _handle_disconnect(self, socket_id: str, _reason: str) -> None:
-        connection = await self._get_connection(socket_id)
-        await self._run_callbacks(self._disconnect_callbacks, connection)
+        await self._run_callbacks(self._disconnect_callbacks, self._connections.pop(socket_id))
 
     async def _handle_event(self, route: EventRoute, socket_id: str, *arguments: object) -> object:
+        connection = self._connections.get(socket_id)
+        if connection is None:
+            # The socket closed between the event's arrival and the start of this task.
+            return None
         try:
-            connection = await self._get_connection(socket_id)
             payload = route.payload_model.model_validate(arguments[0] if arguments else {})
             async with open_unit_of_work(self._runtime) as unit_of_work:
                 result = await route.handler(unit_of_work, connection, payload)
         except Exception as error:
             return convert_handler_error(route.event_name, error).body
         return {} if result is None else jsonable_encoder(result)
-
-    async def _get_connection(self, socket_id: str) -> SocketConnection:
-        connection: SocketConnection = (await self._server.get_session(socket_id))["connection"]
-        return connection
 
     async def _run_callbacks(
         self, callbacks: list[ConnectionCallback], connection: SocketConnection

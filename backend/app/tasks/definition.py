@@ -15,12 +15,11 @@ class TaskDefinition:
 
     function receives a unit of work and the keyword arguments of enqueue_task. It must be
     idempotent, because a task whose worker died is delivered again. With interval, it also runs
-    periodically. It is retried with backoff after a connection error or an error in retry_on.
+    periodically. It is retried with backoff after a connection error.
     """
 
     function: Callable[Concatenate[UnitOfWork, ...], Awaitable[None]]
     interval: timedelta | None = None
-    retry_on: tuple[type[Exception], ...] = ()
 
     @property
     def name(self) -> str:

@@ -1,5 +1,7 @@
-from app.errors import ServiceUnavailableError
-from app.services.mail_service import send_email
+from app.services.mail_service import MIN_RETRY_DELAY, requeue_pending_emails, send_pending_email
 from app.tasks.definition import TaskDefinition
 
-TASKS = [TaskDefinition(send_email, retry_on=(ServiceUnavailableError,))]
+TASKS = [
+    TaskDefinition(send_pending_email),
+    TaskDefinition(requeue_pending_emails, interval=MIN_RETRY_DELAY),
+]

@@ -8,8 +8,12 @@ from pydantic import SecretStr
 from sqlalchemy import delete
 
 from app.models.user import User
+from app.services.accounts.session_service import load_identity
 from app.services.accounts.token_service import decode_token, encode_token
+from app.sockets import dispatcher
 from app.unit_of_work import open_unit_of_work
+from tests.support.databases import delete_redis_keys
+from tests.support.live_server import RecordingSocket
 from tests.support.responses import get_error
 from tests.support.waiting import wait_until
 
@@ -122,3 +126,31 @@ async def test_unpairing_disconnects_socket_on_another_instance(
 
     await wait_until(lambda: not socket.is_connected)
     assert socket.events == [("session:revoked", {})]
+
+
+async def test_sign_out_disconnects_socket_after_redis_lost_its_data(
+    owner, connect_socket, second_server_url, runtime
+):
+    socket = await connect_socket(owner.token, second_server_url)
+    await delete_redis_keys(runtime)
+
+    await owner.client.post("/auth/sign-out")
+
+    await wait_until(lambda: not socket.is_connected)
+    assert socket.events == [("session:revoked", {})]
+
+
+async def test_sign_out_closes_socket_that_is_still_connecting(
+    owner, runtime, server_url, monkeypatch
+):
+    async def load_identity_then_sign_out(unit_of_work, session_id):
+        await load_identity(unit_of_work, session_id)
+        await owner.client.post("/auth/sign-out")
+
+    monkeypatch.setattr(dispatcher, "load_identity", load_identity_then_sign_out)
+    socket = RecordingSocket(runtime)
+
+    await socket.begin_connection(server_url, owner.token)
+
+    await wait_until(lambda: socket.client.eio.state == "disconnected")
+    assert not socket.is_connected

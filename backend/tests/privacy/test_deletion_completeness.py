@@ -1,50 +1,15 @@
 """Walks every table of the metadata, so that a new table cannot keep deleted data unnoticed."""
 
-from uuid import uuid4
-
 import pytest
 
 from app.models.base import Base
-from app.models.user import User
-from tests.accounts.requests import create_invite, create_pairing_code
-from tests.guest_uploads.requests import Guest, create_link, get_link_token, upload_guest_photo
+from tests.accounts.requests import create_invite
 from tests.isolation.snapshot import fetch_all_rows, take_group_snapshot
-from tests.media.requests import build_album_body, list_item_directories
-from tests.messages.requests import (
-    ENCODED_PHOTO,
-    accept_named_senders_only,
-    deliver_message,
-    enable_messaging,
-    enable_webhook,
-)
+from tests.media.requests import list_item_directories
 from tests.privacy.household_content import STORY_NARRATION, STORY_TITLE, create_core_content
+from tests.support.filled_database import RELATIVE_NAME
 
-RELATIVE_NAME = "Bartholomew"
-
-
-@pytest.fixture(autouse=True)
-async def fill_every_table(
-    factory, household, client, build_client, connect_socket, settings, monkeypatch
-):
-    owner, relative = household.owner, household.relative
-    await enable_messaging(factory, household.group_id)
-    await factory.update_row(User, relative.id, display_name=RELATIVE_NAME)
-    await create_core_content(household, relative)
-    socket = await connect_socket(relative.token)
-    await socket.call(
-        "call:ring", {"callId": str(uuid4()), "calleeId": str(owner.id), "kind": "voice"}
-    )
-    await create_pairing_code(owner)
-    await create_invite(owner)
-    await client.post("/auth/code", json={"email": relative.email})
-    album_response = await relative.client.put(
-        f"/albums/{uuid4()}", json=build_album_body(), headers={"Idempotency-Key": "entry-1"}
-    )
-    link = await create_link(relative, album_response.json())
-    await upload_guest_photo(Guest(build_client(get_link_token(link))))
-    enable_webhook(monkeypatch, settings)
-    await deliver_message(client, photos=[ENCODED_PHOTO])
-    await accept_named_senders_only(relative)
+pytestmark = pytest.mark.usefixtures("filled_database")
 
 
 async def test_fixture_fills_every_table(runtime):

@@ -61,3 +61,9 @@ async def delete_all_rows(engine):
     )
     async with engine.begin() as connection:
         await connection.execute(text(f"WITH {deletions} SELECT 1"))
+
+
+async def delete_redis_keys(runtime):
+    """Delete the keys under the test run's own prefix."""
+    if keys := await runtime.redis.keys(runtime.settings.build_redis_key("*")):
+        await runtime.redis.delete(*keys)

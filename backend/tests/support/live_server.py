@@ -43,11 +43,14 @@ class RecordingSocket:
     def is_connected(self):
         return "/" in self.client.namespaces
 
-    async def connect(self, server_url, token):
-        """Connect, or store the server's {code, detail} in connect_error."""
+    async def begin_connection(self, server_url, token):
         await self.client.connect(
             server_url, auth={"token": token}, transports=["websocket"], wait=False
         )
+
+    async def connect(self, server_url, token):
+        """Connect, or store the server's {code, detail} in connect_error."""
+        await self.begin_connection(server_url, token)
         await wait_until(lambda: self.is_connected or self.connect_error)
 
     async def disconnect(self):

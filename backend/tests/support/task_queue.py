@@ -1,21 +1,21 @@
+from app.runtime import QUEUE_NAMES
 from app.tasks.definition import find_task_definitions
 from app.unit_of_work import open_unit_of_work
 
 
 class TaskQueue:
-    """Consumes the real Celery queue in the test's own event loop, in place of a worker."""
+    """Consumes the real Celery queues in the test's own event loop, in place of a worker."""
 
     def __init__(self, runtime):
         self._runtime = runtime
 
     def pop_tasks(self):
         """Remove the queued tasks and return them as (name, arguments), without running them."""
-        celery = self._runtime.celery
-        with (
-            celery.connection_for_read() as connection,
-            connection.SimpleQueue(celery.conf.task_default_queue, no_ack=True) as queue,
-        ):
-            messages = list(iter(lambda: queue.queue.get(no_ack=True), None))
+        messages = []
+        with self._runtime.celery.connection_for_read() as connection:
+            for queue_name in QUEUE_NAMES:
+                while message := connection.default_channel.basic_get(queue_name, no_ack=True):
+                    messages.append(message)
         return [(message.headers["task"], message.payload[1]) for message in messages]
 
     async def run_task(self, task_name, **arguments):

@@ -1,5 +1,5 @@
 import asyncio
-from contextlib import closing, suppress
+from contextlib import asynccontextmanager, closing, suppress
 
 from sqlalchemy import make_url
 
@@ -29,6 +29,14 @@ class TcpProxy:
         self._server.close()
         while self._writers:
             self._writers.pop().close()
+
+    @asynccontextmanager
+    async def cause_outage(self):
+        self.stop()
+        try:
+            yield
+        finally:
+            await self.start()
 
     async def _forward_connection(self, client_reader, client_writer):
         port = self._target.port or DEFAULT_PORTS[self._target.drivername]

@@ -50,7 +50,7 @@ async def send_invite(unit_of_work: UnitOfWork, member: Member, request: InviteR
         "owner_name": member.user.display_name,
         "page_url": f"{unit_of_work.settings.public_url}/invite/{invite.id}?language={language}",
     }
-    enqueue_email(unit_of_work, invite.email, render_email("invite", language, variables))
+    enqueue_email(unit_of_work, group.id, invite.email, render_email("invite", language, variables))
     await _emit_invite_changed(unit_of_work, invite)
     return invite
 

@@ -1,9 +1,10 @@
 """Device sessions: creation, authentication and revocation."""
 
+from collections.abc import Iterable
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, select, update
 
 from app.clock import get_current_time
 from app.errors import UnauthorizedError
@@ -11,9 +12,12 @@ from app.models.accounts.device_session import DeviceSession
 from app.models.group import Group
 from app.models.user import User
 from app.services.accounts.access_service import Identity
-from app.services.accounts.socket_registry_service import disconnect_session_sockets
 from app.services.accounts.token_service import encode_token
 from app.unit_of_work import UnitOfWork
+
+
+def get_session_room(session_id: UUID) -> str:
+    return f"session:{session_id}"
 
 
 async def start_session(unit_of_work: UnitOfWork, user_id: UUID) -> str:
@@ -56,6 +60,15 @@ async def revoke_user_sessions(
     )
 
 
+async def disconnect_revoked_sessions(unit_of_work: UnitOfWork, session_ids: list[UUID]) -> None:
+    """Disconnect the sockets of each session in session_ids that is revoked."""
+    query = select(DeviceSession.id).where(
+        DeviceSession.id == any_(literal(session_ids, ARRAY(Uuid))),
+        DeviceSession.revoked_at.is_not(None),
+    )
+    _disconnect_sessions(unit_of_work, await unit_of_work.session.scalars(query))
+
+
 async def _revoke_sessions(unit_of_work: UnitOfWork, *conditions: ColumnElement[bool]) -> None:
     session_ids = await unit_of_work.session.scalars(
         update(DeviceSession)
@@ -63,7 +76,11 @@ async def _revoke_sessions(unit_of_work: UnitOfWork, *conditions: ColumnElement[
         .values(revoked_at=get_current_time())
         .returning(DeviceSession.id)
     )
-    for session_id in session_ids:
-        unit_of_work.run_after_commit(
-            partial(disconnect_session_sockets, unit_of_work.runtime, session_id)
-        )
+    _disconnect_sessions(unit_of_work, session_ids)
+
+
+def _disconnect_sessions(unit_of_work: UnitOfWork, session_ids: Iterable[UUID]) -> None:
+    socket_manager = unit_of_work.runtime.socket_manager
+    for room in map(get_session_room, session_ids):
+        unit_of_work.emit_to_room(room, "session:revoked", {})
+        unit_of_work.run_after_commit(partial(socket_manager.disconnect_room, room))

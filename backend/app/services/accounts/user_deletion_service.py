@@ -3,6 +3,7 @@ from sqlalchemy import delete, update
 from app.models.accounts.invite import Invite
 from app.models.accounts.sign_in_code import SignInCode
 from app.models.media.media_item import MediaItem
+from app.models.pending_email import PendingEmail
 from app.models.stories.story import Story
 from app.models.user import User
 from app.services.accounts.session_service import revoke_user_sessions
@@ -21,6 +22,7 @@ async def delete_user(unit_of_work: UnitOfWork, user: User) -> None:
         .values(fallback_author_name=user.display_name)
     )
     await session.execute(delete(SignInCode).filter_by(email=user.email))
+    await session.execute(delete(PendingEmail).filter_by(recipient=user.email))
     invite_deletion = delete(Invite).filter_by(email=user.email).returning(Invite.group_id)
     for group_id in await session.scalars(invite_deletion):
         unit_of_work.emit_resource_changed(group_id, "sentInvites")

@@ -20,4 +20,4 @@ async def send_missed_call_email(unit_of_work: UnitOfWork, call: Call) -> None:
         return
     caller = await unit_of_work.session.get_one(User, call.caller_id)
     content = render_email("missed_call", callee.language, {"name": caller.display_name})
-    enqueue_email(unit_of_work, callee.email, content)
+    enqueue_email(unit_of_work, call.group_id, callee.email, content)

@@ -93,5 +93,5 @@ def _announce_health(
         unit_of_work, recipient.id, content["subject"], body, kind
     )
     if recipient.email is not None:
-        enqueue_email(unit_of_work, recipient.email, content)
+        enqueue_email(unit_of_work, device.group_id, recipient.email, content)
     unit_of_work.emit_resource_changed(device.group_id, RESOURCE_NAME)

@@ -70,4 +70,4 @@ async def _warn_owner(
     }
     if owner.email is not None:
         content = render_email("number_release", owner.language, variables)
-        enqueue_email(unit_of_work, owner.email, content)
+        enqueue_email(unit_of_work, group.id, owner.email, content)

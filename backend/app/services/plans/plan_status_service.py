@@ -66,4 +66,4 @@ async def store_plan_status(unit_of_work: UnitOfWork, group: Group) -> None:
     }
     if owner.email is not None:
         content = render_email(f"plan_{status}", owner.language, variables)
-        enqueue_email(unit_of_work, owner.email, content)
+        enqueue_email(unit_of_work, group.id, owner.email, content)

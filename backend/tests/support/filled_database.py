@@ -1,0 +1,40 @@
+from uuid import uuid4
+
+from app.models.user import User
+from tests.accounts.requests import create_invite, create_pairing_code
+from tests.guest_uploads.requests import Guest, create_link, get_link_token, upload_guest_photo
+from tests.media.requests import build_album_body
+from tests.messages.requests import (
+    ENCODED_PHOTO,
+    accept_named_senders_only,
+    deliver_message,
+    enable_messaging,
+)
+from tests.privacy.household_content import create_core_content
+
+RELATIVE_NAME = "Bartholomew"
+
+
+async def fill_every_table(factory, household, build_client, connect_socket):
+    """Use every feature once, and return the guest who holds the group's upload link."""
+    client = build_client()
+    owner, relative = household.owner, household.relative
+    await enable_messaging(factory, household.group_id)
+    await factory.update_row(User, relative.id, display_name=RELATIVE_NAME)
+    await create_core_content(household, relative)
+    socket = await connect_socket(relative.token)
+    await socket.call(
+        "call:ring", {"callId": str(uuid4()), "calleeId": str(owner.id), "kind": "voice"}
+    )
+    await create_pairing_code(owner)
+    await create_invite(owner)
+    await client.post("/auth/code", json={"email": relative.email})
+    album_response = await relative.client.put(
+        f"/albums/{uuid4()}", json=build_album_body(), headers={"Idempotency-Key": "entry-1"}
+    )
+    link = await create_link(relative, album_response.json())
+    guest = Guest(build_client(get_link_token(link)))
+    await upload_guest_photo(guest)
+    await deliver_message(client, photos=[ENCODED_PHOTO])
+    await accept_named_senders_only(relative)
+    return guest

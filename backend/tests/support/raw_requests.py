@@ -1,0 +1,22 @@
+import asyncio
+from contextlib import closing
+from http.client import HTTPConnection
+
+from httpx import Response
+
+from tests.media.multipart_bodies import HEADERS
+from tests.support.waiting import WAIT_TIMEOUT_SEC
+
+
+async def post_body_prefix(client, path, body_prefix, content_length):
+    """Await the response to a multipart body that is never completed, which httpx cannot do."""
+    url = client.base_url
+    headers = {**client.headers, **HEADERS, "Content-Length": content_length}
+
+    def send_request():
+        with closing(HTTPConnection(url.host, url.port, WAIT_TIMEOUT_SEC)) as connection:
+            connection.request("POST", path, body_prefix, headers)
+            response = connection.getresponse()
+            return Response(response.status, content=response.read())
+
+    return await asyncio.to_thread(send_request)
