@@ -157,7 +157,10 @@ export function createSessionManager(runtime) {
     /** Clears the device without awaiting the server, so that it also works offline. */
     signOut: () =>
       runTransition(() => {
-        revokeSession(client).catch((error) => logWarning('Revoking the session failed', error));
+        revokeSession(client).catch((error) => {
+          // 401 means that the session has already ended, as after an account deletion.
+          if (error.status !== 401) logWarning('Revoking the session failed', error);
+        });
         return endSession();
       }),
 
