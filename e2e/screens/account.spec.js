@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { openTab, tapRadio } from '../support/controls.js';
 import { disconnectNetwork } from '../support/device.js';
-import { expect, test } from '../support/fixtures.js';
+import { tapMatchingButton } from '../support/screenActions.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
+import { expect, test } from '../support/screenFixtures.js';
 import { waitForSignInCode } from '../support/server.js';
-
-function tapButton(page, name) {
-  return page.getByRole('button', { name }).tap();
-}
 
 function getTextbox(page, name) {
   return page.getByRole('textbox', { name });
@@ -20,17 +18,17 @@ test('sign-in and enrolment', async ({ openDevice, translate }) => {
   await captureScreenVariants(page, 'sign-in');
 
   await emailField.fill(email);
-  await tapButton(page, translate('account.signIn.sendCode'));
+  await tapMatchingButton(page, translate('account.signIn.sendCode'));
   const codeField = getTextbox(page, translate('account.signIn.code'));
   await codeField.fill('482');
   await captureScreenVariants(page, 'sign-in-code');
 
-  await tapButton(page, translate('common.continue'));
+  await tapMatchingButton(page, translate('common.continue'));
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'sign-in-code-error');
 
   await codeField.fill(await waitForSignInCode(email));
-  await tapButton(page, translate('common.continue'));
+  await tapMatchingButton(page, translate('common.continue'));
   await getTextbox(page, translate('account.yourName')).fill('Claire');
   await captureScreen(page, 'enrol');
 });
@@ -38,15 +36,15 @@ test('sign-in and enrolment', async ({ openDevice, translate }) => {
 test('pairing', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ userNames: ['claire'], demoData: [] });
   const page = await openDevice({ account: claire });
-  await page.getByRole('tab', { name: translate('common.tabs.family') }).tap();
+  await openTab(page, translate('common.tabs.family'));
   await expect(page.getByText(translate('family.invitation.title'))).toBeVisible();
   await captureScreen(page, 'family-unpaired');
 
-  await tapButton(page, translate('account.pairing.title'));
+  await tapMatchingButton(page, translate('account.pairing.title'));
   await getTextbox(page, translate('account.pairing.seniorName')).fill('Rose');
   await captureScreen(page, 'pairing-details');
 
-  await tapButton(page, translate('account.pairing.createCode'));
+  await tapMatchingButton(page, translate('account.pairing.createCode'));
   const code = (await page.getByTestId('pairing-code').innerText()).replace(/\s/, '');
   await captureScreen(page, 'pairing-code');
 
@@ -54,22 +52,22 @@ test('pairing', async ({ createHousehold, openDevice, translate }) => {
   await expect(getTextbox(seniorPage, translate('account.pairingCode'))).toHaveValue(code);
   await captureScreen(seniorPage, 'pairing-code-entry');
 
-  await tapButton(seniorPage, translate('common.continue'));
+  await tapMatchingButton(seniorPage, translate('common.continue'));
   await expect(page.getByText(translate('account.pairing.successMessage'))).toBeVisible();
   await captureScreen(page, 'pairing-success');
 
-  await tapButton(page, translate('common.done'));
-  await tapButton(page, translate('account.pairing.pairedTitle'));
+  await tapMatchingButton(page, translate('common.done'));
+  await tapMatchingButton(page, translate('account.pairing.pairedTitle'));
   await captureScreen(page, 'pairing-device');
 
-  await tapButton(page, translate('account.pairing.unpair'));
+  await tapMatchingButton(page, translate('account.pairing.unpair'));
   await captureScreen(page, 'pairing-unpair');
 });
 
 test('family and profile', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: ['profiles'] });
   const page = await openDevice({ account: claire });
-  await page.getByRole('tab', { name: translate('common.tabs.family') }).tap();
+  await openTab(page, translate('common.tabs.family'));
   await expect(page.getByRole('heading', { name: 'Rose' })).toBeVisible();
   await captureScreenVariants(page, 'family');
 
@@ -77,14 +75,14 @@ test('family and profile', async ({ createHousehold, openDevice, translate }) =>
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'family-offline');
 
-  await tapButton(page, translate('account.profile.title'));
+  await tapMatchingButton(page, translate('account.profile.title'));
   await captureScreen(page, 'profile');
 
-  await tapButton(page, translate('account.profile.relationship'));
+  await tapMatchingButton(page, translate('account.profile.relationship'));
   await captureScreen(page, 'profile-relationship');
 
-  await page.getByRole('radio', { name: translate('family.relationships.niece') }).tap();
-  await tapButton(page, translate('common.save'));
+  await tapRadio(page, translate('family.relationships.niece'));
+  await tapMatchingButton(page, translate('common.save'));
   await expect(page.getByText(translate('errors.network_error'))).toBeVisible();
   await captureScreen(page, 'profile-error');
 });

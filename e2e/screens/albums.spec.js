@@ -5,8 +5,9 @@ import {
   readTruncatedPhoto,
 } from '../support/albums.js';
 import { disconnectNetwork } from '../support/device.js';
-import { expect, test } from '../support/fixtures.js';
+import { suspendRequests } from '../support/screenActions.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
+import { expect, test } from '../support/screenFixtures.js';
 
 const LONGEST_TITLE =
   'The summer when all the cousins came to the lake and it rained every single day';
@@ -70,17 +71,12 @@ test('Album while loading and after an error', async ({
   await createAlbum(claire, LONGEST_TITLE);
   const page = await openDevice({ account: claire });
   const albums = createAlbumActions(page, translate);
-  const heldRoutes = [];
-  await page.route(`${ALBUM_MEDIA_URL}?*`, (route) => heldRoutes.push(route));
+  const failRequests = await suspendRequests(page, `${ALBUM_MEDIA_URL}?*`);
 
   await albums.openAlbumList();
   await albums.openAlbum(LONGEST_TITLE);
-  await captureScreen(page, 'album-loading');
-  await heldRoutes[0].fulfill({
-    status: 404,
-    json: { code: 'not_found' },
-    headers: { 'access-control-allow-origin': '*' },
-  });
+  await captureScreen(page, 'album-loading', { isLoading: true });
+  await failRequests();
   await expect(page.getByText(translate('common.loadFailed'))).toBeVisible();
   await captureScreen(page, 'album-error');
 });
@@ -107,8 +103,7 @@ test('Upload', async ({ createHousehold, openDevice, translate }) => {
     page.getByText(translate('albums.upload.states.done'), { exact: true }),
   ).toBeVisible();
   await expect(page.getByText(translate('errors.media_corrupt'))).toBeVisible();
-  // The request is never answered, so the upload stays in progress.
-  await page.route(ALBUM_MEDIA_URL, () => undefined);
+  await suspendRequests(page, ALBUM_MEDIA_URL);
   await albums.uploadFiles([readPhoto('friends')], 'albums.upload.pickMore');
   await captureScreenVariants(page, 'upload');
   await disconnectNetwork(page);

@@ -1,80 +1,94 @@
-import { randomUUID } from 'node:crypto';
-import { disconnectNetwork } from '../support/device.js';
-import { expect, test } from '../support/fixtures.js';
-import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
+import { addDays, format } from 'date-fns';
+import { fillTextbox, openTab, tapButton, tapRadio } from '../support/controls.js';
+import { disconnectNetwork, reconnectNetwork } from '../support/device.js';
+import { tapMatchingButton } from '../support/screenActions.js';
+import {
+  captureAfterText,
+  captureScreen,
+  captureScreenVariants,
+} from '../support/screenCapture.js';
+import { expect, test } from '../support/screenFixtures.js';
+import { createEvent } from '../support/server.js';
+import { findMorningTimeZone } from '../support/timeZone.js';
 
 const LONGEST_TITLE =
   'Rendez-vous en ophtalmologie à l’hôpital Maisonneuve-Rosemont, puis dîner avec Claire et les enfants';
 
-function tapButton(page, name) {
-  return page.getByRole('button', { name }).first().tap();
-}
-
-function fillTextbox(page, name, text) {
-  return page.getByRole('textbox', { name }).fill(text);
-}
-
-function openTab(page, name) {
-  return page.getByRole('tab', { name }).tap();
-}
-
-test('calendar and event editor', async ({ createHousehold, openDevice, translate }) => {
+test('agenda', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: ['events'] });
   const page = await openDevice({ account: claire, timeZone: 'Europe/London' });
   await openTab(page, translate('common.tabs.calendar'));
-  await tapButton(page, translate('calendar.past.title'));
+  await tapMatchingButton(page, translate('calendar.past.title'));
   await captureScreen(page, 'calendar-past');
-  await tapButton(page, translate('common.back'));
+  await tapMatchingButton(page, translate('common.back'));
   await captureScreenVariants(page, 'calendar');
 
-  await tapButton(page, translate('calendar.recurrences.weekly'));
+  await tapMatchingButton(page, translate('calendar.recurrences.weekly'));
   await captureScreen(page, 'calendar-series-actions');
-  await tapButton(page, translate('calendar.series.cancelOne'));
+  await tapMatchingButton(page, translate('calendar.series.cancelOne'));
   await captureScreen(page, 'calendar-cancel-occurrence');
-  await tapButton(page, translate('calendar.series.cancelOne'));
-
-  await tapButton(page, translate('common.add'));
-  await captureScreen(page, 'event-editor');
-  await tapButton(page, translate('calendar.editor.endTime'));
-  await page.getByTestId('time-picker').fill('00:00');
-  await tapButton(page, translate('calendar.editor.save'));
-  await captureScreen(page, 'event-editor-errors');
 });
 
-test('calendar states', async ({ createHousehold, openDevice, translate }) => {
-  const { claire } = await createHousehold({ demoData: [] });
-  const page = await openDevice({ account: claire });
+test('empty agenda and event editor', async ({ createHousehold, openDevice, translate }) => {
+  // A new event starts at the next hour, which must not be near midnight.
+  const timeZone = findMorningTimeZone();
+  const { claire } = await createHousehold({ demoData: [], timeZone });
+  const page = await openDevice({ account: claire, timeZone });
   await openTab(page, translate('common.tabs.calendar'));
   await expect(page.getByText(translate('calendar.empty.message'))).toBeVisible();
   await captureScreen(page, 'calendar-empty');
 
   await disconnectNetwork(page);
-  await tapButton(page, translate('common.add'));
+  await tapMatchingButton(page, translate('common.add'));
+  await captureScreen(page, 'event-editor');
+  await tapMatchingButton(page, translate('calendar.editor.endTime'));
+  await page.getByTestId('time-picker').fill('00:00');
+  await tapMatchingButton(page, translate('calendar.editor.save'));
+  await captureScreen(page, 'event-editor-errors');
+
+  await page.getByTestId('time-picker').fill('16:00');
   await fillTextbox(page, translate('calendar.editor.title'), LONGEST_TITLE);
-  await tapButton(page, translate('calendar.recurrences.none'));
-  await page.getByRole('radio', { name: translate('calendar.recurrences.biweekly') }).tap();
-  await tapButton(page, translate('calendar.editor.save'));
+  await tapMatchingButton(page, translate('calendar.recurrences.none'));
+  await tapRadio(page, translate('calendar.recurrences.biweekly'));
+  await tapMatchingButton(page, translate('calendar.editor.save'));
   await captureScreen(page, 'calendar-offline-longest-text');
 
-  await tapButton(page, LONGEST_TITLE);
-  await tapButton(page, translate('calendar.series.cancelOne'));
+  await tapMatchingButton(page, LONGEST_TITLE);
+  await tapMatchingButton(page, translate('calendar.series.cancelOne'));
   await expect(page.getByText(translate('calendar.series.keep'))).toBeVisible();
-  await tapButton(page, translate('calendar.series.cancelOne'));
-  await tapButton(page, LONGEST_TITLE);
-  await tapButton(page, translate('calendar.series.editAll'));
+  await tapMatchingButton(page, translate('calendar.series.cancelOne'));
+  await tapMatchingButton(page, LONGEST_TITLE);
+  await tapMatchingButton(page, translate('calendar.series.editAll'));
   await page.getByText(translate('calendar.exceptions.cancelled')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'event-editor-series');
 });
 
+test('event changed elsewhere', async ({ createHousehold, openDevice, translate }) => {
+  const { claire, marc } = await createHousehold({ demoData: [] });
+  const start = format(addDays(new Date(), 3), "yyyy-MM-dd'T10:00:00'");
+  const event = { title: 'Bingo', start, end: start };
+  const eventPath = await createEvent(claire, event);
+  const page = await openDevice({ account: claire });
+  await openTab(page, translate('common.tabs.calendar'));
+  await tapMatchingButton(page, event.title);
+  await fillTextbox(page, translate('calendar.editor.title'), 'Scrabble');
+  await disconnectNetwork(page);
+  await tapButton(page, translate('calendar.editor.save'));
+  await expect(page.getByText(translate('common.pending'))).toBeVisible();
+
+  await marc.api.put(eventPath, { ...event, title: 'Yoga', updatedAt: new Date().toISOString() });
+  await reconnectNetwork(page);
+  await captureAfterText(page, translate('errors.edit_conflict'), 'calendar-conflict');
+});
+
 test('reminder', async ({ createHousehold, language, openDevice, translate }) => {
   const { claire, rose } = await createHousehold({ demoData: [] });
-  await claire.api.put(`/events/${randomUUID()}`, {
+  await createEvent(claire, {
     title: language === 'fr' ? 'Visite de l’infirmière' : 'Tea with Claire',
     note: language === 'fr' ? 'Préparez votre carte.' : 'Claire is bringing the scones.',
     start: '2027-01-12T14:30:00',
     end: '2027-01-12T16:00:00',
     reminderMin: 30,
-    updatedAt: new Date().toISOString(),
   });
   const page = await openDevice({
     account: rose,
@@ -91,13 +105,13 @@ test('noticeboard', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: ['notice_cards'] });
   const page = await openDevice({ account: claire });
   await openTab(page, translate('common.tabs.family'));
-  await tapButton(page, translate('noticeboard.title'));
+  await tapMatchingButton(page, translate('noticeboard.title'));
   await captureScreenVariants(page, 'noticeboard');
 
-  await tapButton(page, translate('common.edit'));
+  await tapMatchingButton(page, translate('common.edit'));
   await captureScreen(page, 'notice-card-editor');
 
-  await tapButton(page, translate('common.back'));
+  await tapMatchingButton(page, translate('common.back'));
   const { data } = await claire.api.get('/notice-cards');
   await Promise.all(data.items.map(({ id }) => claire.api.delete(`/notice-cards/${id}`)));
   await expect(page.getByText(translate('noticeboard.empty.message'))).toBeVisible();
@@ -110,22 +124,22 @@ test('schedules', async ({ createHousehold, openDevice, translate }) => {
   const [firstSchedule, secondSchedule] = data.items;
   const page = await openDevice({ account: claire });
   await openTab(page, translate('common.tabs.family'));
-  await tapButton(page, translate('schedules.title'));
+  await tapMatchingButton(page, translate('schedules.title'));
   await captureScreenVariants(page, 'schedules');
 
-  await tapButton(page, translate('schedules.add'));
-  await tapButton(page, translate('schedules.editor.chooseStory'));
+  await tapMatchingButton(page, translate('schedules.add'));
+  await tapMatchingButton(page, translate('schedules.editor.chooseStory'));
   await captureScreen(page, 'schedule-story-sheet');
-  await tapButton(page, /, Claire$/);
-  await tapButton(page, `${translate('schedules.editor.time')},`);
+  await tapMatchingButton(page, /, Claire$/);
+  await tapMatchingButton(page, `${translate('schedules.editor.time')},`);
   await page.getByTestId('time-picker').fill(secondSchedule.timeOfDay);
-  await tapButton(page, `${translate('schedules.editor.time')},`);
+  await tapMatchingButton(page, `${translate('schedules.editor.time')},`);
   await captureScreen(page, 'schedule-editor-overlap');
 
   await claire.api.delete(`/stories/${secondSchedule.storyId}`);
-  await tapButton(page, `${translate('schedules.editor.time')},`);
+  await tapMatchingButton(page, `${translate('schedules.editor.time')},`);
   await page.getByTestId('time-picker').fill(firstSchedule.timeOfDay);
-  await tapButton(page, translate('schedules.editor.save'));
+  await tapMatchingButton(page, translate('schedules.editor.save'));
   await expect(page.getByText(translate('schedules.overlapBadge')).first()).toBeVisible();
   await captureScreen(page, 'schedules-overlap-and-deleted-story');
 

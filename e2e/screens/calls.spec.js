@@ -2,8 +2,12 @@ import { TZDate } from '@date-fns/tz';
 import { addHours, format } from 'date-fns';
 import { createCallActions } from '../support/calls.js';
 import { disconnectNetwork } from '../support/device.js';
-import { expect, test } from '../support/fixtures.js';
-import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
+import {
+  captureAfterText,
+  captureScreen,
+  captureScreenVariants,
+} from '../support/screenCapture.js';
+import { expect, test } from '../support/screenFixtures.js';
 
 const GRANTED_PERMISSIONS = { permissions: { defaultStatus: 'granted' } };
 const SIMULATED_MEDIA = { ...GRANTED_PERMISSIONS, callMedia: { isSimulated: true } };
@@ -11,11 +15,6 @@ const SIMULATED_MEDIA = { ...GRANTED_PERMISSIONS, callMedia: { isSimulated: true
 function buildCurrentQuietHours() {
   const now = TZDate.tz('America/Toronto');
   return { start: format(addHours(now, -1), 'HH:00'), end: format(addHours(now, 2), 'HH:00') };
-}
-
-async function captureAfterText(page, text, name) {
-  await expect(page.getByText(text, { exact: true })).toBeVisible();
-  await captureScreen(page, name);
 }
 
 test('contacts, and a voice call from the senior', async ({

@@ -1,6 +1,8 @@
+import { openTab } from '../support/controls.js';
 import { disconnectNetwork } from '../support/device.js';
-import { expect, test } from '../support/fixtures.js';
+import { tapMatchingButton } from '../support/screenActions.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
+import { expect, test } from '../support/screenFixtures.js';
 
 const FAULTY_STATE = {
   batteryPercent: 9,
@@ -17,17 +19,17 @@ test('device status and remote settings', async ({
   translate,
 }) => {
   const { claire, rose } = await createHousehold({ demoData: ['profiles', 'care'] });
-  const page = await openDevice({ account: claire, settings: { autoReturnSec: 300 } });
+  const page = await openDevice({ account: claire });
   const backButton = page.getByRole('button', { name: translate('common.back'), exact: true });
-  await page.getByRole('tab', { name: translate('common.tabs.family') }).tap();
+  await openTab(page, translate('common.tabs.family'));
   await expect(
     page.getByText(translate('care.status.onlineWithBattery', { percent: 82 })),
   ).toBeVisible();
   await captureScreen(page, 'family-device-online');
-  await page.getByRole('button', { name: translate('care.status.title', { name: 'Rose' }) }).tap();
+  await tapMatchingButton(page, translate('care.status.title', { name: 'Rose' }));
   await captureScreenVariants(page, 'device-status');
 
-  await page.getByRole('button', { name: translate('care.remote.title') }).tap();
+  await tapMatchingButton(page, translate('care.remote.title'));
   await captureScreen(page, 'remote-settings');
   await page.getByRole('switch', { name: translate('care.quietHours.title') }).tap();
   await page.getByText(translate('care.remote.deviceOnlyNote')).scrollIntoViewIfNeeded();

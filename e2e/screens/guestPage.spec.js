@@ -1,7 +1,7 @@
 import { chooseFiles, createAlbum, readPhoto } from '../support/albums.js';
 import { setViewport } from '../support/device.js';
-import { expect, test } from '../support/fixtures.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
+import { expect, test } from '../support/screenFixtures.js';
 
 const ALBUM_TITLE = 'Léa & Sam <3';
 const DEFAULT_FONT_SIZE = 16;

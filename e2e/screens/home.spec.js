@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { disconnectNetwork, setViewport } from '../support/device.js';
-import { expect, test } from '../support/fixtures.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
+import { expect, test } from '../support/screenFixtures.js';
+import { findMorningTimeZone } from '../support/timeZone.js';
 
 const HOME_DEMO_DATA = ['profiles', 'stories', 'events', 'notice_cards'];
 const settings = { weatherLocation: { name: 'Montréal', latitude: 45.5, longitude: -73.6 } };
+// Any three of the four demo stories include one of these two.
+const FEATURED_TITLE_PATTERN = /Julie|Th[eé]o/;
 const LONG_TEXT =
   'Le grand anniversaire de mariage de Marguerite et Jean-Baptiste au bord du lac, avec tous les enfants et les petits-enfants';
 
@@ -42,9 +45,16 @@ async function addLongestContent({ api }) {
 }
 
 test('senior Home', async ({ createHousehold, openDevice, translate }) => {
-  const { rose } = await createHousehold({ demoData: HOME_DEMO_DATA });
-  const page = await openDevice({ account: rose, settings });
-  await waitForHome(page, '°C', '514 555-0142', 'Julie');
+  const timeZone = findMorningTimeZone();
+  const { rose } = await createHousehold({ demoData: [...HOME_DEMO_DATA, 'messages'], timeZone });
+  const page = await openDevice({ account: rose, settings, timeZone });
+  await waitForHome(
+    page,
+    '°C',
+    '514 555-0142',
+    FEATURED_TITLE_PATTERN,
+    translate('home.actions.messages'),
+  );
   await captureHomeVariants(page, 'home-senior');
 
   await disconnectNetwork(page);
@@ -55,14 +65,14 @@ test('senior Home', async ({ createHousehold, openDevice, translate }) => {
 test('simple Home', async ({ createHousehold, openDevice }) => {
   const { rose } = await createHousehold({ demoData: HOME_DEMO_DATA });
   const page = await openDevice({ account: rose, settings: { simpleMode: true } });
-  await waitForHome(page, 'Claire');
+  await waitForHome(page, /(with|avec) Claire/, /(From|Par) (Claire|Marc)/);
   await captureHomeVariants(page, 'home-simple');
 });
 
 test('family Home', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: HOME_DEMO_DATA });
   const page = await openDevice({ account: claire, settings, timeZone: 'Europe/London' });
-  await waitForHome(page, '°C', '514 555-0142', 'Julie');
+  await waitForHome(page, '°C', '514 555-0142', FEATURED_TITLE_PATTERN);
   await captureHomeVariants(page, 'home-family');
 
   await disconnectNetwork(page);
@@ -101,6 +111,20 @@ test('senior Home without stories', async ({ createHousehold, openDevice }) => {
   await captureScreen(page, 'home-senior-no-stories--tablet-light');
 });
 
+test('senior Home with only stories', async ({ createHousehold, openDevice }) => {
+  const { claire, rose } = await createHousehold({ demoData: ['stories'] });
+  const page = await openDevice({ account: rose });
+  await waitForHome(page, FEATURED_TITLE_PATTERN);
+  await captureScreen(page, 'home-senior-three-stories');
+
+  const olderStories = (await claire.api.get('/stories')).data.items.slice(2);
+  await Promise.all(olderStories.map(({ id }) => claire.api.delete(`/stories/${id}`)));
+  for (const { title } of olderStories) await expect(page.getByText(title)).toBeHidden();
+  await captureScreen(page, 'home-senior-two-stories');
+  await setViewport(page, 'tablet');
+  await captureScreen(page, 'home-senior-two-stories--tablet-light');
+});
+
 test('senior Home at the other project’s text size', async ({
   createHousehold,
   fontScale,
@@ -112,7 +136,7 @@ test('senior Home at the other project’s text size', async ({
     account: rose,
     settings: { ...settings, fontScale: otherFontScale },
   });
-  await waitForHome(page, '°C', '514 555-0142', 'Julie');
+  await waitForHome(page, '°C', '514 555-0142', FEATURED_TITLE_PATTERN);
   for (const viewportName of ['phone', 'small', 'tablet']) {
     await setViewport(page, viewportName);
     await captureScreen(page, `home-senior-${otherFontScale}--${viewportName}-light`);

@@ -1,79 +1,77 @@
 import { randomUUID } from 'node:crypto';
+import { fillTextbox, openTab, tapButton, tapRadio } from '../support/controls.js';
 import { disconnectNetwork } from '../support/device.js';
-import { test as baseTest, expect } from '../support/fixtures.js';
+import { tapMatchingButton } from '../support/screenActions.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
+import { test as baseTest, expect } from '../support/screenFixtures.js';
 import { createApiClient, waitForSignInCode } from '../support/server.js';
 
 const test = baseTest.extend({
-  /** tapButton(page, key) taps the button whose name is the translation of key. */
-  tapButton: ({ translate }, use) =>
-    use((page, key) => page.getByRole('button', { name: translate(key), exact: true }).tap()),
-
-  openGroupPlan: ({ openDevice, tapButton, translate }, use) =>
+  openGroupPlan: ({ openDevice, translate }, use) =>
     use(async (account, deviceOptions) => {
       const page = await openDevice({ account, ...deviceOptions });
-      await page.getByRole('tab', { name: translate('common.tabs.family') }).tap();
-      await tapButton(page, 'plans.title');
+      await openTab(page, translate('common.tabs.family'));
+      await tapButton(page, translate('plans.title'));
       return page;
     }),
 });
 
-test('plan offer', async ({ createHousehold, openGroupPlan, tapButton, translate }) => {
+test('plan offer', async ({ createHousehold, openGroupPlan, translate }) => {
   const { claire } = await createHousehold({ plan: 'none', demoData: ['profiles'] });
   const page = await openGroupPlan(claire);
   await captureScreen(page, 'group-plan-free');
 
-  await tapButton(page, 'plans.seePlans');
+  await tapButton(page, translate('plans.seePlans'));
   await captureScreenVariants(page, 'plan-offer');
 
-  await page.getByRole('radio', { name: translate('plans.offer.tabs.share_messaging') }).tap();
+  await tapRadio(page, translate('plans.offer.tabs.share_messaging'));
   await page.getByText(translate('plans.offer.restore')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'plan-offer-messaging');
 });
 
-test('lapsed plans', async ({ createHousehold, openGroupPlan, tapButton }) => {
+test('lapsed plans', async ({ createHousehold, openGroupPlan, translate }) => {
   const graceHousehold = await createHousehold({ planRemainingDays: -2, demoData: [] });
   const standIns = { billing: { isAvailable: false } };
   const ownerPage = await openGroupPlan(graceHousehold.claire, { standIns });
   await captureScreen(ownerPage, 'group-plan-grace');
-  await tapButton(ownerPage, 'plans.seePlans');
+  await tapButton(ownerPage, translate('plans.seePlans'));
   await captureScreen(ownerPage, 'plan-offer-unavailable');
 
   const expiredHousehold = await createHousehold({ planRemainingDays: -9, demoData: [] });
   const memberPage = await openGroupPlan(expiredHousehold.marc);
   await captureScreen(memberPage, 'group-plan-expired');
-  await tapButton(memberPage, 'plans.seePlans');
+  await tapButton(memberPage, translate('plans.seePlans'));
   await captureScreen(memberPage, 'plan-offer-member');
 });
 
-test('group management', async ({ createHousehold, openGroupPlan, tapButton, translate }) => {
+test('group management', async ({ createHousehold, openGroupPlan, translate }) => {
   const { claire, marc } = await createHousehold({ demoData: ['profiles', 'invites'] });
   const page = await openGroupPlan(claire);
   await captureScreenVariants(page, 'group-plan');
 
-  await page.getByRole('button', { name: /^Marc/ }).tap();
+  await tapMatchingButton(page, /^Marc/);
   await captureScreen(page, 'group-member-actions');
-  await tapButton(page, 'plans.transfer.action');
+  await tapButton(page, translate('plans.transfer.action'));
   await captureScreen(page, 'group-transfer');
-  await tapButton(page, 'common.close');
+  await tapButton(page, translate('common.close'));
 
-  await page.getByRole('button', { name: `${translate('plans.country.title')}, Canada` }).tap();
+  await tapMatchingButton(page, `${translate('plans.country.title')}, Canada`);
   await captureScreen(page, 'group-country');
-  await tapButton(page, 'common.back');
+  await tapButton(page, translate('common.back'));
 
-  await tapButton(page, 'privacy.deletion.title');
+  await tapButton(page, translate('privacy.deletion.title'));
   await captureScreen(page, 'delete-account-transfer');
-  await tapButton(page, 'plans.members.open');
+  await tapButton(page, translate('plans.members.open'));
   await captureScreen(page, 'group-plan-end');
 
-  await tapButton(page, 'plans.invite.title');
-  await page.getByRole('textbox', { name: translate('plans.invite.email') }).fill(marc.email);
-  await tapButton(page, 'plans.invite.send');
+  await tapButton(page, translate('plans.invite.title'));
+  await fillTextbox(page, translate('plans.invite.email'), marc.email);
+  await tapButton(page, translate('plans.invite.send'));
   await expect(page.getByText(translate('errors.already_member'))).toBeVisible();
   await captureScreen(page, 'invite-error');
 });
 
-test('received invites', async ({ createHousehold, openDevice, tapButton, translate }) => {
+test('received invites', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: [] });
   const headline = translate('plans.receivedInvite.headline', { name: 'Claire' });
   async function openInvite(userNames) {
@@ -88,10 +86,10 @@ test('received invites', async ({ createHousehold, openDevice, tapButton, transl
 
   const page = await openInvite(['claire']);
   await captureScreen(page, 'invite-received');
-  await tapButton(page, 'plans.receivedInvite.accept');
+  await tapButton(page, translate('plans.receivedInvite.accept'));
   await captureScreen(page, 'invite-received-confirmation');
-  await tapButton(page, 'plans.receivedInvite.confirmAccept');
-  await page.getByRole('tab', { name: translate('common.tabs.family') }).tap();
+  await tapButton(page, translate('plans.receivedInvite.confirmAccept'));
+  await openTab(page, translate('common.tabs.family'));
   await expect(page.getByText('Rose', { exact: true })).toBeVisible();
 
   await page.goto(new URL(`/invite/${randomUUID()}`, page.url()).href);
@@ -113,13 +111,13 @@ test('enrolment with an invite', async ({ createHousehold, openDevice, language,
   await captureScreen(page, 'enrol-invite');
 });
 
-test('departing member', async ({ createHousehold, openGroupPlan, tapButton }) => {
+test('departing member', async ({ createHousehold, openGroupPlan, translate }) => {
   const page = await openGroupPlan((await createHousehold({ demoData: [] })).marc);
-  await tapButton(page, 'plans.leave.title');
+  await tapButton(page, translate('plans.leave.title'));
   await captureScreen(page, 'group-leave');
 
-  await tapButton(page, 'common.back');
-  await tapButton(page, 'privacy.deletion.title');
+  await tapButton(page, translate('common.back'));
+  await tapButton(page, translate('privacy.deletion.title'));
   await captureScreen(page, 'delete-account');
 
   await disconnectNetwork(page);
@@ -127,23 +125,18 @@ test('departing member', async ({ createHousehold, openGroupPlan, tapButton }) =
   await captureScreen(page, 'delete-account-offline');
 });
 
-test('export and group deletion', async ({
-  createHousehold,
-  openGroupPlan,
-  tapButton,
-  translate,
-}) => {
+test('export and group deletion', async ({ createHousehold, openGroupPlan, translate }) => {
   const { claire } = await createHousehold({ userNames: ['claire', 'rose'], demoData: [] });
   const page = await openGroupPlan(claire);
-  await tapButton(page, 'privacy.export.title');
+  await tapButton(page, translate('privacy.export.title'));
   await captureScreen(page, 'export');
 
-  await tapButton(page, 'common.back');
-  await tapButton(page, 'privacy.deletion.title');
+  await tapButton(page, translate('common.back'));
+  await tapButton(page, translate('privacy.deletion.title'));
   await captureScreen(page, 'delete-group');
-  await tapButton(page, 'privacy.deletion.group.action');
+  await tapButton(page, translate('privacy.deletion.group.action'));
   await captureScreen(page, 'delete-group-confirmation');
 
-  await tapButton(page, 'privacy.deletion.confirm');
+  await tapButton(page, translate('privacy.deletion.confirm'));
   await expect(page.getByText(translate('privacy.deletion.done'))).toBeVisible();
 });

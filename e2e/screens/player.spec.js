@@ -1,4 +1,4 @@
-import { expect, test } from '../support/fixtures.js';
+import { tapButton } from '../support/controls.js';
 import {
   advanceToSchedule,
   getScheduleTime,
@@ -10,23 +10,26 @@ import {
   UTC_ZONE,
   waitForScheduleSync,
 } from '../support/player.js';
-import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
+import { suspendRequests } from '../support/screenActions.js';
+import {
+  captureAfterText,
+  captureScreen,
+  captureScreenVariants,
+} from '../support/screenCapture.js';
+import { expect, test } from '../support/screenFixtures.js';
 import { dragTouch } from '../support/touch.js';
-
-const SETTINGS = { autoReturnSec: 600 };
 
 test('story player', async ({ createHousehold, openDevice, translate }) => {
   const { claire, rose } = await createHousehold({ demoData: ['profiles', 'stories'] });
   const story = await keepNewestStory(claire);
-  const page = await openDevice({ account: rose, settings: SETTINGS });
-  const tapButton = (key) => page.getByRole('button', { name: translate(key), exact: true }).tap();
+  const page = await openDevice({ account: rose });
   await openFeaturedStory(page, story);
   await captureScreenVariants(page, 'player');
 
-  await tapButton('player.zoomIn');
+  await tapButton(page, translate('player.zoomIn'));
   await captureScreen(page, 'player-zoomed');
 
-  await tapButton('common.next');
+  await tapButton(page, translate('common.next'));
   await dragTouch(getSlide(page), { x: -150 });
   await captureScreen(page, 'player-last-slide');
 
@@ -35,7 +38,7 @@ test('story player', async ({ createHousehold, openDevice, translate }) => {
   await expect(page.getByText(narration.trim())).toBeVisible();
   await captureScreenVariants(page, 'player-long-narration');
 
-  await tapButton('player.sendReaction');
+  await tapButton(page, translate('player.sendReaction'));
   await captureScreen(page, 'player-reaction-sent');
 
   await claire.api.delete(`/stories/${story.id}`);
@@ -47,18 +50,16 @@ test('story that has not arrived', async ({ createHousehold, openDevice, transla
   const { claire, rose } = await createHousehold({ demoData: ['profiles', 'stories'] });
   const deletedStory = await keepNewestStory(claire);
   await claire.api.delete(`/stories/${deletedStory.id}`);
-  const page = await openDevice({ account: rose, settings: SETTINGS });
+  const page = await openDevice({ account: rose });
   const story = { ...deletedStory, id: crypto.randomUUID() };
   const detailPattern = `**/stories/${story.id}`;
-  const heldRoutes = [];
-  await page.route(detailPattern, (route) => heldRoutes.push(route));
+  const failRequests = await suspendRequests(page, detailPattern);
   await page.route(new RegExp(story.slides[0].mediaItemId), (route) => route.abort());
   await updateStory(claire, story, {});
   await openFeaturedStory(page, story);
-  await captureScreen(page, 'player-loading');
+  await captureScreen(page, 'player-loading', { isLoading: true });
 
-  await page.route(detailPattern, (route) => route.abort());
-  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await failRequests();
   await expect(page.getByText(translate('player.notDownloaded.title'))).toBeVisible();
   await captureScreen(page, 'player-not-downloaded');
 
@@ -66,6 +67,32 @@ test('story that has not arrived', async ({ createHousehold, openDevice, transla
   await updateStory(claire, story, { featured: false });
   await expect(page.getByText(translate('player.photoUnavailable'))).toBeVisible();
   await captureScreen(page, 'player-photo-unavailable');
+});
+
+test('story whose video cannot play', async ({ createHousehold, openDevice, translate }) => {
+  const { claire, rose } = await createHousehold({ demoData: ['stories'] });
+  const story = await keepNewestStory(claire);
+  let videoFields = { uploadState: 'uploading', displayUrl: null };
+  async function replaceSlidesWithVideo(route) {
+    const response = await route.fetch();
+    const json = await response.json();
+    const [slide] = json.slides;
+    Object.assign(slide.mediaItem, { kind: 'video', durationMs: 42_000, ...videoFields });
+    await route.fulfill({ response, json: { ...json, slides: [slide] } });
+  }
+  const page = await openDevice({
+    account: rose,
+    // The narration never ends, so the player stays on the slide.
+    standIns: { speech: { isManual: true } },
+    beforeLaunch: (newPage) => newPage.route(`**/stories/${story.id}`, replaceSlidesWithVideo),
+  });
+  await openFeaturedStory(page, story);
+  await captureAfterText(page, translate('player.notReady.title'), 'player-not-ready');
+
+  // displayUrl remains a photo's, which the video player cannot decode.
+  videoFields = { posterUrl: story.slides[0].mediaItem.displayUrl };
+  await updateStory(claire, story, { featured: false });
+  await captureAfterText(page, translate('player.videoUnavailable'), 'player-video-error');
 });
 
 test('scheduled prompt', async ({ createHousehold, openDevice, translate }) => {

@@ -1,5 +1,7 @@
-import { expect, test } from '../support/fixtures.js';
+import { tapButton } from '../support/controls.js';
+import { rejectRequest, tapMatchingButton } from '../support/screenActions.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
+import { expect, test } from '../support/screenFixtures.js';
 import { waitForSignInCode } from '../support/server.js';
 import {
   completeSetup,
@@ -7,10 +9,6 @@ import {
   getSettingsCorner,
   holdSettingsCorner,
 } from '../support/settings.js';
-
-function tapButton(page, name) {
-  return page.getByRole('button', { name }).tap();
-}
 
 function scrollToText(page, text) {
   return page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
@@ -23,9 +21,9 @@ test('setup checklist and PIN', async ({ createHousehold, openDevice, translate 
     settings: { isSetupComplete: false },
     standIns: { permissions: { requestResults: { camera: 'denied' } } },
   });
-  await tapButton(page, translate('settings.permissions.microphone.title'));
+  await tapMatchingButton(page, translate('settings.permissions.microphone.title'));
   await captureScreenVariants(page, 'setup');
-  await tapButton(page, translate('settings.permissions.camera.title'));
+  await tapMatchingButton(page, translate('settings.permissions.camera.title'));
   await captureScreen(page, 'setup-permission-denied');
 
   await completeSetup(page, translate);
@@ -40,12 +38,12 @@ test('setup checklist and PIN', async ({ createHousehold, openDevice, translate 
   }
   await captureScreen(page, 'pin-locked');
 
-  await tapButton(page, translate('settings.pinReset.title'));
+  await tapMatchingButton(page, translate('settings.pinReset.title'));
   await captureScreen(page, 'pin-reset');
-  await tapButton(page, translate('settings.pinReset.sendCode'));
+  await tapMatchingButton(page, translate('settings.pinReset.sendCode'));
   await page.getByRole('textbox').fill(await waitForSignInCode(claire.email));
   await captureScreen(page, 'pin-reset-code');
-  await tapButton(page, translate('common.continue'));
+  await tapMatchingButton(page, translate('common.continue'));
   await expect(page.getByText(translate('settings.pin.chooseHint'))).toBeVisible();
   await captureScreen(page, 'pin-choose');
 });
@@ -54,7 +52,7 @@ test('settings on the senior’s device', async ({ createHousehold, openDevice, 
   const { rose } = await createHousehold({ demoData: ['profiles'] });
   const page = await openDevice({
     account: rose,
-    settings: { pinned: true, autoReturnSec: 300 },
+    settings: { pinned: true },
     standIns: { pinning: { mechanism: 'guidedAccess' } },
   });
   await holdSettingsCorner(page, translate);
@@ -64,18 +62,24 @@ test('settings on the senior’s device', async ({ createHousehold, openDevice, 
     await captureScreen(page, `settings-${section}`);
   }
 
-  await tapButton(page, translate('settings.pinnedMode.title'));
+  for (const tab of ['stories', 'calendar', 'family']) {
+    await tapButton(page, translate(`common.tabs.${tab}`));
+    await captureScreen(page, `organizer-${tab}`);
+    await tapButton(page, translate('common.back'));
+  }
+
+  await tapMatchingButton(page, translate('settings.pinnedMode.title'));
   await captureScreen(page, 'pinned-mode-ios');
   await page.evaluate(() =>
     globalThis.verandaStandIns.pinning.setState({ mechanism: 'screenPinning', isPinned: true }),
   );
   await captureScreen(page, 'pinned-mode-android');
 
-  await page.getByRole('button', { name: translate('common.back'), exact: true }).tap();
-  await tapButton(page, translate('care.autoAnswer.title'));
+  await tapButton(page, translate('common.back'));
+  await tapMatchingButton(page, translate('care.autoAnswer.title'));
   await page.getByRole('switch', { name: 'Claire' }).tap();
   await captureScreen(page, 'auto-answer-confirmation');
-  await tapButton(page, translate('care.autoAnswer.confirm'));
+  await tapMatchingButton(page, translate('care.autoAnswer.confirm'));
   await captureScreen(page, 'auto-answer-members');
 });
 
@@ -89,21 +93,15 @@ test('pairing a device whose token is rejected', async ({
   const { data } = await claire.api.post('/group/pairing-codes', { displayName: 'Rose', language });
   const page = await openDevice({ account: rose });
   await expect(getSettingsCorner(page, translate)).toBeVisible();
-  await page.route('**/me', (route) =>
-    route.fulfill({
-      status: 401,
-      json: { code: 'invalid_token' },
-      headers: { 'Access-Control-Allow-Origin': '*' },
-    }),
-  );
+  await page.route('**/me', (route) => rejectRequest(route, 401, 'invalid_token'));
   await page.reload();
   await holdSettingsCorner(page, translate);
   await captureScreen(page, 'settings-disconnected');
 
-  await tapButton(page, translate('settings.pairing.title'));
+  await tapMatchingButton(page, translate('settings.pairing.title'));
   await page.getByRole('textbox').fill(data.code);
   await captureScreen(page, 'settings-pairing');
-  await tapButton(page, translate('common.continue'));
+  await tapMatchingButton(page, translate('common.continue'));
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'settings-pairing-confirmation');
 });

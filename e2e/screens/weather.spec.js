@@ -1,6 +1,8 @@
+import { openTab, tapButton } from '../support/controls.js';
 import { disconnectNetwork } from '../support/device.js';
-import { expect, test } from '../support/fixtures.js';
+import { tapMatchingButton } from '../support/screenActions.js';
 import { captureScreen } from '../support/screenCapture.js';
+import { expect, test } from '../support/screenFixtures.js';
 
 test('weather location', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: [] });
@@ -11,13 +13,13 @@ test('weather location', async ({ createHousehold, openDevice, translate }) => {
   });
   const cityField = page.getByRole('textbox', { name: translate('weather.search.label') });
 
-  await page.getByRole('tab', { name: translate('common.tabs.family') }).tap();
-  await page.getByRole('button', { name: translate('settings.title'), exact: true }).tap();
-  await page.getByRole('button', { name: 'Ottawa' }).tap();
+  await openTab(page, translate('common.tabs.family'));
+  await tapButton(page, translate('settings.title'));
+  await tapMatchingButton(page, 'Ottawa');
   await expect(cityField).toBeVisible();
   await captureScreen(page, 'weather-location');
 
-  await page.getByRole('button', { name: translate('weather.location.locate') }).tap();
+  await tapMatchingButton(page, translate('weather.location.locate'));
   await expect(page.getByText(translate('weather.location.denied'))).toBeVisible();
   await captureScreen(page, 'weather-location-denied');
 

@@ -1,6 +1,6 @@
 /**
  * Runs in the page and returns one description for each control without a role, a label or a 56 pt
- * target, and for each text that is clipped, off screen or broken inside a word.
+ * target, and for each text that is clipped, off screen, broken inside a word or not resolved.
  */
 export function findLayoutViolations() {
   const MIN_TARGET_SIZE = 56;
@@ -9,6 +9,7 @@ export function findLayoutViolations() {
   const MAX_UNBREAKABLE_WORD_LENGTH = 16;
   const CONTROL_SELECTOR =
     'button, input, textarea, [role=button], [role=checkbox], [role=link], [role=radio], [role=switch], [role=tab]';
+  const UNRESOLVED_VALUE_PATTERN = /\[missing |\[object |\{\{|\b(undefined|NaN|Invalid Date)\b/;
   const rootElement = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
   const violations = [];
 
@@ -61,6 +62,9 @@ export function findLayoutViolations() {
   function checkText(textNode) {
     const element = textNode.parentElement;
     const range = document.createRange();
+    if (UNRESOLVED_VALUE_PATTERN.test(textNode.data)) {
+      violations.push(`text has an unresolved value: "${textNode.data.slice(0, 60)}"`);
+    }
     // A glyph box is taller than a tight line box, although no ink lies outside the line.
     const verticalTolerance = parseFloat(getComputedStyle(element).fontSize) / 4;
     const axes = [

@@ -6,41 +6,59 @@ import { setViewport } from './device.js';
 import { findLayoutViolations } from './layoutAudit.js';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
-const VARIANT_VIEWPORT_NAMES = ['phone', 'small', 'landscape', 'tablet'];
 const SERIOUS_IMPACTS = ['serious', 'critical'];
+// Each entry changes either the viewport or the theme, so that it costs one render.
+const VARIANTS = [
+  ['phone', 'dark'],
+  ['small', 'dark'],
+  ['small', 'light'],
+  ['landscape', 'light'],
+  ['landscape', 'dark'],
+  ['tablet', 'dark'],
+  ['tablet', 'light'],
+];
+// The theme does not affect the layout, so the project with large text captures only one.
+const LARGE_TEXT_VARIANTS = VARIANTS.filter(([, colorScheme]) => colorScheme === 'light');
 
-/** Runs in the page. Resolves when images have loaded and the layout has stopped changing. */
-async function waitForStableLayout() {
-  const SAMPLE_INTERVAL_MS = 150;
-  // A skeleton or spinner never stops changing.
-  const MAX_SAMPLE_COUNT = 12;
+/** Runs in the page. Returns why the screen is not ready for a capture, or null. */
+async function findPendingWork({ isLoading }) {
+  const SAMPLE_INTERVAL_MS = 120;
+  const SKELETON_SELECTOR = '[role=progressbar]:not([aria-valuemax], [aria-valuenow])';
   const readLayout = () =>
     [...document.body.querySelectorAll('*')]
-      .map(({ offsetTop, offsetWidth, offsetHeight, complete, style }) => [
-        offsetTop,
-        offsetWidth,
-        offsetHeight,
-        complete,
-        style.opacity,
-        style.transform,
+      .map(({ offsetTop, offsetWidth, offsetHeight, scrollTop, complete, style }) => [
+        [offsetTop, offsetWidth, offsetHeight, scrollTop],
+        [complete, style.opacity, style.transform],
       ])
       .join();
+  const isOnScreen = (element) => {
+    const { top, bottom, left, right } = element.getBoundingClientRect();
+    return bottom > 0 && top < innerHeight && right > 0 && left < innerWidth;
+  };
+  const isExposed = (element) => isOnScreen(element) && !element.closest('[aria-hidden=true]');
 
-  for (let sampleCount = 0; sampleCount < MAX_SAMPLE_COUNT; sampleCount += 1) {
-    const previousLayout = readLayout();
-    await new Promise((resolve) =>
+  const previousLayout = readLayout();
+  await new Promise((resolve) =>
+    requestAnimationFrame(() =>
       setTimeout(() => requestAnimationFrame(resolve), SAMPLE_INTERVAL_MS),
-    );
-    if (readLayout() === previousLayout) {
-      return;
-    }
+    ),
+  );
+  if (readLayout() !== previousLayout) return 'the layout is changing';
+  if ([...document.images].some((image) => !image.complete && isOnScreen(image))) {
+    return 'an image is loading';
   }
+  const hasSkeleton = [...document.querySelectorAll(SKELETON_SELECTOR)].some(isExposed);
+  return hasSkeleton === isLoading ? null : `hasSkeleton is ${hasSkeleton}`;
 }
 
-async function findAxeViolations(page) {
-  // The theme's own test checks contrast at 7:1; axe cannot measure it on gradients.
-  const { violations } = await new AxeBuilder({ page })
+/** Returns one description for each serious or critical finding of axe. */
+export async function findAxeViolations(page) {
+  // AxeBuilder evaluates axeSource twice in each analysis, which takes longer than the rules do.
+  const axeSource = (await page.evaluate(() => 'axe' in globalThis)) ? 'undefined' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
+    .options({ resultTypes: ['violations'], preload: false })
+    // The theme's own test checks contrast at 7:1; axe cannot measure it on gradients.
     .disableRules(['color-contrast'])
     .analyze();
   return violations
@@ -51,28 +69,43 @@ async function findAxeViolations(page) {
     );
 }
 
-async function captureVariant(page, fileName) {
-  await page.evaluate(waitForStableLayout);
+function waitForStableScreen(page, { isLoading = false } = {}) {
+  return expect
+    .poll(() => page.evaluate(findPendingWork, { isLoading }), { intervals: [0] })
+    .toBeNull();
+}
+
+async function captureLayout(page, fileName, options) {
+  await waitForStableScreen(page, options);
   const outputPath = path.join(OUTPUT_DIRECTORY, test.info().project.name, `${fileName}.png`);
   await page.screenshot({ path: outputPath, animations: 'disabled' });
   expect.soft(await page.evaluate(findLayoutViolations), `layout of ${fileName}`).toEqual([]);
 }
 
-/** Saves screenshots/<project>/<name>.png and audits the layout and accessibility. */
-export async function captureScreen(page, name) {
-  await captureVariant(page, name);
+/**
+ * Saves screenshots/<project>/<name>.png and audits the layout and accessibility. It first waits
+ * until no skeleton is on screen or, with options.isLoading, until one is.
+ */
+export async function captureScreen(page, name, options) {
+  await captureLayout(page, name, options);
   expect.soft(await findAxeViolations(page), `axe findings of ${name}`).toEqual([]);
 }
 
-/** Like captureScreen, and then at each of VARIANT_VIEWPORT_NAMES in both themes. */
-export async function captureScreenVariants(page, name) {
+/** Like captureScreen, once an element's whole text is text. */
+export async function captureAfterText(page, text, name) {
+  await expect(page.getByText(text, { exact: true }).last()).toBeVisible();
   await captureScreen(page, name);
-  for (const viewportName of VARIANT_VIEWPORT_NAMES) {
+}
+
+/** Like captureScreen, and then at the other viewports and in the dark theme. */
+export async function captureScreenVariants(page, name) {
+  const variants = test.info().project.use.fontScale > 100 ? LARGE_TEXT_VARIANTS : VARIANTS;
+  await captureScreen(page, name);
+  for (const [viewportName, colorScheme] of variants) {
     await setViewport(page, viewportName);
-    for (const colorScheme of viewportName === 'phone' ? ['dark'] : ['dark', 'light']) {
-      await page.emulateMedia({ colorScheme });
-      await captureVariant(page, `${name}--${viewportName}-${colorScheme}`);
-    }
+    await page.emulateMedia({ colorScheme });
+    await captureLayout(page, `${name}--${viewportName}-${colorScheme}`);
   }
   await setViewport(page, 'phone');
+  await waitForStableScreen(page);
 }

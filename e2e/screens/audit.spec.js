@@ -1,0 +1,91 @@
+import { expect, test } from '@playwright/test';
+import { VIEWPORTS } from '../support/device.js';
+import { findLayoutViolations } from '../support/layoutAudit.js';
+import { findAxeViolations } from '../support/screenCapture.js';
+
+const TARGET_STYLE = 'width: 56px; height: 56px';
+const SENTENCE = 'Tea with Claire in the garden';
+
+const FAULTS = [
+  {
+    name: 'a control without a role',
+    html: `<div tabindex="0" style="${TARGET_STYLE}; cursor: pointer">Yes</div>`,
+    expected: 'control has no role',
+  },
+  {
+    name: 'a control whose only text is an icon glyph',
+    html: `<button style="${TARGET_STYLE}">&#xF101;</button>`,
+    expected: 'control has no label',
+  },
+  {
+    name: 'a small target',
+    html: '<button style="width: 56px; height: 48px">Yes</button>',
+    expected: 'target is 56x48',
+  },
+  {
+    name: 'text cut off by its container',
+    html: `<p style="width: 80px; height: 20px; overflow: hidden">${SENTENCE}</p>`,
+    expected: 'text is clipped',
+  },
+  {
+    name: 'text truncated with an ellipsis',
+    html: `<p style="width: 80px; overflow: hidden; white-space: nowrap; text-overflow: ellipsis">${SENTENCE}</p>`,
+    expected: 'text is clipped',
+  },
+  {
+    name: 'text past the right edge',
+    html: `<p style="margin-left: 360px; white-space: nowrap">${SENTENCE}</p>`,
+    expected: 'off screen',
+  },
+  {
+    name: 'text below a screen that does not scroll',
+    html: `<p style="padding-top: 900px">${SENTENCE}</p>`,
+    expected: 'off screen',
+  },
+  {
+    name: 'a word broken across lines',
+    html: '<p style="width: 40px; overflow-wrap: anywhere">Noticeboard</p>',
+    expected: 'word is broken',
+  },
+  {
+    name: 'a missing translation',
+    html: '<p>[missing "fr.home.title" translation]</p>',
+    expected: 'unresolved value',
+  },
+  { name: 'an undefined value', html: '<p>From undefined</p>', expected: 'unresolved value' },
+];
+
+function setBody(page, html) {
+  return page.setContent(
+    `<!doctype html><html lang="en"><title>Audit</title><body style="overflow: hidden">${html}`,
+  );
+}
+
+test.use({ viewport: VIEWPORTS.phone });
+
+for (const { name, html, expected } of FAULTS) {
+  test(`the layout audit reports ${name}`, async ({ page }) => {
+    await setBody(page, html);
+
+    expect(await page.evaluate(findLayoutViolations)).toEqual([expect.stringContaining(expected)]);
+  });
+}
+
+test('the layout audit accepts a full-size control and text that scrolls', async ({ page }) => {
+  await setBody(
+    page,
+    `<button style="${TARGET_STYLE}">Yes</button>
+     <p style="width: 80px; height: 20px; overflow-y: auto">${SENTENCE}</p>`,
+  );
+
+  expect(await page.evaluate(findLayoutViolations)).toEqual([]);
+});
+
+test('axe reports a fault that appears after its first analysis of a page', async ({ page }) => {
+  await setBody(page, '<input aria-label="Title">');
+  expect(await findAxeViolations(page)).toEqual([]);
+
+  await page.getByRole('textbox').evaluate((input) => input.removeAttribute('aria-label'));
+
+  expect(await findAxeViolations(page)).toEqual([expect.stringMatching(/^label:/)]);
+});

@@ -1,0 +1,24 @@
+import { test as baseTest, expect } from './fixtures.js';
+
+// The longest delay, so that a slow run of captures does not return to Home.
+const DEFAULT_SETTINGS = { autoReturnSec: 600 };
+// Hides the Family tab's permission card, which has a capture of its own.
+const DEFAULT_STAND_INS = { permissions: { statuses: { notifications: 'granted' } } };
+
+/** The fixtures of fixtures.js, with the defaults that keep a screen still while it is captured. */
+export const test = baseTest.extend({
+  contextOptions: { reducedMotion: 'reduce' },
+
+  openDevice: ({ openDevice }, use, testInfo) => {
+    testInfo.slow();
+    return use((options = {}) =>
+      openDevice({
+        ...options,
+        settings: { ...DEFAULT_SETTINGS, ...options.settings },
+        standIns: { ...DEFAULT_STAND_INS, ...options.standIns },
+      }),
+    );
+  },
+});
+
+export { expect };
