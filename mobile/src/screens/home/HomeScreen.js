@@ -17,6 +17,8 @@ import NoticeCardGrid from './NoticeCardGrid';
 
 const STORY_SLOT_COUNT = 3;
 const EVENT_COUNT = 4;
+// Each event is one row, and so is each pair of cards.
+const MAX_SPARSE_ROW_COUNT = 2;
 
 /** An empty, loading or failed section is left out on the senior's device. */
 export default function HomeScreen() {
@@ -30,7 +32,14 @@ export default function HomeScreen() {
   function renderFeatured() {
     const { stories } = storiesQuery;
     if (stories.length === 0) return isSenior ? null : <FeaturedEmptyState query={storiesQuery} />;
-    return <FeaturedArea stories={stories} slotCount={isSimple ? 1 : STORY_SLOT_COUNT} />;
+    const rowCount = eventsQuery.occurrences.length + Math.ceil(cardsQuery.cards.length / 2);
+    return (
+      <FeaturedArea
+        stories={stories}
+        isHomeSparse={isSenior && rowCount <= MAX_SPARSE_ROW_COUNT}
+        slotCount={isSimple ? 1 : STORY_SLOT_COUNT}
+      />
+    );
   }
 
   function renderEvents() {

@@ -28,6 +28,9 @@ export function selectFeaturedArrangement({ widthEm, isTall, titles }) {
   if (estimateTileWidth(secondaryTitles, 3) > widthEm * MAX_SECONDARY_FRACTION) {
     return { kind: widthEm >= MIN_TWO_COLUMN_WIDTH ? 'rows' : 'stack' };
   }
+  if (isTall && secondaryTitles.length === 1 && widthEm >= MIN_TWO_COLUMN_WIDTH) {
+    return { kind: 'rows' };
+  }
   if (isTall || widthEm < MIN_TWO_COLUMN_WIDTH || isLongTitle(primaryTitle))
     return { kind: 'below' };
   const fraction = Math.max(

@@ -11,6 +11,7 @@ test.each([
   ['a phone', {}, 'beside'],
   ['130% text', { widthEm: 13.8 }, 'below'],
   ['a tall pane', { widthEm: 25, isTall: true }, 'below'],
+  ['two stories in a tall pane', { isTall: true, titles: ['The lake', 'The beach'] }, 'rows'],
   ['an 80-character primary title', { titles: [LONG_TITLE, 'The beach'] }, 'below'],
   ['an 80-character secondary title', { titles: ['The beach', LONG_TITLE] }, 'rows'],
   ['200% text', { widthEm: 9 }, 'stack'],

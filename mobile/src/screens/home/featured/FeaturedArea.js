@@ -18,12 +18,14 @@ const MIN_PHOTO_FRACTIONS = {
 };
 // In a narrow window, a lower photo would be too wide a strip to crop.
 const MIN_PHOTO_HEIGHT = 58;
+// From this window height, tiles side by side on a sparse Home would be too narrow for a photo.
+const MIN_TALL_WINDOW_HEIGHT = 780;
 
-/** The rotating story tiles. stories must not be empty. */
-export default function FeaturedArea({ stories, slotCount }) {
+/** The rotating story tiles. stories must not be empty. isHomeSparse: little else is on Home. */
+export default function FeaturedArea({ stories, slotCount, isHomeSparse }) {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
-  const { isTablet, isLandscape } = useLayout();
+  const { height, isTablet, isLandscape } = useLayout();
   const { em, gap } = useHomeMetrics();
   const width = usePaneWidth();
   const acceptPress = useRepeatGuard();
@@ -31,7 +33,7 @@ export default function FeaturedArea({ stories, slotCount }) {
   const [primaryStory, ...secondaryStories] = visibleStories;
   const { kind, secondaryFraction } = selectFeaturedArrangement({
     widthEm: width / em,
-    isTall: isTablet && isLandscape && secondaryStories.length > 1,
+    isTall: isLandscape ? isTablet : isHomeSparse && height >= MIN_TALL_WINDOW_HEIGHT,
     titles: visibleStories.map(({ title }) => title),
   });
   const isBeside = kind === 'beside';
