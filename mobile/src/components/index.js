@@ -28,6 +28,7 @@ export { default as Stepper } from './forms/Stepper';
 export { default as SubmitFooter } from './forms/SubmitFooter';
 export { default as TextField } from './forms/TextField';
 export { default as AdaptiveRow } from './layout/AdaptiveRow';
+export { default as BottomFade } from './layout/BottomFade';
 export { default as CuedScrollView } from './layout/CuedScrollView';
 export { default as ScreenBackground } from './layout/ScreenBackground';
 export { default as ScreenFrame } from './layout/ScreenFrame';

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BasePressable, Icon, ScaledText, SurfaceCard } from '../components';
+import { BasePressable, BottomFade, Icon, ScaledText, SurfaceCard } from '../components';
 import { useLayout } from '../context/LayoutContext';
 import { useLocale } from '../context/LocaleContext';
 import { usePalette } from '../context/PaletteContext';
@@ -61,6 +61,7 @@ export default function FloatingTabBar({ state, navigation, insets }) {
       onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom }]}
     >
+      <BottomFade style={StyleSheet.absoluteFill} />
       <SurfaceCard role="tablist" style={[styles.bar, { boxShadow: palette.floatingShadow }]}>
         {state.routes.map((route, index) => (
           <TabButton
@@ -78,9 +79,10 @@ export default function FloatingTabBar({ state, navigation, insets }) {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: 10,
-    right: 10,
+    left: 0,
+    right: 0,
     bottom: 0,
+    paddingHorizontal: 10,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

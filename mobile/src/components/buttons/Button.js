@@ -12,6 +12,8 @@ const SHAPES = {
   pill: { minHeight: sizes.touchTarget, borderRadius: radius.sheet, padding: 20, maxScale: 1.3 },
 };
 
+// 32 pt, at which a label of three words still fits one line of a phone.
+const MAX_LABEL_SCALE = 1.6;
 // The horizontal padding of the screen, a card and the button; and an icon with its gap.
 const PADDING_WIDTH = 92;
 const ICON_WIDTH = 42;
@@ -25,7 +27,7 @@ export default function Button({
   icon,
   variant = 'primary',
   shape = 'regular',
-  maxScale = SHAPES[shape].maxScale,
+  maxScale = SHAPES[shape].maxScale ?? MAX_LABEL_SCALE,
   isLoading = false,
   isDisabled = false,
   style,

@@ -5,6 +5,7 @@ import { usePalette } from '../../context/PaletteContext';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { useScreenInsets } from '../../hooks/ui/useScreenInsets';
 import { sizes, spacing } from '../../theme';
+import BottomFade from './BottomFade';
 import CuedScrollView from './CuedScrollView';
 import ScreenBackground from './ScreenBackground';
 import ScreenHeader from './ScreenHeader';
@@ -88,8 +89,10 @@ export default function ScreenFrame({
 
   return (
     <ScreenBackground>
-      <View style={[styles.header, { paddingTop: top, paddingHorizontal: horizontal }]}>
-        {title ? <ScreenHeader title={title} action={action} onBack={onBack} /> : null}
+      <View style={[styles.header, { paddingTop: top }]}>
+        {title ? (
+          <ScreenHeader title={title} action={action} onBack={onBack} maxWidth={maxWidth} />
+        ) : null}
       </View>
       <BodyLayoutContext value={bodyLayout}>
         <ScreenBody body={body} contentStyle={contentStyle}>
@@ -99,6 +102,7 @@ export default function ScreenFrame({
       {hasFooter && (
         <KeyboardStickyView offset={{ opened: bottom - spacing.md }}>
           <View onLayout={handleFooterLayout} style={[styles.footer, footerStyle]}>
+            <BottomFade style={styles.footerFade} />
             {footer}
           </View>
         </KeyboardStickyView>
@@ -112,4 +116,12 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1, gap: spacing.md },
   fixedContent: { flex: 1, gap: spacing.md },
   footer: { paddingTop: spacing.md, gap: spacing.sm },
+  footerFade: {
+    position: 'absolute',
+    top: -spacing.lg,
+    left: 0,
+    right: 0,
+    height: spacing.xl,
+    pointerEvents: 'none',
+  },
 });

@@ -4,6 +4,7 @@ import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
+import { useScreenInsets } from '../../hooks/ui/useScreenInsets';
 import { sizes, spacing } from '../../theme';
 import Button from '../buttons/Button';
 import HomeButton from '../buttons/HomeButton';
@@ -35,53 +36,60 @@ function BackButton({ hasVisibleLabel, onPress }) {
 
 /**
  * A title with an optional action. A pushed screen also gets Back, and on the senior's device
- * Home. onBack replaces the default of popping the screen.
+ * Home. onBack replaces the default of popping the screen. maxWidth is the body's.
  */
-export default function ScreenHeader({ title, action, onBack }) {
+export default function ScreenHeader({ title, action, onBack, maxWidth }) {
   const navigation = useNavigation();
   const stackIndex = useStackIndex();
   const { isSenior } = useSession();
-  const { shouldStack } = useLayout();
+  const { shouldStack, sizeClass } = useLayout();
   const [titleSize, handleTitleLayout] = useMeasuredSize();
 
   const hasHome = isSenior && stackIndex > 0;
   const hasBack = Boolean(onBack) || stackIndex > (hasHome ? 1 : 0);
-  const hasTitleRow = hasHome || (shouldStack && hasBack && Boolean(action));
+  const controlCount = [hasHome, hasBack, action].filter(Boolean).length;
+  const hasTitleRow = controlCount > 1 && (hasHome ? sizeClass !== 'wide' : shouldStack);
+  const isActionInTitleRow = hasTitleRow && hasHome && hasBack;
+  // Home stays in the window's corner, as in the Story Player, however narrow the body is.
+  const { horizontal } = useScreenInsets(hasHome ? Infinity : maxWidth);
   const heading = (
-    <ScaledText
-      role="heading"
-      variant={hasBack || hasHome ? 'subtitle' : 'title'}
-      // The header does not scroll, so its title grows less than other text.
-      maxScale={1.25}
-      availableWidth={titleSize.width - spacing.sm}
-      numberOfLines={3}
-      onLayout={handleTitleLayout}
-    >
-      {title}
-    </ScaledText>
+    <View style={styles.title}>
+      <ScaledText
+        role="heading"
+        variant={hasBack || hasHome ? 'subtitle' : 'title'}
+        // The header does not scroll, so its title grows less than other text.
+        maxScale={hasHome && !hasTitleRow ? 1.1 : 1.25}
+        availableWidth={titleSize.width - spacing.sm}
+        numberOfLines={3}
+        onLayout={handleTitleLayout}
+      >
+        {title}
+      </ScaledText>
+    </View>
   );
 
   return (
-    <View style={styles.header}>
-      <View style={[styles.row, hasTitleRow && styles.wrappingRow]}>
+    <View style={[styles.header, { paddingHorizontal: horizontal }]}>
+      <View style={[styles.row, styles.controlRow, hasTitleRow && styles.wrappingRow]}>
         {hasHome && <HomeButton />}
         {hasBack && <BackButton hasVisibleLabel={hasHome} onPress={onBack ?? navigation.goBack} />}
-        {!hasTitleRow && <View style={styles.title}>{heading}</View>}
-        {action && <View style={styles.action}>{action}</View>}
+        {!hasTitleRow && heading}
+        {action && !isActionInTitleRow && <View style={styles.action}>{action}</View>}
       </View>
-      {hasTitleRow && heading}
+      {hasTitleRow && (
+        <View style={styles.row}>
+          {heading}
+          {isActionInTitleRow && action}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.sm },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  controlRow: { minHeight: sizes.touchTarget },
   wrappingRow: { flexWrap: 'wrap', gap: spacing.sm },
   title: { flex: 1 },
   action: { marginLeft: 'auto' },

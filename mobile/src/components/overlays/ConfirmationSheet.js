@@ -1,6 +1,4 @@
-import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
-import { spacing } from '../../theme';
 import Button from '../buttons/Button';
 import ScaledText from '../text/ScaledText';
 import BottomSheet from './BottomSheet';
@@ -16,13 +14,8 @@ export default function ConfirmationSheet({
   onAnswer,
 }) {
   const { translate } = useLocale();
-  return (
-    <BottomSheet title={title} onClose={() => onAnswer(false)}>
-      {message ? (
-        <ScaledText color="secondaryText" style={styles.message}>
-          {message}
-        </ScaledText>
-      ) : null}
+  const buttons = (
+    <>
       <Button
         variant={isDestructive ? 'danger' : 'primary'}
         icon={icon}
@@ -34,10 +27,11 @@ export default function ConfirmationSheet({
         label={cancelLabel ?? translate('common.cancel')}
         onPress={() => onAnswer(false)}
       />
+    </>
+  );
+  return (
+    <BottomSheet title={title} footer={buttons} onClose={() => onAnswer(false)}>
+      {message ? <ScaledText color="secondaryText">{message}</ScaledText> : null}
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { marginBottom: spacing.sm },
-});

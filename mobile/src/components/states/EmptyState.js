@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayout } from '../../context/LayoutContext';
 import { usePalette } from '../../context/PaletteContext';
 import { radius, spacing } from '../../theme';
 import Button from '../buttons/Button';
@@ -6,20 +7,44 @@ import Icon from '../text/Icon';
 import ScaledText from '../text/ScaledText';
 import SectionHeading from '../text/SectionHeading';
 
+function StateIcon({ icon, tone, isSmall }) {
+  const palette = usePalette();
+  const size = isSmall ? 56 : 88;
+  const ringStyle = {
+    padding: isSmall ? spacing.sm : spacing.lg,
+    backgroundColor: palette[`${tone}Background`],
+  };
+  const discStyle = {
+    width: size,
+    height: size,
+    backgroundColor: palette.cardBackground,
+    boxShadow: palette.cardShadow,
+  };
+  return (
+    <View style={[styles.circle, ringStyle]}>
+      <View style={[styles.circle, discStyle]}>
+        <Icon name={icon} size={size / 2} color={`${tone}Text`} />
+      </View>
+    </View>
+  );
+}
+
 /**
  * An icon, an optional title, one sentence and one action (Button props), centred in the space
- * that it is given. It scrolls when large text does not fit that space.
+ * that it is given. The icon yields its space to the action in a short window or with large text,
+ * and whatever still does not fit scrolls.
  */
 export default function EmptyState({ icon, tone = 'accent', title, message, action, children }) {
-  const palette = usePalette();
-  const discColors = { backgroundColor: palette.cardBackground, boxShadow: palette.cardShadow };
+  const { isLandscape, isTablet, shouldStack, sizeClass } = useLayout();
+  const isShortWindow = isLandscape && !isTablet;
+  const isCompact = isShortWindow || shouldStack || sizeClass === 'compact';
   return (
-    <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <View style={[styles.ring, { backgroundColor: palette[`${tone}Background`] }]}>
-        <View style={[styles.disc, discColors]}>
-          <Icon name={icon} size={44} color={`${tone}Text`} />
-        </View>
-      </View>
+    <ScrollView
+      tabIndex={0}
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
+    >
+      {!isShortWindow && <StateIcon icon={icon} tone={tone} isSmall={isCompact} />}
       <View style={styles.column}>
         {title ? (
           <SectionHeading variant="heading" align="center">
@@ -47,14 +72,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
-  ring: { padding: spacing.lg, borderRadius: radius.round },
-  disc: {
-    width: 88,
-    height: 88,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-  },
+  compactContent: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.md },
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   column: { width: '100%', maxWidth: 440, gap: spacing.sm },
   action: { marginTop: spacing.lg },
 });

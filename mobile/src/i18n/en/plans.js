@@ -68,7 +68,7 @@ export default {
     email: 'Their e-mail address',
     language: 'Their language',
     lifetime: 'The invitation lasts 7 days and works only for this address.',
-    seniorNote: 'The senior needs none: pair their device from the Family tab.',
+    seniorNote: 'The senior needs no invitation: pair their device from the Family tab.',
     send: 'Send the invitation',
     sent: 'The invitation is on its way.',
   },

@@ -57,7 +57,7 @@ export default {
       self: 'We’ll e-mail you a code. With it, you can choose a new PIN.',
     },
     codeHint: {
-      owner: 'Ask {{name}} for the 6-digit code in our e-mail.',
+      owner: 'Ask {{name}} for the 6-digit code that we e-mailed.',
       self: 'Enter the 6-digit code from our e-mail.',
     },
     sendCode: 'Send the code',

@@ -35,7 +35,13 @@ export default function MessagePrompt({ message, onClose }) {
           <ScaledText variant="title" align="center" maxScale={1.15}>
             {message.sender.name ?? translate('messages.unknownSender')}
           </ScaledText>
-          <ScaledText color="secondaryText" align="center" maxScale={1.2}>
+          <ScaledText
+            variant="heading"
+            weight="regular"
+            color="secondaryText"
+            align="center"
+            maxScale={1.2}
+          >
             {translate('messages.prompt.subject')}
           </ScaledText>
         </SurfaceCard>

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CuedScrollView, HomeButton, ScaledText, ScreenFrame } from '../../components';
+import { CuedScrollView, ScreenFrame } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useReadReceipt } from '../../hooks/messages/useReadReceipt';
@@ -43,13 +43,11 @@ export default function MessageReader({ messages, initialMessageId, readsAloud, 
   const buildOpenHandler = (target) => target && (() => setMessageId(target.id));
 
   return (
-    <ScreenFrame body="fixed" maxWidth={isLandscape ? Infinity : sizes.readableWidth}>
-      <View style={styles.header}>
-        <HomeButton />
-        <ScaledText role="heading" variant="heading" maxScale={1.1}>
-          {translate('messages.title')}
-        </ScaledText>
-      </View>
+    <ScreenFrame
+      title={translate('messages.title')}
+      body="fixed"
+      maxWidth={isLandscape ? Infinity : sizes.readableWidth}
+    >
       <View style={[styles.content, isLandscape && styles.columns]}>
         <CuedScrollView key={message.id} contentContainerStyle={styles.scrollContent}>
           <MessagePanel
@@ -70,7 +68,6 @@ export default function MessageReader({ messages, initialMessageId, readsAloud, 
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   content: { flex: 1, gap: spacing.md },
   columns: { flexDirection: 'row', gap: spacing.xl },
   scrollContent: { paddingBottom: spacing.sm },
