@@ -22,13 +22,15 @@ function FormScrollView(scrollProps) {
  */
 export default function ScreenList({ hasTextFields = false, ...listProps }) {
   const { paddingHorizontal, paddingBottom } = useBodyLayout().padding;
+  // Centres the empty state, as a ScreenFrame without a list does.
+  const flexGrow = listProps.data.length === 0 ? 1 : 0;
   return (
     <View
       style={[styles.list, { marginHorizontal: -paddingHorizontal, marginBottom: -paddingBottom }]}
     >
       <FlashList
         tabIndex={0}
-        contentContainerStyle={{ paddingHorizontal, paddingBottom }}
+        contentContainerStyle={{ flexGrow, paddingHorizontal, paddingBottom }}
         ItemSeparatorComponent={ItemSeparator}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={UNANCHORED_POSITION}

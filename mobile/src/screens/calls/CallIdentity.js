@@ -8,6 +8,8 @@ const TABLET_AVATAR_SIZE = 300;
 const AVATAR_HEIGHT_RATIOS = { regular: 0.275, short: 0.24, landscape: 0.36 };
 const HALO_RATIO = 0.07;
 const SHORT_WINDOW_HEIGHT = 700;
+// A longer name in the largest type would push the status line off screen.
+const MAX_SHORT_NAME_LENGTH = 20;
 
 const PULSE_KEYFRAMES = {
   from: { transform: [{ scale: 1 }] },
@@ -27,6 +29,11 @@ export default function CallIdentity({ member, status, isRinging = false, childr
   const layout = useLayout();
   const isShort = layout.height < SHORT_WINDOW_HEIGHT;
   const size = computeAvatarSize(layout);
+  const shortNameVariant = isShort ? 'prompt' : 'display';
+  const nameProps =
+    member.displayName.length > MAX_SHORT_NAME_LENGTH
+      ? { variant: 'subtitle', maxScale: 1.2 }
+      : { variant: shortNameVariant };
 
   return (
     <View style={styles.identity}>
@@ -41,7 +48,7 @@ export default function CallIdentity({ member, status, isRinging = false, childr
         />
         <MemberAvatar member={member} size={size} hasRing />
       </View>
-      <ScaledText role="heading" variant={isShort ? 'prompt' : 'display'} align="center">
+      <ScaledText role="heading" align="center" {...nameProps}>
         {member.displayName}
       </ScaledText>
       <ScaledText

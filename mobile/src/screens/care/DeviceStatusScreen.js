@@ -16,15 +16,21 @@ import AwaitingReportState from './AwaitingReportState';
 import DeviceStatusRows from './DeviceStatusRows';
 import SeniorSummary from './SeniorSummary';
 
+// A longer name would not fit the header. The card below it shows the name in full.
+const MAX_TITLE_NAME_LENGTH = 20;
+
 export default function DeviceStatusScreen() {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
   const { isSenior } = useSession();
   const { senior, isOwner } = useGroup();
   const { status, ...deviceQuery } = useSeniorDevice();
+  const name = senior?.displayName;
+  const titleKey =
+    name?.length <= MAX_TITLE_NAME_LENGTH ? 'care.status.title' : 'account.pairing.pairedTitle';
 
   return (
-    <ScreenFrame title={translate('care.status.title', { name: senior?.displayName ?? '' })}>
+    <ScreenFrame title={translate(titleKey, { name })}>
       <OfflineBanner message={translate('care.status.viewerOffline')} />
       <QueryState
         query={deviceQuery}

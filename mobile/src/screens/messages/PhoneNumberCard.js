@@ -89,7 +89,7 @@ function NumberRequest({ inbox: { isCountrySupported }, assignPhoneNumber }) {
 export default function PhoneNumberCard() {
   const { translate } = useLocale();
   const { shouldStack } = useLayout();
-  const { inbox, assignPhoneNumber, isLoading } = useInbox();
+  const { inbox, assignPhoneNumber, isLoading, refetch } = useInbox();
   if (isLoading) return <Skeleton count={1} />;
 
   return (
@@ -100,7 +100,18 @@ export default function PhoneNumberCard() {
           {translate('messages.number.title')}
         </SectionHeading>
       </View>
-      {!inbox && <NumberNote name="unavailable" />}
+      {!inbox && (
+        <>
+          <NumberNote name="unavailable" />
+          <Button
+            variant="tinted"
+            shape="compact"
+            icon="refresh"
+            label={translate('common.retry')}
+            onPress={() => refetch()}
+          />
+        </>
+      )}
       {inbox?.phoneNumber && <AssignedNumber inbox={inbox} />}
       {inbox?.phoneNumber === null && (
         <NumberRequest inbox={inbox} assignPhoneNumber={assignPhoneNumber} />

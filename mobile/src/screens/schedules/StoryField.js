@@ -13,6 +13,7 @@ import {
 } from '../../components';
 import StoryThumbnail from '../../components/media/StoryThumbnail';
 import { useLocale } from '../../context/LocaleContext';
+import { spacing } from '../../theme';
 
 const THUMBNAIL_SIZE = 64;
 
@@ -21,15 +22,17 @@ function StorySheet({ stories, selectedId, onSelect, onClose }) {
 
   function renderStory({ item: story }) {
     return (
-      <Row
-        leading={<StoryThumbnail story={story} size={THUMBNAIL_SIZE} />}
-        title={story.title}
-        subtitle={story.authorName}
-        trailing={
-          story.id === selectedId && <Icon name="checkmark-circle" size={30} color="accentText" />
-        }
-        onPress={() => onSelect(story.id)}
-      />
+      <SurfaceCard isPadded={false} style={styles.story}>
+        <Row
+          leading={<StoryThumbnail story={story} size={THUMBNAIL_SIZE} />}
+          title={story.title}
+          subtitle={story.authorName}
+          trailing={
+            story.id === selectedId && <Icon name="checkmark-circle" size={30} color="accentText" />
+          }
+          onPress={() => onSelect(story.id)}
+        />
+      </SurfaceCard>
     );
   }
 
@@ -39,9 +42,7 @@ function StorySheet({ stories, selectedId, onSelect, onClose }) {
       isScrollable={false}
       onClose={onClose}
     >
-      <SurfaceCard isPadded={false} style={styles.list}>
-        <FlashList data={stories} keyExtractor={({ id }) => id} renderItem={renderStory} />
-      </SurfaceCard>
+      <FlashList data={stories} keyExtractor={({ id }) => id} renderItem={renderStory} />
     </BottomSheet>
   );
 }
@@ -89,5 +90,5 @@ export default function StoryField({ control, stories }) {
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
+  story: { marginBottom: spacing.md },
 });

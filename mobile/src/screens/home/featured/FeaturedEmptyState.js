@@ -18,7 +18,7 @@ export default function FeaturedEmptyState({ query }) {
     <QueryState
       query={query}
       isEmpty
-      skeleton={<Skeleton count={1} coverHeight={220} />}
+      skeleton={<Skeleton count={1} coverHeight={220} style={styles.card} />}
       emptyState={
         <SurfaceCard isPadded={false} style={styles.card}>
           <EmptyState
