@@ -68,7 +68,7 @@ test.each([
   await pressControl('Turn off');
 
   await screen.findByText('The link is off');
-  expect(screen.queryByText(rowTitle)).toBeNull();
+  await waitFor(() => expect(screen.queryByText(rowTitle)).not.toBeOnTheScreen());
 });
 
 test('an expired link is not offered', async () => {
