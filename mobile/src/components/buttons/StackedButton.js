@@ -14,6 +14,7 @@ const SHAPES = {
     textVariant: 'title',
   },
 };
+const MAX_LABEL_FRACTION = 0.85;
 
 /** An icon above a word. Buttons in one row share its width equally. */
 export default function StackedButton({
@@ -45,7 +46,7 @@ export default function StackedButton({
         color={color}
         align="center"
         maxScale={maxScale}
-        availableWidth={width - spacing.lg}
+        availableWidth={Math.min(width - spacing.lg, width * MAX_LABEL_FRACTION)}
       >
         {label}
       </ScaledText>

@@ -7,7 +7,7 @@ export default {
     segmentsLabel: 'Afficher',
     segments: { stories: 'Histoires', albums: 'Albums' },
     new: 'Créer',
-    newLabels: { stories: 'Créer une histoire', albums: 'Créer un album' },
+    newLabels: { stories: 'Créer une nouvelle histoire', albums: 'Créer un nouvel album' },
     emptyTitle: 'Pas encore d’histoire',
     emptyMessage: 'Quelques photos et quelques mots suffisent.',
     emptyAction: 'Créer une histoire',

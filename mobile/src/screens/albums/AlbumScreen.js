@@ -56,7 +56,7 @@ function AlbumGrid({ album }) {
       ListFooterComponent={isLoadingNextPage ? <Skeleton count={1} /> : pageErrorBanner}
       ListEmptyComponent={
         <QueryState
-          query={query}
+          query={{ ...query, isLoading: query.isLoading && album.itemCount > 0 }}
           isEmpty
           skeleton={<Skeleton count={1} coverHeight={200} />}
           emptyState={
