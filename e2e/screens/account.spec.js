@@ -68,7 +68,7 @@ test('family and profile', async ({ createHousehold, openDevice, translate }) =>
   const { claire } = await createHousehold({ demoData: ['profiles'] });
   const page = await openDevice({ account: claire });
   await openTab(page, translate('common.tabs.family'));
-  await expect(page.getByRole('heading', { name: 'Rose' })).toBeVisible();
+  await expect(page.getByText('Rose', { exact: true })).toBeVisible();
   await captureScreenVariants(page, 'family');
 
   await disconnectNetwork(page);

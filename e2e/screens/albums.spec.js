@@ -134,5 +134,5 @@ test('Upload link and review', async ({ createHousehold, openDevice, translate }
   await albums.pressButton('albums.link.revoke');
   await albums.pressButton('albums.link.revokeConfirm');
   await expect(albums.getControl('button', 'albums.link.create')).toBeVisible();
-  await captureScreen(page, 'upload-link-introduction');
+  await captureScreen(page, 'upload-link-introduction', { hasSnackbar: true });
 });

@@ -48,7 +48,7 @@ test('device status and remote settings', async ({
   await disconnectNetwork(page);
   await page.getByRole('switch', { name: translate('settings.simpleMode.title') }).tap();
   await expect(page.getByText(translate('errors.network_error'))).toBeVisible();
-  await captureScreen(page, 'remote-settings-failed');
+  await captureScreen(page, 'remote-settings-failed', { hasSnackbar: true });
   await backButton.tap();
   await captureScreen(page, 'device-status-faults');
   await backButton.tap();

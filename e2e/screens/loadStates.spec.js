@@ -77,7 +77,8 @@ for (const { title, demoData, pathPattern, screens } of SCENARIOS) {
     await failRequests((route) => rejectRequest(route, 503, 'service_unavailable'));
     const retryButton = page.getByRole('button', { name: translate('common.retry') }).first();
     await visitScreens(page, translate, screens, async (name) => {
-      await expect.soft(retryButton, `Retry on ${name}`).toBeVisible();
+      await expect(retryButton, `Retry on ${name}`).toBeVisible();
+      await page.getByRole('heading').last().scrollIntoViewIfNeeded();
       await captureScreen(page, `${name}-error`);
     });
   });

@@ -7,6 +7,8 @@ import { findLayoutViolations } from './layoutAudit.js';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const SERIOUS_IMPACTS = ['serious', 'critical'];
+// An earlier step's snackbar would cover a screen, depending on the machine's speed.
+const HIDDEN_SNACKBAR_STYLE = '#root [role=status] { visibility: hidden }';
 // Each entry changes either the viewport or the theme, so that it costs one render.
 const VARIANTS = [
   ['phone', 'dark'],
@@ -78,13 +80,15 @@ function waitForStableScreen(page, { isLoading = false } = {}) {
 async function captureLayout(page, fileName, options) {
   await waitForStableScreen(page, options);
   const outputPath = path.join(OUTPUT_DIRECTORY, test.info().project.name, `${fileName}.png`);
-  await page.screenshot({ path: outputPath, animations: 'disabled' });
+  const style = options?.hasSnackbar ? undefined : HIDDEN_SNACKBAR_STYLE;
+  await page.screenshot({ path: outputPath, animations: 'disabled', style });
   expect.soft(await page.evaluate(findLayoutViolations), `layout of ${fileName}`).toEqual([]);
 }
 
 /**
  * Saves screenshots/<project>/<name>.png and audits the layout and accessibility. It first waits
- * until no skeleton is on screen or, with options.isLoading, until one is.
+ * until no skeleton is on screen or, with options.isLoading, until one is. The picture shows the
+ * snackbar only with options.hasSnackbar.
  */
 export async function captureScreen(page, name, options) {
   await captureLayout(page, name, options);
