@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GradientSurface, Icon, ScaledText, SurfaceCard } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
@@ -41,7 +42,7 @@ function LaterEventRow({ occurrence, nowMs, hasColumns, accessible }) {
 }
 
 /** The first of occurrences, highlighted, above the others. With onPress it is one button. */
-export default function EventsCard({ occurrences, nowMs, isLarge, onPress }) {
+function EventsCard({ occurrences, nowMs, isLarge, onPress }) {
   const locale = useLocale();
   const { isTablet } = useLayout();
   const { em } = useHomeMetrics();
@@ -95,6 +96,8 @@ export default function EventsCard({ occurrences, nowMs, isLarge, onPress }) {
     </SurfaceCard>
   );
 }
+
+export default memo(EventsCard);
 
 const styles = StyleSheet.create({
   nextEvent: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
@@ -5,7 +6,7 @@ import { usePaneWidth } from './HomePane';
 import NoticeCardTile from './NoticeCardTile';
 
 /** Two cards a row. A card whose text is wider takes a whole row, so a phone number never wraps. */
-export default function NoticeCardGrid({ cards, onPress }) {
+function NoticeCardGrid({ cards, onPress }) {
   const { translate } = useLocale();
   const { gap } = useHomeMetrics();
   const minWidth = Math.floor((usePaneWidth() - gap) / 2) - 1;
@@ -24,6 +25,8 @@ export default function NoticeCardGrid({ cards, onPress }) {
     </View>
   );
 }
+
+export default memo(NoticeCardGrid);
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },

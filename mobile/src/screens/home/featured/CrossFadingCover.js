@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CoverPhoto, FadeInView } from '../../../components';
 import { usePalette } from '../../../context/PaletteContext';
@@ -6,7 +6,7 @@ import { usePalette } from '../../../context/PaletteContext';
 const CROSS_FADE_DURATION_MS = 900;
 
 /** With isLarge, the thumbnail shows until the full-size rendition has loaded over it. */
-function ProgressiveCover({ mediaItem, isLarge }) {
+const ProgressiveCover = memo(function ProgressiveCover({ mediaItem, isLarge }) {
   const palette = usePalette();
   const photoProps = { mediaItem, style: StyleSheet.absoluteFill };
   return (
@@ -16,7 +16,7 @@ function ProgressiveCover({ mediaItem, isLarge }) {
       )}
     </CoverPhoto>
   );
-}
+});
 
 /** A cover that fades in over the previous one when mediaItem changes. */
 export default function CrossFadingCover({ mediaItem, isLarge, style }) {
