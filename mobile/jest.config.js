@@ -42,6 +42,8 @@ module.exports = {
   maxWorkers: '100%',
   // With an empty cache, the first test of a worker includes the transform of its lazy imports.
   testTimeout: 180_000,
+  // A worker retains some memory from each test file.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     buildProject('ios', ['<rootDir>/test/**/*.test.js']),
     buildProject('android', PLATFORM_DEPENDENT_TESTS),

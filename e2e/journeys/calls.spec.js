@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { addDays, format } from 'date-fns';
 import { createCallActions, expectMediaToArrive } from '../support/calls.js';
 import { disconnectNetwork, reconnectNetwork } from '../support/device.js';
 import { expect, test } from '../support/fixtures.js';
 import { getSlide, readSlideTransform } from '../support/player.js';
+import { createEvent } from '../support/server.js';
 import { dragTouch, pinchTouch } from '../support/touch.js';
 
 const SWIPE_OFFSET = { x: -150 };
@@ -45,6 +45,9 @@ async function startGuidedSession({ createHousehold, openDevice, translate }) {
   await expect(getPhoto(hostPage, 1)).toBeVisible();
   return { hostPage, seniorPage };
 }
+
+// Run in order: a second call's video encoding would add to the latency that acceptance 9 measures.
+test.describe.configure({ mode: 'default' });
 
 test('acceptance 8: without a plan, Call shows the offer and starts no call', async ({
   createHousehold,
@@ -166,14 +169,8 @@ test('after the socket returns, a cancelled event is gone and a call rings', asy
 }) => {
   const { openContacts, placeCall } = createCallActions(translate);
   const { claire, rose } = await createHousehold({ demoData: [] });
-  const eventPath = `/events/${randomUUID()}`;
   const start = format(addDays(new Date(), 2), "yyyy-MM-dd'T10:00:00'");
-  await claire.api.put(eventPath, {
-    title: 'Dentist',
-    start,
-    end: start,
-    updatedAt: new Date().toISOString(),
-  });
+  const eventPath = await createEvent(claire, { title: 'Dentist', start });
   const [callerPage, seniorPage] = await Promise.all([
     openDevice({ account: claire }),
     openDevice({ account: rose }),

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { execa } from 'execa';
 import { BACKEND_DIRECTORY, MOBILE_DIRECTORY, PYTHON_PATH } from '../../scripts/paths.mjs';
+import { fillTextbox, getButton, openTab, tapButton } from '../support/controls.js';
 import { expect, test } from '../support/fixtures.js';
 import { getTestServer } from '../support/server.js';
 
@@ -13,10 +14,6 @@ function sendMessage(...commandArguments) {
   });
 }
 
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 test('acceptance 10: a group in France cannot get a phone number', async ({
   createHousehold,
   openDevice,
@@ -25,8 +22,8 @@ test('acceptance 10: a group in France cannot get a phone number', async ({
   const { claire } = await createHousehold({ country: 'FR', demoData: [] });
   const page = await openDevice({ account: claire });
 
-  await page.getByRole('tab', { name: translate('common.tabs.family') }).tap();
-  await getButton(page, translate('plans.title')).tap();
+  await openTab(page, translate('common.tabs.family'));
+  await tapButton(page, translate('plans.title'));
 
   await expect(getButton(page, translate('messages.number.get'))).toBeDisabled();
   await expect(page.getByText(translate('messages.number.notes.countries'))).toBeVisible();
@@ -45,9 +42,9 @@ test('a photo message reaches the senior, and the family names its sender', asyn
     openDevice({ account: claire }),
     openDevice({ account: rose, apiIndex: 1 }),
   ]);
-  await familyPage.getByRole('tab', { name: translate('common.tabs.family') }).tap();
-  await getButton(familyPage, translate('messages.title')).tap();
-  await getButton(familyPage, translate('messages.number.get')).tap();
+  await openTab(familyPage, translate('common.tabs.family'));
+  await tapButton(familyPage, translate('messages.title'));
+  await tapButton(familyPage, translate('messages.number.get'));
   await expect(getButton(familyPage, translate('messages.number.share'))).toBeVisible();
 
   const { phoneNumber } = (await claire.api.get('/group')).data;
@@ -66,8 +63,8 @@ test('a photo message reaches the senior, and the family names its sender', asyn
     familyPage.getByText(translate('messages.inbox.read'), { exact: true }),
   ).toBeVisible();
 
-  await getButton(familyPage, translate('messages.inbox.nameOrBlock')).tap();
-  await familyPage.getByRole('textbox', { name: translate('messages.editor.name') }).fill('Léa');
-  await getButton(familyPage, translate('common.save')).tap();
+  await tapButton(familyPage, translate('messages.inbox.nameOrBlock'));
+  await fillTextbox(familyPage, translate('messages.editor.name'), 'Léa');
+  await tapButton(familyPage, translate('common.save'));
   await expect(seniorPage.getByText('Léa', { exact: true })).toBeVisible();
 });

@@ -1,5 +1,5 @@
-import { act } from '@testing-library/react-native';
 import { AnswerButtons, Button } from '../../src/components';
+import { advanceTime } from '../support/dataRuntime';
 import { pressControl, renderSeniorApp } from '../support/renderApp';
 
 test.each([
@@ -12,7 +12,7 @@ test.each([
     await renderSeniorApp({ element: <Button label="Next" hasRepeatGuard onPress={onPress} /> });
 
     await pressControl('Next');
-    await act(() => jest.advanceTimersByTimeAsync(delayMs));
+    await advanceTime(delayMs);
     await pressControl('Next');
 
     expect(onPress).toHaveBeenCalledTimes(expectedCount);

@@ -5,7 +5,6 @@ import { callMedia } from '../../src/device/calls';
 import { OFFER_RETRY_DELAY_MS } from '../../src/device/calls/peerConnection';
 
 jest.mock('react-native-webrtc/lib/commonjs/Logger');
-jest.useFakeTimers();
 
 const { InCallManager, WebRTCModule } = NativeModules;
 const CANDIDATE = { candidate: 'candidate:1', sdpMid: '0', sdpMLineIndex: 0 };

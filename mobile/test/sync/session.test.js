@@ -40,7 +40,7 @@ async function launchRejectedTablet() {
   return context;
 }
 
-function pairAgain({ app, server, owner }) {
+function redeemNewPairingCode({ app, server, owner }) {
   const fields = { code: server.addPairingCode(owner), timeZone: 'America/Toronto' };
   return app.session.signIn(() => pairDevice(app.anonymousClient, fields));
 }
@@ -70,7 +70,7 @@ describe('401', () => {
 
   test('pairing again after invalid_token sends the kept outbox', async () => {
     const context = await launchRejectedTablet();
-    await pairAgain(context);
+    await redeemNewPairingCode(context);
     await advanceTime();
 
     expect(context.notes.appliedWrites).toMatchObject([{ text: 'unsent' }]);
@@ -79,7 +79,7 @@ describe('401', () => {
   test('the revocation that pairing again causes does not clear the device', async () => {
     const context = await launchTablet();
     const releaseResponse = context.tablet.holdNextResponse('POST /auth/pair');
-    const pairing = pairAgain(context);
+    const pairing = redeemNewPairingCode(context);
     await advanceTime();
     releaseResponse();
     await pairing;

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { advanceTime } from '../../support/dataRuntime';
 import { createFakeServer } from '../../support/fakeServer';
 import { fillField, pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
 
@@ -47,7 +48,7 @@ test('the screen reports success when the device pairs', async () => {
 test('an expired code can be replaced with a new one', async () => {
   const { code: expiredCode } = await renderWithNewCode();
 
-  await act(() => jest.advanceTimersByTimeAsync(31 * 60_000));
+  await advanceTime(31 * 60_000);
   await pressControl('Get a new code');
 
   expect(await findDisplayedCode()).not.toBe(expiredCode);

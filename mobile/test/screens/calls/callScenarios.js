@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { advanceTime } from '../../support/dataRuntime';
 
 export const FAMILY_WITH_PLAN = {
   owner: { displayName: 'Claire' },
@@ -6,14 +7,12 @@ export const FAMILY_WITH_PLAN = {
   group: { plan: 'share', planStatus: 'active' },
 };
 
-export const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-
 /** Runs action, and flushes the socket events and renders that it causes. */
 export async function runAndFlush(action) {
   let result;
   await act(async () => {
     result = action();
   });
-  await advanceTime();
+  await advanceTime(0);
   return result;
 }

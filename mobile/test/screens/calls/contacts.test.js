@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
+import { advanceTime } from '../../support/dataRuntime';
 import {
   getCurrentRoute,
   pressControl,
   renderFamilyApp,
   renderSeniorApp,
 } from '../../support/renderApp';
-import { advanceTime, FAMILY_WITH_PLAN, runAndFlush } from './callScenarios';
+import { FAMILY_WITH_PLAN, runAndFlush } from './callScenarios';
 
 const CONTACTS_OPTIONS = { family: FAMILY_WITH_PLAN, route: 'Contacts' };
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-01-13T04:40:00Z') });
+  jest.setSystemTime(new Date('2027-01-13T04:40:00Z'));
 });
 
 test('calling without the plan opens the offer and starts no call', async () => {
@@ -33,7 +34,7 @@ test.each([
     server.socketHandlers.set('call:ring', () => ({ code: 'plan_required' }));
 
     await pressControl(/^Video call to/);
-    await advanceTime();
+    await advanceTime(0);
 
     expect(getCurrentRoute().name).toBe(expectedRoute);
   },
@@ -66,7 +67,7 @@ test('in quiet hours the caller sees the time of the senior and confirms first',
   expect(server.calls).toEqual([]);
 
   await pressControl('Call anyway');
-  await advanceTime();
+  await advanceTime(0);
   expect(server.calls).toMatchObject([{ state: 'ringing' }]);
 });
 
@@ -77,7 +78,7 @@ test('pressing a missed call calls back in the same kind', async () => {
   );
 
   await pressControl(/^Call Claire back, Missed call/);
-  await advanceTime();
+  await advanceTime(0);
 
   expect(server.calls[0]).toMatchObject({ calleeId: owner.id, kind: 'voice', state: 'ringing' });
 });
@@ -85,7 +86,7 @@ test('pressing a missed call calls back in the same kind', async () => {
 test('each in-call control changes the media session', async () => {
   const { server, services } = await renderFamilyApp(CONTACTS_OPTIONS);
   await pressControl('Video call to Rose');
-  await advanceTime();
+  await advanceTime(0);
   await runAndFlush(() => server.answerCall(server.calls[0]));
 
   await pressControl('Switch camera');
@@ -107,7 +108,7 @@ test('the host of a guided session picks a story and shares each slide', async (
   });
   await pressControl('Watch together');
   await pressControl('Picnic, 3 photos');
-  await advanceTime();
+  await advanceTime(0);
   await runAndFlush(() => server.answerCall(server.calls[0]));
 
   await pressControl('Next');

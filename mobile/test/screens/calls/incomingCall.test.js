@@ -3,15 +3,16 @@ import { AppState, BackHandler, Platform } from 'react-native';
 import { LISTENING_DURATION_MS, RINGTONE_DURATION_MS } from '../../../src/hooks/calls/useRingCycle';
 import { RECONNECT_TIMEOUT_MS } from '../../../src/sync/calls/mediaConnection';
 import { createSpeechStandIn } from '../../standIns';
+import { advanceTime } from '../../support/dataRuntime';
+import { advanceSeconds } from '../../support/playback';
 import { getCurrentRoute, pressControl, renderSeniorApp } from '../../support/renderApp';
-import { advanceTime, FAMILY_WITH_PLAN, runAndFlush } from './callScenarios';
+import { FAMILY_WITH_PLAN, runAndFlush } from './callScenarios';
 
 const CALLER_ID = 'claire';
 const AUTO_ANSWER_SETTINGS = { autoAnswerUserIds: [CALLER_ID] };
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 12, 14) });
-  AppState.currentState = 'active';
+  jest.setSystemTime(new Date(2027, 0, 12, 14));
 });
 
 async function renderIncomingCall({ isGuided = false, ...options } = {}) {
@@ -31,11 +32,7 @@ async function renderIncomingCall({ isGuided = false, ...options } = {}) {
 
 async function finishRingtone() {
   await advanceTime(RINGTONE_DURATION_MS);
-  await advanceTime();
-}
-
-async function advanceSeconds(secondCount) {
-  for (let index = 0; index < secondCount; index += 1) await advanceTime(1000);
+  await advanceTime(0);
 }
 
 test('the caller is shown and named aloud', async () => {
@@ -65,7 +62,7 @@ test.each([
   await finishRingtone();
 
   await act(async () => services.recognition.emitTranscript(transcript));
-  await advanceTime();
+  await advanceTime(0);
 
   expect(call.state).toBe(expectedState);
   expect(services.recognition.isListening()).toBe(false);

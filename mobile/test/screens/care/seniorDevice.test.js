@@ -2,8 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { FullScreenOverlay, ScaledText } from '../../../src/components';
 import { DEFAULT_QUIET_HOURS } from '../../../src/utils/care/quietHours';
 import { createPermissionsStandIn } from '../../standIns';
+import { advanceTime } from '../../support/dataRuntime';
 import { pressControl, renderSeniorApp } from '../../support/renderApp';
-import { advanceTime, MINUTE_MS } from '../settings/support';
+import { MINUTE_MS } from '../settings/support';
 
 const REPORT_ROUTE = 'PUT /group/senior-device/report';
 

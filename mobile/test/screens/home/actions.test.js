@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { advanceTime } from '../../support/dataRuntime';
 import { getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
-import { advanceTime, createHousehold } from './homeHousehold';
+import { createHousehold } from './homeHousehold';
 
 const ACTIVE_PLAN = { group: { plan: 'share', planStatus: 'active' } };
 

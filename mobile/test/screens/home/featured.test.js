@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createScreenReaderStandIn } from '../../standIns';
+import { advanceTime } from '../../support/dataRuntime';
 import { getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
-import { advanceTime, createHousehold } from './homeHousehold';
+import { createHousehold } from './homeHousehold';
 
 const TILE_QUERY = ['button', { name: /From Claire$/ }];
 

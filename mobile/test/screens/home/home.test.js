@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import ScaledText from '../../../src/components/text/ScaledText';
 import { createLocalizationStandIn } from '../../standIns';
+import { advanceTime } from '../../support/dataRuntime';
 import { getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
-import { advanceTime, advanceTimeTo, createHousehold, MONTREAL } from './homeHousehold';
+import { advanceTimeTo, createHousehold, MONTREAL } from './homeHousehold';
 
 // The real component, wrapped to record each text that is rendered.
 jest.mock('../../../src/components/text/ScaledText', () => ({

@@ -1,16 +1,12 @@
-import { act } from '@testing-library/react-native';
 import { EVENTS } from '../../../src/api/calendar/events';
 import { NOTICE_CARDS } from '../../../src/api/calendar/noticeCards';
+import { advanceTime } from '../../support/dataRuntime';
 import { createFakeServer } from '../../support/fakeServer';
 
 /** 10:24:30 a.m. on a Tuesday, in the stand-in device's zone. */
 const START_TIME = new Date('2027-01-12T15:24:30Z');
 
 export const MONTREAL = { name: 'Montréal', latitude: 45.5, longitude: -73.6 };
-
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 /** Sets the clock to the minute before instant, then runs the timers of that minute. */
 export function advanceTimeTo(instant) {

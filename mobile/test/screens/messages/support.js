@@ -9,7 +9,7 @@ const MESSAGING_GROUP = {
 
 /** Renders the app on Home at noon. messages are oldest first, each `{hasPhoto?, ...fields}`. */
 export function renderWithMessages(messages, { group, ...options } = {}) {
-  jest.useFakeTimers({ now: new Date(2027, 0, 12, 12) });
+  jest.setSystemTime(new Date(2027, 0, 12, 12));
   return renderWithStory({
     family: { group: { ...MESSAGING_GROUP, ...group } },
     prepareServer: ({ server, owner }) =>

@@ -16,7 +16,7 @@ const QUIET_HOURS = {
   end: format(addHours(DUE_TIME_MS, 1), 'HH:mm'),
 };
 
-async function stayInBackground(lateMinuteCount) {
+async function suspendAppPastDueTime(lateMinuteCount) {
   await setAppState('background');
   jest.setSystemTime(DUE_TIME_MS + lateMinuteCount * millisecondsInMinute);
   await setAppState('active');
@@ -82,7 +82,7 @@ test.each([
   [6, false],
 ])('returning to the app %i minutes late shows the prompt: %s', async (minuteCount, isExpected) => {
   await renderBeforeSchedule();
-  await stayInBackground(minuteCount);
+  await suspendAppPastDueTime(minuteCount);
   expect(Boolean(queryPrompt())).toBe(isExpected);
 });
 
@@ -90,7 +90,7 @@ test('a tap on the notification plays the story without asking again', async () 
   const { notifications } = (await renderBeforeSchedule()).services;
   const [{ data, trigger }] = notifications.scheduledNotifications;
   expect(trigger).toEqual({ type: 'date', timestampMs: DUE_TIME_MS });
-  await stayInBackground(1);
+  await suspendAppPastDueTime(1);
   await act(async () => notifications.emitTap(data));
   expect(getCurrentRoute()).toMatchObject({ name: 'StoryPlayer', params: { trigger: 'schedule' } });
   expect(queryPrompt()).toBeNull();

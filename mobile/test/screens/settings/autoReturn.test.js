@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { useActivity } from '../../../src/context/ActivityContext';
 import { useTimeout } from '../../../src/hooks/ui/useTimeout';
+import { advanceTime } from '../../support/dataRuntime';
 import { setAppState } from '../../support/playback';
 import {
   fillField,
@@ -11,7 +12,7 @@ import {
   renderFamilyApp,
   renderSeniorApp,
 } from '../../support/renderApp';
-import { advanceTime, MINUTE_MS } from './support';
+import { MINUTE_MS } from './support';
 
 const settings = { autoReturnSec: 30 };
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { readPinRecord } from '../../../src/store/pinStorage';
+import { advanceTime } from '../../support/dataRuntime';
 import { PIN_RESET_CODE } from '../../support/fakeServerCare';
 import { setAppState } from '../../support/playback';
 import {
@@ -12,7 +13,7 @@ import {
   renderSeniorApp,
   returnHome,
 } from '../../support/renderApp';
-import { advanceTime, createServicesWithPin, enterPins, MINUTE_MS, PIN } from './support';
+import { createServicesWithPin, enterPins, MINUTE_MS, PIN } from './support';
 
 const WRONG_PIN = '1111';
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { writePinRecord } from '../../../src/store/pinStorage';
 import { NO_LOCKOUT } from '../../../src/utils/settings/pinLockout';
 import { createCryptoStandIn, createStorageStandIn } from '../../standIns';
@@ -20,8 +20,4 @@ export async function enterPins(...pins) {
     fireEvent.press(screen.getByLabelText(digit));
     await flushPromises();
   }
-}
-
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

@@ -6,7 +6,6 @@ import { RECONNECT_TIMEOUT_MS } from '../../../src/sync/calls/mediaConnection';
 import { createCallMediaStandIn } from '../../standIns';
 import { advanceTime, setUpController } from './setUpController';
 
-jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
 describe('an outgoing call', () => {

@@ -4,7 +4,6 @@ import { advanceTime, setUpController } from './setUpController';
 
 const GUIDED_CALL = { kind: 'guided', storyId: 'story' };
 
-jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
 async function setUpHost() {
