@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { openTab } from '../support/controls.js';
 import { expect, test } from '../support/fixtures.js';
 import { getSlide, keepNewestStory } from '../support/player.js';
 import { openFamilyRow } from '../support/stats.js';
@@ -52,7 +53,7 @@ test('a reaction notifies the author, and its row opens the story', async ({
   const { claire, rose } = await createHousehold({ demoData: ['stories'] });
   const story = await keepNewestStory(claire);
   const page = await openDevice({ account: claire });
-  await page.getByRole('tab', { name: 'Family' }).tap();
+  await openTab(page, 'Family');
   await expect(page.getByRole('button', { name: 'Notices, 2 new' })).toBeVisible();
 
   await rose.api.put(`/story-reactions/${randomUUID()}`, { storyId: story.id });

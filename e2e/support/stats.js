@@ -1,5 +1,6 @@
+import { openTab } from './controls.js';
 /** Opens the Family tab's row whose title is translate(titleKey). */
 export async function openFamilyRow(page, translate, titleKey) {
-  await page.getByRole('tab', { name: translate('common.tabs.family') }).tap();
+  await openTab(page, translate('common.tabs.family'));
   await page.getByRole('button', { name: translate(titleKey) }).tap();
 }

@@ -21,9 +21,7 @@ async function restartApp({ server, device, unmount }, runWhileClosed) {
   await runAndSettle();
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
+beforeEach(() => {});
 
 test('a notification is presented once, also after a restart', async () => {
   const app = await renderFamilyApp();

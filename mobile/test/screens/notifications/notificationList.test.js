@@ -11,9 +11,7 @@ async function renderWithPermission(status, route) {
   return { permissions, ...(await renderFamilyApp({ services: { permissions }, route })) };
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
+beforeEach(() => {});
 
 test('a notification is marked as new during the first visit only', async () => {
   const { server, owner } = await renderFamilyApp({ route: 'Family' });

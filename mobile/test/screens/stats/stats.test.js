@@ -19,7 +19,7 @@ function renderStats(server = createFakeServer()) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-01-12T23:59:45Z') });
+  jest.setSystemTime(new Date('2027-01-12T23:59:45Z'));
 });
 
 test('the chart has a bar for each day and highlights only today', async () => {
