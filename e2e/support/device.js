@@ -40,7 +40,9 @@ function closeSocketsWhenOffline() {
   globalThis.WebSocket = class extends WebSocket {
     constructor(...parameters) {
       super(...parameters);
-      addEventListener('offline', () => this.close(), { once: true });
+      const closeSocket = () => this.close();
+      addEventListener('offline', closeSocket);
+      this.addEventListener('close', () => removeEventListener('offline', closeSocket));
     }
   };
 }
