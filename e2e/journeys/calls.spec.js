@@ -46,7 +46,20 @@ async function startGuidedSession({ createHousehold, openDevice, translate }) {
   return { hostPage, seniorPage };
 }
 
-// Run in order: a second call's video encoding would add to the latency that acceptance 9 measures.
+async function startVideoCall({ createHousehold, openDevice, translate }) {
+  const { answerCall, openContacts, placeCall } = createCallActions(translate);
+  const { claire, rose } = await createHousehold({ demoData: [] });
+  const [callerPage, seniorPage] = await Promise.all([
+    openDevice({ account: claire }),
+    openDevice({ account: rose, apiIndex: 1 }),
+  ]);
+  await openContacts(callerPage);
+  await placeCall(callerPage, 'video', 'Rose');
+  await answerCall(seniorPage);
+  return { callerPage, seniorPage };
+}
+
+// Run in order: two video calls at once saturate two cores.
 test.describe.configure({ mode: 'default' });
 
 test('acceptance 8: without a plan, Call shows the offer and starts no call', async ({
@@ -140,25 +153,30 @@ test('a guided session restores the same part of the photo after an outage, and 
   ).toBeVisible();
 });
 
-test('a video call carries audio and video both ways, and ends when one app restarts', async ({
+test('a video call carries audio and video both ways', async ({
   createHousehold,
   openDevice,
   translate,
 }) => {
-  const { answerCall, openContacts, placeCall } = createCallActions(translate);
-  const { claire, rose } = await createHousehold({ demoData: [] });
-  const pages = await Promise.all([
-    openDevice({ account: claire }),
-    openDevice({ account: rose, apiIndex: 1 }),
-  ]);
-  const [callerPage, seniorPage] = pages;
-  await openContacts(callerPage);
+  const { callerPage, seniorPage } = await startVideoCall({
+    createHousehold,
+    openDevice,
+    translate,
+  });
 
-  await placeCall(callerPage, 'video', 'Rose');
-  await answerCall(seniorPage);
-  await Promise.all(pages.map(expectMediaToArrive));
+  await Promise.all([expectMediaToArrive(callerPage), expectMediaToArrive(seniorPage)]);
+});
+
+test('a call ends when one app restarts', async ({ createHousehold, openDevice, translate }) => {
+  const { callerPage, seniorPage } = await startVideoCall({
+    createHousehold,
+    openDevice,
+    translate,
+  });
+  await expectMediaToArrive(seniorPage);
 
   await callerPage.reload();
+
   await expect(seniorPage.getByText(translate('calls.outcomes.connection_lost'))).toBeVisible();
 });
 
