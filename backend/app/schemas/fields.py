@@ -48,7 +48,8 @@ def validate_year(value: DateT) -> DateT:
 
 
 def convert_to_utc(instant: datetime) -> datetime:
-    return instant.astimezone(UTC)
+    # The offset can move instant into a year that a response model would reject.
+    return validate_year(instant.astimezone(UTC))
 
 
 def validate_time_zone(name: str) -> str:

@@ -33,6 +33,7 @@ def test_field_normalizes_value(type_name, value, expected_value):
         ("TimeZoneName", "Mars/Olympus"),
         ("Instant", "2027-01-01T00:00:00"),
         ("Instant", "0001-01-01T00:00:00+14:00"),
+        ("Instant", "1900-01-01T00:00:00+23:59"),
         ("WallClockDateTime", "2027-01-01T00:00:00Z"),
         ("WallClockDateTime", "9999-12-31T23:59:59"),
         ("CalendarDate", "0001-01-01"),
