@@ -1,0 +1,51 @@
+"""Fuzzes the payload of every socket event."""
+
+import pytest
+import schemathesis
+from fastapi import FastAPI
+
+from app.discovery import import_submodules
+from tests.calls.devices import Device, connect_call
+from tests.fuzzing.generation import EXTREME_TEXTS
+from tests.fuzzing.runner import fuzz_operation, list_operations
+from tests.stories.requests import create_story
+
+
+def build_event_schema():
+    """Describe each event as POST /<event name>, for schemathesis to generate its payloads."""
+    app = FastAPI()
+    for module in import_submodules("app.sockets", "_handlers"):
+        for route in module.router.event_routes:
+
+            @app.post(f"/{route.event_name}")
+            def receive_event(payload: route.payload_model): ...
+
+    return schemathesis.openapi.from_dict(app.openapi())
+
+
+@pytest.mark.parametrize(
+    "operation", list_operations(build_event_schema()), ids=lambda operation: operation.path[1:]
+)
+async def test_generated_payloads_get_no_server_error(
+    operation, household, factory, runtime, connect_socket
+):
+    await factory.grant_plan(household.group_id)
+    story = await create_story(household.owner)
+    caller = Device(household.owner, await connect_socket(household.owner.token))
+    callee = Device(household.senior, await connect_socket(household.senior.token))
+    await connect_call(caller, callee, kind="guided", storyId=story["id"])
+
+    async def send_input(event_input):
+        acknowledgement = await caller.socket.call(operation.path[1:], event_input["body"])
+        code = acknowledgement.get("code")
+        assert code not in ("internal_error", "service_unavailable"), ascii(event_input)
+        return code is None
+
+    await fuzz_operation(runtime, operation, send_input, overrides={})
+
+
+@pytest.mark.parametrize("token", EXTREME_TEXTS, ids=range(len(EXTREME_TEXTS)))
+async def test_extreme_token_is_refused_as_invalid(connect_socket, token):
+    socket = await connect_socket(token)
+
+    assert socket.connect_error["code"] == "invalid_token"
