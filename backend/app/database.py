@@ -3,13 +3,17 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 CONNECT_TIMEOUT_SEC = 5
+# PostgreSQL would compile the query of a long story list on every call, and gain nothing.
+SERVER_SETTINGS = {"jit": "off"}
 
 
 def build_engine(database_url: str) -> AsyncEngine:
     async def open_connection() -> asyncpg.Connection:
         # asyncpg parses the URL itself, so libpq parameters such as sslmode work.
         try:
-            return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SEC)
+            return await asyncpg.connect(
+                database_url, timeout=CONNECT_TIMEOUT_SEC, server_settings=SERVER_SETTINGS
+            )
         except (OSError, asyncpg.PostgresError) as error:
             raise ConnectionError(f"cannot connect to PostgreSQL: {error!r}") from error
 
