@@ -1,10 +1,7 @@
 """Signs and verifies rendition URLs, and builds the responses that carry them."""
 
-import hashlib
 import hmac
 from uuid import UUID
-
-from itsdangerous import Signer
 
 from app.clock import get_current_time
 from app.config import Settings
@@ -58,7 +55,7 @@ def build_signed_url(settings: Settings, media_id: UUID, file_name: str) -> str:
     timestamp = int(get_current_time().timestamp())
     expires = timestamp - timestamp % EXPIRY_ROUNDING_SEC + URL_LIFETIME_SEC
     signed_path = _build_signed_path(media_id, file_name, expires)
-    signature = _build_signer(settings).get_signature(signed_path).decode()
+    signature = _compute_signature(settings, signed_path)
     return f"{settings.public_url}{signed_path}&signature={signature}"
 
 
@@ -66,9 +63,8 @@ def verify_signed_url(
     settings: Settings, media_id: UUID, file_name: str, expires: int, signature: str
 ) -> None:
     signed_path = _build_signed_path(media_id, file_name, expires)
-    expected_signature = _build_signer(settings).get_signature(signed_path)
-    # Signer.verify_signature decodes base64 leniently, so it accepts some altered signatures.
-    if not hmac.compare_digest(signature.encode(), expected_signature):
+    expected_signature = _compute_signature(settings, signed_path)
+    if not hmac.compare_digest(signature.encode(), expected_signature.encode()):
         raise ForbiddenError("invalid_signature", "signature does not match the URL")
     if expires < get_current_time().timestamp():
         raise ForbiddenError("url_expired", f"the URL expired; renew it with GET /media/{media_id}")
@@ -78,6 +74,6 @@ def _build_signed_path(media_id: UUID, file_name: str, expires: int) -> str:
     return f"/media/{media_id}/{file_name}?expires={expires}"
 
 
-def _build_signer(settings: Settings) -> Signer:
-    secret_key = settings.secret_key.get_secret_value()
-    return Signer(secret_key, salt="media-url", digest_method=hashlib.sha256)
+def _compute_signature(settings: Settings, signed_path: str) -> str:
+    key = settings.secret_key.get_secret_value().encode()
+    return hmac.new(key, f"media-url:{signed_path}".encode(), "sha256").hexdigest()
