@@ -16,11 +16,12 @@ def downscale_image(image: Image.Image, size: Size) -> Image.Image:
     reduction_factor = max(image.size) // (REDUCING_GAP * max(size))
     if reduction_factor > 1:
         image = image.reduce(reduction_factor)
-    return Image.merge(image.mode, [_resize_band(band, size) for band in image.split()])
+    bands = [_resize_band(image.getchannel(band_name), size) for band_name in image.getbands()]
+    return Image.merge(image.mode, bands)
 
 
 def _resize_band(band: Image.Image, size: Size) -> Image.Image:
     frame = av.VideoFrame(band.width, band.height, "gray")
     frame.planes[0].update(band.tobytes("raw", "L", frame.planes[0].line_size))
     [plane] = frame.reformat(*size, interpolation="BICUBIC", threads=1).planes
-    return Image.frombuffer("L", size, bytes(plane), "raw", "L", plane.line_size, 1)
+    return Image.frombuffer("L", size, memoryview(plane), "raw", "L", plane.line_size, 1)
