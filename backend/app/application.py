@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 
@@ -18,6 +19,8 @@ from app.sockets.dispatcher import SocketDispatcher
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # A full garbage collection blocks the event loop, so exclude the objects created at start-up.
+    gc.freeze()
     async with aclosing(app.state.runtime) as runtime:
         poll_task = asyncio.create_task(app.state.socket_dispatcher.poll_revocations())
         yield
