@@ -24,4 +24,4 @@ def _resize_band(band: Image.Image, size: Size) -> Image.Image:
     frame = av.VideoFrame(band.width, band.height, "gray")
     frame.planes[0].update(band.tobytes("raw", "L", frame.planes[0].line_size))
     [plane] = frame.reformat(*size, interpolation="BICUBIC", threads=1).planes
-    return Image.frombuffer("L", size, memoryview(plane), "raw", "L", plane.line_size, 1)
+    return Image.frombuffer("L", size, bytes(plane), "raw", "L", plane.line_size, 1)
