@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { openTab, tapRadio } from '../support/controls.js';
+import { openTab, tapButton, tapRadio } from '../support/controls.js';
 import { disconnectNetwork } from '../support/device.js';
 import { tapMatchingButton } from '../support/screenActions.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
@@ -57,7 +57,7 @@ test('pairing', async ({ createHousehold, openDevice, translate }) => {
   await captureScreen(page, 'pairing-success');
 
   await tapMatchingButton(page, translate('common.done'));
-  await tapMatchingButton(page, translate('account.pairing.pairedTitle'));
+  await tapButton(page, translate('account.pairing.pairedTitle'));
   await captureScreen(page, 'pairing-device');
 
   await tapMatchingButton(page, translate('account.pairing.unpair'));

@@ -68,7 +68,12 @@ test('Album while loading and after an error', async ({
   translate,
 }) => {
   const { claire } = await createHousehold({ demoData: [] });
-  await createAlbum(claire, LONGEST_TITLE);
+  const albumId = await createAlbum(claire, LONGEST_TITLE);
+  // An album that is known to be empty shows no skeleton.
+  const form = new FormData();
+  form.set('id', crypto.randomUUID());
+  form.set('file', new Blob([readPhoto('family').buffer]));
+  await claire.api.post(`/albums/${albumId}/media`, form);
   const page = await openDevice({ account: claire });
   const albums = createAlbumActions(page, translate);
   const failRequests = await suspendRequests(page, `${ALBUM_MEDIA_URL}?*`);

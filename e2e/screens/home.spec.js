@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { tzOffset } from '@date-fns/tz';
 import { disconnectNetwork, setViewport } from '../support/device.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
 import { expect, test } from '../support/screenFixtures.js';
@@ -47,7 +48,12 @@ async function addLongestContent({ api }) {
 test('senior Home', async ({ createHousehold, openDevice, translate }) => {
   const timeZone = findMorningTimeZone();
   const { rose } = await createHousehold({ demoData: [...HOME_DEMO_DATA, 'messages'], timeZone });
-  const page = await openDevice({ account: rose, settings, timeZone });
+  // The weather stand-in derives daylight from the longitude, at 4 minutes a degree.
+  const weatherLocation = {
+    ...settings.weatherLocation,
+    longitude: tzOffset(timeZone, new Date()) / 4,
+  };
+  const page = await openDevice({ account: rose, settings: { weatherLocation }, timeZone });
   await waitForHome(
     page,
     '°C',

@@ -128,7 +128,7 @@ test('Story Editor', async ({ createHousehold, openDevice, translate }) => {
   await captureScreen(page, 'story-recorder-empty');
   await editor.pressButton('stories.recorder.start');
   await expect(page.getByRole('timer')).not.toHaveText(/0:0[0-2]/);
-  await captureScreen(page, 'story-recorder-recording');
+  await captureScreen(page, 'story-recorder-recording', { isAnimated: true });
   await editor.pressButton('stories.recorder.stop');
   await expect(editor.getControl('button', 'stories.recorder.listen')).toBeVisible();
   await captureScreen(page, 'story-recorder-recorded');

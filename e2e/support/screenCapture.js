@@ -23,7 +23,7 @@ const VARIANTS = [
 const LARGE_TEXT_VARIANTS = VARIANTS.filter(([, colorScheme]) => colorScheme === 'light');
 
 /** Runs in the page. Returns why the screen is not ready for a capture, or null. */
-async function findPendingWork({ isLoading }) {
+async function findPendingWork({ isAnimated = false, isLoading = false } = {}) {
   const SAMPLE_INTERVAL_MS = 120;
   const SKELETON_SELECTOR = '[role=progressbar]:not([aria-valuemax], [aria-valuenow])';
   const readLayout = () =>
@@ -45,7 +45,7 @@ async function findPendingWork({ isLoading }) {
       setTimeout(() => requestAnimationFrame(resolve), SAMPLE_INTERVAL_MS),
     ),
   );
-  if (readLayout() !== previousLayout) return 'the layout is changing';
+  if (!isAnimated && readLayout() !== previousLayout) return 'the layout is changing';
   if ([...document.images].some((image) => !image.complete && isOnScreen(image))) {
     return 'an image is loading';
   }
@@ -71,10 +71,8 @@ export async function findAxeViolations(page) {
     );
 }
 
-function waitForStableScreen(page, { isLoading = false } = {}) {
-  return expect
-    .poll(() => page.evaluate(findPendingWork, { isLoading }), { intervals: [0] })
-    .toBeNull();
+function waitForStableScreen(page, options) {
+  return expect.poll(() => page.evaluate(findPendingWork, options), { intervals: [0] }).toBeNull();
 }
 
 async function captureLayout(page, fileName, options) {
@@ -88,7 +86,7 @@ async function captureLayout(page, fileName, options) {
 /**
  * Saves screenshots/<project>/<name>.png and audits the layout and accessibility. It first waits
  * until no skeleton is on screen or, with options.isLoading, until one is. The picture shows the
- * snackbar only with options.hasSnackbar.
+ * snackbar only with options.hasSnackbar. options.isAnimated is for a layout that never settles.
  */
 export async function captureScreen(page, name, options) {
   await captureLayout(page, name, options);
