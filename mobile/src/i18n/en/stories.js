@@ -1,7 +1,7 @@
 export default {
   discard: 'Discard',
   step: 'Step {{stepNumber}} of {{stepCount}}',
-  photoCount: { zero: 'Empty', one: '1 photo', other: '{{count}} photos' },
+  itemCount: { zero: 'Empty', one: '1 item', other: '{{count}} items' },
   itemNames: { photo: 'Photo {{number}}', video: 'Video {{number}}' },
   list: {
     segmentsLabel: 'Show',

@@ -1,7 +1,7 @@
 export default {
   discard: 'Abandonner',
   step: 'Étape {{stepNumber}} sur {{stepCount}}',
-  photoCount: { zero: 'Vide', one: '1 photo', other: '{{count}} photos' },
+  itemCount: { zero: 'Vide', one: '1 élément', other: '{{count}} éléments' },
   itemNames: { photo: 'Photo {{number}}', video: 'Vidéo {{number}}' },
   list: {
     segmentsLabel: 'Afficher',

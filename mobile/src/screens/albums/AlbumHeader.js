@@ -69,7 +69,7 @@ export default function AlbumHeader({ album, hasItems }) {
       />
       <FailedWritesBanner resourceName="mediaItems" />
       {itemCount > 0 && (
-        <SectionHeading>{translate('stories.photoCount', { count: itemCount })}</SectionHeading>
+        <SectionHeading>{translate('stories.itemCount', { count: itemCount })}</SectionHeading>
       )}
     </View>
   );

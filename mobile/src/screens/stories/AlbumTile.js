@@ -11,7 +11,7 @@ export default function AlbumTile({ album, subtitle, width, onPress, children })
   const { cover, coverUri, itemCount } = album;
   const title = album.title ?? translate('stories.source.allPhotos');
   const details = [
-    itemCount !== null && translate('stories.photoCount', { count: itemCount }),
+    itemCount !== null && translate('stories.itemCount', { count: itemCount }),
     subtitle,
   ].filter(Boolean);
   const availableWidth = width - 2 * spacing.md;
