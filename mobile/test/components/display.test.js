@@ -35,7 +35,7 @@ function renderQueryState(query, isEmpty) {
   });
 }
 
-test('field case 3: a portrait in a wide tile is shown whole over a blurred copy', async () => {
+test('a portrait in a wide tile is shown whole over a blurred copy', async () => {
   const images = await renderImageInWideTile({ width: 3000, height: 4000 });
 
   expect(images).toMatchObject([{ blurRadius: expect.any(Number) }, { contentFit: 'contain' }]);

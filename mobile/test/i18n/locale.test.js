@@ -9,7 +9,7 @@ function buildTime(hours, minutes = 0) {
   return new Date(2027, 0, 12, hours, minutes);
 }
 
-test('field case 20: February 1 in French is "lundi 1er février"', () => {
+test('February 1 in French is "lundi 1er février"', () => {
   expect(french.formatDate(new Date(2027, 1, 1), 'weekdayMonthDay')).toBe('lundi 1er février');
 });
 

@@ -18,7 +18,7 @@ import { describeOccurrence } from '../../utils/calendar/occurrenceText';
 import PromptLayout from '../prompts/PromptLayout';
 
 // Longer than a story prompt's timeout, because the senior can be in another room.
-export const REMINDER_TIMEOUT_MS = 10 * millisecondsInMinute;
+const REMINDER_TIMEOUT_MS = 10 * millisecondsInMinute;
 
 /** Ends each sentence with punctuation, at which the speech engine pauses. */
 function joinSentences(sentences) {
