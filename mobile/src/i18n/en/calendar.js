@@ -1,10 +1,16 @@
 export default {
   next: 'Next',
   now: 'Now',
-  nowUntil: 'Now · Until {{time}}',
+  fromTime: 'From {{time}}',
+  until: {
+    time: 'Until {{time}}',
+    tomorrow: 'Until tomorrow',
+    weekday: 'Until {{weekday}}',
+    date: 'Until {{date}}',
+  },
   allDay: 'All day',
   dayAndTime: '{{day}} at {{time}}',
-  dateRange: '{{start}} to {{end}}',
+  dayPosition: 'Day {{number}} of {{total}}',
   seniorTimeZone: 'Times are {{name}}’s, in {{city}}',
   groupTimeZone: 'Times are local to {{city}}',
   empty: {

@@ -1,10 +1,16 @@
 export default {
   next: 'À venir',
   now: 'En ce moment',
-  nowUntil: 'En ce moment · Jusqu’à {{time}}',
+  fromTime: 'À partir de {{time}}',
+  until: {
+    time: 'Jusqu’à {{time}}',
+    tomorrow: 'Jusqu’à demain',
+    weekday: 'Jusqu’à {{weekday}}',
+    date: 'Jusqu’au {{date}}',
+  },
   allDay: 'Toute la journée',
   dayAndTime: '{{day}} à {{time}}',
-  dateRange: 'Du {{start}} au {{end}}',
+  dayPosition: 'Jour {{number}} sur {{total}}',
   seniorTimeZone: 'Heures chez {{name}}, à {{city}}',
   groupTimeZone: 'Heures locales à {{city}}',
   empty: {

@@ -11,8 +11,6 @@ import OccurrenceRow from './OccurrenceRow';
 import SeriesActionSheet from './SeriesActionSheet';
 import TimeZoneNote from './TimeZoneNote';
 
-export const AGENDA_PAGE_SIZE = 40;
-
 function DayHeading({ dayMs, nowMs, action }) {
   const { formatDayHeading } = useLocale();
   return (
@@ -29,13 +27,13 @@ function DayHeading({ dayMs, nowMs, action }) {
 }
 
 /**
- * The items of buildAgendaItems, each opening its editor. nextOccurrence is highlighted, and
- * headingAction is shown beside the first day's heading.
+ * The items of buildUpcomingItems or buildPastItems, each opening its editor. With highlightsNext
+ * the first row is highlighted. headingAction is shown beside the first day's heading.
  */
 export default function AgendaList({
   items,
   nowMs,
-  nextOccurrence,
+  highlightsNext = false,
   headingAction,
   onEndReached,
   ...listProps
@@ -44,7 +42,10 @@ export default function AgendaList({
   const navigation = useNavigation();
   const { openRoute } = useAppNavigation();
   const [selectedKey, setSelectedKey] = useState(null);
-  const selectedOccurrence = items.find(({ key }) => key === selectedKey)?.occurrence;
+  const selectedOccurrence = items.find(
+    ({ occurrence }) => occurrence?.key === selectedKey,
+  )?.occurrence;
+  const highlightedItem = highlightsNext && items.find(({ occurrence }) => occurrence);
 
   const openOccurrence = useCallback(
     ({ key, event }) =>
@@ -53,16 +54,17 @@ export default function AgendaList({
   );
 
   function getHighlightLabel(occurrence) {
-    if (occurrence !== nextOccurrence) return null;
     if (occurrence.startMs > nowMs) return translate('calendar.next');
     return translate(occurrence.allDay ? 'common.time.today' : 'calendar.now');
   }
 
-  function renderItem({ item: { dayMs, occurrence }, index }) {
+  function renderItem({ item, index }) {
+    const { dayMs, occurrence } = item;
     return occurrence ? (
       <OccurrenceRow
         occurrence={occurrence}
-        highlightLabel={getHighlightLabel(occurrence)}
+        dayMs={dayMs}
+        highlightLabel={item === highlightedItem ? getHighlightLabel(occurrence) : null}
         onPress={openOccurrence}
       />
     ) : (

@@ -4,8 +4,12 @@ import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useEvents } from '../../hooks/calendar/useEvents';
 import { useUpcomingEvents } from '../../hooks/calendar/useUpcomingEvents';
-import { buildAgendaItems } from '../../utils/calendar/agenda';
-import AgendaList, { AGENDA_PAGE_SIZE } from './AgendaList';
+import {
+  AGENDA_PAGE_SIZE,
+  buildUpcomingItems,
+  computeNextRowLimit,
+} from '../../utils/calendar/agenda';
+import AgendaList from './AgendaList';
 
 export default function CalendarScreen() {
   const { translate } = useLocale();
@@ -13,7 +17,10 @@ export default function CalendarScreen() {
   const { events } = useEvents();
   const [maxCount, setMaxCount] = useState(AGENDA_PAGE_SIZE);
   const { occurrences, nowMs, ...query } = useUpcomingEvents(maxCount);
-  const items = useMemo(() => buildAgendaItems(occurrences, nowMs), [occurrences, nowMs]);
+  const items = useMemo(
+    () => buildUpcomingItems(occurrences, nowMs, maxCount),
+    [occurrences, nowMs, maxCount],
+  );
   const addAction = { icon: 'add', onPress: () => openRoute('EventEditor') };
 
   const pastEventsButton = (
@@ -47,10 +54,10 @@ export default function CalendarScreen() {
       <AgendaList
         items={items}
         nowMs={nowMs}
-        nextOccurrence={occurrences[0]}
+        highlightsNext
         headingAction={pastEventsButton}
         ListEmptyComponent={<QueryState isEmpty query={query} emptyState={emptyState} />}
-        onEndReached={() => setMaxCount(occurrences.length + AGENDA_PAGE_SIZE)}
+        onEndReached={() => setMaxCount(computeNextRowLimit(items))}
       />
     </ScreenFrame>
   );

@@ -6,7 +6,7 @@ import { usePalette } from '../../context/PaletteContext';
 import { useRowSyncStatus } from '../../hooks/sync/useRowSyncStatus';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { radius, spacing } from '../../theme';
-import { describeTimeSpan } from '../../utils/calendar/occurrenceText';
+import { describeDayPosition, describeTimeSpan } from '../../utils/calendar/occurrenceText';
 import { hasReminder } from '../../utils/calendar/reminders';
 
 function selectIconName(occurrence) {
@@ -14,8 +14,8 @@ function selectIconName(occurrence) {
   return occurrence.event.recurrence ? 'repeat' : 'chevron-forward';
 }
 
-/** One occurrence in the agenda. highlightLabel, such as "Next", puts it on the gradient. */
-function OccurrenceRow({ occurrence, highlightLabel, onPress }) {
+/** An occurrence on the day dayMs. highlightLabel, such as "Next", puts it on the gradient. */
+function OccurrenceRow({ occurrence, dayMs, highlightLabel, onPress }) {
   const locale = useLocale();
   const palette = usePalette();
   const syncStatus = useRowSyncStatus(occurrence.event);
@@ -23,9 +23,13 @@ function OccurrenceRow({ occurrence, highlightLabel, onPress }) {
   const { translate } = locale;
   const { recurrence } = occurrence.event;
   const recurrenceText = recurrence && translate(`calendar.recurrences.${recurrence}`);
-  const details = highlightLabel
-    ? [highlightLabel, describeTimeSpan(occurrence, locale)]
-    : [describeTimeSpan(occurrence, locale, { includesEndTime: !recurrence }), recurrenceText];
+  const includesEndTime = Boolean(highlightLabel) || !recurrence;
+  const details = [
+    highlightLabel,
+    describeTimeSpan(occurrence, dayMs, locale, { includesEndTime }),
+    describeDayPosition(occurrence, dayMs, locale),
+    !highlightLabel && recurrenceText,
+  ];
   const detailText = details.filter(Boolean).join(' · ');
   const label = [
     occurrence.title,

@@ -3,8 +3,13 @@ import { EmptyState, QueryState, ScreenFrame } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useEvents } from '../../hooks/calendar/useEvents';
 import { useUpcomingEvents } from '../../hooks/calendar/useUpcomingEvents';
-import { buildAgendaItems, listPastOccurrences } from '../../utils/calendar/agenda';
-import AgendaList, { AGENDA_PAGE_SIZE } from './AgendaList';
+import {
+  AGENDA_PAGE_SIZE,
+  buildPastItems,
+  computeNextRowLimit,
+  listPastOccurrences,
+} from '../../utils/calendar/agenda';
+import AgendaList from './AgendaList';
 
 export default function PastEventsScreen() {
   const { translate } = useLocale();
@@ -16,7 +21,7 @@ export default function PastEventsScreen() {
     () => listPastOccurrences(events, nowMs, maxCount),
     [events, nowMs, maxCount],
   );
-  const items = useMemo(() => buildAgendaItems(occurrences), [occurrences]);
+  const items = useMemo(() => buildPastItems(occurrences, maxCount), [occurrences, maxCount]);
   const emptyState = <EmptyState icon="time" message={translate('calendar.past.empty')} />;
 
   return (
@@ -25,7 +30,7 @@ export default function PastEventsScreen() {
         items={items}
         nowMs={nowMs}
         ListEmptyComponent={<QueryState isEmpty query={query} emptyState={emptyState} />}
-        onEndReached={() => setMaxCount(occurrences.length + AGENDA_PAGE_SIZE)}
+        onEndReached={() => setMaxCount(computeNextRowLimit(items))}
       />
     </ScreenFrame>
   );

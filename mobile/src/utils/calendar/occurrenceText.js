@@ -1,5 +1,20 @@
+import { daysInWeek } from 'date-fns/constants';
 import { getLastDayStart } from './occurrences';
-import { convertToDisplayDate, convertToDisplayTime, getDayStart } from './wallClock';
+import { convertToDisplayDate, convertToDisplayTime, countDays, getDayStart } from './wallClock';
+
+/** "Until tomorrow", "Until Friday" or "Until January 29", for a lastDayMs after today. */
+function describeLastDay(lastDayMs, nowMs, { translate, formatDate }) {
+  const dayOffset = countDays(nowMs, lastDayMs) - 1;
+  const date = convertToDisplayDate(lastDayMs);
+  if (dayOffset === 1) return translate('calendar.until.tomorrow');
+  return dayOffset < daysInWeek
+    ? translate('calendar.until.weekday', { weekday: formatDate(date, 'weekday') })
+    : translate('calendar.until.date', { date: formatDate(date, 'monthDay') });
+}
+
+function describeEndTime(endMs, { translate, formatTime }) {
+  return translate('calendar.until.time', { time: formatTime(convertToDisplayTime(endMs)) });
+}
 
 /**
  * Words an upcoming occurrence for Home and for reminders.
@@ -9,7 +24,8 @@ import { convertToDisplayDate, convertToDisplayTime, getDayStart } from './wallC
  * @returns {{day: string, time: string|null, dayAndTime: string, headline: string}} Such as
  *   "Today", "2:30 p.m.", "Today at 2:30 p.m." and "Next · Today at 2:30 p.m.".
  */
-export function describeOccurrence({ startMs, endMs, allDay }, nowMs, locale) {
+export function describeOccurrence(occurrence, nowMs, locale) {
+  const { startMs, endMs, allDay } = occurrence;
   const { translate, formatRelativeDay, formatTime } = locale;
   const todayMs = getDayStart(nowMs);
   const day = formatRelativeDay(
@@ -21,33 +37,35 @@ export function describeOccurrence({ startMs, endMs, allDay }, nowMs, locale) {
 
   function buildHeadline() {
     if (startMs > nowMs) return `${translate('calendar.next')} · ${dayAndTime}`;
-    if (allDay || getDayStart(endMs) > todayMs) return day;
-    return translate('calendar.nowUntil', { time: formatTime(convertToDisplayTime(endMs)) });
+    const lastDayMs = getLastDayStart(occurrence);
+    if (lastDayMs > todayMs) return `${day} · ${describeLastDay(lastDayMs, nowMs, locale)}`;
+    return allDay ? day : `${translate('calendar.now')} · ${describeEndTime(endMs, locale)}`;
   }
 
   return { day, time, dayAndTime, headline: buildHeadline() };
 }
 
-/** "All day", "2:30 to 4:00 p.m." or "Jan 12 to Jan 17" */
-export function describeTimeSpan(occurrence, locale, { includesEndTime = true } = {}) {
-  const { translate, formatDate, formatTime, formatTimeRange } = locale;
+/**
+ * Words the part of occurrence that falls on dayMs: "All day", "2:30 to 4:00 p.m.", or on the first
+ * and last of several days, "From 2:30 p.m." and "Until 9:00 a.m.".
+ */
+export function describeTimeSpan(occurrence, dayMs, locale, { includesEndTime = true } = {}) {
+  const { translate, formatTime, formatTimeRange } = locale;
   const { startMs, endMs, allDay } = occurrence;
-  const lastDayMs = getLastDayStart(occurrence);
+  const startsOnDay = getDayStart(startMs) === dayMs;
+  const endsOnDay = getLastDayStart(occurrence) === dayMs;
+  if (allDay || (!startsOnDay && !endsOnDay)) return translate('calendar.allDay');
+  if (!startsOnDay) return describeEndTime(endMs, locale);
 
-  function describeBound(timeMs) {
-    const day = formatDate(convertToDisplayDate(timeMs), 'short');
-    const time = formatTime(convertToDisplayTime(timeMs));
-    return allDay ? day : translate('calendar.dayAndTime', { day, time });
-  }
-
-  if (lastDayMs > startMs) {
-    return translate('calendar.dateRange', {
-      start: describeBound(startMs),
-      end: describeBound(allDay ? lastDayMs : endMs),
-    });
-  }
-  if (allDay) return translate('calendar.allDay');
   const start = convertToDisplayTime(startMs);
-  const end = convertToDisplayTime(endMs, lastDayMs);
+  if (!endsOnDay) return translate('calendar.fromTime', { time: formatTime(start) });
+  const end = convertToDisplayTime(endMs, dayMs);
   return includesEndTime && endMs > startMs ? formatTimeRange(start, end) : formatTime(start);
+}
+
+/** "Day 2 of 6", or null for an occurrence of one day. */
+export function describeDayPosition(occurrence, dayMs, { translate }) {
+  const total = countDays(occurrence.startMs, getLastDayStart(occurrence));
+  const number = countDays(occurrence.startMs, dayMs);
+  return total > 1 ? translate('calendar.dayPosition', { number, total }) : null;
 }

@@ -67,6 +67,11 @@ export function getDayStart(wallClockMs) {
   return Math.floor(wallClockMs / millisecondsInDay) * millisecondsInDay;
 }
 
+/** Returns the number of dates from that of firstMs to that of lastMs, inclusive. */
+export function countDays(firstMs, lastMs) {
+  return (getDayStart(lastMs) - getDayStart(firstMs)) / millisecondsInDay + 1;
+}
+
 /** Returns the same time of day on date, which is `YYYY-MM-DD`. */
 export function replaceDate(wallClockMs, date) {
   return parseWallClock(`${date}T${formatWallClockTime(wallClockMs)}`);

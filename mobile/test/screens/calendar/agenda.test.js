@@ -20,14 +20,28 @@ async function renderSeriesAction(event, actionName) {
   return app;
 }
 
-test('events are listed by day with the next one highlighted', async () => {
+test('events are listed by day', async () => {
   const birthday = buildAllDayRow('2027-01-17', { id: 'birthday', title: 'Birthday' });
   await renderCalendarApp({ route: 'Calendar', events: [birthday, buildEventRow()] });
 
-  expect(await screen.findByText('Next · 2:30 to 4:00 p.m.')).toBeOnTheScreen();
-  expect(screen.getByText('Today, January 12')).toBeOnTheScreen();
+  expect(await screen.findByText('Today, January 12')).toBeOnTheScreen();
   expect(screen.getByText('Sunday, January 17')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Birthday, All day' })).toBeOnTheScreen();
+});
+
+test('the next event is highlighted', async () => {
+  await renderCalendarApp({ route: 'Calendar', events: [buildEventRow()] });
+
+  expect(await screen.findByText('Next · 2:30 to 4:00 p.m.')).toBeOnTheScreen();
+});
+
+test('each day of a multi-day event has a row with its position', async () => {
+  const event = buildEventRow({ end: '2027-01-14T09:00:00' });
+  await renderCalendarApp({ route: 'Calendar', events: [event] });
+
+  expect(await screen.findByText('Next · From 2:30 p.m. · Day 1 of 3')).toBeOnTheScreen();
+  expect(screen.getByText('All day · Day 2 of 3')).toBeOnTheScreen();
+  expect(screen.getByText('Until 9:00 a.m. · Day 3 of 3')).toBeOnTheScreen();
 });
 
 test('a phone in another zone says whose time it shows', async () => {
