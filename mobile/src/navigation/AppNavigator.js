@@ -1,21 +1,11 @@
-import { EmptyState, ScreenBackground } from '../components';
-import { useLocale } from '../context/LocaleContext';
+import RecoveryBoundary from '../components/states/RecoveryBoundary';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { useAccessStatus } from '../hooks/account/useAccessStatus';
 import { useImageCacheCleanup } from '../hooks/account/useImageCacheCleanup';
-import RecoveryBoundary from './RecoveryBoundary';
+import RecoveryView from './RecoveryView';
 import SessionNavigator from './SessionNavigator';
 import { usePendingLink } from './useLinks';
-
-function RecoveryView() {
-  const { translate } = useLocale();
-  return (
-    <ScreenBackground>
-      <EmptyState icon="home" title={translate('common.recovering')} />
-    </ScreenBackground>
-  );
-}
 
 export default function AppNavigator() {
   const { splashScreen } = useServices();

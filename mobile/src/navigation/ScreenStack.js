@@ -6,14 +6,20 @@ import { useAccessStatus } from '../hooks/account/useAccessStatus';
 import { FADE_DURATION_MS } from '../theme';
 import FloatingTabBar from './FloatingTabBar';
 import { selectRoutes, tabRoutes, TABS_ROUTE_NAME } from './routes';
+import ScreenBoundary from './ScreenBoundary';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
+
+function renderScreenLayout({ navigation, children }) {
+  return <ScreenBoundary navigation={navigation}>{children}</ScreenBoundary>;
+}
 
 function TabNavigator() {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
       tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} />}
     >
       {tabRoutes.map(({ name, component }) => (
@@ -44,7 +50,7 @@ export default function ScreenStack() {
   };
 
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
+    <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
       {listStackRoutes(status, isSenior).map(({ name, component, options }) => (
         <Stack.Screen key={name} name={name} component={component} options={options} />
       ))}

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import OverlayOutlet from '../components/overlays/OverlayOutlet';
+import RecoveryBoundary from '../components/states/RecoveryBoundary';
 import { ConfirmationProvider } from '../context/ConfirmationContext';
 import { OverlayProvider } from '../context/OverlayContext';
 import { useAccessStatus } from '../hooks/account/useAccessStatus';
-import RecoveryBoundary from './RecoveryBoundary';
 import { hosts, providers } from './routes';
 import ScreenStack from './ScreenStack';
 

@@ -1,6 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { FullScreenOverlay } from '../../src/components';
-import { useCurrentRoute } from '../../src/context/AppNavigationContext';
+import { screen } from '@testing-library/react-native';
 import { createFakeServer } from '../support/fakeServer';
 import {
   fillField,
@@ -13,11 +11,6 @@ import {
   renderSeniorApp,
   returnHome,
 } from '../support/renderApp';
-
-function ThrowOnProfile() {
-  if (useCurrentRoute().name === 'Profile') throw new Error('Injected render error');
-  return null;
-}
 
 async function renderWithRejectedToken(memberKey) {
   const server = createFakeServer();
@@ -99,32 +92,4 @@ test('a senior whose token is rejected is not asked to sign in', async () => {
   await renderWithRejectedToken('senior');
 
   expect(screen.queryByLabelText('E-mail address')).toBeNull();
-});
-
-test('the device returns to Home by itself after a render error', async () => {
-  const element = (
-    <FullScreenOverlay layer="prompt" label="Prompt">
-      <ThrowOnProfile />
-    </FullScreenOverlay>
-  );
-  await renderSeniorApp({ element });
-  const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  await openRoute('Profile');
-  consoleError.mockRestore();
-  expect(screen.getByText('One moment…')).toBeOnTheScreen();
-
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-
-  expect(screen.queryByText('One moment…')).toBeNull();
-  expect(getCurrentRoute().name).toBe('Home');
-});
-
-test('an error in a host leaves the current screen open', async () => {
-  await renderSeniorApp({ element: <ThrowOnProfile /> });
-  const consoleError = jest.spyOn(console, 'error').mockImplementation();
-
-  await openRoute('Profile');
-  consoleError.mockRestore();
-
-  expect(screen.getByText('Your profile')).toBeOnTheScreen();
 });

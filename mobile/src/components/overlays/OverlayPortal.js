@@ -1,12 +1,14 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useId, useLayoutEffect } from 'react';
+import { useContext, useId, useLayoutEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useOverlayActions } from '../../context/OverlayContext';
 import { PaletteContext, usePalette } from '../../context/PaletteContext';
+import RecoveryBoundary from '../states/RecoveryBoundary';
 
 /**
  * Renders children in OverlayOutlet with the caller's palette and navigation contexts.
- * Other contexts provided inside a screen do not reach children.
+ * Other contexts provided inside a screen do not reach children. A render error in children is
+ * rethrown here, so that only the screen or host that opened the overlay has to recover.
  */
 export default function OverlayPortal({ priority, onBack, children }) {
   const id = useId();
@@ -14,6 +16,9 @@ export default function OverlayPortal({ priority, onBack, children }) {
   const palette = usePalette();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  const [renderError, setRenderError] = useState(null);
+  if (renderError) throw renderError;
+  const content = <RecoveryBoundary onError={setRenderError}>{children}</RecoveryBoundary>;
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
@@ -24,7 +29,7 @@ export default function OverlayPortal({ priority, onBack, children }) {
     const element = (
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
-          <PaletteContext value={palette}>{children}</PaletteContext>
+          <PaletteContext value={palette}>{content}</PaletteContext>
         </NavigationRouteContext>
       </NavigationContext>
     );

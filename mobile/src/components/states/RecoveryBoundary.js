@@ -1,11 +1,11 @@
 import { Component } from 'react';
-import { computeRetryDelayMs, MAX_RETRY_DELAY_MS } from '../utils/taskScheduling';
+import { computeRetryDelayMs, MAX_RETRY_DELAY_MS } from '../../utils/taskScheduling';
 
 const BACKOFF_RESET_MS = 2 * MAX_RETRY_DELAY_MS;
 
 /**
- * Catches a render error, shows the optional fallback, then remounts children. Repeated errors
- * back off, so that children that cannot render are retried as new data arrives.
+ * Catches a render error, calls onError(error), shows fallback, then remounts children. Repeated
+ * errors back off, so that children that cannot render are retried as new data arrives.
  */
 export default class RecoveryBoundary extends Component {
   state = { hasError: false };
@@ -16,7 +16,7 @@ export default class RecoveryBoundary extends Component {
     return { hasError: true };
   }
 
-  componentDidCatch() {
+  componentDidCatch(error) {
     if (Date.now() - this.lastFailureTimeMs > BACKOFF_RESET_MS) this.failureCount = 0;
     clearTimeout(this.timeoutId);
     this.timeoutId = setTimeout(
@@ -25,7 +25,7 @@ export default class RecoveryBoundary extends Component {
     );
     this.failureCount += 1;
     this.lastFailureTimeMs = Date.now();
-    this.props.onError?.();
+    this.props.onError?.(error);
   }
 
   componentWillUnmount() {

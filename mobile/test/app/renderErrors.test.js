@@ -1,0 +1,127 @@
+import { screen } from '@testing-library/react-native';
+import { FullScreenOverlay } from '../../src/components';
+import { useCurrentRoute } from '../../src/context/AppNavigationContext';
+import { findRoute } from '../../src/navigation/routes';
+import { FAMILY_WITH_PLAN, runAndFlush } from '../screens/calls/callScenarios';
+import { advanceSeconds } from '../support/playback';
+import {
+  fillField,
+  getCurrentRoute,
+  openRoute,
+  pressControl,
+  renderSeniorApp,
+  returnHome,
+} from '../support/renderApp';
+
+function ThrowAlways() {
+  throw new Error('Injected render error');
+}
+
+function ThrowOnProfile() {
+  return useCurrentRoute().name === 'Profile' ? <ThrowAlways /> : null;
+}
+
+const FAILING_OVERLAY = (
+  <FullScreenOverlay layer="prompt" label="Prompt">
+    <ThrowOnProfile />
+  </FullScreenOverlay>
+);
+
+const originalScreens = new Map();
+
+beforeEach(() => {
+  // React logs every error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation();
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  originalScreens.forEach((component, route) => Object.assign(route, { component }));
+});
+
+/** Makes the route's screen throw while `isFailing` of the returned object is true. */
+function injectScreenError(routeName) {
+  const fault = { isFailing: true };
+  const route = findRoute(routeName);
+  const Screen = route.component;
+  originalScreens.set(route, Screen);
+  route.component = function FailingScreen(screenProps) {
+    return fault.isFailing ? <ThrowAlways /> : <Screen {...screenProps} />;
+  };
+  return fault;
+}
+
+async function renderActiveCall(options) {
+  const { server, owner, senior } = await renderSeniorApp({ family: FAMILY_WITH_PLAN, ...options });
+  const call = await runAndFlush(() => server.ringCall(owner, senior));
+  await pressControl('Answer');
+  return call;
+}
+
+test('the device returns to Home by itself after an error in a screen', async () => {
+  injectScreenError('Stats');
+  await renderSeniorApp();
+
+  await openRoute('Stats');
+  await advanceSeconds(1);
+
+  expect(getCurrentRoute().name).toBe('Home');
+  expect(screen.getByRole('timer')).toBeOnTheScreen();
+});
+
+test('Home is remounted until it renders', async () => {
+  const fault = injectScreenError('Home');
+  await renderSeniorApp();
+  await advanceSeconds(3);
+  expect(screen.getByText('One moment…')).toBeOnTheScreen();
+
+  fault.isFailing = false;
+  await advanceSeconds(10);
+
+  expect(screen.getByRole('timer')).toBeOnTheScreen();
+});
+
+test('a call can be answered while Home fails', async () => {
+  injectScreenError('Home');
+
+  const call = await renderActiveCall();
+  await advanceSeconds(3);
+
+  expect(call.state).toBe('active');
+});
+
+test('an error in a host leaves the current screen open', async () => {
+  await renderSeniorApp({ element: <ThrowOnProfile /> });
+
+  await openRoute('Profile');
+
+  expect(screen.getByText('Your profile')).toBeOnTheScreen();
+});
+
+test('an error in an overlay does not end a call', async () => {
+  const call = await renderActiveCall({ element: FAILING_OVERLAY });
+
+  await openRoute('Profile');
+  await advanceSeconds(3);
+
+  expect(call.state).toBe('active');
+  expect(screen.getByRole('button', { name: 'End call' })).toBeOnTheScreen();
+});
+
+test('an overlay that keeps failing leaves the form below it usable', async () => {
+  await renderSeniorApp({ element: FAILING_OVERLAY, route: 'Profile' });
+
+  await fillField('Your name', 'Rosie');
+  await advanceSeconds(3);
+
+  expect(screen.getByDisplayValue('Rosie')).toBeOnTheScreen();
+});
+
+test('an overlay opens again once it renders', async () => {
+  await renderSeniorApp({ element: FAILING_OVERLAY, route: 'Profile' });
+
+  await returnHome();
+  await advanceSeconds(3);
+
+  expect(screen.getByLabelText('Prompt')).toBeOnTheScreen();
+});
