@@ -14,8 +14,12 @@ class VideoPlayer extends globalThis.expo.EventEmitter {
   }
 }
 
-export function useVideoPlayer(source) {
-  return useMemo(() => Object.assign(new VideoPlayer(), { source }), [source]);
+export function useVideoPlayer(source, configurePlayer) {
+  return useMemo(() => {
+    const player = Object.assign(new VideoPlayer(), { source });
+    configurePlayer?.(player);
+    return player;
+  }, [source, configurePlayer]);
 }
 
 export function VideoView(viewProps) {

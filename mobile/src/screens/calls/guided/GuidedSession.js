@@ -12,9 +12,12 @@ import PlayTracker from '../../player/PlayTracker';
 import ActiveCall from '../active/ActiveCall';
 import CallNotice from '../active/CallNotice';
 import HangUpButton from '../active/HangUpButton';
+import GuidedCaption from './GuidedCaption';
 import VideoInsets from './VideoInsets';
 
-function GuidedPlayer({ slides, ...callProps }) {
+const VIDEO_PLAYBACK = { isPlaying: true, isInCall: true };
+
+function GuidedPlayer({ story, slides, ...callProps }) {
   const { call, media, guidedState, peer, isCaller } = callProps;
   const { translate } = useLocale();
   const { isLandscape } = useLayout();
@@ -45,7 +48,14 @@ function GuidedPlayer({ slides, ...callProps }) {
         slides={slides}
         slideIndex={slideIndex}
         exitButton={<HangUpButton isCompact />}
-        caption={!isInCorner && insets}
+        video={VIDEO_PLAYBACK}
+        caption={
+          <GuidedCaption
+            story={story}
+            slide={slides[slideIndex]}
+            insets={isInCorner ? null : insets}
+          />
+        }
         callToAction={<CallNotice {...callProps} />}
         {...roleProps}
       >
@@ -60,7 +70,7 @@ export default function GuidedSession(callProps) {
   const { story } = useStory(callProps.call.storyId);
   const slides = useMemo(() => (story ? listPlayableSlides(story) : []), [story]);
   return slides.length > 0 ? (
-    <GuidedPlayer slides={slides} {...callProps} />
+    <GuidedPlayer story={story} slides={slides} {...callProps} />
   ) : (
     <ActiveCall {...callProps} />
   );

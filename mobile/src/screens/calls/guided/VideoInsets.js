@@ -8,12 +8,18 @@ import VideoTile from '../active/VideoTile';
 const HEIGHT_RATIOS = { regular: 0.23, portraitHost: 0.17 };
 const SELF_VIEW_RATIO = 0.6;
 
+/** Returns the side of the peer's square video. */
+export function useInsetSize(isHost) {
+  const { width, height, isLandscape } = useLayout();
+  const heightRatio = HEIGHT_RATIOS[isHost && !isLandscape ? 'portraitHost' : 'regular'];
+  return Math.round(Math.min(height * heightRatio, width / 2));
+}
+
 /** Both members' video during a guided session. */
 export default function VideoInsets({ media, peer, isHost, isInCorner }) {
-  const { width, height, isLandscape } = useLayout();
+  const { isLandscape } = useLayout();
   const { bottom, horizontal } = useScreenInsets();
-  const heightRatio = HEIGHT_RATIOS[isHost && !isLandscape ? 'portraitHost' : 'regular'];
-  const size = Math.round(Math.min(height * heightRatio, width / 2));
+  const size = useInsetSize(isHost);
   const selfViewSize = Math.round(size * SELF_VIEW_RATIO);
 
   return (

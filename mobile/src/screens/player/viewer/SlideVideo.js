@@ -13,9 +13,16 @@ const SOURCE_TIMEOUT_MS = 3000;
 const STALL_MARGIN_MS = 30_000;
 const MAX_VIDEO_DURATION_MS = 600_000;
 
-function VideoSurface({ uri, isPlaying, onEnd, onError }) {
-  const player = useVideoPlayer(uri);
-  useEventListener(player, 'playToEnd', onEnd);
+/** Sound would cover the call's voices and echo through its microphone. */
+function configureCallPlayback(player) {
+  player.audioMixingMode = 'mixWithOthers';
+  player.muted = true;
+  player.loop = true;
+}
+
+function VideoSurface({ uri, playback: { isPlaying, isInCall, onEnd }, onError }) {
+  const player = useVideoPlayer(uri, isInCall ? configureCallPlayback : undefined);
+  useEventListener(player, 'playToEnd', () => onEnd?.());
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
   });
@@ -40,19 +47,20 @@ function VideoSurface({ uri, isPlaying, onEnd, onError }) {
   );
 }
 
-/** Calls playback.onFailure when no source plays, or when playback stalls. */
-export default function SlideVideo({ mediaItem, playback: { isPlaying, onEnd, onFailure } }) {
+/** Calls the optional playback.onFailure when no source plays, or when playback stalls. */
+export default function SlideVideo({ mediaItem, playback }) {
+  const { isPlaying, onFailure } = playback;
   const { translate } = useLocale();
   const { uri, onError } = useMediaSource(mediaItem, 'display');
   const stallTimeoutMs = (mediaItem.durationMs ?? MAX_VIDEO_DURATION_MS) + STALL_MARGIN_MS;
   const timeoutMs = uri ? stallTimeoutMs : SOURCE_TIMEOUT_MS;
-  useTimeout(onFailure, isPlaying ? timeoutMs : null);
+  useTimeout(onFailure, isPlaying && onFailure ? timeoutMs : null);
   const failureMessage = uri ? null : translate('player.videoUnavailable');
   // The slide is one accessibility element, so a screen reader cannot reach the notice.
   useAnnouncement(failureMessage);
 
   if (!uri) return <SlideNotice icon="videocam-off" message={failureMessage} />;
-  return <VideoSurface key={uri} uri={uri} isPlaying={isPlaying} onEnd={onEnd} onError={onError} />;
+  return <VideoSurface key={uri} uri={uri} playback={playback} onError={onError} />;
 }
 
 const styles = StyleSheet.create({

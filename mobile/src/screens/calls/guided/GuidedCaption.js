@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../../context/LayoutContext';
+import { useStoryAuthor } from '../../../hooks/stories/useStoryAuthor';
+import { spacing } from '../../../theme';
+import { selectNarration } from '../../../utils/player/slides';
+import CaptionPanel from '../../player/controls/CaptionPanel';
+import { useInsetSize } from './VideoInsets';
+
+/**
+ * The text of slide, with insets above it in portrait and beside it in landscape. Without insets,
+ * it leaves their corner free.
+ */
+export default function GuidedCaption({ story, slide, insets }) {
+  const { isLandscape } = useLayout();
+  const author = useStoryAuthor(story);
+  const cornerWidth = useInsetSize(false);
+  const { text } = selectNarration(story, slide);
+
+  if (!isLandscape) return <CaptionPanel author={author} text={text} callToAction={insets} />;
+  return (
+    <View style={[styles.row, !insets && { marginRight: cornerWidth }]}>
+      <View style={styles.caption}>
+        <CaptionPanel author={author} text={text} />
+      </View>
+      {insets}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, pointerEvents: 'box-none' },
+  caption: { flex: 1 },
+});
