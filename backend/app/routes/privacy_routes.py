@@ -2,12 +2,16 @@ from collections.abc import Iterator
 from typing import Annotated
 
 from fastapi import APIRouter, Query
-from fastapi.responses import StreamingResponse
+from fastapi.responses import Response, StreamingResponse
 
 from app.clock import get_current_time
+from app.errors import ForbiddenError, UnauthorizedError
+from app.models.user import Language
 from app.routes.dependencies import CurrentIdentity, CurrentMember, CurrentUnitOfWork
+from app.routes.page_response import build_page_response
 from app.schemas.accounts.group import DepartureRequest
 from app.schemas.export import ExportLinkRead
+from app.services.mail_service import render_email
 from app.services.privacy import account_deletion_service, export_service
 
 router = APIRouter(tags=["privacy"])
@@ -38,10 +42,16 @@ async def create_export_link(
 
 
 @router.get("/group/export/download", response_class=StreamingResponse)
-async def download_export(unit_of_work: CurrentUnitOfWork, token: str = "") -> StreamingResponse:
-    """Serve an export link. It takes no bearer token, so that a browser can download it."""
-    member = await export_service.authenticate_export_token(unit_of_work, token)
-    return build_archive_response(await export_service.export_group(unit_of_work, member))
+async def download_export(
+    unit_of_work: CurrentUnitOfWork, token: str = "", language: Language = Language.EN
+) -> Response:
+    """Serve an export link to a browser: it takes no bearer token, and a refusal is a page."""
+    try:
+        member = await export_service.authenticate_export_token(unit_of_work, token)
+        return build_archive_response(await export_service.export_group(unit_of_work, member))
+    except (ForbiddenError, UnauthorizedError):
+        page = render_email("export_unavailable_page", language, {})["html"]
+        return build_page_response(page, ForbiddenError.http_status)
 
 
 @router.delete("/me", status_code=204)

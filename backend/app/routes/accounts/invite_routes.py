@@ -5,6 +5,7 @@ from fastapi.responses import HTMLResponse
 
 from app.models.user import Language
 from app.routes.dependencies import CurrentIdentity, CurrentMember, CurrentUnitOfWork
+from app.routes.page_response import build_page_response
 from app.schemas.accounts.invite import (
     InviteRequest,
     ReceivedInviteList,
@@ -14,12 +15,6 @@ from app.schemas.accounts.invite import (
 from app.schemas.accounts.user import UserRead
 from app.services.accounts import invite_service
 from app.services.accounts.account_read_service import build_user_read
-
-PAGE_HEADERS = {
-    "Cache-Control": "no-store",
-    "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'",
-    "X-Robots-Tag": "noindex",
-}
 
 router = APIRouter(tags=["invites"])
 
@@ -76,4 +71,4 @@ async def get_invite_page(
 ) -> HTMLResponse:
     """The e-mail links here, because mail clients do not link the app's own URL scheme."""
     page = await invite_service.render_invite_page(unit_of_work, invite_id, language)
-    return HTMLResponse(page, headers=PAGE_HEADERS)
+    return build_page_response(page)

@@ -26,7 +26,8 @@ async def export_group(unit_of_work: UnitOfWork, member: Member) -> Iterator[byt
 def build_export_url(settings: Settings, member: Member) -> str:
     require_owner(member)
     token = _build_serializer(settings).dumps(str(member.session_id))
-    return f"{settings.public_url}/group/export/download?token={token}"
+    query = f"language={member.user.language}&token={token}"
+    return f"{settings.public_url}/group/export/download?{query}"
 
 
 async def authenticate_export_token(unit_of_work: UnitOfWork, token: str) -> Member:
