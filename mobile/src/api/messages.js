@@ -51,6 +51,10 @@ export function buildSendersQuery(client) {
   return { queryKey: ['messageSenders'], queryFn: () => fetchSenders(client) };
 }
 
+export async function deleteMessage(client, messageId) {
+  await client.delete(`/messages/${messageId}`);
+}
+
 export async function assignPhoneNumber(client) {
   await client.post('/group/phone-number');
 }

@@ -930,6 +930,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/messages/{message_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /**
+         * Delete Message
+         * @description Delete a message and its photos. The senior cannot.
+         */
+        delete: operations["delete_message"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/read-receipts/{message_id}": {
         parameters: {
             query?: never;
@@ -1077,7 +1097,7 @@ export interface paths {
         };
         /**
          * Download Export
-         * @description Serve an export link. It takes no bearer token, so that a browser can download it.
+         * @description Serve an export link to a browser: it takes no bearer token, and a refusal is a page.
          */
         get: operations["download_export"];
         put?: never;
@@ -4756,6 +4776,35 @@ export interface operations {
             };
         };
     };
+    delete_message: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                message_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
     put_read_receipt: {
         parameters: {
             query?: never;
@@ -5019,6 +5068,7 @@ export interface operations {
         parameters: {
             query?: {
                 token?: string;
+                language?: components["schemas"]["Language"];
             };
             header?: never;
             path?: never;

@@ -36,6 +36,12 @@ export function installMessages(server) {
       unreadCount: messages.filter(({ readAt }) => readAt === null).length,
     };
   });
+  server.addRoute('DELETE /messages/:id', ({ params }) => {
+    messages.splice(
+      messages.findIndex(({ id }) => id === params.id),
+      1,
+    );
+  });
   server.addRoute('PUT /read-receipts/:id', ({ params, body }) => {
     messages.find(({ id }) => id === params.id).readAt = body.updatedAt;
   });

@@ -20,7 +20,7 @@ class InboundMessage(GroupContent):
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     sender_id: Mapped[UUID] = mapped_column(ForeignKey("message_senders.id", ondelete="CASCADE"))
     body: Mapped[str]
-    # Media items without an album, which only the group's deletion removes.
+    # Media items without an album, which are deleted with the message.
     photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     rejected_photo_count: Mapped[int]
     received_at: Mapped[datetime] = mapped_column(default=get_current_time)

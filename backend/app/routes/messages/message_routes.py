@@ -21,6 +21,14 @@ async def list_messages(
     return await message_service.list_messages(unit_of_work, member.group, page)
 
 
+@router.delete("/messages/{message_id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_message(
+    unit_of_work: CurrentUnitOfWork, member: CurrentMember, message_id: UUID
+) -> None:
+    """Delete a message and its photos. The senior cannot."""
+    await message_service.delete_message(unit_of_work, member, message_id)
+
+
 @router.put("/read-receipts/{message_id}", status_code=HTTPStatus.NO_CONTENT)
 async def put_read_receipt(
     unit_of_work: CurrentUnitOfWork, member: CurrentMember, message_id: UUID, body: ReadReceiptWrite

@@ -1,4 +1,4 @@
-"""Lists a group's messages, and records that the senior has read one."""
+"""Lists and deletes a group's messages, and records that the senior has read one."""
 
 from uuid import UUID
 
@@ -6,20 +6,22 @@ from sqlalchemy import Select, func
 from sqlalchemy.orm import contains_eager
 
 from app.clock import get_current_time
+from app.errors import ForbiddenError
 from app.models.group import Group, Plan
 from app.models.media.media_item import MediaItem
 from app.models.messages.inbound_message import InboundMessage
 from app.models.messages.inbox import Inbox
 from app.models.messages.message_sender import MessageSender
+from app.models.user import Role
 from app.schemas.messages.message import MessageList, MessageRead, ReadReceiptWrite
 from app.schemas.page import PageRequest
 from app.services.accounts.access_service import Member, require_active_plan
-from app.services.media.media_service import select_media_items
+from app.services.media.media_service import delete_media_items, select_media_items
 from app.services.media.signed_url_service import build_media_item_read
 from app.services.messages.inbox_service import load_inbox
 from app.services.messages.sender_service import build_sender_read
 from app.services.pagination import fetch_page
-from app.services.resource_service import get_resource, select_resources
+from app.services.resource_service import get_resource, lock_resource, select_resources
 from app.unit_of_work import UnitOfWork
 
 
@@ -65,6 +67,19 @@ async def mark_message_read(
     if member.user.id == member.group.senior_user_id and message.read_at is None:
         message.read_at = min(receipt.updated_at, get_current_time())
         unit_of_work.emit_resource_changed(member.group.id, "messages")
+
+
+async def delete_message(unit_of_work: UnitOfWork, member: Member, message_id: UUID) -> None:
+    """Deleting an unknown message_id succeeds, so that a repeated request is not an error."""
+    if member.user.role is not Role.FAMILY:
+        raise ForbiddenError("family_required", f"role {member.user.role} cannot delete a message")
+    group_id = member.group.id
+    message = await lock_resource(unit_of_work, InboundMessage, group_id, message_id)
+    if message is None:
+        return
+    await unit_of_work.session.delete(message)
+    await delete_media_items(unit_of_work, MediaItem.id.in_(message.photo_ids))
+    unit_of_work.emit_resource_changed(group_id, *InboundMessage.resource_names)
 
 
 def _select_accepted_messages(inbox: Inbox) -> Select[InboundMessage]:

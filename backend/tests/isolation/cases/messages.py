@@ -39,6 +39,12 @@ async def list_own_messages(scenario):
     return scenario.caller.senior.client.build_request("GET", "/messages")
 
 
+@cases.register("DELETE /messages/{id}", expected_status=404)
+async def delete_other_message(scenario):
+    message = await create_other_message(scenario)
+    return scenario.caller.owner.client.build_request("DELETE", f"/messages/{message['id']}")
+
+
 @cases.register("PUT /read-receipts/{id}", expected_status=404)
 async def mark_other_message_read(scenario):
     return build_receipt_request(scenario.caller.senior, await create_other_message(scenario))

@@ -26,6 +26,13 @@ export default {
     nameOrBlock: 'Name or block',
     empty: 'Share the number with family and friends. They need no app.',
   },
+  deletion: {
+    label: 'Delete the message from {{name}}',
+    question: 'Delete this message?',
+    message:
+      'The message from {{name}} will be removed for everyone. This doesn’t block the number.',
+    done: 'Message deleted',
+  },
   number: {
     title: 'Number for texts',
     get: 'Get a phone number',

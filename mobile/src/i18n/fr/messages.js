@@ -26,6 +26,13 @@ export default {
     nameOrBlock: 'Nommer ou bloquer',
     empty: 'Donnez le numéro à la famille et aux amis. Ils n’ont rien à installer.',
   },
+  deletion: {
+    label: 'Supprimer le message envoyé par {{name}}',
+    question: 'Supprimer ce message\u00A0?',
+    message:
+      'Le message envoyé par {{name}} disparaîtra pour toute la famille. Le numéro ne sera pas bloqué.',
+    done: 'Message supprimé',
+  },
   number: {
     title: 'Numéro pour les textos',
     get: 'Obtenir un numéro',

@@ -12,23 +12,32 @@ import {
 } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
+import { useSession } from '../../context/SessionContext';
 import { useMessageAvailability } from '../../hooks/messages/useMessageAvailability';
 import { useMessages } from '../../hooks/messages/useMessages';
 import { spacing } from '../../theme';
+import DeleteMessageButton from './DeleteMessageButton';
 import MessagePanel from './MessagePanel';
 import PhoneNumberCard from './PhoneNumberCard';
 
 function InboxItem({ message }) {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
+  const { isSenior } = useSession();
   const { sender, isRead } = message;
   return (
     <MessagePanel message={message}>
-      {isRead ? (
-        <Badge tone="success" icon="checkmark-done" label={translate('messages.inbox.read')} />
-      ) : (
-        <Badge icon="time" label={translate('messages.inbox.unread')} />
-      )}
+      <View style={styles.statusRow}>
+        <View style={styles.status}>
+          {isRead ? (
+            <Badge tone="success" icon="checkmark-done" label={translate('messages.inbox.read')} />
+          ) : (
+            <Badge icon="time" label={translate('messages.inbox.unread')} />
+          )}
+        </View>
+        {/* FlashList recycles rows, so the key resets a pending deletion's spinner. */}
+        {!isSenior && <DeleteMessageButton key={message.id} message={message} />}
+      </View>
       {!sender.name && (
         <Button
           variant="tinted"
@@ -91,5 +100,13 @@ export default function InboxScreen() {
 }
 
 const styles = StyleSheet.create({
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  status: { maxWidth: '100%' },
   header: { gap: spacing.md, paddingBottom: spacing.xl },
 });

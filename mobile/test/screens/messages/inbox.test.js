@@ -17,6 +17,25 @@ test("the inbox marks nothing as read on the senior's device", async () => {
   expect(screen.getByText('Not read yet')).toBeOnTheScreen();
 });
 
+test('a message is deleted after a confirmation', async () => {
+  await renderRoute('Inbox', {
+    messages: [{ body: 'Hello' }, { body: 'Pay now', senderName: null }],
+  });
+
+  await pressAndWait('Delete the message from (514) 555-0117');
+  await pressAndWait('Delete');
+
+  expect(screen.queryByText('Pay now')).toBeNull();
+  expect(screen.getByText('Hello')).toBeOnTheScreen();
+});
+
+test("the senior's device cannot delete a message", async () => {
+  await renderRoute('Inbox', { messages: [{}], member: 'senior' });
+
+  expect(screen.getByText('Hello')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Delete/ })).toBeNull();
+});
+
 test('an unknown sender is blocked from its message', async () => {
   const { listBodies } = await renderRoute('Inbox', { messages: [{ senderName: null }] });
 
