@@ -27,10 +27,11 @@ async def test_deleted_group_leaves_only_anonymous_revoked_sessions(household, r
     assert {(row["table"], row.get("user_id")) for row in rows} == {("device_sessions", None)}
 
 
-async def test_deleted_group_leaves_no_file(household, settings):
+async def test_deleted_group_leaves_no_file(household, settings, task_queue):
     await household.relative.client.delete("/me")
 
     await household.owner.client.delete("/me")
+    await task_queue.run_queued_tasks()
 
     assert [path for path in settings.media_directory.rglob("*") if path.is_file()] == []
 

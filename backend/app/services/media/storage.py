@@ -45,8 +45,12 @@ async def create_item_directory(settings: Settings) -> AsyncIterator[Path]:
 
 async def delete_directories(directories: list[Path]) -> None:
     """A directory that cannot be deleted now is left to delete_orphaned_files."""
-    for directory in directories:
-        await asyncio.to_thread(shutil.rmtree, directory, ignore_errors=True)
+
+    def delete_trees() -> None:
+        for directory in directories:
+            shutil.rmtree(directory, ignore_errors=True)
+
+    await asyncio.to_thread(delete_trees)
 
 
 def move_files(source_directory: Path, target_directory: Path) -> None:
