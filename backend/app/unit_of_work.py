@@ -68,6 +68,11 @@ class UnitOfWork:
         for resource_name in resource_names:
             self.emit_to_group(group_id, "resource:changed", {"resource": resource_name})
 
+    def emit_row_changed(self, group_id: UUID, resource_name: str, row_id: UUID) -> None:
+        """Like emit_resource_changed, when no row of that collection but row_id has changed."""
+        payload = {"resource": resource_name, "rowId": row_id}
+        self.emit_to_group(group_id, "resource:changed", payload)
+
     def enqueue_task(self, task_name: str, **arguments: object) -> None:
         """Enqueue after the commit. Arguments travel as JSON, so a UUID arrives as a string.
 

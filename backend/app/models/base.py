@@ -55,6 +55,7 @@ class GroupContent(GroupScoped):
     __abstract__ = True
 
     # The collections that devices refetch when such a row changes: see emit_resource_changed.
+    # An EditableResource names its own collection first.
     resource_names: ClassVar[tuple[str, ...]] = ()
 
 

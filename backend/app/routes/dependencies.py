@@ -2,8 +2,9 @@
 
 from collections.abc import AsyncIterator
 from typing import Annotated
+from uuid import UUID
 
-from fastapi import Depends, Header, Request
+from fastapi import Depends, Header, Query, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from app.services.accounts.access_service import Identity, Member, require_enrolment
@@ -46,4 +47,7 @@ CurrentMember = Annotated[Member, Depends(get_current_member)]
 ClientAddress = Annotated[str, Depends(get_client_address)]
 IdempotencyKey = Annotated[
     str | None, Header(alias="Idempotency-Key", max_length=128, pattern=r"^[ -~]+$")
+]
+RowIdFilter = Annotated[
+    UUID | None, Query(alias="id", description="Limits the list to this row, if it has it.")
 ]

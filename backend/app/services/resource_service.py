@@ -117,7 +117,7 @@ async def save_resource(
     row.updated_at = min(write.updated_at, get_current_time())
     unit_of_work.session.add(row)
     await unit_of_work.session.flush()
-    unit_of_work.emit_resource_changed(row.group_id, *row.resource_names)
+    _emit_change(unit_of_work, row)
 
 
 async def put_resource(
@@ -156,7 +156,7 @@ async def delete_resource(
     if authorize is not None:
         authorize(row)
     row.deleted_at = get_current_time()
-    unit_of_work.emit_resource_changed(group_id, *row.resource_names)
+    _emit_change(unit_of_work, row)
     return row
 
 
@@ -165,6 +165,12 @@ async def purge_idempotency_records(unit_of_work: UnitOfWork) -> None:
     await unit_of_work.session.execute(
         delete(IdempotencyRecord).where(IdempotencyRecord.created_at < cutoff)
     )
+
+
+def _emit_change(unit_of_work: UnitOfWork, row: EditableResource) -> None:
+    collection_name, *affected_names = row.resource_names
+    unit_of_work.emit_row_changed(row.group_id, collection_name, row.id)
+    unit_of_work.emit_resource_changed(row.group_id, *affected_names)
 
 
 async def _record_idempotency_key(unit_of_work: UnitOfWork, write: ResourceWrite) -> bool:

@@ -7,6 +7,8 @@
  * @property {string[]} methods The supported methods. Without GET, no list is cached.
  * @property {string[]} detailFields The keys that the list omits and `GET ${path}/${id}` has.
  * @property {string[]} affectedNames Other resources to refetch after a write.
+ * @property {boolean} hasIdFilter Whether `GET ${path}?id=` lists one row, so that a change to it
+ *   refetches no other. The readers of such a list sort it themselves.
  * @property {boolean} isDisposable Whether a rejected write is dropped without telling the user.
  */
 
@@ -17,13 +19,14 @@ export function defineResource(options) {
     methods: ['GET', 'PUT', 'DELETE'],
     detailFields: [],
     affectedNames: [],
+    hasIdFilter: false,
     isDisposable: false,
     ...options,
   };
 }
 
-export async function fetchRows(client, resource) {
-  return (await client.get(resource.path)).data.items;
+export async function fetchRows(client, resource, params) {
+  return (await client.get(resource.path, { params })).data.items;
 }
 
 export async function fetchRow(client, resource, rowId) {

@@ -3512,7 +3512,10 @@ export interface operations {
     };
     list_events: {
         parameters: {
-            query?: never;
+            query?: {
+                /** @description Limits the list to this row, if it has it. */
+                id?: string | null;
+            };
             header?: never;
             path?: never;
             cookie?: never;
@@ -5261,7 +5264,10 @@ export interface operations {
     };
     list_stories: {
         parameters: {
-            query?: never;
+            query?: {
+                /** @description Limits the list to this row, if it has it. */
+                id?: string | null;
+            };
             header?: never;
             path?: never;
             cookie?: never;

@@ -17,6 +17,7 @@ export const STORIES = defineResource({
     'updatedAt',
   ],
   detailFields: ['narration', 'recordingId', 'recording', 'slides'],
+  hasIdFilter: true,
 });
 
 export const PLAY_LOGS = defineResource({

@@ -19,6 +19,7 @@ export const NOTES = defineResource({
   name: 'notes',
   path: '/notes',
   fields: ['text', 'storyId', 'updatedAt'],
+  hasIdFilter: true,
 });
 
 const consoleSpies = [];

@@ -28,6 +28,12 @@ export function createCollection(server, options) {
   const deletedIds = new Set();
   const idempotencyKeys = new Set();
 
+  function notifyRowChange({ id: rowId, groupId }) {
+    for (const member of server.listMembers(groupId))
+      server.emitToUser(member, 'resource:changed', { resource: name, rowId });
+    server.notifyChange(groupId, ...affectedNames);
+  }
+
   const collection = {
     /** Every version that a PUT stored, in order. */
     appliedWrites: [],
@@ -41,7 +47,7 @@ export function createCollection(server, options) {
     storeRow(groupId, { id = randomUUID(), ...fields }) {
       const row = { ...rowsById.get(id), updatedAt: server.getTimestamp(), ...fields, id, groupId };
       rowsById.set(id, row);
-      server.notifyChange(groupId, name, ...affectedNames);
+      notifyRowChange(row);
       return row;
     },
 
@@ -50,7 +56,7 @@ export function createCollection(server, options) {
       if (!row) return;
       rowsById.delete(rowId);
       deletedIds.add(rowId);
-      server.notifyChange(row.groupId, name, ...affectedNames);
+      notifyRowChange(row);
     },
   };
 
@@ -88,7 +94,10 @@ export function createCollection(server, options) {
   }
 
   server.addRoute(`GET ${path}`, (request) => ({
-    items: collection.listRows(requireGroupId(request)).map(toSummary),
+    items: collection
+      .listRows(requireGroupId(request))
+      .filter(({ id }) => !request.query.id || id === request.query.id)
+      .map(toSummary),
   }));
   server.addRoute(`GET ${path}/:id`, (request) => {
     const row = findGroupRow(request);

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.models.calendar.event import Event
-from app.routes.dependencies import CurrentMember, CurrentUnitOfWork, IdempotencyKey
+from app.routes.dependencies import CurrentMember, CurrentUnitOfWork, IdempotencyKey, RowIdFilter
 from app.schemas.calendar.event import EventList, EventRead, EventWrite
 from app.services.calendar import event_service
 from app.services.resource_service import (
@@ -17,8 +17,12 @@ router = APIRouter(prefix="/events", tags=["calendar"])
 
 
 @router.get("")
-async def list_events(unit_of_work: CurrentUnitOfWork, member: CurrentMember) -> EventList:
+async def list_events(
+    unit_of_work: CurrentUnitOfWork, member: CurrentMember, event_id: RowIdFilter = None
+) -> EventList:
     query = select_resources(Event, member.group.id).order_by(Event.start, Event.id)
+    if event_id is not None:
+        query = query.where(Event.id == event_id)
     events = await unit_of_work.session.scalars(query)
     return EventList(items=[EventRead.model_validate(event) for event in events])
 

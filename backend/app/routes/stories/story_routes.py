@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from app.routes.dependencies import CurrentMember, CurrentUnitOfWork, IdempotencyKey
+from app.routes.dependencies import CurrentMember, CurrentUnitOfWork, IdempotencyKey, RowIdFilter
 from app.schemas.stories.story import StoryList, StoryRead, StoryWrite
 from app.services.resource_service import ResourceWrite
 from app.services.stories import story_read_service, story_service
@@ -11,8 +11,10 @@ router = APIRouter(prefix="/stories", tags=["stories"])
 
 
 @router.get("")
-async def list_stories(unit_of_work: CurrentUnitOfWork, member: CurrentMember) -> StoryList:
-    return StoryList(items=await story_read_service.list_stories(unit_of_work, member))
+async def list_stories(
+    unit_of_work: CurrentUnitOfWork, member: CurrentMember, story_id: RowIdFilter = None
+) -> StoryList:
+    return StoryList(items=await story_read_service.list_stories(unit_of_work, member, story_id))
 
 
 @router.get("/{story_id}")

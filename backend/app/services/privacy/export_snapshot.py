@@ -27,7 +27,7 @@ from app.services.accounts.group_service import list_members
 from app.services.media.media_service import select_media_items
 from app.services.privacy.archive_names import assign_unique_names
 from app.services.resource_service import select_resources
-from app.services.stories.slide_queries import build_slides_subquery
+from app.services.stories.slide_queries import SLIDES
 from app.services.stories.story_read_service import AUTHOR_NAME
 from app.unit_of_work import UnitOfWork
 
@@ -77,11 +77,10 @@ async def load_export_snapshot(unit_of_work: UnitOfWork, group: Group) -> Export
 
 async def _list_stories(unit_of_work: UnitOfWork, group_id: UUID) -> list[StoryExport]:
     story_query = select_resources(Story, group_id)
-    slides = build_slides_subquery()
     slide_rows = await unit_of_work.session.execute(
-        story_query.with_only_columns(Story.id, slides)
-        .join_from(Story, slides, true())
-        .order_by(slides.c.position)
+        story_query.with_only_columns(Story.id, SLIDES)
+        .join_from(Story, SLIDES, true())
+        .order_by(SLIDES.c.position)
     )
     slides_by_story_id = defaultdict(list)
     for row in slide_rows:

@@ -20,7 +20,7 @@ from app.models.stories.story import MAX_SLIDE_COUNT, Story, StoryMode, StorySli
 from app.services.accounts.access_service import Member
 
 
-def build_slides_subquery() -> LateralFromClause:
+def _build_slides_subquery() -> LateralFromClause:
     """Select position, media_item_id, caption, recording_id and upload_state for each slide.
 
     The listed slides come first. A whole-album story on a group album continues with the
@@ -66,12 +66,13 @@ def build_slides_subquery() -> LateralFromClause:
     return union_all(listed_slides, appended_slides).lateral("slides")
 
 
-def build_playable_condition(slides: LateralFromClause) -> ColumnElement[bool]:
-    return slides.c.upload_state == UploadState.DONE
+# Built once, because building it takes longer than running it for one story.
+SLIDES = _build_slides_subquery()
+IS_SLIDE_PLAYABLE = SLIDES.c.upload_state == UploadState.DONE
 
 
-def build_visibility_condition(slides: LateralFromClause, member: Member) -> ColumnElement[bool]:
+def build_visibility_condition(member: Member) -> ColumnElement[bool]:
     """An editor also gets converting and failed videos, so that saving does not drop them."""
     if member.is_owner:
         return true()
-    return build_playable_condition(slides) | (Story.author_id == member.user.id)
+    return IS_SLIDE_PLAYABLE | (Story.author_id == member.user.id)

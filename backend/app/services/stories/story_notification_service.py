@@ -8,7 +8,7 @@ from app.models.notification import NotificationKind
 from app.models.stories.story import Story
 from app.models.user import Language, User
 from app.services.resource_service import select_resources
-from app.services.stories.slide_queries import build_playable_condition, build_slides_subquery
+from app.services.stories.slide_queries import IS_SLIDE_PLAYABLE, SLIDES
 from app.services.stories.story_read_service import AUTHOR_NAME
 from app.unit_of_work import UnitOfWork
 
@@ -46,8 +46,7 @@ async def _announce_stories(
     editor_id: UUID | None = None,
 ) -> None:
     """Notify all but editor_id (by default the author) of the matching stories that can play."""
-    slides = build_slides_subquery()
-    playable_slides = select(slides).where(build_playable_condition(slides))
+    playable_slides = select(SLIDES).where(IS_SLIDE_PLAYABLE)
     rows = await unit_of_work.session.execute(
         select_resources(Story, group_id)
         .add_columns(AUTHOR_NAME)

@@ -28,6 +28,6 @@ async def put_story_reaction(
     unit_of_work.session.add(reaction)
     await unit_of_work.session.flush()
     if story.deleted_at is None:
-        unit_of_work.emit_resource_changed(group_id, *StoryReaction.resource_names)
+        unit_of_work.emit_row_changed(group_id, "stories", story_id)
         await announce_reaction(unit_of_work, story, member.user)
     return reaction

@@ -16,23 +16,29 @@ from app.services.accounts.access_service import Member
 from app.services.media.signed_url_service import build_media_item_read, build_optional_item_read
 from app.services.resource_service import select_resources
 from app.services.stories.slide_queries import (
-    build_playable_condition,
-    build_slides_subquery,
+    IS_SLIDE_PLAYABLE,
+    SLIDES,
     build_visibility_condition,
 )
 from app.unit_of_work import UnitOfWork
 
+COVER = aliased(MediaItem, name="cover")
+SLIDE_ITEM = aliased(MediaItem)
+SLIDE_RECORDING = aliased(MediaItem)
 AUTHOR_NAME = func.coalesce(
     select(User.display_name).where(User.id == Story.author_id).scalar_subquery(),
     Story.fallback_author_name,
 )
 
 
-async def list_stories(unit_of_work: UnitOfWork, member: Member) -> list[StorySummary]:
+async def list_stories(
+    unit_of_work: UnitOfWork, member: Member, story_id: UUID | None
+) -> list[StorySummary]:
     """List stories, last edited first. One with nothing to play is listed only for its editors."""
+    condition = true() if story_id is None else Story.id == story_id
     return [
         summary
-        for summary in await list_summaries(unit_of_work, member)
+        for summary in await list_summaries(unit_of_work, member, condition)
         if summary.slide_count > 0 or member.is_owner or summary.author_id == member.user.id
     ]
 
@@ -58,10 +64,9 @@ async def get_story(unit_of_work: UnitOfWork, member: Member, story_id: UUID) ->
 
 
 async def list_summaries(
-    unit_of_work: UnitOfWork, member: Member, *conditions: ColumnElement[bool]
+    unit_of_work: UnitOfWork, member: Member, condition: ColumnElement[bool]
 ) -> list[StorySummary]:
     totals = _build_totals_subquery(member)
-    cover = aliased(MediaItem, name="cover")
     reaction_user_ids = select(
         func.array_agg(StoryReaction.user_id).aggregate_order_by(StoryReaction.created_at)
     ).where(StoryReaction.story_id == Story.id)
@@ -71,7 +76,7 @@ async def list_summaries(
     rows = await unit_of_work.session.execute(
         select_resources(Story, member.group.id)
         .add_columns(
-            cover,
+            COVER,
             totals.c.slide_count,
             AUTHOR_NAME.label("author_name"),
             content_version.label("content_version"),
@@ -79,8 +84,8 @@ async def list_summaries(
         )
         .select_from(Story)
         .join(totals, true())
-        .outerjoin(cover, cover.id == totals.c.cover_id)
-        .where(*conditions)
+        .outerjoin(COVER, COVER.id == totals.c.cover_id)
+        .where(condition)
         .order_by(Story.updated_at.desc(), Story.id)
     )
     return [
@@ -104,34 +109,31 @@ async def list_summaries(
 
 def _build_totals_subquery(member: Member) -> LateralFromClause:
     """Aggregate the slides that member sees. The cover is the first playable one."""
-    slides = build_slides_subquery()
-    item_ids = func.array_agg(slides.c.media_item_id).aggregate_order_by(slides.c.position)
-    slide_state = func.concat(slides.c.media_item_id, slides.c.upload_state)
+    item_ids = func.array_agg(SLIDES.c.media_item_id).aggregate_order_by(SLIDES.c.position)
+    slide_state = func.concat(SLIDES.c.media_item_id, SLIDES.c.upload_state)
     return (
         select(
             func.count().label("slide_count"),
-            item_ids.filter(build_playable_condition(slides))[1].label("cover_id"),
+            item_ids.filter(IS_SLIDE_PLAYABLE)[1].label("cover_id"),
             func.aggregate_strings(slide_state, ",")
-            .aggregate_order_by(slides.c.position)
+            .aggregate_order_by(SLIDES.c.position)
             .label("slide_states"),
         )
-        .where(build_visibility_condition(slides, member))
+        .where(build_visibility_condition(member))
         .correlate(Story)
         .lateral("totals")
     )
 
 
 async def _list_slides(unit_of_work: UnitOfWork, member: Member, story_id: UUID) -> list[SlideRead]:
-    slides = build_slides_subquery()
-    slide_item, slide_recording = aliased(MediaItem), aliased(MediaItem)
     rows = await unit_of_work.session.execute(
-        select(slides.c.caption, slides.c.recording_id, slide_item, slide_recording)
+        select(SLIDES.c.caption, SLIDES.c.recording_id, SLIDE_ITEM, SLIDE_RECORDING)
         .select_from(Story)
-        .join(slides, build_visibility_condition(slides, member))
-        .join(slide_item, slide_item.id == slides.c.media_item_id)
-        .outerjoin(slide_recording, slide_recording.id == slides.c.recording_id)
+        .join(SLIDES, build_visibility_condition(member))
+        .join(SLIDE_ITEM, SLIDE_ITEM.id == SLIDES.c.media_item_id)
+        .outerjoin(SLIDE_RECORDING, SLIDE_RECORDING.id == SLIDES.c.recording_id)
         .where(Story.id == story_id)
-        .order_by(slides.c.position)
+        .order_by(SLIDES.c.position)
     )
     return [
         SlideRead(

@@ -27,7 +27,7 @@ from app.services.resource_service import (
     lock_resource,
     save_resource,
 )
-from app.services.stories.slide_queries import build_slides_subquery
+from app.services.stories.slide_queries import SLIDES
 from app.services.stories.story_notification_service import announce_story_edit
 from app.unit_of_work import UnitOfWork
 
@@ -106,12 +106,11 @@ async def get_story_or_tombstone(unit_of_work: UnitOfWork, group_id: UUID, story
 
 async def _has_slides(unit_of_work: UnitOfWork, story_id: UUID, slides: list[SlideWrite]) -> bool:
     """An editor sends back the appended slides that it read, which is not a change."""
-    current_slides = build_slides_subquery()
     result = await unit_of_work.session.execute(
-        select(current_slides)
-        .join_from(Story, current_slides, true())
+        select(SLIDES)
+        .join_from(Story, SLIDES, true())
         .where(Story.id == story_id)
-        .order_by(current_slides.c.position)
+        .order_by(SLIDES.c.position)
     )
     rows = result.all()
     listed_count = sum(row.position < MAX_SLIDE_COUNT for row in rows)

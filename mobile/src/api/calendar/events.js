@@ -17,4 +17,5 @@ export const EVENTS = defineResource({
     'exceptions',
     'updatedAt',
   ],
+  hasIdFilter: true,
 });

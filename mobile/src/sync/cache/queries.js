@@ -15,7 +15,11 @@ export function createQueryClient() {
 }
 
 export function buildListQuery(client, resource) {
-  return { queryKey: [resource.name], queryFn: () => fetchRows(client, resource) };
+  return {
+    queryKey: [resource.name],
+    queryFn: () => fetchRows(client, resource),
+    meta: { resource },
+  };
 }
 
 /** The key does not begin with resource.name, so a change to one row refetches no other detail. */

@@ -1,6 +1,7 @@
 import { isTransientError } from '../../api/ApiError';
 import { coalesceCalls, createRetryTimer } from '../../utils/taskScheduling';
 import { subscribeToSocketEvent } from '../connection';
+import { refreshRow } from './listUpdates';
 import {
   isDetailQuery,
   refreshQueries,
@@ -12,17 +13,29 @@ function hasTransientError({ state }) {
   return state.error !== null && isTransientError(state.error);
 }
 
-/** Refetches a resource on `resource:changed`. A burst of events shares one further request. */
+/** Returns reportChange(rowId). A burst of changes shares one further request. */
+function createRefresher(context, resourceName) {
+  // An element is undefined for a change that names no row.
+  const changedRowIds = new Set();
+  const requestRefresh = coalesceCalls(() => {
+    const [rowId, ...otherRowIds] = changedRowIds;
+    changedRowIds.clear();
+    return rowId && otherRowIds.length === 0
+      ? refreshRow(context, resourceName, rowId)
+      : refreshResources(context.queryClient, [resourceName]);
+  });
+  return function reportChange(rowId) {
+    changedRowIds.add(rowId);
+    requestRefresh();
+  };
+}
+
+/** Refetches the row or the whole resource that each `resource:changed` names. */
 export function refetchChangedResources(context) {
   const refreshers = new Map();
-  subscribeToSocketEvent(context, 'resource:changed', ({ resource }) => {
-    if (!refreshers.has(resource)) {
-      refreshers.set(
-        resource,
-        coalesceCalls(() => refreshResources(context.queryClient, [resource])),
-      );
-    }
-    refreshers.get(resource)();
+  subscribeToSocketEvent(context, 'resource:changed', ({ resource, rowId }) => {
+    if (!refreshers.has(resource)) refreshers.set(resource, createRefresher(context, resource));
+    refreshers.get(resource)(rowId);
   });
 }
 

@@ -1,28 +1,23 @@
 import { omitKeys } from '../../utils/objectKeys';
+import { isListCurrent, refreshRow, replaceRow } from '../cache/listUpdates';
 import { buildDetailQuery, buildListQuery, refreshResources } from '../cache/queries';
 
-function upsertRow(rows, nextRow) {
-  if (!rows.some(({ id }) => id === nextRow.id)) return [...rows, nextRow];
-  return rows.map((row) => (row.id === nextRow.id ? nextRow : row));
-}
-
-async function updateCachedList({ queryClient, client, signal, saveCache }, entry, serverRow) {
-  const { resource, method, rowId } = entry;
+async function updateCachedList(context, { resource, method, rowId }, serverRow) {
+  const { queryClient, client, signal, saveCache } = context;
   const { queryKey } = buildListQuery(client, resource);
   // A running fetch can predate the write, and its response would erase the row.
   await queryClient.cancelQueries({ queryKey });
   if (signal.aborted) return;
 
+  const wasListCurrent = isListCurrent(queryClient.getQueryState(queryKey));
   if (method === 'PUT' && resource.detailFields.length > 0) {
     queryClient.setQueryData(buildDetailQuery(client, resource, rowId).queryKey, serverRow);
   }
-  queryClient.setQueryData(queryKey, (rows = []) =>
-    method === 'PUT'
-      ? upsertRow(rows, omitKeys(serverRow, resource.detailFields))
-      : rows.filter(({ id }) => id !== rowId),
-  );
+  const listRow = method === 'PUT' ? omitKeys(serverRow, resource.detailFields) : undefined;
+  queryClient.setQueryData(queryKey, (rows = []) => replaceRow(rows, rowId, listRow));
   // serverRow can be older than an edit that was fetched while the response was in transit.
-  queryClient.invalidateQueries({ queryKey });
+  if (wasListCurrent) refreshRow(context, resource.name, rowId);
+  else queryClient.invalidateQueries({ queryKey });
   await saveCache();
 }
 
