@@ -4,6 +4,7 @@ import { findLayoutViolations } from '../support/layoutAudit.js';
 import { findAxeViolations } from '../support/screenCapture.js';
 
 const TARGET_STYLE = 'width: 56px; height: 56px';
+const COVER_STYLE = 'position: fixed; top: 8px; background: white';
 const SENTENCE = 'Tea with Claire in the garden';
 
 const FAULTS = [
@@ -43,6 +44,26 @@ const FAULTS = [
     expected: 'off screen',
   },
   {
+    name: 'text that overflows onto the text below it',
+    html: `<div style="width: 120px; height: 20px">${SENTENCE}</div><div>Tomorrow</div>`,
+    expected: 'text overlaps',
+  },
+  {
+    name: 'text that overflows onto the text beside it',
+    html: `<div style="display: flex"><div style="width: 80px; white-space: nowrap">${SENTENCE}</div>Tomorrow</div>`,
+    expected: 'text overlaps',
+  },
+  {
+    name: 'overlapping text below the visible part of a list',
+    html: `<div style="height: 100px; overflow-y: auto"><div style="margin-top: 900px; height: 0">${SENTENCE}</div>Tomorrow</div>`,
+    expected: 'text overlaps',
+  },
+  {
+    name: 'lines that overlap each other',
+    html: `<p style="width: 120px; line-height: 4px">${SENTENCE}</p>`,
+    expected: 'text overlaps',
+  },
+  {
     name: 'a word broken across lines',
     html: '<p style="width: 40px; overflow-wrap: anywhere">Noticeboard</p>',
     expected: 'word is broken',
@@ -53,6 +74,27 @@ const FAULTS = [
     expected: 'unresolved value',
   },
   { name: 'an undefined value', html: '<p>From undefined</p>', expected: 'unresolved value' },
+];
+
+const VALID_LAYOUTS = [
+  { name: 'a full-size control', html: `<button style="${TARGET_STYLE}">Yes</button>` },
+  {
+    name: 'text that scrolls',
+    html: `<p style="width: 80px; height: 20px; overflow-y: auto">${SENTENCE}</p>`,
+  },
+  { name: 'tight lines', html: `<p style="width: 80px; line-height: 1">${SENTENCE}</p>` },
+  {
+    name: 'text that scrolls under the tab bar',
+    html: `<div style="overflow-y: auto">${SENTENCE}</div><nav style="${COVER_STYLE}">Home</nav>`,
+  },
+  {
+    name: 'text under a sheet',
+    html: `<div aria-hidden="true">${SENTENCE}</div><div role="dialog" style="${COVER_STYLE}">Share</div>`,
+  },
+  {
+    name: 'text under a snackbar',
+    html: `<div>${SENTENCE}</div><div role="status" style="${COVER_STYLE}">Saved</div>`,
+  },
 ];
 
 function setBody(page, html) {
@@ -71,15 +113,13 @@ for (const { name, html, expected } of FAULTS) {
   });
 }
 
-test('the layout audit accepts a full-size control and text that scrolls', async ({ page }) => {
-  await setBody(
-    page,
-    `<button style="${TARGET_STYLE}">Yes</button>
-     <p style="width: 80px; height: 20px; overflow-y: auto">${SENTENCE}</p>`,
-  );
+for (const { name, html } of VALID_LAYOUTS) {
+  test(`the layout audit accepts ${name}`, async ({ page }) => {
+    await setBody(page, html);
 
-  expect(await page.evaluate(findLayoutViolations)).toEqual([]);
-});
+    expect(await page.evaluate(findLayoutViolations)).toEqual([]);
+  });
+}
 
 test('axe reports a fault that appears after its first analysis of a page', async ({ page }) => {
   await setBody(page, '<input aria-label="Title">');

@@ -1,6 +1,7 @@
 /**
  * Runs in the page and returns one description for each control without a role, a label or a 56 pt
- * target, and for each text that is clipped, off screen, broken inside a word or not resolved.
+ * target, and for each text that is clipped, off screen, overlapped, broken inside a word or not
+ * resolved.
  */
 export function findLayoutViolations() {
   const MIN_TARGET_SIZE = 56;
@@ -12,11 +13,14 @@ export function findLayoutViolations() {
   const UNRESOLVED_VALUE_PATTERN = /\[missing |\[object |\{\{|\b(undefined|NaN|Invalid Date)\b/;
   const rootElement = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
   const violations = [];
+  const lineBoxes = [];
 
   const isExposed = (element) =>
     element.checkVisibility({ visibilityProperty: true }) &&
     !element.closest('[aria-hidden=true], [inert]');
   const isScrollable = (overflow) => overflow === 'auto' || overflow === 'scroll';
+  // A glyph box is taller than a tight line box, although no ink lies outside the line.
+  const getVerticalTolerance = (element) => parseFloat(getComputedStyle(element).fontSize) / 4;
 
   function checkControl(element) {
     const label = (element.getAttribute('aria-label') ?? element.innerText).trim();
@@ -65,8 +69,6 @@ export function findLayoutViolations() {
     if (UNRESOLVED_VALUE_PATTERN.test(textNode.data)) {
       violations.push(`text has an unresolved value: "${textNode.data.slice(0, 60)}"`);
     }
-    // A glyph box is taller than a tight line box, although no ink lies outside the line.
-    const verticalTolerance = parseFloat(getComputedStyle(element).fontSize) / 4;
     const axes = [
       {
         start: 'left',
@@ -80,7 +82,7 @@ export function findLayoutViolations() {
         end: 'bottom',
         overflowProperty: 'overflowY',
         viewportSize: innerHeight,
-        tolerance: verticalTolerance,
+        tolerance: getVerticalTolerance(element),
       },
     ];
     for (const { 0: word, index } of textNode.data.matchAll(/[^\s\-–/]+/gu)) {
@@ -97,6 +99,52 @@ export function findLayoutViolations() {
     }
   }
 
+  /**
+   * Returns the nearest ancestor that scrolls or is a snackbar. Texts in different layers can cover
+   * each other, as the tab bar covers a list, because the user can uncover them.
+   */
+  function findLayer(element) {
+    const { overflowX, overflowY } = getComputedStyle(element);
+    const isLayer = [overflowX, overflowY].some(isScrollable) || element.matches('[role=status]');
+    return isLayer || element === rootElement ? element : findLayer(element.parentElement);
+  }
+
+  function collectLineBoxes(textNode) {
+    const text = textNode.data.trim().slice(0, 60);
+    if (!text) return;
+    const layer = findLayer(textNode.parentElement);
+    const inset = getVerticalTolerance(textNode.parentElement);
+    const range = document.createRange();
+    range.selectNodeContents(textNode);
+    for (const { left, right, top, bottom } of range.getClientRects()) {
+      lineBoxes.push({
+        textNode,
+        text,
+        layer,
+        left,
+        right,
+        top: top + inset,
+        bottom: bottom - inset,
+      });
+    }
+  }
+
+  function findOverlaps() {
+    const isOverlapping = (first, second) =>
+      first.layer === second.layer &&
+      // A line that ends in an ellipsis has two boxes.
+      !(first.textNode === second.textNode && first.top === second.top) &&
+      Math.min(first.right, second.right) - Math.max(first.left, second.left) > TOLERANCE_PX &&
+      Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top) > TOLERANCE_PX;
+    const descriptions = lineBoxes.flatMap((lineBox, index) =>
+      lineBoxes
+        .slice(index + 1)
+        .filter((otherBox) => isOverlapping(lineBox, otherBox))
+        .map((otherBox) => `text overlaps: "${lineBox.text}" and "${otherBox.text}"`),
+    );
+    return new Set(descriptions);
+  }
+
   [...rootElement.querySelectorAll(`${CONTROL_SELECTOR}, [tabindex="0"]`)]
     .filter(
       (element) =>
@@ -110,7 +158,8 @@ export function findLayoutViolations() {
     const { parentElement } = textWalker.currentNode;
     if (isExposed(parentElement) && !parentElement.matches('textarea')) {
       checkText(textWalker.currentNode);
+      collectLineBoxes(textWalker.currentNode);
     }
   }
-  return violations;
+  return [...violations, ...findOverlaps()];
 }
