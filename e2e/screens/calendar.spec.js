@@ -1,3 +1,4 @@
+import { TZDate } from '@date-fns/tz';
 import { addDays, format } from 'date-fns';
 import { fillTextbox, openTab, tapButton, tapRadio } from '../support/controls.js';
 import { disconnectNetwork, reconnectNetwork } from '../support/device.js';
@@ -7,16 +8,15 @@ import {
   captureScreen,
   captureScreenVariants,
 } from '../support/screenCapture.js';
-import { expect, test } from '../support/screenFixtures.js';
+import { expect, OTHER_TIME_ZONE, test } from '../support/screenFixtures.js';
 import { createEvent } from '../support/server.js';
-import { findMorningTimeZone } from '../support/timeZone.js';
 
 const LONGEST_TITLE =
   'Rendez-vous en ophtalmologie à l’hôpital Maisonneuve-Rosemont, puis dîner avec Claire et les enfants';
 
 test('agenda', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: ['events'] });
-  const page = await openDevice({ account: claire, timeZone: 'Europe/London' });
+  const page = await openDevice({ account: claire, timeZone: OTHER_TIME_ZONE });
   await openTab(page, translate('common.tabs.calendar'));
   await tapMatchingButton(page, translate('calendar.past.title'));
   await captureScreen(page, 'calendar-past');
@@ -30,10 +30,8 @@ test('agenda', async ({ createHousehold, openDevice, translate }) => {
 });
 
 test('empty agenda and event editor', async ({ createHousehold, openDevice, translate }) => {
-  // A new event starts at the next hour, which must not be near midnight.
-  const timeZone = findMorningTimeZone();
-  const { claire } = await createHousehold({ demoData: [], timeZone });
-  const page = await openDevice({ account: claire, timeZone });
+  const { claire } = await createHousehold({ demoData: [] });
+  const page = await openDevice({ account: claire });
   await openTab(page, translate('common.tabs.calendar'));
   await expect(page.getByText(translate('calendar.empty.message'))).toBeVisible();
   await captureScreen(page, 'calendar-empty');
@@ -81,7 +79,7 @@ test('event changed elsewhere', async ({ createHousehold, openDevice, translate 
   await captureAfterText(page, translate('errors.edit_conflict'), 'calendar-conflict');
 });
 
-test('reminder', async ({ createHousehold, language, openDevice, translate }) => {
+test('reminder', async ({ createHousehold, language, openDevice, timezoneId, translate }) => {
   const { claire, rose } = await createHousehold({ demoData: [] });
   await createEvent(claire, {
     title: language === 'fr' ? 'Visite de l’infirmière' : 'Tea with Claire',
@@ -93,7 +91,7 @@ test('reminder', async ({ createHousehold, language, openDevice, translate }) =>
   const page = await openDevice({
     account: rose,
     standIns: { permissions: { defaultStatus: 'granted' } },
-    clockTime: new Date('2027-01-12T14:00:00-05:00'),
+    clockTime: new TZDate(2027, 0, 12, 14, 0, timezoneId),
   });
   await expect(
     page.getByRole('dialog', { name: translate('calendar.reminder.label') }),

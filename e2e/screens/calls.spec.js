@@ -12,8 +12,8 @@ import { expect, test } from '../support/screenFixtures.js';
 const GRANTED_PERMISSIONS = { permissions: { defaultStatus: 'granted' } };
 const SIMULATED_MEDIA = { ...GRANTED_PERMISSIONS, callMedia: { isSimulated: true } };
 
-function buildCurrentQuietHours() {
-  const now = TZDate.tz('America/Toronto');
+function buildCurrentQuietHours(timeZone) {
+  const now = TZDate.tz(timeZone);
   return { start: format(addHours(now, -1), 'HH:00'), end: format(addHours(now, 2), 'HH:00') };
 }
 
@@ -111,10 +111,12 @@ test('a guided session', async ({ createHousehold, openDevice, translate }) => {
   await captureScreenVariants(hostPage, 'guided-host');
 });
 
-test('calls that cannot start', async ({ createHousehold, openDevice, translate }) => {
+test('calls that cannot start', async ({ createHousehold, openDevice, timezoneId, translate }) => {
   const { getButton, openContacts, placeCall } = createCallActions(translate);
   const { claire } = await createHousehold({ demoData: ['profiles', 'care'] });
-  await claire.api.patch('/group/senior-device/settings', { quietHours: buildCurrentQuietHours() });
+  await claire.api.patch('/group/senior-device/settings', {
+    quietHours: buildCurrentQuietHours(timezoneId),
+  });
   const permissions = { statuses: { microphone: 'denied' } };
   const page = await openDevice({ account: claire, standIns: { ...SIMULATED_MEDIA, permissions } });
   await openContacts(page);

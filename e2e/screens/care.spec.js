@@ -1,3 +1,4 @@
+import { TZDate } from '@date-fns/tz';
 import { openTab } from '../support/controls.js';
 import { disconnectNetwork } from '../support/device.js';
 import { tapMatchingButton } from '../support/screenActions.js';
@@ -16,6 +17,7 @@ test('device status and remote settings', async ({
   createHousehold,
   language,
   openDevice,
+  timezoneId,
   translate,
 }) => {
   const { claire, rose } = await createHousehold({ demoData: ['profiles', 'care'] });
@@ -39,7 +41,7 @@ test('device status and remote settings', async ({
     state: FAULTY_STATE,
     settings: { language, quietHours: { start: '22:00', end: '07:00' } },
     socketId: null,
-    timeZone: 'America/Toronto',
+    timeZone: timezoneId,
     isNewDevice: false,
   });
   await expect(page.getByText(translate('care.remote.applied', { time: '' }))).toBeVisible();
@@ -55,11 +57,11 @@ test('device status and remote settings', async ({
   await captureScreen(page, 'family-device-faults');
 });
 
-test('night clock', async ({ createHousehold, openDevice, translate }) => {
+test('night clock', async ({ createHousehold, openDevice, timezoneId, translate }) => {
   const { rose } = await createHousehold({ demoData: [] });
   const page = await openDevice({
     account: rose,
-    clockTime: new Date('2027-01-12T23:40-05:00'),
+    clockTime: new TZDate(2027, 0, 12, 23, 40, timezoneId),
     settings: { quietHours: { start: '22:00', end: '07:00' } },
   });
   await expect(page.getByText(translate('care.night.hint'))).toBeVisible();

@@ -10,8 +10,7 @@ import {
 } from '../support/player.js';
 import { tapMatchingButton } from '../support/screenActions.js';
 import { captureAfterText, captureScreen } from '../support/screenCapture.js';
-import { test } from '../support/screenFixtures.js';
-import { TORONTO_TIME_ZONE } from '../support/timeZone.js';
+import { OTHER_TIME_ZONE, test } from '../support/screenFixtures.js';
 
 // A name has at most 60 characters, a story's title 80 and a caption 500.
 const FAMILY_NAME = 'Marie-Clémentine de la Rochefoucauld-Beauchamp Saint-Laurent';
@@ -21,16 +20,19 @@ const STORY_TITLE =
 const CAPTION = `${STORY_TITLE}. `.repeat(6).trim();
 const standIns = { permissions: { defaultStatus: 'granted' }, callMedia: { isSimulated: true } };
 
-async function renameUser({ api }, displayName) {
+async function renameUser({ api }, displayName, timeZone) {
   const { data: user } = await api.get('/me');
-  await api.put('/me', { ...user, displayName, country: 'CA', timeZone: TORONTO_TIME_ZONE });
+  await api.put('/me', { ...user, displayName, country: 'CA', timeZone });
 }
 
-async function createLongestTextHousehold(createHousehold) {
+async function createLongestTextHousehold(createHousehold, timeZone) {
   const { claire, rose } = await createHousehold({ demoData: ['stories', 'calls'] });
   const story = await keepNewestStory(claire);
   const slides = story.slides.map((slide) => ({ ...slide, caption: CAPTION }));
-  await Promise.all([renameUser(claire, FAMILY_NAME), renameUser(rose, SENIOR_NAME)]);
+  await Promise.all([
+    renameUser(claire, FAMILY_NAME, timeZone),
+    renameUser(rose, SENIOR_NAME, timeZone),
+  ]);
   await updateStory(claire, story, { title: STORY_TITLE, slides });
   await scheduleStory(claire, story);
   return { claire, rose };
@@ -39,10 +41,11 @@ async function createLongestTextHousehold(createHousehold) {
 test('longest names and titles on a family phone', async ({
   createHousehold,
   openDevice,
+  timezoneId,
   translate,
 }) => {
-  const { claire } = await createLongestTextHousehold(createHousehold);
-  const page = await openDevice({ account: claire, standIns, timeZone: 'Europe/London' });
+  const { claire } = await createLongestTextHousehold(createHousehold, timezoneId);
+  const page = await openDevice({ account: claire, standIns, timeZone: OTHER_TIME_ZONE });
   for (const tab of ['home', 'stories', 'family']) {
     await openTab(page, translate(`common.tabs.${tab}`));
     await captureScreen(page, `longest-${tab}`);
@@ -67,7 +70,7 @@ test('longest names and titles on the senior’s device', async ({
   translate,
 }) => {
   const { answerCall, getButton, placeCall } = createCallActions(translate);
-  const { claire, rose } = await createLongestTextHousehold(createHousehold);
+  const { claire, rose } = await createLongestTextHousehold(createHousehold, timezoneId);
   const clockTime = getScheduleTime(-300, timezoneId);
   const page = await openDevice({ account: rose, standIns, clockTime });
   await waitForScheduleSync(page);

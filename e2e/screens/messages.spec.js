@@ -30,7 +30,13 @@ test('message reader', async ({ createHousehold, openDevice, translate }) => {
   await captureScreenVariants(page, 'messages');
   await tapMatchingButton(page, translate('common.next'));
   await captureScreen(page, 'messages-text');
-  await tapMatchingButton(page, translate('common.next'));
+  // Next ignores a second tap within 600 ms.
+  await expect(async () => {
+    await tapMatchingButton(page, translate('common.next'));
+    await expect(page.getByText(translate('messages.unknownSenderAdvice'))).toBeVisible({
+      timeout: 1000,
+    });
+  }).toPass();
   await captureScreen(page, 'messages-unknown');
 });
 

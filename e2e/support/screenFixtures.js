@@ -1,4 +1,8 @@
 import { test as baseTest, expect } from './fixtures.js';
+import { findMorningTimeZone } from './timeZone.js';
+
+/** Its half-hour offset differs from the group's at every time of day. */
+export const OTHER_TIME_ZONE = 'Asia/Kolkata';
 
 // The longest delay, so that a slow run of captures does not return to Home.
 const DEFAULT_SETTINGS = { autoReturnSec: 600 };
@@ -8,6 +12,8 @@ const DEFAULT_STAND_INS = { permissions: { statuses: { notifications: 'granted' 
 /** The fixtures of fixtures.js, with the defaults that keep a screen still while it is captured. */
 export const test = baseTest.extend({
   contextOptions: { reducedMotion: 'reduce' },
+  // The server runs on real time, so the zone keeps a capture away from midnight and reminders.
+  timezoneId: findMorningTimeZone(),
 
   openDevice: ({ openDevice }, use, testInfo) => {
     testInfo.slow();
