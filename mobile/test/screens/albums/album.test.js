@@ -8,17 +8,29 @@ async function removeFirstPhoto() {
   await pressControl('Remove from album');
 }
 
-test('an album of 1,000 items mounts few tiles and fetches one page at a time', async () => {
-  const { server, renderRoute } = createAlbumFamily({ itemCount: 1000 });
-  const listCursors = () =>
-    server.getRequests('GET /albums/:id/media').map(({ query }) => query.cursor);
-  await renderRoute('Album');
-  expect((await screen.findAllByLabelText(/^Photo \d+$/)).length).toBeLessThan(100);
-  expect(listCursors()).toEqual([null]);
+describe('an album of 1,000 items', () => {
+  let server;
 
-  fireEvent(screen.getByTestId('album-grid'), 'endReached');
+  beforeEach(async () => {
+    const family = createAlbumFamily({ itemCount: 1000 });
+    server = family.server;
+    await family.renderRoute('Album');
+    await screen.findByLabelText('Photo 1');
+  });
 
-  await waitFor(() => expect(listCursors()).toEqual([null, '200']));
+  test('mounts few tiles', () => {
+    expect(screen.getAllByLabelText(/^Photo \d+$/).length).toBeLessThan(100);
+  });
+
+  test('fetches one page at a time', async () => {
+    const listCursors = () =>
+      server.getRequests('GET /albums/:id/media').map(({ query }) => query.cursor);
+    expect(listCursors()).toEqual([null]);
+
+    fireEvent(screen.getByTestId('album-grid'), 'endReached');
+
+    await waitFor(() => expect(listCursors()).toEqual([null, '200']));
+  });
 });
 
 test('renaming sends the trimmed title', async () => {
@@ -33,17 +45,26 @@ test('renaming sends the trimmed title', async () => {
   await waitFor(() => expect(server.collections.albums.getRow(album.id).title).toBe('Winter'));
 });
 
-test('a confirmed deletion is sent and closes the album', async () => {
-  const { server, renderRoute } = createAlbumFamily();
-  await renderRoute('Album');
+describe('a confirmed deletion', () => {
+  let server;
 
-  await pressControl('Album options');
-  await pressControl('Delete album');
-  await screen.findByText('Delete this album?');
-  await pressControl('Delete album');
+  beforeEach(async () => {
+    const family = createAlbumFamily();
+    server = family.server;
+    await family.renderRoute('Album');
+    await pressControl('Album options');
+    await pressControl('Delete album');
+    await screen.findByText('Delete this album?');
+    await pressControl('Delete album');
+  });
 
-  await waitFor(() => expect(server.getRequests('DELETE /albums/:id')).toHaveLength(1));
-  expect(getCurrentRoute().name).not.toBe('Album');
+  test('is sent', async () => {
+    await waitFor(() => expect(server.getRequests('DELETE /albums/:id')).toHaveLength(1));
+  });
+
+  test('closes the album', async () => {
+    await waitFor(() => expect(getCurrentRoute().name).not.toBe('Album'));
+  });
 });
 
 test('the viewer moves on after a removal', async () => {

@@ -106,12 +106,20 @@ test('Reject all sends every listed photo after a confirmation', async () => {
   expect(server.getRequests('POST /guest-photos/reject')).toMatchObject([{ body: { mediaIds } }]);
 });
 
-test('a failed acceptance is reported and keeps the photos', async () => {
-  const { server } = await renderReviewScreen();
-  server.failNext('POST /guest-photos/accept', { status: 503, code: 'service_unavailable' });
+describe('a failed acceptance', () => {
+  beforeEach(async () => {
+    const { server } = await renderReviewScreen();
+    server.failNext('POST /guest-photos/accept', { status: 503, code: 'service_unavailable' });
+    await pressControl('Accept all');
+  });
 
-  await pressControl('Accept all');
+  test('is reported', async () => {
+    expect(await screen.findByText(/Veranda is unavailable/)).toBeOnTheScreen();
+  });
 
-  await screen.findByText(/Veranda is unavailable/);
-  expect(screen.getByText('From Julie')).toBeOnTheScreen();
+  test('keeps the photos', async () => {
+    await screen.findByText(/Veranda is unavailable/);
+
+    expect(screen.getByText('From Julie')).toBeOnTheScreen();
+  });
 });

@@ -14,15 +14,21 @@ async function renderUpload({ pickedFiles = buildPickedFiles(1), ...options } = 
 
 afterEach(() => jest.restoreAllMocks());
 
-test('a damaged file fails alone, with its reason and no Retry', async () => {
-  const pickedFiles = [...buildPickedFiles(1, { prefix: 'corrupt' }), ...buildPickedFiles(2)];
-  await renderUpload({ pickedFiles });
+describe('a damaged file', () => {
+  beforeEach(async () => {
+    const pickedFiles = [...buildPickedFiles(1, { prefix: 'corrupt' }), ...buildPickedFiles(2)];
+    await renderUpload({ pickedFiles });
+    await pressControl('Choose photos');
+    await screen.findByText('This file is damaged and can’t be opened.');
+  });
 
-  await pressControl('Choose photos');
+  test('does not stop the other files', async () => {
+    expect(await screen.findByText('2 of 3 sent')).toBeOnTheScreen();
+  });
 
-  await screen.findByText('2 of 3 sent');
-  expect(screen.getByText('This file is damaged and can’t be opened.')).toBeOnTheScreen();
-  expect(screen.queryByText('Retry')).toBeNull();
+  test('has no Retry', () => {
+    expect(screen.queryByText('Retry')).toBeNull();
+  });
 });
 
 test('the picker does not open until an album is chosen', async () => {

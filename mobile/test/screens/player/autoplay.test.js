@@ -62,12 +62,20 @@ test('the slides of an album story are spread over its recording', async () => {
   expectSlideNumber(2);
 });
 
-test('autoplay outlasts the auto-return delay, then returns to Home', async () => {
-  await renderAutoplay({ slides: Array(5).fill({}) }, { autoReturnSec: 30 });
-  await advanceSeconds(43);
-  expect(screen.getByText('5 of 5')).toBeOnTheScreen();
-  await advanceSeconds(1);
-  expect(getCurrentRoute().name).toBe('Home');
+describe('autoplay of five slides with a 30-second auto-return', () => {
+  beforeEach(async () => {
+    await renderAutoplay({ slides: Array(5).fill({}) }, { autoReturnSec: 30 });
+    await advanceSeconds(43);
+  });
+
+  test('outlasts the auto-return delay', () => {
+    expect(screen.getByText('5 of 5')).toBeOnTheScreen();
+  });
+
+  test('returns to Home after the last slide', async () => {
+    await advanceSeconds(1);
+    expect(getCurrentRoute().name).toBe('Home');
+  });
 });
 
 test('Pause holds the slide', async () => {

@@ -28,10 +28,14 @@ test('album narration continues across slides', async () => {
   expect(app.services.speech.isSpeaking()).toBe(true);
 });
 
-test('a downloaded recording replaces speech, and the caption still shows', async () => {
+test('a downloaded recording replaces speech', async () => {
   const { services, listSpokenTexts } = await renderPlayer({ story: RECORDED_STORY });
   expect(services.audioPlayer.playedUris).toEqual([expect.stringMatching(/^file:/)]);
   expect(listSpokenTexts()).toEqual([]);
+});
+
+test('a slide with a recording still shows its caption', async () => {
+  await renderPlayer({ story: RECORDED_STORY });
   expect(screen.getByText('First')).toBeOnTheScreen();
 });
 

@@ -60,12 +60,22 @@ test('a downloaded story shows its first photo offline, before any timer runs', 
   expect(images[0].props.source.uri).toMatch(/^file:.*display/);
 });
 
-test('the current slide stays on screen when an edit removes an earlier one', async () => {
-  const app = await renderPlayer();
-  await pressAndWait('Next');
-  await editSlides(app, (slides) => slides.slice(1));
-  expect(screen.getByText('1 of 2')).toBeOnTheScreen();
-  expect(app.listSpokenTexts()).toEqual(['First', 'Second']);
+describe('an edit that removes an earlier slide', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderPlayer();
+    await pressAndWait('Next');
+    await editSlides(app, (slides) => slides.slice(1));
+  });
+
+  test('keeps the current slide on screen', () => {
+    expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+  });
+
+  test('does not restart the narration', () => {
+    expect(app.listSpokenTexts()).toEqual(['First', 'Second']);
+  });
 });
 
 test('the last remaining slide shows when an edit removes the current one', async () => {
@@ -75,12 +85,22 @@ test('the last remaining slide shows when an edit removes the current one', asyn
   expect(screen.getByText('First')).toBeOnTheScreen();
 });
 
-test('a story that is deleted while open stops and says so', async () => {
-  const { server, services, story } = await renderPlayer();
-  act(() => server.collections.stories.deleteRow(story.id));
-  await advanceSeconds(2);
-  expect(screen.getByText('This story has been removed')).toBeOnTheScreen();
-  expect(services.speech.isSpeaking()).toBe(false);
+describe('a story that is deleted while open', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderPlayer();
+    act(() => app.server.collections.stories.deleteRow(app.story.id));
+    await advanceSeconds(2);
+  });
+
+  test('says so', () => {
+    expect(screen.getByText('This story has been removed')).toBeOnTheScreen();
+  });
+
+  test('stops its narration', () => {
+    expect(app.services.speech.isSpeaking()).toBe(false);
+  });
 });
 
 test.each([
@@ -94,11 +114,23 @@ test.each([
   expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
-test('the reaction on the last slide is sent and confirmed', async () => {
-  const { server, story } = await renderPlayer({ story: { slides: [{}] } });
-  await pressAndWait('I love it');
-  expect(screen.getByText('Heart sent')).toBeOnTheScreen();
-  expect(server.collections.storyReactions.listRows()).toMatchObject([{ storyId: story.id }]);
+describe('the reaction on the last slide', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderPlayer({ story: { slides: [{}] } });
+    await pressAndWait('I love it');
+  });
+
+  test('is sent', () => {
+    expect(app.server.collections.storyReactions.listRows()).toMatchObject([
+      { storyId: app.story.id },
+    ]);
+  });
+
+  test('is confirmed', () => {
+    expect(screen.getByText('Heart sent')).toBeOnTheScreen();
+  });
 });
 
 test('a family member gets no reaction button', async () => {

@@ -22,17 +22,25 @@ beforeEach(() => {
   jest.setSystemTime(new Date('2027-01-12T23:59:45Z'));
 });
 
-test('the chart has a bar for each day and highlights only today', async () => {
-  await renderStats();
+describe('the chart', () => {
+  let bars;
 
-  const plot = await screen.findByTestId('daily-play-bars', { includeHiddenElements: true });
-  fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 300, height: 150 } } });
+  beforeEach(async () => {
+    await renderStats();
+    const plot = await screen.findByTestId('daily-play-bars', { includeHiddenElements: true });
+    fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 300, height: 150 } } });
+    bars = screen.UNSAFE_getByType(BarChart).props.data;
+  });
 
-  const bars = screen.UNSAFE_getByType(BarChart).props.data;
-  expect(bars.map(({ value }) => value)).toEqual([7, 0, 5]);
-  expect(bars.findIndex(({ frontColor }) => frontColor === palettes.light.chartHighlightBar)).toBe(
-    2,
-  );
+  test('has a bar for each day', () => {
+    expect(bars.map(({ value }) => value)).toEqual([7, 0, 5]);
+  });
+
+  test('highlights only today', () => {
+    const isHighlighted = ({ frontColor }) => frontColor === palettes.light.chartHighlightBar;
+
+    expect(bars.map(isHighlighted)).toEqual([false, false, true]);
+  });
 });
 
 test('the chart opens the count of every day as text', async () => {

@@ -95,14 +95,22 @@ test.each([
   );
 });
 
-test('a denied microphone is explained, and nothing is recorded', async () => {
-  const { services } = await openRecorder();
-  services.permissions.setStatus('microphone', 'denied');
+describe('a denied microphone', () => {
+  let services;
 
-  await pressControl('Start recording');
+  beforeEach(async () => {
+    ({ services } = await openRecorder());
+    services.permissions.setStatus('microphone', 'denied');
+    await pressControl('Start recording');
+  });
 
-  expect(screen.getByText(/allow the microphone/)).toBeOnTheScreen();
-  expect(services.audioRecorder.isRecording()).toBe(false);
+  test('is explained', () => {
+    expect(screen.getByText(/allow the microphone/)).toBeOnTheScreen();
+  });
+
+  test('records nothing', () => {
+    expect(services.audioRecorder.isRecording()).toBe(false);
+  });
 });
 
 test('a microphone that fails to start shows an error', async () => {

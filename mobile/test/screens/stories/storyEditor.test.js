@@ -39,6 +39,15 @@ test('a per-photo story is saved with the selected photos and their captions', a
     featured: false,
     slides: buildCaptionedSlides('', 'The lake'),
   });
+});
+
+test('saving a new story opens the Story List', async () => {
+  const { server } = await renderNewStory();
+  await composeGalleryStory();
+
+  await pressControl('Save story');
+
+  await waitForStoredStory(server, {});
   expect(getCurrentRoute().name).toBe('Stories');
 });
 
@@ -105,15 +114,23 @@ test('a gallery photo can be added to a saved story', async () => {
   await waitForStoredStory(server, { slides: buildCaptionedSlides('First', '') });
 });
 
-test('of twelve photos with two not on the device, ten are sent and two say why not', async () => {
-  const { server, services } = await renderNewStory();
-  services.photoSources.local.unavailableRefs = new Set(['photo-2', 'photo-9']);
-  await composeGalleryStory();
+describe('saving twelve photos of which two are not on the device', () => {
+  let app;
 
-  await pressControl('Save story');
+  beforeEach(async () => {
+    app = await renderNewStory();
+    app.services.photoSources.local.unavailableRefs = new Set(['photo-2', 'photo-9']);
+    await composeGalleryStory();
+    await pressControl('Save story');
+  });
 
-  expect(await screen.findAllByText(/^This photo isn’t on this device/)).toHaveLength(2);
-  expect((await waitForStoredStory(server, {})).slides).toHaveLength(10);
+  test('sends the other ten', async () => {
+    expect((await waitForStoredStory(app.server, {})).slides).toHaveLength(10);
+  });
+
+  test('says why the two were skipped', async () => {
+    expect(await screen.findAllByText(/^This photo isn’t on this device/)).toHaveLength(2);
+  });
 });
 
 test('a story with no readable photo stays in the editor', async () => {
@@ -161,14 +178,25 @@ test('leaving without a change creates no draft', async () => {
   expect(screen.queryByText('Resume')).toBeNull();
 });
 
-test('a preview reads the unsaved caption and logs no play', async () => {
-  const { server, services } = await renderNewStory();
-  await composeGalleryStory();
-  await fillField('Caption for photo 1', 'The lake');
+describe('a preview', () => {
+  let app;
 
-  await pressControl('Preview');
-  await waitFor(() => expect(services.speech.utterances.at(-1)?.text).toBe('The lake'));
-  await openRoute('Stories');
+  beforeEach(async () => {
+    app = await renderNewStory();
+    await composeGalleryStory();
+    await fillField('Caption for photo 1', 'The lake');
+    await pressControl('Preview');
+  });
 
-  expect(server.getRequests('PUT /play-logs/:id')).toEqual([]);
+  test('reads the unsaved caption', async () => {
+    await waitFor(() => expect(app.services.speech.utterances.at(-1)?.text).toBe('The lake'));
+  });
+
+  test('logs no play', async () => {
+    await screen.findByText('1 of 12');
+
+    await openRoute('Stories');
+
+    expect(app.server.getRequests('PUT /play-logs/:id')).toEqual([]);
+  });
 });

@@ -9,7 +9,13 @@ import {
   waitForStoredStory,
 } from './editorSteps';
 
-test('a story shows its author, age and reactions', async () => {
+test('a story shows its author and age', async () => {
+  await renderStory('Stories');
+
+  expect(await screen.findByText('Claire · just now')).toBeOnTheScreen();
+});
+
+test('a story shows a new reaction', async () => {
   const { server, senior, story } = await renderStory('Stories');
 
   await act(async () => {
@@ -20,7 +26,6 @@ test('a story shows its author, age and reactions', async () => {
   });
 
   expect(await screen.findByText('Margaret loved this story')).toBeOnTheScreen();
-  expect(screen.getByText('Claire · just now')).toBeOnTheScreen();
 });
 
 test.each([

@@ -29,14 +29,22 @@ test('a name with no match suggests a nearby town', async () => {
   expect(await screen.findByText(/try a larger town nearby/)).toBeOnTheScreen();
 });
 
-test('an offline search says so and keeps the text', async () => {
-  const { device } = await renderLocationScreen();
-  await act(async () => device.setOnline(false));
+describe('an offline search', () => {
+  beforeEach(async () => {
+    const { device } = await renderLocationScreen();
+    await act(async () => device.setOnline(false));
+    await fillField('Town or city', 'montr');
+  });
 
-  await fillField('Town or city', 'montr');
+  test('says so', async () => {
+    expect(await screen.findByText(/We can’t reach Veranda/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/We can’t reach Veranda/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Town or city')).toHaveDisplayValue('montr');
+  test('keeps the text', async () => {
+    await screen.findByText(/We can’t reach Veranda/);
+
+    expect(screen.getByLabelText('Town or city')).toHaveDisplayValue('montr');
+  });
 });
 
 test('the device’s position is rounded before it is sent', async () => {
