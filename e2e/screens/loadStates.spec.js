@@ -3,9 +3,12 @@ import { rejectRequest, suspendRequests, tapMatchingButton } from '../support/sc
 import { captureScreen } from '../support/screenCapture.js';
 import { expect, test } from '../support/screenFixtures.js';
 
+const DEMO_ALBUM_PATTERN = /^(A day in town|Sortie en ville)/;
+
 /**
  * The screens of a scenario share one launch, during which the API paths that match pathPattern
- * never load. A screen is reached through its tab, then its segment, then each of its buttons.
+ * never load. A screen is reached through its tab, then its segment, then each of its buttons (a
+ * translation key or a RegExp), then its option. backCount presses of Back return to the tab.
  */
 const SCENARIOS = [
   {
@@ -19,13 +22,13 @@ const SCENARIOS = [
       { name: 'album-list', tab: 'stories', segment: 'albums' },
       { name: 'calendar', tab: 'calendar' },
       { name: 'family', tab: 'family' },
-      { name: 'contacts', tab: 'family', buttonKeys: ['calls.contacts.title'] },
-      { name: 'messages-inbox', tab: 'family', buttonKeys: ['messages.title'] },
-      { name: 'noticeboard', tab: 'family', buttonKeys: ['noticeboard.title'] },
-      { name: 'schedules', tab: 'family', buttonKeys: ['schedules.title'] },
-      { name: 'stats', tab: 'family', buttonKeys: ['stats.title'] },
-      { name: 'notifications', tab: 'family', buttonKeys: ['notifications.title'] },
-      { name: 'group-plan', tab: 'family', buttonKeys: ['plans.title'] },
+      { name: 'contacts', tab: 'family', buttons: ['calls.contacts.title'] },
+      { name: 'messages-inbox', tab: 'family', buttons: ['messages.title'] },
+      { name: 'noticeboard', tab: 'family', buttons: ['noticeboard.title'] },
+      { name: 'schedules', tab: 'family', buttons: ['schedules.title'] },
+      { name: 'stats', tab: 'family', buttons: ['stats.title'] },
+      { name: 'notifications', tab: 'family', buttons: ['notifications.title'] },
+      { name: 'group-plan', tab: 'family', buttons: ['plans.title'] },
     ],
   },
   {
@@ -33,24 +36,66 @@ const SCENARIOS = [
     demoData: ['messages'],
     pathPattern: /^\/(group\/senior-device|message-senders|stories)$/,
     screens: [
-      { name: 'device-status', tab: 'family', buttonKeys: ['care.status.title'] },
-      { name: 'guided-picker', tab: 'family', buttonKeys: ['calls.guided.title'] },
+      { name: 'device-status', tab: 'family', buttons: ['care.status.title'] },
+      { name: 'guided-picker', tab: 'family', buttons: ['calls.guided.title'] },
       {
         name: 'messages-senders',
         tab: 'family',
-        buttonKeys: ['messages.title', 'messages.senders.title'],
+        buttons: ['messages.title', 'messages.senders.title'],
+      },
+    ],
+  },
+  {
+    title: 'guest uploads',
+    demoData: ['albums'],
+    pathPattern: /^\/(guest-photos|upload-links)$/,
+    screens: [
+      {
+        name: 'upload-link',
+        tab: 'stories',
+        segment: 'albums',
+        buttons: [DEMO_ALBUM_PATTERN, 'albums.link.title'],
+      },
+      { name: 'guest-review', tab: 'family', buttons: ['notifications.title', /photos/] },
+    ],
+  },
+  {
+    title: 'the editor of a saved story',
+    demoData: ['stories'],
+    pathPattern: /^\/stories\/[^/]+$/,
+    screens: [
+      { name: 'story-editor', tab: 'stories', buttons: [/^Options /, 'common.edit'], backCount: 1 },
+    ],
+  },
+  {
+    title: 'the editors’ lists',
+    demoData: ['stories', 'schedules'],
+    pathPattern: /^\/(albums|stories)$/,
+    screens: [
+      { name: 'schedule-editor', tab: 'family', buttons: ['schedules.title', 'schedules.add'] },
+      {
+        name: 'story-editor-source',
+        tab: 'stories',
+        buttons: ['stories.list.newLabels.stories'],
+        option: 'stories.source.categories.group',
       },
     ],
   },
 ];
 
 async function visitScreens(page, translate, screens, onOpen) {
-  for (const { name, tab, segment, buttonKeys = [] } of screens) {
+  for (const { name, tab, segment, buttons = [], option, backCount = buttons.length } of screens) {
     await openTab(page, translate(`common.tabs.${tab}`));
     if (segment) await tapRadio(page, translate(`stories.list.segments.${segment}`));
-    for (const key of buttonKeys) await tapMatchingButton(page, translate(key, { name: 'Rose' }));
+    for (const button of buttons) {
+      await tapMatchingButton(
+        page,
+        button instanceof RegExp ? button : translate(button, { name: 'Rose' }),
+      );
+    }
+    if (option) await tapRadio(page, translate(option));
     await onOpen(name);
-    for (let depth = buttonKeys.length; depth > 0; depth -= 1) {
+    for (let depth = backCount; depth > 0; depth -= 1) {
       await tapButton(page, translate('common.back'));
     }
   }
