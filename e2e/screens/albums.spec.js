@@ -62,6 +62,26 @@ test('Albums', async ({ createHousehold, openDevice, translate }) => {
   await captureScreen(page, 'album-item-in-use');
 });
 
+test('the album list and an album show a photo in landscape without scrolling', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
+  const { claire } = await createHousehold({ demoData: ['albums'] });
+  const [{ title }] = (await claire.api.get('/albums')).data.items;
+  const page = await openDevice({ account: claire, viewportName: 'landscape' });
+  const albums = createAlbumActions(page, translate);
+
+  await albums.openAlbumList();
+  await expect(page.getByRole('button', { name: title }).locator('img').last()).toBeInViewport({
+    ratio: 0.9,
+  });
+  await albums.openAlbum(title);
+  await expect(
+    albums.getControl('button', 'stories.itemNames.photo', { number: 1 }),
+  ).toBeInViewport({ ratio: 0.9 });
+});
+
 test('Album while loading and after an error', async ({
   createHousehold,
   openDevice,

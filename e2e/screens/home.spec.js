@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { tzOffset } from '@date-fns/tz';
 import { disconnectNetwork, setViewport } from '../support/device.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
-import { expect, test } from '../support/screenFixtures.js';
-import { findMorningTimeZone } from '../support/timeZone.js';
+import { expect, OTHER_TIME_ZONE, test } from '../support/screenFixtures.js';
 
 const HOME_DEMO_DATA = ['profiles', 'stories', 'events', 'notice_cards'];
 const settings = { weatherLocation: { name: 'Montréal', latitude: 45.5, longitude: -73.6 } };
 // Any three of the four demo stories include one of these two.
 const FEATURED_TITLE_PATTERN = /Julie|Th[eé]o/;
+const BYLINE_PATTERN = /(From|Par) (Claire|Marc)/;
 const LONG_TEXT =
   'Le grand anniversaire de mariage de Marguerite et Jean-Baptiste au bord du lac, avec tous les enfants et les petits-enfants';
 
@@ -45,15 +45,14 @@ async function addLongestContent({ api }) {
   }
 }
 
-test('senior Home', async ({ createHousehold, openDevice, translate }) => {
-  const timeZone = findMorningTimeZone();
-  const { rose } = await createHousehold({ demoData: [...HOME_DEMO_DATA, 'messages'], timeZone });
+test('senior Home', async ({ createHousehold, openDevice, timezoneId, translate }) => {
+  const { rose } = await createHousehold({ demoData: [...HOME_DEMO_DATA, 'messages'] });
   // The weather stand-in derives daylight from the longitude, at 4 minutes a degree.
   const weatherLocation = {
     ...settings.weatherLocation,
-    longitude: tzOffset(timeZone, new Date()) / 4,
+    longitude: tzOffset(timezoneId, new Date()) / 4,
   };
-  const page = await openDevice({ account: rose, settings: { weatherLocation }, timeZone });
+  const page = await openDevice({ account: rose, settings: { weatherLocation } });
   await waitForHome(
     page,
     '°C',
@@ -68,16 +67,31 @@ test('senior Home', async ({ createHousehold, openDevice, translate }) => {
   await captureScreen(page, 'home-senior-offline');
 });
 
+test('senior Home shows the clock, the next event and a photo without scrolling', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
+  const { rose } = await createHousehold({ demoData: [...HOME_DEMO_DATA, 'messages'] });
+  const page = await openDevice({ account: rose, settings });
+  await waitForHome(page, '°C', '514 555-0142', translate('home.actions.messages'));
+  const photo = page.getByRole('button', { name: BYLINE_PATTERN }).first().locator('img').last();
+
+  for (const element of [page.getByRole('timer'), page.getByText(/(with|avec) Claire/), photo]) {
+    await expect(element).toBeInViewport({ ratio: 0.95 });
+  }
+});
+
 test('simple Home', async ({ createHousehold, openDevice }) => {
   const { rose } = await createHousehold({ demoData: HOME_DEMO_DATA });
   const page = await openDevice({ account: rose, settings: { simpleMode: true } });
-  await waitForHome(page, /(with|avec) Claire/, /(From|Par) (Claire|Marc)/);
+  await waitForHome(page, /(with|avec) Claire/, BYLINE_PATTERN);
   await captureHomeVariants(page, 'home-simple');
 });
 
 test('family Home', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: HOME_DEMO_DATA });
-  const page = await openDevice({ account: claire, settings, timeZone: 'Europe/London' });
+  const page = await openDevice({ account: claire, settings, timeZone: OTHER_TIME_ZONE });
   await waitForHome(page, '°C', '514 555-0142', FEATURED_TITLE_PATTERN);
   await captureHomeVariants(page, 'home-family');
 

@@ -145,6 +145,30 @@ test('Story Editor', async ({ createHousehold, openDevice, translate }) => {
   await captureScreen(page, 'story-editor-narration');
 });
 
+test('the photo pickers show a photo in landscape without scrolling', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
+  const { claire } = await createHousehold({ demoData: [] });
+  const page = await openDevice({
+    account: claire,
+    standIns: GRANTED_PERMISSIONS,
+    viewportName: 'landscape',
+  });
+  const editor = createStoryEditor(page, translate);
+  const albumTitle = translate('stories.source.allPhotos');
+
+  await editor.openNewStory();
+  await expect(page.getByRole('button', { name: albumTitle }).locator('img').last()).toBeInViewport(
+    { ratio: 0.9 },
+  );
+  await editor.openAlbum(albumTitle);
+  await expect(
+    editor.getControl('checkbox', 'stories.itemNames.photo', { number: 1 }),
+  ).toBeInViewport({ ratio: 0.9 });
+});
+
 test('Story Editor without permissions', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: [] });
   const page = await openDevice({ account: claire, standIns: GRANTED_PERMISSIONS });

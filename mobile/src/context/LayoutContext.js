@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { computeLayout } from '../theme/layout';
+import { computeLayout, computePaneLayout } from '../theme/layout';
 
 const LayoutContext = createContext(null);
 
@@ -11,6 +11,13 @@ export function LayoutProvider({ fontScale, children }) {
     () => computeLayout({ width, height, fontScale, systemFontScale }),
     [width, height, fontScale, systemFontScale],
   );
+  return <LayoutContext value={layout}>{children}</LayoutContext>;
+}
+
+/** Lays its children out for a pane that is width wide, instead of for the window. */
+export function PaneLayoutProvider({ width, children }) {
+  const windowLayout = useLayout();
+  const layout = useMemo(() => computePaneLayout(windowLayout, width), [windowLayout, width]);
   return <LayoutContext value={layout}>{children}</LayoutContext>;
 }
 

@@ -4,6 +4,7 @@ const MAX_TEXT_SCALE = 2;
 const MIN_TABLET_EDGE = 600;
 const MIN_REGULAR_WIDTH = 360;
 const MIN_WIDE_WIDTH = 700;
+const MIN_TALL_HEIGHT = 500;
 // Below this width ÷ textScale, two labelled controls no longer fit side by side.
 const MIN_ROW_WIDTH = 280;
 
@@ -12,17 +13,24 @@ function getSizeClass(width) {
   return width < MIN_WIDE_WIDTH ? 'regular' : 'wide';
 }
 
+function computeWidthLayout(width, textScale) {
+  return { width, sizeClass: getSizeClass(width), shouldStack: width / textScale < MIN_ROW_WIDTH };
+}
+
 export function computeLayout({ width, height, fontScale, systemFontScale }) {
   const textScale = Math.min(MAX_TEXT_SCALE, (fontScale / 100) * Math.max(1, systemFontScale));
   const isTablet = Math.min(width, height) >= MIN_TABLET_EDGE;
   return {
-    width,
+    ...computeWidthLayout(width, textScale),
     height,
-    sizeClass: getSizeClass(width),
     isTablet,
     isLandscape: width > height,
+    isShort: width > height && height < MIN_TALL_HEIGHT,
     textScale,
-    shouldStack: width / textScale < MIN_ROW_WIDTH,
     screenPadding: isTablet ? spacing.xxl : spacing.lg,
   };
+}
+
+export function computePaneLayout(windowLayout, width) {
+  return { ...windowLayout, ...computeWidthLayout(width, windowLayout.textScale) };
 }

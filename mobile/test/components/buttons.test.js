@@ -1,4 +1,5 @@
-import { AnswerButtons, Button } from '../../src/components';
+import { screen } from '@testing-library/react-native';
+import { AnswerButtons, Button, HomeButton } from '../../src/components';
 import { advanceTime } from '../support/dataRuntime';
 import { pressControl, renderSeniorApp } from '../support/renderApp';
 
@@ -18,6 +19,27 @@ test.each([
     expect(onPress).toHaveBeenCalledTimes(expectedCount);
   },
 );
+
+test.each([
+  [
+    'a regular button',
+    <Button key="regular" icon="add" label="Save the story" />,
+    'Save the story',
+  ],
+  ['a pill', <Button key="pill" shape="pill" icon="add" label="New" />, 'New'],
+  ['Home', <HomeButton key="home" />, 'Home'],
+])('the label of %s reaches 200%%', async (_description, element, label) => {
+  await renderSeniorApp({ element, settings: { fontScale: 200 } });
+
+  expect(screen.getByText(label)).toHaveStyle({ fontSize: 40 });
+});
+
+test('a label shrinks when its longest word does not fit', async () => {
+  const element = <Button label="Suivant" availableWidth={100} />;
+  await renderSeniorApp({ element, settings: { fontScale: 200 } });
+
+  expect(screen.getByText('Suivant')).toHaveStyle({ fontSize: 26 });
+});
 
 test('a loading button ignores presses', async () => {
   const onPress = jest.fn();

@@ -9,11 +9,9 @@ import ButtonSurface, { BUTTON_VARIANTS } from './ButtonSurface';
 const SHAPES = {
   regular: { minHeight: sizes.button, borderRadius: radius.button, padding: spacing.md },
   compact: { minHeight: sizes.touchTarget, borderRadius: radius.button, padding: spacing.md },
-  pill: { minHeight: sizes.touchTarget, borderRadius: radius.sheet, padding: 20, maxScale: 1.3 },
+  pill: { minHeight: sizes.touchTarget, borderRadius: radius.sheet, padding: 20 },
 };
 
-// 32 pt, at which a label of three words still fits one line of a phone.
-const MAX_LABEL_SCALE = 1.6;
 // The horizontal padding of the screen, a card and the button; and an icon with its gap.
 const PADDING_WIDTH = 92;
 const ICON_WIDTH = 42;
@@ -21,13 +19,16 @@ const ICON_WIDTH = 42;
 /**
  * A labelled button with an optional icon. variant is a key of BUTTON_VARIANTS; shape is regular,
  * compact, or pill for a header action. `aria-label` overrides label for the screen reader.
+ * isStacked puts the icon above the label. availableWidth and fittedText are the label's.
  */
 export default function Button({
   label,
   icon,
   variant = 'primary',
   shape = 'regular',
-  maxScale = SHAPES[shape].maxScale ?? MAX_LABEL_SCALE,
+  isStacked = false,
+  availableWidth,
+  fittedText,
   isLoading = false,
   isDisabled = false,
   style,
@@ -37,6 +38,7 @@ export default function Button({
   const { width } = useLayout();
   const { minHeight, borderRadius, padding } = SHAPES[shape];
   const color = BUTTON_VARIANTS[variant].content;
+  const iconWidth = icon && !isStacked ? ICON_WIDTH : 0;
 
   return (
     <ButtonSurface
@@ -48,6 +50,7 @@ export default function Button({
       style={[
         styles.button,
         { minHeight, paddingHorizontal: padding },
+        isStacked && styles.stacked,
         isLoading && styles.loading,
         style,
       ]}
@@ -59,8 +62,8 @@ export default function Button({
         weight="semibold"
         color={color}
         align="center"
-        maxScale={maxScale}
-        availableWidth={width - PADDING_WIDTH - (icon ? ICON_WIDTH : 0)}
+        fittedText={fittedText}
+        availableWidth={availableWidth ?? width - PADDING_WIDTH - iconWidth}
         style={styles.label}
       >
         {label}
@@ -70,7 +73,8 @@ export default function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
+  button: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.xs },
+  stacked: { flexDirection: 'column', gap: 0 },
   loading: { opacity: 0.85 },
   label: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../context/AppNavigationContext';
+import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
 import { spacing } from '../../theme';
@@ -9,6 +10,7 @@ import Button from './Button';
 export default function HomeButton(buttonProps) {
   const { translate } = useLocale();
   const { returnHome } = useAppNavigation();
+  const { shouldStack } = useLayout();
   const { isDark } = usePalette();
   return (
     <Button
@@ -17,7 +19,7 @@ export default function HomeButton(buttonProps) {
       shape="compact"
       icon="home"
       label={translate('common.home')}
-      maxScale={1.3}
+      isStacked={shouldStack}
       hasRepeatGuard
       onPress={returnHome}
       style={styles.button}

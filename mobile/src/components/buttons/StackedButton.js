@@ -6,28 +6,41 @@ import ScaledText from '../text/ScaledText';
 import ButtonSurface, { BUTTON_VARIANTS } from './ButtonSurface';
 
 const SHAPES = {
-  regular: { minHeight: 92, borderRadius: radius.button, iconSize: 32, textVariant: 'body' },
+  small: {
+    minHeight: sizes.touchTarget,
+    borderRadius: radius.button,
+    iconSize: 24,
+    textVariant: 'label',
+    padding: spacing.xs,
+  },
+  regular: {
+    minHeight: 92,
+    borderRadius: radius.button,
+    iconSize: 32,
+    textVariant: 'body',
+    padding: 6,
+  },
   answer: {
     minHeight: sizes.answerButton + spacing.md,
     borderRadius: radius.sheet,
     iconSize: 48,
     textVariant: 'title',
+    padding: spacing.md,
   },
 };
-const MAX_LABEL_FRACTION = 0.85;
 
-/** An icon above a word. Buttons in one row share its width equally. */
+/** An icon above a word. Buttons in one row share its width equally. fittedText is the label's. */
 export default function StackedButton({
   label,
   icon,
   variant = 'tinted',
   shape = 'regular',
-  maxScale,
+  fittedText,
   style,
   ...pressableProps
 }) {
   const [{ width }, handleLayout] = useMeasuredSize();
-  const { minHeight, borderRadius, iconSize, textVariant } = SHAPES[shape];
+  const { minHeight, borderRadius, iconSize, textVariant, padding } = SHAPES[shape];
   const color = BUTTON_VARIANTS[variant].content;
 
   return (
@@ -36,7 +49,7 @@ export default function StackedButton({
       variant={variant}
       borderRadius={borderRadius}
       onLayout={handleLayout}
-      style={[styles.button, { minHeight }, style]}
+      style={[styles.button, { minHeight, paddingVertical: padding }, style]}
       {...pressableProps}
     >
       <Icon name={icon} size={iconSize} color={color} />
@@ -45,8 +58,8 @@ export default function StackedButton({
         weight="semibold"
         color={color}
         align="center"
-        maxScale={maxScale}
-        availableWidth={Math.min(width - spacing.lg, width * MAX_LABEL_FRACTION)}
+        fittedText={fittedText}
+        availableWidth={width - 2 * padding}
       >
         {label}
       </ScaledText>
@@ -55,5 +68,5 @@ export default function StackedButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, paddingVertical: spacing.sm },
+  button: { flex: 1 },
 });

@@ -3,13 +3,28 @@ import { useLayout } from '../../context/LayoutContext';
 import { spacing } from '../../theme';
 import { useBodyLayout } from './ScreenFrame';
 import ScreenList from './ScreenList';
+import SidePane from './SidePane';
+
+const SIDE_PANE_FRACTION = 0.42;
+const SIDE_PANE_GAP = spacing.lg;
 
 /**
  * A ScreenList with as many equal columns of at least minColumnWidth as fit. renderItem also
- * receives `columnWidth`.
+ * receives `columnWidth`. In a short window, ListHeaderComponent (an element) would push the first
+ * row off screen, so it is beside the grid.
  */
-export default function ScreenGrid({ minColumnWidth, gap = spacing.md, renderItem, ...listProps }) {
-  const gridWidth = useLayout().width - 2 * useBodyLayout().padding.paddingHorizontal;
+export default function ScreenGrid({
+  minColumnWidth,
+  gap = spacing.md,
+  renderItem,
+  ListHeaderComponent: header,
+  ...listProps
+}) {
+  const { width, isShort } = useLayout();
+  const bodyWidth = width - 2 * useBodyLayout().padding.paddingHorizontal;
+  const hasSidePane = isShort && Boolean(header);
+  const sidePaneWidth = Math.round(bodyWidth * SIDE_PANE_FRACTION);
+  const gridWidth = hasSidePane ? bodyWidth - sidePaneWidth - SIDE_PANE_GAP : bodyWidth;
   const columnCount = Math.max(1, Math.floor((gridWidth + gap) / (minColumnWidth + gap)));
   const columnWidth = (gridWidth + gap) / columnCount - gap;
 
@@ -24,15 +39,20 @@ export default function ScreenGrid({ minColumnWidth, gap = spacing.md, renderIte
   }
 
   return (
-    <ScreenList
-      numColumns={columnCount}
-      ItemSeparatorComponent={undefined}
-      renderItem={renderCell}
-      {...listProps}
-    />
+    <View style={styles.panes}>
+      {hasSidePane && <SidePane width={sidePaneWidth}>{header}</SidePane>}
+      <ScreenList
+        numColumns={columnCount}
+        ItemSeparatorComponent={undefined}
+        renderItem={renderCell}
+        ListHeaderComponent={hasSidePane ? null : header}
+        {...listProps}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row', gap: SIDE_PANE_GAP },
   cell: { flexGrow: 1 },
 });

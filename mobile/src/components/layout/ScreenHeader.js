@@ -21,6 +21,7 @@ function useStackIndex() {
 
 function BackButton({ hasVisibleLabel, onPress }) {
   const { translate } = useLocale();
+  const { shouldStack } = useLayout();
   const buttonProps = {
     variant: 'surface',
     icon: 'arrow-back',
@@ -28,7 +29,7 @@ function BackButton({ hasVisibleLabel, onPress }) {
     onPress,
   };
   return hasVisibleLabel ? (
-    <Button shape="compact" maxScale={1.3} hasRepeatGuard {...buttonProps} />
+    <Button shape="compact" isStacked={shouldStack} hasRepeatGuard {...buttonProps} />
   ) : (
     <IconButton {...buttonProps} />
   );
@@ -49,6 +50,7 @@ export default function ScreenHeader({ title, action, onBack, maxWidth }) {
   const hasBack = Boolean(onBack) || stackIndex > (hasHome ? 1 : 0);
   const controlCount = [hasHome, hasBack, action].filter(Boolean).length;
   const hasTitleRow = controlCount > 1 && (hasHome ? sizeClass !== 'wide' : shouldStack);
+  const isActionBelow = shouldStack && Boolean(action) && controlCount === 1;
   const isActionInTitleRow = hasTitleRow && hasHome && hasBack;
   // Home stays in the window's corner, as in the Story Player, however narrow the body is.
   const { horizontal } = useScreenInsets(hasHome ? Infinity : maxWidth);
@@ -74,8 +76,11 @@ export default function ScreenHeader({ title, action, onBack, maxWidth }) {
         {hasHome && <HomeButton />}
         {hasBack && <BackButton hasVisibleLabel={hasHome} onPress={onBack ?? navigation.goBack} />}
         {!hasTitleRow && heading}
-        {action && !isActionInTitleRow && <View style={styles.action}>{action}</View>}
+        {action && !isActionInTitleRow && !isActionBelow && (
+          <View style={styles.action}>{action}</View>
+        )}
       </View>
+      {isActionBelow && action}
       {hasTitleRow && (
         <View style={styles.row}>
           {heading}

@@ -35,16 +35,15 @@ function StateIcon({ icon, tone, isSmall }) {
  * and whatever still does not fit scrolls.
  */
 export default function EmptyState({ icon, tone = 'accent', title, message, action, children }) {
-  const { isLandscape, isTablet, shouldStack, sizeClass } = useLayout();
-  const isShortWindow = isLandscape && !isTablet;
-  const isCompact = isShortWindow || shouldStack || sizeClass === 'compact';
+  const { isShort, shouldStack, sizeClass } = useLayout();
+  const isCompact = isShort || shouldStack || sizeClass === 'compact';
   return (
     <ScrollView
       tabIndex={0}
       alwaysBounceVertical={false}
       contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
     >
-      {!isShortWindow && <StateIcon icon={icon} tone={tone} isSmall={isCompact} />}
+      {!isShort && <StateIcon icon={icon} tone={tone} isSmall={isCompact} />}
       <View style={styles.column}>
         {title ? (
           <SectionHeading variant="heading" align="center">

@@ -16,6 +16,7 @@ function extractText(children) {
 /**
  * All text in the app. variant and weight are defined in theme/typography.js; color is a palette
  * token. In a narrow container, pass availableWidth so that the longest word still fits a line.
+ * Texts that must share one size pass all of their words as fittedText.
  */
 export default function ScaledText({
   variant = 'body',
@@ -24,6 +25,7 @@ export default function ScaledText({
   align,
   maxScale,
   availableWidth,
+  fittedText,
   style,
   children,
   ...textProps
@@ -36,7 +38,7 @@ export default function ScaledText({
     textScale,
     maxScale,
     isTablet,
-    text: extractText(children),
+    text: fittedText ?? extractText(children),
     availableWidth: availableWidth > 0 ? availableWidth : width - DEFAULT_RESERVED_WIDTH,
   });
 

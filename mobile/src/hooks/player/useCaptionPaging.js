@@ -3,8 +3,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useLayout } from '../../context/LayoutContext';
 import { useKeyedState } from '../ui/useKeyedState';
 import { useTimeout } from '../ui/useTimeout';
+import { usePlayerMetrics } from './usePlayerMetrics';
 
-const MAX_HEIGHT_RATIO = 0.2;
+const MAX_HEIGHT_RATIOS = { regular: 0.2, narrow: 0.16 };
 const MIN_PAGE_LINE_COUNT = 2;
 
 /**
@@ -14,12 +15,13 @@ const MIN_PAGE_LINE_COUNT = 2;
  */
 export function useCaptionPaging({ text, textHeight, lineHeight, narrationMs }) {
   const { height } = useLayout();
+  const maxHeight = height * MAX_HEIGHT_RATIOS[usePlayerMetrics().isNarrow ? 'narrow' : 'regular'];
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
   const [firstLineIndex, setFirstLineIndex] = useKeyedState(text, 0);
 
   const lineCount = text ? Math.round(textHeight / lineHeight) : 0;
-  const fittingLineCount = Math.floor((height * MAX_HEIGHT_RATIO) / lineHeight);
+  const fittingLineCount = Math.floor(maxHeight / lineHeight);
   const pageLineCount = Math.max(MIN_PAGE_LINE_COUNT, fittingLineCount);
   const isLastPage = firstLineIndex + pageLineCount >= lineCount;
 

@@ -45,7 +45,6 @@ export default function AlbumHeader({ album, hasItems }) {
           variant="surface"
           icon="book"
           label={translate('albums.album.makeStory')}
-          maxScale={1.3}
           isDisabled={!hasItems}
           onPress={() => openRoute('StoryEditor', { albumId })}
           style={styles.button}
@@ -55,7 +54,6 @@ export default function AlbumHeader({ album, hasItems }) {
             variant="surface"
             icon="link"
             label={translate('albums.link.title')}
-            maxScale={1.3}
             onPress={() => openRoute('UploadLink', { albumId })}
             style={styles.button}
           />

@@ -35,7 +35,6 @@ export default function AlbumList({ header, isCreating, onCloseCreation }) {
   const openAlbum = (albumId) => openRoute('Album', { albumId });
   const uploadAction = {
     icon: 'cloud-upload',
-    maxScale: 1.4,
     label: translate('albums.addPhotos'),
     onPress: () => openRoute('Upload'),
   };

@@ -84,7 +84,6 @@ export default function AlbumScreen({ navigation, route }) {
       shape={isWide ? 'pill' : 'regular'}
       icon="add"
       label={translate('albums.addPhotos')}
-      maxScale={1.3}
       onPress={() => openRoute('Upload', { albumId })}
     />
   );

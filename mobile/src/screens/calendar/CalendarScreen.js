@@ -30,7 +30,6 @@ export default function CalendarScreen() {
       icon="time-outline"
       label={translate('calendar.past.shortTitle')}
       aria-label={translate('calendar.past.title')}
-      maxScale={1.3}
       onPress={() => openRoute('PastEvents')}
     />
   );

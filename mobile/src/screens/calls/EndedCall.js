@@ -36,21 +36,13 @@ export default function EndedCall({ call, outcome, peer, isCaller }) {
   const actions = (
     <View style={styles.actions}>
       {canRetry && (
-        <Button
-          icon="call"
-          label={translate('calls.callAgain')}
-          maxScale={1.4}
-          onPress={() => startCall(call)}
-        />
+        <Button icon="call" label={translate('calls.callAgain')} onPress={() => startCall(call)} />
       )}
-      {name === 'microphone_denied' && !isSenior && (
-        <Button icon="settings" maxScale={1.4} {...settingsAction} />
-      )}
+      {name === 'microphone_denied' && !isSenior && <Button icon="settings" {...settingsAction} />}
       <Button
         variant="tinted"
         icon={returnsHome ? 'home' : 'close'}
         label={translate(returnsHome ? 'common.home' : 'common.close')}
-        maxScale={1.4}
         onPress={closeScreen}
       />
     </View>

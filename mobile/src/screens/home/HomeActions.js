@@ -10,9 +10,15 @@ import { radius, spacing } from '../../theme';
 import { usePaneWidth } from './HomePane';
 
 const MIN_EQUAL_COLUMNS_WIDTH_EM = 15.5;
+const MIN_UNSTACKED_WIDTH_EM = 13.5;
+const BUTTON_PADDING = spacing.sm;
 const MAX_SHOWN_COUNT = 99;
 
-function ActionButton({ action: { icon, labelKey, routeName, count, countKey }, style }) {
+function ActionButton({
+  action: { icon, labelKey, routeName, count, countKey },
+  style,
+  ...buttonProps
+}) {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
   const { isTablet } = useLayout();
@@ -31,11 +37,10 @@ function ActionButton({ action: { icon, labelKey, routeName, count, countKey }, 
         icon={icon}
         label={label}
         aria-label={count > 0 ? `${label}, ${translate(countKey, { count })}` : label}
-        // The buttons do not scroll, so their labels grow less than other text.
-        maxScale={1.3}
         hasRepeatGuard
         onPress={() => openRoute(routeName)}
         style={styles.button}
+        {...buttonProps}
       />
       {count > 0 && (
         <View aria-hidden style={[styles.count, countColors]}>
@@ -51,9 +56,17 @@ function ActionButton({ action: { icon, labelKey, routeName, count, countKey }, 
 /** The senior's buttons. Each is shown only while it would work. */
 export default function HomeActions() {
   const { em, gap } = useHomeMetrics();
-  const hasEqualColumns = usePaneWidth() >= MIN_EQUAL_COLUMNS_WIDTH_EM * em;
+  const { translate } = useLocale();
+  const widthEm = usePaneWidth() / em;
   const actions = useHomeActions();
   if (actions.length === 0) return null;
+
+  // The labels share one row, so they are fitted as one word to the width that they have together.
+  const labelProps = {
+    isStacked: widthEm < MIN_UNSTACKED_WIDTH_EM,
+    fittedText: actions.map(({ labelKey }) => translate(labelKey)).join(''),
+    availableWidth: widthEm * em + gap - actions.length * (2 * BUTTON_PADDING + gap),
+  };
 
   return (
     <View style={[styles.row, { gap }]}>
@@ -61,7 +74,8 @@ export default function HomeActions() {
         <ActionButton
           key={action.routeName}
           action={action}
-          style={hasEqualColumns ? styles.equalColumn : styles.contentColumn}
+          style={widthEm >= MIN_EQUAL_COLUMNS_WIDTH_EM ? styles.equalColumn : styles.contentColumn}
+          {...labelProps}
         />
       ))}
     </View>
@@ -72,7 +86,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   equalColumn: { flex: 1 },
   contentColumn: { flexGrow: 1, maxWidth: '100%' },
-  button: { paddingHorizontal: spacing.sm },
+  button: { paddingHorizontal: BUTTON_PADDING },
   count: {
     position: 'absolute',
     top: -spacing.sm,

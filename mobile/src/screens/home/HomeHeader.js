@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
-import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
-import { useGroupTimeZone } from '../../hooks/calendar/useGroupTimeZone';
 import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
+import { useHomeTimeZone } from '../../hooks/home/useHomeTimeZone';
 import { spacing } from '../../theme';
 import TimeZoneNote from '../calendar/TimeZoneNote';
 import WeatherTile from '../weather/WeatherTile';
@@ -26,10 +25,7 @@ export default function HomeHeader({ isCentered, hasWeather }) {
   const { isTablet } = useLayout();
   const { em, gap } = useHomeMetrics();
   const { isSenior } = useSession();
-  const { localization } = useServices();
-  const groupTimeZone = useGroupTimeZone();
-  // A family phone shows the group's time, to match the events below the clock.
-  const timeZone = isSenior ? localization.getLocaleInfo().timeZone : groupTimeZone;
+  const timeZone = useHomeTimeZone();
   const widthEm = usePaneWidth() / em;
   const weatherPosition = hasWeather && selectWeatherPosition({ widthEm, isTablet, isCentered });
   const tileProps = { timeZone, width: WEATHER_TILE_WIDTH_EM * em };

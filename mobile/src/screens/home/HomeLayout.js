@@ -1,36 +1,41 @@
 import { StyleSheet } from 'react-native';
 import { ScreenFrame } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
-import { useSession } from '../../context/SessionContext';
 import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
 import { useScreenInsets } from '../../hooks/ui/useScreenInsets';
 import HomePane from './HomePane';
 
-const MIN_TWO_PANE_WIDTH_EM = 21;
+const MIN_TWO_PANE_WIDTH_EM = 17.5;
 const CLOCK_PANE_WIDTH_EM = 18.5;
 // In a shorter window, pinned buttons would leave too little height for the scrolling sections.
 const MIN_PINNED_ACTIONS_HEIGHT = 600;
 
-function SinglePane({ isSimple, header, featured, events, noticeboard, actions }) {
-  const { height, shouldStack } = useLayout();
+function SinglePane({
+  hasEventsFirst,
+  header,
+  featured,
+  deferredDetails,
+  events,
+  noticeboard,
+  actions,
+}) {
+  const { height } = useLayout();
   const { contentWidth } = useScreenInsets();
-  const { isSenior } = useSession();
   const hasPinnedActions = height >= MIN_PINNED_ACTIONS_HEIGHT;
-  // When Home is several screens long, the senior's next event must not be below three stories.
-  const hasEventsFirst = isSimple || (isSenior && shouldStack);
   return (
     <HomePane width={contentWidth} footer={hasPinnedActions && actions}>
       {header}
       {!hasPinnedActions && actions}
       {hasEventsFirst && events}
       {featured}
+      {deferredDetails}
       {!hasEventsFirst && events}
       {noticeboard}
     </HomePane>
   );
 }
 
-function TwoPanes({ header, featured, events, noticeboard, actions }) {
+function TwoPanes({ header, featured, deferredDetails, events, noticeboard, actions }) {
   const { isTablet } = useLayout();
   const { contentWidth } = useScreenInsets();
   const { em, gap } = useHomeMetrics();
@@ -39,6 +44,7 @@ function TwoPanes({ header, featured, events, noticeboard, actions }) {
   const details = (
     <>
       {events}
+      {deferredDetails}
       {noticeboard}
     </>
   );

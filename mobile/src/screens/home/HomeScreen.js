@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
+import { SurfaceCard } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
+import { useLayout } from '../../context/LayoutContext';
 import { useSession } from '../../context/SessionContext';
 import { useUpcomingEvents } from '../../hooks/calendar/useUpcomingEvents';
 import { useFeaturedStories } from '../../hooks/home/useFeaturedStories';
+import { useHomeTimeZone } from '../../hooks/home/useHomeTimeZone';
 import { useNoticeCards } from '../../hooks/noticeboard/useNoticeCards';
 import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
 import SettingsCorner from '../settings/SettingsCorner';
+import WeatherTile from '../weather/WeatherTile';
 import EmptySectionCard from './EmptySectionCard';
 import EventsCard from './EventsCard';
 import FeaturedArea from './featured/FeaturedArea';
@@ -13,6 +17,7 @@ import FeaturedEmptyState from './featured/FeaturedEmptyState';
 import HomeActions from './HomeActions';
 import HomeHeader from './HomeHeader';
 import HomeLayout from './HomeLayout';
+import LaterEvents from './LaterEvents';
 import NoticeCardGrid from './NoticeCardGrid';
 
 const STORY_SLOT_COUNT = 3;
@@ -28,6 +33,11 @@ export default function HomeScreen() {
   const storiesQuery = useFeaturedStories();
   const eventsQuery = useUpcomingEvents(isSimple ? 1 : EVENT_COUNT);
   const cardsQuery = useNoticeCards();
+  const timeZone = useHomeTimeZone();
+  const { shouldStack } = useLayout();
+  // With large text, only the clock and the senior's next event leave space for a photo below them.
+  const hasDeferredDetails = shouldStack && !isSimple && storiesQuery.stories.length > 0;
+  const hasDeferredEvents = hasDeferredDetails && isSenior;
 
   function renderFeatured() {
     const { stories } = storiesQuery;
@@ -43,20 +53,40 @@ export default function HomeScreen() {
   }
 
   function renderEvents() {
-    const { occurrences, nowMs, isLoading } = eventsQuery;
+    const { occurrences, nowMs, isLoading, error } = eventsQuery;
     if (occurrences.length === 0) {
-      return isSenior || isLoading ? null : <EmptySectionCard section="events" />;
+      return isSenior || isLoading || error ? null : <EmptySectionCard section="events" />;
     }
     const onPress = isSenior ? undefined : () => openRoute('Calendar');
+    const shownOccurrences = hasDeferredEvents ? occurrences.slice(0, 1) : occurrences;
     return (
-      <EventsCard occurrences={occurrences} nowMs={nowMs} isLarge={isSimple} onPress={onPress} />
+      <EventsCard
+        occurrences={shownOccurrences}
+        nowMs={nowMs}
+        isLarge={isSimple}
+        onPress={onPress}
+      />
+    );
+  }
+
+  function renderDeferredDetails() {
+    const laterOccurrences = hasDeferredEvents ? eventsQuery.occurrences.slice(1) : [];
+    return (
+      <>
+        <WeatherTile timeZone={timeZone} />
+        {laterOccurrences.length > 0 && (
+          <SurfaceCard isPadded={false}>
+            <LaterEvents accessible occurrences={laterOccurrences} nowMs={eventsQuery.nowMs} />
+          </SurfaceCard>
+        )}
+      </>
     );
   }
 
   function renderNoticeboard() {
-    const { cards, isLoading } = cardsQuery;
+    const { cards, isLoading, error } = cardsQuery;
     if (cards.length === 0) {
-      return isSenior || isLoading ? null : <EmptySectionCard section="noticeboard" />;
+      return isSenior || isLoading || error ? null : <EmptySectionCard section="noticeboard" />;
     }
     const onPress = isSenior ? undefined : () => openRoute('Noticeboard');
     return <NoticeCardGrid cards={cards} onPress={onPress} />;
@@ -66,10 +96,16 @@ export default function HomeScreen() {
   return (
     <View style={styles.screen}>
       <HomeLayout
-        isSimple={isSimple}
-        header={<HomeHeader isCentered={isSimple || !featured} hasWeather={!isSimple} />}
+        hasEventsFirst={isSimple || hasDeferredEvents}
+        header={
+          <HomeHeader
+            isCentered={isSimple || !featured}
+            hasWeather={!isSimple && !hasDeferredDetails}
+          />
+        }
         featured={featured}
         events={renderEvents()}
+        deferredDetails={hasDeferredDetails ? renderDeferredDetails() : null}
         noticeboard={isSimple ? null : renderNoticeboard()}
         actions={isSenior && !isSimple ? <HomeActions /> : null}
       />

@@ -4,19 +4,34 @@ import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { spacing } from '../../theme';
 
+const COLUMN_WIDTH = 220;
+// Without the button's padding and icon.
+const COLUMN_LABEL_WIDTH = COLUMN_WIDTH - 66;
+
 /** A row below the message, or a column beside it. A button without its handler is disabled. */
 export default function ReaderControls({ isReadingAloud, onToggleReading, onBack, onNext }) {
   const { translate } = useLocale();
   const { isLandscape, isTablet } = useLayout();
   const Control = isLandscape && !isTablet ? Button : StackedButton;
-  const sharedProps = { variant: 'tinted', maxScale: 1.2, hasRepeatGuard: true };
+  const labels = {
+    back: translate('common.back'),
+    next: translate('common.next'),
+    read: translate('messages.readAloud'),
+    stop: translate('messages.stopReading'),
+  };
+  const sharedProps = {
+    variant: 'tinted',
+    fittedText: Object.values(labels).join(' '),
+    hasRepeatGuard: true,
+    ...(Control === Button && { availableWidth: COLUMN_LABEL_WIDTH }),
+  };
 
   return (
     <View style={isLandscape ? styles.column : styles.row}>
       <Control
         {...sharedProps}
         icon="chevron-back"
-        label={translate('common.back')}
+        label={labels.back}
         isDisabled={!onBack}
         onPress={onBack}
       />
@@ -24,13 +39,13 @@ export default function ReaderControls({ isReadingAloud, onToggleReading, onBack
         {...sharedProps}
         variant="primary"
         icon={isReadingAloud ? 'stop' : 'volume-high'}
-        label={translate(isReadingAloud ? 'messages.stopReading' : 'messages.readAloud')}
+        label={isReadingAloud ? labels.stop : labels.read}
         onPress={onToggleReading}
       />
       <Control
         {...sharedProps}
         icon="chevron-forward"
-        label={translate('common.next')}
+        label={labels.next}
         isDisabled={!onNext}
         onPress={onNext}
       />
@@ -40,5 +55,5 @@ export default function ReaderControls({ isReadingAloud, onToggleReading, onBack
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  column: { width: 200, maxHeight: 480, gap: spacing.md },
+  column: { width: COLUMN_WIDTH, maxHeight: 480, gap: spacing.md },
 });

@@ -22,7 +22,6 @@ export default function NoticeCardRow({ card, isFirst, isLast, onEdit, onMove })
           icon="create"
           label={translate('common.edit')}
           aria-label={translate('noticeboard.editCard', { label })}
-          maxScale={1.2}
           style={styles.editButton}
           onPress={onEdit}
         />

@@ -48,7 +48,7 @@ export default function NoticeboardScreen() {
   return (
     <ScreenFrame
       title={translate('noticeboard.title')}
-      footer={cards.length > 0 && <Button maxScale={1.4} {...addAction} />}
+      footer={cards.length > 0 && <Button {...addAction} />}
       body="fixed"
     >
       <ScreenList

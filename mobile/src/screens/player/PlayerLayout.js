@@ -127,5 +127,5 @@ export default function PlayerLayout({
 
 const styles = StyleSheet.create({
   screen: { justifyContent: 'flex-end' },
-  photoArea: { flexGrow: 1, flexBasis: '30%' },
+  photoArea: { flexGrow: 1, flexBasis: '20%' },
 });

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { IconButton } from '../../components';
 import { useActivity } from '../../context/ActivityContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
 import { useIsSuspended } from '../../hooks/narration/useIsSuspended';
+import { usePlayerMetrics } from '../../hooks/player/usePlayerMetrics';
 import { useStoryPlayback } from '../../hooks/player/useStoryPlayback';
 import { useStoryAuthor } from '../../hooks/stories/useStoryAuthor';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
@@ -14,6 +14,7 @@ import { MIN_INTENDED_ZOOM } from '../../utils/player/viewport';
 import CaptionPanel from './controls/CaptionPanel';
 import PlayerButton from './controls/PlayerButton';
 import ReactionButton from './controls/ReactionButton';
+import ToolButton from './controls/ToolButton';
 import PlayerLayout from './PlayerLayout';
 import PlayTracker from './PlayTracker';
 
@@ -28,6 +29,7 @@ export default function StoryPlayback({
 }) {
   const { translate } = useLocale();
   const { isSenior } = useSession();
+  const { isNarrow } = usePlayerMetrics();
   const author = useStoryAuthor(story);
   const isFocused = useIsFocused();
   const isSuspended = useIsSuspended('story') || !isFocused;
@@ -42,16 +44,17 @@ export default function StoryPlayback({
   useAnnouncement(hasNarration ? null : position);
 
   const narrationButton = hasNarration && (
-    <IconButton
-      variant="text"
+    <ToolButton
       icon={isSpeaking ? 'volume-high' : 'volume-medium-outline'}
-      label={translate(isSpeaking ? 'player.pauseNarration' : 'player.replayNarration')}
-      hasRepeatGuard
+      label={translate(isSpeaking ? 'player.stop' : 'player.listen')}
+      aria-label={translate(isSpeaking ? 'player.pauseNarration' : 'player.replayNarration')}
       onPress={isSpeaking ? playback.pausePlayback : playback.replaySlide}
     />
   );
+  // In a narrow window it joins the tools, so that Back and Next have the width for large labels.
+  const PlayButton = isNarrow ? ToolButton : PlayerButton;
   const playButton = (
-    <PlayerButton
+    <PlayButton
       icon={canPause ? 'pause' : 'play'}
       label={translate(canPause ? 'player.pause' : 'player.play')}
       onPress={canPause ? playback.pausePlayback : playback.startAutoplay}
@@ -64,7 +67,16 @@ export default function StoryPlayback({
       author={author}
       text={text}
       narrationMs={isSpeaking ? estimateNarrationMs({ text, recording }) : null}
-      action={narrationButton}
+      tools={
+        isNarrow ? (
+          <>
+            {playButton}
+            {narrationButton}
+          </>
+        ) : (
+          narrationButton
+        )
+      }
       callToAction={reactionButton}
     />
   );
@@ -80,7 +92,7 @@ export default function StoryPlayback({
         onViewportChange={({ zoom }) => playback.setIsZoomed(zoom >= MIN_INTENDED_ZOOM)}
         video={playback.video}
         exitButton={exitButton}
-        middleButton={playButton}
+        middleButton={!isNarrow && playButton}
         caption={caption}
         sideButton={reactionButton}
       />

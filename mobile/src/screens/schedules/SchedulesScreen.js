@@ -58,7 +58,7 @@ export default function SchedulesScreen() {
   return (
     <ScreenFrame
       title={translate('schedules.title')}
-      footer={schedules.length > 0 && <Button maxScale={1.4} {...addAction} />}
+      footer={schedules.length > 0 && <Button {...addAction} />}
       body="fixed"
     >
       <ScreenList

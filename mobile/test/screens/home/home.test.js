@@ -59,14 +59,20 @@ test('an event leaves when it ends', async () => {
   expect(getEventTitles()).toEqual(['Hairdresser', 'Nurse', 'Birthday', 'Choir']);
 });
 
-test('the date and the events roll over at midnight', async () => {
-  await renderFullHome('senior');
-  await advanceTimeTo('2027-01-12T23:59:00-05:00');
+describe('at midnight', () => {
+  beforeEach(async () => {
+    await renderFullHome('senior');
+    await advanceTimeTo('2027-01-12T23:59:00-05:00');
+    await advanceTime(60_000);
+  });
 
-  await advanceTime(60_000);
+  test('the date changes', () => {
+    expect(screen.getByText('January 13, 2027')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('January 13, 2027')).toBeOnTheScreen();
-  expect(screen.getByText('Next · Today at 10:00 a.m.')).toBeOnTheScreen();
+  test('tomorrow’s event becomes today’s', () => {
+    expect(screen.getByText('Next · Today at 10:00 a.m.')).toBeOnTheScreen();
+  });
 });
 
 test('a clock tick re-renders only the clock', async () => {
@@ -116,6 +122,23 @@ test('simple mode shows only the clock, the next event and one story', async () 
   ]);
 });
 
+test('at 200%, only the clock and the next event precede the senior’s stories', async () => {
+  await renderFullHome('senior', { settings: { fontScale: 200 } });
+
+  const texts = getTexts(/^(10:24|Tea|Story \d|−4.°C|Hairdresser)$/);
+
+  const story = expect.stringMatching(/^Story/);
+  expect(texts).toEqual([
+    '10:24',
+    'Tea',
+    story,
+    story,
+    story,
+    expect.stringMatching(/°C/),
+    'Hairdresser',
+  ]);
+});
+
 test('the senior’s events and cards are not buttons', async () => {
   await renderFullHome('senior');
 
@@ -144,6 +167,17 @@ test.each([
   await pressControl(name);
 
   expect(getCurrentRoute().name).toBe(expectedRouteName);
+});
+
+test('a family Home that failed to load does not present its sections as empty', async () => {
+  const { server, owner } = createHousehold(FULL_HOME);
+  server.setReachable(false);
+
+  await renderApp({ server, user: owner });
+  await advanceTime(30_000);
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.queryByText(/^Add (an event|to the noticeboard)/)).toBeNull();
 });
 
 test('a family phone in another zone shows the senior’s time and says so', async () => {

@@ -106,7 +106,7 @@ function AlbumLinks({ album: { id: albumId, title } }) {
   return (
     <ScreenFrame
       title={translate('albums.link.title')}
-      footer={isLoaded && <Button maxScale={1.4} {...mainAction} />}
+      footer={isLoaded && <Button {...mainAction} />}
     >
       <QueryState
         query={query}

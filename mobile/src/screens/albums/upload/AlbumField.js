@@ -34,7 +34,6 @@ export default function AlbumField({ albums, selectedAlbum, error, onChange }) {
             variant="tinted"
             icon="add"
             label={translate('albums.form.newTitle')}
-            maxScale={1.4}
             onPress={() => setSheetName('creation')}
           />
         }

@@ -37,14 +37,12 @@ export default function UploadScreen({ navigation, route }) {
 
   const pickButtonProps = {
     icon: 'images',
-    maxScale: 1.4,
     isLoading: pickerStatus === 'pending',
     onPress: albumId ? pickFiles : () => setHasAlbumError(true),
   };
   const footer = hasUploads ? (
     <Button
       label={translate('albums.upload.openAlbum')}
-      maxScale={1.4}
       onPress={() => navigation.popTo('Album', { albumId })}
     />
   ) : (

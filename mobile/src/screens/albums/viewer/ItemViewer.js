@@ -37,7 +37,6 @@ function useVideoControls({ key, isVideo, mediaItem }) {
         shape="compact"
         icon={isStarted ? 'pause' : 'play'}
         label={translate(isStarted ? 'player.pause' : 'player.play')}
-        maxScale={1.3}
         onPress={() => setIsStarted(!isStarted)}
       />
     ),

@@ -23,12 +23,7 @@ export default function CallControls({ media }) {
     <View style={styles.row}>
       {controls.map((control) =>
         hasWords ? (
-          <StackedButton
-            key={control.label}
-            maxScale={1.4}
-            hasRepeatGuard={isSenior}
-            {...control}
-          />
+          <StackedButton key={control.label} hasRepeatGuard={isSenior} {...control} />
         ) : (
           <IconButton key={control.label} size={iconSize} {...control} />
         ),

@@ -8,7 +8,7 @@ import { useSession } from '../../../context/SessionContext';
 export default function HangUpButton({ isCompact = false }) {
   const { translate } = useLocale();
   const { isSenior } = useSession();
-  const { isLandscape, isTablet } = useLayout();
+  const { isLandscape, isTablet, shouldStack } = useLayout();
   const { hangUp } = useCallController();
   const isLarge = isSenior && (isTablet || !isLandscape);
   return (
@@ -17,7 +17,7 @@ export default function HangUpButton({ isCompact = false }) {
       shape={isCompact ? 'compact' : 'regular'}
       icon="call"
       label={translate('calls.hangUp')}
-      maxScale={isCompact ? 1.15 : 1.5}
+      isStacked={isCompact && shouldStack}
       onPress={hangUp}
       style={isCompact ? styles.compact : isLarge && styles.large}
     />

@@ -48,7 +48,6 @@ export default function SendersScreen() {
     <Button
       icon="add"
       label={translate('messages.senders.add')}
-      maxScale={1.4}
       onPress={() => openRoute('SenderEditor')}
     />
   );

@@ -19,7 +19,6 @@ export default function PurchaseButton({ plan, isCurrentPlan, onPurchased }) {
   return (
     <OnlineActionButton
       label={translate(isCurrentPlan ? 'plans.offer.currentPlan' : `plans.offer.buy.${plan}`)}
-      maxScale={1.4}
       isDisabled={isCurrentPlan}
       action={purchaseSelectedPlan}
     />

@@ -1,27 +1,32 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { IconButton, MemberAvatar, ScaledText } from '../../../components';
+import { MemberAvatar, ScaledText } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { usePalette } from '../../../context/PaletteContext';
 import { useCaptionPaging } from '../../../hooks/player/useCaptionPaging';
+import { usePlayerMetrics } from '../../../hooks/player/usePlayerMetrics';
 import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
-import { radius, resolveTextStyle, sizes, spacing } from '../../../theme';
+import { radius, resolveTextStyle, spacing } from '../../../theme';
+import ToolButton from './ToolButton';
 
 const TEXT_STYLES = {
   regular: { variant: 'caption' },
   compact: { variant: 'subheading', weight: 'medium', maxScale: 1.4 },
 };
+// A longer name does not fit between the avatar and two ToolButtons on a phone.
+const MAX_SHORT_NAME_LENGTH = 12;
 
 /**
- * A slide's text with its author, a group member. action is an optional IconButton. In portrait,
+ * A slide's text with its author, a group member. tools are optional ToolButtons. In portrait,
  * callToAction replaces the author. useCaptionPaging documents narrationMs.
  */
-export default function CaptionPanel({ author, text, narrationMs = null, action, callToAction }) {
+export default function CaptionPanel({ author, text, narrationMs = null, tools, callToAction }) {
   const { translate, describeMember } = useLocale();
   const palette = usePalette();
-  const { width, sizeClass, isLandscape, isTablet, textScale } = useLayout();
+  const { width, sizeClass, isLandscape, isShort, isTablet, textScale } = useLayout();
+  const { isNarrow } = usePlayerMetrics();
   const [textSize, handleTextLayout] = useMeasuredSize();
-  const isCompact = sizeClass === 'compact' || (isLandscape && !isTablet);
+  const isCompact = sizeClass === 'compact' || isShort;
   const textStyle = resolveTextStyle({
     ...TEXT_STYLES[isCompact ? 'compact' : 'regular'],
     textScale,
@@ -44,28 +49,49 @@ export default function CaptionPanel({ author, text, narrationMs = null, action,
     </ScrollView>
   ) : null;
   const pageButton = hasPages && (
-    <IconButton
+    <ToolButton
       icon={isLastPage ? 'arrow-up' : 'arrow-down'}
-      label={translate(isLastPage ? 'common.scrollToTop' : 'common.scrollDown')}
-      hasRepeatGuard
+      label={translate(isLastPage ? 'player.captionStart' : 'player.captionMore')}
       onPress={showNextPage}
     />
   );
   const authorName = (
     <ScaledText color="secondaryText" maxScale={1.15} style={styles.shrinking}>
-      {hasPages && !isTablet ? author.displayName : describeMember(author)}
+      {hasPages && !isTablet && !isNarrow ? author.displayName : describeMember(author)}
     </ScaledText>
   );
   const avatar = <MemberAvatar member={author} size={isTablet ? 56 : 44} />;
+  const byline = callToAction || (
+    <View style={styles.row}>
+      {avatar}
+      {authorName}
+    </View>
+  );
 
   if (isLandscape) {
-    if (!text && !action) return null;
+    if (!text && !tools) return null;
     return (
       <View style={[styles.row, styles.card, { backgroundColor: palette.screenBackground }]}>
-        {avatar}
+        {!(isShort && hasPages) && avatar}
         <View style={styles.fill}>{captionText ?? authorName}</View>
         {pageButton}
-        {action}
+        {tools}
+      </View>
+    );
+  }
+
+  const hasLongName = author.displayName.length > MAX_SHORT_NAME_LENGTH;
+  if (isNarrow || (hasPages && hasLongName && !isTablet)) {
+    return (
+      <View style={[styles.shrinking, styles.column]}>
+        {byline}
+        {captionText}
+        {(hasPages || tools) && (
+          <View style={[styles.row, styles.toolRow]}>
+            {tools}
+            {pageButton}
+          </View>
+        )}
       </View>
     );
   }
@@ -73,16 +99,9 @@ export default function CaptionPanel({ author, text, narrationMs = null, action,
   return (
     <View style={[styles.shrinking, styles.column]}>
       <View style={styles.row}>
-        <View style={styles.fill}>
-          {callToAction || (
-            <View style={styles.row}>
-              {avatar}
-              {authorName}
-            </View>
-          )}
-        </View>
+        <View style={styles.fill}>{byline}</View>
         {pageButton}
-        {action}
+        {tools}
       </View>
       {captionText}
     </View>
@@ -94,10 +113,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
+    gap: spacing.sm,
   },
   card: { paddingVertical: spacing.sm, paddingHorizontal: spacing.md, borderRadius: radius.button },
+  toolRow: { justifyContent: 'flex-end' },
   fill: { flex: 1 },
   shrinking: { flexShrink: 1 },
 });

@@ -5,6 +5,8 @@ import { useScreenInsets } from '../../../hooks/ui/useScreenInsets';
 import { radius, spacing } from '../../../theme';
 
 const BUTTON_WIDTHS = { phone: 104, tablet: 148 };
+// Wider buttons would leave the caption too little of the row.
+const MAX_WIDTH_SCALES = { phone: 1.25, tablet: 1.5 };
 const MAX_COVERED_HEIGHT_RATIO = 0.24;
 
 /**
@@ -20,9 +22,10 @@ export default function LandscapeControls({
   nextButton,
   onPhotoInsetChange,
 }) {
-  const { height, isTablet } = useLayout();
+  const { height, isTablet, textScale } = useLayout();
   const { bottom, horizontal } = useScreenInsets();
-  const width = BUTTON_WIDTHS[isTablet ? 'tablet' : 'phone'];
+  const deviceClass = isTablet ? 'tablet' : 'phone';
+  const width = BUTTON_WIDTHS[deviceClass] * Math.min(textScale, MAX_WIDTH_SCALES[deviceClass]);
   // The background keeps the photo from showing through a pressed or disabled button.
   const slotStyle = [styles.slot, { width, backgroundColor: usePalette().screenBackground }];
 

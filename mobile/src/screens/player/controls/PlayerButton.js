@@ -1,6 +1,11 @@
 import { StackedButton } from '../../../components';
+import { useLocale } from '../../../context/LocaleContext';
 
-/** One of three buttons in a row. The scale limit gives all their labels the same size. */
-export default function PlayerButton(buttonProps) {
-  return <StackedButton maxScale={1.2} hasRepeatGuard {...buttonProps} />;
+const LABEL_KEYS = ['common.back', 'common.next', 'player.play', 'player.pause'];
+
+/** One of the player's main buttons. All of them have the same label size. */
+export default function PlayerButton({ label, ...buttonProps }) {
+  const { translate } = useLocale();
+  const fittedText = [label, ...LABEL_KEYS.map((key) => translate(key))].join(' ');
+  return <StackedButton label={label} fittedText={fittedText} hasRepeatGuard {...buttonProps} />;
 }

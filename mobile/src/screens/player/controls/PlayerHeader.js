@@ -3,6 +3,7 @@ import { ScaledText, SegmentedProgress } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { usePalette } from '../../../context/PaletteContext';
+import { usePlayerMetrics } from '../../../hooks/player/usePlayerMetrics';
 import { useScreenInsets } from '../../../hooks/ui/useScreenInsets';
 import { radius, spacing } from '../../../theme';
 
@@ -10,10 +11,10 @@ import { radius, spacing } from '../../../theme';
 export default function PlayerHeader({ slideNumber, slideCount, exitButton, children }) {
   const { translate } = useLocale();
   const palette = usePalette();
-  const { isLandscape, sizeClass, textScale } = useLayout();
+  const { isLandscape } = useLayout();
+  const { isNarrow } = usePlayerMetrics();
   const { top, horizontal } = useScreenInsets();
   const padding = { paddingTop: top, paddingHorizontal: horizontal };
-  const hasSpaceForPosition = sizeClass !== 'compact' || textScale === 1;
   const position = (
     <ScaledText color="secondaryText" align="center" maxScale={1.2} style={styles.position}>
       {translate('player.position', { number: slideNumber, total: slideCount })}
@@ -35,15 +36,20 @@ export default function PlayerHeader({ slideNumber, slideCount, exitButton, chil
   }
 
   return (
-    <View style={[styles.header, padding]}>
-      <SegmentedProgress
-        label={translate('player.progress')}
-        segmentCount={slideCount}
-        completedCount={slideNumber}
-      />
+    <View style={[styles.header, isNarrow && styles.narrowHeader, padding]}>
+      <View style={styles.row}>
+        <View style={styles.progress}>
+          <SegmentedProgress
+            label={translate('player.progress')}
+            segmentCount={slideCount}
+            completedCount={slideNumber}
+          />
+        </View>
+        {isNarrow && position}
+      </View>
       <View style={styles.row}>
         {exitButton}
-        {hasSpaceForPosition && position}
+        {!isNarrow && position}
         {children}
       </View>
     </View>
@@ -58,6 +64,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  narrowHeader: { gap: spacing.xs, paddingBottom: spacing.sm },
+  progress: { flex: 1 },
   position: { flexShrink: 1 },
   floatingRow: {
     zIndex: 1,

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { usePlayerMetrics } from '../../../hooks/player/usePlayerMetrics';
 import { useScreenInsets } from '../../../hooks/ui/useScreenInsets';
 import { spacing } from '../../../theme';
 
@@ -11,11 +12,17 @@ export default function PortraitControls({
   nextButton,
 }) {
   const { bottom, horizontal } = useScreenInsets();
+  const gap = usePlayerMetrics().isNarrow ? spacing.sm : spacing.md;
   return (
-    <View style={[styles.column, { paddingBottom: bottom, paddingHorizontal: horizontal }]}>
+    <View
+      style={[
+        styles.column,
+        { gap, paddingTop: gap, paddingBottom: bottom, paddingHorizontal: horizontal },
+      ]}
+    >
       {caption}
       {callToAction}
-      <View style={styles.row}>
+      <View style={[styles.row, { gap }]}>
         {backButton}
         {middleButton}
         {nextButton}
@@ -25,6 +32,6 @@ export default function PortraitControls({
 }
 
 const styles = StyleSheet.create({
-  column: { flexShrink: 1, gap: spacing.md, paddingTop: spacing.md },
-  row: { flexDirection: 'row', gap: spacing.md },
+  column: { flexShrink: 1 },
+  row: { flexDirection: 'row' },
 });

@@ -19,9 +19,9 @@ export default function ReactionButton({ storyId }) {
   return (
     <ButtonComponent
       variant={hasReacted ? 'dangerTinted' : 'reaction'}
+      shape={isLandscape ? 'regular' : 'compact'}
       icon="heart"
       label={label}
-      maxScale={hasReacted ? 1 : 1.2}
       isDisabled={hasReacted}
       hasRepeatGuard
       onPress={sendReaction}

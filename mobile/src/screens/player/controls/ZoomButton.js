@@ -1,29 +1,20 @@
-import { Button, IconButton } from '../../../components';
+import { Button } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 
-// Below this width ÷ textScale, the word does not fit beside Home and the position.
-const MIN_LABELLED_WIDTH = 380;
-
 export default function ZoomButton({ isZoomed, onPress }) {
   const { translate } = useLocale();
-  const { width, textScale } = useLayout();
-  const label = translate(isZoomed ? 'player.zoomOut' : 'player.zoomIn');
-  const buttonProps = {
-    icon: isZoomed ? 'contract' : 'search',
-    variant: isZoomed ? 'primary' : 'tinted',
-    hasRepeatGuard: true,
-    onPress,
-  };
-
-  if (width / textScale < MIN_LABELLED_WIDTH) return <IconButton label={label} {...buttonProps} />;
+  const { shouldStack } = useLayout();
   return (
     <Button
+      variant={isZoomed ? 'primary' : 'tinted'}
       shape="compact"
+      icon={isZoomed ? 'contract' : 'search'}
       label={translate('player.zoom')}
-      aria-label={label}
-      maxScale={1.3}
-      {...buttonProps}
+      aria-label={translate(isZoomed ? 'player.zoomOut' : 'player.zoomIn')}
+      isStacked={shouldStack}
+      hasRepeatGuard
+      onPress={onPress}
     />
   );
 }

@@ -42,7 +42,6 @@ export default function PinUnlock() {
     <Button
       variant="text"
       shape="compact"
-      maxScale={1.3}
       label={translate('settings.pinReset.title')}
       onPress={() => openRoute('PinReset')}
     />

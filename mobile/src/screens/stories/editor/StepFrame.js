@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { ScreenFrame, SegmentedProgress } from '../../../components';
+import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useAndroidBack } from '../../../hooks/ui/useAndroidBack';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
@@ -9,11 +10,18 @@ const STEP_COUNT = 3;
 /** The frame of an editor step, whose last child is a list. Without onBack, Back closes the editor. */
 export default function StepFrame({ title, stepNumber, onBack, children, ...frameProps }) {
   const { translate } = useLocale();
+  const { isShort } = useLayout();
   useAndroidBack(useIsFocused() && Boolean(onBack), onBack);
   useAnnouncement(title);
 
   return (
-    <ScreenFrame body="fixed" title={title} onBack={onBack} {...frameProps}>
+    <ScreenFrame
+      maxWidth={isShort ? Infinity : undefined}
+      body="fixed"
+      title={title}
+      onBack={onBack}
+      {...frameProps}
+    >
       {stepNumber ? (
         <SegmentedProgress
           label={translate('stories.step', { stepNumber, stepCount: STEP_COUNT })}
