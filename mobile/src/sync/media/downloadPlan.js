@@ -50,13 +50,14 @@ export function planDownloads({ members, messages, summaries, stories, localMedi
     ...members.flatMap(({ photo }) => describeDownloads(photo, ['thumbnail', 'display'])),
     ...summaries.flatMap(describeCoverDownloads),
     ...messages.flatMap(describeMessageDownloads),
-    ...stories.flatMap(describeStoryDownloads),
+    // flatMap's other arguments must not become part of the memoized function's cache key.
+    ...stories.flatMap((story) => describeStoryDownloads(story)),
   ];
+  const storedByteCounts = new Map(localMedia.listFiles().map((file) => [file.key, file.byteSize]));
   const downloadsByKey = new Map();
   let totalByteCount = 0;
   for (const download of candidates) {
-    const file = localMedia.findFile(download.mediaItemId, download.variant);
-    const byteCount = file?.byteSize ?? download.byteCount;
+    const byteCount = storedByteCounts.get(download.key) ?? download.byteCount;
     if (downloadsByKey.has(download.key) || totalByteCount + byteCount > maxByteCount) continue;
     downloadsByKey.set(download.key, download);
     totalByteCount += byteCount;
