@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { fetchRows } from '../../api/resource';
 import { refreshResources } from './queries';
 
@@ -25,7 +26,9 @@ export async function refreshRow({ queryClient, client }, resourceName, rowId) {
     // A list that was written during the request can be newer than the response.
     if (getListState() !== requestState) continue;
     const nextRow = result.value.find(({ id }) => id === rowId);
-    queryClient.setQueryData(queryKey, replaceRow(requestState.data, rowId, nextRow));
+    const rows = replaceEqualDeep(requestState.data, replaceRow(requestState.data, rowId, nextRow));
+    // The author's device asks for the row twice: after its write, and on the event.
+    if (rows !== requestState.data) queryClient.setQueryData(queryKey, rows);
     return;
   }
   await refreshResources(queryClient, [resourceName]);
