@@ -53,14 +53,16 @@ async def _count_plays_per_day(
 async def _list_top_stories(
     unit_of_work: UnitOfWork, member: Member, since: datetime
 ) -> list[TopStoryRead]:
+    deleted_story_ids = select(Story.id).where(
+        Story.group_id == member.group.id, Story.deleted_at.is_not(None)
+    )
     rows = await unit_of_work.session.execute(
         select(PlayLog.story_id, func.count().label("play_count"))
-        .join(Story, Story.id == PlayLog.story_id)
         .where(
             PlayLog.group_id == member.group.id,
             PlayLog.started_at >= since,
-            Story.group_id == member.group.id,
-            Story.deleted_at.is_(None),
+            # A join would get a plan for the average group, which is slow for a large one.
+            PlayLog.story_id.not_in(deleted_story_ids),
         )
         .group_by(PlayLog.story_id)
         .order_by(func.count().desc(), PlayLog.story_id)
