@@ -13,6 +13,7 @@ import { createCloudSources } from '../cloudSources';
 import { createBrowserAudioRecorder } from './audioRecorder';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { createBrowserCallMedia } from './callMedia';
+import './coveredScreens.css';
 import { addDemoSession, addDemoSettings } from './demoSession';
 import { createBrowserFiles } from './files';
 import { createBrowserGallery } from './gallery';
