@@ -29,6 +29,13 @@ async def test_notification_arrives_over_the_socket(household, connect_socket):
 
     payload = await socket.wait_for_event("notification:created")
     assert (payload["body"], payload["storyId"]) == ("{author} & <b> par Claire", story["id"])
+
+
+async def test_new_story_makes_devices_refetch(household, connect_socket):
+    socket = await connect_socket(household.senior.token)
+
+    await create_story(household.owner)
+
     assert await socket.drain_changed_resources() >= {"stories", "notifications"}
 
 
@@ -43,14 +50,21 @@ async def test_owners_edit_notifies_the_author_and_not_the_owner(household):
     ]
 
 
-async def test_unchanged_or_refused_save_emits_nothing(household, connect_socket):
+async def test_unchanged_save_emits_nothing(household, connect_socket):
     story = await create_story(household.owner)
     socket = await connect_socket(household.senior.token)
 
-    unchanged_response = await edit_story(household.owner, story)
+    (await edit_story(household.owner, story)).raise_for_status()
+
+    assert await socket.drain_events() == []
+
+
+async def test_refused_save_emits_nothing(household, connect_socket):
+    story = await create_story(household.owner)
+    socket = await connect_socket(household.senior.token)
+
     await edit_story(household.owner, story, title="Late", updatedAt=story["updatedAt"])
 
-    assert unchanged_response.status_code == 200
     assert await socket.drain_events() == []
 
 
