@@ -34,6 +34,9 @@ def normalize_email(email: str) -> str:
         address = validate_email(email, check_deliverability=False, allow_smtputf8=False)
     except EmailNotValidError as error:
         raise PydanticCustomError("invalid_email", "{reason}", {"reason": str(error)}) from error
+    # The To header would decode an RFC 2047 encoded word into another address.
+    if "=?" in address.local_part:
+        raise PydanticCustomError("invalid_email", "the local part must not contain =?")
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 

@@ -47,6 +47,11 @@ TEXT_ENVIRONMENT = build_template_environment("text")
 HTML_ENVIRONMENT = build_template_environment("html")
 
 
+def sanitize_subject(subject: str) -> str:
+    """Remove line breaks, and split =?, whose RFC 2047 encoded word could decode to one."""
+    return " ".join(subject.splitlines()).replace("=?", "= ?")
+
+
 def render_email(
     template_name: str, language: Language, variables: Mapping[str, object]
 ) -> EmailContent:
@@ -54,8 +59,7 @@ def render_email(
     context = {**variables, "language": language}
     text_module = TEXT_ENVIRONMENT.get_template(template_path).make_module(context)
     return EmailContent(
-        # A subject can include a user's text, and a header must not hold a line break.
-        subject=" ".join(vars(text_module)["subject"].splitlines()),
+        subject=sanitize_subject(vars(text_module)["subject"]),
         text=str(text_module),
         html=HTML_ENVIRONMENT.get_template(template_path).render(context),
     )

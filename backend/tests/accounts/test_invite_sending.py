@@ -95,6 +95,19 @@ async def test_page_escapes_owner_name(factory, inviter, open_emailed_link):
     assert "<b>" not in page
 
 
+async def test_encoded_word_in_owner_name_stays_text_in_subject(
+    factory, inviter, task_queue, smtp_sink
+):
+    await factory.update_row(User, inviter.id, display_name="=?utf-8?q?Claire=0D=0AX-Added:_1?=")
+    await create_invite(inviter)
+
+    await task_queue.run_queued_tasks()
+
+    [message] = smtp_sink.messages
+    assert "X-Added" not in message
+    assert "Claire=0D=0AX-Added" in message["Subject"]
+
+
 async def test_page_of_expired_invite_names_nobody(clock, inviter, open_emailed_link):
     invite = await create_invite(inviter)
     clock.shift(timedelta(days=7))

@@ -65,7 +65,10 @@ async def test_code_ignores_separators(client, request_code, separator):
     assert response.status_code == 200
 
 
-@pytest.mark.parametrize("email", ["", "claire", "claire@example", f"{EMAIL}\nBcc: {EMAIL}"])
+@pytest.mark.parametrize(
+    "email",
+    ["", "claire", "claire@example", f"{EMAIL}\nBcc: {EMAIL}", "=?utf-8?q?tom?=@example.com"],
+)
 async def test_malformed_email_is_rejected(client, smtp_sink, email):
     response = await client.post("/auth/code", json={"email": email})
 
