@@ -1,7 +1,13 @@
-import pytest
+import asyncio
 
+import pytest
+from sqlalchemy import text
+
+from app.services.accounts.group_service import lock_group
+from app.unit_of_work import open_unit_of_work
 from tests.accounts.requests import (
     build_pair_body,
+    build_pairing_code_body,
     create_pairing_code,
     fetch_group,
     transfer_ownership,
@@ -10,6 +16,11 @@ from tests.media.requests import fetch_items
 from tests.stories.requests import create_story
 from tests.support.responses import get_error
 from tests.support.waiting import wait_until
+
+BLOCKED_CONNECTION_QUERY = text(
+    "SELECT pid FROM pg_stat_activity "
+    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
 
 
 async def remove_member(account, member):
@@ -91,6 +102,23 @@ async def test_transfer_cancels_pairing_codes(household, client):
 
     response = await client.post("/auth/pair", json=build_pair_body(code))
     assert get_error(response) == (422, "invalid_code")
+
+
+@pytest.mark.parametrize(
+    ("method", "path"), [("POST", "/group/pairing-codes"), ("DELETE", "/group/senior-device")]
+)
+async def test_pairing_request_during_transfer_is_refused(
+    household, runtime, fetch_rows, method, path
+):
+    async with open_unit_of_work(runtime) as transfer:
+        group = await lock_group(transfer, household.group_id)
+        request_task = asyncio.create_task(
+            household.owner.client.request(method, path, json=build_pairing_code_body())
+        )
+        await wait_until(lambda: fetch_rows(BLOCKED_CONNECTION_QUERY))
+        group.owner_id = household.relative.id
+
+    assert get_error(await request_task) == (403, "owner_required")
 
 
 async def test_owner_sets_country(owner):

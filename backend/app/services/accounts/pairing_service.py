@@ -16,9 +16,14 @@ from app.schemas.accounts.pairing import (
     PairingPreviewRead,
     PairRequest,
 )
-from app.services.accounts.access_service import Member, require_owner
+from app.services.accounts.access_service import Member
 from app.services.accounts.code_service import generate_alphanumeric_code, hash_code
-from app.services.accounts.group_service import join_group, lock_group, remove_member
+from app.services.accounts.group_service import (
+    join_group,
+    lock_group,
+    lock_owned_group,
+    remove_member,
+)
 from app.services.accounts.profile_service import rename_user
 from app.services.accounts.session_service import revoke_user_sessions
 from app.services.rate_limit_service import RateLimit
@@ -36,7 +41,7 @@ FAILURES_PER_CLIENT = RateLimit("pairing-failures-per-client", "30/minute")
 async def create_pairing_code(
     unit_of_work: UnitOfWork, member: Member, request: PairingCodeRequest
 ) -> PairingCodeRead:
-    require_owner(member)
+    await lock_owned_group(unit_of_work, member)
     await CODES_PER_GROUP.count_attempt(unit_of_work, member.group.id)
     code = generate_alphanumeric_code()
     pairing_code = PairingCode(
@@ -98,8 +103,7 @@ async def pair_signed_in_senior(
 
 
 async def unpair_senior_device(unit_of_work: UnitOfWork, member: Member) -> None:
-    require_owner(member)
-    group = await lock_group(unit_of_work, member.group.id)
+    group = await lock_owned_group(unit_of_work, member)
     await _delete_group_codes(unit_of_work, group.id)
     senior = await _find_senior(unit_of_work, group)
     if senior is None or not senior.is_paired:
