@@ -7,13 +7,17 @@ from app.clock import get_current_time
 from app.models.group import Group
 from app.models.media.album import Album, AlbumSource
 from app.models.media.media_item import MediaItem, MediaKind, UploadState
+from app.models.messages.inbox import Inbox
 from app.models.user import Role, User
+from app.services.media import storage
 from tests.accounts.requests import (
     build_pair_body,
     build_profile_body,
     create_pairing_code,
     fetch_group,
 )
+from tests.media.requests import create_album, fetch_json, upload_video
+from tests.messages.requests import accept_named_senders_only, enable_messaging
 from tests.support.responses import get_error
 
 
@@ -74,6 +78,39 @@ async def test_sole_member_takes_phone_number_along(factory, senior, owner):
     await join_group(senior, owner)
 
     assert (await fetch_group(owner))["phoneNumber"] == "+14385550100"
+
+
+@pytest.mark.parametrize("target_has_inbox", [False, True])
+async def test_moved_phone_number_still_accepts_named_senders_only(
+    factory, senior, owner, target_has_inbox
+):
+    await enable_messaging(factory, senior.group_id)
+    await accept_named_senders_only(senior)
+    if target_has_inbox:
+        await factory.insert_rows(Inbox(group_id=owner.group_id, accepts_named_senders_only=False))
+
+    await join_group(senior, owner)
+
+    assert (await fetch_json(owner, "/group/inbox"))["acceptsNamedSendersOnly"] is True
+
+
+async def test_video_that_moves_during_its_conversion_is_announced_to_the_new_group(
+    senior, owner, task_queue, connect_socket, monkeypatch
+):
+    await upload_video(senior, await create_album(senior))
+    socket = await connect_socket(owner.token)
+    delete_directories = storage.delete_directories
+
+    async def join_group_before_cleanup(directories):
+        await join_group(senior, owner)
+        await socket.drain_events()
+        await delete_directories(directories)
+
+    monkeypatch.setattr(storage, "delete_directories", join_group_before_cleanup)
+
+    await task_queue.run_queued_tasks()
+
+    assert "albumMedia" in await socket.drain_changed_resources()
 
 
 async def test_members_refetch_moved_content(senior, owner, connect_socket):

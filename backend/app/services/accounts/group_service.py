@@ -6,11 +6,11 @@ from uuid import UUID
 from sqlalchemy import select, update
 
 from app.errors import NotFoundError, UnprocessableError
-from app.models.base import Base, GroupContent
 from app.models.group import Group
 from app.models.media.media_item import MediaItem
 from app.models.user import Role, User
 from app.services.accounts.access_service import Member, forbid_paired_device, require_owner
+from app.services.accounts.group_merge_service import merge_group
 from app.services.accounts.session_service import revoke_user_sessions
 from app.services.accounts.user_deletion_service import delete_user
 from app.unit_of_work import UnitOfWork
@@ -69,7 +69,8 @@ async def join_group(unit_of_work: UnitOfWork, group: Group, user: User) -> None
     if user.group_id is not None:
         previous_group = await lock_group(unit_of_work, user.group_id)
         if previous_group.owner_id == user.id:
-            await _merge_group(unit_of_work, previous_group, group)
+            await _require_sole_member(unit_of_work, previous_group)
+            await merge_group(unit_of_work, previous_group, group)
         else:
             _detach_member(unit_of_work, previous_group, user)
     await _attach_member(unit_of_work, group, user)
@@ -90,42 +91,13 @@ async def remove_member(unit_of_work: UnitOfWork, group: Group, user: User) -> N
     await leave_group(unit_of_work, group, user)
 
 
-async def move_group_content(
-    unit_of_work: UnitOfWork, source_group_id: UUID, target_group_id: UUID
-) -> None:
-    """Reassign the rows of every model that derives from GroupContent."""
-    for mapper in Base.registry.mappers:
-        model = mapper.class_
-        if not issubclass(model, GroupContent):
-            continue
-        moved_row_id = await unit_of_work.session.scalar(
-            update(model)
-            .where(model.group_id == source_group_id)
-            .values(group_id=target_group_id)
-            .returning(model.id)
-        )
-        if moved_row_id is not None:
-            unit_of_work.emit_resource_changed(target_group_id, *model.resource_names)
-
-
-async def _merge_group(unit_of_work: UnitOfWork, source_group: Group, target_group: Group) -> None:
-    member_count = len(await list_members(unit_of_work, source_group.id))
+async def _require_sole_member(unit_of_work: UnitOfWork, group: Group) -> None:
+    member_count = len(await list_members(unit_of_work, group.id))
     if member_count > 1:
         raise UnprocessableError(
             "ownership_transfer_required",
             f"the owner cannot leave a group whose member_count is {member_count}",
         )
-    await move_group_content(unit_of_work, source_group.id, target_group.id)
-    await unit_of_work.session.refresh(source_group, ["receipt"])
-    # subscription_id and phone_number are unique, so source_group is deleted before they move.
-    await unit_of_work.session.delete(source_group)
-    await unit_of_work.session.flush()
-    target_group.phone_number = target_group.phone_number or source_group.phone_number
-    if source_group.has_active_plan and not target_group.has_active_plan:
-        target_group.plan = source_group.plan
-        target_group.plan_expires_at = source_group.plan_expires_at
-        target_group.subscription_id = source_group.subscription_id
-        target_group.receipt = source_group.receipt
 
 
 async def _attach_member(unit_of_work: UnitOfWork, group: Group, user: User) -> None:

@@ -86,6 +86,8 @@ async def _finish_conversion(
 ) -> None:
     # Flushing item would lock its row before lock_group_media, the reverse of a removal's order.
     with unit_of_work.session.no_autoflush:
+        # item moves to another group when its own is merged during the conversion.
+        await unit_of_work.session.refresh(item, ["group_id"])
         await lock_group_media(unit_of_work, item.group_id)
     item.upload_state = UploadState.DONE if failure_code is None else UploadState.FAILED
     item.failure_code = failure_code

@@ -1,0 +1,57 @@
+"""Moves what a group has into the group that its only member joins."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, update
+
+from app.models.base import Base, GroupContent
+from app.models.group import Group
+from app.models.messages.inbox import Inbox
+from app.unit_of_work import UnitOfWork
+
+
+async def merge_group(unit_of_work: UnitOfWork, source_group: Group, target_group: Group) -> None:
+    """Delete source_group. Its number and its plan move only when target_group has none."""
+    session = unit_of_work.session
+    await _move_content(unit_of_work, source_group.id, target_group.id)
+    if source_group.phone_number and not target_group.phone_number:
+        await _move_inbox(unit_of_work, source_group.id, target_group.id)
+
+    await session.refresh(source_group, ["receipt"])
+    # subscription_id and phone_number are unique, so source_group is deleted before they move.
+    await session.delete(source_group)
+    await session.flush()
+
+    target_group.phone_number = target_group.phone_number or source_group.phone_number
+    if source_group.has_active_plan and not target_group.has_active_plan:
+        target_group.plan = source_group.plan
+        target_group.plan_expires_at = source_group.plan_expires_at
+        target_group.subscription_id = source_group.subscription_id
+        target_group.receipt = source_group.receipt
+
+
+async def _move_content(
+    unit_of_work: UnitOfWork, source_group_id: UUID, target_group_id: UUID
+) -> None:
+    """Reassign the rows of every model that derives from GroupContent."""
+    for mapper in Base.registry.mappers:
+        model = mapper.class_
+        if not issubclass(model, GroupContent):
+            continue
+        moved_row_id = await unit_of_work.session.scalar(
+            update(model)
+            .where(model.group_id == source_group_id)
+            .values(group_id=target_group_id)
+            .returning(model.id)
+        )
+        if moved_row_id is not None:
+            unit_of_work.emit_resource_changed(target_group_id, *model.resource_names)
+
+
+async def _move_inbox(
+    unit_of_work: UnitOfWork, source_group_id: UUID, target_group_id: UUID
+) -> None:
+    await unit_of_work.session.execute(delete(Inbox).filter_by(group_id=target_group_id))
+    await unit_of_work.session.execute(
+        update(Inbox).filter_by(group_id=source_group_id).values(group_id=target_group_id)
+    )
