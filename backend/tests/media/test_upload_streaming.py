@@ -110,6 +110,22 @@ async def test_album_deleted_during_the_upload_leaves_nothing(owner, album, medi
     assert list_item_directories(settings) == []
 
 
+async def test_member_removed_during_the_upload_stores_nothing(
+    factory, owner, media_path, settings
+):
+    relative = await factory.create_member(owner.group_id)
+
+    async def stream_body():
+        yield ID_PART + FILE_PART
+        await owner.client.delete(f"/group/members/{relative.id}")
+        yield CLOSING_BOUNDARY
+
+    response = await relative.client.post(media_path, content=stream_body(), headers=HEADERS)
+
+    assert get_error(response) == (404, "not_found")
+    assert list_item_directories(settings) == []
+
+
 async def test_disconnect_leaves_nothing(owner, media_path, settings, server_url):
     async def stream_body():
         yield ID_PART + FILE_PART

@@ -39,6 +39,13 @@ async def list_members(unit_of_work: UnitOfWork, group_id: UUID) -> Sequence[Use
     return (await unit_of_work.session.scalars(query)).all()
 
 
+async def get_member(unit_of_work: UnitOfWork, group_id: UUID, user_id: UUID) -> User:
+    user = await unit_of_work.session.scalar(select(User).filter_by(id=user_id, group_id=group_id))
+    if user is None:
+        raise NotFoundError("Member", user_id)
+    return user
+
+
 async def create_group(
     unit_of_work: UnitOfWork, owner: User, time_zone: str, country: str
 ) -> Group:

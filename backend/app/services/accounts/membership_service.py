@@ -2,9 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
-from app.errors import NotFoundError, UnprocessableError
+from app.errors import UnprocessableError
 from app.models.accounts.pairing_code import PairingCode
 from app.models.group import Group
 from app.models.user import Role, User
@@ -20,13 +20,13 @@ async def lock_membership(unit_of_work: UnitOfWork, member: Member) -> Group:
     # Story writes and uploads take the media lock before they reference the group's row.
     await lock_group_media(unit_of_work, member.group.id)
     group = await group_service.lock_group(unit_of_work, member.group.id)
-    await _get_member(unit_of_work, group.id, member.user.id)
+    await group_service.get_member(unit_of_work, group.id, member.user.id)
     return group
 
 
 async def remove_member(unit_of_work: UnitOfWork, owner: Member, user_id: UUID) -> None:
     group = await group_service.lock_owned_group(unit_of_work, owner)
-    user = await _get_member(unit_of_work, group.id, user_id)
+    user = await group_service.get_member(unit_of_work, group.id, user_id)
     _forbid_owner(group, user)
     await group_service.remove_member(unit_of_work, group, user)
 
@@ -42,7 +42,7 @@ async def leave_group(unit_of_work: UnitOfWork, member: Member, *, remove_storie
 
 async def transfer_ownership(unit_of_work: UnitOfWork, owner: Member, user_id: UUID) -> None:
     group = await group_service.lock_owned_group(unit_of_work, owner)
-    user = await _get_member(unit_of_work, group.id, user_id)
+    user = await group_service.get_member(unit_of_work, group.id, user_id)
     if user.role is not Role.FAMILY:
         raise UnprocessableError("family_required", f"the role of userId is {user.role}")
     group.owner_id = user.id
@@ -51,13 +51,6 @@ async def transfer_ownership(unit_of_work: UnitOfWork, owner: Member, user_id: U
     # The previous owner's codes could still displace the senior's device.
     await unit_of_work.session.execute(delete(PairingCode).filter_by(group_id=group.id))
     unit_of_work.emit_resource_changed(group.id, "me", "group", "stories")
-
-
-async def _get_member(unit_of_work: UnitOfWork, group_id: UUID, user_id: UUID) -> User:
-    user = await unit_of_work.session.scalar(select(User).filter_by(id=user_id, group_id=group_id))
-    if user is None:
-        raise NotFoundError("Member", user_id)
-    return user
 
 
 def _forbid_owner(group: Group, user: User) -> None:

@@ -5,12 +5,12 @@ from uuid import UUID
 from sqlalchemy import select
 
 from app.clock import get_current_time
-from app.errors import ConflictError, NotFoundError, UnprocessableError
+from app.errors import ConflictError, UnprocessableError
 from app.models.call import Call, CallEndReason, CallState
 from app.models.stories.story import Story
-from app.models.user import User
 from app.schemas.call import CallRead, CallSnapshot, EndRequest, RingRequest
 from app.services.accounts.access_service import Member, require_active_plan
+from app.services.accounts.group_service import get_member
 from app.services.calls.call_expiry_service import close_call, lock_open_calls
 from app.services.calls.relay_service import load_guided_state, save_room
 from app.services.calls.turn_service import build_ice_servers
@@ -109,9 +109,7 @@ async def _lock_own_call(unit_of_work: UnitOfWork, member: Member) -> Call | Non
 async def _validate_ring(unit_of_work: UnitOfWork, member: Member, request: RingRequest) -> None:
     if request.callee_id == member.user.id:
         raise UnprocessableError("validation_failed", "calleeId must differ from the caller's id")
-    callee = await unit_of_work.session.get(User, request.callee_id)
-    if callee is None or callee.group_id != member.group.id:
-        raise NotFoundError("member", request.callee_id)
+    await get_member(unit_of_work, member.group.id, request.callee_id)
     if request.story_id:
         await get_resource(unit_of_work, Story, member.group.id, request.story_id)
     if await unit_of_work.session.get(Call, request.call_id):

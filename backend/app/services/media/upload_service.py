@@ -11,6 +11,7 @@ from app.errors import ConflictError, ContentTooLargeError, GoneError, Unprocess
 from app.models.media.album import Album, AlbumSource
 from app.models.media.media_item import MediaItem, MediaKind, UploadState
 from app.models.stories.story import Story, StoryMode
+from app.services.accounts.group_service import get_member
 from app.services.guest_uploads.link_access_service import consume_link_quota
 from app.services.media import ingest, storage
 from app.services.media.media_service import lock_group_media
@@ -102,7 +103,9 @@ async def publish_album_addition(unit_of_work: UnitOfWork, album: Album) -> None
 
 
 async def _insert_item(unit_of_work: UnitOfWork, target: UploadTarget, item: MediaItem) -> None:
-    # The album can have been deleted, the link revoked or a quota used up while the file arrived.
+    # The uploader's membership, the album, the link and the quotas can change during the upload.
+    if target.uploader_id is not None:
+        await get_member(unit_of_work, target.group_id, target.uploader_id)
     album = await _find_target_album(unit_of_work, target)
     await _require_quota(unit_of_work, target.group_id, item.stored_byte_size)
     if target.upload_link_id is not None:
