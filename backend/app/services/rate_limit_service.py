@@ -19,9 +19,12 @@ class RateLimit:
         if not await unit_of_work.runtime.rate_limiter.hit(self.rate, self.name, str(key)):
             raise await self._build_error(unit_of_work, key)
 
+    async def has_remaining_attempt(self, unit_of_work: UnitOfWork, key: object) -> bool:
+        return await unit_of_work.runtime.rate_limiter.test(self.rate, self.name, str(key))
+
     async def require_remaining_attempt(self, unit_of_work: UnitOfWork, key: object) -> None:
         """Raise 429 when key has no attempt left, without counting one."""
-        if not await unit_of_work.runtime.rate_limiter.test(self.rate, self.name, str(key)):
+        if not await self.has_remaining_attempt(unit_of_work, key):
             raise await self._build_error(unit_of_work, key)
 
     async def _build_error(self, unit_of_work: UnitOfWork, key: object) -> TooManyRequestsError:

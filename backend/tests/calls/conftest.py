@@ -1,5 +1,10 @@
+from datetime import timedelta
+from uuid import UUID
+
 import pytest
 
+from app.clock import get_current_time
+from app.models.call import Call
 from tests.calls.devices import Device
 
 
@@ -36,3 +41,15 @@ async def second_callee(household, factory, connect_device):
 @pytest.fixture
 async def relative(household, connect_device):
     return await connect_device(household.relative)
+
+
+@pytest.fixture
+def backdate_call(factory):
+    """Set timestamp columns to an age in seconds. A clock shift would also time the sockets out."""
+
+    async def set_column_ages(call_id, **ages_sec):
+        now = get_current_time()
+        values = {name: now - timedelta(seconds=age_sec) for name, age_sec in ages_sec.items()}
+        await factory.update_row(Call, UUID(call_id), **values)
+
+    return set_column_ages

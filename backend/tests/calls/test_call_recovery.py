@@ -1,24 +1,7 @@
-from datetime import timedelta
-from uuid import UUID
-
 import pytest
 
-from app.clock import get_current_time
-from app.models.call import Call
 from app.models.user import User
 from tests.calls.devices import OFFER, connect_call, list_calls
-
-
-@pytest.fixture
-def backdate_call(factory):
-    """Set timestamp columns to an age in seconds. A clock shift would also time the sockets out."""
-
-    async def set_column_ages(call_id, **ages_sec):
-        now = get_current_time()
-        values = {name: now - timedelta(seconds=age_sec) for name, age_sec in ages_sec.items()}
-        await factory.update_row(Call, UUID(call_id), **values)
-
-    return set_column_ages
 
 
 @pytest.mark.parametrize(("age_sec", "expected_state"), [(50, "ringing"), (60, "missed")])

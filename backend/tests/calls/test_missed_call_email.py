@@ -37,6 +37,17 @@ async def test_repeated_attempts_send_one_email(caller, household, fetch_emails)
     assert len(await fetch_emails()) == 1
 
 
+async def test_email_is_sent_after_a_refused_request_found_the_call_overdue(
+    caller, household, backdate_call, task_queue, fetch_emails
+):
+    await backdate_call(await caller.start_call(household.relative), started_at=60)
+    assert (await caller.send_ring(caller.account))["code"] == "validation_failed"
+
+    await task_queue.run_task("close_overdue_calls")
+
+    assert len(await fetch_emails()) == 1
+
+
 async def test_no_email_when_a_device_rang(caller, relative, fetch_emails):
     call_id = await caller.start_call(relative.account)
     await relative.sync_call(call_id)
