@@ -6,8 +6,8 @@ from pydantic import Field, model_validator
 
 from app.models.call import CallEndReason, CallKind, CallState
 from app.schemas.base import ApiModel
+from app.schemas.fields import NonNegativeInteger
 
-Counter = Annotated[int, Field(ge=0, lt=2**31)]
 Fraction = Annotated[float, Field(ge=0, le=1)]
 
 
@@ -57,16 +57,16 @@ class SyncRequest(ApiModel):
 
 class DescriptionSignal(ApiModel):
     type: Literal["offer", "answer"]
-    negotiation_id: Counter
+    negotiation_id: NonNegativeInteger
     sdp: Annotated[str, Field(max_length=65536)]
 
 
 class CandidateSignal(ApiModel):
     type: Literal["candidate"]
-    negotiation_id: Counter
+    negotiation_id: NonNegativeInteger
     candidate: Annotated[str, Field(max_length=1024)]
     sdp_mid: Annotated[str, Field(max_length=64)] | None
-    sdp_m_line_index: Counter | None
+    sdp_m_line_index: NonNegativeInteger | None
 
 
 class OfferRequestSignal(ApiModel):
@@ -89,8 +89,8 @@ class SignalRequest(CallRequest):
 class GuidedState(CallRequest):
     """pan_x and pan_y are the point at the centre of the screen, as fractions of the photo."""
 
-    sequence_number: Counter
-    slide_index: Counter
+    sequence_number: NonNegativeInteger
+    slide_index: NonNegativeInteger
     zoom: Annotated[float, Field(ge=1, le=10)]
     pan_x: Fraction
     pan_y: Fraction

@@ -83,4 +83,5 @@ CountryCode = Annotated[
 Instant = Annotated[AwareDatetime, AfterValidator(validate_year), AfterValidator(convert_to_utc)]
 WallClockDateTime = Annotated[NaiveDatetime, AfterValidator(validate_year)]
 CalendarDate = Annotated[date, AfterValidator(validate_year)]
+TimeOfDay = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 NonNegativeInteger = Annotated[int, Field(ge=0, le=MAX_DATABASE_INTEGER)]

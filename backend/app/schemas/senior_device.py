@@ -6,17 +6,17 @@ from pydantic import Field
 from app.models.senior_device import DeviceHealth
 from app.models.user import Language
 from app.schemas.base import ApiModel
-from app.schemas.fields import CleanText
+from app.schemas.fields import CleanText, TimeOfDay
+from app.schemas.weather import Latitude, Longitude
 
 PermissionName = Literal["microphone", "camera", "notifications"]
-TimeOfDay = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 Identifier = Annotated[str, Field(max_length=64), CleanText]
 
 
 class WeatherLocationSetting(ApiModel):
     name: Annotated[str, Field(max_length=200), CleanText] | None
-    latitude: Annotated[float, Field(ge=-90, le=90)]
-    longitude: Annotated[float, Field(ge=-180, le=180)]
+    latitude: Latitude
+    longitude: Longitude
 
 
 class QuietHours(ApiModel):

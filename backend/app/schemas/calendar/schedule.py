@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from app.schemas.base import ApiModel
-from app.schemas.fields import Instant
+from app.schemas.fields import Instant, TimeOfDay
 
 Weekday = Annotated[int, Field(ge=0, le=6, description="0 is Sunday.")]
 
@@ -15,7 +15,7 @@ def normalize_days(days: list[int]) -> list[int]:
 
 class ScheduleWrite(ApiModel):
     story_id: UUID
-    time_of_day: Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+    time_of_day: TimeOfDay
     days: Annotated[
         list[Weekday], Field(min_length=1, max_length=7), AfterValidator(normalize_days)
     ]

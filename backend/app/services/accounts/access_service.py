@@ -5,7 +5,7 @@ from uuid import UUID
 
 from app.errors import ForbiddenError
 from app.models.group import Group, Plan
-from app.models.user import User
+from app.models.user import Role, User
 
 
 @dataclass(frozen=True)
@@ -37,6 +37,11 @@ def require_enrolment(identity: Identity) -> Member:
 def require_owner(member: Member) -> None:
     if not member.is_owner:
         raise ForbiddenError("owner_required", f"user {member.user.id} is not the group's owner")
+
+
+def require_role(user: User, role: Role) -> None:
+    if user.role is not role:
+        raise ForbiddenError(f"{role}_required", f"user {user.id} has role {user.role}, not {role}")
 
 
 def require_author_or_owner(member: Member, author_id: UUID | None) -> None:

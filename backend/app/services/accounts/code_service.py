@@ -1,10 +1,7 @@
-"""Short codes that people type."""
+"""Short codes that people type. Store only a keyed hash: an unkeyed one can be enumerated."""
 
-import hmac
 import secrets
 import string
-
-from app.config import Settings
 
 NUMERIC_CODE_LENGTH = 6
 ALPHANUMERIC_CODE_LENGTH = 8
@@ -18,9 +15,3 @@ def generate_numeric_code() -> str:
 
 def generate_alphanumeric_code() -> str:
     return "".join(secrets.choice(UNAMBIGUOUS_ALPHABET) for _ in range(ALPHANUMERIC_CODE_LENGTH))
-
-
-def hash_code(settings: Settings, purpose: str, code: str) -> str:
-    """Hash with SECRET_KEY, because an unkeyed hash of a short code can be enumerated."""
-    key = settings.secret_key.get_secret_value().encode()
-    return hmac.new(key, f"{purpose}:{code}".encode(), "sha256").hexdigest()

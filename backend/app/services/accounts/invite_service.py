@@ -7,12 +7,17 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, select
 
 from app.clock import get_current_time
-from app.errors import ForbiddenError, NotFoundError, UnprocessableError
+from app.errors import NotFoundError, UnprocessableError
 from app.models.accounts.invite import Invite
 from app.models.group import Group
 from app.models.user import Language, Role, User
 from app.schemas.accounts.invite import InviteRequest, ReceivedInviteRead
-from app.services.accounts.access_service import Member, require_active_plan, require_owner
+from app.services.accounts.access_service import (
+    Member,
+    require_active_plan,
+    require_owner,
+    require_role,
+)
 from app.services.accounts.group_service import join_group, lock_group, lock_owned_group
 from app.services.accounts.sign_in_service import find_user_by_email
 from app.services.mail_service import enqueue_email, render_email
@@ -77,8 +82,7 @@ async def render_invite_page(unit_of_work: UnitOfWork, invite_id: UUID, language
 
 
 async def accept_invite(unit_of_work: UnitOfWork, user: User, invite_id: UUID) -> None:
-    if user.role is not Role.FAMILY:
-        raise ForbiddenError("family_required", f"role is {user.role}; a senior joins by pairing")
+    require_role(user, Role.FAMILY)
     is_own_invite = (Invite.id == invite_id) & (Invite.email == user.email)
     group_id = await unit_of_work.session.scalar(select(Invite.group_id).where(is_own_invite))
     # In id order, so that two owners who accept each other's invites cannot deadlock.

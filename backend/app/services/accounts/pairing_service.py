@@ -6,7 +6,8 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from app.clock import get_current_time
-from app.errors import ForbiddenError, UnprocessableError
+from app.errors import UnprocessableError
+from app.keyed_hash import compute_keyed_hash
 from app.models.accounts.pairing_code import PairingCode
 from app.models.group import Group
 from app.models.user import Role, User
@@ -16,8 +17,8 @@ from app.schemas.accounts.pairing import (
     PairingPreviewRead,
     PairRequest,
 )
-from app.services.accounts.access_service import Member
-from app.services.accounts.code_service import generate_alphanumeric_code, hash_code
+from app.services.accounts.access_service import Member, require_role
+from app.services.accounts.code_service import generate_alphanumeric_code
 from app.services.accounts.group_service import (
     join_group,
     lock_group,
@@ -46,7 +47,7 @@ async def create_pairing_code(
     code = generate_alphanumeric_code()
     pairing_code = PairingCode(
         group_id=member.group.id,
-        code_hash=hash_code(unit_of_work.settings, CODE_PURPOSE, code),
+        code_hash=compute_keyed_hash(unit_of_work.settings, CODE_PURPOSE, code),
         senior_name=request.display_name,
         senior_language=request.language,
         expires_at=get_current_time() + CODE_LIFETIME,
@@ -86,8 +87,7 @@ async def pair_signed_in_senior(
 ) -> None:
     """Make the caller the senior of the code's group, replacing any previous senior."""
     user = member.user
-    if user.role is not Role.SENIOR:
-        raise ForbiddenError("senior_required", f"role is {user.role}; only a senior can be paired")
+    require_role(user, Role.SENIOR)
     pairing_code = await _get_valid_code(unit_of_work, request.code, client_address)
     group = await _consume_code(unit_of_work, pairing_code)
     previous_senior = await _find_senior(unit_of_work, group)
@@ -124,7 +124,7 @@ async def purge_pairing_codes(unit_of_work: UnitOfWork) -> None:
 
 async def _get_valid_code(unit_of_work: UnitOfWork, code: str, client_address: str) -> PairingCode:
     await FAILURES_PER_CLIENT.require_remaining_attempt(unit_of_work, client_address)
-    code_hash = hash_code(unit_of_work.settings, CODE_PURPOSE, code)
+    code_hash = compute_keyed_hash(unit_of_work.settings, CODE_PURPOSE, code)
     query = select(PairingCode).where(PairingCode.code_hash == code_hash)
     pairing_code = await unit_of_work.session.scalar(query)
     if pairing_code is None:

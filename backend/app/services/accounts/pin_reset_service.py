@@ -3,9 +3,10 @@
 from datetime import timedelta
 
 from app.errors import UnprocessableError
+from app.keyed_hash import compute_keyed_hash
 from app.models.user import User
 from app.services.accounts.access_service import Member
-from app.services.accounts.code_service import generate_numeric_code, hash_code
+from app.services.accounts.code_service import generate_numeric_code
 from app.services.mail_service import render_email, send_email
 from app.services.rate_limit_service import RateLimit
 from app.unit_of_work import UnitOfWork
@@ -46,5 +47,5 @@ async def verify_pin_reset_code(unit_of_work: UnitOfWork, member: Member, code: 
 
 
 def _build_key(unit_of_work: UnitOfWork, member: Member, code: str) -> str:
-    code_hash = hash_code(unit_of_work.settings, CODE_PURPOSE, code)
+    code_hash = compute_keyed_hash(unit_of_work.settings, CODE_PURPOSE, code)
     return unit_of_work.settings.build_redis_key(CODE_PURPOSE, member.session_id, code_hash)

@@ -9,9 +9,10 @@ from sqlalchemy import delete, select
 from app.clock import get_current_time
 from app.database import acquire_lock
 from app.errors import TooManyRequestsError, UnprocessableError
+from app.keyed_hash import compute_keyed_hash
 from app.models.accounts.sign_in_code import SignInCode
 from app.models.user import Language, User
-from app.services.accounts.code_service import generate_numeric_code, hash_code
+from app.services.accounts.code_service import generate_numeric_code
 from app.services.mail_service import render_email, send_email
 from app.services.rate_limit_service import RateLimit
 from app.unit_of_work import UnitOfWork
@@ -96,7 +97,7 @@ async def _lock_sign_in_code(unit_of_work: UnitOfWork, email: str) -> SignInCode
 
 
 def _hash_sign_in_code(unit_of_work: UnitOfWork, email: str, code: str) -> str:
-    return hash_code(unit_of_work.settings, f"sign-in:{email}", code)
+    return compute_keyed_hash(unit_of_work.settings, f"sign-in:{email}", code)
 
 
 def _reject_during_lockout(sign_in_code: SignInCode | None) -> None:

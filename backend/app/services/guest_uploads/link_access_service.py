@@ -6,8 +6,8 @@ from uuid import UUID
 from app.clock import get_current_time
 from app.config import Settings
 from app.errors import ContentTooLargeError, ForbiddenError, UnauthorizedError
+from app.keyed_hash import compute_keyed_hash
 from app.models.media.upload_link import UploadLink
-from app.services.accounts.code_service import hash_code
 from app.unit_of_work import UnitOfWork
 
 MAX_LINK_PHOTO_COUNT = 200
@@ -23,7 +23,8 @@ class InvalidLinkError(UnauthorizedError):
 
 def build_link_token(settings: Settings, link_id: UUID) -> str:
     """The token is derived and never stored, so the database alone does not reveal it."""
-    return f"{link_id.hex}-{hash_code(settings, 'upload-link', link_id.hex)[:SIGNATURE_LENGTH]}"
+    signature = compute_keyed_hash(settings, "upload-link", link_id.hex)
+    return f"{link_id.hex}-{signature[:SIGNATURE_LENGTH]}"
 
 
 def verify_link_token(settings: Settings, token: str) -> UUID:

@@ -7,13 +7,13 @@ from sqlalchemy import Select, exists
 
 from app.clock import get_current_time
 from app.config import Settings
-from app.errors import ForbiddenError, UnprocessableError
+from app.errors import UnprocessableError
 from app.models.media.album import Album, AlbumSource
 from app.models.media.media_item import MediaItem
 from app.models.media.upload_link import UploadLink
 from app.models.user import Role
 from app.schemas.media.upload_link import UploadLinkRead
-from app.services.accounts.access_service import Member, require_author_or_owner
+from app.services.accounts.access_service import Member, require_author_or_owner, require_role
 from app.services.guest_uploads.link_access_service import (
     MAX_LINK_PHOTO_COUNT,
     build_link_token,
@@ -41,8 +41,7 @@ async def create_upload_link(
     unit_of_work: UnitOfWork, member: Member, album_id: UUID
 ) -> UploadLinkRead:
     """Create a link, or return the member's active link to the album."""
-    if member.user.role is not Role.FAMILY:
-        raise ForbiddenError("family_required", f"role {member.user.role} cannot create a link")
+    require_role(member.user, Role.FAMILY)
     group_id = member.group.id
     await lock_group_media(unit_of_work, group_id)
     album = await get_resource(unit_of_work, Album, group_id, album_id)

@@ -6,6 +6,7 @@ from uuid import UUID
 from app.clock import get_current_time
 from app.config import Settings
 from app.errors import ForbiddenError
+from app.keyed_hash import compute_keyed_hash
 from app.models.media.media_item import MediaItem, MediaKind, UploadState
 from app.schemas.media.media_item import ImageRead, MediaItemRead
 from app.services.media.pipelines.renditions import (
@@ -16,6 +17,7 @@ from app.services.media.pipelines.renditions import (
     VIDEO_FILE_NAME,
 )
 
+SIGNATURE_PURPOSE = "media-url"
 URL_LIFETIME_SEC = 24 * 3600
 # A URL stays the same for this long, so that clients can cache it.
 EXPIRY_ROUNDING_SEC = 3600
@@ -55,7 +57,7 @@ def build_signed_url(settings: Settings, media_id: UUID, file_name: str) -> str:
     timestamp = int(get_current_time().timestamp())
     expires = timestamp - timestamp % EXPIRY_ROUNDING_SEC + URL_LIFETIME_SEC
     signed_path = _build_signed_path(media_id, file_name, expires)
-    signature = _compute_signature(settings, signed_path)
+    signature = compute_keyed_hash(settings, SIGNATURE_PURPOSE, signed_path)
     return f"{settings.public_url}{signed_path}&signature={signature}"
 
 
@@ -63,7 +65,7 @@ def verify_signed_url(
     settings: Settings, media_id: UUID, file_name: str, expires: int, signature: str
 ) -> None:
     signed_path = _build_signed_path(media_id, file_name, expires)
-    expected_signature = _compute_signature(settings, signed_path)
+    expected_signature = compute_keyed_hash(settings, SIGNATURE_PURPOSE, signed_path)
     if not hmac.compare_digest(signature.encode(), expected_signature.encode()):
         raise ForbiddenError("invalid_signature", "signature does not match the URL")
     if expires < get_current_time().timestamp():
@@ -72,8 +74,3 @@ def verify_signed_url(
 
 def _build_signed_path(media_id: UUID, file_name: str, expires: int) -> str:
     return f"/media/{media_id}/{file_name}?expires={expires}"
-
-
-def _compute_signature(settings: Settings, signed_path: str) -> str:
-    key = settings.secret_key.get_secret_value().encode()
-    return hmac.new(key, f"media-url:{signed_path}".encode(), "sha256").hexdigest()
