@@ -1,4 +1,8 @@
-from app.services.mail_service import MIN_RETRY_DELAY, requeue_pending_emails, send_pending_email
+from app.services.pending_email_service import (
+    MIN_RETRY_DELAY,
+    requeue_pending_emails,
+    send_pending_email,
+)
 from app.tasks.definition import TaskDefinition
 
 TASKS = [

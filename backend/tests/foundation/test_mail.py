@@ -6,7 +6,8 @@ from sqlalchemy import select
 
 from app.models.pending_email import PendingEmail
 from app.models.user import Language
-from app.services.mail_service import TEMPLATE_DIRECTORY, enqueue_email, render_email
+from app.services.mail_service import TEMPLATE_DIRECTORY, render_email
+from app.services.pending_email_service import enqueue_email
 from app.unit_of_work import open_unit_of_work
 
 

@@ -20,7 +20,8 @@ from app.services.accounts.access_service import (
 )
 from app.services.accounts.group_service import join_group, lock_group, lock_owned_group
 from app.services.accounts.sign_in_service import find_user_by_email
-from app.services.mail_service import enqueue_email, render_email
+from app.services.mail_service import render_email
+from app.services.pending_email_service import enqueue_email
 from app.services.rate_limit_service import RateLimit
 from app.services.resource_service import lock_resource, select_resources
 from app.unit_of_work import UnitOfWork

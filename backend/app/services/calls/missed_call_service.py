@@ -2,7 +2,8 @@ from functools import partial
 
 from app.models.call import Call
 from app.models.user import Role, User
-from app.services.mail_service import enqueue_email, render_email
+from app.services.mail_service import render_email
+from app.services.pending_email_service import enqueue_email
 from app.services.rate_limit_service import RateLimit
 from app.unit_of_work import UnitOfWork
 

@@ -11,7 +11,8 @@ from app.models.notification import NotificationKind
 from app.models.senior_device import DeviceHealth, SeniorDevice
 from app.models.user import Language, Role, User
 from app.services.care.senior_device_service import RESOURCE_NAME
-from app.services.mail_service import enqueue_email, render_email
+from app.services.mail_service import render_email
+from app.services.pending_email_service import enqueue_email
 from app.unit_of_work import UnitOfWork
 
 OFFLINE_ALERT_DELAY = timedelta(hours=12)

@@ -11,8 +11,9 @@ from app.models.group import PLAN_GRACE_PERIOD, Group, Plan
 from app.models.messages.inbox import Inbox
 from app.models.user import User
 from app.phone_numbers import format_display_number
-from app.services.mail_service import enqueue_email, render_email
+from app.services.mail_service import render_email
 from app.services.messages.inbox_service import has_messaging_plan, load_inbox
+from app.services.pending_email_service import enqueue_email
 from app.unit_of_work import UnitOfWork
 
 NUMBER_RETENTION = timedelta(days=30)

@@ -9,7 +9,8 @@ from sqlalchemy import select
 from app.clock import get_current_time
 from app.models.group import PLAN_GRACE_PERIOD, Group, Plan, PlanStatus
 from app.models.user import Language, User
-from app.services.mail_service import enqueue_email, render_email
+from app.services.mail_service import render_email
+from app.services.pending_email_service import enqueue_email
 from app.unit_of_work import UnitOfWork
 
 PLAN_NAMES = {
