@@ -17,7 +17,7 @@ from app.services.accounts.session_service import (
     load_identity,
 )
 from app.services.accounts.token_service import decode_token
-from app.sockets.router import ConnectionCallback, EventRoute, SocketConnection, SocketRouter
+from app.sockets.router import DisconnectCallback, EventRoute, SocketConnection, SocketRouter
 from app.unit_of_work import get_user_room, open_unit_of_work
 
 logger = logging.getLogger(__name__)
@@ -39,13 +39,11 @@ class SocketDispatcher:
         self._runtime = runtime
         self._server = runtime.socket_server
         self._connections: dict[str, SocketConnection] = {}
-        self._connect_callbacks: list[ConnectionCallback] = []
-        self._disconnect_callbacks: list[ConnectionCallback] = []
+        self._disconnect_callbacks: list[DisconnectCallback] = []
         self._server.on("connect", self._handle_connect)
         self._server.on("disconnect", self._handle_disconnect)
 
     def include_router(self, router: SocketRouter) -> None:
-        self._connect_callbacks += router.connect_callbacks
         self._disconnect_callbacks += router.disconnect_callbacks
         for route in router.event_routes:
             self._server.on(route.event_name, partial(self._handle_event, route))
@@ -71,7 +69,6 @@ class SocketDispatcher:
             raise socketio.exceptions.ConnectionRefusedError(refusal.code, refusal.body) from error
         self._connections[socket_id] = connection
         await self._server.enter_room(socket_id, get_user_room(connection.user_id))
-        await self._run_callbacks(self._connect_callbacks, connection)
 
     async def _authenticate_socket(self, socket_id: str, token: object) -> SocketConnection:
         claims = decode_token(self._runtime.settings, token)
@@ -84,7 +81,13 @@ class SocketDispatcher:
         return SocketConnection(socket_id, claims.user_id, claims.session_id)
 
     async def _handle_disconnect(self, socket_id: str, _reason: str) -> None:
-        await self._run_callbacks(self._disconnect_callbacks, self._connections.pop(socket_id))
+        connection = self._connections.pop(socket_id)
+        for callback in self._disconnect_callbacks:
+            try:
+                async with open_unit_of_work(self._runtime) as unit_of_work:
+                    await callback(unit_of_work, connection)
+            except Exception:
+                logger.exception("disconnect callback %s failed", callback.__name__)
 
     async def _handle_event(self, route: EventRoute, socket_id: str, *arguments: object) -> object:
         connection = self._connections.get(socket_id)
@@ -98,13 +101,3 @@ class SocketDispatcher:
         except Exception as error:
             return convert_handler_error(route.event_name, error).body
         return {} if result is None else jsonable_encoder(result)
-
-    async def _run_callbacks(
-        self, callbacks: list[ConnectionCallback], connection: SocketConnection
-    ) -> None:
-        for callback in callbacks:
-            try:
-                async with open_unit_of_work(self._runtime) as unit_of_work:
-                    await callback(unit_of_work, connection)
-            except Exception:
-                logger.exception("socket callback %s failed", callback.__name__)

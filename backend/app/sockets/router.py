@@ -26,7 +26,7 @@ class SocketConnection:
 
 PayloadT = TypeVar("PayloadT", bound=ApiModel)
 EventHandler = Callable[[UnitOfWork, SocketConnection, PayloadT], Awaitable[ApiModel | None]]
-ConnectionCallback = Callable[[UnitOfWork, SocketConnection], Awaitable[None]]
+DisconnectCallback = Callable[[UnitOfWork, SocketConnection], Awaitable[None]]
 
 
 class EventRoute(NamedTuple):
@@ -40,8 +40,7 @@ class SocketRouter:
 
     def __init__(self) -> None:
         self.event_routes: list[EventRoute] = []
-        self.connect_callbacks: list[ConnectionCallback] = []
-        self.disconnect_callbacks: list[ConnectionCallback] = []
+        self.disconnect_callbacks: list[DisconnectCallback] = []
 
     def on_event(
         self, event_name: str, payload_model: type[PayloadT]
@@ -54,10 +53,6 @@ class SocketRouter:
 
         return register_handler
 
-    def on_connect(self, callback: ConnectionCallback) -> ConnectionCallback:
-        self.connect_callbacks.append(callback)
-        return callback
-
-    def on_disconnect(self, callback: ConnectionCallback) -> ConnectionCallback:
+    def on_disconnect(self, callback: DisconnectCallback) -> DisconnectCallback:
         self.disconnect_callbacks.append(callback)
         return callback

@@ -29,11 +29,6 @@ async def raise_unexpected_error(unit_of_work, connection, payload):
     raise LookupError("internal state")
 
 
-@router.on_connect
-async def emit_connected(unit_of_work, connection):
-    unit_of_work.emit_to_room(connection.socket_id, "example:connected", connection.user_id)
-
-
 @router.on_disconnect
 async def emit_disconnected(unit_of_work, connection):
     unit_of_work.emit_to_user(connection.user_id, "example:disconnected", connection.socket_id)
@@ -75,12 +70,6 @@ async def test_unexpected_error_is_acknowledged_without_its_message(owner, conne
     acknowledgement = await socket.call("example:fail", {})
 
     assert acknowledgement == {"code": "internal_error", "detail": "unexpected server error"}
-
-
-async def test_connect_callback_can_emit_to_new_socket(owner, connect_socket):
-    socket = await connect_socket(owner.token)
-
-    assert await socket.wait_for_event("example:connected") == str(owner.id)
 
 
 async def test_disconnect_callback_receives_closed_connection(owner, connect_socket):
