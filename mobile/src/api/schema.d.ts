@@ -1508,26 +1508,24 @@ export interface components {
             /** Items */
             items: components["schemas"]["EventRead"][];
         };
-        /** EventRead */
+        /**
+         * EventRead
+         * @description start and end are wall-clock times in the group's zone.
+         */
         EventRead: {
             /** Title */
             title: string;
             /**
              * Start
              * Format: date-time
-             * @description Wall-clock time in the group's zone. A time with an offset is converted.
              */
             start: string;
             /**
              * End
              * Format: date-time
-             * @description Wall-clock time in the group's zone. A time with an offset is converted.
              */
             end: string;
-            /**
-             * Allday
-             * @default false
-             */
+            /** Allday */
             allDay: boolean;
             /** Note */
             note: string | null;
@@ -1536,10 +1534,7 @@ export interface components {
             recurrence: components["schemas"]["Recurrence"] | null;
             /** Lastdate */
             lastDate: string | null;
-            /**
-             * Exceptions
-             * @default []
-             */
+            /** Exceptions */
             exceptions: components["schemas"]["OccurrenceException-Output"][];
             /**
              * Updatedat

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated, Self
 from uuid import UUID
 
@@ -56,7 +56,20 @@ class EventWrite(EventDetails):
         return self
 
 
-class EventRead(EventWrite):
+class EventRead(ApiModel):
+    """start and end are wall-clock times in the group's zone."""
+
+    # Not derived from EventWrite, whose validators would run again on every listed row.
+    title: str
+    start: datetime
+    end: datetime
+    all_day: bool
+    note: str | None
+    reminder_min: int | None
+    recurrence: Recurrence | None
+    last_date: date | None
+    exceptions: list[OccurrenceException]
+    updated_at: datetime
     id: UUID
     group_id: UUID
 

@@ -32,6 +32,9 @@ from app.services.resource_service import (
 )
 from app.unit_of_work import UnitOfWork
 
+# Building an alias takes milliseconds, so every request shares this one.
+COVER_ITEM = aliased(MediaItem)
+
 
 async def list_albums(
     unit_of_work: UnitOfWork, group_id: UUID, *conditions: ColumnElement[bool]
@@ -45,11 +48,10 @@ async def list_albums(
         .order_by(MediaItem.sequence_number.desc())
         .limit(1)
     )
-    cover_item = aliased(MediaItem)
     rows = await unit_of_work.session.execute(
         select_resources(Album, group_id)
-        .add_columns(item_count_query.scalar_subquery(), cover_item)
-        .outerjoin(cover_item, cover_item.id == cover_id_query.scalar_subquery())
+        .add_columns(item_count_query.scalar_subquery(), COVER_ITEM)
+        .outerjoin(COVER_ITEM, COVER_ITEM.id == cover_id_query.scalar_subquery())
         .where(*conditions)
         .order_by(Album.updated_at.desc(), Album.id)
     )
