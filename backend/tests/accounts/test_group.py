@@ -8,6 +8,7 @@ from app.errors import ForbiddenError
 from app.models.group import Group, Plan
 from app.services.accounts.access_service import require_active_plan
 from tests.accounts.requests import fetch_group
+from tests.support.responses import get_error
 
 
 async def test_family_member_sees_email_addresses(household):
@@ -55,8 +56,22 @@ async def test_plan_status_follows_clock(clock, factory, owner, elapsed_days, ex
         (Plan.SHARE_MESSAGING, 1, Plan.SHARE, True),
     ],
 )
-def test_require_active_plan(plan, remaining_days, required_plan, is_allowed):
+def test_plan_gate_passes_only_for_sufficient_unexpired_plan(
+    plan, remaining_days, required_plan, is_allowed
+):
     group = Group(plan=plan, plan_expires_at=get_current_time() + timedelta(days=remaining_days))
 
     with nullcontext() if is_allowed else pytest.raises(ForbiddenError, match="is required"):
         require_active_plan(group, required_plan)
+
+
+async def test_owner_sets_country(owner):
+    await owner.client.put("/group/country", json={"country": "fr"})
+
+    assert (await fetch_group(owner))["country"] == "FR"
+
+
+async def test_only_owner_sets_country(household):
+    response = await household.relative.client.put("/group/country", json={"country": "FR"})
+
+    assert get_error(response) == (403, "owner_required")

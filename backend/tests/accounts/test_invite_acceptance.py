@@ -28,7 +28,7 @@ async def invite(inviter, invitee):
     return await create_invite(inviter, invitee.email)
 
 
-async def test_invitee_sees_who_invites(inviter, invitee, invite):
+async def test_received_invite_names_owner(inviter, invitee, invite):
     assert await fetch_items(invitee, "/me/invites") == [
         {"id": invite["id"], "ownerName": "Claire", "ownerEmail": inviter.email}
     ]
@@ -38,7 +38,7 @@ async def test_accepting_joins_group(inviter, invitee, invite):
     assert (await accept_invite(invitee, invite)).json()["groupId"] == str(inviter.group_id)
 
 
-async def test_sole_member_takes_stories_along(inviter, invitee, invite):
+async def test_stories_of_sole_member_move_to_new_group(inviter, invitee, invite):
     story = await create_story(invitee)
 
     await accept_invite(invitee, invite)
@@ -60,8 +60,13 @@ async def test_invite_works_once(invitee, invite):
 async def test_invite_expires_after_seven_days(clock, invitee, invite):
     clock.shift(timedelta(days=7))
 
-    assert await fetch_items(invitee, "/me/invites") == []
     assert get_error(await accept_invite(invitee, invite)) == (422, "invite_expired")
+
+
+async def test_expired_invite_is_not_listed(clock, invitee, invite):
+    clock.shift(timedelta(days=7))
+
+    assert await fetch_items(invitee, "/me/invites") == []
 
 
 async def test_revoked_invite_cannot_be_accepted(inviter, invitee, invite):
@@ -84,9 +89,15 @@ async def test_senior_cannot_accept(factory, inviter):
     assert get_error(response) == (403, "family_required")
 
 
-async def test_owner_with_members_accepts_only_after_transfer(factory, invitee, invite):
-    relative = await factory.create_member(invitee.group_id)
+async def test_owner_with_members_cannot_accept(factory, invitee, invite):
+    await factory.create_member(invitee.group_id)
+
     assert get_error(await accept_invite(invitee, invite)) == (422, "ownership_transfer_required")
+
+
+async def test_refused_invite_can_be_accepted_after_transfer(factory, invitee, invite):
+    relative = await factory.create_member(invitee.group_id)
+    await accept_invite(invitee, invite)
 
     await transfer_ownership(invitee, relative)
 

@@ -27,13 +27,19 @@ async def remove_member(account, member):
     return await account.client.delete(f"/group/members/{member.id}")
 
 
-async def test_removal_ends_http_and_socket_access(household, connect_socket):
+async def test_removal_revokes_token(household):
+    await remove_member(household.owner, household.relative)
+
+    assert get_error(await household.relative.client.get("/me")) == (401, "session_revoked")
+
+
+async def test_removal_disconnects_socket(household, connect_socket):
     socket = await connect_socket(household.relative.token)
 
     await remove_member(household.owner, household.relative)
 
     await wait_until(lambda: not socket.is_connected)
-    assert get_error(await household.relative.client.get("/me")) == (401, "session_revoked")
+    assert ("session:revoked", {}) in socket.events
 
 
 async def test_removed_member_gets_new_empty_group(factory, household):
@@ -119,15 +125,3 @@ async def test_pairing_request_during_transfer_is_refused(
         group.owner_id = household.relative.id
 
     assert get_error(await request_task) == (403, "owner_required")
-
-
-async def test_owner_sets_country(owner):
-    await owner.client.put("/group/country", json={"country": "fr"})
-
-    assert (await fetch_group(owner))["country"] == "FR"
-
-
-async def test_only_owner_sets_country(household):
-    response = await household.relative.client.put("/group/country", json={"country": "FR"})
-
-    assert get_error(response) == (403, "owner_required")

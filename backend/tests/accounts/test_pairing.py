@@ -101,10 +101,15 @@ async def test_unused_code_does_not_affect_paired_device(household):
     assert (await household.senior.client.get("/me")).json()["displayName"] == "Odette"
 
 
-async def test_pairing_again_keeps_user_id_and_revokes_previous_device(client, household):
+async def test_pairing_again_keeps_user_id(client, household):
     response = await pair_device(client, await create_pairing_code(household.owner))
 
     assert response.json()["user"]["id"] == str(household.senior.id)
+
+
+async def test_pairing_again_revokes_previous_device(client, household):
+    await pair_device(client, await create_pairing_code(household.owner))
+
     assert get_error(await household.senior.client.get("/me")) == (401, "session_revoked")
 
 
@@ -117,10 +122,15 @@ async def test_pairing_again_changes_paired_at(client, owner):
     assert (await fetch_group(owner))["members"][-1]["pairedAt"] > first_paired_at
 
 
-async def test_unpairing_revokes_device_and_keeps_senior_in_group(household):
+async def test_unpairing_revokes_device(household):
     await household.owner.client.delete("/group/senior-device")
 
     assert get_error(await household.senior.client.get("/me")) == (401, "session_revoked")
+
+
+async def test_unpairing_keeps_senior_in_group(household):
+    await household.owner.client.delete("/group/senior-device")
+
     senior = (await fetch_group(household.owner))["members"][-1]
     assert (senior["id"], senior["isPaired"]) == (str(household.senior.id), False)
 
@@ -137,12 +147,19 @@ async def test_unpairing_without_senior_returns_204(owner):
     assert (await owner.client.delete("/group/senior-device")).status_code == 204
 
 
-async def test_preview_names_owner_and_senior_without_consuming_code(client, owner):
+async def test_preview_names_owner_and_senior(client, owner):
     code = await create_pairing_code(owner)
 
     response = await client.post("/auth/pair/preview", json={"code": code})
 
     assert response.json() == {"ownerName": "Claire", "seniorName": "Odette"}
+
+
+async def test_preview_does_not_consume_code(client, owner):
+    code = await create_pairing_code(owner)
+
+    (await client.post("/auth/pair/preview", json={"code": code})).raise_for_status()
+
     assert (await pair_device(client, code)).status_code == 200
 
 

@@ -15,7 +15,12 @@ async def verify_code(account, code):
     return await account.client.post("/pin-reset/verify", json={"code": code})
 
 
-async def test_code_is_accepted_as_people_type_it(household, code):
+async def fetch_code_key(runtime):
+    [key] = await runtime.redis.keys(runtime.settings.build_redis_key("pin-reset", "*"))
+    return key
+
+
+async def test_code_ignores_separators(household, code):
     response = await verify_code(household.senior, f" {code[:3]}-{code[3:]} ")
 
     assert response.status_code == 204
@@ -33,14 +38,16 @@ async def test_code_works_only_on_the_device_that_requested_it(household, factor
     assert get_error(await verify_code(other_device, code)) == (422, "invalid_code")
 
 
-async def test_code_is_stored_as_a_hash_for_30_minutes(runtime, code):
-    [key] = await runtime.redis.keys(runtime.settings.build_redis_key("pin-reset", "*"))
-
-    assert not key.endswith(f":{code}")
-    assert await runtime.redis.ttl(key) == pytest.approx(30 * 60, abs=60)
+async def test_code_is_stored_hashed(runtime, code):
+    assert not (await fetch_code_key(runtime)).endswith(f":{code}")
 
 
-async def test_five_wrong_codes_block_the_right_one(household, code):
+@pytest.mark.usefixtures("code")
+async def test_code_expires_after_30_minutes(runtime):
+    assert await runtime.redis.ttl(await fetch_code_key(runtime)) == pytest.approx(30 * 60, abs=60)
+
+
+async def test_five_wrong_codes_block_the_correct_code(household, code):
     for _ in range(5):
         await verify_code(household.senior, "wrong")
 

@@ -1,5 +1,6 @@
 from app.services.calls.call_history_service import RECENT_CALL_COUNT
 from tests.calls.devices import build_missed_call, list_calls
+from tests.support.responses import get_error
 
 
 async def test_history_lists_the_newest_calls_first(household, factory):
@@ -22,4 +23,4 @@ async def test_history_omits_calls_between_other_members(household, factory):
 async def test_history_needs_the_plan(owner):
     response = await owner.client.get("/calls")
 
-    assert (response.status_code, response.json()["code"]) == (403, "plan_required")
+    assert get_error(response) == (403, "plan_required")

@@ -48,13 +48,20 @@ async def test_end_reports_its_reason(caller, callee, is_connection_lost, expect
     assert (call["state"], call["endReason"]) == ("ended", expected_reason)
 
 
-async def test_second_caller_gets_busy_and_leaves_a_missed_call(caller, callee, relative):
+async def test_second_caller_gets_busy_without_a_ring(caller, callee, relative):
     await connect_call(caller, callee)
 
     snapshot = await relative.send_ring(callee.account)
 
     assert snapshot["call"]["endReason"] == "busy"
     assert len(await callee.drain_payloads("call:ring")) == 1
+
+
+async def test_busy_call_is_listed_as_missed(caller, callee, relative):
+    await connect_call(caller, callee)
+
+    await relative.send_ring(callee.account)
+
     assert [call["state"] for call in await list_calls(callee.account)] == ["missed"]
 
 

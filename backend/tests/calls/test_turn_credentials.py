@@ -24,10 +24,15 @@ async def test_turn_url_can_list_several_urls(ice_server):
     assert ice_server["urls"] == ["turn:relay.test:3478", "turns:relay.test:443"]
 
 
-async def test_username_names_the_user_and_expires_in_an_hour(ice_server, caller):
-    expiry, user_id = ice_server["username"].split(":")
+async def test_username_names_the_user(ice_server, caller):
+    _, user_id = ice_server["username"].split(":")
 
     assert user_id == str(caller.account.id)
+
+
+async def test_username_expires_in_an_hour(ice_server):
+    expiry, _ = ice_server["username"].split(":")
+
     assert int(expiry) - get_current_time().timestamp() == pytest.approx(3600, abs=60)
 
 

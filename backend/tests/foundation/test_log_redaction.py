@@ -25,7 +25,7 @@ async def live_client(server_url, caplog):
         ("/links/Xk3_9fQa-7Lm/photos", "/links/[redacted]/photos"),
     ],
 )
-def test_redact_request_target(target, expected_target):
+def test_only_words_and_uuids_stay_in_request_target(target, expected_target):
     assert redact_request_target(target) == expected_target
 
 

@@ -17,7 +17,9 @@ def replace_leaves(text):
         ("?language=en", "fr", "en"),
     ],
 )
-async def test_page_language(client, query, accept_language, expected_language):
+async def test_page_language_follows_query_then_accept_language(
+    client, query, accept_language, expected_language
+):
     headers = {"Accept-Language": accept_language}
 
     response = await client.get(f"/guest/upload{query}", headers=headers)
@@ -25,14 +27,17 @@ async def test_page_language(client, query, accept_language, expected_language):
     assert f'<html lang="{expected_language}">' in response.text
 
 
-async def test_page_allows_no_inline_code_other_origin_or_referrer(client):
+async def test_page_allows_no_inline_code_or_other_origin(client):
     headers = (await client.get("/guest/upload")).headers
 
     directives = [directive.split() for directive in headers["Content-Security-Policy"].split(";")]
     sources = {source for name, *values in directives if name.endswith("-src") for source in values}
     assert ["default-src", "'none'"] in directives
     assert sources == {"'none'", "'self'", "blob:"}
-    assert headers["Referrer-Policy"] == "no-referrer"
+
+
+async def test_page_sends_no_referrer(client):
+    assert (await client.get("/guest/upload")).headers["Referrer-Policy"] == "no-referrer"
 
 
 @pytest.mark.parametrize("asset_name", sorted(path.name for path in ASSET_DIRECTORY.iterdir()))

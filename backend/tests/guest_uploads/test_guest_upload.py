@@ -158,7 +158,7 @@ async def test_token_reaches_no_log(server_url, link, caplog):
     caplog.set_level(logging.INFO, "uvicorn.access")
 
     headers = {"Authorization": f"Bearer {token}"}
-    async with AsyncClient(base_url=server_url, headers=headers) as client:
+    async with AsyncClient(base_url=server_url, headers=headers, trust_env=False) as client:
         await client.get("/guest/upload")
         await upload_guest_photo(Guest(client))
 

@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from tests.guest_uploads.requests import (
     create_link,
     fetch_pending_ids,
@@ -63,23 +65,36 @@ async def test_revocation_keeps_pending_photos(creator, link, guest):
     assert await fetch_pending_ids(creator) == [media_id]
 
 
-async def test_link_expires_after_14_days(creator, guest, clock):
+async def test_link_accepts_uploads_after_13_days(guest, clock):
     clock.shift(timedelta(days=13))
-    await upload_guest_photo(guest)
-    clock.shift(timedelta(days=1, minutes=1))
+
+    assert (await post_guest_photo(guest)).status_code == 204
+
+
+async def test_link_expires_after_14_days(guest, clock):
+    clock.shift(timedelta(days=14, minutes=1))
 
     assert get_error(await post_guest_photo(guest)) == (403, "link_expired")
+
+
+@pytest.mark.usefixtures("link")
+async def test_expired_link_is_not_listed(creator, clock):
+    clock.shift(timedelta(days=14, minutes=1))
+
     assert await fetch_items(creator, "/upload-links") == []
 
 
-async def test_deleting_the_album_revokes_its_link_and_deletes_pending_photos(
-    creator, album, guest, settings
-):
+async def test_deleting_the_album_revokes_its_link(creator, album, guest):
+    await creator.client.delete(f"/albums/{album['id']}")
+
+    assert get_error(await post_guest_photo(guest)) == (403, "link_revoked")
+
+
+async def test_deleting_the_album_deletes_its_pending_photos(creator, album, guest, settings):
     await upload_guest_photo(guest)
 
     await creator.client.delete(f"/albums/{album['id']}")
 
-    assert get_error(await post_guest_photo(guest)) == (403, "link_revoked")
     assert list_item_directories(settings) == []
 
 

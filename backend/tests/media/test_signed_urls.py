@@ -12,11 +12,16 @@ async def photo(owner, album):
     return await upload_photo(owner, album)
 
 
-async def test_url_serves_a_cacheable_rendition_without_a_token(client, photo):
+async def test_url_serves_the_rendition_without_a_token(client, photo):
     response = await client.get(photo["displayUrl"])
 
     assert len(response.content) == photo["displayByteSize"]
     assert response.headers["Content-Type"] == "image/jpeg"
+
+
+async def test_rendition_is_cacheable_until_its_url_expires(client, photo):
+    response = await client.get(photo["displayUrl"])
+
     assert response.headers["Cache-Control"].startswith("private, max-age=8")
 
 
@@ -56,12 +61,17 @@ async def test_url_is_stable_within_the_hour(owner, photo, clock):
     assert await fetch_json(owner, f"/media/{photo['id']}") == first_item
 
 
-async def test_expired_url_is_refused_until_renewed(owner, client, photo, clock):
+async def test_expired_url_is_refused(client, photo, clock):
+    clock.shift(timedelta(hours=25))
+
+    assert get_error(await client.get(photo["displayUrl"])) == (403, "url_expired")
+
+
+async def test_reading_the_item_renews_an_expired_url(owner, client, photo, clock):
     clock.shift(timedelta(hours=25))
 
     renewed_photo = await fetch_json(owner, f"/media/{photo['id']}")
 
-    assert get_error(await client.get(photo["displayUrl"])) == (403, "url_expired")
     assert (await client.get(renewed_photo["displayUrl"])).status_code == 200
 
 

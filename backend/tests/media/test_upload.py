@@ -128,7 +128,7 @@ async def test_parallel_uploads_cannot_exceed_the_quota(
     assert len(list_item_directories(settings)) == 2
 
 
-async def test_replay_succeeds_when_the_quota_is_used_up(
+async def test_replay_succeeds_when_the_quota_is_exhausted(
     owner, album, media_path, settings, monkeypatch
 ):
     photo = await upload_photo(owner, album)

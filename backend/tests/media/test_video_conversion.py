@@ -67,7 +67,7 @@ async def test_undecodable_video_fails_with_its_reason(owner, video, task_queue,
 
 
 @pytest.mark.parametrize("interrupted_attempt_count", [0, MAX_CONVERSION_ATTEMPT_COUNT - 1])
-async def test_lost_or_interrupted_conversion_is_picked_up_again(
+async def test_lost_or_interrupted_conversion_is_retried(
     owner, video, task_queue, clock, interrupted_attempt_count
 ):
     task_queue.pop_tasks()
@@ -81,7 +81,7 @@ async def test_lost_or_interrupted_conversion_is_picked_up_again(
     assert await fetch_state(owner, video) == ("done", None)
 
 
-async def test_video_fails_once_its_attempts_are_used_up(owner, video, task_queue):
+async def test_video_fails_after_max_attempt_count(owner, video, task_queue):
     for _ in range(MAX_CONVERSION_ATTEMPT_COUNT):
         await interrupt_conversion(task_queue, video)
 
@@ -90,7 +90,7 @@ async def test_video_fails_once_its_attempts_are_used_up(owner, video, task_queu
     assert await fetch_state(owner, video) == ("failed", "conversion_failed")
 
 
-async def test_full_disk_does_not_use_up_attempts(owner, video, task_queue):
+async def test_full_disk_does_not_count_as_an_attempt(owner, video, task_queue):
     disk_error = OSError(errno.ENOSPC, "No space left on device")
     for _ in range(MAX_CONVERSION_ATTEMPT_COUNT):
         await interrupt_conversion(task_queue, video, disk_error, InsufficientStorageError)

@@ -7,13 +7,12 @@ from typer.testing import CliRunner
 from app.cli import cli
 from app.clock import get_current_time
 from tests.accounts.requests import fetch_group
+from tests.support.server_process import build_environment
 
 
 @pytest.fixture
 def run_grant_plan(settings):
-    values = settings.model_dump(exclude_unset=True)
-    environment = {name.upper(): str(value) for name, value in values.items() if value}
-    environment["SECRET_KEY"] = settings.secret_key.get_secret_value()
+    environment = build_environment(settings)
 
     def run_command(*arguments):
         # The command starts an event loop of its own.

@@ -29,7 +29,7 @@ async def search_cities(account, query):
         ("Paris, France", ("Paris", "FR")),
     ],
 )
-async def test_first_result_is_the_city_as_people_type_it(owner, query, expected_city):
+async def test_first_result_matches_any_spelling_of_the_city(owner, query, expected_city):
     assert (await search_cities(owner, query))[0] == expected_city
 
 
