@@ -85,7 +85,7 @@ mkdirSync(DATA_DIRECTORY, { recursive: true });
 mkdirSync(path.dirname(DEV_ENVIRONMENT_PATH), { recursive: true });
 writeFileSync(DEV_ENVIRONMENT_PATH, JSON.stringify(serverOptions.env));
 process.on('exit', () => rmSync(DEV_ENVIRONMENT_PATH, { force: true }));
-const preparation = await execa(PYTHON_PATH, ['-m', 'dev.cli', 'prepare-database', '--seed'], {
+const preparation = await execa(PYTHON_PATH, ['-m', 'dev.cli', 'prepare-demo-database'], {
   ...serverOptions,
   reject: false,
   stdio: 'inherit',

@@ -43,7 +43,7 @@ export async function startTemporaryServer(environmentOverrides = {}) {
     stderr: 'inherit',
   });
 
-  await runPython(PYTHON_PATH, ['-m', 'dev.cli', 'prepare-database']);
+  await runPython(PYTHON_PATH, ['-m', 'dev.database_cli', 'prepare-database']);
   const subprocesses = [
     ...apiPorts.map((port) => buildApiArguments(HOST, port)),
     buildCeleryArguments(dataDirectory),
@@ -53,7 +53,7 @@ export async function startTemporaryServer(environmentOverrides = {}) {
   async function stopServer() {
     subprocesses.forEach((subprocess) => subprocess.kill());
     await Promise.all(subprocesses);
-    await runPython(PYTHON_PATH, ['-m', 'dev.cli', 'drop-database']);
+    await runPython(PYTHON_PATH, ['-m', 'dev.database_cli', 'drop-database']);
     await rm(dataDirectory, { recursive: true });
   }
 

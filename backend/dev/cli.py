@@ -1,4 +1,4 @@
-"""Commands that the npm scripts and the tests call: python -m dev.cli."""
+"""Commands that add demo data, for the npm scripts and the tests: python -m dev.cli."""
 
 import asyncio
 import sys
@@ -6,46 +6,20 @@ from contextlib import aclosing
 from pathlib import Path
 from typing import Annotated
 
-import asyncpg
 import httpx
-import redis
 import typer
-from alembic import command
-from alembic.config import Config
-from sqlalchemy import make_url, select
+from sqlalchemy import select
 
 from app.models.group import Group
 from app.models.user import User
 from app.unit_of_work import open_unit_of_work
+from dev.database_cli import prepare_database
 from dev.demo.messages_demo import CLAIRE_NUMBER
 from dev.household import HouseholdOptions, create_household, get_demo_user_id
 from dev.main import app, settings
 from dev.sms_gateway import build_webhook_request
 
-ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
-
 cli = typer.Typer(pretty_exceptions_enable=False)
-database_url = make_url(settings.database_url)
-redis_client = redis.Redis.from_url(settings.redis_url)
-
-
-async def execute_on_server(statement: str) -> None:
-    server_url = database_url.set(database="postgres").render_as_string(hide_password=False)
-    connection = await asyncpg.connect(server_url)
-    try:
-        await connection.execute(statement)
-    finally:
-        await connection.close()
-
-
-async def create_missing_database() -> None:
-    try:
-        connection = await asyncpg.connect(settings.database_url)
-        await connection.close()
-    except asyncpg.InvalidCatalogNameError:
-        await execute_on_server(
-            f"CREATE DATABASE \"{database_url.database}\" TEMPLATE template0 ENCODING 'UTF8'"
-        )
 
 
 async def seed_empty_database() -> None:
@@ -63,26 +37,10 @@ async def find_demo_phone_number() -> str | None:
 
 
 @cli.command()
-def prepare_database(seed: bool = False) -> None:
-    """Create and migrate the database. With --seed, add the demo family if it has no users."""
-    try:
-        redis_client.ping()
-        asyncio.run(create_missing_database())
-    except redis.RedisError as error:
-        sys.exit(f"Redis is not available ({error}). Start it, or set REDIS_URL.")
-    except (OSError, asyncpg.PostgresError) as error:
-        sys.exit(f"PostgreSQL is not available ({error}). Start it, or set DATABASE_URL.")
-    command.upgrade(Config(ALEMBIC_CONFIG_PATH), "head")
-    if seed:
-        asyncio.run(seed_empty_database())
-
-
-@cli.command()
-def drop_database() -> None:
-    """Drop the database and delete the Redis keys under REDIS_KEY_PREFIX."""
-    asyncio.run(execute_on_server(f'DROP DATABASE "{database_url.database}" WITH (FORCE)'))
-    for key in redis_client.scan_iter(settings.build_redis_key("*")):
-        redis_client.delete(key)
+def prepare_demo_database() -> None:
+    """Create and migrate the database, and add the demo family if it has no users."""
+    prepare_database()
+    asyncio.run(seed_empty_database())
 
 
 @cli.command()
