@@ -1,14 +1,11 @@
-from contextlib import asynccontextmanager
-
 from sqlalchemy import text
 
 from app.models.base import Base
 from tests.support.databases import delete_all_rows
 
 
-@asynccontextmanager
-async def preserve_rows(engine):
-    """Restore every table when the block ends, which is much faster than filling them again."""
+async def take_database_snapshot(engine):
+    """Return a function that restores every table, which is much faster than filling them again."""
     table_names = list(Base.metadata.tables)
     selections = ", ".join(
         f'(SELECT json_agg("{name}")::text FROM "{name}") AS "{name}"' for name in table_names
@@ -21,9 +18,10 @@ async def preserve_rows(engine):
     )
     async with engine.connect() as connection:
         json_by_table = (await connection.execute(text(f"SELECT {selections}"))).mappings().one()
-    try:
-        yield
-    finally:
+
+    async def restore_rows():
         await delete_all_rows(engine)
         async with engine.begin() as connection:
             await connection.execute(text(f"WITH {insertions} SELECT 1"), dict(json_by_table))
+
+    return restore_rows

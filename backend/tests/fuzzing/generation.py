@@ -99,7 +99,7 @@ class StoredValues:
     def substitute_values(self, value, random, probability, name=""):
         """Replace each id and, with probability, each other leaf that is named after a column."""
         if name in self._overrides:
-            return random.choice(self._overrides[name])
+            return self._overrides[name]
         if isinstance(value, dict):
             return {
                 key: self.substitute_values(child, random, probability, to_snake(key))

@@ -21,7 +21,7 @@ async def fuzz_operation(runtime, operation, send_input, overrides):
     """Send valid inputs, then mutations of the fullest accepted one, then invalid inputs.
 
     send_input asserts on the response, and returns whether the server accepted the input. overrides
-    maps a field's snake_case name to the values that it always takes in a valid input.
+    maps a field's snake_case name to the value that it always takes in a valid input.
     Returns whether any valid input was accepted.
     """
     stored_values = StoredValues(await fetch_all_rows(runtime.engine), overrides)

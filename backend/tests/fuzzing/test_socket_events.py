@@ -1,5 +1,7 @@
 """Fuzzes the payload of every socket event."""
 
+from uuid import uuid4
+
 import pytest
 import schemathesis
 from fastapi import FastAPI
@@ -33,15 +35,24 @@ async def test_generated_payloads_get_no_server_error(
     story = await create_story(household.owner)
     caller = Device(household.owner, await connect_socket(household.owner.token))
     callee = Device(household.senior, await connect_socket(household.senior.token))
-    await connect_call(caller, callee, kind="guided", storyId=story["id"])
+    event_name = operation.path[1:]
+    if event_name == "call:answer":
+        await callee.start_call(caller.account)
+    else:
+        await connect_call(caller, callee, kind="guided", storyId=story["id"])
+    ring_values = {"call_id": str(uuid4()), "kind": "guided", "story_id": story["id"]}
 
     async def send_input(event_input):
-        acknowledgement = await caller.socket.call(operation.path[1:], event_input["body"])
+        acknowledgement = await caller.socket.call(event_name, event_input["body"])
         code = acknowledgement.get("code")
         assert code not in ("internal_error", "service_unavailable"), ascii(event_input)
         return code is None
 
-    await fuzz_operation(runtime, operation, send_input, overrides={})
+    overrides = ring_values if event_name == "call:ring" else {}
+
+    assert await fuzz_operation(runtime, operation, send_input, overrides), (
+        "Every input was refused."
+    )
 
 
 @pytest.mark.parametrize("token", EXTREME_TEXTS, ids=range(len(EXTREME_TEXTS)))
