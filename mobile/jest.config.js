@@ -23,8 +23,27 @@ const PLATFORM_DEPENDENT_TESTS = [
   '<rootDir>/test/screens/stories/storyEditor.test.js',
 ];
 
+// In Jest's sandbox, each read of a global calls a slow interceptor. These built-ins are passed to
+// every module as arguments instead. Symbol is left out, because react-native-svg redeclares it.
+const INJECTED_GLOBALS = [
+  'Array',
+  'Boolean',
+  'Error',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'Set',
+  'String',
+  'WeakMap',
+];
+
 // Workers inherit TZ. A test file cannot set it, because its process.env is a copy.
 process.env.TZ = 'UTC';
+// Rendering allocates many short-lived objects, which a larger young generation collects less often.
+process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=128`;
 
 function buildProject(platform, testMatch) {
   return {
@@ -32,6 +51,7 @@ function buildProject(platform, testMatch) {
     fakeTimers: { now: Date.parse('2027-03-01T17:00:00Z') },
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
     testMatch,
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
