@@ -9,6 +9,10 @@ import { MOBILE_DIRECTORY, ROOT_DIRECTORY } from './paths.mjs';
 const EXPORT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
 const FORBIDDEN_SOURCE_PATTERN =
   /^\/(dev|e2e|mobile\/test)\/|node_modules\/(@solid-design-system|@testing-library|idb-keyval|react-native-web)\//;
+const LOCAL_MODULE_NAMES = {
+  apple: ['screen-pinning'],
+  android: ['ongoing-call', 'screen-pinning'],
+};
 const MANIFEST_PERMISSION_PATTERN = /<uses-permission[^>]*android:name="([^"]+)"/g;
 
 const runCommand = execa({
@@ -72,14 +76,14 @@ async function checkPermissions() {
   console.log('Permissions match app.json and have English and French texts');
 }
 
-async function checkAutolinking(platform) {
+async function checkAutolinking([platform, moduleNames]) {
   const { stdout } =
     await runCommand`expo-modules-autolinking resolve --platform ${platform} --json`;
-  const isLinked = JSON.parse(stdout).modules.some(
-    ({ packageName }) => packageName === 'screen-pinning',
-  );
-  assert(isLinked, `Autolinking did not resolve screen-pinning for platform ${platform}`);
-  console.log(`Autolinking resolves screen-pinning for ${platform}`);
+  const linkedNames = JSON.parse(stdout).modules.map(({ packageName }) => packageName);
+  for (const name of moduleNames) {
+    assert(linkedNames.includes(name), `Autolinking did not resolve ${name} for ${platform}`);
+  }
+  console.log(`Autolinking resolves ${moduleNames.join(' and ')} for ${platform}`);
 }
 
 function checkBundle(platform) {
@@ -93,7 +97,7 @@ function checkBundle(platform) {
 }
 
 await checkPermissions();
-await Promise.all(['apple', 'android'].map(checkAutolinking));
+await Promise.all(Object.entries(LOCAL_MODULE_NAMES).map(checkAutolinking));
 await runCommand`expo export --platform ios --platform android --no-bytecode --no-minify
   --source-maps --output-dir ${EXPORT_DIRECTORY}`;
 ['ios', 'android'].forEach(checkBundle);

@@ -4,10 +4,18 @@ import InCallManager from 'react-native-incall-manager';
 
 const KEEP_AWAKE_TAG = 'call-audio';
 const VIBRATION_PATTERN_MS = [0, 800, 400, 800];
+// Android suspends the timers that stop a ringtone in the background, so it has a native limit.
+const MAX_RINGTONE_DURATION_SEC = 60;
 
 export const callAudio = {
   // The `playback` category rings with iOS's silent switch on.
-  startRingtone: () => InCallManager.startRingtone('_DEFAULT_', VIBRATION_PATTERN_MS, 'playback'),
+  startRingtone: () =>
+    InCallManager.startRingtone(
+      '_DEFAULT_',
+      VIBRATION_PATTERN_MS,
+      'playback',
+      MAX_RINGTONE_DURATION_SEC,
+    ),
   stopRingtone: () => InCallManager.stopRingtone(),
   startRingback: () => InCallManager.startRingback('_DTMF_'),
   stopRingback: () => InCallManager.stopRingback(),

@@ -1,9 +1,10 @@
 import { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
+import { continueInBackground } from './backgroundCall';
 import { callAudio } from './callAudio';
 import { createCallMedia } from './callMedia';
 import VideoView from './VideoView';
 
-export const callMedia = createCallMedia({
+const foregroundCallMedia = createCallMedia({
   RTCPeerConnection,
   mediaDevices,
   // track.stop() only disables a native track; release() frees the camera and the microphone.
@@ -11,3 +12,8 @@ export const callMedia = createCallMedia({
   callAudio,
   VideoView,
 });
+
+export const callMedia = {
+  ...foregroundCallMedia,
+  openSession: (options) => foregroundCallMedia.openSession(options).then(continueInBackground),
+};

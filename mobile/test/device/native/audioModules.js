@@ -58,7 +58,7 @@ export function buildAudioModules() {
       getRecordingPermissionsAsync: jest.fn(),
       requestRecordingPermissionsAsync: jest.fn(),
     },
-    ExpoSpeech: { speak: jest.fn(), stop: jest.fn() },
+    ExpoSpeech: { isSpeaking: jest.fn(), speak: jest.fn(), stop: jest.fn() },
     ExpoSpeechRecognition: {
       start: jest.fn(),
       abort: jest.fn(),

@@ -58,6 +58,7 @@ export function buildCallModules() {
       'start',
       'startRingback',
       'startRingtone',
+      'startRingtoneWithVibration',
       'stop',
       'stopRingback',
       'stopRingtone',

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 function buildNotificationsEmitter() {
   const state = { lastResponse: null };
   return {
@@ -35,6 +37,7 @@ export function buildSystemModules() {
       deleteValueWithKeyAsync: jest.fn(),
     },
     ExpoSplashScreen: { preventAutoHideAsync: jest.fn(), hide: jest.fn() },
+    ...(Platform.OS === 'android' && { OngoingCall: { startService: jest.fn(async () => {}) } }),
     ScreenPinning: {
       isPinned: jest.fn(async () => false),
       startPinning: jest.fn(),
