@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
+import { useStore } from 'react-redux';
 import { useServices } from '../../context/ServicesContext';
+import { selectIsSignedIn } from '../../store/sessionSlice';
 import { logWarning } from '../../utils/logWarning';
 import { useReminderNotifications } from '../calendar/useReminderNotifications';
 import { usePermission } from '../permissions/usePermission';
@@ -17,6 +19,7 @@ function replaceNotifications(notifications, scheduledNotifications) {
  */
 export function useBackgroundNotifications() {
   const { notifications } = useServices();
+  const store = useStore();
   const { status: permissionStatus } = usePermission('notifications');
   const scheduleNotifications = useScheduleNotifications();
   const reminderNotifications = useReminderNotifications().map(({ title, body, date }) => ({
@@ -32,6 +35,12 @@ export function useBackgroundNotifications() {
       replaceNotifications(notifications, JSON.parse(serializedSet));
   }, [notifications, permissionStatus, serializedSet]);
 
-  // An unpaired device must not go on showing the group's titles.
-  useEffect(() => () => replaceNotifications(notifications, []), [notifications]);
+  // An unpaired device must not go on showing the group's titles. Android also unmounts the app
+  // when the user closes it, and the notifications must then stay.
+  useEffect(
+    () => () => {
+      if (!selectIsSignedIn(store.getState())) replaceNotifications(notifications, []);
+    },
+    [notifications, store],
+  );
 }
