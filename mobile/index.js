@@ -1,7 +1,13 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
 import { createDeviceServices } from './src/device';
+import { useReloadAfterRemount } from './src/device/system/useReloadAfterRemount';
 
 const services = createDeviceServices(process.env.EXPO_PUBLIC_API_URL);
 
-registerRootComponent(() => <App services={services} />);
+function Root() {
+  useReloadAfterRemount();
+  return <App services={services} />;
+}
+
+registerRootComponent(Root);

@@ -74,6 +74,11 @@ test('resolves with failed when the audio session is unavailable', async () => {
   expect(onOutcome).toHaveBeenCalledWith('failed');
 });
 
+test('starts the Android engine before the first utterance', () => {
+  createSpeech();
+  expect(ExpoSpeech.isSpeaking).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
+});
+
 test('blank text is done without reaching the engine', async () => {
   const { onOutcome } = await startSpeaking(' \n');
   expect(onOutcome).toHaveBeenCalledWith('done');

@@ -32,6 +32,8 @@ function queueUtterances(chunks, language, settle) {
 
 export function createSpeech() {
   const { startPlayback, stopPlayback } = createPlaybackController();
+  // Android starts its engine on first use, and cannot stop an utterance queued before it is ready.
+  if (Platform.OS === 'android') Speech.isSpeakingAsync();
 
   return {
     /**
