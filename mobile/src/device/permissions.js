@@ -8,13 +8,6 @@ import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 
 const GALLERY_MEDIA_TYPES = ['photo', 'video'];
 
-// From Android 13, the library reports `denied` before the first request.
-async function getNotificationPermission() {
-  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  const canRequest = status === 'denied' && !granted && canAskAgain;
-  return { status: canRequest ? 'undetermined' : status };
-}
-
 const PERMISSION_APIS = {
   camera: {
     get: ImagePicker.getCameraPermissionsAsync,
@@ -29,7 +22,7 @@ const PERMISSION_APIS = {
     request: Audio.requestRecordingPermissionsAsync,
   },
   notifications: {
-    get: getNotificationPermission,
+    get: Notifications.getPermissionsAsync,
     request: Notifications.requestPermissionsAsync,
   },
   photos: {
@@ -49,7 +42,13 @@ function parseStatus({ status, accessPrivileges }) {
 
 /** A status is `granted`, `limited` (photos only), `denied` or `undetermined`. */
 export const permissions = {
-  getStatus: async (name) => parseStatus(await PERMISSION_APIS[name].get()),
+  async getStatus(name) {
+    const response = await PERMISSION_APIS[name].get();
+    // Android also reports `denied` when a request can still succeed: after a one-time grant has
+    // expired, after it has reset an unused app, and for notifications before the first request.
+    const canRequest = response.status === 'denied' && !response.granted && response.canAskAgain;
+    return canRequest ? 'undetermined' : parseStatus(response);
+  },
   async requestPermission(name) {
     // On Android a request pauses the activity even when it shows no dialog.
     if ((await permissions.getStatus(name)) === 'granted') return 'granted';
