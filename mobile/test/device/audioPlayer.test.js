@@ -10,10 +10,14 @@ async function startPlayback(options) {
   return { audioPlayer, outcome, nativePlayer: AudioPlayer.lastInstance };
 }
 
-test('plays the file and keeps the audio session active for the next slide', async () => {
+test('plays the file', async () => {
   const { nativePlayer } = await startPlayback();
   expect(nativePlayer.play).toHaveBeenCalled();
   expect(nativePlayer.source).toEqual({ uri: 'file:///media/voice.m4a' });
+});
+
+test('keeps the audio session active for the next slide', async () => {
+  const { nativePlayer } = await startPlayback();
   expect(nativePlayer.keepAudioSessionActive).toBe(true);
 });
 
@@ -22,14 +26,21 @@ test('seeks to offsetMs, in seconds', async () => {
   expect(nativePlayer.seekTo).toHaveBeenCalledWith(42.5);
 });
 
-test.each([
+describe.each([
   ['done', { didJustFinish: true, error: null }],
   ['failed', { didJustFinish: false, error: 'Source error' }],
-])('resolves with %s and releases the player', async (expectedOutcome, status) => {
-  const { outcome, nativePlayer } = await startPlayback();
-  nativePlayer.emit('playbackStatusUpdate', status);
-  expect(await outcome).toBe(expectedOutcome);
-  expect(nativePlayer.isReleased).toBe(true);
+])('when playback is %s', (expectedOutcome, status) => {
+  test('playAudio resolves with that outcome', async () => {
+    const { outcome, nativePlayer } = await startPlayback();
+    nativePlayer.emit('playbackStatusUpdate', status);
+    expect(await outcome).toBe(expectedOutcome);
+  });
+
+  test('the player is released', async () => {
+    const { nativePlayer } = await startPlayback();
+    nativePlayer.emit('playbackStatusUpdate', status);
+    expect(nativePlayer.isReleased).toBe(true);
+  });
 });
 
 test('stopAudio silences the player and resolves with stopped', async () => {

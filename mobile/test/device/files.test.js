@@ -36,7 +36,7 @@ test('text survives an interruption after the overwriting move deleted its desti
   expect(await createFiles().readText('user/cache.json')).toBe('new');
 });
 
-test('importFile copies the source and leaves it in place', async () => {
+test('importFile copies the source instead of moving it', async () => {
   const source = new File(Paths.cache, 'picked.jpg');
   source.write('12345');
   expect(await files.importFile(source.uri, PHOTO_PATH)).toEqual({
@@ -79,12 +79,16 @@ test('deleteFile can be repeated', async () => {
   expect(await files.readText(PHOTO_PATH)).toBeNull();
 });
 
-test('uploadFile sends a multipart request and resolves with an HTTP error', async () => {
+test('uploadFile resolves with an HTTP error', async () => {
   await files.writeText(PHOTO_PATH, 'photo');
-  const upload = jest
-    .spyOn(File.prototype, 'upload')
-    .mockResolvedValue({ status: 415, body: '{}' });
+  jest.spyOn(File.prototype, 'upload').mockResolvedValue({ status: 415, body: '{}' });
   expect(await files.uploadFile(UPLOAD_REQUEST)).toEqual({ status: 415, body: '{}' });
+});
+
+test('uploadFile sends a multipart request', async () => {
+  await files.writeText(PHOTO_PATH, 'photo');
+  const upload = jest.spyOn(File.prototype, 'upload');
+  await files.uploadFile(UPLOAD_REQUEST);
   expect(upload.mock.calls[0][1]).toMatchObject({
     uploadType: UploadType.MULTIPART,
     sessionType: 'foreground',

@@ -15,11 +15,17 @@ beforeEach(() => {
   library.assets = [buildAsset(1), buildAsset(2, { albumId: 'music', mediaType: 'audio' })];
 });
 
-test('lists all photos first and omits albums without a photo or video', async () => {
+test('lists all photos before the albums', async () => {
+  library.albumTitles = { garden: 'Garden' };
   expect(await gallery.listAlbums()).toEqual([
     { externalRef: 'all', title: null, itemCount: null, coverUri: 'ph://1' },
     { externalRef: 'garden', title: 'Garden', itemCount: null, coverUri: 'ph://1' },
   ]);
+});
+
+test('omits an album without a photo or video', async () => {
+  const albums = await gallery.listAlbums();
+  expect(albums.map(({ externalRef }) => externalRef)).toEqual(['all', 'garden']);
 });
 
 test('lists only the selected photos under limited access', async () => {

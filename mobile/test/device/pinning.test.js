@@ -29,5 +29,10 @@ test('a subscriber receives each change once', async () => {
   await jest.advanceTimersByTimeAsync(10_000);
   unsubscribe();
   expect(listener.mock.calls.map(([state]) => state.isPinned)).toEqual([true, false]);
+});
+
+test('unsubscribing stops the polling', () => {
+  const unsubscribe = pinning.subscribe(jest.fn());
+  unsubscribe();
   expect(jest.getTimerCount()).toBe(0);
 });

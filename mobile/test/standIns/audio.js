@@ -1,5 +1,5 @@
 /** Tracks one playback at a time, and settles its promise with an outcome. */
-function createPlaybackSlot() {
+function createPlaybackTracker() {
   let resolveOutcome = null;
 
   function settlePlayback(outcome) {
@@ -24,42 +24,42 @@ function createPlaybackSlot() {
  * `finishSpeaking` or `stopSpeaking` is called.
  */
 export function createSpeechStandIn({ finishesImmediately = true } = {}) {
-  const slot = createPlaybackSlot();
+  const tracker = createPlaybackTracker();
   const speech = {
     finishesImmediately,
     utterances: [],
     speakText(text, { language }) {
       speech.utterances.push({ text, language });
-      const outcome = slot.startPlayback();
+      const outcome = tracker.startPlayback();
       if (speech.finishesImmediately) {
-        slot.settlePlayback('done');
+        tracker.settlePlayback('done');
       }
       return outcome;
     },
-    stopSpeaking: async () => slot.settlePlayback('stopped'),
-    finishSpeaking: (outcome = 'done') => slot.settlePlayback(outcome),
-    isSpeaking: slot.isActive,
+    stopSpeaking: async () => tracker.settlePlayback('stopped'),
+    finishSpeaking: (outcome = 'done') => tracker.settlePlayback(outcome),
+    isSpeaking: tracker.isActive,
   };
   return speech;
 }
 
 /** Stands in for `audioPlayer`, with the same controls as the speech stand-in. */
 export function createAudioPlayerStandIn({ finishesImmediately = true } = {}) {
-  const slot = createPlaybackSlot();
+  const tracker = createPlaybackTracker();
   const audioPlayer = {
     finishesImmediately,
     playedUris: [],
     playAudio(uri) {
       audioPlayer.playedUris.push(uri);
-      const outcome = slot.startPlayback();
+      const outcome = tracker.startPlayback();
       if (audioPlayer.finishesImmediately) {
-        slot.settlePlayback('done');
+        tracker.settlePlayback('done');
       }
       return outcome;
     },
-    stopAudio: async () => slot.settlePlayback('stopped'),
-    finishAudio: (outcome = 'done') => slot.settlePlayback(outcome),
-    isPlaying: slot.isActive,
+    stopAudio: async () => tracker.settlePlayback('stopped'),
+    finishAudio: (outcome = 'done') => tracker.settlePlayback(outcome),
+    isPlaying: tracker.isActive,
   };
   return audioPlayer;
 }

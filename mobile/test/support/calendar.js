@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime } from './dataRuntime';
 import { createFakeServer } from './fakeServer';
 import { flushPromises, pressControl, renderApp } from './renderApp';
 
@@ -27,5 +28,5 @@ export async function pickValue(label, value) {
 }
 
 export function advanceMinutes(minuteCount) {
-  return act(() => jest.advanceTimersByTimeAsync(minuteCount * 60_000));
+  return advanceTime(minuteCount * 60_000);
 }

@@ -7,7 +7,7 @@ export class HttpError extends Error {
 }
 
 /** Returns the path parameters if request matches a route such as 'PUT /stories/:id', else null. */
-export function matchRoute(route, { method, path }) {
+function matchRoute(route, { method, path }) {
   const pattern = new RegExp(`^${route.replace(/:\w+/g, '([^/]+)')}$`);
   const values = pattern.exec(`${method} ${path}`)?.slice(1);
   const names = [...route.matchAll(/:(\w+)/g)].map(([, name]) => name);

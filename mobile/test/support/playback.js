@@ -3,6 +3,7 @@ import { useState, useImperativeHandle, createRef } from 'react';
 import { AppState } from 'react-native';
 import { useActivity } from '../../src/context/ActivityContext';
 import { createAudioPlayerStandIn, createSpeechStandIn } from '../standIns';
+import { advanceTime } from './dataRuntime';
 import { createFakeServer } from './fakeServer';
 import { openRoute, pressControl, renderApp } from './renderApp';
 
@@ -23,7 +24,7 @@ export function setActivity(name) {
 /** Advances fake timers one second at a time, so that effects can start the next timer. */
 export async function advanceSeconds(secondCount) {
   for (let second = 0; second < secondCount; second += 1) {
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTime(1000);
   }
 }
 

@@ -58,7 +58,7 @@ test('sign-in rejects with network_error when the server is unreachable', async 
   });
 });
 
-test("the owner's pairing code signs another device in as the senior", async () => {
+async function renderWithPairingCode() {
   const { server, phone } = createHousehold();
   const { result: ownerResult } = await renderDataHook(phone, useAccount);
   const { result } = await renderDataHook(server.createDevice(), useAccount);
@@ -66,10 +66,20 @@ test("the owner's pairing code signs another device in as the senior", async () 
     displayName: 'Odile',
     language: 'fr',
   });
+  return { result, code };
+}
+
+test('the preview of a pairing code names the owner and the senior', async () => {
+  const { result, code } = await renderWithPairingCode();
+
   expect(await result.current.previewPairingCode(code)).toEqual({
     ownerName: 'Claire',
     seniorName: 'Odile',
   });
+});
+
+test("the owner's pairing code signs another device in as the senior", async () => {
+  const { result, code } = await renderWithPairingCode();
 
   await performAction(() => result.current.pairDevice({ code, timeZone: TIME_ZONE }));
 
@@ -101,13 +111,20 @@ test("joining another group replaces the previous group's data in mounted hooks"
   expect(result.current.stories).toMatchObject([{ title: 'Next group' }]);
 });
 
-test('a profile photo is saved and removed', async () => {
+test('saveProfilePhoto gives the user a photo', async () => {
   const { result } = await renderDataHook(createHousehold().phone, useAccount);
 
   await performAction(() => result.current.saveProfilePhoto(buildPickedFiles(1)[0]));
+
   expect(result.current.user.photo.thumbnailUrl).toContain('/thumbnail/');
+});
+
+test('removeProfilePhoto removes the photo', async () => {
+  const { result } = await renderDataHook(createHousehold().phone, useAccount);
+  await performAction(() => result.current.saveProfilePhoto(buildPickedFiles(1)[0]));
 
   await performAction(result.current.removeProfilePhoto);
+
   expect(result.current.user.photo).toBeNull();
 });
 

@@ -35,10 +35,18 @@ async function renderAlbum(itemCount) {
   };
 }
 
-test('useAlbums lists a new group album first and omits the albums of gallery stories', async () => {
+test('useAlbums omits the albums of gallery stories', async () => {
   const { server, owner, phone } = createHousehold();
   server.addAlbum(owner, { title: 'Summer' });
   server.addAlbum(owner, { source: 'local' });
+  const { result } = await renderDataHook(phone, useAlbums);
+
+  expect(result.current.albums).toMatchObject([{ title: 'Summer' }]);
+});
+
+test('useAlbums lists a new group album first', async () => {
+  const { server, owner, phone } = createHousehold();
+  server.addAlbum(owner, { title: 'Summer' });
   const { result } = await renderDataHook(phone, useAlbums);
   await performAction(() => result.current.createAlbum('Winter'));
 
@@ -76,21 +84,33 @@ test('useUploadProgress reports the fraction sent while the upload runs', async 
   expect(result.current.firstProgress).toBeNull();
 });
 
-test("an upload's progress writes no file and re-renders neither the list nor another row", async () => {
-  const { phone, result } = await renderAlbum(0);
-  await performAction(() => phone.setOnline(false));
-  await performAction(() => result.current.uploadFiles(buildPickedFiles(2)));
-  const previousResult = result.current;
-  const writeText = jest.spyOn(phone.services.files, 'writeText');
+describe("an upload's progress", () => {
+  async function renderQueuedUploads() {
+    const { phone, result } = await renderAlbum(0);
+    await performAction(() => phone.setOnline(false));
+    await performAction(() => result.current.uploadFiles(buildPickedFiles(2)));
+    const { store, uploads } = result.current;
+    const action = progressReported({ uploadId: uploads[1].id, fraction: 0.3 });
+    return { phone, result, reportProgress: () => performAction(() => store.dispatch(action)) };
+  }
 
-  await performAction(() =>
-    previousResult.store.dispatch(
-      progressReported({ uploadId: previousResult.uploads[1].id, fraction: 0.3 }),
-    ),
-  );
+  test('writes no file', async () => {
+    const { phone, reportProgress } = await renderQueuedUploads();
+    const writeText = jest.spyOn(phone.services.files, 'writeText');
 
-  expect(result.current).toBe(previousResult);
-  expect(writeText).not.toHaveBeenCalled();
+    await reportProgress();
+
+    expect(writeText).not.toHaveBeenCalled();
+  });
+
+  test('re-renders neither the list nor another row', async () => {
+    const { result, reportProgress } = await renderQueuedUploads();
+    const previousResult = result.current;
+
+    await reportProgress();
+
+    expect(result.current).toBe(previousResult);
+  });
 });
 
 test('retryUpload sends a failed upload again', async () => {
