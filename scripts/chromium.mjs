@@ -6,6 +6,8 @@ const DISABLED_FEATURES = [
   // These preload the address bar's popups, at over 1 s of CPU time for each browser context.
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxPopup',
+  // Each browser context would start a second renderer process that no page uses.
+  'SpareRendererForSitePerProcess',
   // This list replaces Playwright's, which disables these background services.
   'AimEnabled',
   'MediaRouter',
