@@ -28,6 +28,11 @@ test('omits an album without a photo or video', async () => {
   expect(albums.map(({ externalRef }) => externalRef)).toEqual(['all', 'garden']);
 });
 
+test('omits an album whose title cannot be read', async () => {
+  library.albumTitles = { garden: null };
+  expect(await gallery.listAlbums()).toMatchObject([{ externalRef: 'all' }]);
+});
+
 test('lists only the selected photos under limited access', async () => {
   library.accessPrivileges = 'limited';
   expect(await gallery.listAlbums()).toMatchObject([{ title: null }]);

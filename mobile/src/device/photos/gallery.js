@@ -23,6 +23,14 @@ async function describeAlbum(externalRef, title) {
   return { externalRef, title, itemCount: null, coverUri: cover?.id ?? null };
 }
 
+// getTitle rejects for the root of Android's storage, whose items are still in "All photos".
+function describeTitledAlbum(album) {
+  return album.getTitle().then(
+    (title) => describeAlbum(album.id, title),
+    () => null,
+  );
+}
+
 // An asset id is a ph:// or content:// URI, which expo-image renders, for a video too.
 function buildItem({ id, mediaType, width, height, duration }) {
   const kind = mediaType === MediaType.VIDEO ? 'video' : 'photo';
@@ -48,9 +56,9 @@ export const gallery = {
     const albums = hasFullAccess ? await Album.getAll() : [];
     const descriptions = await Promise.all([
       describeAlbum(ALL_PHOTOS_REF, null),
-      ...albums.map(async (album) => describeAlbum(album.id, await album.getTitle())),
+      ...albums.map(describeTitledAlbum),
     ]);
-    return descriptions.filter(({ coverUri }) => coverUri !== null);
+    return descriptions.filter((description) => description?.coverUri);
   },
 
   /** Resolves with one page, newest first. `cursor` is the previous page's `nextCursor`. */

@@ -14,7 +14,11 @@ class Album {
   }
 
   async getTitle() {
-    return library.albumTitles[this.id];
+    const title = library.albumTitles[this.id];
+    if (title === null) {
+      throw new Error(`Album with ID=${this.id} does not exist in MediaStore`);
+    }
+    return title;
   }
 }
 
