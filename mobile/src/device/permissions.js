@@ -44,10 +44,11 @@ function parseStatus({ status, accessPrivileges }) {
 export const permissions = {
   async getStatus(name) {
     const response = await PERMISSION_APIS[name].get();
+    const status = parseStatus(response);
     // Android also reports `denied` when a request can still succeed: after a one-time grant has
     // expired, after it has reset an unused app, and for notifications before the first request.
-    const canRequest = response.status === 'denied' && !response.granted && response.canAskAgain;
-    return canRequest ? 'undetermined' : parseStatus(response);
+    const canRequest = status === 'denied' && !response.granted && response.canAskAgain;
+    return canRequest ? 'undetermined' : status;
   },
   async requestPermission(name) {
     // On Android a request pauses the activity even when it shows no dialog.
