@@ -99,11 +99,11 @@ const VALID_LAYOUTS = [
 
 function setBody(page, html) {
   return page.setContent(
-    `<!doctype html><html lang="en"><title>Audit</title><body style="overflow: hidden">${html}`,
+    `<!doctype html><html lang="en"><meta name="viewport" content="width=device-width"><title>Audit</title><body style="overflow: hidden">${html}`,
   );
 }
 
-test.use({ viewport: VIEWPORTS.phone });
+test.use({ isMobile: true, viewport: VIEWPORTS.phone });
 
 for (const { name, html, expected } of FAULTS) {
   test(`the layout audit reports ${name}`, async ({ page }) => {

@@ -74,7 +74,8 @@ export function findLayoutViolations() {
         start: 'left',
         end: 'right',
         overflowProperty: 'overflowX',
-        viewportSize: innerWidth,
+        // On a phone, innerWidth grows to include whatever overflows the screen.
+        viewportSize: document.documentElement.clientWidth,
         tolerance: TOLERANCE_PX,
       },
       {

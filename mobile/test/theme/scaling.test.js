@@ -1,5 +1,5 @@
 import { resolveTextStyle } from '../../src/theme';
-import { computeLayout } from '../../src/theme/layout';
+import { computeLayout, computePaneLayout } from '../../src/theme/layout';
 
 function buildLayout(overrides) {
   return computeLayout({
@@ -52,4 +52,18 @@ test('text is reduced only when its longest word would not fit a line', () => {
 
   expect(getFontSize('Thé avec Claire et Marc')).toBe(40);
   expect(getFontSize('Un enregistrement')).toBeLessThan(30);
+});
+
+test('an e-mail address does not shrink the sentence around it', () => {
+  const text = 'You are signed in as claire.tremblay@example.com';
+
+  expect(
+    resolveTextStyle({ variant: 'body', textScale: 2, text, availableWidth: 290 }).fontSize,
+  ).toBe(40);
+});
+
+test('a pane stacks its controls by its own width', () => {
+  const windowLayout = buildLayout({ width: 844, height: 390, fontScale: 150 });
+
+  expect(computePaneLayout(windowLayout, 340)).toMatchObject({ shouldStack: true, isShort: true });
 });

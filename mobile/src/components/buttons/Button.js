@@ -15,6 +15,10 @@ const SHAPES = {
 // The horizontal padding of the screen, a card and the button; and an icon with its gap.
 const PADDING_WIDTH = 92;
 const ICON_WIDTH = 42;
+// A stacked button shares its row with another control.
+const STACKED_LABEL_FRACTION = 0.4;
+// With large text a longer label wraps, and needs the icon's width.
+const MAX_ONE_LINE_LABEL_LENGTH = 13;
 
 /**
  * A labelled button with an optional icon. variant is a key of BUTTON_VARIANTS; shape is regular,
@@ -35,10 +39,13 @@ export default function Button({
   ...pressableProps
 }) {
   const palette = usePalette();
-  const { width } = useLayout();
+  const { width, shouldStack } = useLayout();
   const { minHeight, borderRadius, padding } = SHAPES[shape];
   const color = BUTTON_VARIANTS[variant].content;
-  const iconWidth = icon && !isStacked ? ICON_WIDTH : 0;
+  const hasIcon = Boolean(icon) && !(shouldStack && label.length > MAX_ONE_LINE_LABEL_LENGTH);
+  const labelWidth = isStacked
+    ? width * STACKED_LABEL_FRACTION
+    : width - PADDING_WIDTH - (hasIcon ? ICON_WIDTH : 0);
 
   return (
     <ButtonSurface
@@ -57,13 +64,13 @@ export default function Button({
       {...pressableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={palette[color]} />}
-      {icon && !isLoading && <Icon name={icon} color={color} />}
+      {hasIcon && !isLoading && <Icon name={icon} color={color} />}
       <ScaledText
         weight="semibold"
         color={color}
         align="center"
         fittedText={fittedText}
-        availableWidth={availableWidth ?? width - PADDING_WIDTH - iconWidth}
+        availableWidth={availableWidth ?? labelWidth}
         style={styles.label}
       >
         {label}

@@ -22,12 +22,13 @@ export default function HomeButton(buttonProps) {
       isStacked={shouldStack}
       hasRepeatGuard
       onPress={returnHome}
-      style={styles.button}
+      style={[styles.button, !shouldStack && styles.padded]}
       {...buttonProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', paddingHorizontal: spacing.lg },
+  button: { alignSelf: 'flex-start' },
+  padded: { paddingHorizontal: spacing.lg },
 });

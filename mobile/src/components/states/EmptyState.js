@@ -37,13 +37,14 @@ function StateIcon({ icon, tone, isSmall }) {
 export default function EmptyState({ icon, tone = 'accent', title, message, action, children }) {
   const { isShort, shouldStack, sizeClass } = useLayout();
   const isCompact = isShort || shouldStack || sizeClass === 'compact';
+  const hasIcon = !isShort && !(shouldStack && action);
   return (
     <ScrollView
       tabIndex={0}
       alwaysBounceVertical={false}
       contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
     >
-      {!isShort && <StateIcon icon={icon} tone={tone} isSmall={isCompact} />}
+      {hasIcon && <StateIcon icon={icon} tone={tone} isSmall={isCompact} />}
       <View style={styles.column}>
         {title ? (
           <SectionHeading variant="heading" align="center">

@@ -11,7 +11,7 @@ import LaterEvents, { useHasEventColumns } from './LaterEvents';
 /** The first of occurrences, highlighted, above the others. With onPress it is one button. */
 function EventsCard({ occurrences, nowMs, isLarge, onPress }) {
   const locale = useLocale();
-  const { isTablet } = useLayout();
+  const { isTablet, shouldStack } = useLayout();
   const hasColumns = useHasEventColumns();
   const [nextOccurrence, ...laterOccurrences] = occurrences;
   const padding = isLarge || isTablet ? styles.largePadding : styles.padding;
@@ -35,7 +35,7 @@ function EventsCard({ occurrences, nowMs, isLarge, onPress }) {
             {hasShortHeadline ? dayAndTime : headline}
           </ScaledText>
           <ScaledText
-            variant={hasLongTitle ? 'body' : titleVariant}
+            variant={hasLongTitle || shouldStack ? 'body' : titleVariant}
             weight="semibold"
             color="actionText"
           >

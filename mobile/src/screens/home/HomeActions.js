@@ -63,7 +63,7 @@ export default function HomeActions() {
 
   // The labels share one row, so they are fitted as one word to the width that they have together.
   const labelProps = {
-    isStacked: widthEm < MIN_UNSTACKED_WIDTH_EM,
+    isStacked: actions.length > 1 && widthEm < MIN_UNSTACKED_WIDTH_EM,
     fittedText: actions.map(({ labelKey }) => translate(labelKey)).join(''),
     availableWidth: widthEm * em + gap - actions.length * (2 * BUTTON_PADDING + gap),
   };

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SurfaceCard } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
@@ -24,6 +25,8 @@ const STORY_SLOT_COUNT = 3;
 const EVENT_COUNT = 4;
 // Each event is one row, and so is each pair of cards.
 const MAX_SPARSE_ROW_COUNT = 2;
+// Above this scale, the weather no longer fits beside the date in phone landscape.
+const MAX_SHORT_WINDOW_TEXT_SCALE = 1.3;
 
 /** An empty, loading or failed section is left out on the senior's device. */
 export default function HomeScreen() {
@@ -33,10 +36,13 @@ export default function HomeScreen() {
   const storiesQuery = useFeaturedStories();
   const eventsQuery = useUpcomingEvents(isSimple ? 1 : EVENT_COUNT);
   const cardsQuery = useNoticeCards();
+  const openCalendar = useCallback(() => openRoute('Calendar'), [openRoute]);
+  const openNoticeboard = useCallback(() => openRoute('Noticeboard'), [openRoute]);
   const timeZone = useHomeTimeZone();
-  const { shouldStack } = useLayout();
+  const { shouldStack, isShort, textScale } = useLayout();
+  const hasLargeText = shouldStack || (isShort && textScale > MAX_SHORT_WINDOW_TEXT_SCALE);
   // With large text, only the clock and the senior's next event leave space for a photo below them.
-  const hasDeferredDetails = shouldStack && !isSimple && storiesQuery.stories.length > 0;
+  const hasDeferredDetails = hasLargeText && !isSimple && storiesQuery.stories.length > 0;
   const hasDeferredEvents = hasDeferredDetails && isSenior;
 
   function renderFeatured() {
@@ -57,7 +63,7 @@ export default function HomeScreen() {
     if (occurrences.length === 0) {
       return isSenior || isLoading || error ? null : <EmptySectionCard section="events" />;
     }
-    const onPress = isSenior ? undefined : () => openRoute('Calendar');
+    const onPress = isSenior ? undefined : openCalendar;
     const shownOccurrences = hasDeferredEvents ? occurrences.slice(0, 1) : occurrences;
     return (
       <EventsCard
@@ -88,7 +94,7 @@ export default function HomeScreen() {
     if (cards.length === 0) {
       return isSenior || isLoading || error ? null : <EmptySectionCard section="noticeboard" />;
     }
-    const onPress = isSenior ? undefined : () => openRoute('Noticeboard');
+    const onPress = isSenior ? undefined : openNoticeboard;
     return <NoticeCardGrid cards={cards} onPress={onPress} />;
   }
 

@@ -25,18 +25,20 @@ export default function NoticeCardRow({ card, isFirst, isLast, onEdit, onMove })
           style={styles.editButton}
           onPress={onEdit}
         />
-        <IconButton
-          icon="arrow-up"
-          label={translate('noticeboard.moveUp', { label })}
-          isDisabled={isFirst}
-          onPress={() => onMove(-1)}
-        />
-        <IconButton
-          icon="arrow-down"
-          label={translate('noticeboard.moveDown', { label })}
-          isDisabled={isLast}
-          onPress={() => onMove(1)}
-        />
+        <View style={styles.controls}>
+          <IconButton
+            icon="arrow-up"
+            label={translate('noticeboard.moveUp', { label })}
+            isDisabled={isFirst}
+            onPress={() => onMove(-1)}
+          />
+          <IconButton
+            icon="arrow-down"
+            label={translate('noticeboard.moveDown', { label })}
+            isDisabled={isLast}
+            onPress={() => onMove(1)}
+          />
+        </View>
       </View>
     </SurfaceCard>
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import ScaledText from '../../../src/components/text/ScaledText';
 import { createLocalizationStandIn } from '../../standIns';
 import { advanceTime } from '../../support/dataRuntime';
@@ -32,7 +32,7 @@ async function renderFullHome(userKey, { settings, ...options } = {}) {
     ...options,
   });
   await advanceTime(5000);
-  return app;
+  return { ...household, ...app };
 }
 
 function getTexts(pattern) {
@@ -84,6 +84,20 @@ test('a clock tick re-renders only the clock', async () => {
   const renderedTexts = ScaledText.mock.calls.map(([{ children }]) => children);
   expect(renderedTexts).toEqual(['10:25', 'a.m.', 'Tuesday morning', 'January 12, 2027']);
 });
+
+test.each(['senior', 'owner'])(
+  'a new story re-renders no card on the Home of the %s',
+  async (userKey) => {
+    const { server, owner } = await renderFullHome(userKey);
+    ScaledText.mockClear();
+
+    server.addStory(owner, { title: 'Picnic' });
+    await act(async () => server.notifyChange(owner.groupId, 'stories'));
+    await screen.findByText('Picnic');
+
+    expect(ScaledText.mock.calls.map(([{ children }]) => children)).not.toContain('Dr. Roy');
+  },
+);
 
 test('a launch with the server down shows the same Home at once', async () => {
   const { server, device, unmount } = await renderFullHome('senior');

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button, StackedButton } from '../../../components';
+import { Button } from '../../../components';
 import { useActivity } from '../../../context/ActivityContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useIsAuthorOrOwner } from '../../../hooks/account/useIsAuthorOrOwner';
@@ -8,6 +8,7 @@ import { useIsSuspended } from '../../../hooks/narration/useIsSuspended';
 import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
 import { useKeyedState } from '../../../hooks/ui/useKeyedState';
 import { getItemStatus } from '../../../utils/albums/itemStatus';
+import PlayerButton from '../../player/controls/PlayerButton';
 import PlayerLayout from '../../player/PlayerLayout';
 import SlideNotice from '../../player/viewer/SlideNotice';
 import ItemDetails from './ItemDetails';
@@ -67,7 +68,7 @@ export default function ItemViewer({ onRemove, ...layoutProps }) {
       caption={<ItemDetails mediaItem={mediaItem} />}
       middleButton={
         canRemove && (
-          <StackedButton
+          <PlayerButton
             variant="dangerTinted"
             icon="trash"
             label={translate('common.remove')}

@@ -15,6 +15,8 @@ const TEXT_STYLES = {
 };
 // A longer name does not fit between the avatar and two ToolButtons on a phone.
 const MAX_SHORT_NAME_LENGTH = 12;
+// Above this scale, two ToolButtons leave the text too little of a landscape tablet's row.
+const MAX_ONE_ROW_TABLET_SCALE = 1.3;
 
 /**
  * A slide's text with its author, a group member. tools are optional ToolButtons. In portrait,
@@ -57,21 +59,24 @@ export default function CaptionPanel({ author, text, narrationMs = null, tools, 
   );
   const authorName = (
     <ScaledText color="secondaryText" maxScale={1.15} style={styles.shrinking}>
-      {hasPages && !isTablet && !isNarrow ? author.displayName : describeMember(author)}
+      {hasPages && !isNarrow ? author.displayName : describeMember(author)}
     </ScaledText>
   );
   const avatar = <MemberAvatar member={author} size={isTablet ? 56 : 44} />;
-  const byline = callToAction || (
+  const byline = (!isLandscape && callToAction) || (
     <View style={styles.row}>
       {avatar}
       {authorName}
     </View>
   );
 
-  if (isLandscape) {
-    if (!text && !tools) return null;
+  const cardStyle = isLandscape && [styles.card, { backgroundColor: palette.screenBackground }];
+  const hasToolsAboveText = isTablet && textScale > MAX_ONE_ROW_TABLET_SCALE;
+
+  if (isLandscape && !text && !tools) return null;
+  if (isLandscape && !hasToolsAboveText) {
     return (
-      <View style={[styles.row, styles.card, { backgroundColor: palette.screenBackground }]}>
+      <View style={[styles.row, cardStyle]}>
         {!(isShort && hasPages) && avatar}
         <View style={styles.fill}>{captionText ?? authorName}</View>
         {pageButton}
@@ -97,7 +102,7 @@ export default function CaptionPanel({ author, text, narrationMs = null, tools, 
   }
 
   return (
-    <View style={[styles.shrinking, styles.column]}>
+    <View style={[styles.shrinking, styles.column, cardStyle]}>
       <View style={styles.row}>
         <View style={styles.fill}>{byline}</View>
         {pageButton}

@@ -12,6 +12,8 @@ export default function ZoomButton({ isZoomed, onPress }) {
       icon={isZoomed ? 'contract' : 'search'}
       label={translate('player.zoom')}
       aria-label={translate(isZoomed ? 'player.zoomOut' : 'player.zoomIn')}
+      // The same size as the label of Home, in the other corner.
+      fittedText={translate('common.home')}
       isStacked={shouldStack}
       hasRepeatGuard
       onPress={onPress}
