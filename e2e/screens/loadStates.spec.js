@@ -122,8 +122,11 @@ for (const { title, demoData, pathPattern, screens } of SCENARIOS) {
     await failRequests((route) => rejectRequest(route, 503, 'service_unavailable'));
     const retryButton = page.getByRole('button', { name: translate('common.retry') }).first();
     await visitScreens(page, translate, screens, async (name) => {
-      await expect(retryButton, `Retry on ${name}`).toBeVisible();
-      await page.getByRole('heading').last().scrollIntoViewIfNeeded();
+      // A screen that opens on a failed query refetches it, which replaces the error for a moment.
+      await expect(async () => {
+        await expect(retryButton, `Retry on ${name}`).toBeVisible();
+        await page.getByRole('heading').last().scrollIntoViewIfNeeded();
+      }).toPass({ timeout: 30_000 });
       await captureScreen(page, `${name}-error`);
     });
   });

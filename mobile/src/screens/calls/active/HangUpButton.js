@@ -5,10 +5,10 @@ import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 
-export default function HangUpButton({ isCompact = false }) {
+export default function HangUpButton({ isCompact = false, isStacked = false }) {
   const { translate } = useLocale();
   const { isSenior } = useSession();
-  const { isLandscape, isTablet, shouldStack } = useLayout();
+  const { isLandscape, isTablet } = useLayout();
   const { hangUp } = useCallController();
   const isLarge = isSenior && (isTablet || !isLandscape);
   return (
@@ -17,7 +17,7 @@ export default function HangUpButton({ isCompact = false }) {
       shape={isCompact ? 'compact' : 'regular'}
       icon="call"
       label={translate('calls.hangUp')}
-      isStacked={isCompact && shouldStack}
+      isStacked={isStacked}
       onPress={hangUp}
       style={isCompact ? styles.compact : isLarge && styles.large}
     />

@@ -11,12 +11,17 @@ import { useInsetSize } from './VideoInsets';
  * it leaves their corner free.
  */
 export default function GuidedCaption({ story, slide, insets }) {
-  const { isLandscape } = useLayout();
+  const { isLandscape, shouldStack } = useLayout();
   const author = useStoryAuthor(story);
   const cornerWidth = useInsetSize(false);
   const { text } = selectNarration(story, slide);
 
-  if (!isLandscape) return <CaptionPanel author={author} text={text} callToAction={insets} />;
+  if (!isLandscape) {
+    // Only the smaller insets of large text leave space for the page button beside them.
+    return (
+      <CaptionPanel author={author} text={text} callToAction={insets} hasToolRow={!shouldStack} />
+    );
+  }
   return (
     <View style={[styles.row, !insets && { marginRight: cornerWidth }]}>
       <View style={styles.caption}>

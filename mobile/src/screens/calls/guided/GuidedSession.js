@@ -20,7 +20,7 @@ const VIDEO_PLAYBACK = { isPlaying: true, isInCall: true };
 function GuidedPlayer({ story, slides, ...callProps }) {
   const { call, media, guidedState, peer, isCaller } = callProps;
   const { translate } = useLocale();
-  const { isLandscape } = useLayout();
+  const { isLandscape, shouldStack } = useLayout();
   const { showSlide, shareViewport } = useCallController();
   const { microphone } = useCallControls(media);
   const slideIndex = Math.min(guidedState.slideIndex, slides.length - 1);
@@ -47,7 +47,7 @@ function GuidedPlayer({ story, slides, ...callProps }) {
       <PlayerLayout
         slides={slides}
         slideIndex={slideIndex}
-        exitButton={<HangUpButton isCompact />}
+        exitButton={<HangUpButton isCompact isStacked={isCaller && shouldStack} />}
         video={VIDEO_PLAYBACK}
         caption={
           <GuidedCaption

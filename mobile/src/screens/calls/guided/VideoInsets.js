@@ -5,13 +5,17 @@ import { spacing } from '../../../theme';
 import VideoTile from '../active/VideoTile';
 
 // Fractions of the window's height. In portrait, the host also needs room for Back and Next.
-const HEIGHT_RATIOS = { regular: 0.23, portraitHost: 0.17 };
+const HEIGHT_RATIOS = { regular: 0.23, portraitHost: 0.17, largeText: 0.12 };
+// Above this scale, the host's caption needs the width of a landscape tablet's insets.
+const MAX_TABLET_TEXT_SCALE = 1.3;
 const SELF_VIEW_RATIO = 0.6;
 
 /** Returns the side of the peer's square video. */
 export function useInsetSize(isHost) {
-  const { width, height, isLandscape } = useLayout();
-  const heightRatio = HEIGHT_RATIOS[isHost && !isLandscape ? 'portraitHost' : 'regular'];
+  const { width, height, isLandscape, isTablet, shouldStack, textScale } = useLayout();
+  const hasLargeText = shouldStack || (isHost && isTablet && textScale > MAX_TABLET_TEXT_SCALE);
+  const roleRatio = HEIGHT_RATIOS[isHost && !isLandscape ? 'portraitHost' : 'regular'];
+  const heightRatio = hasLargeText ? HEIGHT_RATIOS.largeText : roleRatio;
   return Math.round(Math.min(height * heightRatio, width / 2));
 }
 

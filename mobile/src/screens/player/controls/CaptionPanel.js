@@ -20,9 +20,17 @@ const MAX_ONE_ROW_TABLET_SCALE = 1.3;
 
 /**
  * A slide's text with its author, a group member. tools are optional ToolButtons. In portrait,
- * callToAction replaces the author. useCaptionPaging documents narrationMs.
+ * callToAction replaces the author. hasToolRow overrides whether the buttons are
+ * in a row below the text. useCaptionPaging documents narrationMs.
  */
-export default function CaptionPanel({ author, text, narrationMs = null, tools, callToAction }) {
+export default function CaptionPanel({
+  author,
+  text,
+  narrationMs = null,
+  tools,
+  callToAction,
+  hasToolRow,
+}) {
   const { translate, describeMember } = useLocale();
   const palette = usePalette();
   const { width, sizeClass, isLandscape, isShort, isTablet, textScale } = useLayout();
@@ -86,7 +94,7 @@ export default function CaptionPanel({ author, text, narrationMs = null, tools, 
   }
 
   const hasLongName = author.displayName.length > MAX_SHORT_NAME_LENGTH;
-  if (isNarrow || (hasPages && hasLongName && !isTablet)) {
+  if (hasToolRow ?? (isNarrow || (hasPages && hasLongName && !isTablet))) {
     return (
       <View style={[styles.shrinking, styles.column]}>
         {byline}
