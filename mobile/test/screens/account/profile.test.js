@@ -13,7 +13,7 @@ function renderProfile(options) {
   return renderFamilyApp({ route: 'Profile', ...options });
 }
 
-test('Save stores the name and relationship and closes the screen', async () => {
+test('Save stores the name and relationship', async () => {
   const { owner } = await renderProfile();
 
   await fillField('Your name', 'Léa');
@@ -22,6 +22,14 @@ test('Save stores the name and relationship and closes the screen', async () => 
   await pressControl('Save');
 
   expect(owner).toMatchObject({ displayName: 'Léa', relationship: 'granddaughter' });
+});
+
+test('Save closes the screen', async () => {
+  await renderProfile();
+
+  await fillField('Your name', 'Léa');
+  await pressControl('Save');
+
   expect(getCurrentRoute().name).toBe('Home');
 });
 

@@ -78,15 +78,24 @@ test('a locked sign-in says when to try again', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/try again in 15 minutes/);
 });
 
-test('Send a new code requests another code and clears the boxes', async () => {
+test('Send a new code requests another code', async () => {
   const { server } = await renderApp();
   await requestCode();
-  await submitCode('000000');
 
   await pressControl('Send a new code');
 
   expect(await screen.findByText('A new code is on its way.')).toBeOnTheScreen();
   expect(server.getRequests('POST /auth/code')).toHaveLength(2);
+});
+
+test('Send a new code clears the boxes', async () => {
+  await renderApp();
+  await requestCode();
+  await submitCode('000000');
+
+  await pressControl('Send a new code');
+
+  await screen.findByText('A new code is on its way.');
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
 });
 

@@ -74,14 +74,21 @@ test('an end before the start is not saved', async () => {
   expect(events.listRows()).toEqual([]);
 });
 
-test('an event added offline is listed at once and sent after reconnecting', async () => {
-  const { server, events } = await renderNewEvent();
+test('an event added offline is listed at once', async () => {
+  const { server } = await renderNewEvent();
   await act(async () => server.setReachable(false));
 
   await pressControl('Save event');
   expect(
     await screen.findByRole('button', { name: /^Dentist.*Waiting to send/ }),
   ).toBeOnTheScreen();
+});
+
+test('an event added offline is sent after reconnecting', async () => {
+  const { server, events } = await renderNewEvent();
+  await act(async () => server.setReachable(false));
+
+  await pressControl('Save event');
   await act(async () => server.setReachable(true));
   await advanceMinutes(1);
 

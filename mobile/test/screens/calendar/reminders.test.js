@@ -29,14 +29,21 @@ function TimedCall({ endTime }) {
   return null;
 }
 
-test('a due reminder is shown and spoken, also offline', async () => {
-  const { server, services } = await renderBeforeReminder();
+test('a due reminder is shown offline', async () => {
+  const { server } = await renderBeforeReminder();
   await act(async () => server.setReachable(false));
   expect(queryReminder()).not.toBeOnTheScreen();
 
   await advanceMinutes(1);
 
   expect(queryReminder()).toBeOnTheScreen();
+});
+
+test('a due reminder is spoken with its time and note', async () => {
+  const { services } = await renderBeforeReminder();
+
+  await advanceMinutes(1);
+
   expect(services.speech.utterances.map(({ text }) => text)).toEqual([
     'Reminder. Tea with Claire. Today at 2:30\u00A0p.m. She is bringing scones. Say “okay”',
   ]);

@@ -89,13 +89,22 @@ test('presses during a slow request accumulate and send only the changed field',
   );
 });
 
-test('a remote change that fails says so and reverts', async () => {
+test('a remote change that fails says so', async () => {
   const { server } = await renderWithReport({ route: 'RemoteSettings' });
   server.failNext(SETTINGS_ROUTE, { status: 503, code: 'service_unavailable' });
 
   await pressControl('Simple mode', 'switch');
 
   expect(await screen.findByText('That change was not sent')).toBeOnTheScreen();
+});
+
+test('a remote change that fails is reverted', async () => {
+  const { server } = await renderWithReport({ route: 'RemoteSettings' });
+  server.failNext(SETTINGS_ROUTE, { status: 503, code: 'service_unavailable' });
+
+  await pressControl('Simple mode', 'switch');
+
+  await screen.findByText('That change was not sent');
   expect(
     await screen.findByRole('switch', { name: 'Simple mode', checked: false }),
   ).toBeOnTheScreen();

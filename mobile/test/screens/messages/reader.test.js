@@ -24,12 +24,18 @@ test('only the message that was shown leaves the unread count', async () => {
   expect(screen.getByRole('button', { name: 'Messages, 1 new message' })).toBeOnTheScreen();
 });
 
-test('a message read offline counts at once, and its receipt follows', async () => {
-  const { server, device } = await renderWithMessages([{}]);
+test('a message read offline counts as read at once', async () => {
+  const { device } = await renderWithMessages([{}]);
   await act(async () => device.setOnline(false));
   await pressAndWait('Messages, 1 new message');
   await returnHome();
   expect(screen.queryByLabelText(/new message/)).toBeNull();
+});
+
+test('the receipt of a message read offline is sent after reconnecting', async () => {
+  const { server, device } = await renderWithMessages([{}]);
+  await act(async () => device.setOnline(false));
+  await pressAndWait('Messages, 1 new message');
 
   await act(async () => device.setOnline(true));
   await advanceSeconds(3);

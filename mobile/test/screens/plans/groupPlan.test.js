@@ -101,7 +101,7 @@ test('an owner who transfers ownership can then leave', async () => {
   expect(await screen.findByText('Leave the group')).toBeOnTheScreen();
 });
 
-test('leaving sends the choice about stories and returns to Home', async () => {
+test('leaving sends the choice about stories', async () => {
   const { server } = await renderGroupPlan(createPlansFamily(), 'relative');
   await pressControl('Leave the group');
   await pressControl('Remove them', 'radio');
@@ -111,6 +111,16 @@ test('leaving sends the choice about stories and returns to Home', async () => {
 
   await screen.findByText('You have left the group.');
   expect(server.getRequests('POST /group/leave')[0].body).toEqual({ removeStories: true });
+});
+
+test('leaving returns to Home', async () => {
+  await renderGroupPlan(createPlansFamily(), 'relative');
+  await pressControl('Leave the group');
+  await pressControl('Leave the group');
+
+  await pressControl('Leave');
+
+  await screen.findByText('You have left the group.');
   expect(getCurrentRoute().name).toBe('Home');
 });
 

@@ -41,7 +41,7 @@ test.each([
   },
 );
 
-test('buying sends the receipt of the selected plan and closes the offer', async () => {
+test('buying sends the receipt of the selected plan', async () => {
   const { group } = await renderFreeGroup();
 
   await pressControl('+ Messaging', 'radio');
@@ -49,6 +49,14 @@ test('buying sends the receipt of the selected plan and closes the offer', async
 
   expect(await screen.findByText('Your plan is active for the whole family.')).toBeOnTheScreen();
   expect(group.plan).toBe('share_messaging');
+});
+
+test('buying closes the offer', async () => {
+  await renderFreeGroup();
+
+  await pressControl(BUY_LABEL);
+
+  await screen.findByText('Your plan is active for the whole family.');
   expect(getCurrentRoute().name).toBe('Home');
 });
 

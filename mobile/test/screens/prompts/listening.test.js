@@ -42,10 +42,15 @@ test('the microphone is off before the story speaks, so that the playback mode h
   expect(listeningStates).toEqual([false]);
 });
 
-test('a spoken no closes the prompt and the microphone', async () => {
+test('a spoken no closes the prompt', async () => {
   const { services } = await renderSpokenPrompt();
   await emitTranscript(services, 'not now');
   expect(queryPrompt()).toBeNull();
+});
+
+test('a spoken no turns the microphone off', async () => {
+  const { services } = await renderSpokenPrompt();
+  await emitTranscript(services, 'not now');
   expect(services.recognition.isListening()).toBe(false);
 });
 

@@ -116,10 +116,16 @@ test('event reminders share the scheduled notification set', async () => {
   expect(new Set(titles)).toEqual(new Set(['Watch a story now?', 'Tea']));
 });
 
-test('deleting the story closes its prompt and cancels its notifications', async () => {
-  const { server, services, story } = await renderSpokenPrompt();
+test('deleting the story closes its prompt', async () => {
+  const { server, story } = await renderSpokenPrompt();
   act(() => server.collections.stories.deleteRow(story.id));
   await advanceSeconds(2);
   expect(queryPrompt()).toBeNull();
+});
+
+test('deleting the story cancels its notifications', async () => {
+  const { server, services, story } = await renderSpokenPrompt();
+  act(() => server.collections.stories.deleteRow(story.id));
+  await advanceSeconds(2);
   expect(services.notifications.scheduledNotifications).toEqual([]);
 });

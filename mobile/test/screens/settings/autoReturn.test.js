@@ -28,7 +28,7 @@ async function getRouteNameAfter(durationMs) {
   return getCurrentRoute().name;
 }
 
-test('a press restarts the countdown, and the return closes the sheet that it opened', async () => {
+test('a press restarts the countdown', async () => {
   await renderSeniorApp({ route: 'Settings', settings });
   await advanceTime(20_000);
 
@@ -36,6 +36,15 @@ test('a press restarts the countdown, and the return closes the sheet that it op
 
   expect(await getRouteNameAfter(29_000)).toBe('Settings');
   expect(await getRouteNameAfter(1000)).toBe('Home');
+});
+
+test('the return closes an open sheet', async () => {
+  await renderSeniorApp({ route: 'Settings', settings });
+
+  await pressControl(/^Language/);
+
+  await advanceTime(30_000);
+
   expect(screen.queryByText('Français')).toBeNull();
 });
 

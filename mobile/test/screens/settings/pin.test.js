@@ -55,7 +55,7 @@ test('a wrong PIN says how many tries are left', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Wrong PIN. 3 tries left.');
 });
 
-test('the lockout survives a restart and ends after five minutes', async () => {
+test('the lockout survives a restart', async () => {
   const { server, device, unmount } = await renderLockedSettings({ failedAttemptCount: 4 });
   await enterPins(WRONG_PIN);
   await advanceTime(4 * MINUTE_MS);
@@ -63,6 +63,15 @@ test('the lockout survives a restart and ends after five minutes', async () => {
 
   await renderApp({ server, device, route: 'Settings' });
   expect(queryLockoutNotice()).toBeOnTheScreen();
+});
+
+test('a restart does not extend the five minutes of a lockout', async () => {
+  const { server, device, unmount } = await renderLockedSettings({ failedAttemptCount: 4 });
+  await enterPins(WRONG_PIN);
+  await advanceTime(4 * MINUTE_MS);
+  unmount();
+
+  await renderApp({ server, device, route: 'Settings' });
   await advanceTime(MINUTE_MS);
   await enterPins(PIN);
 

@@ -16,10 +16,15 @@ async function getIsPinned({ pinning }) {
   return (await pinning.getState()).isPinned;
 }
 
-test('a launch in pinned mode pins the screen and keeps it awake', async () => {
+test('a launch in pinned mode pins the screen', async () => {
   const { services } = await renderSeniorApp({ settings });
 
   expect(await getIsPinned(services)).toBe(true);
+});
+
+test('pinned mode keeps the screen awake', async () => {
+  const { services } = await renderSeniorApp({ settings });
+
   expect(services.keepAwake.getActiveTags()).toHaveLength(1);
 });
 

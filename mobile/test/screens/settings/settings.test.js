@@ -35,13 +35,21 @@ test('a larger text size enlarges the preview at once', async () => {
   expect(screen.getByText('Tea in the garden')).toHaveStyle({ fontSize: 33 });
 });
 
-test('a family member’s language changes on the screen and in the profile', async () => {
-  const { owner } = await renderFamilyApp({ route: 'Settings' });
+test('a new language applies to the screen at once', async () => {
+  await renderFamilyApp({ route: 'Settings' });
 
   await pressControl(/^Language/);
   await pressControl('Français', 'radio');
 
   expect(screen.getByText('Taille du texte')).toBeOnTheScreen();
+});
+
+test('a family member’s new language is saved in the profile', async () => {
+  const { owner } = await renderFamilyApp({ route: 'Settings' });
+
+  await pressControl(/^Language/);
+  await pressControl('Français', 'radio');
+
   expect(owner.language).toBe('fr');
 });
 
