@@ -55,6 +55,7 @@ export default {
     reconnecting: 'Reconnecting…',
     muted: 'Your microphone is off',
     remoteMuted: '{{name}}’s microphone is off',
+    videoAfterCall: 'This video can be watched after the call',
     noCamera: 'No camera access, so {{name}} can’t see you',
   },
   outcomes: {

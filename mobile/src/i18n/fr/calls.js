@@ -58,6 +58,7 @@ export default {
     reconnecting: 'Reconnexion…',
     muted: 'Votre micro est coupé',
     remoteMuted: '{{name}} a coupé son micro',
+    videoAfterCall: 'Cette vidéo se regarde après l’appel',
     noCamera: 'Sans accès à la caméra, {{name}} ne vous voit pas',
   },
   outcomes: {

@@ -25,8 +25,8 @@ import SlideViewer from './viewer/SlideViewer';
  *   or pan. Each slide starts at INITIAL_VIEWPORT, which is not reported.
  * @param {Viewport} [props.followedViewport] Makes this a follower: it interpolates to the value,
  *   ignores gestures, and has no Back, Next or Zoom button.
- * @param {{key?, isPlaying, isInCall?, onEnd?, onFailure?}} props.video With isInCall, a video
- *   loops without sound.
+ * @param {{key?, isPlaying, isInCall?, onEnd?, onFailure?}} [props.video] Without it, a video shows
+ *   its poster. With isInCall, it loops without sound.
  * @param {ReactNode} props.exitButton The top left corner.
  * @param {ReactNode} [props.middleButton] A PlayerButton between Back and Next.
  * @param {ReactNode} [props.caption] A CaptionPanel.

@@ -1,17 +1,18 @@
 import { Banner } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 
-function selectNotice({ call, media, connectedAtMs }) {
+function selectNotice({ call, media, connectedAtMs, isVideoUnplayable }) {
   if (connectedAtMs && !media.isConnected) return { name: 'reconnecting', icon: 'sync' };
   if (media.isMuted) return { name: 'muted', icon: 'mic-off' };
   if (media.isRemoteMuted) return { name: 'remoteMuted', icon: 'mic-off', tone: 'accent' };
   if (call.kind !== 'voice' && !media.hasCamera) {
     return { name: 'noCamera', icon: 'videocam-off', tone: 'accent' };
   }
+  if (isVideoUnplayable) return { name: 'videoAfterCall', icon: 'film', tone: 'accent' };
   return null;
 }
 
-/** The most important reason why one side cannot hear or see the other, if there is one. */
+/** The most important reason why a member cannot hear or see something, if there is one. */
 export default function CallNotice({ peer, ...callState }) {
   const { translate } = useLocale();
   const notice = selectNotice(callState);

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useCallController } from '../../../context/CallContext';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
@@ -15,7 +16,9 @@ import HangUpButton from '../active/HangUpButton';
 import GuidedCaption from './GuidedCaption';
 import VideoInsets from './VideoInsets';
 
-const VIDEO_PLAYBACK = { isPlaying: true, isInCall: true };
+// On iOS, expo-video sets the `playback` audio category even for a muted player, which takes the
+// microphone from the call. A video slide there shows its poster.
+const VIDEO_PLAYBACK = Platform.OS === 'ios' ? null : { isPlaying: true, isInCall: true };
 
 function GuidedPlayer({ story, slides, ...callProps }) {
   const { call, media, guidedState, peer, isCaller } = callProps;
@@ -24,6 +27,7 @@ function GuidedPlayer({ story, slides, ...callProps }) {
   const { showSlide, shareViewport } = useCallController();
   const { microphone } = useCallControls(media);
   const slideIndex = Math.min(guidedState.slideIndex, slides.length - 1);
+  const slide = slides[slideIndex];
   useAnnouncement(translate('player.position', { number: slideIndex + 1, total: slides.length }));
 
   // The host's Next button occupies the corner.
@@ -49,14 +53,10 @@ function GuidedPlayer({ story, slides, ...callProps }) {
         slideIndex={slideIndex}
         exitButton={<HangUpButton isCompact isStacked={isCaller && shouldStack} />}
         video={VIDEO_PLAYBACK}
-        caption={
-          <GuidedCaption
-            story={story}
-            slide={slides[slideIndex]}
-            insets={isInCorner ? null : insets}
-          />
+        caption={<GuidedCaption story={story} slide={slide} insets={isInCorner ? null : insets} />}
+        callToAction={
+          <CallNotice {...callProps} isVideoUnplayable={slide.isVideo && !VIDEO_PLAYBACK} />
         }
-        callToAction={<CallNotice {...callProps} />}
         {...roleProps}
       >
         {isInCorner && insets}
