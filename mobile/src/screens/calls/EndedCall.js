@@ -4,6 +4,7 @@ import { useAppNavigation, useCurrentRoute } from '../../context/AppNavigationCo
 import { useCallController } from '../../context/CallContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
+import { useNarration } from '../../hooks/narration/useNarration';
 import { useSystemSettingsAction } from '../../hooks/permissions/useSystemSettingsAction';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useTimeout } from '../../hooks/ui/useTimeout';
@@ -20,7 +21,10 @@ export default function EndedCall({ call, outcome, peer, isCaller }) {
   const { returnHome } = useAppNavigation();
   const { autoReturn } = useCurrentRoute();
   const { startCall, dismissOutcome } = useCallController();
-  const { name, hasHint, canRetry, displayDurationMs } = describeOutcome(outcome, isCaller);
+  const { name, hasHint, canRetry, isSpoken, displayDurationMs } = describeOutcome(
+    outcome,
+    isCaller,
+  );
   const status = translate(`calls.outcomes.${name}`, { name: peer.displayName });
   // An open editor stays, so that its unsaved input is kept.
   const returnsHome = isSenior && !autoReturn;
@@ -30,7 +34,8 @@ export default function EndedCall({ call, outcome, peer, isCaller }) {
     dismissOutcome();
   }
 
-  useAnnouncement(status);
+  useNarration({ text: isSpoken ? `${peer.displayName} ${status}.` : null, activity: 'call' });
+  useAnnouncement(isSpoken ? null : status);
   useTimeout(closeScreen, displayDurationMs);
 
   const actions = (

@@ -2,15 +2,16 @@ const EXPECTED_END = { hasHint: false, canRetry: false, displayDurationMs: 2500 
 const FINAL_FAILURE = { hasHint: true, canRetry: false, displayDurationMs: 12_000 };
 const TRANSIENT_FAILURE = { ...FINAL_FAILURE, canRetry: true };
 
+// With isSpoken, the text completes a sentence that begins with the callee's name, and is spoken.
 const OUTCOMES = {
   hung_up: EXPECTED_END,
   declined_locally: EXPECTED_END,
   call_not_ringing: EXPECTED_END,
-  declined: FINAL_FAILURE,
+  declined: { ...FINAL_FAILURE, isSpoken: true },
   already_in_call: FINAL_FAILURE,
   microphone_denied: FINAL_FAILURE,
   no_answer: TRANSIENT_FAILURE,
-  busy: TRANSIENT_FAILURE,
+  busy: { ...TRANSIENT_FAILURE, isSpoken: true },
   connection_lost: TRANSIENT_FAILURE,
   network_error: TRANSIENT_FAILURE,
   microphone_unavailable: TRANSIENT_FAILURE,

@@ -50,6 +50,19 @@ test('calling offline shows "No connection"', async () => {
   expect(screen.getByText('No connection')).toBeOnTheScreen();
 });
 
+test.each([
+  ['busy', 'Claire is on another call.'],
+  ['declined', 'Claire can’t talk right now.'],
+])('a caller whose call ends as %s hears "%s"', async (endReason, expectedText) => {
+  const { server, services } = await renderSeniorApp(CONTACTS_OPTIONS);
+  await pressControl('Voice call to Claire');
+  await advanceTime(0);
+
+  await runAndFlush(() => server.endCall(server.calls[0], endReason));
+
+  expect(services.speech.utterances).toMatchObject([{ text: expectedText }]);
+});
+
 test('in quiet hours the caller sees the time of the senior and confirms first', async () => {
   const family = {
     ...FAMILY_WITH_PLAN,
