@@ -40,6 +40,8 @@ test('acceptance 3: a photo zooms and pans, and is narrated in French', async ({
   const slide = getSlide(page);
   const readZoom = async () => (await readSlideTransform(page)).zoom;
   await openFeaturedStory(page, story);
+  // Unlike a tap, a pinch does not wait for the input lock of a new screen.
+  await slide.tap({ trial: true });
 
   await pinchTouch(slide, 100, 320);
   await expect.poll(readZoom).toBeGreaterThan(1.5);

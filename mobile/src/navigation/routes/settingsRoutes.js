@@ -3,6 +3,7 @@ import { PinProvider } from '../../context/settings/PinContext';
 import { SystemSheetProvider } from '../../context/settings/SystemSheetContext';
 import AutoAnswerScreen from '../../screens/settings/AutoAnswerScreen';
 import AutoReturnHost from '../../screens/settings/hosts/AutoReturnHost';
+import InputLockHost from '../../screens/settings/hosts/InputLockHost';
 import KeepAwakeHost from '../../screens/settings/hosts/KeepAwakeHost';
 import PinnedModeHost from '../../screens/settings/hosts/PinnedModeHost';
 import ProfileLanguageHost from '../../screens/settings/hosts/ProfileLanguageHost';
@@ -29,6 +30,7 @@ export const providers = [InteractionProvider, SystemSheetProvider, PinProvider]
 export const hosts = [
   SetupHost,
   AutoReturnHost,
+  InputLockHost,
   PinnedModeHost,
   KeepAwakeHost,
   ProfileLanguageHost,

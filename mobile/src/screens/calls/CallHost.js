@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { FullScreenOverlay } from '../../components';
 import { useActivity } from '../../context/ActivityContext';
 import { useCallController, useCallState } from '../../context/CallContext';
@@ -9,15 +8,15 @@ import { useSession } from '../../context/SessionContext';
 import { useGroup } from '../../hooks/account/useGroup';
 import { usePlanGate } from '../../hooks/plans/usePlanGate';
 import { useKeepAwake } from '../../hooks/ui/useKeepAwake';
-import { useKeyedState } from '../../hooks/ui/useKeyedState';
-import { useTimeout } from '../../hooks/ui/useTimeout';
 import { getPeerId } from '../../utils/calls/callHistory';
+import InputLock from '../settings/InputLock';
 import ActiveCall from './active/ActiveCall';
 import EndedCall from './EndedCall';
 import GuidedSession from './guided/GuidedSession';
 import IncomingCall from './IncomingCall';
 import OutgoingCall from './OutgoingCall';
 
+// End call appears where Answer was, so the senior's touches are ignored after each transition.
 const INPUT_LOCK_DURATION_MS = 800;
 
 const PHASE_SCREENS = {
@@ -27,14 +26,6 @@ const PHASE_SCREENS = {
   active: ActiveCall,
   ended: EndedCall,
 };
-
-/** End call appears where Answer was, so the senior's touches are ignored after each transition. */
-function useIsInputLocked(phase) {
-  const { isSenior } = useSession();
-  const [isLocked, setIsLocked] = useKeyedState(phase, isSenior);
-  useTimeout(() => setIsLocked(false), isLocked ? INPUT_LOCK_DURATION_MS : null, phase);
-  return isLocked;
-}
 
 /** Replaces the outcome with the plan offer when the server refused a family member's call. */
 function usePlanOffer(outcome) {
@@ -55,9 +46,8 @@ function usePlanOffer(outcome) {
 function CallOverlay({ state }) {
   const { phase, call, outcome } = state;
   const { translate } = useLocale();
-  const { user } = useSession();
+  const { user, isSenior } = useSession();
   const { findMember } = useGroup();
-  const isInputLocked = useIsInputLocked(phase);
   const peer = findMember(getPeerId(call, user.id)) ?? {
     displayName: translate('calls.unknownMember'),
   };
@@ -75,7 +65,7 @@ function CallOverlay({ state }) {
         label={translate('calls.callWith', { name: peer.displayName })}
       >
         <Screen key={call.id} {...state} peer={peer} isCaller={call.callerId === user.id} />
-        {isInputLocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+        {isSenior && <InputLock screenKey={phase} durationMs={INPUT_LOCK_DURATION_MS} />}
       </FullScreenOverlay>
     </PaletteProvider>
   );
