@@ -29,6 +29,23 @@ test('agenda', async ({ createHousehold, openDevice, translate }) => {
   await captureScreen(page, 'calendar-cancel-occurrence');
 });
 
+test('a multi-day event in progress', async ({
+  createHousehold,
+  openDevice,
+  timezoneId,
+  translate,
+}) => {
+  const { claire } = await createHousehold({ demoData: [] });
+  const formatTime = (dayOffset) =>
+    format(addDays(TZDate.tz(timezoneId), dayOffset), "yyyy-MM-dd'T15:00:00'");
+  await createEvent(claire, { title: 'Marc', start: formatTime(-1), end: formatTime(2) });
+  const page = await openDevice({ account: claire });
+  await captureAfterText(page, 'Marc', 'home-multi-day-event');
+
+  await openTab(page, translate('common.tabs.calendar'));
+  await captureAfterText(page, 'Marc', 'calendar-multi-day-event');
+});
+
 test('empty agenda and event editor', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: [] });
   const page = await openDevice({ account: claire });

@@ -1,4 +1,4 @@
-import { fillTextbox, openTab } from '../support/controls.js';
+import { fillTextbox, openTab, tapButton } from '../support/controls.js';
 import { disconnectNetwork, setViewport } from '../support/device.js';
 import { tapMatchingButton } from '../support/screenActions.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
@@ -54,6 +54,9 @@ test('message prompt', async ({ createHousehold, openDevice, translate }) => {
 test('inbox and senders', async ({ createHousehold, openInbox, translate }) => {
   const page = await openInbox((await createHousehold({ demoData })).claire);
   await captureScreen(page, 'messages-inbox');
+  await tapMatchingButton(page, translate('common.delete'));
+  await captureScreen(page, 'messages-delete');
+  await tapButton(page, translate('common.cancel'));
   await tapMatchingButton(page, translate('messages.senders.title'));
   await captureScreen(page, 'messages-senders');
   await tapMatchingButton(page, translate('messages.unknownSender'));

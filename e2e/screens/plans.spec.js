@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fillTextbox, openTab, tapButton, tapRadio } from '../support/controls.js';
-import { disconnectNetwork } from '../support/device.js';
+import { disconnectNetwork, setViewport } from '../support/device.js';
 import { tapMatchingButton } from '../support/screenActions.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
 import { test as baseTest, expect } from '../support/screenFixtures.js';
@@ -123,6 +123,17 @@ test('departing member', async ({ createHousehold, openGroupPlan, translate }) =
   await disconnectNetwork(page);
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'delete-account-offline');
+});
+
+test('expired export link', async ({ createHousehold, page }) => {
+  const { claire } = await createHousehold({ demoData: [] });
+  const { data: link } = await claire.api.post('/group/export/links');
+  await claire.api.post('/auth/sign-out');
+  await setViewport(page, 'phone');
+
+  await page.goto(link.url);
+
+  await captureScreen(page, 'export-link-expired');
 });
 
 test('export and group deletion', async ({ createHousehold, openGroupPlan, translate }) => {

@@ -10,7 +10,7 @@ export default {
   },
   allDay: 'All day',
   dayAndTime: '{{day}} at {{time}}',
-  dayPosition: 'Day {{number}} of {{total}}',
+  dayPosition: 'Day\u00A0{{number}}\u00A0of\u00A0{{total}}',
   seniorTimeZone: 'Times are {{name}}’s, in {{city}}',
   groupTimeZone: 'Times are local to {{city}}',
   empty: {

@@ -10,7 +10,7 @@ export default {
   },
   allDay: 'Toute la journée',
   dayAndTime: '{{day}} à {{time}}',
-  dayPosition: 'Jour {{number}} sur {{total}}',
+  dayPosition: 'Jour\u00A0{{number}}\u00A0sur\u00A0{{total}}',
   seniorTimeZone: 'Heures chez {{name}}, à {{city}}',
   groupTimeZone: 'Heures locales à {{city}}',
   empty: {
