@@ -15,7 +15,7 @@ from tests.messages.requests import (
 from tests.support.responses import get_error
 
 
-async def test_pages_are_newest_first_with_total_unread_count(client, household):
+async def test_pages_are_newest_first(client, household):
     for body in "ABC":
         await deliver_message(client, body=body)
 
@@ -23,7 +23,14 @@ async def test_pages_are_newest_first_with_total_unread_count(client, household)
     last_page = await fetch_message_page(household.senior, cursor=first_page["nextCursor"])
 
     assert [item["body"] for item in first_page["items"] + last_page["items"]] == ["C", "B", "A"]
-    assert (first_page["unreadCount"], last_page["nextCursor"]) == (3, None)
+    assert last_page["nextCursor"] is None
+
+
+async def test_unread_count_covers_all_pages(client, household):
+    for _ in range(3):
+        await deliver_message(client)
+
+    assert (await fetch_message_page(household.senior, limit=2))["unreadCount"] == 3
 
 
 @pytest.mark.parametrize(("reader_name", "expected_count"), [("senior", 0), ("owner", 1)])

@@ -56,7 +56,7 @@ test('the ringtone and the listening alternate', async () => {
 test.each([
   ['answer', 'active'],
   ['decline', 'declined'],
-])('saying "%s" makes the call %s and stops the listening', async (transcript, expectedState) => {
+])('saying "%s" makes the call %s', async (transcript, expectedState) => {
   const { services, call } = await renderIncomingCall();
   await finishRingtone();
 
@@ -64,6 +64,15 @@ test.each([
   await advanceTime(0);
 
   expect(call.state).toBe(expectedState);
+});
+
+test.each(['answer', 'decline'])('saying "%s" stops the listening', async (transcript) => {
+  const { services } = await renderIncomingCall();
+  await finishRingtone();
+
+  await act(async () => services.recognition.emitTranscript(transcript));
+  await advanceTime(0);
+
   expect(services.recognition.isListening()).toBe(false);
 });
 
