@@ -42,8 +42,9 @@ const INJECTED_GLOBALS = [
 
 // Workers inherit TZ. A test file cannot set it, because its process.env is a copy.
 process.env.TZ = 'UTC';
-// Rendering allocates many short-lived objects, which a larger young generation collects less often.
-process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=128`;
+// Workers inherit execArgv. Rendering allocates many short-lived objects, which a larger young
+// generation collects less often, and with a worker on every core, helper threads only add overhead.
+process.execArgv.push('--max-semi-space-size=128', '--single-threaded-gc');
 
 function buildProject(platform, testMatch) {
   return {
