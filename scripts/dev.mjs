@@ -94,10 +94,10 @@ if (preparation.failed) {
   process.exit(1);
 }
 
-function buildPythonCommand(name, pythonArguments) {
+function buildPythonCommand(name, pythonArguments, redirection = '') {
   const command = [PYTHON_PATH, ...pythonArguments].map((argument) => `"${argument}"`).join(' ');
   // concurrently strips the outer quotes of a command that begins with one.
-  return { name, command: `exec ${command}`, ...serverOptions };
+  return { name, command: `exec ${command} ${redirection}`, ...serverOptions };
 }
 
 // After Ctrl-C, the processes' shutdown messages are discarded.
@@ -108,7 +108,8 @@ process.once('SIGINT', () => outputStream.unpipe().resume());
 const { result } = concurrently(
   [
     buildPythonCommand('api', buildApiArguments(listenAddress, apiPort)),
-    buildPythonCommand('jobs', buildCeleryArguments(DATA_DIRECTORY)),
+    // Celery logs to stderr, and writes only its shutdown notices to stdout, even with --quiet.
+    buildPythonCommand('jobs', buildCeleryArguments(DATA_DIRECTORY), '>/dev/null'),
     buildPythonCommand('mail', buildSmtpSinkArguments(smtpPort, DATA_DIRECTORY)),
     {
       name: 'expo',
