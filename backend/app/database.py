@@ -1,5 +1,5 @@
 import asyncpg
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 CONNECT_TIMEOUT_SEC = 5
@@ -28,4 +28,14 @@ def build_engine(database_url: str) -> AsyncEngine:
 
 async def acquire_lock(session: AsyncSession, lock_name: str) -> None:
     """Hold an advisory lock until the transaction ends. It also covers a row not yet inserted."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
+    await session.execute(select(func.pg_advisory_xact_lock(_build_lock_key(lock_name))))
+
+
+async def try_acquire_lock(session: AsyncSession, lock_name: str) -> bool:
+    """Like acquire_lock, but return False at once when another transaction holds the lock."""
+    query = select(func.pg_try_advisory_xact_lock(_build_lock_key(lock_name)))
+    return bool(await session.scalar(query))
+
+
+def _build_lock_key(lock_name: str) -> ColumnElement[int]:
+    return func.hashtextextended(lock_name, 0)

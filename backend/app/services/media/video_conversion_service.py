@@ -8,9 +8,10 @@ import asyncio
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from app.clock import get_current_time
+from app.database import try_acquire_lock
 from app.errors import ApiError, InsufficientStorageError
 from app.models.media.media_item import MediaItem, UploadState
 from app.models.stories.story import Story
@@ -30,8 +31,7 @@ IS_UNCONVERTED = (MediaItem.upload_state == UploadState.UPLOADING) & MediaItem.d
 async def convert_uploaded_video(unit_of_work: UnitOfWork, media_id: str) -> None:
     # The lock has its own transaction, because unit_of_work commits before it converts.
     async with open_unit_of_work(unit_of_work.runtime) as lock_holder:
-        lock_key = func.hashtextextended(f"video-conversion:{media_id}", 0)
-        if not await lock_holder.session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+        if not await try_acquire_lock(lock_holder.session, f"video-conversion:{media_id}"):
             return
         query = select(MediaItem).where(MediaItem.id == UUID(media_id), IS_UNCONVERTED)
         if item := await unit_of_work.session.scalar(query):
