@@ -4,7 +4,7 @@ import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
 import { radius, spacing } from '../../theme';
-import { splitBody } from '../../utils/messages/bodySegments';
+import MessageBody from './MessageBody';
 import SenderAvatar from './SenderAvatar';
 
 const MAX_PHOTO_HEIGHT_FRACTION = 0.55;
@@ -43,24 +43,15 @@ function MessagePhoto({ photo, label }) {
   );
 }
 
-/** One message, with children below it. Its body is plain text, so a link is never tappable. */
-export default function MessagePanel({ message, textVariant = 'body', warning, children }) {
+/** One message, with children below it. */
+export default function MessagePanel({ message, textVariant, warning, children }) {
   const { translate } = useLocale();
   const { body, photos, rejectedPhotoCount } = message;
   return (
     <SurfaceCard>
       <Byline message={message} />
       {warning && <Banner tone="warning" icon="shield" message={warning} />}
-      {/* ScaledText shrinks to fit its longest word, so each link is a separate text. */}
-      {splitBody(body).map(({ text, isLink }, index) => (
-        <ScaledText
-          key={index}
-          variant={isLink ? 'secondary' : textVariant}
-          color={isLink ? 'secondaryText' : 'primaryText'}
-        >
-          {text}
-        </ScaledText>
-      ))}
+      <MessageBody body={body} textVariant={textVariant} />
       {photos.map((photo, index) => (
         <MessagePhoto
           key={photo.id}

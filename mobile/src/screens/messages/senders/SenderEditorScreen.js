@@ -1,24 +1,33 @@
 import { Controller } from 'react-hook-form';
-import { FormTextField, Row, RowGroup, SwitchRow } from '../../../components';
+import {
+  FormTextField,
+  Row,
+  RowGroup,
+  ScaledText,
+  SurfaceCard,
+  SwitchRow,
+} from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useEditorForm } from '../../../hooks/forms/useEditorForm';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
 import { useSenders } from '../../../hooks/messages/useSenders';
 import EditorFrame from '../../editors/EditorFrame';
+import MessageBody from '../MessageBody';
 
 function SenderDetails({ sender: { displayNumber, latestExcerpt } }) {
   const { translate } = useLocale();
   return (
-    <RowGroup>
-      <Row icon="call" title={displayNumber} />
+    <>
+      <RowGroup>
+        <Row icon="call" title={displayNumber} />
+      </RowGroup>
       {Boolean(latestExcerpt) && (
-        <Row
-          icon="chatbubble"
-          title={translate('messages.editor.latest')}
-          subtitle={latestExcerpt}
-        />
+        <SurfaceCard>
+          <ScaledText weight="semibold">{translate('messages.editor.latest')}</ScaledText>
+          <MessageBody body={latestExcerpt} textVariant="secondary" />
+        </SurfaceCard>
       )}
-    </RowGroup>
+    </>
   );
 }
 
