@@ -34,8 +34,6 @@ const textVariants = {
 
 const TABLET_SIZE_RATIO = 1.25;
 const MIN_FITTED_FONT_SIZE = 18;
-// A longer word, such as an e-mail address, breaks rather than shrink the sentence around it.
-const MAX_FITTED_WORD_LENGTH = 20;
 
 // Approximate Lexend advance widths, in em.
 const NARROW_GLYPHS = "fijlrtI.,:;!'’\u00A0";
@@ -54,8 +52,9 @@ function estimateWordWidth(word) {
 /** Returns the largest font size at which every word of text fits in availableWidth. */
 function computeFittedFontSize(text, availableWidth) {
   const words = text.split(/[ \n-]/);
-  const shortWords = words.filter(({ length }) => length <= MAX_FITTED_WORD_LENGTH);
-  const fittedWords = shortWords.length > 0 ? shortWords : words;
+  // An e-mail address breaks rather than shrink the sentence around it.
+  const plainWords = words.filter((word) => !word.includes('@'));
+  const fittedWords = plainWords.length > 0 ? plainWords : words;
   const widestWordWidth = Math.max(...fittedWords.map(estimateWordWidth));
   return Math.max(MIN_FITTED_FONT_SIZE, availableWidth / widestWordWidth);
 }
