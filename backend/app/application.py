@@ -1,5 +1,6 @@
 import asyncio
 import gc
+import sys
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 
@@ -16,11 +17,15 @@ from app.runtime import Runtime
 from app.schemas.base import ErrorRead
 from app.sockets.dispatcher import SocketDispatcher
 
+THREAD_SWITCH_INTERVAL_SEC = 0.001
+
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # A full garbage collection blocks the event loop, so exclude the objects created at start-up.
     gc.freeze()
+    # After each system call, the event loop waits this long for a busy thread to release the GIL.
+    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SEC)
     async with aclosing(app.state.runtime) as runtime:
         poll_task = asyncio.create_task(app.state.socket_dispatcher.poll_revocations())
         yield
