@@ -21,6 +21,17 @@ CHUNK_BYTE_COUNT = 1024**2
 
 
 def stream_archive(settings: Settings, snapshot: ExportSnapshot) -> Generator[bytes, None, None]:
+    """Join ZIP records into larger chunks, because the response switches threads for each one."""
+    buffer = bytearray()
+    for record in _stream_records(settings, snapshot):
+        if len(buffer) + len(record) > CHUNK_BYTE_COUNT:
+            yield bytes(buffer)
+            buffer.clear()
+        buffer += record
+    yield bytes(buffer)
+
+
+def _stream_records(settings: Settings, snapshot: ExportSnapshot) -> Generator[bytes, None, None]:
     """Files are stored without compression, because media is already compressed."""
     archive = ZipStream()
     paths_by_media_id = {}
