@@ -21,6 +21,14 @@ async def test_photo_without_text_is_served(client, household):
     assert (await client.get(message["photos"][0]["displayUrl"])).status_code == 200
 
 
+async def test_media_urls_lists_each_photo(client, household):
+    await deliver_message(client, photos=[ENCODED_PHOTO] * 2)
+
+    [message] = await fetch_messages(household.senior)
+    first_photo, second_photo = message["photos"]
+    assert message["mediaUrls"] == [first_photo["displayUrl"], second_photo["displayUrl"]]
+
+
 @pytest.mark.parametrize(
     "bad_photo",
     ["", "é", encode_base64(b"BEGIN:VCARD"), encode_base64(encode_photo()[:200])],

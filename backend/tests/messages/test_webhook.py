@@ -22,6 +22,13 @@ async def test_signed_text_is_listed(client, household):
     assert await fetch_bodies(household.senior) == ["<b>Bonne fête</b> 🎂"]
 
 
+async def test_message_has_the_number_of_its_sender(client, household):
+    await deliver_message(client, fromNumber="+15145550142")
+
+    [message] = await fetch_messages(household.senior)
+    assert message["fromNumber"] == "+15145550142"
+
+
 async def test_delivery_notifies_senior_device(client, household, connect_socket):
     socket = await connect_socket(household.senior.token)
 

@@ -1813,6 +1813,10 @@ export interface components {
             receivedAt: string;
             /** Readat */
             readAt: string | null;
+            /** Fromnumber */
+            readonly fromNumber: string;
+            /** Mediaurls */
+            readonly mediaUrls: string[];
         };
         /** NoticeCardList */
         NoticeCardList: {

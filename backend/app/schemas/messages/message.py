@@ -1,6 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import computed_field
+
 from app.schemas.base import ApiModel
 from app.schemas.fields import Instant
 from app.schemas.media.media_item import MediaItemRead
@@ -15,6 +17,14 @@ class MessageRead(ApiModel):
     rejected_photo_count: int
     received_at: datetime
     read_at: datetime | None
+
+    @computed_field
+    def from_number(self) -> str:
+        return self.sender.phone_number
+
+    @computed_field
+    def media_urls(self) -> list[str]:
+        return [photo.display_url for photo in self.photos if photo.display_url]
 
 
 class MessageList(ApiModel):
