@@ -1,4 +1,6 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import BackupExclusion from '../../modules/backup-exclusion';
+import { logWarning } from '../utils/logWarning';
 
 const STAGING_DIRECTORY = 'staging';
 
@@ -56,6 +58,10 @@ async function uploadFile({ url, path, mimeType, fields, headers, onProgress, si
 export function createFiles() {
   let stagedFileCount = 0;
   deleteIfPresent(getDirectory(STAGING_DIRECTORY));
+  // Downloaded media alone can exceed the free iCloud quota, which would stop the device's backups.
+  BackupExclusion?.excludeDirectory(Paths.document.uri).catch((error) =>
+    logWarning('Excluding the document directory from backups failed', error),
+  );
 
   async function writeAtomically(path, writeStagedFile) {
     stagedFileCount += 1;

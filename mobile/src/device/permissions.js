@@ -5,8 +5,11 @@ import * as Location from 'expo-location';
 import * as MediaLibrary from 'expo-media-library';
 import * as Notifications from 'expo-notifications';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+import { PermissionsAndroid, Platform } from 'react-native';
 
 const GALLERY_MEDIA_TYPES = ['photo', 'video'];
+const MICROPHONE_PERMISSION_NAMES = ['microphone', 'speechRecognition'];
+const ANDROID_12_API_LEVEL = 31;
 
 const PERMISSION_APIS = {
   camera: {
@@ -40,6 +43,13 @@ function parseStatus({ status, accessPrivileges }) {
   return accessPrivileges === 'limited' ? 'limited' : status;
 }
 
+/** Without it, react-native-incall-manager ignores Bluetooth headsets. A call works either way. */
+async function requestBluetoothPermission() {
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL) {
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
+  }
+}
+
 /** A status is `granted`, `limited` (photos only), `denied` or `undetermined`. */
 export const permissions = {
   async getStatus(name) {
@@ -53,7 +63,12 @@ export const permissions = {
   async requestPermission(name) {
     // On Android a request pauses the activity even when it shows no dialog.
     if ((await permissions.getStatus(name)) === 'granted') return 'granted';
-    return parseStatus(await PERMISSION_APIS[name].request());
+    const status = parseStatus(await PERMISSION_APIS[name].request());
+    // Asking with the microphone puts the dialog in the setup of the senior's device, not in a call.
+    if (status === 'granted' && MICROPHONE_PERMISSION_NAMES.includes(name)) {
+      await requestBluetoothPermission();
+    }
+    return status;
   },
   openSystemSettings: openSettings,
 };

@@ -1,8 +1,10 @@
 import './native';
 import { addEventListener, configure } from '@react-native-community/netinfo';
 import { BatteryState } from 'expo-battery';
+import { Paths } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import { getCurrentPositionAsync, getLastKnownPositionAsync } from 'expo-location';
+import { Platform } from 'react-native';
 import { createDeviceServices } from '../../src/device';
 import { createStandInServices } from '../standIns';
 
@@ -12,7 +14,7 @@ jest.mock('expo-location', () => ({
   getLastKnownPositionAsync: jest.fn(),
 }));
 
-const { ExpoBattery, ExpoSecureStore } = globalThis.expo.modules;
+const { BackupExclusion, ExpoBattery, ExpoSecureStore } = globalThis.expo.modules;
 const buildServices = () => createDeviceServices('https://veranda.test');
 
 function listMemberPaths(value, prefix = []) {
@@ -103,6 +105,13 @@ test('secureStorage binds a secret to this device', async () => {
     keychainAccessible: ExpoSecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   });
 });
+
+if (Platform.OS === 'ios') {
+  test('the document directory is excluded from backups', () => {
+    buildServices();
+    expect(BackupExclusion.excludeDirectory).toHaveBeenCalledWith(Paths.document.uri);
+  });
+}
 
 test('billing refuses a purchase because no store is connected', async () => {
   const { billing } = buildServices();

@@ -37,6 +37,9 @@ export function buildSystemModules() {
       deleteValueWithKeyAsync: jest.fn(),
     },
     ExpoSplashScreen: { preventAutoHideAsync: jest.fn(), hide: jest.fn() },
+    ...(Platform.OS === 'ios' && {
+      BackupExclusion: { excludeDirectory: jest.fn(async () => {}) },
+    }),
     ...(Platform.OS === 'android' && { OngoingCall: { startService: jest.fn(async () => {}) } }),
     ScreenPinning: {
       isPinned: jest.fn(async () => false),
