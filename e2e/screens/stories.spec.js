@@ -169,6 +169,23 @@ test('the photo pickers show a photo in landscape without scrolling', async ({
   ).toBeInViewport({ ratio: 0.9 });
 });
 
+test('in phone landscape, a story’s cover is beside its menu', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
+  const { claire } = await createHousehold({ demoData: ['stories'] });
+  const [story] = (await claire.api.get('/stories')).data.items;
+  const page = await openDevice({ account: claire, viewportName: 'landscape' });
+  const editor = createStoryEditor(page, translate);
+
+  await editor.openList();
+
+  const cover = await editor.getControl('button', 'stories.list.playStory', story).boundingBox();
+  const menu = await editor.getControl('button', 'stories.list.storyMenu', story).boundingBox();
+  expect(menu.y).toBeLessThan(cover.y + cover.height);
+});
+
 test('Story Editor without permissions', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: [] });
   const page = await openDevice({ account: claire, standIns: GRANTED_PERMISSIONS });

@@ -19,6 +19,7 @@ import { sizes, spacing } from '../../../theme';
 import StoryStatus from './StoryStatus';
 
 const AVATAR_SIZE = 44;
+const SIDE_COVER_WIDTH = 128;
 
 function Byline({ story: { authorName, updatedAt }, availableWidth }) {
   const { formatRelativeTime } = useLocale();
@@ -32,7 +33,7 @@ function Byline({ story: { authorName, updatedAt }, availableWidth }) {
 
 function StoryListItem({ story, width, onOpenMenu }) {
   const { translate } = useLocale();
-  const { shouldStack } = useLayout();
+  const { isShort, shouldStack } = useLayout();
   const { openRoute } = useAppNavigation();
   const { findMember } = useGroup();
   const { id, title, cover } = story;
@@ -40,53 +41,62 @@ function StoryListItem({ story, width, onOpenMenu }) {
   const reactionNames = story.reactionUserIds.flatMap(
     (userId) => findMember(userId)?.displayName ?? [],
   );
-  const avatarWidth = shouldStack ? 0 : AVATAR_SIZE + spacing.md;
-  const textWidth = width - 2 * spacing.lg - avatarWidth - spacing.md - sizes.touchTarget;
+  // In a short window, a cover above the title would push it off screen.
+  const bodyWidth = isShort ? width - SIDE_COVER_WIDTH : width;
+  const hasAvatar = !shouldStack && !isShort;
+  const avatarWidth = hasAvatar ? AVATAR_SIZE + spacing.md : 0;
+  const textWidth = bodyWidth - 2 * spacing.lg - avatarWidth - spacing.md - sizes.touchTarget;
 
   return (
     <SurfaceCard isPadded={false} style={styles.card}>
-      <BasePressable
-        label={translate('stories.list.playStory', { title })}
-        hasRepeatGuard
-        isDisabled={!cover}
-        onPress={() => openRoute('StoryPlayer', { storyId: id, trigger: 'manual' })}
-      >
-        <CoverPhoto mediaItem={cover} rendition="poster" style={styles.cover}>
-          {!cover && <Icon name="images-outline" size={48} color="secondaryText" />}
-        </CoverPhoto>
-      </BasePressable>
-      <View style={styles.body}>
-        <View style={styles.row}>
-          {!shouldStack && <MemberAvatar member={author} size={AVATAR_SIZE} />}
-          <View style={styles.text}>
-            <ScaledText
-              role="heading"
-              aria-level={2}
-              variant="subheading"
-              availableWidth={textWidth}
-            >
-              {title}
-            </ScaledText>
-            <Byline story={story} availableWidth={textWidth} />
+      <View style={isShort && styles.columns}>
+        <BasePressable
+          label={translate('stories.list.playStory', { title })}
+          hasRepeatGuard
+          isDisabled={!cover}
+          onPress={() => openRoute('StoryPlayer', { storyId: id, trigger: 'manual' })}
+        >
+          <CoverPhoto
+            mediaItem={cover}
+            rendition="poster"
+            style={[styles.cover, isShort ? styles.sideCover : styles.topCover]}
+          >
+            {!cover && <Icon name="images-outline" size={48} color="secondaryText" />}
+          </CoverPhoto>
+        </BasePressable>
+        <View style={[styles.body, isShort && styles.text]}>
+          <View style={styles.row}>
+            {hasAvatar && <MemberAvatar member={author} size={AVATAR_SIZE} />}
+            <View style={styles.text}>
+              <ScaledText
+                role="heading"
+                aria-level={2}
+                variant="subheading"
+                availableWidth={textWidth}
+              >
+                {title}
+              </ScaledText>
+              <Byline story={story} availableWidth={textWidth} />
+            </View>
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={translate('stories.list.storyMenu', { title })}
+              onPress={() => onOpenMenu(id)}
+            />
           </View>
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={translate('stories.list.storyMenu', { title })}
-            onPress={() => onOpenMenu(id)}
-          />
+          {reactionNames.length > 0 && (
+            <IconText icon="heart" color="successText">
+              {translate('stories.list.reactions', {
+                count: reactionNames.length,
+                names: reactionNames.join(', '),
+              })}
+            </IconText>
+          )}
+          {!story.featured && (
+            <IconText icon="eye-off-outline">{translate('stories.list.notFeatured')}</IconText>
+          )}
+          <StoryStatus key={id} story={story} />
         </View>
-        {reactionNames.length > 0 && (
-          <IconText icon="heart" color="successText">
-            {translate('stories.list.reactions', {
-              count: reactionNames.length,
-              names: reactionNames.join(', '),
-            })}
-          </IconText>
-        )}
-        {!story.featured && (
-          <IconText icon="eye-off-outline">{translate('stories.list.notFeatured')}</IconText>
-        )}
-        <StoryStatus key={id} story={story} />
       </View>
     </SurfaceCard>
   );
@@ -96,7 +106,10 @@ export default memo(StoryListItem);
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  cover: { aspectRatio: 2, alignItems: 'center', justifyContent: 'center' },
+  columns: { flexDirection: 'row' },
+  cover: { alignItems: 'center', justifyContent: 'center' },
+  topCover: { aspectRatio: 2 },
+  sideCover: { width: SIDE_COVER_WIDTH, aspectRatio: 1 },
   body: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
