@@ -13,9 +13,11 @@ export function useStartCall() {
   const requestConfirmation = useConfirmation();
   const { translate, formatTime } = useLocale();
   const { requirePlan } = usePlanGate();
-  const { isQuietHours, seniorTime } = useSeniorQuietHours();
+  const checkQuietHours = useSeniorQuietHours();
 
-  function confirmQuietHoursCall({ displayName: name }) {
+  async function confirmSeniorCall({ displayName: name }) {
+    const { isQuietHours, seniorTime } = await checkQuietHours();
+    if (!isQuietHours) return true;
     return requestConfirmation({
       icon: 'call',
       title: translate('calls.quietHours.title', { name, time: formatTime(seniorTime) }),
@@ -26,8 +28,7 @@ export function useStartCall() {
 
   return async function startCall(member, kind, storyId) {
     if (!requirePlan()) return false;
-    const needsConfirmation = member.role === 'senior' && isQuietHours;
-    if (needsConfirmation && !(await confirmQuietHoursCall(member))) return false;
+    if (member.role === 'senior' && !(await confirmSeniorCall(member))) return false;
     controller.startCall({ calleeId: member.id, kind, storyId });
     return true;
   };

@@ -1,15 +1,29 @@
 import { TZDate } from '@date-fns/tz';
+import { buildSeniorDeviceQuery } from '../../api/seniorDevice';
+import { useDataRuntime } from '../../context/SessionContext';
 import { isWithinQuietHours } from '../../utils/care/quietHours';
 import { useGroupTimeZone } from '../calendar/useGroupTimeZone';
-import { useCurrentMinute } from '../ui/useCurrentMinute';
 import { useSeniorDevice } from './useSeniorDevice';
 
-/** Returns the senior's local time, as a TZDate, and whether it is in the senior's quiet hours. */
+/**
+ * Returns checkQuietHours(), which resolves with the senior's local time, as a TZDate, and whether
+ * it is in the senior's quiet hours. It awaits a request only when the settings are not cached.
+ */
 export function useSeniorQuietHours() {
-  const { remoteSettings } = useSeniorDevice();
-  const seniorTime = new TZDate(useCurrentMinute(), useGroupTimeZone());
-  return {
-    seniorTime,
-    isQuietHours: isWithinQuietHours(remoteSettings?.values.quietHours, seniorTime),
+  const { client, queryClient } = useDataRuntime();
+  const timeZone = useGroupTimeZone();
+  // Observing the query keeps the cached settings current.
+  useSeniorDevice();
+
+  return async function checkQuietHours() {
+    // A failed request must not prevent a call.
+    const device = await queryClient
+      .ensureQueryData(buildSeniorDeviceQuery(client))
+      .catch(() => null);
+    const seniorTime = TZDate.tz(timeZone);
+    return {
+      seniorTime,
+      isQuietHours: isWithinQuietHours(device?.settings?.values.quietHours, seniorTime),
+    };
   };
 }

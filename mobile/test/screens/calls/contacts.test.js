@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../support/dataRuntime';
+import { createFakeServer } from '../../support/fakeServer';
 import {
   getCurrentRoute,
   pressControl,
+  renderApp,
   renderFamilyApp,
   renderSeniorApp,
 } from '../../support/renderApp';
@@ -82,6 +84,21 @@ test('in quiet hours the caller sees the time of the senior and confirms first',
   await pressControl('Call anyway');
   await advanceTime(0);
   expect(server.calls).toMatchObject([{ state: 'ringing' }]);
+});
+
+test('a call that is placed before the quiet hours have loaded still asks first', async () => {
+  const server = createFakeServer();
+  const { owner, group } = server.addFamily(FAMILY_WITH_PLAN);
+  const settings = { quietHours: { start: '22:00', end: '07:00' } };
+  server.recordDeviceReport(group, { state: { missingPermissions: [] }, settings });
+  const device = server.createDevice({ user: owner });
+  const releaseResponse = device.holdNextResponse('GET /group/senior-device');
+  await renderApp({ server, device, route: 'Contacts' });
+
+  await pressControl('Voice call to Rose');
+  await runAndFlush(releaseResponse);
+
+  expect(screen.getByText('Call anyway')).toBeOnTheScreen();
 });
 
 test('pressing a missed call calls back in the same kind', async () => {
