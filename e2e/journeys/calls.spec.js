@@ -125,6 +125,8 @@ test('a guided session restores the same part of the photo after an outage, and 
     openDevice,
     translate,
   });
+  // A call without media ends after RECONNECT_TIMEOUT_MS, which the gestures below can outlast.
+  await expectMediaToArrive(seniorPage);
   await disconnectNetwork(seniorPage);
   await dragTouch(getPhoto(hostPage, 1), SWIPE_OFFSET);
   await pinchTouch(getPhoto(hostPage, 2), 60, 300);
