@@ -1,5 +1,7 @@
+import { STORIES } from '../../src/api/stories';
 import { ORIGINAL_RETENTION_MS } from '../../src/sync/media/mediaCleanup';
 import { RESERVED_BYTE_COUNT } from '../../src/sync/media/mediaDownloader';
+import { getCachedStoryDetail } from '../../src/sync/stories/storyDetails';
 import { saveStory } from '../../src/sync/stories/storyWrites';
 import { SYNC_INTERVAL_MS } from '../../src/sync/syncEngine';
 import { MAX_RETRY_DELAY_MS } from '../../src/utils/taskScheduling';
@@ -11,6 +13,7 @@ import {
   launchRuntime,
   setUpDataTests,
   silenceStorageErrors,
+  waitForCacheSave,
 } from '../support/dataRuntime';
 
 setUpDataTests();
@@ -84,6 +87,30 @@ test("a deleted story's files are deleted", async () => {
   await advanceTime();
 
   expect(await tablet.services.files.listFiles('account/media')).toEqual([]);
+});
+
+test('a story is restored offline when the app is killed right after its download', async () => {
+  const { server, owner, tablet } = createHousehold();
+  const story = server.addStory(owner);
+  const app = await launchRuntime(tablet);
+  tablet.setOnline(false);
+  const restartedApp = await app.restart();
+
+  expect(restartedApp.getRows(STORIES)).toMatchObject([{ id: story.id }]);
+  expect(getCachedStoryDetail(restartedApp, story.id).slides).toHaveLength(3);
+});
+
+test('a deleted story is not restored when the app is killed right after its files are deleted', async () => {
+  const { server, owner, tablet } = createHousehold();
+  const story = server.addStory(owner);
+  const app = await launchRuntime(tablet);
+  await waitForCacheSave();
+  server.collections.stories.deleteRow(story.id);
+  await advanceTime();
+  tablet.setOnline(false);
+  const restartedApp = await app.restart();
+
+  expect(restartedApp.getRows(STORIES)).toEqual([]);
 });
 
 test('downloads resume with renewed URLs after the storage was full for a week', async () => {

@@ -91,6 +91,8 @@ export function startMediaDownloader(context) {
     await context.detailRestoration;
     isPlanStale = false;
     const { downloads, isComplete } = await buildPlan(context);
+    // The cache is saved before any file changes, so that both agree after the app is killed.
+    await context.saveCache();
     if (signal.aborted) return;
     if (isComplete) await deleteUnreferencedFiles(context, downloads);
 
