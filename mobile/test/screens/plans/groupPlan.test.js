@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { ACTIVE_PLAN, createPlansFamily } from '../../support/fakeServerPlans';
+import { ACTIVE_PLAN, createPlansFamily } from '../../support/fakeServer/plans';
 import { fillField, getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
 
 async function renderGroupPlan(family = createPlansFamily(), memberKey = 'owner') {

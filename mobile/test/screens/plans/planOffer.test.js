@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Button } from '../../../src/components';
 import { usePlanGate } from '../../../src/hooks/plans/usePlanGate';
 import { createBillingStandIn } from '../../standIns';
-import { ACTIVE_PLAN, createPlansFamily } from '../../support/fakeServerPlans';
+import { ACTIVE_PLAN, createPlansFamily } from '../../support/fakeServer/plans';
 import { getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
 
 const BUY_LABEL = 'Get the Share Plan';

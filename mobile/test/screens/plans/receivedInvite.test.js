@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Button } from '../../../src/components';
 import { useNoticeCards } from '../../../src/hooks/noticeboard/useNoticeCards';
 import { HttpError } from '../../support/fakeServer';
-import { createPlansFamily } from '../../support/fakeServerPlans';
+import { createPlansFamily } from '../../support/fakeServer/plans';
 import {
   fillField,
   getCurrentRoute,

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createPlansFamily, createPlansServer } from '../../support/fakeServerPlans';
+import { createPlansFamily, createPlansServer } from '../../support/fakeServer/plans';
 import { pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
 
 function renderOnlyFamilyMember(route) {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { readPinRecord } from '../../../src/store/pinStorage';
 import { advanceTime } from '../../support/dataRuntime';
-import { PIN_RESET_CODE } from '../../support/fakeServerCare';
+import { PIN_RESET_CODE } from '../../support/fakeServer/care';
 import { setAppState } from '../../support/playback';
 import {
   fillField,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HttpError } from './fakeServerRouter';
+import { HttpError } from './router';
 
 export const SIGN_IN_CODE = '123456';
 const PAIRING_CODE_LIFETIME_MS = 30 * 60 * 1000;

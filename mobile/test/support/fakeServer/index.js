@@ -1,20 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { jwtDecode } from 'jwt-decode';
-import { EVENTS } from '../../src/api/calendar/events';
-import { NOTICE_CARDS } from '../../src/api/calendar/noticeCards';
-import { SCHEDULES } from '../../src/api/calendar/schedules';
-import { installAccounts } from './fakeServerAccounts';
-import { installCalls } from './fakeServerCalls';
-import { installCare } from './fakeServerCare';
-import { createCollection } from './fakeServerCollections';
-import { createDevice } from './fakeServerDevice';
-import { installMedia } from './fakeServerMedia';
-import { installMessages } from './fakeServerMessages';
-import { installNotifications } from './fakeServerNotifications';
-import { createRouter, HttpError } from './fakeServerRouter';
-import { installStories } from './fakeServerStories';
+import { EVENTS } from '../../../src/api/calendar/events';
+import { NOTICE_CARDS } from '../../../src/api/calendar/noticeCards';
+import { SCHEDULES } from '../../../src/api/calendar/schedules';
+import { installAccounts } from './accounts';
+import { installCalls } from './calls';
+import { installCare } from './care';
+import { createCollection } from './collections';
+import { createDevice } from './device';
+import { installMedia } from './media';
+import { installMessages } from './messages';
+import { installNotifications } from './notifications';
+import { createRouter, HttpError } from './router';
+import { installStories } from './stories';
 
-export { SIGN_IN_CODE } from './fakeServerAccounts';
+export { SIGN_IN_CODE } from './accounts';
 export { HttpError };
 
 const TOKEN_LIFETIME_SEC = 365 * 24 * 60 * 60;
@@ -48,7 +48,7 @@ export function createFakeServer() {
 
     createDevice: (options) => createDevice(server, options),
 
-    /** Adds GET, PUT and DELETE routes for {name, path}; see fakeServerCollections.js. */
+    /** Adds GET, PUT and DELETE routes for {name, path}; see collections.js. */
     addCollection(options) {
       server.collections[options.name] = createCollection(server, options);
       return server.collections[options.name];

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { HttpError } from './fakeServerRouter';
+import { HttpError } from './router';
 
 export const PIN_RESET_CODE = '246810';
 

@@ -1,6 +1,6 @@
-import { createStandInServices } from '../standIns';
-import { takeFault } from './fakeServerRouter';
-import { createFakeSocket } from './fakeServerSocket';
+import { createStandInServices } from '../../standIns';
+import { takeFault } from './router';
+import { createFakeSocket } from './socket';
 
 function parseBearerToken(authorization) {
   return authorization?.replace('Bearer ', '');

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createFakeServer } from './fakeServer';
+import { createFakeServer } from './index';
 
 export const ACTIVE_PLAN = {
   plan: 'share',

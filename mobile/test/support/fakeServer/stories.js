@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { HttpError } from './fakeServerRouter';
+import { HttpError } from './router';
 
 /** Adds stories, play logs, reactions, and the removal of a media item from its stories. */
 export function installStories(server) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HttpError } from './fakeServerRouter';
+import { HttpError } from './router';
 
 const HOUR_MS = 60 * 60 * 1000;
 const URL_LIFETIME_HOURS = 24;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HttpError } from './fakeServerRouter';
+import { HttpError } from './router';
 
 function requireGroupId({ group }) {
   if (!group) throw new HttpError(403, 'enrolment_required');
