@@ -63,8 +63,9 @@ module.exports = {
   maxWorkers: '100%',
   // With an empty cache, the first test of a worker includes the transform of its lazy imports.
   testTimeout: 180_000,
-  // A worker retains some memory from each test file.
-  workerIdleMemoryLimit: '1500MB',
+  // A worker retains some memory from each test file. With a larger heap, its exit takes longer than
+  // the 500 ms after which Jest reports a leak.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     buildProject('ios', ['<rootDir>/test/**/*.test.js']),
     buildProject('android', PLATFORM_DEPENDENT_TESTS),
