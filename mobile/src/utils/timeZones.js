@@ -29,5 +29,8 @@ export function resolveTimeZone(timeZone) {
 
 /** Returns the city in an IANA time zone name: "New York" for America/New_York. */
 export function getTimeZoneCity(timeZone) {
+  // A fixed-offset zone has no city, and its name has the opposite sign: Etc/GMT+5 is GMT-5.
+  const [, sign, hourCount] = timeZone.match(/^Etc\/GMT([+-])(\d+)$/) ?? [];
+  if (sign) return `GMT${sign === '+' ? '−' : '+'}${hourCount}`;
   return timeZone.split('/').at(-1).replaceAll('_', ' ');
 }

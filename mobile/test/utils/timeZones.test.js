@@ -1,4 +1,4 @@
-import { resolveTimeZone } from '../../src/utils/timeZones';
+import { getTimeZoneCity, resolveTimeZone } from '../../src/utils/timeZones';
 
 const { DateTimeFormat } = Intl;
 
@@ -23,4 +23,12 @@ test('replaces a rejected name with its alias', () => {
 
 test('replaces an unknown name with the zone of the device', () => {
   expect(resolveTimeZone('Europe/Unknown')).toBe(new DateTimeFormat().resolvedOptions().timeZone);
+});
+
+test.each([
+  ['America/New_York', 'New York'],
+  ['Etc/GMT+5', 'GMT−5'],
+  ['Etc/GMT-10', 'GMT+10'],
+])('names %s as %s', (timeZone, expectedName) => {
+  expect(getTimeZoneCity(timeZone)).toBe(expectedName);
 });
