@@ -127,6 +127,12 @@ test.each([
   expect(signals.at(-1)).toMatchObject({ type: 'track_state', ...expectedState });
 });
 
+test('the track state of the peer becomes the remote state', async () => {
+  await connectSession({ isOfferer: false });
+  await session.receiveSignal({ type: 'track_state', isMuted: true, isCameraOn: true });
+  expect(session.getState()).toMatchObject({ isRemoteMuted: true, isRemoteCameraOn: true });
+});
+
 test('flipCamera selects the rear camera', async () => {
   await openSession();
   await session.flipCamera();

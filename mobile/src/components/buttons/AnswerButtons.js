@@ -11,23 +11,30 @@ import StackedButton from './StackedButton';
 export default function AnswerButtons({ onDecline, onAccept, decline, accept }) {
   const { translate } = useLocale();
   const acceptPress = useRepeatGuard();
+  const declineProps = {
+    variant: 'outline',
+    icon: 'close',
+    label: translate('common.no'),
+    ...decline,
+  };
+  const acceptProps = {
+    variant: 'primary',
+    icon: 'checkmark',
+    label: translate('common.yes'),
+    ...accept,
+  };
+  const sharedProps = { shape: 'answer', fittedText: `${declineProps.label} ${acceptProps.label}` };
   return (
     <View style={styles.row}>
       <StackedButton
-        shape="answer"
-        variant="outline"
-        icon="close"
-        label={translate('common.no')}
+        {...sharedProps}
         onPress={() => acceptPress() && onDecline()}
-        {...decline}
+        {...declineProps}
       />
       <StackedButton
-        shape="answer"
-        variant="primary"
-        icon="checkmark"
-        label={translate('common.yes')}
+        {...sharedProps}
         onPress={() => acceptPress() && onAccept()}
-        {...accept}
+        {...acceptProps}
       />
     </View>
   );

@@ -15,7 +15,13 @@ const TONE_ICONS = {
 };
 
 /** An inline notice. tone is accent, success, warning or danger; action holds Button props. */
-export default function Banner({ message, tone = 'warning', icon = TONE_ICONS[tone], action }) {
+export default function Banner({
+  message,
+  tone = 'warning',
+  icon = TONE_ICONS[tone],
+  action,
+  maxScale,
+}) {
   const palette = usePalette();
   const { shouldStack } = useLayout();
   const color = `${tone}Text`;
@@ -30,6 +36,7 @@ export default function Banner({ message, tone = 'warning', icon = TONE_ICONS[to
           role={isAlert ? 'alert' : undefined}
           variant="secondary"
           color={color}
+          maxScale={maxScale}
           style={styles.message}
         >
           {message}

@@ -28,6 +28,7 @@ import SlideViewer from './viewer/SlideViewer';
  * @param {{key?, isPlaying, isInCall?, onEnd?, onFailure?}} [props.video] Without it, a video shows
  *   its poster. With isInCall, it loops without sound.
  * @param {ReactNode} props.exitButton The top left corner.
+ * @param {string} [props.exitLabel] The label of exitButton, unless it is Home.
  * @param {ReactNode} [props.middleButton] A PlayerButton between Back and Next.
  * @param {ReactNode} [props.caption] A CaptionPanel.
  * @param {ReactNode} [props.callToAction] Shown between the caption and the buttons.
@@ -43,6 +44,7 @@ export default function PlayerLayout({
   followedViewport,
   video,
   exitButton,
+  exitLabel,
   middleButton,
   caption,
   callToAction,
@@ -95,7 +97,11 @@ export default function PlayerLayout({
     <ScreenBackground style={styles.screen}>
       <PlayerHeader slideNumber={slideIndex + 1} slideCount={slides.length} exitButton={exitButton}>
         {!followedViewport && (
-          <ZoomButton isZoomed={isZoomed} onPress={() => zoomRef.current.toggleZoom()} />
+          <ZoomButton
+            isZoomed={isZoomed}
+            exitLabel={exitLabel}
+            onPress={() => zoomRef.current.toggleZoom()}
+          />
         )}
       </PlayerHeader>
       <View

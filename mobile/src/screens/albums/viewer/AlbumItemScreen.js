@@ -43,6 +43,7 @@ export default function AlbumItemScreen({ navigation, route }) {
           slides={slides}
           slideIndex={slideIndex}
           exitButton={exitButton}
+          exitLabel={translate('common.close')}
           onStep={(step) => selectSlide(slideIndex + step)}
           onRemove={handleRemove}
         />

@@ -18,12 +18,18 @@ export default function CallControls({ media }) {
     Boolean,
   );
   const hasWords = controls.length <= 2;
+  const fittedText = controls.map(({ label }) => label).join(' ');
   const iconSize = sizeClass === 'compact' ? sizes.touchTarget : sizes.button;
   return (
     <View style={styles.row}>
       {controls.map((control) =>
         hasWords ? (
-          <StackedButton key={control.label} hasRepeatGuard={isSenior} {...control} />
+          <StackedButton
+            key={control.label}
+            fittedText={fittedText}
+            hasRepeatGuard={isSenior}
+            {...control}
+          />
         ) : (
           <IconButton key={control.label} size={iconSize} {...control} />
         ),

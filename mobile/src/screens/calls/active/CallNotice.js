@@ -13,10 +13,10 @@ function selectNotice({ call, media, connectedAtMs, isVideoUnplayable }) {
 }
 
 /** The most important reason why a member cannot hear or see something, if there is one. */
-export default function CallNotice({ peer, ...callState }) {
+export default function CallNotice({ peer, maxScale, ...callState }) {
   const { translate } = useLocale();
   const notice = selectNotice(callState);
   if (!notice) return null;
   const message = translate(`calls.notices.${notice.name}`, { name: peer.displayName });
-  return <Banner tone={notice.tone} icon={notice.icon} message={message} />;
+  return <Banner tone={notice.tone} icon={notice.icon} message={message} maxScale={maxScale} />;
 }

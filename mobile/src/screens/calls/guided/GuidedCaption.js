@@ -8,9 +8,9 @@ import { useInsetSize } from './VideoInsets';
 
 /**
  * The text of slide, with insets above it in portrait and beside it in landscape. Without insets,
- * it leaves their corner free.
+ * it leaves their corner free. In portrait, notice covers the foot of the photo above it.
  */
-export default function GuidedCaption({ story, slide, insets }) {
+export default function GuidedCaption({ story, slide, insets, notice }) {
   const { isLandscape, shouldStack } = useLayout();
   const author = useStoryAuthor(story);
   const cornerWidth = useInsetSize(false);
@@ -19,7 +19,10 @@ export default function GuidedCaption({ story, slide, insets }) {
   if (!isLandscape) {
     // Only the smaller insets of large text leave space for the page button beside them.
     return (
-      <CaptionPanel author={author} text={text} callToAction={insets} hasToolRow={!shouldStack} />
+      <View style={styles.column}>
+        <View style={styles.notice}>{notice}</View>
+        <CaptionPanel author={author} text={text} callToAction={insets} hasToolRow={!shouldStack} />
+      </View>
     );
   }
   return (
@@ -34,5 +37,13 @@ export default function GuidedCaption({ story, slide, insets }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, pointerEvents: 'box-none' },
+  column: { flexShrink: 1 },
   caption: { flex: 1 },
+  notice: {
+    position: 'absolute',
+    bottom: '100%',
+    width: '100%',
+    paddingBottom: spacing.sm,
+    pointerEvents: 'none',
+  },
 });

@@ -19,6 +19,8 @@ import VideoInsets from './VideoInsets';
 // On iOS, expo-video sets the `playback` audio category even for a muted player, which takes the
 // microphone from the call. A video slide there shows its poster.
 const VIDEO_PLAYBACK = Platform.OS === 'ios' ? null : { isPlaying: true, isInCall: true };
+// The notice takes its space from the photo, which is smaller for the host.
+const MAX_NOTICE_SCALES = { host: 1.3, follower: 1.6 };
 
 function GuidedPlayer({ story, slides, ...callProps }) {
   const { call, media, guidedState, peer, isCaller } = callProps;
@@ -34,6 +36,13 @@ function GuidedPlayer({ story, slides, ...callProps }) {
   const isInCorner = isLandscape && !isCaller;
   const insets = (
     <VideoInsets media={media} peer={peer} isHost={isCaller} isInCorner={isInCorner} />
+  );
+  const notice = (
+    <CallNotice
+      {...callProps}
+      isVideoUnplayable={slide.isVideo && !VIDEO_PLAYBACK}
+      maxScale={MAX_NOTICE_SCALES[isCaller ? 'host' : 'follower']}
+    />
   );
   const roleProps = isCaller
     ? {
@@ -52,11 +61,17 @@ function GuidedPlayer({ story, slides, ...callProps }) {
         slides={slides}
         slideIndex={slideIndex}
         exitButton={<HangUpButton isCompact isStacked={isCaller && shouldStack} />}
+        exitLabel={translate('calls.hangUp')}
         video={VIDEO_PLAYBACK}
-        caption={<GuidedCaption story={story} slide={slide} insets={isInCorner ? null : insets} />}
-        callToAction={
-          <CallNotice {...callProps} isVideoUnplayable={slide.isVideo && !VIDEO_PLAYBACK} />
+        caption={
+          <GuidedCaption
+            story={story}
+            slide={slide}
+            insets={isInCorner ? null : insets}
+            notice={notice}
+          />
         }
+        callToAction={isLandscape && notice}
         {...roleProps}
       >
         {isInCorner && insets}

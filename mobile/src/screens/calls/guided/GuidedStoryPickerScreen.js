@@ -75,7 +75,7 @@ export default function GuidedStoryPickerScreen({ navigation, route }) {
           data={stories}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={
-            <ScaledText color="secondaryText" style={styles.introduction}>
+            <ScaledText variant="secondary" color="secondaryText" style={styles.introduction}>
               {translate('calls.guided.introduction', { name: member.displayName })}
             </ScaledText>
           }

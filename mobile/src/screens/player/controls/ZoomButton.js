@@ -2,7 +2,8 @@ import { Button } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 
-export default function ZoomButton({ isZoomed, onPress }) {
+/** Its label has the size of exitLabel, in the other corner. */
+export default function ZoomButton({ isZoomed, exitLabel, onPress }) {
   const { translate } = useLocale();
   const { shouldStack } = useLayout();
   return (
@@ -12,8 +13,7 @@ export default function ZoomButton({ isZoomed, onPress }) {
       icon={isZoomed ? 'contract' : 'search'}
       label={translate('player.zoom')}
       aria-label={translate(isZoomed ? 'player.zoomOut' : 'player.zoomIn')}
-      // The same size as the label of Home, in the other corner.
-      fittedText={translate('common.home')}
+      fittedText={exitLabel ?? translate('common.home')}
       isStacked={shouldStack}
       hasRepeatGuard
       onPress={onPress}
