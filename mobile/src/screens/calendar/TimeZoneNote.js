@@ -12,7 +12,7 @@ export default function TimeZoneNote() {
   if (!group || group.timeZone === localization.getLocaleInfo().timeZone) return null;
 
   return (
-    <IconText icon="globe-outline">
+    <IconText icon="globe-outline" maxScale={1.55}>
       {translate(senior ? 'calendar.seniorTimeZone' : 'calendar.groupTimeZone', {
         name: senior?.displayName,
         city: getTimeZoneCity(group.timeZone),

@@ -8,6 +8,9 @@ import { describeOccurrence } from '../../utils/calendar/occurrenceText';
 import { isLongTitle } from '../../utils/home/isLongTitle';
 import LaterEvents, { useHasEventColumns } from './LaterEvents';
 
+// Above this scale, the day and the time take two lines on a phone and push the title off screen.
+const MAX_PHONE_HEADLINE_SCALE = 1.55;
+
 /** The first of occurrences, highlighted, above the others. With onPress it is one button. */
 function EventsCard({ occurrences, nowMs, isLarge, onPress }) {
   const locale = useLocale();
@@ -31,7 +34,11 @@ function EventsCard({ occurrences, nowMs, isLarge, onPress }) {
     <SurfaceCard isPadded={false} {...buttonProps}>
       <GradientSurface accessible={!onPress} style={[styles.nextEvent, padding]}>
         <View style={styles.text}>
-          <ScaledText variant={isLarge && hasColumns ? 'body' : 'secondary'} color="actionText">
+          <ScaledText
+            variant={isLarge && hasColumns ? 'body' : 'secondary'}
+            color="actionText"
+            maxScale={isTablet ? undefined : MAX_PHONE_HEADLINE_SCALE}
+          >
             {hasShortHeadline ? dayAndTime : headline}
           </ScaledText>
           <ScaledText

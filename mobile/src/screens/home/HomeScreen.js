@@ -39,11 +39,13 @@ export default function HomeScreen() {
   const openCalendar = useCallback(() => openRoute('Calendar'), [openRoute]);
   const openNoticeboard = useCallback(() => openRoute('Noticeboard'), [openRoute]);
   const timeZone = useHomeTimeZone();
-  const { shouldStack, isShort, textScale } = useLayout();
+  const { shouldStack, isShort, sizeClass, textScale } = useLayout();
   const hasLargeText = shouldStack || (isShort && textScale > MAX_SHORT_WINDOW_TEXT_SCALE);
   // With large text, only the clock and the senior's next event leave space for a photo below them.
   const hasDeferredDetails = hasLargeText && !isSimple && storiesQuery.stories.length > 0;
   const hasDeferredEvents = hasDeferredDetails && isSenior;
+  // In these windows, a large clock would push the next event off screen.
+  const hasLimitedHeight = hasLargeText && (isShort || sizeClass === 'compact');
 
   function renderFeatured() {
     const { stories } = storiesQuery;
@@ -69,7 +71,7 @@ export default function HomeScreen() {
       <EventsCard
         occurrences={shownOccurrences}
         nowMs={nowMs}
-        isLarge={isSimple}
+        isLarge={isSimple && !hasLimitedHeight}
         onPress={onPress}
       />
     );
@@ -105,7 +107,7 @@ export default function HomeScreen() {
         hasEventsFirst={isSimple || hasDeferredEvents}
         header={
           <HomeHeader
-            isCentered={isSimple || !featured}
+            isCentered={(isSimple && !hasLimitedHeight) || !featured}
             hasWeather={!isSimple && !hasDeferredDetails}
           />
         }
