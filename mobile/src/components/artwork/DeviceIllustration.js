@@ -3,14 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import beachPrint from '../../../assets/prints/beach.svg';
 import birthdayPrint from '../../../assets/prints/birthday.svg';
 import hillsPrint from '../../../assets/prints/hills.svg';
+import { useLayout } from '../../context/LayoutContext';
 import { usePalette } from '../../context/PaletteContext';
 import { radius, spacing } from '../../theme';
 import GradientSurface from '../surfaces/GradientSurface';
 import IconTile from '../surfaces/IconTile';
 
-/** A decorative tablet that shows the senior's Home, with a status icon on its corner. */
+/** A decorative tablet that shows the senior's Home, with a status icon. Large text replaces it. */
 export default function DeviceIllustration({ icon, tone }) {
   const palette = usePalette();
+  const { shouldStack } = useLayout();
+  if (shouldStack) return null;
+
   const tabletColors = {
     backgroundColor: palette.screenGradientStart,
     borderColor: palette.secondaryText,

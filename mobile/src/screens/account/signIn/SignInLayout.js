@@ -36,17 +36,17 @@ function LanguageSwitch() {
 /** The artwork and name above a card that holds one step; side by side in landscape. */
 export default function SignInLayout({ title, children }) {
   const { translate } = useLocale();
-  const { height, isLandscape, sizeClass } = useLayout();
+  const { height, isLandscape, isShort, sizeClass, textScale } = useLayout();
   const hasColumns = isLandscape && sizeClass === 'wide';
   const maxWidth = hasColumns ? 2 * COLUMN_WIDTH : COLUMN_WIDTH;
   const { contentWidth } = useScreenInsets(maxWidth);
   const collageWidth = hasColumns
     ? Math.min(contentWidth / 2 - spacing.xxl, height * 0.85)
-    : Math.min(contentWidth, height * 0.43);
+    : Math.min(contentWidth, (height * 0.43) / textScale);
 
   return (
     <ScreenFrame maxWidth={maxWidth} contentStyle={hasColumns ? styles.columns : styles.stack}>
-      <View style={[styles.brand, hasColumns && styles.column]}>
+      <View style={[styles.brand, hasColumns && styles.column, isShort && styles.topColumn]}>
         <PrintCollage width={collageWidth} />
         <ScaledText role="heading" variant="prompt" style={styles.appName}>
           {translate('common.appName')}
@@ -72,6 +72,8 @@ const styles = StyleSheet.create({
   stack: { justifyContent: 'center', gap: spacing.xl },
   columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
   column: { flex: 1 },
+  // Centred beside a card that scrolls, the name would be off screen.
+  topColumn: { alignSelf: 'flex-start' },
   brand: { alignItems: 'center' },
   appName: { marginTop: spacing.md, letterSpacing: -1 },
   languageSwitch: { alignSelf: 'center', marginTop: spacing.xs },
