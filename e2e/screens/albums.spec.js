@@ -4,7 +4,7 @@ import {
   readPhoto,
   readTruncatedPhoto,
 } from '../support/albums.js';
-import { disconnectNetwork } from '../support/device.js';
+import { disconnectNetwork, setViewport } from '../support/device.js';
 import { suspendRequests } from '../support/screenActions.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
 import { expect, test } from '../support/screenFixtures.js';
@@ -43,6 +43,9 @@ test('Albums', async ({ createHousehold, openDevice, translate }) => {
   await captureScreenVariants(page, 'album-list');
   await albums.openAlbum(album.title);
   await captureScreenVariants(page, 'album');
+  await expect(
+    albums.getControl('button', 'stories.itemNames.photo', { number: 1 }),
+  ).toBeInViewport({ ratio: 1 });
   await albums.pressButton('albums.album.menu');
   await captureScreen(page, 'album-menu');
   await albums.pressButton('common.close');
@@ -138,7 +141,7 @@ test('Upload', async ({ createHousehold, openDevice, translate }) => {
   await captureScreen(page, 'album-offline');
 });
 
-test('Upload link and review', async ({ createHousehold, openDevice, translate }) => {
+test('Upload link and review', async ({ createHousehold, fontScale, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: ['albums'] });
   const [album] = (await claire.api.get('/albums')).data.items;
   const page = await openDevice({ account: claire });
@@ -146,8 +149,12 @@ test('Upload link and review', async ({ createHousehold, openDevice, translate }
   await albums.openAlbumList();
   await albums.openAlbum(album.title);
 
+  if (fontScale > 100) await albums.pressButton('albums.album.menu');
   await albums.pressButton('albums.link.title');
   await captureScreenVariants(page, 'upload-link');
+  await setViewport(page, 'landscape');
+  await expect(albums.getControl('img', 'albums.link.qrCode')).toBeInViewport({ ratio: 1 });
+  await setViewport(page, 'phone');
   await albums.pressButton('albums.review.pendingCount', { count: 2 });
   await captureScreenVariants(page, 'guest-review');
   await albums.pressButton('albums.review.rejectAll');

@@ -8,7 +8,8 @@ const DEMO_ALBUM_PATTERN = /^(A day in town|Sortie en ville)/;
 /**
  * The screens of a scenario share one launch, during which the API paths that match pathPattern
  * never load. A screen is reached through its tab, then its segment, then each of its buttons (a
- * translation key or a RegExp), then its option. backCount presses of Back return to the tab.
+ * translation key or a RegExp), then its option. largeTextButtons replaces buttons at 200%.
+ * backCount presses of Back return to the tab.
  */
 const SCENARIOS = [
   {
@@ -55,6 +56,8 @@ const SCENARIOS = [
         tab: 'stories',
         segment: 'albums',
         buttons: [DEMO_ALBUM_PATTERN, 'albums.link.title'],
+        largeTextButtons: [DEMO_ALBUM_PATTERN, 'albums.album.menu', 'albums.link.title'],
+        backCount: 2,
       },
       { name: 'guest-review', tab: 'family', buttons: ['notifications.title', /photos/] },
     ],
@@ -84,10 +87,12 @@ const SCENARIOS = [
 ];
 
 async function visitScreens(page, translate, screens, onOpen) {
-  for (const { name, tab, segment, buttons = [], option, backCount = buttons.length } of screens) {
+  const hasLargeText = test.info().project.use.fontScale > 100;
+  for (const screen of screens) {
+    const { name, tab, segment, option, buttons = [], largeTextButtons = buttons } = screen;
     await openTab(page, translate(`common.tabs.${tab}`));
     if (segment) await tapRadio(page, translate(`stories.list.segments.${segment}`));
-    for (const button of buttons) {
+    for (const button of hasLargeText ? largeTextButtons : buttons) {
       await tapMatchingButton(
         page,
         button instanceof RegExp ? button : translate(button, { name: 'Rose' }),
@@ -95,7 +100,7 @@ async function visitScreens(page, translate, screens, onOpen) {
     }
     if (option) await tapRadio(page, translate(option));
     await onOpen(name);
-    for (let depth = backCount; depth > 0; depth -= 1) {
+    for (let depth = screen.backCount ?? buttons.length; depth > 0; depth -= 1) {
       await tapButton(page, translate('common.back'));
     }
   }

@@ -1,6 +1,7 @@
 export { default as CollageHeading } from './artwork/CollageHeading';
 export { default as DeviceIllustration } from './artwork/DeviceIllustration';
 export { default as PrintCollage } from './artwork/PrintCollage';
+export { default as AddButton } from './buttons/AddButton';
 export { default as AnswerButtons } from './buttons/AnswerButtons';
 export { default as BasePressable } from './buttons/BasePressable';
 export { default as Button } from './buttons/Button';

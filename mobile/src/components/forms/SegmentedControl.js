@@ -6,7 +6,7 @@ import BasePressable from '../buttons/BasePressable';
 import SurfaceCard from '../surfaces/SurfaceCard';
 import ScaledText from '../text/ScaledText';
 
-/** Two or three exclusive options, each `{value, label}`. They stack when the text is large. */
+/** Two or three exclusive options, each `{value, label}`. With large text, they wrap. */
 export default function SegmentedControl({ label, options, value, onChange, style }) {
   const palette = usePalette();
   const { shouldStack } = useLayout();
@@ -15,7 +15,7 @@ export default function SegmentedControl({ label, options, value, onChange, styl
       role="radiogroup"
       aria-label={label}
       isPadded={false}
-      style={[styles.track, !shouldStack && styles.row, style]}
+      style={[styles.track, shouldStack && styles.wrappingTrack, style]}
     >
       {options.map((option) => {
         const isChecked = option.value === value;
@@ -28,7 +28,7 @@ export default function SegmentedControl({ label, options, value, onChange, styl
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              !shouldStack && styles.rowSegment,
+              shouldStack ? styles.wrappingSegment : styles.equalSegment,
               isChecked && { backgroundColor: palette.accentBackground },
             ]}
           >
@@ -48,8 +48,9 @@ export default function SegmentedControl({ label, options, value, onChange, styl
 }
 
 const styles = StyleSheet.create({
-  track: { padding: spacing.xs, borderRadius: radius.button },
-  row: { flexDirection: 'row' },
+  track: { flexDirection: 'row', padding: spacing.xs, borderRadius: radius.button },
+  wrappingTrack: { flexWrap: 'wrap' },
   segment: { justifyContent: 'center', padding: spacing.xs, borderRadius: radius.input },
-  rowSegment: { flex: 1 },
+  equalSegment: { flex: 1 },
+  wrappingSegment: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.sm },
 });

@@ -1,10 +1,12 @@
 import { createContext, useContext, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useLayout } from '../../context/LayoutContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { useScreenInsets } from '../../hooks/ui/useScreenInsets';
 import { sizes, spacing } from '../../theme';
+import Button from '../buttons/Button';
 import BottomFade from './BottomFade';
 import CuedScrollView from './CuedScrollView';
 import ScreenBackground from './ScreenBackground';
@@ -55,11 +57,13 @@ function ScreenBody({ body, contentStyle, children }) {
  * The frame of a screen: gradient, safe areas, header, body and a footer that stays above the
  * keyboard. body is `scroll`, `cued` (scrolls with a "More" button, for the senior) or `fixed`
  * (for a ScreenList or a custom layout). Pass `maxWidth={Infinity}` to fill a tablet.
+ * mainAction holds the props of a Button, which is in the footer or the header.
  */
 export default function ScreenFrame({
   title,
   action,
   onBack,
+  mainAction,
   footer,
   body = 'scroll',
   maxWidth = sizes.readableWidth,
@@ -69,7 +73,12 @@ export default function ScreenFrame({
   const palette = usePalette();
   const { top, bottom, horizontal } = useScreenInsets(maxWidth);
   const [footerSize, handleFooterLayout] = useMeasuredSize();
-  const hasFooter = Boolean(footer);
+  const { isShort, sizeClass } = useLayout();
+  // A footer would leave a short window too little height, and be too wide across a tablet.
+  const hasHeaderButton = isShort || (sizeClass === 'wide' && maxWidth === Infinity);
+  const headerButton = mainAction && hasHeaderButton && <Button shape="pill" {...mainAction} />;
+  const footerButton = mainAction && !hasHeaderButton && <Button {...mainAction} />;
+  const hasFooter = Boolean(footer || footerButton);
   const bodyLayout = useMemo(
     () => ({
       padding: {
@@ -91,7 +100,13 @@ export default function ScreenFrame({
     <ScreenBackground>
       <View style={[styles.header, { paddingTop: top }]}>
         {title ? (
-          <ScreenHeader title={title} action={action} onBack={onBack} maxWidth={maxWidth} />
+          <ScreenHeader
+            title={title}
+            mainButton={headerButton}
+            action={action}
+            onBack={onBack}
+            maxWidth={maxWidth}
+          />
         ) : null}
       </View>
       <BodyLayoutContext value={bodyLayout}>
@@ -104,6 +119,7 @@ export default function ScreenFrame({
           <View onLayout={handleFooterLayout} style={[styles.footer, footerStyle]}>
             <BottomFade style={styles.footerFade} />
             {footer}
+            {footerButton}
           </View>
         </KeyboardStickyView>
       )}

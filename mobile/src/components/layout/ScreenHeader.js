@@ -36,10 +36,10 @@ function BackButton({ hasVisibleLabel, onPress }) {
 }
 
 /**
- * A title with an optional action. A pushed screen also gets Back, and on the senior's device
- * Home. onBack replaces the default of popping the screen. maxWidth is the body's.
+ * A title with an optional mainButton and action. A pushed screen also gets Back, and on the
+ * senior's device Home. onBack replaces the default of popping the screen. maxWidth is the body's.
  */
-export default function ScreenHeader({ title, action, onBack, maxWidth }) {
+export default function ScreenHeader({ title, mainButton, action, onBack, maxWidth }) {
   const navigation = useNavigation();
   const stackIndex = useStackIndex();
   const { isSenior } = useSession();
@@ -48,9 +48,8 @@ export default function ScreenHeader({ title, action, onBack, maxWidth }) {
 
   const hasHome = isSenior && stackIndex > 0;
   const hasBack = Boolean(onBack) || stackIndex > (hasHome ? 1 : 0);
-  const controlCount = [hasHome, hasBack, action].filter(Boolean).length;
+  const controlCount = [hasHome, hasBack, mainButton || action].filter(Boolean).length;
   const hasTitleRow = controlCount > 1 && (hasHome ? sizeClass !== 'wide' : shouldStack);
-  const isActionBelow = shouldStack && Boolean(action) && controlCount === 1;
   const isActionInTitleRow = hasTitleRow && hasHome && hasBack;
   // Home stays in the window's corner, as in the Story Player, however narrow the body is.
   const { horizontal } = useScreenInsets(hasHome ? Infinity : maxWidth);
@@ -70,21 +69,25 @@ export default function ScreenHeader({ title, action, onBack, maxWidth }) {
     </View>
   );
 
+  const actions = (mainButton || action) && (
+    <View style={styles.action}>
+      {mainButton}
+      {action}
+    </View>
+  );
+
   return (
     <View style={[styles.header, { paddingHorizontal: horizontal }]}>
       <View style={[styles.row, styles.controlRow, hasTitleRow && styles.wrappingRow]}>
         {hasHome && <HomeButton />}
         {hasBack && <BackButton hasVisibleLabel={hasHome} onPress={onBack ?? navigation.goBack} />}
         {!hasTitleRow && heading}
-        {action && !isActionInTitleRow && !isActionBelow && (
-          <View style={styles.action}>{action}</View>
-        )}
+        {!isActionInTitleRow && actions}
       </View>
-      {isActionBelow && action}
       {hasTitleRow && (
         <View style={styles.row}>
           {heading}
-          {isActionInTitleRow && action}
+          {isActionInTitleRow && actions}
         </View>
       )}
     </View>
@@ -97,5 +100,5 @@ const styles = StyleSheet.create({
   controlRow: { minHeight: sizes.touchTarget },
   wrappingRow: { flexWrap: 'wrap', gap: spacing.sm },
   title: { flex: 1 },
-  action: { marginLeft: 'auto' },
+  action: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: 'auto' },
 });

@@ -52,7 +52,11 @@ export default function EmptyState({ icon, tone = 'accent', title, message, acti
           </SectionHeading>
         ) : null}
         {message ? (
-          <ScaledText color="secondaryText" align="center">
+          <ScaledText
+            variant={shouldStack ? 'secondary' : 'body'}
+            color="secondaryText"
+            align="center"
+          >
             {message}
           </ScaledText>
         ) : null}

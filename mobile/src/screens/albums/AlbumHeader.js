@@ -6,10 +6,8 @@ import {
   SectionHeading,
   StackedButton,
 } from '../../components';
-import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
-import { useSession } from '../../context/SessionContext';
 import { useAlbumUploads } from '../../hooks/albums/useAlbumUploads';
 import { spacing } from '../../theme';
 import { countUploads } from '../../utils/albums/itemStatus';
@@ -24,12 +22,10 @@ export function hasLongTitle({ title }) {
 }
 
 /** An album's actions and notices, which scroll with its grid. */
-export default function AlbumHeader({ album, hasItems }) {
+export default function AlbumHeader({ album, actions }) {
   const { id: albumId, title, itemCount } = album;
   const { translate } = useLocale();
   const { shouldStack, sizeClass } = useLayout();
-  const { openRoute } = useAppNavigation();
-  const { isSenior } = useSession();
   const { uploads } = useAlbumUploads(albumId);
   const ActionButton = shouldStack || sizeClass === 'wide' ? Button : StackedButton;
 
@@ -40,25 +36,13 @@ export default function AlbumHeader({ album, hasItems }) {
           {title}
         </SectionHeading>
       )}
-      <AdaptiveRow>
-        <ActionButton
-          variant="surface"
-          icon="book"
-          label={translate('albums.album.makeStory')}
-          isDisabled={!hasItems}
-          onPress={() => openRoute('StoryEditor', { albumId })}
-          style={styles.button}
-        />
-        {!isSenior && (
-          <ActionButton
-            variant="surface"
-            icon="link"
-            label={translate('albums.link.title')}
-            onPress={() => openRoute('UploadLink', { albumId })}
-            style={styles.button}
-          />
-        )}
-      </AdaptiveRow>
+      {actions.length > 0 && (
+        <AdaptiveRow>
+          {actions.map((action) => (
+            <ActionButton key={action.label} variant="surface" style={styles.button} {...action} />
+          ))}
+        </AdaptiveRow>
+      )}
       <OfflineBanner />
       <AttentionRows
         albumId={albumId}

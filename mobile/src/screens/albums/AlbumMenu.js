@@ -6,8 +6,8 @@ import { useAlbums } from '../../hooks/albums/useAlbums';
 import { useConfirmedAction } from '../../hooks/ui/useConfirmedAction';
 import AlbumTitleSheet from './AlbumTitleSheet';
 
-/** The header button that renames or deletes album. */
-export default function AlbumMenu({ album, onDeleted }) {
+/** The header button that offers extraActions, and renames or deletes album. */
+export default function AlbumMenu({ album, extraActions, onDeleted }) {
   const { translate } = useLocale();
   const { deleteAlbum } = useAlbums();
   const canDelete = useIsAuthorOrOwner(album.creatorId);
@@ -29,6 +29,7 @@ export default function AlbumMenu({ album, onDeleted }) {
   );
 
   const actions = [
+    ...extraActions,
     {
       icon: 'create',
       label: translate('albums.form.renameTitle'),

@@ -1,8 +1,6 @@
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
   Banner,
-  Button,
   EmptyState,
   QueryState,
   ScreenFrame,
@@ -12,6 +10,7 @@ import {
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
+import { useAlbumActions } from '../../hooks/albums/useAlbumActions';
 import { useAlbumMedia } from '../../hooks/albums/useAlbumMedia';
 import { spacing } from '../../theme';
 import AlbumHeader, { hasLongTitle } from './AlbumHeader';
@@ -21,13 +20,11 @@ import AlbumMenu from './AlbumMenu';
 
 const MIN_TILE_SIZES = { phone: 104, tablet: 180 };
 
-function AlbumGrid({ album }) {
+function AlbumGrid({ album, mediaQuery, header }) {
   const { translate } = useLocale();
   const { isTablet } = useLayout();
   const { openRoute } = useAppNavigation();
-  const { items, loadNextPage, isLoadingNextPage, nextPageError, ...query } = useAlbumMedia(
-    album.id,
-  );
+  const { items, loadNextPage, isLoadingNextPage, nextPageError, ...query } = mediaQuery;
   const openItem = useCallback(
     (mediaItemId) => openRoute('AlbumItem', { albumId: album.id, mediaItemId }),
     [openRoute, album.id],
@@ -52,7 +49,7 @@ function AlbumGrid({ album }) {
       )}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
-      ListHeaderComponent={<AlbumHeader album={album} hasItems={items.length > 0} />}
+      ListHeaderComponent={header}
       ListFooterComponent={isLoadingNextPage ? <Skeleton count={1} /> : pageErrorBanner}
       ListEmptyComponent={
         <QueryState
@@ -72,44 +69,41 @@ function AlbumGrid({ album }) {
   );
 }
 
-/** Route params: `{albumId}`. */
-export default function AlbumScreen({ navigation, route }) {
-  const { albumId } = route.params;
+function AlbumContent({ album, onDeleted }) {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
-  // On a phone in landscape, a footer would leave no height for the grid.
-  const isWide = useLayout().sizeClass === 'wide';
-  const uploadButton = (
-    <Button
-      shape={isWide ? 'pill' : 'regular'}
-      icon="add"
-      label={translate('albums.addPhotos')}
-      onPress={() => openRoute('Upload', { albumId })}
-    />
-  );
+  const { shouldStack } = useLayout();
+  const mediaQuery = useAlbumMedia(album.id);
+  const actions = useAlbumActions(album.id, mediaQuery.items.length > 0);
+  // With large text, these actions would push the photos off screen.
+  const [menuActions, headerActions] = shouldStack ? [actions, []] : [[], actions];
 
   return (
-    <AlbumLoader albumId={albumId}>
-      {(album) => (
-        <ScreenFrame
-          body="fixed"
-          maxWidth={Infinity}
-          title={hasLongTitle(album) ? translate('albums.album.title') : album.title}
-          action={
-            <View style={styles.actions}>
-              {isWide && uploadButton}
-              <AlbumMenu album={album} onDeleted={navigation.goBack} />
-            </View>
-          }
-          footer={!isWide && uploadButton}
-        >
-          <AlbumGrid album={album} />
-        </ScreenFrame>
-      )}
-    </AlbumLoader>
+    <ScreenFrame
+      body="fixed"
+      maxWidth={Infinity}
+      title={hasLongTitle(album) ? translate('albums.album.title') : album.title}
+      action={<AlbumMenu album={album} extraActions={menuActions} onDeleted={onDeleted} />}
+      mainAction={{
+        icon: 'add',
+        label: translate('albums.addPhotos'),
+        onPress: () => openRoute('Upload', { albumId: album.id }),
+      }}
+    >
+      <AlbumGrid
+        album={album}
+        mediaQuery={mediaQuery}
+        header={<AlbumHeader album={album} actions={headerActions} />}
+      />
+    </ScreenFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-});
+/** Route params: `{albumId}`. */
+export default function AlbumScreen({ navigation, route }) {
+  return (
+    <AlbumLoader albumId={route.params.albumId}>
+      {(album) => <AlbumContent album={album} onDeleted={navigation.goBack} />}
+    </AlbumLoader>
+  );
+}

@@ -21,7 +21,7 @@ function DayHeading({ dayMs, nowMs, action }) {
       >
         {formatDayHeading(convertToDisplayDate(dayMs), convertToDisplayDate(nowMs))}
       </SectionHeading>
-      {action}
+      <View style={styles.headingAction}>{action}</View>
     </View>
   );
 }
@@ -101,8 +101,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     alignItems: 'center',
-    justifyContent: 'space-between',
     marginBottom: -spacing.md,
   },
+  // On a line of its own, a left-aligned action would read as a heading.
+  headingAction: { marginLeft: 'auto' },
   headingText: { flexShrink: 1, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { Button, EmptyState, QueryState, ScreenFrame } from '../../components';
+import { AddButton, Button, EmptyState, QueryState, ScreenFrame } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useEvents } from '../../hooks/calendar/useEvents';
@@ -47,7 +47,7 @@ export default function CalendarScreen() {
   return (
     <ScreenFrame
       title={translate('common.tabs.calendar')}
-      action={<Button shape="pill" label={translate('common.add')} {...addAction} />}
+      action={<AddButton label={translate('common.add')} {...addAction} />}
       body="fixed"
     >
       <AgendaList

@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
-import { Button, EmptyState, QueryState, ScreenFrame, ScreenList } from '../../components';
+import { EmptyState, QueryState, ScreenFrame, ScreenList } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useNoticeCards } from '../../hooks/noticeboard/useNoticeCards';
@@ -48,7 +48,7 @@ export default function NoticeboardScreen() {
   return (
     <ScreenFrame
       title={translate('noticeboard.title')}
-      footer={cards.length > 0 && <Button {...addAction} />}
+      mainAction={cards.length > 0 && addAction}
       body="fixed"
     >
       <ScreenList

@@ -1,4 +1,4 @@
-import { Button, EmptyState, QueryState, ScreenFrame, ScreenList } from '../../components';
+import { EmptyState, QueryState, ScreenFrame, ScreenList } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSchedules } from '../../hooks/schedules/useSchedules';
@@ -58,7 +58,7 @@ export default function SchedulesScreen() {
   return (
     <ScreenFrame
       title={translate('schedules.title')}
-      footer={schedules.length > 0 && <Button {...addAction} />}
+      mainAction={schedules.length > 0 && addAction}
       body="fixed"
     >
       <ScreenList

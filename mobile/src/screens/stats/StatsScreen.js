@@ -19,6 +19,8 @@ import PlayCountTile from './PlayCountTile';
 import TopStories from './TopStories';
 
 const SKELETON_CHART_HEIGHT = 180;
+// Below this width ÷ textScale, a story's title has too little of its column.
+const MIN_TWO_COLUMN_WIDTH = 560;
 
 function StatsContent({ days, topStories, hasTwoColumns }) {
   const { translate } = useLocale();
@@ -46,10 +48,10 @@ function StatsContent({ days, topStories, hasTwoColumns }) {
 
 export default function StatsScreen() {
   const { translate } = useLocale();
-  const { sizeClass, isLandscape } = useLayout();
+  const { width, textScale, isLandscape } = useLayout();
   const { openRoute } = useAppNavigation();
   const { days, topStories, ...query } = useStats();
-  const hasTwoColumns = sizeClass === 'wide' && isLandscape;
+  const hasTwoColumns = isLandscape && width / textScale >= MIN_TWO_COLUMN_WIDTH;
 
   const emptyState = (
     <EmptyState

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, ScreenFrame, SegmentedControl } from '../../components';
+import { AddButton, ScreenFrame, SegmentedControl } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 import AlbumList from '../albums/AlbumList';
@@ -32,9 +32,7 @@ export default function StoriesScreen({ navigation, route }) {
       maxWidth={Infinity}
       title={translate('common.tabs.stories')}
       action={
-        <Button
-          shape="pill"
-          icon="add"
+        <AddButton
           label={translate('stories.list.new')}
           aria-label={translate(`stories.list.newLabels.${segment}`)}
           onPress={() =>

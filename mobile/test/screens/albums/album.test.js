@@ -33,6 +33,18 @@ describe('an album of 1,000 items', () => {
   });
 });
 
+test('with large text, the menu starts a story from the album', async () => {
+  const { album, renderRoute } = createAlbumFamily({ itemCount: 1 });
+  await renderRoute('Album', { settings: { fontScale: 200 } });
+  await screen.findByLabelText('Photo 1');
+  expect(screen.queryByText('Make a story')).not.toBeOnTheScreen();
+
+  await pressControl('Album options');
+  await pressControl('Make a story');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'StoryEditor', params: { albumId: album.id } });
+});
+
 test('renaming sends the trimmed title', async () => {
   const { server, album, renderRoute } = createAlbumFamily();
   await renderRoute('Album');

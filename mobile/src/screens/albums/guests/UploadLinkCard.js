@@ -8,10 +8,10 @@ export default function UploadLinkCard({ link, albumTitle }) {
 
   return (
     <SurfaceCard>
+      <QrCode value={url} label={translate('albums.link.qrCode')} />
       <ScaledText variant="subheading" weight="semibold" align="center">
         {albumTitle}
       </ScaledText>
-      <QrCode value={url} label={translate('albums.link.qrCode')} />
       <IconText icon="time-outline">
         {translate('albums.link.expiry', { date: formatDate(new Date(expiresAt), 'monthDay') })}
       </IconText>

@@ -1,5 +1,4 @@
 import {
-  Button,
   EmptyState,
   OfflineBanner,
   QueryState,
@@ -104,10 +103,7 @@ function AlbumLinks({ album: { id: albumId, title } }) {
       };
 
   return (
-    <ScreenFrame
-      title={translate('albums.link.title')}
-      footer={isLoaded && <Button {...mainAction} />}
-    >
+    <ScreenFrame title={translate('albums.link.title')} mainAction={isLoaded && mainAction}>
       <QueryState
         query={query}
         isEmpty={!isLoaded}

@@ -40,14 +40,12 @@ export default function UploadScreen({ navigation, route }) {
     isLoading: pickerStatus === 'pending',
     onPress: albumId ? pickFiles : () => setHasAlbumError(true),
   };
-  const footer = hasUploads ? (
-    <Button
-      label={translate('albums.upload.openAlbum')}
-      onPress={() => navigation.popTo('Album', { albumId })}
-    />
-  ) : (
-    <Button label={translate('albums.upload.pick')} {...pickButtonProps} />
-  );
+  const mainAction = hasUploads
+    ? {
+        label: translate('albums.upload.openAlbum'),
+        onPress: () => navigation.popTo('Album', { albumId }),
+      }
+    : { label: translate('albums.upload.pick'), ...pickButtonProps };
 
   const header = (
     <View style={styles.header}>
@@ -75,7 +73,7 @@ export default function UploadScreen({ navigation, route }) {
   );
 
   return (
-    <ScreenFrame body="fixed" title={translate('albums.addPhotos')} footer={footer}>
+    <ScreenFrame body="fixed" title={translate('albums.addPhotos')} mainAction={mainAction}>
       <ScreenList
         data={uploads}
         keyExtractor={({ id }) => id}

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button, IconButton, ScreenList } from '../../../components';
+import { IconButton, ScreenList } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
@@ -71,14 +71,12 @@ export default function DetailsStep({ isSaving, onSave, onAddPhotos, onBack }) {
           onPress={() => openRoute('StoryPreview', { story: buildStoryDraft(store.getState()) })}
         />
       }
-      footer={
-        <Button
-          label={translate('stories.details.save')}
-          isDisabled={isEmpty}
-          isLoading={isSaving}
-          onPress={handleSave}
-        />
-      }
+      mainAction={{
+        label: translate('stories.details.save'),
+        isDisabled: isEmpty,
+        isLoading: isSaving,
+        onPress: handleSave,
+      }}
     >
       <ScreenList
         ref={listRef}

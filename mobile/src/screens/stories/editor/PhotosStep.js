@@ -66,7 +66,7 @@ function SelectionBar({ selection, isLoading }) {
 /** Chooses the story's mode and its photos, or with isAdding only further photos. */
 export default function PhotosStep({ album, isAdding, onContinue, onBack }) {
   const { translate } = useLocale();
-  const { isShort, isTablet } = useLayout();
+  const { isTablet } = useLayout();
   const mode = useDraftSelector((draft) => draft.mode);
   const { slides, isIncomplete, nextPageError, loadNextPage, ...query } = useAlbumSlides(album);
   const selection = useSlideSelection(slides);
@@ -114,24 +114,19 @@ export default function PhotosStep({ album, isAdding, onContinue, onBack }) {
       action={{ label: translate('stories.photos.chooseOtherAlbum'), onPress: onBack }}
     />
   );
-  const continueButton = hasSlides && (
-    <Button
-      shape={isShort ? 'pill' : 'regular'}
-      label={translate(isAdding ? 'common.done' : 'common.continue')}
-      isLoading={isWholeAlbum && isLoadingPages}
-      isDisabled={isWholeAlbum ? isIncomplete : selection.slideCount === 0}
-      onPress={handleContinue}
-    />
-  );
+  const continueAction = {
+    label: translate(isAdding ? 'common.done' : 'common.continue'),
+    isLoading: isWholeAlbum && isLoadingPages,
+    isDisabled: isWholeAlbum ? isIncomplete : selection.slideCount === 0,
+    onPress: handleContinue,
+  };
 
   return (
     <StepFrame
       title={translate(isAdding ? 'stories.details.addPhotos' : 'stories.photos.title')}
       stepNumber={isAdding ? null : 2}
       onBack={onBack}
-      // In a short window, a footer would leave the grid one row.
-      action={isShort && continueButton}
-      footer={!isShort && continueButton}
+      mainAction={hasSlides && continueAction}
     >
       <ScreenGrid
         data={slides}
