@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useLayout } from '../../context/LayoutContext';
 import { usePalette } from '../../context/PaletteContext';
+import { useSession } from '../../context/SessionContext';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { useScreenInsets } from '../../hooks/ui/useScreenInsets';
 import { sizes, spacing } from '../../theme';
@@ -74,8 +75,11 @@ export default function ScreenFrame({
   const { top, bottom, horizontal } = useScreenInsets(maxWidth);
   const [footerSize, handleFooterLayout] = useMeasuredSize();
   const { isShort, sizeClass } = useLayout();
+  const { isSenior } = useSession();
   // A footer would leave a short window too little height, and be too wide across a tablet.
-  const hasHeaderButton = isShort || (sizeClass === 'wide' && maxWidth === Infinity);
+  // On the senior's device, Home and Back already fill the header.
+  const isFullWidth = sizeClass === 'wide' && maxWidth === Infinity;
+  const hasHeaderButton = !isSenior && (isShort || isFullWidth);
   const headerButton = mainAction && hasHeaderButton && <Button shape="pill" {...mainAction} />;
   const footerButton = mainAction && !hasHeaderButton && <Button {...mainAction} />;
   const hasFooter = Boolean(footer || footerButton);
