@@ -1,4 +1,4 @@
-import { getTimeZoneCity, resolveTimeZone } from '../../src/utils/timeZones';
+import { getTimeZoneCity, hasSameOffsets, resolveTimeZone } from '../../src/utils/timeZones';
 
 const { DateTimeFormat } = Intl;
 
@@ -29,6 +29,16 @@ test.each([
   ['America/New_York', 'New York'],
   ['Etc/GMT+5', 'GMT−5'],
   ['Etc/GMT-10', 'GMT+10'],
+  ['Etc/GMT+0', 'GMT+0'],
 ])('names %s as %s', (timeZone, expectedName) => {
   expect(getTimeZoneCity(timeZone)).toBe(expectedName);
+});
+
+test.each([
+  ['America/Montreal', 'America/Toronto', true],
+  ['Europe/Brussels', 'Europe/Paris', true],
+  ['America/Phoenix', 'America/Denver', false],
+  ['Europe/London', 'America/Toronto', false],
+])('hasSameOffsets(%s, %s) is %s', (firstTimeZone, secondTimeZone, expected) => {
+  expect(hasSameOffsets(firstTimeZone, secondTimeZone)).toBe(expected);
 });

@@ -2,14 +2,14 @@ import { IconText } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useGroup } from '../../hooks/account/useGroup';
-import { getTimeZoneCity } from '../../utils/timeZones';
+import { getTimeZoneCity, hasSameOffsets } from '../../utils/timeZones';
 
-/** Says whose time is shown, on a device in another zone than the group's. */
+/** Says whose time is shown, on a device whose clock differs from the group's. */
 export default function TimeZoneNote() {
   const { translate } = useLocale();
   const { localization } = useServices();
   const { group, senior } = useGroup();
-  if (!group || group.timeZone === localization.getLocaleInfo().timeZone) return null;
+  if (!group || hasSameOffsets(group.timeZone, localization.getLocaleInfo().timeZone)) return null;
 
   return (
     <IconText icon="globe-outline" maxScale={1.55}>
