@@ -9,7 +9,7 @@ import { radius, spacing } from '../../theme';
 import GradientSurface from '../surfaces/GradientSurface';
 import IconTile from '../surfaces/IconTile';
 
-/** A decorative tablet that shows the senior's Home, with a status icon. Large text replaces it. */
+/** A decorative tablet that shows the senior's Home, with a status icon. Hidden with large text. */
 export default function DeviceIllustration({ icon, tone }) {
   const palette = usePalette();
   const { shouldStack } = useLayout();

@@ -48,10 +48,11 @@ function StatsContent({ days, topStories, hasTwoColumns }) {
 
 export default function StatsScreen() {
   const { translate } = useLocale();
-  const { width, textScale, isLandscape } = useLayout();
+  const { width, sizeClass, textScale, isLandscape } = useLayout();
   const { openRoute } = useAppNavigation();
   const { days, topStories, ...query } = useStats();
-  const hasTwoColumns = isLandscape && width / textScale >= MIN_TWO_COLUMN_WIDTH;
+  const hasTwoColumns =
+    sizeClass === 'wide' && isLandscape && width / textScale >= MIN_TWO_COLUMN_WIDTH;
 
   const emptyState = (
     <EmptyState

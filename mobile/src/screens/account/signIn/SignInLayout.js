@@ -46,7 +46,13 @@ export default function SignInLayout({ title, children }) {
 
   return (
     <ScreenFrame maxWidth={maxWidth} contentStyle={hasColumns ? styles.columns : styles.stack}>
-      <View style={[styles.brand, hasColumns && styles.column, isShort && styles.topColumn]}>
+      <View
+        style={[
+          styles.brand,
+          hasColumns && styles.column,
+          hasColumns && isShort && styles.topColumn,
+        ]}
+      >
         <PrintCollage width={collageWidth} />
         <ScaledText role="heading" variant="prompt" style={styles.appName}>
           {translate('common.appName')}
