@@ -1,20 +1,30 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from app.routes.dependencies import CurrentMember, CurrentUnitOfWork, IdempotencyKey, RowIdFilter
 from app.schemas.stories.story import StoryList, StoryRead, StoryWrite
 from app.services.resource_service import ResourceWrite
 from app.services.stories import story_read_service, story_service
 
+MediaItemFilter = Annotated[
+    UUID | None,
+    Query(alias="mediaItemId", description="Limits the list to the stories that show this item."),
+]
+
 router = APIRouter(prefix="/stories", tags=["stories"])
 
 
 @router.get("")
 async def list_stories(
-    unit_of_work: CurrentUnitOfWork, member: CurrentMember, story_id: RowIdFilter = None
+    unit_of_work: CurrentUnitOfWork,
+    member: CurrentMember,
+    story_id: RowIdFilter = None,
+    media_item_id: MediaItemFilter = None,
 ) -> StoryList:
-    return StoryList(items=await story_read_service.list_stories(unit_of_work, member, story_id))
+    stories = await story_read_service.list_stories(unit_of_work, member, story_id, media_item_id)
+    return StoryList(items=stories)
 
 
 @router.get("/{story_id}")

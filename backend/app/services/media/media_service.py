@@ -11,7 +11,7 @@ from app.clock import get_current_time
 from app.database import acquire_lock
 from app.errors import NotFoundError, UnprocessableError
 from app.models.media.media_item import MediaItem
-from app.models.stories.story import Story, StorySlide
+from app.models.stories.story import Story, StoryMode, StorySlide
 from app.services.accounts.access_service import Member, require_author_or_owner
 from app.services.media.storage import delete_directories, get_item_directory
 from app.services.resource_service import lock_resource, select_resources
@@ -63,7 +63,10 @@ async def get_rendition_path(unit_of_work: UnitOfWork, media_id: UUID, file_name
 
 
 async def remove_album_item(unit_of_work: UnitOfWork, member: Member, media_id: UUID) -> None:
-    """Remove a photo or video from its album, and from the member's own stories."""
+    """Remove a photo or video from its album and from every story.
+
+    Only the owner can remove one that another member chose for a photo-by-photo story.
+    """
     group_id = member.group.id
     await lock_group_media(unit_of_work, group_id)
     item = await lock_resource(unit_of_work, MediaItem, group_id, media_id)
@@ -72,12 +75,15 @@ async def remove_album_item(unit_of_work: UnitOfWork, member: Member, media_id: 
     if item.album_id is None:
         raise NotFoundError("Album item", media_id)
     require_author_or_owner(member, item.uploader_id)
-    listing_story_ids = select(StorySlide.story_id).where(StorySlide.media_item_id == media_id)
-    await require_no_story(
-        unit_of_work,
-        group_id,
-        Story.id.in_(listing_story_ids) & Story.author_id.is_distinct_from(member.user.id),
-    )
+    if not member.is_owner:
+        listing_story_ids = select(StorySlide.story_id).where(StorySlide.media_item_id == media_id)
+        await require_no_story(
+            unit_of_work,
+            group_id,
+            Story.id.in_(listing_story_ids)
+            & (Story.mode == StoryMode.PHOTO)
+            & Story.author_id.is_distinct_from(member.user.id),
+        )
 
     await unit_of_work.session.execute(
         delete(StorySlide).where(StorySlide.media_item_id == media_id)

@@ -32,10 +32,12 @@ AUTHOR_NAME = func.coalesce(
 
 
 async def list_stories(
-    unit_of_work: UnitOfWork, member: Member, story_id: UUID | None
+    unit_of_work: UnitOfWork, member: Member, story_id: UUID | None, media_item_id: UUID | None
 ) -> list[StorySummary]:
     """List stories, last edited first. One with nothing to play is listed only for its editors."""
     condition = true() if story_id is None else Story.id == story_id
+    if media_item_id is not None:
+        condition &= select(SLIDES).where(SLIDES.c.media_item_id == media_item_id).exists()
     return [
         summary
         for summary in await list_summaries(unit_of_work, member, condition)

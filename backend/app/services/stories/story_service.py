@@ -9,7 +9,7 @@ from app.errors import NotFoundError, UnprocessableError
 from app.models.calendar.schedule import Schedule
 from app.models.media.album import Album, AlbumSource
 from app.models.media.media_item import MediaItem, MediaKind
-from app.models.stories.story import MAX_SLIDE_COUNT, Story, StorySlide
+from app.models.stories.story import MAX_SLIDE_COUNT, Story, StoryMode, StorySlide
 from app.models.user import Role
 from app.schemas.stories.story import SlideWrite, StoryWrite
 from app.services.accounts.access_service import (
@@ -42,6 +42,8 @@ async def put_story(
     story = await lock_resource(unit_of_work, Story, group_id, write.resource_id)
     if story is not None:
         require_author_or_owner(member, story.author_id)
+    if body.mode is StoryMode.ALBUM:
+        body = await _omit_removed_album_items(unit_of_work, group_id, body)
 
     values = body.model_dump(exclude={"updated_at", "slides"})
     is_identical = has_values(story, values) and (
@@ -102,6 +104,22 @@ async def get_story_or_tombstone(unit_of_work: UnitOfWork, group_id: UUID, story
     if story is None or story.group_id != group_id:
         raise NotFoundError("Story", story_id)
     return story
+
+
+async def _omit_removed_album_items(
+    unit_of_work: UnitOfWork, group_id: UUID, body: StoryWrite
+) -> StoryWrite:
+    """A whole-album story follows its group album, also when an editor read it before a removal."""
+    removed_ids = set(
+        await unit_of_work.session.scalars(
+            select(MediaItem.id)
+            .where(MediaItem.group_id == group_id, MediaItem.deleted_at.is_not(None))
+            .join(Album)
+            .where(Album.id == body.album_id, Album.source == AlbumSource.GROUP)
+        )
+    )
+    slides = [slide for slide in body.slides if slide.media_item_id not in removed_ids]
+    return body.model_copy(update={"slides": slides})
 
 
 async def _has_slides(unit_of_work: UnitOfWork, story_id: UUID, slides: list[SlideWrite]) -> bool:
