@@ -1,10 +1,11 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
 from app.models.user import User
 from tests.guest_uploads.requests import fetch_pending_ids, review_photos, upload_guest_photo
-from tests.media.requests import build_media_path, fetch_items, list_item_directories
+from tests.media.requests import build_media_path, fetch_items, list_item_directories, post_upload
 from tests.stories.requests import create_story, fetch_slide_item_ids, put_new_story
 from tests.support.responses import get_error
 
@@ -108,3 +109,14 @@ async def test_cleanup_keeps_a_pending_photo(creator, client, task_queue, clock)
 
     [photo] = await fetch_items(creator, "/guest-photos")
     assert (await client.get(photo["mediaItem"]["displayUrl"])).status_code == 200
+
+
+async def test_accepted_photos_keep_the_order_that_the_guest_picked(creator, album, guest):
+    batch_id, media_ids = uuid4(), [str(uuid4()) for _ in range(3)]
+    for index in (2, 0, 1):
+        path = f"/guest/photos?batchId={batch_id}&batchIndex={index}"
+        await post_upload(guest, path, media_id=media_ids[index])
+
+    await review_photos(creator, "accept", *media_ids)
+
+    assert await fetch_album_item_ids(creator, album) == media_ids

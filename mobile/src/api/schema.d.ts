@@ -4112,7 +4112,10 @@ export interface operations {
     };
     upload_album_media: {
         parameters: {
-            query?: never;
+            query?: {
+                batchId?: string | null;
+                batchIndex?: number;
+            };
             header?: never;
             path: {
                 album_id: string;
@@ -4244,6 +4247,8 @@ export interface operations {
     upload_guest_photo: {
         parameters: {
             query?: {
+                batchId?: string | null;
+                batchIndex?: number;
                 guestName?: string;
             };
             header?: never;
@@ -5266,6 +5271,8 @@ export interface operations {
             query?: {
                 /** @description Limits the list to this row, if it has it. */
                 id?: string | null;
+                /** @description Limits the list to the stories that show this item. */
+                mediaItemId?: string | null;
             };
             header?: never;
             path?: never;

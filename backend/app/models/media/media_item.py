@@ -8,6 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from app.clock import get_current_time
 from app.models.base import GroupContent, WallClockColumn
 
+MAX_BATCH_SIZE = 1_000_000
+
 
 class MediaKind(StrEnum):
     PHOTO = auto()
@@ -29,12 +31,16 @@ class MediaItem(GroupContent):
     __tablename__ = "media_items"
     __table_args__ = (
         Index(None, "album_id", "sequence_number"),
+        Index(None, "batch_id"),
         Index(None, "created_at", postgresql_where=text("upload_state = 'uploading'")),
     )
     resource_names = ("albums", "albumMedia")
 
-    # The upload order.
-    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+    # The album order. Each generated value leaves room for the other items of its batch.
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity(increment=MAX_BATCH_SIZE))
+    # Files that were picked together share a batch_id, and batch_index is the order picked.
+    batch_id: Mapped[UUID | None]
+    batch_index: Mapped[int | None]
     album_id: Mapped[UUID | None] = mapped_column(ForeignKey("albums.id", ondelete="CASCADE"))
     uploader_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True

@@ -1,9 +1,17 @@
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import NaiveDatetime
+from pydantic import Field, NaiveDatetime
 
-from app.models.media.media_item import MediaKind, UploadState
+from app.models.media.media_item import MAX_BATCH_SIZE, MediaKind, UploadState
 from app.schemas.base import ApiModel
+
+
+class BatchPosition(ApiModel):
+    """Uploads that share a batchId are listed together, by batchIndex, whenever they arrive."""
+
+    batch_id: UUID | None = None
+    batch_index: Annotated[int, Field(ge=0, lt=MAX_BATCH_SIZE)] = 0
 
 
 class ImageRead(ApiModel):

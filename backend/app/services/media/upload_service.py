@@ -11,6 +11,7 @@ from app.errors import ConflictError, ContentTooLargeError, GoneError, Unprocess
 from app.models.media.album import Album, AlbumSource
 from app.models.media.media_item import MediaItem, MediaKind, UploadState
 from app.models.stories.story import Story, StoryMode
+from app.schemas.media.media_item import BatchPosition
 from app.services.accounts.group_service import get_member
 from app.services.guest_uploads.link_access_service import consume_link_quota
 from app.services.media import ingest, storage
@@ -37,6 +38,7 @@ class UploadTarget:
     album_id: UUID | None = None
     upload_link_id: UUID | None = None
     guest_name: str | None = None
+    batch_position: BatchPosition | None = None
 
 
 async def store_upload(
@@ -112,10 +114,29 @@ async def _insert_item(unit_of_work: UnitOfWork, target: UploadTarget, item: Med
         await consume_link_quota(unit_of_work, target.upload_link_id, item.stored_byte_size)
     unit_of_work.session.add(item)
     await unit_of_work.session.flush()
+    if target.batch_position and target.batch_position.batch_id:
+        await _assign_batch_position(unit_of_work, item, target.batch_position)
     if album is not None:
         await publish_album_addition(unit_of_work, album)
     if item.kind is MediaKind.VIDEO:
         unit_of_work.enqueue_task("convert_uploaded_video", media_id=item.id)
+
+
+async def _assign_batch_position(
+    unit_of_work: UnitOfWork, item: MediaItem, position: BatchPosition
+) -> None:
+    """Number item from the sequence_number that was generated for its batch's first arrival."""
+    result = await unit_of_work.session.execute(
+        select(
+            func.min(MediaItem.sequence_number - MediaItem.batch_index),
+            func.bool_or(MediaItem.batch_index == position.batch_index),
+        ).filter_by(group_id=item.group_id, batch_id=position.batch_id)
+    )
+    batch_start, is_index_used = result.one()
+    # Pagination needs distinct numbers, so an item that repeats an index stays outside the batch.
+    if not is_index_used:
+        item.batch_id, item.batch_index = position.batch_id, position.batch_index
+        item.sequence_number = (batch_start or item.sequence_number) + position.batch_index
 
 
 async def _find_target_album(unit_of_work: UnitOfWork, target: UploadTarget) -> Album | None:

@@ -22,6 +22,9 @@ function generateId() {
   return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
+// The photos of one visit are one batch, so the server keeps them in the order of uploads.
+const batchId = generateId();
+
 function updateUpload(upload, changes) {
   renderRow(Object.assign(upload, changes));
 }
@@ -31,6 +34,8 @@ async function sendUpload(upload) {
   try {
     await postPhoto({
       ...upload,
+      batchId,
+      batchIndex: uploads.indexOf(upload),
       guestName: getElement('guest-name').value,
       onProgress: (fraction) => updateUpload(upload, { fraction }),
     });

@@ -43,9 +43,10 @@ export function fetchLink() {
 }
 
 /** Sending the same id again stores nothing more, so a retry after a lost response is safe. */
-export function postPhoto({ id, file, guestName, onProgress }) {
+export function postPhoto({ id, file, guestName, batchId, batchIndex, onProgress }) {
   const body = new FormData();
   body.append('id', id);
   body.append('file', file);
-  return sendRequest('POST', `photos?${new URLSearchParams({ guestName })}`, { body, onProgress });
+  const query = new URLSearchParams({ guestName, batchId, batchIndex });
+  return sendRequest('POST', `photos?${query}`, { body, onProgress });
 }
