@@ -9,7 +9,10 @@ FICTIONAL_PREFIXES = {
 
 
 class FictionalNumberProvider:
-    async def find_available_number(self, country: str, assigned_numbers: Set[str]) -> str | None:
+    async def find_available_number(
+        self, country: str, unavailable_numbers: Set[str], preferred_numbers: Set[str]
+    ) -> str | None:
         prefixes = FICTIONAL_PREFIXES[country]
         numbers = (f"{prefix}{suffix:02}" for prefix in prefixes for suffix in range(100))
-        return next((number for number in numbers if number not in assigned_numbers), None)
+        available_numbers = [number for number in numbers if number not in unavailable_numbers]
+        return max(available_numbers, key=lambda number: number in preferred_numbers, default=None)

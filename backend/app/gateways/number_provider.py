@@ -10,8 +10,10 @@ MESSAGING_COUNTRIES = ("CA", "GB", "US")
 
 
 class NumberProvider(Protocol):
-    async def find_available_number(self, country: str, assigned_numbers: Set[str]) -> str | None:
-        """Return an E.164 number of country that is not in assigned_numbers, or None."""
+    async def find_available_number(
+        self, country: str, unavailable_numbers: Set[str], preferred_numbers: Set[str]
+    ) -> str | None:
+        """Return an E.164 number of country, from preferred_numbers if possible, or None."""
 
 
 class PoolNumberProvider:
@@ -20,14 +22,17 @@ class PoolNumberProvider:
     def __init__(self, pool: Iterable[str]) -> None:
         self._countries_by_number = dict(map(_parse_pool_entry, pool))
 
-    async def find_available_number(self, country: str, assigned_numbers: Set[str]) -> str | None:
-        available_numbers = [
+    async def find_available_number(
+        self, country: str, unavailable_numbers: Set[str], preferred_numbers: Set[str]
+    ) -> str | None:
+        available_numbers = {
             number
             for number, number_country in self._countries_by_number.items()
-            if number_country == country and number not in assigned_numbers
-        ]
-        # The first available number would usually be the one that was released last.
-        return secrets.choice(available_numbers) if available_numbers else None
+            if number_country == country and number not in unavailable_numbers
+        }
+        candidates = list(available_numbers & preferred_numbers or available_numbers)
+        # The first candidate would usually be the one whose withholding ended last.
+        return secrets.choice(candidates) if candidates else None
 
 
 def _parse_pool_entry(entry: str) -> tuple[str, str]:

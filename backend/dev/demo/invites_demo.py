@@ -13,5 +13,10 @@ async def seed_demo_data(household: Household) -> None:
     expires_at = get_current_time() + timedelta(days=5)
     async with open_unit_of_work(household.runtime) as unit_of_work:
         unit_of_work.session.add(
-            Invite(group_id=household.group_id, email="lea@example.com", expires_at=expires_at)
+            Invite(
+                group_id=household.group_id,
+                email="lea@example.com",
+                sender_id=household.accounts["claire"].user_id,
+                expires_at=expires_at,
+            )
         )

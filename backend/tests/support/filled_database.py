@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+from app.clock import get_current_time
+from app.models.messages.withheld_number import WithheldNumber
 from app.models.user import User
 from tests.accounts.requests import create_invite, create_pairing_code
 from tests.guest_uploads.requests import Guest, create_link, get_link_token, upload_guest_photo
@@ -9,6 +11,7 @@ from tests.messages.requests import (
     accept_named_senders_only,
     deliver_message,
     enable_messaging,
+    fetch_messages,
 )
 from tests.privacy.household_content import create_core_content
 
@@ -35,6 +38,14 @@ async def fill_every_table(factory, household, build_client, connect_socket):
     link = await create_link(relative, album_response.json())
     guest = Guest(build_client(get_link_token(link)))
     await upload_guest_photo(guest)
+    await deliver_message(client)
+    [message] = await fetch_messages(owner)
+    await owner.client.delete(f"/messages/{message['id']}")
     await deliver_message(client, photos=[ENCODED_PHOTO])
+    await factory.insert_rows(
+        WithheldNumber(
+            phone_number="+14385550199", group_id=owner.group_id, expires_at=get_current_time()
+        )
+    )
     await accept_named_senders_only(relative)
     return guest

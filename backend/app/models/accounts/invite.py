@@ -1,7 +1,8 @@
 from datetime import datetime
+from uuid import UUID
 
-from sqlalchemy import UniqueConstraint
-from sqlalchemy.orm import Mapped
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
 
 from app.clock import get_current_time
 from app.models.base import GroupScoped
@@ -14,6 +15,10 @@ class Invite(GroupScoped):
     __table_args__ = (UniqueConstraint("email", "group_id"),)
 
     email: Mapped[str]
+    # Null for an invite from before this column, which ends when any member leaves.
+    sender_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), index=True
+    )
     expires_at: Mapped[datetime]
 
     @property

@@ -1,4 +1,5 @@
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped
@@ -15,3 +16,5 @@ class Inbox(GroupScoped):
     accepts_named_senders_only: Mapped[bool]
     # Set when the owner is warned, and cleared by a renewal or by the release.
     number_release_at: Mapped[datetime | None]
+    # Message ids derive from this, or from group_id until a merge moves the number.
+    message_id_namespace: Mapped[UUID | None]

@@ -2,11 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 
 from app.models.base import Base, GroupContent
 from app.models.group import Group
 from app.models.messages.inbox import Inbox
+from app.services.messages.number_withholding_service import (
+    free_phone_number,
+    move_withheld_numbers,
+)
 from app.unit_of_work import UnitOfWork
 
 
@@ -16,6 +20,9 @@ async def merge_group(unit_of_work: UnitOfWork, source_group: Group, target_grou
     await _move_content(unit_of_work, source_group.id, target_group.id)
     if source_group.phone_number and not target_group.phone_number:
         await _move_inbox(unit_of_work, source_group.id, target_group.id)
+    else:
+        await free_phone_number(unit_of_work, source_group)
+    await move_withheld_numbers(unit_of_work, source_group.id, target_group.id)
 
     await session.refresh(source_group, ["receipt"])
     # subscription_id and phone_number are unique, so source_group is deleted before they move.
@@ -51,7 +58,10 @@ async def _move_content(
 async def _move_inbox(
     unit_of_work: UnitOfWork, source_group_id: UUID, target_group_id: UUID
 ) -> None:
-    await unit_of_work.session.execute(delete(Inbox).filter_by(group_id=target_group_id))
-    await unit_of_work.session.execute(
-        update(Inbox).filter_by(group_id=source_group_id).values(group_id=target_group_id)
-    )
+    session = unit_of_work.session
+    await session.execute(delete(Inbox).filter_by(group_id=target_group_id))
+    inbox = await session.scalar(select(Inbox).filter_by(group_id=source_group_id))
+    inbox = inbox or Inbox(accepts_named_senders_only=False)
+    inbox.group_id = target_group_id
+    inbox.message_id_namespace = inbox.message_id_namespace or source_group_id
+    session.add(inbox)

@@ -10,6 +10,7 @@ from app.models.group import Group
 from app.models.media.media_item import MediaItem
 from app.models.user import Role, User
 from app.services.accounts.access_service import Member, forbid_paired_device, require_owner
+from app.services.accounts.departure_service import revoke_granted_access
 from app.services.accounts.group_merge_service import merge_group
 from app.services.accounts.session_service import revoke_user_sessions
 from app.services.accounts.user_deletion_service import delete_user
@@ -79,13 +80,13 @@ async def join_group(unit_of_work: UnitOfWork, group: Group, user: User) -> None
             await _require_sole_member(unit_of_work, previous_group)
             await merge_group(unit_of_work, previous_group, group)
         else:
-            _detach_member(unit_of_work, previous_group, user)
+            await _detach_member(unit_of_work, previous_group, user)
     await _attach_member(unit_of_work, group, user)
 
 
 async def leave_group(unit_of_work: UnitOfWork, group: Group, user: User) -> None:
     """Move user, who is not the owner, out of group and into a new, empty one."""
-    _detach_member(unit_of_work, group, user)
+    await _detach_member(unit_of_work, group, user)
     # A user with no email cannot sign in again, so nobody could delete the account later.
     if user.email is None:
         await delete_user(unit_of_work, user)
@@ -116,7 +117,8 @@ async def _attach_member(unit_of_work: UnitOfWork, group: Group, user: User) -> 
     unit_of_work.emit_resource_changed(group.id, "me", "group")
 
 
-def _detach_member(unit_of_work: UnitOfWork, group: Group, user: User) -> None:
+async def _detach_member(unit_of_work: UnitOfWork, group: Group, user: User) -> None:
+    await revoke_granted_access(unit_of_work, group.id, user.id)
     if group.senior_user_id == user.id:
         group.senior_user_id = None
     user.group_id = None

@@ -45,6 +45,7 @@ async def send_invite(unit_of_work: UnitOfWork, member: Member, request: InviteR
     query = select_resources(Invite, group.id).filter_by(email=request.email)
     invite = await unit_of_work.session.scalar(query)
     invite = invite or Invite(group_id=group.id, email=request.email)
+    invite.sender_id = member.user.id
     invite.expires_at = get_current_time() + INVITE_LIFETIME
     unit_of_work.session.add(invite)
     await unit_of_work.session.flush()

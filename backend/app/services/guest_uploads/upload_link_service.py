@@ -14,6 +14,7 @@ from app.models.media.upload_link import UploadLink
 from app.models.user import Role
 from app.schemas.media.upload_link import UploadLinkRead
 from app.services.accounts.access_service import Member, require_author_or_owner, require_role
+from app.services.accounts.group_service import get_member
 from app.services.guest_uploads.link_access_service import (
     MAX_LINK_PHOTO_COUNT,
     build_link_token,
@@ -56,6 +57,8 @@ async def create_upload_link(
         link = UploadLink(group_id=group_id, expires_at=expires_at, **values)
         unit_of_work.session.add(link)
         await unit_of_work.session.flush()
+        # The insert waits for a parallel removal of member, which cannot have revoked this link.
+        await get_member(unit_of_work, group_id, member.user.id)
         unit_of_work.emit_resource_changed(group_id, "uploadLinks")
     return _build_link_read(unit_of_work.settings, link)
 

@@ -110,10 +110,11 @@ async def _insert_item(unit_of_work: UnitOfWork, target: UploadTarget, item: Med
         await get_member(unit_of_work, target.group_id, target.uploader_id)
     album = await _find_target_album(unit_of_work, target)
     await _require_quota(unit_of_work, target.group_id, item.stored_byte_size)
-    if target.upload_link_id is not None:
-        await consume_link_quota(unit_of_work, target.upload_link_id, item.stored_byte_size)
     unit_of_work.session.add(item)
     await unit_of_work.session.flush()
+    # After the insert, which waits for a parallel removal of the link's creator.
+    if target.upload_link_id is not None:
+        await consume_link_quota(unit_of_work, target.upload_link_id, item.stored_byte_size)
     if target.batch_position and target.batch_position.batch_id:
         await _assign_batch_position(unit_of_work, item, target.batch_position)
     if album is not None:

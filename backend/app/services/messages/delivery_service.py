@@ -9,17 +9,20 @@ from sqlalchemy import select
 
 from app.errors import (
     ContentTooLargeError,
+    GoneError,
     NotFoundError,
     UnprocessableError,
     UnsupportedMediaError,
 )
 from app.models.group import Group
 from app.models.media.media_item import MediaKind
+from app.models.messages.deleted_message import DeletedMessage
 from app.models.messages.inbound_message import InboundMessage
 from app.phone_numbers import normalize_number
 from app.schemas.messages.webhook import MessageDeliveryRequest
 from app.services.media.errors import MediaCorruptError
 from app.services.media.upload_service import IncomingFile, UploadTarget, store_upload
+from app.services.messages.inbox_service import load_inbox
 from app.services.messages.sender_service import lock_senders
 from app.services.resource_service import lock_resource
 from app.unit_of_work import UnitOfWork
@@ -37,12 +40,19 @@ async def deliver_message(unit_of_work: UnitOfWork, delivery: MessageDeliveryReq
     from_number = normalize_number(delivery.from_number, group.country)
     if any(sender.is_blocked for sender in await lock_senders(unit_of_work, group.id, from_number)):
         return
-    message_id = uuid5(group.id, delivery.id)
-    photo_ids = await _store_photos(unit_of_work, group.id, message_id, delivery.photos)
+    inbox = await load_inbox(unit_of_work, group.id)
+    message_id = uuid5(inbox.message_id_namespace or group.id, delivery.id)
+    if await _is_delivered(unit_of_work, group.id, message_id):
+        return
+    try:
+        photo_ids = await _store_photos(unit_of_work, group.id, message_id, delivery.photos)
+    except GoneError:
+        # A photo is deleted only with its message.
+        return
 
-    # Storing a photo commits, which releases the first lock.
+    # Storing a photo commits, which releases the first locks.
     sender, *_ = await lock_senders(unit_of_work, group.id, from_number)
-    if await lock_resource(unit_of_work, InboundMessage, group.id, message_id):
+    if await _is_delivered(unit_of_work, group.id, message_id):
         return
     unit_of_work.session.add(
         InboundMessage(
@@ -62,6 +72,14 @@ async def _get_recipient_group(unit_of_work: UnitOfWork, phone_number: str) -> G
     if group is None:
         raise NotFoundError("Group with toNumber", phone_number)
     return group
+
+
+async def _is_delivered(unit_of_work: UnitOfWork, group_id: UUID, message_id: UUID) -> bool:
+    """Lock message_id, and return whether its message is stored or was deleted."""
+    return bool(
+        await lock_resource(unit_of_work, InboundMessage, group_id, message_id)
+        or await unit_of_work.session.get(DeletedMessage, message_id)
+    )
 
 
 async def _store_photos(

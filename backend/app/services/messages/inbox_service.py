@@ -2,8 +2,6 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-
 from app.database import acquire_lock
 from app.errors import ConflictError, UnprocessableError
 from app.gateways.number_provider import MESSAGING_COUNTRIES
@@ -13,6 +11,10 @@ from app.phone_numbers import format_display_number
 from app.schemas.messages.inbox import InboxRead, InboxWrite
 from app.services.accounts.access_service import Member, require_active_plan
 from app.services.accounts.group_service import lock_group, lock_owned_group
+from app.services.messages.number_withholding_service import (
+    list_previous_numbers,
+    list_unavailable_numbers,
+)
 from app.services.resource_service import select_resources
 from app.unit_of_work import UnitOfWork
 
@@ -60,14 +62,14 @@ async def assign_phone_number(unit_of_work: UnitOfWork, member: Member) -> None:
         return
 
     await acquire_lock(unit_of_work.session, f"phone-numbers:{group.country}")
-    assigned_numbers = await unit_of_work.session.scalars(
-        select(Group.phone_number).where(Group.phone_number.is_not(None))
-    )
     group.phone_number = await unit_of_work.gateways.number_provider.find_available_number(
-        group.country, set(filter(None, assigned_numbers))
+        group.country,
+        unavailable_numbers=await list_unavailable_numbers(unit_of_work, group.id),
+        preferred_numbers=await list_previous_numbers(unit_of_work, group.id),
     )
     if group.phone_number is None:
         raise ConflictError(
-            "no_number_available", f"PHONE_NUMBER_POOL has no unassigned {group.country} number"
+            "no_number_available",
+            f"every {group.country} number in PHONE_NUMBER_POOL is assigned or withheld",
         )
     unit_of_work.emit_resource_changed(group.id, "group")

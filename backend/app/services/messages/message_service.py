@@ -9,6 +9,7 @@ from app.clock import get_current_time
 from app.errors import ForbiddenError
 from app.models.group import Group, Plan
 from app.models.media.media_item import MediaItem
+from app.models.messages.deleted_message import DeletedMessage
 from app.models.messages.inbound_message import InboundMessage
 from app.models.messages.inbox import Inbox
 from app.models.messages.message_sender import MessageSender
@@ -78,6 +79,7 @@ async def delete_message(unit_of_work: UnitOfWork, member: Member, message_id: U
     if message is None:
         return
     await unit_of_work.session.delete(message)
+    unit_of_work.session.add(DeletedMessage(id=message_id, group_id=group_id))
     await delete_media_items(unit_of_work, MediaItem.id.in_(message.photo_ids))
     unit_of_work.emit_resource_changed(group_id, *InboundMessage.resource_names)
 

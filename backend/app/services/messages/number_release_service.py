@@ -13,6 +13,7 @@ from app.models.user import User
 from app.phone_numbers import format_display_number
 from app.services.mail_service import render_email
 from app.services.messages.inbox_service import has_messaging_plan, load_inbox
+from app.services.messages.number_withholding_service import free_phone_number
 from app.services.pending_email_service import enqueue_email
 from app.unit_of_work import UnitOfWork
 
@@ -46,7 +47,7 @@ async def update_number_release(unit_of_work: UnitOfWork, group_id: str) -> None
         inbox.number_release_at = _compute_release_time(group)
         await _warn_owner(unit_of_work, group, group.phone_number, inbox.number_release_at)
     elif inbox.number_release_at <= get_current_time():
-        group.phone_number = None
+        await free_phone_number(unit_of_work, group)
         inbox.number_release_at = None
     else:
         return

@@ -10,10 +10,12 @@ from app.models.media.media_item import MediaItem
 from app.models.stories.story import Story
 from app.models.user import Role
 from app.services.accounts.access_service import Identity, forbid_paired_device, require_enrolment
+from app.services.accounts.departure_service import revoke_granted_access
 from app.services.accounts.group_service import list_members, remove_member
 from app.services.accounts.membership_service import lock_membership
 from app.services.accounts.user_deletion_service import delete_user
 from app.services.media.storage import delete_directories, get_item_directory
+from app.services.messages.number_withholding_service import free_phone_number
 from app.services.privacy.story_erasure_service import erase_authored_stories
 from app.unit_of_work import UnitOfWork
 
@@ -25,6 +27,7 @@ async def delete_account(
     forbid_paired_device(user)
     if identity.group is not None:
         group = await lock_membership(unit_of_work, require_enrolment(identity))
+        await revoke_granted_access(unit_of_work, group.id, user.id)
         if group.owner_id == user.id:
             await _delete_group(unit_of_work, group)
         elif remove_stories:
@@ -54,6 +57,7 @@ async def _delete_group(unit_of_work: UnitOfWork, group: Group) -> None:
         select(MediaItem.storage_key).where(MediaItem.group_id == group.id)
     )
     unit_of_work.enqueue_task("delete_group_files", storage_keys=storage_keys.all())
+    await free_phone_number(unit_of_work, group)
     await _delete_idempotency_records(unit_of_work, group)
     await unit_of_work.session.delete(group)
     await unit_of_work.session.flush()
