@@ -3,9 +3,12 @@
 import phonenumbers
 from phonenumbers import NumberParseException, PhoneNumber, PhoneNumberFormat, ValidationResult
 
+from app.typed_text import normalize_typed_text
+
 
 def normalize_number(text: str, country: str | None = None) -> str:
     """Return the stored form of text. country applies when text has no country code."""
+    text = normalize_typed_text(text)
     number = _parse_complete_number(text, country)
     return phonenumbers.format_number(number, PhoneNumberFormat.E164) if number else text.upper()
 
@@ -27,7 +30,7 @@ def format_display_number(stored_number: str, country: str) -> str:
 
 def _parse_complete_number(text: str, country: str | None = None) -> PhoneNumber | None:
     try:
-        # phonenumbers rejects the narrow no-break space of French typography.
+        # phonenumbers rejects tabs and line breaks.
         number = phonenumbers.parse(" ".join(text.split()), country)
     except NumberParseException:
         return None

@@ -31,6 +31,10 @@ test('weather location', async ({ createHousehold, openDevice, translate }) => {
   await expect(page.getByText(translate('weather.search.noMatch'))).toBeVisible();
   await captureScreen(page, 'weather-location-no-match');
 
+  await cityField.fill('H2X 1Y4');
+  await expect(page.getByText(translate('weather.search.postcode'))).toBeVisible();
+  await captureScreen(page, 'weather-location-postcode');
+
   await disconnectNetwork(page);
   await cityField.fill('Laval');
   await expect(page.getByText(translate('errors.network_error'))).toBeVisible();

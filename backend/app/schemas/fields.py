@@ -10,6 +10,8 @@ from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field, NaiveDatetime
 from pydantic_core import PydanticCustomError
 
+from app.typed_text import normalize_typed_text
+
 MIN_YEAR = 1900
 MAX_YEAR = 2200
 MAX_DATABASE_INTEGER = 2**31 - 1
@@ -30,6 +32,7 @@ def clean_text(value: object) -> object:
 
 
 def normalize_email(email: str) -> str:
+    email = normalize_typed_text(email)
     try:
         address = validate_email(email, check_deliverability=False, allow_smtputf8=False)
     except EmailNotValidError as error:

@@ -33,7 +33,7 @@ class CitySearchRequest(ApiModel):
 
 
 class CityRead(Coordinates):
-    """region_code is the postal abbreviation of a US state or a Canadian province."""
+    """region_code is the postal abbreviation of a state or a province."""
 
     name: str
     region_code: str | None

@@ -27,10 +27,40 @@ async def search_cities(account, query):
         ("London, Ontario", ("London", "ON")),
         ("portland me", ("Portland", "ME")),
         ("Paris, France", ("Paris", "FR")),
+        ("Paris, Île-de-France", ("Paris", "FR")),
+        ("Reading, Berkshire", ("Reading", "GB")),
+        ("Perth, Scotland", ("Perth", "GB")),
+        ("Miami, Floride", ("Miami", "FL")),
+        ("Montréal, QC H2X 1Y4", ("Montréal", "QC")),
+        ("75001 Paris", ("Paris", "FR")),
     ],
 )
 async def test_first_result_matches_any_spelling_of_the_city(owner, query, expected_city):
     assert (await search_cities(owner, query))[0] == expected_city
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_areas"),
+    [
+        ("Whittier, Alaska", set()),
+        ("whittier ak 99693", set()),
+        ("Whittier, Alaska, USA", set()),
+        ("Whittier, Alaksa", set()),
+        ("Portland, MA", set()),
+        ("Kent, ON", set()),
+        ("Newport, Alaska", set()),
+        ("Springfield, Illin", {"IL"}),
+        ("Portland, Maine, USA", {"ME"}),
+        ("Paris, Texas", {"TX"}),
+    ],
+)
+async def test_results_are_only_in_the_area_that_follows_the_name(owner, query, expected_areas):
+    assert {area for _, area in await search_cities(owner, query)} == expected_areas
+
+
+@pytest.mark.parametrize("query", ["99693", "9", "H2X 1Y4", "sw1a1aa", "CA 90210", "1012 AB"])
+async def test_postcode_finds_nothing(owner, query):
+    assert await search_cities(owner, query) == []
 
 
 async def test_abbreviation_finds_the_same_cities_as_the_full_word(owner):

@@ -1397,7 +1397,7 @@ export interface components {
         };
         /**
          * CityRead
-         * @description region_code is the postal abbreviation of a US state or a Canadian province.
+         * @description region_code is the postal abbreviation of a state or a province.
          */
         CityRead: {
             /** Latitude */

@@ -14,8 +14,16 @@ export function findTextViolation(text, { minLength = 0, maxLength }) {
   return characterCount > maxLength ? 'maxLength' : null;
 }
 
-/** Returns the first character of each of the first two words of displayName. */
+// Punctuation and emoji can precede the letter. A word that starts with a digit has no initial.
+const INITIAL_PATTERN = /^[^\p{L}\p{N}]*(\p{L}\p{M}*)/u;
+
+/** Returns the first letter of each of the first two words of displayName that have one. */
 export function getInitials(displayName) {
-  const words = displayName.normalize().trim().split(/\s+/).slice(0, 2);
-  return words.map(([firstCharacter = '']) => firstCharacter.toUpperCase()).join('');
+  return displayName
+    .normalize()
+    .split(/\s+/)
+    .flatMap((word) => word.match(INITIAL_PATTERN)?.[1] ?? [])
+    .slice(0, 2)
+    .join('')
+    .toUpperCase();
 }

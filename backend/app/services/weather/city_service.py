@@ -2,9 +2,11 @@
 
 import heapq
 import math
+from collections.abc import Iterator
+from functools import partial
 
 from app.schemas.weather import CityRead, Coordinates
-from app.services.weather.city_index import KEY_SEPARATOR, City, get_cities, split_words
+from app.services.weather.city_index import KEY_SEPARATOR, City, get_city_index, split_words
 
 MAX_RESULT_COUNT = 8
 MAX_QUERY_WORD_COUNT = 10
@@ -20,7 +22,7 @@ def build_city_read(city: City) -> CityRead:
     return CityRead.model_validate(city._asdict() | city.area._asdict())
 
 
-def score_match(city: City, name_prefix: str, home_country: str) -> float:
+def score_match(name_prefix: str, home_country: str, city: City) -> float:
     score = float(city.population)
     if city.area.country_code == home_country:
         score *= HOME_COUNTRY_WEIGHT
@@ -31,32 +33,46 @@ def score_match(city: City, name_prefix: str, home_country: str) -> float:
     return score
 
 
-def find_matches(
-    cities: list[City], name_words: list[str], area_words: list[str], home_country: str
-) -> list[City]:
-    name_prefix = KEY_SEPARATOR + "".join(name_words)
+def filter_by_area(cities: list[City], area_words: list[str]) -> list[City]:
+    """Keep the cities that can be in the area that area_words name, or start to name."""
+    for start_index in range(len(area_words)):
+        # A complete name matches exactly, because MA is also the start of Maine.
+        if (area_key := "".join(area_words[start_index:])) in get_city_index().area_keys:
+            area_pattern = KEY_SEPARATOR + area_key + KEY_SEPARATOR
+            return [city for city in cities if area_pattern in city.area.search_keys]
     area_prefix = KEY_SEPARATOR + "".join(area_words)
-    # A name that is followed by an area has been typed in full.
-    name_pattern = name_prefix + KEY_SEPARATOR if area_words else name_prefix
-    return heapq.nlargest(
-        MAX_RESULT_COUNT,
-        (city for city in cities if name_pattern in city.search_keys),
-        key=lambda city: (
-            area_prefix in city.area.search_keys,
-            score_match(city, name_prefix, home_country),
-        ),
-    )
+    matches = [city for city in cities if area_prefix in city.area.search_keys]
+    # The words can name a region that the index lacks, such as a county or a département.
+    return matches or [city for city in cities if city.area.region_code is None]
+
+
+def remove_postcode(words: list[str]) -> list[str]:
+    return [word for word in words if word.isalpha()]
+
+
+def split_query(query: str) -> Iterator[tuple[str, list[str]]]:
+    """Yield each reading of query as a pattern for City.search_keys and the words of an area."""
+    # A comma ends the name, so that "Kent, ON" is not the start of Kenton.
+    parts = [words for part in query.split(",") if remove_postcode(words := split_words(part))]
+    if not parts:
+        return
+    if len(parts) == 1:
+        yield KEY_SEPARATOR + "".join(parts[0]), []
+    words = remove_postcode(split_words(query))[:MAX_QUERY_WORD_COUNT]
+    for word_count in range(len(remove_postcode(parts[0])[:MAX_QUERY_WORD_COUNT]), 0, -1):
+        # A name that comes with an area or a postcode has been typed in full.
+        yield KEY_SEPARATOR + "".join(words[:word_count]) + KEY_SEPARATOR, words[word_count:]
 
 
 def search_cities(query: str, home_country: str) -> list[CityRead]:
     """Match the start of a name. Trailing words that fit no name select a region or a country."""
     # The app sends an empty query when its search opens, so the index loads before the first key.
-    cities = get_cities()
-    words = split_words(query)[:MAX_QUERY_WORD_COUNT]
-    for name_word_count in range(len(words), 0, -1):
-        name_words, area_words = words[:name_word_count], words[name_word_count:]
-        if matches := find_matches(cities, name_words, area_words, home_country):
-            return [build_city_read(city) for city in matches]
+    cities = get_city_index().cities
+    for name_pattern, area_words in split_query(query):
+        named_cities = [city for city in cities if name_pattern in city.search_keys]
+        if matches := filter_by_area(named_cities, area_words):
+            score_city = partial(score_match, name_pattern.rstrip(KEY_SEPARATOR), home_country)
+            return list(map(build_city_read, heapq.nlargest(MAX_RESULT_COUNT, matches, score_city)))
     return []
 
 
@@ -70,4 +86,4 @@ def find_nearest_city(coordinates: Coordinates) -> CityRead:
         )
         return max(distance_degrees, SAME_CITY_RADIUS_DEGREES), -city.population
 
-    return build_city_read(min(get_cities(), key=rank_city))
+    return build_city_read(min(get_city_index().cities, key=rank_city))

@@ -20,6 +20,7 @@ export default {
     label: 'Town or city',
     placeholder: 'Type a name',
     noMatch: 'We can’t find that place. Check the spelling, or try a larger town nearby.',
+    postcode: 'We can’t search by postcode. Type the name of the town, or of a larger one nearby.',
     credit: 'Place names from GeoNames (CC\u00A0BY\u00A04.0)',
   },
   location: {

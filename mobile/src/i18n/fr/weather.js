@@ -20,6 +20,7 @@ export default {
     label: 'Ville',
     placeholder: 'Nom de la ville',
     noMatch: 'Ce lieu est introuvable. Vérifiez le nom ou essayez une ville voisine plus grande.',
+    postcode: 'Saisissez le nom de la ville, ou d’une ville voisine plus grande, sans code postal.',
     credit: 'Noms de lieux\u00A0: GeoNames (CC\u00A0BY\u00A04.0)',
   },
   location: {

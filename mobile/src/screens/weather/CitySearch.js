@@ -6,7 +6,7 @@ import { useCitySearch } from '../../hooks/weather/useCitySearch';
 import { spacing } from '../../theme';
 import { getCountryName } from '../../utils/countries';
 
-function CityResults({ search: { cities, isLoading, error, refetch }, onSelect }) {
+function CityResults({ query, search: { cities, isLoading, error, refetch }, onSelect }) {
   const { language, translate, describeError } = useLocale();
   if (error) {
     const action = { label: translate('common.retry'), onPress: refetch };
@@ -14,7 +14,8 @@ function CityResults({ search: { cities, isLoading, error, refetch }, onSelect }
   }
   if (cities.length === 0) {
     if (isLoading) return <Skeleton count={2} />;
-    return <Banner icon="search" message={translate('weather.search.noMatch')} />;
+    const hintKey = /\d/.test(query) ? 'weather.search.postcode' : 'weather.search.noMatch';
+    return <Banner icon="search" message={translate(hintKey)} />;
   }
 
   return (
@@ -52,7 +53,7 @@ export default function CitySearch({ onSelect }) {
         enterKeyHint="search"
         textContentType="addressCity"
       />
-      {query ? <CityResults search={search} onSelect={onSelect} /> : null}
+      {query ? <CityResults query={query} search={search} onSelect={onSelect} /> : null}
     </View>
   );
 }

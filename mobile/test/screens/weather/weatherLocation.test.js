@@ -29,6 +29,14 @@ test('a name with no match suggests a nearby town', async () => {
   expect(await screen.findByText(/try a larger town nearby/)).toBeOnTheScreen();
 });
 
+test.each(['99693', 'H2X 1Y4'])('the postcode %s gets a hint to type the town', async (text) => {
+  await renderLocationScreen();
+
+  await fillField('Town or city', text);
+
+  expect(await screen.findByText(/Type the name of the town/)).toBeOnTheScreen();
+});
+
 describe('an offline search', () => {
   beforeEach(async () => {
     const { device } = await renderLocationScreen();
