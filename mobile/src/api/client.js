@@ -52,13 +52,14 @@ export function createApiClient({ serverUrl, httpAdapter }, { getToken, onRespon
 }
 
 /** Builds an axios config that sends the file at `path` as multipart through the native uploader. */
-export function buildUploadConfig(files, { id, path, mimeType, onProgress, signal }) {
+export function buildUploadConfig(files, { id, path, mimeType, fileName, onProgress, signal }) {
   async function sendFile(config) {
     const { status, body } = await files.uploadFile({
       url: `${config.baseURL.replace(/\/$/, '')}${config.url}`,
       path,
       mimeType,
-      fields: { id },
+      // The uploader names the part after `path`, and the original name can hold the only date.
+      fields: fileName ? { id, fileName } : { id },
       headers: { Authorization: config.headers.get('Authorization') },
       onProgress,
       signal,

@@ -119,3 +119,12 @@ test('a copy to full storage is reported as device_storage_full', async () => {
     failures: [{ code: 'device_storage_full' }],
   });
 });
+
+test('an upload carries the original file name, which can hold its date', async () => {
+  const { server, uploadFiles } = await launchPhone();
+  const fileName = 'IMG-20240203-WA0001.jpg';
+
+  await uploadFiles([{ ...buildPickedFiles(1)[0], fileName }]);
+
+  expect(server.getRequests(UPLOAD_ROUTE)).toMatchObject([{ body: { fileName } }]);
+});

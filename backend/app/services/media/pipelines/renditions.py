@@ -26,6 +26,7 @@ class MediaProperties:
 
     width: int | None = None
     height: int | None = None
+    # Aware when the file gives an instant instead of a wall-clock time.
     taken_at: datetime | None = None
     duration_ms: int | None = None
     display_byte_size: int | None = None
