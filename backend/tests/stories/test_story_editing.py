@@ -75,6 +75,27 @@ async def test_value_past_a_limit_is_refused(owner, changes):
     assert get_error(response) == (422, "validation_failed")
 
 
+async def test_story_on_a_deleted_album_names_the_photos_that_it_lost(owner):
+    album = await create_album(owner)
+    photo = await upload_photo(owner, album)
+    await owner.client.delete(f"/albums/{album['id']}")
+
+    response = await put_new_story(owner, album, [photo])
+
+    assert get_error(response) == (422, "media_missing")
+    assert response.json()["mediaIds"] == [photo["id"]]
+
+
+async def test_story_on_a_deleted_album_is_saved_with_its_gallery_photos(owner):
+    album = await create_album(owner)
+    gallery_photo = await upload_photo(owner, await create_album(owner, source="local"))
+    await owner.client.delete(f"/albums/{album['id']}")
+
+    story = await create_story(owner, album, [gallery_photo])
+
+    assert story["cover"]["id"] == gallery_photo["id"]
+
+
 async def test_unknown_deleted_and_mismatched_media_are_named(owner):
     album = await create_album(owner)
     photo, deleted_photo = await upload_photo(owner, album), await upload_photo(owner, album)

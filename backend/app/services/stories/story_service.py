@@ -22,7 +22,6 @@ from app.services.resource_service import (
     ResourceWrite,
     accept_write,
     delete_resource,
-    get_resource,
     has_values,
     lock_resource,
     save_resource,
@@ -52,7 +51,10 @@ async def put_story(
     if not await accept_write(unit_of_work, story, write, is_identical=is_identical):
         return
 
-    album = await get_resource(unit_of_work, Album, group_id, body.album_id)
+    # The album can be a tombstone: deleting it leaves an unsent story its text and its own files.
+    album = await unit_of_work.session.get(Album, body.album_id)
+    if album is None or album.group_id != group_id:
+        raise NotFoundError("Album", body.album_id)
     if album.source in CLOUD_SOURCES and member.user.role is Role.FAMILY:
         require_active_plan(member.group)
     await _reference_media(unit_of_work, group_id, body)
