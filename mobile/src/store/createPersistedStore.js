@@ -8,7 +8,7 @@ import { outboxSlice } from './outboxSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { uploadProgressSlice } from './uploadProgressSlice';
-import { uploadsSlice } from './uploadsSlice';
+import { UPLOADS_MIGRATIONS, uploadsSlice } from './uploadsSlice';
 import {
   selectHasWriteFailed,
   writeFailed,
@@ -55,7 +55,11 @@ export function createPersistedStore({ keyValueStorage, fileStorage }) {
       }),
       settings: persistSlice(settingsSlice, keyValueStorage, { version: 1 }),
       outbox: persistSlice(outboxSlice, fileStorage, { version: 1, whitelist: ['entries'] }),
-      uploads: persistSlice(uploadsSlice, fileStorage, { version: 1, whitelist: ['queue'] }),
+      uploads: persistSlice(uploadsSlice, fileStorage, {
+        version: 2,
+        migrations: UPLOADS_MIGRATIONS,
+        whitelist: ['queue', 'lastSequenceNumber'],
+      }),
       drafts: persistSlice(draftsSlice, fileStorage, { version: 1 }),
       userState: persistSlice(userStateSlice, fileStorage, { version: 1 }),
       connection: connectionSlice.reducer,

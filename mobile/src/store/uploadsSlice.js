@@ -13,11 +13,27 @@ import { resetWithAccount } from './sessionSlice';
  * @property {string | null} failureCode
  * @property {string} [storyId] The story that the file was queued for, if any.
  * @property {number} sequenceNumber The order in which the user picked the files.
+ * @property {{id: string, firstSequenceNumber: number}} batch The server lists a batch's files
+ *   together, in the order of their sequenceNumber.
  * @property {number} attemptCount The number of transient failures.
  */
 
 // `completed` is not persisted. It holds recent uploads, so that lists show no gap before a refetch.
-const initialState = { queue: [], completed: [] };
+const initialState = { queue: [], completed: [], lastSequenceNumber: 0 };
+
+export const UPLOADS_MIGRATIONS = {
+  2({ queue, ...state }) {
+    const sequenceNumbers = queue.map(({ sequenceNumber }) => sequenceNumber);
+    const batch = { id: queue[0]?.id, firstSequenceNumber: Math.min(...sequenceNumbers) };
+    return {
+      ...state,
+      queue: queue.map((upload) => ({ ...upload, batch })),
+      lastSequenceNumber: Math.max(0, ...sequenceNumbers),
+    };
+  },
+};
+
+const RETRY_FIELDS = { uploadState: 'queued', failureCode: null, attemptCount: 0 };
 
 function updateUpload(state, uploadId, getChanges) {
   const upload = state.queue.find(({ id }) => id === uploadId);
@@ -30,6 +46,7 @@ export const uploadsSlice = createSlice({
   reducers: {
     uploadsQueued(state, { payload: uploads }) {
       state.queue.push(...uploads);
+      state.lastSequenceNumber = uploads.at(-1).sequenceNumber;
     },
     uploadDeferred(state, { payload: uploadId }) {
       updateUpload(state, uploadId, ({ attemptCount }) => ({ attemptCount: attemptCount + 1 }));
@@ -38,11 +55,11 @@ export const uploadsSlice = createSlice({
       updateUpload(state, uploadId, () => ({ uploadState: 'failed', failureCode }));
     },
     uploadRetried(state, { payload: uploadId }) {
-      updateUpload(state, uploadId, () => ({
-        uploadState: 'queued',
-        failureCode: null,
-        attemptCount: 0,
-      }));
+      updateUpload(state, uploadId, () => RETRY_FIELDS);
+    },
+    /** Retries uploads with `target`: their new albumId, and optionally a storyId. */
+    uploadsMoved(state, { payload: { uploadIds, ...target } }) {
+      for (const id of uploadIds) updateUpload(state, id, () => ({ ...RETRY_FIELDS, ...target }));
     },
     uploadCompleted(state, { payload: { upload, completedAtMs } }) {
       state.queue = state.queue.filter(({ id }) => id !== upload.id);
@@ -58,6 +75,7 @@ export const uploadsSlice = createSlice({
   selectors: {
     selectUploads: (state) => state.queue,
     selectCompletedUploads: (state) => state.completed,
+    selectLastSequenceNumber: (state) => state.lastSequenceNumber,
   },
 });
 
@@ -66,7 +84,9 @@ export const {
   uploadDeferred,
   uploadFailed,
   uploadRetried,
+  uploadsMoved,
   uploadCompleted,
   uploadsRemoved,
 } = uploadsSlice.actions;
-export const { selectUploads, selectCompletedUploads } = uploadsSlice.selectors;
+export const { selectUploads, selectCompletedUploads, selectLastSequenceNumber } =
+  uploadsSlice.selectors;

@@ -77,6 +77,35 @@ test('a version 1 query cache is shown offline', async () => {
   expect(app.getRows(EVENTS)).toEqual([EVENT]);
 });
 
+test('a version 1 upload queue is sent in the order picked', async () => {
+  const { server, owner, phone } = createHousehold();
+  const { files } = phone.services;
+  const albumId = server.addAlbum(owner).id;
+  const queue = [4, 5].map((sequenceNumber) => ({
+    id: `photo-${sequenceNumber}`,
+    kind: 'photo',
+    path: `account/media/photo-${sequenceNumber}.original.jpg`,
+    mimeType: 'image/jpeg',
+    albumId,
+    uploaderId: owner.id,
+    sequenceNumber,
+    uploadState: 'queued',
+    failureCode: null,
+    attemptCount: 0,
+  }));
+  await Promise.all(queue.map(({ path }) => files.writeText(path, 'photo')));
+  const version = JSON.stringify({ version: 1, rehydrated: true });
+  const text = JSON.stringify({ _persist: version, queue: JSON.stringify(queue) });
+  await files.writeText('account/uploads.json', text);
+
+  await launchRuntime(phone);
+
+  expect(server.getRequests('POST /albums/:id/media')).toMatchObject([
+    { body: { id: 'photo-4' }, query: { batchId: 'photo-4', batchIndex: '0' } },
+    { body: { id: 'photo-5' }, query: { batchId: 'photo-4', batchIndex: '1' } },
+  ]);
+});
+
 test('a version 1 outbox is sent', async () => {
   const { server, phone } = createHousehold();
   await phone.services.files.writeText('account/outbox.json', OUTBOX_VERSION_1);

@@ -1,7 +1,15 @@
+import { ALBUMS } from '../../src/api/albums';
 import { PLAY_LOGS, STORIES } from '../../src/api/stories';
+import { buildListQuery } from '../../src/sync/cache/queries';
+import { uploadPickedFiles } from '../../src/sync/media/uploadWrites';
 import { saveRow } from '../../src/sync/outbox/outboxWrites';
-import { deleteStory, saveStory } from '../../src/sync/stories/storyWrites';
-import { buildSourceItems } from '../standIns';
+import {
+  deleteStory,
+  discardUploads,
+  retryStory,
+  saveStory,
+} from '../../src/sync/stories/storyWrites';
+import { buildPickedFiles, buildSourceItems } from '../standIns';
 import {
   advanceTime,
   buildGalleryDraft,
@@ -123,6 +131,87 @@ test('deleting a story whose PUT response was lost deletes it on the server', as
 
   expect(stories.appliedWrites).toHaveLength(1);
   expect(stories.listRows()).toEqual([]);
+});
+
+describe('a story on a group album', () => {
+  /** Saves offline a story of the album's photo, followed by a photo from the gallery. */
+  async function saveMixedStory() {
+    const launch = await launchPhone();
+    const album = launch.server.addAlbum(launch.owner, { itemCount: 1 });
+    await advanceTime();
+    await launch.app.queryClient.fetchQuery(buildListQuery(launch.app.client, ALBUMS));
+    launch.phone.setOnline(false);
+    const { story } = await saveStory(launch.app, {
+      albumId: album.id,
+      title: 'Picnic',
+      mode: 'photo',
+      slides: [
+        { mediaItem: album.items[0], caption: 'Shared' },
+        { source: 'local', sourceItem: buildSourceItems(1)[0], caption: 'Mine' },
+      ],
+    });
+    async function reconnect() {
+      launch.phone.setOnline(true);
+      await advanceTime();
+    }
+    return { ...launch, album, story, reconnect };
+  }
+
+  test('keeps a gallery photo out of the group albums', async () => {
+    const { server, albums, stories, reconnect } = await saveMixedStory();
+    await reconnect();
+
+    const { albumId } = server.mediaItems.get(stories.listRows()[0].slides[1].mediaItemId);
+    expect(albums.getRow(albumId).source).toBe('local');
+  });
+
+  test('leaves only the group album when it is deleted unsent', async () => {
+    const { app, albums, album, story, reconnect } = await saveMixedStory();
+    await deleteStory(app, story.id);
+    await reconnect();
+
+    expect(albums.listRows()).toMatchObject([{ id: album.id }]);
+  });
+
+  test('keeps its gallery photo and caption when the album is deleted meanwhile', async () => {
+    const { app, server, stories, album, reconnect } = await saveMixedStory();
+    server.deleteAlbum(album.id);
+    await reconnect();
+
+    await discardUploads(app, app.getRows(STORIES)[0].syncError.details.mediaIds);
+    await advanceTime();
+
+    expect(stories.listRows()).toMatchObject([{ slides: [{ caption: 'Mine' }] }]);
+  });
+
+  test('is retried with the photos that were waiting for the deleted album', async () => {
+    const { app, server, owner, phone, stories } = await launchPhone();
+    const { id: albumId } = server.addAlbum(owner);
+    phone.setOnline(false);
+    const { uploads } = await uploadPickedFiles(app, albumId, buildPickedFiles(2));
+    const slides = uploads.map((mediaItem) => ({ mediaItem }));
+    const { story } = await saveStory(app, { albumId, title: 'Picnic', mode: 'photo', slides });
+    server.deleteAlbum(albumId);
+    phone.setOnline(true);
+    await advanceTime();
+
+    await retryStory(app, story.id);
+    await advanceTime();
+
+    expect(stories.listRows()).toMatchObject([{ slides: { length: 2 } }]);
+  });
+});
+
+test('a story keeps its text when its only photo is discarded', async () => {
+  const { app, stories } = await launchPhone();
+  const sourceItems = buildSourceItems(1, { prefix: 'corrupt' });
+  const { story } = await saveStory(app, buildGalleryDraft({ sourceItems, narration: 'Hello' }));
+  await advanceTime();
+
+  await discardUploads(app, [story.cover.id]);
+  await advanceTime();
+
+  expect(stories.listRows()).toMatchObject([{ narration: 'Hello', slides: [] }]);
 });
 
 test('the play log of a deleted story is dropped without a failed entry', async () => {

@@ -13,14 +13,24 @@ import { getLoadState } from '../sync/useAccountQuery';
 import { useOutboxEntries } from '../sync/useCollection';
 import { useAlbumUploads } from './useAlbumUploads';
 
+/** Puts each upload that pages lack before the upload that was picked next, or else last. */
 function mergeItems(pages, uploads) {
   const serverItems = pages.flatMap((page) => page.items);
   const serverIds = new Set(serverItems.map(({ id }) => id));
-  return [...serverItems, ...uploads.filter(({ id }) => !serverIds.has(id))];
+  const precedingUploadsById = new Map();
+  const unlistedUploads = [];
+  for (const upload of uploads) {
+    if (serverIds.has(upload.id)) precedingUploadsById.set(upload.id, unlistedUploads.splice(0));
+    else unlistedUploads.push(upload);
+  }
+  return [
+    ...serverItems.flatMap((item) => [...(precedingUploadsById.get(item.id) ?? []), item]),
+    ...unlistedUploads,
+  ];
 }
 
 /**
- * Returns the loaded pages of an album's items, followed by this device's uploads to it.
+ * Returns the loaded pages of an album's items, with this device's uploads to it.
  * removeMediaItem(id) hides the item at once. If the server refuses, the item returns with
  * `syncError` (for `media_in_use`, with details.storyTitle) and useFailedWrites('mediaItems') lists it.
  */

@@ -14,8 +14,9 @@ function describeWaitingStory(story, { storyEntries, albumEntries, uploads }) {
   const listedIds = new Set(dependencyIds);
   const storyUploads = uploads.filter(({ id }) => listedIds.has(id));
   const failedUploads = storyUploads.filter(({ uploadState }) => uploadState === 'failed');
+  const albumIds = new Set([story, ...storyUploads].map(({ albumId }) => albumId));
   const albumError = albumEntries.find(
-    ({ rowId, isCreation }) => rowId === story.albumId && isCreation,
+    ({ rowId, isCreation, error }) => albumIds.has(rowId) && isCreation && error,
   )?.error;
   const uploadError =
     failedUploads.length > 0 ? { code: failedUploads[0].failureCode, details: {} } : null;

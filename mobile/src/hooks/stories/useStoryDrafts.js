@@ -1,8 +1,7 @@
 import { shallowEqual, useSelector } from 'react-redux';
 import { draftsSlice } from '../../store/keyedSlices';
+import { DRAFT_KEY_PREFIX } from '../../utils/stories/storyDraft';
 import { useDraft } from '../sync/useDraft';
-
-const DRAFT_KEY_PREFIX = 'story:';
 
 /** Returns the result of useDraft for one story. */
 export function useStoredStoryDraft(storyId) {

@@ -13,17 +13,20 @@ import {
 } from '../../store/uploadsSlice';
 import { coalesceCalls, createRetryTimer, runOnAbort } from '../../utils/taskScheduling';
 import { refreshResources } from '../cache/queries';
+import { discardUploadsOfDeletedAlbums, selectDeletingAlbumIds } from './albumWrites';
 
 export const MAX_CONCURRENT_UPLOADS = 3;
 
 /** Sorted by attemptCount, so that a file that keeps failing does not block the others. */
 const selectSendableUploads = createSelector(
-  [selectUploads, selectUncreatedRowIds],
-  (uploads, uncreatedRowIds) =>
+  [selectUploads, selectUncreatedRowIds, selectDeletingAlbumIds],
+  (uploads, uncreatedRowIds, deletingAlbumIds) =>
     uploads
       .filter(
         ({ uploadState, albumId }) =>
-          uploadState === 'queued' && !uncreatedRowIds.includes(albumId),
+          uploadState === 'queued' &&
+          !uncreatedRowIds.includes(albumId) &&
+          !deletingAlbumIds.includes(albumId),
       )
       .sort(
         (first, second) =>
@@ -50,7 +53,7 @@ export function startUploadSender({ services, store, queryClient, client, signal
     });
     return upload.kind === 'audio'
       ? uploadRecording(client, config)
-      : uploadAlbumMedia(client, upload.albumId, config);
+      : uploadAlbumMedia(client, upload, config);
   }
 
   function handleSuccess(upload) {
@@ -96,6 +99,7 @@ export function startUploadSender({ services, store, queryClient, client, signal
       .forEach(sendUpload);
   }
 
+  discardUploadsOfDeletedAlbums({ store, queryClient, signal });
   runOnAbort(signal, store.subscribe(requestUpdate));
   runOnAbort(signal, () => controllersById.forEach((controller) => controller.abort()));
   requestUpdate();

@@ -1,6 +1,7 @@
 import { DeviceStorageError } from '../../store/DeviceStorageError';
 import {
   selectCompletedUploads,
+  selectLastSequenceNumber,
   selectUploads,
   uploadsQueued,
   uploadsRemoved,
@@ -47,22 +48,39 @@ export async function importMediaFile({ services, localMedia }, file) {
   }
 }
 
+/** Continues the batch of a file that still waits, which the next files could otherwise overtake. */
+function resolveBatch({ store, services }) {
+  const state = store.getState();
+  return (
+    selectUploads(state).find(({ uploadState }) => uploadState === 'queued')?.batch ?? {
+      id: services.generateUuid(),
+      firstSequenceNumber: selectLastSequenceNumber(state) + 1,
+    }
+  );
+}
+
 /**
  * Queues those of localMediaItems that are not already queued. Recordings belong to no album.
  * Resolves with the new uploads once the queue is on disk; rejects with DeviceStorageError.
  */
-export async function queueUploads({ store, commitSlice }, albumId, localMediaItems) {
+export async function queueUploads(
+  runtime,
+  albumId,
+  localMediaItems,
+  batch = resolveBatch(runtime),
+) {
+  const { store, commitSlice } = runtime;
   const state = store.getState();
   const knownUploads = [...selectUploads(state), ...selectCompletedUploads(state)];
   const knownIds = new Set(knownUploads.map(({ id }) => id));
-  const lastSequenceNumber = Math.max(0, ...knownUploads.map((upload) => upload.sequenceNumber));
   const uploads = localMediaItems
     .filter(({ id }) => !knownIds.has(id))
     .map((mediaItem, index) => ({
       ...mediaItem,
       albumId: mediaItem.kind === 'audio' ? null : albumId,
       uploaderId: state.session.user.id,
-      sequenceNumber: lastSequenceNumber + index + 1,
+      sequenceNumber: selectLastSequenceNumber(state) + index + 1,
+      batch,
       uploadState: 'queued',
       failureCode: null,
       attemptCount: 0,
@@ -83,10 +101,11 @@ export async function queueUploads({ store, commitSlice }, albumId, localMediaIt
 export async function uploadPickedFiles(runtime, albumId, pickedFiles) {
   const uploads = [];
   const failures = [];
+  const batch = resolveBatch(runtime);
   for (const file of pickedFiles) {
     try {
       const mediaItem = await importMediaFile(runtime, file);
-      uploads.push(...(await queueUploads(runtime, albumId, [mediaItem])));
+      uploads.push(...(await queueUploads(runtime, albumId, [mediaItem], batch)));
     } catch (error) {
       failures.push({ file, code: error.code });
     }

@@ -1,8 +1,18 @@
 import { ALBUMS } from '../../api/albums';
 import { STORIES } from '../../api/stories';
+import { draftsSlice } from '../../store/keyedSlices';
 import { entryRemoved, entryRetried, selectEntries, selectRowEntry } from '../../store/outboxSlice';
 import { selectUser } from '../../store/sessionSlice';
-import { selectUploads, uploadRetried, uploadsRemoved } from '../../store/uploadsSlice';
+import {
+  selectCompletedUploads,
+  selectUploads,
+  uploadRetried,
+  uploadsMoved,
+  uploadsRemoved,
+} from '../../store/uploadsSlice';
+import { isOrphanedUpload } from '../../utils/albums/itemStatus';
+import { DRAFT_KEY_PREFIX } from '../../utils/stories/storyDraft';
+import { createAlbum } from '../media/albumWrites';
 import { importMediaFile, queueUploads } from '../media/uploadWrites';
 import { deleteRow, findLatestRow, saveRow } from '../outbox/outboxWrites';
 
@@ -11,7 +21,7 @@ import { deleteRow, findLatestRow, saveRow } from '../outbox/outboxWrites';
  * @typedef {object} StoryDraft
  * @property {string} [id] Absent for a new story.
  * @property {string} [albumId] Absent for a new gallery or cloud story, which gets its own album.
- * @property {{source: string, externalRef: string}} [sourceAlbum] Required without an albumId;
+ * @property {{source: string, externalRef?: string}} [sourceAlbum] By default the gallery;
  *   `source` is a key of services.photoSources.
  * @property {string} title
  * @property {'album' | 'photo'} mode
@@ -23,8 +33,16 @@ import { deleteRow, findLatestRow, saveRow } from '../outbox/outboxWrites';
  *   `source` overrides that of sourceAlbum.
  */
 
+export { createAlbum };
+
+const GALLERY_ALBUM = { source: 'local' };
+
 /** Copies the file of each sourceItem. A slide whose file fails is reported and left out. */
-async function importSlides(runtime, { slides: draftSlides, sourceAlbum }, onProgress) {
+async function importSlides(
+  runtime,
+  { slides: draftSlides, sourceAlbum = GALLERY_ALBUM },
+  onProgress,
+) {
   const slides = [];
   const importedItems = [];
   const failures = [];
@@ -90,7 +108,7 @@ function buildStoryRow(
     slides,
     recordingId: recording?.id ?? null,
     slideCount: slides.length,
-    cover: slides[0].mediaItem,
+    cover: slides[0]?.mediaItem ?? null,
   };
 }
 
@@ -116,24 +134,23 @@ function cancelUnlistedUploads({ store }, storyId) {
   if (uploadIds.length > 0) store.dispatch(uploadsRemoved(uploadIds));
 }
 
-/** Queues a new album. `fields` has title, source and optionally externalRef. */
-export function createAlbum(runtime, fields) {
-  const creatorId = selectUser(runtime.store.getState()).id;
-  return saveRow(runtime, ALBUMS, {
-    creatorId,
-    externalRef: null,
-    itemCount: 0,
-    cover: null,
-    ...fields,
-  });
+/** Queues an album that no screen lists, for files that belong to one story, and returns its id. */
+async function createStoryAlbum(runtime, title, { source, externalRef = null } = GALLERY_ALBUM) {
+  return (await createAlbum(runtime, { title, source, externalRef })).id;
 }
 
-function createStoryAlbum(runtime, { title, sourceAlbum: { source, externalRef } }) {
-  return createAlbum(runtime, { title, source, externalRef });
+function isStoryAlbum(runtime, albumId) {
+  const album = findLatestRow(runtime, ALBUMS, albumId);
+  return Boolean(album) && album.source !== 'group';
+}
+
+/** Returns the id of the album that takes a story's own files, which is never a group album. */
+async function resolveUploadAlbumId(runtime, { albumId, title }) {
+  return isStoryAlbum(runtime, albumId) ? albumId : createStoryAlbum(runtime, title);
 }
 
 /**
- * Queues a story with its album and files. Resolves once all of it is on disk, and rejects with
+ * Queues a story with its files, which join no group album. Resolves once all of it is on disk, and rejects with
  * DeviceStorageError. `story` is null, and nothing is queued, when no slide's file was readable.
  * @param {StoryDraft} draft
  * @param {{onProgress?: (fraction: number) => void}} [options] Reports the copying of files.
@@ -144,13 +161,16 @@ export async function saveStory(runtime, draft, { onProgress } = {}) {
   if (slides.length === 0) return { story: null, failures };
 
   const storyId = draft.id ?? runtime.services.generateUuid();
-  const albumId = draft.albumId ?? (await createStoryAlbum(runtime, draft)).id;
+  const albumId =
+    draft.albumId ?? (await createStoryAlbum(runtime, draft.title, draft.sourceAlbum));
   const story = { ...draft, id: storyId, albumId, slides };
   const localItems = [...importedItems, ...listLocalRecordings(runtime, story)];
+  const uploadAlbumId =
+    importedItems.length > 0 ? await resolveUploadAlbumId(runtime, story) : null;
   try {
     await queueUploads(
       runtime,
-      albumId,
+      uploadAlbumId,
       localItems.map((item) => ({ ...item, storyId })),
     );
     return { story: await queueStory(runtime, story), failures };
@@ -159,20 +179,29 @@ export async function saveStory(runtime, draft, { onProgress } = {}) {
   }
 }
 
-/** Queues a story's deletion. An unsent story takes its uploads, album and dependents with it. */
+/**
+ * Queues a story's deletion and drops its draft. An unsent story takes its uploads, albums and
+ * dependents with it.
+ */
 export async function deleteStory(runtime, storyId) {
   const { store } = runtime;
   const unsentEntry = selectRowEntry(store.getState(), storyId);
   const dependentEntries = selectEntries(store.getState()).filter(({ dependencyIds }) =>
     dependencyIds.includes(storyId),
   );
+  const uploadAlbumIds = [selectUploads, selectCompletedUploads]
+    .flatMap((selectList) => selectList(store.getState()))
+    .filter((upload) => upload.storyId === storyId)
+    .map(({ albumId }) => albumId);
   await deleteRow(runtime, STORIES, storyId);
+  store.dispatch(draftsSlice.actions.valueRemoved(DRAFT_KEY_PREFIX + storyId));
   cancelUnlistedUploads(runtime, storyId);
   if (!unsentEntry?.isCreation) return;
 
   dependentEntries.forEach(({ id }) => store.dispatch(entryRemoved(id)));
-  const album = findLatestRow(runtime, ALBUMS, unsentEntry.row.albumId);
-  if (album && album.source !== 'group') await deleteRow(runtime, ALBUMS, album.id);
+  for (const albumId of new Set([unsentEntry.row.albumId, ...uploadAlbumIds])) {
+    if (isStoryAlbum(runtime, albumId)) await deleteRow(runtime, ALBUMS, albumId);
+  }
 }
 
 /** Drops a story's unsent write and its uploads. A story that never arrived is deleted. */
@@ -186,15 +215,28 @@ export async function discardStoryWrite(runtime, storyId) {
   }
 }
 
-/** Retries whatever was rejected: the story itself, its album or its uploads. */
-export function retryStory({ store }, storyId) {
-  const state = store.getState();
-  const relatedIds = new Set([storyId, ...(selectRowEntry(state, storyId)?.dependencyIds ?? [])]);
-  selectEntries(state)
-    .filter(({ status, rowId }) => status === 'failed' && relatedIds.has(rowId))
+/**
+ * Retries whatever was rejected: the story itself, its albums or its uploads. An upload whose album
+ * was deleted becomes one of the story's own files.
+ */
+export async function retryStory(runtime, storyId) {
+  const { store } = runtime;
+  const entry = selectRowEntry(store.getState(), storyId);
+  if (!entry) return;
+  const uploads = selectUploads(store.getState()).filter(({ id }) =>
+    entry.dependencyIds.includes(id),
+  );
+  const uploadIds = uploads.filter(isOrphanedUpload).map(({ id }) => id);
+  if (uploadIds.length > 0) {
+    const albumId = await resolveUploadAlbumId(runtime, entry.row);
+    store.dispatch(uploadsMoved({ uploadIds, albumId, storyId }));
+  }
+  const rowIds = [storyId, entry.row.albumId, ...uploads.map(({ albumId }) => albumId)];
+  selectEntries(store.getState())
+    .filter(({ status, rowId }) => status === 'failed' && rowIds.includes(rowId))
     .forEach(({ id }) => store.dispatch(entryRetried(id)));
-  selectUploads(state)
-    .filter(({ uploadState, id }) => uploadState === 'failed' && relatedIds.has(id))
+  uploads
+    .filter(({ uploadState }) => uploadState === 'failed')
     .forEach(({ id }) => store.dispatch(uploadRetried(id)));
 }
 
@@ -211,8 +253,7 @@ export async function discardUploads(runtime, uploadIds) {
     const slides = row.slides
       .filter(({ mediaItemId }) => !isDiscarded(mediaItemId))
       .map(omitRecording);
-    // A story without slides is left as it is: the server rejects it, and its text is kept.
-    if (slides.length > 0) await queueStory(runtime, { ...omitRecording(row), slides });
+    await queueStory(runtime, { ...omitRecording(row), slides });
   }
   runtime.store.dispatch(uploadsRemoved(uploadIds));
 }

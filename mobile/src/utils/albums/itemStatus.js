@@ -27,6 +27,11 @@ export function canRetryUpload({ path, uploadState, failureCode }) {
   );
 }
 
+/** Whether an upload failed because its album was deleted. */
+export function isOrphanedUpload({ failureCode }) {
+  return failureCode === 'not_found';
+}
+
 export function countUploads(uploads, uploadState) {
   return uploads.filter((upload) => upload.uploadState === uploadState).length;
 }

@@ -22,6 +22,9 @@ import { findTextViolation } from '../text';
  * @property {string} [externalRef]
  */
 
+/** Followed by a story's id, this is the key of its EditorDraft in the drafts slice. */
+export const DRAFT_KEY_PREFIX = 'story:';
+
 export function describeGroupAlbum({ id, title, itemCount, cover }) {
   return { key: id, id, source: 'group', title, itemCount, cover };
 }

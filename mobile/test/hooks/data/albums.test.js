@@ -2,6 +2,7 @@ import { useDataRuntime } from '../../../src/context/SessionContext';
 import { useAlbumMedia } from '../../../src/hooks/albums/useAlbumMedia';
 import { useAlbums } from '../../../src/hooks/albums/useAlbums';
 import { useAlbumUploads, useUploadProgress } from '../../../src/hooks/albums/useAlbumUploads';
+import { useStoryActions } from '../../../src/hooks/stories/useStoryActions';
 import { progressReported } from '../../../src/store/uploadProgressSlice';
 import { buildPickedFiles } from '../../standIns';
 import {
@@ -19,7 +20,9 @@ function useAlbum(albumId) {
   const albumUploads = useAlbumUploads(albumId);
   const firstProgress = useUploadProgress(albumUploads.uploads[0]?.id);
   return {
+    ...useAlbums(),
     ...useAlbumMedia(albumId),
+    ...useStoryActions(),
     ...albumUploads,
     firstProgress,
     store: useDataRuntime().store,
@@ -31,6 +34,7 @@ async function renderAlbum(itemCount) {
   const album = household.server.addAlbum(household.owner, { itemCount });
   return {
     ...household,
+    album,
     ...(await renderDataHook(household.phone, useAlbum, { initialProps: album.id })),
   };
 }
@@ -71,6 +75,59 @@ test("a queued item follows the server's items, and is listed once after its upl
   await performAction(() => phone.setOnline(true));
 
   expect(result.current.items).toMatchObject([{ uploadState: 'done' }, { uploadState: 'done' }]);
+});
+
+test('an unsent item is listed before the items that were picked after it', async () => {
+  const { server, result } = await renderAlbum(0);
+  server.failNext(UPLOAD_ROUTE, { status: 413, code: 'storage_quota_exceeded' });
+
+  const { uploads } = await performAction(() => result.current.uploadFiles(buildPickedFiles(3)));
+
+  expect(result.current.items.map(({ id }) => id)).toEqual(uploads.map(({ id }) => id));
+});
+
+describe('an album that is deleted with waiting uploads', () => {
+  async function renderWaitingUploads() {
+    const view = await renderAlbum(0);
+    await performAction(() => view.phone.setOnline(false));
+    await performAction(() => view.result.current.uploadFiles(buildPickedFiles(2)));
+    return view;
+  }
+
+  test('gets them when the server refuses the deletion', async () => {
+    const { server, phone, album, result } = await renderWaitingUploads();
+    server.failNext('DELETE /albums/:id', { status: 422, code: 'media_in_use' });
+    await performAction(() => result.current.deleteAlbum(album.id));
+
+    await performAction(() => phone.setOnline(true));
+
+    expect(server.mediaItems.size).toBe(2);
+  });
+
+  test('drops them unsent once the server has deleted it', async () => {
+    const { server, phone, album, result } = await renderWaitingUploads();
+    await performAction(() => result.current.deleteAlbum(album.id));
+    const handleUpload = jest.spyOn(phone.services.files.transferHandler, 'handleUpload');
+
+    await performAction(() => phone.setOnline(true));
+
+    expect(server.collections.albums.listRows()).toEqual([]);
+    expect(result.current.uploads).toEqual([]);
+    expect(handleUpload).not.toHaveBeenCalled();
+  });
+
+  test('is refused at once when an unsent story uses it', async () => {
+    const { album, result } = await renderWaitingUploads();
+    const slides = result.current.items.map((mediaItem) => ({ mediaItem }));
+    await performAction(() =>
+      result.current.saveStory({ albumId: album.id, title: 'Picnic', mode: 'photo', slides }),
+    );
+
+    await expect(result.current.deleteAlbum(album.id)).rejects.toMatchObject({
+      code: 'media_in_use',
+      details: { storyTitle: 'Picnic' },
+    });
+  });
 });
 
 test('useUploadProgress reports the fraction sent while the upload runs', async () => {
@@ -134,9 +191,9 @@ test('a photo that was just uploaded can be removed', async () => {
 });
 
 test("removing a photo in another member's story reports media_in_use with its title", async () => {
-  const { server, senior, phone } = createHousehold();
-  const story = server.addStory(senior, { title: 'Wedding' });
-  const { result } = await renderDataHook(phone, useAlbum, { initialProps: story.albumId });
+  const { server, owner, tablet } = createHousehold();
+  const story = server.addStory(owner, { title: 'Wedding' });
+  const { result } = await renderDataHook(tablet, useAlbum, { initialProps: story.albumId });
   await performAction(() => result.current.removeMediaItem(story.cover.id));
 
   expect(result.current.items[0].syncError).toEqual({

@@ -9,6 +9,15 @@ import {
   waitForStoredStory,
 } from './editorSteps';
 
+/** Retitles the story "Picnic" as "Lunch" and returns to the Story List without saving. */
+async function leaveDraft() {
+  await pressControl('Options for “Picnic”');
+  await pressControl('Edit');
+  await fillField('Title', 'Lunch');
+  await pressControl('Back');
+  await screen.findByText('Changes not saved yet');
+}
+
 test('a story shows its author and age', async () => {
   await renderStory('Stories');
 
@@ -50,6 +59,18 @@ test('a story is deleted only after a confirmation', async () => {
   await pressControl('Delete story');
 
   await waitFor(() => expect(server.collections.stories.listRows()).toEqual([]));
+});
+
+test('deleting a story deletes its draft', async () => {
+  await renderStory('Stories');
+  await leaveDraft();
+
+  await pressControl('Options for “Picnic”');
+  await pressControl('Delete');
+  await pressControl('Delete story');
+
+  await screen.findByText('No stories yet');
+  expect(screen.queryByText('Lunch')).toBeNull();
 });
 
 test('a member who is neither author nor owner cannot edit or delete', async () => {

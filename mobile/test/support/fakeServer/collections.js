@@ -12,6 +12,7 @@ function requireGroupId({ group }) {
  * @param {object} options
  * @param {(row: object) => object} [options.toDetail] Builds the response for one row.
  * @param {(row: object) => object} [options.toSummary] Builds an element of the list.
+ * @param {(row: object, query: object) => boolean} [options.matchesQuery] Filters the list.
  * @param {(request: object, storedRow?: object) => object} [options.prepareWrite] Throws HttpError
  *   for an invalid PUT, and returns the server-owned fields of a valid one.
  */
@@ -22,6 +23,7 @@ export function createCollection(server, options) {
     affectedNames = [],
     toDetail = (row) => row,
     toSummary = toDetail,
+    matchesQuery = () => true,
     prepareWrite,
   } = options;
   const rowsById = new Map();
@@ -39,6 +41,8 @@ export function createCollection(server, options) {
     appliedWrites: [],
 
     getRow: (rowId) => rowsById.get(rowId),
+
+    isDeleted: (rowId) => deletedIds.has(rowId),
 
     listRows: (groupId) =>
       [...rowsById.values()].filter((row) => !groupId || row.groupId === groupId),
@@ -97,6 +101,7 @@ export function createCollection(server, options) {
     items: collection
       .listRows(requireGroupId(request))
       .filter(({ id }) => !request.query.id || id === request.query.id)
+      .filter((row) => matchesQuery(row, request.query))
       .map(toSummary),
   }));
   server.addRoute(`GET ${path}/:id`, (request) => {

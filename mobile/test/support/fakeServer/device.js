@@ -62,7 +62,9 @@ export function createDevice(server, { user, settings, services: overrides } = {
     handleUpload({ url, fields, headers, file, onProgress }) {
       if (canReachServer()) onProgress?.(0.5);
       const token = parseBearerToken(headers.Authorization);
-      return sendRequest({ method: 'POST', path: getPath(url), body: fields, file, token });
+      const [path, search] = getPath(url).split('?');
+      const query = Object.fromEntries(new URLSearchParams(search));
+      return sendRequest({ method: 'POST', path, query, body: fields, file, token });
     },
   };
   services.network.subscribe(() => server.sockets.forEach((socket) => socket.updateConnection()));

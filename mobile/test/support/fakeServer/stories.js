@@ -3,6 +3,8 @@ import { HttpError } from './router';
 
 /** Adds stories, play logs, reactions, and the removal of a media item from its stories. */
 export function installStories(server) {
+  const { albums } = server.collections;
+
   function toDetail(story) {
     const slides = story.slides.map((slide) => ({
       recordingId: null,
@@ -31,12 +33,15 @@ export function installStories(server) {
     name: 'stories',
     path: '/stories',
     toDetail,
+    matchesQuery: ({ slides }, { mediaItemId }) =>
+      !mediaItemId || slides.some((slide) => slide.mediaItemId === mediaItemId),
     toSummary(story) {
       const { narration, recordingId, recording, slides, ...summary } = toDetail(story);
       return summary;
     },
     prepareWrite({ body, user }, storedStory) {
-      if (!server.collections.albums.getRow(body.albumId)) throw new HttpError(404, 'not_found');
+      if (!albums.getRow(body.albumId) && !albums.isDeleted(body.albumId))
+        throw new HttpError(404, 'not_found');
       const mediaItemIds = [body, ...body.slides].flatMap(({ mediaItemId, recordingId }) => [
         mediaItemId,
         recordingId,
@@ -82,13 +87,23 @@ export function installStories(server) {
     return toDetail(story);
   };
 
+  /** Deletes an album with its items, as another device would. */
+  server.deleteAlbum = (albumId) => {
+    for (const item of server.mediaItems.values()) {
+      if (item.albumId === albumId) server.mediaItems.delete(item.id);
+    }
+    albums.deleteRow(albumId);
+  };
+
   server.addRoute('DELETE /media/:id', ({ params, user, group }) => {
     const isOtherSlide = ({ mediaItemId }) => mediaItemId !== params.id;
     const listingStories = stories
       .listRows(group.id)
       .filter(({ slides }) => !slides.every(isOtherSlide));
-    const blockingStory = listingStories.find(({ authorId }) => authorId !== user.id);
-    if (blockingStory)
+    const blockingStory = listingStories.find(
+      ({ authorId, mode }) => mode === 'photo' && authorId !== user.id,
+    );
+    if (blockingStory && user.id !== group.ownerId)
       throw new HttpError(422, 'media_in_use', { storyTitle: blockingStory.title });
     for (const story of listingStories) {
       stories.storeRow(group.id, { ...story, slides: story.slides.filter(isOtherSlide) });
