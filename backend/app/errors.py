@@ -29,8 +29,8 @@ class ApiError(HTTPException):
 class UnauthorizedError(ApiError):
     http_status = 401
 
-    def __init__(self, code: str, detail: str) -> None:
-        super().__init__(code, detail)
+    def __init__(self, code: str, detail: str, **extra_fields: object) -> None:
+        super().__init__(code, detail, **extra_fields)
         self.headers = {"WWW-Authenticate": "Bearer"}
 
 

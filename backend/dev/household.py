@@ -64,13 +64,15 @@ def get_demo_user_id(user_name: str) -> UUID:
     return uuid5(NAMESPACE_DNS, f"{user_name}.example.com")
 
 
-def build_user(user_name: DemoUserName, language: Language, name_suffix: str) -> User:
+def build_user(user_name: DemoUserName, options: HouseholdOptions, name_suffix: str) -> User:
     is_senior = user_name == "rose"
     return User(
         id=get_demo_user_id(user_name + name_suffix),
         email=None if is_senior else f"{user_name}{name_suffix}@example.com",
         display_name=user_name.title(),
-        language=language,
+        language=options.language,
+        time_zone=options.time_zone,
+        country=options.country,
         role=Role.SENIOR if is_senior else Role.FAMILY,
         relationship=RELATIONSHIPS.get(user_name),
         is_paired=is_senior,
@@ -105,7 +107,7 @@ async def seed_features(household: Household) -> None:
 async def create_household(
     app: FastAPI, options: HouseholdOptions, name_suffix: str = ""
 ) -> Household:
-    users = {name: build_user(name, options.language, name_suffix) for name in options.user_names}
+    users = {name: build_user(name, options, name_suffix) for name in options.user_names}
     async with open_unit_of_work(app.state.runtime) as unit_of_work:
         unit_of_work.session.add_all(users.values())
         await unit_of_work.session.flush()

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.clock import get_current_time
@@ -33,8 +33,12 @@ class Group(Base):
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
     last_paired_at: Mapped[datetime | None]
+    # True from a pairing until the first report of the new device.
+    is_awaiting_device: Mapped[bool] = mapped_column(default=False, server_default=false())
     plan: Mapped[Plan] = mapped_column(default=Plan.NONE)
     plan_expires_at: Mapped[datetime | None]
+    # Of a Share plan that a merge displaced. That plan resumes when the current one expires.
+    deferred_share_expires_at: Mapped[datetime | None]
     # The status that the owner was last told about. Access checks read plan_status.
     stored_plan_status: Mapped[PlanStatus] = mapped_column(server_default=PlanStatus.NONE)
     subscription_id: Mapped[str | None] = mapped_column(unique=True)

@@ -51,6 +51,9 @@ class User(Base):
     language: Mapped[Language]
     role: Mapped[Role | None]
     relationship: Mapped[Relationship | None]
+    # From the latest PUT /me, for a group that the user comes to own. Null until then.
+    time_zone: Mapped[str | None]
+    country: Mapped[str | None]
     group_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("groups.id", ondelete="SET NULL", use_alter=True), index=True
     )

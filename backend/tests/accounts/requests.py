@@ -1,5 +1,9 @@
 """Request bodies and short request sequences for account tests."""
 
+from uuid import UUID
+
+from tests.support.factories import Account
+
 
 def build_profile_body(**overrides):
     return {
@@ -15,14 +19,26 @@ def build_pairing_code_body(**overrides):
     return {"displayName": "Odette", "language": "fr"} | overrides
 
 
-def build_pair_body(code):
-    return {"code": code, "timeZone": "Europe/Paris"}
+def build_pair_body(code, **fields):
+    return {"code": code, "timeZone": "Europe/Paris"} | fields
 
 
 async def create_pairing_code(owner, **overrides):
     body = build_pairing_code_body(**overrides)
     response = await owner.client.post("/group/pairing-codes", json=body)
     return response.raise_for_status().json()["code"]
+
+
+async def pair_new_device(build_client, owner):
+    body = build_pair_body(await create_pairing_code(owner))
+    session = (await build_client().post("/auth/pair", json=body)).raise_for_status().json()
+    user, token = session["user"], session["token"]
+    return Account(UUID(user["id"]), owner.group_id, user["email"], token, build_client(token))
+
+
+async def join_group(account, owner):
+    body = build_pair_body(await create_pairing_code(owner))
+    return await account.client.post("/group/join", json=body)
 
 
 async def fetch_group(account):

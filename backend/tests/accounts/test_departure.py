@@ -5,6 +5,7 @@ import asyncio
 import pytest
 from sqlalchemy import text
 
+from app.models.accounts.device_session import RevocationReason
 from app.models.accounts.invite import Invite
 from app.models.user import Role, User
 from app.services.accounts import group_service
@@ -54,10 +55,6 @@ async def join_group(factory, owner, member):
 
 async def join_other_group(factory, owner, member):
     return await join_group(factory, await factory.create_owner(), member)
-
-
-async def unpair_senior(factory, owner, member):
-    return await owner.client.delete("/group/senior-device")
 
 
 async def replace_senior(factory, owner, member):
@@ -144,7 +141,7 @@ def send_during_removal(household, runtime, fetch_rows):
             response_task = asyncio.create_task(request)
             await wait_until(lambda: fetch_rows(BLOCKED_BACKEND_QUERY))
             user = await unit_of_work.session.get_one(User, household.relative.id)
-            await group_service.remove_member(unit_of_work, group, user)
+            await group_service.remove_member(unit_of_work, group, user, RevocationReason.REMOVED)
         return await response_task
 
     return send_request
@@ -175,7 +172,7 @@ async def test_departure_deletes_invite(factory, household, invitee, invite, end
     assert get_error(await accept_invite(invitee, invite)) == (404, "not_found")
 
 
-@pytest.mark.parametrize("end_membership", [unpair_senior, replace_senior])
+@pytest.mark.parametrize("end_membership", [remove_member, replace_senior])
 async def test_departure_of_senior_deletes_invite(factory, invitee, end_membership):
     senior = await factory.create_user()
     profile = {"displayName": "Odette", "language": "fr", "role": "senior"}

@@ -10,12 +10,7 @@ from app.models.media.media_item import MediaItem, MediaKind, UploadState
 from app.models.messages.inbox import Inbox
 from app.models.user import Role, User
 from app.services.media import storage
-from tests.accounts.requests import (
-    build_pair_body,
-    build_profile_body,
-    create_pairing_code,
-    fetch_group,
-)
+from tests.accounts.requests import build_profile_body, fetch_group, join_group
 from tests.media.requests import create_album, fetch_json, upload_video
 from tests.messages.requests import accept_named_senders_only, enable_messaging
 from tests.support.responses import get_error
@@ -24,7 +19,7 @@ from tests.support.responses import get_error
 @pytest.fixture
 async def senior(factory):
     """Alone in an own group, with one album and a profile photo."""
-    senior = await factory.create_owner(role=Role.SENIOR)
+    senior = await factory.create_senior_owner()
     album = Album(
         group_id=senior.group_id,
         title="Garden",
@@ -40,13 +35,7 @@ async def senior(factory):
     )
     await factory.insert_rows(album, photo)
     await factory.update_row(User, senior.id, photo_id=photo.id)
-    await factory.update_row(Group, senior.group_id, senior_user_id=senior.id)
     return senior
-
-
-async def join_group(account, owner):
-    body = build_pair_body(await create_pairing_code(owner))
-    return await account.client.post("/group/join", json=body)
 
 
 async def test_senior_becomes_paired_senior_of_group(senior, owner, build_client):
@@ -169,18 +158,18 @@ async def test_senior_who_owns_group_cannot_be_replaced(factory, senior):
     assert get_error(await join_group(other_senior, senior)) == (422, "ownership_transfer_required")
 
 
-async def test_unpaired_senior_owns_new_group(factory, senior, owner):
+async def test_removed_senior_owns_new_group(factory, senior, owner):
     await join_group(senior, owner)
 
-    await owner.client.delete("/group/senior-device")
+    await owner.client.delete(f"/group/members/{senior.id}")
 
     assert (await fetch_group(await factory.create_session(senior)))["ownerId"] == str(senior.id)
 
 
-async def test_profile_photo_moves_with_unpaired_senior(factory, senior, owner, fetch_rows):
+async def test_profile_photo_moves_with_removed_senior(factory, senior, owner, fetch_rows):
     await join_group(senior, owner)
 
-    await owner.client.delete("/group/senior-device")
+    await owner.client.delete(f"/group/members/{senior.id}")
 
     new_group = await fetch_group(await factory.create_session(senior))
     [photo] = await fetch_rows(select(MediaItem))
@@ -188,9 +177,9 @@ async def test_profile_photo_moves_with_unpaired_senior(factory, senior, owner, 
     assert str(photo.group_id) == new_group["id"]
 
 
-async def test_album_of_unpaired_senior_stays_in_group(senior, owner, fetch_rows):
+async def test_album_of_removed_senior_stays_in_group(senior, owner, fetch_rows):
     await join_group(senior, owner)
 
-    (await owner.client.delete("/group/senior-device")).raise_for_status()
+    (await owner.client.delete(f"/group/members/{senior.id}")).raise_for_status()
 
     assert await fetch_rows(select(Album.group_id)) == [owner.group_id]

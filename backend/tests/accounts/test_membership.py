@@ -39,7 +39,7 @@ async def test_removal_disconnects_socket(household, connect_socket):
     await remove_member(household.owner, household.relative)
 
     await wait_until(lambda: not socket.is_connected)
-    assert ("session:revoked", {}) in socket.events
+    assert ("session:revoked", {"reason": "removed"}) in socket.events
 
 
 async def test_removed_member_gets_new_empty_group(factory, household):

@@ -63,11 +63,12 @@ async def test_code_works_once_even_in_parallel(client, owner):
     assert sorted(response.status_code for response in responses) == [200, 422, 422, 422]
 
 
-async def test_pairing_invalidates_other_codes_of_group(client, owner):
-    unused_code = await create_pairing_code(owner)
-    await pair_device(client, await create_pairing_code(owner))
+async def test_new_code_ends_the_earlier_one(client, owner):
+    earlier_code = await create_pairing_code(owner)
 
-    assert get_error(await pair_device(client, unused_code)) == (422, "invalid_code")
+    await create_pairing_code(owner)
+
+    assert get_error(await pair_device(client, earlier_code)) == (422, "invalid_code")
 
 
 async def test_code_expires_after_thirty_minutes(client, owner, clock):
@@ -163,8 +164,22 @@ async def test_preview_does_not_consume_code(client, owner):
     assert (await pair_device(client, code)).status_code == 200
 
 
-async def test_purge_deletes_only_expired_codes(owner, clock, task_queue, fetch_rows):
-    await create_pairing_code(owner, displayName="Expired")
+async def test_preview_refuses_code_of_unexpected_group(client, owner, household):
+    body = {"code": await create_pairing_code(owner), "expectedGroupId": str(household.group_id)}
+
+    response = await client.post("/auth/pair/preview", json=body)
+
+    assert get_error(response) == (422, "code_of_other_group")
+
+
+async def test_preview_accepts_code_of_expected_group(client, owner):
+    body = {"code": await create_pairing_code(owner), "expectedGroupId": str(owner.group_id)}
+
+    assert (await client.post("/auth/pair/preview", json=body)).status_code == 200
+
+
+async def test_purge_deletes_only_expired_codes(factory, owner, clock, task_queue, fetch_rows):
+    await create_pairing_code(await factory.create_owner(), displayName="Expired")
     clock.shift(timedelta(days=2))
     await create_pairing_code(owner, displayName="Valid")
 

@@ -31,7 +31,7 @@ async def test_enrolment_creates_free_group_owned_by_user(new_user):
         "phoneNumber": None,
         "country": "GB",
         "timeZone": "Europe/London",
-        "members": [user | {"pairedAt": None}],
+        "members": [user | {"pairedAt": None, "isAwaitingDevice": False}],
     }
 
 
@@ -101,6 +101,7 @@ async def test_renaming_notifies_group(household, connect_socket):
 
 
 async def test_unchanged_profile_emits_no_event(owner, connect_socket):
+    await put_profile(owner)
     socket = await connect_socket(owner.token)
 
     await put_profile(owner)

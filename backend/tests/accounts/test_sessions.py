@@ -114,7 +114,7 @@ async def test_sign_out_disconnects_socket(owner, connect_socket):
     await owner.client.post("/auth/sign-out")
 
     await wait_until(lambda: not socket.is_connected)
-    assert socket.events == [("session:revoked", {})]
+    assert socket.events == [("session:revoked", {"reason": "signed_out"})]
 
 
 async def test_unpairing_disconnects_socket_on_another_instance(
@@ -125,7 +125,7 @@ async def test_unpairing_disconnects_socket_on_another_instance(
     await household.owner.client.delete("/group/senior-device")
 
     await wait_until(lambda: not socket.is_connected)
-    assert socket.events == [("session:revoked", {})]
+    assert socket.events == [("session:revoked", {"reason": "unpaired"})]
 
 
 async def test_sign_out_disconnects_socket_after_redis_lost_its_data(
@@ -137,7 +137,7 @@ async def test_sign_out_disconnects_socket_after_redis_lost_its_data(
     await owner.client.post("/auth/sign-out")
 
     await wait_until(lambda: not socket.is_connected)
-    assert socket.events == [("session:revoked", {})]
+    assert socket.events == [("session:revoked", {"reason": "signed_out"})]
 
 
 async def test_sign_out_closes_socket_that_is_still_connecting(

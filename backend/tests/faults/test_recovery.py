@@ -138,4 +138,4 @@ async def test_revocation_reaches_socket_whose_process_has_lost_redis(
         await owner.client.post("/auth/sign-out")
         await wait_until(lambda: not socket.is_connected)
 
-    assert socket.events == [("session:revoked", {})]
+    assert socket.events == [("session:revoked", {"reason": "signed_out"})]

@@ -97,6 +97,12 @@ class AccountFactory:
             _, owner = await insert_group(unit_of_work, **owner_values)
             return await self._start_session(unit_of_work, owner)
 
+    async def create_senior_owner(self, **owner_values):
+        """Create a senior who signed in by e-mail and is alone in a new group."""
+        senior = await self.create_owner(role=Role.SENIOR, **owner_values)
+        await self.update_row(Group, senior.group_id, senior_user_id=senior.id)
+        return senior
+
     async def create_household(self, **owner_values):
         """Create a group with its owner, another family member and a paired senior."""
         async with open_unit_of_work(self._runtime) as unit_of_work:

@@ -70,6 +70,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/auth/sign-out-others": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Sign Out Other Devices */
+        post: operations["sign_out_other_devices"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/group": {
         parameters: {
             query?: never;
@@ -1769,6 +1786,8 @@ export interface components {
             /** Groupid */
             groupId: string | null;
             relationship: components["schemas"]["Relationship"] | null;
+            /** Timezone */
+            timeZone: string | null;
             photo: components["schemas"]["ImageRead"] | null;
             /** Ispaired */
             isPaired: boolean;
@@ -1779,6 +1798,8 @@ export interface components {
             createdAt: string;
             /** Pairedat */
             pairedAt: string | null;
+            /** Isawaitingdevice */
+            isAwaitingDevice: boolean;
         };
         /**
          * MessageList
@@ -1978,6 +1999,8 @@ export interface components {
         PairRequest: {
             /** Code */
             code: string;
+            /** Devicekey */
+            deviceKey?: string | null;
             /** Timezone */
             timeZone: string;
         };
@@ -2008,6 +2031,10 @@ export interface components {
         PairingPreviewRequest: {
             /** Code */
             code: string;
+            /** Devicekey */
+            deviceKey?: string | null;
+            /** Expectedgroupid */
+            expectedGroupId?: string | null;
         };
         /** PinResetRequest */
         PinResetRequest: {
@@ -2123,7 +2150,7 @@ export interface components {
             /** Ownername */
             ownerName: string;
             /** Owneremail */
-            ownerEmail: string;
+            ownerEmail: string | null;
         };
         /**
          * Recurrence
@@ -2291,6 +2318,11 @@ export interface components {
             expiresAt: string;
             /** Isexpired */
             isExpired: boolean;
+            /**
+             * Isinviteesenior
+             * @default false
+             */
+            isInviteeSenior: boolean;
         };
         /** SessionRead */
         SessionRead: {
@@ -2631,6 +2663,8 @@ export interface components {
             /** Groupid */
             groupId: string | null;
             relationship: components["schemas"]["Relationship"] | null;
+            /** Timezone */
+            timeZone: string | null;
             photo: components["schemas"]["ImageRead"] | null;
             /** Ispaired */
             isPaired: boolean;
@@ -2642,10 +2676,12 @@ export interface components {
         };
         /** VerifyCodeRequest */
         VerifyCodeRequest: {
-            /** Email */
-            email: string;
             /** Code */
             code: string;
+            /** Devicekey */
+            deviceKey?: string | null;
+            /** Email */
+            email: string;
         };
         /** WeatherLocationSetting */
         WeatherLocationSetting: {
@@ -2780,6 +2816,33 @@ export interface operations {
         };
     };
     sign_out: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    sign_out_other_devices: {
         parameters: {
             query?: never;
             header?: never;

@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey
@@ -6,6 +7,18 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from app.clock import get_current_time
 from app.models.base import Base
+
+
+class RevocationReason(StrEnum):
+    """The app explains it on the sign-in screen."""
+
+    SIGNED_OUT = auto()
+    SIGNED_OUT_REMOTELY = auto()
+    REMOVED = auto()
+    UNPAIRED = auto()
+    REPLACED = auto()
+    ACCOUNT_DELETED = auto()
+    GROUP_DELETED = auto()
 
 
 class DeviceSession(Base):
@@ -18,5 +31,8 @@ class DeviceSession(Base):
     user_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
+    # Lets the device that used a code repeat its request: see redemption_service.
+    redemption_hash: Mapped[str | None] = mapped_column(index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     revoked_at: Mapped[datetime | None]
+    revocation_reason: Mapped[RevocationReason | None]

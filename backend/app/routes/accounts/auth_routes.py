@@ -1,10 +1,10 @@
 from fastapi import APIRouter
 
+from app.models.accounts.device_session import RevocationReason
 from app.routes.dependencies import ClientAddress, CurrentIdentity, CurrentUnitOfWork
 from app.schemas.accounts.auth import SessionRead, SignInCodeRequest, TokenRead, VerifyCodeRequest
-from app.services.accounts import session_service, sign_in_service
+from app.services.accounts import redemption_service, session_service, sign_in_service
 from app.services.accounts.access_service import forbid_paired_device
-from app.services.accounts.account_read_service import build_session_read
 from app.services.accounts.token_service import encode_token
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -21,11 +21,7 @@ async def send_sign_in_code(
 async def verify_sign_in_code(
     unit_of_work: CurrentUnitOfWork, client_address: ClientAddress, body: VerifyCodeRequest
 ) -> SessionRead:
-    user = await sign_in_service.verify_sign_in_code(
-        unit_of_work, body.email, body.code, client_address
-    )
-    token = await session_service.start_session(unit_of_work, user.id)
-    return build_session_read(unit_of_work, user, token)
+    return await redemption_service.redeem_sign_in_code(unit_of_work, body, client_address)
 
 
 @router.post("/renew")
@@ -39,3 +35,16 @@ async def renew_token(unit_of_work: CurrentUnitOfWork, identity: CurrentIdentity
 async def sign_out(unit_of_work: CurrentUnitOfWork, identity: CurrentIdentity) -> None:
     forbid_paired_device(identity.user)
     await session_service.revoke_session(unit_of_work, identity.session_id)
+
+
+@router.post("/sign-out-others", status_code=204)
+async def sign_out_other_devices(
+    unit_of_work: CurrentUnitOfWork, identity: CurrentIdentity
+) -> None:
+    forbid_paired_device(identity.user)
+    await session_service.revoke_user_sessions(
+        unit_of_work,
+        identity.user.id,
+        RevocationReason.SIGNED_OUT_REMOTELY,
+        except_session_id=identity.session_id,
+    )

@@ -23,8 +23,7 @@ router = APIRouter(tags=["invites"])
 async def send_invite(
     unit_of_work: CurrentUnitOfWork, member: CurrentMember, body: InviteRequest
 ) -> SentInviteRead:
-    invite = await invite_service.send_invite(unit_of_work, member, body)
-    return SentInviteRead.model_validate(invite)
+    return await invite_service.send_invite(unit_of_work, member, body)
 
 
 @router.get("/group/invites")

@@ -9,9 +9,7 @@ from app.schemas.accounts.pairing import (
     PairingPreviewRequest,
     PairRequest,
 )
-from app.services.accounts import pairing_service, session_service
-from app.services.accounts.account_read_service import build_session_read
-from app.services.accounts.token_service import encode_token
+from app.services.accounts import pairing_service, redemption_service
 
 router = APIRouter(tags=["pairing"])
 
@@ -28,7 +26,7 @@ async def preview_pairing(
     unit_of_work: CurrentUnitOfWork, client_address: ClientAddress, body: PairingPreviewRequest
 ) -> PairingPreviewRead:
     """Name the group that a code belongs to, without consuming the code."""
-    return await pairing_service.preview_pairing(unit_of_work, body.code, client_address)
+    return await redemption_service.preview_pairing_code(unit_of_work, body, client_address)
 
 
 @router.post("/auth/pair")
@@ -36,9 +34,7 @@ async def pair_device(
     unit_of_work: CurrentUnitOfWork, client_address: ClientAddress, body: PairRequest
 ) -> SessionRead:
     """Sign this device in as the group's senior, and revoke the senior's other devices."""
-    senior = await pairing_service.pair_device(unit_of_work, body, client_address)
-    token = await session_service.start_session(unit_of_work, senior.id)
-    return build_session_read(unit_of_work, senior, token)
+    return await redemption_service.redeem_pairing_code(unit_of_work, body, client_address)
 
 
 @router.post("/group/join")
@@ -49,9 +45,9 @@ async def pair_signed_in_senior(
     body: PairRequest,
 ) -> SessionRead:
     """Pair a senior who signed in by e-mail. The calling device keeps its session."""
-    await pairing_service.pair_signed_in_senior(unit_of_work, member, body, client_address)
-    token = encode_token(unit_of_work.settings, member.user.id, member.session_id)
-    return build_session_read(unit_of_work, member.user, token)
+    return await redemption_service.redeem_pairing_code_in_session(
+        unit_of_work, member, body, client_address
+    )
 
 
 @router.delete("/group/senior-device", status_code=204)

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from app.models.user import Language
 from app.schemas.accounts.user import UserRead
 from app.schemas.base import ApiModel
@@ -9,9 +11,14 @@ class SignInCodeRequest(ApiModel):
     language: Language | None = None
 
 
-class VerifyCodeRequest(ApiModel):
-    email: EmailAddress
+class CodeRedemption(ApiModel):
     code: TypedCode
+    # A random secret of the device. With it, that device alone can send code again.
+    device_key: UUID | None = None
+
+
+class VerifyCodeRequest(CodeRedemption):
+    email: EmailAddress
 
 
 class TokenRead(ApiModel):

@@ -13,6 +13,8 @@ from app.schemas.fields import CleanText, CountryCode
 class MemberRead(UserRead):
     # Changes when a device is replaced, while is_paired stays true.
     paired_at: datetime | None
+    # The code was used, but the device has not reported since.
+    is_awaiting_device: bool
 
 
 class GroupRead(ApiModel):

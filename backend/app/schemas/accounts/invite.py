@@ -17,6 +17,8 @@ class SentInviteRead(ApiModel):
     email: str
     expires_at: datetime
     is_expired: bool
+    # An account with the senior role cannot accept an invite. It joins by pairing.
+    is_invitee_senior: bool = False
 
 
 class SentInviteList(ApiModel):
@@ -29,7 +31,8 @@ class ReceivedInviteRead(ApiModel):
     id: UUID
     owner_name: str
     # Anyone can choose any name, so the invitee also sees the verified address.
-    owner_email: str
+    # Null for a senior, who is never shown an address.
+    owner_email: str | None
 
 
 class ReceivedInviteList(ApiModel):

@@ -1,8 +1,10 @@
 from datetime import datetime
+from uuid import UUID
 
 from app.models.user import Language
+from app.schemas.accounts.auth import CodeRedemption
 from app.schemas.base import ApiModel
-from app.schemas.fields import DisplayName, TimeZoneName, TypedCode
+from app.schemas.fields import DisplayName, TimeZoneName
 
 
 class PairingCodeRequest(ApiModel):
@@ -15,8 +17,9 @@ class PairingCodeRead(ApiModel):
     expires_at: datetime
 
 
-class PairingPreviewRequest(ApiModel):
-    code: TypedCode
+class PairingPreviewRequest(CodeRedemption):
+    # A code of any other group is refused.
+    expected_group_id: UUID | None = None
 
 
 class PairingPreviewRead(ApiModel):
@@ -24,6 +27,5 @@ class PairingPreviewRead(ApiModel):
     senior_name: str
 
 
-class PairRequest(ApiModel):
-    code: TypedCode
+class PairRequest(CodeRedemption):
     time_zone: TimeZoneName

@@ -27,6 +27,7 @@ class UserRead(ApiModel):
     role: Role | None
     group_id: UUID | None
     relationship: Relationship | None
+    time_zone: str | None
     photo: ImageRead | None = None
     is_paired: bool
     created_at: datetime

@@ -24,8 +24,11 @@ def build_session_read(unit_of_work: UnitOfWork, user: User, token: str) -> Sess
 async def build_group_read(unit_of_work: UnitOfWork, reader: Member) -> GroupRead:
     group_read = GroupRead.model_validate(reader.group)
     for user in await list_members(unit_of_work, reader.group.id):
-        paired_at = reader.group.last_paired_at if user.is_paired else None
-        member_read = MemberRead(**dict(build_user_read(unit_of_work, user)), paired_at=paired_at)
+        member_read = MemberRead(
+            **dict(build_user_read(unit_of_work, user)),
+            paired_at=reader.group.last_paired_at if user.is_paired else None,
+            is_awaiting_device=user.is_paired and reader.group.is_awaiting_device,
+        )
         if reader.user.role is Role.SENIOR:
             member_read.email = None
         group_read.members.append(member_read)

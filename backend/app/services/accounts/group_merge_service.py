@@ -5,8 +5,9 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 
 from app.models.base import Base, GroupContent
-from app.models.group import Group
+from app.models.group import Group, Plan, PlanStatus
 from app.models.messages.inbox import Inbox
+from app.services.calendar.event_zone_service import convert_group_events
 from app.services.messages.number_withholding_service import (
     free_phone_number,
     move_withheld_numbers,
@@ -15,8 +16,11 @@ from app.unit_of_work import UnitOfWork
 
 
 async def merge_group(unit_of_work: UnitOfWork, source_group: Group, target_group: Group) -> None:
-    """Delete source_group. Its number and its plan move only when target_group has none."""
+    """Delete source_group. Its number moves when target_group has none, and its plan if better."""
     session = unit_of_work.session
+    await convert_group_events(
+        unit_of_work, source_group.id, source_group.time_zone, target_group.time_zone
+    )
     await _move_content(unit_of_work, source_group.id, target_group.id)
     if source_group.phone_number and not target_group.phone_number:
         await _move_inbox(unit_of_work, source_group.id, target_group.id)
@@ -30,7 +34,23 @@ async def merge_group(unit_of_work: UnitOfWork, source_group: Group, target_grou
     await session.flush()
 
     target_group.phone_number = target_group.phone_number or source_group.phone_number
-    if source_group.has_active_plan and not target_group.has_active_plan:
+    if source_group.has_active_plan:
+        _merge_plans(source_group, target_group)
+
+
+def _rank_plan(group: Group) -> tuple[object, ...]:
+    is_paid = group.plan_status is PlanStatus.ACTIVE
+    has_messaging = group.plan is Plan.SHARE_MESSAGING
+    return group.has_active_plan, is_paid, has_messaging, group.plan_expires_at
+
+
+def _merge_plans(source_group: Group, target_group: Group) -> None:
+    """Keep the better plan. A Share plan that outlasts it resumes afterwards."""
+    groups = source_group, target_group
+    share_expiries = [group.deferred_share_expires_at for group in groups]
+    share_expiries += [group.plan_expires_at for group in groups if group.plan is Plan.SHARE]
+    target_group.deferred_share_expires_at = max(filter(None, share_expiries), default=None)
+    if _rank_plan(source_group) > _rank_plan(target_group):
         target_group.plan = source_group.plan
         target_group.plan_expires_at = source_group.plan_expires_at
         target_group.subscription_id = source_group.subscription_id

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select, update
 
 from app.errors import NotFoundError, UnprocessableError
+from app.models.accounts.device_session import RevocationReason
 from app.models.group import Group
 from app.models.media.media_item import MediaItem
 from app.models.user import Role, User
@@ -69,6 +70,13 @@ async def set_country(unit_of_work: UnitOfWork, member: Member, country: str) ->
         unit_of_work.emit_resource_changed(member.group.id, "group")
 
 
+async def adopt_owner_time_zone(unit_of_work: UnitOfWork, group: Group) -> None:
+    """A group without a senior follows its owner. Its events keep their wall-clock times."""
+    if group.senior_user_id is None:
+        owner = await unit_of_work.session.get_one(User, group.owner_id)
+        group.time_zone = owner.time_zone or group.time_zone
+
+
 async def join_group(unit_of_work: UnitOfWork, group: Group, user: User) -> None:
     """Move user into group, which the caller has locked. A sole member takes the content along."""
     if user.group_id == group.id:
@@ -86,16 +94,22 @@ async def join_group(unit_of_work: UnitOfWork, group: Group, user: User) -> None
 
 async def leave_group(unit_of_work: UnitOfWork, group: Group, user: User) -> None:
     """Move user, who is not the owner, out of group and into a new, empty one."""
+    time_zone, country = group.time_zone, group.country
+    # The group's zone and country are the senior's.
+    if user.id != group.senior_user_id:
+        time_zone, country = user.time_zone or time_zone, user.country or country
     await _detach_member(unit_of_work, group, user)
     # A user with no email cannot sign in again, so nobody could delete the account later.
     if user.email is None:
         await delete_user(unit_of_work, user)
     else:
-        await create_group(unit_of_work, user, group.time_zone, group.country)
+        await create_group(unit_of_work, user, time_zone, country)
 
 
-async def remove_member(unit_of_work: UnitOfWork, group: Group, user: User) -> None:
-    await revoke_user_sessions(unit_of_work, user.id)
+async def remove_member(
+    unit_of_work: UnitOfWork, group: Group, user: User, reason: RevocationReason
+) -> None:
+    await revoke_user_sessions(unit_of_work, user.id, reason)
     await leave_group(unit_of_work, group, user)
 
 
@@ -121,6 +135,7 @@ async def _detach_member(unit_of_work: UnitOfWork, group: Group, user: User) -> 
     await revoke_granted_access(unit_of_work, group.id, user.id)
     if group.senior_user_id == user.id:
         group.senior_user_id = None
+        await adopt_owner_time_zone(unit_of_work, group)
     user.group_id = None
     user.is_paired = False
     unit_of_work.emit_resource_changed(group.id, "group")

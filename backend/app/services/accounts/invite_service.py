@@ -1,6 +1,5 @@
 """Invites: the owner asks an e-mail address to join, and only that address can agree."""
 
-from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
@@ -11,7 +10,7 @@ from app.errors import NotFoundError, UnprocessableError
 from app.models.accounts.invite import Invite
 from app.models.group import Group
 from app.models.user import Language, Role, User
-from app.schemas.accounts.invite import InviteRequest, ReceivedInviteRead
+from app.schemas.accounts.invite import InviteRequest, ReceivedInviteRead, SentInviteRead
 from app.services.accounts.access_service import (
     Member,
     require_active_plan,
@@ -33,7 +32,9 @@ EXPIRED_INVITE_RETENTION = timedelta(days=30)
 INVITES_PER_GROUP = RateLimit("invites-per-group", "50/day")
 
 
-async def send_invite(unit_of_work: UnitOfWork, member: Member, request: InviteRequest) -> Invite:
+async def send_invite(
+    unit_of_work: UnitOfWork, member: Member, request: InviteRequest
+) -> SentInviteRead:
     """Inviting an address again renews its invite, so that the earlier link keeps working."""
     group = await lock_owned_group(unit_of_work, member)
     require_active_plan(group)
@@ -51,27 +52,36 @@ async def send_invite(unit_of_work: UnitOfWork, member: Member, request: InviteR
     await unit_of_work.session.flush()
 
     language = invitee.language if invitee else request.language or member.user.language
-    variables = {
-        "email": invite.email,
-        "lifetime_days": INVITE_LIFETIME.days,
-        "owner_name": member.user.display_name,
-        "page_url": f"{unit_of_work.settings.public_url}/invite/{invite.id}?language={language}",
-    }
-    enqueue_email(unit_of_work, group.id, invite.email, render_email("invite", language, variables))
-    await _emit_invite_changed(unit_of_work, invite)
-    return invite
+    invitee_role = invitee.role if invitee else None
+    await _announce_invite(unit_of_work, invite, member.user.display_name, invitee_role, language)
+    return _build_sent_invite_read(invite, invitee_role)
 
 
-async def list_sent_invites(unit_of_work: UnitOfWork, member: Member) -> Sequence[Invite]:
+async def announce_invites_to_senior(unit_of_work: UnitOfWork, senior: User) -> None:
+    """Tell both sides that the invites which senior had before enrolment cannot be accepted."""
+    for received in await list_received_invites(unit_of_work, senior):
+        invite = await unit_of_work.session.get_one(Invite, received.id)
+        await _announce_invite(
+            unit_of_work, invite, received.owner_name, Role.SENIOR, senior.language
+        )
+
+
+async def list_sent_invites(unit_of_work: UnitOfWork, member: Member) -> list[SentInviteRead]:
     require_owner(member)
-    query = select_resources(Invite, member.group.id).order_by(Invite.expires_at.desc())
-    return (await unit_of_work.session.scalars(query)).all()
+    rows = await unit_of_work.session.execute(
+        select_resources(Invite, member.group.id)
+        .add_columns(User.role)
+        .outerjoin(User, User.email == Invite.email)
+        .order_by(Invite.expires_at.desc())
+    )
+    return [_build_sent_invite_read(invite, invitee_role) for invite, invitee_role in rows]
 
 
 async def list_received_invites(unit_of_work: UnitOfWork, user: User) -> list[ReceivedInviteRead]:
+    invites = await _list_unexpired_invites(unit_of_work, Invite.email == user.email)
     if user.role is Role.SENIOR:
-        return []
-    return await _list_unexpired_invites(unit_of_work, Invite.email == user.email)
+        return [invite.model_copy(update={"owner_email": None}) for invite in invites]
+    return invites
 
 
 async def render_invite_page(unit_of_work: UnitOfWork, invite_id: UUID, language: Language) -> str:
@@ -110,9 +120,41 @@ async def revoke_invite(unit_of_work: UnitOfWork, member: Member, invite_id: UUI
         await _delete_invite(unit_of_work, Invite.id == invite_id)
 
 
+async def delete_invite_of_member(unit_of_work: UnitOfWork, user: User) -> None:
+    """Delete the invite to the group that user has joined by pairing."""
+    await _delete_invite(
+        unit_of_work, (Invite.group_id == user.group_id) & (Invite.email == user.email)
+    )
+
+
 async def purge_invites(unit_of_work: UnitOfWork) -> None:
     cutoff = get_current_time() - EXPIRED_INVITE_RETENTION
     await unit_of_work.session.execute(delete(Invite).where(Invite.expires_at < cutoff))
+
+
+def _build_sent_invite_read(invite: Invite, invitee_role: Role | None) -> SentInviteRead:
+    invite_read = SentInviteRead.model_validate(invite)
+    invite_read.is_invitee_senior = invitee_role is Role.SENIOR
+    return invite_read
+
+
+async def _announce_invite(
+    unit_of_work: UnitOfWork,
+    invite: Invite,
+    owner_name: str | None,
+    invitee_role: Role | None,
+    language: Language,
+) -> None:
+    variables = {
+        "email": invite.email,
+        "lifetime_days": INVITE_LIFETIME.days,
+        "owner_name": owner_name,
+        "page_url": f"{unit_of_work.settings.public_url}/invite/{invite.id}?language={language}",
+    }
+    template_name = "invite_to_senior" if invitee_role is Role.SENIOR else "invite"
+    content = render_email(template_name, language, variables)
+    enqueue_email(unit_of_work, invite.group_id, invite.email, content)
+    await _emit_invite_changed(unit_of_work, invite)
 
 
 async def _list_unexpired_invites(

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import delete
 
 from app.errors import UnprocessableError
+from app.models.accounts.device_session import RevocationReason
 from app.models.accounts.pairing_code import PairingCode
 from app.models.group import Group
 from app.models.user import Role, User
@@ -28,7 +29,7 @@ async def remove_member(unit_of_work: UnitOfWork, owner: Member, user_id: UUID) 
     group = await group_service.lock_owned_group(unit_of_work, owner)
     user = await group_service.get_member(unit_of_work, group.id, user_id)
     _forbid_owner(group, user)
-    await group_service.remove_member(unit_of_work, group, user)
+    await group_service.remove_member(unit_of_work, group, user, RevocationReason.REMOVED)
 
 
 async def leave_group(unit_of_work: UnitOfWork, member: Member, *, remove_stories: bool) -> None:
@@ -46,6 +47,7 @@ async def transfer_ownership(unit_of_work: UnitOfWork, owner: Member, user_id: U
     if user.role is not Role.FAMILY:
         raise UnprocessableError("family_required", f"the role of userId is {user.role}")
     group.owner_id = user.id
+    await group_service.adopt_owner_time_zone(unit_of_work, group)
     # A senior who no longer owns the group is managed by the owner, like any paired senior.
     owner.user.is_paired = owner.user.role is Role.SENIOR
     # The previous owner's codes could still displace the senior's device.

@@ -8,15 +8,11 @@ from sqlalchemy import delete, select
 from app.clock import get_current_time
 from app.errors import UnprocessableError
 from app.keyed_hash import compute_keyed_hash
+from app.models.accounts.device_session import RevocationReason
 from app.models.accounts.pairing_code import PairingCode
 from app.models.group import Group
 from app.models.user import Role, User
-from app.schemas.accounts.pairing import (
-    PairingCodeRead,
-    PairingCodeRequest,
-    PairingPreviewRead,
-    PairRequest,
-)
+from app.schemas.accounts.pairing import PairingCodeRead, PairingCodeRequest, PairRequest
 from app.services.accounts.access_service import Member, require_role
 from app.services.accounts.code_service import generate_alphanumeric_code
 from app.services.accounts.group_service import (
@@ -25,8 +21,10 @@ from app.services.accounts.group_service import (
     lock_owned_group,
     remove_member,
 )
+from app.services.accounts.invite_service import delete_invite_of_member
 from app.services.accounts.profile_service import rename_user
 from app.services.accounts.session_service import revoke_user_sessions
+from app.services.care.senior_handover_service import hand_over_senior
 from app.services.rate_limit_service import RateLimit
 from app.unit_of_work import UnitOfWork
 
@@ -42,8 +40,10 @@ FAILURES_PER_CLIENT = RateLimit("pairing-failures-per-client", "30/minute")
 async def create_pairing_code(
     unit_of_work: UnitOfWork, member: Member, request: PairingCodeRequest
 ) -> PairingCodeRead:
+    """The group's earlier code stops working."""
     await lock_owned_group(unit_of_work, member)
     await CODES_PER_GROUP.count_attempt(unit_of_work, member.group.id)
+    await _delete_group_codes(unit_of_work, member.group.id)
     code = generate_alphanumeric_code()
     pairing_code = PairingCode(
         group_id=member.group.id,
@@ -56,29 +56,18 @@ async def create_pairing_code(
     return PairingCodeRead(code=code, expires_at=pairing_code.expires_at)
 
 
-async def preview_pairing(
-    unit_of_work: UnitOfWork, code: str, client_address: str
-) -> PairingPreviewRead:
-    pairing_code = await _get_valid_code(unit_of_work, code, client_address)
-    owner_name = await unit_of_work.session.scalar(
-        select(User.display_name)
-        .join(Group, Group.owner_id == User.id)
-        .where(Group.id == pairing_code.group_id)
-    )
-    return PairingPreviewRead(owner_name=owner_name, senior_name=pairing_code.senior_name)
-
-
 async def pair_device(unit_of_work: UnitOfWork, request: PairRequest, client_address: str) -> User:
     """Return the group's senior, who keeps the same user id when a device is replaced."""
-    pairing_code = await _get_valid_code(unit_of_work, request.code, client_address)
+    pairing_code = await get_valid_code(unit_of_work, request.code, client_address)
     group = await _consume_code(unit_of_work, pairing_code)
     senior = await _find_senior(unit_of_work, group)
     if senior is None:
         senior = User(group_id=group.id, role=Role.SENIOR, language=pairing_code.senior_language)
         unit_of_work.session.add(senior)
         await unit_of_work.session.flush()
-    await revoke_user_sessions(unit_of_work, senior.id)
-    await _assign_senior(unit_of_work, group, senior, pairing_code, request.time_zone)
+    await revoke_user_sessions(unit_of_work, senior.id, RevocationReason.REPLACED)
+    group.time_zone = request.time_zone
+    _assign_senior(unit_of_work, group, senior, pairing_code)
     return senior
 
 
@@ -88,32 +77,38 @@ async def pair_signed_in_senior(
     """Make the caller the senior of the code's group, replacing any previous senior."""
     user = member.user
     require_role(user, Role.SENIOR)
-    pairing_code = await _get_valid_code(unit_of_work, request.code, client_address)
+    pairing_code = await get_valid_code(unit_of_work, request.code, client_address)
     group = await _consume_code(unit_of_work, pairing_code)
-    previous_senior = await _find_senior(unit_of_work, group)
-    if previous_senior is not None and previous_senior.id != user.id:
-        if previous_senior.id == group.owner_id:
-            raise UnprocessableError(
-                "ownership_transfer_required", "the group's senior owns it and cannot be replaced"
-            )
-        await remove_member(unit_of_work, group, previous_senior)
+    if group.senior_user_id != user.id:
+        await _replace_senior(unit_of_work, group, user)
+    # Before join_group, which converts the events that user brings to this zone.
+    group.time_zone = request.time_zone
     await join_group(unit_of_work, group, user)
-    await revoke_user_sessions(unit_of_work, user.id, except_session_id=member.session_id)
-    await _assign_senior(unit_of_work, group, user, pairing_code, request.time_zone)
+    await delete_invite_of_member(unit_of_work, user)
+    await revoke_user_sessions(
+        unit_of_work, user.id, RevocationReason.REPLACED, except_session_id=member.session_id
+    )
+    _assign_senior(unit_of_work, group, user, pairing_code)
+
+
+async def pair_returning_senior(unit_of_work: UnitOfWork, user: User) -> None:
+    """An unpaired senior who signs in by e-mail is paired again, so the owner sees the device."""
+    if user.role is not Role.SENIOR or user.is_paired or user.group_id is None:
+        return
+    group = await lock_group(unit_of_work, user.group_id)
+    if group.senior_user_id == user.id != group.owner_id:
+        _record_pairing(unit_of_work, group, user)
 
 
 async def unpair_senior_device(unit_of_work: UnitOfWork, member: Member) -> None:
+    """The senior stays in the group, with the content and history that the next device shows."""
     group = await lock_owned_group(unit_of_work, member)
     await _delete_group_codes(unit_of_work, group.id)
     senior = await _find_senior(unit_of_work, group)
     if senior is None or not senior.is_paired:
         return
-    if senior.email is not None:
-        # Revoking is not enough, because this senior could sign in again by e-mail.
-        await remove_member(unit_of_work, group, senior)
-        return
     senior.is_paired = False
-    await revoke_user_sessions(unit_of_work, senior.id)
+    await revoke_user_sessions(unit_of_work, senior.id, RevocationReason.UNPAIRED)
     unit_of_work.emit_resource_changed(group.id, "group")
 
 
@@ -122,7 +117,7 @@ async def purge_pairing_codes(unit_of_work: UnitOfWork) -> None:
     await unit_of_work.session.execute(delete(PairingCode).where(PairingCode.expires_at < cutoff))
 
 
-async def _get_valid_code(unit_of_work: UnitOfWork, code: str, client_address: str) -> PairingCode:
+async def get_valid_code(unit_of_work: UnitOfWork, code: str, client_address: str) -> PairingCode:
     await FAILURES_PER_CLIENT.require_remaining_attempt(unit_of_work, client_address)
     code_hash = compute_keyed_hash(unit_of_work.settings, CODE_PURPOSE, code)
     query = select(PairingCode).where(PairingCode.code_hash == code_hash)
@@ -136,7 +131,7 @@ async def _get_valid_code(unit_of_work: UnitOfWork, code: str, client_address: s
 
 
 async def _consume_code(unit_of_work: UnitOfWork, pairing_code: PairingCode) -> Group:
-    """Lock the group and delete all its codes, so that an older one cannot displace the device."""
+    """Delete pairing_code, and return its group, locked."""
     group = await lock_group(unit_of_work, pairing_code.group_id)
     if pairing_code.id not in await _delete_group_codes(unit_of_work, group.id):
         raise UnprocessableError("invalid_code", "code was used by a parallel request")
@@ -154,14 +149,30 @@ async def _find_senior(unit_of_work: UnitOfWork, group: Group) -> User | None:
     return await unit_of_work.session.get(User, group.senior_user_id)
 
 
-async def _assign_senior(
-    unit_of_work: UnitOfWork, group: Group, senior: User, pairing_code: PairingCode, time_zone: str
+async def _replace_senior(unit_of_work: UnitOfWork, group: Group, successor: User) -> None:
+    if group.senior_user_id == group.owner_id:
+        raise UnprocessableError(
+            "ownership_transfer_required", "the group's senior owns it and cannot be replaced"
+        )
+    await hand_over_senior(unit_of_work, group, successor)
+    if previous_senior := await _find_senior(unit_of_work, group):
+        await remove_member(unit_of_work, group, previous_senior, RevocationReason.REPLACED)
+
+
+def _assign_senior(
+    unit_of_work: UnitOfWork, group: Group, senior: User, pairing_code: PairingCode
 ) -> None:
     rename_user(unit_of_work, senior, pairing_code.senior_name)
     senior.language = pairing_code.senior_language
+    group.senior_user_id = senior.id
+    _record_pairing(unit_of_work, group, senior)
+
+
+def _record_pairing(unit_of_work: UnitOfWork, group: Group, senior: User) -> None:
     # A senior who owns the group has nobody else to unpair the device.
     senior.is_paired = senior.id != group.owner_id
-    group.senior_user_id = senior.id
     group.last_paired_at = get_current_time()
-    group.time_zone = time_zone
+    group.is_awaiting_device = True
+    # A device that kept its session has no other reason to report now.
+    unit_of_work.emit_to_user(senior.id, "settings:pending", {})
     unit_of_work.emit_resource_changed(group.id, "me", "group")

@@ -2,10 +2,10 @@
 
 from app.database import acquire_lock
 from app.errors import UnprocessableError
-from app.models.user import User
+from app.models.user import Role, User
 from app.schemas.accounts.user import ProfileWrite
 from app.services.accounts.group_service import create_group, lock_group
-from app.services.accounts.invite_service import accept_invite
+from app.services.accounts.invite_service import accept_invite, announce_invites_to_senior
 from app.unit_of_work import UnitOfWork
 
 
@@ -21,6 +21,8 @@ async def save_profile(unit_of_work: UnitOfWork, user: User, profile: ProfileWri
     rename_user(unit_of_work, user, profile.display_name)
     user.language = profile.language
     user.role = profile.role
+    user.time_zone = profile.time_zone
+    user.country = profile.country
     if "relationship" in profile.model_fields_set:
         user.relationship = profile.relationship
     if group is None and profile.invite_id is not None:
@@ -28,6 +30,8 @@ async def save_profile(unit_of_work: UnitOfWork, user: User, profile: ProfileWri
         return
     if group is None:
         await create_group(unit_of_work, user, profile.time_zone, profile.country)
+        if user.role is Role.SENIOR:
+            await announce_invites_to_senior(unit_of_work, user)
         return
 
     if user.id == (group.senior_user_id or group.owner_id):

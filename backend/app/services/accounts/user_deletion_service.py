@@ -1,5 +1,6 @@
 from sqlalchemy import delete, update
 
+from app.models.accounts.device_session import RevocationReason
 from app.models.accounts.invite import Invite
 from app.models.accounts.sign_in_code import SignInCode
 from app.models.media.media_item import MediaItem
@@ -14,7 +15,7 @@ from app.unit_of_work import UnitOfWork
 async def delete_user(unit_of_work: UnitOfWork, user: User) -> None:
     """Delete user, who owns no group. Foreign keys delete or anonymize the rows that name it."""
     session = unit_of_work.session
-    await revoke_user_sessions(unit_of_work, user.id)
+    await revoke_user_sessions(unit_of_work, user.id, RevocationReason.ACCOUNT_DELETED)
     await delete_media_items(unit_of_work, MediaItem.id == user.photo_id)
     await session.execute(
         update(Story)

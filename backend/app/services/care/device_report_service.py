@@ -26,8 +26,11 @@ async def record_report(
     for field_name, value in report.state:
         setattr(device, field_name, value)
     if report.is_new_device:
-        # The language that was chosen at pairing is newer than the previous device's.
-        device.pending_settings = device.target_settings | {"language": member.user.language}
+        device.pending_settings = device.target_settings
+    if report.is_new_device or member.group.is_awaiting_device:
+        # The language that was chosen at pairing is newer than any device's.
+        device.pending_settings = device.pending_settings | {"language": member.user.language}
+        member.group.is_awaiting_device = False
     _store_reported_settings(device, report.settings)
 
     # last_seen_at is set after this check, so that an unchanged report causes no refetch.

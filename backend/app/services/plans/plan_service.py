@@ -45,6 +45,7 @@ async def grant_plan(
     group = await lock_group(unit_of_work, user.group_id)
     group.plan = plan
     group.plan_expires_at = get_current_time() + duration
+    group.deferred_share_expires_at = None
     await store_plan_status(unit_of_work, group)
     unit_of_work.emit_resource_changed(group.id, "group")
     return group

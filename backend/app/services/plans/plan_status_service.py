@@ -47,6 +47,11 @@ async def update_plan_status(unit_of_work: UnitOfWork, group_id: str) -> None:
         group.plan = subscription.plan
         group.plan_expires_at = subscription.expires_at
         unit_of_work.emit_resource_changed(group.id, "group")
+    share_expires_at = group.deferred_share_expires_at
+    if share_expires_at and group.plan_expires_at <= get_current_time() < share_expires_at:
+        group.plan = Plan.SHARE
+        group.plan_expires_at = share_expires_at
+        unit_of_work.emit_resource_changed(group.id, "group")
     await store_plan_status(unit_of_work, group)
 
 

@@ -3,6 +3,7 @@
 from sqlalchemy import delete, select
 
 from app.errors import UnprocessableError
+from app.models.accounts.device_session import RevocationReason
 from app.models.base import Base, GroupScoped
 from app.models.group import Group
 from app.models.idempotency_record import IdempotencyRecord
@@ -51,7 +52,7 @@ async def _delete_group(unit_of_work: UnitOfWork, group: Group) -> None:
             "ownership_transfer_required", f"group {group.id} has other family members"
         )
     for senior in other_members:
-        await remove_member(unit_of_work, group, senior)
+        await remove_member(unit_of_work, group, senior, RevocationReason.GROUP_DELETED)
 
     storage_keys = await unit_of_work.session.scalars(
         select(MediaItem.storage_key).where(MediaItem.group_id == group.id)

@@ -26,6 +26,11 @@ async def revoke_own_session(scenario):
     return scenario.caller.owner.client.build_request("POST", "/auth/sign-out")
 
 
+@cases.register("POST /auth/sign-out-others", expected_status=204)
+async def revoke_own_other_sessions(scenario):
+    return scenario.caller.owner.client.build_request("POST", "/auth/sign-out-others")
+
+
 @cases.register("GET /me", expected_status=200)
 async def read_own_profile(scenario):
     return scenario.caller.owner.client.build_request("GET", "/me")

@@ -1,0 +1,70 @@
+"""Keeps the senior's history and settings when another account becomes the group's senior."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select, update
+
+from app.models.accounts.invite import Invite
+from app.models.base import Base, GroupContent, GroupScoped
+from app.models.group import Group
+from app.models.media.upload_link import UploadLink
+from app.models.senior_device import SeniorDevice
+from app.models.stories.story_reaction import StoryReaction
+from app.models.user import User
+from app.schemas.senior_device import SettingValues
+from app.services.care.senior_device_service import RESOURCE_NAME, select_device
+from app.unit_of_work import UnitOfWork
+
+# These end with the user who made them: see departure_service.
+ACCESS_GRANT_MODELS = (Invite, UploadLink)
+
+
+async def hand_over_senior(unit_of_work: UnitOfWork, group: Group, successor: User) -> None:
+    """Call it before the current senior of group, if any, leaves and successor joins."""
+    await _hand_over_device(unit_of_work, group, successor)
+    if group.senior_user_id is not None:
+        await _hand_over_rows(unit_of_work, group.id, group.senior_user_id, successor.id)
+
+
+async def _hand_over_device(unit_of_work: UnitOfWork, group: Group, successor: User) -> None:
+    session = unit_of_work.session
+    # The row of an earlier time as this group's senior.
+    await session.execute(delete(SeniorDevice).filter_by(group_id=group.id, user_id=successor.id))
+    if device := await session.scalar(select_device(group).with_for_update()):
+        # A setting that nobody chose must not reset one that the new device's setup chose.
+        settings = SettingValues.model_validate(device.target_settings)
+        device.pending_settings = settings.model_dump(exclude_defaults=True)
+    else:
+        await session.execute(
+            update(SeniorDevice)
+            .filter_by(group_id=successor.group_id, user_id=successor.id)
+            .values(group_id=group.id)
+        )
+    unit_of_work.emit_resource_changed(group.id, RESOURCE_NAME)
+
+
+async def _hand_over_rows(
+    unit_of_work: UnitOfWork, group_id: UUID, previous_id: UUID, successor_id: UUID
+) -> None:
+    """Reassign every row of the group that names previous_id."""
+    previous_story_ids = select(StoryReaction.story_id).filter_by(
+        group_id=group_id, user_id=previous_id
+    )
+    await unit_of_work.session.execute(
+        delete(StoryReaction).where(
+            StoryReaction.user_id == successor_id, StoryReaction.story_id.in_(previous_story_ids)
+        )
+    )
+    for mapper in Base.registry.mappers:
+        model = mapper.class_
+        if not issubclass(model, GroupScoped) or model in ACCESS_GRANT_MODELS:
+            continue
+        for column in mapper.columns:
+            if any(key.column.table is User.__table__ for key in column.foreign_keys):
+                await unit_of_work.session.execute(
+                    update(model)
+                    .where(model.group_id == group_id, column == previous_id)
+                    .values({column.key: successor_id})
+                )
+                if issubclass(model, GroupContent):
+                    unit_of_work.emit_resource_changed(group_id, *model.resource_names)
