@@ -1,18 +1,10 @@
 import path from 'node:path';
-import { execa } from 'execa';
-import { BACKEND_DIRECTORY, MOBILE_DIRECTORY, PYTHON_PATH } from '../../scripts/paths.mjs';
+import { MOBILE_DIRECTORY } from '../../scripts/paths.mjs';
 import { fillTextbox, getButton, openTab, tapButton } from '../support/controls.js';
 import { expect, test } from '../support/fixtures.js';
-import { getTestServer } from '../support/server.js';
+import { sendMessage } from '../support/server.js';
 
 const PHOTO_PATH = path.join(MOBILE_DIRECTORY, 'assets/icon.png');
-
-function sendMessage(...commandArguments) {
-  return execa(PYTHON_PATH, ['-m', 'dev.cli', 'send-message', ...commandArguments], {
-    cwd: BACKEND_DIRECTORY,
-    env: getTestServer().environment,
-  });
-}
 
 test('acceptance 10: a group in France cannot get a phone number', async ({
   createHousehold,

@@ -1,8 +1,10 @@
+import { writeFile } from 'node:fs/promises';
 import { fillTextbox, openTab, tapButton } from '../support/controls.js';
 import { disconnectNetwork, setViewport } from '../support/device.js';
 import { tapMatchingButton } from '../support/screenActions.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
 import { test as baseTest, expect } from '../support/screenFixtures.js';
+import { sendMessage } from '../support/server.js';
 
 const demoData = ['profiles', 'messages'];
 
@@ -38,6 +40,22 @@ test('message reader', async ({ createHousehold, openDevice, translate }) => {
     });
   }).toPass();
   await captureScreen(page, 'messages-unknown');
+});
+
+test('attachments that were left out', async ({ createHousehold, openDevice, translate }) => {
+  const { claire, rose } = await createHousehold({ demoData });
+  const { phoneNumber } = (await claire.api.get('/group')).data;
+  const [audioPath, cardPath] = ['voice.amr', 'card.vcf'].map((name) =>
+    test.info().outputPath(name),
+  );
+  await writeFile(audioPath, '#!AMR\n');
+  await writeFile(cardPath, 'BEGIN:VCARD');
+  await sendMessage('', '--to', phoneNumber, '--photo', audioPath, '--photo', cardPath);
+  const page = await openDevice({ account: rose });
+
+  await tapMatchingButton(page, translate('home.actions.messages'));
+  await expect(page.getByText(translate('messages.rejected.audio', { count: 1 }))).toBeVisible();
+  await captureScreenVariants(page, 'messages-attachments');
 });
 
 test('message prompt', async ({ createHousehold, openDevice, translate }) => {

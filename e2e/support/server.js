@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { create as createAxios } from 'axios';
+import { execa } from 'execa';
+import { BACKEND_DIRECTORY, PYTHON_PATH } from '../../scripts/paths.mjs';
 
 /** Returns what globalSetup.js started: { apiUrls, appUrl, environment, mailboxPath }. */
 export function getTestServer() {
@@ -31,6 +33,14 @@ export async function createEvent({ api }, event) {
   const eventPath = `/events/${crypto.randomUUID()}`;
   await api.put(eventPath, { end: event.start, updatedAt: new Date().toISOString(), ...event });
   return eventPath;
+}
+
+/** Calls the message webhook; the arguments are those of `npm run dev:message`. */
+export function sendMessage(...commandArguments) {
+  return execa(PYTHON_PATH, ['-m', 'dev.cli', 'send-message', ...commandArguments], {
+    cwd: BACKEND_DIRECTORY,
+    env: getTestServer().environment,
+  });
 }
 
 async function findLatestEmail(recipient, textPattern) {

@@ -1354,6 +1354,11 @@ export interface components {
             updatedAt: string;
         };
         /**
+         * AttachmentKind
+         * @enum {string}
+         */
+        AttachmentKind: "photo" | "video" | "audio" | "contact" | "calendar" | "document";
+        /**
          * CallEndReason
          * @enum {string}
          */
@@ -1813,7 +1818,12 @@ export interface components {
             /** Unreadcount */
             unreadCount: number;
         };
-        /** MessageRead */
+        /**
+         * MessageRead
+         * @description rejectedPhotoCount counts every attachment that was left out.
+         *
+         *     rejectedAttachmentKinds has an entry for each of those whose kind is known.
+         */
         MessageRead: {
             /**
              * Id
@@ -1827,6 +1837,8 @@ export interface components {
             photos: components["schemas"]["MediaItemRead"][];
             /** Rejectedphotocount */
             rejectedPhotoCount: number;
+            /** Rejectedattachmentkinds */
+            rejectedAttachmentKinds: components["schemas"]["AttachmentKind"][];
             /**
              * Receivedat
              * Format: date-time

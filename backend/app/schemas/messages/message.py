@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import computed_field
 
+from app.models.messages.inbound_message import AttachmentKind
 from app.schemas.base import ApiModel
 from app.schemas.fields import Instant
 from app.schemas.media.media_item import MediaItemRead
@@ -10,11 +11,17 @@ from app.schemas.messages.sender import SenderRead
 
 
 class MessageRead(ApiModel):
+    """rejectedPhotoCount counts every attachment that was left out.
+
+    rejectedAttachmentKinds has an entry for each of those whose kind is known.
+    """
+
     id: UUID
     sender: SenderRead
     body: str
     photos: list[MediaItemRead]
     rejected_photo_count: int
+    rejected_attachment_kinds: list[AttachmentKind]
     received_at: datetime
     read_at: datetime | None
 

@@ -1,6 +1,6 @@
 """Stores a message that the webhook has authenticated."""
 
-import base64
+import asyncio
 import logging
 from collections.abc import AsyncIterator
 from uuid import UUID, uuid5
@@ -17,11 +17,11 @@ from app.errors import (
 from app.models.group import Group
 from app.models.media.media_item import MediaKind
 from app.models.messages.deleted_message import DeletedMessage
-from app.models.messages.inbound_message import InboundMessage
+from app.models.messages.inbound_message import AttachmentKind, InboundMessage
 from app.phone_numbers import normalize_number
 from app.schemas.messages.webhook import MessageDeliveryRequest
-from app.services.media.errors import MediaCorruptError
 from app.services.media.upload_service import IncomingFile, UploadTarget, store_upload
+from app.services.messages.attachments import Attachment, parse_attachments
 from app.services.messages.inbox_service import load_inbox
 from app.services.messages.sender_service import lock_senders
 from app.services.resource_service import lock_resource
@@ -34,7 +34,8 @@ MAX_PHOTO_COUNT = 10
 
 async def deliver_message(unit_of_work: UnitOfWork, delivery: MessageDeliveryRequest) -> None:
     """Store delivery once. It checks no plan, so that a renewal finds the messages of the lapse."""
-    if not delivery.body and not delivery.photos:
+    attachments = await asyncio.to_thread(parse_attachments, delivery.photos)
+    if not delivery.body and not attachments:
         raise UnprocessableError("validation_failed", "body and photos are both empty")
     group = await _get_recipient_group(unit_of_work, normalize_number(delivery.to_number))
     from_number = normalize_number(delivery.from_number, group.country)
@@ -45,7 +46,7 @@ async def deliver_message(unit_of_work: UnitOfWork, delivery: MessageDeliveryReq
     if await _is_delivered(unit_of_work, group.id, message_id):
         return
     try:
-        photo_ids = await _store_photos(unit_of_work, group.id, message_id, delivery.photos)
+        photo_ids = await _store_photos(unit_of_work, group.id, message_id, attachments)
     except GoneError:
         # A photo is deleted only with its message.
         return
@@ -54,14 +55,16 @@ async def deliver_message(unit_of_work: UnitOfWork, delivery: MessageDeliveryReq
     sender, *_ = await lock_senders(unit_of_work, group.id, from_number)
     if await _is_delivered(unit_of_work, group.id, message_id):
         return
+    rejected_kinds = [kind for index, _, kind in attachments if index not in photo_ids]
     unit_of_work.session.add(
         InboundMessage(
             id=message_id,
             group_id=group.id,
             sender=sender,
             body=delivery.body or "",
-            photo_ids=photo_ids,
-            rejected_photo_count=len(delivery.photos) - len(photo_ids),
+            photo_ids=list(photo_ids.values()),
+            rejected_photo_count=len(rejected_kinds),
+            rejected_attachment_kinds=list(filter(None, rejected_kinds)),
         )
     )
     unit_of_work.emit_resource_changed(group.id, *InboundMessage.resource_names)
@@ -83,24 +86,21 @@ async def _is_delivered(unit_of_work: UnitOfWork, group_id: UUID, message_id: UU
 
 
 async def _store_photos(
-    unit_of_work: UnitOfWork, group_id: UUID, message_id: UUID, encoded_photos: list[str]
-) -> list[UUID]:
-    """Return the ids of the accepted photos. A retry derives the same ids, and stores no copy."""
+    unit_of_work: UnitOfWork, group_id: UUID, message_id: UUID, attachments: list[Attachment]
+) -> dict[int, UUID]:
+    """Return the accepted photos' ids by part_index. A retry derives the same ids."""
     target = UploadTarget(group_id, uploader_id=None, accepted_kinds=(MediaKind.PHOTO,))
-    photo_ids = []
-    for index, encoded_photo in enumerate(encoded_photos[:MAX_PHOTO_COUNT]):
-        incoming_file = IncomingFile(_decode_photo(encoded_photo), uuid5(message_id, str(index)))
+    photos = [attachment for attachment in attachments if attachment.kind is AttachmentKind.PHOTO]
+    photo_ids = {}
+    for index, content, _ in photos[:MAX_PHOTO_COUNT]:
+        incoming_file = IncomingFile(_stream_content(content), uuid5(message_id, str(index)))
         try:
-            photo_ids.append((await store_upload(unit_of_work, target, incoming_file)).id)
+            photo_ids[index] = (await store_upload(unit_of_work, target, incoming_file)).id
         except (ContentTooLargeError, UnprocessableError, UnsupportedMediaError) as error:
             logger.warning("photo %d of message %s rejected: %s", index, message_id, error.detail)
         await unit_of_work.commit()
     return photo_ids
 
 
-async def _decode_photo(encoded_photo: str) -> AsyncIterator[bytes]:
-    try:
-        content = base64.b64decode(encoded_photo)
-    except ValueError as error:
-        raise MediaCorruptError("the photo is not base64") from error
+async def _stream_content(content: bytes) -> AsyncIterator[bytes]:
     yield content

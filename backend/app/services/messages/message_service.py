@@ -53,6 +53,7 @@ async def list_messages(unit_of_work: UnitOfWork, group: Group, page: PageReques
             body=message.body,
             photos=[photos_by_id[photo_id] for photo_id in message.photo_ids],
             rejected_photo_count=message.rejected_photo_count,
+            rejected_attachment_kinds=message.rejected_attachment_kinds,
             received_at=message.received_at,
             read_at=message.read_at,
         )

@@ -4,9 +4,35 @@ export default {
   stopReading: 'Stop',
   unknownSender: 'Unknown sender',
   unknownSenderAdvice: 'Ask your family before doing what it says.',
-  rejectedPhotos: {
-    one: 'One attachment can’t be shown.',
-    other: '{{count}} attachments can’t be shown.',
+  rejected: {
+    photo: {
+      one: 'This message has a photo that can’t be shown.',
+      other: 'This message has {{count}} photos that can’t be shown.',
+    },
+    video: {
+      one: 'This message has a video that can’t be played here.',
+      other: 'This message has {{count}} videos that can’t be played here.',
+    },
+    audio: {
+      one: 'This message has an audio recording that can’t be played here.',
+      other: 'This message has {{count}} audio recordings that can’t be played here.',
+    },
+    contact: {
+      one: 'This message has a contact card that can’t be shown.',
+      other: 'This message has {{count}} contact cards that can’t be shown.',
+    },
+    calendar: {
+      one: 'This message has a calendar event that can’t be shown.',
+      other: 'This message has {{count}} calendar events that can’t be shown.',
+    },
+    document: {
+      one: 'This message has a document that can’t be shown.',
+      other: 'This message has {{count}} documents that can’t be shown.',
+    },
+    unknown: {
+      one: 'One attachment can’t be shown.',
+      other: '{{count}} attachments can’t be shown.',
+    },
   },
   offline: 'You’re offline. Changes here need a connection.',
   empty: {

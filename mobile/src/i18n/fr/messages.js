@@ -4,9 +4,35 @@ export default {
   stopReading: 'Arrêter',
   unknownSender: 'Expéditeur inconnu',
   unknownSenderAdvice: 'Parlez-en à vos proches avant d’y donner suite.',
-  rejectedPhotos: {
-    one: 'Une pièce jointe ne peut pas être affichée.',
-    other: '{{count}} pièces jointes ne peuvent pas être affichées.',
+  rejected: {
+    photo: {
+      one: 'Ce message contient une photo impossible à afficher.',
+      other: 'Ce message contient {{count}} photos impossibles à afficher.',
+    },
+    video: {
+      one: 'Ce message contient une vidéo impossible à lire ici.',
+      other: 'Ce message contient {{count}} vidéos impossibles à lire ici.',
+    },
+    audio: {
+      one: 'Ce message contient un fichier audio impossible à écouter ici.',
+      other: 'Ce message contient {{count}} fichiers audio impossibles à écouter ici.',
+    },
+    contact: {
+      one: 'Ce message contient une fiche de contact impossible à afficher.',
+      other: 'Ce message contient {{count}} fiches de contact impossibles à afficher.',
+    },
+    calendar: {
+      one: 'Ce message contient un rendez-vous impossible à afficher.',
+      other: 'Ce message contient {{count}} rendez-vous impossibles à afficher.',
+    },
+    document: {
+      one: 'Ce message contient un document impossible à afficher.',
+      other: 'Ce message contient {{count}} documents impossibles à afficher.',
+    },
+    unknown: {
+      one: 'Une pièce jointe ne peut pas être affichée.',
+      other: '{{count}} pièces jointes ne peuvent pas être affichées.',
+    },
   },
   offline: 'Vous êtes hors ligne. Il faut une connexion pour modifier ces réglages.',
   empty: {

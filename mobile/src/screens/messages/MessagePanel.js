@@ -4,6 +4,7 @@ import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
 import { radius, spacing } from '../../theme';
+import { describeRejectedAttachments } from '../../utils/messages/rejectedAttachments';
 import MessageBody from './MessageBody';
 import SenderAvatar from './SenderAvatar';
 
@@ -46,7 +47,7 @@ function MessagePhoto({ photo, label }) {
 /** One message, with children below it. */
 export default function MessagePanel({ message, textVariant, warning, children }) {
   const { translate } = useLocale();
-  const { body, photos, rejectedPhotoCount } = message;
+  const { body, photos } = message;
   return (
     <SurfaceCard>
       <Byline message={message} />
@@ -59,11 +60,11 @@ export default function MessagePanel({ message, textVariant, warning, children }
           label={translate('player.photoLabel', { number: index + 1, total: photos.length })}
         />
       ))}
-      {rejectedPhotoCount > 0 && (
-        <IconText icon="image-outline" color="secondaryText">
-          {translate('messages.rejectedPhotos', { count: rejectedPhotoCount })}
+      {describeRejectedAttachments(message, translate).map(({ icon, text }) => (
+        <IconText key={icon} icon={icon} variant="body">
+          {text}
         </IconText>
-      )}
+      ))}
       {children}
     </SurfaceCard>
   );

@@ -1,4 +1,5 @@
 import { splitBody } from './bodySegments';
+import { describeRejectedAttachments } from './rejectedAttachments';
 
 /** "A message from Claire." */
 export function buildIntroduction({ sender: { name } }, translate) {
@@ -13,6 +14,7 @@ export function buildSpokenText(message, translate) {
     buildIntroduction(message, translate),
     !message.sender.name && translate('messages.unknownSenderAdvice'),
     count > 0 && translate('messages.speech.photos', { count }),
+    ...describeRejectedAttachments(message, translate).map(({ text }) => text),
     ...splitBody(message.body).map(({ text, isLink }) =>
       isLink ? translate('messages.speech.link') : text,
     ),

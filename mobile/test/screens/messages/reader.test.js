@@ -86,6 +86,14 @@ test('Read aloud warns about an unknown sender before the text', async () => {
   ]);
 });
 
+test('a message shows the kind of attachment that it left out', async () => {
+  await renderWithMessages([{ rejectedPhotoCount: 1, rejectedAttachmentKinds: ['audio'] }]);
+
+  await openRoute('Messages');
+
+  expect(screen.getByText(/has an audio recording that can’t be played/)).toBeOnTheScreen();
+});
+
 test.each(['Stop', 'Next'])('%s ends the speech', async (buttonName) => {
   const { services } = await renderWithMessages([{}, {}]);
   await openRoute('Messages');

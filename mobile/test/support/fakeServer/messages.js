@@ -18,6 +18,7 @@ export function installMessages(server) {
       body: 'Hello',
       photos: [],
       rejectedPhotoCount: 0,
+      rejectedAttachmentKinds: [],
       receivedAt: server.getTimestamp(),
       readAt: null,
       ...fields,
