@@ -12,6 +12,7 @@ from sqlalchemy import select
 
 from app.models.group import Group
 from app.models.user import User
+from app.services.media.deployment_service import force_adoption
 from app.unit_of_work import open_unit_of_work
 from dev.database_cli import prepare_database
 from dev.demo.messages_demo import CLAIRE_NUMBER
@@ -25,6 +26,8 @@ cli = typer.Typer(pretty_exceptions_enable=False)
 async def seed_empty_database() -> None:
     async with aclosing(app.state.runtime) as runtime:
         async with open_unit_of_work(runtime) as unit_of_work:
+            # The directory is named after the database, and either can have been recreated.
+            await force_adoption(unit_of_work)
             user_id = await unit_of_work.session.scalar(select(User.id).limit(1))
         if user_id is None:
             await create_household(app, HouseholdOptions())
@@ -38,7 +41,7 @@ async def find_demo_phone_number() -> str | None:
 
 @cli.command()
 def prepare_demo_database() -> None:
-    """Create and migrate the database, and add the demo family if it has no users."""
+    """Prepare the database and MEDIA_DIRECTORY, and add the demo family if there are no users."""
     prepare_database()
     asyncio.run(seed_empty_database())
 

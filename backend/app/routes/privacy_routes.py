@@ -12,6 +12,7 @@ from app.routes.page_response import build_page_response
 from app.schemas.accounts.group import DepartureRequest
 from app.schemas.export import ExportLinkRead
 from app.services.mail_service import render_email
+from app.services.media.deployment_service import MediaUnavailableError
 from app.services.privacy import account_deletion_service, export_service
 
 router = APIRouter(tags=["privacy"])
@@ -38,7 +39,7 @@ async def export_group(unit_of_work: CurrentUnitOfWork, member: CurrentMember) -
 async def create_export_link(
     unit_of_work: CurrentUnitOfWork, member: CurrentMember
 ) -> ExportLinkRead:
-    return ExportLinkRead(url=export_service.build_export_url(unit_of_work.settings, member))
+    return ExportLinkRead(url=await export_service.create_export_url(unit_of_work, member))
 
 
 @router.get("/group/export/download", response_class=StreamingResponse)
@@ -52,6 +53,9 @@ async def download_export(
     except (ForbiddenError, UnauthorizedError):
         page = render_email("export_unavailable_page", language, {})["html"]
         return build_page_response(page, ForbiddenError.http_status)
+    except MediaUnavailableError as error:
+        page = render_email("export_outage_page", language, {})["html"]
+        return build_page_response(page, error.status_code)
 
 
 @router.delete("/me", status_code=204)

@@ -17,7 +17,7 @@ from tests.support.responses import get_error
 
 
 @pytest.fixture
-async def senior(factory):
+async def senior(factory, settings):
     """Alone in an own group, with one album and a profile photo."""
     senior = await factory.create_senior_owner()
     album = Album(
@@ -33,6 +33,7 @@ async def senior(factory):
         stored_byte_size=1,
         upload_state=UploadState.DONE,
     )
+    storage.get_item_directory(settings, photo.storage_key).mkdir(parents=True)
     await factory.insert_rows(album, photo)
     await factory.update_row(User, senior.id, photo_id=photo.id)
     return senior

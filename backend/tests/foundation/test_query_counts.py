@@ -8,8 +8,12 @@ from tests.messages.requests import WEBHOOK_SECRET
 
 
 @pytest.fixture(scope="module")
-async def steps(settings):
-    settings = settings.model_copy(update={"message_webhook_secret": SecretStr(WEBHOOK_SECRET)})
+async def steps(settings, tmp_path_factory):
+    overrides = {
+        "media_directory": tmp_path_factory.mktemp("media"),
+        "message_webhook_secret": SecretStr(WEBHOOK_SECRET),
+    }
+    settings = settings.model_copy(update=overrides)
     return (await measure_routes(settings, story_counts=(3, 30), repetition_count=1)).steps
 
 

@@ -143,6 +143,7 @@ async def test_full_disk_returns_507_and_leaves_nothing(owner, media_path, setti
     def fail_fsync(descriptor):
         raise OSError(errno.ENOSPC, os.strerror(errno.ENOSPC))
 
+    (await owner.client.get("/health")).raise_for_status()
     monkeypatch.setattr(os, "fsync", fail_fsync)
 
     response = await post_upload(owner, media_path)

@@ -1,24 +1,16 @@
-import asyncio
 from datetime import datetime, timedelta
+from functools import partial
 
 import pytest
-from typer.testing import CliRunner
 
-from app.cli import cli
 from app.clock import get_current_time
 from tests.accounts.requests import fetch_group
-from tests.support.server_process import build_environment
+from tests.support.commands import run_command
 
 
 @pytest.fixture
 def run_grant_plan(settings):
-    environment = build_environment(settings)
-
-    def run_command(*arguments):
-        # The command starts an event loop of its own.
-        return asyncio.to_thread(CliRunner(env=environment).invoke, cli, ["grant-plan", *arguments])
-
-    return run_command
+    return partial(run_command, settings, "grant-plan")
 
 
 async def test_command_grants_plan_to_group_of_any_member(household, run_grant_plan):

@@ -18,13 +18,14 @@ async def test_fixture_fills_every_table(runtime):
     assert filled_tables == set(Base.metadata.tables), "Add the table's rows to fill_every_table."
 
 
-async def test_deleted_group_leaves_only_anonymous_rows(household, runtime):
+async def test_deleted_group_leaves_only_anonymous_rows(household, runtime, task_queue):
     await household.relative.client.delete("/me")
 
     await household.owner.client.delete("/me")
+    await task_queue.run_task("erase_deleted_files")
 
     rows = await fetch_all_rows(runtime.engine)
-    assert {row["table"] for row in rows} == {"device_sessions", "withheld_numbers"}
+    assert {row["table"] for row in rows} == {"deployments", "device_sessions", "withheld_numbers"}
     assert {row.get(name) for row in rows for name in ("user_id", "group_id")} == {None}
 
 
@@ -34,7 +35,8 @@ async def test_deleted_group_leaves_no_file(household, settings, task_queue):
     await household.owner.client.delete("/me")
     await task_queue.run_queued_tasks()
 
-    assert [path for path in settings.media_directory.rglob("*") if path.is_file()] == []
+    file_names = [path.name for path in settings.media_directory.rglob("*") if path.is_file()]
+    assert file_names == ["deployment-id"]
 
 
 async def test_deleted_group_leaves_other_group_unchanged(factory, household, runtime):

@@ -8,6 +8,7 @@ import pytest
 from httpx import AsyncClient
 
 from app.models.group import Group
+from app.models.user import Language
 from app.services.privacy.export_archive import CHUNK_BYTE_COUNT, stream_archive
 from app.services.privacy.export_snapshot import load_export_snapshot
 from app.unit_of_work import open_unit_of_work
@@ -37,7 +38,8 @@ def read_items(archive, file_name):
 async def start_export(runtime, owner):
     async with open_unit_of_work(runtime) as unit_of_work:
         group = await unit_of_work.session.get_one(Group, owner.group_id)
-        return stream_archive(runtime.settings, await load_export_snapshot(unit_of_work, group))
+        snapshot = await load_export_snapshot(unit_of_work, group)
+        return stream_archive(runtime.settings, snapshot, Language.EN)
 
 
 async def create_sparse_original(owner, settings, byte_count):
@@ -203,3 +205,29 @@ async def test_exported_message_names_its_photo_file(factory, owner, settings, m
     [message] = read_items(await fetch_archive(owner.client), "messages.json")
 
     assert (message["body"], message["photos"]) == ("Hello", ["Other photos/0001.jpg"])
+
+
+async def test_archive_names_missing_original(owner, settings):
+    album = await create_album(owner)
+    missing_photo = await upload_photo(owner, album)
+    [directory] = list_item_directories(settings)
+    (directory / "original").unlink()
+    await upload_photo(owner, album)
+
+    archive = await fetch_archive(owner.client)
+
+    *_, last_line = archive.read("MISSING-FILES.txt").decode().splitlines()
+    assert last_line == f"Albums/Summer/0001 ({missing_photo['id']})"
+    assert "Albums/Summer/0002.jpg" in archive.namelist()
+
+
+async def test_unreadable_original_is_explained_in_language_of_owner(factory, settings):
+    owner = await factory.create_owner(language=Language.FR)
+    await create_story(owner)
+    [directory] = list_item_directories(settings)
+    (directory / "original").unlink()
+    (directory / "original").mkdir()
+
+    archive = await fetch_archive(owner.client)
+
+    assert "Cette archive est incomplète" in archive.read("MISSING-FILES.txt").decode()

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from app.clock import get_current_time
+from app.models.media.pending_erasure import PendingErasure
 from app.models.messages.withheld_number import WithheldNumber
 from app.models.user import User
 from tests.accounts.requests import create_invite, create_pairing_code
@@ -45,7 +46,8 @@ async def fill_every_table(factory, household, build_client, connect_socket):
     await factory.insert_rows(
         WithheldNumber(
             phone_number="+14385550199", group_id=owner.group_id, expires_at=get_current_time()
-        )
+        ),
+        PendingErasure(storage_key=uuid4().hex),
     )
     await accept_named_senders_only(relative)
     return guest

@@ -575,7 +575,7 @@ export interface paths {
         };
         /**
          * Check Health
-         * @description Answer 200 when PostgreSQL and Redis do, and 503 otherwise.
+         * @description Answer 200 when PostgreSQL and Redis do and MEDIA_DIRECTORY is the database's, else 503.
          */
         get: operations["check_health"];
         put?: never;

@@ -1,15 +1,18 @@
-"""The media directory: MEDIA_DIRECTORY/items/<first two characters of key>/<storage key>/."""
+"""The files in MEDIA_DIRECTORY, whose layout docs/media.md describes."""
 
 import asyncio
 import os
 import shutil
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator, Iterable, Iterator
 from contextlib import asynccontextmanager, contextmanager
 from pathlib import Path
-from uuid import uuid4
+from uuid import UUID, uuid4
 
+from app.clock import get_current_time
 from app.config import Settings
 from app.errors import InsufficientStorageError
+
+MARKER_FILE_NAME = "deployment-id"
 
 
 def get_items_directory(settings: Settings) -> Path:
@@ -18,6 +21,40 @@ def get_items_directory(settings: Settings) -> Path:
 
 def get_item_directory(settings: Settings, storage_key: str) -> Path:
     return get_items_directory(settings) / storage_key[:2] / storage_key
+
+
+def get_trash_directory(settings: Settings) -> Path:
+    return settings.media_directory / "trash"
+
+
+def iterate_directories(settings: Settings) -> Iterator[Path]:
+    """Yield every item's directory, also from the trash."""
+    yield from get_items_directory(settings).glob("??/*/")
+    yield from get_trash_directory(settings).glob("*/")
+
+
+def list_directories(settings: Settings, storage_keys: Iterable[str]) -> list[Path]:
+    """List the existing directories of storage_keys, also from the trash."""
+    return [
+        directory
+        for key in storage_keys
+        for directory in (get_item_directory(settings, key), get_trash_directory(settings) / key)
+        if directory.exists()
+    ]
+
+
+def read_marker(settings: Settings) -> UUID:
+    return UUID((settings.media_directory / MARKER_FILE_NAME).read_text().strip())
+
+
+def write_marker(settings: Settings, deployment_id: UUID) -> None:
+    """Replace the marker atomically, and flush it."""
+    settings.media_directory.mkdir(parents=True, exist_ok=True)
+    temporary_path = settings.media_directory / f"{MARKER_FILE_NAME}.new"
+    temporary_path.write_text(f"{deployment_id}\n")
+    _sync_path(temporary_path)
+    temporary_path.replace(settings.media_directory / MARKER_FILE_NAME)
+    _sync_path(settings.media_directory)
 
 
 @contextmanager
@@ -44,7 +81,7 @@ async def create_item_directory(settings: Settings) -> AsyncIterator[Path]:
 
 
 async def delete_directories(directories: list[Path]) -> None:
-    """A directory that cannot be deleted now is left to delete_orphaned_files."""
+    """A directory that cannot be deleted now is left to the periodic tasks."""
 
     def delete_trees() -> None:
         for directory in directories:
@@ -58,13 +95,29 @@ def move_files(source_directory: Path, target_directory: Path) -> None:
         path.replace(target_directory / path.name)
 
 
+def move_directory(source_directory: Path, target_directory: Path) -> None:
+    """Rename source_directory, or merge it into an existing target. Its age restarts from zero."""
+    if target_directory.exists():
+        move_files(source_directory, target_directory)
+        source_directory.rmdir()
+        return
+    timestamp = get_current_time().timestamp()
+    os.utime(source_directory, (timestamp, timestamp))
+    target_directory.parent.mkdir(parents=True, exist_ok=True)
+    source_directory.rename(target_directory)
+
+
 def sync_item_directory(directory: Path) -> int:
     """Flush the files and the directory entries that lead to them. Return their total size."""
     file_paths = list(directory.iterdir())
     for path in (*file_paths, directory, *directory.parents[:3]):
-        descriptor = os.open(path, os.O_RDONLY)
-        try:
-            os.fsync(descriptor)
-        finally:
-            os.close(descriptor)
+        _sync_path(path)
     return sum(path.stat().st_size for path in file_paths)
+
+
+def _sync_path(path: Path) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)

@@ -15,6 +15,7 @@ from app.schemas.media.media_item import BatchPosition
 from app.services.accounts.group_service import get_member
 from app.services.guest_uploads.link_access_service import consume_link_quota
 from app.services.media import ingest, storage
+from app.services.media.deployment_service import require_media_directory
 from app.services.media.media_service import lock_group_media
 from app.services.resource_service import get_resource, lock_resource, select_resources
 from app.services.stories.story_notification_service import announce_playable_stories
@@ -50,6 +51,7 @@ async def store_upload(
     The new row is flushed after its files are on disk, and commits with the caller's changes.
     """
     await _find_target_album(unit_of_work, target)
+    await require_media_directory(unit_of_work)
     await unit_of_work.commit()
 
     header = await ingest.receive_header(incoming_file.chunks)
@@ -69,6 +71,8 @@ async def store_upload(
             properties = await ingest.process_original(directory, kind)
             stored_byte_size = await asyncio.to_thread(storage.sync_item_directory, directory)
 
+        # The disk can have been unmounted while the file arrived.
+        await require_media_directory(unit_of_work)
         await lock_group_media(unit_of_work, target.group_id)
         if replayed_item := await _find_replayed_item(unit_of_work, target, incoming_file.media_id):
             await storage.delete_directories([directory])

@@ -16,6 +16,7 @@ from app.errors import ApiError, InsufficientStorageError
 from app.models.media.media_item import MediaItem, UploadState
 from app.models.stories.story import Story
 from app.services.media import storage
+from app.services.media.deployment_service import check_media_directory
 from app.services.media.media_service import lock_group_media
 from app.services.media.pipelines.renditions import ORIGINAL_FILE_NAME
 from app.services.media.pipelines.video import convert_video
@@ -29,6 +30,8 @@ IS_UNCONVERTED = (MediaItem.upload_state == UploadState.UPLOADING) & MediaItem.d
 
 
 async def convert_uploaded_video(unit_of_work: UnitOfWork, media_id: str) -> None:
+    if not await check_media_directory(unit_of_work):
+        return
     # The lock has its own transaction, because unit_of_work commits before it converts.
     async with open_unit_of_work(unit_of_work.runtime) as lock_holder:
         if not await try_acquire_lock(lock_holder.session, f"video-conversion:{media_id}"):

@@ -15,7 +15,7 @@ from app.services.accounts.departure_service import revoke_granted_access
 from app.services.accounts.group_service import list_members, remove_member
 from app.services.accounts.membership_service import lock_membership
 from app.services.accounts.user_deletion_service import delete_user
-from app.services.media.storage import delete_directories, get_item_directory
+from app.services.media.erasure_service import enqueue_erasure
 from app.services.messages.number_withholding_service import free_phone_number
 from app.services.privacy.story_erasure_service import erase_authored_stories
 from app.unit_of_work import UnitOfWork
@@ -37,12 +37,6 @@ async def delete_account(
     await delete_user(unit_of_work, user)
 
 
-async def delete_group_files(unit_of_work: UnitOfWork, storage_keys: list[str]) -> None:
-    """A task, because it can outlast a request. delete_orphaned_files makes up for a lost one."""
-    settings = unit_of_work.settings
-    await delete_directories([get_item_directory(settings, key) for key in storage_keys])
-
-
 async def _delete_group(unit_of_work: UnitOfWork, group: Group) -> None:
     """A senior who has an e-mail address keeps the account, in a new, empty group."""
     members = await list_members(unit_of_work, group.id)
@@ -57,7 +51,7 @@ async def _delete_group(unit_of_work: UnitOfWork, group: Group) -> None:
     storage_keys = await unit_of_work.session.scalars(
         select(MediaItem.storage_key).where(MediaItem.group_id == group.id)
     )
-    unit_of_work.enqueue_task("delete_group_files", storage_keys=storage_keys.all())
+    await enqueue_erasure(unit_of_work, storage_keys.all())
     await free_phone_number(unit_of_work, group)
     await _delete_idempotency_records(unit_of_work, group)
     await unit_of_work.session.delete(group)

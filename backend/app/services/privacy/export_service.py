@@ -10,6 +10,7 @@ from app.config import Settings
 from app.errors import ForbiddenError
 from app.services.accounts.access_service import Member, require_enrolment, require_owner
 from app.services.accounts.session_service import load_identity
+from app.services.media.deployment_service import require_media_directory
 from app.services.privacy.export_archive import stream_archive
 from app.services.privacy.export_snapshot import load_export_snapshot
 from app.unit_of_work import UnitOfWork
@@ -19,12 +20,15 @@ LINK_LIFETIME_SEC = 5 * 60
 
 async def export_group(unit_of_work: UnitOfWork, member: Member) -> Iterator[bytes]:
     require_owner(member)
+    await require_media_directory(unit_of_work)
     snapshot = await load_export_snapshot(unit_of_work, member.group)
-    return stream_archive(unit_of_work.settings, snapshot)
+    return stream_archive(unit_of_work.settings, snapshot, member.user.language)
 
 
-def build_export_url(settings: Settings, member: Member) -> str:
+async def create_export_url(unit_of_work: UnitOfWork, member: Member) -> str:
     require_owner(member)
+    await require_media_directory(unit_of_work)
+    settings = unit_of_work.settings
     token = _build_serializer(settings).dumps(str(member.session_id))
     query = f"language={member.user.language}&token={token}"
     return f"{settings.public_url}/group/export/download?{query}"
