@@ -14,4 +14,6 @@ class IdempotencyRecord(Base):
 
     resource_id: Mapped[UUID] = mapped_column(primary_key=True)
     key: Mapped[str] = mapped_column(primary_key=True)
+    # The row's version after the write. It is null for a write that preceded versions.
+    version: Mapped[int | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)

@@ -36,9 +36,13 @@ class SeniorDevice(GroupScoped):
     is_newest_story_downloaded: Mapped[bool | None]
     # The state that the family was last told about.
     health: Mapped[DeviceHealth]
-    # The keys of both are the field names of schemas.senior_device.SettingValues.
+    # The keys of these four are the field names of schemas.senior_device.SettingValues.
     reported_settings: Mapped[dict[str, Any]] = mapped_column(JSONB)
     pending_settings: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    # When the owner made each pending change, in ISO 8601.
+    pending_change_times: Mapped[dict[str, str]] = mapped_column(JSONB)
+    # The owner's values that a later change at the device replaced before they were applied.
+    overridden_settings: Mapped[dict[str, Any]] = mapped_column(JSONB)
     settings_applied_at: Mapped[datetime | None]
 
     @property

@@ -7,6 +7,8 @@ from uuid import UUID
 from fastapi import Depends, Header, Query, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from app.schemas.editable import BASE_VERSION_DESCRIPTION
+from app.schemas.fields import MAX_DATABASE_INTEGER
 from app.services.accounts.access_service import Identity, Member, require_enrolment
 from app.services.accounts.session_service import load_identity
 from app.services.accounts.token_service import decode_token
@@ -47,6 +49,10 @@ CurrentMember = Annotated[Member, Depends(get_current_member)]
 ClientAddress = Annotated[str, Depends(get_client_address)]
 IdempotencyKey = Annotated[
     str | None, Header(alias="Idempotency-Key", max_length=128, pattern=r"^[ -~]+$")
+]
+BaseVersion = Annotated[
+    int | None,
+    Query(alias="baseVersion", ge=0, le=MAX_DATABASE_INTEGER, description=BASE_VERSION_DESCRIPTION),
 ]
 RowIdFilter = Annotated[
     UUID | None, Query(alias="id", description="Limits the list to this row, if it has it.")

@@ -23,7 +23,7 @@ async def get_senior_device(
 async def change_remote_settings(
     unit_of_work: CurrentUnitOfWork, member: CurrentMember, body: SettingValues
 ) -> SeniorDeviceRead:
-    """Queue the fields that the body names for the senior's device. The others do not change."""
+    """Queue the fields that the body names for the senior's device, and clear overriddenValues."""
     return await senior_device_service.change_settings(unit_of_work, member, body)
 
 

@@ -6,7 +6,7 @@ from pydantic import Field
 from app.models.senior_device import DeviceHealth
 from app.models.user import Language
 from app.schemas.base import ApiModel
-from app.schemas.fields import CleanText, TimeOfDay
+from app.schemas.fields import CleanText, Instant, TimeOfDay
 from app.schemas.weather import Latitude, Longitude
 
 PermissionName = Literal["microphone", "camera", "notifications"]
@@ -50,6 +50,10 @@ class DeviceState(ApiModel):
 class DeviceReportWrite(ApiModel):
     state: DeviceState
     settings: SettingValues
+    setting_change_times: dict[Identifier, Instant] = Field(
+        default={},
+        description="When each key of settings was changed at the device, since its last report.",
+    )
     socket_id: Identifier | None
     # Not a TimeZoneName: an unknown zone must not reject the report and cause an offline alert.
     time_zone: Identifier
@@ -73,7 +77,10 @@ class SettingValuesRead(SettingValues):
 
 
 class RemoteSettingsRead(ApiModel):
+    """overriddenValues has the owner's changes that later changes at the device replaced."""
+
     values: SettingValuesRead
+    overridden_values: dict[str, Any]
     is_pending: bool
     applied_at: datetime | None
 

@@ -6,34 +6,42 @@ own calls the same three steps itself: lock_resource, accept_write and save_reso
 
 from collections.abc import Callable, Mapping
 from dataclasses import dataclass
-from datetime import datetime, timedelta
-from typing import TypeVar
+from datetime import timedelta
+from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from sqlalchemy import Select, delete, select
-from sqlalchemy.dialects.postgresql import insert
 
 from app.clock import get_current_time
 from app.database import acquire_lock
 from app.errors import ConflictError, GoneError, NotFoundError
 from app.models.base import EditableResource, GroupScoped
 from app.models.idempotency_record import IdempotencyRecord
+from app.schemas.editable import EditableWrite
 from app.unit_of_work import UnitOfWork
 
 # A device can stay offline, with an unacknowledged write, for as long as its token is valid.
 IDEMPOTENCY_RECORD_LIFETIME = timedelta(days=365)
+UPDATED_AT_RESOLUTION = timedelta(milliseconds=1)
 
 RowT = TypeVar("RowT", bound=GroupScoped)
 ResourceT = TypeVar("ResourceT", bound=EditableResource)
+BodyT = TypeVar("BodyT", bound=EditableWrite)
 
 
 @dataclass(frozen=True)
-class ResourceWrite:
-    """What identifies one PUT: the id in its path, its updatedAt and its Idempotency-Key."""
+class ResourceWrite(Generic[BodyT]):
+    """One PUT: the id in its path, its body and its Idempotency-Key."""
 
     resource_id: UUID
-    updated_at: datetime
+    body: BodyT
     idempotency_key: str | None = None
+
+    def extract_values(self, row: EditableResource | None, *excluded_names: str) -> dict[str, Any]:
+        """Return the values to assign to row: the fields that body has, or all for a new row."""
+        return self.body.model_dump(
+            exclude={*EditableWrite.model_fields, *excluded_names}, exclude_unset=row is not None
+        )
 
 
 def select_resources(model: type[RowT], group_id: UUID) -> Select[RowT]:
@@ -71,36 +79,40 @@ async def lock_resource(
     return row
 
 
-def has_values(row: EditableResource | None, values: Mapping[str, object]) -> bool:
+def has_values(row: GroupScoped | None, values: Mapping[str, object]) -> bool:
     return row is not None and all(getattr(row, name) == value for name, value in values.items())
 
 
 async def accept_write(
     unit_of_work: UnitOfWork,
     row: EditableResource | None,
-    write: ResourceWrite,
+    write: ResourceWrite[BodyT],
     *,
     is_identical: bool,
 ) -> bool:
     """Return whether write must be saved: False for a replay or for identical content.
 
-    row is the result of lock_resource. Raises 409 when write differs from it and is not newer.
+    row is the result of lock_resource. Raises 409 when write differs from it and has a stale
+    baseVersion or, without a baseVersion, is not newer.
     """
-    is_first_delivery = await _record_idempotency_key(unit_of_work, write)
     if row is None:
         return True
-    if not is_first_delivery:
+    if await _is_replay(unit_of_work, write):
         return False
+    base_version, updated_at = write.body.base_version, write.body.updated_at
     now = get_current_time()
     if is_identical:
         # Saving the same content again still outranks an older edit that arrives later.
-        if row.updated_at < write.updated_at <= now:
-            row.updated_at = write.updated_at
+        if base_version is None and row.updated_at < updated_at <= now:
+            row.updated_at = updated_at
+        _record_idempotency_key(unit_of_work, row, write)
         return False
-    if min(write.updated_at, now) <= row.updated_at:
+    if base_version is not None:
+        await _require_version(unit_of_work, row, base_version)
+    elif min(updated_at, now) <= row.updated_at:
         raise ConflictError(
             "edit_conflict",
-            f"updatedAt {write.updated_at.isoformat()} is not after {row.updated_at.isoformat()}",
+            f"updatedAt {updated_at.isoformat()} is not after {row.updated_at.isoformat()}",
         )
     return True
 
@@ -108,15 +120,22 @@ async def accept_write(
 async def save_resource(
     unit_of_work: UnitOfWork,
     row: EditableResource,
-    write: ResourceWrite,
+    write: ResourceWrite[BodyT],
     values: Mapping[str, object],
 ) -> None:
     """Assign values to a new or existing row, flush it and notify the group."""
     for name, value in values.items():
         setattr(row, name, value)
-    row.updated_at = min(write.updated_at, get_current_time())
-    unit_of_work.session.add(row)
+    updated_at = min(write.body.updated_at, get_current_time())
+    if row in unit_of_work.session:
+        row.version += 1
+        # A write with a current baseVersion is accepted even when its updatedAt is older.
+        row.updated_at = max(updated_at, row.updated_at + UPDATED_AT_RESOLUTION)
+    else:
+        row.updated_at = updated_at
+        unit_of_work.session.add(row)
     await unit_of_work.session.flush()
+    _record_idempotency_key(unit_of_work, row, write)
     _emit_change(unit_of_work, row)
 
 
@@ -124,11 +143,15 @@ async def put_resource(
     unit_of_work: UnitOfWork,
     model: type[ResourceT],
     group_id: UUID,
-    write: ResourceWrite,
-    values: Mapping[str, object],
+    write: ResourceWrite[BodyT],
+    build_values: Callable[[ResourceT | None], Mapping[str, object]] | None = None,
 ) -> ResourceT:
-    """Create or update a row from values, keyed by attribute name, and return the current row."""
+    """Create or update a row, and return the current one.
+
+    build_values replaces write.extract_values for a resource whose values depend on other data.
+    """
     stored_row = await lock_resource(unit_of_work, model, group_id, write.resource_id)
+    values = (build_values or write.extract_values)(stored_row)
     is_identical = has_values(stored_row, values)
     row = stored_row or model(id=write.resource_id, group_id=group_id)
     if await accept_write(unit_of_work, stored_row, write, is_identical=is_identical):
@@ -141,11 +164,12 @@ async def delete_resource(
     model: type[ResourceT],
     group_id: UUID,
     resource_id: UUID,
+    base_version: int | None,
     authorize: Callable[[ResourceT], None] | None = None,
 ) -> ResourceT | None:
     """Turn the row into a tombstone and return it, or None when there is nothing to delete.
 
-    authorize receives the row first, and raises to refuse.
+    authorize receives the row first, and raises to refuse. Raises 409 for a stale base_version.
     """
     try:
         row = await lock_resource(unit_of_work, model, group_id, resource_id)
@@ -155,6 +179,8 @@ async def delete_resource(
         return None
     if authorize is not None:
         authorize(row)
+    if base_version is not None:
+        await _require_version(unit_of_work, row, base_version)
     row.deleted_at = get_current_time()
     _emit_change(unit_of_work, row)
     return row
@@ -173,14 +199,35 @@ def _emit_change(unit_of_work: UnitOfWork, row: EditableResource) -> None:
     unit_of_work.emit_resource_changed(row.group_id, *affected_names)
 
 
-async def _record_idempotency_key(unit_of_work: UnitOfWork, write: ResourceWrite) -> bool:
-    """Return False when an earlier transaction has recorded the same key."""
-    if write.idempotency_key is None:
-        return True
-    inserted_key = await unit_of_work.session.scalar(
-        insert(IdempotencyRecord)
-        .values(resource_id=write.resource_id, key=write.idempotency_key)
-        .on_conflict_do_nothing()
-        .returning(IdempotencyRecord.key)
+async def _require_version(
+    unit_of_work: UnitOfWork, row: EditableResource, base_version: int
+) -> None:
+    """appliedKeys tells a client which of its writes arrived although it got no response."""
+    if base_version == row.version:
+        return
+    applied_keys = await unit_of_work.session.scalars(
+        select(IdempotencyRecord.key).where(
+            IdempotencyRecord.resource_id == row.id, IdempotencyRecord.version > base_version
+        )
     )
-    return inserted_key is not None
+    raise ConflictError(
+        "edit_conflict",
+        f"baseVersion {base_version} is not the stored version {row.version}",
+        appliedKeys=applied_keys.all(),
+    )
+
+
+async def _is_replay(unit_of_work: UnitOfWork, write: ResourceWrite[BodyT]) -> bool:
+    if write.idempotency_key is None:
+        return False
+    primary_key = (write.resource_id, write.idempotency_key)
+    return await unit_of_work.session.get(IdempotencyRecord, primary_key) is not None
+
+
+def _record_idempotency_key(
+    unit_of_work: UnitOfWork, row: EditableResource, write: ResourceWrite[BodyT]
+) -> None:
+    if write.idempotency_key is not None:
+        unit_of_work.session.add(
+            IdempotencyRecord(resource_id=row.id, key=write.idempotency_key, version=row.version)
+        )

@@ -1,5 +1,8 @@
+from datetime import timedelta
+
 import pytest
 
+from app.clock import get_current_time
 from tests.care.requests import SETTINGS_PATH, change_settings, fetch_device, send_report
 from tests.support.responses import get_error
 
@@ -49,6 +52,51 @@ async def test_remote_and_local_changes_to_different_fields_both_survive(househo
 
     values = (await fetch_settings(household.owner))["values"]
     assert (values["fontScale"], values["theme"]) == (150, "dark")
+
+
+async def report_local_font_scale(senior, changed_at, **overrides):
+    change_times = {"fontScale": changed_at.isoformat()}
+    return await send_report(
+        senior, settings={"fontScale": 180}, settingChangeTimes=change_times, **overrides
+    )
+
+
+async def test_later_change_at_the_device_replaces_the_pending_one(household):
+    await change_settings(household.owner, fontScale=140, theme="dark")
+
+    pending_settings = await report_local_font_scale(household.senior, get_current_time())
+
+    settings = await fetch_settings(household.owner)
+    assert pending_settings == {"theme": "dark"}
+    assert settings["values"]["fontScale"] == 180
+    assert settings["overriddenValues"] == {"fontScale": 140}
+
+
+async def test_earlier_change_at_the_device_yields_to_the_pending_one(household):
+    changed_at = get_current_time() - timedelta(minutes=1)
+    await change_settings(household.owner, fontScale=140)
+
+    assert await report_local_font_scale(household.senior, changed_at) == {"fontScale": 140}
+
+
+async def test_change_at_a_new_device_replaces_the_inherited_value(household):
+    await send_report(household.senior, settings={"fontScale": 140})
+
+    pending_settings = await report_local_font_scale(
+        household.senior, get_current_time(), isNewDevice=True
+    )
+
+    assert pending_settings == {}
+    assert (await fetch_settings(household.owner))["overriddenValues"] == {}
+
+
+async def test_next_change_clears_overridden_values(household):
+    await change_settings(household.owner, fontScale=140)
+    await report_local_font_scale(household.senior, get_current_time())
+
+    await change_settings(household.owner)
+
+    assert (await fetch_settings(household.owner))["overriddenValues"] == {}
 
 
 async def test_reverting_a_change_reaches_a_device_that_already_applied_it(household):

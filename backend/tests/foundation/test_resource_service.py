@@ -1,4 +1,4 @@
-"""The write contract, with Album as the example resource."""
+"""The write contract for a client that sends no baseVersion, with Album as the example resource."""
 
 import asyncio
 from datetime import UTC, datetime, timedelta
@@ -11,6 +11,7 @@ from app.clock import get_current_time
 from app.errors import ConflictError, GoneError, NotFoundError
 from app.models.idempotency_record import IdempotencyRecord
 from app.models.media.album import Album, AlbumSource
+from app.schemas.media.album import AlbumWrite
 from app.services.resource_service import (
     ResourceWrite,
     delete_resource,
@@ -29,10 +30,10 @@ ONE_MINUTE = timedelta(minutes=1)
 @pytest.fixture
 def put_album(runtime, owner):
     async def put_with_title(title, updated_at=EDIT_TIME, key=None, group_id=owner.group_id):
-        write = ResourceWrite(ALBUM_ID, updated_at, key)
-        values = {"title": title, "source": AlbumSource.GROUP}
+        body = AlbumWrite(title=title, source=AlbumSource.GROUP, updated_at=updated_at)
+        write = ResourceWrite(ALBUM_ID, body, key)
         async with open_unit_of_work(runtime) as unit_of_work:
-            return await put_resource(unit_of_work, Album, group_id, write, values)
+            return await put_resource(unit_of_work, Album, group_id, write)
 
     return put_with_title
 
@@ -41,7 +42,7 @@ def put_album(runtime, owner):
 def delete_album(runtime, owner):
     async def delete_in_group(group_id=owner.group_id):
         async with open_unit_of_work(runtime) as unit_of_work:
-            await delete_resource(unit_of_work, Album, group_id, ALBUM_ID)
+            await delete_resource(unit_of_work, Album, group_id, ALBUM_ID, base_version=None)
 
     return delete_in_group
 

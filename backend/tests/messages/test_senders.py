@@ -108,3 +108,42 @@ async def test_sender_without_name_block_or_message_is_removed(household):
     await put_sender(household.owner, name=" ")
 
     assert await fetch_senders(household.owner) == []
+
+
+async def put_sender_fields(account, **fields):
+    body = {"phoneNumber": SENDER_NUMBER} | fields
+    return await account.client.put("/message-senders", json=body)
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_values"),
+    [({"name": "Léa"}, ("Léa", True)), ({"isBlocked": False}, ("Sales", False))],
+)
+async def test_omitted_sender_field_is_kept(household, fields, expected_values):
+    await put_sender(household.owner, name="Sales", isBlocked=True)
+
+    await put_sender_fields(household.relative, **fields)
+
+    [sender] = await fetch_senders(household.owner)
+    assert (sender["name"], sender["isBlocked"]) == expected_values
+
+
+@pytest.mark.parametrize("base_version", [0, 1])
+async def test_stale_sender_write_is_refused_with_stored_sender(household, base_version):
+    await put_sender(household.owner, name="Sales")
+    await put_sender(household.owner, name="Sales", isBlocked=True, baseVersion=1)
+
+    response = await put_sender(household.relative, name="Léa", baseVersion=base_version)
+
+    [sender] = await fetch_senders(household.owner)
+    assert get_error(response) == (409, "edit_conflict")
+    assert response.json()["sender"].items() <= sender.items()
+    assert (sender["name"], sender["isBlocked"], sender["version"]) == ("Sales", True, 2)
+
+
+async def test_repeated_sender_write_succeeds(household):
+    await put_sender(household.owner, name="Léa", baseVersion=0)
+
+    response = await put_sender(household.owner, name="Léa", baseVersion=0)
+
+    assert response.status_code == 204

@@ -1140,7 +1140,7 @@ export interface paths {
         head?: never;
         /**
          * Change Remote Settings
-         * @description Queue the fields that the body names for the senior's device. The others do not change.
+         * @description Queue the fields that the body names for the senior's device, and clear overriddenValues.
          */
         patch: operations["change_remote_settings"];
         trace?: never;
@@ -1319,6 +1319,13 @@ export interface components {
              * Format: uuid
              */
             id: string;
+            /** Version */
+            version: number;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
             /** Title */
             title: string;
             source: components["schemas"]["AlbumSource"];
@@ -1329,11 +1336,6 @@ export interface components {
             /** Itemcount */
             itemCount: number;
             cover: components["schemas"]["MediaItemRead"] | null;
-            /**
-             * Updatedat
-             * Format: date-time
-             */
-            updatedAt: string;
         };
         /**
          * AlbumSource
@@ -1342,16 +1344,21 @@ export interface components {
         AlbumSource: "local" | "cloud_a" | "cloud_b" | "group";
         /** AlbumWrite */
         AlbumWrite: {
-            /** Title */
-            title: string;
-            source: components["schemas"]["AlbumSource"];
-            /** Externalref */
-            externalRef?: string | null;
             /**
              * Updatedat
              * Format: date-time
              */
             updatedAt: string;
+            /**
+             * Baseversion
+             * @description The version that the client last saw, or 0 for a row that it creates.
+             */
+            baseVersion?: number | null;
+            /** Title */
+            title: string;
+            source: components["schemas"]["AlbumSource"];
+            /** Externalref */
+            externalRef?: string | null;
         };
         /**
          * AttachmentKind
@@ -1475,6 +1482,14 @@ export interface components {
         DeviceReportWrite: {
             state: components["schemas"]["DeviceState"];
             settings: components["schemas"]["SettingValues"];
+            /**
+             * Settingchangetimes
+             * @description When each key of settings was changed at the device, since its last report.
+             * @default {}
+             */
+            settingChangeTimes: {
+                [key: string]: string;
+            };
             /** Socketid */
             socketId: string | null;
             /** Timezone */
@@ -1535,6 +1550,18 @@ export interface components {
          * @description start and end are wall-clock times in the group's zone.
          */
         EventRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Version */
+            version: number;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
             /** Title */
             title: string;
             /**
@@ -1558,16 +1585,6 @@ export interface components {
             lastDate: string | null;
             /** Exceptions */
             exceptions: components["schemas"]["OccurrenceException-Output"][];
-            /**
-             * Updatedat
-             * Format: date-time
-             */
-            updatedAt: string;
-            /**
-             * Id
-             * Format: uuid
-             */
-            id: string;
             /**
              * Groupid
              * Format: uuid
@@ -1599,6 +1616,16 @@ export interface components {
             note?: string | null;
             /** Remindermin */
             reminderMin?: number | null;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Baseversion
+             * @description The version that the client last saw, or 0 for a row that it creates.
+             */
+            baseVersion?: number | null;
             recurrence?: components["schemas"]["Recurrence"] | null;
             /** Lastdate */
             lastDate?: string | null;
@@ -1607,11 +1634,6 @@ export interface components {
              * @default []
              */
             exceptions: components["schemas"]["OccurrenceException-Input"][];
-            /**
-             * Updatedat
-             * Format: date-time
-             */
-            updatedAt: string;
         };
         /** ExportLinkRead */
         ExportLinkRead: {
@@ -1865,15 +1887,17 @@ export interface components {
             /** Order */
             order: number;
             /**
-             * Updatedat
-             * Format: date-time
-             */
-            updatedAt: string;
-            /**
              * Id
              * Format: uuid
              */
             id: string;
+            /** Version */
+            version: number;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
             /**
              * Groupid
              * Format: uuid
@@ -1893,6 +1917,11 @@ export interface components {
              * Format: date-time
              */
             updatedAt: string;
+            /**
+             * Baseversion
+             * @description The version that the client last saw, or 0 for a row that it creates.
+             */
+            baseVersion?: number | null;
         };
         /**
          * NotificationKind
@@ -2175,9 +2204,16 @@ export interface components {
          * @enum {string}
          */
         Relationship: "daughter" | "son" | "granddaughter" | "grandson" | "wife" | "husband" | "partner" | "sister" | "brother" | "niece" | "nephew" | "daughter_in_law" | "son_in_law" | "female_friend" | "male_friend" | "caregiver";
-        /** RemoteSettingsRead */
+        /**
+         * RemoteSettingsRead
+         * @description overriddenValues has the owner's changes that later changes at the device replaced.
+         */
         RemoteSettingsRead: {
             values: components["schemas"]["SettingValuesRead"];
+            /** Overriddenvalues */
+            overriddenValues: {
+                [key: string]: unknown;
+            };
             /** Ispending */
             isPending: boolean;
             /** Appliedat */
@@ -2215,15 +2251,17 @@ export interface components {
              */
             enabled: boolean;
             /**
-             * Updatedat
-             * Format: date-time
-             */
-            updatedAt: string;
-            /**
              * Id
              * Format: uuid
              */
             id: string;
+            /** Version */
+            version: number;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
         };
         /** ScheduleWrite */
         ScheduleWrite: {
@@ -2246,6 +2284,11 @@ export interface components {
              * Format: date-time
              */
             updatedAt: string;
+            /**
+             * Baseversion
+             * @description The version that the client last saw, or 0 for a row that it creates.
+             */
+            baseVersion?: number | null;
         };
         /** SenderList */
         SenderList: {
@@ -2259,6 +2302,8 @@ export interface components {
              * Format: uuid
              */
             id: string;
+            /** Version */
+            version: number;
             /** Phonenumber */
             phoneNumber: string;
             /** Displaynumber */
@@ -2278,6 +2323,8 @@ export interface components {
              * Format: uuid
              */
             id: string;
+            /** Version */
+            version: number;
             /** Phonenumber */
             phoneNumber: string;
             /** Displaynumber */
@@ -2292,14 +2339,27 @@ export interface components {
         /**
          * SenderWrite
          * @description phoneNumber is in any usual notation. An empty name makes the sender unknown.
+         *
+         *     An omitted name or isBlocked keeps its stored value.
          */
         SenderWrite: {
             /** Phonenumber */
             phoneNumber: string;
-            /** Name */
+            /**
+             * Name
+             * @default
+             */
             name: string;
-            /** Isblocked */
+            /**
+             * Isblocked
+             * @default false
+             */
             isBlocked: boolean;
+            /**
+             * Baseversion
+             * @description The version that the client last saw, or 0 for a row that it creates.
+             */
+            baseVersion?: number | null;
         };
         /**
          * SeniorDeviceRead
@@ -2499,6 +2559,13 @@ export interface components {
              * Format: uuid
              */
             id: string;
+            /** Version */
+            version: number;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
             /**
              * Albumid
              * Format: uuid
@@ -2513,11 +2580,6 @@ export interface components {
             mode: components["schemas"]["StoryMode"];
             /** Featured */
             featured: boolean;
-            /**
-             * Updatedat
-             * Format: date-time
-             */
-            updatedAt: string;
             /** Slidecount */
             slideCount: number;
             /** Contentversion */
@@ -2543,6 +2605,13 @@ export interface components {
              * Format: uuid
              */
             id: string;
+            /** Version */
+            version: number;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
             /**
              * Albumid
              * Format: uuid
@@ -2557,11 +2626,6 @@ export interface components {
             mode: components["schemas"]["StoryMode"];
             /** Featured */
             featured: boolean;
-            /**
-             * Updatedat
-             * Format: date-time
-             */
-            updatedAt: string;
             /** Slidecount */
             slideCount: number;
             /** Contentversion */
@@ -2572,6 +2636,16 @@ export interface components {
         };
         /** StoryWrite */
         StoryWrite: {
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Baseversion
+             * @description The version that the client last saw, or 0 for a row that it creates.
+             */
+            baseVersion?: number | null;
             /**
              * Albumid
              * Format: uuid
@@ -2592,11 +2666,6 @@ export interface components {
             featured: boolean;
             /** Recordingid */
             recordingId?: string | null;
-            /**
-             * Updatedat
-             * Format: date-time
-             */
-            updatedAt: string;
             /** Slides */
             slides: components["schemas"]["SlideWrite"][];
         };
@@ -3686,7 +3755,10 @@ export interface operations {
     };
     delete_event: {
         parameters: {
-            query?: never;
+            query?: {
+                /** @description The version that the client last saw, or 0 for a row that it creates. */
+                baseVersion?: number | null;
+            };
             header?: never;
             path: {
                 event_id: string;
@@ -3812,7 +3884,10 @@ export interface operations {
     };
     delete_notice_card: {
         parameters: {
-            query?: never;
+            query?: {
+                /** @description The version that the client last saw, or 0 for a row that it creates. */
+                baseVersion?: number | null;
+            };
             header?: never;
             path: {
                 notice_card_id: string;
@@ -3938,7 +4013,10 @@ export interface operations {
     };
     delete_schedule: {
         parameters: {
-            query?: never;
+            query?: {
+                /** @description The version that the client last saw, or 0 for a row that it creates. */
+                baseVersion?: number | null;
+            };
             header?: never;
             path: {
                 schedule_id: string;
@@ -4124,7 +4202,12 @@ export interface operations {
     };
     delete_album: {
         parameters: {
-            query?: never;
+            query?: {
+                /** @description The version that the client last saw, or 0 for a row that it creates. */
+                baseVersion?: number | null;
+                /** @description The itemCount that the client last saw. */
+                baseItemCount?: number | null;
+            };
             header?: never;
             path: {
                 album_id: string;
@@ -5445,7 +5528,10 @@ export interface operations {
     };
     delete_story: {
         parameters: {
-            query?: never;
+            query?: {
+                /** @description The version that the client last saw, or 0 for a row that it creates. */
+                baseVersion?: number | null;
+            };
             header?: never;
             path: {
                 story_id: string;

@@ -13,3 +13,4 @@ class MessageSender(GroupContent):
     phone_number: Mapped[str]
     name: Mapped[str | None]
     is_blocked: Mapped[bool] = mapped_column(default=False)
+    version: Mapped[int] = mapped_column(server_default="1")

@@ -3,7 +3,13 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.models.calendar.event import Event
-from app.routes.dependencies import CurrentMember, CurrentUnitOfWork, IdempotencyKey, RowIdFilter
+from app.routes.dependencies import (
+    BaseVersion,
+    CurrentMember,
+    CurrentUnitOfWork,
+    IdempotencyKey,
+    RowIdFilter,
+)
 from app.schemas.calendar.event import EventList, EventRead, EventWrite
 from app.services.calendar import event_service
 from app.services.resource_service import (
@@ -43,13 +49,16 @@ async def put_event(
     member: CurrentMember,
     idempotency_key: IdempotencyKey = None,
 ) -> EventRead:
-    write = ResourceWrite(event_id, body.updated_at, idempotency_key)
-    event = await event_service.put_event(unit_of_work, member.group, write, body)
+    write = ResourceWrite(event_id, body, idempotency_key)
+    event = await event_service.put_event(unit_of_work, member.group, write)
     return EventRead.model_validate(event)
 
 
 @router.delete("/{event_id}", status_code=204)
 async def delete_event(
-    event_id: UUID, unit_of_work: CurrentUnitOfWork, member: CurrentMember
+    event_id: UUID,
+    unit_of_work: CurrentUnitOfWork,
+    member: CurrentMember,
+    base_version: BaseVersion = None,
 ) -> None:
-    await delete_resource(unit_of_work, Event, member.group.id, event_id)
+    await delete_resource(unit_of_work, Event, member.group.id, event_id, base_version)

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.models.calendar.notice_card import NoticeCard
-from app.routes.dependencies import CurrentMember, CurrentUnitOfWork, IdempotencyKey
+from app.routes.dependencies import BaseVersion, CurrentMember, CurrentUnitOfWork, IdempotencyKey
 from app.schemas.calendar.notice_card import NoticeCardList, NoticeCardRead, NoticeCardWrite
 from app.services.resource_service import (
     ResourceWrite,
@@ -43,14 +43,16 @@ async def put_notice_card(
     member: CurrentMember,
     idempotency_key: IdempotencyKey = None,
 ) -> NoticeCardRead:
-    write = ResourceWrite(notice_card_id, body.updated_at, idempotency_key)
-    values = body.model_dump(exclude={"updated_at"})
-    notice_card = await put_resource(unit_of_work, NoticeCard, member.group.id, write, values)
+    write = ResourceWrite(notice_card_id, body, idempotency_key)
+    notice_card = await put_resource(unit_of_work, NoticeCard, member.group.id, write)
     return NoticeCardRead.model_validate(notice_card)
 
 
 @router.delete("/{notice_card_id}", status_code=204)
 async def delete_notice_card(
-    notice_card_id: UUID, unit_of_work: CurrentUnitOfWork, member: CurrentMember
+    notice_card_id: UUID,
+    unit_of_work: CurrentUnitOfWork,
+    member: CurrentMember,
+    base_version: BaseVersion = None,
 ) -> None:
-    await delete_resource(unit_of_work, NoticeCard, member.group.id, notice_card_id)
+    await delete_resource(unit_of_work, NoticeCard, member.group.id, notice_card_id, base_version)

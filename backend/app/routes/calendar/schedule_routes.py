@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.models.calendar.schedule import Schedule
-from app.routes.dependencies import CurrentMember, CurrentUnitOfWork, IdempotencyKey
+from app.routes.dependencies import BaseVersion, CurrentMember, CurrentUnitOfWork, IdempotencyKey
 from app.schemas.calendar.schedule import ScheduleList, ScheduleRead, ScheduleWrite
 from app.services.calendar import schedule_service
 from app.services.resource_service import (
@@ -39,13 +39,16 @@ async def put_schedule(
     member: CurrentMember,
     idempotency_key: IdempotencyKey = None,
 ) -> ScheduleRead:
-    write = ResourceWrite(schedule_id, body.updated_at, idempotency_key)
-    schedule = await schedule_service.put_schedule(unit_of_work, member.group.id, write, body)
+    write = ResourceWrite(schedule_id, body, idempotency_key)
+    schedule = await schedule_service.put_schedule(unit_of_work, member.group.id, write)
     return ScheduleRead.model_validate(schedule)
 
 
 @router.delete("/{schedule_id}", status_code=204)
 async def delete_schedule(
-    schedule_id: UUID, unit_of_work: CurrentUnitOfWork, member: CurrentMember
+    schedule_id: UUID,
+    unit_of_work: CurrentUnitOfWork,
+    member: CurrentMember,
+    base_version: BaseVersion = None,
 ) -> None:
-    await delete_resource(unit_of_work, Schedule, member.group.id, schedule_id)
+    await delete_resource(unit_of_work, Schedule, member.group.id, schedule_id, base_version)

@@ -3,7 +3,13 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from app.routes.dependencies import CurrentMember, CurrentUnitOfWork, IdempotencyKey, RowIdFilter
+from app.routes.dependencies import (
+    BaseVersion,
+    CurrentMember,
+    CurrentUnitOfWork,
+    IdempotencyKey,
+    RowIdFilter,
+)
 from app.schemas.stories.story import StoryList, StoryRead, StoryWrite
 from app.services.resource_service import ResourceWrite
 from app.services.stories import story_read_service, story_service
@@ -42,8 +48,8 @@ async def put_story(
     member: CurrentMember,
     idempotency_key: IdempotencyKey = None,
 ) -> StoryRead:
-    write = ResourceWrite(story_id, body.updated_at, idempotency_key)
-    await story_service.put_story(unit_of_work, member, write, body)
+    write = ResourceWrite(story_id, body, idempotency_key)
+    await story_service.put_story(unit_of_work, member, write)
     # The other devices get the event now, and do not wait for up to 1,000 slides to be read back.
     await unit_of_work.commit()
     return await story_read_service.get_story(unit_of_work, member, story_id)
@@ -51,6 +57,9 @@ async def put_story(
 
 @router.delete("/{story_id}", status_code=204)
 async def delete_story(
-    story_id: UUID, unit_of_work: CurrentUnitOfWork, member: CurrentMember
+    story_id: UUID,
+    unit_of_work: CurrentUnitOfWork,
+    member: CurrentMember,
+    base_version: BaseVersion = None,
 ) -> None:
-    await story_service.delete_story(unit_of_work, member, story_id)
+    await story_service.delete_story(unit_of_work, member, story_id, base_version)

@@ -6,7 +6,8 @@ from pydantic import AfterValidator, Field, model_validator
 
 from app.models.calendar.event import Recurrence
 from app.schemas.base import ApiModel
-from app.schemas.fields import CalendarDate, CleanText, Instant, WallClockDateTime, validate_year
+from app.schemas.editable import EditableRead, EditableWrite
+from app.schemas.fields import CalendarDate, CleanText, WallClockDateTime, validate_year
 
 MAX_REMINDER_MIN = 4 * 7 * 24 * 60
 MAX_EXCEPTION_COUNT = 1000
@@ -41,22 +42,19 @@ class OccurrenceException(ApiModel):
     override: OccurrenceOverride | None = None
 
 
-class EventWrite(EventDetails):
+class EventWrite(EditableWrite, EventDetails):
     recurrence: Recurrence | None = None
     last_date: CalendarDate | None = None
     exceptions: list[OccurrenceException] = Field(default=[], max_length=MAX_EXCEPTION_COUNT)
-    updated_at: Instant
 
     @model_validator(mode="after")
-    def validate_series(self) -> Self:
-        if self.recurrence is None and (self.last_date or self.exceptions):
-            raise ValueError("lastDate and exceptions require a recurrence")
+    def validate_exception_dates(self) -> Self:
         if len({exception.date for exception in self.exceptions}) < len(self.exceptions):
             raise ValueError("exceptions contains a date more than once")
         return self
 
 
-class EventRead(ApiModel):
+class EventRead(EditableRead):
     """start and end are wall-clock times in the group's zone."""
 
     # Not derived from EventWrite, whose validators would run again on every listed row.
@@ -69,8 +67,6 @@ class EventRead(ApiModel):
     recurrence: Recurrence | None
     last_date: date | None
     exceptions: list[OccurrenceException]
-    updated_at: datetime
-    id: UUID
     group_id: UUID
 
 

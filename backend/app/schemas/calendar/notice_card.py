@@ -4,18 +4,21 @@ from uuid import UUID
 from pydantic import Field
 
 from app.schemas.base import ApiModel
-from app.schemas.fields import CleanText, Instant, NonNegativeInteger
+from app.schemas.editable import EditableRead, EditableWrite
+from app.schemas.fields import CleanText, NonNegativeInteger
 
 
-class NoticeCardWrite(ApiModel):
+class NoticeCardFields(ApiModel):
     label: Annotated[str, Field(max_length=40), CleanText]
     value: Annotated[str, Field(max_length=120), CleanText]
     order: NonNegativeInteger
-    updated_at: Instant
 
 
-class NoticeCardRead(NoticeCardWrite):
-    id: UUID
+class NoticeCardWrite(EditableWrite, NoticeCardFields):
+    pass
+
+
+class NoticeCardRead(EditableRead, NoticeCardFields):
     group_id: UUID
 
 

@@ -4,7 +4,8 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from app.schemas.base import ApiModel
-from app.schemas.fields import Instant, TimeOfDay
+from app.schemas.editable import EditableRead, EditableWrite
+from app.schemas.fields import TimeOfDay
 
 Weekday = Annotated[int, Field(ge=0, le=6, description="0 is Sunday.")]
 
@@ -13,18 +14,21 @@ def normalize_days(days: list[int]) -> list[int]:
     return sorted(set(days))
 
 
-class ScheduleWrite(ApiModel):
+class ScheduleFields(ApiModel):
     story_id: UUID
     time_of_day: TimeOfDay
     days: Annotated[
         list[Weekday], Field(min_length=1, max_length=7), AfterValidator(normalize_days)
     ]
     enabled: bool = True
-    updated_at: Instant
 
 
-class ScheduleRead(ScheduleWrite):
-    id: UUID
+class ScheduleWrite(EditableWrite, ScheduleFields):
+    pass
+
+
+class ScheduleRead(EditableRead, ScheduleFields):
+    pass
 
 
 class ScheduleList(ApiModel):

@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -6,7 +5,8 @@ from pydantic import Field
 
 from app.models.stories.story import MAX_SLIDE_COUNT, StoryMode
 from app.schemas.base import ApiModel
-from app.schemas.fields import CleanText, Instant
+from app.schemas.editable import EditableRead, EditableWrite
+from app.schemas.fields import CleanText
 from app.schemas.media.media_item import MediaItemRead
 
 
@@ -16,14 +16,13 @@ class SlideWrite(ApiModel):
     recording_id: UUID | None = None
 
 
-class StoryWrite(ApiModel):
+class StoryWrite(EditableWrite):
     album_id: UUID
     title: Annotated[str, Field(min_length=1, max_length=80), CleanText]
     mode: StoryMode
     narration: Annotated[str, Field(max_length=2000), CleanText] = ""
     featured: bool = True
     recording_id: UUID | None = None
-    updated_at: Instant
     slides: Annotated[list[SlideWrite], Field(max_length=MAX_SLIDE_COUNT)]
 
 
@@ -35,17 +34,15 @@ class SlideRead(ApiModel):
     media_item: MediaItemRead
 
 
-class StorySummary(ApiModel):
+class StorySummary(EditableRead):
     """contentVersion changes whenever the full story does, apart from its URLs and reactions."""
 
-    id: UUID
     album_id: UUID
     author_id: UUID | None
     author_name: str
     title: str
     mode: StoryMode
     featured: bool
-    updated_at: datetime
     slide_count: int
     content_version: str
     cover: MediaItemRead | None

@@ -22,6 +22,7 @@ async def convert_group_events(
     zones = ZoneInfo(source_zone_name), ZoneInfo(target_zone_name)
     for event in await unit_of_work.session.scalars(select_resources(Event, group_id)):
         _convert_event(event, *zones)
+        event.version += 1
 
 
 def _convert_event(event: Event, source_zone: ZoneInfo, target_zone: ZoneInfo) -> None:

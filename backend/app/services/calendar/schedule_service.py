@@ -9,12 +9,13 @@ from app.unit_of_work import UnitOfWork
 
 
 async def put_schedule(
-    unit_of_work: UnitOfWork, group_id: UUID, write: ResourceWrite, body: ScheduleWrite
+    unit_of_work: UnitOfWork, group_id: UUID, write: ResourceWrite[ScheduleWrite]
 ) -> Schedule:
     """Save a schedule. It is stored as disabled when its story has been deleted."""
     # delete_story holds this lock, so it cannot miss a schedule that is being saved.
     await lock_group_media(unit_of_work, group_id)
-    story = await get_story_or_tombstone(unit_of_work, group_id, body.story_id)
-    values = body.model_dump(exclude={"updated_at"})
-    values["enabled"] = body.enabled and story.deleted_at is None
-    return await put_resource(unit_of_work, Schedule, group_id, write, values)
+    story = await get_story_or_tombstone(unit_of_work, group_id, write.body.story_id)
+    overrides = {} if story.deleted_at is None else {"enabled": False}
+    return await put_resource(
+        unit_of_work, Schedule, group_id, write, lambda row: write.extract_values(row) | overrides
+    )

@@ -1,7 +1,9 @@
 """Records what the senior's device reports about itself."""
 
+from datetime import datetime
 from uuid import UUID
 
+from pydantic.alias_generators import to_snake
 from sqlalchemy import update
 
 from app.clock import get_current_time
@@ -13,7 +15,7 @@ from app.schemas.fields import TIME_ZONE_NAMES
 from app.schemas.senior_device import DeviceReportRead, DeviceReportWrite, SettingValues
 from app.services.accounts.access_service import Member
 from app.services.care.device_alert_service import update_health_from_report
-from app.services.care.senior_device_service import RESOURCE_NAME, select_device
+from app.services.care.senior_device_service import RESOURCE_NAME, select_device, serialize_settings
 from app.unit_of_work import UnitOfWork
 
 
@@ -32,6 +34,7 @@ async def record_report(
         device.pending_settings = device.pending_settings | {"language": member.user.language}
         member.group.is_awaiting_device = False
     _store_reported_settings(device, report.settings)
+    _cancel_overridden_changes(device, report.setting_change_times)
 
     # last_seen_at is set after this check, so that an unchanged report causes no refetch.
     if unit_of_work.session.is_modified(device) or not was_online:
@@ -41,10 +44,7 @@ async def record_report(
     _update_locale(unit_of_work, member, language, report.time_zone)
     await update_health_from_report(unit_of_work, device, member.user)
 
-    pending_settings = SettingValues.model_validate(device.pending_settings)
-    return DeviceReportRead(
-        pending_settings=pending_settings.model_dump(by_alias=True, exclude_unset=True)
-    )
+    return DeviceReportRead(pending_settings=serialize_settings(device.pending_settings))
 
 
 async def record_disconnection(unit_of_work: UnitOfWork, user_id: UUID, socket_id: str) -> None:
@@ -75,6 +75,8 @@ async def _lock_own_device(unit_of_work: UnitOfWork, member: Member) -> SeniorDe
             health=DeviceHealth.NORMAL,
             reported_settings={},
             pending_settings={},
+            pending_change_times={},
+            overridden_settings={},
         )
         unit_of_work.session.add(device)
     return device
@@ -91,6 +93,25 @@ def _store_reported_settings(device: SeniorDevice, settings: SettingValues) -> N
     if device.pending_settings and not remaining_settings:
         device.settings_applied_at = get_current_time()
     device.pending_settings = remaining_settings
+
+
+def _cancel_overridden_changes(device: SeniorDevice, change_times: dict[str, datetime]) -> None:
+    """Where the owner and someone at the device changed one setting, the later change wins."""
+    pending_settings = dict(device.pending_settings)
+    for key, changed_at in change_times.items():
+        name = to_snake(key)
+        # A value that a new device inherits has no time, and yields to any change at that device.
+        queued_at = device.pending_change_times.get(name)
+        is_later = queued_at is None or datetime.fromisoformat(queued_at) < changed_at
+        if name not in pending_settings or not is_later:
+            continue
+        value = pending_settings.pop(name)
+        if queued_at is not None:
+            device.overridden_settings = device.overridden_settings | {name: value}
+    device.pending_settings = pending_settings
+    device.pending_change_times = {
+        name: time for name, time in device.pending_change_times.items() if name in pending_settings
+    }
 
 
 def _update_locale(

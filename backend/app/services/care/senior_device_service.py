@@ -1,7 +1,10 @@
 """The family's side of the senior's device: its status, and changes to its settings."""
 
+from typing import Any
+
 from sqlalchemy import Select, select
 
+from app.clock import get_current_time
 from app.errors import NotFoundError
 from app.models.group import Group
 from app.models.senior_device import SeniorDevice
@@ -35,11 +38,20 @@ async def change_settings(
     if device is None:
         raise NotFoundError("SeniorDevice of group", member.group.id)
     # A value equal to the reported one is queued too: the device can be applying an earlier change.
-    device.pending_settings = device.pending_settings | changes.model_dump(exclude_unset=True)
+    values = changes.model_dump(exclude_unset=True)
+    change_times = dict.fromkeys(values, get_current_time().isoformat())
+    device.pending_settings = device.pending_settings | values
+    device.pending_change_times = device.pending_change_times | change_times
+    device.overridden_settings = {}
     if unit_of_work.session.is_modified(device):
         unit_of_work.emit_to_user(device.user_id, "settings:pending", {})
         unit_of_work.emit_resource_changed(device.group_id, RESOURCE_NAME)
     return _build_device_read(device)
+
+
+def serialize_settings(values: dict[str, Any]) -> dict[str, Any]:
+    """Convert a subset of SettingValues to its JSON form."""
+    return SettingValues.model_validate(values).model_dump(by_alias=True, exclude_unset=True)
 
 
 def _build_device_read(device: SeniorDevice) -> SeniorDeviceRead:
@@ -47,6 +59,7 @@ def _build_device_read(device: SeniorDevice) -> SeniorDeviceRead:
         status=DeviceStatusRead.model_validate(device),
         settings=RemoteSettingsRead(
             values=SettingValuesRead.model_validate(device.target_settings),
+            overridden_values=serialize_settings(device.overridden_settings),
             is_pending=bool(device.pending_settings),
             applied_at=device.settings_applied_at,
         ),

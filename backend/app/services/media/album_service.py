@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import aliased
 
-from app.errors import NotFoundError, UnprocessableError
+from app.errors import ConflictError, NotFoundError, UnprocessableError
 from app.models.media.album import Album
 from app.models.media.media_item import MediaItem, UploadState
 from app.models.stories.story import Story, StorySlide
@@ -58,6 +58,7 @@ async def list_albums(
     return [
         AlbumRead(
             id=album.id,
+            version=album.version,
             title=album.title,
             source=album.source,
             external_ref=album.external_ref,
@@ -90,28 +91,35 @@ async def list_album_media(
 
 
 async def put_album(
-    unit_of_work: UnitOfWork, member: Member, write: ResourceWrite, body: AlbumWrite
+    unit_of_work: UnitOfWork, member: Member, write: ResourceWrite[AlbumWrite]
 ) -> None:
     """Create an album, or rename it, which any member may do."""
     group_id = member.group.id
     album = await lock_resource(unit_of_work, Album, group_id, write.resource_id)
-    values = body.model_dump(exclude={"updated_at"})
+    values = write.extract_values(album)
     if not await accept_write(unit_of_work, album, write, is_identical=has_values(album, values)):
         return
     if album is None:
         album = Album(id=write.resource_id, group_id=group_id, creator_id=member.user.id)
     # source decides the plan gate, and whether items that no story lists are kept.
-    elif album.source is not body.source:
+    elif album.source is not write.body.source:
         raise UnprocessableError(
-            "validation_failed", f"source cannot change from {album.source} to {body.source}"
+            "validation_failed", f"source cannot change from {album.source} to {write.body.source}"
         )
     await save_resource(unit_of_work, album, write, values)
 
 
-async def delete_album(unit_of_work: UnitOfWork, member: Member, album_id: UUID) -> None:
+async def delete_album(
+    unit_of_work: UnitOfWork,
+    member: Member,
+    album_id: UUID,
+    base_version: int | None,
+    base_item_count: int | None,
+) -> None:
     """Delete an album that no story uses, with its items.
 
     A member other than the owner must have created the album and uploaded all of its items.
+    Raises 409 when it has someone else's items and more items than base_item_count.
     """
     group_id = member.group.id
     await lock_group_media(unit_of_work, group_id)
@@ -120,15 +128,22 @@ async def delete_album(unit_of_work: UnitOfWork, member: Member, album_id: UUID)
         Album,
         group_id,
         album_id,
+        base_version,
         authorize=lambda row: require_author_or_owner(member, row.creator_id),
     )
     if album is None:
         return
 
     is_album_item = (MediaItem.album_id == album_id) & MediaItem.deleted_at.is_(None)
-    uploader_query = select(MediaItem.uploader_id).where(is_album_item).distinct()
-    for uploader_id in await unit_of_work.session.scalars(uploader_query):
+    uploader_query = select(MediaItem.uploader_id).where(is_album_item)
+    uploader_ids = (await unit_of_work.session.scalars(uploader_query)).all()
+    other_uploader_ids = set(uploader_ids) - {member.user.id}
+    for uploader_id in other_uploader_ids:
         require_author_or_owner(member, uploader_id)
+    if other_uploader_ids and base_item_count is not None and len(uploader_ids) > base_item_count:
+        raise ConflictError(
+            "edit_conflict", f"baseItemCount {base_item_count} is below {len(uploader_ids)}"
+        )
     listing_story_ids = (
         select(StorySlide.story_id)
         .join(MediaItem, MediaItem.id == StorySlide.media_item_id)

@@ -75,8 +75,8 @@ async def remove_album_item(unit_of_work: UnitOfWork, member: Member, media_id: 
     if item.album_id is None:
         raise NotFoundError("Album item", media_id)
     require_author_or_owner(member, item.uploader_id)
+    listing_story_ids = select(StorySlide.story_id).where(StorySlide.media_item_id == media_id)
     if not member.is_owner:
-        listing_story_ids = select(StorySlide.story_id).where(StorySlide.media_item_id == media_id)
         await require_no_story(
             unit_of_work,
             group_id,
@@ -85,6 +85,9 @@ async def remove_album_item(unit_of_work: UnitOfWork, member: Member, media_id: 
             & Story.author_id.is_distinct_from(member.user.id),
         )
 
+    await unit_of_work.session.execute(
+        update(Story).where(Story.id.in_(listing_story_ids)).values(version=Story.version + 1)
+    )
     await unit_of_work.session.execute(
         delete(StorySlide).where(StorySlide.media_item_id == media_id)
     )

@@ -1,19 +1,19 @@
 """Named, unknown and blocked senders."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, exists, func, select
 
 from app.database import acquire_lock
-from app.errors import UnprocessableError
+from app.errors import ConflictError, UnprocessableError
 from app.models.group import Group, Plan
 from app.models.messages.inbound_message import InboundMessage
 from app.models.messages.message_sender import MessageSender
 from app.phone_numbers import format_display_number, is_valid_number, normalize_number
 from app.schemas.messages.sender import SenderList, SenderRead, SenderSummary, SenderWrite
 from app.services.accounts.access_service import require_active_plan
-from app.services.resource_service import select_resources
+from app.services.resource_service import has_values, select_resources
 from app.unit_of_work import UnitOfWork
 
 MAX_EXCERPT_LENGTH = 160
@@ -22,6 +22,7 @@ MAX_EXCERPT_LENGTH = 160
 def build_sender_read(sender: MessageSender, country: str) -> SenderRead:
     return SenderRead(
         id=sender.id,
+        version=sender.version,
         phone_number=sender.phone_number,
         display_number=format_display_number(sender.phone_number, country),
         name=sender.name,
@@ -66,19 +67,47 @@ async def lock_senders(
 
 
 async def save_sender(unit_of_work: UnitOfWork, group: Group, write: SenderWrite) -> None:
+    """Raises 409, with the stored sender, when write changes it and has a stale baseVersion."""
     require_active_plan(group, Plan.SHARE_MESSAGING)
     phone_number = normalize_number(write.phone_number, group.country)
-    for sender in await lock_senders(unit_of_work, group.id, phone_number):
+    senders = await lock_senders(unit_of_work, group.id, phone_number)
+    values = write.model_dump(include={"name", "is_blocked"}, exclude_unset=True)
+    if values.get("name") == "":
+        values["name"] = None
+
+    if senders[0] not in unit_of_work.session:
         # A short code is not a valid number, so it is accepted only after it has sent a message.
-        if sender not in unit_of_work.session and not is_valid_number(phone_number):
+        if not is_valid_number(phone_number):
             raise UnprocessableError(
                 "invalid_phone_number", f"phoneNumber is not valid when dialled in {group.country}"
             )
-        sender.name = write.name or None
-        sender.is_blocked = write.is_blocked
-        unit_of_work.session.add(sender)
+        unit_of_work.session.add(
+            MessageSender(group_id=group.id, phone_number=phone_number, **values)
+        )
+    elif not all(has_values(sender, values) for sender in senders):
+        _update_senders(senders, values, write.base_version, group.country)
     await _delete_unused_senders(unit_of_work, group.id)
     unit_of_work.emit_resource_changed(group.id, *MessageSender.resource_names)
+
+
+def _update_senders(
+    senders: Sequence[MessageSender],
+    values: Mapping[str, object],
+    base_version: int | None,
+    country: str,
+) -> None:
+    """senders are the rows of one number, and a client can have read any of them."""
+    versions = [sender.version for sender in senders]
+    if base_version not in (None, *versions):
+        raise ConflictError(
+            "edit_conflict",
+            f"baseVersion {base_version} is not a stored version {versions}",
+            sender=build_sender_read(senders[0], country).model_dump(mode="json", by_alias=True),
+        )
+    for sender in senders:
+        sender.version = max(versions) + 1
+        for name, value in values.items():
+            setattr(sender, name, value)
 
 
 async def _delete_unused_senders(unit_of_work: UnitOfWork, group_id: UUID) -> None:

@@ -73,7 +73,13 @@ async def list_summaries(
         func.array_agg(StoryReaction.user_id).aggregate_order_by(StoryReaction.created_at)
     ).where(StoryReaction.story_id == Story.id)
     content_version = func.md5(
-        func.concat(func.extract("epoch", Story.updated_at), AUTHOR_NAME, totals.c.slide_states)
+        func.concat_ws(
+            ",",
+            Story.version,
+            func.extract("epoch", Story.updated_at),
+            AUTHOR_NAME,
+            totals.c.slide_states,
+        )
     )
     rows = await unit_of_work.session.execute(
         select_resources(Story, member.group.id)
@@ -93,6 +99,7 @@ async def list_summaries(
     return [
         StorySummary(
             id=row.Story.id,
+            version=row.Story.version,
             album_id=row.Story.album_id,
             author_id=row.Story.author_id,
             author_name=row.author_name,

@@ -34,17 +34,19 @@ CLOUD_SOURCES = (AlbumSource.CLOUD_A, AlbumSource.CLOUD_B)
 
 
 async def put_story(
-    unit_of_work: UnitOfWork, member: Member, write: ResourceWrite, body: StoryWrite
+    unit_of_work: UnitOfWork, member: Member, write: ResourceWrite[StoryWrite]
 ) -> None:
     group_id = member.group.id
     await lock_group_media(unit_of_work, group_id)
     story = await lock_resource(unit_of_work, Story, group_id, write.resource_id)
+    body = write.body
     if story is not None:
         require_author_or_owner(member, story.author_id)
+        body = await _keep_omitted_slide_fields(unit_of_work, story.id, body)
     if body.mode is StoryMode.ALBUM:
         body = await _omit_removed_album_items(unit_of_work, group_id, body)
 
-    values = body.model_dump(exclude={"updated_at", "slides"})
+    values = write.extract_values(story, "slides")
     is_identical = has_values(story, values) and (
         await _has_slides(unit_of_work, write.resource_id, body.slides)
     )
@@ -70,13 +72,16 @@ async def put_story(
     await announce_story_edit(unit_of_work, story, member.user.id)
 
 
-async def delete_story(unit_of_work: UnitOfWork, member: Member, story_id: UUID) -> None:
+async def delete_story(
+    unit_of_work: UnitOfWork, member: Member, story_id: UUID, base_version: int | None
+) -> None:
     await lock_group_media(unit_of_work, member.group.id)
     story = await delete_resource(
         unit_of_work,
         Story,
         member.group.id,
         story_id,
+        base_version,
         authorize=lambda row: require_author_or_owner(member, row.author_id),
     )
     if story is not None:
@@ -93,7 +98,7 @@ async def detach_deleted_stories(
     disabled_ids = await session.scalars(
         update(Schedule)
         .where(Schedule.story_id.in_(story_ids), Schedule.enabled)
-        .values(enabled=False)
+        .values(enabled=False, version=Schedule.version + 1)
         .returning(Schedule.id)
     )
     if disabled_ids.all():
@@ -106,6 +111,23 @@ async def get_story_or_tombstone(unit_of_work: UnitOfWork, group_id: UUID, story
     if story is None or story.group_id != group_id:
         raise NotFoundError("Story", story_id)
     return story
+
+
+async def _keep_omitted_slide_fields(
+    unit_of_work: UnitOfWork, story_id: UUID, body: StoryWrite
+) -> StoryWrite:
+    """A field that a slide omits keeps its value in the stored slide of the same media item."""
+    if all(slide.model_fields_set == SlideWrite.model_fields.keys() for slide in body.slides):
+        return body
+    rows = await unit_of_work.session.scalars(select(StorySlide).filter_by(story_id=story_id))
+    stored_slides = {row.media_item_id: SlideWrite.model_validate(row) for row in rows}
+    slides = [
+        stored_slides.get(slide.media_item_id, slide).model_copy(
+            update=slide.model_dump(exclude_unset=True)
+        )
+        for slide in body.slides
+    ]
+    return body.model_copy(update={"slides": slides})
 
 
 async def _omit_removed_album_items(
