@@ -1,11 +1,13 @@
 import {
   createAlbum,
   createAlbumActions,
+  createStory,
   readPhoto,
   readTruncatedPhoto,
+  uploadPhoto,
 } from '../support/albums.js';
-import { disconnectNetwork, setViewport } from '../support/device.js';
-import { suspendRequests } from '../support/screenActions.js';
+import { disconnectNetwork, reconnectNetwork, setViewport } from '../support/device.js';
+import { rejectRequest, suspendRequests } from '../support/screenActions.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
 import { expect, test } from '../support/screenFixtures.js';
 
@@ -59,10 +61,64 @@ test('Albums', async ({ createHousehold, openDevice, translate }) => {
   await albums.openAlbum(storyAlbum.title);
   await albums.pressButton('stories.itemNames.photo', { number: 1 });
   await captureScreenVariants(page, 'album-item');
+});
+
+test('Removing a photo that stories use', async ({ createHousehold, openDevice, translate }) => {
+  const { claire, marc } = await createHousehold({ demoData: [] });
+  const albumId = await createAlbum(claire, 'Summer');
+  const mediaItemId = await uploadPhoto(marc, albumId, 'family');
+  await createStory(claire, { albumId, title: 'Picnic', slides: [{ mediaItemId }] });
+  await createStory(marc, { albumId, title: 'All summer long', mode: 'album' });
+  async function openRemoval(account) {
+    const page = await openDevice({ account });
+    const albums = createAlbumActions(page, translate);
+    await albums.openAlbumList();
+    await albums.openAlbum('Summer');
+    await albums.pressButton('stories.itemNames.photo', { number: 1 });
+    await albums.pressButton('common.remove');
+    await expect(page.getByRole('dialog').getByText('Picnic')).toBeVisible();
+    return { page, albums };
+  }
+
+  await captureScreen((await openRemoval(marc)).page, 'album-item-chosen');
+  const { page, albums } = await openRemoval(claire);
+  await captureScreenVariants(page, 'album-item-removal');
+
+  await albums.pressButton('common.cancel');
+  await page.route('**/stories?mediaItemId=*', (route) => route.abort());
   await albums.pressButton('common.remove');
+  await expect(page.getByText(translate('albums.viewer.unchecked'))).toBeVisible();
+  await captureScreen(page, 'album-item-removal-offline');
+
+  await page.route(`**/media/${mediaItemId}`, (route) =>
+    rejectRequest(route, 403, 'author_or_owner_required'),
+  );
   await albums.pressButton('albums.viewer.removeConfirm');
   await expect(albums.getControl('button', 'albums.viewer.keep')).toBeVisible();
-  await captureScreen(page, 'album-item-in-use');
+  await captureScreen(page, 'album-item-not-removed');
+  await albums.pressButton('common.close');
+  await captureScreen(page, 'album-not-removed');
+});
+
+test('Upload to an album that was deleted', async ({ createHousehold, openDevice, translate }) => {
+  const { claire } = await createHousehold({ demoData: [] });
+  const albumId = await createAlbum(claire, 'Summer');
+  const page = await openDevice({ account: claire });
+  const albums = createAlbumActions(page, translate);
+  await albums.openAlbumList();
+  await albums.openAlbum('Summer');
+  await albums.pressButton('albums.addPhotos');
+  await disconnectNetwork(page);
+  await albums.uploadFiles([readPhoto('family'), readPhoto('friends')]);
+  await expect(page.getByText('friends.jpg')).toBeAttached();
+
+  await claire.api.delete(`/albums/${albumId}`);
+  await reconnectNetwork(page);
+
+  await expect(
+    page.getByText(translate('albums.upload.orphanedCount', { count: 2 })),
+  ).toBeVisible();
+  await captureScreen(page, 'upload-orphaned');
 });
 
 test('the album list and an album show a photo in landscape without scrolling', async ({
@@ -93,10 +149,7 @@ test('Album while loading and after an error', async ({
   const { claire } = await createHousehold({ demoData: [] });
   const albumId = await createAlbum(claire, LONGEST_TITLE);
   // An album that is known to be empty shows no skeleton.
-  const form = new FormData();
-  form.set('id', crypto.randomUUID());
-  form.set('file', new Blob([readPhoto('family').buffer]));
-  await claire.api.post(`/albums/${albumId}/media`, form);
+  await uploadPhoto(claire, albumId, 'family');
   const page = await openDevice({ account: claire });
   const albums = createAlbumActions(page, translate);
   const failRequests = await suspendRequests(page, `${ALBUM_MEDIA_URL}?*`);

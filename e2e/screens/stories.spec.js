@@ -1,3 +1,4 @@
+import { createAlbum, createStory, uploadPhoto } from '../support/albums.js';
 import { disconnectNetwork, reconnectNetwork } from '../support/device.js';
 import { rejectRequest } from '../support/screenActions.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
@@ -80,6 +81,37 @@ test('Story List while empty, sending and rejected', async ({
     .getControl('button', 'stories.status.omitMedia', { count: 1 })
     .scrollIntoViewIfNeeded();
   await captureScreen(page, 'story-list-rejected');
+});
+
+test('Story List after deletions', async ({ createHousehold, openDevice, translate }) => {
+  const { claire } = await createHousehold({ demoData: [] });
+  const albumId = await createAlbum(claire, 'Summer');
+  const mediaItemId = await uploadPhoto(claire, albumId, 'family');
+  const story = await createStory(claire, { albumId, title: 'Picnic', slides: [{ mediaItemId }] });
+  const page = await openDevice({ account: claire });
+  const editor = createStoryEditor(page, translate);
+  await editor.openList();
+  await editor.pressButton('stories.list.storyMenu', story);
+  await editor.pressButton('common.edit');
+  await editor.fillTitle('Lunch');
+  await editor.pressButton('common.back');
+
+  await claire.api.delete(`/stories/${story.id}`);
+  await expect(page.getByText(translate('stories.drafts.storyDeleted'))).toBeVisible();
+  await captureScreen(page, 'story-list-draft-deleted');
+
+  await claire.api.delete(`/albums/${albumId}`);
+  await editor.pressButton('stories.drafts.resume');
+  await editor.saveStory();
+  const omitButton = editor.getControl('button', 'stories.status.omitMedia', { count: 1 });
+  await omitButton.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'story-list-album-deleted', { hasSnackbar: true });
+
+  await omitButton.click();
+  await expect(page.getByText(translate('stories.status.empty'))).toBeVisible();
+  await captureScreenVariants(page, 'story-list-no-photos');
+  await editor.pressButton('stories.details.addPhotos');
+  await captureScreen(page, 'story-editor-no-photos');
 });
 
 test('Story List with unplayable videos', async ({ createHousehold, openDevice, translate }) => {

@@ -24,6 +24,20 @@ export async function createAlbum({ api }, title) {
   return (await api.put(`/albums/${crypto.randomUUID()}`, body)).data.id;
 }
 
+/** Uploads a photo through the API and returns its id. */
+export async function uploadPhoto({ api }, albumId, photoName) {
+  const form = new FormData();
+  form.set('id', crypto.randomUUID());
+  form.set('file', new Blob([readPhoto(photoName).buffer]));
+  return (await api.post(`/albums/${albumId}/media`, form)).data.id;
+}
+
+/** Creates a story through the API and returns it. */
+export async function createStory({ api }, fields) {
+  const body = { mode: 'photo', slides: [], updatedAt: new Date().toISOString(), ...fields };
+  return (await api.put(`/stories/${crypto.randomUUID()}`, body)).data;
+}
+
 /** Presses button, and answers the file chooser that it opens with files. */
 export async function chooseFiles(button, files) {
   const [fileChooser] = await Promise.all([

@@ -20,6 +20,20 @@ export const STORIES = defineResource({
   hasIdFilter: true,
 });
 
+// Someone waits for this list before a confirmation, and the cache can stand in for it.
+const LOOKUP_TIMEOUT_MS = 5000;
+
+/** Builds the query for the summaries of the stories that show a media item. */
+export function buildStoriesByMediaItemQuery(client, mediaItemId) {
+  const config = { params: { mediaItemId }, timeout: LOOKUP_TIMEOUT_MS };
+  return {
+    queryKey: ['storiesByMediaItem', mediaItemId],
+    queryFn: async () => (await client.get('/stories', config)).data.items,
+    gcTime: 0,
+    meta: { isEphemeral: true },
+  };
+}
+
 export const PLAY_LOGS = defineResource({
   name: 'playLogs',
   path: '/play-logs',

@@ -59,7 +59,7 @@ test('a value that looks like a placeholder stays text', () => {
 test('an error message includes the details of the error', () => {
   const error = { code: 'media_in_use', details: { storyTitle: 'Picnic' } };
 
-  expect(english.describeError(error)).toBe('This photo is part of the story “Picnic”.');
+  expect(english.describeError(error)).toBe('This is used in the story “Picnic”.');
 });
 
 test('an unknown error gets a general message without its code', () => {

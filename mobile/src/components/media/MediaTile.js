@@ -22,8 +22,11 @@ function VideoBadge({ durationMs }) {
   );
 }
 
-/** The square thumbnail of a mediaItem or a PhotoSource's sourceItem. children are drawn above it. */
-export default function MediaTile({ mediaItem, sourceItem, size, children }) {
+/**
+ * The square thumbnail of a mediaItem or a PhotoSource's sourceItem. picture is drawn above it and
+ * below a video's badge, and children above both.
+ */
+export default function MediaTile({ mediaItem, sourceItem, size, picture, children }) {
   const { kind, durationMs } = mediaItem ?? sourceItem;
   const imageProps = { contentFit: 'cover', style: StyleSheet.absoluteFill };
   return (
@@ -33,6 +36,7 @@ export default function MediaTile({ mediaItem, sourceItem, size, children }) {
       ) : (
         <FittedImage uri={sourceItem.previewUri} imageSize={sourceItem} {...imageProps} />
       )}
+      {picture}
       {kind === 'video' && <VideoBadge durationMs={durationMs} />}
       {children}
     </View>

@@ -11,6 +11,7 @@ export function useOrphanedUploads() {
   const uploadIds = uploads.map(({ id }) => id);
 
   return {
+    uploads,
     orphanedCount: uploads.length,
     discardUploads: () => dispatch(uploadsRemoved(uploadIds)),
     moveUploads: (albumId) => dispatch(uploadsMoved({ uploadIds, albumId })),

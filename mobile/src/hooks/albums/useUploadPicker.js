@@ -5,7 +5,7 @@ import { useAlbumUploads } from './useAlbumUploads';
 
 /**
  * Extends useAlbumUploads with pickFiles(), which opens the system picker and queues the result.
- * A file that could not be copied is listed as a failed upload without a path.
+ * A file that could not be copied is listed as a failed upload with a previewUri and no path.
  */
 export function useUploadPicker(albumId) {
   const { mediaPicker, generateUuid } = useServices();
@@ -13,8 +13,17 @@ export function useUploadPicker(albumId) {
   const [copyFailures, setCopyFailures] = useState([]);
   const [pickerStatus, setPickerStatus] = useState('idle');
 
-  function buildCopyFailure({ file: { kind }, code }) {
-    return { id: generateUuid(), albumId, kind, uploadState: 'failed', failureCode: code };
+  function buildCopyFailure({ file: { uri, kind, fileName, durationMs }, code }) {
+    return {
+      id: generateUuid(),
+      albumId,
+      kind,
+      fileName,
+      durationMs,
+      previewUri: uri,
+      uploadState: 'failed',
+      failureCode: code,
+    };
   }
 
   async function pickFiles() {

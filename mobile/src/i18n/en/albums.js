@@ -36,7 +36,19 @@ export default {
     addedBy: 'Added by {{name}}',
     converting: 'This video is getting ready. It can take a few minutes.',
     removeTitles: { photo: 'Remove this photo?', video: 'Remove this video?' },
-    removeMessage: 'It will leave the album, and your own stories, for the whole family.',
+    removeMessage: {
+      zero: 'It will leave the album for the whole family.',
+      one: 'It will leave the album and this story, for the whole family.',
+      other: 'It will leave the album and these {{count}} stories, for the whole family.',
+    },
+    checking: 'Checking stories…',
+    unchecked: 'Without a connection, Veranda can’t check every story. Others may lose it too.',
+    blockedTitles: { photo: 'This photo can’t be removed', video: 'This video can’t be removed' },
+    blockedMessage: {
+      one: 'Someone chose it for this story. Ask them to take it out, or ask the group’s owner to remove it.',
+      other:
+        'It was chosen for these stories. Ask their authors to take it out, or ask the group’s owner to remove it.',
+    },
     removeConfirm: 'Remove from album',
     keep: 'Keep it',
     empty: 'This album is now empty.',
@@ -66,6 +78,7 @@ export default {
       one: '1 photo wasn’t sent because its album was deleted.',
       other: '{{count}} photos weren’t sent because their album was deleted.',
     },
+    unlistedCount: { one: 'and 1 more', other: 'and {{count}} more' },
     sendHere: 'Send here',
     discard: 'Don’t send',
   },

@@ -85,7 +85,7 @@ export default {
     invalid_email: 'Enter an e-mail address like name@example.com.',
     invalid_code: 'Wrong code',
     code_expired: 'This code has expired. Ask for a new one.',
-    media_in_use: 'This photo is part of the story “{{storyTitle}}”.',
+    media_in_use: 'This is used in the story “{{storyTitle}}”.',
     media_missing: 'Some photos have not arrived.',
     media_corrupt: 'This file is damaged and can’t be opened.',
     too_many_pixels: 'This photo is too large to send. The limit is 250 megapixels.',

@@ -7,6 +7,7 @@ export default {
   enabled: 'On',
   disabled: 'Off',
   switchLabel: 'Offer “{{title}}” at {{time}}',
+  storyUnavailable: 'This story has nothing to play',
   storyDeleted: 'This story was deleted',
   chooseAnotherStory: 'Choose another story',
   overlapBadge: 'Overlaps another',

@@ -15,6 +15,7 @@ export default {
     storyMenu: 'Options for “{{title}}”',
     reactions: { one: '{{names}} loved this story', other: '{{names}} loved this story' },
     notFeatured: 'Not shown on Home',
+    noPhotos: 'No photos left',
     play: 'Play',
     schedule: 'Schedule',
     deleteTitle: 'Delete this story?',
@@ -30,6 +31,19 @@ export default {
       one: 'One file couldn’t be sent. {{reason}}',
       other: '{{count}} files couldn’t be sent. {{reason}}',
     },
+    mediaDeleted: {
+      one: 'This file was deleted before this story was sent. The rest of the story is safe.',
+      other:
+        'These {{count}} files were deleted before this story was sent. The rest of the story is safe.',
+    },
+    albumDeleted: {
+      one: 'This file’s album was deleted before it arrived. Retry sends it with this story only.',
+      other:
+        'The album of these {{count}} files was deleted before they arrived. Retry sends them with this story only.',
+    },
+    slideRecording: 'Voice for photo {{number}}',
+    empty: 'This story has no photos left, so it doesn’t play for anyone.',
+    openVideo: 'See the video',
     omitMedia: { one: 'Send without it', other: 'Send without them' },
     discardTitle: 'Discard what wasn’t sent?',
     discardMessage: 'This version is only on this device, and will be lost.',
@@ -40,6 +54,7 @@ export default {
     untitled: 'Untitled story',
     unfinished: 'Draft, not sent yet',
     unsaved: 'Changes not saved yet',
+    storyDeleted: 'This story was deleted. Resume to save your version again.',
     resume: 'Resume',
     discardTitle: 'Discard this draft?',
     discardMessage: 'What you wrote and recorded in it will be lost. Your photos are kept.',
@@ -92,6 +107,7 @@ export default {
       caption: 'Add a caption',
     },
     captionTooLong: 'The caption of photo {{number}} is too long.',
+    noPhotos: 'Add a photo to save this story.',
     addPhotos: 'Add photos',
     reverse: 'Reverse the order',
     reversed: 'Order reversed',

@@ -37,7 +37,23 @@ export default {
     addedBy: 'Ajoutée par {{name}}',
     converting: 'Cette vidéo est en préparation. Cela peut prendre quelques minutes.',
     removeTitles: { photo: 'Retirer cette photo\u00A0?', video: 'Retirer cette vidéo\u00A0?' },
-    removeMessage: 'Elle disparaîtra de l’album et de vos histoires, pour toute la famille.',
+    removeMessage: {
+      zero: 'Elle disparaîtra de l’album, pour toute la famille.',
+      one: 'Elle disparaîtra de l’album et de cette histoire, pour toute la famille.',
+      other: 'Elle disparaîtra de l’album et de ces {{count}} histoires, pour toute la famille.',
+    },
+    checking: 'Vérification…',
+    unchecked:
+      'Sans connexion, Veranda ne peut pas vérifier toutes les histoires. D’autres pourraient aussi la perdre.',
+    blockedTitles: {
+      photo: 'Impossible de retirer cette photo',
+      video: 'Impossible de retirer cette vidéo',
+    },
+    blockedMessage: {
+      one: 'Quelqu’un l’a choisie pour cette histoire. Demandez-lui de l’enlever, ou adressez-vous à la personne qui gère le groupe.',
+      other:
+        'Elle a été choisie pour ces histoires. Demandez à leurs auteurs de l’enlever, ou adressez-vous à la personne qui gère le groupe.',
+    },
     removeConfirm: 'Retirer de l’album',
     keep: 'La garder',
     empty: 'Cet album est maintenant vide.',
@@ -68,6 +84,7 @@ export default {
       one: '1 photo n’a pas été envoyée, car son album a été supprimé.',
       other: '{{count}} photos n’ont pas été envoyées, car leur album a été supprimé.',
     },
+    unlistedCount: { one: 'et 1 autre', other: 'et {{count}} autres' },
     sendHere: 'Envoyer ici',
     discard: 'Ne pas envoyer',
   },

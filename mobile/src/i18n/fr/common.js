@@ -85,7 +85,7 @@ export default {
     invalid_email: 'Saisissez une adresse comme nom@exemple.com.',
     invalid_code: 'Code incorrect',
     code_expired: 'Ce code a expiré. Demandez-en un nouveau.',
-    media_in_use: 'Cette photo fait partie de l’histoire «\u00A0{{storyTitle}}\u00A0».',
+    media_in_use: 'Cet élément est utilisé dans l’histoire «\u00A0{{storyTitle}}\u00A0».',
     media_missing: 'Certaines photos ne sont pas arrivées.',
     media_corrupt: 'Ce fichier est abîmé et ne peut pas être ouvert.',
     too_many_pixels: 'Cette photo est trop grande. La limite est de 250 mégapixels.',

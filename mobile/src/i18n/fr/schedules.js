@@ -7,6 +7,7 @@ export default {
   enabled: 'Activée',
   disabled: 'Désactivée',
   switchLabel: 'Proposer «\u00A0{{title}}\u00A0» à {{time}}',
+  storyUnavailable: 'Cette histoire n’a rien à montrer',
   storyDeleted: 'Cette histoire a été supprimée',
   chooseAnotherStory: 'Choisir une autre histoire',
   overlapBadge: 'Trop proche d’une autre',

@@ -18,6 +18,7 @@ export default {
       other: '{{names}} ont adoré cette histoire',
     },
     notFeatured: 'N’apparaît pas à l’accueil',
+    noPhotos: 'Aucune photo',
     play: 'Regarder',
     schedule: 'Programmer',
     deleteTitle: 'Supprimer cette histoire\u00A0?',
@@ -33,6 +34,19 @@ export default {
       one: 'Un fichier n’a pas pu être envoyé. {{reason}}',
       other: '{{count}} fichiers n’ont pas pu être envoyés. {{reason}}',
     },
+    mediaDeleted: {
+      one: 'Ce fichier a été supprimé avant l’envoi de l’histoire. Le reste est intact.',
+      other:
+        'Ces {{count}} fichiers ont été supprimés avant l’envoi de l’histoire. Le reste est intact.',
+    },
+    albumDeleted: {
+      one: 'L’album de ce fichier a été supprimé avant son arrivée. Réessayez pour l’envoyer dans cette histoire seulement.',
+      other:
+        'L’album de ces {{count}} fichiers a été supprimé avant leur arrivée. Réessayez pour les envoyer dans cette histoire seulement.',
+    },
+    slideRecording: 'Voix de la photo {{number}}',
+    empty: 'Cette histoire n’a plus de photo\u00A0: personne ne peut la regarder.',
+    openVideo: 'Voir la vidéo',
     omitMedia: { one: 'Envoyer sans ce fichier', other: 'Envoyer sans ces fichiers' },
     discardTitle: 'Abandonner cet envoi\u00A0?',
     discardMessage: 'Cette version n’existe que sur cet appareil. Elle sera perdue.',
@@ -43,6 +57,7 @@ export default {
     untitled: 'Histoire sans titre',
     unfinished: 'Brouillon à terminer',
     unsaved: 'Modifications à enregistrer',
+    storyDeleted: 'Cette histoire a été supprimée. Reprenez-la pour enregistrer votre version.',
     resume: 'Reprendre',
     discardTitle: 'Abandonner ce brouillon\u00A0?',
     discardMessage: 'Vos textes et votre voix seront perdus. Vos photos sont conservées.',
@@ -95,6 +110,7 @@ export default {
       caption: 'Ajouter une légende',
     },
     captionTooLong: 'La légende de la photo {{number}} est trop longue.',
+    noPhotos: 'Ajoutez une photo pour enregistrer cette histoire.',
     addPhotos: 'Ajouter des photos',
     reverse: 'Inverser l’ordre',
     reversed: 'Ordre inversé',

@@ -11,8 +11,8 @@ import { useLocale } from '../../context/LocaleContext';
 import { useAlbumUploads } from '../../hooks/albums/useAlbumUploads';
 import { spacing } from '../../theme';
 import { countUploads } from '../../utils/albums/itemStatus';
-import FailedWritesBanner from '../sync/FailedWritesBanner';
 import AttentionRows from './AttentionRows';
+import FailedRemovals from './FailedRemovals';
 
 // The screen's header does not scroll and has three lines, which a longer title can exceed.
 const MAX_SCREEN_TITLE_LENGTH = 24;
@@ -22,7 +22,7 @@ export function hasLongTitle({ title }) {
 }
 
 /** An album's actions and notices, which scroll with its grid. */
-export default function AlbumHeader({ album, actions }) {
+export default function AlbumHeader({ album, items, actions }) {
   const { id: albumId, title, itemCount } = album;
   const { translate } = useLocale();
   const { shouldStack, sizeClass } = useLayout();
@@ -49,7 +49,7 @@ export default function AlbumHeader({ album, actions }) {
         queuedCount={countUploads(uploads, 'queued')}
         failedCount={countUploads(uploads, 'failed')}
       />
-      <FailedWritesBanner resourceName="mediaItems" />
+      <FailedRemovals items={items} />
       {itemCount > 0 && (
         <SectionHeading>{translate('stories.itemCount', { count: itemCount })}</SectionHeading>
       )}

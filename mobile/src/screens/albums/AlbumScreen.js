@@ -93,7 +93,7 @@ function AlbumContent({ album, onDeleted }) {
       <AlbumGrid
         album={album}
         mediaQuery={mediaQuery}
-        header={<AlbumHeader album={album} actions={headerActions} />}
+        header={<AlbumHeader album={album} items={mediaQuery.items} actions={headerActions} />}
       />
     </ScreenFrame>
   );

@@ -17,7 +17,10 @@ import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { spacing } from '../../theme';
 import { describeDays, describeTimeOfDay } from '../../utils/schedules/scheduleText';
 
-/** story is undefined when it has been deleted, and the schedule then cannot be enabled. */
+/**
+ * story is undefined when it was deleted, which disables the schedule, or when it has nothing to
+ * play and the user is not one of its editors.
+ */
 export default function ScheduleRow({ schedule, story, hasOverlap, onEdit, onToggle }) {
   const locale = useLocale();
   const { shouldStack } = useLayout();
@@ -26,9 +29,19 @@ export default function ScheduleRow({ schedule, story, hasOverlap, onEdit, onTog
   const { translate } = locale;
   const time = describeTimeOfDay(schedule.timeOfDay, locale);
   const days = describeDays(schedule.days, locale);
-  const title = story?.title ?? translate('schedules.storyDeleted');
+  const title =
+    story?.title ??
+    translate(schedule.enabled ? 'schedules.storyUnavailable' : 'schedules.storyDeleted');
   const overlapText = hasOverlap && translate('schedules.overlapBadge');
-  const label = [time, title, days, overlapText, syncStatus && translate(`common.${syncStatus}`)];
+  const emptyText = story?.slideCount === 0 && translate('stories.list.noPhotos');
+  const label = [
+    time,
+    title,
+    days,
+    emptyText,
+    overlapText,
+    syncStatus && translate(`common.${syncStatus}`),
+  ];
 
   return (
     <RowGroup>
@@ -56,6 +69,7 @@ export default function ScheduleRow({ schedule, story, hasOverlap, onEdit, onTog
           </View>
           <Icon name="chevron-forward" size={24} color="secondaryText" />
         </View>
+        {emptyText && <Badge tone="warning" icon="images" label={emptyText} />}
         {hasOverlap && <Badge tone="warning" icon="warning" label={overlapText} />}
         <SyncBadge status={syncStatus} />
       </BasePressable>

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fillField, getCurrentRoute, pressControl } from '../../support/renderApp';
 import { createAlbumFamily } from './albumFamily';
 
@@ -99,7 +99,86 @@ test('a refused removal names the story that uses the photo', async () => {
 
   await removeFirstPhoto();
 
-  expect(await screen.findByText('This photo is part of the story “Picnic”.')).toBeOnTheScreen();
+  expect(await screen.findByText('This is used in the story “Picnic”.')).toBeOnTheScreen();
+});
+
+test('a refused removal is shown in its own album only', async () => {
+  const { server, owner, renderRoute } = createAlbumFamily({ itemCount: 1 });
+  server.addAlbum(owner, { title: 'Winter', itemCount: 1 });
+  server.failNext('DELETE /media/:id', { status: 422, code: 'media_in_use', storyTitle: 'Picnic' });
+  await renderRoute('Stories');
+  await pressControl('Albums', 'radio');
+  await pressControl(/^Summer/);
+  await removeFirstPhoto();
+  await pressControl('Close');
+  await screen.findByText(/Picnic/);
+
+  await pressControl('Back');
+  await pressControl(/^Winter/);
+
+  await screen.findByLabelText('Photo 1');
+  expect(screen.queryByText(/Picnic/)).toBeNull();
+});
+
+describe('the confirmation of a removal', () => {
+  /** Opens the viewer as user, on the senior's photo, which author has in the story "Picnic". */
+  async function renderUsedPhoto({ userName, authorName, mode }) {
+    const family = createAlbumFamily();
+    const { server, album, senior } = family;
+    const { id } = server.addMediaItem(senior, { albumId: album.id });
+    const slides = [{ mediaItemId: id, caption: '' }];
+    server.addStory(family[authorName], { title: 'Picnic', albumId: album.id, mode, slides });
+    server.addStory(family[authorName], { title: 'Wedding' });
+    const app = await family.renderRoute('Album', { user: family[userName] });
+    await pressControl('Photo 1');
+    return app;
+  }
+
+  test('shows the owner the stories that lose the photo', async () => {
+    await renderUsedPhoto({ userName: 'owner', authorName: 'senior', mode: 'photo' });
+
+    await pressControl('Remove');
+
+    expect(await screen.findByText('Picnic')).toBeOnTheScreen();
+    expect(screen.queryByText('Wedding')).toBeNull();
+    expect(screen.getByText('Remove from album')).toBeOnTheScreen();
+  });
+
+  test('lets the uploader take a photo out of another member’s whole-album story', async () => {
+    const { server } = await renderUsedPhoto({
+      userName: 'senior',
+      authorName: 'owner',
+      mode: 'album',
+    });
+
+    await pressControl('Remove');
+    await pressControl('Remove from album');
+
+    await waitFor(() => expect(server.collections.stories.listRows()[0].slides).toEqual([]));
+  });
+
+  test('tells the uploader that another member chose the photo', async () => {
+    await renderUsedPhoto({ userName: 'senior', authorName: 'owner', mode: 'photo' });
+
+    await pressControl('Remove');
+
+    expect(await screen.findByText('This photo can’t be removed')).toBeOnTheScreen();
+    expect(screen.queryByText('Remove from album')).toBeNull();
+  });
+
+  test('offline, lists the stories that the device knows of and warns of others', async () => {
+    const { device } = await renderUsedPhoto({
+      userName: 'owner',
+      authorName: 'owner',
+      mode: 'photo',
+    });
+    await act(async () => device.setOnline(false));
+
+    await pressControl('Remove');
+
+    expect(await screen.findByText(/can’t check every story/)).toBeOnTheScreen();
+    expect(screen.getByText('Picnic')).toBeOnTheScreen();
+  });
 });
 
 test('a member cannot remove another member’s photo', async () => {

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import * as mediaTileModule from '../../../src/components/media/MediaTile';
 import { buildPickedFiles } from '../../standIns/photos';
 import { fillField, pressControl } from '../../support/renderApp';
@@ -24,6 +25,10 @@ describe('a damaged file', () => {
 
   test('does not stop the other files', async () => {
     expect(await screen.findByText('2 of 3 sent')).toBeOnTheScreen();
+  });
+
+  test('is called by its file name', () => {
+    expect(screen.getByText('corrupt-1.jpg')).toBeOnTheScreen();
   });
 
   test('has no Retry', () => {
@@ -115,6 +120,42 @@ test('a file that cannot be copied is listed with its reason', async () => {
 
   await screen.findByText('1 of 2 sent');
   expect(screen.getByText('This file is no longer on this device.')).toBeOnTheScreen();
+});
+
+test('a file that cannot be copied shows its picture and file name', async () => {
+  const pickedFiles = buildPickedFiles(1);
+  const { services } = await renderUpload({ pickedFiles });
+  jest.spyOn(services.files, 'importFile').mockRejectedValueOnce(new Error('ENOENT'));
+
+  await pressControl('Choose photos');
+
+  expect(await screen.findByText('photo-1.jpg')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getByType(Image).props.source.uri).toBe(pickedFiles[0].uri);
+});
+
+test('a failed video shows its first frame', async () => {
+  const { server } = await renderUpload({ pickedFiles: buildPickedFiles(1, { kind: 'video' }) });
+  server.failNext(UPLOAD_ROUTE, { status: 422, code: 'media_too_long' });
+
+  await pressControl('Choose photos');
+
+  const { player } = (await screen.findByTestId('video-view', { includeHiddenElements: true }))
+    .props;
+  expect(player).toMatchObject({ playing: false, source: expect.stringMatching(/\.mp4$/) });
+});
+
+test('the uploads of a deleted album are called by their file names', async () => {
+  const { server } = await renderUpload();
+  server.failNext(UPLOAD_ROUTE, { status: 404, code: 'not_found' });
+  await pressControl('Choose photos');
+  await pressControl('Album, Summer');
+  await pressControl('New album');
+  await fillField('Album name', 'Winter');
+
+  await pressControl('Create album');
+
+  await screen.findByLabelText('Album, Winter');
+  expect(screen.getByText('photo-1.jpg')).toBeOnTheScreen();
 });
 
 test('a selection that the picker rejects as a whole is explained', async () => {

@@ -4,10 +4,10 @@ import { createFakeServer } from '../../support/fakeServer';
 import { openRoute, pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
 
 /** Renders the list with one story, and with one schedule when scheduleOverrides is given. */
-async function renderSchedules(scheduleOverrides) {
+async function renderSchedules(scheduleOverrides, storyOverrides) {
   const server = createFakeServer();
   const { owner, group } = server.addFamily();
-  const story = server.addStory(owner, { title: 'Picnic' });
+  const story = server.addStory(owner, { title: 'Picnic', ...storyOverrides });
   const { schedules } = server.collections;
   if (scheduleOverrides) {
     schedules.storeRow(group.id, {
@@ -82,6 +82,18 @@ test('a schedule whose story was deleted resumes with another story', async () =
   await pressControl('Save story time');
 
   expect(schedules.listRows()).toMatchObject([{ storyId: story.id, enabled: true }]);
+});
+
+test('a schedule says that its story has no photo left', async () => {
+  await renderSchedules({}, { slides: [] });
+
+  expect(await screen.findByText('No photos left')).toBeOnTheScreen();
+});
+
+test('an enabled schedule does not call its unlisted story deleted', async () => {
+  await renderSchedules({ storyId: 'unlisted' });
+
+  expect(await screen.findByText('This story has nothing to play')).toBeOnTheScreen();
 });
 
 test('Delete story time removes the schedule after a confirmation', async () => {

@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildSourceItems, createPhotoSourceStandIn } from '../../standIns';
+import { advanceTime } from '../../support/dataRuntime';
 import { createFakeServer } from '../../support/fakeServer';
 import { fillField, getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
+import { createAlbumFamily } from '../albums/albumFamily';
 import {
   composeGalleryStory,
   renderNewStory,
@@ -73,6 +75,28 @@ test('deleting a story deletes its draft', async () => {
   expect(screen.queryByText('Lunch')).toBeNull();
 });
 
+describe('the draft of a story that another member deleted', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderStory('Stories');
+    await leaveDraft();
+    await act(async () => app.server.collections.stories.deleteRow(app.story.id));
+    await screen.findByText('No stories yet');
+  });
+
+  test('says so', () => {
+    expect(screen.getByText(/^This story was deleted/)).toBeOnTheScreen();
+  });
+
+  test('is saved as a new story', async () => {
+    await pressControl('Resume');
+    await pressControl('Save story');
+
+    await waitForStoredStory(app.server, { title: 'Lunch' });
+  });
+});
+
 test('a member who is neither author nor owner cannot edit or delete', async () => {
   const server = createFakeServer();
   const { owner, senior } = server.addFamily();
@@ -85,17 +109,90 @@ test('a member who is neither author nor owner cannot edit or delete', async () 
   expect(screen.queryByText(/^(Edit|Delete)$/)).toBeNull();
 });
 
-test('a story with a rejected upload can be sent without that photo', async () => {
-  const items = [...buildSourceItems(2), ...buildSourceItems(1, { prefix: 'corrupt' })];
-  const local = createPhotoSourceStandIn({ albums: [{ externalRef: 'all', title: null, items }] });
-  const { server } = await renderNewStory({ services: { photoSources: { local } } });
-  await composeGalleryStory();
+describe('a story with a rejected upload', () => {
+  let server;
+
+  beforeEach(async () => {
+    const items = [...buildSourceItems(2), ...buildSourceItems(1, { prefix: 'corrupt' })];
+    const local = createPhotoSourceStandIn({
+      albums: [{ externalRef: 'all', title: null, items }],
+    });
+    ({ server } = await renderNewStory({ services: { photoSources: { local } } }));
+    await composeGalleryStory();
+    await pressControl('Save story');
+    await screen.findByText(/This file is damaged/);
+  });
+
+  test('names the file', () => {
+    expect(screen.getByText('corrupt-1.jpg')).toBeOnTheScreen();
+  });
+
+  test('can be sent without that photo', async () => {
+    await pressControl('Send without it');
+
+    expect((await waitForStoredStory(server, {})).slides).toHaveLength(2);
+  });
+});
+
+test('a story whose album was deleted while it was written keeps what is left', async () => {
+  const { server, album, renderRoute } = createAlbumFamily({ itemCount: 1 });
+  await renderRoute('StoryEditor');
+  await pressControl('Photo 1', 'checkbox');
+  await pressControl('Continue');
+  await fillField('Title', 'Picnic');
+  await act(async () => server.deleteAlbum(album.id));
   await pressControl('Save story');
-  await screen.findByText(/This file is damaged/);
+  await screen.findByText(/was deleted before this story was sent/);
 
   await pressControl('Send without it');
 
-  expect((await waitForStoredStory(server, {})).slides).toHaveLength(2);
+  await waitForStoredStory(server, { title: 'Picnic', slides: [] });
+});
+
+describe('a story with no photo left', () => {
+  test.each([
+    ['photo', 'StoryEditor'],
+    ['album', 'Upload'],
+  ])('in %s mode says so, and Add photos opens %s', async (mode, expectedName) => {
+    await renderStory('Stories', { mode, slides: [] });
+    await screen.findByText(/no photos left, so it doesn’t play/);
+    await advanceTime();
+
+    await pressControl('Add photos');
+
+    expect(getCurrentRoute().name).toBe(expectedName);
+  });
+
+  test('says in the editor why it cannot be saved', async () => {
+    await renderStory('StoryEditor', { slides: [] });
+
+    expect(await screen.findByText('Add a photo to save this story.')).toBeOnTheScreen();
+  });
+});
+
+test('the failed video of a whole-album story opens in its album', async () => {
+  const { server, owner, story } = await renderStory('Stories', { mode: 'album' });
+  const { mediaItemId } = story.slides[1];
+  Object.assign(server.mediaItems.get(mediaItemId), { kind: 'video', uploadState: 'failed' });
+  await act(async () => server.notifyChange(owner.groupId, 'stories'));
+
+  await pressControl('See the video');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'AlbumItem', params: { mediaItemId } });
+});
+
+test('a whole-album story can drop a photo that is not in its album', async () => {
+  const server = createFakeServer();
+  const { owner } = server.addFamily();
+  const [ownPhoto] = server.addAlbum(owner, { source: 'local', itemCount: 1 }).items;
+  const slides = [{ mediaItemId: ownPhoto.id, caption: '' }];
+  const storyId = server.addStory(owner, { mode: 'album', slides }).id;
+  await renderApp({ server, user: owner, route: 'StoryEditor', params: { storyId } });
+  await screen.findByText(/added to the album later/);
+
+  await pressControl('Options for photo 1');
+
+  expect(screen.getByText('Remove from story')).toBeOnTheScreen();
 });
 
 test('the text of an edit that got a 409 can be restored', async () => {

@@ -5,7 +5,8 @@ import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useAsyncAction } from '../../ui/useAsyncAction';
 import { useStoryActions } from '../useStoryActions';
-import { useDraftStorage } from './useEditorDraft';
+import { useIsDraftOrphaned } from '../useStoryDrafts';
+import { useDraftStorage, useDraftStore } from './useEditorDraft';
 
 /**
  * saveDraftStory(storyDraft) queues the story, deletes its draft and opens the Story List. If some
@@ -20,6 +21,8 @@ export function useSaveDraftStory() {
   const showSnackbar = useSnackbar();
   const { saveStory } = useStoryActions();
   const { clearDraft } = useDraftStorage();
+  // A deleted id never returns. A deletion after the editor opened is shown as a conflict instead.
+  const [needsNewId] = useState(useIsDraftOrphaned(useDraftStore().getState()));
   const [copiedFraction, setCopiedFraction] = useState(null);
   const [isSaved, setIsSaved] = useState(false);
   const [report, setReport] = useState(null);
@@ -31,7 +34,10 @@ export function useSaveDraftStory() {
 
   const [saveDraftStory, isPending] = useAsyncAction(async (storyDraft) => {
     if (storyDraft.slides.some(({ sourceItem }) => sourceItem)) setCopiedFraction(0);
-    const { story, failures } = await saveStory(storyDraft, { onProgress: setCopiedFraction });
+    const { story, failures } = await saveStory(
+      { ...storyDraft, id: needsNewId ? undefined : storyDraft.id },
+      { onProgress: setCopiedFraction },
+    );
     if (story) await clearDraft();
     setIsSaved(Boolean(story));
     const skippedSlides = failures.map(({ sourceItem, code }) => {

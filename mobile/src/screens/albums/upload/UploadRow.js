@@ -4,7 +4,6 @@ import {
   Button,
   IconButton,
   IconText,
-  MediaTile,
   ProgressBar,
   ScaledText,
   SurfaceCard,
@@ -14,6 +13,7 @@ import { useLocale } from '../../../context/LocaleContext';
 import { useUploadProgress } from '../../../hooks/albums/useAlbumUploads';
 import { spacing } from '../../../theme';
 import { canRetryUpload } from '../../../utils/albums/itemStatus';
+import UploadTile from './UploadTile';
 
 const THUMBNAIL_SIZE = 88;
 
@@ -68,17 +68,30 @@ function UploadRow({ upload, index, isOnline, onRetry, onDiscard }) {
   const { shouldStack, sizeClass } = useLayout();
   const isNarrow = shouldStack || sizeClass === 'compact';
   const name = translate(`stories.itemNames.${upload.kind}`, { number: index + 1 });
-  const status = <UploadStatus upload={upload} name={name} isOnline={isOnline} />;
+  const details = (
+    <>
+      {upload.fileName ? (
+        <ScaledText variant="label" color="secondaryText" maxScale={1.3}>
+          {upload.fileName}
+        </ScaledText>
+      ) : null}
+      <UploadStatus upload={upload} name={name} isOnline={isOnline} />
+    </>
+  );
 
   return (
     <SurfaceCard style={styles.card}>
       <View style={styles.row}>
-        <MediaTile mediaItem={upload} size={THUMBNAIL_SIZE} />
+        <UploadTile
+          upload={upload}
+          hasFailed={upload.uploadState === 'failed'}
+          size={THUMBNAIL_SIZE}
+        />
         <View style={styles.text}>
           <ScaledText weight="semibold" maxScale={1.3}>
             {name}
           </ScaledText>
-          {!isNarrow && status}
+          {!isNarrow && details}
         </View>
         {upload.uploadState !== 'done' && (
           <IconButton
@@ -89,7 +102,7 @@ function UploadRow({ upload, index, isOnline, onRetry, onDiscard }) {
           />
         )}
       </View>
-      {isNarrow && status}
+      {isNarrow && details}
       {canRetryUpload(upload) && (
         <Button
           variant="tinted"

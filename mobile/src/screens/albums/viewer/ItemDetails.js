@@ -9,7 +9,7 @@ import { radius, spacing } from '../../../theme';
 import { getItemStatus } from '../../../utils/albums/itemStatus';
 import { STATUS_MARKERS } from '../AlbumItemTile';
 
-function StatusBanner({ mediaItem: { id, syncError, failureCode }, status }) {
+function StatusBanner({ mediaItem: { id, fileName, syncError, failureCode }, status }) {
   const { translate, describeError } = useLocale();
   const { failedWrites, discardWrite } = useFailedWrites('mediaItems');
   const failedRemoval = failedWrites.find(({ rowId }) => rowId === id);
@@ -17,12 +17,13 @@ function StatusBanner({ mediaItem: { id, syncError, failureCode }, status }) {
     queued: translate('albums.statuses.queued'),
     converting: translate('albums.viewer.converting'),
   };
+  const message = pendingMessages[status] ?? describeError(syncError ?? { code: failureCode });
 
   return (
     <ScrollView tabIndex={0} alwaysBounceVertical={false}>
       <Banner
         {...STATUS_MARKERS[status]}
-        message={pendingMessages[status] ?? describeError(syncError ?? { code: failureCode })}
+        message={fileName ? `${fileName}\n${message}` : message}
         action={
           failedRemoval && {
             label: translate('albums.viewer.keep'),

@@ -5,13 +5,14 @@ import { useActivity } from '../../../context/ActivityContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useIsAuthorOrOwner } from '../../../hooks/account/useIsAuthorOrOwner';
 import { useIsSuspended } from '../../../hooks/narration/useIsSuspended';
-import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
+import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 import { useKeyedState } from '../../../hooks/ui/useKeyedState';
 import { getItemStatus } from '../../../utils/albums/itemStatus';
 import PlayerButton from '../../player/controls/PlayerButton';
 import PlayerLayout from '../../player/PlayerLayout';
 import SlideNotice from '../../player/viewer/SlideNotice';
 import ItemDetails from './ItemDetails';
+import RemovalSheet from './RemovalSheet';
 
 /** Returns PlayerLayout's video and callToAction for slide, or nothing unless it can play. */
 function useVideoControls({ key, isVideo, mediaItem }) {
@@ -51,17 +52,14 @@ export default function ItemViewer({ onRemove, ...layoutProps }) {
   const { mediaItem } = slide;
   const canRemove = useIsAuthorOrOwner(mediaItem.uploaderId);
   const videoProps = useVideoControls(slide);
+  // The item is kept from the press, so that one that arrives meanwhile is never the one removed.
+  const [itemToRemove, setItemToRemove] = useState(null);
+  const [removeItem] = useAsyncAction(onRemove);
 
-  const [confirmRemoval] = useConfirmedAction(
-    {
-      title: translate(`albums.viewer.removeTitles.${mediaItem.kind}`),
-      message: translate('albums.viewer.removeMessage'),
-      confirmLabel: translate('albums.viewer.removeConfirm'),
-      icon: 'trash',
-      isDestructive: true,
-    },
-    () => onRemove(mediaItem.id),
-  );
+  function confirmRemoval() {
+    setItemToRemove(null);
+    removeItem(itemToRemove.id);
+  }
 
   return (
     <PlayerLayout
@@ -72,7 +70,7 @@ export default function ItemViewer({ onRemove, ...layoutProps }) {
             variant="dangerTinted"
             icon="trash"
             label={translate('common.remove')}
-            onPress={confirmRemoval}
+            onPress={() => setItemToRemove(mediaItem)}
           />
         )
       }
@@ -83,6 +81,13 @@ export default function ItemViewer({ onRemove, ...layoutProps }) {
         <SlideNotice
           icon="videocam"
           message={translate(`albums.statuses.${getItemStatus(mediaItem)}`)}
+        />
+      )}
+      {itemToRemove && (
+        <RemovalSheet
+          mediaItem={itemToRemove}
+          onConfirm={confirmRemoval}
+          onClose={() => setItemToRemove(null)}
         />
       )}
     </PlayerLayout>

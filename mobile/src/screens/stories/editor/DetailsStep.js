@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { IconButton, ScreenList } from '../../../components';
+import { Banner, IconButton, ScreenList } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
-import { useAlbums } from '../../../hooks/albums/useAlbums';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
 import { useDraftSelector, useDraftStore } from '../../../hooks/stories/editor/useEditorDraft';
+import { useFollowsAlbum } from '../../../hooks/stories/useFollowsAlbum';
 import { spacing } from '../../../theme';
 import { buildStoryDraft, findInvalidField } from '../../../utils/stories/storyDraft';
 import DraftRecorderSheet from './DraftRecorderSheet';
@@ -28,10 +28,9 @@ export default function DetailsStep({ isSaving, onSave, onAddPhotos, onBack }) {
   const listRef = useRef(null);
   const limits = { ...useFieldLimits('StoryWrite'), ...useFieldLimits('SlideWrite') };
   const slideKeys = useDraftSelector((draft) => draft.slideKeys);
-  const isWholeAlbum = useDraftSelector((draft) => draft.mode === 'album');
+  const mode = useDraftSelector((draft) => draft.mode);
   const albumId = useDraftSelector((draft) => draft.album.id);
-  // The server appends every unlisted item of a group album, so such a story cannot omit one.
-  const followsAlbum = useAlbums().albums.some(({ id }) => id === albumId) && isWholeAlbum;
+  const followsAlbum = useFollowsAlbum({ mode, albumId });
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [sheet, setSheet] = useState(null);
   const isLongList = slideKeys.length > MAX_SLIDE_COUNT_ABOVE_OPTIONS;
@@ -88,7 +87,7 @@ export default function DetailsStep({ isSaving, onSave, onAddPhotos, onBack }) {
             slideKey={item}
             index={index}
             isLast={index === slideKeys.length - 1}
-            hasCaption={!isWholeAlbum}
+            hasCaption={mode === 'photo'}
             onOpenSheet={setSheet}
           />
         )}
@@ -98,13 +97,23 @@ export default function DetailsStep({ isSaving, onSave, onAddPhotos, onBack }) {
               isSubmitted={isSubmitted}
               onRecord={() => setSheet({ name: 'recorder' })}
             />
+            {isEmpty && (
+              <Banner
+                tone="accent"
+                message={translate(
+                  followsAlbum ? 'stories.photos.empty' : 'stories.details.noPhotos',
+                )}
+              />
+            )}
             {isLongList && options}
           </View>
         }
         ListFooterComponent={isLongList ? null : <View style={styles.footer}>{options}</View>}
       />
       {sheet?.name === 'recorder' && <DraftRecorderSheet {...sheetProps} />}
-      {sheet?.name === 'actions' && <SlideActionSheet canRemove={!followsAlbum} {...sheetProps} />}
+      {sheet?.name === 'actions' && (
+        <SlideActionSheet followsAlbum={followsAlbum} {...sheetProps} />
+      )}
     </StepFrame>
   );
 }

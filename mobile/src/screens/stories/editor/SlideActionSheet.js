@@ -4,12 +4,14 @@ import { useSnackbar } from '../../../context/SnackbarContext';
 import { useDraftDispatch, useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';
 import { slideMoved, slidesAdded, slidesRemoved } from '../../../utils/stories/editorDraftSlice';
 
-export default function SlideActionSheet({ slideKey, canRemove, onClose }) {
+export default function SlideActionSheet({ slideKey, followsAlbum, onClose }) {
   const { translate } = useLocale();
   const showSnackbar = useSnackbar();
   const dispatch = useDraftDispatch();
   const slideKeys = useDraftSelector((draft) => draft.slideKeys);
   const slide = useDraftSelector((draft) => draft.slidesByKey[slideKey]);
+  const albumId = useDraftSelector((draft) => draft.album.id);
+  const canRemove = !followsAlbum || slide.mediaItem?.albumId !== albumId;
   const index = slideKeys.indexOf(slideKey);
   const lastIndex = slideKeys.length - 1;
 

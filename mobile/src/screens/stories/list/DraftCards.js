@@ -3,7 +3,11 @@ import { AdaptiveRow, Button, MediaTile, Row, SurfaceCard } from '../../../compo
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
-import { useStoredStoryDraft, useStoryDrafts } from '../../../hooks/stories/useStoryDrafts';
+import {
+  useIsDraftOrphaned,
+  useStoredStoryDraft,
+  useStoryDrafts,
+} from '../../../hooks/stories/useStoryDrafts';
 import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
 import { sizes, spacing } from '../../../theme';
 
@@ -12,6 +16,7 @@ function DraftCard({ draft }) {
   const { shouldStack } = useLayout();
   const { openRoute } = useAppNavigation();
   const { clearDraft } = useStoredStoryDraft(draft.id);
+  const editState = useIsDraftOrphaned(draft) ? 'storyDeleted' : 'unsaved';
   const { mediaItem, sourceItem } = draft.slidesByKey[draft.slideKeys[0]] ?? {};
   const hasThumbnail = draft.slideKeys.length > 0 && !shouldStack;
 
@@ -34,7 +39,7 @@ function DraftCard({ draft }) {
           )
         }
         title={draft.title.trim() || translate('stories.drafts.untitled')}
-        subtitle={translate(draft.isNew ? 'stories.drafts.unfinished' : 'stories.drafts.unsaved')}
+        subtitle={translate(`stories.drafts.${draft.isNew ? 'unfinished' : editState}`)}
       />
       <AdaptiveRow gap={spacing.sm} style={styles.actions}>
         <Button

@@ -2,13 +2,11 @@ import { Banner, IconText, ProgressBar, SyncBadge } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
+import { useFollowsAlbum } from '../../../hooks/stories/useFollowsAlbum';
 import { useStory } from '../../../hooks/stories/useStory';
-import { useStoryActions } from '../../../hooks/stories/useStoryActions';
 import { useStoryUploadProgress } from '../../../hooks/stories/useStoryUploadProgress';
 import { useSyncStatus } from '../../../hooks/sync/useSyncStatus';
-import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
-import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
-import WriteFailureNotice from '../../sync/WriteFailureNotice';
+import FailedStatus from './FailedStatus';
 
 function PendingStatus({ story: { id, pendingUploadCount } }) {
   const { translate } = useLocale();
@@ -27,62 +25,56 @@ function PendingStatus({ story: { id, pendingUploadCount } }) {
   );
 }
 
-function FailedStatus({ story }) {
-  const { translate, describeError } = useLocale();
-  const { retryStory, omitRejectedMedia, discardStoryWrite } = useStoryActions();
-  const { id, syncError, rejectedMediaIds, slides } = story;
-  const count = rejectedMediaIds.length;
-  const canOmitMedia =
-    count > 0 && slides.some(({ mediaItemId }) => !rejectedMediaIds.includes(mediaItemId));
-
-  const [omitMedia] = useAsyncAction(() => omitRejectedMedia(story));
-  const [discardWrite] = useConfirmedAction(
-    {
-      title: translate('stories.status.discardTitle'),
-      message: translate('stories.status.discardMessage'),
-      confirmLabel: translate('stories.discard'),
-      isDestructive: true,
-    },
-    () => discardStoryWrite(id),
-  );
-
-  const reason = describeError(syncError);
+function EmptyStatus({ story }) {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const followsAlbum = useFollowsAlbum(story);
+  const openPhotoPicker = () =>
+    followsAlbum
+      ? openRoute('Upload', { albumId: story.albumId })
+      : openRoute('StoryEditor', { storyId: story.id });
   return (
-    <WriteFailureNotice
-      error={syncError}
-      message={translate('stories.status.rejected', { count, reason })}
-      retryAction={{ label: translate('common.retry'), onPress: () => retryStory(id) }}
-      discardAction={{ label: translate('stories.discard'), onPress: discardWrite }}
-      remedyAction={
-        canOmitMedia && {
-          label: translate('stories.status.omitMedia', { count }),
-          onPress: omitMedia,
-        }
-      }
+    <Banner
+      message={translate('stories.status.empty')}
+      action={{
+        icon: 'add',
+        label: translate('stories.details.addPhotos'),
+        onPress: openPhotoPicker,
+      }}
     />
   );
 }
 
-function VideoStatus({ storyId }) {
+function FailedVideoStatus({ story, video }) {
   const { translate, describeError } = useLocale();
   const { openRoute } = useAppNavigation();
-  const mediaItems = useStory(storyId).story?.slides.map(({ mediaItem }) => mediaItem) ?? [];
+  const isAlbumItem = useFollowsAlbum(story) && video.albumId === story.albumId;
+  const reason = describeError({ code: video.failureCode });
+  const albumAction = {
+    icon: 'videocam',
+    label: translate('stories.status.openVideo'),
+    onPress: () => openRoute('AlbumItem', { albumId: video.albumId, mediaItemId: video.id }),
+  };
+  const editAction = {
+    icon: 'create',
+    label: translate('common.edit'),
+    onPress: () => openRoute('StoryEditor', { storyId: story.id }),
+  };
+  return (
+    <Banner
+      message={translate('stories.status.videoFailed', { reason })}
+      action={isAlbumItem ? albumAction : editAction}
+    />
+  );
+}
+
+function VideoStatus({ story }) {
+  const { translate } = useLocale();
+  const mediaItems = useStory(story.id).story?.slides.map(({ mediaItem }) => mediaItem) ?? [];
   const failedItem = mediaItems.find(({ uploadState }) => uploadState === 'failed');
   const count = mediaItems.filter(({ uploadState }) => uploadState === 'uploading').length;
 
-  if (failedItem) {
-    const reason = describeError({ code: failedItem.failureCode });
-    return (
-      <Banner
-        message={translate('stories.status.videoFailed', { reason })}
-        action={{
-          icon: 'create',
-          label: translate('common.edit'),
-          onPress: () => openRoute('StoryEditor', { storyId }),
-        }}
-      />
-    );
-  }
+  if (failedItem) return <FailedVideoStatus story={story} video={failedItem} />;
   if (count === 0) return null;
   return (
     <IconText icon="film" color="accentText">
@@ -96,6 +88,7 @@ export default function StoryStatus({ story }) {
   const { user } = useSession();
   if (story.isFailed) return <FailedStatus story={story} />;
   if (story.isPending) return <PendingStatus story={story} />;
+  if (story.slideCount === 0) return <EmptyStatus story={story} />;
   // The user's own stories are already cached in full, so this costs them no request.
-  return story.authorId === user?.id || !story.cover ? <VideoStatus storyId={story.id} /> : null;
+  return story.authorId === user?.id || !story.cover ? <VideoStatus story={story} /> : null;
 }

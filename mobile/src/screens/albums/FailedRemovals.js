@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { MediaTile, Row, SurfaceCard } from '../../components';
+import { useLocale } from '../../context/LocaleContext';
+import { useFailedWrites } from '../../hooks/sync/useFailedWrites';
+import { sizes, spacing } from '../../theme';
+import WriteFailureNotice from '../sync/WriteFailureNotice';
+
+/** One card for each of an album's items whose removal the server refused. */
+export default function FailedRemovals({ items }) {
+  const { translate } = useLocale();
+  const { failedWrites, retryWrite, discardWrite } = useFailedWrites('mediaItems');
+
+  return failedWrites.map((entry) => {
+    const mediaItem = items.find(({ id }) => id === entry.rowId);
+    if (!mediaItem) return null;
+    return (
+      <SurfaceCard key={entry.id} isPadded={false}>
+        <Row
+          leading={<MediaTile mediaItem={mediaItem} size={sizes.touchTarget} />}
+          title={translate('albums.statuses.removalFailed')}
+        />
+        <View style={styles.notice}>
+          <WriteFailureNotice
+            error={entry.error}
+            retryAction={{ label: translate('common.retry'), onPress: () => retryWrite(entry) }}
+            discardAction={{
+              label: translate('albums.viewer.keep'),
+              onPress: () => discardWrite(entry),
+            }}
+          />
+        </View>
+      </SurfaceCard>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: spacing.lg, paddingTop: 0 },
+});
