@@ -1,6 +1,11 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { pairDevice, requestSignInCode, verifySignInCode } from '../api/account/auth';
+import {
+  pairDevice,
+  requestSignInCode,
+  revokeOtherSessions,
+  verifySignInCode,
+} from '../api/account/auth';
 import { saveProfile } from '../api/account/profile';
 import { selectIsAuthRejected, selectSessionStatus, selectUser } from '../store/sessionSlice';
 
@@ -27,10 +32,12 @@ export function useSession() {
     () => ({
       requestSignInCode: (email, language) => requestSignInCode(anonymousClient, email, language),
       verifySignInCode: (email, code) =>
-        session.signIn(() => verifySignInCode(anonymousClient, email, code)),
-      pairDevice: (fields) => session.signIn(() => pairDevice(anonymousClient, fields)),
+        session.signIn((deviceKey) => verifySignInCode(anonymousClient, email, code, deviceKey)),
+      pairDevice: (fields) =>
+        session.signIn((deviceKey) => pairDevice(anonymousClient, fields, deviceKey)),
       saveProfile: (fields) => session.updateUser(() => saveProfile(client, fields)),
       signOut: session.signOut,
+      signOutOtherDevices: () => revokeOtherSessions(client),
     }),
     [session, client, anonymousClient],
   );

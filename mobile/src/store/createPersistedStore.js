@@ -51,7 +51,7 @@ export function createPersistedStore({ keyValueStorage, fileStorage }) {
     reducer: {
       session: persistSlice(sessionSlice, keyValueStorage, {
         version: 1,
-        whitelist: ['user', 'clockOffsetMs'],
+        whitelist: ['user', 'clockOffsetMs', 'signOutReason', 'pendingSignIn'],
       }),
       settings: persistSlice(settingsSlice, keyValueStorage, { version: 1 }),
       outbox: persistSlice(outboxSlice, fileStorage, { version: 1, whitelist: ['entries'] }),

@@ -10,8 +10,17 @@ export function resetWithAccount(initialState) {
 
 export const sessionSlice = createSlice({
   name: 'session',
-  // `user` is the account that the data on the device belongs to. The token is in secure storage.
-  initialState: { user: null, clockOffsetMs: 0, hasToken: false, isAuthRejected: false },
+  initialState: {
+    // The account that the data on the device belongs to. The token is in secure storage.
+    user: null,
+    clockOffsetMs: 0,
+    hasToken: false,
+    isAuthRejected: false,
+    // Why the server ended the previous session. Null after a sign-out on this device.
+    signOutReason: null,
+    // {email, codeSentAtMs} of a sign-in that is under way.
+    pendingSignIn: null,
+  },
   reducers: {
     tokenAccepted(state) {
       state.hasToken = true;
@@ -23,7 +32,15 @@ export const sessionSlice = createSlice({
     userLoaded(state, { payload: user }) {
       state.user = user;
     },
-    sessionEnded(state) {
+    pendingSignInChanged(state, { payload: pendingSignIn }) {
+      state.pendingSignIn = pendingSignIn;
+    },
+    signInCompleted(state) {
+      state.signOutReason = null;
+      state.pendingSignIn = null;
+    },
+    sessionEnded(state, { payload: signOutReason }) {
+      state.signOutReason = signOutReason;
       state.user = null;
       state.hasToken = false;
       state.isAuthRejected = false;
@@ -36,12 +53,27 @@ export const sessionSlice = createSlice({
     selectUser: (state) => (state.hasToken ? state.user : null),
     selectIsAuthRejected: (state) => state.isAuthRejected,
     selectClockOffsetMs: (state) => state.clockOffsetMs,
+    selectPendingSignIn: (state) => state.pendingSignIn,
+    selectSignOutReason: (state) => (state.isAuthRejected ? 'token_rejected' : state.signOutReason),
   },
 });
 
-export const { tokenAccepted, tokenRejected, userLoaded, sessionEnded, clockOffsetMeasured } =
-  sessionSlice.actions;
-export const { selectUser, selectIsAuthRejected, selectClockOffsetMs } = sessionSlice.selectors;
+export const {
+  tokenAccepted,
+  tokenRejected,
+  userLoaded,
+  pendingSignInChanged,
+  signInCompleted,
+  sessionEnded,
+  clockOffsetMeasured,
+} = sessionSlice.actions;
+export const {
+  selectUser,
+  selectIsAuthRejected,
+  selectClockOffsetMs,
+  selectPendingSignIn,
+  selectSignOutReason,
+} = sessionSlice.selectors;
 
 export function selectSessionStatus(state) {
   const user = selectUser(state);

@@ -21,7 +21,7 @@ export function createDataRuntime(services) {
 
   function onResponse({ status, headers, data }, requestToken) {
     measureClockOffset(store, headers.get('date'));
-    if (status === 401) session.handleUnauthorized(data?.code, requestToken);
+    if (status === 401) session.handleUnauthorized(data, requestToken);
   }
 
   const dependencies = {

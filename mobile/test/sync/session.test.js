@@ -8,6 +8,7 @@ import {
 } from '../../src/store/sessionSlice';
 import { saveRow } from '../../src/sync/outbox/outboxWrites';
 import { SYNC_INTERVAL_MS } from '../../src/sync/syncEngine';
+import { MAX_RETRY_DELAY_MS } from '../../src/utils/taskScheduling';
 import {
   advanceTime,
   createHousehold,
@@ -156,6 +157,55 @@ describe('sign-out', () => {
     await app.session.signOut();
 
     expect(getStatus(await app.restart())).toBe('signedOut');
+  });
+
+  async function signOutOffline() {
+    const household = createHousehold();
+    const token = getStoredToken(household.phone);
+    const app = await launchRuntime(household.phone);
+    household.phone.setOnline(false);
+    await app.session.signOut();
+    await advanceTime();
+    return { ...household, app, token };
+  }
+
+  test('made offline ends the session when the connection returns, after a restart', async () => {
+    const { app, server, phone, token } = await signOutOffline();
+    await app.restart();
+
+    phone.setOnline(true);
+    await advanceTime();
+
+    expect(() => server.authenticate(token)).toThrow('session_revoked');
+    expect([...phone.services.secureStorage.values.keys()]).toEqual([]);
+  });
+
+  test.each([
+    { status: 503, code: 'service_unavailable' },
+    { status: 403, code: 'unexpected_response' },
+  ])('is sent again after $code', async (failure) => {
+    const { server, phone, token } = await signOutOffline();
+    server.failNext('POST /auth/sign-out', failure);
+
+    phone.setOnline(true);
+    await advanceTime(MAX_RETRY_DELAY_MS);
+
+    expect(() => server.authenticate(token)).toThrow('session_revoked');
+  });
+
+  test('that is sent late spares the next session', async () => {
+    const { app, server, phone, owner } = await signOutOffline();
+    server.failNext('POST /auth/sign-out', { status: 503, code: 'service_unavailable' });
+    phone.setOnline(true);
+    phone.loseNextResponse('POST /auth/sign-out');
+    await app.session.signIn(() =>
+      verifySignInCode(app.anonymousClient, owner.email, SIGN_IN_CODE),
+    );
+
+    await advanceTime(3 * MAX_RETRY_DELAY_MS);
+
+    expect(server.authenticate(getStoredToken(phone)).user).toBe(owner);
+    expect(getStatus(app)).toBe('signedIn');
   });
 });
 

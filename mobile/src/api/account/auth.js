@@ -6,18 +6,18 @@ export async function requestSignInCode(client, email, language) {
 }
 
 /** @returns {Promise<Credentials>} */
-export async function verifySignInCode(client, email, code) {
-  return (await client.post('/auth/verify', { email, code })).data;
+export async function verifySignInCode(client, email, code, deviceKey) {
+  return (await client.post('/auth/verify', { email, code, deviceKey })).data;
 }
 
 /** @returns {Promise<Credentials>} */
-export async function pairDevice(client, { code, timeZone }) {
-  return (await client.post('/auth/pair', { code, timeZone })).data;
+export async function pairDevice(client, { code, timeZone }, deviceKey) {
+  return (await client.post('/auth/pair', { code, timeZone, deviceKey })).data;
 }
 
 /** @returns {Promise<{ownerName: string, seniorName: string}>} */
-export async function previewPairingCode(client, code) {
-  return (await client.post('/auth/pair/preview', { code })).data;
+export async function previewPairingCode(client, { code, expectedGroupId }, deviceKey) {
+  return (await client.post('/auth/pair/preview', { code, expectedGroupId, deviceKey })).data;
 }
 
 /** @returns {Promise<string>} */
@@ -25,6 +25,11 @@ export async function renewToken(client) {
   return (await client.post('/auth/renew')).data.token;
 }
 
-export async function revokeSession(client) {
-  await client.post('/auth/sign-out');
+/** token is explicit, because the device has already left its session. */
+export async function revokeSession(client, token) {
+  await client.post('/auth/sign-out', undefined, { headers: { Authorization: `Bearer ${token}` } });
+}
+
+export async function revokeOtherSessions(client) {
+  await client.post('/auth/sign-out-others');
 }

@@ -15,8 +15,8 @@ export async function unpairSeniorDevice(client) {
 }
 
 /** @returns {Promise<import('./auth').Credentials>} */
-export async function joinGroup(client, { code, timeZone }) {
-  return (await client.post('/group/join', { code, timeZone })).data;
+export async function joinGroup(client, { code, timeZone }, deviceKey) {
+  return (await client.post('/group/join', { code, timeZone, deviceKey })).data;
 }
 
 export function buildGroupQuery(client) {

@@ -1,4 +1,12 @@
-import { createContext, useCallback, useContext, useEffect, useEffectEvent, useState } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { deletePinRecord, readPinRecord, writePinRecord } from '../../store/pinStorage';
 import { logWarning } from '../../utils/logWarning';
 import {
@@ -18,11 +26,20 @@ const PinContext = createContext(null);
 /** Holds the device's PIN record, and whether the PIN was entered since Home was last shown. */
 export function PinProvider({ children }) {
   const { crypto, secureStorage } = useServices();
-  const { subscribeToReturnHome } = useAppNavigation();
+  const { openRoute, subscribeToReturnHome } = useAppNavigation();
   const [record, setRecord] = useState(undefined);
   const [isUnlocked, setIsUnlocked] = useState(false);
   const lockedUntilMs = record?.lockedUntilMs ?? null;
   const lockSettings = useCallback(() => setIsUnlocked(false), []);
+  // A record that is still loading counts as a PIN.
+  const isLocked = record !== null && !isUnlocked;
+  const resolvePinCheckRef = useRef(null);
+  const finishPinCheck = useCallback((hasPassed) => {
+    if (!resolvePinCheckRef.current) return;
+    resolvePinCheckRef.current(hasPassed);
+    resolvePinCheckRef.current = null;
+    setIsUnlocked(false);
+  }, []);
 
   /** The attempt count also applies, until the next launch, when it cannot be stored. */
   async function storeAttempts(newRecord) {
@@ -54,9 +71,21 @@ export function PinProvider({ children }) {
     isLoading: record === undefined,
     hasPin: Boolean(record),
     isUnlocked,
+    isLocked,
     lockedUntilMs,
     remainingAttemptCount: MAX_FAILED_ATTEMPT_COUNT - (record?.failedAttemptCount ?? 0),
     lockSettings,
+    finishPinCheck,
+
+    /** Resolves with whether one protected action may run, after asking for the PIN if locked. */
+    async checkPin() {
+      if (!isLocked) return true;
+      finishPinCheck(false);
+      openRoute('PinCheck');
+      return new Promise((resolve) => {
+        resolvePinCheckRef.current = resolve;
+      });
+    },
 
     /** Resolves with whether pin unlocked Settings. */
     async verifyPin(pin) {

@@ -8,16 +8,19 @@ import { usePersistedState } from '../sync/usePersistedState';
 
 const QUERY_KEY = ['receivedInvites'];
 const NO_INVITES = [];
+const ENROLMENT_REFETCH_INTERVAL_MS = 5000;
 
 /** Returns the invites to the user's address, also before enrolment. No request is queued. */
 export function useReceivedInvites() {
   const { session, client, queryClient } = useDataRuntime();
-  const { user, isSenior } = useSession();
+  const { user, status } = useSession();
   const [seenIds, setSeenIds] = usePersistedState('seenInviteIds', []);
   const query = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => fetchReceivedInvites(client),
-    enabled: Boolean(user) && !isSenior,
+    enabled: Boolean(user?.email),
+    // The socket connects only after enrolment.
+    refetchInterval: status === 'enrolling' && ENROLMENT_REFETCH_INTERVAL_MS,
     // A link can name an invite that is newer than the cached list.
     refetchOnMount: 'always',
     meta: { isEphemeral: true },
@@ -30,6 +33,7 @@ export function useReceivedInvites() {
   return {
     invites,
     unseenInvite: invites.find(({ id }) => !seenIds.includes(id)),
+    hasSeenInvite: seenIds.length > 0,
     ...getLoadState(query),
     markInvitesSeen,
     acceptInvite: (inviteId) => session.updateUser(() => acceptInvite(client, inviteId)),

@@ -14,8 +14,9 @@ export function useSentInvites() {
     invites: query.data ?? [],
     ...getLoadState(query),
     async sendInvite(fields) {
-      await sendInvite(client, fields);
+      const invite = await sendInvite(client, fields);
       await refreshResources(queryClient, QUERY_KEY);
+      return invite;
     },
     async revokeInvite(inviteId) {
       await revokeInvite(client, inviteId);

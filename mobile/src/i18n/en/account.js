@@ -56,6 +56,26 @@ export default {
       other: '{{count}} changes have not been sent. They will be lost if you sign out now.',
     },
   },
+  signOutOthers: {
+    action: 'Sign out my other devices',
+    hint: 'For a lost phone',
+    title: 'Sign out your other devices?',
+    message:
+      'They lose access at once, and erase the family’s photos when they next connect. Changes that they have not sent are lost. This device stays signed in.',
+    confirm: 'Sign them out',
+    done: 'Your other devices are signed out.',
+  },
+  signOutReasons: {
+    removed:
+      'The owner has removed you from the family group. To come back, ask for a new invitation or pairing code.',
+    signed_out_remotely: 'This device was signed out from another of your devices.',
+    unpaired: 'Your family has unpaired this device. Ask them for a new pairing code.',
+    replaced:
+      'Another device has replaced this one. To use it again, ask your family for a new pairing code.',
+    account_deleted: 'Your account has been deleted.',
+    group_deleted: 'Your family’s group has been deleted.',
+    token_rejected: 'Please sign in again. Changes that you have not sent are kept for you.',
+  },
   pairing: {
     title: 'Pair a device',
     ownerOnly: 'The family member who owns the group can pair a device from their phone.',
@@ -74,6 +94,9 @@ export default {
       'To set up Veranda for {{name}}, enter the code {{code}} on their device, or open this link on it: {{link}}',
     expired: 'This code has expired.',
     renewCode: 'Get a new code',
+    waitingTitle: 'Waiting for {{name}}’s device',
+    waitingMessage:
+      'The code was accepted, but the device hasn’t connected yet. If it shows an error, check its Wi-Fi and enter the same code again.',
     successTitle: '{{name}} is all set',
     successMessage: 'Your stories, events and cards now appear on that device by themselves.',
     pairedTitle: 'Paired device',
@@ -84,6 +107,8 @@ export default {
     unpairTitle: 'Unpair the device?',
     unpairMessage:
       '{{name}} will see nothing on it until someone enters a new code there. Your stories are kept.',
+    unpairMessageWithEmail:
+      'The device is emptied. Stories, cards and hearts stay in the group, and {{name}} can get them back by signing in by e-mail or with a new code. To end that access too, remove {{name}} from the group.',
     unpaired: 'The device is unpaired.',
   },
 };

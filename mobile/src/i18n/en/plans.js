@@ -39,6 +39,8 @@ export default {
     title: 'Remove {{name}}?',
     message:
       '{{name}}’s device is emptied at once, and gets no more stories, reminders or calls. Your stories stay here.',
+    messageWithEmail:
+      '{{name}}’s device is emptied at once, and their account starts over, empty. All stories, events and cards stay here, including those that {{name}} brought.',
     done: '{{name}} is no longer in the group.',
   },
   leave: {
@@ -71,11 +73,13 @@ export default {
     seniorNote: 'The senior needs no invitation: pair their device from the Family tab.',
     send: 'Send the invitation',
     sent: 'The invitation is on its way.',
+    sentToSenior: 'This address has a senior’s account, which needs a pairing code to join.',
   },
   sentInvites: {
     title: 'Invited',
     pending: 'Can join until {{date}}',
     expired: 'Expired on {{date}}',
+    senior: 'Can’t accept: a senior’s account needs a pairing code',
     resend: 'Send again',
     revoke: 'Cancel the invitation',
     revoked: 'The invitation is cancelled.',
@@ -107,6 +111,8 @@ export default {
       ownerWithSenior:
         'You look after a senior in your own group. First make another family member its owner, or remove the senior from it.',
     },
+    seniorAccount:
+      '{{name}} has invited you, but a senior’s account can’t accept an invitation. Ask {{name}} for a pairing code, and enter it in Settings.',
     familyOnly: 'This is for family members. A senior’s device joins with a pairing code.',
     unavailableTitle: 'No invitation here',
     unavailable:
@@ -117,6 +123,10 @@ export default {
     join: 'Join {{name}}’s family',
     ownGroup: 'Not now',
     required: 'Please choose one.',
+    seniorNote:
+      'Is this the senior’s device? Press “Use another e-mail”, then “I\u00A0have a pairing code”.',
+    withdrawn:
+      'The invitation was cancelled or has expired. You can still go on, and join later with a new one.',
   },
   offer: {
     title: 'Plans',

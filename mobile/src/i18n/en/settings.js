@@ -33,6 +33,7 @@ export default {
     title: 'PIN',
     unlockTitle: 'Enter the PIN',
     unlockHint: 'Settings are locked, so that nothing changes by accident.',
+    checkHint: 'This is protected, so that nothing changes by accident.',
     chooseTitle: 'Choose a PIN',
     chooseHint: 'Choose 4 digits that the family will remember.',
     confirmTitle: 'Repeat the PIN',
@@ -96,13 +97,17 @@ export default {
     title: 'Enter a pairing code',
     rejected: 'This device no longer gets news from the family. Pair it again to reconnect.',
     confirmTitle: 'Join {{ownerName}}’s group?',
-    confirmMessage:
-      '{{ownerName}} will look after this device for {{seniorName}}. The group will see its stories, events and cards.',
+    confirmMessage: '{{ownerName}} will look after this device for {{seniorName}}.',
+    contentMessage: 'Its stories, events and cards move to the group, where everyone sees them.',
     unsentWarning: {
       one: '{{count}} change on this device has not been sent, and may be lost.',
       other: '{{count}} changes on this device have not been sent, and may be lost.',
     },
     confirm: 'Pair this device',
     success: 'This device is paired.',
+  },
+  errors: {
+    code_of_other_group:
+      'This code is from another family. Without the PIN, only a code from this device’s own family works.',
   },
 };

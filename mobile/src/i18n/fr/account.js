@@ -60,6 +60,26 @@ export default {
         '{{count}} modifications n’ont pas été envoyées. Elles seront perdues si vous vous déconnectez.',
     },
   },
+  signOutOthers: {
+    action: 'Déconnecter mes autres appareils',
+    hint: 'En cas de téléphone perdu',
+    title: 'Déconnecter vos autres appareils\u00A0?',
+    message:
+      'Ils perdent tout de suite l’accès, et effacent les photos de la famille à leur prochaine connexion. Les modifications qu’ils n’ont pas envoyées sont perdues. Cet appareil reste connecté.',
+    confirm: 'Les déconnecter',
+    done: 'Vos autres appareils sont déconnectés.',
+  },
+  signOutReasons: {
+    removed:
+      'Vous ne faites plus partie du groupe\u00A0: son responsable vous en a retiré l’accès. Pour revenir, demandez une invitation ou un code de jumelage.',
+    signed_out_remotely: 'Cet appareil a été déconnecté depuis un autre de vos appareils.',
+    unpaired: 'Votre famille a dissocié cet appareil. Demandez-lui un nouveau code de jumelage.',
+    replaced:
+      'Un autre appareil a remplacé celui-ci. Pour le réutiliser, demandez un nouveau code de jumelage à votre famille.',
+    account_deleted: 'Votre compte a été supprimé.',
+    group_deleted: 'Le groupe de votre famille a été supprimé.',
+    token_rejected: 'Veuillez vous reconnecter. Vos modifications non envoyées sont conservées.',
+  },
   pairing: {
     title: 'Jumeler un appareil',
     ownerOnly: 'Le proche responsable du groupe peut jumeler un appareil depuis son téléphone.',
@@ -78,6 +98,9 @@ export default {
       'Sur l’appareil destiné à {{name}}, saisissez le code {{code}} dans Veranda ou ouvrez ce lien\u00A0: {{link}}',
     expired: 'Ce code a expiré.',
     renewCode: 'Obtenir un nouveau code',
+    waitingTitle: 'En attente de l’appareil destiné à {{name}}',
+    waitingMessage:
+      'Le code a été accepté, mais l’appareil ne s’est pas encore connecté. S’il affiche une erreur, vérifiez son Wi-Fi et saisissez de nouveau le même code.',
     successTitle: 'Tout est prêt pour {{name}}',
     successMessage:
       'Vos histoires, événements et fiches arrivent désormais tout seuls sur cet appareil.',
@@ -89,6 +112,8 @@ export default {
     unpairTitle: 'Dissocier l’appareil\u00A0?',
     unpairMessage:
       '{{name}} n’y verra plus rien tant qu’un nouveau code n’y sera pas saisi. Vos histoires sont conservées.',
+    unpairMessageWithEmail:
+      'L’appareil sera vidé. Les histoires, les fiches et les cœurs restent dans le groupe\u00A0: {{name}} les retrouvera en se connectant par e-mail ou avec un nouveau code. Pour couper aussi cet accès, retirez {{name}} du groupe.',
     unpaired: 'L’appareil est dissocié.',
   },
 };

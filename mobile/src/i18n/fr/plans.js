@@ -44,6 +44,8 @@ export default {
     title: 'Retirer {{name}}\u00A0?',
     message:
       '{{name}} ne recevra plus d’histoires, de rappels ni d’appels, et son appareil sera vidé tout de suite. Vos histoires restent ici.',
+    messageWithEmail:
+      'Son appareil sera vidé tout de suite, et son compte repartira de zéro. Les histoires, événements et fiches restent ici, y compris ceux que {{name}} a apportés.',
     done: '{{name}} ne fait plus partie du groupe.',
   },
   leave: {
@@ -81,11 +83,14 @@ export default {
       'La personne aînée n’en a pas besoin\u00A0: jumelez son appareil dans l’onglet Famille.',
     send: 'Envoyer l’invitation',
     sent: 'L’invitation est en route.',
+    sentToSenior:
+      'Cette adresse a un compte de personne aînée\u00A0: il lui faut un code de jumelage.',
   },
   sentInvites: {
     title: 'Invitations',
     pending: 'Jusqu’au {{date}}',
     expired: 'Expirée le {{date}}',
+    senior: 'Ne peut pas accepter\u00A0: un compte de personne aînée demande un code de jumelage',
     resend: 'Renvoyer',
     revoke: 'Annuler l’invitation',
     revoked: 'L’invitation est annulée.',
@@ -118,6 +123,8 @@ export default {
       ownerWithSenior:
         'Vous veillez sur une personne aînée dans votre propre groupe. Confiez-le d’abord à un proche, ou retirez-en cette personne.',
     },
+    seniorAccount:
+      '{{name}} vous invite, mais un compte de personne aînée ne peut pas accepter d’invitation. Demandez un code de jumelage à {{name}}, puis saisissez-le dans les réglages.',
     familyOnly:
       'Ceci est réservé à la famille. L’appareil d’une personne aînée utilise un code de jumelage.',
     unavailableTitle: 'Aucune invitation ici',
@@ -129,6 +136,10 @@ export default {
     join: 'Rejoindre {{name}} et sa famille',
     ownGroup: 'Pas maintenant',
     required: 'Veuillez faire un choix.',
+    seniorNote:
+      'C’est l’appareil de la personne aînée\u00A0? Appuyez sur «\u00A0Changer d’adresse\u00A0», puis sur «\u00A0J’ai un code de jumelage\u00A0».',
+    withdrawn:
+      'L’invitation a été annulée ou a expiré. Vous pouvez continuer, et rejoindre la famille plus tard avec une nouvelle invitation.',
   },
   offer: {
     title: 'Forfaits',

@@ -42,6 +42,7 @@ export default {
     title: 'Code PIN',
     unlockTitle: 'Saisissez le PIN',
     unlockHint: 'Les réglages sont protégés contre les fausses manœuvres.',
+    checkHint: 'Cette action est protégée contre les fausses manœuvres.',
     chooseTitle: 'Choisir un PIN',
     chooseHint: 'Choisissez 4\u00A0chiffres que la famille retiendra.',
     confirmTitle: 'Répétez le PIN',
@@ -111,13 +112,18 @@ export default {
     title: 'Saisir un code de jumelage',
     rejected: 'Cet appareil ne reçoit plus les nouvelles de la famille. Jumelez-le de nouveau.',
     confirmTitle: 'Rejoindre le groupe que gère {{ownerName}}\u00A0?',
-    confirmMessage:
-      '{{ownerName}} veillera sur cet appareil pour {{seniorName}}. Le groupe verra ses histoires, ses événements et ses fiches.',
+    confirmMessage: '{{ownerName}} veillera sur cet appareil pour {{seniorName}}.',
+    contentMessage:
+      'Ses histoires, ses événements et ses fiches passent dans le groupe, où tout le monde les verra.',
     unsentWarning: {
       one: '{{count}} modification n’a pas été envoyée et risque d’être perdue.',
       other: '{{count}} modifications n’ont pas été envoyées et risquent d’être perdues.',
     },
     confirm: 'Jumeler cet appareil',
     success: 'Cet appareil est jumelé.',
+  },
+  errors: {
+    code_of_other_group:
+      'Ce code vient d’une autre famille. Sans le PIN, seul un code de la famille de cet appareil fonctionne.',
   },
 };

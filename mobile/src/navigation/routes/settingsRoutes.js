@@ -6,9 +6,10 @@ import AutoReturnHost from '../../screens/settings/hosts/AutoReturnHost';
 import InputLockHost from '../../screens/settings/hosts/InputLockHost';
 import KeepAwakeHost from '../../screens/settings/hosts/KeepAwakeHost';
 import PinnedModeHost from '../../screens/settings/hosts/PinnedModeHost';
-import ProfileLanguageHost from '../../screens/settings/hosts/ProfileLanguageHost';
+import ProfileLocaleHost from '../../screens/settings/hosts/ProfileLocaleHost';
 import SetupHost from '../../screens/settings/hosts/SetupHost';
 import PinChangeScreen from '../../screens/settings/pin/PinChangeScreen';
+import PinCheckScreen from '../../screens/settings/pin/PinCheckScreen';
 import PinResetScreen from '../../screens/settings/pin/PinResetScreen';
 import PinnedModeScreen from '../../screens/settings/PinnedModeScreen';
 import SeniorPairingScreen from '../../screens/settings/SeniorPairingScreen';
@@ -19,6 +20,7 @@ export const routes = [
   { name: 'Settings', component: SettingsScreen },
   { name: 'Setup', component: SetupScreen, autoReturn: 'never' },
   { name: 'PinChange', component: PinChangeScreen },
+  { name: 'PinCheck', component: PinCheckScreen },
   { name: 'PinReset', component: PinResetScreen, autoReturn: 'editor' },
   { name: 'PinnedMode', component: PinnedModeScreen },
   { name: 'AutoAnswer', component: AutoAnswerScreen },
@@ -33,7 +35,7 @@ export const hosts = [
   InputLockHost,
   PinnedModeHost,
   KeepAwakeHost,
-  ProfileLanguageHost,
+  ProfileLocaleHost,
 ];
 
 export const familyRows = [

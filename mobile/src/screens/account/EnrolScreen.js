@@ -1,10 +1,11 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import {
   Button,
   ChoiceGroup,
   FieldFrame,
   FormTextField,
+  IconText,
   ScaledText,
   ScreenFrame,
   SubmitFooter,
@@ -15,6 +16,7 @@ import { useSession } from '../../context/SessionContext';
 import { useProfile } from '../../hooks/account/useProfile';
 import { useFieldLimits } from '../../hooks/forms/useFieldLimits';
 import { useRequestForm } from '../../hooks/forms/useRequestForm';
+import { useReceivedInvites } from '../../hooks/plans/useReceivedInvites';
 import { spacing } from '../../theme';
 import EnrolmentInviteField from '../plans/invites/EnrolmentInviteField';
 import LanguageField from './LanguageField';
@@ -44,12 +46,13 @@ export default function EnrolScreen({ route }) {
   const { signOut } = useSession();
   const { updateProfile } = useProfile();
   const limits = useFieldLimits('ProfileWrite');
+  const receivedInvites = useReceivedInvites();
+  // An invite is for a family member; a senior joins by pairing.
+  const isInvited = receivedInvites.invites.length > 0;
   const { control, submitForm } = useRequestForm({
     defaultValues: { displayName: '', language, role: 'family' },
-    // An invite is for a family member; a senior joins by pairing.
-    onSubmit: (fields) => updateProfile(fields.inviteId ? { ...fields, role: 'family' } : fields),
+    onSubmit: (fields) => updateProfile(isInvited ? { ...fields, role: 'family' } : fields),
   });
-  const inviteId = useWatch({ control, name: 'inviteId' });
 
   const footer = (
     <SubmitFooter control={control} label={translate('common.continue')} onPress={submitForm} />
@@ -62,7 +65,11 @@ export default function EnrolScreen({ route }) {
       contentStyle={styles.form}
     >
       <ScaledText color="secondaryText">{translate('account.enrol.introduction')}</ScaledText>
-      <EnrolmentInviteField control={control} linkedInviteId={route.params?.inviteId} />
+      <EnrolmentInviteField
+        control={control}
+        receivedInvites={receivedInvites}
+        linkedInviteId={route.params?.inviteId}
+      />
       <FormTextField
         control={control}
         name="displayName"
@@ -77,7 +84,10 @@ export default function EnrolScreen({ route }) {
         label={translate('account.language')}
         onChange={setGuestLanguage}
       />
-      {!inviteId && <RoleField control={control} />}
+      {!isInvited && !receivedInvites.isLoading && <RoleField control={control} />}
+      {isInvited && (
+        <IconText icon="tablet-portrait">{translate('plans.enrolment.seniorNote')}</IconText>
+      )}
       <Button
         variant="text"
         shape="compact"

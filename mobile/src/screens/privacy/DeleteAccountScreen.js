@@ -17,6 +17,7 @@ import { useGroup } from '../../hooks/account/useGroup';
 import { useBilling } from '../../hooks/plans/useBilling';
 import { useUnsentChangesWarning } from '../../hooks/plans/useUnsentChangesWarning';
 import { usePrivacyActions } from '../../hooks/privacy/usePrivacyActions';
+import { useExitCheck } from '../../hooks/settings/useExitCheck';
 import { getMembershipKind } from '../../utils/plans/membershipKind';
 import StoryRemovalChoice from './StoryRemovalChoice';
 
@@ -27,8 +28,10 @@ function DeleteButton({ scope, warnings, removeStories }) {
   const { translate } = useLocale();
   const showSnackbar = useSnackbar();
   const { deleteAccount } = usePrivacyActions();
+  const checkExit = useExitCheck();
 
   async function deleteAndNotify() {
+    if (!(await checkExit())) return;
     await deleteAccount({ removeStories });
     showSnackbar({ message: translate('privacy.deletion.done') });
   }

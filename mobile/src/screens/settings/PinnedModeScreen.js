@@ -28,7 +28,7 @@ function StepNumber({ number }) {
 export default function PinnedModeScreen() {
   const { translate } = useLocale();
   const { pinning } = useServices();
-  const { hasPin } = usePin();
+  const { hasPin, checkPin } = usePin();
   const { settings, updateSettings } = useDeviceSettings();
   const { mechanism, status } = usePinnedModeStatus();
   const [isChoosingPin, setIsChoosingPin] = useState(false);
@@ -40,6 +40,12 @@ export default function PinnedModeScreen() {
     updateSettings({ pinned });
   }
 
+  async function switchPinned(pinned) {
+    if (pinned && !hasPin) setIsChoosingPin(true);
+    // The setup checklist opens this screen without the PIN.
+    else if (pinned || (await checkPin())) setPinned(pinned);
+  }
+
   if (isChoosingPin) return <PinCreation onSaved={() => setPinned(true)} />;
   return (
     <ScreenFrame title={translate('settings.pinnedMode.title')}>
@@ -48,7 +54,7 @@ export default function PinnedModeScreen() {
           title={translate('settings.pinnedMode.switch')}
           subtitle={translate('settings.pinnedMode.description')}
           value={settings.pinned}
-          onChange={(pinned) => (pinned && !hasPin ? setIsChoosingPin(true) : setPinned(pinned))}
+          onChange={switchPinned}
         />
       </RowGroup>
       {mechanism && status !== 'off' && (

@@ -9,8 +9,11 @@ import { usePairing } from '../../hooks/account/usePairing';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import PairingCodeForm from '../account/signIn/PairingCodeForm';
 
-/** Pairs a senior who signed in by e-mail, or a device whose token the server rejects. */
-export default function SeniorPairingScreen() {
+/**
+ * Pairs a senior who signed in by e-mail, or a device whose token the server rejects.
+ * isOwnGroupOnly is for a user who has not entered the PIN.
+ */
+export default function SeniorPairingScreen({ isOwnGroupOnly = false }) {
   const { translate } = useLocale();
   const { localization } = useServices();
   const { returnHome } = useAppNavigation();
@@ -23,6 +26,7 @@ export default function SeniorPairingScreen() {
   function confirmPairing(preview) {
     const count = unsentCount + failedCount;
     const paragraphs = [translate('settings.pairing.confirmMessage', preview)];
+    if (!isAuthRejected) paragraphs.push(translate('settings.pairing.contentMessage'));
     if (count > 0) paragraphs.push(translate('settings.pairing.unsentWarning', { count }));
     return requestConfirmation({
       title: translate('settings.pairing.confirmTitle', preview),
@@ -33,7 +37,8 @@ export default function SeniorPairingScreen() {
   }
 
   async function submitCode(code) {
-    const preview = await previewPairingCode(code);
+    const expectedGroupId = isOwnGroupOnly ? user.groupId : undefined;
+    const preview = await previewPairingCode(code, expectedGroupId);
     if (!(await confirmPairing(preview))) return;
     const redeemCode = isAuthRejected ? pairDevice : joinGroup;
     const pairedUser = await redeemCode({ code, timeZone: localization.getLocaleInfo().timeZone });

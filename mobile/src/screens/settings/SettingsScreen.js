@@ -6,6 +6,7 @@ import { useSession } from '../../context/SessionContext';
 import { usePin } from '../../context/settings/PinContext';
 import { useDevicePermissions } from '../../hooks/settings/useDevicePermissions';
 import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
+import ReceivedInviteBanners from '../plans/invites/ReceivedInviteBanners';
 import FeatureSettingRows from './FeatureSettingRows';
 import SettingsForm from './form/SettingsForm';
 import PinUnlock from './pin/PinUnlock';
@@ -65,6 +66,7 @@ function UnlockedSettings() {
           }}
         />
       )}
+      {isSenior && <ReceivedInviteBanners />}
       <SettingsForm
         values={{ ...settings, language }}
         hasQuietHours={isSenior}
@@ -80,9 +82,16 @@ function UnlockedSettings() {
 }
 
 export default function SettingsScreen() {
-  const { isLoading, hasPin, isUnlocked, lockSettings } = usePin();
+  const { translate } = useLocale();
+  const { isLoading, isLocked, lockSettings } = usePin();
   useEffect(() => lockSettings, [lockSettings]);
 
   if (isLoading) return <ScreenBackground />;
-  return hasPin && !isUnlocked ? <PinUnlock /> : <UnlockedSettings />;
+  if (!isLocked) return <UnlockedSettings />;
+  return (
+    <PinUnlock
+      lockoutTitle={translate('settings.title')}
+      hint={translate('settings.pin.unlockHint')}
+    />
+  );
 }

@@ -1,21 +1,25 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { jwtDecode } from 'jwt-decode';
-import { renewToken, revokeSession } from '../../api/account/auth';
+import { renewToken } from '../../api/account/auth';
 import { DeviceStorageError } from '../../store/DeviceStorageError';
 import { ACCOUNT_DIRECTORY } from '../../store/fileStorage';
 import { deletePinRecord } from '../../store/pinStorage';
 import {
   accountDataCleared,
   sessionEnded,
+  signInCompleted,
   tokenAccepted,
   tokenRejected,
   userLoaded,
 } from '../../store/sessionSlice';
+import { selectSettings, settingsUpdated } from '../../store/settingsSlice';
 import { logWarning } from '../../utils/logWarning';
 import { createMutex } from '../../utils/taskScheduling';
 import { clearQueries } from '../cache/queries';
 import { startSyncEngine } from '../syncEngine';
+import { deleteDeviceKey, loadDeviceKey } from './deviceKey';
 import { watchProfile } from './profileWatcher';
+import { startRevocationQueue } from './revocationQueue';
 import { getServerTimeMs } from './serverClock';
 
 const TOKEN_KEY = 'sessionToken';
@@ -36,6 +40,8 @@ export function createSessionManager(runtime) {
   let token = null;
   let engine = null;
   let stopProfileWatcher = null;
+  let launchController = null;
+  let enqueueRevocation = null;
 
   /** Runs transition unless the session of expectedToken has been replaced in the meantime. */
   function runInBackground(expectedToken, transition) {
@@ -92,14 +98,21 @@ export function createSessionManager(runtime) {
     await flushStore();
   }
 
-  async function endSession() {
+  async function endSession(signOutReason) {
+    // The sign-in screen stays in the language of the person who reads signOutReason.
+    const language = selectSettings(store.getState()).language ?? getStoredUser()?.language ?? null;
     token = null;
-    store.dispatch(sessionEnded());
+    store.dispatch(sessionEnded(signOutReason));
+    store.dispatch(settingsUpdated({ language }));
     await Promise.all([
       services.secureStorage.removeItem(TOKEN_KEY),
       deletePinRecord(services.secureStorage),
       clearAccountData(),
     ]);
+  }
+
+  function endRevokedSession(revokedToken, revocation) {
+    runInBackground(revokedToken, () => endSession(revocation?.reason ?? 'unknown'));
   }
 
   async function renewTokenIfDue() {
@@ -116,13 +129,15 @@ export function createSessionManager(runtime) {
   }
 
   async function restoreSession() {
+    launchController = new AbortController();
+    enqueueRevocation = startRevocationQueue(runtime, launchController.signal);
     token = await services.secureStorage.getItem(TOKEN_KEY);
     if (!token) return;
     if (getStoredUser()?.id === jwtDecode(token).sub) await activateUser(getStoredUser());
     else startProfileWatcher();
   }
 
-  socket.on('session:revoked', () => runInBackground(token, endSession));
+  socket.on('session:revoked', (revocation) => endRevokedSession(token, revocation));
 
   return {
     getToken: () => token,
@@ -130,17 +145,26 @@ export function createSessionManager(runtime) {
     /** Resumes the stored session without awaiting a request. */
     start: () => runTransition(restoreSession),
 
-    stop: () => runTransition(stopSync),
+    stop: () =>
+      runTransition(() => {
+        launchController?.abort();
+        return stopSync();
+      }),
 
     /** Sends, uploads and downloads now, without waiting for a backoff. */
     retryNow: () => engine?.retryNow(),
 
-    /** Starts the session of the `{token, user}` that requestCredentials resolves with. */
+    /** Starts the session of the `{token, user}` that requestCredentials(deviceKey) resolves with. */
     signIn: (requestCredentials) =>
       runTransition(async () => {
-        const credentials = await requestCredentials();
-        await activateUser(credentials.user, credentials.token);
-        return credentials.user;
+        const { user, token: nextToken } = await requestCredentials(await loadDeviceKey(services));
+        // The previous user's language setting would be saved to this user's profile.
+        if (user.role && user.id !== getStoredUser()?.id)
+          store.dispatch(settingsUpdated({ language: null }));
+        await activateUser(user, nextToken);
+        store.dispatch(signInCompleted());
+        await deleteDeviceKey(services);
+        return user;
       }),
 
     /** Stores the user that requestUser resolves with. A new groupId clears the device's data. */
@@ -156,18 +180,15 @@ export function createSessionManager(runtime) {
 
     /** Clears the device without awaiting the server, so that it also works offline. */
     signOut: () =>
-      runTransition(() => {
-        revokeSession(client).catch((error) => {
-          // 401 means that the session has already ended, as after an account deletion.
-          if (error.status !== 401) logWarning('Revoking the session failed', error);
-        });
-        return endSession();
+      runTransition(async () => {
+        // An account deletion can have ended the session already.
+        if (token) await enqueueRevocation(token);
+        await endSession(null);
       }),
 
-    handleUnauthorized(code, requestToken) {
-      runInBackground(requestToken, () =>
-        code === 'session_revoked' ? endSession() : store.dispatch(tokenRejected()),
-      );
+    handleUnauthorized(responseBody, requestToken) {
+      if (responseBody?.code === 'session_revoked') endRevokedSession(requestToken, responseBody);
+      else runInBackground(requestToken, () => store.dispatch(tokenRejected()));
     },
   };
 }

@@ -21,6 +21,11 @@ function redeemCode(server, code) {
   return act(() => server.handleRequest({ method: 'POST', path: '/auth/pair', body }));
 }
 
+async function pairAndReport(server, code) {
+  const { groupId } = (await redeemCode(server, code)).data.user;
+  await act(async () => server.recordDeviceReport(server.groups.get(groupId), { settings: {} }));
+}
+
 test('the code is created for the senior’s name and language', async () => {
   const { server } = await renderWithNewCode();
 
@@ -37,10 +42,34 @@ test('Share sends the pairing link', async () => {
   expect(services.sharing.sharedTexts).toEqual([expect.stringContaining(`veranda://pair/${code}`)]);
 });
 
-test('the screen reports success when the device pairs', async () => {
+test('the screen waits for a device that has used the code and not reported', async () => {
   const { server, code } = await renderWithNewCode();
 
   await redeemCode(server, code);
+
+  expect(await screen.findByText('Waiting for Rose’s device')).toBeOnTheScreen();
+  expect(screen.queryByText('Rose is all set')).toBeNull();
+});
+
+test('a device that never reports can get a new code', async () => {
+  const { server, code } = await renderWithNewCode();
+  await redeemCode(server, code);
+
+  await pressControl('Get a new code');
+
+  expect(await findDisplayedCode()).not.toBe(code);
+});
+
+test('the paired device’s screen says that it has not reported', async () => {
+  await renderFamilyApp({ route: 'Pairing', family: { senior: { isAwaitingDevice: true } } });
+
+  expect(await screen.findByText(/hasn’t connected yet/)).toBeOnTheScreen();
+});
+
+test('the screen reports success when the device has reported', async () => {
+  const { server, code } = await renderWithNewCode();
+
+  await pairAndReport(server, code);
 
   expect(await screen.findByText('Rose is all set')).toBeOnTheScreen();
 });
@@ -59,7 +88,7 @@ test('a replacement reports success only after the new device pairs', async () =
   await pressControl(/^Replace the device/);
   await pressControl('Get a pairing code');
 
-  await redeemCode(server, await findDisplayedCode());
+  await pairAndReport(server, await findDisplayedCode());
 
   expect(await screen.findByText('Margaret is all set')).toBeOnTheScreen();
 });
@@ -74,4 +103,12 @@ test.each([
   await pressControl(answer);
 
   expect(senior.isPaired).toBe(expected);
+});
+
+test('the unpair question says that a senior with an address can sign in again', async () => {
+  await renderFamilyApp({ route: 'Pairing', family: { senior: { email: 'rose@example.com' } } });
+
+  await pressControl('Unpair');
+
+  expect(screen.getByText(/can get them back by signing in by e-mail/)).toBeOnTheScreen();
 });

@@ -92,3 +92,24 @@ test('sign-out first warns of unsent changes', async () => {
 
   expect(screen.getByText(/^1 change has not been sent/)).toBeOnTheScreen();
 });
+
+test('a confirmed sign-out of the other devices keeps this one signed in', async () => {
+  const { server } = await renderProfile();
+
+  await pressControl(/^Sign out my other devices/);
+  await pressControl('Sign them out');
+
+  expect(await screen.findByText('Your other devices are signed out.')).toBeOnTheScreen();
+  expect(server.getRequests('POST /auth/sign-out-others')).toHaveLength(1);
+  expect(getCurrentRoute().name).toBe('Profile');
+});
+
+test('a sign-out of the other devices reports a missing connection', async () => {
+  const { device } = await renderProfile();
+  await act(async () => device.setOnline(false));
+
+  await pressControl(/^Sign out my other devices/);
+  await pressControl('Sign them out');
+
+  expect(await screen.findByText(/can’t reach Veranda/)).toBeOnTheScreen();
+});

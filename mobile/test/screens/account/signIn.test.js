@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { advanceTime } from '../../support/dataRuntime';
 import { createFakeServer, SIGN_IN_CODE } from '../../support/fakeServer';
 import { fillField, openLink, pressControl, renderApp } from '../../support/renderApp';
 
@@ -16,6 +17,11 @@ async function renderWithPairingCode() {
   const server = createFakeServer();
   const code = server.addPairingCode(server.addUser());
   return { code, ...(await renderApp({ server })) };
+}
+
+function restartApp({ server, device, unmount }) {
+  unmount();
+  return renderApp({ server, device });
 }
 
 test('a known e-mail and the correct code open Home', async () => {
@@ -133,4 +139,90 @@ test('a pairing link fills in the code', async () => {
   await openLink(`veranda://pair/${code}`);
 
   expect(await screen.findByLabelText('Pairing code')).toHaveDisplayValue(code);
+});
+
+test('a pairing whose response was lost succeeds when sent again after a restart', async () => {
+  const app = await renderWithPairingCode();
+  app.device.loseNextResponse('POST /auth/pair');
+  await pressControl('I have a pairing code');
+  await submitCode(app.code, 'Pairing code');
+  await screen.findByText(/can’t reach Veranda/);
+  await restartApp(app);
+  await pressControl('I have a pairing code');
+
+  await submitCode(app.code, 'Pairing code');
+
+  expect(await screen.findByText('Set up this device')).toBeOnTheScreen();
+});
+
+test('a sign-in whose response was lost is sent again with the same deviceKey', async () => {
+  const { server, device } = await renderApp();
+  device.loseNextResponse('POST /auth/verify');
+  await requestCode();
+  await submitCode(SIGN_IN_CODE);
+  await screen.findByText(/can’t reach Veranda/);
+
+  await pressControl('Continue');
+
+  const [firstRequest, secondRequest] = server.getRequests('POST /auth/verify');
+  expect(firstRequest.body.deviceKey).toEqual(expect.any(String));
+  expect(secondRequest.body).toEqual(firstRequest.body);
+});
+
+test('a restart returns to the code step with its address', async () => {
+  const app = await renderApp();
+  await requestCode();
+  await advanceTime();
+
+  await restartApp(app);
+
+  expect(screen.getByText('Check your e-mail')).toBeOnTheScreen();
+  expect(screen.getByText('claire@example.com')).toBeOnTheScreen();
+});
+
+test('a restart after the code has expired offers the address again', async () => {
+  const app = await renderApp();
+  await requestCode();
+  await advanceTime(11 * 60_000);
+
+  await restartApp(app);
+
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('claire@example.com');
+});
+
+test('the address is forgotten once it has signed in', async () => {
+  await renderApp();
+  await requestCode();
+  await submitCode(SIGN_IN_CODE);
+  await screen.findByRole('heading', { name: 'Welcome' });
+
+  await pressControl('Use another e-mail');
+
+  expect(await screen.findByLabelText('E-mail address')).toHaveDisplayValue('');
+});
+
+describe('on a device that kept the language of its previous user', () => {
+  const settings = { language: 'fr' };
+
+  test('signing in keeps the language of the account', async () => {
+    const { server } = await renderApp({ settings });
+    const user = server.addUser({ email: 'claire@example.com', language: 'en' });
+    await pressControl('English');
+    await requestCode();
+
+    await submitCode(SIGN_IN_CODE);
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(user.language).toBe('en');
+  });
+
+  test('pairing applies the language that the owner chose', async () => {
+    const { server } = await renderApp({ settings });
+    await pressControl('English');
+    await pressControl('I have a pairing code');
+
+    await submitCode(server.addPairingCode(server.addUser(), { language: 'en' }), 'Pairing code');
+
+    expect(await screen.findByText('Set up this device')).toBeOnTheScreen();
+  });
 });

@@ -133,3 +133,24 @@ test('the owner changes the country', async () => {
 
   expect(await screen.findByLabelText('Country, United Kingdom')).toBeOnTheScreen();
 });
+
+test('an invite to a senior’s account says that it needs a pairing code', async () => {
+  const { server } = await renderGroupPlan();
+  server.addUser({ email: 'lea@example.com', role: 'senior' });
+
+  await submitInvite();
+
+  expect(await screen.findByLabelText(/^lea@example.com, .*pairing code/)).toBeOnTheScreen();
+  expect(screen.queryByText('The invitation is on its way.')).toBeNull();
+});
+
+test('removing a senior with an address says that what they brought stays', async () => {
+  const family = createPlansFamily();
+  family.senior.email = 'margaret@example.com';
+  await renderGroupPlan(family);
+  await pressControl(/^Margaret/);
+
+  await pressControl('Remove from the group');
+
+  expect(screen.getByText(/including those that Margaret brought/)).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Button } from '../../../src/components';
 import { useNoticeCards } from '../../../src/hooks/noticeboard/useNoticeCards';
+import { advanceTime } from '../../support/dataRuntime';
 import { HttpError } from '../../support/fakeServer';
 import { createPlansFamily } from '../../support/fakeServer/plans';
 import {
@@ -124,7 +125,6 @@ test('accepting during enrolment enrols a family member with the invite', async 
   const { server, user, invite } = createInvitee(UNENROLLED_USER);
   await renderApp({ server, user });
   await fillField('Your name', 'Léa');
-  await pressControl('Senior', 'radio');
   await pressControl('Join Claire’s family', 'radio');
 
   await pressControl('Continue');
@@ -142,4 +142,67 @@ test('an invite that was postponed during enrolment does not open again', async 
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
   expect(getCurrentRoute().name).toBe('Home');
+});
+
+test('an invitee is not asked for a role', async () => {
+  await renderApp(createInvitee(UNENROLLED_USER));
+
+  await pressControl('Not now', 'radio');
+
+  expect(screen.queryByText('Who uses this device?')).toBeNull();
+});
+
+test('an invite that is cancelled during enrolment is withdrawn with an explanation', async () => {
+  const { server, user, invite } = createInvitee(UNENROLLED_USER);
+  await renderApp({ server, user });
+  await pressControl('Join Claire’s family', 'radio');
+
+  server.cancelInvite(invite);
+  await advanceTime(5000);
+
+  expect(await screen.findByText(/was cancelled or has expired/)).toBeOnTheScreen();
+  expect(screen.queryByText('Join Claire’s family')).toBeNull();
+});
+
+test('a chosen invite that is cancelled is not sent while another one remains', async () => {
+  const { server, user, invite } = createInvitee(UNENROLLED_USER);
+  server.addInvite(server.addUser({ displayName: 'Paul' }), user.email);
+  await renderApp({ server, user });
+  await fillField('Your name', 'Léa');
+  await pressControl('Join Claire’s family', 'radio');
+  server.cancelInvite(invite);
+  await advanceTime(5100);
+
+  await pressControl('Continue');
+
+  expect(screen.getByText('Please choose one.')).toBeOnTheScreen();
+});
+
+describe('an invite to a senior’s account', () => {
+  const renderSenior = () => renderApp(createInvitee({ role: 'senior' }));
+
+  test.each(['Settings', 'GroupPlan'])('is explained in %s', async (routeName) => {
+    await renderSenior();
+
+    await openRoute(routeName);
+
+    expect(await screen.findByText(/Ask Claire for a pairing code/)).toBeOnTheScreen();
+  });
+
+  test('is explained by its link', async () => {
+    const { server, user, invite } = createInvitee({ role: 'senior' });
+    await renderApp({ server, user });
+
+    await openLink(`veranda://invite/${invite.id}`);
+
+    expect(await screen.findByText(/Ask Claire for a pairing code/)).toBeOnTheScreen();
+  });
+
+  test('does not interrupt Home', async () => {
+    await renderSenior();
+
+    await advanceTime();
+
+    expect(getCurrentRoute().name).toBe('Home');
+  });
 });

@@ -8,7 +8,7 @@ import {
   renderSeniorApp,
   returnHome,
 } from '../../support/renderApp';
-import { enterPins, PIN } from './support';
+import { createServicesWithPin, enterPins, PIN } from './support';
 
 const settings = { isSetupComplete: false };
 
@@ -60,4 +60,35 @@ test('a blocked permission opens the system’s settings', async () => {
   await pressControl(/^Camera, Blocked/);
 
   expect(permissions.openedSettingsCount).toBe(1);
+});
+
+test('a PIN that was just chosen is needed to change it', async () => {
+  await renderSetup();
+  await pressControl('Choose a PIN');
+  await enterPins(PIN, PIN);
+
+  await pressControl(/^PIN/);
+
+  expect(screen.getByText('Enter the PIN')).toBeOnTheScreen();
+});
+
+test('the current PIN opens the choice of a new one', async () => {
+  await renderSeniorApp({ settings, services: await createServicesWithPin() });
+  await pressControl(/^PIN/);
+
+  await enterPins(PIN);
+
+  expect(await screen.findByRole('heading', { name: 'Choose a PIN' })).toBeOnTheScreen();
+});
+
+test('the checklist turns pinned mode off only after the PIN', async () => {
+  const services = await createServicesWithPin();
+  await renderSeniorApp({ settings: { ...settings, pinned: true }, services });
+  await pressControl(/^Pinned mode/);
+  await pressControl(/^Keep Veranda open/, 'switch');
+  expect(screen.getByText('Enter the PIN')).toBeOnTheScreen();
+
+  await enterPins(PIN);
+
+  expect(await screen.findByRole('switch', { checked: false })).toBeOnTheScreen();
 });

@@ -13,6 +13,7 @@ function normalizeCode(code) {
 /** Adds the sign-in, profile, group and pairing routes, and the factories for their data. */
 export function installAccounts(server) {
   const pairingsByCode = new Map();
+  const redemptionsByKey = new Map();
   let pairingCount = 0;
 
   function addGroup(owner, fields) {
@@ -87,7 +88,12 @@ export function installAccounts(server) {
     return pairing;
   }
 
-  function redeemPairingCode({ code, timeZone }, joiningUser) {
+  const buildRedemptionKey = ({ code, deviceKey }) => `${normalizeCode(code)}:${deviceKey}`;
+
+  function redeemPairingCode(body, joiningUser) {
+    const { code, timeZone, deviceKey } = body;
+    const redemption = redemptionsByKey.get(buildRedemptionKey(body));
+    if (redemption) return redemption.credentials;
     const { owner, profile } = getPairing(code);
     pairingsByCode.delete(normalizeCode(code));
     const group = server.groups.get(owner.groupId);
@@ -96,15 +102,21 @@ export function installAccounts(server) {
       groupId: group.id,
       isPaired: true,
       pairedAt: server.getTimestamp(),
+      isAwaitingDevice: true,
     });
     Object.assign(group, { timeZone, seniorUserId: senior.id });
     server.rejectSessions(senior, 'session_revoked');
     server.notifyChange(group.id, 'group');
-    return { token: server.issueToken(senior), user: senior };
+    const credentials = { token: server.issueToken(senior), user: senior };
+    if (deviceKey) redemptionsByKey.set(buildRedemptionKey(body), { owner, profile, credentials });
+    return credentials;
   }
 
   function previewPairingCode({ body }) {
-    const { owner, profile } = getPairing(body.code);
+    const { owner, profile } =
+      redemptionsByKey.get(buildRedemptionKey(body)) ?? getPairing(body.code);
+    if (body.expectedGroupId && body.expectedGroupId !== owner.groupId)
+      throw new HttpError(422, 'code_of_other_group');
     return { ownerName: owner.displayName, seniorName: profile.displayName };
   }
 
@@ -127,9 +139,10 @@ export function installAccounts(server) {
   server.addRoute('POST /auth/sign-out', ({ session }) => {
     session.errorCode = 'session_revoked';
   });
+  server.addRoute('POST /auth/sign-out-others', () => undefined);
   server.addRoute('GET /me', ({ user }) => user);
   server.addRoute('PUT /me', ({ user, body: { timeZone, country, role, ...profile } }) => {
-    Object.assign(user, profile, { role: user.role ?? role });
+    Object.assign(user, profile, { timeZone, role: user.role ?? role });
     if (!user.groupId) addGroup(user, { timeZone, country });
     server.notifyChange(user.groupId, 'me', 'group');
     return user;

@@ -32,6 +32,11 @@ export function installCare(server) {
       appliedAt: changes.length > 0 ? server.getTimestamp() : previous.appliedAt,
     });
     server.notifyChange(group.id, 'seniorDevice');
+    const senior = server.users.get(group.seniorUserId);
+    if (senior?.isAwaitingDevice) {
+      senior.isAwaitingDevice = false;
+      server.notifyChange(group.id, 'group');
+    }
     return { pendingSettings };
   };
 

@@ -72,18 +72,19 @@ export function createFakeServer() {
       const session = sessionsById.get(claims.sid);
       if (!session || claims.exp * 1000 < server.getTimeMs())
         throw new HttpError(401, 'invalid_token');
-      if (session.errorCode) throw new HttpError(401, session.errorCode);
+      if (session.errorCode)
+        throw new HttpError(401, session.errorCode, { reason: session.reason });
       const user = server.users.get(session.userId);
       return { session, user, group: server.groups.get(user.groupId) };
     },
 
     /** Makes the user's existing tokens answer 401 with errorCode; null accepts them again. */
-    rejectSessions(user, errorCode) {
+    rejectSessions(user, errorCode, reason) {
       for (const session of sessionsById.values()) {
-        if (session.userId === user.id) session.errorCode = errorCode;
+        if (session.userId === user.id) Object.assign(session, { errorCode, reason });
       }
       for (const socket of server.getSockets(user)) {
-        if (errorCode === 'session_revoked') socket.receiveEvent('session:revoked');
+        if (errorCode === 'session_revoked') socket.receiveEvent('session:revoked', { reason });
         socket.closeFromServer();
       }
     },

@@ -39,6 +39,9 @@ export function createPlansServer() {
       email,
       expiresAt: '2027-01-16T12:00:00Z',
       isExpired: false,
+      isInviteeSenior: [...server.users.values()].some(
+        (user) => user.email === email && user.role === 'senior',
+      ),
       groupId: owner.groupId,
       ownerName: owner.displayName,
       ownerEmail: owner.email,
@@ -46,6 +49,8 @@ export function createPlansServer() {
     invitesById.set(invite.id, invite);
     return invite;
   };
+
+  server.cancelInvite = ({ id }) => invitesById.delete(id);
 
   server.addRoute('POST /group/purchases', ({ group, body }) => {
     const [, plan, planStatus] = body.receipt.split(':');

@@ -20,12 +20,15 @@ export default function PairedDeviceStep({ senior, onReplace }) {
   const { translate, formatDate } = useLocale();
   const { unpairSeniorDevice } = usePairing();
   const showSnackbar = useSnackbar();
-  const name = senior.displayName;
+  const { isAwaitingDevice, displayName: name } = senior;
 
   const [unpairDevice, isUnpairing] = useConfirmedAction(
     {
       title: translate('account.pairing.unpairTitle'),
-      message: translate('account.pairing.unpairMessage', { name }),
+      message: translate(
+        `account.pairing.${senior.email ? 'unpairMessageWithEmail' : 'unpairMessage'}`,
+        { name },
+      ),
       confirmLabel: translate('account.pairing.unpair'),
       isDestructive: true,
     },
@@ -38,15 +41,20 @@ export default function PairedDeviceStep({ senior, onReplace }) {
 
   return (
     <ScreenFrame title={translate('account.pairing.pairedTitle')}>
-      <DeviceIllustration icon="checkmark" tone="success" />
+      <DeviceIllustration
+        icon={isAwaitingDevice ? 'hourglass' : 'checkmark'}
+        tone={isAwaitingDevice ? 'accent' : 'success'}
+      />
       <View style={styles.summary}>
         <SectionHeading variant="heading" align="center">
           {name}
         </SectionHeading>
         <ScaledText color="secondaryText" align="center">
-          {translate('account.pairing.pairedSince', {
-            date: formatDate(new Date(senior.pairedAt)),
-          })}
+          {isAwaitingDevice
+            ? translate('account.pairing.waitingMessage')
+            : translate('account.pairing.pairedSince', {
+                date: formatDate(new Date(senior.pairedAt)),
+              })}
         </ScaledText>
       </View>
       <RowGroup>

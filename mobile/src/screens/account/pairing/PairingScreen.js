@@ -6,7 +6,7 @@ import { useGroup } from '../../../hooks/account/useGroup';
 import { usePairing } from '../../../hooks/account/usePairing';
 import PairedDeviceStep from './PairedDeviceStep';
 import PairingCodeStep from './PairingCodeStep';
-import PairingSuccessStep from './PairingSuccessStep';
+import PairingResultStep from './PairingResultStep';
 import SeniorDetailsStep from './SeniorDetailsStep';
 
 /** The owner's screen to pair, replace or unpair the senior's device. */
@@ -24,6 +24,8 @@ export default function PairingScreen({ navigation }) {
     setPairing({ code, expiresAt, seniorDetails, previousPairedAt: pairedAt });
   }
 
+  const renewCode = () => startPairing(pairing.seniorDetails);
+
   if (!isOwner || isSenior) {
     return (
       <ScreenFrame title={translate('account.pairing.title')}>
@@ -34,12 +36,10 @@ export default function PairingScreen({ navigation }) {
     );
   }
   if (pairing && pairedAt && pairedAt !== pairing.previousPairedAt) {
-    return <PairingSuccessStep senior={senior} onDone={navigation.goBack} />;
+    return <PairingResultStep senior={senior} onRenew={renewCode} onDone={navigation.goBack} />;
   }
   if (pairing) {
-    return (
-      <PairingCodeStep pairing={pairing} onRenew={() => startPairing(pairing.seniorDetails)} />
-    );
+    return <PairingCodeStep pairing={pairing} onRenew={renewCode} />;
   }
   if (senior?.isPaired && !isReplacing) {
     return <PairedDeviceStep senior={senior} onReplace={() => setIsReplacing(true)} />;

@@ -17,6 +17,7 @@ import { spacing } from '../../../theme';
 import DeleteAccountRow from '../../privacy/DeleteAccountRow';
 import LanguageField from '../LanguageField';
 import ProfilePhotoPicker from './ProfilePhotoPicker';
+import SignOutOthersRow from './SignOutOthersRow';
 import SignOutRow from './SignOutRow';
 
 function RelationshipField({ control }) {
@@ -87,6 +88,7 @@ export default function ProfileScreen({ navigation }) {
       {!user.isPaired && (
         <RowGroup>
           <SignOutRow />
+          <SignOutOthersRow />
           <DeleteAccountRow />
         </RowGroup>
       )}

@@ -2,6 +2,7 @@ import { Row } from '../../../components';
 import { useConfirmation } from '../../../context/ConfirmationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
+import { useExitCheck } from '../../../hooks/settings/useExitCheck';
 import { useSyncStatus } from '../../../hooks/sync/useSyncStatus';
 
 export default function SignOutRow() {
@@ -9,8 +10,10 @@ export default function SignOutRow() {
   const { user, isSenior, signOut } = useSession();
   const { unsentCount, failedCount } = useSyncStatus();
   const requestConfirmation = useConfirmation();
+  const checkExit = useExitCheck();
 
   async function confirmSignOut() {
+    if (!(await checkExit())) return;
     const count = unsentCount + failedCount;
     const isConfirmed = await requestConfirmation({
       title: translate('account.signOut.title'),

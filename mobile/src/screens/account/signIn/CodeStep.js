@@ -11,17 +11,17 @@ import CodeForm from './CodeForm';
 
 const SIGN_IN_CODE_LENGTH = 6;
 
-export default function CodeStep({ email, onEditEmail }) {
-  const { language, translate } = useLocale();
+export default function CodeStep({ email, onSendCode, onEditEmail }) {
+  const { translate } = useLocale();
   const { shouldStack, sizeClass } = useLayout();
-  const { requestSignInCode, verifySignInCode } = useSession();
+  const { verifySignInCode } = useSession();
   const showSnackbar = useSnackbar();
   const [resendCount, setResendCount] = useState(0);
   const isNarrow = shouldStack || sizeClass === 'compact';
   const editButtonProps = { label: translate('account.signIn.changeEmail'), onPress: onEditEmail };
 
   const [resendCode, isResending] = useAsyncAction(async () => {
-    await requestSignInCode(email, language);
+    await onSendCode(email);
     setResendCount((count) => count + 1);
     showSnackbar({ message: translate('account.signIn.codeResent') });
   });

@@ -1,23 +1,14 @@
 import { Button } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
-import { useSession } from '../../../context/SessionContext';
 import { useRequestForm } from '../../../hooks/forms/useRequestForm';
 import EmailField from '../EmailField';
 
-export default function EmailStep({ initialEmail, onCodeSent, onEnterPairingCode }) {
-  const { language, translate } = useLocale();
-  const { requestSignInCode } = useSession();
-
-  async function sendCode(values) {
-    const email = values.email.trim().toLowerCase();
-    await requestSignInCode(email, language);
-    onCodeSent(email);
-  }
-
+export default function EmailStep({ initialEmail, onSendCode, onEnterPairingCode }) {
+  const { translate } = useLocale();
   const { control, formState, submitForm } = useRequestForm({
     defaultValues: { email: initialEmail },
     errorField: 'email',
-    onSubmit: sendCode,
+    onSubmit: ({ email }) => onSendCode(email.trim().toLowerCase()),
   });
 
   return (

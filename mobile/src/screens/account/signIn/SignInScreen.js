@@ -1,29 +1,37 @@
-import { useState } from 'react';
+import { Banner } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
+import { useSignInProgress } from '../../../hooks/account/useSignInProgress';
 import { useAndroidBack } from '../../../hooks/ui/useAndroidBack';
 import CodeStep from './CodeStep';
 import EmailStep from './EmailStep';
 import SignInLayout from './SignInLayout';
 
+function SignOutReasonBanner({ reason }) {
+  const { translate } = useLocale();
+  const defaults = [{ scope: 'errors.session_revoked' }];
+  return <Banner message={translate(`account.signOutReasons.${reason}`, { defaults })} />;
+}
+
 export default function SignInScreen({ navigation }) {
   const { translate } = useLocale();
-  const [{ email, isCodeSent }, setProgress] = useState({ email: '', isCodeSent: false });
-  const editEmail = () => setProgress({ email, isCodeSent: false });
+  const { email, isCodeSent, signOutReason, sendCode, editEmail } = useSignInProgress();
   useAndroidBack(isCodeSent, editEmail);
 
+  if (isCodeSent) {
+    return (
+      <SignInLayout title={translate('account.signIn.codeTitle')}>
+        <CodeStep email={email} onSendCode={sendCode} onEditEmail={editEmail} />
+      </SignInLayout>
+    );
+  }
   return (
-    <SignInLayout
-      title={translate(isCodeSent ? 'account.signIn.codeTitle' : 'account.signIn.title')}
-    >
-      {isCodeSent ? (
-        <CodeStep email={email} onEditEmail={editEmail} />
-      ) : (
-        <EmailStep
-          initialEmail={email}
-          onCodeSent={(sentEmail) => setProgress({ email: sentEmail, isCodeSent: true })}
-          onEnterPairingCode={() => navigation.navigate('PairingCodeEntry')}
-        />
-      )}
+    <SignInLayout title={translate('account.signIn.title')}>
+      {signOutReason && <SignOutReasonBanner reason={signOutReason} />}
+      <EmailStep
+        initialEmail={email}
+        onSendCode={sendCode}
+        onEnterPairingCode={() => navigation.navigate('PairingCodeEntry')}
+      />
     </SignInLayout>
   );
 }

@@ -11,6 +11,7 @@ import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useMembership } from '../../../hooks/plans/useMembership';
 import { useUnsentChangesWarning } from '../../../hooks/plans/useUnsentChangesWarning';
+import { useExitCheck } from '../../../hooks/settings/useExitCheck';
 import StoryRemovalChoice from '../../privacy/StoryRemovalChoice';
 
 const EFFECT_ICONS = { access: 'eye-off', account: 'person' };
@@ -20,11 +21,13 @@ export default function LeaveGroupScreen() {
   const { returnHome } = useAppNavigation();
   const showSnackbar = useSnackbar();
   const { leaveGroup } = useMembership();
+  const checkExit = useExitCheck();
   const unsentWarning = useUnsentChangesWarning();
   const [removeStories, setRemoveStories] = useState(false);
   const storyOutcome = translate(`privacy.stories.${removeStories ? 'remove' : 'keep'}.outcome`);
 
   async function leaveAndReturnHome() {
+    if (!(await checkExit())) return;
     await leaveGroup({ removeStories });
     returnHome();
     showSnackbar({ message: translate('plans.leave.done') });

@@ -18,29 +18,33 @@ function useMemberActions(member) {
   const { transferOwnership, removeMember } = useMembership();
   const values = { name: member.displayName };
 
-  const [confirmAndSend] = useAsyncAction(async ({ scope, sendRequest, isDestructive }) => {
-    const isConfirmed = await requestConfirmation({
-      title: translate(`${scope}.title`, values),
-      message: translate(`${scope}.message`, values),
-      confirmLabel: translate(`${scope}.action`),
-      isDestructive,
-    });
-    if (!isConfirmed) return;
-    await sendRequest(member.id);
-    showSnackbar({ message: translate(`${scope}.done`, values) });
-  });
+  const [confirmAndSend] = useAsyncAction(
+    async ({ scope, messageName = 'message', sendRequest, isDestructive }) => {
+      const isConfirmed = await requestConfirmation({
+        title: translate(`${scope}.title`, values),
+        message: translate(`${scope}.${messageName}`, values),
+        confirmLabel: translate(`${scope}.action`),
+        isDestructive,
+      });
+      if (!isConfirmed) return;
+      await sendRequest(member.id);
+      showSnackbar({ message: translate(`${scope}.done`, values) });
+    },
+  );
 
-  function buildAction({ icon, scope, sendRequest, isDestructive }) {
-    const onPress = () => confirmAndSend({ scope, sendRequest, isDestructive });
+  function buildAction({ icon, ...request }) {
+    const { scope, isDestructive } = request;
+    const onPress = () => confirmAndSend(request);
     return { icon, isDestructive, label: translate(`${scope}.action`), onPress };
   }
 
   const removal = { icon: 'person-remove', sendRequest: removeMember, isDestructive: true };
   if (member.role === 'senior') {
     const label = translate(`account.pairing.${member.isPaired ? 'pairedTitle' : 'title'}`);
+    const messageName = member.email ? 'messageWithEmail' : 'message';
     return [
       { icon: 'tablet-portrait', label, onPress: () => openRoute('Pairing') },
-      buildAction({ ...removal, scope: 'plans.removeSenior' }),
+      buildAction({ ...removal, scope: 'plans.removeSenior', messageName }),
     ];
   }
   return [

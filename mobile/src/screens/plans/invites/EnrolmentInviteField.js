@@ -3,7 +3,6 @@ import { useController } from 'react-hook-form';
 import { Banner, ChoiceGroup, FieldFrame } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
-import { useReceivedInvites } from '../../../hooks/plans/useReceivedInvites';
 
 function InviteChoice({ control, invites }) {
   const { translate } = useLocale();
@@ -11,8 +10,14 @@ function InviteChoice({ control, invites }) {
     control,
     name: 'inviteId',
     shouldUnregister: true,
-    // No option is selected at first, so that nobody joins without agreeing.
-    rules: { validate: (value) => value !== undefined || translate('plans.enrolment.required') },
+    // No option is selected at first, so that nobody joins without agreeing. A selected invite can
+    // also have been cancelled since.
+    rules: {
+      validate: (value) =>
+        value === null ||
+        invites.some(({ id }) => id === value) ||
+        translate('plans.enrolment.required'),
+    },
   });
   const label = translate('plans.enrolment.question');
   const options = [
@@ -33,16 +38,19 @@ function InviteChoice({ control, invites }) {
 
 /**
  * Edits the `inviteId` value of the enrolment form; nothing without an invite.
- * linkedInviteId is the invite whose link opened the app.
+ * receivedInvites is the result of useReceivedInvites, and linkedInviteId the invite whose link
+ * opened the app.
  */
-export default function EnrolmentInviteField({ control, linkedInviteId }) {
+export default function EnrolmentInviteField({ control, receivedInvites, linkedInviteId }) {
   const { translate } = useLocale();
   const { user } = useSession();
-  const { invites, isLoading, error, markInvitesSeen } = useReceivedInvites();
+  const { invites, hasSeenInvite, isLoading, error, markInvitesSeen } = receivedInvites;
 
   useEffect(markInvitesSeen, [markInvitesSeen]);
 
   if (invites.length > 0) return <InviteChoice control={control} invites={invites} />;
-  if (!linkedInviteId || isLoading || error) return null;
+  if (isLoading || error) return null;
+  if (hasSeenInvite) return <Banner message={translate('plans.enrolment.withdrawn')} />;
+  if (!linkedInviteId) return null;
   return <Banner message={translate('plans.receivedInvite.unavailable', { email: user.email })} />;
 }

@@ -3,12 +3,14 @@ import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useUnsentChangesWarning } from '../../../hooks/plans/useUnsentChangesWarning';
+import { useExitCheck } from '../../../hooks/settings/useExitCheck';
 
 /** contentOutcome says what becomes of the user's content; without one, joining is not possible. */
 export default function InviteAnswerButtons({ invite, contentOutcome, onAccept, onDecline }) {
   const { translate } = useLocale();
   const { returnHome } = useAppNavigation();
   const showSnackbar = useSnackbar();
+  const checkExit = useExitCheck();
   const unsentWarning = useUnsentChangesWarning();
   const values = { name: invite.ownerName };
 
@@ -29,7 +31,9 @@ export default function InviteAnswerButtons({ invite, contentOutcome, onAccept, 
             confirmLabel: translate('plans.receivedInvite.confirmAccept'),
             isDestructive: Boolean(unsentWarning),
           }}
-          action={() => sendAnswer(onAccept, 'plans.receivedInvite.accepted')}
+          action={async () =>
+            (await checkExit()) && sendAnswer(onAccept, 'plans.receivedInvite.accepted')
+          }
         />
       )}
       <OnlineActionButton

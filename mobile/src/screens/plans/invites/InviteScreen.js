@@ -19,7 +19,12 @@ export default function InviteScreen({ navigation, route }) {
 
   async function sendOrOfferPlan(fields) {
     try {
-      await sendInvite(fields);
+      const { isInviteeSenior } = await sendInvite(fields);
+      showSnackbar(
+        isInviteeSenior
+          ? { tone: 'info', message: translate('plans.invite.sentToSenior') }
+          : { message: translate('plans.invite.sent') },
+      );
     } catch (error) {
       if (error.code === 'plan_required') openPlanOffer();
       throw error;
@@ -35,7 +40,6 @@ export default function InviteScreen({ navigation, route }) {
 
   async function sendAndClose() {
     if (!(await submitForm())) return;
-    showSnackbar({ message: translate('plans.invite.sent') });
     allowRemoval();
     navigation.goBack();
   }

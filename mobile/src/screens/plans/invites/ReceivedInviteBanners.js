@@ -1,13 +1,25 @@
 import { Banner } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
+import { useSession } from '../../../context/SessionContext';
 import { useReceivedInvites } from '../../../hooks/plans/useReceivedInvites';
 
 export default function ReceivedInviteBanners() {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
+  const { isSenior } = useSession();
   const { invites } = useReceivedInvites();
 
+  if (isSenior) {
+    return invites.map(({ id, ownerName: name }) => (
+      <Banner
+        key={id}
+        tone="accent"
+        icon="mail-unread"
+        message={translate('plans.receivedInvite.seniorAccount', { name })}
+      />
+    ));
+  }
   return invites.map(({ id, ownerName }) => (
     <Banner
       key={id}

@@ -66,8 +66,21 @@ function UnavailableInviteState() {
   );
 }
 
+function SeniorInviteState({ invite }) {
+  const { translate } = useLocale();
+  const { returnHome } = useAppNavigation();
+  return (
+    <EmptyState
+      icon="link"
+      message={translate('plans.receivedInvite.seniorAccount', { name: invite.ownerName })}
+      action={{ label: translate('common.done'), onPress: returnHome }}
+    />
+  );
+}
+
 export default function ReceivedInviteScreen({ route }) {
   const { translate } = useLocale();
+  const { isSenior } = useSession();
   const { group, ...groupQuery } = useGroup();
   const { invites, markInvitesSeen, acceptInvite, declineInvite, ...inviteQuery } =
     useReceivedInvites();
@@ -75,6 +88,13 @@ export default function ReceivedInviteScreen({ route }) {
 
   useEffect(markInvitesSeen, [markInvitesSeen]);
 
+  if (invite && isSenior) {
+    return (
+      <ScreenFrame title={translate('plans.receivedInvite.title')}>
+        <SeniorInviteState invite={invite} />
+      </ScreenFrame>
+    );
+  }
   return (
     <ScreenFrame title={translate('plans.receivedInvite.title')}>
       <QueryState query={inviteQuery} isEmpty={!invite} emptyState={<UnavailableInviteState />}>

@@ -7,18 +7,32 @@ import { usePlanGate } from '../../../hooks/plans/usePlanGate';
 import { useSentInvites } from '../../../hooks/plans/useSentInvites';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 
+const STATUS_ICONS = { pending: 'mail', expired: 'hourglass', senior: 'warning' };
+
+function getInviteStatus({ isInviteeSenior, isExpired }) {
+  if (isInviteeSenior) return 'senior';
+  return isExpired ? 'expired' : 'pending';
+}
+
 function SentInviteRow({ invite, onRevoke }) {
   const { translate, formatDate } = useLocale();
   const { openRoute } = useAppNavigation();
   const { requirePlan } = usePlanGate();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const date = formatDate(new Date(invite.expiresAt), 'short');
+  const status = getInviteStatus(invite);
+  const pairAction = {
+    icon: 'link',
+    label: translate('account.pairing.title'),
+    onPress: () => openRoute('Pairing'),
+  };
+  const resendAction = {
+    icon: 'refresh',
+    label: translate('plans.sentInvites.resend'),
+    onPress: () => requirePlan() && openRoute('Invite', { email: invite.email }),
+  };
   const actions = [
-    {
-      icon: 'refresh',
-      label: translate('plans.sentInvites.resend'),
-      onPress: () => requirePlan() && openRoute('Invite', { email: invite.email }),
-    },
+    status === 'senior' ? pairAction : resendAction,
     {
       icon: 'close-circle',
       label: translate('plans.sentInvites.revoke'),
@@ -30,11 +44,9 @@ function SentInviteRow({ invite, onRevoke }) {
   return (
     <>
       <Row
-        icon={invite.isExpired ? 'hourglass' : 'mail'}
+        icon={STATUS_ICONS[status]}
         title={invite.email}
-        subtitle={translate(`plans.sentInvites.${invite.isExpired ? 'expired' : 'pending'}`, {
-          date,
-        })}
+        subtitle={translate(`plans.sentInvites.${status}`, { date })}
         trailing={<Icon name="ellipsis-horizontal" color="accentText" />}
         onPress={() => setIsMenuOpen(true)}
       />

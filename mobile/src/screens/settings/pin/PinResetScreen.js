@@ -32,7 +32,7 @@ export default function PinResetScreen({ navigation }) {
   }
 
   // A reset needs a valid token, and the PIN guards the only other way to pair again.
-  if (isAuthRejected) return <SeniorPairingScreen />;
+  if (isAuthRejected) return <SeniorPairingScreen isOwnGroupOnly />;
   if (step === 'pin') return <PinChangeScreen navigation={navigation} />;
   return (
     <ScreenFrame title={translate('settings.pinReset.title')}>

@@ -33,7 +33,7 @@ function LockoutNotice({ lockedUntilMs, action }) {
   );
 }
 
-export default function PinUnlock() {
+export default function PinUnlock({ lockoutTitle, hint }) {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
   const { lockedUntilMs, remainingAttemptCount, verifyPin } = usePin();
@@ -49,11 +49,11 @@ export default function PinUnlock() {
 
   return (
     <ScreenFrame
-      title={translate(lockedUntilMs === null ? 'settings.pin.unlockTitle' : 'settings.title')}
+      title={lockedUntilMs === null ? translate('settings.pin.unlockTitle') : lockoutTitle}
     >
       {lockedUntilMs === null ? (
         <PinInput
-          hint={translate('settings.pin.unlockHint')}
+          hint={hint}
           error={
             wasRejected ? translate('settings.pin.wrong', { count: remainingAttemptCount }) : null
           }

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import {
   Button,
   Row,
@@ -23,11 +23,13 @@ import PermissionRow from './PermissionRow';
 export default function SetupScreen() {
   const { translate } = useLocale();
   const { openRoute, returnHome } = useAppNavigation();
-  const { hasPin } = usePin();
+  const { hasPin, checkPin, lockSettings } = usePin();
   const { settings, updateSettings } = useDeviceSettings();
   const permissions = useDevicePermissions();
   const pinnedStatus = usePinnedModeStatus().status;
   useAndroidBack(useIsFocused());
+  // Choosing a PIN unlocks the device, and the checklist can then be left open for days.
+  useFocusEffect(lockSettings);
 
   const hasCity = settings.weatherLocation !== null;
   const isPinned = pinnedStatus === 'pinned';
@@ -36,7 +38,7 @@ export default function SetupScreen() {
     segmentCount: stepResults.length,
     completedCount: stepResults.filter(Boolean).length,
   };
-  const choosePin = () => openRoute('PinChange');
+  const choosePin = async () => (await checkPin()) && openRoute('PinChange');
 
   function finishSetup() {
     updateSettings({ isSetupComplete: true });

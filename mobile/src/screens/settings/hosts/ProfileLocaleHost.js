@@ -7,24 +7,28 @@ import { logWarning } from '../../../utils/logWarning';
 
 /**
  * Moves a family member's language setting to the profile once online, because notifications and
- * e-mails use the profile's language. The senior's profile follows the device's reports.
+ * e-mails use the profile's language. It also saves a profile that has no time zone yet. The
+ * senior's profile follows the device's reports.
  */
-export default function ProfileLanguageHost() {
+export default function ProfileLocaleHost() {
   const { user, isSenior } = useSession();
   const { language } = useDeviceSettings().settings;
   const { isOnline } = useSyncStatus();
   const { updateProfile } = useProfile();
-  const unsavedLanguage = isSenior || language === user.language ? null : language;
+  const unsavedLanguage = language === user.language ? null : language;
+  const needsSaving = !isSenior && (unsavedLanguage !== null || user.timeZone === null);
 
-  const saveLanguage = useEffectEvent(() =>
-    updateProfile({ displayName: user.displayName, role: user.role, language }).catch((error) =>
-      logWarning('Saving the language to the profile failed', error),
-    ),
+  const saveLocale = useEffectEvent(() =>
+    updateProfile({
+      displayName: user.displayName,
+      role: user.role,
+      language: language ?? user.language,
+    }).catch((error) => logWarning('Saving the locale to the profile failed', error)),
   );
 
   useEffect(() => {
-    if (unsavedLanguage && isOnline) saveLanguage();
-  }, [unsavedLanguage, isOnline]);
+    if (needsSaving && isOnline) saveLocale();
+  }, [needsSaving, unsavedLanguage, isOnline]);
 
   return null;
 }

@@ -27,3 +27,15 @@ test('a language chosen during the previous request is kept', async () => {
   await waitFor(() => expect(owner.language).toBe('en'));
   expect(screen.getByText('Text size')).toBeOnTheScreen();
 });
+
+test('a profile without a time zone gets the device’s', async () => {
+  const { owner } = await renderFamilyApp({ family: { owner: { timeZone: null } } });
+
+  await waitFor(() => expect(owner.timeZone).toBe('America/Toronto'));
+});
+
+test('a profile with another time zone keeps it', async () => {
+  const { server } = await renderFamilyApp({ family: { owner: { timeZone: 'Europe/Paris' } } });
+
+  expect(server.getRequests('PUT /me')).toEqual([]);
+});

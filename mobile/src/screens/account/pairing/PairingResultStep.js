@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  DeviceIllustration,
+  ScaledText,
+  ScreenFrame,
+  SectionHeading,
+} from '../../../components';
+import { useLocale } from '../../../context/LocaleContext';
+import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
+import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+
+/** Follows the use of the code. The device can have lost its token, so success awaits its report. */
+export default function PairingResultStep({ senior, onRenew, onDone }) {
+  const { translate } = useLocale();
+  const [renewCode, isRenewing] = useAsyncAction(onRenew);
+  const { isAwaitingDevice, displayName: name } = senior;
+  const state = isAwaitingDevice ? 'waiting' : 'success';
+  const heading = translate(`account.pairing.${state}Title`, { name });
+  useAnnouncement(heading);
+
+  const footer = isAwaitingDevice ? (
+    <Button
+      variant="tinted"
+      label={translate('account.pairing.renewCode')}
+      isLoading={isRenewing}
+      onPress={renewCode}
+    />
+  ) : (
+    <Button label={translate('common.done')} onPress={onDone} />
+  );
+
+  return (
+    <ScreenFrame
+      title={translate('account.pairing.title')}
+      footer={footer}
+      contentStyle={styles.content}
+    >
+      <DeviceIllustration
+        icon={isAwaitingDevice ? 'hourglass' : 'checkmark'}
+        tone={isAwaitingDevice ? 'accent' : 'success'}
+      />
+      <SectionHeading variant="subtitle" weight="bold" align="center">
+        {heading}
+      </SectionHeading>
+      <ScaledText color="secondaryText" align="center">
+        {translate(`account.pairing.${state}Message`)}
+      </ScaledText>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+});
