@@ -114,8 +114,8 @@ async def test_cleanup_keeps_a_pending_photo(creator, client, task_queue, clock)
 async def test_accepted_photos_keep_the_order_that_the_guest_picked(creator, album, guest):
     batch_id, media_ids = uuid4(), [str(uuid4()) for _ in range(3)]
     for index in (2, 0, 1):
-        path = f"/guest/photos?batchId={batch_id}&batchIndex={index}"
-        await post_upload(guest, path, media_id=media_ids[index])
+        position = {"batchId": str(batch_id), "batchIndex": index}
+        await post_upload(guest, "/guest/photos", media_id=media_ids[index], **position)
 
     await review_photos(creator, "accept", *media_ids)
 

@@ -20,16 +20,18 @@ def build_media_path(album):
     return f"/albums/{album['id']}/media"
 
 
-def build_upload_request(account, path, content=None, media_id=None):
+def build_upload_request(account, path, content=None, media_id=None, **fields):
     """The name and MIME type always claim a JPEG, because the server must ignore them."""
     file_part = ("photo.jpg", encode_photo() if content is None else content, "image/jpeg")
     return account.client.build_request(
-        "POST", path, data={"id": str(media_id or uuid4())}, files={"file": file_part}
+        "POST", path, data={"id": str(media_id or uuid4()), **fields}, files={"file": file_part}
     )
 
 
-async def post_upload(account, path, content=None, media_id=None):
-    return await account.client.send(build_upload_request(account, path, content, media_id))
+async def post_upload(account, path, content=None, media_id=None, **fields):
+    return await account.client.send(
+        build_upload_request(account, path, content, media_id, **fields)
+    )
 
 
 async def upload_photo(account, album):

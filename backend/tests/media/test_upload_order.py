@@ -12,11 +12,11 @@ from tests.support.responses import get_error
 @pytest.fixture
 def upload_at_index(owner, media_path):
     """Return a function that uploads a photo at an index of one batch, and returns its id."""
-    batch_id = uuid4()
+    batch_id = str(uuid4())
 
     async def upload(batch_index):
-        path = f"{media_path}?batchId={batch_id}&batchIndex={batch_index}"
-        return (await post_upload(owner, path)).raise_for_status().json()["id"]
+        response = await post_upload(owner, media_path, batchId=batch_id, batchIndex=batch_index)
+        return response.raise_for_status().json()["id"]
 
     return upload
 
@@ -69,8 +69,8 @@ async def test_photo_with_a_used_index_gets_its_own_page(owner, media_path, uplo
     assert [item["id"] for item in last_page["items"]] == [second_id]
 
 
-@pytest.mark.parametrize("batch_index", [-1, MAX_BATCH_SIZE])
-async def test_index_out_of_range_is_refused(owner, media_path, batch_index):
-    response = await post_upload(owner, f"{media_path}?batchId={uuid4()}&batchIndex={batch_index}")
+@pytest.mark.parametrize("batch_index", [-1, MAX_BATCH_SIZE, "é"])
+async def test_invalid_index_is_refused(owner, media_path, batch_index):
+    response = await post_upload(owner, media_path, batchId=str(uuid4()), batchIndex=batch_index)
 
     assert get_error(response) == (422, "validation_failed")

@@ -51,15 +51,21 @@ export function createApiClient({ serverUrl, httpAdapter }, { getToken, onRespon
   return client;
 }
 
-/** Builds an axios config that sends the file at `path` as multipart through the native uploader. */
-export function buildUploadConfig(files, { id, path, mimeType, fileName, onProgress, signal }) {
+/**
+ * Builds an axios config that sends the file at `path` as multipart through the native uploader.
+ * `fields` holds further parts, as strings.
+ */
+export function buildUploadConfig(
+  files,
+  { id, path, mimeType, fileName, fields, onProgress, signal },
+) {
   async function sendFile(config) {
     const { status, body } = await files.uploadFile({
       url: `${config.baseURL.replace(/\/$/, '')}${config.url}`,
       path,
       mimeType,
       // The uploader names the part after `path`, and the original name can hold the only date.
-      fields: fileName ? { id, fileName } : { id },
+      fields: { id, ...(fileName && { fileName }), ...fields },
       headers: { Authorization: config.headers.get('Authorization') },
       onProgress,
       signal,

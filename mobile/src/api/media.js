@@ -17,14 +17,9 @@ export async function fetchMediaItem(client, mediaItemId) {
   return (await client.get(`/media/${mediaItemId}`)).data;
 }
 
-/**
- * @param {import('../store/uploadsSlice').Upload} upload
- * @returns {Promise<MediaItem>}
- */
-export async function uploadAlbumMedia(client, { albumId, batch, sequenceNumber }, uploadConfig) {
-  // The native uploader takes a URL and no params.
-  const query = `batchId=${batch.id}&batchIndex=${sequenceNumber - batch.firstSequenceNumber}`;
-  return (await client.post(`/albums/${albumId}/media?${query}`, undefined, uploadConfig)).data;
+/** @returns {Promise<MediaItem>} */
+export async function uploadAlbumMedia(client, albumId, uploadConfig) {
+  return (await client.post(`/albums/${albumId}/media`, undefined, uploadConfig)).data;
 }
 
 /** @returns {Promise<MediaItem>} */

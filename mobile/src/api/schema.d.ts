@@ -4270,10 +4270,7 @@ export interface operations {
     };
     upload_album_media: {
         parameters: {
-            query?: {
-                batchId?: string | null;
-                batchIndex?: number;
-            };
+            query?: never;
             header?: never;
             path: {
                 album_id: string;
@@ -4287,6 +4284,13 @@ export interface operations {
                     id: string;
                     /** Format: binary */
                     file: string;
+                    /** Batchid */
+                    batchId?: string | null;
+                    /**
+                     * Batchindex
+                     * @default 0
+                     */
+                    batchIndex?: number;
                 };
             };
         };
@@ -4405,8 +4409,6 @@ export interface operations {
     upload_guest_photo: {
         parameters: {
             query?: {
-                batchId?: string | null;
-                batchIndex?: number;
                 guestName?: string;
             };
             header?: never;
@@ -4420,6 +4422,13 @@ export interface operations {
                     id: string;
                     /** Format: binary */
                     file: string;
+                    /** Batchid */
+                    batchId?: string | null;
+                    /**
+                     * Batchindex
+                     * @default 0
+                     */
+                    batchIndex?: number;
                 };
             };
         };
@@ -4549,6 +4558,13 @@ export interface operations {
                     id: string;
                     /** Format: binary */
                     file: string;
+                    /** Batchid */
+                    batchId?: string | null;
+                    /**
+                     * Batchindex
+                     * @default 0
+                     */
+                    batchIndex?: number;
                 };
             };
         };
@@ -4794,6 +4810,13 @@ export interface operations {
                     id: string;
                     /** Format: binary */
                     file: string;
+                    /** Batchid */
+                    batchId?: string | null;
+                    /**
+                     * Batchindex
+                     * @default 0
+                     */
+                    batchIndex?: number;
                 };
             };
         };

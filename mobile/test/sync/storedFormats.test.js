@@ -101,8 +101,8 @@ test('a version 1 upload queue is sent in the order picked', async () => {
   await launchRuntime(phone);
 
   expect(server.getRequests('POST /albums/:id/media')).toMatchObject([
-    { body: { id: 'photo-4' }, query: { batchId: 'photo-4', batchIndex: '0' } },
-    { body: { id: 'photo-5' }, query: { batchId: 'photo-4', batchIndex: '1' } },
+    { body: { id: 'photo-4', batchId: 'photo-4', batchIndex: '0' } },
+    { body: { id: 'photo-5', batchId: 'photo-4', batchIndex: '1' } },
   ]);
 });
 

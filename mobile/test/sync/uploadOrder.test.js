@@ -19,7 +19,10 @@ async function launchPhone() {
     await uploadPickedFiles(app, album.id, buildPickedFiles(fileCount));
     await advanceTime();
   }
-  const listPositions = () => server.getRequests(UPLOAD_ROUTE).map(({ query }) => query);
+  const listPositions = () =>
+    server
+      .getRequests(UPLOAD_ROUTE)
+      .map(({ body: { batchId, batchIndex } }) => ({ batchId, batchIndex }));
   return { server, phone, pickFiles, listPositions, app: await launchRuntime(phone) };
 }
 

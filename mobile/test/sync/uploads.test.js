@@ -1,6 +1,6 @@
+import { createAlbum } from '../../src/sync/media/albumWrites';
 import { MAX_CONCURRENT_UPLOADS } from '../../src/sync/media/uploadSender';
 import { uploadPickedFiles } from '../../src/sync/media/uploadWrites';
-import { createAlbum } from '../../src/sync/stories/storyWrites';
 import { buildPickedFiles } from '../standIns';
 import {
   advanceTime,

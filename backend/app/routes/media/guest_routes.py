@@ -70,4 +70,4 @@ async def upload_guest_photo(
 ) -> None:
     await begin_upload(request, unit_of_work, MAX_PHOTO_BYTE_SIZE)
     incoming_file = MultipartUploadReader(request).incoming_file
-    await guest_service.store_guest_photo(unit_of_work, link, query, incoming_file)
+    await guest_service.store_guest_photo(unit_of_work, link, query.guest_name, incoming_file)

@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from uuid import UUID
 
 from fastapi import Request
+from pydantic import ValidationError
 from python_multipart.exceptions import FormParserError
 from python_multipart.multipart import MultipartParser, parse_options_header
 from starlette.requests import ClientDisconnect
@@ -11,6 +12,8 @@ from starlette.requests import ClientDisconnect
 from app.errors import UnprocessableError
 from app.models.media.media_item import MediaItem
 from app.routes.body_limit import begin_upload
+from app.schemas.base import convert_validation_errors
+from app.schemas.media.media_item import BatchPosition
 from app.services.media.ingest import MAX_BYTE_SIZE_BY_KIND
 from app.services.media.upload_service import IncomingFile, UploadTarget, store_upload
 from app.unit_of_work import UnitOfWork
@@ -30,6 +33,7 @@ UPLOAD_OPENAPI_EXTRA = {
                     "properties": {
                         "id": {"type": "string", "format": "uuid"},
                         "file": {"type": "string", "format": "binary"},
+                        **BatchPosition.model_json_schema()["properties"],
                     },
                 }
             }
@@ -53,7 +57,7 @@ async def receive_upload(
 
 
 class MultipartUploadReader:
-    """Exposes the parts id and file, in either order, as incoming_file."""
+    """Exposes the parts id, file, batchId and batchIndex, in any order, as incoming_file."""
 
     def __init__(self, request: Request) -> None:
         self._request = request
@@ -62,6 +66,7 @@ class MultipartUploadReader:
         self._part_name: bytes | None = None
         self._part_names: set[bytes | None] = set()
         self._field_value = b""
+        self._batch_fields: dict[str, str] = {}
         self._overhead_byte_count = 0
         self._file_chunks: list[bytes] = []
         self._is_complete = False
@@ -136,10 +141,16 @@ class MultipartUploadReader:
                 self.incoming_file.media_id = UUID(self._field_value.decode().strip())
             except ValueError as error:
                 raise InvalidMultipartError("the part named id is not a UUID") from error
+        elif self._part_name in (b"batchId", b"batchIndex"):
+            self._batch_fields[self._part_name.decode()] = self._field_value.decode("latin-1")
         self._part_name, self._field_value = None, b""
 
     def _finish_body(self) -> None:
         self._is_complete = True
+        try:
+            self.incoming_file.batch_position = BatchPosition.model_validate(self._batch_fields)
+        except ValidationError as error:
+            raise convert_validation_errors(error.errors()) from error
 
     def _count_overhead(self, byte_count: int) -> None:
         self._overhead_byte_count += byte_count

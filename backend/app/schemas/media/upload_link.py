@@ -6,7 +6,7 @@ from pydantic import Field
 
 from app.schemas.base import ApiModel
 from app.schemas.fields import CleanText
-from app.schemas.media.media_item import BatchPosition, MediaItemRead
+from app.schemas.media.media_item import MediaItemRead
 
 MAX_GUEST_NAME_LENGTH = 60
 MAX_REVIEWED_PHOTO_COUNT = 10_000
@@ -36,7 +36,7 @@ class GuestLinkRead(ApiModel):
     max_photo_byte_size: int
 
 
-class GuestUploadRequest(BatchPosition):
+class GuestUploadRequest(ApiModel):
     guest_name: Annotated[str, Field(max_length=MAX_GUEST_NAME_LENGTH), CleanText] = ""
 
 

@@ -11,7 +11,7 @@ from app.models.media.media_item import MediaItem, MediaKind
 from app.models.media.upload_link import UploadLink
 from app.models.notification import NotificationKind
 from app.models.user import Language, User
-from app.schemas.media.upload_link import GuestLinkRead, GuestUploadRequest
+from app.schemas.media.upload_link import GuestLinkRead
 from app.services.guest_uploads import link_access_service
 from app.services.guest_uploads.review_service import REVIEWER_ID
 from app.services.media.limits import MAX_PHOTO_BYTE_SIZE
@@ -52,7 +52,7 @@ async def describe_link(unit_of_work: UnitOfWork, link: UploadLink) -> GuestLink
 async def store_guest_photo(
     unit_of_work: UnitOfWork,
     link: UploadLink,
-    query: GuestUploadRequest,
+    guest_name: str,
     incoming_file: IncomingFile,
 ) -> None:
     """Store a photo that belongs to no album until it is accepted."""
@@ -61,8 +61,7 @@ async def store_guest_photo(
         uploader_id=None,
         accepted_kinds=(MediaKind.PHOTO,),
         upload_link_id=link.id,
-        guest_name=" ".join(query.guest_name.split()) or None,
-        batch_position=query,
+        guest_name=" ".join(guest_name.split()) or None,
     )
     # A replay of a rejected photo succeeds like any replay, so it does not reveal the decision.
     with suppress(GoneError):

@@ -24,11 +24,15 @@ from app.unit_of_work import UnitOfWork
 
 @dataclass
 class IncomingFile:
-    """media_id may be set as late as the end of chunks. min_byte_size allows an early refusal."""
+    """media_id and batch_position may be set as late as the end of chunks.
+
+    min_byte_size allows an early refusal.
+    """
 
     chunks: AsyncIterator[bytes]
     media_id: UUID | None = None
     min_byte_size: int = 0
+    batch_position: BatchPosition | None = None
 
 
 @dataclass(frozen=True)
@@ -39,7 +43,6 @@ class UploadTarget:
     album_id: UUID | None = None
     upload_link_id: UUID | None = None
     guest_name: str | None = None
-    batch_position: BatchPosition | None = None
 
 
 async def store_upload(
@@ -91,6 +94,8 @@ async def store_upload(
             **asdict(properties),
         )
         await _insert_item(unit_of_work, target, item)
+        if (position := incoming_file.batch_position) and position.batch_id:
+            await _assign_batch_position(unit_of_work, item, position)
         return item
 
 
@@ -119,8 +124,6 @@ async def _insert_item(unit_of_work: UnitOfWork, target: UploadTarget, item: Med
     # After the insert, which waits for a parallel removal of the link's creator.
     if target.upload_link_id is not None:
         await consume_link_quota(unit_of_work, target.upload_link_id, item.stored_byte_size)
-    if target.batch_position and target.batch_position.batch_id:
-        await _assign_batch_position(unit_of_work, item, target.batch_position)
     if album is not None:
         await publish_album_addition(unit_of_work, album)
     if item.kind is MediaKind.VIDEO:

@@ -46,7 +46,8 @@ export function fetchLink() {
 export function postPhoto({ id, file, guestName, batchId, batchIndex, onProgress }) {
   const body = new FormData();
   body.append('id', id);
+  body.append('batchId', batchId);
+  body.append('batchIndex', batchIndex);
   body.append('file', file);
-  const query = new URLSearchParams({ guestName, batchId, batchIndex });
-  return sendRequest('POST', `photos?${query}`, { body, onProgress });
+  return sendRequest('POST', `photos?${new URLSearchParams({ guestName })}`, { body, onProgress });
 }

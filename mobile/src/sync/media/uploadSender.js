@@ -34,6 +34,10 @@ const selectSendableUploads = createSelector(
       ),
 );
 
+function buildBatchFields({ batch, sequenceNumber }) {
+  return { batchId: batch.id, batchIndex: String(sequenceNumber - batch.firstSequenceNumber) };
+}
+
 /** Sends queued files with bounded concurrency until signal aborts. */
 export function startUploadSender({ services, store, queryClient, client, signal }) {
   const controllersById = new Map();
@@ -48,12 +52,13 @@ export function startUploadSender({ services, store, queryClient, client, signal
     onProgress(0);
     const config = buildUploadConfig(services.files, {
       ...upload,
+      fields: buildBatchFields(upload),
       onProgress,
       signal: transferSignal,
     });
     return upload.kind === 'audio'
       ? uploadRecording(client, config)
-      : uploadAlbumMedia(client, upload, config);
+      : uploadAlbumMedia(client, upload.albumId, config);
   }
 
   function handleSuccess(upload) {

@@ -33,8 +33,6 @@ import { deleteRow, findLatestRow, saveRow } from '../outbox/outboxWrites';
  *   `source` overrides that of sourceAlbum.
  */
 
-export { createAlbum };
-
 const GALLERY_ALBUM = { source: 'local' };
 
 /** Copies the file of each sourceItem. A slide whose file fails is reported and left out. */

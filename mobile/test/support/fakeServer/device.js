@@ -62,9 +62,7 @@ export function createDevice(server, { user, settings, services: overrides } = {
     handleUpload({ url, fields, headers, file, onProgress }) {
       if (canReachServer()) onProgress?.(0.5);
       const token = parseBearerToken(headers.Authorization);
-      const [path, search] = getPath(url).split('?');
-      const query = Object.fromEntries(new URLSearchParams(search));
-      return sendRequest({ method: 'POST', path, query, body: fields, file, token });
+      return sendRequest({ method: 'POST', path: getPath(url), body: fields, file, token });
     },
   };
   services.network.subscribe(() => server.sockets.forEach((socket) => socket.updateConnection()));
