@@ -79,6 +79,10 @@ async def test_event_stays_at_the_same_instant(move_event):
     assert (event["start"], event["end"]) == ("2027-01-12T05:30:00", "2027-01-12T07:00:00")
 
 
+async def test_converted_event_gets_a_new_version(move_event):
+    assert (await move_event())["version"] == 2
+
+
 async def test_all_day_event_keeps_its_date(move_event):
     event = await move_event(start="2027-01-12T00:00:00", end="2027-01-12T00:00:00", allDay=True)
 

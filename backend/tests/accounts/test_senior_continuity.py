@@ -3,6 +3,7 @@
 import pytest
 from sqlalchemy import select
 
+from app.clock import get_current_time
 from app.models.stories.play_log import PlayLog
 from app.models.stories.story_reaction import StoryReaction
 from app.models.user import Role
@@ -82,6 +83,17 @@ async def test_language_chosen_at_pairing_outranks_the_first_report(senior, owne
 
     assert pending_settings == {"language": "fr"}
     assert (await fetch_senior(owner))["language"] == "fr"
+
+
+async def test_language_chosen_at_pairing_outranks_an_earlier_change_at_the_device(senior, owner):
+    change_times = {"language": get_current_time().isoformat()}
+    await join_group(senior, owner)
+
+    pending_settings = await send_report(
+        senior, settings={"language": "en"}, settingChangeTimes=change_times
+    )
+
+    assert pending_settings == {"language": "fr"}
 
 
 async def test_language_follows_the_device_after_the_first_report(senior, owner):

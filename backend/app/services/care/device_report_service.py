@@ -30,8 +30,11 @@ async def record_report(
     if report.is_new_device:
         device.pending_settings = device.target_settings
     if report.is_new_device or member.group.is_awaiting_device:
-        # The language that was chosen at pairing is newer than any device's.
+        # The language that was chosen at pairing is newer than the previous device's.
         device.pending_settings = device.pending_settings | {"language": member.user.language}
+    if member.group.is_awaiting_device and member.group.last_paired_at:
+        pairing_time = {"language": member.group.last_paired_at.isoformat()}
+        device.pending_change_times = device.pending_change_times | pairing_time
         member.group.is_awaiting_device = False
     _store_reported_settings(device, report.settings)
     _cancel_overridden_changes(device, report.setting_change_times)
