@@ -2,6 +2,7 @@
 
 import asyncio
 import shutil
+import sys
 
 import pytest
 from httpx import AsyncClient
@@ -10,7 +11,9 @@ from sqlalchemy import text
 from tests.media.requests import list_item_directories
 from tests.storage.conftest import MARKER_FILE_NAME, list_trash, read_tree
 from tests.support.commands import run_command
+from tests.support.databases import BACKEND_DIRECTORY
 from tests.support.responses import get_error
+from tests.support.server_process import ApiProcess, build_environment
 
 ID_QUERY = text("SELECT id::text FROM deployments")
 
@@ -32,6 +35,15 @@ async def previous_release(photos, settings, delete_database_id):
 
 async def test_new_deployment_stores_one_id_in_both(client, settings, fetch_rows):
     assert await get_health_status(client) == 200
+    assert await fetch_rows(ID_QUERY) == [read_marker(settings)]
+
+
+async def test_api_process_adopts_before_its_first_request(settings, fetch_rows):
+    process = ApiProcess(settings)
+
+    await process.start()
+    await process.kill()
+
     assert await fetch_rows(ID_QUERY) == [read_marker(settings)]
 
 
@@ -172,3 +184,20 @@ async def test_command_erases_nothing(settings, use_empty_database, run_cleanup)
     await run_cleanup(2)
 
     assert len(list_trash(settings)) == 3
+
+
+@pytest.mark.usefixtures("photos")
+async def test_dev_server_starts_on_recreated_database(
+    client, factory, settings, use_empty_database
+):
+    await use_empty_database()
+    # With a user, the command skips the demo data, which takes seconds.
+    await factory.create_owner()
+
+    process = await asyncio.create_subprocess_exec(
+        *(sys.executable, "-m", "dev.cli", "prepare-demo-database"),
+        cwd=BACKEND_DIRECTORY,
+        env=build_environment(settings),
+    )
+
+    assert (await process.wait(), await get_health_status(client)) == (0, 200)

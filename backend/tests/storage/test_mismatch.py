@@ -139,6 +139,12 @@ async def test_mismatch_during_upload_refuses_it(owner, album, unmount_disk):
     assert get_error(response) == UNAVAILABLE
 
 
+async def test_rendition_is_unavailable_and_not_missing(client, photos, unmount_disk):
+    unmount_disk()
+
+    assert get_error(await client.get(photos[0]["displayUrl"])) == UNAVAILABLE
+
+
 async def test_upload_succeeds_once_the_disk_is_back(owner, album, unmount_disk):
     mount_disk = unmount_disk()
     await post_upload(owner, build_media_path(album))
@@ -182,6 +188,14 @@ async def test_unused_recording_does_not_expire(owner, unmount_disk, run_cleanup
     await run_cleanup(31)
 
     assert (await owner.client.get(f"/media/{recording['id']}")).status_code == 200
+
+
+async def test_removal_deletes_no_file(owner, photos, settings):
+    (settings.media_directory / MARKER_FILE_NAME).write_text(str(uuid4()))
+
+    (await owner.client.delete(f"/media/{photos[0]['id']}")).raise_for_status()
+
+    assert len(list_item_directories(settings)) == 3
 
 
 async def test_account_deletion_deletes_no_file(owner, settings, task_queue):

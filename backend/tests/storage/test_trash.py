@@ -9,7 +9,7 @@ from app.clock import get_current_time
 from app.models.media.media_item import MediaItem
 from app.services.media.storage import get_item_directory
 from tests.fuzzing.database_snapshot import take_database_snapshot
-from tests.media.requests import build_media_path, fetch_items, upload_photo
+from tests.media.requests import build_media_path, fetch_items, list_item_directories, upload_photo
 from tests.storage.conftest import MARKER_FILE_NAME, list_trash
 from tests.support.commands import run_command
 
@@ -123,6 +123,15 @@ async def test_cleanup_restores_directory_whose_row_is_back(
     assert await fetch_rendition_statuses(owner, album) == [200] * 5
 
 
+async def test_removal_erases_trashed_directory(owner, album, settings, restore_newest_backup):
+    await restore_newest_backup()
+    *_, photo = await fetch_items(owner, build_media_path(album))
+
+    await owner.client.delete(f"/media/{photo['id']}")
+
+    assert count_originals(settings) == 4
+
+
 async def test_leftover_of_tombstone_is_erased(factory, photos, settings, run_cleanup):
     await factory.update_row(MediaItem, photos[0]["id"], deleted_at=get_current_time())
 
@@ -141,3 +150,26 @@ async def test_deleted_group_is_erased_when_its_task_is_lost(
     await run_cleanup(2)
 
     assert count_originals(settings) == 0
+
+
+async def test_photo_removed_without_the_disk_is_erased_when_it_is_back(
+    owner, photos, settings, task_queue, unmount_disk
+):
+    mount_disk = unmount_disk()
+    await owner.client.delete(f"/media/{photos[0]['id']}")
+    await task_queue.run_task("erase_deleted_files")
+
+    mount_disk()
+    await task_queue.run_task("erase_deleted_files")
+
+    assert count_originals(settings) == 2
+
+
+async def test_failed_erasure_is_repeated(owner, photos, settings, task_queue, monkeypatch):
+    with monkeypatch.context() as patch:
+        patch.setattr(shutil, "rmtree", lambda *_, **__: None)
+        await owner.client.delete(f"/media/{photos[0]['id']}")
+
+    await task_queue.run_task("erase_deleted_files")
+
+    assert len(list_item_directories(settings)) == 2

@@ -1,6 +1,5 @@
 """Reads and removes media items."""
 
-from functools import partial
 from pathlib import Path
 from uuid import UUID
 
@@ -13,7 +12,9 @@ from app.errors import NotFoundError, UnprocessableError
 from app.models.media.media_item import MediaItem
 from app.models.stories.story import Story, StoryMode, StorySlide
 from app.services.accounts.access_service import Member, require_author_or_owner
-from app.services.media.storage import delete_directories, get_item_directory
+from app.services.media.deployment_service import require_media_directory
+from app.services.media.erasure_service import erase_after_commit
+from app.services.media.storage import get_item_directory
 from app.services.resource_service import lock_resource, select_resources
 from app.unit_of_work import UnitOfWork
 
@@ -58,6 +59,7 @@ async def get_rendition_path(unit_of_work: UnitOfWork, media_id: UUID, file_name
         raise NotFoundError("MediaItem", media_id)
     path = get_item_directory(unit_of_work.settings, storage_key) / file_name
     if not await aiofiles.os.path.isfile(path):
+        await require_media_directory(unit_of_work)
         raise NotFoundError("Rendition", f"{media_id}/{file_name}")
     return path
 
@@ -114,5 +116,4 @@ async def delete_media_items(unit_of_work: UnitOfWork, condition: ColumnElement[
         .values(deleted_at=get_current_time())
         .returning(MediaItem.storage_key)
     )
-    directories = [get_item_directory(unit_of_work.settings, key) for key in storage_keys]
-    unit_of_work.run_after_commit(partial(delete_directories, directories))
+    await erase_after_commit(unit_of_work, storage_keys.all())
