@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from uuid import uuid4
 
 import pytest
 
@@ -8,6 +9,7 @@ from app.services.media.pipelines.capture_time import (
     find_xmp_capture_time,
     select_taken_at,
 )
+from tests.media.media_files import build_exif, encode_photo, encode_video
 
 CAPTURE_TIME = datetime(2024, 2, 3, 14, 22, 33)
 CAPTURE_DATE = datetime(2024, 2, 3)
@@ -108,6 +110,7 @@ def test_file_name_without_an_unambiguous_date_gives_none(file_name):
         ),
         (b'<x exif:DateTimeOriginal="0000-00-00" xmp:CreateDate="2024-02-03"/>', CAPTURE_DATE),
         (b'<x photoshop:DateCreated="1962"/>', None),
+        (b'<x xmp:CreatorTool="VueScan" xmp:CreateDate="2024-02-03T14:22:33"/>', None),
         (b'<x xmp:ModifyDate="2024-02-03T14:22" xmp:MetadataDate="2024-02-03T14:22"/>', None),
     ],
 )
@@ -162,3 +165,41 @@ def test_instant_becomes_the_wall_clock_time_of_the_zone(month, expected_hour):
 
 def test_future_time_is_ignored():
     assert select_taken_at(datetime(2099, 1, 2), "IMG-20980203-WA0001.jpg", "UTC") is None
+
+
+async def upload_named_file(account, path, file_name, content, **fields):
+    response = await account.client.post(
+        path, data={"id": str(uuid4()), **fields}, files={"file": (file_name, content)}
+    )
+    return response.raise_for_status().json()
+
+
+async def test_upload_takes_its_date_from_the_file_part_name(owner, media_path):
+    item = await upload_named_file(owner, media_path, "IMG-20240203-WA0001.jpg", encode_photo())
+
+    assert item["takenAt"] == "2024-02-03T00:00:00"
+
+
+async def test_file_name_field_replaces_the_file_part_name(owner, media_path):
+    file_name = "Capture d’écran 2024-02-03 à 14.22.33.png"
+
+    item = await upload_named_file(owner, media_path, "1.png", encode_photo(), fileName=file_name)
+
+    assert item["takenAt"] == "2024-02-03T14:22:33"
+
+
+async def test_embedded_time_takes_precedence_over_the_file_name(owner, media_path):
+    content = encode_photo(exif=build_exif(capture_time="1962:06:09 14:30:00"))
+
+    item = await upload_named_file(owner, media_path, "IMG-20240203-WA0001.jpg", content)
+
+    assert item["takenAt"] == "1962-06-09T14:30:00"
+
+
+async def test_video_creation_time_is_given_in_the_group_time_zone(owner, media_path):
+    # The owner's group is in America/Toronto.
+    content = encode_video(metadata={"creation_time": "2024-08-16T16:39:22Z"})
+
+    item = await upload_named_file(owner, media_path, "video.mp4", content)
+
+    assert item["takenAt"] == "2024-08-16T12:39:22"

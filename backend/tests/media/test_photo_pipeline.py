@@ -17,7 +17,7 @@ from tests.media.media_files import (
     find_red_quadrant,
 )
 
-PHOTO_FORMATS = ["JPEG", "HEIF", "PNG", "WEBP", "AVIF", "TIFF", "GIF"]
+PHOTO_FORMATS = ["JPEG", "HEIF", "PNG", "WEBP", "AVIF", "TIFF", "GIF", "BMP"]
 
 
 @pytest.fixture
@@ -48,7 +48,7 @@ def test_listed_format_is_recognized_and_rendered(render_photo, read_rendition, 
     assert find_red_quadrant(read_rendition()) == "top-left"
 
 
-@pytest.mark.parametrize("image_format", ["BMP", "EPS", "PDF", "ICO"])
+@pytest.mark.parametrize("image_format", ["EPS", "PDF", "ICO"])
 def test_unlisted_format_is_not_recognized(image_format):
     assert not has_photo_signature(encode_photo(image_format=image_format))
 

@@ -4284,6 +4284,8 @@ export interface operations {
                     id: string;
                     /** Format: binary */
                     file: string;
+                    /** @description Replaces the file part's filename. */
+                    fileName?: string;
                     /** Batchid */
                     batchId?: string | null;
                     /**
@@ -4422,6 +4424,8 @@ export interface operations {
                     id: string;
                     /** Format: binary */
                     file: string;
+                    /** @description Replaces the file part's filename. */
+                    fileName?: string;
                     /** Batchid */
                     batchId?: string | null;
                     /**
@@ -4558,6 +4562,8 @@ export interface operations {
                     id: string;
                     /** Format: binary */
                     file: string;
+                    /** @description Replaces the file part's filename. */
+                    fileName?: string;
                     /** Batchid */
                     batchId?: string | null;
                     /**
@@ -4810,6 +4816,8 @@ export interface operations {
                     id: string;
                     /** Format: binary */
                     file: string;
+                    /** @description Replaces the file part's filename. */
+                    fileName?: string;
                     /** Batchid */
                     batchId?: string | null;
                     /**

@@ -33,6 +33,10 @@ UPLOAD_OPENAPI_EXTRA = {
                     "properties": {
                         "id": {"type": "string", "format": "uuid"},
                         "file": {"type": "string", "format": "binary"},
+                        "fileName": {
+                            "type": "string",
+                            "description": "Replaces the file part's filename.",
+                        },
                         **BatchPosition.model_json_schema()["properties"],
                     },
                 }
@@ -57,7 +61,7 @@ async def receive_upload(
 
 
 class MultipartUploadReader:
-    """Exposes the parts id, file, batchId and batchIndex, in any order, as incoming_file."""
+    """Exposes the parts in UPLOAD_OPENAPI_EXTRA, in any order, as incoming_file."""
 
     def __init__(self, request: Request) -> None:
         self._request = request
@@ -121,6 +125,8 @@ class MultipartUploadReader:
         if self._header_name.lower() == b"content-disposition":
             _, options = parse_options_header(self._header_value)
             self._part_name = options.get(b"name")
+            if self._part_name == b"file" and not self.incoming_file.name:
+                self.incoming_file.name = options.get(b"filename", b"").decode(errors="replace")
         self._header_name = self._header_value = b""
 
     def _start_part_data(self) -> None:
@@ -141,6 +147,8 @@ class MultipartUploadReader:
                 self.incoming_file.media_id = UUID(self._field_value.decode().strip())
             except ValueError as error:
                 raise InvalidMultipartError("the part named id is not a UUID") from error
+        elif self._part_name == b"fileName":
+            self.incoming_file.name = self._field_value.decode(errors="replace")
         elif self._part_name in (b"batchId", b"batchIndex"):
             self._batch_fields[self._part_name.decode()] = self._field_value.decode("latin-1")
         self._part_name, self._field_value = None, b""

@@ -1,27 +1,28 @@
 """Streams an incoming file to disk and runs the pipeline for its kind. Uses no database."""
 
-import asyncio
-import os
 from collections.abc import AsyncIterator, Collection
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from pathlib import Path
 
 import aiofiles
+import aiofiles.os
 
 from app.models.media.media_item import MediaKind
-from app.services.media.errors import FileTooLargeError, UnsupportedFormatError
+from app.services.media.errors import FileTooLargeError, UndevelopedRawError, UnsupportedFormatError
 from app.services.media.limits import (
     MAX_PHOTO_BYTE_SIZE,
     MAX_RECORDING_BYTE_SIZE,
     MAX_VIDEO_BYTE_SIZE,
 )
 from app.services.media.pipelines.audio import convert_recording
-from app.services.media.pipelines.photo import create_photo_renditions
+from app.services.media.pipelines.photo import create_photo_renditions, estimate_photo_cost
 from app.services.media.pipelines.renditions import ORIGINAL_FILE_NAME, MediaProperties
+from app.services.media.pipelines.scheduler import PipelineCost, run_pipeline
 from app.services.media.pipelines.signatures import (
     HEADER_BYTE_COUNT,
     find_demuxer_name,
     has_photo_signature,
+    has_raw_signature,
 )
 from app.services.media.pipelines.video_probe import probe_video
 
@@ -30,10 +31,10 @@ MAX_BYTE_SIZE_BY_KIND = {
     MediaKind.VIDEO: MAX_VIDEO_BYTE_SIZE,
     MediaKind.AUDIO: MAX_RECORDING_BYTE_SIZE,
 }
-# Bounds the CPU and memory that decoding takes in one API process.
-MAX_CONCURRENT_PIPELINE_COUNT = min(4, os.cpu_count() or 1)
-
-pipeline_executor = ThreadPoolExecutor(MAX_CONCURRENT_PIPELINE_COUNT, "media-pipeline")
+# Reading a photo's header can map and copy the whole file.
+HEADER_FILE_COPY_COUNT = 4
+VIDEO_PROBE_COST = PipelineCost(500_000_000)
+RECORDING_COST = PipelineCost(50_000_000)
 
 
 async def receive_header(chunks: AsyncIterator[bytes]) -> bytes:
@@ -48,6 +49,8 @@ async def receive_header(chunks: AsyncIterator[bytes]) -> bytes:
 
 def detect_kind(header: bytes, accepted_kinds: Collection[MediaKind]) -> MediaKind:
     """Video and audio share containers, so their pipelines check for the right stream."""
+    if has_raw_signature(header):
+        raise UndevelopedRawError
     for kind in accepted_kinds:
         if has_photo_signature(header) if kind is MediaKind.PHOTO else find_demuxer_name(header):
             return kind
@@ -73,16 +76,17 @@ async def write_original(
 
 
 async def process_original(directory: Path, kind: MediaKind) -> MediaProperties:
-    loop = asyncio.get_running_loop()
-    return await loop.run_in_executor(pipeline_executor, _run_pipeline, directory, kind)
-
-
-def _run_pipeline(directory: Path, kind: MediaKind) -> MediaProperties:
     source_path = directory / ORIGINAL_FILE_NAME
     match kind:
         case MediaKind.PHOTO:
-            return create_photo_renditions(source_path, directory)
+            byte_size = await aiofiles.os.path.getsize(source_path)
+            header_cost = PipelineCost(byte_size * HEADER_FILE_COPY_COUNT)
+            cost = await run_pipeline(header_cost, partial(estimate_photo_cost, source_path))
+            return await run_pipeline(
+                cost, partial(create_photo_renditions, source_path, directory)
+            )
         case MediaKind.VIDEO:
-            return probe_video(source_path)
+            return await run_pipeline(VIDEO_PROBE_COST, partial(probe_video, source_path))
         case MediaKind.AUDIO:
-            return convert_recording(source_path, directory)
+            pipeline = partial(convert_recording, source_path, directory)
+            return await run_pipeline(RECORDING_COST, pipeline)

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from app.errors import ConflictError, ContentTooLargeError, GoneError, UnprocessableError
+from app.models.group import Group
 from app.models.media.album import Album, AlbumSource
 from app.models.media.media_item import MediaItem, MediaKind, UploadState
 from app.models.stories.story import Story, StoryMode
@@ -17,6 +18,7 @@ from app.services.guest_uploads.link_access_service import consume_link_quota
 from app.services.media import ingest, storage
 from app.services.media.deployment_service import require_media_directory
 from app.services.media.media_service import lock_group_media
+from app.services.media.pipelines.capture_time import select_taken_at
 from app.services.resource_service import get_resource, lock_resource, select_resources
 from app.services.stories.story_notification_service import announce_playable_stories
 from app.unit_of_work import UnitOfWork
@@ -24,15 +26,16 @@ from app.unit_of_work import UnitOfWork
 
 @dataclass
 class IncomingFile:
-    """media_id and batch_position may be set as late as the end of chunks.
+    """media_id, batch_position and name may be set as late as the end of chunks.
 
-    min_byte_size allows an early refusal.
+    min_byte_size allows an early refusal. name is read only for a date, and is not stored.
     """
 
     chunks: AsyncIterator[bytes]
     media_id: UUID | None = None
     min_byte_size: int = 0
     batch_position: BatchPosition | None = None
+    name: str = ""
 
 
 @dataclass(frozen=True)
@@ -93,7 +96,7 @@ async def store_upload(
             upload_state=UploadState.UPLOADING if kind is MediaKind.VIDEO else UploadState.DONE,
             **asdict(properties),
         )
-        await _insert_item(unit_of_work, target, item)
+        await _insert_item(unit_of_work, target, item, incoming_file.name)
         if (position := incoming_file.batch_position) and position.batch_id:
             await _assign_batch_position(unit_of_work, item, position)
         return item
@@ -113,12 +116,16 @@ async def publish_album_addition(unit_of_work: UnitOfWork, album: Album) -> None
         await announce_playable_stories(unit_of_work, album.group_id)
 
 
-async def _insert_item(unit_of_work: UnitOfWork, target: UploadTarget, item: MediaItem) -> None:
+async def _insert_item(
+    unit_of_work: UnitOfWork, target: UploadTarget, item: MediaItem, file_name: str
+) -> None:
     # The uploader's membership, the album, the link and the quotas can change during the upload.
     if target.uploader_id is not None:
         await get_member(unit_of_work, target.group_id, target.uploader_id)
     album = await _find_target_album(unit_of_work, target)
     await _require_quota(unit_of_work, target.group_id, item.stored_byte_size)
+    group = await unit_of_work.session.get_one(Group, target.group_id)
+    item.taken_at = select_taken_at(item.taken_at, file_name, group.time_zone)
     unit_of_work.session.add(item)
     await unit_of_work.session.flush()
     # After the insert, which waits for a parallel removal of the link's creator.

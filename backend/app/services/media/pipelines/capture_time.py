@@ -15,12 +15,14 @@ TIME = r"[ T](?P<hour>\d\d):(?P<minute>\d\d)(?::(?P<second>\d\d))?"
 # Matches EXIF (2019:07:24 11:25:40) and QuickTime (2019-07-24T11:25:40+0300) values.
 CAPTURE_TIME_PATTERN = re.compile(rf"\s*{DATE}{TIME}")
 
-# In order of preference, each as an element or an attribute. ModifyDate and MetadataDate are the
-# times of an edit. A pattern, unlike an XML parser, also reads a damaged packet.
-XMP_PATTERNS = [
-    re.compile(rf"""{property_name}\s*(?:=\s*["']|(?:xmlns[^<>]*)?>)\s*{DATE}(?:{TIME})?""")
-    for property_name in ("exif:DateTimeOriginal", "photoshop:DateCreated", "x[am]p:CreateDate")
-]
+# After a property's name, as an attribute or an element. A pattern, unlike an XML parser, also
+# reads a damaged packet.
+XMP_VALUE = rf"""\s*(?:=\s*["']|(?:xmlns[^<>]{{0,200}})?>)\s*{DATE}(?:{TIME})?"""
+# In order of preference. ModifyDate and MetadataDate are the times of an edit.
+XMP_CAPTURE_PROPERTIES = ("exif:DateTimeOriginal", "photoshop:DateCreated")
+# In a file from an editor or a scanner, this is when that program created the file.
+XMP_CREATION_PROPERTY = "x[am]p:CreateDate"
+XMP_PROGRAM_PATTERN = re.compile("x[am]p:CreatorTool|x[am]pMM:")
 
 # In order of preference. Only the first two keep the camera's wall-clock time in MP4 and MOV.
 VIDEO_TIME_TAGS = ("com.apple.quicktime.creationdate", "date", "creation_time")
@@ -72,7 +74,12 @@ def parse_capture_time(value: object) -> datetime | None:
 
 def find_xmp_capture_time(xmp: bytes) -> datetime | None:
     text = xmp.decode("latin-1")
-    return next(filter(None, (_build_time(pattern.search(text)) for pattern in XMP_PATTERNS)), None)
+    for property_name in XMP_CAPTURE_PROPERTIES:
+        if capture_time := _build_time(re.search(property_name + XMP_VALUE, text)):
+            return capture_time
+    if XMP_PROGRAM_PATTERN.search(text):
+        return None
+    return _build_time(re.search(XMP_CREATION_PROPERTY + XMP_VALUE, text))
 
 
 def find_video_capture_time(tags: Mapping[str, str]) -> datetime | None:

@@ -10,10 +10,23 @@ PHOTO_SIGNATURES = {
     "jpg": rb"\xff\xd8\xff",  # Also MPO
     "png": rb"\x89PNG",
     "gif": rb"GIF8[79]a",
-    "tiff": rb"II[*+]\x00|MM\x00[*+]",  # Also BigTIFF
+    "bmp": rb"BM.{12}[\x0c\x28\x34\x38\x40\x6c\x7c]\x00{3}",  # The size of a known header
+    "tiff": rb"II[*+]\x00|MM\x00[*+]",  # Also BigTIFF, and most camera RAW files
     "webp": rb"RIFF.{4}WEBP",
     "heic": rb".{4}ftyp(he[iv][cxms]|mif1|msf1)",
     "avif": rb".{4}ftypavi[fs]",
+}
+
+# The other camera RAW files, which are refused as such. A CR3 would otherwise pass for a video.
+RAW_SIGNATURES = {
+    "cr3": rb".{4}ftypcrx ",
+    "crw": rb"II.{4}HEAPCCDR",
+    "iiq": rb"II\*\x00.{4}IIII.waR",
+    "mrw": rb"\x00MRM",
+    "orf": rb"IIR[OS]|MMOR",
+    "raf": rb"FUJIFILM",
+    "rw2": rb"IIU\x00",
+    "x3f": rb"FOVb",
 }
 
 # The allowlist of FFmpeg demuxers. Formats that reference other files or URLs (HLS, DASH,
@@ -49,6 +62,10 @@ def read_header(path: Path) -> bytes:
 
 def has_photo_signature(header: bytes) -> bool:
     return _find_matching_key(PHOTO_SIGNATURES, header) is not None
+
+
+def has_raw_signature(header: bytes) -> bool:
+    return _find_matching_key(RAW_SIGNATURES, header) is not None
 
 
 def find_demuxer_name(header: bytes) -> str | None:

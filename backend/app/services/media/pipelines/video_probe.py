@@ -9,20 +9,17 @@ from av.stream import Disposition
 
 from app.services.media.errors import MediaCorruptError, TooManyPixelsError, UnsupportedFormatError
 from app.services.media.limits import MAX_VIDEO_DURATION_MS, MAX_VIDEO_PIXEL_COUNT
-from app.services.media.pipelines.capture_time import parse_capture_time
+from app.services.media.pipelines.capture_time import find_video_capture_time
 from app.services.media.pipelines.containers import measure_duration_ms, open_input_container
 from app.services.media.pipelines.renditions import MediaProperties, Size
 from app.services.media.pipelines.stream_encoder import FilterSpec
-
-# The generic creation_time tag is in UTC, so it does not give the camera's wall-clock time.
-CAPTURE_TIME_TAG = "com.apple.quicktime.creationdate"
 
 
 def probe_video(source_path: Path) -> MediaProperties:
     with open_input_container(source_path) as source:
         stream = get_video_stream(source)
         width, height = compute_upright_size(stream, decode_first_frame(source, stream))
-        taken_at = parse_capture_time(source.metadata.get(CAPTURE_TIME_TAG))
+        taken_at = find_video_capture_time({**stream.metadata, **source.metadata})
     with open_input_container(source_path) as source:
         duration_ms = measure_duration_ms(source, MAX_VIDEO_DURATION_MS)
     return MediaProperties(width=width, height=height, taken_at=taken_at, duration_ms=duration_ms)
