@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fillTextbox, openTab, tapButton, tapRadio } from '../support/controls.js';
 import { disconnectNetwork, setViewport } from '../support/device.js';
-import { tapMatchingButton } from '../support/screenActions.js';
+import { rejectRequest, tapMatchingButton } from '../support/screenActions.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
 import { test as baseTest, expect } from '../support/screenFixtures.js';
 import { createApiClient, waitForSignInCode } from '../support/server.js';
@@ -134,6 +134,19 @@ test('expired export link', async ({ createHousehold, page }) => {
   await page.goto(link.url);
 
   await captureScreen(page, 'export-link-expired');
+});
+
+test('export without the media disk', async ({ createHousehold, openGroupPlan, translate }) => {
+  const page = await openGroupPlan((await createHousehold({ demoData: [] })).claire);
+  await page.route('**/group/export/links', (route) =>
+    rejectRequest(route, 503, 'media_unavailable'),
+  );
+  await tapButton(page, translate('privacy.export.title'));
+
+  await tapButton(page, translate('privacy.export.action'));
+
+  await page.getByText(translate('errors.media_unavailable')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'export-unavailable');
 });
 
 test('export and group deletion', async ({ createHousehold, openGroupPlan, translate }) => {

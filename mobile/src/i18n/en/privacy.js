@@ -57,4 +57,8 @@ export default {
     transferMessage:
       'Your family still uses it. Press a member’s name and choose “Make owner”, then come back here.',
   },
+  errors: {
+    media_unavailable:
+      'Veranda can’t reach your family’s photos right now. Please try again later.',
+  },
 };

@@ -62,4 +62,8 @@ export default {
     transferMessage:
       'Votre famille s’en sert encore. Appuyez sur le nom d’un membre, choisissez «\u00A0Nommer responsable\u00A0», puis revenez ici.',
   },
+  errors: {
+    media_unavailable:
+      'Veranda n’a pas accès aux photos de votre famille pour le moment. Réessayez plus tard.',
+  },
 };

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import * as mediaTileModule from '../../../src/components/media/MediaTile';
 import { buildPickedFiles } from '../../standIns/photos';
+import { advanceTime } from '../../support/dataRuntime';
 import { fillField, pressControl } from '../../support/renderApp';
 import { createAlbumFamily } from './albumFamily';
 
@@ -85,6 +86,17 @@ test('a photo picked offline waits, and is sent on reconnection', async () => {
   await screen.findByText('Waiting for a connection');
 
   await act(async () => device.setOnline(true));
+
+  expect(await screen.findByText('1 of 1 sent')).toBeOnTheScreen();
+});
+
+test('a photo is sent again by itself after the media disk was unavailable', async () => {
+  const { server } = await renderUpload();
+  server.failNext(UPLOAD_ROUTE, { status: 503, code: 'media_unavailable' });
+  await pressControl('Choose photos');
+  await screen.findByText('Trying again soon');
+
+  await advanceTime(1000);
 
   expect(await screen.findByText('1 of 1 sent')).toBeOnTheScreen();
 });

@@ -15,6 +15,16 @@ test('the export opens its signed link in the browser', async () => {
   expect(services.sharing.openedUrls).toEqual(['https://veranda.test/export']);
 });
 
+test('the export says why it cannot start while the media disk is unavailable', async () => {
+  const { server, services } = await renderOnlyFamilyMember('Export');
+  server.failNext('POST /group/export/links', { status: 503, code: 'media_unavailable' });
+
+  await pressControl('Download');
+
+  await screen.findByText(/can’t reach your family’s photos right now/);
+  expect(services.sharing.openedUrls).toEqual([]);
+});
+
 test.each([
   ['Leave them with the family', false],
   ['Remove them', true],
