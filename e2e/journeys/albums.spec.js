@@ -1,11 +1,63 @@
 import {
   chooseFiles,
+  createAlbum,
   createAlbumActions,
   readPhoto,
   readTruncatedPhoto,
 } from '../support/albums.js';
 import { expect, test } from '../support/fixtures.js';
 import { keepNewestStory, openFeaturedStory, updateStory } from '../support/player.js';
+
+const PICKED_WIDTHS = [40, 41, 42, 43, 44];
+
+/** Returns one PNG for each of PICKED_WIDTHS, so that a width identifies a photo on the server. */
+async function createNumberedPhotos(page) {
+  const photos = [];
+  for (const width of PICKED_WIDTHS) {
+    const buffer = await page.screenshot({ clip: { x: 0, y: 0, width, height: 40 }, scale: 'css' });
+    photos.push({ name: `${width}.png`, mimeType: 'image/png', buffer });
+  }
+  return photos;
+}
+
+/** Presses pickButton and holds the first upload to uploadUrl until all the others have arrived. */
+async function uploadWithFirstLast(pickButton, uploadUrl, photos) {
+  const page = pickButton.page();
+  const heldRoutes = [];
+  await page.route(uploadUrl, (route) =>
+    heldRoutes.length === 0 ? heldRoutes.push(route) : route.continue(),
+  );
+  await chooseFiles(pickButton, photos);
+  await expect(page.getByText('4 of 5 sent')).toBeVisible();
+  await heldRoutes[0].continue();
+  await expect(page.getByText('5 of 5 sent')).toBeVisible();
+}
+
+test('photos from a member and from a guest are listed in the order picked', async ({
+  createHousehold,
+  openDevice,
+  page: guestPage,
+  translate,
+}) => {
+  const { claire } = await createHousehold({ demoData: [] });
+  const albumId = await createAlbum(claire, 'Summer');
+  const photos = await createNumberedPhotos(guestPage);
+  const albums = createAlbumActions(await openDevice({ account: claire }), translate);
+  await albums.openAlbumList();
+  await albums.openAlbum('Summer');
+  await albums.pressButton('albums.addPhotos');
+  await guestPage.goto((await claire.api.post(`/albums/${albumId}/upload-links`)).data.url);
+
+  const memberButton = albums.getControl('button', 'albums.upload.pick');
+  await uploadWithFirstLast(memberButton, '**/albums/*/media', photos);
+  const guestButton = guestPage.getByRole('button', { name: 'Choose photos' });
+  await uploadWithFirstLast(guestButton, '**/guest/photos?*', photos);
+
+  const albumItems = (await claire.api.get(`/albums/${albumId}/media`)).data.items;
+  const guestPhotos = (await claire.api.get('/guest-photos')).data.items;
+  expect(albumItems.map(({ width }) => width)).toEqual(PICKED_WIDTHS);
+  expect(guestPhotos.map(({ mediaItem }) => mediaItem.width)).toEqual(PICKED_WIDTHS);
+});
 
 test('a truncated photo fails alone, and the rest of its batch reaches a new album', async ({
   createHousehold,
