@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DataProvider } from './src/context/DataProvider';
 import { PreferencesProvider } from './src/context/PreferencesContext';
 import { ServicesProvider } from './src/context/ServicesContext';
+import { InputLockProvider } from './src/context/settings/InputLockContext';
 import { SnackbarProvider } from './src/context/SnackbarContext';
 import AppNavigator from './src/navigation/AppNavigator';
 import { fontAssets } from './src/theme';
@@ -20,9 +21,11 @@ export default function App({ services }) {
           <ServicesProvider services={services}>
             <DataProvider>
               <PreferencesProvider>
-                <SnackbarProvider>
-                  {(areFontsLoaded || fontError) && <AppNavigator />}
-                </SnackbarProvider>
+                <InputLockProvider>
+                  <SnackbarProvider>
+                    {(areFontsLoaded || fontError) && <AppNavigator />}
+                  </SnackbarProvider>
+                </InputLockProvider>
               </PreferencesProvider>
             </DataProvider>
           </ServicesProvider>

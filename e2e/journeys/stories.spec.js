@@ -99,7 +99,7 @@ test('a new family’s first story reaches the senior and plays aloud, offline t
 
   let lastUploadTimeMs;
   familyPage.on('response', (response) => {
-    if (response.url().endsWith('/media')) lastUploadTimeMs = Date.now();
+    if (new URL(response.url()).pathname.endsWith('/media')) lastUploadTimeMs = Date.now();
   });
   const editor = createStoryEditor(familyPage, translate);
   await editor.composeStory(STORY);

@@ -35,3 +35,14 @@ export function pinchTouch(locator, startDistance, endDistance) {
   const buildPath = (sign) => [{ x: (sign * startDistance) / 2 }, { x: (sign * endDistance) / 2 }];
   return moveTouches(locator, [buildPath(-1), buildPath(1)]);
 }
+
+/** Taps the centre of locator twice. The second tap goes to whatever is at that point by then. */
+export async function doubleTap(locator, intervalMs = 250) {
+  const page = locator.page();
+  await locator.tap({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  const tapCentre = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  await tapCentre();
+  await page.waitForTimeout(intervalMs);
+  await tapCentre();
+}

@@ -1,16 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
-import { useRepeatGuard } from '../../hooks/ui/useRepeatGuard';
 import { spacing } from '../../theme';
 import StackedButton from './StackedButton';
 
-/**
- * The large No and Yes pair. decline and accept override `{label, icon, variant}`.
- * Both share one repeat guard, so that a tremor cannot give two answers.
- */
+/** The large No and Yes pair. decline and accept override `{label, icon, variant}`. */
 export default function AnswerButtons({ onDecline, onAccept, decline, accept }) {
   const { translate } = useLocale();
-  const acceptPress = useRepeatGuard();
   const declineProps = {
     variant: 'outline',
     icon: 'close',
@@ -26,16 +21,8 @@ export default function AnswerButtons({ onDecline, onAccept, decline, accept }) 
   const sharedProps = { shape: 'answer', fittedText: `${declineProps.label} ${acceptProps.label}` };
   return (
     <View style={styles.row}>
-      <StackedButton
-        {...sharedProps}
-        onPress={() => acceptPress() && onDecline()}
-        {...declineProps}
-      />
-      <StackedButton
-        {...sharedProps}
-        onPress={() => acceptPress() && onAccept()}
-        {...acceptProps}
-      />
+      <StackedButton {...sharedProps} onPress={onDecline} {...declineProps} />
+      <StackedButton {...sharedProps} onPress={onAccept} {...acceptProps} />
     </View>
   );
 }

@@ -1,28 +1,38 @@
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+import { useId, useLayoutEffect } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { useInputLock } from '../../context/settings/InputLockContext';
 import { useInteractions } from '../../context/settings/InteractionContext';
-import { useRepeatGuard } from '../../hooks/ui/useRepeatGuard';
 import { sizes } from '../../theme';
 
 /**
  * The base of every control: a labelled 56 pt target with haptic and visual feedback.
- * With hasRepeatGuard, a second press within 600 ms is ignored.
+ * A press briefly locks the area around it against a double tap. Set isRepeatable on a control that
+ * is meant to be pressed in quick succession: it locks only when it disappears or is relabelled.
  */
 export default function BasePressable({
   label,
   role = 'button',
   onPress,
   isDisabled = false,
-  hasRepeatGuard = false,
+  isRepeatable = false,
   style,
   ...pressableProps
 }) {
-  const acceptPress = useRepeatGuard();
+  const { acceptPress, reportReplacement } = useInputLock();
   const { reportInteraction } = useInteractions();
+  // Lists recycle a control for another row, and one button can go from Start to Stop.
+  const controlKey = `${useId()}:${label}`;
+  const isBusy = Boolean(pressableProps['aria-busy']);
+  useLayoutEffect(
+    () => () => reportReplacement(controlKey, { wasBusy: isBusy }),
+    [controlKey, isBusy, reportReplacement],
+  );
   if (!label) throw new Error(`BasePressable with role ${role} requires a label`);
 
-  function handlePress() {
-    if (hasRepeatGuard && !acceptPress()) return;
+  function handlePress(event) {
+    // The lock's cover misses a touch that the platform dispatched before the cover was mounted.
+    if (!acceptPress(event, { controlKey, isRepeatable })) return;
     reportInteraction();
     impactAsync(ImpactFeedbackStyle.Light);
     onPress();

@@ -20,7 +20,6 @@ export default function HomeButton(buttonProps) {
       icon="home"
       label={translate('common.home')}
       isStacked={shouldStack}
-      hasRepeatGuard
       onPress={returnHome}
       style={[styles.button, !shouldStack && styles.padded]}
       {...buttonProps}

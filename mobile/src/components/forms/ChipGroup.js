@@ -16,6 +16,7 @@ function Chip({ option, role, isChecked, onPress }) {
       role={role}
       label={option.accessibilityLabel ?? option.label}
       aria-checked={isChecked}
+      isRepeatable
       onPress={onPress}
       style={[styles.chip, colors]}
     >

@@ -3,6 +3,7 @@ import { Keyboard, View } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useServices } from '../../context/ServicesContext';
+import { useInputLock } from '../../context/settings/InputLockContext';
 import {
   convertToDisplayDate,
   parseDisplayTime,
@@ -27,6 +28,7 @@ export default function DateTimeField({
   const { DateTimePicker } = useServices();
   const { language, translate, formatDate, formatTime } = useLocale();
   const palette = usePalette();
+  const { lockWindow } = useInputLock();
   const [isOpen, setIsOpen] = useState(false);
   const valueText =
     mode === 'date'
@@ -36,6 +38,12 @@ export default function DateTimeField({
   function togglePicker() {
     Keyboard.dismiss();
     setIsOpen(!isOpen);
+  }
+
+  // The app does not learn where the tap that closed Android's dialog was.
+  function handleDialogClose() {
+    lockWindow();
+    setIsOpen(false);
   }
 
   return (
@@ -61,7 +69,7 @@ export default function DateTimeField({
           confirmLabel={translate('common.done')}
           cancelLabel={translate('common.cancel')}
           onChange={onChange}
-          onClose={() => setIsOpen(false)}
+          onClose={handleDialogClose}
         />
       )}
     </View>

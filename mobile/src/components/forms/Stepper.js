@@ -26,6 +26,7 @@ export default function Stepper({
         <IconButton
           icon="remove"
           label={translate('common.decrease', { label })}
+          isRepeatable
           accessibilityValue={{ text: valueText }}
           isDisabled={value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
@@ -42,6 +43,7 @@ export default function Stepper({
         <IconButton
           icon="add"
           label={translate('common.increase', { label })}
+          isRepeatable
           accessibilityValue={{ text: valueText }}
           isDisabled={value >= max}
           onPress={() => onChange(Math.min(max, value + step))}

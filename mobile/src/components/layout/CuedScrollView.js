@@ -51,7 +51,6 @@ export default function CuedScrollView({ style, ...scrollProps }) {
             shape="pill"
             icon={isAtEnd ? 'arrow-up' : 'arrow-down'}
             label={translate(isAtEnd ? 'common.scrollToTop' : 'common.scrollDown')}
-            hasRepeatGuard
             onPress={scrollOnePage}
           />
         </View>

@@ -29,7 +29,7 @@ function BackButton({ hasVisibleLabel, onPress }) {
     onPress,
   };
   return hasVisibleLabel ? (
-    <Button shape="compact" isStacked={shouldStack} hasRepeatGuard {...buttonProps} />
+    <Button shape="compact" isStacked={shouldStack} {...buttonProps} />
   ) : (
     <IconButton {...buttonProps} />
   );

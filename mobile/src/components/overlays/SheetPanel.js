@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
+import { useInputLock } from '../../context/settings/InputLockContext';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { radius, sizes, spacing } from '../../theme';
@@ -14,11 +15,18 @@ import ScaledText from '../text/ScaledText';
 // The Close button is the accessible equivalent. Android shows the scrim without the blur.
 function Backdrop({ onPress }) {
   const palette = usePalette();
+  const { acceptPress } = useInputLock();
+
+  function handleRelease(event) {
+    if (acceptPress(event, { controlKey: 'backdrop' })) onPress();
+  }
+
   return (
     <BlurView aria-hidden intensity={16} tint="dark" style={StyleSheet.absoluteFill}>
       <View
+        testID="sheet-backdrop"
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onPress}
+        onResponderRelease={handleRelease}
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
       />
     </BlurView>

@@ -156,6 +156,7 @@ export default {
     stopReasons: {
       limit: 'The limit is {{limit}}. Your recording is kept.',
       interruption: 'Recording was interrupted. What you said is kept.',
+      tooShort: 'That was too short, so it wasn’t kept. Speak, then tap Stop.',
     },
   },
   photoServices: {

@@ -159,6 +159,7 @@ export default {
     stopReasons: {
       limit: 'La limite est de {{limit}}. Ce que vous avez dit est conservé.',
       interruption: 'Le micro a été coupé. Ce que vous avez dit est conservé.',
+      tooShort: 'C’était trop court pour être conservé. Parlez, puis touchez Arrêter.',
     },
   },
   photoServices: {

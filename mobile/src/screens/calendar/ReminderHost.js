@@ -1,14 +1,11 @@
 import { useSession } from '../../context/SessionContext';
 import { useDueReminder } from '../../hooks/calendar/useDueReminder';
 import { useIsSuspended } from '../../hooks/narration/useIsSuspended';
-import { useRepeatGuard } from '../../hooks/ui/useRepeatGuard';
 import ReminderPrompt from './ReminderPrompt';
 
 function DueReminder() {
   const { reminder, nowMs, closeReminder } = useDueReminder();
   const isSuspended = useIsSuspended('reminder');
-  // The guard outlives each prompt, so that a double tap does not also close the next reminder.
-  const acceptPress = useRepeatGuard();
   if (!reminder || isSuspended) return null;
 
   return (
@@ -16,7 +13,6 @@ function DueReminder() {
       key={reminder.key}
       occurrence={reminder.occurrence}
       nowMs={nowMs}
-      onPress={() => acceptPress() && closeReminder(reminder)}
       onClose={() => closeReminder(reminder)}
     />
   );

@@ -69,7 +69,7 @@ function ReminderCard({ label, title, dayAndTime, note }) {
   );
 }
 
-export default function ReminderPrompt({ occurrence, nowMs, onPress, onClose }) {
+export default function ReminderPrompt({ occurrence, nowMs, onClose }) {
   const locale = useLocale();
   const label = locale.translate('calendar.reminder.label');
   const { title, note } = occurrence;
@@ -89,7 +89,7 @@ export default function ReminderPrompt({ occurrence, nowMs, onPress, onClose }) 
         variant="outline"
         icon="checkmark"
         label={locale.translate('calendar.reminder.dismiss')}
-        onPress={onPress}
+        onPress={onClose}
       />
     </View>
   );

@@ -25,7 +25,6 @@ export default function CallButtons({ member }) {
           icon="call"
           label={translate('calls.voice')}
           aria-label={translate('calls.voiceCallTo', { name })}
-          hasRepeatGuard
           onPress={() => startCall(member, 'voice')}
         />
         <Button
@@ -34,7 +33,6 @@ export default function CallButtons({ member }) {
           icon="videocam"
           label={translate('calls.video')}
           aria-label={translate('calls.videoCallTo', { name })}
-          hasRepeatGuard
           onPress={() => startCall(member, 'video')}
         />
       </AdaptiveRow>

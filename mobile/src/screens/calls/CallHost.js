@@ -1,15 +1,15 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { FullScreenOverlay } from '../../components';
 import { useActivity } from '../../context/ActivityContext';
 import { useCallController, useCallState } from '../../context/CallContext';
 import { useLocale } from '../../context/LocaleContext';
 import { PaletteProvider } from '../../context/PaletteContext';
 import { useSession } from '../../context/SessionContext';
+import { useInputLock } from '../../context/settings/InputLockContext';
 import { useGroup } from '../../hooks/account/useGroup';
 import { usePlanGate } from '../../hooks/plans/usePlanGate';
 import { useKeepAwake } from '../../hooks/ui/useKeepAwake';
 import { getPeerId } from '../../utils/calls/callHistory';
-import InputLock from '../settings/InputLock';
 import ActiveCall from './active/ActiveCall';
 import EndedCall from './EndedCall';
 import GuidedSession from './guided/GuidedSession';
@@ -47,6 +47,7 @@ function CallOverlay({ state }) {
   const { phase, call, outcome } = state;
   const { translate } = useLocale();
   const { user, isSenior } = useSession();
+  const { lockWindow } = useInputLock();
   const { findMember } = useGroup();
   const peer = findMember(getPeerId(call, user.id)) ?? {
     displayName: translate('calls.unknownMember'),
@@ -57,6 +58,9 @@ function CallOverlay({ state }) {
   useActivity('call');
   useKeepAwake('call');
   usePlanOffer(outcome);
+  useLayoutEffect(() => {
+    if (isSenior) lockWindow(INPUT_LOCK_DURATION_MS);
+  }, [isSenior, phase, lockWindow]);
 
   return (
     <PaletteProvider theme={isGuided ? 'player' : 'dark'}>
@@ -65,7 +69,6 @@ function CallOverlay({ state }) {
         label={translate('calls.callWith', { name: peer.displayName })}
       >
         <Screen key={call.id} {...state} peer={peer} isCaller={call.callerId === user.id} />
-        {isSenior && <InputLock screenKey={phase} durationMs={INPUT_LOCK_DURATION_MS} />}
       </FullScreenOverlay>
     </PaletteProvider>
   );

@@ -37,7 +37,6 @@ function ActionButton({
         icon={icon}
         label={label}
         aria-label={count > 0 ? `${label}, ${translate(countKey, { count })}` : label}
-        hasRepeatGuard
         onPress={() => openRoute(routeName)}
         style={styles.button}
         {...buttonProps}

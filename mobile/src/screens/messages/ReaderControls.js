@@ -22,7 +22,6 @@ export default function ReaderControls({ isReadingAloud, onToggleReading, onBack
   const sharedProps = {
     variant: 'tinted',
     fittedText: Object.values(labels).join(' '),
-    hasRepeatGuard: true,
     ...(Control === Button && { availableWidth: COLUMN_LABEL_WIDTH }),
   };
 

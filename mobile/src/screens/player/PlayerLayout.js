@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScreenBackground } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
+import { useSession } from '../../context/SessionContext';
 import { useKeyedState } from '../../hooks/ui/useKeyedState';
 import { MIN_INTENDED_ZOOM } from '../../utils/player/viewport';
 import LandscapeControls from './controls/LandscapeControls';
@@ -53,6 +54,7 @@ export default function PlayerLayout({
 }) {
   const { translate } = useLocale();
   const { isLandscape } = useLayout();
+  const { isSenior } = useSession();
   const zoomRef = useRef(null);
   const [isZoomed, setIsZoomed] = useKeyedState(slides[slideIndex].key, false);
   const [photoInset, setPhotoInset] = useState(0);
@@ -78,6 +80,7 @@ export default function PlayerLayout({
         icon="chevron-back"
         label={translate('common.back')}
         isDisabled={!canStep(-1)}
+        isRepeatable={!isSenior}
         onPress={() => onStep(-1)}
       />
     ),
@@ -87,6 +90,7 @@ export default function PlayerLayout({
         icon={showsFinish ? 'checkmark' : 'chevron-forward'}
         label={translate(showsFinish ? 'player.finish' : 'common.next')}
         isDisabled={!canStep(1)}
+        isRepeatable={!isSenior && !showsFinish}
         onPress={() => onStep(1)}
       />
     ),

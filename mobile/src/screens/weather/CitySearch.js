@@ -26,7 +26,6 @@ function CityResults({ query, search: { cities, isLoading, error, refetch }, onS
           icon="location"
           title={name}
           subtitle={[regionCode, getCountryName(countryCode, language)].filter(Boolean).join(', ')}
-          hasRepeatGuard
           onPress={() => onSelect({ name, latitude, longitude })}
         />
       ))}

@@ -1,3 +1,5 @@
+import { canHoldSpeech } from '../narration/speechDuration';
+
 /**
  * @typedef {object} Slide
  * @property {string} key Unique in its story, and unchanged when the story is reordered.
@@ -37,9 +39,11 @@ export function listPlayableSlides(story) {
 
 /** Returns `{text, recording}` for slide: the story's in album mode, and otherwise its own. */
 export function selectNarration(story, slide) {
-  return story.mode === 'album'
-    ? { text: story.narration, recording: story.recording }
-    : { text: slide.caption, recording: slide.recording };
+  const { text, recording } =
+    story.mode === 'album'
+      ? { text: story.narration, recording: story.recording }
+      : { text: slide.caption, recording: slide.recording };
+  return { text, recording: recording && canHoldSpeech(recording) ? recording : null };
 }
 
 /** Finds the slide at position after an edit. If it was removed, its successor takes its index. */

@@ -3,8 +3,10 @@ import { useActivity } from '../../../src/context/ActivityContext';
 import { useReminderNotifications } from '../../../src/hooks/calendar/useReminderNotifications';
 import { useCurrentMinute } from '../../../src/hooks/ui/useCurrentMinute';
 import { advanceMinutes, renderCalendarApp } from '../../support/calendar';
+import { advanceTime } from '../../support/dataRuntime';
 import { buildEventRow } from '../../support/events';
 import { pressControl, renderApp } from '../../support/renderApp';
+import { tapControl } from '../../support/touches';
 
 const EVENT = buildEventRow({ reminderMin: 30, note: 'She is bringing scones' });
 
@@ -84,9 +86,10 @@ test('a dismissed reminder is not shown again after a restart', async () => {
 
 test('a double tap closes only the first of two reminders', async () => {
   await renderAtReminder({ events: [{ ...EVENT, id: 'pills', note: null }, EVENT] });
+  await advanceTime(600);
 
-  await pressControl('Okay');
-  await pressControl('Okay');
+  await tapControl('Okay');
+  await tapControl('Okay');
 
   expect(queryReminder()).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { writePinRecord } from '../../../src/store/pinStorage';
 import { NO_LOCKOUT } from '../../../src/utils/settings/pinLockout';
 import { createCryptoStandIn, createStorageStandIn } from '../../standIns';
+import { advanceTime } from '../../support/dataRuntime';
 import { flushPromises } from '../../support/renderApp';
 
 export const PIN = '2580';
@@ -15,9 +16,13 @@ export async function createServicesWithPin(recordOverrides) {
   return { secureStorage };
 }
 
+/** Waits out the input lock, which a PIN's last digit starts, before each further PIN. */
 export async function enterPins(...pins) {
-  for (const digit of pins.join('')) {
-    fireEvent.press(screen.getByLabelText(digit));
-    await flushPromises();
+  for (const [index, pin] of pins.entries()) {
+    if (index > 0) await advanceTime(600);
+    for (const digit of pin) {
+      fireEvent.press(screen.getByLabelText(digit));
+      await flushPromises();
+    }
   }
 }

@@ -66,6 +66,29 @@ test('Redo replaces the recording', async () => {
   expect(screen.getByText('Your voice 0:09')).toBeOnTheScreen();
 });
 
+test('a recording that is too short to hold speech is not kept', async () => {
+  const { services } = await openRecorder();
+  await pressControl('Start recording');
+  await emitProgress(services, 900);
+
+  await pressControl('Stop');
+
+  expect(screen.getByText(/too short/)).toBeOnTheScreen();
+  expect(screen.getByText('Start recording')).toBeOnTheScreen();
+});
+
+test('a Redo that is too short keeps the previous recording', async () => {
+  const { services } = await startRecording();
+  await pressControl('Stop');
+
+  await pressControl('Redo');
+  await emitProgress(services, 60);
+  await pressControl('Stop');
+  await pressControl('Done');
+
+  expect(screen.getByText('Your voice 0:06')).toBeOnTheScreen();
+});
+
 test('a recording is removed after a confirmation', async () => {
   await startRecording();
   await pressControl('Stop');

@@ -1,4 +1,4 @@
-import { listPlayableSlides } from '../../../src/utils/player/slides';
+import { listPlayableSlides, selectNarration } from '../../../src/utils/player/slides';
 
 function listSlides(...mediaItems) {
   return listPlayableSlides({ slides: mediaItems.map((mediaItem) => ({ mediaItem })) });
@@ -16,3 +16,17 @@ test('a photo that appears twice gets two keys', () => {
   const [firstSlide, secondSlide] = listSlides({ id: 'photo' }, { id: 'photo' });
   expect(firstSlide.key).not.toBe(secondSlide.key);
 });
+
+test.each(['album', 'photo'])(
+  'in %s mode, a stored recording that is too short to hold speech does not replace the text',
+  (mode) => {
+    const recording = { id: 'silence', durationMs: 60 };
+
+    const narration = selectNarration(
+      { mode, narration: 'Hello', recording },
+      { caption: 'Hello', recording },
+    );
+
+    expect(narration).toEqual({ text: 'Hello', recording: null });
+  },
+);

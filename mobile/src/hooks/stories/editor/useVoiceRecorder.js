@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../../../context/ServicesContext';
+import { canHoldSpeech } from '../../../utils/narration/speechDuration';
 import { usePermission } from '../../permissions/usePermission';
 import { useKeepAwake } from '../../ui/useKeepAwake';
 import { useStoryActions } from '../useStoryActions';
@@ -13,7 +14,7 @@ const INITIAL_PROGRESS = { durationMs: 0, levels: [] };
  * Records from the microphone and passes the stored file to onRecorded. It stops, and keeps what it
  * has, at the duration limit, when isInterrupted turns true, when the app leaves the foreground and
  * on unmount. `progress` is the `{durationMs, levels}` of the latest recording. `stopReason` is
- * `limit` or `interruption` after an automatic stop.
+ * `limit` or `interruption` after an automatic stop, and `tooShort` when nothing was kept.
  */
 export function useVoiceRecorder({ isInterrupted, onRecorded }) {
   const { audioRecorder } = useServices();
@@ -35,9 +36,10 @@ export function useVoiceRecorder({ isInterrupted, onRecorded }) {
     try {
       const recordedFile = await audioRecorder.stopRecording();
       if (!recordedFile) return;
-      onRecorded(await storeRecording(recordedFile));
+      const isKept = canHoldSpeech(recordedFile);
+      if (isKept) onRecorded(await storeRecording(recordedFile));
       setIsRecording(false);
-      setStopReason(reason);
+      setStopReason(isKept ? reason : 'tooShort');
     } catch (cause) {
       reportFailure(cause);
     }

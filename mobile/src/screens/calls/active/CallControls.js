@@ -24,12 +24,7 @@ export default function CallControls({ media }) {
     <View style={styles.row}>
       {controls.map((control) =>
         hasWords ? (
-          <StackedButton
-            key={control.label}
-            fittedText={fittedText}
-            hasRepeatGuard={isSenior}
-            {...control}
-          />
+          <StackedButton key={control.label} fittedText={fittedText} {...control} />
         ) : (
           <IconButton key={control.label} size={iconSize} {...control} />
         ),

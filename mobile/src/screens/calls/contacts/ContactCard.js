@@ -40,7 +40,6 @@ export default function ContactCard({ member, hasMissedCall, style }) {
         ]
           .filter(Boolean)
           .join(', ')}
-        hasRepeatGuard
         onPress={() => startCall(member, 'video')}
         style={[styles.identity, !shouldStack && styles.row]}
       >

@@ -34,7 +34,6 @@ export default function RecentCalls({ calls }) {
         title={member.displayName}
         subtitle={`${summary}\n${time}`}
         trailing={<IconTile icon={kind === 'voice' ? 'call' : 'videocam'} tone={tone} />}
-        hasRepeatGuard
         onPress={() => startCall(member, kind)}
       />
     );

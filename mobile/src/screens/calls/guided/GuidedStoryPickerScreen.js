@@ -36,7 +36,6 @@ function StoryOption({ story, onPress }) {
         title={story.title}
         subtitle={translate('calls.guided.slideCount', { count: story.slideCount })}
         trailing={<Icon name="videocam" color="accentText" />}
-        hasRepeatGuard
         onPress={onPress}
       />
     </SurfaceCard>

@@ -4,7 +4,6 @@ import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useHomeMetrics } from '../../../hooks/home/useHomeMetrics';
 import { useRotation } from '../../../hooks/home/useRotation';
-import { useRepeatGuard } from '../../../hooks/ui/useRepeatGuard';
 import { selectFeaturedArrangement } from '../../../utils/home/featuredArrangement';
 import { usePaneWidth } from '../HomePane';
 import FeaturedTile from './FeaturedTile';
@@ -28,7 +27,6 @@ export default function FeaturedArea({ stories, slotCount, isHomeSparse }) {
   const { height, isTablet, isLandscape } = useLayout();
   const { em, gap } = useHomeMetrics();
   const width = usePaneWidth();
-  const acceptPress = useRepeatGuard();
   const { visibleStories, setPressedStoryId, showNextStories } = useRotation(stories, slotCount);
   const [primaryStory, ...secondaryStories] = visibleStories;
   const { kind, secondaryFraction } = selectFeaturedArrangement({
@@ -43,8 +41,7 @@ export default function FeaturedArea({ stories, slotCount, isHomeSparse }) {
       story,
       accessibilityActions: [{ name: 'showOthers', label: translate('home.featured.showOthers') }],
       onAccessibilityAction: showNextStories,
-      onPress: () =>
-        acceptPress() && openRoute('StoryPlayer', { storyId: story.id, trigger: 'featured' }),
+      onPress: () => openRoute('StoryPlayer', { storyId: story.id, trigger: 'featured' }),
       onPressIn: () => setPressedStoryId(story.id),
       onPressOut: () => setPressedStoryId(null),
     };

@@ -7,5 +7,5 @@ const LABEL_KEYS = ['common.back', 'common.next', 'player.play', 'player.pause']
 export default function PlayerButton({ label, ...buttonProps }) {
   const { translate } = useLocale();
   const fittedText = [label, ...LABEL_KEYS.map((key) => translate(key))].join(' ');
-  return <StackedButton label={label} fittedText={fittedText} hasRepeatGuard {...buttonProps} />;
+  return <StackedButton label={label} fittedText={fittedText} {...buttonProps} />;
 }

@@ -23,7 +23,6 @@ export default function ReactionButton({ storyId }) {
       icon="heart"
       label={label}
       isDisabled={hasReacted}
-      hasRepeatGuard
       onPress={sendReaction}
       style={styles.button}
     />

@@ -14,7 +14,6 @@ export default function ToolButton(buttonProps) {
       <StackedButton
         shape="small"
         fittedText={LABEL_KEYS.map((key) => translate(key)).join(' ')}
-        hasRepeatGuard
         {...buttonProps}
       />
     </View>

@@ -15,7 +15,6 @@ export default function ZoomButton({ isZoomed, exitLabel, onPress }) {
       aria-label={translate(isZoomed ? 'player.zoomOut' : 'player.zoomIn')}
       fittedText={exitLabel ?? translate('common.home')}
       isStacked={shouldStack}
-      hasRepeatGuard
       onPress={onPress}
     />
   );

@@ -1,18 +1,31 @@
+import { useEffect, useLayoutEffect } from 'react';
 import { useHasActivity } from '../../../context/ActivityContext';
 import { useCurrentRoute } from '../../../context/AppNavigationContext';
 import { useSession } from '../../../context/SessionContext';
+import { useInputLock } from '../../../context/settings/InputLockContext';
 import { usePin } from '../../../context/settings/PinContext';
-import InputLock from '../InputLock';
 
-const LOCK_DURATION_MS = 600;
-
-/** Ignores the senior's touches just after a route opens, or a call, reminder or prompt closes. */
+/**
+ * A tremor's second tap can land far from the first, so for the senior a press locks the whole
+ * window. So does a change of route, and a call, reminder or prompt that opens or closes.
+ */
 export default function InputLockHost() {
+  const { lockWindow, setPressLocksWindow } = useInputLock();
   const { isSenior } = useSession();
   const { isUnlocked } = usePin();
   const { name } = useCurrentRoute();
   const isCovered = useHasActivity('call', 'reminder', 'prompt');
   // Behind the PIN, the user is a visiting relative.
-  if (!isSenior || isUnlocked) return null;
-  return <InputLock screenKey={`${name}:${isCovered}`} durationMs={LOCK_DURATION_MS} />;
+  const isUsedBySenior = isSenior && !isUnlocked;
+
+  useEffect(() => {
+    setPressLocksWindow(isUsedBySenior);
+    return () => setPressLocksWindow(false);
+  }, [isUsedBySenior, setPressLocksWindow]);
+
+  useLayoutEffect(() => {
+    if (isUsedBySenior) lockWindow();
+  }, [isUsedBySenior, name, isCovered, lockWindow]);
+
+  return null;
 }

@@ -66,6 +66,7 @@ export default function PinInput({ hint, error, action, onComplete }) {
       </View>
       <View style={[styles.column, isLandscape && styles.landscapeColumn]}>
         <PinKeypad
+          isLastDigit={digits.length === PIN_LENGTH - 1}
           onDigit={(digit) => changeDigits(digits + digit)}
           onDelete={() => changeDigits(digits.slice(0, -1))}
         />

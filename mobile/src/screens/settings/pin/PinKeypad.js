@@ -8,7 +8,8 @@ const DIGIT_ROWS = ['123', '456', '789'];
 const KEY_HEIGHT = 76;
 const MIN_TALL_WINDOW_HEIGHT = 760;
 
-export default function PinKeypad({ onDigit, onDelete }) {
+/** isLastDigit: the next digit completes the PIN, so a repeat of it would start another entry. */
+export default function PinKeypad({ isLastDigit, onDigit, onDelete }) {
   const { translate } = useLocale();
   const isTall = useLayout().height >= MIN_TALL_WINDOW_HEIGHT;
   const gapStyle = { gap: isTall ? spacing.md : spacing.xs };
@@ -16,7 +17,12 @@ export default function PinKeypad({ onDigit, onDelete }) {
 
   const renderDigitKey = (digit) => (
     <View key={digit} style={styles.cell}>
-      <SurfaceCard label={digit} onPress={() => onDigit(digit)} style={keyStyle}>
+      <SurfaceCard
+        label={digit}
+        isRepeatable={!isLastDigit}
+        onPress={() => onDigit(digit)}
+        style={keyStyle}
+      >
         <ScaledText variant="title" weight="semibold" maxScale={1.25}>
           {digit}
         </ScaledText>
@@ -36,6 +42,7 @@ export default function PinKeypad({ onDigit, onDelete }) {
         {renderDigitKey('0')}
         <BasePressable
           label={translate('settings.pin.deleteDigit')}
+          isRepeatable
           onPress={onDelete}
           style={[styles.cell, keyStyle]}
         >

@@ -27,6 +27,7 @@ function SelectableTile({ slide, index, size, onToggle }) {
         number: index + 1,
       })}
       aria-checked={isSelected}
+      isRepeatable
       onPress={() => onToggle(slide)}
     >
       <MediaTile mediaItem={mediaItem} sourceItem={sourceItem} size={size}>

@@ -52,7 +52,6 @@ function StoryListItem({ story, width, onOpenMenu }) {
       <View style={isShort && styles.columns}>
         <BasePressable
           label={translate('stories.list.playStory', { title })}
-          hasRepeatGuard
           isDisabled={!cover}
           onPress={() => openRoute('StoryPlayer', { storyId: id, trigger: 'manual' })}
         >
