@@ -31,11 +31,12 @@ function addUploadState(story, queues) {
   if (story.isPending) return describeWaitingStory(story, queues);
   if (!story.isFailed) return story;
   // `media_missing` lists the items that another member removed in the meantime.
-  return {
-    ...story,
-    pendingUploadCount: 0,
-    rejectedMediaIds: story.syncError.details.mediaIds ?? [],
-  };
+  const rejectedMediaIds = story.syncError.details.mediaIds ?? [];
+  const coverSlide = story.slides?.find(
+    ({ mediaItemId }) => !rejectedMediaIds.includes(mediaItemId),
+  );
+  const cover = rejectedMediaIds.includes(story.cover?.id) ? coverSlide?.mediaItem : story.cover;
+  return { ...story, cover: cover ?? null, pendingUploadCount: 0, rejectedMediaIds };
 }
 
 /**

@@ -74,7 +74,7 @@ describe('an unsent story', () => {
     ]);
   });
 
-  test('can go without a photo that another member removed meanwhile', async () => {
+  async function saveStoryOfRemovedPhoto() {
     const { server, owner, phone } = createHousehold();
     const { id: albumId, items } = server.addAlbum(owner, { itemCount: 2 });
     const { result } = await renderDataHook(phone, useNewestStory);
@@ -83,6 +83,17 @@ describe('an unsent story', () => {
     await performAction(() =>
       result.current.saveStory({ albumId, title: 'Picnic', mode: 'photo', slides }),
     );
+    return { server, items, result };
+  }
+
+  test('does not keep a photo that another member removed as its cover', async () => {
+    const { items, result } = await saveStoryOfRemovedPhoto();
+
+    expect(result.current.summary.cover.id).toBe(items[1].id);
+  });
+
+  test('can go without a photo that another member removed meanwhile', async () => {
+    const { server, items, result } = await saveStoryOfRemovedPhoto();
 
     await performAction(() => result.current.omitRejectedMedia(result.current.summary));
 

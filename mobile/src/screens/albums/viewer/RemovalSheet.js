@@ -69,11 +69,11 @@ export default function RemovalSheet({ mediaItem, onConfirm, onClose }) {
       footer={buttons}
       onClose={onClose}
     >
+      {!isLoading && isPartial && <Banner message={translate('albums.viewer.unchecked')} />}
       <ScaledText color="secondaryText">
         {translate('albums.viewer.removeMessage', { count })}
       </ScaledText>
       {count > 0 && <StoryRows stories={stories} />}
-      {!isLoading && isPartial && <Banner message={translate('albums.viewer.unchecked')} />}
     </BottomSheet>
   );
 }

@@ -9,9 +9,10 @@ import WriteFailureNotice from '../../sync/WriteFailureNotice';
 const REJECTION_KEYS = { media_missing: 'mediaDeleted', not_found: 'albumDeleted' };
 
 function listRejectedFiles({ recording, slides, rejectedMediaIds }, translate) {
-  const slideFiles = slides.flatMap(({ mediaItem, recording: slideRecording }, index) => {
+  const slideFiles = slides.flatMap(({ mediaItem, caption, recording: slideRecording }, index) => {
     const number = index + 1;
-    const name = mediaItem.fileName ?? translate(`stories.itemNames.${mediaItem.kind}`, { number });
+    const name =
+      mediaItem.fileName || caption || translate(`stories.itemNames.${mediaItem.kind}`, { number });
     return [
       { mediaItem, name },
       { mediaItem: slideRecording, name: translate('stories.status.slideRecording', { number }) },
