@@ -2,8 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { MediaTile, Row, SurfaceCard } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useFailedWrites } from '../../hooks/sync/useFailedWrites';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import WriteFailureNotice from '../sync/WriteFailureNotice';
+
+const THUMBNAIL_SIZE = 80;
 
 /** One card for each of an album's items whose removal the server refused. */
 export default function FailedRemovals({ items }) {
@@ -16,7 +18,7 @@ export default function FailedRemovals({ items }) {
     return (
       <SurfaceCard key={entry.id} isPadded={false}>
         <Row
-          leading={<MediaTile mediaItem={mediaItem} size={sizes.touchTarget} />}
+          leading={<MediaTile mediaItem={mediaItem} size={THUMBNAIL_SIZE} />}
           title={translate('albums.statuses.removalFailed')}
         />
         <View style={styles.notice}>

@@ -5,7 +5,7 @@ import { spacing } from '../../../theme';
 import UploadTile from './UploadTile';
 
 const MAX_LISTED_FILE_COUNT = 4;
-const THUMBNAIL_SIZE = 64;
+const THUMBNAIL_SIZE = 80;
 
 /** Shows the first of files, which are `{mediaItem, name}`, and counts the others. */
 export default function FailedFileList({ files }) {

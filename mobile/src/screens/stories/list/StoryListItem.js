@@ -61,6 +61,11 @@ function StoryListItem({ story, width, onOpenMenu }) {
             style={[styles.cover, isShort ? styles.sideCover : styles.topCover]}
           >
             {!cover && <Icon name="images-outline" size={48} color="secondaryText" />}
+            {story.slideCount === 0 && !isShort && (
+              <ScaledText weight="semibold" align="center" maxScale={1.3}>
+                {translate('stories.list.noPhotos')}
+              </ScaledText>
+            )}
           </CoverPhoto>
         </BasePressable>
         <View style={[styles.body, isShort && styles.text]}>
