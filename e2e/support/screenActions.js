@@ -22,3 +22,9 @@ export async function suspendRequests(page, urlPattern) {
     return Promise.all(suspendedRoutes.map((route) => handler(route)));
   };
 }
+
+/** The server handles the next request that matches urlPattern, but its response never arrives. */
+export function loseNextResponse(page, urlPattern) {
+  const dropResponse = (route) => route.fetch().then(() => route.abort());
+  return page.route(urlPattern, dropResponse, { times: 1 });
+}

@@ -22,7 +22,7 @@ export async function enterPin(page, pin) {
   }
 }
 
-async function choosePin(page, translate) {
+export async function choosePin(page, translate) {
   await getButton(page, translate('settings.pin.chooseTitle')).tap();
   await enterPin(page, PIN);
   await expect(page.getByText(translate('settings.pin.confirmHint'))).toBeVisible();
