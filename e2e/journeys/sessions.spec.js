@@ -2,6 +2,7 @@ import { fillTextbox, openTab, tapButton } from '../support/controls.js';
 import { disconnectNetwork, reconnectNetwork } from '../support/device.js';
 import { expect, test } from '../support/fixtures.js';
 import { loseNextResponse, tapMatchingButton } from '../support/screenActions.js';
+import { choosePin, enterPin, PIN } from '../support/settings.js';
 
 test('a pairing whose response is lost succeeds on retry, and only then is all set', async ({
   createHousehold,
@@ -29,17 +30,21 @@ test('a pairing whose response is lost succeeds on retry, and only then is all s
   await expect(phone.getByText(translate('account.pairing.successMessage'))).toBeVisible();
 });
 
-test('a sign-out made offline ends the session when the connection returns', async ({
+test('a pinned phone signs out offline after the PIN, and the session ends on reconnection', async ({
   createHousehold,
   openDevice,
   translate,
 }) => {
   const { marc } = await createHousehold({ demoData: [] });
-  const page = await openDevice({ account: marc });
+  const page = await openDevice({ account: marc, settings: { pinned: true } });
   await openTab(page, translate('common.tabs.family'));
+  await tapButton(page, translate('settings.title'));
+  await choosePin(page, translate);
+  await tapButton(page, translate('common.back'));
   await tapMatchingButton(page, translate('account.profile.title'));
   await disconnectNetwork(page);
   await tapButton(page, translate('account.signOut.action'));
+  await enterPin(page, PIN);
   await tapButton(page.getByRole('dialog'), translate('account.signOut.action'));
   await expect(page.getByText(translate('account.signIn.emailHint'))).toBeVisible();
   await page.reload();

@@ -33,12 +33,15 @@ export function PinProvider({ children }) {
   const lockSettings = useCallback(() => setIsUnlocked(false), []);
   // A record that is still loading counts as a PIN.
   const isLocked = record !== null && !isUnlocked;
-  const resolvePinCheckRef = useRef(null);
-  const finishPinCheck = useCallback((hasPassed) => {
-    if (!resolvePinCheckRef.current) return;
-    resolvePinCheckRef.current(hasPassed);
-    resolvePinCheckRef.current = null;
+  // {resolve, hasPassed} while checkPin() is pending.
+  const pinCheckRef = useRef(null);
+  const passPinCheck = useCallback(() => {
+    if (pinCheckRef.current) pinCheckRef.current.hasPassed = true;
     setIsUnlocked(false);
+  }, []);
+  const finishPinCheck = useCallback(() => {
+    pinCheckRef.current?.resolve(pinCheckRef.current.hasPassed);
+    pinCheckRef.current = null;
   }, []);
 
   /** The attempt count also applies, until the next launch, when it cannot be stored. */
@@ -75,15 +78,16 @@ export function PinProvider({ children }) {
     lockedUntilMs,
     remainingAttemptCount: MAX_FAILED_ATTEMPT_COUNT - (record?.failedAttemptCount ?? 0),
     lockSettings,
+    passPinCheck,
     finishPinCheck,
 
     /** Resolves with whether one protected action may run, after asking for the PIN if locked. */
     async checkPin() {
       if (!isLocked) return true;
-      finishPinCheck(false);
+      finishPinCheck();
       openRoute('PinCheck');
       return new Promise((resolve) => {
-        resolvePinCheckRef.current = resolve;
+        pinCheckRef.current = { resolve, hasPassed: false };
       });
     },
 

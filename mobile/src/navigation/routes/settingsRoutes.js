@@ -5,6 +5,7 @@ import AutoAnswerScreen from '../../screens/settings/AutoAnswerScreen';
 import AutoReturnHost from '../../screens/settings/hosts/AutoReturnHost';
 import InputLockHost from '../../screens/settings/hosts/InputLockHost';
 import KeepAwakeHost from '../../screens/settings/hosts/KeepAwakeHost';
+import PinCheckHost from '../../screens/settings/hosts/PinCheckHost';
 import PinnedModeHost from '../../screens/settings/hosts/PinnedModeHost';
 import ProfileLocaleHost from '../../screens/settings/hosts/ProfileLocaleHost';
 import SetupHost from '../../screens/settings/hosts/SetupHost';
@@ -33,6 +34,7 @@ export const hosts = [
   SetupHost,
   AutoReturnHost,
   InputLockHost,
+  PinCheckHost,
   PinnedModeHost,
   KeepAwakeHost,
   ProfileLocaleHost,

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { PIN_RESET_CODE } from '../../support/fakeServer/care';
 import { createPlansFamily } from '../../support/fakeServer/plans';
-import { getCurrentRoute, openRoute, pressControl, renderApp } from '../../support/renderApp';
+import {
+  fillField,
+  getCurrentRoute,
+  openRoute,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
 import { createServicesWithPin, enterPins, PIN } from './support';
 
 const EXITS = [
@@ -74,6 +81,17 @@ test('the PIN allows one action only', async () => {
   await pressControl('Sign out');
 
   expect(screen.getByText('Enter the PIN')).toBeOnTheScreen();
+});
+
+test('a reset of the forgotten PIN continues the action', async () => {
+  await renderPhoneWithPin({ route: 'Profile' });
+  await pressControls(['Sign out', 'Forgot the PIN', 'I already have a code']);
+  await fillField('6-digit code', PIN_RESET_CODE);
+  await pressControl('Continue');
+
+  await enterPins('1357', '1357');
+
+  expect(await screen.findByText('Sign out of this device?')).toBeOnTheScreen();
 });
 
 test('a phone that is not pinned signs out without its PIN', async () => {

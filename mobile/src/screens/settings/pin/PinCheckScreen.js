@@ -7,17 +7,15 @@ import PinUnlock from './PinUnlock';
 /** Asks for the PIN on behalf of checkPin(). Closing it in any other way is a refusal. */
 export default function PinCheckScreen({ navigation }) {
   const { translate } = useLocale();
-  const { isLocked, finishPinCheck } = usePin();
+  const { isLocked, passPinCheck } = usePin();
   // A PIN reset unlocks while its own screen is above this one.
   const hasPassed = useIsFocused() && !isLocked;
 
   useEffect(() => {
     if (!hasPassed) return;
+    passPinCheck();
     navigation.goBack();
-    finishPinCheck(true);
-  }, [hasPassed, navigation, finishPinCheck]);
-
-  useEffect(() => () => finishPinCheck(false), [finishPinCheck]);
+  }, [hasPassed, navigation, passPinCheck]);
 
   return (
     <PinUnlock
