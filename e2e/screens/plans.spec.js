@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { createAccount } from '../support/account.js';
 import { fillTextbox, openTab, tapButton, tapRadio } from '../support/controls.js';
 import { disconnectNetwork, setViewport } from '../support/device.js';
 import { rejectRequest, tapMatchingButton } from '../support/screenActions.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
 import { test as baseTest, expect } from '../support/screenFixtures.js';
-import { createApiClient, waitForSignInCode } from '../support/server.js';
 
 const test = baseTest.extend({
   openGroupPlan: ({ openDevice, translate }, use) =>
@@ -97,13 +97,11 @@ test('received invites', async ({ createHousehold, openDevice, translate }) => {
   await captureScreen(page, 'invite-unavailable');
 });
 
-test('enrolment with an invite', async ({ createHousehold, openDevice, language, translate }) => {
+test('enrolment with an invite', async ({ createHousehold, openDevice, translate }) => {
   const email = `lea.${randomUUID().slice(0, 4)}@example.com`;
   const { claire } = await createHousehold({ demoData: [] });
   await claire.api.post('/group/invites', { email });
-  await createApiClient().post('/auth/code', { email, language });
-  const code = await waitForSignInCode(email);
-  const { data: account } = await createApiClient().post('/auth/verify', { email, code });
+  const account = await createAccount(email);
 
   const page = await openDevice({ account });
 

@@ -61,7 +61,7 @@ export default {
     hint: 'For a lost phone',
     title: 'Sign out your other devices?',
     message:
-      'They lose access at once, and erase the family’s photos when they next connect. Changes that they have not sent are lost. This device stays signed in.',
+      'Changes that they have not sent are lost. They are emptied as soon as they are online. This device stays signed in.',
     confirm: 'Sign them out',
     done: 'Your other devices are signed out.',
   },

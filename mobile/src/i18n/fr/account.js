@@ -65,13 +65,13 @@ export default {
     hint: 'En cas de téléphone perdu',
     title: 'Déconnecter vos autres appareils\u00A0?',
     message:
-      'Ils perdent tout de suite l’accès, et effacent les photos de la famille à leur prochaine connexion. Les modifications qu’ils n’ont pas envoyées sont perdues. Cet appareil reste connecté.',
+      'Leurs modifications non envoyées seront perdues. Ils seront vidés dès qu’ils seront en ligne. Celui-ci reste connecté.',
     confirm: 'Les déconnecter',
     done: 'Vos autres appareils sont déconnectés.',
   },
   signOutReasons: {
     removed:
-      'Vous ne faites plus partie du groupe\u00A0: son responsable vous en a retiré l’accès. Pour revenir, demandez une invitation ou un code de jumelage.',
+      'Vous ne faites plus partie du groupe, sur décision de son responsable. Pour revenir, demandez une invitation ou un code de jumelage.',
     signed_out_remotely: 'Cet appareil a été déconnecté depuis un autre de vos appareils.',
     unpaired: 'Votre famille a dissocié cet appareil. Demandez-lui un nouveau code de jumelage.',
     replaced:

@@ -19,7 +19,7 @@ import { radius, spacing } from '../../../theme';
 import { buildPairingLink } from '../../../utils/links';
 
 /** Splits code into two halves with a no-break space, which makes it easier to read out. */
-function formatPairingCode(code) {
+export function formatPairingCode(code) {
   return `${code.slice(0, code.length / 2)}\u00A0${code.slice(code.length / 2)}`;
 }
 

@@ -9,9 +9,10 @@ import {
 import { useLocale } from '../../../context/LocaleContext';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import { formatPairingCode } from './PairingCodeStep';
 
 /** Follows the use of the code. The device can have lost its token, so success awaits its report. */
-export default function PairingResultStep({ senior, onRenew, onDone }) {
+export default function PairingResultStep({ senior, code, onRenew, onDone }) {
   const { translate } = useLocale();
   const [renewCode, isRenewing] = useAsyncAction(onRenew);
   const { isAwaitingDevice, displayName: name } = senior;
@@ -46,6 +47,11 @@ export default function PairingResultStep({ senior, onRenew, onDone }) {
       <ScaledText color="secondaryText" align="center">
         {translate(`account.pairing.${state}Message`)}
       </ScaledText>
+      {isAwaitingDevice && (
+        <ScaledText variant="heading" color="accentText" align="center" selectable>
+          {formatPairingCode(code)}
+        </ScaledText>
+      )}
     </ScreenFrame>
   );
 }

@@ -36,7 +36,14 @@ export default function PairingScreen({ navigation }) {
     );
   }
   if (pairing && pairedAt && pairedAt !== pairing.previousPairedAt) {
-    return <PairingResultStep senior={senior} onRenew={renewCode} onDone={navigation.goBack} />;
+    return (
+      <PairingResultStep
+        senior={senior}
+        code={pairing.code}
+        onRenew={renewCode}
+        onDone={navigation.goBack}
+      />
+    );
   }
   if (pairing) {
     return <PairingCodeStep pairing={pairing} onRenew={renewCode} />;
