@@ -143,8 +143,8 @@ test('export without the media disk', async ({ createHousehold, openGroupPlan, t
 
   await tapButton(page, translate('privacy.export.action'));
 
-  await page.getByText(translate('errors.media_unavailable')).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'export-unavailable');
+  await expect(page.getByText(translate('errors.media_unavailable'))).toBeVisible();
+  await captureScreen(page, 'export-unavailable', { hasSnackbar: true });
 });
 
 test('export and group deletion', async ({ createHousehold, openGroupPlan, translate }) => {
