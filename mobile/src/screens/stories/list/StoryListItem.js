@@ -31,12 +31,39 @@ function Byline({ story: { authorName, updatedAt }, availableWidth }) {
   );
 }
 
+function Cover({ story: { id, title, cover, slideCount } }) {
+  const { translate } = useLocale();
+  const { isShort } = useLayout();
+  const { openRoute } = useAppNavigation();
+  const style = [styles.cover, isShort ? styles.sideCover : styles.topCover];
+
+  if (!cover) {
+    return (
+      <CoverPhoto mediaItem={null} style={style}>
+        <Icon name="images-outline" size={48} color="secondaryText" />
+        {slideCount === 0 && !isShort && (
+          <ScaledText weight="semibold" align="center" maxScale={1.3}>
+            {translate('stories.list.noPhotos')}
+          </ScaledText>
+        )}
+      </CoverPhoto>
+    );
+  }
+  return (
+    <BasePressable
+      label={translate('stories.list.playStory', { title })}
+      onPress={() => openRoute('StoryPlayer', { storyId: id, trigger: 'manual' })}
+    >
+      <CoverPhoto mediaItem={cover} rendition="poster" style={style} />
+    </BasePressable>
+  );
+}
+
 function StoryListItem({ story, width, onOpenMenu }) {
   const { translate } = useLocale();
   const { isShort, shouldStack } = useLayout();
-  const { openRoute } = useAppNavigation();
   const { findMember } = useGroup();
-  const { id, title, cover } = story;
+  const { id, title } = story;
   const author = findMember(story.authorId) ?? { displayName: story.authorName };
   const reactionNames = story.reactionUserIds.flatMap(
     (userId) => findMember(userId)?.displayName ?? [],
@@ -50,24 +77,7 @@ function StoryListItem({ story, width, onOpenMenu }) {
   return (
     <SurfaceCard isPadded={false} style={styles.card}>
       <View style={isShort && styles.columns}>
-        <BasePressable
-          label={translate('stories.list.playStory', { title })}
-          isDisabled={!cover}
-          onPress={() => openRoute('StoryPlayer', { storyId: id, trigger: 'manual' })}
-        >
-          <CoverPhoto
-            mediaItem={cover}
-            rendition="poster"
-            style={[styles.cover, isShort ? styles.sideCover : styles.topCover]}
-          >
-            {!cover && <Icon name="images-outline" size={48} color="secondaryText" />}
-            {story.slideCount === 0 && !isShort && (
-              <ScaledText weight="semibold" align="center" maxScale={1.3}>
-                {translate('stories.list.noPhotos')}
-              </ScaledText>
-            )}
-          </CoverPhoto>
-        </BasePressable>
+        <Cover story={story} />
         <View style={[styles.body, isShort && styles.text]}>
           <View style={styles.row}>
             {hasAvatar && <MemberAvatar member={author} size={AVATAR_SIZE} />}
