@@ -24,7 +24,7 @@ from app.services.media.pipelines.signatures import (
     has_photo_signature,
     has_raw_signature,
 )
-from app.services.media.pipelines.video_probe import probe_video
+from app.services.media.pipelines.video_probe import OPENING_COST, estimate_probe_cost, probe_video
 
 MAX_BYTE_SIZE_BY_KIND = {
     MediaKind.PHOTO: MAX_PHOTO_BYTE_SIZE,
@@ -33,7 +33,6 @@ MAX_BYTE_SIZE_BY_KIND = {
 }
 # Reading a photo's header can map and copy the whole file.
 HEADER_FILE_COPY_COUNT = 4
-VIDEO_PROBE_COST = PipelineCost(500_000_000)
 RECORDING_COST = PipelineCost(50_000_000)
 
 
@@ -86,7 +85,8 @@ async def process_original(directory: Path, kind: MediaKind) -> MediaProperties:
                 cost, partial(create_photo_renditions, source_path, directory)
             )
         case MediaKind.VIDEO:
-            return await run_pipeline(VIDEO_PROBE_COST, partial(probe_video, source_path))
+            cost = await run_pipeline(OPENING_COST, partial(estimate_probe_cost, source_path))
+            return await run_pipeline(cost, partial(probe_video, source_path))
         case MediaKind.AUDIO:
             pipeline = partial(convert_recording, source_path, directory)
             return await run_pipeline(RECORDING_COST, pipeline)

@@ -9,11 +9,14 @@ import av
 from av.container import InputContainer, OutputContainer
 
 from app.services.media.errors import MediaCorruptError, MediaTooLongError, UnsupportedFormatError
+from app.services.media.limits import MAX_VIDEO_PIXEL_COUNT
 from app.services.media.pipelines.signatures import find_demuxer_name, read_header
 
 STORAGE_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG, errno.EROFS, errno.EACCES)
 # A recorder that is stopped at the limit overshoots it, and headers round their duration.
 DURATION_TOLERANCE_MS = 2000
+# Opening a file decodes a frame, before its size can be checked. The margin is for padded rows.
+DECODER_OPTIONS = {"max_pixels": str(round(MAX_VIDEO_PIXEL_COUNT * 1.1))}
 
 
 @contextmanager
@@ -28,7 +31,11 @@ def open_input_container(source_path: Path) -> Iterator[InputContainer]:
         raise UnsupportedFormatError("file signature matches no supported container format")
     try:
         with av.open(
-            source_path, "r", format=demuxer_name, container_options={"protocol_whitelist": "file"}
+            source_path,
+            "r",
+            format=demuxer_name,
+            options=DECODER_OPTIONS,
+            container_options={"protocol_whitelist": "file"},
         ) as container:
             yield container
     except av.FFmpegError as error:

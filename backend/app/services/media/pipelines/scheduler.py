@@ -5,9 +5,11 @@ large files delays a small one.
 """
 
 import asyncio
+import ctypes
 import errno
 import mmap
 import os
+import platform
 import threading
 import traceback
 from collections.abc import Callable, Iterator
@@ -27,6 +29,8 @@ LARGE_QUEUE_BYTE_COUNT = MAX_PIPELINE_BYTE_COUNT - SMALL_QUEUE_BYTE_COUNT
 # A phone's usual photo, of up to 24 megapixels, is within both.
 MAX_SMALL_BYTE_COUNT = 200_000_000
 MAX_SMALL_PIXEL_COUNT = 25_000_000
+# From malloc.h.
+M_ARENA_MAX = -8
 
 
 @dataclass(frozen=True)
@@ -57,6 +61,12 @@ class MemoryBudget:
                 self._condition.notify()
 
 
+# glibc keeps freed memory in an arena for each thread, and can return all of it to the system only
+# from the main arena. Without this, each thread would keep the memory of its largest job.
+glibc = ctypes.CDLL(None) if platform.libc_ver()[0] == "glibc" else None
+if glibc is not None:
+    glibc.mallopt(M_ARENA_MAX, 1)
+
 small_executor = ThreadPoolExecutor(THREAD_COUNT, "small-pipeline")
 large_executor = ThreadPoolExecutor(THREAD_COUNT, "large-pipeline")
 small_budget = MemoryBudget(SMALL_QUEUE_BYTE_COUNT)
@@ -68,7 +78,7 @@ async def run_pipeline(cost: PipelineCost, pipeline: Callable[[], Result]) -> Re
     is_small = cost.byte_count <= MAX_SMALL_BYTE_COUNT and cost.pixel_count <= MAX_SMALL_PIXEL_COUNT
     large_byte_count = 0 if is_small else min(cost.byte_count, LARGE_QUEUE_BYTE_COUNT)
     # The very largest jobs also take part of the small queue's share.
-    small_byte_count = cost.byte_count - large_byte_count
+    small_byte_count = min(cost.byte_count - large_byte_count, SMALL_QUEUE_BYTE_COUNT)
 
     def run_within_budget() -> Result:
         with (
@@ -96,6 +106,9 @@ def _run_job(cost: PipelineCost, pipeline: Callable[[], Result]) -> Result:
         if is_out_of_memory:
             raise OutOfMemoryError(cost.byte_count) from error
         raise
+    finally:
+        if glibc is not None:
+            glibc.malloc_trim(0)
 
 
 def _iterate_causes(error: BaseException | None) -> Iterator[BaseException]:

@@ -12,7 +12,24 @@ from app.services.media.limits import MAX_VIDEO_DURATION_MS, MAX_VIDEO_PIXEL_COU
 from app.services.media.pipelines.capture_time import find_video_capture_time
 from app.services.media.pipelines.containers import measure_duration_ms, open_input_container
 from app.services.media.pipelines.renditions import MediaProperties, Size
+from app.services.media.pipelines.scheduler import PipelineCost
 from app.services.media.pipelines.stream_encoder import FilterSpec
+
+# Three 16-bit planes and the decoder's tables.
+FRAME_PIXEL_BYTE_COUNT = 8
+# A container's sample tables, and the packets that are read ahead.
+DEMUXER_BYTE_COUNT = 30_000_000
+OPENING_COST = PipelineCost(DEMUXER_BYTE_COUNT + MAX_VIDEO_PIXEL_COUNT * FRAME_PIXEL_BYTE_COUNT)
+
+
+def estimate_probe_cost(source_path: Path) -> PipelineCost:
+    """Return what probe_video will need. This itself takes up to OPENING_COST."""
+    with open_input_container(source_path) as source:
+        context = get_video_stream(source).cctx
+        pixel_count = context.width * context.height
+        # A decoder returns its first frame once it holds those that can be shown before it.
+        frame_count = context.reorder_depth + 2
+    return PipelineCost(DEMUXER_BYTE_COUNT + frame_count * pixel_count * FRAME_PIXEL_BYTE_COUNT)
 
 
 def probe_video(source_path: Path) -> MediaProperties:
