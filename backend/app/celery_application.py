@@ -1,12 +1,15 @@
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
 
 from celery import Celery
+from celery.signals import worker_shutting_down
+from celery.worker.state import active_requests
 
 from app.config import Settings
 from app.errors import CONNECTION_ERRORS
 from app.gateways import Gateways
 from app.runtime import build_celery_client
-from app.tasks.definition import TaskDefinition, find_task_definitions
+from app.tasks.definition import TaskDefinition, TaskFunction, find_task_definitions
 from app.unit_of_work import open_standalone_unit_of_work
 
 FIRST_RETRY_DELAY_SEC = 5
@@ -17,10 +20,10 @@ MAX_RETRY_COUNT = 100
 def register_task(
     celery: Celery, definition: TaskDefinition, settings: Settings, gateways: Gateways
 ) -> None:
-    async def run_in_unit_of_work(arguments: dict[str, object]) -> None:
+    async def run_in_unit_of_work(function: TaskFunction, arguments: dict[str, object]) -> None:
         # Connections belong to one event loop, and asyncio.run creates a loop for each task.
         async with open_standalone_unit_of_work(settings, gateways) as unit_of_work:
-            await definition.function(unit_of_work, **arguments)
+            await function(unit_of_work, **arguments)
 
     @celery.task(
         name=definition.name,
@@ -32,7 +35,18 @@ def register_task(
         max_retries=0 if definition.interval else MAX_RETRY_COUNT,
     )
     def run_task(**arguments: object) -> None:
-        asyncio.run(run_in_unit_of_work(arguments))
+        asyncio.run(run_in_unit_of_work(definition.function, arguments))
+
+    def handle_worker_stop(**_: object) -> None:
+        for request in list(active_requests):
+            if request.name == definition.name and definition.on_worker_stop is not None:
+                coroutine = run_in_unit_of_work(definition.on_worker_stop, request.kwargs)
+                # This is a signal handler, whose own thread can be inside a task's event loop.
+                with ThreadPoolExecutor(1) as executor:
+                    executor.submit(asyncio.run, coroutine).result()
+
+    if definition.on_worker_stop is not None:
+        worker_shutting_down.connect(handle_worker_stop, weak=False)
 
 
 def build_celery(settings: Settings, gateways: Gateways) -> Celery:

@@ -8,6 +8,8 @@ from typing import Concatenate
 from app.discovery import import_submodules
 from app.unit_of_work import UnitOfWork
 
+TaskFunction = Callable[Concatenate[UnitOfWork, ...], Awaitable[None]]
+
 
 @dataclass(frozen=True)
 class TaskDefinition:
@@ -16,10 +18,13 @@ class TaskDefinition:
     function receives a unit of work and the keyword arguments of enqueue_task. It must be
     idempotent, because a task whose worker died is delivered again. With interval, it also runs
     periodically. It is retried with backoff after a connection error.
+
+    on_worker_stop receives the same arguments when a worker is told to stop during the task.
     """
 
-    function: Callable[Concatenate[UnitOfWork, ...], Awaitable[None]]
+    function: TaskFunction
     interval: timedelta | None = None
+    on_worker_stop: TaskFunction | None = None
 
     @property
     def name(self) -> str:

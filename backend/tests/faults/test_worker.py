@@ -1,10 +1,14 @@
 import os
+import signal
 from contextlib import contextmanager
 from datetime import timedelta
 
+import pytest
 from celery.beat import PersistentScheduler
+from sqlalchemy import select
 
 from app.celery_application import build_celery
+from app.models.media.media_item import MediaItem
 from app.runtime import DEFAULT_QUEUE_NAME
 from tests.accounts.requests import create_invite
 from tests.media.requests import fetch_json, list_item_directories, upload_video
@@ -42,6 +46,24 @@ async def test_conversion_interrupted_by_kill_is_finished_by_next_worker(
 
     assert (await client.get(display_url)).status_code == 200
     assert len(list_item_directories(settings)) == 1
+
+
+@pytest.mark.parametrize("send_signal", [os.kill, os.killpg], ids=["main process", "all processes"])
+async def test_stopped_worker_does_not_use_up_an_attempt(
+    owner, album, settings, start_worker, fetch_rows, send_signal
+):
+    await upload_video(owner, album)
+
+    async def has_attempt_count(expected_count):
+        [item] = await fetch_rows(select(MediaItem))
+        return item.conversion_attempt_count == expected_count
+
+    with block_conversion(settings):
+        worker = await start_worker()
+        await wait_until(lambda: has_attempt_count(1))
+        send_signal(worker.pid, signal.SIGTERM)
+
+        assert await wait_until(lambda: has_attempt_count(0))
 
 
 async def test_video_does_not_delay_worker_of_default_queue(

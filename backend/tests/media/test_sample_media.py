@@ -30,7 +30,8 @@ def inspect_rendition(kind, content):
             return image.width / image.height, "exif" in image.info or "xmp" in image.info
     with av.open(io.BytesIO(content)) as container:
         frame = next(container.decode(video=0))
-        return frame.width / frame.height, "location" in str(container.metadata)
+        width, height = frame.to_image().rotate(frame.rotation, expand=True).size
+        return width / height, "location" in str(container.metadata)
 
 
 @pytest.mark.parametrize(("sample_path", "expected"), list_samples())

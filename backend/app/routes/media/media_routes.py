@@ -6,7 +6,7 @@ from fastapi.responses import FileResponse
 from app.clock import get_current_time
 from app.routes.dependencies import CurrentMember, CurrentUnitOfWork
 from app.schemas.media.media_item import MediaItemRead
-from app.services.media import media_service
+from app.services.media import media_service, video_conversion_service
 from app.services.media.signed_url_service import build_media_item_read, verify_signed_url
 
 MIME_TYPE_BY_SUFFIX = {".jpg": "image/jpeg", ".mp4": "video/mp4", ".m4a": "audio/mp4"}
@@ -27,6 +27,15 @@ async def delete_media_item(
     media_id: UUID, unit_of_work: CurrentUnitOfWork, member: CurrentMember
 ) -> None:
     await media_service.remove_album_item(unit_of_work, member, media_id)
+
+
+@router.post("/{media_id}/conversion")
+async def retry_conversion(
+    media_id: UUID, unit_of_work: CurrentUnitOfWork, member: CurrentMember
+) -> MediaItemRead:
+    """Convert a failed video again, from its stored original."""
+    item = await video_conversion_service.retry_conversion(unit_of_work, member.group.id, media_id)
+    return build_media_item_read(unit_of_work.settings, item)
 
 
 # Video players send HEAD before their range requests.

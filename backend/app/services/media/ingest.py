@@ -24,7 +24,7 @@ from app.services.media.pipelines.signatures import (
     has_photo_signature,
     has_raw_signature,
 )
-from app.services.media.pipelines.video_probe import OPENING_COST, estimate_probe_cost, probe_video
+from app.services.media.pipelines.video.probe import OPENING_COST, estimate_probe_cost, probe_video
 
 MAX_BYTE_SIZE_BY_KIND = {
     MediaKind.PHOTO: MAX_PHOTO_BYTE_SIZE,

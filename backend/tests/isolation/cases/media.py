@@ -80,6 +80,12 @@ async def delete_other_photo(scenario):
     return scenario.caller.owner.client.build_request("DELETE", f"/media/{photo['id']}")
 
 
+@cases.register("POST /media/{id}/conversion", expected_status=404)
+async def retry_other_conversion(scenario):
+    photo = await create_other_photo(scenario)
+    return scenario.caller.owner.client.build_request("POST", f"/media/{photo['id']}/conversion")
+
+
 @cases.register("POST /recordings", expected_status=404)
 async def upload_with_other_recording_id(scenario):
     recording = await upload_recording(scenario.other.owner)

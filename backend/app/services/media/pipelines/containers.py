@@ -1,46 +1,59 @@
-"""Opens video and audio containers with PyAV, and measures their duration."""
+"""Opens, reads and decodes video and audio containers with PyAV, skipping what is damaged."""
 
 import errno
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
+from typing import Any
 
 import av
 from av.container import InputContainer, OutputContainer
+from av.stream import Stream
 
-from app.services.media.errors import MediaCorruptError, MediaTooLongError, UnsupportedFormatError
+from app.services.media.errors import MediaCorruptError, UnsupportedFormatError
 from app.services.media.limits import MAX_VIDEO_PIXEL_COUNT
 from app.services.media.pipelines.signatures import find_demuxer_name, read_header
 
-STORAGE_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG, errno.EROFS, errno.EACCES)
-# A recorder that is stopped at the limit overshoots it, and headers round their duration.
-DURATION_TOLERANCE_MS = 2000
-# Opening a file decodes a frame, before its size can be checked. The margin is for padded rows.
+STORAGE_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG, errno.EROFS, errno.EACCES, errno.EIO)
+# After an error a demuxer resumes further on, unless the rest of the file is missing.
+MAX_DEMUX_ERROR_COUNT = 1000
+# A stream can hold larger frames than its header declares. The margin is for padded rows.
 DECODER_OPTIONS = {"max_pixels": str(round(MAX_VIDEO_PIXEL_COUNT * 1.1))}
 
 
-@contextmanager
-def open_input_container(source_path: Path) -> Iterator[InputContainer]:
-    """Open source_path with an allowed demuxer.
+def raise_resource_error(error: av.FFmpegError) -> None:
+    """Raise OSError or MemoryError when the machine caused error, and return when the file did."""
+    if error.errno in STORAGE_ERRNOS:
+        raise OSError(error.errno, error.strerror) from error
+    # A thread that cannot start gives EAGAIN, and x264 reports a failed allocation as external.
+    if isinstance(error, av.MemoryError | av.BlockingIOError | av.ExternalError):
+        raise MemoryError(error.strerror) from error
 
-    An FFmpeg error inside the block becomes OSError when storage caused it, and
-    MediaCorruptError otherwise.
+
+@contextmanager
+def open_input_container(source_path: Path, **probe_options: str) -> Iterator[InputContainer]:
+    """Open source_path with an allowed demuxer. Opening decodes a few frames with probe_options.
+
+    An FFmpeg error inside the block becomes MediaCorruptError, unless the machine caused it.
     """
     demuxer_name = find_demuxer_name(read_header(source_path))
     if demuxer_name is None:
         raise UnsupportedFormatError("file signature matches no supported container format")
+    container_options = {"protocol_whitelist": "file"}
+    if demuxer_name == "mpegts":
+        # A clip that was joined on continues the same streams, even under other packet ids.
+        container_options["merge_pmt_versions"] = "1"
     try:
         with av.open(
             source_path,
             "r",
             format=demuxer_name,
-            options=DECODER_OPTIONS,
-            container_options={"protocol_whitelist": "file"},
+            options=DECODER_OPTIONS | probe_options,
+            container_options=container_options,
         ) as container:
             yield container
     except av.FFmpegError as error:
-        if error.errno in STORAGE_ERRNOS:
-            raise OSError(error.errno, error.strerror) from error
+        raise_resource_error(error)
         raise MediaCorruptError(f"{demuxer_name} decoding failed: {error.strerror}") from error
 
 
@@ -49,34 +62,42 @@ def open_mp4_output(output_path: Path) -> OutputContainer:
     return av.open(output_path, "w", format="mp4", container_options={"movflags": "+faststart"})
 
 
-def get_start_time_sec(container: InputContainer) -> float:
-    return (container.start_time or 0) / av.time_base
+def read_packets(container: InputContainer) -> Iterator[av.Packet[Stream]]:
+    """Yield the packets of every stream, except empty ones, which would flush a decoder."""
+    for _ in range(MAX_DEMUX_ERROR_COUNT):
+        try:
+            yield from (packet for packet in container.demux() if packet.size)
+        except av.BlockingIOError:
+            # MPEG-TS asks for another read after it skips damaged bytes.
+            continue
+        except av.FFmpegError as error:
+            raise_resource_error(error)
+        else:
+            return
 
 
-def measure_duration_ms(container: InputContainer, max_duration_ms: int) -> int:
-    """Read every packet's timestamp, without decoding. Consumes container.
+class StreamDecoder:
+    def __init__(self, stream: av.VideoStream | av.AudioStream) -> None:
+        self.stream = stream
+        self.packet_count = 0
+        self.damaged_packet_indexes: list[int] = []
+        self._next_pts = 0
 
-    The header is not enough: Chromium's WebM has no duration, and a truncated file keeps its own.
-    """
-    declared_duration_ms = round((container.duration or 0) * 1000 / av.time_base)
-    require_duration_within(declared_duration_ms, max_duration_ms)
-
-    start_time_sec = get_start_time_sec(container)
-    duration_ms = 0
-    for packet in container.demux():
-        timestamp = packet.dts if packet.pts is None else packet.pts
-        if timestamp is not None:
-            end_time_sec = (timestamp + (packet.duration or 0)) * float(packet.time_base)
-            duration_ms = max(duration_ms, round((end_time_sec - start_time_sec) * 1000))
-            require_duration_within(duration_ms, max_duration_ms)
-
-    if duration_ms + DURATION_TOLERANCE_MS < declared_duration_ms:
-        raise MediaCorruptError(
-            f"file is truncated: packets end at {duration_ms} ms of {declared_duration_ms} ms"
-        )
-    return duration_ms
-
-
-def require_duration_within(duration_ms: int, max_duration_ms: int) -> None:
-    if duration_ms > max_duration_ms + DURATION_TOLERANCE_MS:
-        raise MediaTooLongError(duration_ms, max_duration_ms)
+    def decode_packet(self, packet: av.Packet[Stream] | None) -> list[Any]:
+        """Return frames that all have a pts, or none for a damaged packet. None ends the stream."""
+        self.packet_count += 1
+        try:
+            frames = self.stream.decode(packet)
+        except av.FFmpegError as error:
+            raise_resource_error(error)
+            self.damaged_packet_indexes.append(self.packet_count - 1)
+            return []
+        for frame in frames:
+            # AVI stores decoding timestamps only, and MPEG-PS omits some timestamps.
+            timestamp = frame.best_effort_timestamp
+            frame.pts = self._next_pts if timestamp is None else timestamp
+            frame.time_base = self.stream.time_base
+            if isinstance(frame, av.AudioFrame):
+                frame.duration = round(frame.samples / frame.sample_rate / float(frame.time_base))
+            self._next_pts = frame.pts + frame.duration
+        return frames

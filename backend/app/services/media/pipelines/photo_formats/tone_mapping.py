@@ -1,5 +1,6 @@
 """Converts colours that ITU-T H.273 codes describe to sRGB, and tone-maps the HDR ones."""
 
+import math
 import re
 from typing import NamedTuple
 
@@ -30,7 +31,6 @@ MATRIX_BY_PRIMARIES = {
 REFERENCE_WHITE_NITS = 203
 PQ_PEAK_NITS = 10_000
 HLG_PEAK_NITS = 1000
-HLG_SYSTEM_GAMMA = 1.2
 # Tone mapping leaves light below this fraction of reference white unchanged.
 KNEE = 0.55
 # The peak is that of blocks of this size, so that noise and single sparkles do not dim the image.
@@ -57,12 +57,16 @@ def select_color_codes(codes: ColorCodes | None, icc_profile: bytes | None) -> C
     return codes if codes and codes.primaries in MATRIX_BY_PRIMARIES and not icc_profile else None
 
 
-def convert_coded_colors(image: pyvips.Image, codes: ColorCodes) -> pyvips.Image:
+def convert_coded_colors(
+    image: pyvips.Image, codes: ColorCodes, hlg_peak_nits: int = HLG_PEAK_NITS
+) -> pyvips.Image:
     """Return 8-bit sRGB for an opaque 8-bit or 16-bit image."""
     is_16_bit = image.format == "ushort"
     signal_levels = pyvips.Image.identity(ushort=is_16_bit) / (65535 if is_16_bit else 255)
     # Finding the peak reads the image, and a streamed one can be read only once.
-    light = image.copy_memory().maplut(_convert_to_light(signal_levels, codes.transfer))
+    light = image.copy_memory().maplut(
+        _convert_to_light(signal_levels, codes.transfer, hlg_peak_nits)
+    )
     if light.bands == 1:
         light = light.bandjoin([light, light])
     if codes.primaries in MATRIX_BY_PRIMARIES:
@@ -72,7 +76,7 @@ def convert_coded_colors(image: pyvips.Image, codes: ColorCodes) -> pyvips.Image
     return light.cast("float").copy(interpretation="scrgb").scRGB2sRGB()
 
 
-def _convert_to_light(signal: pyvips.Image, transfer: int) -> pyvips.Image:
+def _convert_to_light(signal: pyvips.Image, transfer: int, hlg_peak_nits: int) -> pyvips.Image:
     """Map signal levels from 0 to 1 to linear light, where 1 is reference white."""
     if transfer == PQ_TRANSFER:
         # SMPTE ST 2084
@@ -83,7 +87,8 @@ def _convert_to_light(signal: pyvips.Image, transfer: int) -> pyvips.Image:
         # ITU-R BT.2100, with the system gamma applied to each channel
         highlights = (((signal - 0.55991073) / 0.17883277).exp() + 0.28466892) / 12
         scene_light = (signal <= 0.5).ifthenelse(signal**2 / 3, highlights)
-        return scene_light**HLG_SYSTEM_GAMMA * (HLG_PEAK_NITS / REFERENCE_WHITE_NITS)
+        system_gamma = 1.2 + 0.42 * math.log10(hlg_peak_nits / 1000)
+        return scene_light**system_gamma * (hlg_peak_nits / REFERENCE_WHITE_NITS)
     # IEC 61966-2-1
     return (signal <= 0.04045).ifthenelse(signal / 12.92, ((signal + 0.055) / 1.055) ** 2.4)
 

@@ -2,12 +2,19 @@ import errno
 from datetime import timedelta
 from unittest.mock import patch
 
+import av
 import pytest
+from sqlalchemy import true
 
 from app.database import acquire_lock
 from app.errors import InsufficientStorageError
 from app.services.media import video_conversion_service
-from app.services.media.video_conversion_service import MAX_CONVERSION_ATTEMPT_COUNT
+from app.services.media.errors import OutOfMemoryError
+from app.services.media.pipelines import containers
+from app.services.media.video_conversion_service import (
+    MAX_CONVERSION_ATTEMPT_COUNT,
+    retry_failed_conversions,
+)
 from app.unit_of_work import open_unit_of_work
 from tests.media.requests import fetch_json, list_item_directories, upload_video
 
@@ -15,6 +22,18 @@ from tests.media.requests import fetch_json, list_item_directories, upload_video
 @pytest.fixture
 async def video(owner, album):
     return await upload_video(owner, album)
+
+
+@pytest.fixture
+async def failed_video(video, task_queue):
+    for _ in range(MAX_CONVERSION_ATTEMPT_COUNT):
+        await interrupt_conversion(task_queue, video)
+    await task_queue.run_queued_tasks()
+    return video
+
+
+async def post_retry(account, video):
+    return (await account.client.post(f"/media/{video['id']}/conversion")).raise_for_status()
 
 
 async def fetch_state(owner, video):
@@ -81,13 +100,48 @@ async def test_lost_or_interrupted_conversion_is_retried(
     assert await fetch_state(owner, video) == ("done", None)
 
 
-async def test_video_fails_after_max_attempt_count(owner, video, task_queue):
-    for _ in range(MAX_CONVERSION_ATTEMPT_COUNT):
-        await interrupt_conversion(task_queue, video)
+async def test_video_fails_after_max_attempt_count(owner, failed_video):
+    assert await fetch_state(owner, failed_video) == ("failed", "conversion_failed")
 
+
+async def test_retry_converts_a_failed_video(owner, failed_video, task_queue):
+    response = await post_retry(owner, failed_video)
     await task_queue.run_queued_tasks()
 
-    assert await fetch_state(owner, video) == ("failed", "conversion_failed")
+    assert (response.json()["uploadState"], response.json()["failureCode"]) == ("uploading", None)
+    assert await fetch_state(owner, failed_video) == ("done", None)
+
+
+async def test_retry_makes_devices_refetch(owner, failed_video, connect_socket):
+    socket = await connect_socket(owner.token)
+
+    await post_retry(owner, failed_video)
+
+    assert await socket.drain_changed_resources() >= {"albumMedia", "stories"}
+
+
+async def test_repeated_retry_leaves_a_converted_video_alone(owner, failed_video, task_queue):
+    await post_retry(owner, failed_video)
+    await task_queue.run_queued_tasks()
+
+    response = await post_retry(owner, failed_video)
+
+    assert (response.json()["uploadState"], task_queue.pop_tasks()) == ("done", [])
+
+
+async def test_retry_of_all_videos_counts_the_failed_ones(owner, album, failed_video, runtime):
+    await upload_video(owner, album)
+
+    async with open_unit_of_work(runtime) as unit_of_work:
+        assert await retry_failed_conversions(unit_of_work, true()) == 1
+
+
+async def test_decoder_that_runs_out_of_memory_leaves_the_video_to_retry(owner, video, task_queue):
+    error = av.MemoryError(errno.ENOMEM, "Cannot allocate memory")
+    with patch.object(containers.av, "open", side_effect=error), pytest.raises(OutOfMemoryError):
+        await task_queue.run_queued_tasks()
+
+    assert await fetch_state(owner, video) == ("uploading", None)
 
 
 async def test_full_disk_does_not_count_as_an_attempt(owner, video, task_queue):
