@@ -18,6 +18,11 @@ export async function fetchMediaItem(client, mediaItemId) {
 }
 
 /** @returns {Promise<MediaItem>} */
+export async function retryConversion(client, mediaItemId) {
+  return (await client.post(`/media/${mediaItemId}/conversion`)).data;
+}
+
+/** @returns {Promise<MediaItem>} */
 export async function uploadAlbumMedia(client, albumId, uploadConfig) {
   return (await client.post(`/albums/${albumId}/media`, undefined, uploadConfig)).data;
 }

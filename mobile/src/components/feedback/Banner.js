@@ -21,6 +21,7 @@ export default function Banner({
   icon = TONE_ICONS[tone],
   action,
   maxScale,
+  children,
 }) {
   const palette = usePalette();
   const { shouldStack } = useLayout();
@@ -42,6 +43,7 @@ export default function Banner({
           {message}
         </ScaledText>
       </View>
+      {children}
       {action && <Button variant="surface" shape="compact" {...action} />}
     </View>
   );

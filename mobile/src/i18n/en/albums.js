@@ -125,6 +125,6 @@ export default {
     emptyMessage: 'Photos sent through your links wait here for you.',
   },
   errors: {
-    conversion_failed: 'We couldn’t get this video ready. Remove it and send it again.',
+    conversion_failed: 'We couldn’t get this video ready.',
   },
 };

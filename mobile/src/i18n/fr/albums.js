@@ -133,6 +133,6 @@ export default {
     emptyMessage: 'Les photos envoyées par vos liens vous attendent ici.',
   },
   errors: {
-    conversion_failed: 'Cette vidéo n’a pas pu être préparée. Retirez-la, puis renvoyez-la.',
+    conversion_failed: 'Cette vidéo n’a pas pu être préparée.',
   },
 };

@@ -127,5 +127,12 @@ export function installMedia(server) {
   });
   server.addRoute('DELETE /me/photo', ({ user }) => setProfilePhoto(user, null));
   server.addRoute('GET /media/:id', ({ params }) => getMediaItem(params.id));
+  server.addRoute('POST /media/:id/conversion', ({ params }) => {
+    Object.assign(server.mediaItems.get(params.id), {
+      uploadState: 'uploading',
+      failureCode: null,
+    });
+    return getMediaItem(params.id);
+  });
   server.addRoute('GET /files/:id/:variant/:expiryHour', serveFile, { isPublic: true });
 }

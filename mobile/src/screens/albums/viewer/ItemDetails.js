@@ -8,6 +8,7 @@ import { useFailedWrites } from '../../../hooks/sync/useFailedWrites';
 import { radius, spacing } from '../../../theme';
 import { getItemStatus } from '../../../utils/albums/itemStatus';
 import { STATUS_MARKERS } from '../AlbumItemTile';
+import RetryConversionButton from '../RetryConversionButton';
 
 function StatusBanner({ mediaItem: { id, fileName, syncError, failureCode }, status }) {
   const { translate, describeError } = useLocale();
@@ -30,7 +31,9 @@ function StatusBanner({ mediaItem: { id, fileName, syncError, failureCode }, sta
             onPress: () => discardWrite(failedRemoval),
           }
         }
-      />
+      >
+        {status === 'conversionFailed' && <RetryConversionButton mediaItemId={id} />}
+      </Banner>
     </ScrollView>
   );
 }

@@ -6,6 +6,7 @@ import { useFollowsAlbum } from '../../../hooks/stories/useFollowsAlbum';
 import { useStory } from '../../../hooks/stories/useStory';
 import { useStoryUploadProgress } from '../../../hooks/stories/useStoryUploadProgress';
 import { useSyncStatus } from '../../../hooks/sync/useSyncStatus';
+import RetryConversionButton from '../../albums/RetryConversionButton';
 import FailedStatus from './FailedStatus';
 
 function PendingStatus({ story: { id, pendingUploadCount } }) {
@@ -64,7 +65,9 @@ function FailedVideoStatus({ story, video }) {
     <Banner
       message={translate('stories.status.videoFailed', { reason })}
       action={isAlbumItem ? albumAction : editAction}
-    />
+    >
+      <RetryConversionButton mediaItemId={video.id} />
+    </Banner>
   );
 }
 
