@@ -1,4 +1,4 @@
-// Exports backend/openapi.json and derives the app's API types and form limits from it.
+// Exports backend/openapi.json and derives the app's API types, form limits and write fields.
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { execa } from 'execa';
@@ -35,6 +35,31 @@ function extractFieldLimits(openApiDocument) {
   );
 }
 
+/** Returns the fields of an object or of a list's elements, or null for any other schema. */
+function extractSchemaFields(schema, namedSchemas) {
+  const innerSchema = schema.$ref
+    ? namedSchemas[schema.$ref.split('/').at(-1)]
+    : (schema.anyOf?.[0] ?? schema.items);
+  if (innerSchema) return extractSchemaFields(innerSchema, namedSchemas);
+  if (!schema.properties) return null;
+  return Object.fromEntries(
+    Object.entries(schema.properties).map(([name, property]) => [
+      name,
+      extractSchemaFields(property, namedSchemas),
+    ]),
+  );
+}
+
+/** Maps the path of each PUT or PATCH, without a trailing id, to the fields of its body. */
+function extractWriteFields({ paths, components }) {
+  const entries = Object.entries(paths).flatMap(([routePath, { put, patch }]) => {
+    const schema = (put ?? patch)?.requestBody?.content['application/json']?.schema;
+    const collectionPath = routePath.replace(/\/\{\w+\}$/, '');
+    return schema ? [[collectionPath, extractSchemaFields(schema, components.schemas)]] : [];
+  });
+  return Object.fromEntries(entries);
+}
+
 function writeJson(filePath, value) {
   return writeFile(filePath, `${JSON.stringify(value, null, 2)}\n`);
 }
@@ -48,6 +73,7 @@ const apiDirectory = path.join(MOBILE_DIRECTORY, 'src/api');
 await mkdir(apiDirectory, { recursive: true });
 await writeJson(path.join(BACKEND_DIRECTORY, 'openapi.json'), openApiDocument);
 await writeJson(path.join(apiDirectory, 'fieldLimits.json'), extractFieldLimits(openApiDocument));
+await writeJson(path.join(apiDirectory, 'writeFields.json'), extractWriteFields(openApiDocument));
 await writeFile(
   path.join(apiDirectory, 'schema.d.ts'),
   astToString(await generateTypes(openApiDocument)),

@@ -7,7 +7,6 @@ const PAGE_SIZE = 200;
 export const ALBUMS = defineResource({
   name: 'albums',
   path: '/albums',
-  fields: ['title', 'source', 'externalRef', 'updatedAt'],
 });
 
 /** @returns {Promise<{items: import('./media').MediaItem[], nextCursor: string | null}>} */

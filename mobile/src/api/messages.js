@@ -12,10 +12,16 @@ export const MESSAGES_RESOURCE_NAME = 'messages';
 export const READ_RECEIPTS = defineResource({
   name: 'readReceipts',
   path: '/read-receipts',
-  fields: ['updatedAt'],
   methods: ['PUT'],
   affectedNames: [MESSAGES_RESOURCE_NAME],
   isDisposable: true,
+});
+
+/** A sender is written by its number, with putSender, and not through the outbox. */
+export const SENDERS = defineResource({
+  name: 'messageSenders',
+  path: '/message-senders',
+  methods: ['GET'],
 });
 
 /** @returns {Promise<MessagePage>} */
@@ -26,11 +32,6 @@ async function fetchMessagePage(client, cursor) {
 /** @returns {Promise<Inbox>} */
 async function fetchInbox(client) {
   return (await client.get('/group/inbox')).data;
-}
-
-/** @returns {Promise<Sender[]>} */
-async function fetchSenders(client) {
-  return (await client.get('/message-senders')).data.items;
 }
 
 export function buildMessagesQuery(client) {
@@ -47,10 +48,6 @@ export function buildInboxQuery(client) {
   return { queryKey: ['group', 'inbox'], queryFn: () => fetchInbox(client) };
 }
 
-export function buildSendersQuery(client) {
-  return { queryKey: ['messageSenders'], queryFn: () => fetchSenders(client) };
-}
-
 export async function deleteMessage(client, messageId) {
   await client.delete(`/messages/${messageId}`);
 }
@@ -63,6 +60,6 @@ export async function saveInbox(client, { acceptsNamedSendersOnly }) {
   await client.put('/group/inbox', { acceptsNamedSendersOnly });
 }
 
-export async function saveSender(client, { phoneNumber, name, isBlocked }) {
-  await client.put('/message-senders', { phoneNumber, name, isBlocked });
+export async function putSender(client, body) {
+  await client.put('/message-senders', body);
 }

@@ -1,9 +1,12 @@
+import WRITE_FIELDS from './writeFields.json';
+
 /**
  * Describes a REST collection. It is plain JSON, because every outbox entry stores a copy.
  * @typedef {object} Resource
  * @property {string} name The first element of the query key, as sent in `resource:changed`.
  * @property {string} path The collection's path; a row is at `${path}/${id}`.
- * @property {string[]} fields The row's keys that a PUT sends. `updatedAt` is set on each save.
+ * @property {import('../utils/merge/writeFields').WriteFields} fields What a PUT to path sends,
+ *   according to openapi.json. With `baseVersion` among them, concurrent edits are merged.
  * @property {string[]} methods The supported methods. Without GET, no list is cached.
  * @property {string[]} detailFields The keys that the list omits and `GET ${path}/${id}` has.
  * @property {string[]} affectedNames Other resources to refetch after a write.
@@ -15,7 +18,7 @@
 /** @returns {Resource} */
 export function defineResource(options) {
   return {
-    fields: [],
+    fields: WRITE_FIELDS[options.path] ?? {},
     methods: ['GET', 'PUT', 'DELETE'],
     detailFields: [],
     affectedNames: [],
@@ -34,11 +37,12 @@ export async function fetchRow(client, resource, rowId) {
 }
 
 /** Sends an outbox entry and returns the server's row; a DELETE returns no row. */
-export async function sendMutation(client, { id, resource, method, rowId, body }) {
+export async function sendMutation(client, { id, resource, method, rowId, body, params }) {
   const response = await client.request({
     method,
     url: `${resource.path}/${rowId}`,
     data: body,
+    params,
     headers: { 'Idempotency-Key': id },
   });
   return response.data;

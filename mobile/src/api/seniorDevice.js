@@ -1,7 +1,12 @@
+import WRITE_FIELDS from './writeFields.json';
+
 /** @typedef {import('./schema').components['schemas']['SeniorDeviceRead']} SeniorDevice */
 /** @typedef {import('./schema').components['schemas']['DeviceReportWrite']} DeviceReport */
 
 export const SENIOR_DEVICE_QUERY_KEY = ['seniorDevice'];
+
+/** Only these settings leave the senior's device, and only these are accepted from the server. */
+export const REMOTE_SETTING_KEYS = Object.keys(WRITE_FIELDS['/group/senior-device/settings']);
 
 /** @returns {Promise<SeniorDevice>} */
 async function fetchSeniorDevice(client) {

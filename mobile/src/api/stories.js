@@ -6,16 +6,6 @@ import { defineResource } from './resource';
 export const STORIES = defineResource({
   name: 'stories',
   path: '/stories',
-  fields: [
-    'albumId',
-    'title',
-    'mode',
-    'narration',
-    'featured',
-    'recordingId',
-    'slides',
-    'updatedAt',
-  ],
   detailFields: ['narration', 'recordingId', 'recording', 'slides'],
   hasIdFilter: true,
 });
@@ -37,7 +27,6 @@ export function buildStoriesByMediaItemQuery(client, mediaItemId) {
 export const PLAY_LOGS = defineResource({
   name: 'playLogs',
   path: '/play-logs',
-  fields: ['storyId', 'startedAt', 'secondsWatched', 'trigger'],
   methods: ['PUT'],
   affectedNames: ['stats'],
   isDisposable: true,
@@ -46,7 +35,6 @@ export const PLAY_LOGS = defineResource({
 export const STORY_REACTIONS = defineResource({
   name: 'storyReactions',
   path: '/story-reactions',
-  fields: ['storyId'],
   methods: ['PUT'],
   affectedNames: [STORIES.name],
   isDisposable: true,

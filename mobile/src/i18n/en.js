@@ -4,6 +4,7 @@ import calendar from './en/calendar';
 import calls from './en/calls';
 import care from './en/care';
 import common from './en/common';
+import conflicts from './en/conflicts';
 import family from './en/family';
 import home from './en/home';
 import messages from './en/messages';
@@ -26,6 +27,7 @@ export default {
   calls,
   care,
   common,
+  conflicts,
   family,
   home,
   messages,

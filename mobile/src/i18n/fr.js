@@ -4,6 +4,7 @@ import calendar from './fr/calendar';
 import calls from './fr/calls';
 import care from './fr/care';
 import common from './fr/common';
+import conflicts from './fr/conflicts';
 import family from './fr/family';
 import home from './fr/home';
 import messages from './fr/messages';
@@ -26,6 +27,7 @@ export default {
   calls,
   care,
   common,
+  conflicts,
   family,
   home,
   messages,

@@ -3,8 +3,8 @@ import { createMigrate, persistReducer, persistStore } from 'redux-persist';
 import { logWarning } from '../utils/logWarning';
 import { connectionSlice } from './connectionSlice';
 import { DeviceStorageError } from './DeviceStorageError';
-import { draftsSlice, userStateSlice } from './keyedSlices';
-import { outboxSlice } from './outboxSlice';
+import { DRAFTS_MIGRATIONS, draftsSlice, userStateSlice } from './keyedSlices';
+import { OUTBOX_MIGRATIONS, outboxSlice } from './outboxSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { uploadProgressSlice } from './uploadProgressSlice';
@@ -54,13 +54,17 @@ export function createPersistedStore({ keyValueStorage, fileStorage }) {
         whitelist: ['user', 'clockOffsetMs', 'signOutReason', 'pendingSignIn'],
       }),
       settings: persistSlice(settingsSlice, keyValueStorage, { version: 1 }),
-      outbox: persistSlice(outboxSlice, fileStorage, { version: 1, whitelist: ['entries'] }),
+      outbox: persistSlice(outboxSlice, fileStorage, {
+        version: 2,
+        migrations: OUTBOX_MIGRATIONS,
+        whitelist: ['entries'],
+      }),
       uploads: persistSlice(uploadsSlice, fileStorage, {
         version: 2,
         migrations: UPLOADS_MIGRATIONS,
         whitelist: ['queue', 'lastSequenceNumber'],
       }),
-      drafts: persistSlice(draftsSlice, fileStorage, { version: 1 }),
+      drafts: persistSlice(draftsSlice, fileStorage, { version: 2, migrations: DRAFTS_MIGRATIONS }),
       userState: persistSlice(userStateSlice, fileStorage, { version: 1 }),
       connection: connectionSlice.reducer,
       uploadProgress: uploadProgressSlice.reducer,

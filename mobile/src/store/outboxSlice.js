@@ -1,4 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { defineResource } from '../api/resource';
+import { omitKeys } from '../utils/objectKeys';
 import { resetWithAccount } from './sessionSlice';
 
 /**
@@ -7,13 +9,31 @@ import { resetWithAccount } from './sessionSlice';
  * @property {import('../api/resource').Resource} resource
  * @property {'PUT' | 'DELETE'} method
  * @property {string} rowId
+ * @property {object} row The edited row, or the one being deleted as the user saw it.
+ * @property {object | null} baseRow The row that the edit started from, if there is one.
+ * @property {{id: string, baseRow: object | null, row: object}[]} supersededEdits The row's earlier
+ *   edits without a response, oldest first. The request includes them, yet one can have arrived.
  * @property {object} [body] The request body of a PUT.
- * @property {object} row The row as screens show it: the new one, or the one being deleted.
+ * @property {object} [params] The query of a DELETE. Either has the baseVersion, if there is one.
  * @property {string[]} dependencyIds The rows and uploads that must reach the server first.
  * @property {boolean} isCreation Whether the server has not yet confirmed any version of the row.
- * @property {'pending' | 'failed' | 'conflict'} status
+ * @property {'pending' | 'failed' | 'conflict'} status A conflict is shown and never sent.
  * @property {{code: string, details: object} | null} error
+ * @property {object} [remoteRow] In a conflict, the row with the other device's values.
  */
+
+export const OUTBOX_MIGRATIONS = {
+  // Without a base row and a baseVersion, an entry is sent whole and updatedAt decides.
+  2: ({ entries, ...state }) => ({
+    ...state,
+    entries: entries.map((entry) => ({
+      ...entry,
+      resource: defineResource(omitKeys(entry.resource, ['fields'])),
+      baseRow: null,
+      supersededEdits: [],
+    })),
+  }),
+};
 
 // uncommittedEntryIds lists the entries whose first write to disk is still in progress.
 const initialState = { entries: [], uncommittedEntryIds: [] };
@@ -35,9 +55,12 @@ export const outboxSlice = createSlice({
       );
       state.uncommittedEntryIds = state.uncommittedEntryIds.filter((id) => id !== entry.id);
     },
-    entryRejected(state, { payload: { entryId, status, error } }) {
+    entryUpdated(state, { payload: { entryId, ...changes } }) {
       const entry = state.entries.find(({ id }) => id === entryId);
-      if (entry) Object.assign(entry, { status, error });
+      if (entry) Object.assign(entry, changes);
+    },
+    conflictAdded(state, { payload: conflict }) {
+      state.entries = [...state.entries.filter(({ id }) => id !== conflict.id), conflict];
     },
     entryRetried(state, { payload: entryId }) {
       const entry = state.entries.find(({ id }) => id === entryId);
@@ -58,7 +81,8 @@ export const {
   entryAdded,
   entryCommitted,
   entryRolledBack,
-  entryRejected,
+  entryUpdated,
+  conflictAdded,
   entryRetried,
   entryRemoved,
 } = outboxSlice.actions;

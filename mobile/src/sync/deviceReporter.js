@@ -1,26 +1,17 @@
 import { AppState } from 'react-native';
 import { isTransientError } from '../api/ApiError';
-import { sendDeviceReport } from '../api/seniorDevice';
+import { REMOTE_SETTING_KEYS, sendDeviceReport } from '../api/seniorDevice';
 import { userStateSlice } from '../store/keyedSlices';
 import { selectIsAuthRejected, selectUser } from '../store/sessionSlice';
-import { selectSettings, settingsUpdated } from '../store/settingsSlice';
+import { selectSettings } from '../store/settingsSlice';
 import { DEVICE_PERMISSIONS } from '../utils/care/devicePermissions';
 import { logWarning } from '../utils/logWarning';
 import { pickKeys } from '../utils/objectKeys';
 import { coalesceCalls, createRetryTimer, runOnAbort } from '../utils/taskScheduling';
 import { subscribeToSocketEvent } from './connection';
+import { applyPendingSettings, selectSettingChangeTimes } from './settingChanges';
 import { SYNC_INTERVAL_MS } from './syncEngine';
 
-// Only these settings leave the device, and only these are accepted from the server.
-const REMOTE_SETTING_KEYS = [
-  'language',
-  'fontScale',
-  'simpleMode',
-  'theme',
-  'autoReturnSec',
-  'weatherLocation',
-  'quietHours',
-];
 const HAS_REPORTED_KEY = 'hasReportedDevice';
 
 async function listMissingPermissions(permissions) {
@@ -54,6 +45,7 @@ function buildReport({ services, socket, store }, deviceState) {
       ...pickKeys(settings, REMOTE_SETTING_KEYS),
       language: settings.language ?? selectUser(storeState).language,
     },
+    settingChangeTimes: selectSettingChangeTimes(storeState),
     socketId: socket.id ?? null,
     timeZone: services.localization.getLocaleInfo().timeZone,
     isNewDevice: !settings.isSetupComplete && !hasReported,
@@ -84,10 +76,11 @@ export function startDeviceReporter(context, getIsNewestStoryDownloaded) {
     const systemState = await readSystemState(services);
     if (!canReport()) return;
     const deviceState = { ...systemState, isNewestStoryDownloaded: getIsNewestStoryDownloaded() };
-    const pendingSettings = await sendDeviceReport(client, buildReport(context, deviceState));
+    const report = buildReport(context, deviceState);
+    const pendingSettings = await sendDeviceReport(client, report);
     if (!canReport()) return;
     retryTimer.reset();
-    store.dispatch(settingsUpdated(pickKeys(pendingSettings, REMOTE_SETTING_KEYS)));
+    applyPendingSettings(store, pendingSettings, report.settingChangeTimes);
     store.dispatch(userStateSlice.actions.valueStored({ key: HAS_REPORTED_KEY, value: true }));
   }
 

@@ -18,7 +18,7 @@ export const DAY_MS = 24 * HOUR_MS;
 export const NOTES = defineResource({
   name: 'notes',
   path: '/notes',
-  fields: ['text', 'storyId', 'updatedAt'],
+  fields: { text: null, title: null, storyId: null, updatedAt: null, baseVersion: null },
   hasIdFilter: true,
 });
 
@@ -107,8 +107,8 @@ function createKillSwitch(services) {
   };
 }
 
-/** Starts the data layer on device without React, with NOTES observed as by a mounted screen. */
-export async function launchRuntime(device) {
+/** Starts the data layer on device without React, with resource observed as by a mounted screen. */
+export async function launchRuntime(device, resource = NOTES) {
   const { services, haltAfterSteps, isHalted } = createKillSwitch(device.services);
   const runtime = createDataRuntime(services);
   const { store, queryClient, client } = runtime;
@@ -116,7 +116,7 @@ export async function launchRuntime(device) {
   await runtime.start();
   observeQuery(
     { queryClient, signal: controller.signal },
-    buildListQuery(client, NOTES),
+    buildListQuery(client, resource),
     jest.fn(),
   );
   await advanceTime();
@@ -131,14 +131,14 @@ export async function launchRuntime(device) {
     getRows: ({ name }) =>
       applyPendingMutations(
         queryClient.getQueryData([name]) ?? [],
-        getEntries().filter(({ resource }) => resource.name === name),
+        getEntries().filter((entry) => entry.resource.name === name),
       ),
     /** Kills this launch without letting it write anything more, and returns the next launch. */
     restart() {
       haltAfterSteps(0);
       controller.abort();
       runtime.stop();
-      return launchRuntime(device);
+      return launchRuntime(device, resource);
     },
   };
 }

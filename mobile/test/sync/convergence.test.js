@@ -1,35 +1,94 @@
 import { array, assert, asyncProperty, constantFrom, nat, record } from 'fast-check';
+import { EVENTS } from '../../src/api/calendar/events';
 import { deleteRow, saveRow } from '../../src/sync/outbox/outboxWrites';
+import { buildUnsentRow } from '../../src/sync/outbox/pendingMutations';
+import {
+  addException,
+  applySeriesEdit,
+  getOccurrenceDetails,
+} from '../../src/utils/calendar/seriesEdits';
 import {
   advanceTime,
   createHousehold,
   HOUR_MS,
   launchRuntime,
-  NOTES,
   setUpDataTests,
 } from '../support/dataRuntime';
 
 setUpDataTests();
 
 const SEED = 20270301;
-const RUN_COUNT = 60;
-const ROUTES = ['PUT /notes/:id', 'DELETE /notes/:id', 'GET /notes'];
+const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 60);
+const ROUTES = [
+  'PUT /events/:id',
+  'PUT /events/:id',
+  'DELETE /events/:id',
+  'GET /events/:id',
+  'GET /events',
+];
+const SERIES = {
+  title: 'Nurse',
+  start: '2027-03-02T10:00:00',
+  end: '2027-03-02T11:00:00',
+  allDay: false,
+  note: null,
+  reminderMin: null,
+  recurrence: 'weekly',
+  lastDate: null,
+  exceptions: [],
+};
+
+const defineSeriesField = (name, buildValue) => ({
+  readValue: (event) => event[name],
+  writeValue: (event, number) => applySeriesEdit(event, { [name]: buildValue(number) }),
+});
+
+const defineDateField = (date) => ({
+  readValue: (event) => getOccurrenceDetails(event, date).note,
+  writeValue(event, number) {
+    const override = { ...getOccurrenceDetails(event, date), note: `Note ${number}` };
+    return addException(event, { date, override }, Infinity);
+  },
+});
+
+/** Each edit writes a value of its own, so a value identifies its edit. */
+const FIELDS = [
+  defineSeriesField('title', (number) => `Title ${number}`),
+  defineSeriesField('reminderMin', (number) => number),
+  defineDateField('2027-03-09'),
+  defineDateField('2027-03-16'),
+];
 
 const selectElement = (elements, choice) => elements[choice % elements.length];
+const listValues = (event) => FIELDS.map(({ readValue }) => readValue(event));
 
-async function saveNote(client, changes) {
-  const { id, text } = await saveRow(client.app, NOTES, changes);
-  client.latestTextsById.set(id, text);
+/** A user who overwrites or deletes a value that their screen shows has chosen to lose it. */
+async function saveEdit({ client, history, field, stepIndex }, baseRow) {
+  const changes = field.writeValue(baseRow ?? SERIES, stepIndex);
+  await saveRow(client.app, EVENTS, changes, baseRow);
+  history.authorsByValue.set(field.readValue(changes), client);
+  if (baseRow) history.replacedValues.add(field.readValue(baseRow));
+}
+
+/** As in the app, the row of an open form is the one that the user saves or deletes next. */
+function takeBaseRow({ client, row }) {
+  const baseRow = client.formRow ?? row;
+  client.formRow = undefined;
+  return baseRow;
 }
 
 const OPERATIONS = {
-  createRow: ({ client, text }) => saveNote(client, { text }),
-  editRow: ({ client, row, text }) => saveNote(client, { id: row?.id, text }),
-  async deleteRow({ client, row }) {
-    if (!row) return;
-    await deleteRow(client.app, NOTES, row.id);
-    client.latestTextsById.delete(row.id);
-    client.deletedIds.push(row.id);
+  createRow: (step) => saveEdit(step, undefined),
+  openForm({ client, row }) {
+    client.formRow = row;
+  },
+  editRow: (step) => saveEdit(step, takeBaseRow(step)),
+  async deleteRow(step) {
+    const baseRow = takeBaseRow(step);
+    if (!baseRow) return;
+    await deleteRow(step.client.app, EVENTS, baseRow.id, baseRow);
+    listValues(baseRow).forEach((value) => step.history.replacedValues.add(value));
+    step.client.deletedIds.push(baseRow.id);
   },
   toggleNetwork: ({ client: { device } }) => device.setOnline(!device.services.network.isConnected),
   toggleServer: ({ server }) => server.setReachable(!server.isReachable),
@@ -41,58 +100,96 @@ const OPERATIONS = {
   },
 };
 
+const FREQUENT_OPERATION_NAMES = [...Array(6).fill('editRow'), 'toggleNetwork', 'loseResponse'];
+
 const stepArbitrary = record({
-  operationName: constantFrom('editRow', 'editRow', ...Object.keys(OPERATIONS)),
-  clientIndex: nat(1),
-  choice: nat(5),
+  operationName: constantFrom(...FREQUENT_OPERATION_NAMES, ...Object.keys(OPERATIONS)),
+  clientIndex: nat(2),
+  rowChoice: constantFrom(0, 0, 0, 1, 2),
+  field: constantFrom(...FIELDS),
+  route: constantFrom(...ROUTES),
   delayMs: constantFrom(1, 10, 2000),
 });
 
 async function runSteps(steps) {
-  const { server, notes, group, phone, tablet } = createHousehold();
-  notes.storeRow(group.id, { text: 'original' });
+  const { server, group, phone, tablet } = createHousehold();
+  const { events } = server.collections;
+  events.storeRow(group.id, SERIES);
+  const secondPhone = server.createDevice({ user: server.addUser({ groupId: group.id }) });
+  const history = { authorsByValue: new Map(), replacedValues: new Set() };
   const clients = [];
-  for (const device of [phone, tablet]) {
-    clients.push({
-      device,
-      app: await launchRuntime(device),
-      latestTextsById: new Map(),
-      deletedIds: [],
-    });
+  for (const device of [phone, tablet, secondPhone]) {
+    clients.push({ device, app: await launchRuntime(device, EVENTS), deletedIds: [] });
   }
 
-  for (const [index, { operationName, clientIndex, choice, delayMs }] of steps.entries()) {
-    const client = clients[clientIndex];
-    const row = selectElement(client.app.getRows(NOTES), choice);
-    const route = selectElement(ROUTES, choice);
-    await OPERATIONS[operationName]({ server, client, row, route, text: `text ${index}` });
-    await advanceTime(delayMs);
+  for (const [stepIndex, step] of steps.entries()) {
+    const client = clients[step.clientIndex];
+    const row = selectElement(client.app.getRows(EVENTS), step.rowChoice);
+    await OPERATIONS[step.operationName]({ ...step, server, history, client, row, stepIndex });
+    await advanceTime(step.delayMs);
   }
 
   server.setReachable(true);
   clients.forEach(({ device }) => device.setOnline(true));
-  await advanceTime(HOUR_MS / 6);
+  await advanceTime(HOUR_MS / 4);
   for (const { app } of clients) await app.stop();
-  return { notes, clients };
+  return { events, clients, history };
 }
 
-function expectConvergence({ notes, clients }) {
-  const appliedTexts = notes.appliedWrites.map(({ text }) => text);
-  expect(appliedTexts).toEqual([...new Set(appliedTexts)]);
-
-  for (const { app, latestTextsById, deletedIds } of clients) {
-    expect(app.getRows(NOTES)).toEqual(notes.listRows());
+function expectConvergence({ events, clients }) {
+  const sortById = (rows) => [...rows].sort((first, second) => (first.id < second.id ? -1 : 1));
+  for (const { app } of clients) {
+    expect(sortById(app.getRows(EVENTS))).toEqual(sortById(events.listRows()));
     expect(app.getEntries().filter(({ status }) => status !== 'conflict')).toEqual([]);
-    expect(deletedIds.filter(notes.getRow)).toEqual([]);
-    const keptTexts = [...appliedTexts, ...app.getEntries().map(({ row }) => row.text)];
-    expect(keptTexts).toEqual(expect.arrayContaining([...latestTextsById.values()]));
   }
 }
 
-test('two devices converge, and no acknowledged edit is lost or applied twice', async () => {
+function expectEveryEditKept({ events, clients, history }) {
+  const shownRows = clients
+    .flatMap(({ app }) => app.getEntries())
+    .filter(({ method }) => method === 'PUT')
+    .flatMap((conflict) => [buildUnsentRow(conflict), conflict.remoteRow ?? []].flat());
+  const keptValues = new Set([...events.listRows(), ...shownRows].flatMap(listValues));
+  const lostValues = [...history.authorsByValue.keys()].filter(
+    (value) => !keptValues.has(value) && !history.replacedValues.has(value),
+  );
+  expect(lostValues).toEqual([]);
+}
+
+function expectEveryDeletionAnswered({ events, clients }) {
+  for (const { app, deletedIds } of clients) {
+    const refusedIds = app
+      .getEntries()
+      .filter(({ method }) => method === 'DELETE')
+      .map(({ rowId }) => rowId);
+    expect(deletedIds.filter((id) => events.getRow(id) && !refusedIds.includes(id))).toEqual([]);
+  }
+}
+
+function expectNoOwnConflict({ clients, history }) {
+  for (const client of clients) {
+    const opposingValues = client.app
+      .getEntries()
+      .filter(({ method, remoteRow }) => method === 'PUT' && remoteRow)
+      .flatMap(({ row, remoteRow }) =>
+        listValues(remoteRow).filter((value, index) => value !== listValues(row)[index]),
+      );
+    expect(opposingValues.filter((value) => history.authorsByValue.get(value) === client)).toEqual(
+      [],
+    );
+  }
+}
+
+test('three devices converge, and every edit is stored or shown in a conflict', async () => {
   const property = asyncProperty(
     array(stepArbitrary, { minLength: 10, maxLength: 40, size: 'max' }),
-    async (steps) => expectConvergence(await runSteps(steps)),
+    async (steps) => {
+      const outcome = await runSteps(steps);
+      expectConvergence(outcome);
+      expectEveryEditKept(outcome);
+      expectEveryDeletionAnswered(outcome);
+      expectNoOwnConflict(outcome);
+    },
   );
   await assert(property, { seed: SEED, numRuns: RUN_COUNT });
 });

@@ -155,7 +155,7 @@ describe('after reconnecting', () => {
     const { listServerRows } = await launchAndReconnect();
 
     await openRoute('Noticeboard');
-    await pressControl('Restore mine');
+    await pressControl('Use mine');
     await advanceTime();
 
     expect(listServerRows('noticeCards')).toContainEqual(

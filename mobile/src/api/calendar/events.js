@@ -5,17 +5,5 @@ import { defineResource } from '../resource';
 export const EVENTS = defineResource({
   name: 'events',
   path: '/events',
-  fields: [
-    'title',
-    'start',
-    'end',
-    'allDay',
-    'note',
-    'reminderMin',
-    'recurrence',
-    'lastDate',
-    'exceptions',
-    'updatedAt',
-  ],
   hasIdFilter: true,
 });

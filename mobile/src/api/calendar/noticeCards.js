@@ -5,5 +5,4 @@ import { defineResource } from '../resource';
 export const NOTICE_CARDS = defineResource({
   name: 'noticeCards',
   path: '/notice-cards',
-  fields: ['label', 'value', 'order', 'updatedAt'],
 });

@@ -5,5 +5,4 @@ import { defineResource } from '../resource';
 export const SCHEDULES = defineResource({
   name: 'schedules',
   path: '/schedules',
-  fields: ['storyId', 'timeOfDay', 'days', 'enabled', 'updatedAt'],
 });

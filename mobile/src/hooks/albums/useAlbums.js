@@ -17,7 +17,7 @@ export function useAlbums() {
   const actions = useMemo(
     () => ({
       createAlbum: (title) => createAlbum(runtime, { title, source: 'group' }),
-      renameAlbum: (albumId, title) => saveRow({ id: albumId, title }),
+      renameAlbum: (album, title) => saveRow({ id: album.id, title }, album),
       deleteAlbum: (albumId) => deleteAlbum(runtime, albumId),
     }),
     [runtime, saveRow],

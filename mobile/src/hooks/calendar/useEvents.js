@@ -13,7 +13,7 @@ export function useEvents() {
     ...loadState,
     saveEvent: saveRow,
     /** Changes the occurrence on exception.date, or cancels it when exception.override is null. */
-    saveException: (event, exception) => saveRow(addException(event, exception, maxItems)),
+    saveException: (event, exception) => saveRow(addException(event, exception, maxItems), event),
     deleteEvent: deleteRow,
   };
 }

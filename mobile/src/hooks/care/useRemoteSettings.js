@@ -34,12 +34,16 @@ export function useRemoteSettings() {
     select: (mutation) => mutation.state.variables,
   });
 
+  const overriddenValues = remoteSettings?.overriddenValues ?? {};
+  const isOverridden = Object.keys(overriddenValues).length > 0;
+
   return {
+    overriddenValues,
     values: remoteSettings && Object.assign({}, remoteSettings.values, ...unsavedChanges),
     delivery: {
       isPending: unsavedChanges.length > 0 || remoteSettings?.isPending,
       isDeviceOnline: status?.isOnline,
-      appliedAt: remoteSettings?.appliedAt,
+      appliedAt: isOverridden ? null : remoteSettings?.appliedAt,
       hasFailed: isError,
     },
     changeSettings: mutate,

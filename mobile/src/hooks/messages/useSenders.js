@@ -1,18 +1,25 @@
-import { buildSendersQuery, MESSAGES_RESOURCE_NAME, saveSender } from '../../api/messages';
+import { useRef } from 'react';
+import { SENDERS } from '../../api/messages';
 import { useDataRuntime } from '../../context/SessionContext';
-import { refreshResources } from '../../sync/cache/queries';
-import { getLoadState, useAccountQuery } from '../sync/useAccountQuery';
+import { deleteSender, saveSender } from '../../sync/senderWrites';
+import { useCollection } from '../sync/useCollection';
 
-/** saveSender is never queued, because only the server can validate a number. */
+/** Returns the group's senders and their writes, which senderWrites.js documents. */
 export function useSenders() {
-  const { client, queryClient } = useDataRuntime();
-  const query = useAccountQuery(buildSendersQuery(client));
-  const refreshLists = () =>
-    refreshResources(queryClient, ['messageSenders', MESSAGES_RESOURCE_NAME]);
+  const runtime = useDataRuntime();
+  const { rows, isLoading, error, refetch } = useCollection(SENDERS);
+  const attemptedSendersRef = useRef([]);
 
   return {
-    senders: query.data ?? [],
-    saveSender: (sender) => saveSender(client, sender).then(refreshLists),
-    ...getLoadState(query),
+    senders: rows,
+    isLoading,
+    error,
+    refetch,
+    saveSender(sender, baseSender) {
+      const attemptedSenders = attemptedSendersRef.current;
+      attemptedSendersRef.current = [...attemptedSenders, sender];
+      return saveSender(runtime, sender, baseSender, attemptedSenders);
+    },
+    deleteSender: (baseSender) => deleteSender(runtime, baseSender),
   };
 }

@@ -11,11 +11,14 @@ export function useNoticeCards() {
   return {
     cards,
     ...loadState,
-    /** Updates the card with changes.id, or appends a new card. */
-    saveCard: (changes) =>
-      saveRow(changes.id ? changes : { ...changes, order: getNextOrder(cards) }),
+    /** Updates baseCard, or appends a new card without one. */
+    saveCard: (changes, baseCard) =>
+      saveRow(
+        baseCard ? { ...baseCard, ...changes } : { ...changes, order: getNextOrder(cards) },
+        baseCard,
+      ),
     moveCard: (fromIndex, toIndex) =>
-      Promise.all(planCardMove(cards, fromIndex, toIndex).map(saveRow)),
+      Promise.all(planCardMove(cards, fromIndex, toIndex).map((changes) => saveRow(changes))),
     deleteCard: deleteRow,
   };
 }

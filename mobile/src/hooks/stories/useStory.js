@@ -1,41 +1,46 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { STORIES } from '../../api/stories';
 import { useDataRuntime } from '../../context/SessionContext';
 import { selectRowEntry } from '../../store/outboxSlice';
 import { buildDetailQuery, buildListQuery } from '../../sync/cache/queries';
+import { buildUnsentRow } from '../../sync/outbox/pendingMutations';
 import { refreshStoryDetail } from '../../sync/stories/storyDetails';
 import { getLoadState, useAccountQuery } from '../sync/useAccountQuery';
 
-function selectUnsentStory(state, storyId) {
+function selectUnsentEdit(state, storyId) {
   const entry = selectRowEntry(state, storyId);
-  return entry?.method === 'PUT' ? entry.row : undefined;
+  return entry?.method === 'PUT' ? entry : undefined;
 }
 
 /**
- * Returns a story with its slides: the unsent edit if there is one, else the cached detail, which is
+ * Returns a story with its slides: its unsent edit laid over the cached detail, which is
  * refetched only when the summary's contentVersion changes. `isRefreshing` is true while a newer
  * version is on its way, which an editor should wait for. `story` is null for a null storyId.
  */
 export function useStory(storyId) {
   const runtime = useDataRuntime();
-  const unsentStory = useSelector((state) => selectUnsentStory(state, storyId));
+  const unsentEntry = useSelector((state) => selectUnsentEdit(state, storyId));
   const { data: contentVersion } = useAccountQuery({
     ...buildListQuery(runtime.client, STORIES),
     select: (summaries) => summaries.find(({ id }) => id === storyId)?.contentVersion,
   });
   const query = useAccountQuery({
     ...buildDetailQuery(runtime.client, STORIES, storyId),
-    enabled: Boolean(storyId) && !unsentStory,
+    enabled: Boolean(storyId) && !unsentEntry,
   });
 
   useEffect(() => {
     if (contentVersion) refreshStoryDetail(runtime, { id: storyId, contentVersion });
   }, [runtime, storyId, contentVersion]);
 
+  const unsentStory = useMemo(
+    () => unsentEntry && buildUnsentRow(unsentEntry, query.data),
+    [unsentEntry, query.data],
+  );
   const story = storyId ? (unsentStory ?? query.data) : null;
   const isOutdated =
-    Boolean(contentVersion) && !unsentStory && story?.contentVersion !== contentVersion;
+    Boolean(contentVersion) && !unsentEntry && story?.contentVersion !== contentVersion;
   return {
     story: story ?? null,
     isRefreshing: isOutdated && !query.isFetchedAfterMount,

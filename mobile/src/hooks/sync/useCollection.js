@@ -15,13 +15,13 @@ export function useOutboxEntries(resource) {
   );
 }
 
-/** Returns saveRow(changes) and deleteRow(rowId), which outboxWrites.js documents. */
+/** Returns saveRow(changes, baseRow) and deleteRow(rowId, baseRow), which outboxWrites.js documents. */
 export function useResourceWrites(resource) {
   const runtime = useDataRuntime();
   return useMemo(
     () => ({
-      saveRow: (changes) => saveRow(runtime, resource, changes),
-      deleteRow: (rowId) => deleteRow(runtime, resource, rowId),
+      saveRow: (changes, baseRow) => saveRow(runtime, resource, changes, baseRow),
+      deleteRow: (rowId, baseRow) => deleteRow(runtime, resource, rowId, baseRow),
     }),
     [runtime, resource],
   );

@@ -2,13 +2,12 @@ import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useDataRuntime } from '../../context/SessionContext';
 import { entryRemoved, entryRetried, selectEntries } from '../../store/outboxSlice';
-import { restoreConflict } from '../../sync/outbox/outboxWrites';
 
 /**
  * Lists the outbox entries that the server rejected, for resourceName or for all resources.
- * `entry.status` is 'failed', or 'conflict' when a newer edit or a deletion won; `entry.row` is the
+ * `entry.status` is 'failed', or 'conflict' for an entry to pass to useConflict; `entry.row` is the
  * user's content and `entry.error.code` the reason, such as `plan_required`. retryWrite(entry)
- * sends a failed entry again, and saves the content of a conflict as the newest edit.
+ * sends a failed entry again.
  */
 export function useFailedWrites(resourceName) {
   const runtime = useDataRuntime();
@@ -23,9 +22,8 @@ export function useFailedWrites(resourceName) {
 
   const actions = useMemo(
     () => ({
-      async retryWrite(entry) {
-        if (entry.status === 'conflict') await restoreConflict(runtime, entry);
-        else runtime.store.dispatch(entryRetried(entry.id));
+      retryWrite(entry) {
+        runtime.store.dispatch(entryRetried(entry.id));
       },
       discardWrite(entry) {
         runtime.store.dispatch(entryRemoved(entry.id));
@@ -35,4 +33,10 @@ export function useFailedWrites(resourceName) {
   );
 
   return { failedWrites, ...actions };
+}
+
+export function useConflictCount() {
+  return useSelector(
+    (state) => selectEntries(state).filter(({ status }) => status === 'conflict').length,
+  );
 }

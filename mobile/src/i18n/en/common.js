@@ -45,8 +45,6 @@ export default {
     notSaved: 'Your change to “{{name}}” wasn’t saved',
     notDeleted: '“{{name}}” wasn’t deleted',
     unnamed: 'Your change wasn’t saved',
-    retry: { failed: 'Retry', conflict: 'Restore mine' },
-    discard: { failed: 'Discard', conflict: 'Discard mine' },
   },
   validation: {
     required: 'Please fill this in.',

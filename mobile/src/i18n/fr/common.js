@@ -45,8 +45,6 @@ export default {
     notSaved: 'Votre version de «\u00A0{{name}}\u00A0» n’a pas été enregistrée',
     notDeleted: 'Impossible de supprimer «\u00A0{{name}}\u00A0»',
     unnamed: 'Votre modification n’a pas été enregistrée',
-    retry: { failed: 'Réessayer', conflict: 'Rétablir ma version' },
-    discard: { failed: 'Abandonner', conflict: 'Abandonner ma version' },
   },
   validation: {
     required: 'Veuillez remplir ce champ.',

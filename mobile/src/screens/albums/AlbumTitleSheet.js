@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { BottomSheet, FormTextField, SubmitFooter } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useAlbums } from '../../hooks/albums/useAlbums';
@@ -11,11 +12,12 @@ export default function AlbumTitleSheet({ album, onCreated, onClose }) {
   const { createAlbum, renameAlbum } = useAlbums();
   const limits = useFieldLimits('AlbumWrite');
   const confirmDiscard = useDiscardConfirmation();
+  const [baseAlbum] = useState(album);
   const { control, formState, submitForm } = useRequestForm({
-    defaultValues: { title: album?.title ?? '' },
+    defaultValues: { title: baseAlbum?.title ?? '' },
     async onSubmit(values) {
       const title = values.title.trim();
-      const savedAlbum = await (album ? renameAlbum(album.id, title) : createAlbum(title));
+      const savedAlbum = await (album ? renameAlbum(baseAlbum, title) : createAlbum(title));
       onClose();
       if (!album) onCreated(savedAlbum.id);
     },

@@ -57,7 +57,7 @@ export default function SeriesActionSheet({ occurrence, onClose }) {
           title: translate('calendar.editor.deleteQuestion'),
           message: translate('calendar.series.deleteMessage', { title: event.title }),
           confirmLabel: translate('common.delete'),
-          onConfirm: () => deleteEvent(event.id),
+          onConfirm: () => deleteEvent(event.id, event),
         }),
     },
   ];

@@ -6,10 +6,12 @@ import SettingsForm from '../settings/form/SettingsForm';
 import CitySearch from '../weather/CitySearch';
 import AwaitingReportState from './AwaitingReportState';
 import DeliveryBanner from './DeliveryBanner';
+import OverriddenSettingsCard from './OverriddenSettingsCard';
 
 export default function RemoteSettingsScreen() {
   const { translate } = useLocale();
-  const { values, delivery, changeSettings, ...settingsQuery } = useRemoteSettings();
+  const { values, overriddenValues, delivery, changeSettings, ...settingsQuery } =
+    useRemoteSettings();
   const [isChoosingCity, setIsChoosingCity] = useState(false);
 
   function selectCity(weatherLocation) {
@@ -24,6 +26,11 @@ export default function RemoteSettingsScreen() {
     >
       <OfflineBanner message={translate('care.remote.viewerOffline')} />
       <QueryState query={settingsQuery} isEmpty={!values} emptyState={<AwaitingReportState />}>
+        <OverriddenSettingsCard
+          values={values}
+          overriddenValues={overriddenValues}
+          onChange={changeSettings}
+        />
         <SettingsForm
           values={values}
           hasQuietHours

@@ -6,6 +6,7 @@ import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
 import { useHomeTimeZone } from '../../hooks/home/useHomeTimeZone';
 import { spacing } from '../../theme';
 import TimeZoneNote from '../calendar/TimeZoneNote';
+import ConflictsLink from '../sync/ConflictsLink';
 import WeatherTile from '../weather/WeatherTile';
 import { ClockDate, ClockTime } from './Clock';
 import { usePaneWidth } from './HomePane';
@@ -47,6 +48,7 @@ export default function HomeHeader({ isCentered, hasWeather }) {
         {weatherPosition === 'below' && <WeatherTile timeZone={timeZone} />}
       </View>
       <OfflineBanner />
+      {!isSenior && <ConflictsLink />}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { FieldFrame, FormTextField } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
-import { useEditedRow } from '../../hooks/forms/useEditedRow';
 import { useEditorForm } from '../../hooks/forms/useEditorForm';
 import { useFieldLimits } from '../../hooks/forms/useFieldLimits';
 import { useNoticeCards } from '../../hooks/noticeboard/useNoticeCards';
@@ -27,18 +26,20 @@ export default function NoticeCardEditorScreen({ route }) {
   const { translate } = useLocale();
   const limits = useFieldLimits('NoticeCardWrite');
   const { cards, saveCard, deleteCard } = useNoticeCards();
-  const card = useEditedRow(cards, cardId);
 
   const form = useEditorForm({
     draftKey: `noticeCard:${cardId ?? 'new'}`,
-    defaultValues: { label: card?.label ?? '', value: card?.value ?? '' },
-    onSubmit: ({ label, value }) => saveCard({ ...card, label: label.trim(), value: value.trim() }),
+    row: cards.find(({ id }) => id === cardId),
+    buildValues: (card) => ({ label: card?.label ?? '', value: card?.value ?? '' }),
+    onSubmit: ({ label, value }, card) =>
+      saveCard({ label: label.trim(), value: value.trim() }, card),
   });
+  const card = form.baseRow;
   const deletion = card && {
     label: translate('noticeboard.editor.delete'),
     question: translate('noticeboard.editor.deleteQuestion'),
     message: translate('noticeboard.editor.deleteMessage', { label: card.label }),
-    onDelete: () => deleteCard(card.id),
+    onDelete: () => deleteCard(card.id, card),
   };
 
   return (

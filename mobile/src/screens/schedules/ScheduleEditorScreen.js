@@ -1,7 +1,6 @@
 import { EmptyState, QueryState, ScreenFrame } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
-import { useEditedRow } from '../../hooks/forms/useEditedRow';
 import { useEditorForm } from '../../hooks/forms/useEditorForm';
 import { useSchedules } from '../../hooks/schedules/useSchedules';
 import { useStories } from '../../hooks/stories/useStories';
@@ -35,25 +34,32 @@ export default function ScheduleEditorScreen({ route }) {
   const { translate } = useLocale();
   const { stories, ...storyQuery } = useStories();
   const { schedules, saveSchedule, deleteSchedule } = useSchedules();
-  const schedule = useEditedRow(schedules, scheduleId);
-  // A schedule that its story's deletion disabled resumes once it has another story.
-  const enabled = stories.some(({ id }) => id === schedule?.storyId) ? schedule.enabled : true;
+
+  function saveValues(values, schedule) {
+    // The server sorts days, and its order must not look like another device's edit.
+    const changes = { ...values, id: schedule?.id, days: [...values.days].sort() };
+    if (stories.some(({ id }) => id === schedule?.storyId)) return saveSchedule(changes, schedule);
+    // A schedule that its story's deletion disabled resumes once it has another story.
+    return saveSchedule({ ...changes, enabled: true }, schedule && { ...schedule, enabled: false });
+  }
 
   const form = useEditorForm({
     draftKey: `schedule:${scheduleId ?? storyId ?? 'new'}`,
-    defaultValues: {
+    row: schedules.find(({ id }) => id === scheduleId),
+    buildValues: (schedule) => ({
       storyId: schedule?.storyId ?? storyId,
       timeOfDay: schedule?.timeOfDay ?? DEFAULT_TIME_OF_DAY,
       days: schedule?.days ?? DAYS_FROM_MONDAY,
-    },
-    onSubmit: (values) => saveSchedule({ id: schedule?.id, ...values, enabled }),
+    }),
+    onSubmit: saveValues,
   });
+  const schedule = form.baseRow;
   const title = translate(schedule ? 'schedules.editor.editTitle' : 'schedules.editor.newTitle');
   const deletion = schedule && {
     label: translate('schedules.editor.delete'),
     question: translate('schedules.editor.deleteQuestion'),
     message: translate('schedules.editor.deleteMessage'),
-    onDelete: () => deleteSchedule(schedule.id),
+    onDelete: () => deleteSchedule(schedule.id, schedule),
   };
 
   if (!schedule && stories.length === 0) {

@@ -5,18 +5,16 @@ import { useSchedules } from '../../hooks/schedules/useSchedules';
 import { useStories } from '../../hooks/stories/useStories';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { findOverlappingSchedule } from '../../utils/schedules/scheduleFiring';
-import { describeTimeOfDay } from '../../utils/schedules/scheduleText';
 import TimeZoneNote from '../calendar/TimeZoneNote';
 import ListNotices from '../editors/ListNotices';
 import ScheduleRow from './ScheduleRow';
 
 export default function SchedulesScreen() {
-  const locale = useLocale();
+  const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
   const { schedules, saveSchedule, ...scheduleQuery } = useSchedules();
   const { stories, ...storyQuery } = useStories();
   const [updateSchedule] = useAsyncAction(saveSchedule);
-  const { translate } = locale;
   // Until the stories have loaded, every schedule would look as if its story were deleted.
   const hasLoadedStories = !storyQuery.isLoading && !storyQuery.error;
   const query = hasLoadedStories ? scheduleQuery : storyQuery;
@@ -39,10 +37,7 @@ export default function SchedulesScreen() {
   }
 
   const header = (
-    <ListNotices
-      resourceName="schedules"
-      getRowName={({ timeOfDay }) => timeOfDay && describeTimeOfDay(timeOfDay, locale)}
-    >
+    <ListNotices resourceName="schedules">
       <TimeZoneNote />
     </ListNotices>
   );

@@ -2,14 +2,19 @@ import { StyleSheet, View } from 'react-native';
 import { ScaledText, SurfaceCard } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useFailedWrites } from '../../hooks/sync/useFailedWrites';
-import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { spacing } from '../../theme';
+import { ROW_DESCRIBERS } from '../../utils/conflicts/describeVersions';
+import { useDiscardAction } from './ComparisonCard';
+import ConflictCard from './ConflictCard';
 import WriteFailureNotice from './WriteFailureNotice';
 
-function FailedWriteCard({ entry, name, onRetry, onDiscard }) {
-  const { translate } = useLocale();
-  const [retryWrite, isRetrying] = useAsyncAction(onRetry);
-  const titleKey = entry.method === 'DELETE' ? 'notDeleted' : 'notSaved';
+function FailedWriteCard({ entry, onRetry, onDiscard }) {
+  const locale = useLocale();
+  const { translate } = locale;
+  const discardEditAction = useDiscardAction('local', onDiscard);
+  const name = ROW_DESCRIBERS[entry.resource.name].getName(entry.row, locale);
+  const isDeletion = entry.method === 'DELETE';
+  const titleKey = isDeletion ? 'notDeleted' : 'notSaved';
 
   return (
     <SurfaceCard>
@@ -18,45 +23,40 @@ function FailedWriteCard({ entry, name, onRetry, onDiscard }) {
       </ScaledText>
       <WriteFailureNotice
         error={entry.error}
-        retryAction={{
-          label: translate(`common.failedWrites.retry.${entry.status}`),
-          isLoading: isRetrying,
-          onPress: () => retryWrite(entry),
-        }}
-        discardAction={{
-          label: translate(`common.failedWrites.discard.${entry.status}`),
-          onPress: () => onDiscard(entry),
-        }}
+        retryAction={{ label: translate('common.retry'), onPress: onRetry }}
+        discardAction={
+          isDeletion
+            ? { label: translate('conflicts.keep'), onPress: onDiscard }
+            : discardEditAction
+        }
       />
     </SurfaceCard>
   );
 }
 
 /**
- * One card for each rejected write of resourceName; nothing when there is none. It can be tall, so
- * put it in scrolling content. getRowName(row) names the row; `status` keeps only that status.
+ * One card for each rejected write and conflict of resourceName, or of every resource; nothing when
+ * there is none. It can be tall, so put it in scrolling content. `status` keeps only that status.
  */
-export default function FailedWritesBanner({
-  resourceName,
-  status,
-  getRowName = (row) => row.title ?? row.label,
-  style,
-}) {
+export default function FailedWritesBanner({ resourceName, status }) {
   const { failedWrites, retryWrite, discardWrite } = useFailedWrites(resourceName);
   const entries = failedWrites.filter((entry) => !status || entry.status === status);
   if (entries.length === 0) return null;
 
   return (
-    <View style={[styles.column, style]}>
-      {entries.map((entry) => (
-        <FailedWriteCard
-          key={entry.id}
-          entry={entry}
-          name={getRowName(entry.row)}
-          onRetry={retryWrite}
-          onDiscard={discardWrite}
-        />
-      ))}
+    <View style={styles.column}>
+      {entries.map((entry) =>
+        entry.status === 'conflict' ? (
+          <ConflictCard key={entry.id} entry={entry} />
+        ) : (
+          <FailedWriteCard
+            key={entry.id}
+            entry={entry}
+            onRetry={() => retryWrite(entry)}
+            onDiscard={() => discardWrite(entry)}
+          />
+        ),
+      )}
     </View>
   );
 }

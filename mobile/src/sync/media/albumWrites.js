@@ -25,7 +25,8 @@ function findDependentEntry(state, rowId) {
 }
 
 /**
- * Queues an album's deletion. Its uploads wait for the result, because the server can refuse it.
+ * Queues an album's deletion. Its uploads wait for the result, because the server can refuse it,
+ * as it does when someone else has added photos that this device has not seen.
  * Rejects with the code `media_in_use` for an unsent story, which the server cannot know of.
  */
 export async function deleteAlbum(runtime, albumId) {
@@ -34,7 +35,8 @@ export async function deleteAlbum(runtime, albumId) {
     const error = new Error(`Unsent story ${story.id} uses album ${albumId}`);
     throw Object.assign(error, { code: 'media_in_use', details: { storyTitle: story.title } });
   }
-  await deleteRow(runtime, ALBUMS, albumId);
+  const album = findLatestRow(runtime, ALBUMS, albumId);
+  await deleteRow(runtime, ALBUMS, albumId, album, { baseItemCount: album?.itemCount });
 }
 
 /** Selects the ids of the albums whose deletion the server has not answered yet. */

@@ -2,7 +2,8 @@ import { omitKeys } from '../../utils/objectKeys';
 import { isListCurrent, refreshRow, replaceRow } from '../cache/listUpdates';
 import { buildDetailQuery, buildListQuery, refreshResources } from '../cache/queries';
 
-async function updateCachedList(context, { resource, method, rowId }, serverRow) {
+/** Puts the server's row into the query cache, in memory and on disk. No serverRow removes it. */
+export async function cacheServerRow(context, { resource, rowId }, serverRow) {
   const { queryClient, client, signal, saveCache } = context;
   const { queryKey } = buildListQuery(client, resource);
   // A running fetch can predate the write, and its response would erase the row.
@@ -10,10 +11,10 @@ async function updateCachedList(context, { resource, method, rowId }, serverRow)
   if (signal.aborted) return;
 
   const wasListCurrent = isListCurrent(queryClient.getQueryState(queryKey));
-  if (method === 'PUT' && resource.detailFields.length > 0) {
+  if (serverRow && resource.detailFields.length > 0) {
     queryClient.setQueryData(buildDetailQuery(client, resource, rowId).queryKey, serverRow);
   }
-  const listRow = method === 'PUT' ? omitKeys(serverRow, resource.detailFields) : undefined;
+  const listRow = serverRow && omitKeys(serverRow, resource.detailFields);
   queryClient.setQueryData(queryKey, (rows = []) => replaceRow(rows, rowId, listRow));
   // serverRow can be older than an edit that was fetched while the response was in transit.
   if (wasListCurrent) refreshRow(context, resource.name, rowId);
@@ -21,8 +22,7 @@ async function updateCachedList(context, { resource, method, rowId }, serverRow)
   await saveCache();
 }
 
-/** Puts a write that the server accepted into the query cache, in memory and on disk. */
 export async function cacheConfirmedWrite(context, entry, serverRow) {
-  if (entry.resource.methods.includes('GET')) await updateCachedList(context, entry, serverRow);
+  if (entry.resource.methods.includes('GET')) await cacheServerRow(context, entry, serverRow);
   await refreshResources(context.queryClient, entry.resource.affectedNames);
 }

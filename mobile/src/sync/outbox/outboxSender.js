@@ -2,20 +2,21 @@ import { createSelector } from '@reduxjs/toolkit';
 import { isTransientError } from '../../api/ApiError';
 import { sendMutation } from '../../api/resource';
 import {
-  entryRejected,
   entryRemoved,
+  entryUpdated,
   selectEntries,
   selectUncommittedEntryIds,
   selectUncreatedRowIds,
 } from '../../store/outboxSlice';
 import { selectIsAuthRejected } from '../../store/sessionSlice';
 import { selectUploads } from '../../store/uploadsSlice';
+import { logWarning } from '../../utils/logWarning';
 import { createRetryTimer, runOnAbort } from '../../utils/taskScheduling';
 import { refreshResources } from '../cache/queries';
 import { cacheConfirmedWrite } from './confirmedWrites';
+import { reconcileEntry } from './reconciliation';
 
 const ROW_ABSENT_CODES = ['not_found', 'resource_deleted'];
-const CONFLICT_STATUSES = [409, 410];
 
 /** Selects the oldest pending entry that references nothing that the server still lacks. */
 const selectNextEntry = createSelector(
@@ -50,11 +51,16 @@ export function startOutboxSender(context) {
       await handleSuccess(entry);
     } else if (entry.resource.isDisposable) {
       store.dispatch(entryRemoved(entry.id));
+    } else if (error.code === 'edit_conflict') {
+      await reconcileEntry(context, entry, error.details.appliedKeys).catch((failure) => {
+        logWarning(`Reconciling entry ${entry.id} failed`, failure);
+        retryTimer.scheduleRetry();
+      });
     } else {
-      const isConflict = entry.method === 'PUT' && CONFLICT_STATUSES.includes(error.status);
+      const isConflict = error.code === 'resource_deleted';
       if (isConflict) await refreshResources(queryClient, [entry.resource.name]);
       store.dispatch(
-        entryRejected({
+        entryUpdated({
           entryId: entry.id,
           status: isConflict ? 'conflict' : 'failed',
           error: { code: error.code, details: error.details },

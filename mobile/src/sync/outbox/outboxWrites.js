@@ -1,17 +1,18 @@
 import {
   entryAdded,
   entryCommitted,
-  entryRemoved,
   entryRolledBack,
   outboxSlice,
   selectRowEntry,
 } from '../../store/outboxSlice';
-import { omitKeys, pickKeys } from '../../utils/objectKeys';
+import { extractBaseRow, pickWriteFields } from '../../utils/merge/writeFields';
+import { omitKeys } from '../../utils/objectKeys';
+import { buildDetailQuery } from '../cache/queries';
 import { getServerTimeMs } from '../session/serverClock';
-import { SYNC_FLAG_KEYS } from './pendingMutations';
+import { buildUnsentRow, listEdits, SYNC_FLAG_KEYS } from './pendingMutations';
 
 /** Returns the values of all keys that end in "Id", at any depth of value. */
-function collectReferencedIds(value) {
+export function collectReferencedIds(value) {
   if (typeof value !== 'object' || value === null) return [];
   return Object.entries(value).flatMap(([key, child]) =>
     key.endsWith('Id') && typeof child === 'string' ? child : collectReferencedIds(child),
@@ -22,12 +23,23 @@ function findConfirmedRow({ queryClient }, resource, rowId) {
   return queryClient.getQueryData([resource.name])?.find(({ id }) => id === rowId);
 }
 
-/** Returns the latest version of a row on this device, whether unsent or confirmed. */
+function applyRowEntry({ store }, rowId, confirmedRow) {
+  const entry = selectRowEntry(store.getState(), rowId);
+  return entry?.method === 'PUT'
+    ? buildUnsentRow(entry, confirmedRow)
+    : (confirmedRow ?? entry?.row);
+}
+
+/** Returns a row as its list shows it, with its unsent edits. */
 export function findLatestRow(runtime, resource, rowId) {
-  return (
-    selectRowEntry(runtime.store.getState(), rowId)?.row ??
-    findConfirmedRow(runtime, resource, rowId)
-  );
+  return applyRowEntry(runtime, rowId, findConfirmedRow(runtime, resource, rowId));
+}
+
+/** Like findLatestRow, but with the resource's detailFields where this device has them. */
+function findLatestDetail(runtime, resource, rowId) {
+  const { queryKey } = buildDetailQuery(runtime.client, resource, rowId);
+  const detail = runtime.queryClient.getQueryData(queryKey);
+  return applyRowEntry(runtime, rowId, detail ?? findConfirmedRow(runtime, resource, rowId));
 }
 
 function computeUpdatedAt(store, previousRows) {
@@ -37,12 +49,34 @@ function computeUpdatedAt(store, previousRows) {
   return new Date(Math.max(getServerTimeMs(store), ...minimumTimesMs)).toISOString();
 }
 
-/** A PUT carries the whole row, so a new entry supersedes the row's unsent entry. */
-function commitEntry({ services, store, commitSlice, runOutboxCommit }, fields) {
+/** Returns the oldest version that a request builds on. An edit that is sent whole has none. */
+function computeBaseVersion(resource, baseRow, supersededEntry) {
+  // 0 matches no stored row, so a row that was never read with its version is merged first.
+  const versions = [baseRow === null ? undefined : (baseRow?.version ?? 0)];
+  if (supersededEntry) versions.push((supersededEntry.body ?? supersededEntry.params)?.baseVersion);
+  const isKnown = 'baseVersion' in resource.fields && !versions.includes(undefined);
+  return isKnown ? Math.min(...versions) : undefined;
+}
+
+/** Returns the request of a PUT that leads to row. */
+export function buildPutRequest(resource, row, baseVersion) {
+  const body = pickWriteFields({ ...row, baseVersion }, resource.fields);
+  return { body, dependencyIds: collectReferencedIds(body) };
+}
+
+/** A row has one unsent entry, so a new one supersedes it and takes over its edits. */
+function commitEntry({ services, store, commitSlice, runOutboxCommit }, fields, buildRequest) {
   // Commits never overlap, so a rollback cannot restore an entry that was itself rolled back.
   return runOutboxCommit(async () => {
-    const entry = { id: services.generateUuid(), status: 'pending', error: null, ...fields };
-    const supersededEntry = selectRowEntry(store.getState(), entry.rowId);
+    const supersededEntry = selectRowEntry(store.getState(), fields.rowId);
+    const entry = {
+      id: services.generateUuid(),
+      status: 'pending',
+      error: null,
+      supersededEdits: supersededEntry ? listEdits(supersededEntry) : [],
+      ...fields,
+    };
+    Object.assign(entry, buildRequest(entry, supersededEntry));
     store.dispatch(entryAdded({ entry, supersededEntry }));
     try {
       await commitSlice(outboxSlice);
@@ -58,45 +92,57 @@ function commitEntry({ services, store, commitSlice, runOutboxCommit }, fields) 
 }
 
 /**
- * Queues a PUT of `changes` merged into the row with changes.id, or of a new row without an id.
+ * Queues a PUT of `changes` to the row with changes.id, or of a new row without an id.
  * Resolves with the row once the entry is on disk; rejects with DeviceStorageError.
- * @param {object} [bodyOverrides] Values whose form in the request differs from that in the row.
+ * @param {object | null} [baseRow] The row that the user changed, such as the one that a form was
+ *   opened on. The default suits changes that name only what changed. null sends the row whole.
  */
-export async function saveRow(runtime, resource, changes, bodyOverrides = {}) {
+export async function saveRow(
+  runtime,
+  resource,
+  changes,
+  baseRow = findLatestDetail(runtime, resource, changes.id),
+) {
   const rowId = changes.id ?? runtime.services.generateUuid();
   const confirmedRow = findConfirmedRow(runtime, resource, rowId);
   const latestRow = findLatestRow(runtime, resource, rowId);
-  const updatedAt = computeUpdatedAt(runtime.store, [confirmedRow, latestRow]);
-  const row = { ...latestRow, ...omitKeys(changes, SYNC_FLAG_KEYS), id: rowId, updatedAt };
-  const body = pickKeys({ ...row, ...bodyOverrides, updatedAt }, resource.fields);
-  await commitEntry(runtime, {
+  const row = {
+    ...omitKeys({ ...latestRow, ...baseRow, ...changes }, SYNC_FLAG_KEYS),
+    id: rowId,
+    version: baseRow?.version,
+    updatedAt: computeUpdatedAt(runtime.store, [confirmedRow, latestRow]),
+  };
+  const fields = {
     resource,
     method: 'PUT',
     rowId,
-    body,
     row,
-    dependencyIds: collectReferencedIds(body),
+    baseRow: baseRow ? extractBaseRow(baseRow, resource) : null,
     isCreation: resource.methods.includes('GET') && !confirmedRow,
+  };
+  await commitEntry(runtime, fields, (entry, supersededEntry) => {
+    const baseVersion = computeBaseVersion(resource, baseRow, supersededEntry);
+    return buildPutRequest(resource, buildUnsentRow(entry), baseVersion);
   });
   return row;
 }
 
-/** Queues a DELETE, also for an unsent row: its PUT can have arrived with the response lost. */
-export function deleteRow(runtime, resource, rowId) {
-  return commitEntry(runtime, {
-    resource,
-    method: 'DELETE',
-    rowId,
-    row: omitKeys(findLatestRow(runtime, resource, rowId) ?? { id: rowId }, resource.detailFields),
+/**
+ * Queues a DELETE, also for an unsent row: its PUT can have arrived with the response lost.
+ * @param {object} [baseRow] The row as the user saw it. An edit since then prevents the deletion.
+ * @param {object} [params] Further conditions that the server checks.
+ */
+export function deleteRow(
+  runtime,
+  resource,
+  rowId,
+  baseRow = findLatestRow(runtime, resource, rowId),
+  params = {},
+) {
+  const row = omitKeys(baseRow ?? { id: rowId }, SYNC_FLAG_KEYS);
+  const fields = { resource, method: 'DELETE', rowId, row, baseRow: null, isCreation: false };
+  return commitEntry(runtime, fields, (entry, supersededEntry) => ({
+    params: { ...params, baseVersion: computeBaseVersion(resource, baseRow, supersededEntry) },
     dependencyIds: [],
-    isCreation: false,
-  });
-}
-
-/** Saves the losing content of a conflict again, as the newest edit. */
-export async function restoreConflict(runtime, { id, resource, row, body, error }) {
-  // The server never restores a deleted id, so that content becomes a new row.
-  const rowId = error.code === 'resource_deleted' ? undefined : row.id;
-  await saveRow(runtime, resource, { ...row, id: rowId }, body);
-  runtime.store.dispatch(entryRemoved(id));
+  }));
 }

@@ -15,11 +15,13 @@ import { DRAFT_KEY_PREFIX } from '../../utils/stories/storyDraft';
 import { createAlbum } from '../media/albumWrites';
 import { importMediaFile, queueUploads } from '../media/uploadWrites';
 import { deleteRow, findLatestRow, saveRow } from '../outbox/outboxWrites';
+import { buildUnsentRow } from '../outbox/pendingMutations';
 
 /**
  * A story as an editor holds it. The result of useStory is a valid StoryDraft.
  * @typedef {object} StoryDraft
  * @property {string} [id] Absent for a new story.
+ * @property {object | null} [baseRow] As in saveRow.
  * @property {string} [albumId] Absent for a new gallery or cloud story, which gets its own album.
  * @property {{source: string, externalRef?: string}} [sourceAlbum] By default the gallery;
  *   `source` is a key of services.photoSources.
@@ -110,14 +112,8 @@ function buildStoryRow(
   };
 }
 
-function queueStory(runtime, story) {
-  const row = buildStoryRow(runtime, story);
-  const requestSlides = row.slides.map(({ mediaItemId, caption, recordingId }) => ({
-    mediaItemId,
-    caption,
-    recordingId,
-  }));
-  return saveRow(runtime, STORIES, row, { slides: requestSlides });
+function queueStory(runtime, story, baseRow) {
+  return saveRow(runtime, STORIES, buildStoryRow(runtime, story), baseRow);
 }
 
 /** Cancels the uploads that were queued for storyId and that its unsent entries no longer list. */
@@ -171,7 +167,8 @@ export async function saveStory(runtime, draft, { onProgress } = {}) {
       uploadAlbumId,
       localItems.map((item) => ({ ...item, storyId })),
     );
-    return { story: await queueStory(runtime, story), failures };
+    const baseRow = draft.id ? draft.baseRow : undefined;
+    return { story: await queueStory(runtime, story, baseRow), failures };
   } finally {
     cancelUnlistedUploads(runtime, storyId);
   }
@@ -247,11 +244,11 @@ export async function discardUploads(runtime, uploadIds) {
     ({ resource, status, dependencyIds }) =>
       resource.name === STORIES.name && status !== 'conflict' && dependencyIds.some(isDiscarded),
   );
-  for (const { row } of storyEntries) {
+  for (const row of storyEntries.map((entry) => buildUnsentRow(entry))) {
     const slides = row.slides
       .filter(({ mediaItemId }) => !isDiscarded(mediaItemId))
       .map(omitRecording);
-    await queueStory(runtime, { ...omitRecording(row), slides });
+    await queueStory(runtime, { ...omitRecording(row), slides }, row);
   }
   runtime.store.dispatch(uploadsRemoved(uploadIds));
 }

@@ -1,5 +1,6 @@
 // Converts between an event and the values of its form.
 import { millisecondsInHour } from 'date-fns/constants';
+import { pickChangedKeys } from '../objectKeys';
 import { normalizeReminderMin } from './reminders';
 import { applySeriesEdit } from './seriesEdits';
 import { formatWallClock, formatWallClockDate, parseWallClock, replaceTime } from './wallClock';
@@ -72,13 +73,18 @@ export function buildDetails({ title, note, timing, reminderMin }) {
   };
 }
 
+function buildSeriesFields(values) {
+  const { recurrence, lastDate } = values;
+  return { ...buildDetails(values), recurrence, lastDate: recurrence ? lastDate : null };
+}
+
 /** Returns the row to save. storedEvent is undefined for a new event. */
 export function buildEvent(storedEvent, values) {
-  const { recurrence, lastDate, restoredDates } = values;
+  // The form normalizes some stored values, which must not count as this user's edit.
+  const initialFields = storedEvent ? buildSeriesFields(buildFormValues(storedEvent)) : {};
+  const isKept = ({ date }) => !values.restoredDates.includes(date);
   return applySeriesEdit(storedEvent, {
-    ...buildDetails(values),
-    recurrence,
-    lastDate: recurrence ? lastDate : null,
-    exceptions: (storedEvent?.exceptions ?? []).filter(({ date }) => !restoredDates.includes(date)),
+    ...pickChangedKeys(buildSeriesFields(values), initialFields),
+    exceptions: (storedEvent?.exceptions ?? []).filter(isKept),
   });
 }

@@ -1,5 +1,6 @@
-import { daysInWeek } from 'date-fns/constants';
+import { daysInWeek, minutesInDay, secondsInMinute } from 'date-fns/constants';
 import { getLastDayStart } from './occurrences';
+import { ALL_DAY_REMINDER_TIME_MS } from './reminders';
 import { convertToDisplayDate, convertToDisplayTime, countDays, getDayStart } from './wallClock';
 
 /** "Until tomorrow", "Until Friday" or "Until January 29", for a lastDayMs after today. */
@@ -68,4 +69,16 @@ export function describeDayPosition(occurrence, dayMs, { translate }) {
   const total = countDays(occurrence.startMs, getLastDayStart(occurrence));
   const number = countDays(occurrence.startMs, dayMs);
   return total > 1 ? translate('calendar.dayPosition', { number, total }) : null;
+}
+
+export function describeReminder(reminderMin, allDay, { translate, formatDuration, formatTime }) {
+  if (reminderMin === null) return translate('calendar.reminder.none');
+  const count = reminderMin / minutesInDay;
+  if (allDay) {
+    const time = formatTime(convertToDisplayTime(ALL_DAY_REMINDER_TIME_MS));
+    return translate('calendar.reminder.daysBeforeAt', { count, time });
+  }
+  if (Number.isInteger(count)) return translate('calendar.reminder.daysBefore', { count });
+  const duration = formatDuration(reminderMin * secondsInMinute);
+  return translate('calendar.reminder.durationBefore', { duration });
 }

@@ -21,12 +21,14 @@ export function getOccurrenceDetails(event, date) {
   return exception?.override ?? getSeriesDetails(event, date);
 }
 
+export function sortExceptions(exceptions) {
+  return [...exceptions].sort((first, second) => (first.date < second.date ? -1 : 1));
+}
+
 /** Adds or replaces the exception of one date. Beyond maxCount, the earliest dates are dropped. */
 export function addException(event, exception, maxCount) {
   const otherExceptions = (event.exceptions ?? []).filter(({ date }) => date !== exception.date);
-  const exceptions = [...otherExceptions, exception]
-    .sort((first, second) => (first.date < second.date ? -1 : 1))
-    .slice(-maxCount);
+  const exceptions = sortExceptions([...otherExceptions, exception]).slice(-maxCount);
   return { ...event, exceptions };
 }
 

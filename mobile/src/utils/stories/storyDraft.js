@@ -5,6 +5,7 @@ import { findTextViolation } from '../text';
  * @typedef {object} EditorDraft
  * @property {string} id The story's id. A new story has it from the start, so it is created once.
  * @property {boolean} isNew
+ * @property {object | null} [baseRow] For a stored story, the version that the draft started from.
  * @property {SourceAlbum | null} album The album that the story is based on.
  * @property {'album' | 'photo'} mode
  * @property {string} title

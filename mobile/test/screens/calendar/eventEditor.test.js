@@ -103,7 +103,7 @@ test('saving an event that was deleted meanwhile reports the conflict', async ()
 
   await pressControl('Save event');
 
-  expect(await screen.findByText('Someone has deleted this.')).toBeOnTheScreen();
+  expect(await screen.findByText('“Coffee” was deleted')).toBeOnTheScreen();
 });
 
 test('Delete event removes it after a confirmation', async () => {

@@ -59,6 +59,36 @@ describe('reports', () => {
     await waitFor(() => expect(listReports(server).at(-1).settings.language).toBe('fr'));
   });
 
+  test('the time of a change at the device is reported until the server has it', async () => {
+    const { server, device } = await renderSeniorApp({ route: 'Settings' });
+    device.loseNextResponse(REPORT_ROUTE);
+    const initialCount = listReports(server).length;
+
+    await pressControl('Increase: Text size');
+    await advanceTime(6 * MINUTE_MS);
+
+    const reports = listReports(server).slice(initialCount);
+    expect(reports.map(({ settingChangeTimes }) => Object.keys(settingChangeTimes))).toEqual([
+      ['fontScale'],
+      ['fontScale'],
+      [],
+    ]);
+  });
+
+  test('a response in transit does not undo a change at the device', async () => {
+    const { server, device, group } = await renderSeniorApp({ route: 'Settings' });
+    const releaseResponse = device.holdNextResponse(REPORT_ROUTE);
+    server.changeRemoteSettings(group, { fontScale: 140 });
+    await advanceTime();
+    await pressControl('Increase: Text size');
+
+    device.holdNextResponse(REPORT_ROUTE);
+    releaseResponse();
+    await advanceTime();
+
+    expect(listReports(server).at(-1).settings.fontScale).toBe(110);
+  });
+
   test('the device ignores a remote change to a device-only setting', async () => {
     const { server, group, owner } = await renderSeniorApp({ route: 'AutoAnswer' });
 

@@ -44,7 +44,7 @@ test('an unknown sender is blocked from its message', async () => {
   await pressAndWait('Save');
 
   expect(listBodies('PUT /message-senders')).toEqual([
-    { phoneNumber: '+15145550117', name: '', isBlocked: true },
+    { phoneNumber: '+15145550117', name: '', isBlocked: true, baseVersion: 1 },
   ]);
 });
 

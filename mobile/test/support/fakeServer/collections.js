@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { HttpError } from './router';
 
 function requireGroupId({ group }) {
@@ -6,9 +7,15 @@ function requireGroupId({ group }) {
   return group.id;
 }
 
+function computeUpdatedAt(storedRow, timeMs) {
+  const minimumMs = storedRow ? Date.parse(storedRow.updatedAt) + 1 : timeMs;
+  return new Date(Math.max(timeMs, minimumMs)).toISOString();
+}
+
 /**
- * Adds a collection with the contract's write rules: 409 for an older edit, 410 after a delete, and
- * no effect for a repeated Idempotency-Key. A resource from defineResource is valid as options.
+ * Adds a collection with the contract's write rules: 409 for a stale baseVersion or, without one,
+ * an older edit, 410 after a delete, and no effect for a repeated Idempotency-Key.
+ * A resource from defineResource is valid as options.
  * @param {object} options
  * @param {(row: object) => object} [options.toDetail] Builds the response for one row.
  * @param {(row: object) => object} [options.toSummary] Builds an element of the list.
@@ -28,7 +35,7 @@ export function createCollection(server, options) {
   } = options;
   const rowsById = new Map();
   const deletedIds = new Set();
-  const idempotencyKeys = new Set();
+  const writesByKey = new Map();
 
   function notifyRowChange({ id: rowId, groupId }) {
     for (const member of server.listMembers(groupId))
@@ -49,7 +56,10 @@ export function createCollection(server, options) {
 
     /** Creates or updates a row as another device would, and notifies the group. */
     storeRow(groupId, { id = randomUUID(), ...fields }) {
-      const row = { ...rowsById.get(id), updatedAt: server.getTimestamp(), ...fields, id, groupId };
+      const storedRow = rowsById.get(id);
+      const version = (storedRow?.version ?? 0) + 1;
+      const updatedAt = computeUpdatedAt(storedRow, server.getTimeMs());
+      const row = { ...storedRow, updatedAt, ...fields, id, groupId, version };
       rowsById.set(id, row);
       notifyRowChange(row);
       return row;
@@ -70,29 +80,38 @@ export function createCollection(server, options) {
     return row;
   }
 
+  function requireVersion(row, baseVersion) {
+    if (!row || baseVersion === undefined || Number(baseVersion) === row.version) return;
+    const appliedKeys = [...writesByKey]
+      .filter(([, { id, version }]) => id === row.id && version > baseVersion)
+      .map(([key]) => key);
+    throw new HttpError(409, 'edit_conflict', { appliedKeys });
+  }
+
   function putRow(request) {
     const { params, body, group, idempotencyKey } = request;
     const storedRow = findGroupRow(request);
     if (deletedIds.has(params.id)) throw new HttpError(410, 'resource_deleted');
-    if (idempotencyKeys.has(idempotencyKey)) return storedRow;
+    if (writesByKey.has(idempotencyKey)) return storedRow;
 
-    const { updatedAt = server.getTimestamp(), ...fields } = body;
-    const updatedAtMs = Math.min(Date.parse(updatedAt), server.getTimeMs());
-    if (storedRow && updatedAtMs <= Date.parse(storedRow.updatedAt)) {
-      if (JSON.stringify({ ...storedRow, ...fields }) === JSON.stringify(storedRow))
-        return storedRow;
-      // Under fake timers no time passes between two requests, so the cap alone is no conflict.
-      if (Date.parse(updatedAt) <= Date.parse(storedRow.updatedAt))
-        throw new HttpError(409, 'edit_conflict');
+    const { updatedAt = server.getTimestamp(), baseVersion, ...fields } = body;
+    if (storedRow && isDeepStrictEqual({ ...storedRow, ...fields }, storedRow)) {
+      if (idempotencyKey) writesByKey.set(idempotencyKey, storedRow);
+      return storedRow;
     }
+    requireVersion(storedRow, baseVersion);
+    // Under fake timers no time passes between two requests, so the cap alone is no conflict.
+    if (baseVersion === undefined && Date.parse(updatedAt) <= Date.parse(storedRow?.updatedAt))
+      throw new HttpError(409, 'edit_conflict');
 
+    const cappedTimeMs = Math.min(Date.parse(updatedAt), server.getTimeMs());
     const row = collection.storeRow(group.id, {
       ...fields,
       ...prepareWrite?.(request, storedRow),
       id: params.id,
-      updatedAt: new Date(updatedAtMs).toISOString(),
+      updatedAt: computeUpdatedAt(storedRow, cappedTimeMs),
     });
-    if (idempotencyKey) idempotencyKeys.add(idempotencyKey);
+    if (idempotencyKey) writesByKey.set(idempotencyKey, row);
     collection.appliedWrites.push(row);
     return row;
   }
@@ -110,8 +129,10 @@ export function createCollection(server, options) {
     return toDetail(row);
   });
   server.addRoute(`PUT ${path}/:id`, (request) => toDetail(putRow(request)));
-  server.addRoute(`DELETE ${path}/:id`, (request) =>
-    collection.deleteRow(findGroupRow(request)?.id),
-  );
+  server.addRoute(`DELETE ${path}/:id`, (request) => {
+    const row = findGroupRow(request);
+    requireVersion(row, request.query.baseVersion);
+    collection.deleteRow(row?.id);
+  });
   return collection;
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { HttpError } from './router';
 
-/** Adds the message list, read receipts, and an inbox and senders that no request changes. */
+/** Adds the message list, read receipts, their senders, and an inbox that no request changes. */
 export function installMessages(server) {
   const messages = [];
 
@@ -10,6 +11,7 @@ export function installMessages(server) {
       id: randomUUID(),
       sender: {
         id: randomUUID(),
+        version: 1,
         name: senderName,
         phoneNumber: '+15145550117',
         displayNumber: '(514) 555-0117',
@@ -57,5 +59,12 @@ export function installMessages(server) {
     items: messages.map(({ sender, body }) => ({ ...sender, latestExcerpt: body })),
   }));
   server.addRoute('PUT /group/inbox', () => undefined);
-  server.addRoute('PUT /message-senders', () => undefined);
+  server.addRoute('PUT /message-senders', ({ body: { name, isBlocked, ...request } }) => {
+    const digits = request.phoneNumber.replace(/\D/g, '');
+    const sender = messages.find((message) => message.sender.phoneNumber.endsWith(digits))?.sender;
+    if (!sender || (name === (sender.name ?? '') && isBlocked === sender.isBlocked)) return;
+    if (request.baseVersion !== sender.version)
+      throw new HttpError(409, 'edit_conflict', { sender });
+    Object.assign(sender, { name: name || null, isBlocked, version: sender.version + 1 });
+  });
 }

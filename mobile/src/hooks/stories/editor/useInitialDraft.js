@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { STORIES } from '../../../api/stories';
 import { useServices } from '../../../context/ServicesContext';
+import { extractBaseRow } from '../../../utils/merge/writeFields';
 import {
   createDraftFromStory,
   createEmptyDraft,
@@ -23,7 +25,9 @@ export function useInitialDraft({ storyId, albumId }) {
     storyId ? storedDraft : createEmptyDraft(generateUuid(), album),
   );
   const { story, isRefreshing, error, refetch } = useStory(draft ? null : storyId);
-  if (story && !isRefreshing) setDraft(createDraftFromStory(story));
+  if (story && !isRefreshing) {
+    setDraft({ ...createDraftFromStory(story), baseRow: extractBaseRow(story, STORIES) });
+  }
 
   return { draft, isLoading: !draft, error, refetch };
 }

@@ -3,7 +3,6 @@ import { Banner, FormTextField } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useEvents } from '../../../hooks/calendar/useEvents';
 import { useGroupTimeZone } from '../../../hooks/calendar/useGroupTimeZone';
-import { useEditedRow } from '../../../hooks/forms/useEditedRow';
 import { useEditorForm } from '../../../hooks/forms/useEditorForm';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
 import {
@@ -28,20 +27,21 @@ export default function EventEditorScreen({ route }) {
   const timeZone = useGroupTimeZone();
   const [openedAtMs] = useState(() => convertToWallClock(Date.now(), timeZone));
   const { events, saveEvent, saveException, deleteEvent } = useEvents();
-  const event = useEditedRow(events, eventId);
-  const isSeries = Boolean(event?.recurrence);
-  const isOccurrence = isSeries && Boolean(date);
-  const details = isOccurrence ? getOccurrenceDetails(event, date) : event;
+  const hasOccurrence = (event) => Boolean(event?.recurrence && date);
+  const getDetails = (event) => (hasOccurrence(event) ? getOccurrenceDetails(event, date) : event);
 
   const form = useEditorForm({
     draftKey: `event:${eventId ?? 'new'}:${date ?? 'all'}`,
-    defaultValues: buildFormValues(details ?? buildDefaultDetails(openedAtMs)),
-    onSubmit: (values) =>
-      isOccurrence
+    row: events.find(({ id }) => id === eventId),
+    buildValues: (event) => buildFormValues(getDetails(event) ?? buildDefaultDetails(openedAtMs)),
+    onSubmit: (values, event) =>
+      hasOccurrence(event)
         ? saveException(event, { date, override: buildDetails(values) })
-        : saveEvent(buildEvent(event, values)),
+        : saveEvent(buildEvent(event, values), event),
   });
-  const { control } = form;
+  const { control, baseRow: event } = form;
+  const isSeries = Boolean(event?.recurrence);
+  const isOccurrence = hasOccurrence(event);
   const deletion = event &&
     !isOccurrence && {
       label: translate(isSeries ? 'calendar.series.deleteAll' : 'calendar.editor.delete'),
@@ -49,7 +49,7 @@ export default function EventEditorScreen({ route }) {
       message: translate(`calendar.${isSeries ? 'series' : 'editor'}.deleteMessage`, {
         title: event.title,
       }),
-      onDelete: () => deleteEvent(event.id),
+      onDelete: () => deleteEvent(event.id, event),
     };
 
   return (

@@ -1,25 +1,13 @@
-import { minutesInDay, secondsInMinute } from 'date-fns/constants';
+import { minutesInDay } from 'date-fns/constants';
 import { useController, useWatch } from 'react-hook-form';
 import { ChoiceField } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useGroup } from '../../../hooks/account/useGroup';
-import { ALL_DAY_REMINDER_TIME_MS, normalizeReminderMin } from '../../../utils/calendar/reminders';
-import { convertToDisplayTime } from '../../../utils/calendar/wallClock';
+import { describeReminder } from '../../../utils/calendar/occurrenceText';
+import { normalizeReminderMin } from '../../../utils/calendar/reminders';
 
 const TIMED_CHOICES_MIN = [null, 0, 10, 30, 60, 120, minutesInDay];
 const ALL_DAY_CHOICES_MIN = [null, 0, minutesInDay, 2 * minutesInDay, 7 * minutesInDay];
-
-function describeReminder(reminderMin, allDay, { translate, formatDuration, formatTime }) {
-  if (reminderMin === null) return translate('calendar.reminder.none');
-  const count = reminderMin / minutesInDay;
-  if (allDay) {
-    const time = formatTime(convertToDisplayTime(ALL_DAY_REMINDER_TIME_MS));
-    return translate('calendar.reminder.daysBeforeAt', { count, time });
-  }
-  if (Number.isInteger(count)) return translate('calendar.reminder.daysBefore', { count });
-  const duration = formatDuration(reminderMin * secondsInMinute);
-  return translate('calendar.reminder.durationBefore', { duration });
-}
 
 export default function ReminderField({ control }) {
   const locale = useLocale();

@@ -33,23 +33,29 @@ function SenderDetails({ sender: { displayNumber, latestExcerpt } }) {
 
 /** Names or blocks params.sender, or a number that the user types. */
 export default function SenderEditorScreen({ route }) {
-  const { sender } = route.params ?? {};
+  const row = route.params?.sender;
   const { translate } = useLocale();
   const limits = useFieldLimits('SenderWrite');
-  const { saveSender } = useSenders();
-  const phoneNumber = sender?.phoneNumber ?? '';
+  const { saveSender, deleteSender } = useSenders();
 
   const form = useEditorForm({
-    draftKey: `sender:${sender?.id ?? 'new'}`,
-    defaultValues: { phoneNumber, name: sender?.name ?? '', isBlocked: sender?.isBlocked ?? false },
-    errorField: sender ? 'root' : 'phoneNumber',
-    onSubmit: saveSender,
+    draftKey: `sender:${row?.id ?? 'new'}`,
+    row,
+    buildValues: (sender) => ({
+      phoneNumber: sender?.phoneNumber ?? '',
+      name: sender?.name ?? '',
+      isBlocked: sender?.isBlocked ?? false,
+    }),
+    errorField: row ? 'root' : 'phoneNumber',
+    onSubmit: (values, sender) =>
+      saveSender({ ...values, name: values.name.trim() || null }, sender),
   });
+  const sender = form.baseRow;
   // A sender with messages stays, so that the messages keep their number.
   const deletion = sender?.latestExcerpt === null && {
     label: translate('messages.editor.delete'),
     question: translate('messages.editor.deleteQuestion'),
-    onDelete: () => saveSender({ phoneNumber, name: '', isBlocked: false }),
+    onDelete: () => deleteSender(sender),
   };
 
   function validateName(name, { isBlocked }) {

@@ -15,6 +15,7 @@ import { useInbox } from '../../../hooks/messages/useInbox';
 import { useSenders } from '../../../hooks/messages/useSenders';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 import { spacing } from '../../../theme';
+import FailedWritesBanner from '../../sync/FailedWritesBanner';
 import SenderRow from './SenderRow';
 
 function SendersHeader() {
@@ -24,6 +25,7 @@ function SendersHeader() {
   return (
     <View style={styles.header}>
       <OfflineBanner message={translate('messages.offline')} />
+      <FailedWritesBanner resourceName="messageSenders" />
       {inbox && (
         <RowGroup note={translate('messages.senders.namedOnlyNote')}>
           <SwitchRow

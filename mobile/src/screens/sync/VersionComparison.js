@@ -1,0 +1,142 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Button, MediaTile, ScaledText } from '../../components';
+import { useActivity, useHasActivity } from '../../context/ActivityContext';
+import { useLayout } from '../../context/LayoutContext';
+import { useLocale } from '../../context/LocaleContext';
+import { usePalette } from '../../context/PaletteContext';
+import { useRecordingPlayback } from '../../hooks/stories/editor/useRecordingPlayback';
+import { radius, sizes, spacing } from '../../theme';
+
+const MAX_LINE_COUNT = 12;
+// Two versions stand side by side where each gets this width at 100% text.
+const MIN_PANEL_WIDTH = 240;
+
+/** Plays one recording at a time. */
+function useRecordingToggle() {
+  const [recording, setRecording] = useState(null);
+  const isFocused = useIsFocused();
+  const isInterrupted = useHasActivity('call', 'reminder') || !isFocused;
+  const { isPlaying, setIsPlaying } = useRecordingPlayback(recording, { isInterrupted });
+  useActivity('playback', isPlaying);
+  const playingId = isPlaying ? recording.id : null;
+
+  function toggleRecording(nextRecording) {
+    setRecording(nextRecording);
+    setIsPlaying(nextRecording.id !== playingId);
+  }
+
+  return { playingId, toggleRecording };
+}
+
+function RecordingButton({ recording, playback: { playingId, toggleRecording } }) {
+  const { translate, formatTimer } = useLocale();
+  const isPlaying = recording.id === playingId;
+  const duration = formatTimer(recording.durationMs ?? 0);
+  return (
+    <Button
+      variant="surface"
+      shape="compact"
+      icon={isPlaying ? 'stop' : 'play'}
+      label={
+        isPlaying ? translate('stories.recorder.stop') : translate('conflicts.listen', { duration })
+      }
+      onPress={() => toggleRecording(recording)}
+    />
+  );
+}
+
+function ValueLine({ line: { label, text, mediaItems = [], recording }, playback }) {
+  const { translate } = useLocale();
+  const isEmpty = !text && !recording && mediaItems.length === 0;
+  return (
+    <View style={styles.line}>
+      {label && (
+        <ScaledText variant="label" color="secondaryText">
+          {label}
+        </ScaledText>
+      )}
+      <View style={styles.value}>
+        {mediaItems.map((mediaItem) => (
+          <MediaTile key={mediaItem.id} mediaItem={mediaItem} size={sizes.touchTarget} />
+        ))}
+        {(Boolean(text) || isEmpty) && (
+          <ScaledText color={isEmpty ? 'secondaryText' : 'primaryText'} style={styles.text}>
+            {isEmpty ? translate('conflicts.values.empty') : text}
+          </ScaledText>
+        )}
+      </View>
+      {recording && <RecordingButton recording={recording} playback={playback} />}
+    </View>
+  );
+}
+
+function VersionPanel({ title, lines, isInUse, playback }) {
+  const { translate } = useLocale();
+  const { textScale } = useLayout();
+  const palette = usePalette();
+  const panelStyle = {
+    flexBasis: MIN_PANEL_WIDTH * textScale,
+    backgroundColor: palette.screenBackground,
+    borderColor: isInUse ? palette.successText : palette.divider,
+  };
+  return (
+    <View style={[styles.panel, panelStyle]}>
+      <View style={styles.heading}>
+        <ScaledText role="heading" variant="secondary" weight="semibold" style={styles.title}>
+          {title}
+        </ScaledText>
+        {isInUse && (
+          <Badge tone="success" icon="checkmark-circle" label={translate('conflicts.inUse')} />
+        )}
+      </View>
+      {lines.slice(0, MAX_LINE_COUNT).map((line) => (
+        <ValueLine key={line.key} line={line} playback={playback} />
+      ))}
+      {lines.length > MAX_LINE_COUNT && (
+        <ScaledText variant="secondary" color="secondaryText">
+          {translate('conflicts.moreLines', { count: lines.length - MAX_LINE_COUNT })}
+        </ScaledText>
+      )}
+    </View>
+  );
+}
+
+/** Shows each of versions, which is `{title, lines, isInUse?}` with lines from describeDifferences. */
+export default function VersionComparison({ versions }) {
+  const playback = useRecordingToggle();
+  const shownVersions = versions.filter(({ lines }) => lines.length > 0);
+  if (shownVersions.length === 0) return null;
+  return (
+    <View style={styles.panels}>
+      {shownVersions.map((version) => (
+        <VersionPanel key={version.title} {...version} playback={playback} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panels: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  panel: {
+    flexGrow: 1,
+    flexShrink: 1,
+    maxWidth: '100%',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.button,
+    borderWidth: 2,
+  },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  title: { flexShrink: 1 },
+  line: { gap: spacing.xs },
+  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+});
