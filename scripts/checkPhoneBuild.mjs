@@ -10,7 +10,7 @@ const EXPORT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
 const FORBIDDEN_SOURCE_PATTERN =
   /^\/(dev|e2e|mobile\/test)\/|node_modules\/(@solid-design-system|@testing-library|idb-keyval|react-native-web)\//;
 const LOCAL_MODULE_NAMES = {
-  apple: ['backup-exclusion', 'screen-pinning'],
+  apple: ['backup-exclusion', 'on-device-speech', 'screen-pinning'],
   android: ['ongoing-call', 'screen-pinning'],
 };
 const MANIFEST_PERMISSION_PATTERN = /<uses-permission[^>]*android:name="([^"]+)"/g;

@@ -1,4 +1,5 @@
-import { tapButton } from '../support/controls.js';
+import { getButton, tapButton } from '../support/controls.js';
+import { speakAnswer } from '../support/player.js';
 import { rejectRequest, tapMatchingButton } from '../support/screenActions.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
 import { expect, test } from '../support/screenFixtures.js';
@@ -46,6 +47,28 @@ test('setup checklist and PIN', async ({ createHousehold, openDevice, translate 
   await tapMatchingButton(page, translate('common.continue'));
   await expect(page.getByText(translate('settings.pin.chooseHint'))).toBeVisible();
   await captureScreen(page, 'pin-choose');
+});
+
+test('spoken answers', async ({ createHousehold, openDevice, translate }) => {
+  const { rose } = await createHousehold({ demoData: [] });
+  const page = await openDevice({
+    account: rose,
+    settings: { isSetupComplete: false },
+    standIns: { recognition: { isOnDevice: false } },
+  });
+  await page.getByText(translate('prompts.setup.title'), { exact: true }).tap();
+  await captureScreenVariants(page, 'spoken-answers-no-model');
+  await page.getByRole('switch').tap();
+  await captureScreen(page, 'spoken-answers-consent');
+  await tapMatchingButton(page, translate('prompts.setup.online.confirm'));
+  await captureScreen(page, 'spoken-answers-untried');
+
+  const startTrial = (key) => getButton(page, translate(key)).tap();
+  await startTrial('prompts.setup.try');
+  await speakAnswer(page, translate('common.yes'));
+  await captureScreenVariants(page, 'spoken-answers-heard');
+  await startTrial('prompts.setup.tryAgain');
+  await captureScreen(page, 'spoken-answers-listening');
 });
 
 test('settings on the senior’s device', async ({ createHousehold, openDevice, translate }) => {

@@ -164,6 +164,15 @@ test('Story Editor', async ({ createHousehold, openDevice, translate }) => {
   await editor.pressButton('stories.recorder.stop');
   await expect(editor.getControl('button', 'stories.recorder.listen')).toBeVisible();
   await captureScreen(page, 'story-recorder-recorded');
+  await page.evaluate(() => {
+    const { audioRecorder } = globalThis.verandaStandIns;
+    const { stopRecording } = audioRecorder;
+    audioRecorder.stopRecording = async () => ({ ...(await stopRecording()), durationMs: 60 });
+  });
+  await editor.pressButton('stories.recorder.redo');
+  await editor.pressButton('stories.recorder.stop');
+  await expect(page.getByText(translate('stories.recorder.stopReasons.tooShort'))).toBeVisible();
+  await captureScreen(page, 'story-recorder-too-short');
   await editor.pressButton('common.done');
   await captureScreenVariants(page, 'story-editor-details');
 

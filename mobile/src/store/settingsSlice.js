@@ -12,6 +12,7 @@ const DEFAULT_SETTINGS = {
   autoReturnSec: 90,
   weatherLocation: null,
   voiceEnabled: true,
+  allowsServerRecognition: false,
   quietHours: null,
   autoAnswerUserIds: [],
   isSetupComplete: false,

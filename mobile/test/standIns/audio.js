@@ -90,16 +90,41 @@ export function createAudioRecorderStandIn() {
   };
 }
 
-/** Stands in for `recognition`. `emitEnd` simulates the recognizer stopping by itself. */
-export function createRecognitionStandIn({ isSupported = true } = {}) {
+/**
+ * Stands in for `recognition`. `support` overrides the result of getSupport, and `emitEnd` simulates
+ * the recognizer stopping by itself. With `isFailing`, each session ends in a fatal error.
+ */
+export function createRecognitionStandIn({
+  isSupported = true,
+  isFailing = false,
+  ...support
+} = {}) {
   let session = null;
   const recognition = {
-    isSupported,
+    isFailing,
+    support: {
+      provider: 'apple',
+      isOnDevice: isSupported,
+      hasServer: isSupported,
+      canDownloadModel: false,
+      needsTrial: false,
+      ...support,
+    },
     sessionLanguages: [],
-    isAvailable: async () => recognition.isSupported,
+    serverSessionCount: 0,
+    getSupport: async () => recognition.support,
+    async downloadModel() {
+      recognition.support = { ...recognition.support, isOnDevice: true };
+    },
     async startListening(options) {
       session = options;
       recognition.sessionLanguages.push(options.language);
+      const usesServer = !recognition.support.isOnDevice;
+      if (usesServer && options.allowsServer) recognition.serverSessionCount += 1;
+      options.onStart();
+      if (recognition.isFailing || (usesServer && !options.allowsServer)) {
+        recognition.emitEnd({ canRestart: false });
+      }
     },
     async stopListening() {
       session = null;
@@ -107,10 +132,10 @@ export function createRecognitionStandIn({ isSupported = true } = {}) {
     emitTranscript(transcript, { isFinal = true } = {}) {
       session?.onTranscript({ transcript, isFinal });
     },
-    emitEnd({ canRestart = true } = {}) {
+    emitEnd({ canRestart = true, hasFailed = !canRestart } = {}) {
       const endedSession = session;
       session = null;
-      endedSession?.onEnd({ canRestart });
+      endedSession?.onEnd({ canRestart, hasFailed });
     },
     isListening: () => session !== null,
   };

@@ -81,3 +81,9 @@ test('the downloads are kept, and not fetched again', async () => {
   expect([...services.files.contents]).toEqual(expect.arrayContaining(downloads));
   expect(server.getRequests('GET /files/:id/display/:expiryHour')).toEqual([]);
 });
+
+test('online speech recognition starts out not allowed', async () => {
+  await launchTablet('SpokenAnswers');
+
+  expect(await screen.findByRole('switch', { name: 'Allow online recognition' })).not.toBeChecked();
+});

@@ -35,7 +35,7 @@ export function useRingCycle({ callerId, announcement }) {
     onDecline: declineCall,
   });
   const isSilent = !isRinging && !isSpeaking;
-  const silenceDurationMs = isListening ? LISTENING_DURATION_MS : SILENCE_DURATION_MS;
+  const silenceDurationMs = voiceHint ? LISTENING_DURATION_MS : SILENCE_DURATION_MS;
 
   function advanceCountdown() {
     if (remainingSec > 1) setRemainingSec(remainingSec - 1);

@@ -1,6 +1,10 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
+import { createEmitter } from '../../utils/createEmitter';
+
+// A request on one screen also changes what the screens behind it show.
+const requests = createEmitter();
 
 /**
  * Returns the status of the permission `name`, which is null until it has been read. It is read
@@ -15,12 +19,17 @@ export function usePermission(name) {
     const refreshStatus = () => permissions.getStatus(name).then(setStatus);
     refreshStatus();
     const subscription = AppState.addEventListener('change', refreshStatus);
-    return () => subscription.remove();
+    const unsubscribe = requests.subscribe(refreshStatus);
+    return () => {
+      subscription.remove();
+      unsubscribe();
+    };
   }, [permissions, name]);
 
   const requestPermission = useCallback(async () => {
     const newStatus = await permissions.requestPermission(name);
     setStatus(newStatus);
+    requests.notifyListeners();
     return newStatus;
   }, [permissions, name]);
 

@@ -1,14 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useActivity, useIsPreempted } from '../../context/ActivityContext';
 import { useLocale } from '../../context/LocaleContext';
-import { useServices } from '../../context/ServicesContext';
-import { listenForAnswer } from '../../utils/prompts/answerListener';
 import { PROMPT_TIMEOUT_MS } from '../../utils/prompts/promptTimeout';
 import { useIsSuspended } from '../narration/useIsSuspended';
 import { useNarration } from '../narration/useNarration';
 import { useKeyedState } from '../ui/useKeyedState';
 import { useTimeout } from '../ui/useTimeout';
-import { useCanListen } from './useCanListen';
+import { useRecognition } from './useRecognition';
 
 /**
  * While the caller is mounted: registers `activity`, speaks text, then listens for one answer.
@@ -16,14 +14,14 @@ import { useCanListen } from './useCanListen';
  *
  * @param {object} options
  * @param {'call'|'reminder'|'prompt'} [options.activity]
- * @param {string} options.text Followed by "Say yes or no" when voice commands can run.
+ * @param {string} options.text Followed by "Say yes or no" when the recognizer can be relied on.
  * @param {'yesNo'|'acknowledge'|'call'} [options.vocabulary]
  * @param {boolean} [options.isPaused] Stops speaking and listening; text is repeated afterwards.
  * @param {() => void} options.onAccept
  * @param {() => void} [options.onDecline]
  * @param {() => void} [options.onTimeout] Called after PROMPT_TIMEOUT_MS without preemption.
  * @returns {{isSpeaking: boolean, isListening: boolean, voiceHint: string|null}} voiceHint is for
- *   PromptLayout, and is null when only the buttons work.
+ *   PromptLayout, which shows it while isListening. It is null when only the buttons work.
  */
 export function useSpokenPrompt({
   activity = 'prompt',
@@ -34,41 +32,56 @@ export function useSpokenPrompt({
   onDecline,
   onTimeout,
 }) {
-  const { recognition } = useServices();
-  const { language, translate } = useLocale();
-  const canListen = useCanListen();
+  const { translate } = useLocale();
+  const { status, support, hasWorked, recordResult, startListening } = useRecognition();
   const isPreempted = useIsPreempted(activity);
   const isSuspended = useIsSuspended(activity);
   const [hasStoppedListening, setHasStoppedListening] = useKeyedState(text, false);
   const instruction = translate(`prompts.voiceHints.${vocabulary}`);
+  // A recognizer that is untried or has failed still listens, but unannounced until it has worked.
+  const isReliable = status === 'ready' && (hasWorked ?? !support.needsTrial);
+  // Decided once for each reading, because a change of text would start the narration again.
+  const [speaksInstruction] = useKeyedState(`${isPaused}:${status}:${text}`, isReliable);
 
   useActivity(activity);
   useTimeout(onTimeout, onTimeout && !isPreempted ? PROMPT_TIMEOUT_MS : null);
   const { isSpeaking, isFinished } = useNarration({
-    text: canListen ? `${text} ${instruction}` : text,
+    text: speaksInstruction ? `${text} ${instruction}` : text,
     activity,
     replayKey: String(isPaused),
-    isPaused: isPaused || canListen === null,
+    isPaused: isPaused || status === 'loading',
   });
 
-  const acceptsVoice = Boolean(canListen) && !hasStoppedListening;
-  const isListening = acceptsVoice && isFinished && !isSuspended;
+  const acceptsVoice = status === 'ready' && !hasStoppedListening;
+  const shouldListen = acceptsVoice && isFinished && !isSuspended;
+  const [hasStarted, setHasStarted] = useKeyedState(shouldListen, false);
 
   const handleAnswer = useEffectEvent((answer) => {
+    recordResult(true);
     setHasStoppedListening(true);
     if (answer === 'accept') onAccept();
     else onDecline?.();
   });
 
-  useEffect(() => {
-    if (!isListening) return undefined;
-    return listenForAnswer(recognition, {
-      language,
-      vocabulary,
-      onAnswer: (answer) => handleAnswer(answer),
-      onFailure: () => setHasStoppedListening(true),
-    });
-  }, [isListening, recognition, language, vocabulary, setHasStoppedListening]);
+  const handleFailure = useEffectEvent(({ canRestart }) => {
+    recordResult(false);
+    if (!canRestart) setHasStoppedListening(true);
+  });
 
-  return { isSpeaking, isListening, voiceHint: acceptsVoice ? instruction : null };
+  useEffect(() => {
+    if (!shouldListen) return undefined;
+    return startListening({
+      vocabulary,
+      onStart: () => setHasStarted(true),
+      onConfirm: () => recordResult(true),
+      onAnswer: (answer) => handleAnswer(answer),
+      onFailure: (failure) => handleFailure(failure),
+    });
+  }, [shouldListen, startListening, vocabulary, recordResult, setHasStarted]);
+
+  return {
+    isSpeaking,
+    isListening: hasStarted && isReliable,
+    voiceHint: acceptsVoice ? instruction : null,
+  };
 }

@@ -16,6 +16,7 @@ import PinnedModeScreen from '../../screens/settings/PinnedModeScreen';
 import SeniorPairingScreen from '../../screens/settings/SeniorPairingScreen';
 import SettingsScreen from '../../screens/settings/SettingsScreen';
 import SetupScreen from '../../screens/settings/setup/SetupScreen';
+import SpokenAnswersScreen from '../../screens/settings/voice/SpokenAnswersScreen';
 
 export const routes = [
   { name: 'Settings', component: SettingsScreen },
@@ -24,6 +25,7 @@ export const routes = [
   { name: 'PinCheck', component: PinCheckScreen },
   { name: 'PinReset', component: PinResetScreen, autoReturn: 'editor' },
   { name: 'PinnedMode', component: PinnedModeScreen },
+  { name: 'SpokenAnswers', component: SpokenAnswersScreen, autoReturn: 'editor' },
   { name: 'AutoAnswer', component: AutoAnswerScreen },
   { name: 'SeniorPairing', component: SeniorPairingScreen, autoReturn: 'editor' },
 ];

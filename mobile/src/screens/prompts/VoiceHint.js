@@ -8,22 +8,25 @@ const PULSE_KEYFRAMES = {
   to: { transform: [{ scale: 1.2 }] },
 };
 
-/** "Say “yes” or “no”", with a microphone that pulses while isListening. */
+/** "Say “yes” or “no”", with a pulsing microphone. Unless isListening, it is a blank line. */
 export default function VoiceHint({ text, isListening }) {
   const { sizeClass } = useLayout();
   return (
     <View style={styles.row}>
-      <PulseView keyframes={PULSE_KEYFRAMES} isActive={isListening}>
-        <Icon name={isListening ? 'mic' : 'mic-outline'} color="accentText" />
-      </PulseView>
+      {isListening && (
+        <PulseView keyframes={PULSE_KEYFRAMES} isActive>
+          <Icon name="mic" color="accentText" />
+        </PulseView>
+      )}
       <ScaledText
+        aria-hidden={!isListening}
         variant="subheading"
         weight="regular"
         color="accentText"
         maxScale={sizeClass === 'compact' ? 0.9 : 1.2}
         style={styles.text}
       >
-        {text}
+        {isListening ? text : '\u00A0'}
       </ScaledText>
     </View>
   );

@@ -3,8 +3,10 @@ import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
 import { useGroup } from '../../hooks/account/useGroup';
+import { useRecognition } from '../../hooks/prompts/useRecognition';
 import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
 import { useHasCloudSources } from '../../hooks/stories/useCloudSources';
+import SpokenAnswersRow, { summarizeVoice } from './voice/SpokenAnswersRow';
 
 export default function FeatureSettingRows() {
   const { translate } = useLocale();
@@ -13,6 +15,7 @@ export default function FeatureSettingRows() {
   const { findMember } = useGroup();
   const { settings, updateSettings } = useDeviceSettings();
   const hasCloudSources = useHasCloudSources();
+  const voiceSummary = summarizeVoice(useRecognition());
   const autoAnswerNames = settings.autoAnswerUserIds.flatMap(
     (userId) => findMember(userId)?.displayName ?? [],
   );
@@ -26,6 +29,7 @@ export default function FeatureSettingRows() {
         value={settings.voiceEnabled}
         onChange={(voiceEnabled) => updateSettings({ voiceEnabled })}
       />
+      {settings.voiceEnabled && <SpokenAnswersRow summary={voiceSummary} />}
       {isSenior && (
         <LinkRow
           icon="call"

@@ -5,18 +5,31 @@ import { listExpectedPhrases, parseVoiceAnswer } from './voiceAnswers';
 const RESTART_DELAY_MS = 250;
 // iOS finalizes a result seconds late, so an interim result counts once it has stopped changing.
 const INTERIM_DEBOUNCE_MS = 1200;
+// iOS reports a missing model, or that Dictation is off, just after its `start` event.
+const CONFIRMATION_DELAY_MS = 1000;
 
 /**
  * Listens until one answer is recognized, and restarts the recognizer whenever it stops by itself.
- * Calls onFailure when it cannot run. Returns a function that turns the microphone off.
+ * Returns a function that turns the microphone off.
+ *
+ * @param {object} options
+ * @param {() => void} options.onStart Called each time the microphone has opened.
+ * @param {() => void} [options.onConfirm] Called each time a session has kept running.
+ * @param {(answer: 'accept'|'decline') => void} options.onAnswer
+ * @param {(failure: {canRestart: boolean}) => void} options.onFailure Called for each error.
  */
-export function listenForAnswer(recognition, { language, vocabulary, onAnswer, onFailure }) {
+export function listenForAnswer(
+  recognition,
+  { language, allowsServer, vocabulary, onStart, onConfirm, onAnswer, onFailure },
+) {
   let restartTimeoutId;
   let interimTimeoutId;
+  let confirmationTimeoutId;
 
   function stopListening() {
     clearTimeout(restartTimeoutId);
     clearTimeout(interimTimeoutId);
+    clearTimeout(confirmationTimeoutId);
     recognition.stopListening();
   }
 
@@ -35,25 +48,31 @@ export function listenForAnswer(recognition, { language, vocabulary, onAnswer, o
     }
   }
 
-  function handleEnd({ canRestart }) {
-    if (canRestart) {
-      restartTimeoutId = setTimeout(startSession, RESTART_DELAY_MS);
-    } else {
-      onFailure();
-    }
+  function handleStart() {
+    clearTimeout(confirmationTimeoutId);
+    confirmationTimeoutId = setTimeout(() => onConfirm?.(), CONFIRMATION_DELAY_MS);
+    onStart();
+  }
+
+  function handleEnd({ canRestart, hasFailed }) {
+    clearTimeout(confirmationTimeoutId);
+    if (canRestart) restartTimeoutId = setTimeout(startSession, RESTART_DELAY_MS);
+    if (hasFailed) onFailure({ canRestart });
   }
 
   async function startSession() {
     try {
       await recognition.startListening({
         language,
+        allowsServer,
         phrases: listExpectedPhrases(vocabulary, language),
+        onStart: handleStart,
         onTranscript: handleTranscript,
         onEnd: handleEnd,
       });
     } catch (error) {
       logWarning('Speech recognition failed to start', error);
-      onFailure();
+      onFailure({ canRestart: false });
     }
   }
 

@@ -59,13 +59,5 @@ export function buildAudioModules() {
       requestRecordingPermissionsAsync: jest.fn(),
     },
     ExpoSpeech: { isSpeaking: jest.fn(), speak: jest.fn(), stop: jest.fn() },
-    ExpoSpeechRecognition: {
-      start: jest.fn(),
-      abort: jest.fn(),
-      isRecognitionAvailable: () => true,
-      getSupportedLocales: jest.fn(async () => ({ installedLocales: [] })),
-      getPermissionsAsync: jest.fn(),
-      requestPermissionsAsync: jest.fn(),
-    },
   };
 }

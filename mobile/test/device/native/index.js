@@ -4,6 +4,7 @@ import { NativeModules } from 'react-native';
 import { buildAudioModules } from './audioModules';
 import { buildCallModules } from './callModules';
 import { buildPhotoModules } from './photoModules';
+import { buildRecognitionModules, resetPhone } from './recognitionModules';
 import { buildSystemModules } from './systemModules';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -35,9 +36,12 @@ function installNativeModule([name, members]) {
   };
 }
 
-Object.entries({ ...buildAudioModules(), ...buildPhotoModules(), ...buildSystemModules() }).forEach(
-  installNativeModule,
-);
+Object.entries({
+  ...buildAudioModules(),
+  ...buildPhotoModules(),
+  ...buildRecognitionModules(),
+  ...buildSystemModules(),
+}).forEach(installNativeModule);
 
 ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker'].forEach(
   (name) => {
@@ -49,6 +53,7 @@ Object.assign(NativeModules, buildCallModules());
 
 beforeEach(() => {
   jest.clearAllMocks();
+  resetPhone();
   jest
     .requireMock('expo-localization')
     .getLocales.mockReturnValue([{ languageCode: 'en', regionCode: 'CA' }]);

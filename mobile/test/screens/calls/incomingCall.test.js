@@ -41,6 +41,15 @@ test('the caller is named aloud', async () => {
   expect(services.speech.utterances.at(-1).text).toMatch(/^Claire, your daughter, is calling\./);
 });
 
+test('the caller’s name is repeated without "Say answer" once the recognizer has failed', async () => {
+  const { speech, recognition } = (await renderIncomingCall()).services;
+  recognition.isFailing = true;
+
+  await advanceSeconds(10);
+
+  expect(speech.utterances.map(({ text }) => text.includes('Say'))).toEqual([true, false]);
+});
+
 test('the ringtone and the listening alternate', async () => {
   const { callMedia, recognition } = (await renderIncomingCall()).services;
   const getAudioState = () => [callMedia.activeTone, recognition.isListening()];

@@ -1,8 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { createPermissionsStandIn, createRecognitionStandIn } from '../../standIns';
 import { advanceSeconds, pressAndWait, setActivity } from '../../support/playback';
-import { getCurrentRoute } from '../../support/renderApp';
+import { flushPromises, getCurrentRoute } from '../../support/renderApp';
 import { queryPrompt, renderBeforeSchedule, renderSpokenPrompt, waitUntilDue } from './support';
+
+const ONLINE_CONSENT = { allowsServerRecognition: true };
+
+const queryHint = () => screen.queryByText('Say “yes” or “no”');
 
 function emitTranscript({ recognition }, transcript, options) {
   return act(async () => recognition.emitTranscript(transcript, options));
@@ -78,9 +82,9 @@ test('the microphone is off while a reminder covers the prompt', async () => {
 
 test('the voice hint disappears when the recognizer cannot restart', async () => {
   const { services } = await renderSpokenPrompt();
-  expect(screen.getByText('Say “yes” or “no”')).toBeOnTheScreen();
+  expect(queryHint()).toBeOnTheScreen();
   act(() => services.recognition.emitEnd({ canRestart: false }));
-  expect(screen.queryByText('Say “yes” or “no”')).toBeNull();
+  expect(queryHint()).toBeNull();
 });
 
 test.each([
@@ -90,13 +94,88 @@ test.each([
     { services: { permissions: createPermissionsStandIn({ statuses: { microphone: 'denied' } }) } },
   ],
   [
+    'the device has no model, and nobody agreed to online recognition',
+    { services: { recognition: createRecognitionStandIn({ isOnDevice: false }) } },
+  ],
+  [
     'there is no recognizer',
     { services: { recognition: createRecognitionStandIn({ isSupported: false }) } },
   ],
 ])('only the buttons answer when %s', async (_condition, options) => {
-  const { services } = await renderSpokenPrompt(options);
+  const { services, listSpokenTexts } = await renderSpokenPrompt(options);
+  expect(listSpokenTexts()).toEqual([expect.stringMatching(/now\?$/)]);
   expect(services.recognition.sessionLanguages).toEqual([]);
-  expect(screen.queryByText('Say “yes” or “no”')).toBeNull();
+  expect(queryHint()).toBeNull();
   await pressAndWait('Yes');
   expect(getCurrentRoute().name).toBe('StoryPlayer');
+});
+
+test('the hint shows only once the question has been spoken and the recognizer has started', async () => {
+  const { finishSpeaking } = await renderBeforeSchedule();
+  await waitUntilDue();
+  expect(queryHint()).toBeNull();
+
+  await finishSpeaking();
+
+  expect(queryHint()).toBeOnTheScreen();
+});
+
+test('the hint is hidden after an error, until a restarted recognizer has kept running', async () => {
+  const { services } = await renderSpokenPrompt();
+
+  act(() => services.recognition.emitEnd({ hasFailed: true }));
+  await advanceSeconds(1);
+  expect(queryHint()).toBeNull();
+
+  await advanceSeconds(1);
+  expect(queryHint()).toBeOnTheScreen();
+});
+
+describe('online recognition that a relative agreed to', () => {
+  const buildOptions = () => ({
+    settings: ONLINE_CONSENT,
+    services: { recognition: createRecognitionStandIn({ isOnDevice: false }) },
+  });
+
+  test('takes a spoken yes', async () => {
+    const { services } = await renderSpokenPrompt(buildOptions());
+
+    await emitTranscript(services, 'yes');
+
+    expect(getCurrentRoute().name).toBe('StoryPlayer');
+  });
+
+  test('is not offered while offline', async () => {
+    const { device, listSpokenTexts } = await renderBeforeSchedule(buildOptions());
+    await act(async () => device.setOnline(false));
+
+    await waitUntilDue();
+
+    expect(listSpokenTexts()).toEqual([expect.stringMatching(/now\?$/)]);
+  });
+});
+
+describe('a recognizer that needs a trial', () => {
+  const renderUntried = (options) =>
+    renderSpokenPrompt({
+      services: { recognition: createRecognitionStandIn({ needsTrial: true, ...options }) },
+    });
+
+  test('is not promised aloud, and shows no hint when it fails', async () => {
+    const { listSpokenTexts } = await renderUntried({ isFailing: true });
+    await flushPromises();
+
+    expect(listSpokenTexts()).toEqual([expect.stringMatching(/now\?$/)]);
+    expect(queryHint()).toBeNull();
+  });
+
+  test('shows the hint once it has kept running, without repeating the question', async () => {
+    const { listSpokenTexts } = await renderUntried();
+    expect(queryHint()).toBeNull();
+
+    await advanceSeconds(1);
+
+    expect(queryHint()).toBeOnTheScreen();
+    expect(listSpokenTexts()).toHaveLength(1);
+  });
 });

@@ -10,12 +10,14 @@ import {
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { usePin } from '../../../context/settings/PinContext';
+import { useRecognition } from '../../../hooks/prompts/useRecognition';
 import { useDevicePermissions } from '../../../hooks/settings/useDevicePermissions';
 import { useDeviceSettings } from '../../../hooks/settings/useDeviceSettings';
 import { usePinnedModeStatus } from '../../../hooks/settings/usePinnedModeStatus';
 import { useAndroidBack } from '../../../hooks/ui/useAndroidBack';
 import WeatherLocationRow from '../form/WeatherLocationRow';
 import PinnedModeRow from '../PinnedModeRow';
+import SpokenAnswersRow, { summarizeVoice } from '../voice/SpokenAnswersRow';
 import ChecklistMark from './ChecklistMark';
 import PermissionRow from './PermissionRow';
 
@@ -27,13 +29,21 @@ export default function SetupScreen() {
   const { settings, updateSettings } = useDeviceSettings();
   const permissions = useDevicePermissions();
   const pinnedStatus = usePinnedModeStatus().status;
+  const voiceSummary = summarizeVoice(useRecognition());
   useAndroidBack(useIsFocused());
   // Choosing a PIN unlocks the device, and the checklist can then be left open for days.
   useFocusEffect(lockSettings);
 
+  const isVoiceWorking = voiceSummary === 'working';
   const hasCity = settings.weatherLocation !== null;
   const isPinned = pinnedStatus === 'pinned';
-  const stepResults = [hasPin, ...permissions.map(({ isGranted }) => isGranted), hasCity, isPinned];
+  const stepResults = [
+    hasPin,
+    ...permissions.map(({ isGranted }) => isGranted),
+    isVoiceWorking,
+    hasCity,
+    isPinned,
+  ];
   const progress = {
     segmentCount: stepResults.length,
     completedCount: stepResults.filter(Boolean).length,
@@ -68,6 +78,10 @@ export default function SetupScreen() {
         {permissions.map((permission) => (
           <PermissionRow key={permission.name} permission={permission} />
         ))}
+        <SpokenAnswersRow
+          summary={voiceSummary}
+          trailing={<ChecklistMark isDone={isVoiceWorking} />}
+        />
         <WeatherLocationRow
           weatherLocation={settings.weatherLocation}
           trailing={<ChecklistMark isDone={hasCity} />}
