@@ -57,10 +57,10 @@ export function useAlbumMedia(albumId) {
   const removeMediaItem = useCallback(
     async (mediaItemId) => {
       // A queued item is deleted too, because its upload can have arrived with the response lost.
-      await deleteRow(runtime, MEDIA_ITEMS, mediaItemId);
+      await deleteRow(runtime, MEDIA_ITEMS, mediaItemId, { id: mediaItemId, albumId });
       await discardUploads(runtime, [mediaItemId]);
     },
-    [runtime],
+    [runtime, albumId],
   );
 
   const loadNextPage = useCallback(() => {

@@ -49,7 +49,7 @@ export default function AlbumHeader({ album, items, actions }) {
         queuedCount={countUploads(uploads, 'queued')}
         failedCount={countUploads(uploads, 'failed')}
       />
-      <FailedRemovals items={items} />
+      <FailedRemovals albumId={albumId} items={items} />
       {itemCount > 0 && (
         <SectionHeading>{translate('stories.itemCount', { count: itemCount })}</SectionHeading>
       )}

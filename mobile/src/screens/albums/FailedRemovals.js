@@ -8,13 +8,14 @@ import WriteFailureNotice from '../sync/WriteFailureNotice';
 const THUMBNAIL_SIZE = 80;
 
 /** One card for each of an album's items whose removal the server refused. */
-export default function FailedRemovals({ items }) {
+export default function FailedRemovals({ albumId, items }) {
   const { translate } = useLocale();
   const { failedWrites, retryWrite, discardWrite } = useFailedWrites('mediaItems');
 
   return failedWrites.map((entry) => {
-    const mediaItem = items.find(({ id }) => id === entry.rowId);
-    if (!mediaItem) return null;
+    // items lacks one that is on an unloaded page, or that another member has since removed.
+    const mediaItem = items.find(({ id }) => id === entry.rowId) ?? entry.row;
+    if (mediaItem.albumId !== albumId) return null;
     return (
       <SurfaceCard key={entry.id} isPadded={false}>
         <Row

@@ -120,6 +120,21 @@ test('a refused removal is shown in its own album only', async () => {
   expect(screen.queryByText(/Picnic/)).toBeNull();
 });
 
+test('a refused removal can be dismissed after its photo has left the album', async () => {
+  const { server, owner, album, renderRoute } = createAlbumFamily({ itemCount: 1 });
+  server.failNext('DELETE /media/:id', { status: 422, code: 'media_in_use', storyTitle: 'Picnic' });
+  await renderRoute('Album');
+  await removeFirstPhoto();
+  await pressControl('Close');
+  server.mediaItems.delete(album.items[0].id);
+  await act(async () => server.notifyChange(owner.groupId, 'albumMedia'));
+  await screen.findByText('No photos yet');
+
+  await pressControl('Keep it');
+
+  expect(screen.queryByText(/Picnic/)).toBeNull();
+});
+
 describe('the confirmation of a removal', () => {
   /** Opens the viewer as user, on the senior's photo, which author has in the story "Picnic". */
   async function renderUsedPhoto({ userName, authorName, mode }) {
