@@ -3,6 +3,7 @@ from datetime import timedelta
 
 import pytest
 
+from app.routes.messages.webhook_routes import MAX_UNQUEUED_BODY_BYTES
 from app.services.messages.delivery_service import MAX_PHOTO_COUNT
 from tests.media.media_files import encode_photo
 from tests.media.requests import list_item_directories
@@ -84,3 +85,12 @@ async def test_photo_survives_media_cleanup(client, household, clock, task_queue
         await task_queue.run_task("delete_orphaned_files")
 
     assert len(list_item_directories(settings)) == 1
+
+
+async def test_concurrent_large_deliveries_are_all_stored(client, household):
+    large_photo = encode_base64(encode_photo() + bytes(MAX_UNQUEUED_BODY_BYTES))
+
+    await asyncio.gather(*(deliver_message(client, photos=[large_photo]) for _ in range(3)))
+
+    messages = await fetch_messages(household.senior)
+    assert [len(message["photos"]) for message in messages] == [1, 1, 1]

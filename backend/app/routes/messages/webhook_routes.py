@@ -1,8 +1,11 @@
+import asyncio
 import json
+from contextlib import nullcontext
 from http import HTTPStatus
-from typing import Annotated
+from tempfile import SpooledTemporaryFile
+from typing import Annotated, BinaryIO, cast
 
-from fastapi import APIRouter, Header, Request
+from fastapi import APIRouter, Header, Request, UploadFile
 from pydantic import ValidationError
 
 from app.errors import UnprocessableError
@@ -13,6 +16,8 @@ from app.schemas.messages.webhook import MessageDeliveryRequest
 from app.services.messages import delivery_service, webhook_signature
 
 MAX_WEBHOOK_BODY_BYTES = 16 * 1024**2
+# A delivery holds about three copies of its body, so larger ones wait on disk and take turns.
+MAX_UNQUEUED_BODY_BYTES = 2 * 1024**2
 
 # The body is parsed only after its signature is verified, so it is not a parameter of the route.
 DELIVERY_OPENAPI_EXTRA = {
@@ -22,6 +27,7 @@ DELIVERY_OPENAPI_EXTRA = {
     }
 }
 
+large_delivery_lock = asyncio.Lock()
 router = APIRouter(tags=["messages"])
 
 
@@ -37,9 +43,16 @@ async def receive_message(
     """Accept a text or photo message from the operator's SMS gateway."""
     webhook_signature.require_recent_timestamp(timestamp)
     await begin_upload(request, unit_of_work, MAX_WEBHOOK_BODY_BYTES)
-    content = await request.body()
-    webhook_signature.require_valid_signature(unit_of_work.settings, timestamp, content, signature)
-    await delivery_service.deliver_message(unit_of_work, _parse_delivery(content))
+    with SpooledTemporaryFile(MAX_UNQUEUED_BODY_BYTES) as spool:
+        body = UploadFile(cast(BinaryIO, spool))
+        async for chunk in request.stream():
+            await body.write(chunk)
+        async with large_delivery_lock if spool.tell() > MAX_UNQUEUED_BODY_BYTES else nullcontext():
+            await body.seek(0)
+            content = await body.read()
+            settings = unit_of_work.settings
+            webhook_signature.require_valid_signature(settings, timestamp, content, signature)
+            await delivery_service.deliver_message(unit_of_work, _parse_delivery(content))
 
 
 def _parse_delivery(content: bytes) -> MessageDeliveryRequest:

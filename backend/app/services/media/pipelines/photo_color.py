@@ -43,6 +43,6 @@ def convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Imag
                 srgb_profile = ImageCms.createProfile("sRGB")
                 transform = ImageCms.buildTransform(profile, srgb_profile, image.mode, "RGB")
                 return transform.apply(image)
-        except ImageCms.PyCMSError as error:
+        except (ImageCms.PyCMSError, TypeError) as error:
             logger.info("Ignoring icc_profile of an image in mode %s: %s", image.mode, error)
     return image if image.mode == "RGB" else image.convert("RGB")

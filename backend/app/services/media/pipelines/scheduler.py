@@ -29,6 +29,8 @@ LARGE_QUEUE_BYTE_COUNT = MAX_PIPELINE_BYTE_COUNT - SMALL_QUEUE_BYTE_COUNT
 # A phone's usual photo, of up to 24 megapixels, is within both.
 MAX_SMALL_BYTE_COUNT = 200_000_000
 MAX_SMALL_PIXEL_COUNT = 25_000_000
+# A decoder also takes address space that it never fills, such as its threads' stacks.
+ALLOCATION_MARGIN_BYTE_COUNT = 50_000_000
 # From malloc.h.
 M_ARENA_MAX = -8
 
@@ -43,7 +45,7 @@ class PipelineCost:
 
 class MemoryBudget:
     def __init__(self, byte_count: int) -> None:
-        self._free_byte_count = byte_count
+        self.free_byte_count = byte_count
         self._condition = threading.Condition()
         # Held by the first waiting thread, so that smaller reservations cannot keep overtaking it.
         self._queue_lock = threading.Lock()
@@ -51,13 +53,13 @@ class MemoryBudget:
     @contextmanager
     def reserve_bytes(self, byte_count: int) -> Iterator[None]:
         with self._queue_lock, self._condition:
-            self._condition.wait_for(lambda: self._free_byte_count >= byte_count)
-            self._free_byte_count -= byte_count
+            self._condition.wait_for(lambda: self.free_byte_count >= byte_count)
+            self.free_byte_count -= byte_count
         try:
             yield
         finally:
             with self._condition:
-                self._free_byte_count += byte_count
+                self.free_byte_count += byte_count
                 self._condition.notify()
 
 
@@ -98,7 +100,8 @@ def _run_job(cost: PipelineCost, pipeline: Callable[[], Result]) -> Result:
         causes = list(_iterate_causes(error))
         # Most decoders report a failed allocation as they report damaged data.
         is_out_of_memory = any(map(_is_allocation_failure, causes)) or (
-            isinstance(error, MediaCorruptError) and not _can_allocate(cost.byte_count)
+            isinstance(error, MediaCorruptError)
+            and not _can_allocate(cost.byte_count + ALLOCATION_MARGIN_BYTE_COUNT)
         )
         # The tracebacks would keep the pixels after the reservation has ended.
         for cause in causes:
@@ -114,7 +117,7 @@ def _run_job(cost: PipelineCost, pipeline: Callable[[], Result]) -> Result:
 def _iterate_causes(error: BaseException | None) -> Iterator[BaseException]:
     while error is not None:
         yield error
-        error = error.__context__
+        error = error.__cause__ or error.__context__
 
 
 def _is_allocation_failure(error: BaseException) -> bool:

@@ -1,5 +1,6 @@
 """Opens a TIFF's full-size image, which a thumbnail can precede."""
 
+from contextlib import suppress
 from dataclasses import replace
 from functools import partial
 from pathlib import Path
@@ -14,7 +15,7 @@ from app.services.media.pipelines.photo_formats.metadata import (
     find_orientation,
     get_tag,
 )
-from app.services.media.pipelines.photo_formats.source import PhotoSource, map_file
+from app.services.media.pipelines.photo_formats.source import DECODE_ERRORS, PhotoSource, map_file
 from app.services.media.pipelines.photo_formats.tiff_directories import (
     Directory,
     Tag,
@@ -37,7 +38,11 @@ STREAMED_VALUES_BY_TAG = {
     # Unspecified, or alpha that is not premultiplied
     Tag.ExtraSamples: {0, 2},
     Tag.TileWidth: set(),
+    # libvips refuses a file with an invalid value for one of these, and Pillow ignores the value.
+    Tag.Orientation: set(range(1, 9)),
+    Tag.ResolutionUnit: {1, 2, 3},
 }
+MAX_UNSTREAMED_EDGE = 4096
 
 
 def open_tiff(path: Path) -> PhotoSource:
@@ -61,11 +66,7 @@ def _open_full_size_image(
         source = raw.open_embedded_jpeg(data, directories, camera_directory)
         source = replace(source, orientation=orientation)
     else:
-        directory = _select_full_size_directory(directories)
-        if _is_streamable(directory):
-            source = _open_with_vips(path, directory, orientation)
-        else:
-            source = _open_with_pillow(path, directory)
+        source = _open_directory(path, _select_full_size_directory(directories), orientation)
     return replace(source, taken_at=find_capture_time(first_page.tags, camera_directory.tags, xmp))
 
 
@@ -81,6 +82,16 @@ def _select_full_size_directory(directories: list[Directory]) -> Directory:
     if is_thumbnail or (directory.subdirectory_index >= 0 and not _is_streamable(directory)):
         raise UndevelopedRawError
     return directory
+
+
+def _open_directory(path: Path, directory: Directory, orientation: int) -> PhotoSource:
+    if not _is_streamable(directory):
+        return _open_with_pillow(path, directory)
+    # Each library refuses some damaged tags that the other ignores. Only Pillow does so on opening.
+    if max(directory.size) <= MAX_UNSTREAMED_EDGE and directory.subdirectory_index < 0:
+        with suppress(*DECODE_ERRORS):
+            return _open_with_pillow(path, directory)
+    return _open_with_vips(path, directory, orientation)
 
 
 def _is_streamable(directory: Directory) -> bool:

@@ -14,6 +14,7 @@ from app.services.media.pipelines.renditions import Size
 
 FIRST_CHUNK_OFFSET = 12
 CHUNK_HEADER_BYTE_COUNT = 8
+SIZE_END_OFFSET = 30
 # In the order that the format requires. The first ANMF is an animation's first frame.
 IMAGE_CHUNK_TYPES = (b"VP8X", b"ANIM", b"ANMF", b"ALPH", b"VP8 ", b"VP8L")
 METADATA_CHUNK_TYPES = (b"ICCP", b"EXIF", b"XMP ")
@@ -36,8 +37,7 @@ def open_webp(path: Path) -> PhotoSource:
         "<4sI4s", b"RIFF", 4 + sum(chunk.stop - chunk.start for chunk in image_chunks), b"WEBP"
     )
     content = b"".join([riff_header, *(data[chunk] for chunk in image_chunks)])
-    header = pyvips.Image.webpload_buffer(content)
-    width, height = header.width, header.height
+    width, height = _read_size(content[FIRST_CHUNK_OFFSET:SIZE_END_OFFSET])
 
     def decode(size: Size) -> Image.Image:
         scale = max(size[0] / width, size[1] / height)
@@ -48,6 +48,19 @@ def open_webp(path: Path) -> PhotoSource:
     if LOSSLESS_CHUNK_TYPES & chunks.keys():
         byte_count += width * height * LOSSLESS_PIXEL_BYTE_COUNT
     return PhotoSource((width, height), *read_metadata(exif_block, xmp), byte_count, decode)
+
+
+def _read_size(first_chunk: bytes) -> Size:
+    """libvips would allocate a full-size frame to read the header."""
+    chunk_type, content = first_chunk[:4], first_chunk[CHUNK_HEADER_BYTE_COUNT:]
+    if chunk_type == b"VP8X":
+        height, width = divmod(int.from_bytes(content[4:10], "little"), 2**24)
+        return width + 1, height + 1
+    if chunk_type == b"VP8L":
+        height, width = divmod(int.from_bytes(content[1:5], "little") % 2**28, 2**14)
+        return width + 1, height + 1
+    width, height = struct.unpack_from("<6xHH", content)
+    return width % 2**14, height % 2**14
 
 
 def _find_chunks(data: mmap.mmap) -> dict[bytes, slice]:
