@@ -1,10 +1,13 @@
+// A desktop system may not know these extensions as images.
+const PHOTO_TYPES = 'image/*,.heic,.heif,.hif,.avif,.dng,.nef,.cr2,.arw,.pef';
+
 function chooseFiles({ allowsMultiple = false, includesVideos = false }) {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), {
       type: 'file',
       hidden: true,
       multiple: allowsMultiple,
-      accept: includesVideos ? 'image/*,.heic,video/*' : 'image/*,.heic',
+      accept: includesVideos ? `${PHOTO_TYPES},video/*` : PHOTO_TYPES,
     });
 
     function handleClose() {

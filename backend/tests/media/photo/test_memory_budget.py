@@ -14,7 +14,7 @@ from app.services.media.pipelines.scheduler import (
     run_pipeline,
 )
 from tests.media.media_files import encode_photo
-from tests.media.photo.photo_files import encode_oversized_jpeg, encode_oversized_webp
+from tests.media.photo.photo_files import encode_oversized_jpeg, encode_oversized_webp, insert_bytes
 from tests.support.waiting import WAIT_TIMEOUT_SEC, wait_until
 
 SMALL_COST = PipelineCost(1_000_000)
@@ -119,6 +119,13 @@ async def test_memory_error_in_a_decoder_is_retryable():
 )
 def test_largest_photo_is_within_the_limit(estimate_cost, content, expected_pixel_count):
     assert estimate_cost(content).pixel_count == expected_pixel_count
+
+
+def test_jpeg_cost_does_not_grow_with_its_file(estimate_cost):
+    content = encode_photo(progressive=True)
+    padded_content = insert_bytes(content, -2, bytes(1_000_000))
+
+    assert estimate_cost(padded_content) == estimate_cost(content)
 
 
 def test_pixel_limit_is_checked_from_the_header(estimate_cost):

@@ -86,9 +86,10 @@ export default {
     media_in_use: 'This is used in the story “{{storyTitle}}”.',
     media_missing: 'Some photos have not arrived.',
     media_corrupt: 'This file is damaged and can’t be opened.',
-    too_many_pixels: 'This photo is too large to send. The limit is 250 megapixels.',
+    too_many_pixels:
+      'This is too large to send. The limit is 100 to 250 megapixels for a photo, depending on its format, and 8K for a video.',
     media_too_long: 'This is too long. The limit is 10 minutes for a video and 5 for a recording.',
-    unsupported_media: 'This kind of file can’t be used.',
+    unsupported_media: 'This kind of file can’t be used. If it’s a camera’s RAW file, send a JPEG.',
     file_too_large: 'This file is too large. The limit is 100 MB for a photo and 1 GB for a video.',
     body_too_large: 'This is too much text to send at once. The limit is 4 MB.',
     storage_quota_exceeded: 'Your family’s storage is full. Remove some photos or videos first.',

@@ -86,10 +86,12 @@ export default {
     media_in_use: 'Cet élément est utilisé dans l’histoire «\u00A0{{storyTitle}}\u00A0».',
     media_missing: 'Certaines photos ne sont pas arrivées.',
     media_corrupt: 'Ce fichier est abîmé et ne peut pas être ouvert.',
-    too_many_pixels: 'Cette photo est trop grande. La limite est de 250 mégapixels.',
+    too_many_pixels:
+      'L’image est trop grande. La limite est de 100 à 250 mégapixels pour une photo, selon son format, et de 8K pour une vidéo.',
     media_too_long:
       'C’est trop long. La limite est de 10 minutes pour une vidéo et de 5 pour la voix.',
-    unsupported_media: 'Ce type de fichier ne peut pas être utilisé.',
+    unsupported_media:
+      'Ce type de fichier ne peut pas être utilisé. Si c’est un fichier RAW, envoyez un JPEG.',
     file_too_large:
       'Ce fichier est trop lourd. La limite est de 100 Mo par photo et de 1 Go par vidéo.',
     body_too_large: 'Il y a trop de texte pour un seul envoi. La limite est de 4 Mo.',

@@ -1,12 +1,12 @@
 """Opens a JPEG. Pillow refuses a file with damaged metadata, so it is given none."""
 
-import io
 import mmap
 import re
 import struct
 from collections import Counter
 from dataclasses import dataclass
 from pathlib import Path
+from typing import IO, cast
 
 from PIL import Image
 
@@ -25,6 +25,7 @@ from app.services.media.pipelines.photo_formats.pillow_decoder import (
     PIXEL_BYTE_COUNT,
 )
 from app.services.media.pipelines.photo_formats.source import PhotoSource, map_file
+from app.services.media.pipelines.photo_formats.spliced_file import SplicedFile
 from app.services.media.pipelines.renditions import DISPLAY_LONG_EDGE, Size, fit_size
 
 # Baseline, extended and progressive, with Huffman or arithmetic coding. The rest are lossless or
@@ -47,6 +48,7 @@ ARBITRARY_SCAN_DATA = bytes(range(1, 255)) * 4
 
 @dataclass(frozen=True)
 class JpegStream:
+    path: Path
     data: mmap.mmap
     # The header's segments that decoding needs, without scan.
     header: bytes
@@ -56,13 +58,16 @@ class JpegStream:
     sampling_factors: list[tuple[int, int]]
     has_several_scans: bool
 
+    def needs_end_marker(self) -> bool:
+        """Several scans need END_OF_IMAGE, at which libjpeg fills in whatever is missing."""
+        scan_range = self.scan.end, self.end_offset
+        return self.has_several_scans and self.data.rfind(END_OF_IMAGE, *scan_range) < 0
 
-def open_jpeg(path: Path) -> PhotoSource:
+
+def open_jpeg(path: Path, start_offset: int = 0, length: int | None = None) -> PhotoSource:
+    """start_offset and length select a JPEG that is embedded in another file."""
     data = map_file(path)
-    return open_jpeg_stream(data, 0, len(data))
-
-
-def open_jpeg_stream(data: mmap.mmap, start_offset: int, end_offset: int) -> PhotoSource:
+    end_offset = min(start_offset + (length or len(data)), len(data))
     *segments, scan = iterate_header_segments(data, start_offset)
     header, exif_block, xmp, icc_parts = bytearray(START_OF_IMAGE), b"", b"", []
     for segment in segments:
@@ -82,6 +87,7 @@ def open_jpeg_stream(data: mmap.mmap, start_offset: int, end_offset: int) -> Pho
     frame_content = frame.read_content(data)
     height, width, component_count = struct.unpack_from(">xHHB", frame_content)
     stream = JpegStream(
+        path,
         data,
         bytes(header),
         scan,
@@ -105,8 +111,8 @@ def _estimate_byte_count(stream: JpegStream, size: Size) -> int:
     display_width, display_height = fit_size(size, DISPLAY_LONG_EDGE)
     max_scale = min(width // display_width, height // display_height)
     draft_scale = next((scale for scale in DRAFT_SCALES if scale <= max_scale), 1)
-    # The file is mapped and copied once.
-    byte_count = 2 * (stream.end_offset - stream.scan.start)
+    # The header is mapped and copied twice. A search for a missing end marker maps the rest.
+    byte_count = 3 * stream.scan.start + (stream.end_offset if stream.needs_end_marker() else 0)
     byte_count += width * height // draft_scale**2 * (PIXEL_BYTE_COUNT + BAND_COPY_COUNT)
     if stream.has_several_scans:
         # At any scale, libjpeg holds every coefficient until the last scan.
@@ -119,11 +125,10 @@ def _estimate_byte_count(stream: JpegStream, size: Size) -> int:
 
 def _decode_stream(stream: JpegStream, size: Size) -> Image.Image:
     """Accept a stream without END_OF_IMAGE only if no pixel is missing."""
-    if not stream.has_several_scans or stream.data.find(END_OF_IMAGE, stream.scan.end) >= 0:
+    if not stream.needs_end_marker():
         return _decode_with_suffix(stream, READ_AHEAD_PADDING, size)
 
-    # Several scans need END_OF_IMAGE, at which libjpeg fills in whatever is missing. The last scan
-    # is complete if more data would not change the result.
+    # The last scan is complete if more data would not change the result.
     if _has_every_scan(stream):
         image = _decode_with_suffix(stream, END_OF_IMAGE, size)
         if image == _decode_with_suffix(stream, ARBITRARY_SCAN_DATA + END_OF_IMAGE, size):
@@ -144,11 +149,13 @@ def _has_every_scan(stream: JpegStream) -> bool:
 
 
 def _decode_with_suffix(stream: JpegStream, suffix: bytes, size: Size) -> Image.Image:
-    file = io.BytesIO()
-    file.write(stream.header)
-    file.write(memoryview(stream.data)[stream.scan.start : stream.end_offset])
-    file.write(suffix)
-    with Image.open(file, formats=["JPEG"]) as image:
+    scan_range = range(stream.scan.start, stream.end_offset)
+    with (
+        stream.path.open("rb") as file,
+        Image.open(
+            cast(IO[bytes], SplicedFile(stream.header, file, scan_range, suffix)), formats=["JPEG"]
+        ) as image,
+    ):
         # draft() makes libjpeg decode at 1/2, 1/4 or 1/8 scale. It needs the aspect-correct size.
         image.draft(None, size)
         return downscale_image(image, size)

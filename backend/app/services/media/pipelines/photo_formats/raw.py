@@ -1,12 +1,12 @@
 """Opens the full-size JPEG that most cameras embed in a RAW file. Sensor data is not developed."""
 
-import mmap
 from contextlib import suppress
+from pathlib import Path
 
 from app.services.media.errors import UndevelopedRawError
-from app.services.media.pipelines.photo_formats.jpeg import open_jpeg_stream
+from app.services.media.pipelines.photo_formats.jpeg import open_jpeg
 from app.services.media.pipelines.photo_formats.jpeg_segments import START_OF_IMAGE
-from app.services.media.pipelines.photo_formats.source import DECODE_ERRORS, PhotoSource
+from app.services.media.pipelines.photo_formats.source import DECODE_ERRORS, PhotoSource, map_file
 from app.services.media.pipelines.photo_formats.tiff_directories import Directory, Tag
 from app.services.media.pipelines.renditions import DISPLAY_LONG_EDGE
 
@@ -20,16 +20,17 @@ SENSOR_COMPRESSIONS = (32767, 32769, 32770, 32772, 34713, 65000, 65535)
 MIN_FULL_SIZE_FRACTION = 0.6
 
 
-def is_raw_file(data: mmap.mmap, directories: list[Directory]) -> bool:
-    return data[8:12] == CR2_MAGIC or any(
+def is_raw_file(path: Path, directories: list[Directory]) -> bool:
+    return map_file(path)[8:12] == CR2_MAGIC or any(
         Tag.DNGVersion in directory.tags or _has_sensor_data(directory) for directory in directories
     )
 
 
 def open_embedded_jpeg(
-    data: mmap.mmap, directories: list[Directory], camera_directory: Directory
+    path: Path, directories: list[Directory], camera_directory: Directory
 ) -> PhotoSource:
     """The result has the JPEG's own orientation and capture time, not the RAW file's."""
+    data = map_file(path)
     full_pixel_count = max(
         camera_directory.get_number(Tag.ExifImageWidth)
         * camera_directory.get_number(Tag.ExifImageHeight),
@@ -44,8 +45,7 @@ def open_embedded_jpeg(
             if _has_sensor_data(directory) or data[offset : offset + 2] != START_OF_IMAGE:
                 continue
             with suppress(*DECODE_ERRORS):
-                end_offset = min(offset + directory.get_number(length_tag), len(data))
-                source = open_jpeg_stream(data, offset, end_offset)
+                source = open_jpeg(path, offset, directory.get_number(length_tag))
                 width, height = source.size
                 is_full_size = width * height >= MIN_FULL_SIZE_FRACTION * full_pixel_count
                 if is_full_size and max(width, height) >= DISPLAY_LONG_EDGE:

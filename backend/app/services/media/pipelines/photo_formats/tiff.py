@@ -15,7 +15,7 @@ from app.services.media.pipelines.photo_formats.metadata import (
     find_orientation,
     get_tag,
 )
-from app.services.media.pipelines.photo_formats.source import DECODE_ERRORS, PhotoSource, map_file
+from app.services.media.pipelines.photo_formats.source import DECODE_ERRORS, PhotoSource
 from app.services.media.pipelines.photo_formats.tiff_directories import (
     Directory,
     Tag,
@@ -55,15 +55,14 @@ def open_tiff(path: Path) -> PhotoSource:
 def _open_full_size_image(
     path: Path, directories: list[Directory], camera_directory: Directory
 ) -> PhotoSource:
-    data = map_file(path)
     first_page = directories[0]
     xmp = get_tag(first_page.tags, Tag.XMLPacket, b"")
     # Writers give this tag any of three types, for which Pillow returns bytes, a tuple or a string.
     xmp = xmp if isinstance(xmp, bytes) else str(xmp).encode()
     orientation = find_orientation(first_page.tags, xmp)
 
-    if raw.is_raw_file(data, directories):
-        source = raw.open_embedded_jpeg(data, directories, camera_directory)
+    if raw.is_raw_file(path, directories):
+        source = raw.open_embedded_jpeg(path, directories, camera_directory)
         source = replace(source, orientation=orientation)
     else:
         source = _open_directory(path, _select_full_size_directory(directories), orientation)
