@@ -14,22 +14,29 @@ export function isListCurrent(state) {
   return state?.status === 'success' && state.fetchStatus === 'idle' && !state.isInvalidated;
 }
 
+/** Skips an unchanged row: the author's device fetches it after its write, and again on the event. */
+function cacheRow(queryClient, queryKey, rowId, nextRow) {
+  const rows = queryClient.getQueryData(queryKey);
+  const nextRows = replaceEqualDeep(rows, replaceRow(rows, rowId, nextRow));
+  if (nextRows !== rows) queryClient.setQueryData(queryKey, nextRows);
+}
+
 /** Refetches one row of a list, or all of it when one row would not make it current. Never rejects. */
-export async function refreshRow({ queryClient, client }, resourceName, rowId) {
+export async function refreshRow(context, resourceName, rowId) {
+  const { queryClient, client } = context;
   const queryKey = [resourceName];
+  const refreshList = () => refreshResources(queryClient, [resourceName]);
   const resource = queryClient.getQueryCache().find({ queryKey })?.meta?.resource;
-  const getListState = () => queryClient.getQueryState(queryKey);
-  while (resource?.hasIdFilter && isListCurrent(getListState())) {
-    const requestState = getListState();
-    const [result] = await Promise.allSettled([fetchRows(client, resource, { id: rowId })]);
-    if (result.status === 'rejected') break;
-    // A list that was written during the request can be newer than the response.
-    if (getListState() !== requestState) continue;
-    const nextRow = result.value.find(({ id }) => id === rowId);
-    const rows = replaceEqualDeep(requestState.data, replaceRow(requestState.data, rowId, nextRow));
-    // The author's device asks for the row twice: after its write, and on the event.
-    if (rows !== requestState.data) queryClient.setQueryData(queryKey, rows);
-    return;
-  }
-  await refreshResources(queryClient, [resourceName]);
+  const stateBeforeRequest = queryClient.getQueryState(queryKey);
+  if (!resource?.hasIdFilter || !isListCurrent(stateBeforeRequest)) return refreshList();
+
+  const fetchedRows = await fetchRows(client, resource, { id: rowId }).catch(() => null);
+  if (!fetchedRows) return refreshList();
+
+  // A list that changed during the request can be newer than the response.
+  const hasListChanged = queryClient.getQueryState(queryKey) !== stateBeforeRequest;
+  if (hasListChanged) return refreshRow(context, resourceName, rowId);
+
+  const fetchedRow = fetchedRows.find(({ id }) => id === rowId);
+  return cacheRow(queryClient, queryKey, rowId, fetchedRow);
 }
