@@ -4,14 +4,18 @@ import { findRecurrenceIndex, getRecurrenceStart } from './recurrence';
 import { formatWallClockDate, getDayStart, parseWallClock } from './wallClock';
 
 /**
- * @typedef {object} Occurrence
+ * The fields that an event shares with the override of one occurrence. An override inherits each
+ * group as a whole, so that its end cannot precede its start.
+ */
+export const DETAIL_GROUPS = [['title'], ['note'], ['reminderMin'], ['start', 'end', 'allDay']];
+
+const COPIED_FIELDS = DETAIL_GROUPS.flat().filter((name) => name !== 'start' && name !== 'end');
+
+/**
+ * @typedef {object} Occurrence It also has the COPIED_FIELDS of its event or override.
  * @property {string} key Unique among all occurrences.
  * @property {import('../../api/calendar/events').Event} event
  * @property {string} date The `YYYY-MM-DD` that the series gives it, also after it was moved.
- * @property {string} title
- * @property {string|null} note
- * @property {boolean} allDay
- * @property {number|null} reminderMin
  * @property {number} startMs
  * @property {number} endMs For an all-day occurrence, the midnight after its last day.
  */
@@ -30,9 +34,10 @@ export function getLastDayStart({ startMs, endMs }) {
   return getDayStart(Math.max(startMs, endMs - 1));
 }
 
-function buildOccurrence(event, date, { title, note, allDay, reminderMin }, { startMs, endMs }) {
-  const key = `${event.id}:${date}`;
-  return { key, event, date, title, note, allDay, reminderMin, startMs, endMs };
+function buildOccurrence(event, date, details, { startMs, endMs }) {
+  const occurrence = { key: `${event.id}:${date}`, event, date, startMs, endMs };
+  for (const name of COPIED_FIELDS) occurrence[name] = details[name];
+  return occurrence;
 }
 
 function* iterateStarts({ recurrence, lastDate }, firstStartMs, fromMs) {

@@ -1,9 +1,6 @@
 import { pickKeys } from '../objectKeys';
-import { isSeriesDate } from './occurrences';
+import { DETAIL_GROUPS, isSeriesDate } from './occurrences';
 import { formatWallClock, getDayStart, parseWallClock } from './wallClock';
-
-// An override inherits each group as a whole, so that its end cannot precede its start.
-const DETAIL_GROUPS = [['title'], ['note'], ['reminderMin'], ['start', 'end', 'allDay']];
 
 /** Returns the details that the series gives its occurrence on date. */
 function getSeriesDetails(event, date) {

@@ -1,3 +1,6 @@
+import writeFields from '../../../src/api/writeFields.json';
+import { buildDetails, buildFormValues } from '../../../src/utils/calendar/eventForm';
+import { DETAIL_GROUPS } from '../../../src/utils/calendar/occurrences';
 import { addException, applySeriesEdit } from '../../../src/utils/calendar/seriesEdits';
 import { buildEventRow, buildException } from '../../support/events';
 
@@ -13,6 +16,13 @@ const RENAMED = buildException(WEEKLY_EVENT, '2027-02-02', {
   end: '2027-02-02T16:00:00',
 });
 const SERIES = { ...WEEKLY_EVENT, exceptions: [CANCELLED, MOVED, RENAMED] };
+
+test.each([
+  ['the API', writeFields['/events'].exceptions.override],
+  ['the form', buildDetails(buildFormValues(WEEKLY_EVENT))],
+])('an override in %s has the fields of DETAIL_GROUPS', (_source, override) => {
+  expect(Object.keys(override).sort()).toEqual(DETAIL_GROUPS.flat().sort());
+});
 
 test('a new title reaches the overrides that kept the previous title', () => {
   const { exceptions } = applySeriesEdit(SERIES, { title: 'Coffee' });
