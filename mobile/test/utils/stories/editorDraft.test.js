@@ -1,16 +1,5 @@
 import fieldLimits from '../../../src/api/fieldLimits.json';
-import {
-  albumSelected,
-  editorDraftSlice,
-  fieldsChanged,
-  selectAddableSlides,
-  slideChanged,
-  slideMoved,
-  slidesAdded,
-  slidesRemoved,
-  slidesReversed,
-  wholeAlbumSelected,
-} from '../../../src/utils/stories/editorDraftSlice';
+import { editorDraftSlice, selectAddableSlides } from '../../../src/store/editorDraftSlice';
 import {
   buildMediaSlide,
   buildStoryDraft,
@@ -20,6 +9,17 @@ import {
   findInvalidField,
   hasDraftContent,
 } from '../../../src/utils/stories/storyDraft';
+
+const {
+  albumSelected,
+  fieldsChanged,
+  slideChanged,
+  slideMoved,
+  slidesAdded,
+  slidesRemoved,
+  slidesReversed,
+  wholeAlbumSelected,
+} = editorDraftSlice.actions;
 
 const LIMITS = { ...fieldLimits.StoryWrite, ...fieldLimits.SlideWrite };
 const SUMMER_ALBUM = describeGroupAlbum({ id: 'summer', title: 'Summer' });

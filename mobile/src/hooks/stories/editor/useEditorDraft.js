@@ -1,7 +1,7 @@
-import { configureStore } from '@reduxjs/toolkit';
-import { createContext, useContext, useState } from 'react';
-import { createDispatchHook, createSelectorHook, createStoreHook, Provider } from 'react-redux';
-import { editorDraftSlice } from '../../../utils/stories/editorDraftSlice';
+import { bindActionCreators, configureStore } from '@reduxjs/toolkit';
+import { createContext, useContext, useMemo, useState } from 'react';
+import { createSelectorHook, createStoreHook, Provider } from 'react-redux';
+import { editorDraftSlice } from '../../../store/editorDraftSlice';
 import { hasDraftContent } from '../../../utils/stories/storyDraft';
 import { useStoredStoryDraft } from '../useStoryDrafts';
 
@@ -9,8 +9,13 @@ const DraftStoreContext = createContext(null);
 const DraftStorageContext = createContext(null);
 
 export const useDraftSelector = createSelectorHook(DraftStoreContext);
-export const useDraftDispatch = createDispatchHook(DraftStoreContext);
 export const useDraftStore = createStoreHook(DraftStoreContext);
+
+/** Returns the actions of editorDraftSlice, each of which dispatches itself. */
+export function useDraftActions() {
+  const { dispatch } = useDraftStore();
+  return useMemo(() => bindActionCreators(editorDraftSlice.actions, dispatch), [dispatch]);
+}
 
 /** Returns the result of useDraft for the story that is being edited. */
 export function useDraftStorage() {

@@ -1,18 +1,14 @@
 import { useMemo } from 'react';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
-import {
-  selectAddableSlides,
-  slidesAdded,
-  slidesRemoved,
-  wholeAlbumSelected,
-} from '../../../utils/stories/editorDraftSlice';
+import { selectAddableSlides } from '../../../store/editorDraftSlice';
 import { useFieldLimits } from '../../forms/useFieldLimits';
-import { useDraftSelector, useDraftStore } from './useEditorDraft';
+import { useDraftActions, useDraftSelector, useDraftStore } from './useEditorDraft';
 
 /** Adds albumSlides to the draft or removes them. Reaching the slide limit shows a snackbar. */
 export function useSlideSelection(albumSlides) {
   const store = useDraftStore();
+  const draftActions = useDraftActions();
   const { translate } = useLocale();
   const showSnackbar = useSnackbar();
   const { maxItems } = useFieldLimits('StoryWrite').slides;
@@ -35,15 +31,14 @@ export function useSlideSelection(albumSlides) {
     return {
       toggleSlide(slide) {
         const isListed = store.getState().slideKeys.includes(slide.key);
-        store.dispatch(
-          isListed ? slidesRemoved([slide.key]) : slidesAdded({ slides: limitSlides([slide]) }),
-        );
+        if (isListed) draftActions.slidesRemoved([slide.key]);
+        else draftActions.slidesAdded({ slides: limitSlides([slide]) });
       },
-      selectAll: () => store.dispatch(slidesAdded({ slides: limitSlides(albumSlides) })),
-      selectWholeAlbum: () => store.dispatch(wholeAlbumSelected(limitSlides(albumSlides))),
-      clearSelection: () => store.dispatch(slidesRemoved(albumSlides.map(({ key }) => key))),
+      selectAll: () => draftActions.slidesAdded({ slides: limitSlides(albumSlides) }),
+      selectWholeAlbum: () => draftActions.wholeAlbumSelected(limitSlides(albumSlides)),
+      clearSelection: () => draftActions.slidesRemoved(albumSlides.map(({ key }) => key)),
     };
-  }, [store, albumSlides, maxItems, showSnackbar, translate]);
+  }, [store, draftActions, albumSlides, maxItems, showSnackbar, translate]);
 
   return {
     slideCount: listedKeys.size,

@@ -1,19 +1,19 @@
 import {
-  useDraftDispatch,
+  useDraftActions,
   useDraftSelector,
   useDraftStorage,
 } from '../../../hooks/stories/editor/useEditorDraft';
-import { fieldsChanged, slideChanged } from '../../../utils/stories/editorDraftSlice';
 import RecorderSheet from '../recorder/RecorderSheet';
 
 /** Edits the recording of the slide with slideKey, or without one that of the whole story. */
 export default function DraftRecorderSheet({ slideKey, onClose }) {
-  const dispatch = useDraftDispatch();
+  const draftActions = useDraftActions();
   const { flushDraft } = useDraftStorage();
   const target = useDraftSelector((draft) => (slideKey ? draft.slidesByKey[slideKey] : draft));
 
   function changeRecording(recording) {
-    dispatch(slideKey ? slideChanged({ key: slideKey, recording }) : fieldsChanged({ recording }));
+    if (slideKey) draftActions.slideChanged({ key: slideKey, recording });
+    else draftActions.fieldsChanged({ recording });
     // The app can be in the background by now, where the draft's save timer does not run.
     flushDraft();
   }

@@ -13,10 +13,9 @@ import {
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useAlbumSlides } from '../../../hooks/stories/editor/useAlbumSlides';
-import { useDraftDispatch, useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';
+import { useDraftActions, useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';
 import { useSlideSelection } from '../../../hooks/stories/editor/useSlideSelection';
 import { spacing } from '../../../theme';
-import { fieldsChanged } from '../../../utils/stories/editorDraftSlice';
 import SelectableTile from './SelectableTile';
 import StepFrame from './StepFrame';
 
@@ -25,7 +24,7 @@ const MIN_TILE_SIZES = { phone: 92, tablet: 150 };
 
 function ModePicker({ mode }) {
   const { translate } = useLocale();
-  const dispatch = useDraftDispatch();
+  const draftActions = useDraftActions();
   return (
     <>
       <SegmentedControl
@@ -35,7 +34,7 @@ function ModePicker({ mode }) {
           label: translate(`stories.photos.modes.${value}`),
         }))}
         value={mode}
-        onChange={(value) => dispatch(fieldsChanged({ mode: value }))}
+        onChange={(value) => draftActions.fieldsChanged({ mode: value })}
       />
       <ScaledText variant="secondary" color="secondaryText">
         {translate(`stories.photos.modeHints.${mode}`)}

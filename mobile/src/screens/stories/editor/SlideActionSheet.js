@@ -1,13 +1,12 @@
 import { ActionSheet } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
-import { useDraftDispatch, useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';
-import { slideMoved, slidesAdded, slidesRemoved } from '../../../utils/stories/editorDraftSlice';
+import { useDraftActions, useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';
 
 export default function SlideActionSheet({ slideKey, followsAlbum, onClose }) {
   const { translate } = useLocale();
   const showSnackbar = useSnackbar();
-  const dispatch = useDraftDispatch();
+  const draftActions = useDraftActions();
   const slideKeys = useDraftSelector((draft) => draft.slideKeys);
   const slide = useDraftSelector((draft) => draft.slidesByKey[slideKey]);
   const albumId = useDraftSelector((draft) => draft.album.id);
@@ -16,12 +15,12 @@ export default function SlideActionSheet({ slideKey, followsAlbum, onClose }) {
   const lastIndex = slideKeys.length - 1;
 
   function removeSlide() {
-    dispatch(slidesRemoved([slideKey]));
+    draftActions.slidesRemoved([slideKey]);
     showSnackbar({
       message: translate('stories.slides.removed'),
       action: {
         label: translate('stories.slides.undo'),
-        onPress: () => dispatch(slidesAdded({ slides: [slide], index })),
+        onPress: () => draftActions.slidesAdded({ slides: [slide], index }),
       },
     });
   }
@@ -31,13 +30,13 @@ export default function SlideActionSheet({ slideKey, followsAlbum, onClose }) {
       icon: 'arrow-up',
       label: translate('stories.slides.moveFirst'),
       isDisabled: index === 0,
-      onPress: () => dispatch(slideMoved({ key: slideKey, index: 0 })),
+      onPress: () => draftActions.slideMoved({ key: slideKey, index: 0 }),
     },
     {
       icon: 'arrow-down',
       label: translate('stories.slides.moveLast'),
       isDisabled: index === lastIndex,
-      onPress: () => dispatch(slideMoved({ key: slideKey, index: lastIndex })),
+      onPress: () => draftActions.slideMoved({ key: slideKey, index: lastIndex }),
     },
     canRemove && {
       icon: 'trash',

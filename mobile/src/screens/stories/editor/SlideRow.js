@@ -14,9 +14,8 @@ import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { usePalette } from '../../../context/PaletteContext';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
-import { useDraftDispatch, useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';
+import { useDraftActions, useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';
 import { radius, spacing } from '../../../theme';
-import { slideChanged, slideMoved } from '../../../utils/stories/editorDraftSlice';
 import RecordingButton from '../recorder/RecordingButton';
 import DraftTextField from './DraftTextField';
 
@@ -38,11 +37,11 @@ function SlideThumbnail({ slide: { mediaItem, sourceItem }, number, size, onPres
 
 function MoveButtons({ slideKey, index, isLast }) {
   const { translate } = useLocale();
-  const dispatch = useDraftDispatch();
+  const draftActions = useDraftActions();
   const number = index + 1;
 
   function moveSlide(offset) {
-    dispatch(slideMoved({ key: slideKey, index: index + offset }));
+    draftActions.slideMoved({ key: slideKey, index: index + offset });
     AccessibilityInfo.announceForAccessibility(
       translate('stories.slides.moved', { number: number + offset }),
     );
@@ -79,7 +78,7 @@ function ConversionStatus({ mediaItem }) {
 
 function CaptionField({ slide, number, style }) {
   const { translate } = useLocale();
-  const dispatch = useDraftDispatch();
+  const draftActions = useDraftActions();
   return (
     <DraftTextField
       label={translate('stories.slides.caption', { number })}
@@ -88,7 +87,7 @@ function CaptionField({ slide, number, style }) {
       multiline
       limits={useFieldLimits('SlideWrite').caption}
       value={slide.caption}
-      onChangeText={(caption) => dispatch(slideChanged({ key: slide.key, caption }))}
+      onChangeText={(caption) => draftActions.slideChanged({ key: slide.key, caption })}
       style={style}
       inputStyle={styles.captionInput}
     />

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { QueryState, ScreenFrame } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
-import { EditorDraftProvider, useDraftStore } from '../../../hooks/stories/editor/useEditorDraft';
+import {
+  EditorDraftProvider,
+  useDraftActions,
+  useDraftStore,
+} from '../../../hooks/stories/editor/useEditorDraft';
 import { useInitialDraft } from '../../../hooks/stories/editor/useInitialDraft';
 import { useSaveDraftStory } from '../../../hooks/stories/editor/useSaveDraftStory';
-import { albumSelected } from '../../../utils/stories/editorDraftSlice';
 import DetailsStep from './DetailsStep';
 import PhotosStep from './PhotosStep';
 import SavingProgress from './SavingProgress';
@@ -19,12 +22,13 @@ function selectInitialStep({ isNew, album, slideKeys }) {
 /** With step.isAdding, the source and photos steps append to the story instead of defining it. */
 function EditorSteps() {
   const store = useDraftStore();
+  const draftActions = useDraftActions();
   const [step, setStep] = useState(() => selectInitialStep(store.getState()));
   const saving = useSaveDraftStory();
   const { name, album, isAdding = false } = step;
 
   function selectAlbum(selectedAlbum) {
-    if (!isAdding) store.dispatch(albumSelected(selectedAlbum));
+    if (!isAdding) draftActions.albumSelected(selectedAlbum);
     setStep({ name: 'photos', album: selectedAlbum, isAdding });
   }
 

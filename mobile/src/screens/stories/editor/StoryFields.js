@@ -2,24 +2,23 @@ import { Banner } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
 import {
-  useDraftDispatch,
+  useDraftActions,
   useDraftSelector,
   useDraftStorage,
 } from '../../../hooks/stories/editor/useEditorDraft';
-import { fieldsChanged } from '../../../utils/stories/editorDraftSlice';
 import RecordingButton from '../recorder/RecordingButton';
 import DraftTextField from './DraftTextField';
 
 function StoryField({ name, ...fieldProps }) {
   const { translate } = useLocale();
-  const dispatch = useDraftDispatch();
+  const draftActions = useDraftActions();
   return (
     <DraftTextField
       label={translate(`stories.details.labels.${name}`)}
       placeholder={translate(`stories.details.placeholders.${name}`)}
       limits={useFieldLimits('StoryWrite')[name]}
       value={useDraftSelector((draft) => draft[name])}
-      onChangeText={(text) => dispatch(fieldsChanged({ [name]: text }))}
+      onChangeText={(text) => draftActions.fieldsChanged({ [name]: text })}
       {...fieldProps}
     />
   );

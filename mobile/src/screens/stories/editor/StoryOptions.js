@@ -1,18 +1,17 @@
 import { LinkRow, Row, RowGroup, SwitchRow } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
-import { useDraftDispatch, useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';
-import { fieldsChanged, slidesReversed } from '../../../utils/stories/editorDraftSlice';
+import { useDraftActions, useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';
 
 export default function StoryOptions({ followsAlbum, onAddPhotos }) {
   const { translate } = useLocale();
   const showSnackbar = useSnackbar();
-  const dispatch = useDraftDispatch();
+  const draftActions = useDraftActions();
   const featured = useDraftSelector((draft) => draft.featured);
   const canReverse = useDraftSelector((draft) => draft.slideKeys.length > 2);
 
   function reverseSlides() {
-    dispatch(slidesReversed());
+    draftActions.slidesReversed();
     showSnackbar({ message: translate('stories.details.reversed') });
   }
 
@@ -32,7 +31,7 @@ export default function StoryOptions({ followsAlbum, onAddPhotos }) {
         icon="home"
         title={translate('stories.details.featured')}
         value={featured}
-        onChange={(value) => dispatch(fieldsChanged({ featured: value }))}
+        onChange={(value) => draftActions.fieldsChanged({ featured: value })}
       />
     </RowGroup>
   );

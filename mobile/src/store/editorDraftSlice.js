@@ -59,17 +59,6 @@ export const editorDraftSlice = createSlice({
   },
 });
 
-export const {
-  albumSelected,
-  fieldsChanged,
-  slideChanged,
-  slideMoved,
-  slidesAdded,
-  slidesRemoved,
-  slidesReversed,
-  wholeAlbumSelected,
-} = editorDraftSlice.actions;
-
 /** Returns those of slides that draft lacks and has room for, and whether any had no room. */
 export function selectAddableSlides({ slideKeys }, slides, maxSlideCount) {
   const listedKeys = new Set(slideKeys);
