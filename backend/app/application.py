@@ -9,18 +9,47 @@ from fastapi import FastAPI
 from sqlalchemy.exc import DBAPIError
 
 from app.config import Settings
-from app.discovery import import_submodules
 from app.errors import CONNECTION_ERRORS
 from app.gateways import Gateways
 from app.log_redaction import install_log_redaction
+from app.routes import (
+    call_routes,
+    health_routes,
+    notification_routes,
+    plan_routes,
+    privacy_routes,
+    senior_device_routes,
+    weather_routes,
+)
+from app.routes.accounts import (
+    auth_routes,
+    group_routes,
+    invite_routes,
+    pairing_routes,
+    pin_reset_routes,
+    profile_routes,
+)
 from app.routes.body_limit import BodyLimitMiddleware
+from app.routes.calendar import event_routes, notice_card_routes, schedule_routes
 from app.routes.error_handlers import register_error_handlers
+from app.routes.media import (
+    album_routes,
+    guest_routes,
+    media_routes,
+    profile_photo_routes,
+    upload_link_routes,
+    upload_routes,
+)
+from app.routes.messages import inbox_routes, message_routes, webhook_routes
+from app.routes.stories import stats_routes, story_reaction_routes, story_routes
 from app.runtime import Runtime
 from app.schemas.base import ErrorRead
 from app.services.media.deployment_service import check_media_directory
+from app.sockets import call_handlers, care_handlers
 from app.sockets.dispatcher import SocketDispatcher
 from app.unit_of_work import open_unit_of_work
 
+SOCKET_ROUTERS = [call_handlers.router, care_handlers.router]
 THREAD_SWITCH_INTERVAL_SEC = 0.001
 
 
@@ -60,8 +89,34 @@ def build_http_api() -> FastAPI:
     )
     app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
-    for module in import_submodules("app.routes", "_routes"):
-        app.include_router(module.router)
+    app.include_router(auth_routes.router)
+    app.include_router(group_routes.router)
+    app.include_router(invite_routes.router)
+    app.include_router(pairing_routes.router)
+    app.include_router(pin_reset_routes.router)
+    app.include_router(profile_routes.router)
+    app.include_router(event_routes.router)
+    app.include_router(notice_card_routes.router)
+    app.include_router(schedule_routes.router)
+    app.include_router(call_routes.router)
+    app.include_router(health_routes.router)
+    app.include_router(album_routes.router)
+    app.include_router(guest_routes.router)
+    app.include_router(media_routes.router)
+    app.include_router(profile_photo_routes.router)
+    app.include_router(upload_link_routes.router)
+    app.include_router(upload_routes.router)
+    app.include_router(inbox_routes.router)
+    app.include_router(message_routes.router)
+    app.include_router(webhook_routes.router)
+    app.include_router(notification_routes.router)
+    app.include_router(plan_routes.router)
+    app.include_router(privacy_routes.router)
+    app.include_router(senior_device_routes.router)
+    app.include_router(stats_routes.router)
+    app.include_router(story_reaction_routes.router)
+    app.include_router(story_routes.router)
+    app.include_router(weather_routes.router)
     return app
 
 
@@ -69,8 +124,8 @@ def build_app(settings: Settings, gateways: Gateways) -> FastAPI:
     install_log_redaction()
     runtime = Runtime(settings, gateways)
     socket_dispatcher = SocketDispatcher(runtime)
-    for module in import_submodules("app.sockets", "_handlers"):
-        socket_dispatcher.include_router(module.router)
+    for socket_router in SOCKET_ROUTERS:
+        socket_dispatcher.include_router(socket_router)
 
     app = build_http_api()
     app.state.runtime = runtime

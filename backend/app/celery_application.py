@@ -9,8 +9,8 @@ from app.config import Settings
 from app.errors import CONNECTION_ERRORS
 from app.gateways import Gateways
 from app.runtime import build_celery_client
-from app.tasks.definition import TaskDefinition, TaskFunction, find_task_definitions
-from app.unit_of_work import open_standalone_unit_of_work
+from app.tasks import TASKS, TaskDefinition
+from app.unit_of_work import TaskFunction, open_standalone_unit_of_work
 
 FIRST_RETRY_DELAY_SEC = 5
 MAX_RETRY_DELAY_SEC = 1800
@@ -51,16 +51,15 @@ def register_task(
 
 def build_celery(settings: Settings, gateways: Gateways) -> Celery:
     celery = build_celery_client(settings)
-    definitions = find_task_definitions().values()
     celery.conf.update(
         beat_schedule={
             definition.name: {"task": definition.name, "schedule": definition.interval}
-            for definition in definitions
+            for definition in TASKS
             if definition.interval is not None
         },
         task_acks_late=True,
         worker_prefetch_multiplier=1,
     )
-    for definition in definitions:
+    for definition in TASKS:
         register_task(celery, definition, settings, gateways)
     return celery

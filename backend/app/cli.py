@@ -2,11 +2,12 @@
 
 import typer
 
-from app.discovery import import_submodules
+from app.commands import media_commands, openapi_commands, plan_commands
 
 cli = typer.Typer(help="Operator commands for the Veranda server.", add_completion=False)
-for module in import_submodules("app.commands", "_commands"):
-    cli.add_typer(module.commands)
+cli.add_typer(media_commands.commands)
+cli.add_typer(openapi_commands.commands)
+cli.add_typer(plan_commands.commands)
 
 if __name__ == "__main__":
     cli()

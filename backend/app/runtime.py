@@ -9,7 +9,6 @@ from socketio import AsyncServer
 
 from app.config import Settings
 from app.database import CONNECT_TIMEOUT_SEC, build_engine
-from app.discovery import import_submodules
 from app.gateways import Gateways
 from app.socket_manager import RedisSocketManager
 
@@ -47,8 +46,6 @@ def build_socket_server(socket_manager: RedisSocketManager) -> AsyncServer:
 
 class Runtime:
     def __init__(self, settings: Settings, gateways: Gateways) -> None:
-        # Foreign keys resolve only when every model is registered.
-        import_submodules("app.models")
         self.settings = settings
         self.gateways = gateways
         self.engine = build_engine(settings.database_url)

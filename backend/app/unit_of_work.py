@@ -5,7 +5,7 @@ import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import aclosing, asynccontextmanager
 from functools import partial
-from typing import NamedTuple
+from typing import Concatenate, NamedTuple
 from uuid import UUID
 
 from fastapi.encoders import jsonable_encoder
@@ -20,6 +20,7 @@ from app.runtime import Runtime
 logger = logging.getLogger(__name__)
 
 AfterCommitAction = Callable[[], Awaitable[object]]
+TaskFunction = Callable[Concatenate["UnitOfWork", ...], Awaitable[None]]
 
 
 class GroupEvent(NamedTuple):
@@ -73,14 +74,15 @@ class UnitOfWork:
         payload = {"resource": resource_name, "rowId": row_id}
         self.emit_to_group(group_id, "resource:changed", payload)
 
-    def enqueue_task(self, task_name: str, **arguments: object) -> None:
-        """Enqueue after the commit. Arguments travel as JSON, so a UUID arrives as a string.
+    def enqueue_task(self, function: TaskFunction, **arguments: object) -> None:
+        """Enqueue a function that app/tasks.py lists, after the commit.
 
+        Arguments travel as JSON, so a UUID arrives as a string.
         Redis can lose the task, so a periodic task must enqueue it again while its work is undone.
         """
         send_task = partial(
             self.runtime.celery.send_task,
-            task_name,
+            function.__name__,
             kwargs=jsonable_encoder(arguments),
             # Celery logs kwargsrepr, and an argument can be a code or a signed URL.
             kwargsrepr="(redacted)",

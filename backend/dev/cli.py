@@ -15,6 +15,7 @@ from app.models.user import User
 from app.services.media.deployment_service import force_adoption
 from app.unit_of_work import open_unit_of_work
 from dev.database_cli import prepare_database
+from dev.demo.features import seed_features
 from dev.demo.messages_demo import CLAIRE_NUMBER
 from dev.household import HouseholdOptions, create_household, get_demo_user_id
 from dev.main import app, settings
@@ -30,7 +31,7 @@ async def seed_empty_database() -> None:
             await force_adoption(unit_of_work)
             user_id = await unit_of_work.session.scalar(select(User.id).limit(1))
         if user_id is None:
-            await create_household(app, HouseholdOptions())
+            await seed_features(await create_household(app, HouseholdOptions()))
 
 
 async def find_demo_phone_number() -> str | None:

@@ -10,7 +10,6 @@ import httpx
 from fastapi import FastAPI
 
 from app.clock import get_current_time
-from app.discovery import import_submodules
 from app.models.group import Group, Plan
 from app.models.user import Language, Relationship, Role, User
 from app.runtime import Runtime
@@ -30,7 +29,7 @@ class HouseholdOptions(ApiModel):
     language: Language = Language.EN
     country: str = "CA"
     time_zone: str = "America/Toronto"
-    # Features whose dev/demo/<feature>_demo.py runs; None runs them all.
+    # The keys of FEATURE_SEEDERS that seed_features runs; None runs them all.
     demo_data: list[str] | None = None
 
 
@@ -95,15 +94,6 @@ def build_account(app: FastAPI, user: User, token: str) -> DemoAccount:
     return DemoAccount(user.id, user.email, token, client)
 
 
-async def seed_features(household: Household) -> None:
-    feature_names = household.options.demo_data
-    modules = import_submodules("dev.demo", "_demo")
-    for module in sorted(modules, key=lambda module: module.SEED_ORDER):
-        feature_name = module.__name__.removeprefix("dev.demo.").removesuffix("_demo")
-        if feature_names is None or feature_name in feature_names:
-            await module.seed_demo_data(household)
-
-
 async def create_household(
     app: FastAPI, options: HouseholdOptions, name_suffix: str = ""
 ) -> Household:
@@ -128,6 +118,4 @@ async def create_household(
             token = await session_service.start_session(unit_of_work, user.id)
             accounts[name] = build_account(app, user, token)
 
-    household = Household(app.state.runtime, group.id, options, accounts)
-    await seed_features(household)
-    return household
+    return Household(app.state.runtime, group.id, options, accounts)

@@ -9,6 +9,7 @@ from app.models.user import User
 from app.schemas.base import ApiModel
 from app.services.accounts import session_service
 from app.unit_of_work import open_unit_of_work
+from dev.demo.features import seed_features
 from dev.household import DemoUserName, HouseholdOptions, create_household, get_demo_user_id
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
@@ -41,6 +42,7 @@ async def create_test_household(
 ) -> dict[DemoUserName, DemoAccountRead]:
     """Create a separate copy of the demo family, so that tests share no data."""
     household = await create_household(request.app, options, name_suffix=f".{uuid4().hex[:6]}")
+    await seed_features(household)
     return {
         name: DemoAccountRead(id=account.user_id, email=account.email, token=account.token)
         for name, account in household.accounts.items()

@@ -8,7 +8,6 @@ from alembic.util import CommandError
 from sqlalchemy import Connection
 
 from app.database import build_engine
-from app.discovery import import_submodules
 from app.models.base import Base
 
 
@@ -30,5 +29,4 @@ async def migrate_database() -> None:
         await engine.dispose()
 
 
-import_submodules("app.models")
 asyncio.run(migrate_database())

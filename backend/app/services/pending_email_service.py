@@ -28,7 +28,7 @@ def enqueue_email(
         id=uuid4(), group_id=group_id, recipient=recipient, retry_at=retry_at, **content
     )
     unit_of_work.session.add(email)
-    unit_of_work.enqueue_task(send_pending_email.__name__, email_id=email.id)
+    unit_of_work.enqueue_task(send_pending_email, email_id=email.id)
 
 
 async def send_pending_email(unit_of_work: UnitOfWork, email_id: str) -> None:
@@ -58,4 +58,4 @@ async def requeue_pending_emails(unit_of_work: UnitOfWork) -> None:
         else:
             # Waiting for as long as the e-mail's age doubles the delay with each attempt.
             email.retry_at = now + min(age, MAX_RETRY_DELAY)
-            unit_of_work.enqueue_task(send_pending_email.__name__, email_id=email.id)
+            unit_of_work.enqueue_task(send_pending_email, email_id=email.id)

@@ -1,4 +1,4 @@
-"""What a sockets/**/*_handlers.py module uses to declare its handlers."""
+"""Declares socket handlers, as APIRouter declares routes."""
 
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass

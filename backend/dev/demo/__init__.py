@@ -1,1 +1,0 @@
-"""Demo data. Each <feature>_demo.py has seed_demo_data(household) and a SEED_ORDER."""

@@ -7,8 +7,6 @@ from app.clock import get_current_time
 from dev.demo.photos import read_photo, upload_photo
 from dev.household import DemoUserName, Household
 
-SEED_ORDER = 2
-
 UPLOADER_BY_PHOTO_NAME: dict[str, DemoUserName] = {
     "city-day-01": "claire",
     "coffeeshop": "claire",

@@ -7,8 +7,6 @@ from app.models.call import RING_TIMEOUT, Call, CallEndReason, CallKind
 from app.unit_of_work import open_unit_of_work
 from dev.household import DemoUserName, Household
 
-SEED_ORDER = 80
-
 
 class DemoCall(NamedTuple):
     caller_name: DemoUserName

@@ -1,7 +1,5 @@
 from dev.household import Household
 
-SEED_ORDER = 90
-
 
 async def seed_demo_data(household: Household) -> None:
     if "rose" not in household.accounts:

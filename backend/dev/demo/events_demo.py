@@ -5,7 +5,6 @@ from uuid import uuid4
 from app.clock import get_current_time
 from dev.household import Household
 
-SEED_ORDER = 2
 # From this hour on, the events start tomorrow, so that no reminder is due right after seeding.
 CUTOFF_HOUR = 13
 

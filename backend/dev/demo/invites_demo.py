@@ -5,8 +5,6 @@ from app.models.accounts.invite import Invite
 from app.unit_of_work import open_unit_of_work
 from dev.household import Household
 
-SEED_ORDER = 90
-
 
 async def seed_demo_data(household: Household) -> None:
     """Insert the row directly, so that seeding needs no plan and sends no e-mail."""

@@ -12,8 +12,6 @@ from dev.demo.photos import read_photo
 from dev.household import Household
 from dev.sms_gateway import build_webhook_request
 
-SEED_ORDER = 85
-
 CLAIRE_NUMBER = "+15145550117"
 MARC_NUMBER = "+15145550163"
 NEIGHBOUR_NUMBER = "+15145550128"

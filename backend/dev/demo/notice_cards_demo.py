@@ -3,8 +3,6 @@ from uuid import uuid4
 from app.clock import get_current_time
 from dev.household import Household
 
-SEED_ORDER = 2
-
 # A label and a value, each an (English, French) pair.
 CARDS = [
     (("Dr. Roy", "Dre Roy"), ("514 555-0142", "514 555-0142")),

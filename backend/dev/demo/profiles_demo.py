@@ -1,7 +1,6 @@
 from dev.demo.photos import upload_photo
 from dev.household import Household
 
-SEED_ORDER = 0
 PHOTO_NAMES = {
     "claire": "profile-picture-woman-06",
     "marc": "profile-picture-man-01",

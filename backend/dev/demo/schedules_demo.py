@@ -5,8 +5,6 @@ from uuid import uuid4
 from app.clock import get_current_time
 from dev.household import Household
 
-SEED_ORDER = 2
-
 DAYS_BY_HOUR = {10: [1, 2, 3, 4, 5], 16: [0, 3, 6]}
 
 

@@ -8,8 +8,6 @@ from app.models.stories.play_log import PlayLog, PlayTrigger
 from app.unit_of_work import open_unit_of_work
 from dev.household import Household
 
-SEED_ORDER = 90
-
 # One digit for each of 30 days, ending with today.
 DAILY_PLAY_COUNTS = [int(digit) for digit in "120324123102432352314324342345"]
 TRIGGERS = [PlayTrigger.FEATURED, PlayTrigger.SCHEDULE, PlayTrigger.FEATURED]

@@ -7,8 +7,6 @@ from app.clock import get_current_time
 from dev.demo.photos import upload_photo
 from dev.household import DemoUserName, Household
 
-SEED_ORDER = 1
-
 
 class DemoStory(NamedTuple):
     """Each text is an (English, French) pair. captions is keyed by photo name."""

@@ -4,7 +4,30 @@ from unittest.mock import AsyncMock
 import pytest
 
 from app.celery_application import build_celery, register_task
-from app.tasks.definition import TaskDefinition
+from app.tasks import TaskDefinition
+
+# Redis can still hold tasks that release 1.1.0 enqueued.
+RELEASED_TASK_NAMES = {
+    "alert_offline_devices",
+    "close_overdue_calls",
+    "convert_uploaded_video",
+    "delete_group_files",
+    "delete_orphaned_files",
+    "delete_unreferenced_media",
+    "enqueue_number_release_updates",
+    "enqueue_plan_status_updates",
+    "purge_idempotency_records",
+    "purge_invites",
+    "purge_notifications",
+    "purge_pairing_codes",
+    "purge_sign_in_codes",
+    "refresh_weather",
+    "requeue_pending_emails",
+    "requeue_unconverted_videos",
+    "send_pending_email",
+    "update_number_release",
+    "update_plan_status",
+}
 
 
 @pytest.fixture
@@ -16,6 +39,10 @@ def celery(settings, gateways):
 async def apply_task(celery, task_name):
     """Run a task as a worker does, outside any event loop, and return its final state."""
     return (await asyncio.to_thread(celery.tasks[task_name].apply)).state
+
+
+def test_released_task_names_are_registered(celery):
+    assert celery.tasks.keys() >= RELEASED_TASK_NAMES
 
 
 def test_purge_tasks_are_scheduled(celery):

@@ -7,6 +7,9 @@ from app.models.user import User
 from app.unit_of_work import open_unit_of_work
 
 
+async def run_example_task(unit_of_work, **arguments): ...
+
+
 async def test_resource_changed_reaches_every_member_once(runtime, household, connect_socket):
     sockets = [await connect_socket(user.token) for user in (household.owner, household.senior)]
 
@@ -52,7 +55,7 @@ async def test_rollback_drops_events_and_tasks(runtime, owner, connect_socket, t
     async def fail_after_side_effects():
         async with open_unit_of_work(runtime) as unit_of_work:
             unit_of_work.emit_resource_changed(owner.group_id, "stories")
-            unit_of_work.enqueue_task("purge_idempotency_records")
+            unit_of_work.enqueue_task(run_example_task)
             raise LookupError
 
     with pytest.raises(LookupError):
@@ -66,10 +69,10 @@ async def test_task_is_enqueued_after_commit_with_json_arguments(runtime, task_q
     item_id = uuid4()
 
     async with open_unit_of_work(runtime) as unit_of_work:
-        unit_of_work.enqueue_task("example_task", item_id=item_id)
+        unit_of_work.enqueue_task(run_example_task, item_id=item_id)
         assert task_queue.pop_tasks() == []
 
-    assert task_queue.pop_tasks() == [("example_task", {"item_id": str(item_id)})]
+    assert task_queue.pop_tasks() == [("run_example_task", {"item_id": str(item_id)})]
 
 
 async def test_failed_after_commit_action_keeps_write_and_later_actions(
@@ -81,10 +84,10 @@ async def test_failed_after_commit_action_keeps_write_and_later_actions(
     async with open_unit_of_work(runtime) as unit_of_work:
         (await unit_of_work.session.get_one(User, owner.id)).display_name = "Renamed"
         unit_of_work.run_after_commit(raise_connection_error)
-        unit_of_work.enqueue_task("example_task")
+        unit_of_work.enqueue_task(run_example_task)
 
     assert await fetch_rows(select(User.display_name)) == ["Renamed"]
-    assert task_queue.pop_tasks() == [("example_task", {})]
+    assert task_queue.pop_tasks() == [("run_example_task", {})]
     assert "after-commit action failed" in caplog.text
 
 

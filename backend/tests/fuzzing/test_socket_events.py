@@ -6,7 +6,7 @@ import pytest
 import schemathesis
 from fastapi import FastAPI
 
-from app.discovery import import_submodules
+from app.application import SOCKET_ROUTERS
 from tests.calls.devices import Device, connect_call
 from tests.fuzzing.generation import EXTREME_TEXTS
 from tests.fuzzing.runner import fuzz_operation, list_operations
@@ -16,8 +16,8 @@ from tests.stories.requests import create_story
 def build_event_schema():
     """Describe each event as POST /<event name>, for schemathesis to generate its payloads."""
     app = FastAPI()
-    for module in import_submodules("app.sockets", "_handlers"):
-        for route in module.router.event_routes:
+    for router in SOCKET_ROUTERS:
+        for route in router.event_routes:
 
             @app.post(f"/{route.event_name}")
             def receive_event(payload: route.payload_model): ...

@@ -7,8 +7,20 @@ from uuid import uuid4
 
 import pytest
 
-from app.discovery import import_submodules
 from app.models.group import Plan
+from tests.isolation.cases import (
+    accounts,
+    calendar,
+    calls,
+    care,
+    guest_uploads,
+    media,
+    messages,
+    plans,
+    privacy,
+    stories,
+    weather,
+)
 from tests.isolation.registry import PRIVATE_TEXT, normalize_operation
 from tests.isolation.snapshot import take_group_snapshot
 from tests.support.databases import BACKEND_DIRECTORY
@@ -19,7 +31,19 @@ OPERATIONS = {
     for path, path_item in OPENAPI_PATHS.items()
     for method in path_item
 }
-REGISTRIES = [module.cases for module in import_submodules("tests.isolation.cases")]
+REGISTRIES = [
+    accounts.cases,
+    calendar.cases,
+    calls.cases,
+    care.cases,
+    guest_uploads.cases,
+    media.cases,
+    messages.cases,
+    plans.cases,
+    privacy.cases,
+    stories.cases,
+    weather.cases,
+]
 CASES = [case for registry in REGISTRIES for case in registry.cases]
 COVERED_OPERATIONS = {case.operation for case in CASES}
 PUBLIC_OPERATIONS = set().union(*(registry.public_operations for registry in REGISTRIES))

@@ -1,6 +1,8 @@
 from app.runtime import QUEUE_NAMES
-from app.tasks.definition import find_task_definitions
+from app.tasks import TASKS
 from app.unit_of_work import open_unit_of_work
+
+TASK_FUNCTIONS = {definition.name: definition.function for definition in TASKS}
 
 
 class TaskQueue:
@@ -20,7 +22,7 @@ class TaskQueue:
 
     async def run_task(self, task_name, **arguments):
         async with open_unit_of_work(self._runtime) as unit_of_work:
-            await find_task_definitions()[task_name].function(unit_of_work, **arguments)
+            await TASK_FUNCTIONS[task_name](unit_of_work, **arguments)
 
     async def run_queued_tasks(self):
         """Run the queued tasks, and those that they enqueue."""

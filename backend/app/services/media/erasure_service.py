@@ -22,13 +22,17 @@ async def erase_after_commit(unit_of_work: UnitOfWork, storage_keys: Sequence[st
 
 
 async def enqueue_erasure(unit_of_work: UnitOfWork, storage_keys: Sequence[str]) -> None:
-    """For so many files that erasing them can outlast a request."""
+    """For a whole group's files, whose erasure can outlast a request."""
     await _record_erasures(unit_of_work, storage_keys)
-    unit_of_work.enqueue_task(erase_deleted_files.__name__)
+    unit_of_work.enqueue_task(delete_group_files, storage_keys=storage_keys)
+
+
+async def delete_group_files(unit_of_work: UnitOfWork, storage_keys: list[str]) -> None:
+    await _erase_files(unit_of_work, storage_keys)
 
 
 async def erase_deleted_files(unit_of_work: UnitOfWork) -> None:
-    """Also runs periodically, for what a killed process or an unavailable disk has left."""
+    """Erase what a lost task, a killed process or an unavailable disk has left."""
     if keys := (await unit_of_work.session.scalars(select(PendingErasure.storage_key))).all():
         await _erase_files(unit_of_work, keys)
 

@@ -19,6 +19,7 @@ from app.services.media import ingest, storage
 from app.services.media.deployment_service import require_media_directory
 from app.services.media.media_service import lock_group_media
 from app.services.media.pipelines.capture_time import select_taken_at
+from app.services.media.video_conversion_service import convert_uploaded_video
 from app.services.resource_service import get_resource, lock_resource, select_resources
 from app.services.stories.story_notification_service import announce_playable_stories
 from app.unit_of_work import UnitOfWork
@@ -134,7 +135,7 @@ async def _insert_item(
     if album is not None:
         await publish_album_addition(unit_of_work, album)
     if item.kind is MediaKind.VIDEO:
-        unit_of_work.enqueue_task("convert_uploaded_video", media_id=item.id)
+        unit_of_work.enqueue_task(convert_uploaded_video, media_id=item.id)
 
 
 async def _assign_batch_position(

@@ -27,7 +27,7 @@ from app.services.stories.story_notification_service import announce_playable_st
 from app.unit_of_work import UnitOfWork, open_unit_of_work
 
 MAX_CONVERSION_ATTEMPT_COUNT = 3
-REQUEUE_INTERVAL = timedelta(minutes=1)
+MIN_REQUEUE_AGE = timedelta(minutes=1)
 # What a 1080p video takes. Below it, a failure is put down to memory and not to the file.
 CONVERSION_COST = PipelineCost(500_000_000)
 
@@ -49,10 +49,10 @@ async def convert_uploaded_video(unit_of_work: UnitOfWork, media_id: str) -> Non
 
 async def requeue_unconverted_videos(unit_of_work: UnitOfWork) -> None:
     """Recover from a dead worker, a full disk, or an enqueue that Redis never received."""
-    cutoff = get_current_time() - REQUEUE_INTERVAL
+    cutoff = get_current_time() - MIN_REQUEUE_AGE
     query = select(MediaItem.id).where(IS_UNCONVERTED, MediaItem.created_at < cutoff)
     for media_id in await unit_of_work.session.scalars(query):
-        unit_of_work.enqueue_task("convert_uploaded_video", media_id=media_id)
+        unit_of_work.enqueue_task(convert_uploaded_video, media_id=media_id)
 
 
 async def refund_conversion_attempt(unit_of_work: UnitOfWork, media_id: str) -> None:
@@ -84,7 +84,7 @@ async def retry_failed_conversions(unit_of_work: UnitOfWork, condition: ColumnEl
     )
     rows = result.all()
     for media_id, group_id in rows:
-        unit_of_work.enqueue_task("convert_uploaded_video", media_id=media_id)
+        unit_of_work.enqueue_task(convert_uploaded_video, media_id=media_id)
         unit_of_work.emit_resource_changed(group_id, *CHANGED_RESOURCE_NAMES)
     return len(rows)
 

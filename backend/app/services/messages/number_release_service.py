@@ -32,7 +32,7 @@ async def enqueue_number_release_updates(unit_of_work: UnitOfWork) -> None:
         ),
     )
     for group_id in await unit_of_work.session.scalars(query):
-        unit_of_work.enqueue_task(update_number_release.__name__, group_id=group_id)
+        unit_of_work.enqueue_task(update_number_release, group_id=group_id)
 
 
 async def update_number_release(unit_of_work: UnitOfWork, group_id: str) -> None:

@@ -31,7 +31,7 @@ async def enqueue_plan_status_updates(unit_of_work: UnitOfWork) -> None:
     )
     query = select(Group.id).where(is_lapsing | is_starting)
     for group_id in await unit_of_work.session.scalars(query):
-        unit_of_work.enqueue_task(update_plan_status.__name__, group_id=group_id)
+        unit_of_work.enqueue_task(update_plan_status, group_id=group_id)
 
 
 async def update_plan_status(unit_of_work: UnitOfWork, group_id: str) -> None:

@@ -14,8 +14,8 @@ from app.unit_of_work import UnitOfWork
 
 logger = logging.getLogger(__name__)
 
-REFRESH_INTERVAL = timedelta(minutes=15)
-STALE_READING_AGE = 2 * REFRESH_INTERVAL
+# Two intervals of the refresh_weather task.
+STALE_READING_AGE = timedelta(minutes=30)
 READING_LIFETIME = timedelta(hours=6)
 CELL_IDLE_TIMEOUT = timedelta(hours=1)
 MAX_CONCURRENT_FETCHES = 8
