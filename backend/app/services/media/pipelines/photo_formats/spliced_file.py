@@ -5,7 +5,7 @@ from typing import BinaryIO
 
 
 class SplicedFile(io.BufferedIOBase):
-    """Has what Pillow's decoders use: reads that may be short, and absolute seeks."""
+    """A read stops at the end of a part, as Pillow allows."""
 
     def __init__(self, prefix: bytes, file: BinaryIO, file_range: range, suffix: bytes) -> None:
         self._parts = [
@@ -19,10 +19,10 @@ class SplicedFile(io.BufferedIOBase):
         return self._position
 
     def seek(self, offset: int, whence: int = io.SEEK_SET, /) -> int:
-        if whence != io.SEEK_SET:
-            raise io.UnsupportedOperation(f"whence {whence} is not SEEK_SET")
-        self._position = offset
-        return offset
+        length = sum(len(part_range) for _, part_range in self._parts)
+        origins = {io.SEEK_SET: 0, io.SEEK_CUR: self._position, io.SEEK_END: length}
+        self._position = origins[whence] + offset
+        return self._position
 
     def read(self, size: int | None = -1, /) -> bytes:
         offset = self._position
