@@ -1,10 +1,13 @@
+import errno
 import re
+from unittest.mock import Mock
 
+import av
 import pytest
 
 from app.services.media.errors import MediaCorruptError, MediaTooLongError
 from app.services.media.pipelines.audio import convert_recording
-from app.services.media.pipelines.containers import open_input_container
+from app.services.media.pipelines.containers import open_input_container, read_packets
 from app.services.media.pipelines.timeline import Timeline
 from app.services.media.pipelines.video.probe import probe_video
 from tests.media.media_files import encode_recording
@@ -145,6 +148,13 @@ def test_mostly_undecodable_picture_is_not_a_success(tmp_path, indexes):
 
     with pytest.raises(MediaCorruptError):
         convert_content(tmp_path, content)
+
+
+def test_demuxer_that_asks_for_a_damaged_size_reports_damage():
+    container = Mock(**{"demux.side_effect": av.MemoryError(errno.ENOMEM, "Cannot allocate")})
+
+    with pytest.raises(MediaCorruptError):
+        list(read_packets(container))
 
 
 def test_short_clip_that_lost_its_second_half_is_refused(tmp_path):

@@ -11,7 +11,7 @@ from av.container import InputContainer, OutputContainer
 from av.stream import Stream
 
 from app.services.media.errors import MediaCorruptError, UnsupportedFormatError
-from app.services.media.limits import MAX_VIDEO_PIXEL_COUNT
+from app.services.media.limits import MAX_VIDEO_BYTE_SIZE, MAX_VIDEO_PIXEL_COUNT
 from app.services.media.pipelines.signatures import find_demuxer_name, read_header
 
 STORAGE_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG, errno.EROFS, errno.EACCES, errno.EIO)
@@ -43,6 +43,8 @@ def open_input_container(source_path: Path, **probe_options: str) -> Iterator[In
     if demuxer_name == "mpegts":
         # A clip that was joined on continues the same streams, even under other packet ids.
         container_options["merge_pmt_versions"] = "1"
+        # A recorder can leave any number of unused bytes, between packets or at the end.
+        container_options["resync_size"] = str(MAX_VIDEO_BYTE_SIZE)
     try:
         with av.open(
             source_path,
@@ -64,16 +66,22 @@ def open_mp4_output(output_path: Path) -> OutputContainer:
 
 def read_packets(container: InputContainer) -> Iterator[av.Packet[Stream]]:
     """Yield the packets of every stream, except empty ones, which would flush a decoder."""
-    for _ in range(MAX_DEMUX_ERROR_COUNT):
+    error_count = 0
+    while error_count < MAX_DEMUX_ERROR_COUNT:
+        error_count += 1
         try:
-            yield from (packet for packet in container.demux() if packet.size)
-        except av.BlockingIOError:
-            # MPEG-TS asks for another read after it skips damaged bytes.
+            for packet in container.demux():
+                if packet.size:
+                    error_count = 0
+                    yield packet
+        except (av.BlockingIOError, av.MemoryError):
+            # MPEG-TS asks for another read after damaged bytes, and a damaged size can be huge.
             continue
         except av.FFmpegError as error:
             raise_resource_error(error)
         else:
             return
+    raise MediaCorruptError(f"demuxing failed {MAX_DEMUX_ERROR_COUNT} times in a row")
 
 
 class StreamDecoder:

@@ -113,9 +113,12 @@ def _create_video_writer(
 
 def _extract_poster(video_path: Path) -> Image.Image:
     """Return the frame at POSTER_TIME_SEC, or the last frame of a shorter video."""
+    # A copy spends most of its time here, so it decodes only the frames that others refer to.
     with open_input_container(video_path) as container:
+        stream = get_video_stream(container)
+        stream.cctx.skip_frame = "NONREF"
         frame = None
-        for frame in container.decode(get_video_stream(container)):
+        for frame in container.decode(stream):
             if (frame.time or 0) >= POSTER_TIME_SEC:
                 break
         if frame is None:
