@@ -56,6 +56,14 @@ async def test_email_ignores_case_and_surrounding_spaces(client, request_code):
     assert response.json()["user"]["email"] == EMAIL
 
 
+async def test_curly_apostrophe_is_the_same_address_as_a_straight_one(client, request_code):
+    code = await request_code("o'brien@example.com")
+
+    response = await verify_code(client, code, "O\u2019Brien@example.com")
+
+    assert response.json()["user"]["email"] == "o'brien@example.com"
+
+
 @pytest.mark.parametrize("separator", [" ", "-", "\u00a0", " – "])
 async def test_code_ignores_separators(client, request_code, separator):
     code = await request_code()
