@@ -52,7 +52,6 @@ export { default as RowGroup } from './rows/RowGroup';
 export { default as SwitchRow } from './rows/SwitchRow';
 export { default as EmptyState } from './states/EmptyState';
 export { default as ErrorState } from './states/ErrorState';
-export { default as PermissionDeniedState } from './states/PermissionDeniedState';
 export { default as QueryState } from './states/QueryState';
 export { default as Skeleton } from './states/Skeleton';
 export { default as FadeInView } from './surfaces/FadeInView';

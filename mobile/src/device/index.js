@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { createAudioPlayerAdapter } from './audio/audioPlayer';
 import { createAudioRecorder } from './audio/audioRecorder';
 import { createRecognition } from './audio/recognition';
@@ -13,7 +14,6 @@ import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { permissions } from './permissions';
 import { gallery } from './photos/gallery';
-import { imageCache } from './photos/imageCache';
 import { mediaPicker } from './photos/mediaPicker';
 import { keyValueStorage, secureStorage } from './storage';
 import { battery } from './system/battery';
@@ -35,7 +35,8 @@ export function createDeviceServices(serverUrl) {
     DateTimePicker,
     files: createFiles(),
     generateUuid,
-    imageCache,
+    // expo-image stores each remote photo that it displays, outside the account's directory.
+    imageCache: { clearCache: () => Image.clearDiskCache() },
     keepAwake,
     keyValueStorage,
     localization,

@@ -1,12 +1,29 @@
-import { StyleSheet, View } from 'react-native';
-import { useLayout } from '../../context/LayoutContext';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { PaneLayoutProvider, useLayout } from '../../context/LayoutContext';
 import { spacing } from '../../theme';
 import { useBodyLayout } from './ScreenFrame';
 import ScreenList from './ScreenList';
-import SidePane from './SidePane';
 
 const SIDE_PANE_FRACTION = 0.42;
 const SIDE_PANE_GAP = spacing.lg;
+
+// The scroll view clips its content, so it extends this far past the cards for their shadows.
+const SHADOW_MARGIN = spacing.sm;
+
+/** A scrolling column at the side of a ScreenFrame's fixed body. */
+function SidePane({ width, children }) {
+  const { paddingBottom } = useBodyLayout().padding;
+  return (
+    <ScrollView
+      tabIndex={0}
+      alwaysBounceVertical={false}
+      style={[styles.pane, { width: width + 2 * SHADOW_MARGIN, marginBottom: -paddingBottom }]}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      <PaneLayoutProvider width={width + 2 * spacing.lg}>{children}</PaneLayoutProvider>
+    </ScrollView>
+  );
+}
 
 /**
  * A ScreenList with as many equal columns of at least minColumnWidth as fit. renderItem also
@@ -55,4 +72,7 @@ export default function ScreenGrid({
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: SIDE_PANE_GAP },
   cell: { flexGrow: 1 },
+  // The body's list extends under the pane, into the screen's padding.
+  pane: { flexGrow: 0, zIndex: 1, marginHorizontal: -SHADOW_MARGIN },
+  content: { paddingHorizontal: SHADOW_MARGIN },
 });

@@ -1,8 +1,36 @@
+import { TZDate } from '@date-fns/tz';
+import { buildSeniorDeviceQuery } from '../../api/seniorDevice';
 import { useCallController } from '../../context/CallContext';
 import { useConfirmation } from '../../context/ConfirmationContext';
 import { useLocale } from '../../context/LocaleContext';
-import { useSeniorQuietHours } from '../care/useSeniorQuietHours';
+import { useDataRuntime } from '../../context/SessionContext';
+import { isWithinQuietHours } from '../../utils/care/quietHours';
+import { useGroupTimeZone } from '../calendar/useGroupTimeZone';
+import { useSeniorDevice } from '../care/useSeniorDevice';
 import { usePlanGate } from '../plans/usePlanGate';
+
+/**
+ * Returns checkQuietHours(), which resolves with the senior's local time, as a TZDate, and whether
+ * it is in the senior's quiet hours. It awaits a request only when the settings are not cached.
+ */
+function useSeniorQuietHours() {
+  const { client, queryClient } = useDataRuntime();
+  const timeZone = useGroupTimeZone();
+  // Observing the query keeps the cached settings current.
+  useSeniorDevice();
+
+  return async function checkQuietHours() {
+    // A failed request must not prevent a call.
+    const device = await queryClient
+      .ensureQueryData(buildSeniorDeviceQuery(client))
+      .catch(() => null);
+    const seniorTime = TZDate.tz(timeZone);
+    return {
+      seniorTime,
+      isQuietHours: isWithinQuietHours(device?.settings?.values.quietHours, seniorTime),
+    };
+  };
+}
 
 /**
  * Returns startCall(member, kind, storyId?), which first checks the plan and the senior's quiet

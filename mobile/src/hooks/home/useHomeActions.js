@@ -1,5 +1,19 @@
-import { useCallAvailability } from '../calls/useCallAvailability';
+import { useGroup } from '../account/useGroup';
+import { useCallHistory } from '../calls/useCallHistory';
 import { useMessageAvailability } from '../messages/useMessageAvailability';
+import { usePermission } from '../permissions/usePermission';
+import { useSyncStatus } from '../sync/useSyncStatus';
+
+/** canCall is true with a plan, another member, a connection and a microphone that is not denied. */
+function useCallAvailability() {
+  const { group, hasActivePlan } = useGroup();
+  const { isOnline } = useSyncStatus();
+  const microphone = usePermission('microphone');
+  const { missedCalls } = useCallHistory();
+  const canCall =
+    hasActivePlan && group.members.length > 1 && isOnline && microphone.status !== 'denied';
+  return { canCall, missedCallCount: missedCalls.length };
+}
 
 /** Lists the senior's Home buttons that would work now. countKey words count for a screen reader. */
 export function useHomeActions() {

@@ -7,6 +7,8 @@ import { buildDetailQuery, buildListQuery } from '../../sync/cache/queries';
 import { buildUnsentRow } from '../../sync/outbox/pendingMutations';
 import { refreshStoryDetail } from '../../sync/stories/storyDetails';
 import { getLoadState, useAccountQuery } from '../sync/useAccountQuery';
+import { useCollection } from '../sync/useCollection';
+import { useKeyedState } from '../ui/useKeyedState';
 
 function selectUnsentEdit(state, storyId) {
   const entry = selectRowEntry(state, storyId);
@@ -46,4 +48,12 @@ export function useStory(storyId) {
     isRefreshing: isOutdated && !query.isFetchedAfterMount,
     ...getLoadState(query, story),
   };
+}
+
+/** Returns whether the story has left the list. One that the list has not received yet has not. */
+export function useIsStoryDeleted(storyId) {
+  const isListed = useCollection(STORIES).rows.some(({ id }) => id === storyId);
+  const [wasListed, setWasListed] = useKeyedState(storyId, false);
+  if (isListed && !wasListed) setWasListed(true);
+  return wasListed && !isListed;
 }

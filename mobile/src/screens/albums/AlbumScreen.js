@@ -10,7 +10,7 @@ import {
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
-import { useAlbumActions } from '../../hooks/albums/useAlbumActions';
+import { useSession } from '../../context/SessionContext';
 import { useAlbumMedia } from '../../hooks/albums/useAlbumMedia';
 import { spacing } from '../../theme';
 import AlbumHeader, { hasLongTitle } from './AlbumHeader';
@@ -19,6 +19,25 @@ import AlbumLoader from './AlbumLoader';
 import AlbumMenu from './AlbumMenu';
 
 const MIN_TILE_SIZES = { phone: 104, tablet: 180 };
+
+/** Returns the ways to use an album, each as the props of a Button or of an ActionSheet action. */
+function useAlbumActions(albumId, hasItems) {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const { isSenior } = useSession();
+  const storyAction = {
+    icon: 'book',
+    label: translate('albums.album.makeStory'),
+    isDisabled: !hasItems,
+    onPress: () => openRoute('StoryEditor', { albumId }),
+  };
+  const linkAction = {
+    icon: 'link',
+    label: translate('albums.link.title'),
+    onPress: () => openRoute('UploadLink', { albumId }),
+  };
+  return isSenior ? [storyAction] : [storyAction, linkAction];
+}
 
 function AlbumGrid({ album, mediaQuery, header }) {
   const { translate } = useLocale();

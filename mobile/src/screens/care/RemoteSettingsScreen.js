@@ -1,12 +1,45 @@
 import { useState } from 'react';
-import { BottomSheet, OfflineBanner, QueryState, ScaledText, ScreenFrame } from '../../components';
+import {
+  Banner,
+  BottomSheet,
+  OfflineBanner,
+  QueryState,
+  ScaledText,
+  ScreenFrame,
+} from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useRemoteSettings } from '../../hooks/care/useRemoteSettings';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
 import SettingsForm from '../settings/form/SettingsForm';
 import CitySearch from '../weather/CitySearch';
 import AwaitingReportState from './AwaitingReportState';
-import DeliveryBanner from './DeliveryBanner';
 import OverriddenSettingsCard from './OverriddenSettingsCard';
+
+function AppliedBanner({ appliedAt }) {
+  const { translate, formatRelativeTime } = useLocale();
+  const time = formatRelativeTime(new Date(appliedAt), useCurrentMinute());
+  useAnnouncement(translate('care.remote.upToDate'));
+  return <Banner tone="success" message={translate('care.remote.applied', { time })} />;
+}
+
+/** Says whether the owner's latest change has reached the senior's device. */
+function DeliveryBanner({ hasFailed, isPending, isDeviceOnline, appliedAt }) {
+  const { translate } = useLocale();
+  if (hasFailed) return <Banner tone="danger" message={translate('care.remote.failed')} />;
+  if (isPending) {
+    return (
+      <Banner
+        icon="time"
+        message={translate(isDeviceOnline ? 'care.remote.waiting' : 'care.remote.waitingOffline')}
+      />
+    );
+  }
+  if (appliedAt) return <AppliedBanner appliedAt={appliedAt} />;
+  return (
+    <Banner tone="accent" icon="checkmark-circle" message={translate('care.remote.upToDate')} />
+  );
+}
 
 export default function RemoteSettingsScreen() {
   const { translate } = useLocale();

@@ -1,17 +1,18 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SurfaceCard } from '../../components';
+import { Icon, Row, SurfaceCard } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
+import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
 import { useUpcomingEvents } from '../../hooks/calendar/useUpcomingEvents';
-import { useFeaturedStories } from '../../hooks/home/useFeaturedStories';
 import { useHomeTimeZone } from '../../hooks/home/useHomeTimeZone';
 import { useNoticeCards } from '../../hooks/noticeboard/useNoticeCards';
 import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
+import { useStories } from '../../hooks/stories/useStories';
+import { selectFeaturedStories } from '../../utils/home/rotation';
 import SettingsCorner from '../settings/SettingsCorner';
 import WeatherTile from '../weather/WeatherTile';
-import EmptySectionCard from './EmptySectionCard';
 import EventsCard from './EventsCard';
 import FeaturedArea from './featured/FeaturedArea';
 import FeaturedEmptyState from './featured/FeaturedEmptyState';
@@ -27,6 +28,37 @@ const EVENT_COUNT = 4;
 const MAX_SPARSE_ROW_COUNT = 2;
 // Above this scale, the weather no longer fits beside the date in phone landscape.
 const MAX_SHORT_WINDOW_TEXT_SCALE = 1.3;
+
+const EMPTY_SECTIONS = {
+  events: { icon: 'calendar', tone: 'accent', editorRouteName: 'EventEditor' },
+  noticeboard: { icon: 'reader', tone: 'warning', editorRouteName: 'NoticeCardEditor' },
+};
+
+/** Like useStories, for the stories that belong in Home's rotation. */
+function useFeaturedStories() {
+  const { stories: allStories, ...loadState } = useStories();
+  const stories = useMemo(() => selectFeaturedStories(allStories), [allStories]);
+  return { stories, hasAnyStory: allStories.length > 0, ...loadState };
+}
+
+/** Invites a family member to add the first item of section, which is events or noticeboard. */
+function EmptySectionCard({ section }) {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const { icon, tone, editorRouteName } = EMPTY_SECTIONS[section];
+  return (
+    <SurfaceCard isPadded={false}>
+      <Row
+        icon={icon}
+        tone={tone}
+        title={translate(`home.${section}.add`)}
+        subtitle={translate(`home.${section}.examples`)}
+        trailing={<Icon name="add" color="accentText" />}
+        onPress={() => openRoute(editorRouteName)}
+      />
+    </SurfaceCard>
+  );
+}
 
 /** An empty, loading or failed section is left out on the senior's device. */
 export default function HomeScreen() {

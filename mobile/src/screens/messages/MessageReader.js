@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { CuedScrollView, ScreenFrame } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
-import { useReadReceipt } from '../../hooks/messages/useReadReceipt';
+import { useReadReceipt } from '../../hooks/messages/useMessages';
 import { useNarration } from '../../hooks/narration/useNarration';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useKeyedState } from '../../hooks/ui/useKeyedState';

@@ -11,14 +11,40 @@ import {
   Skeleton,
 } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
+import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { useNotifications } from '../../hooks/notifications/useNotifications';
 import { useSeenNotifications } from '../../hooks/notifications/useSeenNotifications';
+import { useSystemSettingsAction } from '../../hooks/permissions/useSystemSettingsAction';
 import { useStories } from '../../hooks/stories/useStories';
 import { useIsForeground } from '../../hooks/ui/useIsForeground';
 import { spacing } from '../../theme';
 import { isAboutStory } from '../../utils/notifications/notificationKinds';
 import NotificationCard from './NotificationCard';
-import PermissionBanner from './PermissionBanner';
+
+function PermissionBanner() {
+  const { translate } = useLocale();
+  const settingsAction = useSystemSettingsAction();
+  const { status, acceptOffer } = useNotificationPermission();
+
+  if (status === 'undetermined') {
+    return (
+      <Banner
+        tone="accent"
+        icon="notifications"
+        message={translate('notifications.permission.purpose')}
+        action={{ label: translate('notifications.permission.accept'), onPress: acceptOffer }}
+      />
+    );
+  }
+  if (status !== 'denied') return null;
+  return (
+    <Banner
+      icon="notifications-off"
+      message={translate('notifications.permission.denied')}
+      action={settingsAction}
+    />
+  );
+}
 
 /** Marks visible notifications as seen, and returns a predicate for those unseen before this visit. */
 function useIsNewInVisit(notifications) {

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ScreenBackground } from '../../components';
+import { Button, ScreenBackground } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
@@ -10,8 +10,25 @@ import LandscapeControls from './controls/LandscapeControls';
 import PlayerButton from './controls/PlayerButton';
 import PlayerHeader from './controls/PlayerHeader';
 import PortraitControls from './controls/PortraitControls';
-import ZoomButton from './controls/ZoomButton';
 import SlideViewer from './viewer/SlideViewer';
+
+/** Its label has the size of exitLabel, in the other corner. */
+function ZoomButton({ isZoomed, exitLabel, onPress }) {
+  const { translate } = useLocale();
+  const { shouldStack } = useLayout();
+  return (
+    <Button
+      variant={isZoomed ? 'primary' : 'tinted'}
+      shape="compact"
+      icon={isZoomed ? 'contract' : 'search'}
+      label={translate('player.zoom')}
+      aria-label={translate(isZoomed ? 'player.zoomOut' : 'player.zoomIn')}
+      fittedText={exitLabel ?? translate('common.home')}
+      isStacked={shouldStack}
+      onPress={onPress}
+    />
+  );
+}
 
 /**
  * The player's slides and controls, without narration or timing, so that a guided session can use

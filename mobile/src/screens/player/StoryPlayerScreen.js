@@ -2,9 +2,8 @@ import { EmptyState, ErrorState, Skeleton } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
-import { useIsStoryDeleted } from '../../hooks/player/useIsStoryDeleted';
 import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
-import { useStory } from '../../hooks/stories/useStory';
+import { useIsStoryDeleted, useStory } from '../../hooks/stories/useStory';
 import StoryPlayer from './StoryPlayer';
 
 const SKELETON_HEIGHT_RATIO = 0.45;

@@ -4,23 +4,64 @@ import {
   EmptyState,
   OfflineBanner,
   QueryState,
+  Row,
+  RowGroup,
+  ScaledText,
   ScreenFrame,
   Skeleton,
+  SurfaceCard,
 } from '../../components';
+import StoryThumbnail from '../../components/media/StoryThumbnail';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useStats } from '../../hooks/stats/useStats';
+import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { sizes, spacing } from '../../theme';
 import { sumPlayCounts } from '../../utils/stats/dailyPlayCounts';
 import TimeZoneNote from '../calendar/TimeZoneNote';
 import DailyPlaysCard from './DailyPlaysCard';
-import PlayCountTile from './PlayCountTile';
-import TopStories from './TopStories';
 
 const SKELETON_CHART_HEIGHT = 180;
 // Below this width ÷ textScale, a story's title has too little of its column.
 const MIN_TWO_COLUMN_WIDTH = 560;
+
+const PHONE_THUMBNAIL_SIZE = 64;
+const TABLET_THUMBNAIL_SIZE = 88;
+
+function PlayCountTile({ labelKey, playCount }) {
+  const { translate } = useLocale();
+  const [{ width }, handleLayout] = useMeasuredSize();
+  return (
+    <SurfaceCard accessible style={styles.tile}>
+      <View onLayout={handleLayout}>
+        <ScaledText variant="prompt">{playCount}</ScaledText>
+        <ScaledText variant="secondary" color="secondaryText" availableWidth={width}>
+          {translate(labelKey, { count: playCount })}
+        </ScaledText>
+      </View>
+    </SurfaceCard>
+  );
+}
+
+function TopStories({ stories }) {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const thumbnailSize = useLayout().isTablet ? TABLET_THUMBNAIL_SIZE : PHONE_THUMBNAIL_SIZE;
+  return (
+    <RowGroup title={translate('stats.topStories')}>
+      {stories.map((story) => (
+        <Row
+          key={story.storyId}
+          leading={<StoryThumbnail story={story} size={thumbnailSize} />}
+          title={story.title}
+          subtitle={translate('stats.playCount', { count: story.playCount })}
+          onPress={() => openRoute('StoryPlayer', { storyId: story.storyId, trigger: 'manual' })}
+        />
+      ))}
+    </RowGroup>
+  );
+}
 
 function StatsContent({ days, topStories, hasTwoColumns }) {
   const { translate } = useLocale();
@@ -89,4 +130,5 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: spacing.xl },
   chartColumn: { flex: 4 },
   storyColumn: { flex: 3 },
+  tile: { flexGrow: 1 },
 });

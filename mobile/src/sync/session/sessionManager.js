@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { jwtDecode } from 'jwt-decode';
 import { renewToken } from '../../api/account/auth';
+import { buildProfileQuery } from '../../api/account/profile';
 import { DeviceStorageError } from '../../store/DeviceStorageError';
 import { ACCOUNT_DIRECTORY } from '../../store/fileStorage';
 import { deletePinRecord } from '../../store/pinStorage';
@@ -15,15 +16,30 @@ import {
 import { selectSettings, settingsUpdated } from '../../store/settingsSlice';
 import { logWarning } from '../../utils/logWarning';
 import { createMutex } from '../../utils/taskScheduling';
-import { clearQueries } from '../cache/queries';
+import { clearQueries, observeQuery } from '../cache/queries';
+import { refetchFailedQueries } from '../cache/refetchTriggers';
 import { startSyncEngine } from '../syncEngine';
 import { deleteDeviceKey, loadDeviceKey } from './deviceKey';
-import { watchProfile } from './profileWatcher';
 import { startRevocationQueue } from './revocationQueue';
 import { getServerTimeMs } from './serverClock';
 
 const TOKEN_KEY = 'sessionToken';
 const TOKEN_RENEWAL_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+
+/**
+ * Fetches GET /me, and calls onProfile(user) after that fetch and every refetch. It runs whenever
+ * there is a token, so it also owns the retry of failed queries. Returns a function that stops it.
+ */
+function watchProfile({ queryClient, client }, onProfile) {
+  const controller = new AbortController();
+  const context = { queryClient, signal: controller.signal };
+  // The session slice persists the user, so the query is not persisted too.
+  const query = { ...buildProfileQuery(client), staleTime: 0, meta: { isEphemeral: true } };
+
+  refetchFailedQueries(context);
+  observeQuery(context, query, onProfile);
+  return () => controller.abort();
+}
 
 /** Enrolment assigns the first groupId, which is not a change of group. */
 function isSameAccount(storedUser, user) {

@@ -1,11 +1,16 @@
 import {
+  Banner,
   EmptyState,
+  IconText,
   OfflineBanner,
+  QrCode,
   QueryState,
   Row,
   RowGroup,
+  ScaledText,
   ScreenFrame,
   Skeleton,
+  SurfaceCard,
 } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useServices } from '../../../context/ServicesContext';
@@ -16,7 +21,27 @@ import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
 import AlbumLoader from '../AlbumLoader';
 import AttentionRows from '../AttentionRows';
-import UploadLinkCard from './UploadLinkCard';
+
+function UploadLinkCard({ link, albumTitle }) {
+  const { translate, formatDate } = useLocale();
+  const { url, expiresAt, photoCount, maxPhotoCount, isFull } = link;
+  if (isFull) return <Banner message={translate('albums.link.full')} />;
+
+  return (
+    <SurfaceCard>
+      <QrCode value={url} label={translate('albums.link.qrCode')} />
+      <ScaledText variant="subheading" weight="semibold" align="center">
+        {albumTitle}
+      </ScaledText>
+      <IconText icon="time-outline">
+        {translate('albums.link.expiry', { date: formatDate(new Date(expiresAt), 'monthDay') })}
+      </IconText>
+      <IconText icon="images-outline">
+        {translate('albums.link.usage', { photoCount, maxPhotoCount })}
+      </IconText>
+    </SurfaceCard>
+  );
+}
 
 function LinkIntroduction({ albumTitle }) {
   const { translate } = useLocale();

@@ -3,14 +3,18 @@ import {
   Banner,
   Button,
   EmptyState,
+  IconText,
   OfflineBanner,
+  ProgressBar,
   ScreenFrame,
   ScreenList,
+  SectionHeading,
 } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useAlbums } from '../../../hooks/albums/useAlbums';
 import { useUploadPicker } from '../../../hooks/albums/useUploadPicker';
 import { useSyncStatus } from '../../../hooks/sync/useSyncStatus';
+import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 import { useKeepAwake } from '../../../hooks/ui/useKeepAwake';
 import { useKeyedState } from '../../../hooks/ui/useKeyedState';
@@ -19,7 +23,26 @@ import { countUploads } from '../../../utils/albums/itemStatus';
 import AlbumField from './AlbumField';
 import OrphanedUploadsNotice from './OrphanedUploadsNotice';
 import UploadRow from './UploadRow';
-import UploadSummary from './UploadSummary';
+
+function UploadSummary({ uploads }) {
+  const { translate } = useLocale();
+  const sentCount = countUploads(uploads, 'done');
+  const failedCount = countUploads(uploads, 'failed');
+  const summary = translate('albums.upload.summary', { sentCount, totalCount: uploads.length });
+  useAnnouncement(countUploads(uploads, 'queued') === 0 ? summary : null);
+
+  return (
+    <View style={styles.summary}>
+      <SectionHeading>{summary}</SectionHeading>
+      <ProgressBar label={summary} fraction={sentCount / uploads.length} />
+      {failedCount > 0 && (
+        <IconText icon="alert-circle" color="dangerText">
+          {translate('albums.album.failedCount', { count: failedCount })}
+        </IconText>
+      )}
+    </View>
+  );
+}
 
 /** Route params: `{albumId?}`. */
 export default function UploadScreen({ navigation, route }) {
@@ -97,4 +120,5 @@ export default function UploadScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
+  summary: { gap: spacing.sm, marginTop: spacing.xs },
 });

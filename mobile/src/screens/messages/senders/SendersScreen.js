@@ -2,21 +2,40 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   EmptyState,
+  LinkRow,
   OfflineBanner,
   QueryState,
   RowGroup,
   ScreenFrame,
   ScreenList,
+  SurfaceCard,
   SwitchRow,
 } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
+import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useInbox } from '../../../hooks/messages/useInbox';
 import { useSenders } from '../../../hooks/messages/useSenders';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 import { spacing } from '../../../theme';
 import FailedWritesBanner from '../../sync/FailedWritesBanner';
-import SenderRow from './SenderRow';
+import SenderAvatar from '../SenderAvatar';
+
+function SenderRow({ sender, onPress }) {
+  const { translate } = useLocale();
+  const { shouldStack } = useLayout();
+  return (
+    <SurfaceCard isPadded={false}>
+      <LinkRow
+        leading={!shouldStack && <SenderAvatar sender={sender} />}
+        title={sender.name ?? translate('messages.unknownSender')}
+        value={sender.isBlocked && translate('messages.senders.blocked')}
+        subtitle={sender.displayNumber}
+        onPress={onPress}
+      />
+    </SurfaceCard>
+  );
+}
 
 function SendersHeader() {
   const { translate } = useLocale();

@@ -14,11 +14,34 @@ import { useGroup } from '../../../hooks/account/useGroup';
 import { usePlanGate } from '../../../hooks/plans/usePlanGate';
 import { getCountryName } from '../../../utils/countries';
 import PhoneNumberCard from '../../messages/PhoneNumberCard';
+import DeleteAccountRow from '../../privacy/DeleteAccountRow';
 import ReceivedInviteBanners from '../invites/ReceivedInviteBanners';
 import SentInviteRows from '../invites/SentInviteRows';
-import AccountRows from './AccountRows';
 import MemberRow from './MemberRow';
 import PlanCard from './PlanCard';
+
+function AccountRows({ isOwner }) {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  return (
+    <RowGroup title={translate('privacy.title')}>
+      {isOwner ? (
+        <LinkRow
+          icon="download"
+          title={translate('privacy.export.title')}
+          onPress={() => openRoute('Export')}
+        />
+      ) : (
+        <LinkRow
+          icon="exit"
+          title={translate('plans.leave.title')}
+          onPress={() => openRoute('LeaveGroup')}
+        />
+      )}
+      <DeleteAccountRow />
+    </RowGroup>
+  );
+}
 
 function InviteButton({ isMainAction }) {
   const { translate } = useLocale();

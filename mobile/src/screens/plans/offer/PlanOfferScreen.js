@@ -5,17 +5,17 @@ import {
   ExplanationRows,
   IconText,
   OfflineBanner,
+  OnlineActionButton,
   QueryState,
   ScreenFrame,
   SegmentedControl,
 } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
+import { useSnackbar } from '../../../context/SnackbarContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { useBilling } from '../../../hooks/plans/useBilling';
 import OfferHero from './OfferHero';
-import PurchaseButton from './PurchaseButton';
-import RestoreButton from './RestoreButton';
 
 const SHARE_BENEFIT_ICONS = {
   calls: 'videocam',
@@ -27,6 +27,51 @@ const BENEFIT_ICONS_BY_PLAN = {
   share: SHARE_BENEFIT_ICONS,
   share_messaging: { messages: 'chatbubble', ...SHARE_BENEFIT_ICONS },
 };
+
+function PurchaseButton({ plan, isCurrentPlan, onPurchased }) {
+  const { translate } = useLocale();
+  const showSnackbar = useSnackbar();
+  const { purchasePlan } = useBilling();
+
+  async function purchaseSelectedPlan() {
+    const group = await purchasePlan(plan);
+    // group is null when the user cancelled in the store.
+    if (!group) return;
+    showSnackbar({ message: translate(`plans.purchaseResults.${group.planStatus}`) });
+    onPurchased();
+  }
+
+  return (
+    <OnlineActionButton
+      label={translate(isCurrentPlan ? 'plans.offer.currentPlan' : `plans.offer.buy.${plan}`)}
+      isDisabled={isCurrentPlan}
+      action={purchaseSelectedPlan}
+    />
+  );
+}
+
+function RestoreButton() {
+  const { translate } = useLocale();
+  const showSnackbar = useSnackbar();
+  const { restorePurchases } = useBilling();
+
+  async function restorePlan() {
+    const planStatus = (await restorePurchases())?.planStatus ?? 'none';
+    showSnackbar({
+      tone: planStatus === 'active' ? 'success' : 'info',
+      message: translate(`plans.purchaseResults.${planStatus}`),
+    });
+  }
+
+  return (
+    <OnlineActionButton
+      variant="text"
+      shape="compact"
+      label={translate('plans.offer.restore')}
+      action={restorePlan}
+    />
+  );
+}
 
 function PlanBenefits({ plan, onChangePlan }) {
   const { translate } = useLocale();

@@ -1,13 +1,36 @@
-import { RowGroup, SwitchRow } from '../../../components';
+import { useState } from 'react';
+import { ChoiceSheet, LinkRow, RowGroup, SwitchRow } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
 import { LANGUAGE_OPTIONS } from '../../../i18n';
-import ChoiceRow from './ChoiceRow';
 import QuietHoursGroup from './QuietHoursGroup';
 import TextSizeCard from './TextSizeCard';
 import WeatherLocationRow from './WeatherLocationRow';
 
 const AUTO_RETURN_DELAYS_SEC = [30, 60, 90, 120, 180, 300, 600];
+
+/** A row that shows the chosen option and opens the others in a sheet. */
+function ChoiceRow({ icon, title, options, value, onChange }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <LinkRow
+        icon={icon}
+        title={title}
+        subtitle={options.find((option) => option.value === value)?.label}
+        onPress={() => setIsOpen(true)}
+      />
+      <ChoiceSheet
+        isVisible={isOpen}
+        title={title}
+        options={options}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
 
 /** The settings that are edited both on a device and remotely. onChange gets the changed field. */
 export default function SettingsForm({ values, hasQuietHours, onChange, onEditWeatherLocation }) {

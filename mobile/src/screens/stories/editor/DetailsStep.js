@@ -5,11 +5,16 @@ import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
-import { useDraftSelector, useDraftStore } from '../../../hooks/stories/editor/useEditorDraft';
+import {
+  useDraftActions,
+  useDraftSelector,
+  useDraftStorage,
+  useDraftStore,
+} from '../../../hooks/stories/editor/useEditorDraft';
 import { useFollowsAlbum } from '../../../hooks/stories/useFollowsAlbum';
 import { spacing } from '../../../theme';
 import { buildStoryDraft, findInvalidField } from '../../../utils/stories/storyDraft';
-import DraftRecorderSheet from './DraftRecorderSheet';
+import RecorderSheet from '../recorder/RecorderSheet';
 import SlideActionSheet from './SlideActionSheet';
 import SlideRow from './SlideRow';
 import StepFrame from './StepFrame';
@@ -18,6 +23,30 @@ import StoryOptions from './StoryOptions';
 
 // Below more slides than this, the options would be too far to scroll to, so they go first.
 const MAX_SLIDE_COUNT_ABOVE_OPTIONS = 20;
+
+/** Edits the recording of the slide with slideKey, or without one that of the whole story. */
+function DraftRecorderSheet({ slideKey, onClose }) {
+  const draftActions = useDraftActions();
+  const { flushDraft } = useDraftStorage();
+  const target = useDraftSelector((draft) => (slideKey ? draft.slidesByKey[slideKey] : draft));
+
+  function changeRecording(recording) {
+    if (slideKey) draftActions.slideChanged({ key: slideKey, recording });
+    else draftActions.fieldsChanged({ recording });
+    // The app can be in the background by now, where the draft's save timer does not run.
+    flushDraft();
+  }
+
+  return (
+    <RecorderSheet
+      recording={target.recording}
+      script={slideKey ? target.caption : target.narration}
+      slide={slideKey ? target : undefined}
+      onChange={changeRecording}
+      onClose={onClose}
+    />
+  );
+}
 
 /** The last step: title, narration or captions, and the order. */
 export default function DetailsStep({ isSaving, onSave, onAddPhotos, onBack }) {

@@ -1,9 +1,11 @@
-import { Button, EmptyState, PermissionDeniedState } from '../../../components';
+import { Button, EmptyState } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
+import { useSystemSettingsAction } from '../../../hooks/permissions/useSystemSettingsAction';
 
 function GalleryAccessState({ permission, onShowGroupAlbums }) {
   const { translate } = useLocale();
+  const settingsAction = useSystemSettingsAction();
   const groupAlbumsButton = (
     <Button
       variant="text"
@@ -14,12 +16,15 @@ function GalleryAccessState({ permission, onShowGroupAlbums }) {
 
   if (permission.status === 'denied') {
     return (
-      <PermissionDeniedState
+      <EmptyState
+        icon="lock-closed"
+        tone="warning"
         title={translate('stories.source.deniedTitle')}
         message={translate('stories.source.deniedMessage')}
+        action={{ icon: 'settings', ...settingsAction }}
       >
         {groupAlbumsButton}
-      </PermissionDeniedState>
+      </EmptyState>
     );
   }
   return (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { QueryState, ScreenFrame } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { EmptyState, ProgressBar, QueryState, ScreenFrame } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import {
   EditorDraftProvider,
@@ -8,11 +9,25 @@ import {
 } from '../../../hooks/stories/editor/useEditorDraft';
 import { useInitialDraft } from '../../../hooks/stories/editor/useInitialDraft';
 import { useSaveDraftStory } from '../../../hooks/stories/editor/useSaveDraftStory';
+import { useAndroidBack } from '../../../hooks/ui/useAndroidBack';
+import { spacing } from '../../../theme';
 import DetailsStep from './DetailsStep';
 import PhotosStep from './PhotosStep';
-import SavingProgress from './SavingProgress';
 import SkippedSlidesReport from './SkippedSlidesReport';
 import SourceStep from './SourceStep';
+
+/** Replaces the editor while files are copied, because an edit made meanwhile would be lost. */
+function SavingProgress({ fraction }) {
+  const title = useLocale().translate('stories.details.saving');
+  useAndroidBack(true);
+  return (
+    <ScreenFrame body="fixed">
+      <EmptyState icon="images" title={title}>
+        <ProgressBar label={title} fraction={fraction} style={styles.bar} />
+      </EmptyState>
+    </ScreenFrame>
+  );
+}
 
 function selectInitialStep({ isNew, album, slideKeys }) {
   if (!isNew || slideKeys.length > 0) return { name: 'details' };
@@ -85,3 +100,7 @@ export default function StoryEditorScreen({ route }) {
     </EditorDraftProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { marginTop: spacing.lg },
+});
