@@ -8,7 +8,6 @@ export { default as Button } from './buttons/Button';
 export { default as ButtonSurface } from './buttons/ButtonSurface';
 export { default as HomeButton } from './buttons/HomeButton';
 export { default as IconButton } from './buttons/IconButton';
-export { default as OnlineActionButton } from './buttons/OnlineActionButton';
 export { default as StackedButton } from './buttons/StackedButton';
 export { default as Badge } from './feedback/Badge';
 export { default as Banner } from './feedback/Banner';

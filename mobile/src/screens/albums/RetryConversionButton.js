@@ -1,6 +1,6 @@
-import { OnlineActionButton } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useConversionRetry } from '../../hooks/media/useConversionRetry';
+import OnlineActionButton from '../shared/OnlineActionButton';
 
 /** Converts a failed video again, from the file that the server kept. It sits in a Banner. */
 export default function RetryConversionButton({ mediaItemId }) {

@@ -1,7 +1,7 @@
-import { OnlineActionButton } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useMessageDeletion } from '../../hooks/messages/useMessages';
+import OnlineActionButton from '../shared/OnlineActionButton';
 
 export default function DeleteMessageButton({ message: { id, sender } }) {
   const { translate } = useLocale();

@@ -3,7 +3,6 @@ import {
   Banner,
   Button,
   IconTile,
-  OnlineActionButton,
   ScaledText,
   SectionHeading,
   Skeleton,
@@ -18,6 +17,7 @@ import { useInbox } from '../../hooks/messages/useInbox';
 import { usePlanGate } from '../../hooks/plans/usePlanGate';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { spacing } from '../../theme';
+import OnlineActionButton from '../shared/OnlineActionButton';
 
 function NumberNote({ name }) {
   const { translate } = useLocale();

@@ -5,7 +5,6 @@ import {
   EmptyState,
   ExplanationRows,
   OfflineBanner,
-  OnlineActionButton,
   QueryState,
   ScaledText,
   ScreenFrame,
@@ -19,6 +18,7 @@ import { useUnsentChangesWarning } from '../../hooks/plans/useUnsentChangesWarni
 import { usePrivacyActions } from '../../hooks/privacy/usePrivacyActions';
 import { useExitCheck } from '../../hooks/settings/useExitCheck';
 import { getMembershipKind } from '../../utils/plans/membershipKind';
+import OnlineActionButton from '../shared/OnlineActionButton';
 import StoryRemovalChoice from './StoryRemovalChoice';
 
 const ACCOUNT_ICONS = { account: 'person' };

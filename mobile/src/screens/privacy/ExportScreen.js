@@ -3,12 +3,12 @@ import {
   ExplanationRows,
   IconText,
   OfflineBanner,
-  OnlineActionButton,
   ScreenFrame,
 } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { usePrivacyActions } from '../../hooks/privacy/usePrivacyActions';
+import OnlineActionButton from '../shared/OnlineActionButton';
 
 const CONTENT_ICONS = { originals: 'images', recordings: 'mic', text: 'document-text' };
 

@@ -1,9 +1,9 @@
-import { OnlineActionButton } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useUnsentChangesWarning } from '../../../hooks/plans/useUnsentChangesWarning';
 import { useExitCheck } from '../../../hooks/settings/useExitCheck';
+import OnlineActionButton from '../../shared/OnlineActionButton';
 
 /** contentOutcome says what becomes of the user's content; without one, joining is not possible. */
 export default function InviteAnswerButtons({ invite, contentOutcome, onAccept, onDecline }) {

@@ -5,7 +5,6 @@ import {
   ExplanationRows,
   IconText,
   OfflineBanner,
-  OnlineActionButton,
   QueryState,
   ScreenFrame,
   SegmentedControl,
@@ -15,6 +14,7 @@ import { useSession } from '../../../context/SessionContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { useBilling } from '../../../hooks/plans/useBilling';
+import OnlineActionButton from '../../shared/OnlineActionButton';
 import OfferHero from './OfferHero';
 
 const SHARE_BENEFIT_ICONS = {

@@ -1,7 +1,7 @@
+import { Button } from '../../components';
 import { useConfirmation } from '../../context/ConfirmationContext';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
-import Button from './Button';
 
 /**
  * Runs an async action that needs the server, and is disabled while offline. With confirmation
