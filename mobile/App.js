@@ -3,11 +3,11 @@ import { useFonts } from 'expo-font';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import SnackbarProvider from './src/components/feedback/SnackbarProvider';
+import InputLockProvider from './src/components/overlays/InputLockProvider';
 import { DataProvider } from './src/context/DataProvider';
 import { PreferencesProvider } from './src/context/PreferencesContext';
 import { ServicesProvider } from './src/context/ServicesContext';
-import { InputLockProvider } from './src/context/settings/InputLockContext';
-import { SnackbarProvider } from './src/context/SnackbarContext';
 import AppNavigator from './src/navigation/AppNavigator';
 import { fontAssets } from './src/theme';
 

@@ -1,42 +1,8 @@
-import { createContext, useContext, useState, useSyncExternalStore } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTimeout } from '../../hooks/ui/useTimeout';
-import { createInputLock, LOCK_RADIUS } from '../../utils/settings/inputLock';
+import { createContext, useContext } from 'react';
 
-const InputLockContext = createContext(null);
+export const InputLockContext = createContext(null);
 
-/**
- * Takes the touches in the locked area, including those on text fields and gesture handlers. The
- * timer starts in an effect, so a slow render does not use up the lock's duration.
- */
-function LockCover() {
-  const { subscribe, getLock, releaseLock } = useInputLock();
-  const lock = useSyncExternalStore(subscribe, getLock);
-  useTimeout(releaseLock, lock?.durationMs ?? null, lock);
-  if (!lock?.coversWindow && !lock?.point) return null;
-
-  const style = lock.coversWindow
-    ? StyleSheet.absoluteFill
-    : [styles.area, { left: lock.point.x - LOCK_RADIUS, top: lock.point.y - LOCK_RADIUS }];
-  return <View testID="input-lock" collapsable={false} style={style} />;
-}
-
-/** Its parent view must fill the window, because the cover is placed in window coordinates. */
-export function InputLockProvider({ children }) {
-  const [inputLock] = useState(createInputLock);
-  return (
-    <InputLockContext value={inputLock}>
-      {children}
-      <LockCover />
-    </InputLockContext>
-  );
-}
-
-/** @returns {ReturnType<typeof createInputLock>} */
+/** @returns {ReturnType<typeof import('../../utils/settings/inputLock').createInputLock>} */
 export function useInputLock() {
   return useContext(InputLockContext);
 }
-
-const styles = StyleSheet.create({
-  area: { position: 'absolute', width: 2 * LOCK_RADIUS, height: 2 * LOCK_RADIUS },
-});

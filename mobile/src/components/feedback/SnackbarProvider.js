@@ -1,13 +1,17 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../context/PaletteContext';
+import { SnackbarContext } from '../../context/SnackbarContext';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { radius, sizes, spacing } from '../../theme';
 import Button from '../buttons/Button';
 import FadeInView from '../surfaces/FadeInView';
 import IconText from '../text/IconText';
 
+const MESSAGE_TIMEOUT_MS = 5000;
+const ACTION_TIMEOUT_MS = 12_000;
 // Clears the floating tab bar and a screen's footer button.
 const BOTTOM_OFFSET = 104;
 
@@ -18,7 +22,7 @@ const TONE_ICONS = {
 };
 
 /** The message that useSnackbar() shows. Without an action, touches pass through it. */
-export default function Snackbar({ message, tone = 'success', action, onDismiss }) {
+function Snackbar({ message, tone = 'success', action, onDismiss }) {
   const palette = usePalette();
   const safeArea = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
@@ -47,6 +51,24 @@ export default function Snackbar({ message, tone = 'success', action, onDismiss 
         )}
       </FadeInView>
     </View>
+  );
+}
+
+export default function SnackbarProvider({ children }) {
+  const [snackbar, setSnackbar] = useState(null);
+
+  useEffect(() => {
+    if (!snackbar) return undefined;
+    const timeoutMs = snackbar.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
+    const timeoutId = setTimeout(() => setSnackbar(null), timeoutMs);
+    return () => clearTimeout(timeoutId);
+  }, [snackbar]);
+
+  return (
+    <SnackbarContext value={setSnackbar}>
+      {children}
+      {snackbar && <Snackbar {...snackbar} onDismiss={() => setSnackbar(null)} />}
+    </SnackbarContext>
   );
 }
 
