@@ -1,9 +1,12 @@
 from datetime import timedelta
+from functools import partial
+from uuid import UUID, uuid4
 
 from sqlalchemy import delete
 
 from app.clock import get_current_time
-from app.models.notification import Notification
+from app.models.notification import Notification, NotificationKind
+from app.models.user import User
 from app.schemas.notification import NotificationList, NotificationRead
 from app.schemas.page import PageRequest
 from app.services.accounts.access_service import Member
@@ -12,6 +15,27 @@ from app.services.resource_service import select_resources
 from app.unit_of_work import UnitOfWork
 
 NOTIFICATION_RETENTION = timedelta(days=90)
+
+
+def notify_user(
+    unit_of_work: UnitOfWork,
+    recipient: User,
+    title: str,
+    body: str,
+    kind: NotificationKind,
+    story_id: UUID | None = None,
+) -> None:
+    """Store a notification in the caller's transaction, and deliver it after the commit."""
+    content = {"id": uuid4(), "kind": kind, "title": title, "body": body}
+    unit_of_work.session.add(
+        Notification(
+            group_id=recipient.group_id, user_id=recipient.id, story_id=story_id, **content
+        )
+    )
+    unit_of_work.emit_to_user(recipient.id, "notification:created", content | {"storyId": story_id})
+    unit_of_work.emit_to_user(recipient.id, "resource:changed", {"resource": "notifications"})
+    if push := unit_of_work.gateways.push:
+        unit_of_work.run_after_commit(partial(push.send_notification, recipient.id, title, body))
 
 
 async def list_notifications(

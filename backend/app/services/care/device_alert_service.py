@@ -12,6 +12,7 @@ from app.models.senior_device import DeviceHealth, SeniorDevice
 from app.models.user import Language, Role, User
 from app.services.care.senior_device_service import RESOURCE_NAME
 from app.services.mail_service import render_email
+from app.services.notification_service import notify_user
 from app.services.pending_email_service import enqueue_email
 from app.unit_of_work import UnitOfWork
 
@@ -90,9 +91,7 @@ def _announce_health(
     content = render_email(f"device_{device.health}", recipient.language, variables)
     has_recovered = device.health is DeviceHealth.NORMAL
     kind = NotificationKind.DEVICE_RECOVERY if has_recovered else NotificationKind.DEVICE_ALERT
-    unit_of_work.gateways.push.send_notification(
-        unit_of_work, recipient.id, content["subject"], body, kind
-    )
+    notify_user(unit_of_work, recipient, content["subject"], body, kind)
     if recipient.email is not None:
         enqueue_email(unit_of_work, device.group_id, recipient.email, content)
     unit_of_work.emit_resource_changed(device.group_id, RESOURCE_NAME)

@@ -16,6 +16,7 @@ from app.services.guest_uploads import link_access_service
 from app.services.guest_uploads.review_service import REVIEWER_ID
 from app.services.media.limits import MAX_PHOTO_BYTE_SIZE
 from app.services.media.upload_service import IncomingFile, UploadTarget, store_upload
+from app.services.notification_service import notify_user
 from app.services.rate_limit_service import RateLimit
 from app.unit_of_work import UnitOfWork
 
@@ -78,9 +79,9 @@ async def _announce_batch(unit_of_work: UnitOfWork, link: UploadLink, item: Medi
         return
     album_title, reviewer = await _fetch_title_and_reviewer(unit_of_work, link)
     language = reviewer.language
-    unit_of_work.gateways.push.send_notification(
+    notify_user(
         unit_of_work,
-        reviewer.id,
+        reviewer,
         NOTIFICATION_TITLES[language].format(name=item.guest_name or UNNAMED_GUESTS[language]),
         NOTIFICATION_BODIES[language].format(title=album_title),
         NotificationKind.GUEST_PHOTOS,

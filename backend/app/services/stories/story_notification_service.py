@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, Select, select
 from app.models.notification import NotificationKind
 from app.models.stories.story import Story
 from app.models.user import Language, User
+from app.services.notification_service import notify_user
 from app.services.resource_service import select_resources
 from app.services.stories.slide_queries import IS_SLIDE_PLAYABLE, SLIDES
 from app.services.stories.story_read_service import AUTHOR_NAME
@@ -34,9 +35,7 @@ async def announce_reaction(unit_of_work: UnitOfWork, story: Story, reacting_use
     recipient_query = _select_recipients(story.group_id, reacting_user.id)
     if author := await unit_of_work.session.scalar(recipient_query.filter_by(id=story.author_id)):
         title = REACTION_TITLES[author.language].format(name=reacting_user.display_name)
-        unit_of_work.gateways.push.send_notification(
-            unit_of_work, author.id, title, story.title, NotificationKind.REACTION, story.id
-        )
+        notify_user(unit_of_work, author, title, story.title, NotificationKind.REACTION, story.id)
 
 
 async def _announce_stories(
@@ -58,9 +57,9 @@ async def _announce_stories(
         recipient_query = _select_recipients(group_id, editor_id or story.author_id)
         for recipient in await unit_of_work.session.scalars(recipient_query):
             body = STORY_BODIES[recipient.language].format(title=story.title, author=author_name)
-            unit_of_work.gateways.push.send_notification(
+            notify_user(
                 unit_of_work,
-                recipient.id,
+                recipient,
                 titles[recipient.language],
                 body,
                 NotificationKind.STORY,
