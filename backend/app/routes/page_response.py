@@ -1,4 +1,4 @@
-"""The response for a page that uses the e-mail layout, which has inline styles and no script."""
+"""The response for a page from render_page, which has inline styles and no script."""
 
 from http import HTTPStatus
 

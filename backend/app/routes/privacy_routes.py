@@ -11,9 +11,9 @@ from app.routes.dependencies import CurrentIdentity, CurrentMember, CurrentUnitO
 from app.routes.page_response import build_page_response
 from app.schemas.accounts.group import DepartureRequest
 from app.schemas.export import ExportLinkRead
-from app.services.mail_service import render_email
 from app.services.media.deployment_service import MediaUnavailableError
 from app.services.privacy import account_deletion_service, export_service
+from app.services.template_service import render_page
 
 router = APIRouter(tags=["privacy"])
 
@@ -51,10 +51,10 @@ async def download_export(
         member = await export_service.authenticate_export_token(unit_of_work, token)
         return build_archive_response(await export_service.export_group(unit_of_work, member))
     except (ForbiddenError, UnauthorizedError):
-        page = render_email("export_unavailable_page", language, {})["html"]
+        page = render_page("export_unavailable", language, {})
         return build_page_response(page, ForbiddenError.http_status)
     except MediaUnavailableError as error:
-        page = render_email("export_outage_page", language, {})["html"]
+        page = render_page("export_outage", language, {})
         return build_page_response(page, error.status_code)
 
 

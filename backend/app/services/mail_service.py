@@ -3,37 +3,18 @@
 from collections.abc import Mapping
 from email.message import EmailMessage
 from email.utils import format_datetime, make_msgid, parseaddr
-from pathlib import Path
 from typing import TypedDict, Unpack
-
-from jinja2 import Environment, FileSystemLoader, StrictUndefined
 
 from app.clock import get_current_time
 from app.models.user import Language
+from app.services.template_service import HTML_ENVIRONMENT, TEXT_ENVIRONMENT
 from app.unit_of_work import UnitOfWork
-
-TEMPLATE_DIRECTORY = Path(__file__).parents[1] / "templates" / "email"
 
 
 class EmailContent(TypedDict):
     subject: str
     text: str
     html: str
-
-
-def build_template_environment(output_format: str) -> Environment:
-    """layout.jinja and parts.jinja resolve to the directory named output_format."""
-    return Environment(
-        loader=FileSystemLoader([TEMPLATE_DIRECTORY / output_format, TEMPLATE_DIRECTORY]),
-        autoescape=output_format == "html",
-        undefined=StrictUndefined,
-        lstrip_blocks=True,
-        trim_blocks=True,
-    )
-
-
-TEXT_ENVIRONMENT = build_template_environment("text")
-HTML_ENVIRONMENT = build_template_environment("html")
 
 
 def sanitize_subject(subject: str) -> str:
@@ -44,7 +25,7 @@ def sanitize_subject(subject: str) -> str:
 def render_email(
     template_name: str, language: Language, variables: Mapping[str, object]
 ) -> EmailContent:
-    template_path = f"{language}/{template_name}.jinja"
+    template_path = f"email/{language}/{template_name}.jinja"
     context = {**variables, "language": language}
     text_module = TEXT_ENVIRONMENT.get_template(template_path).make_module(context)
     return EmailContent(

@@ -6,8 +6,9 @@ from sqlalchemy import select
 
 from app.models.pending_email import PendingEmail
 from app.models.user import Language
-from app.services.mail_service import TEMPLATE_DIRECTORY, render_email
+from app.services.mail_service import render_email
 from app.services.pending_email_service import enqueue_email
+from app.services.template_service import TEMPLATE_DIRECTORY
 from app.unit_of_work import open_unit_of_work
 
 
@@ -15,12 +16,13 @@ def render_sign_in_email(code):
     return render_email("sign_in_code", Language.FR, {"code": code, "lifetime_minutes": 10})
 
 
-def list_template_names(language):
-    return {path.name for path in (TEMPLATE_DIRECTORY / language).iterdir()}
+def list_template_paths(language):
+    paths = TEMPLATE_DIRECTORY.glob(f"*/{language}/*.jinja")
+    return {(path.parents[1].name, path.name) for path in paths}
 
 
 def test_every_template_exists_in_both_languages():
-    assert list_template_names(Language.EN) == list_template_names(Language.FR)
+    assert list_template_paths(Language.EN) == list_template_paths(Language.FR)
 
 
 def test_variables_are_escaped_only_in_html():

@@ -23,6 +23,7 @@ from app.services.mail_service import render_email
 from app.services.pending_email_service import enqueue_email
 from app.services.rate_limit_service import RateLimit
 from app.services.resource_service import lock_resource, select_resources
+from app.services.template_service import render_page
 from app.unit_of_work import UnitOfWork
 
 INVITE_LIFETIME = timedelta(days=7)
@@ -85,12 +86,11 @@ async def list_received_invites(unit_of_work: UnitOfWork, user: User) -> list[Re
 
 
 async def render_invite_page(unit_of_work: UnitOfWork, invite_id: UUID, language: Language) -> str:
-    """The page shares the layout of the e-mail that links to it."""
     invites = await _list_unexpired_invites(unit_of_work, Invite.id == invite_id)
     if not invites:
-        return render_email("invite_unavailable_page", language, {})["html"]
+        return render_page("invite_unavailable", language, {})
     variables = {"owner_name": invites[0].owner_name, "app_url": f"veranda://invite/{invite_id}"}
-    return render_email("invite_page", language, variables)["html"]
+    return render_page("invite", language, variables)
 
 
 async def accept_invite(unit_of_work: UnitOfWork, user: User, invite_id: UUID) -> None:
