@@ -1,6 +1,4 @@
 import asyncio
-import gc
-import sys
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager, suppress
 
@@ -45,12 +43,12 @@ from app.routes.stories import stats_routes, story_reaction_routes, story_routes
 from app.runtime import Runtime
 from app.schemas.base import ErrorRead
 from app.services.media.deployment_service import check_media_directory
+from app.services.weather.city_index import load_city_index
 from app.sockets import call_handlers, care_handlers
 from app.sockets.dispatcher import SocketDispatcher
 from app.unit_of_work import open_unit_of_work
 
 SOCKET_ROUTERS = [call_handlers.router, care_handlers.router]
-THREAD_SWITCH_INTERVAL_SEC = 0.001
 
 
 async def check_storage_at_startup(runtime: Runtime) -> None:
@@ -63,10 +61,8 @@ async def check_storage_at_startup(runtime: Runtime) -> None:
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    # A full garbage collection blocks the event loop, so exclude the objects created at start-up.
-    gc.freeze()
-    # After each system call, the event loop waits this long for a busy thread to release the GIL.
-    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SEC)
+    # The build takes seconds, which no request waits for: uvicorn listens only after the yield.
+    load_city_index()
     async with aclosing(app.state.runtime) as runtime:
         await check_storage_at_startup(runtime)
         poll_task = asyncio.create_task(app.state.socket_dispatcher.poll_revocations())

@@ -4,7 +4,6 @@ The migrations run once, into a template that each xdist worker clones. A worker
 change its settings or gateways for one test with monkeypatch.setattr.
 """
 
-import gc
 import os
 import secrets
 from contextlib import aclosing, contextmanager
@@ -42,11 +41,6 @@ def pytest_configure(config):
 
 def pytest_configure_node(node):
     node.workerinput["template_name"] = node.config.stash[TEMPLATE_NAME_KEY]
-
-
-def pytest_collection_finish():
-    # Otherwise every full garbage collection traverses all modules and all collected tests.
-    gc.freeze()
 
 
 @pytest.fixture(scope="session")

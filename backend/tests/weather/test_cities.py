@@ -1,5 +1,7 @@
 import pytest
 
+from app.application import build_app
+from app.services.weather.city_index import load_city_index
 from tests.support.responses import get_error
 
 
@@ -91,3 +93,19 @@ async def test_nearest_city_is_preferred_to_its_districts(owner):
     response = await owner.client.get("/cities/nearest", params=coordinates)
 
     assert response.json()["name"] == "Montréal"
+
+
+async def test_nearest_city_can_be_far_to_the_south(owner):
+    coordinates = {"latitude": 50.5, "longitude": -77.8}
+
+    response = await owner.client.get("/cities/nearest", params=coordinates)
+
+    assert response.json()["name"] == "La Sarre"
+
+
+async def test_index_is_built_before_the_first_request(settings, gateways):
+    load_city_index.cache_clear()
+    app = build_app(settings, gateways)
+
+    async with app.router.lifespan_context(app):
+        assert load_city_index.cache_info().currsize == 1

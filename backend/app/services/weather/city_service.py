@@ -6,7 +6,7 @@ from collections.abc import Iterator
 from functools import partial
 
 from app.schemas.weather import CityRead, Coordinates
-from app.services.weather.city_index import KEY_SEPARATOR, City, get_city_index, split_words
+from app.services.weather.city_index import KEY_SEPARATOR, City, load_city_index, split_words
 
 MAX_RESULT_COUNT = 8
 MAX_QUERY_WORD_COUNT = 10
@@ -16,6 +16,8 @@ EXACT_NAME_WEIGHT = 15
 ALIAS_WEIGHT = 0.02
 # Within this distance the largest city wins, so that a city is preferred to its districts.
 SAME_CITY_RADIUS_DEGREES = 0.1
+# Ranking every city takes ten times as long as ranking those this close in latitude.
+LATITUDE_BAND_DEGREES = 0.5
 
 
 def build_city_read(city: City) -> CityRead:
@@ -37,7 +39,7 @@ def filter_by_area(cities: list[City], area_words: list[str]) -> list[City]:
     """Keep the cities that can be in the area that area_words name, or start to name."""
     for start_index in range(len(area_words)):
         # A complete name matches exactly, because MA is also the start of Maine.
-        if (area_key := "".join(area_words[start_index:])) in get_city_index().area_keys:
+        if (area_key := "".join(area_words[start_index:])) in load_city_index().area_keys:
             area_pattern = KEY_SEPARATOR + area_key + KEY_SEPARATOR
             return [city for city in cities if area_pattern in city.area.search_keys]
     area_prefix = KEY_SEPARATOR + "".join(area_words)
@@ -66,9 +68,8 @@ def split_query(query: str) -> Iterator[tuple[str, list[str]]]:
 
 def search_cities(query: str, home_country: str) -> list[CityRead]:
     """Match the start of a name. Trailing words that fit no name select a region or a country."""
-    # The app sends an empty query when its search opens, so the index loads before the first key.
-    cities = get_city_index().cities
     for name_pattern, area_words in split_query(query):
+        cities = load_city_index().cities_by_initial.get(name_pattern.lstrip(KEY_SEPARATOR)[0], [])
         named_cities = [city for city in cities if name_pattern in city.search_keys]
         if matches := filter_by_area(named_cities, area_words):
             score_city = partial(score_match, name_pattern.rstrip(KEY_SEPARATOR), home_country)
@@ -86,4 +87,10 @@ def find_nearest_city(coordinates: Coordinates) -> CityRead:
         )
         return max(distance_degrees, SAME_CITY_RADIUS_DEGREES), -city.population
 
-    return build_city_read(min(get_city_index().cities, key=rank_city))
+    cities = load_city_index().cities
+    latitude = coordinates.latitude
+    band = [city for city in cities if abs(city.latitude - latitude) < LATITUDE_BAND_DEGREES]
+    nearest_city = min(band or cities, key=rank_city)
+    if rank_city(nearest_city)[0] >= LATITUDE_BAND_DEGREES:
+        nearest_city = min(cities, key=rank_city)
+    return build_city_read(nearest_city)

@@ -3,10 +3,7 @@ import { searchCities } from '../../api/weather';
 import { useApiClient } from '../../context/SessionContext';
 import { useAccountQuery } from '../sync/useAccountQuery';
 
-/**
- * Returns the cities that match query, and the previous matches while those load. An empty query
- * is sent too: it makes the server load its city index before the first keystroke.
- */
+/** Returns the cities that match query, and the previous matches while those load. */
 export function useCitySearch(query) {
   const client = useApiClient();
   const { data, error, isFetching, refetch } = useAccountQuery({

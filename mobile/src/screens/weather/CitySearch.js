@@ -6,8 +6,9 @@ import { useCitySearch } from '../../hooks/weather/useCitySearch';
 import { spacing } from '../../theme';
 import { getCountryName } from '../../utils/countries';
 
-function CityResults({ query, search: { cities, isLoading, error, refetch }, onSelect }) {
+function CityResults({ query, onSelect }) {
   const { language, translate, describeError } = useLocale();
+  const { cities, isLoading, error, refetch } = useCitySearch(query);
   if (error) {
     const action = { label: translate('common.retry'), onPress: refetch };
     return <Banner message={describeError(error)} action={action} />;
@@ -38,7 +39,6 @@ export default function CitySearch({ onSelect }) {
   const { translate } = useLocale();
   const [text, setText] = useState('');
   const query = text.trim();
-  const search = useCitySearch(query);
 
   return (
     <View style={styles.search}>
@@ -52,7 +52,7 @@ export default function CitySearch({ onSelect }) {
         enterKeyHint="search"
         textContentType="addressCity"
       />
-      {query ? <CityResults query={query} search={search} onSelect={onSelect} /> : null}
+      {query ? <CityResults query={query} onSelect={onSelect} /> : null}
     </View>
   );
 }
