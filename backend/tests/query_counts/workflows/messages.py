@@ -1,5 +1,5 @@
-from dev.benchmarks.scenario import Scenario, fetch_items, put_edit
 from dev.sms_gateway import build_webhook_request
+from tests.query_counts.scenario import Scenario, fetch_items, put_edit
 
 SENDER_NUMBER = "+15145550117"
 

@@ -3,8 +3,8 @@
 import pytest
 from pydantic import SecretStr
 
-from dev.benchmarks.route_scaling import measure_routes
 from tests.messages.requests import WEBHOOK_SECRET
+from tests.query_counts.route_scaling import measure_routes
 
 
 @pytest.fixture(scope="module")
@@ -26,7 +26,7 @@ def test_workflows_call_every_operation(steps, app):
 
     missing_ids = expected_ids - {step.operation_id for step in steps}
 
-    assert not missing_ids, "Call these operations from a workflow in dev/benchmarks/workflows/."
+    assert not missing_ids, "Call these operations in tests/query_counts/workflows/."
 
 
 def test_query_counts_are_equal_at_ten_times_the_data(steps):

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 from httpx import AsyncClient
 
-from dev.benchmarks.scenario import Scenario
+from tests.query_counts.scenario import Scenario
 
 TIME_ZONE = "America/Toronto"
 PROFILE = {"displayName": "Lea", "language": "en", "timeZone": TIME_ZONE, "country": "CA"}

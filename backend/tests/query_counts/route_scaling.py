@@ -1,7 +1,6 @@
 """Calls every route on a usual and a large household. As a script, it prints JSON."""
 
 import asyncio
-import gc
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import aclosing, asynccontextmanager
 from statistics import median
@@ -17,10 +16,10 @@ from app.services.media.deployment_service import require_media_directory
 from app.unit_of_work import open_unit_of_work
 from dev.benchmarks.dataset import LARGE_STORY_COUNT, USUAL_STORY_COUNT, seed_household
 from dev.benchmarks.photo_templates import create_photo_template
-from dev.benchmarks.request_recorder import RequestRecorder, RequestSample
-from dev.benchmarks.scenario import CodeRecorder, Scenario
-from dev.benchmarks.workflows import accounts, content, devices, messages
 from dev.gateways import build_dev_gateways
+from tests.query_counts.request_recorder import RequestRecorder, RequestSample
+from tests.query_counts.scenario import CodeRecorder, Scenario
+from tests.query_counts.workflows import accounts, content, devices, messages
 
 Workflow = Callable[[Scenario], Awaitable[None]]
 
@@ -128,8 +127,6 @@ async def measure_routes(
 
 
 if __name__ == "__main__":
-    # The lifespan does this in an API process. It is skipped here, because it polls PostgreSQL.
-    gc.freeze()
     sizes = (USUAL_STORY_COUNT, LARGE_STORY_COUNT)
     result = asyncio.run(measure_routes(Settings(), sizes, REPETITION_COUNT))
     print(result.model_dump_json(by_alias=True))

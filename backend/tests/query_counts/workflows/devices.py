@@ -1,4 +1,4 @@
-from dev.benchmarks.scenario import Scenario
+from tests.query_counts.scenario import Scenario
 
 COORDINATES = {"latitude": 45.5, "longitude": -73.6}
 COLLECTION_PATHS = (

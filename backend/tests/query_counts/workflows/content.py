@@ -5,7 +5,7 @@ from uuid import uuid4
 
 from app.clock import get_current_time
 from app.models.stories.story import MAX_SLIDE_COUNT
-from dev.benchmarks.scenario import Scenario, fetch_items, put_edit, upload_file
+from tests.query_counts.scenario import Scenario, fetch_items, put_edit, upload_file
 
 EDITS_BY_COLLECTION_PATH = {
     "/events": {"title": "Edited"},
@@ -58,6 +58,7 @@ async def manage_media(scenario: Scenario) -> None:
     media_id = await upload_file(owner, f"{album_path}/media", scenario.photo)
     media_path = f"/media/{media_id}"
     await owner.get((await owner.get(media_path)).json()["displayUrl"])
+    await owner.post(f"{media_path}/conversion")
     await owner.delete(media_path)
     await upload_file(owner, "/recordings", encode_silent_recording())
     await upload_file(owner, "/me/photo", scenario.photo)
