@@ -50,8 +50,6 @@ async def put_story(
 ) -> StoryRead:
     write = ResourceWrite(story_id, body, idempotency_key)
     await story_service.put_story(unit_of_work, member, write)
-    # The other devices get the event now, and do not wait for up to 1,000 slides to be read back.
-    await unit_of_work.commit()
     return await story_read_service.get_story(unit_of_work, member, story_id)
 
 
