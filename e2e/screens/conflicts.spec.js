@@ -39,7 +39,7 @@ test('two versions of a story', async ({ createHousehold, openDevice, translate 
   await captureScreenVariants(page, 'conflict-two-edits');
   await tapButton(page, translate('conflicts.discard.remote'));
   await captureScreen(page, 'conflict-discard');
-  await tapButton(page, translate('common.discard.confirm'));
+  await tapButton(page, translate('conflicts.discardConfirm'));
   await expect(page.getByText(translate('conflicts.empty.title'))).toBeVisible();
   await captureScreen(page, 'conflicts-empty');
 });

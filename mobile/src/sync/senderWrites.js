@@ -29,7 +29,7 @@ function recordSenderConflict({ store }, conflict) {
 
 /**
  * Saves the changes from baseSender to sender. Without a baseSender it adds a number, which never
- * renames or unblocks one that the group already has.
+ * unblocks one that the group already has, and rejects with `sender_exists` in place of renaming it.
  * @param {object[]} [attemptedSenders] Earlier saves from the same form that got no response.
  */
 export async function saveSender(runtime, sender, baseSender, attemptedSenders = []) {
@@ -45,8 +45,12 @@ export async function saveSender(runtime, sender, baseSender, attemptedSenders =
   const [row, remoteRow] = ['local', 'remote'].map((winner) =>
     mergeRows(baseRow, { ...sender, phoneNumber }, remoteSender, SENDERS, winner),
   );
+  if (!baseSender && row.name !== remoteRow.name) {
+    const error = new Error(`Sender ${remoteRow.id} already has a name`);
+    throw Object.assign(error, { code: 'sender_exists', details: { name: remoteRow.name } });
+  }
   recordSenderConflict(runtime, { row, remoteRow });
-  await saveSender(runtime, baseSender ? row : remoteRow, remoteSender);
+  await saveSender(runtime, row, remoteSender);
 }
 
 /** Removes a sender's name and block, unless someone has changed either since baseSender. */

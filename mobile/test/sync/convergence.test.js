@@ -62,12 +62,19 @@ const FIELDS = [
 const selectElement = (elements, choice) => elements[choice % elements.length];
 const listValues = (event) => FIELDS.map(({ readValue }) => readValue(event));
 
-/** A user who overwrites or deletes a value that their screen shows has chosen to lose it. */
-async function saveEdit({ client, history, field, stepIndex }, baseRow) {
-  const changes = field.writeValue(baseRow ?? SERIES, stepIndex);
-  await saveRow(client.app, EVENTS, changes, baseRow);
-  history.authorsByValue.set(field.readValue(changes), client);
-  if (baseRow) history.replacedValues.add(field.readValue(baseRow));
+/** A user who overwrites or deletes a value that they see, or that they wrote, chooses to lose it. */
+function recordReplacement({ client, history }, baseRow, fieldIndex) {
+  history.replacedValues.add(FIELDS[fieldIndex].readValue(baseRow));
+  history.replacedValues.add(client.ownValues.get(`${baseRow.id}:${fieldIndex}`));
+}
+
+async function saveEdit(step, baseRow) {
+  const { client, history, fieldIndex, stepIndex } = step;
+  const { readValue, writeValue } = FIELDS[fieldIndex];
+  const row = await saveRow(client.app, EVENTS, writeValue(baseRow ?? SERIES, stepIndex), baseRow);
+  if (baseRow) recordReplacement(step, baseRow, fieldIndex);
+  history.authorsByValue.set(readValue(row), client);
+  client.ownValues.set(`${row.id}:${fieldIndex}`, readValue(row));
 }
 
 /** As in the app, the row of an open form is the one that the user saves or deletes next. */
@@ -87,7 +94,7 @@ const OPERATIONS = {
     const baseRow = takeBaseRow(step);
     if (!baseRow) return;
     await deleteRow(step.client.app, EVENTS, baseRow.id, baseRow);
-    listValues(baseRow).forEach((value) => step.history.replacedValues.add(value));
+    FIELDS.forEach((field, fieldIndex) => recordReplacement(step, baseRow, fieldIndex));
     step.client.deletedIds.push(baseRow.id);
   },
   toggleNetwork: ({ client: { device } }) => device.setOnline(!device.services.network.isConnected),
@@ -106,7 +113,7 @@ const stepArbitrary = record({
   operationName: constantFrom(...FREQUENT_OPERATION_NAMES, ...Object.keys(OPERATIONS)),
   clientIndex: nat(2),
   rowChoice: constantFrom(0, 0, 0, 1, 2),
-  field: constantFrom(...FIELDS),
+  fieldIndex: nat(FIELDS.length - 1),
   route: constantFrom(...ROUTES),
   delayMs: constantFrom(1, 10, 2000),
 });
@@ -119,7 +126,12 @@ async function runSteps(steps) {
   const history = { authorsByValue: new Map(), replacedValues: new Set() };
   const clients = [];
   for (const device of [phone, tablet, secondPhone]) {
-    clients.push({ device, app: await launchRuntime(device, EVENTS), deletedIds: [] });
+    clients.push({
+      device,
+      app: await launchRuntime(device, EVENTS),
+      ownValues: new Map(),
+      deletedIds: [],
+    });
   }
 
   for (const [stepIndex, step] of steps.entries()) {

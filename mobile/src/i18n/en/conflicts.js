@@ -7,7 +7,7 @@ export default {
   },
   twoEdits: {
     title: '“{{name}}” has two versions',
-    message: 'It was also changed on another device. Only what differs is shown.',
+    message: 'It was also changed on another device.',
   },
   deletedRow: {
     title: '“{{name}}” was deleted',
@@ -29,7 +29,7 @@ export default {
   },
   inUse: 'In use',
   listen: 'Listen ({{duration}})',
-  moreLines: { one: 'And 1 more', other: 'And {{count}} more' },
+  moreLines: { one: 'Show 1 more', other: 'Show {{count}} more' },
   use: { local: 'Use mine', remote: 'Use theirs' },
   restore: 'Restore mine',
   discard: { local: 'Discard mine', remote: 'Discard theirs', both: 'Keep as it is' },
@@ -38,6 +38,7 @@ export default {
     remote: 'Discard their version?',
     both: 'Discard what isn’t in use?',
   },
+  discardConfirm: 'Discard',
   discardMessage: 'It is kept nowhere else, so you won’t be able to get it back.',
   keep: 'Keep it',
   deleteAnyway: 'Delete anyway',

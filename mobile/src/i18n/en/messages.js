@@ -103,6 +103,8 @@ export default {
   },
   errors: {
     country_not_supported: 'There are no phone numbers for this group’s country.',
+    sender_exists:
+      'This number is already in your list, as “{{name}}”. Open it there to change it.',
     invalid_phone_number: 'Check the number and its area code. For another country, start with +.',
     no_number_available: 'No number is free in your country right now. Please try again later.',
   },

@@ -7,7 +7,7 @@ export default {
   },
   twoEdits: {
     title: 'Deux versions de «\u00A0{{name}}\u00A0»',
-    message: 'Un changement a aussi été fait sur un autre appareil. Voici ce qui diffère.',
+    message: 'L’une vient d’un autre appareil.',
   },
   deletedRow: {
     title: '«\u00A0{{name}}\u00A0» n’existe plus',
@@ -29,7 +29,7 @@ export default {
   },
   inUse: 'Utilisée',
   listen: 'Écouter ({{duration}})',
-  moreLines: { one: 'Et 1 autre', other: 'Et {{count}} autres' },
+  moreLines: { one: 'En voir 1 de plus', other: 'En voir {{count}} de plus' },
   use: { local: 'Utiliser la mienne', remote: 'Utiliser l’autre' },
   restore: 'Rétablir la mienne',
   discard: { local: 'Écarter la mienne', remote: 'Écarter l’autre', both: 'Laisser ainsi' },
@@ -38,6 +38,7 @@ export default {
     remote: 'Écarter l’autre version\u00A0?',
     both: 'Écarter ce qui n’est pas utilisé\u00A0?',
   },
+  discardConfirm: 'Écarter',
   discardMessage: 'Il n’y a pas d’autre copie\u00A0: vous ne pourrez pas revenir en arrière.',
   keep: 'Garder',
   deleteAnyway: 'Supprimer quand même',

@@ -105,6 +105,8 @@ export default {
   },
   errors: {
     country_not_supported: 'Aucun numéro n’est proposé dans le pays de ce groupe.',
+    sender_exists:
+      'Ce numéro est déjà dans votre liste, sous «\u00A0{{name}}\u00A0». Ouvrez-le pour le modifier.',
     invalid_phone_number:
       'Vérifiez le numéro et son indicatif. Pour un autre pays, commencez par +.',
     no_number_available:

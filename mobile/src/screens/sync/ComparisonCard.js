@@ -13,7 +13,7 @@ export function useDiscardAction(side, discard) {
     {
       title: translate(`conflicts.discardQuestions.${side}`),
       message: translate('conflicts.discardMessage'),
-      confirmLabel: translate('common.discard.confirm'),
+      confirmLabel: translate('conflicts.discardConfirm'),
       isDestructive: true,
     },
     discard,

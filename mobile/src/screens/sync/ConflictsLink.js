@@ -13,7 +13,7 @@ export default function ConflictsLink() {
   return (
     <RowGroup>
       <LinkRow
-        icon="git-compare"
+        icon="swap-horizontal"
         tone="warning"
         title={translate('conflicts.link', { count })}
         onPress={() => openRoute('Conflicts')}

@@ -9,7 +9,7 @@ import { usePalette } from '../../context/PaletteContext';
 import { useRecordingPlayback } from '../../hooks/stories/editor/useRecordingPlayback';
 import { radius, sizes, spacing } from '../../theme';
 
-const MAX_LINE_COUNT = 12;
+const LINES_PER_PAGE = 12;
 // Two versions stand side by side where each gets this width at 100% text.
 const MIN_PANEL_WIDTH = 240;
 
@@ -49,6 +49,7 @@ function RecordingButton({ recording, playback: { playingId, toggleRecording } }
 
 function ValueLine({ line: { label, text, mediaItems = [], recording }, playback }) {
   const { translate } = useLocale();
+  const { shouldStack } = useLayout();
   const isEmpty = !text && !recording && mediaItems.length === 0;
   return (
     <View style={styles.line}>
@@ -62,7 +63,10 @@ function ValueLine({ line: { label, text, mediaItems = [], recording }, playback
           <MediaTile key={mediaItem.id} mediaItem={mediaItem} size={sizes.touchTarget} />
         ))}
         {(Boolean(text) || isEmpty) && (
-          <ScaledText color={isEmpty ? 'secondaryText' : 'primaryText'} style={styles.text}>
+          <ScaledText
+            color={isEmpty ? 'secondaryText' : 'primaryText'}
+            style={[styles.text, shouldStack && styles.stackedText]}
+          >
             {isEmpty ? translate('conflicts.values.empty') : text}
           </ScaledText>
         )}
@@ -76,6 +80,8 @@ function VersionPanel({ title, lines, isInUse, playback }) {
   const { translate } = useLocale();
   const { textScale } = useLayout();
   const palette = usePalette();
+  const [shownCount, setShownCount] = useState(LINES_PER_PAGE);
+  const nextCount = Math.min(lines.length - shownCount, LINES_PER_PAGE);
   const panelStyle = {
     flexBasis: MIN_PANEL_WIDTH * textScale,
     backgroundColor: palette.screenBackground,
@@ -91,13 +97,16 @@ function VersionPanel({ title, lines, isInUse, playback }) {
           <Badge tone="success" icon="checkmark-circle" label={translate('conflicts.inUse')} />
         )}
       </View>
-      {lines.slice(0, MAX_LINE_COUNT).map((line) => (
+      {lines.slice(0, shownCount).map((line) => (
         <ValueLine key={line.key} line={line} playback={playback} />
       ))}
-      {lines.length > MAX_LINE_COUNT && (
-        <ScaledText variant="secondary" color="secondaryText">
-          {translate('conflicts.moreLines', { count: lines.length - MAX_LINE_COUNT })}
-        </ScaledText>
+      {nextCount > 0 && (
+        <Button
+          variant="surface"
+          shape="compact"
+          label={translate('conflicts.moreLines', { count: nextCount })}
+          onPress={() => setShownCount(shownCount + nextCount)}
+        />
       )}
     </View>
   );
@@ -139,4 +148,5 @@ const styles = StyleSheet.create({
   line: { gap: spacing.xs },
   value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  stackedText: { flexBasis: '100%' },
 });

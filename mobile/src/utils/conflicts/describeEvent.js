@@ -12,9 +12,7 @@ function describeTimes({ start, end, allDay }, locale) {
   const occurrence = { startMs: parseWallClock(start), endMs: parseWallClock(end), allDay };
   const daysMs = new Set([getDayStart(occurrence.startMs), getLastDayStart(occurrence)]);
   return [...daysMs]
-    .map(
-      (dayMs) => `${describeDay(dayMs, locale)} · ${describeTimeSpan(occurrence, dayMs, locale)}`,
-    )
+    .map((dayMs) => `${describeDay(dayMs, locale)}\n${describeTimeSpan(occurrence, dayMs, locale)}`)
     .join('\n');
 }
 

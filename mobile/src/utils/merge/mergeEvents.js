@@ -54,6 +54,10 @@ function alignSides(events, series) {
 export function mergeEvents(sides, fields, winner) {
   const options = { ...RULES, winner };
   const events = mapSides(sides, (event) => ({ exceptions: [], ...event }));
+  // Without a remote edit, the sides need no alignment, whose cost grows with the exceptions.
+  if (serializeFields(events.base, fields) === serializeFields(events.remote, fields)) {
+    return mergeFields(events, fields, options);
+  }
   const seriesSides = mapSides(events, (event) => omitKeys(event, ['exceptions']));
   const series = mergeFields(seriesSides, fields, options);
   if (hasOrphanedException(events, series, fields)) {

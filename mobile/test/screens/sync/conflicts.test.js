@@ -154,6 +154,22 @@ describe('stories', () => {
     await waitForStoredStory(server, { slides: [{ caption: 'Mine' }, { caption: 'Other' }] });
   });
 
+  test('the recording of a slide that was removed unseen can be heard', async () => {
+    const { server, services, owner, story } = await renderStory('StoryEditor', { slideCount: 2 });
+    const { stories } = server.collections;
+    const [firstSlide, secondSlide] = stories.getRow(story.id).slides;
+    const recordingId = server.addMediaItem(owner, { kind: 'audio', durationMs: 4000 }).id;
+    const slides = [firstSlide, { ...secondSlide, recordingId }];
+    await act(async () => stories.storeRow(owner.groupId, { id: story.id, slides }));
+    await pressAndSync('Options for photo 2');
+    await pressAndSync('Remove from story');
+    await pressAndSync('Save story');
+
+    await pressAndSync('Listen (0:04)');
+
+    expect(services.audioPlayer.playedUris).toEqual([expect.stringContaining(recordingId)]);
+  });
+
   test('two captions of one slide can be swapped', async () => {
     const server = await saveAfterRemoteCaption(0);
 
@@ -161,6 +177,38 @@ describe('stories', () => {
 
     await waitForStoredStory(server, { slides: [{ caption: 'Other' }, { caption: 'Two' }] });
   });
+});
+
+test("a schedule's form keeps a switch that was turned off meanwhile", async () => {
+  const { server, owner, story } = await renderStory('Stories');
+  const { schedules } = server.collections;
+  const fields = { id: 'daily', storyId: story.id, timeOfDay: '10:00', days: [1], enabled: true };
+  schedules.storeRow(owner.groupId, fields);
+  await openRoute('Schedules');
+  await advanceTime(1000);
+  await openRoute('ScheduleEditor', { scheduleId: fields.id });
+  await pressControl('Sunday', 'checkbox');
+  await act(async () => schedules.storeRow(owner.groupId, { id: fields.id, enabled: false }));
+
+  await pressAndSync('Save story time');
+
+  expect(schedules.listRows()).toMatchObject([{ days: [0, 1], enabled: false }]);
+});
+
+test("an album's rename keeps the title that it did not see in a conflict", async () => {
+  const { server, owner, story } = await renderStory('Stories');
+  await openRoute('Album', { albumId: story.albumId });
+  await pressAndSync('Album options');
+  await pressAndSync('Rename album');
+  await fillField('Album name', 'Mine');
+  const remoteChanges = { id: story.albumId, title: 'Other' };
+  await act(async () => server.collections.albums.storeRow(owner.groupId, remoteChanges));
+  await advanceTime(1000);
+  await pressAndSync('Save');
+
+  await openRoute('Conflicts');
+
+  expect(screen.getByText('Other')).toBeOnTheScreen();
 });
 
 test('a note does not undo the move of an all-day event whose end the form normalizes', async () => {

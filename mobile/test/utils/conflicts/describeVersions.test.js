@@ -59,7 +59,7 @@ const MOVED_DATE = {
 
 test.each([
   ['albums', { itemCount: 3 }, 'Photos and videos', '3 items'],
-  ['events', { allDay: true }, 'When', 'Tuesday, March 2, 2027 · All day'],
+  ['events', { allDay: true }, 'When', 'Tuesday, March 2, 2027 All day'],
   ['events', { reminderMin: 30 }, 'Reminder', '30 minutes before'],
   ['events', { lastDate: '2027-03-30' }, 'Last date', 'Tuesday, March 30, 2027'],
   [
@@ -72,7 +72,7 @@ test.each([
     'events',
     { exceptions: [MOVED_DATE] },
     'Tuesday, March 9, 2027',
-    'When: Wednesday, March 10, 2027 · All day',
+    'When: Wednesday, March 10, 2027 All day',
   ],
   ['messageSenders', { isBlocked: true }, 'Blocked', 'Yes'],
   ['noticeCards', { order: 512 }, 'Position', 'Card 1 of 2'],
