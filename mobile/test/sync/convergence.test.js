@@ -73,7 +73,7 @@ async function saveEdit(step, baseRow) {
   const { readValue, writeValue } = FIELDS[fieldIndex];
   const row = await saveRow(client.app, EVENTS, writeValue(baseRow ?? SERIES, stepIndex), baseRow);
   if (baseRow) recordReplacement(step, baseRow, fieldIndex);
-  history.authorsByValue.set(readValue(row), client);
+  history.editsByValue.set(readValue(row), { client, seenValue: baseRow && readValue(baseRow) });
   client.ownValues.set(`${row.id}:${fieldIndex}`, readValue(row));
 }
 
@@ -90,6 +90,14 @@ const OPERATIONS = {
     client.formRow = row;
   },
   editRow: (step) => saveEdit(step, takeBaseRow(step)),
+  /** The device cannot learn that the server has applied this edit until it reconnects. */
+  async editAndDisconnect(step) {
+    const { device } = step.client;
+    device.loseNextResponse('PUT /events/:id');
+    await saveEdit(step, takeBaseRow(step));
+    await advanceTime();
+    device.setOnline(false);
+  },
   async deleteRow(step) {
     const baseRow = takeBaseRow(step);
     if (!baseRow) return;
@@ -107,7 +115,11 @@ const OPERATIONS = {
   },
 };
 
-const FREQUENT_OPERATION_NAMES = [...Array(6).fill('editRow'), 'toggleNetwork', 'loseResponse'];
+const FREQUENT_OPERATION_NAMES = [
+  ...Array(6).fill('editRow'),
+  'toggleNetwork',
+  'editAndDisconnect',
+];
 
 const stepArbitrary = record({
   operationName: constantFrom(...FREQUENT_OPERATION_NAMES, ...Object.keys(OPERATIONS)),
@@ -123,7 +135,7 @@ async function runSteps(steps) {
   const { events } = server.collections;
   events.storeRow(group.id, SERIES);
   const secondPhone = server.createDevice({ user: server.addUser({ groupId: group.id }) });
-  const history = { authorsByValue: new Map(), replacedValues: new Set() };
+  const history = { editsByValue: new Map(), replacedValues: new Set() };
   const clients = [];
   for (const device of [phone, tablet, secondPhone]) {
     clients.push({
@@ -162,7 +174,7 @@ function expectEveryEditKept({ events, clients, history }) {
     .filter(({ method }) => method === 'PUT')
     .flatMap((conflict) => [buildUnsentRow(conflict), conflict.remoteRow ?? []].flat());
   const keptValues = new Set([...events.listRows(), ...shownRows].flatMap(listValues));
-  const lostValues = [...history.authorsByValue.keys()].filter(
+  const lostValues = [...history.editsByValue.keys()].filter(
     (value) => !keptValues.has(value) && !history.replacedValues.has(value),
   );
   expect(lostValues).toEqual([]);
@@ -178,17 +190,22 @@ function expectEveryDeletionAnswered({ events, clients }) {
   }
 }
 
-function expectNoOwnConflict({ clients, history }) {
+/** The other value is never the device's own, nor one whose author had seen the device's value. */
+function expectNoFalseConflict({ clients, history }) {
   for (const client of clients) {
-    const opposingValues = client.app
+    const valuePairs = client.app
       .getEntries()
       .filter(({ method, remoteRow }) => method === 'PUT' && remoteRow)
       .flatMap(({ row, remoteRow }) =>
-        listValues(remoteRow).filter((value, index) => value !== listValues(row)[index]),
+        FIELDS.map(({ readValue }) => [readValue(row), readValue(remoteRow)]),
       );
-    expect(opposingValues.filter((value) => history.authorsByValue.get(value) === client)).toEqual(
-      [],
-    );
+    const falsePairs = valuePairs.filter(([value, remoteValue]) => {
+      const remoteEdit = history.editsByValue.get(remoteValue);
+      return (
+        value !== remoteValue && (remoteEdit?.client === client || remoteEdit?.seenValue === value)
+      );
+    });
+    expect(falsePairs).toEqual([]);
   }
 }
 
@@ -200,7 +217,7 @@ test('three devices converge, and every edit is stored or shown in a conflict', 
       expectConvergence(outcome);
       expectEveryEditKept(outcome);
       expectEveryDeletionAnswered(outcome);
-      expectNoOwnConflict(outcome);
+      expectNoFalseConflict(outcome);
     },
   );
   await assert(property, { seed: SEED, numRuns: RUN_COUNT });
