@@ -4,13 +4,12 @@ export const AppNavigationContext = createContext(null);
 export const CurrentRouteContext = createContext(null);
 
 /**
- * Navigation that works in screens, hosts and providers alike.
+ * Navigation that works in screens, background components and providers alike.
  *
  * @returns {{
  *   openRoute: (name: string, params?: object) => void,
  *   returnHome: () => void,
  *   subscribeToReturnHome: (listener: () => void) => () => void,
- *   familyRows: object[],
  * }} openRoute also reaches tab routes. returnHome closes every sheet and skips discard guards.
  */
 export function useAppNavigation() {

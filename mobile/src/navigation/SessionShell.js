@@ -1,38 +1,104 @@
-import { memo } from 'react';
+import { Children, memo } from 'react';
 import OverlayOutlet from '../components/overlays/OverlayOutlet';
 import RecoveryBoundary from '../components/states/RecoveryBoundary';
+import { ActivityProvider } from '../context/ActivityContext';
+import { CallProvider } from '../context/CallContext';
 import { ConfirmationProvider } from '../context/ConfirmationContext';
+import { NarratorProvider } from '../context/NarratorContext';
 import { OverlayProvider } from '../context/OverlayContext';
+import { useSession } from '../context/SessionContext';
+import { InteractionProvider } from '../context/settings/InteractionContext';
+import { PinProvider } from '../context/settings/PinContext';
+import { SystemSheetProvider } from '../context/settings/SystemSheetContext';
 import { useAccessStatus } from '../hooks/account/useAccessStatus';
-import { hosts, providers } from './routes';
+import ReminderHost from '../screens/calendar/ReminderHost';
+import CallHost from '../screens/calls/CallHost';
+import NightClockHost from '../screens/care/NightClockHost';
+import MessagePromptHost from '../screens/messages/MessagePromptHost';
+import ScheduleHost from '../screens/prompts/ScheduleHost';
+import AutoReturn from './background/AutoReturn';
+import {
+  KeepAwake,
+  PinCheckResolver,
+  PinnedMode,
+  SeniorInputLock,
+} from './background/deviceGuards';
+import {
+  FamilyNotifications,
+  NotificationChannel,
+  SeniorNotifications,
+} from './background/notifications';
+import { InviteRedirect, SetupRedirect } from './background/redirects';
+import {
+  DeviceReporter,
+  PlayLogger,
+  ProfileLocaleSync,
+  PurchaseRecovery,
+} from './background/serverSync';
 import ScreenStack from './ScreenStack';
 
-function wrapInProviders(element) {
-  return providers.reduceRight((children, Provider) => <Provider>{children}</Provider>, element);
-}
-
-/** Each host recovers by itself, so that its error neither removes Home nor ends a call. */
-function renderHost(Host, index) {
+export function SignedInProviders({ children }) {
   return (
-    <RecoveryBoundary key={index}>
-      <Host />
-    </RecoveryBoundary>
+    <ActivityProvider>
+      <NarratorProvider>
+        <InteractionProvider>
+          <SystemSheetProvider>
+            <PinProvider>
+              <CallProvider>{children}</CallProvider>
+            </PinProvider>
+          </SystemSheetProvider>
+        </InteractionProvider>
+      </NarratorProvider>
+    </ActivityProvider>
   );
 }
 
-/** The screens and overlays, with the features' providers and hosts while signed in. */
+/** Each child recovers by itself, so that its error neither removes Home nor ends a call. */
+function SeparateBoundaries({ children }) {
+  return Children.map(children, (child) => <RecoveryBoundary>{child}</RecoveryBoundary>);
+}
+
+function BackgroundComponents() {
+  const { isSenior } = useSession();
+  return (
+    <SeparateBoundaries>
+      <SetupRedirect />
+      <InviteRedirect />
+      <AutoReturn />
+      <SeniorInputLock />
+      <PinCheckResolver />
+      <PinnedMode />
+      <KeepAwake />
+      <PlayLogger />
+      <ProfileLocaleSync />
+      <PurchaseRecovery />
+      {isSenior && <DeviceReporter />}
+      <NotificationChannel />
+      {isSenior ? <SeniorNotifications /> : <FamilyNotifications />}
+      <ScheduleHost />
+      <ReminderHost />
+      <MessagePromptHost />
+      <NightClockHost />
+      <CallHost />
+    </SeparateBoundaries>
+  );
+}
+
+/** isReady is the navigator's; background components navigate as soon as they mount. */
 function SessionShell({ isReady }) {
   const isSignedIn = useAccessStatus() === 'signedIn';
-  const outlet = (
+  const content = (
     <OverlayOutlet>
       <ScreenStack />
-      {isSignedIn && isReady && hosts.map(renderHost)}
+      {isSignedIn && isReady && <BackgroundComponents />}
     </OverlayOutlet>
   );
 
   return (
     <OverlayProvider>
-      <ConfirmationProvider>{isSignedIn ? wrapInProviders(outlet) : outlet}</ConfirmationProvider>
+      <ConfirmationProvider>
+        {isSignedIn ? <SignedInProviders>{content}</SignedInProviders> : content}
+      </ConfirmationProvider>
     </OverlayProvider>
   );
 }

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
 import { useSession } from '../context/SessionContext';
 import { createEmitter } from '../utils/createEmitter';
-import { familyRows, findRoute, HOME_ROUTE_NAME, TABS_ROUTE_NAME } from './routes';
+import { findRoute, HOME_ROUTE_NAME, TABS_ROUTE_NAME } from './routes';
 
 function createAppNavigation(container, { hasTabs }) {
   const returnHomeEmitter = createEmitter();
@@ -16,8 +16,6 @@ function createAppNavigation(container, { hasTabs }) {
   }
 
   return {
-    familyRows,
-
     openRoute(name, params) {
       container.dispatch(buildNavigateAction(name, params));
     },

@@ -1,3 +1,4 @@
+export const INVITE_LINK_PATTERN = 'invite/:inviteId';
 export const PAIRING_LINK_PATTERN = 'pair/:code';
 
 export function buildPairingLink(code) {

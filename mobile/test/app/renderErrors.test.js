@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { FullScreenOverlay } from '../../src/components';
 import { useCurrentRoute } from '../../src/context/AppNavigationContext';
-import { findRoute } from '../../src/navigation/routes';
+import * as upcomingEventsModule from '../../src/hooks/calendar/useUpcomingEvents';
+import * as statsModule from '../../src/hooks/stats/useStats';
 import { FAMILY_WITH_PLAN, runAndFlush } from '../screens/calls/callScenarios';
 import { advanceSeconds } from '../support/playback';
 import {
@@ -27,28 +28,16 @@ const FAILING_OVERLAY = (
   </FullScreenOverlay>
 );
 
-const originalScreens = new Map();
-
 beforeEach(() => {
   // React logs every error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation();
 });
 
-afterEach(() => {
-  jest.restoreAllMocks();
-  originalScreens.forEach((component, route) => Object.assign(route, { component }));
-});
+afterEach(() => jest.restoreAllMocks());
 
-/** Makes the route's screen throw while `isFailing` of the returned object is true. */
-function injectScreenError(routeName) {
-  const fault = { isFailing: true };
-  const route = findRoute(routeName);
-  const Screen = route.component;
-  originalScreens.set(route, Screen);
-  route.component = function FailingScreen(screenProps) {
-    return fault.isFailing ? <ThrowAlways /> : <Screen {...screenProps} />;
-  };
-  return fault;
+/** Makes every caller of the hook fail to render, until mockRestore() is called on the result. */
+function injectHookError(hookModule, hookName) {
+  return jest.spyOn(hookModule, hookName).mockImplementation(ThrowAlways);
 }
 
 async function renderActiveCall(options) {
@@ -59,7 +48,7 @@ async function renderActiveCall(options) {
 }
 
 test('the device returns to Home by itself after an error in a screen', async () => {
-  injectScreenError('Stats');
+  injectHookError(statsModule, 'useStats');
   await renderSeniorApp();
 
   await openRoute('Stats');
@@ -70,19 +59,19 @@ test('the device returns to Home by itself after an error in a screen', async ()
 });
 
 test('Home is remounted until it renders', async () => {
-  const fault = injectScreenError('Home');
+  const fault = injectHookError(upcomingEventsModule, 'useUpcomingEvents');
   await renderSeniorApp();
   await advanceSeconds(3);
   expect(screen.getByText('One moment…')).toBeOnTheScreen();
 
-  fault.isFailing = false;
+  fault.mockRestore();
   await advanceSeconds(10);
 
   expect(screen.getByRole('timer')).toBeOnTheScreen();
 });
 
 test('a call can be answered while Home fails', async () => {
-  injectScreenError('Home');
+  injectHookError(upcomingEventsModule, 'useUpcomingEvents');
 
   const call = await renderActiveCall();
   await advanceSeconds(3);
@@ -90,7 +79,7 @@ test('a call can be answered while Home fails', async () => {
   expect(call.state).toBe('active');
 });
 
-test('an error in a host leaves the current screen open', async () => {
+test('an error in a background component leaves the current screen open', async () => {
   await renderSeniorApp({ element: <ThrowOnProfile /> });
 
   await openRoute('Profile');

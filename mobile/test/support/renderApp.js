@@ -2,8 +2,9 @@ import { act, configure, fireEvent, render, screen, waitFor } from '@testing-lib
 import { useEffect } from 'react';
 import { Dimensions, Linking } from 'react-native';
 import App from '../../App';
+import RecoveryBoundary from '../../src/components/states/RecoveryBoundary';
 import { useAppNavigation, useCurrentRoute } from '../../src/context/AppNavigationContext';
-import { hosts } from '../../src/navigation/routes';
+import { useAccessStatus } from '../../src/hooks/account/useAccessStatus';
 import { createFakeServer } from './fakeServer';
 
 configure({ asyncUtilTimeout: 5000 });
@@ -11,7 +12,7 @@ configure({ asyncUtilTimeout: 5000 });
 let extraElement = null;
 let navigationState = null;
 
-function TestHost() {
+function NavigationProbe() {
   const appNavigation = useAppNavigation();
   const currentRoute = useCurrentRoute();
   useEffect(() => {
@@ -20,7 +21,19 @@ function TestHost() {
   return extraElement;
 }
 
-hosts.push(TestHost);
+function MockScreenStack() {
+  const ScreenStack = jest.requireActual('../../src/navigation/ScreenStack').default;
+  const isSignedIn = useAccessStatus() === 'signedIn';
+  return (
+    <>
+      <ScreenStack />
+      <RecoveryBoundary>{isSignedIn && <NavigationProbe />}</RecoveryBoundary>
+    </>
+  );
+}
+
+// Mounts the probe and options.element beside the real navigator, inside the session's providers.
+jest.mock('../../src/navigation/ScreenStack', () => MockScreenStack);
 
 /**
  * Renders the whole App on the stand-ins and the fake server, and waits for its first screen.

@@ -12,8 +12,8 @@ import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
 import { useGroup } from '../../hooks/account/useGroup';
+import NotificationsLinkRow from '../notifications/NotificationsLinkRow';
 import PermissionOffer from '../notifications/PermissionOffer';
-import FeatureRows from './FeatureRows';
 import PairingInvitationCard from './PairingInvitationCard';
 import SeniorCard from './SeniorCard';
 
@@ -32,7 +32,50 @@ export default function FamilyOverviewScreen() {
         {hasSeniorDevice ? <SeniorCard senior={senior} /> : <PairingInvitationCard />}
       </QueryState>
       {!isSenior && <PermissionOffer />}
-      <FeatureRows />
+      <RowGroup>
+        <LinkRow
+          icon="call"
+          title={translate('calls.contacts.title')}
+          onPress={() => openRoute('Contacts')}
+        />
+        <LinkRow
+          icon="chatbubble"
+          title={translate('messages.title')}
+          onPress={() => openRoute('Inbox')}
+        />
+        <LinkRow
+          icon="reader"
+          title={translate('noticeboard.title')}
+          onPress={() => openRoute('Noticeboard')}
+        />
+        <LinkRow
+          icon="alarm"
+          title={translate('schedules.title')}
+          onPress={() => openRoute('Schedules')}
+        />
+        <LinkRow
+          icon="bar-chart"
+          title={translate('stats.title')}
+          onPress={() => openRoute('Stats')}
+        />
+        <NotificationsLinkRow
+          icon="notifications"
+          title={translate('notifications.title')}
+          onPress={() => openRoute('Notifications')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <LinkRow
+          icon="people"
+          title={translate('plans.title')}
+          onPress={() => openRoute('GroupPlan')}
+        />
+        <LinkRow
+          icon="settings"
+          title={translate('settings.title')}
+          onPress={() => openRoute('Settings')}
+        />
+      </RowGroup>
       <RowGroup>
         {isOwner && senior?.isPaired && (
           <LinkRow

@@ -1,11 +1,9 @@
 import { useSession } from '../../context/SessionContext';
-import { useBackgroundNotifications } from '../../hooks/prompts/useBackgroundNotifications';
 import { useScheduledPrompt } from '../../hooks/schedules/useScheduledPrompt';
 import StoryPrompt from './StoryPrompt';
 
 function SeniorSchedules() {
   const { story, acceptPrompt, dismissPrompt } = useScheduledPrompt();
-  useBackgroundNotifications();
   return story && <StoryPrompt story={story} onAccept={acceptPrompt} onDismiss={dismissPrompt} />;
 }
 

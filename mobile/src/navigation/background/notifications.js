@@ -1,21 +1,14 @@
 import { useEffect } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
-import { useSession } from '../../context/SessionContext';
 import { useNotificationPresenter } from '../../hooks/notifications/useNotificationPresenter';
 import { useNotificationTaps } from '../../hooks/notifications/useNotificationTaps';
+import { useBackgroundNotifications } from '../../hooks/prompts/useBackgroundNotifications';
 import { logWarning } from '../../utils/logWarning';
 
-function FamilyNotifications() {
-  useNotificationPresenter();
-  useNotificationTaps();
-  return null;
-}
-
-/** Names the channel on every device, and presents the server's notifications on family phones. */
-export default function NotificationHost() {
+/** Names the notification channel in the user's language. */
+export function NotificationChannel() {
   const { notifications } = useServices();
-  const { isSenior } = useSession();
   const channelName = useLocale().translate('notifications.channelName');
 
   useEffect(() => {
@@ -24,5 +17,16 @@ export default function NotificationHost() {
       .catch((error) => logWarning('configureChannel failed', error));
   }, [notifications, channelName]);
 
-  return !isSenior && <FamilyNotifications />;
+  return null;
+}
+
+export function FamilyNotifications() {
+  useNotificationPresenter();
+  useNotificationTaps();
+  return null;
+}
+
+export function SeniorNotifications() {
+  useBackgroundNotifications();
+  return null;
 }

@@ -1,18 +1,15 @@
 import { useEffect, useState } from 'react';
-import { useHasActivity } from '../../../context/ActivityContext';
-import { useAppNavigation, useCurrentRoute } from '../../../context/AppNavigationContext';
-import { useSession } from '../../../context/SessionContext';
-import { usePin } from '../../../context/settings/PinContext';
-import { useIsSystemSheetOpen } from '../../../context/settings/SystemSheetContext';
-import { useDeviceSettings } from '../../../hooks/settings/useDeviceSettings';
-import { useIdleTimer } from '../../../hooks/settings/useIdleTimer';
-import { useResumeAfterAbsence } from '../../../hooks/settings/useResumeAfterAbsence';
-import { useIsForeground } from '../../../hooks/ui/useIsForeground';
-import { useIsScreenReaderEnabled } from '../../../hooks/ui/useIsScreenReaderEnabled';
-import {
-  EXTENDED_IDLE_TIMEOUT_MS,
-  getAutoReturnTimeoutMs,
-} from '../../../utils/settings/autoReturn';
+import { useHasActivity } from '../../context/ActivityContext';
+import { useAppNavigation, useCurrentRoute } from '../../context/AppNavigationContext';
+import { useSession } from '../../context/SessionContext';
+import { usePin } from '../../context/settings/PinContext';
+import { useIsSystemSheetOpen } from '../../context/settings/SystemSheetContext';
+import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
+import { useIdleTimer } from '../../hooks/settings/useIdleTimer';
+import { useResumeAfterAbsence } from '../../hooks/settings/useResumeAfterAbsence';
+import { useIsForeground } from '../../hooks/ui/useIsForeground';
+import { useIsScreenReaderEnabled } from '../../hooks/ui/useIsScreenReaderEnabled';
+import { EXTENDED_IDLE_TIMEOUT_MS, getAutoReturnTimeoutMs } from '../../utils/settings/autoReturn';
 
 /** Playback does not restart the countdown; it only delays the return until it has finished. */
 function AutoReturnCountdown({ timeoutMs }) {
@@ -29,7 +26,7 @@ function AutoReturnCountdown({ timeoutMs }) {
 }
 
 /** Returns to Home when the device is left alone. A new route or timeout restarts the countdown. */
-export default function AutoReturnHost() {
+export default function AutoReturn() {
   const { name, autoReturn } = useCurrentRoute();
   const { returnHome } = useAppNavigation();
   const { isSenior } = useSession();
