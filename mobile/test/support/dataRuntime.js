@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { defineResource } from '../../src/api/resource';
+import { NOTICE_CARDS } from '../../src/api/calendar/noticeCards';
 import { DataProvider } from '../../src/context/DataProvider';
 import { ServicesProvider } from '../../src/context/ServicesContext';
 import { selectEntries } from '../../src/store/outboxSlice';
@@ -13,14 +13,6 @@ import { createFakeServer } from './fakeServer';
 
 export const HOUR_MS = 60 * 60 * 1000;
 export const DAY_MS = 24 * HOUR_MS;
-
-/** A resource that exists only in tests, for the rules that apply to every resource. */
-export const NOTES = defineResource({
-  name: 'notes',
-  path: '/notes',
-  fields: { text: null, title: null, storyId: null, updatedAt: null, baseVersion: null },
-  hasIdFilter: true,
-});
 
 const consoleSpies = [];
 
@@ -50,14 +42,14 @@ export function waitForCacheSave() {
   return advanceTime(2 * CACHE_SAVE_DELAY_MS);
 }
 
-/** Creates a server with a family, the NOTES collection, the owner's phone and the senior's tablet. */
+/** Creates a server with a family, the owner's phone and the senior's tablet. */
 export function createHousehold() {
   const server = createFakeServer();
   const family = server.addFamily();
   return {
     server,
     ...family,
-    notes: server.addCollection(NOTES),
+    cards: server.collections.noticeCards,
     phone: server.createDevice({ user: family.owner }),
     tablet: server.createDevice({ user: family.senior }),
   };
@@ -108,7 +100,7 @@ function createKillSwitch(services) {
 }
 
 /** Starts the data layer on device without React, with resource observed as by a mounted screen. */
-export async function launchRuntime(device, resource = NOTES) {
+export async function launchRuntime(device, resource = NOTICE_CARDS) {
   const { services, haltAfterSteps, isHalted } = createKillSwitch(device.services);
   const runtime = createDataRuntime(services);
   const { store, queryClient, client } = runtime;

@@ -100,7 +100,7 @@ export async function renderWithStory({
     story,
     listSpokenTexts: () => speech.utterances.map(({ text }) => text),
     finishSpeaking: () => act(async () => speech.finishSpeaking()),
-    listPlayLogs: () => server.collections.playLogs.listRows(),
+    listPlayLogs: () => server.getRequests('PUT /play-logs/:id').map(({ body }) => body),
   };
 }
 

@@ -1,4 +1,5 @@
 import { ALBUMS } from '../../src/api/albums';
+import { NOTICE_CARDS } from '../../src/api/calendar/noticeCards';
 import { deleteAlbum } from '../../src/sync/media/albumWrites';
 import { chooseVersion, restoreDeletedRow } from '../../src/sync/outbox/conflictWrites';
 import { deleteRow, saveRow } from '../../src/sync/outbox/outboxWrites';
@@ -7,18 +8,18 @@ import {
   advanceTime,
   createHousehold,
   launchRuntime,
-  NOTES,
   setUpDataTests,
 } from '../support/dataRuntime';
+import { buildCardRow } from '../support/events';
 
 setUpDataTests();
 
-const PUT_ROUTE = 'PUT /notes/:id';
+const PUT_ROUTE = 'PUT /notice-cards/:id';
 
-/** Launches a phone that has one note. editRemotely changes it as another device would. */
+/** Launches a phone that has one card. editRemotely changes it as another device would. */
 async function launchPhone() {
-  const { server, notes, group, phone } = createHousehold();
-  const note = notes.storeRow(group.id, { title: 'Title', text: 'Text' });
+  const { server, cards, group, phone } = createHousehold();
+  const card = cards.storeRow(group.id, buildCardRow({ label: 'Title', value: 'Text' }));
   const app = await launchRuntime(phone);
   const waitAfter = async (write) => {
     await write;
@@ -28,13 +29,13 @@ async function launchPhone() {
     app,
     server,
     phone,
-    notes,
-    note,
-    getStoredNote: () => notes.getRow(note.id),
+    cards,
+    card,
+    getStoredCard: () => cards.getRow(card.id),
     editLocally: (changes, baseRow) =>
-      waitAfter(saveRow(app, NOTES, { id: note.id, ...changes }, baseRow)),
-    deleteLocally: (baseRow) => waitAfter(deleteRow(app, NOTES, note.id, baseRow)),
-    editRemotely: (changes) => waitAfter(notes.storeRow(group.id, { id: note.id, ...changes })),
+      waitAfter(saveRow(app, NOTICE_CARDS, { id: card.id, ...changes }, baseRow)),
+    deleteLocally: (baseRow) => waitAfter(deleteRow(app, NOTICE_CARDS, card.id, baseRow)),
+    editRemotely: (changes) => waitAfter(cards.storeRow(group.id, { id: card.id, ...changes })),
     async reconnect() {
       phone.setOnline(true);
       await advanceTime(MAX_RETRY_DELAY_MS);
@@ -59,54 +60,56 @@ async function launchAfterLostResponse(changes) {
 
 describe('different fields', () => {
   test('an offline edit and a remote one both survive', async () => {
-    const { app, editLocally, editRemotely, reconnect, getStoredNote } = await launchOffline();
-    await editLocally({ title: 'Mine' });
-    await editRemotely({ text: 'Theirs' });
+    const { app, editLocally, editRemotely, reconnect, getStoredCard } = await launchOffline();
+    await editLocally({ label: 'Mine' });
+    await editRemotely({ value: 'Theirs' });
 
     await reconnect();
 
-    expect(getStoredNote()).toMatchObject({ title: 'Mine', text: 'Theirs' });
+    expect(getStoredCard()).toMatchObject({ label: 'Mine', value: 'Theirs' });
     expect(app.getEntries()).toEqual([]);
   });
 
   test('a whole row saved from its older base keeps a remote edit', async () => {
-    const { note, editLocally, editRemotely, getStoredNote } = await launchPhone();
-    await editRemotely({ text: 'Theirs' });
+    const { card, editLocally, editRemotely, getStoredCard } = await launchPhone();
+    await editRemotely({ value: 'Theirs' });
 
-    await editLocally({ ...note, title: 'Mine' }, note);
+    await editLocally({ ...card, label: 'Mine' }, card);
 
-    expect(getStoredNote()).toMatchObject({ title: 'Mine', text: 'Theirs' });
+    expect(getStoredCard()).toMatchObject({ label: 'Mine', value: 'Theirs' });
   });
 
   test('a refetched remote edit shows beside an unsent one', async () => {
     const { app, server, editLocally, editRemotely } = await launchPhone();
     server.failNext(PUT_ROUTE, { status: 503, code: 'service_unavailable' });
-    await editLocally({ title: 'Mine' });
+    await editLocally({ label: 'Mine' });
 
-    await editRemotely({ text: 'Theirs' });
+    await editRemotely({ value: 'Theirs' });
 
-    expect(app.getRows(NOTES)).toMatchObject([{ title: 'Mine', text: 'Theirs', isPending: true }]);
+    expect(app.getRows(NOTICE_CARDS)).toMatchObject([
+      { label: 'Mine', value: 'Theirs', isPending: true },
+    ]);
   });
 
   test('a row that was cached without a version is merged', async () => {
-    const { note, editLocally, editRemotely, getStoredNote } = await launchPhone();
-    await editRemotely({ text: 'Theirs' });
+    const { card, editLocally, editRemotely, getStoredCard } = await launchPhone();
+    await editRemotely({ value: 'Theirs' });
 
-    await editLocally({ title: 'Mine' }, { ...note, version: undefined });
+    await editLocally({ label: 'Mine' }, { ...card, version: undefined });
 
-    expect(getStoredNote()).toMatchObject({ title: 'Mine', text: 'Theirs' });
+    expect(getStoredCard()).toMatchObject({ label: 'Mine', value: 'Theirs' });
   });
 
   test("a failed read of the server's row is retried", async () => {
-    const { server, note, editLocally, editRemotely, reconnect, getStoredNote } =
+    const { server, card, editLocally, editRemotely, reconnect, getStoredCard } =
       await launchPhone();
-    await editRemotely({ text: 'Theirs' });
-    server.failNext('GET /notes/:id', { status: 503, code: 'service_unavailable' });
+    await editRemotely({ value: 'Theirs' });
+    server.failNext('GET /notice-cards/:id', { status: 503, code: 'service_unavailable' });
 
-    await editLocally({ title: 'Mine' }, note);
+    await editLocally({ label: 'Mine' }, card);
     await reconnect();
 
-    expect(getStoredNote()).toMatchObject({ title: 'Mine', text: 'Theirs' });
+    expect(getStoredCard()).toMatchObject({ label: 'Mine', value: 'Theirs' });
   });
 });
 
@@ -114,8 +117,8 @@ describe('one field', () => {
   async function createConflict(editorNames) {
     const context = await launchOffline();
     const edits = {
-      editLocally: { title: 'My title', text: 'Mine' },
-      editRemotely: { text: 'Theirs' },
+      editLocally: { label: 'My label', value: 'Mine' },
+      editRemotely: { value: 'Theirs' },
     };
     for (const name of editorNames) await context[name](edits[name]);
     await context.reconnect();
@@ -126,34 +129,34 @@ describe('one field', () => {
     ['Theirs', ['editLocally', 'editRemotely']],
     ['Mine', ['editRemotely', 'editLocally']],
   ])('the newer value %s is stored, and both are kept', async (expectedText, editorNames) => {
-    const { app, getStoredNote } = await createConflict(editorNames);
+    const { app, getStoredCard } = await createConflict(editorNames);
 
-    expect(getStoredNote()).toMatchObject({ title: 'My title', text: expectedText });
+    expect(getStoredCard()).toMatchObject({ label: 'My label', value: expectedText });
     expect(app.getEntries()).toMatchObject([
-      { status: 'conflict', row: { text: 'Mine' }, remoteRow: { text: 'Theirs' } },
+      { status: 'conflict', row: { value: 'Mine' }, remoteRow: { value: 'Theirs' } },
     ]);
   });
 
   test('choosing a version keeps a later edit of another field', async () => {
-    const { app, editRemotely, getStoredNote } = await createConflict([
+    const { app, editRemotely, getStoredCard } = await createConflict([
       'editLocally',
       'editRemotely',
     ]);
-    await editRemotely({ title: 'Later title' });
+    await editRemotely({ label: 'Later label' });
 
-    await chooseVersion(app, app.getEntries()[0], 'local', app.getRows(NOTES)[0]);
+    await chooseVersion(app, app.getEntries()[0], 'local', app.getRows(NOTICE_CARDS)[0]);
     await advanceTime();
 
-    expect(getStoredNote()).toMatchObject({ title: 'Later title', text: 'Mine' });
+    expect(getStoredCard()).toMatchObject({ label: 'Later label', value: 'Mine' });
     expect(app.getEntries()).toHaveLength(1);
   });
 
   test('the overwritten value survives a crash before the response', async () => {
-    const { app, server, phone, note, editLocally, editRemotely, getStoredNote } =
+    const { app, server, phone, card, editLocally, editRemotely, getStoredCard } =
       await launchPhone();
-    await editRemotely({ text: 'Theirs' });
-    const releaseRead = phone.holdNextResponse('GET /notes/:id');
-    await editLocally({ text: 'Mine' }, note);
+    await editRemotely({ value: 'Theirs' });
+    const releaseRead = phone.holdNextResponse('GET /notice-cards/:id');
+    await editLocally({ value: 'Mine' }, card);
     phone.holdNextResponse(PUT_ROUTE);
     releaseRead();
     await advanceTime();
@@ -161,57 +164,57 @@ describe('one field', () => {
 
     const restartedApp = await app.restart();
 
-    expect(getStoredNote().text).toBe('Mine');
-    expect(restartedApp.getEntries()).toMatchObject([{ remoteRow: { text: 'Theirs' } }]);
+    expect(getStoredCard().value).toBe('Mine');
+    expect(restartedApp.getEntries()).toMatchObject([{ remoteRow: { value: 'Theirs' } }]);
   });
 });
 
 describe("a device's own writes", () => {
-  test.each(['Second', 'Text'])('%s replaces a value whose response was lost', async (text) => {
-    const { app, editLocally, reconnect, getStoredNote } = await launchAfterLostResponse({
-      text: 'First',
+  test.each(['Second', 'Text'])('%s replaces a value whose response was lost', async (value) => {
+    const { app, editLocally, reconnect, getStoredCard } = await launchAfterLostResponse({
+      value: 'First',
     });
 
-    await editLocally({ text });
+    await editLocally({ value });
     await reconnect();
 
-    expect(getStoredNote().text).toBe(text);
+    expect(getStoredCard().value).toBe(value);
     expect(app.getEntries()).toEqual([]);
   });
 
   test('an edit whose response was lost does not return after another device undid it', async () => {
-    const { app, editLocally, editRemotely, reconnect, getStoredNote } =
-      await launchAfterLostResponse({ text: 'Mine' });
-    await editRemotely({ text: 'Text' });
+    const { app, editLocally, editRemotely, reconnect, getStoredCard } =
+      await launchAfterLostResponse({ value: 'Mine' });
+    await editRemotely({ value: 'Text' });
 
-    await editLocally({ title: 'My title' });
+    await editLocally({ label: 'My label' });
     await reconnect();
 
-    expect(getStoredNote()).toMatchObject({ title: 'My title', text: 'Text' });
+    expect(getStoredCard()).toMatchObject({ label: 'My label', value: 'Text' });
     expect(app.getEntries()).toEqual([]);
   });
 
   test('a form that was opened on an unsent edit saves after its confirmation', async () => {
-    const { app, editLocally, reconnect, getStoredNote } = await launchOffline();
-    await editLocally({ text: 'First' });
-    const [baseRow] = app.getRows(NOTES);
+    const { app, editLocally, reconnect, getStoredCard } = await launchOffline();
+    await editLocally({ value: 'First' });
+    const [baseRow] = app.getRows(NOTICE_CARDS);
     await reconnect();
 
-    await editLocally({ text: 'Second' }, baseRow);
+    await editLocally({ value: 'Second' }, baseRow);
 
-    expect(getStoredNote().text).toBe('Second');
+    expect(getStoredCard().value).toBe('Second');
     expect(app.getEntries()).toEqual([]);
   });
 
   test('a deletion follows an edit whose response was lost', async () => {
-    const { app, deleteLocally, reconnect, getStoredNote } = await launchAfterLostResponse({
-      text: 'First',
+    const { app, deleteLocally, reconnect, getStoredCard } = await launchAfterLostResponse({
+      value: 'First',
     });
 
     await deleteLocally();
     await reconnect();
 
-    expect(getStoredNote()).toBeUndefined();
+    expect(getStoredCard()).toBeUndefined();
     expect(app.getEntries()).toEqual([]);
   });
 });
@@ -220,22 +223,22 @@ describe('deletions', () => {
   test('one that did not see a later edit does not happen', async () => {
     const { app, deleteLocally, editRemotely, reconnect } = await launchOffline();
     await deleteLocally();
-    await editRemotely({ text: 'Theirs' });
+    await editRemotely({ value: 'Theirs' });
 
     await reconnect();
 
-    expect(app.getRows(NOTES)).toMatchObject([{ text: 'Theirs' }]);
+    expect(app.getRows(NOTICE_CARDS)).toMatchObject([{ value: 'Theirs' }]);
     expect(app.getEntries()).toMatchObject([{ status: 'conflict', method: 'DELETE' }]);
   });
 
   test("one happens despite the server's own change to the row", async () => {
-    const { note, deleteLocally, editRemotely, reconnect, getStoredNote } = await launchOffline();
+    const { card, deleteLocally, editRemotely, reconnect, getStoredCard } = await launchOffline();
     await deleteLocally();
-    await editRemotely({ storyId: 'changed-by-server', updatedAt: note.updatedAt });
+    await editRemotely({ order: 2048, updatedAt: card.updatedAt });
 
     await reconnect();
 
-    expect(getStoredNote()).toBeUndefined();
+    expect(getStoredCard()).toBeUndefined();
   });
 
   test('an album that the server keeps for unseen photos is a conflict', async () => {
@@ -254,17 +257,17 @@ describe('deletions', () => {
   });
 
   test('the edits of a deleted row can be restored as a new row', async () => {
-    const { app, notes, note, editLocally, reconnect } = await launchOffline();
-    await editLocally({ title: 'My title' });
-    await editLocally({ text: 'Mine' });
-    notes.deleteRow(note.id);
+    const { app, cards, card, editLocally, reconnect } = await launchOffline();
+    await editLocally({ label: 'My label' });
+    await editLocally({ value: 'Mine' });
+    cards.deleteRow(card.id);
     await reconnect();
-    expect(app.getRows(NOTES)).toEqual([]);
+    expect(app.getRows(NOTICE_CARDS)).toEqual([]);
 
     await restoreDeletedRow(app, app.getEntries()[0]);
     await advanceTime();
 
-    expect(notes.listRows()).toMatchObject([{ title: 'My title', text: 'Mine' }]);
+    expect(cards.listRows()).toMatchObject([{ label: 'My label', value: 'Mine' }]);
     expect(app.getEntries()).toEqual([]);
   });
 });

@@ -1,3 +1,4 @@
+import { NOTICE_CARDS } from '../../src/api/calendar/noticeCards';
 import { STORIES } from '../../src/api/stories';
 import { selectSettings, settingsUpdated } from '../../src/store/settingsSlice';
 import { saveRow } from '../../src/sync/outbox/outboxWrites';
@@ -12,11 +13,11 @@ import {
   DAY_MS,
   HOUR_MS,
   launchRuntime,
-  NOTES,
   setUpDataTests,
   silenceStorageErrors,
   waitForCacheSave,
 } from '../support/dataRuntime';
+import { buildCardRow } from '../support/events';
 
 setUpDataTests();
 
@@ -73,15 +74,15 @@ describe('kill', () => {
 
 describe('lost response', () => {
   test("the replay does not overwrite another device's later edit", async () => {
-    const { phone, notes, group } = createHousehold();
+    const { phone, cards, group } = createHousehold();
     const app = await launchRuntime(phone);
-    phone.loseNextResponse('PUT /notes/:id');
-    const { id } = await saveRow(app, NOTES, { text: 'earlier' });
+    phone.loseNextResponse('PUT /notice-cards/:id');
+    const { id } = await saveRow(app, NOTICE_CARDS, buildCardRow({ value: 'earlier' }));
     await advanceTime();
-    notes.storeRow(group.id, { id, text: 'later' });
+    cards.storeRow(group.id, { id, value: 'later' });
     await advanceTime(1000);
 
-    expect(app.getRows(NOTES)).toMatchObject([{ text: 'later' }]);
+    expect(app.getRows(NOTICE_CARDS)).toMatchObject([{ value: 'later' }]);
     expect(app.getEntries()).toEqual([]);
   });
 });
@@ -102,39 +103,39 @@ describe('full storage', () => {
   });
 
   test('a save rejects with device_storage_full and is never sent', async () => {
-    const { phone, notes } = createHousehold();
+    const { phone, cards } = createHousehold();
     const app = await launchRuntime(phone);
     phone.services.files.capacityBytes = 0;
 
-    await expect(saveRow(app, NOTES, { text: 'new' })).rejects.toMatchObject({
+    await expect(saveRow(app, NOTICE_CARDS, buildCardRow({ value: 'new' }))).rejects.toMatchObject({
       code: 'device_storage_full',
     });
     await advanceTime();
-    expect([...app.getRows(NOTES), ...notes.appliedWrites]).toEqual([]);
+    expect([...app.getRows(NOTICE_CARDS), ...cards.appliedWrites]).toEqual([]);
   });
 
   test('a failed save keeps the unsent edit that it would have superseded', async () => {
-    const { phone, notes } = createHousehold();
+    const { phone, cards } = createHousehold();
     const app = await launchRuntime(phone);
     phone.setOnline(false);
-    const { id } = await saveRow(app, NOTES, { text: 'acknowledged' });
+    const { id } = await saveRow(app, NOTICE_CARDS, buildCardRow({ value: 'acknowledged' }));
     phone.services.files.capacityBytes = 0;
-    await expect(saveRow(app, NOTES, { id, text: 'refused' })).rejects.toThrow('outbox');
+    await expect(saveRow(app, NOTICE_CARDS, { id, value: 'refused' })).rejects.toThrow('outbox');
     phone.setOnline(true);
     await advanceTime();
 
-    expect(notes.appliedWrites).toMatchObject([{ text: 'acknowledged' }]);
+    expect(cards.appliedWrites).toMatchObject([{ value: 'acknowledged' }]);
   });
 
   test('saving works again once there is space', async () => {
-    const { phone, notes } = createHousehold();
+    const { phone, cards } = createHousehold();
     phone.services.files.capacityBytes = 0;
     const app = await launchRuntime(phone);
     phone.services.files.capacityBytes = 1_000_000;
-    await saveRow(app, NOTES, { text: 'new' });
+    await saveRow(app, NOTICE_CARDS, buildCardRow({ value: 'new' }));
     await advanceTime();
 
-    expect(notes.appliedWrites).toHaveLength(1);
+    expect(cards.appliedWrites).toHaveLength(1);
   });
 });
 
@@ -147,11 +148,11 @@ describe('damaged cache file', () => {
     '[]',
     '{"buster":"1","timestamp":1,"clientState":{"queries":[7]}}',
   ])('content %p loses neither the outbox nor the downloads', async (content) => {
-    const { server, owner, senior, tablet, notes } = createHousehold();
+    const { server, owner, senior, tablet, cards } = createHousehold();
     server.addStory(owner);
     const app = await launchRuntime(tablet);
     tablet.setOnline(false);
-    await saveRow(app, NOTES, { text: 'unsent' });
+    await saveRow(app, NOTICE_CARDS, buildCardRow({ value: 'unsent' }));
     tablet.services.files.contents.set(getCachePath(senior), content);
     const nextApp = await app.restart();
     await advanceTime(HOUR_MS);
@@ -161,7 +162,7 @@ describe('damaged cache file', () => {
     await advanceTime();
 
     expect(nextApp.getRows(STORIES)).toHaveLength(1);
-    expect(notes.appliedWrites).toHaveLength(1);
+    expect(cards.appliedWrites).toHaveLength(1);
   });
 });
 
@@ -171,22 +172,22 @@ describe.each([
 ])('device clock a day %s', (direction, clockOffsetMs) => {
   /** Performs the edits an hour apart while the restarted phone is offline; returns the winner. */
   async function resolveEdits(editorNames) {
-    const { server, phone, notes, group } = createHousehold();
+    const { server, phone, cards, group } = createHousehold();
     server.clockOffsetMs = clockOffsetMs;
-    const { id } = notes.storeRow(group.id, { text: 'original' });
+    const { id } = cards.storeRow(group.id, buildCardRow({ value: 'original' }));
     const firstApp = await launchRuntime(phone);
     await waitForCacheSave();
     phone.setOnline(false);
     const app = await firstApp.restart();
-    for (const text of editorNames) {
-      await (text === 'phone'
-        ? saveRow(app, NOTES, { id, text })
-        : notes.storeRow(group.id, { id, text }));
+    for (const value of editorNames) {
+      await (value === 'phone'
+        ? saveRow(app, NOTICE_CARDS, { id, value })
+        : cards.storeRow(group.id, { id, value }));
       await advanceTime(HOUR_MS);
     }
     phone.setOnline(true);
     await advanceTime();
-    return notes.getRow(id).text;
+    return cards.getRow(id).value;
   }
 
   test('its later edit wins', async () => {

@@ -15,10 +15,11 @@ import {
   silenceStorageErrors,
   waitForCacheSave,
 } from '../support/dataRuntime';
+import { HttpError } from '../support/fakeServer';
 
 setUpDataTests();
 
-const DOWNLOAD_ROUTE = 'GET /files/:id/:variant/:expiryHour';
+const DOWNLOAD_ROUTE = 'GET /media/:id/:fileName';
 
 function countSlideFiles(app, story, variant = 'display') {
   return story.slides.filter(({ mediaItemId }) => app.localMedia.findFile(mediaItemId, variant))
@@ -122,6 +123,10 @@ test('downloads resume with renewed URLs after the storage was full for a week',
   expect(countSlideFiles(app, story)).toBe(0);
 
   jest.setSystemTime(Date.now() + 7 * DAY_MS);
+  server.addRoute(DOWNLOAD_ROUTE, ({ query }) => {
+    if (query.expires * 1000 < Date.now()) throw new HttpError(403, 'url_expired');
+    return 'photo';
+  });
   tablet.services.files.capacityBytes = 2 * RESERVED_BYTE_COUNT;
   await advanceTime(SYNC_INTERVAL_MS);
 
@@ -142,7 +147,7 @@ test('a file that always fails does not block the others', async () => {
   const { server, owner, tablet } = createHousehold();
   const story = server.addStory(owner);
   for (let index = 0; index < 100; index += 1) {
-    server.failNext(`GET /files/${story.cover.id}/display/:expiryHour`, {
+    server.failNext(`GET /media/${story.cover.id}/display.jpg`, {
       status: 404,
       code: 'not_found',
     });

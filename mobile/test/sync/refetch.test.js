@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { NOTICE_CARDS } from '../../src/api/calendar/noticeCards';
 import { STORIES } from '../../src/api/stories';
 import { selectIsOnline } from '../../src/store/connectionSlice';
 import { SYNC_INTERVAL_MS } from '../../src/sync/syncEngine';
@@ -8,83 +9,86 @@ import {
   createHousehold,
   HOUR_MS,
   launchRuntime,
-  NOTES,
   setUpDataTests,
   waitForCacheSave,
 } from '../support/dataRuntime';
+import { buildCardRow } from '../support/events';
 
 setUpDataTests();
 
 async function launchTablet() {
   const household = createHousehold();
-  const { server, owner, notes, group, tablet } = household;
+  const { server, owner, cards, group, tablet } = household;
   server.addStory(owner);
   return {
     ...household,
     app: await launchRuntime(tablet),
-    addNote: () => notes.storeRow(group.id, { text: 'new' }),
-    addNoteWithoutEvent: () => server.addRoute('GET /notes', () => ({ items: [{ id: 'note-1' }] })),
+    addCard: () => cards.storeRow(group.id, buildCardRow({ value: 'new' })),
+    addCardWithoutEvent() {
+      jest.spyOn(server, 'emitToGroup').mockReturnValueOnce();
+      cards.storeRow(group.id, buildCardRow());
+    },
   };
 }
 
 test('resource:changed refetches only that resource', async () => {
-  const { app, server, addNote } = await launchTablet();
+  const { app, server, addCard } = await launchTablet();
   const requestCount = server.getRequests().length;
-  addNote();
+  addCard();
   await advanceTime();
 
-  expect(app.getRows(NOTES)).toHaveLength(1);
-  expect(server.getRequests().slice(requestCount)).toMatchObject([{ path: '/notes' }]);
+  expect(app.getRows(NOTICE_CARDS)).toHaveLength(1);
+  expect(server.getRequests().slice(requestCount)).toMatchObject([{ path: '/notice-cards' }]);
 });
 
 test('a burst of 100 events causes at most two requests', async () => {
-  const { app, server, addNote } = await launchTablet();
+  const { app, server, addCard } = await launchTablet();
   const requestCount = server.getRequests().length;
-  Array.from({ length: 100 }, addNote);
+  Array.from({ length: 100 }, addCard);
   await advanceTime();
 
-  expect(app.getRows(NOTES)).toHaveLength(100);
+  expect(app.getRows(NOTICE_CARDS)).toHaveLength(100);
   expect(server.getRequests().length - requestCount).toBeLessThanOrEqual(2);
 });
 
 test('a change made while the socket was down arrives on reconnect', async () => {
-  const { app, server, addNote } = await launchTablet();
+  const { app, server, addCard } = await launchTablet();
   server.setReachable(false);
-  addNote();
+  addCard();
   expect(selectIsOnline(app.store.getState())).toBe(false);
 
   server.setReachable(true);
   await advanceTime();
 
-  expect(app.getRows(NOTES)).toHaveLength(1);
+  expect(app.getRows(NOTICE_CARDS)).toHaveLength(1);
   expect(selectIsOnline(app.store.getState())).toBe(true);
 });
 
 test('returning to the foreground refetches', async () => {
-  const { app, addNoteWithoutEvent } = await launchTablet();
+  const { app, addCardWithoutEvent } = await launchTablet();
   const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
-  addNoteWithoutEvent();
+  addCardWithoutEvent();
   handleAppStateChange('active');
   await advanceTime();
 
-  expect(app.getRows(NOTES)).toHaveLength(1);
+  expect(app.getRows(NOTICE_CARDS)).toHaveLength(1);
 });
 
 test('collections are refetched every five minutes', async () => {
-  const { app, addNoteWithoutEvent } = await launchTablet();
-  addNoteWithoutEvent();
+  const { app, addCardWithoutEvent } = await launchTablet();
+  addCardWithoutEvent();
   await advanceTime(SYNC_INTERVAL_MS);
 
-  expect(app.getRows(NOTES)).toHaveLength(1);
+  expect(app.getRows(NOTICE_CARDS)).toHaveLength(1);
 });
 
 test('a refetch that gets 503 is retried', async () => {
-  const { app, server, addNote } = await launchTablet();
-  server.failNext('GET /notes', { status: 503, code: 'service_unavailable' });
-  addNote();
+  const { app, server, addCard } = await launchTablet();
+  server.failNext('GET /notice-cards', { status: 503, code: 'service_unavailable' });
+  addCard();
   await advanceTime(1000);
 
-  expect(app.getRows(NOTES)).toHaveLength(1);
+  expect(app.getRows(NOTICE_CARDS)).toHaveLength(1);
 });
 
 test('the socket reconnects after the server refused it for an hour', async () => {
@@ -113,10 +117,10 @@ test('a device that starts while the server is down for an hour shows its cache,
 });
 
 test('a failed refetch does not remove data from the cache file', async () => {
-  const { app, server, group, addNote } = await launchTablet();
+  const { app, server, group, addCard } = await launchTablet();
   server.failNext('GET /stories', { status: 403, code: 'enrolment_required' });
   server.notifyChange(group.id, 'stories');
-  addNote();
+  addCard();
   await waitForCacheSave();
   server.setReachable(false);
 

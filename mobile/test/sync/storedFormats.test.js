@@ -1,4 +1,5 @@
 // These texts have the formats of release 1.0.0. A later format adds a case and changes none.
+import { randomUUID } from 'node:crypto';
 import { EVENTS } from '../../src/api/calendar/events';
 import {
   advanceTime,
@@ -82,7 +83,7 @@ test('a version 1 upload queue is sent in the order picked', async () => {
   const { files } = phone.services;
   const albumId = server.addAlbum(owner).id;
   const queue = [4, 5].map((sequenceNumber) => ({
-    id: `photo-${sequenceNumber}`,
+    id: randomUUID(),
     kind: 'photo',
     path: `account/media/photo-${sequenceNumber}.original.jpg`,
     mimeType: 'image/jpeg',
@@ -100,9 +101,10 @@ test('a version 1 upload queue is sent in the order picked', async () => {
 
   await launchRuntime(phone);
 
+  const [firstId, secondId] = queue.map(({ id }) => id);
   expect(server.getRequests('POST /albums/:id/media')).toMatchObject([
-    { body: { id: 'photo-4', batchId: 'photo-4', batchIndex: '0' } },
-    { body: { id: 'photo-5', batchId: 'photo-4', batchIndex: '1' } },
+    { body: { id: firstId, batchId: firstId, batchIndex: '0' } },
+    { body: { id: secondId, batchId: firstId, batchIndex: '1' } },
   ]);
 });
 

@@ -40,10 +40,8 @@ test('at most MAX_CONCURRENT_UPLOADS files are in transit', async () => {
 
 test('a bad file fails alone with its code and is not retried', async () => {
   const { app, server, uploadFiles } = await launchPhone();
-  await uploadFiles([
-    ...buildPickedFiles(1, { prefix: 'corrupt' }),
-    ...buildPickedFiles(2, { kind: 'video' }),
-  ]);
+  server.failNext(UPLOAD_ROUTE, { status: 422, code: 'media_corrupt' });
+  await uploadFiles(buildPickedFiles(3));
   await advanceTime(HOUR_MS);
 
   expect(app.getUploads()).toMatchObject([{ uploadState: 'failed', failureCode: 'media_corrupt' }]);

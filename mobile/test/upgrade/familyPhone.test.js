@@ -114,8 +114,10 @@ describe('after reconnecting', () => {
         (mediaId) => server.readMediaItem(mediaId).kind,
       ),
     ).toEqual(['photo', 'audio', 'photo']);
-    expect(listServerRows('playLogs')).toMatchObject([{ secondsWatched: 25 }]);
-    expect(listServerRows('storyReactions')).toHaveLength(1);
+    expect(server.getRequests('PUT /play-logs/:id')).toMatchObject([
+      { body: { secondsWatched: 25 } },
+    ]);
+    expect(server.getRequests('PUT /story-reactions/:id')).toHaveLength(1);
   });
 
   test('album writes and uploads are stored', async () => {

@@ -52,9 +52,9 @@ function seedServer(server, { secureValues, files }) {
   const { members, ...group } = listData('group').find((data) => data.members);
   server.groups.set(group.id, group);
   members.forEach((member) => server.addUser({ ...member, groupId: group.id }));
-  const { sub: userId, sid: sessionId } = jwtDecode(secureValues.get('sessionToken'));
-  const user = server.users.get(userId);
-  server.issueToken(user, sessionId);
+  const token = secureValues.get('sessionToken');
+  const user = server.users.get(jwtDecode(token).sub);
+  server.acceptToken(token, user);
 
   const details = listData('detail');
   [
@@ -71,15 +71,21 @@ function seedServer(server, { secureValues, files }) {
       .forEach((row) => server.collections[name].storeRow(group.id, row));
   }
   for (const summary of listData('stories').flat()) {
-    const detail = details.find(({ id }) => id === summary.id) ?? { ...summary, slides: [] };
+    const detail = details.find(({ id }) => id === summary.id) ?? {
+      ...summary,
+      narration: '',
+      slides: [],
+    };
     server.collections.stories.storeRow(group.id, {
       ...detail,
-      authorId: detail.authorId ?? userId,
+      authorId: detail.authorId ?? user.id,
     });
   }
   listPagedItems('messages')
     .reverse()
-    .forEach((message) => server.addMessage(group.id, message));
+    .forEach((message) =>
+      server.addMessage(group.id, { ...message, sender: { version: 1, ...message.sender } }),
+    );
   listPagedItems('notifications')
     .reverse()
     .forEach((notification) => server.sendNotification(user, notification));

@@ -11,10 +11,10 @@ import {
   renderDataHook,
   setUpDataTests,
 } from '../../support/dataRuntime';
-import { SIGN_IN_CODE } from '../../support/fakeServer';
 
 setUpDataTests();
 
+const PAIRING_CODE = 'ACDE3456';
 const TIME_ZONE = 'America/Toronto';
 
 function useAccount() {
@@ -29,10 +29,12 @@ function useAccount() {
 }
 
 test('a new address signs in, enrols and owns a group', async () => {
-  const { result } = await renderDataHook(createHousehold().server.createDevice(), useAccount);
+  const { server } = createHousehold();
+  server.acceptSignIn(server.addUser({ displayName: null, role: null }));
+  const { result } = await renderDataHook(server.createDevice(), useAccount);
   expect(result.current.status).toBe('signedOut');
 
-  await performAction(() => result.current.verifySignInCode('new@example.com', SIGN_IN_CODE));
+  await performAction(() => result.current.verifySignInCode('new@example.com', '123456'));
   expect(result.current.status).toBe('enrolling');
 
   await performAction(() =>
@@ -58,40 +60,30 @@ test('sign-in rejects with network_error when the server is unreachable', async 
   });
 });
 
-async function renderWithPairingCode() {
-  const { server, phone } = createHousehold();
-  const { result: ownerResult } = await renderDataHook(phone, useAccount);
-  const { result } = await renderDataHook(server.createDevice(), useAccount);
-  const { code } = await ownerResult.current.createPairingCode({
-    displayName: 'Odile',
-    language: 'fr',
-  });
-  return { result, code };
-}
-
 test('the preview of a pairing code names the owner and the senior', async () => {
-  const { result, code } = await renderWithPairingCode();
+  const { server } = createHousehold();
+  const preview = { ownerName: 'Claire', seniorName: 'Odile' };
+  server.addRoute('POST /auth/pair/preview', () => preview);
+  const { result } = await renderDataHook(server.createDevice(), useAccount);
 
-  expect(await result.current.previewPairingCode(code)).toEqual({
-    ownerName: 'Claire',
-    seniorName: 'Odile',
-  });
+  expect(await result.current.previewPairingCode(PAIRING_CODE)).toEqual(preview);
 });
 
-test("the owner's pairing code signs another device in as the senior", async () => {
-  const { result, code } = await renderWithPairingCode();
+test('a pairing code signs a device in as the senior', async () => {
+  const { server, senior } = createHousehold();
+  server.acceptSignIn(senior);
+  const { result } = await renderDataHook(server.createDevice(), useAccount);
 
-  await performAction(() => result.current.pairDevice({ code, timeZone: TIME_ZONE }));
+  await performAction(() => result.current.pairDevice({ code: PAIRING_CODE, timeZone: TIME_ZONE }));
 
-  expect(result.current).toMatchObject({ isSenior: true, senior: { displayName: 'Odile' } });
+  expect(result.current).toMatchObject({ isSenior: true, senior: { id: senior.id } });
 });
 
 test("unpairing signs the senior's device out", async () => {
-  const { phone, tablet } = createHousehold();
-  const { result: ownerResult } = await renderDataHook(phone, useAccount);
+  const { server, senior, tablet } = createHousehold();
   const { result } = await renderDataHook(tablet, useAccount);
 
-  await performAction(ownerResult.current.unpairSeniorDevice);
+  await performAction(() => server.rejectSessions(senior, 'session_revoked', 'unpaired'));
 
   expect(result.current).toMatchObject({ status: 'signedOut', group: null });
 });
@@ -104,24 +96,31 @@ test("joining another group replaces the previous group's data in mounted hooks"
   server.addStory(nextOwner, { title: 'Next group' });
   const { result } = await renderDataHook(server.createDevice({ user: senior }), useAccount);
 
-  await performAction(() =>
-    result.current.joinGroup({ code: server.addPairingCode(nextOwner), timeZone: TIME_ZONE }),
-  );
+  server.acceptSignIn({ ...senior, groupId: nextOwner.groupId });
+
+  await performAction(() => result.current.joinGroup({ code: PAIRING_CODE, timeZone: TIME_ZONE }));
 
   expect(result.current.stories).toMatchObject([{ title: 'Next group' }]);
 });
 
 test('saveProfilePhoto gives the user a photo', async () => {
-  const { result } = await renderDataHook(createHousehold().phone, useAccount);
+  const { server, owner, phone } = createHousehold();
+  const photo = server.addMediaItem(owner);
+  server.addRoute('POST /me/photo', () => server.updateUser(owner, { photo }).photo);
+  const { result } = await renderDataHook(phone, useAccount);
 
   await performAction(() => result.current.saveProfilePhoto(buildPickedFiles(1)[0]));
 
-  expect(result.current.user.photo.thumbnailUrl).toContain('/thumbnail/');
+  expect(result.current.user.photo.thumbnailUrl).toBe(photo.thumbnailUrl);
 });
 
 test('removeProfilePhoto removes the photo', async () => {
-  const { result } = await renderDataHook(createHousehold().phone, useAccount);
-  await performAction(() => result.current.saveProfilePhoto(buildPickedFiles(1)[0]));
+  const { server, owner, phone } = createHousehold();
+  owner.photo = server.addMediaItem(owner);
+  server.addRoute('DELETE /me/photo', () => {
+    server.updateUser(owner, { photo: null });
+  });
+  const { result } = await renderDataHook(phone, useAccount);
 
   await performAction(result.current.removeProfilePhoto);
 

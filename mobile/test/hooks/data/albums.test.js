@@ -193,6 +193,11 @@ test('a photo that was just uploaded can be removed', async () => {
 test("removing a photo in another member's story reports media_in_use with its title", async () => {
   const { server, owner, tablet } = createHousehold();
   const story = server.addStory(owner, { title: 'Wedding' });
+  server.failNext('DELETE /media/:id', {
+    status: 422,
+    code: 'media_in_use',
+    storyTitle: 'Wedding',
+  });
   const { result } = await renderDataHook(tablet, useAlbum, { initialProps: story.albumId });
   await performAction(() => result.current.removeMediaItem(story.cover.id));
 

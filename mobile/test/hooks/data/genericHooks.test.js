@@ -1,3 +1,4 @@
+import { NOTICE_CARDS } from '../../../src/api/calendar/noticeCards';
 import { useSession } from '../../../src/context/SessionContext';
 import { useStoryActions } from '../../../src/hooks/stories/useStoryActions';
 import { useCollection } from '../../../src/hooks/sync/useCollection';
@@ -12,12 +13,12 @@ import {
   advanceTime,
   createHousehold,
   HOUR_MS,
-  NOTES,
   performAction,
   renderDataHook,
   setUpDataTests,
   silenceStorageErrors,
 } from '../../support/dataRuntime';
+import { buildCardRow } from '../../support/events';
 
 setUpDataTests();
 
@@ -33,16 +34,16 @@ async function renderOnPhone(useHook) {
 }
 
 describe('useCollection', () => {
-  const useNotes = () => ({
-    ...useCollection(NOTES),
-    ...useFailedWrites(NOTES.name),
+  const useCards = () => ({
+    ...useCollection(NOTICE_CARDS),
+    ...useFailedWrites(NOTICE_CARDS.name),
     ...useSyncStatus(),
   });
 
   test('a row saved offline is pending until the device reconnects', async () => {
-    const { phone, result } = await renderOnPhone(useNotes);
+    const { phone, result } = await renderOnPhone(useCards);
     await performAction(() => phone.setOnline(false));
-    await performAction(() => result.current.saveRow({ text: 'new' }));
+    await performAction(() => result.current.saveRow(buildCardRow({ value: 'new' })));
     expect(result.current).toMatchObject({
       rows: [{ isPending: true }],
       isOnline: false,
@@ -52,7 +53,7 @@ describe('useCollection', () => {
     await performAction(() => phone.setOnline(true));
 
     expect(result.current).toMatchObject({
-      rows: [{ text: 'new' }],
+      rows: [{ value: 'new' }],
       isOnline: true,
       unsentCount: 0,
     });
@@ -61,7 +62,7 @@ describe('useCollection', () => {
   test('a first load without a connection reports network_error', async () => {
     const { phone } = createHousehold();
     phone.setOnline(false);
-    const { result } = await renderDataHook(phone, useNotes);
+    const { result } = await renderDataHook(phone, useCards);
 
     expect(result.current).toMatchObject({
       rows: [],
@@ -71,9 +72,9 @@ describe('useCollection', () => {
   });
 
   test('a rejected write is listed until it is discarded', async () => {
-    const { server, result } = await renderOnPhone(useNotes);
-    server.failNext('PUT /notes/:id', { status: 403, code: 'plan_required' });
-    await performAction(() => result.current.saveRow({ text: 'new' }));
+    const { server, result } = await renderOnPhone(useCards);
+    server.failNext('PUT /notice-cards/:id', { status: 403, code: 'plan_required' });
+    await performAction(() => result.current.saveRow(buildCardRow({ value: 'new' })));
     expect(result.current).toMatchObject({
       failedCount: 1,
       failedWrites: [{ error: { code: 'plan_required' } }],

@@ -56,7 +56,9 @@ test.each([
 });
 
 test('a picked photo becomes the profile photo', async () => {
-  const { services } = await renderProfile();
+  const { server, owner, services } = await renderProfile();
+  const photo = server.addMediaItem(owner);
+  server.addRoute('POST /me/photo', () => server.updateUser(owner, { photo }).photo);
   services.mediaPicker.pickedFiles = buildPickedFiles(1);
 
   await pressControl('Add a photo');
@@ -95,6 +97,7 @@ test('sign-out first warns of unsent changes', async () => {
 
 test('a confirmed sign-out of the other devices keeps this one signed in', async () => {
   const { server } = await renderProfile();
+  server.addRoute('POST /auth/sign-out-others');
 
   await pressControl(/^Sign out my other devices/);
   await pressControl('Sign them out');

@@ -1,7 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../support/dataRuntime';
-import { createFakeServer, SIGN_IN_CODE } from '../../support/fakeServer';
+import { createFakeServer } from '../../support/fakeServer';
 import { fillField, openLink, pressControl, renderApp } from '../../support/renderApp';
+
+const SIGN_IN_CODE = '123456';
+const PAIRING_CODE = 'ACDE3456';
+const INVALID_CODE = { status: 422, code: 'invalid_code' };
+
+/** Renders the signed-out app. Every code opens the account with userFields, by default a new one. */
+async function renderSignIn({ userFields = { displayName: null, role: null }, settings } = {}) {
+  const server = createFakeServer();
+  const user = server.addUser(userFields);
+  server.addRoute('POST /auth/code');
+  server.acceptSignIn(user);
+  return { user, ...(await renderApp({ server, settings })) };
+}
 
 async function requestCode(email = 'claire@example.com') {
   await fillField('E-mail address', email);
@@ -13,10 +26,8 @@ async function submitCode(code, label = '6-digit code') {
   await pressControl('Continue');
 }
 
-async function renderWithPairingCode() {
-  const server = createFakeServer();
-  const code = server.addPairingCode(server.addUser());
-  return { code, ...(await renderApp({ server })) };
+function renderWithPairingCode(options) {
+  return renderSignIn({ userFields: { role: 'senior' }, ...options });
 }
 
 function restartApp({ server, device, unmount }) {
@@ -25,17 +36,19 @@ function restartApp({ server, device, unmount }) {
 }
 
 test('a known e-mail and the correct code open Home', async () => {
-  const { server } = await renderApp();
-  server.addUser({ email: 'claire@example.com' });
+  const { server } = await renderSignIn({ userFields: { role: 'family' } });
 
   await requestCode(' Claire@Example.com ');
   await submitCode('123-456');
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(server.getRequests('POST /auth/verify')).toMatchObject([
+    { body: { email: 'claire@example.com', code: SIGN_IN_CODE } },
+  ]);
 });
 
 test('a new e-mail opens Enrol', async () => {
-  await renderApp();
+  await renderSignIn();
 
   await requestCode();
   await submitCode(SIGN_IN_CODE);
@@ -44,7 +57,7 @@ test('a new e-mail opens Enrol', async () => {
 });
 
 test('an address without @ is refused before any request', async () => {
-  const { server } = await renderApp();
+  const { server } = await renderSignIn();
 
   await requestCode('claire');
 
@@ -53,7 +66,7 @@ test('an address without @ is refused before any request', async () => {
 });
 
 test('an unreachable server is reported and the e-mail is kept', async () => {
-  const { server } = await renderApp();
+  const { server } = await renderSignIn();
   server.setReachable(false);
 
   await requestCode();
@@ -66,7 +79,8 @@ test.each([
   ['000000', 'Wrong code'],
   ['123', 'Enter all 6 characters of the code.'],
 ])('the code %s shows "%s"', async (code, expectedMessage) => {
-  await renderApp();
+  const { server } = await renderSignIn();
+  server.failNext('POST /auth/verify', INVALID_CODE);
   await requestCode();
 
   await submitCode(code);
@@ -75,7 +89,7 @@ test.each([
 });
 
 test('a locked sign-in says when to try again', async () => {
-  const { server } = await renderApp();
+  const { server } = await renderSignIn();
   await requestCode();
   server.failNext('POST /auth/verify', { status: 429, code: 'sign_in_locked' });
 
@@ -85,7 +99,7 @@ test('a locked sign-in says when to try again', async () => {
 });
 
 test('Send a new code requests another code', async () => {
-  const { server } = await renderApp();
+  const { server } = await renderSignIn();
   await requestCode();
 
   await pressControl('Send a new code');
@@ -95,7 +109,8 @@ test('Send a new code requests another code', async () => {
 });
 
 test('Send a new code clears the boxes', async () => {
-  await renderApp();
+  const { server } = await renderSignIn();
+  server.failNext('POST /auth/verify', INVALID_CODE);
   await requestCode();
   await submitCode('000000');
 
@@ -106,7 +121,7 @@ test('Send a new code clears the boxes', async () => {
 });
 
 test('the e-mail can be corrected from the code step', async () => {
-  await renderApp();
+  await renderSignIn();
   await requestCode('clare@example.com');
 
   await pressControl('Use another e-mail');
@@ -115,7 +130,7 @@ test('the e-mail can be corrected from the code step', async () => {
 });
 
 test('the language switch also sets the language of the e-mail', async () => {
-  const { server } = await renderApp();
+  const { server } = await renderSignIn();
 
   await pressControl('Français');
   await fillField('Adresse e-mail', 'claire@example.com');
@@ -125,38 +140,42 @@ test('the language switch also sets the language of the e-mail', async () => {
 });
 
 test('a pairing code in lower case with a dash signs the device in', async () => {
-  const { code, services } = await renderWithPairingCode();
+  const { server, services } = await renderWithPairingCode();
   await pressControl('I have a pairing code');
 
-  await submitCode(`${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase(), 'Pairing code');
+  await submitCode('acde-3456', 'Pairing code');
 
+  expect(server.getRequests('POST /auth/pair')).toMatchObject([{ body: { code: PAIRING_CODE } }]);
   expect(await services.secureStorage.getItem('sessionToken')).toEqual(expect.any(String));
 });
 
 test('a pairing link fills in the code', async () => {
-  const { code } = await renderWithPairingCode();
+  await renderWithPairingCode();
 
-  await openLink(`veranda://pair/${code}`);
+  await openLink(`veranda://pair/${PAIRING_CODE}`);
 
-  expect(await screen.findByLabelText('Pairing code')).toHaveDisplayValue(code);
+  expect(await screen.findByLabelText('Pairing code')).toHaveDisplayValue(PAIRING_CODE);
 });
 
 test('a pairing whose response was lost succeeds when sent again after a restart', async () => {
   const app = await renderWithPairingCode();
   app.device.loseNextResponse('POST /auth/pair');
   await pressControl('I have a pairing code');
-  await submitCode(app.code, 'Pairing code');
+  await submitCode(PAIRING_CODE, 'Pairing code');
   await screen.findByText(/can’t reach Veranda/);
   await restartApp(app);
   await pressControl('I have a pairing code');
 
-  await submitCode(app.code, 'Pairing code');
+  await submitCode(PAIRING_CODE, 'Pairing code');
 
   expect(await screen.findByText('Set up this device')).toBeOnTheScreen();
+  const [firstRequest, secondRequest] = app.server.getRequests('POST /auth/pair');
+  expect(firstRequest.body.deviceKey).toEqual(expect.any(String));
+  expect(secondRequest.body).toEqual(firstRequest.body);
 });
 
 test('a sign-in whose response was lost is sent again with the same deviceKey', async () => {
-  const { server, device } = await renderApp();
+  const { server, device } = await renderSignIn();
   device.loseNextResponse('POST /auth/verify');
   await requestCode();
   await submitCode(SIGN_IN_CODE);
@@ -170,7 +189,7 @@ test('a sign-in whose response was lost is sent again with the same deviceKey', 
 });
 
 test('a restart returns to the code step with its address', async () => {
-  const app = await renderApp();
+  const app = await renderSignIn();
   await requestCode();
   await advanceTime();
 
@@ -181,7 +200,7 @@ test('a restart returns to the code step with its address', async () => {
 });
 
 test('a restart after the code has expired offers the address again', async () => {
-  const app = await renderApp();
+  const app = await renderSignIn();
   await requestCode();
   await advanceTime(11 * 60_000);
 
@@ -191,7 +210,7 @@ test('a restart after the code has expired offers the address again', async () =
 });
 
 test('the address is forgotten once it has signed in', async () => {
-  await renderApp();
+  await renderSignIn();
   await requestCode();
   await submitCode(SIGN_IN_CODE);
   await screen.findByRole('heading', { name: 'Welcome' });
@@ -205,8 +224,7 @@ describe('on a device that kept the language of its previous user', () => {
   const settings = { language: 'fr' };
 
   test('signing in keeps the language of the account', async () => {
-    const { server } = await renderApp({ settings });
-    const user = server.addUser({ email: 'claire@example.com', language: 'en' });
+    const { user } = await renderSignIn({ settings, userFields: { language: 'en' } });
     await pressControl('English');
     await requestCode();
 
@@ -217,11 +235,11 @@ describe('on a device that kept the language of its previous user', () => {
   });
 
   test('pairing applies the language that the owner chose', async () => {
-    const { server } = await renderApp({ settings });
+    await renderWithPairingCode({ settings });
     await pressControl('English');
     await pressControl('I have a pairing code');
 
-    await submitCode(server.addPairingCode(server.addUser(), { language: 'en' }), 'Pairing code');
+    await submitCode(PAIRING_CODE, 'Pairing code');
 
     expect(await screen.findByText('Set up this device')).toBeOnTheScreen();
   });

@@ -1,13 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 import { pressControl } from '../../support/renderApp';
-import { renderStory } from '../stories/editorSteps';
+import { renderStory, updateSecondMediaItem } from '../stories/editorSteps';
 import { createAlbumFamily } from './albumFamily';
 
+const CONVERSION_ROUTE = 'POST /media/:id/conversion';
+const CONVERTING_VIDEO = { kind: 'video', uploadState: 'uploading', failureCode: null };
 const FAILED_VIDEO = { kind: 'video', uploadState: 'failed', failureCode: 'conversion_failed' };
 
 async function openFailedVideo() {
   const { server, owner, album, renderRoute } = createAlbumFamily();
   server.addMediaItem(owner, { albumId: album.id, ...FAILED_VIDEO });
+  server.addRoute(CONVERSION_ROUTE, ({ params }) =>
+    server.addMediaItem(owner, { id: params.id, albumId: album.id, ...CONVERTING_VIDEO }),
+  );
   const app = await renderRoute('Album');
   await pressControl('Video 1, Can’t be played');
   return app;
@@ -30,9 +35,9 @@ test('Retry waits for a connection', async () => {
 });
 
 test('Retry on a story converts its failed video again', async () => {
-  const { server, owner, story } = await renderStory('Stories');
-  Object.assign(server.mediaItems.get(story.slides[1].mediaItemId), FAILED_VIDEO);
-  await act(async () => server.notifyChange(owner.groupId, 'stories'));
+  const app = await renderStory('Stories');
+  await act(async () => updateSecondMediaItem(app, FAILED_VIDEO));
+  app.server.addRoute(CONVERSION_ROUTE, () => updateSecondMediaItem(app, CONVERTING_VIDEO));
 
   await pressControl('Retry');
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
 import { pressControl } from '../../support/renderApp';
@@ -9,7 +10,7 @@ const LINK_URL = 'http://veranda.test/guest/upload#token';
 function renderLinkScreen(linkFields) {
   const { server, owner, album, renderRoute } = createAlbumFamily();
   const link = {
-    id: 'link-1',
+    id: randomUUID(),
     albumId: album.id,
     creatorId: owner.id,
     url: LINK_URL,
@@ -24,7 +25,7 @@ function renderLinkScreen(linkFields) {
     links.push(link);
     return link;
   });
-  server.addRoute('DELETE /upload-links/link-1', () => {
+  server.addRoute(`DELETE /upload-links/${link.id}`, () => {
     links.pop();
   });
   return renderRoute('UploadLink');
@@ -41,9 +42,11 @@ async function renderReviewScreen() {
   }));
   const mediaIds = photos.map(({ mediaItem }) => mediaItem.id);
   server.addRoute('GET /guest-photos', () => ({ items: photos }));
-  server.addRoute('POST /guest-photos/:decision', ({ body }) => {
+  function removePhotos({ body }) {
     photos = photos.filter(({ mediaItem }) => !body.mediaIds.includes(mediaItem.id));
-  });
+  }
+  server.addRoute('POST /guest-photos/accept', removePhotos);
+  server.addRoute('POST /guest-photos/reject', removePhotos);
   await renderRoute('Album');
   await pressControl('2 photos to review');
   return { server, mediaIds };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import AgendaList from '../../../src/screens/calendar/AgendaList';
 import { createLocalizationStandIn } from '../../standIns/system';
@@ -21,7 +22,7 @@ async function renderSeriesAction(event, actionName) {
 }
 
 test('events are listed by day', async () => {
-  const birthday = buildAllDayRow('2027-01-17', { id: 'birthday', title: 'Birthday' });
+  const birthday = buildAllDayRow('2027-01-17', { id: randomUUID(), title: 'Birthday' });
   await renderCalendarApp({ route: 'Calendar', events: [birthday, buildEventRow()] });
 
   expect(await screen.findByText('Today, January 12')).toBeOnTheScreen();
@@ -85,7 +86,7 @@ test('Change this one saves an override and leaves the series', async () => {
   await pickValue('Date', '2027-01-14');
   await pressControl('Save event');
 
-  expect(server.collections.events.getRow('tea')).toMatchObject({
+  expect(server.collections.events.getRow(SERIES.id)).toMatchObject({
     start: SERIES.start,
     exceptions: [{ date: '2027-01-12', override: { start: '2027-01-14T14:30:00' } }],
   });

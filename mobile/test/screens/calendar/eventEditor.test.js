@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { advanceMinutes, CURRENT_TIME, pickValue, renderCalendarApp } from '../../support/calendar';
-import { buildEventRow } from '../../support/events';
+import { buildEventRow, EVENT_ID } from '../../support/events';
 import { fillField, openRoute, pressControl, renderApp, returnHome } from '../../support/renderApp';
 
 beforeEach(() => jest.setSystemTime(CURRENT_TIME));
@@ -61,7 +61,7 @@ test('moving the start keeps the duration, also past midnight', async () => {
   await pickValue('Start time', '23:00');
   await pressControl('Save event');
 
-  expect(events.getRow('tea').end).toBe('2027-01-13T00:30:00');
+  expect(events.getRow(EVENT_ID).end).toBe('2027-01-13T00:30:00');
 });
 
 test('an end before the start is not saved', async () => {
@@ -98,7 +98,7 @@ test('an event added offline is sent after reconnecting', async () => {
 test('saving an event that was deleted meanwhile reports the conflict', async () => {
   const { events } = await renderStoredEvent();
   await fillField('Title', 'Coffee');
-  await act(async () => events.deleteRow('tea'));
+  await act(async () => events.deleteRow(EVENT_ID));
   await advanceMinutes(1);
 
   await pressControl('Save event');

@@ -85,7 +85,9 @@ test('a dismissed reminder is not shown again after a restart', async () => {
 });
 
 test('a double tap closes only the first of two reminders', async () => {
-  await renderAtReminder({ events: [{ ...EVENT, id: 'pills', note: null }, EVENT] });
+  await renderAtReminder({
+    events: [{ ...EVENT, id: '00000000-0000-4000-8000-000000000001', note: null }, EVENT],
+  });
   await advanceTime(600);
 
   await tapControl('Okay');

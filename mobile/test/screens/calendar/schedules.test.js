@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { pickValue } from '../../support/calendar';
 import { createFakeServer } from '../../support/fakeServer';
@@ -74,7 +75,7 @@ test('the editor warns of an overlap with another schedule', async () => {
 });
 
 test('a schedule whose story was deleted resumes with another story', async () => {
-  const { schedules, story } = await renderSchedules({ storyId: 'deleted', enabled: false });
+  const { schedules, story } = await renderSchedules({ storyId: randomUUID(), enabled: false });
 
   await pressControl('Choose another story');
   await pressControl('Choose a story');
@@ -91,7 +92,7 @@ test('a schedule says that its story has no photo left', async () => {
 });
 
 test('an enabled schedule does not call its unlisted story deleted', async () => {
-  await renderSchedules({ storyId: 'unlisted' });
+  await renderSchedules({ storyId: randomUUID() });
 
   expect(await screen.findByText('This story has nothing to play')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import {
   renderFamilyApp,
   renderSeniorApp,
 } from '../../support/renderApp';
+import { serveSeniorDevice } from '../../support/seniorDevice';
 import { FAMILY_WITH_PLAN, runAndFlush } from './callScenarios';
 
 const CONTACTS_OPTIONS = { family: FAMILY_WITH_PLAN, route: 'Contacts' };
@@ -71,10 +72,8 @@ test('in quiet hours the caller sees the time of the senior and confirms first',
     group: { ...FAMILY_WITH_PLAN.group, timeZone: 'America/Toronto' },
   };
   const { server, group } = await renderFamilyApp({ ...CONTACTS_OPTIONS, family });
-  const settings = { quietHours: { start: '22:00', end: '07:00' } };
-  await runAndFlush(() =>
-    server.recordDeviceReport(group, { state: { missingPermissions: [] }, settings }),
-  );
+  const values = { quietHours: { start: '22:00', end: '07:00' } };
+  await runAndFlush(() => serveSeniorDevice(server, group, { values }));
   await advanceTime(1000);
 
   await pressControl('Voice call to Rose');
@@ -89,8 +88,8 @@ test('in quiet hours the caller sees the time of the senior and confirms first',
 test('a call that is placed before the quiet hours have loaded still asks first', async () => {
   const server = createFakeServer();
   const { owner, group } = server.addFamily(FAMILY_WITH_PLAN);
-  const settings = { quietHours: { start: '22:00', end: '07:00' } };
-  server.recordDeviceReport(group, { state: { missingPermissions: [] }, settings });
+  const values = { quietHours: { start: '22:00', end: '07:00' } };
+  serveSeniorDevice(server, group, { values });
   const device = server.createDevice({ user: owner });
   const releaseResponse = device.holdNextResponse('GET /group/senior-device');
   await renderApp({ server, device, route: 'Contacts' });
@@ -104,7 +103,7 @@ test('a call that is placed before the quiet hours have loaded still asks first'
 test('pressing a missed call calls back in the same kind', async () => {
   const { server, owner, senior } = await renderSeniorApp(CONTACTS_OPTIONS);
   await runAndFlush(() =>
-    server.endCall(server.ringCall(owner, senior, { kind: 'voice' }), 'no_answer'),
+    server.endCall(server.ringCall(owner, senior, { kind: 'voice' }), 'no_answer', 'missed'),
   );
 
   await pressControl(/^Call Claire back, Missed call/);

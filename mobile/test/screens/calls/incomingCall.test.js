@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, Platform } from 'react-native';
 import { LISTENING_DURATION_MS, RINGTONE_DURATION_MS } from '../../../src/hooks/calls/useRingCycle';
@@ -7,7 +8,7 @@ import { advanceSeconds } from '../../support/playback';
 import { getCurrentRoute, pressControl, renderSeniorApp } from '../../support/renderApp';
 import { FAMILY_WITH_PLAN, runAndFlush } from './callScenarios';
 
-const CALLER_ID = 'claire';
+const CALLER_ID = randomUUID();
 const AUTO_ANSWER_SETTINGS = { autoAnswerUserIds: [CALLER_ID] };
 
 beforeEach(() => {

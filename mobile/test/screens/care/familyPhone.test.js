@@ -2,29 +2,17 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { subHours } from 'date-fns';
 import { createFakeServer } from '../../support/fakeServer';
 import { pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
+import { serveSeniorDevice } from '../../support/seniorDevice';
 
 const SETTINGS_ROUTE = 'PATCH /group/senior-device/settings';
-const STATE = {
-  batteryPercent: 82,
-  isCharging: true,
-  isPinned: true,
-  missingPermissions: [],
-  isNewestStoryDownloaded: true,
-};
-const SETTINGS = {
-  language: 'fr',
-  fontScale: 100,
-  simpleMode: false,
-  theme: 'system',
-  autoReturnSec: 90,
-  weatherLocation: null,
-  quietHours: null,
-};
 
-async function renderWithReport({ route, state, isOwner = true }) {
+async function renderWithReport({ route, status, isOwner = true }) {
   const server = createFakeServer();
   const { owner, group } = server.addFamily();
-  server.recordDeviceReport(group, { state: { ...STATE, ...state }, settings: SETTINGS });
+  serveSeniorDevice(server, group, { status });
+  server.addRoute(SETTINGS_ROUTE, ({ body }) =>
+    serveSeniorDevice(server, group, { values: body, isPending: true }),
+  );
   const user = isOwner ? owner : server.addUser({ groupId: group.id });
   return { group, ...(await renderApp({ server, user, route })) };
 }
@@ -32,15 +20,15 @@ async function renderWithReport({ route, state, isOwner = true }) {
 test('the senior’s card follows the device’s reports', async () => {
   const { server, group } = await renderWithReport({ route: 'Family' });
   expect(await screen.findByText('Online · Battery 82%')).toBeOnTheScreen();
-  const state = { ...STATE, isOnline: false, lastSeenAt: subHours(new Date(), 3.5).toISOString() };
+  const status = { isOnline: false, lastSeenAt: subHours(new Date(), 3.5).toISOString() };
 
-  await act(async () => server.recordDeviceReport(group, { state, settings: SETTINGS }));
+  await act(async () => serveSeniorDevice(server, group, { status }));
 
   expect(await screen.findByText('Last seen 3 hours ago')).toBeOnTheScreen();
 });
 
 test('the card opens the details, which name a missing permission', async () => {
-  await renderWithReport({ route: 'Family', state: { missingPermissions: ['camera'] } });
+  await renderWithReport({ route: 'Family', status: { missingPermissions: ['camera'] } });
 
   await pressControl(/^Margaret’s device/);
 
@@ -66,7 +54,10 @@ test('a remote change shows as waiting, then as applied', async () => {
   await pressControl('Simple mode', 'switch');
   expect(await screen.findByText('Waiting for the device…')).toBeOnTheScreen();
   await act(async () =>
-    server.recordDeviceReport(group, { state: STATE, settings: { ...SETTINGS, simpleMode: true } }),
+    serveSeniorDevice(server, group, {
+      values: { simpleMode: true },
+      appliedAt: server.getTimestamp(),
+    }),
   );
 
   expect(await screen.findByText('Applied just now')).toBeOnTheScreen();

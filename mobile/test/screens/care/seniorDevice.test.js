@@ -11,6 +11,11 @@ const REPORT_ROUTE = 'PUT /group/senior-device/report';
 const listReports = (server) => server.getRequests(REPORT_ROUTE).map(({ body }) => body);
 const queryNightClock = () => screen.queryByText('It’s night-time');
 
+function sendPendingSettings(server, group, pendingSettings) {
+  server.addRoute(REPORT_ROUTE, () => ({ pendingSettings }));
+  server.emitToGroup(group.id, 'settings:pending', {});
+}
+
 beforeEach(() => jest.setSystemTime(new Date(2027, 0, 12, 6, 50)));
 
 describe('reports', () => {
@@ -52,7 +57,7 @@ describe('reports', () => {
     const { server, device, group } = await renderSeniorApp({ route: 'Settings' });
     device.loseNextResponse(REPORT_ROUTE);
 
-    server.changeRemoteSettings(group, { language: 'fr' });
+    sendPendingSettings(server, group, { language: 'fr' });
     await advanceTime(2000);
 
     expect(screen.getByText('Taille du texte')).toBeOnTheScreen();
@@ -78,7 +83,7 @@ describe('reports', () => {
   test('a response in transit does not undo a change at the device', async () => {
     const { server, device, group } = await renderSeniorApp({ route: 'Settings' });
     const releaseResponse = device.holdNextResponse(REPORT_ROUTE);
-    server.changeRemoteSettings(group, { fontScale: 140 });
+    sendPendingSettings(server, group, { fontScale: 140 });
     await advanceTime();
     await pressControl('Increase: Text size');
 
@@ -92,7 +97,7 @@ describe('reports', () => {
   test('the device ignores a remote change to a device-only setting', async () => {
     const { server, group, owner } = await renderSeniorApp({ route: 'AutoAnswer' });
 
-    server.changeRemoteSettings(group, { autoAnswerUserIds: [owner.id] });
+    sendPendingSettings(server, group, { autoAnswerUserIds: [owner.id] });
     await advanceTime(1000);
 
     expect(screen.getByRole('switch', { name: 'Claire' })).not.toBeChecked();

@@ -21,7 +21,7 @@ test('Call opens Contacts', async () => {
 
 test('Call counts the missed calls', async () => {
   const { server, owner, senior } = createHousehold(ACTIVE_PLAN);
-  server.endCall(server.ringCall(owner, senior), 'hung_up');
+  server.endCall(server.ringCall(owner, senior), 'hung_up', 'missed');
 
   await renderSeniorHome({ server, senior });
 

@@ -1,5 +1,3 @@
-import { EVENTS } from '../../../src/api/calendar/events';
-import { NOTICE_CARDS } from '../../../src/api/calendar/noticeCards';
 import { advanceTime } from '../../support/dataRuntime';
 import { createFakeServer } from '../../support/fakeServer';
 
@@ -19,8 +17,7 @@ export function createHousehold({ storyCount = 0, events = [], cards = [], weath
   jest.setSystemTime(START_TIME);
   const server = createFakeServer();
   const { owner, senior } = server.addFamily({ group: { timeZone: 'America/Toronto', ...group } });
-  const eventCollection = server.addCollection(EVENTS);
-  const cardCollection = server.addCollection(NOTICE_CARDS);
+  const { events: eventCollection, noticeCards: cardCollection } = server.collections;
 
   for (let index = 0; index < storyCount; index += 1) {
     server.addStory(owner, { title: `Story ${index}`, slideCount: 1 });

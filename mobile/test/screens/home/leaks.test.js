@@ -57,6 +57,6 @@ test('timers and listeners stay level through rotations, plays and reconnections
   for (let cycle = 1; cycle < CYCLE_COUNT; cycle += 1) await runCycle(device);
 
   expect(getCurrentRoute().name).toBe('Home');
-  expect(server.collections.playLogs.listRows()).toHaveLength(CYCLE_COUNT);
+  expect(server.getRequests('PUT /play-logs/:id')).toHaveLength(CYCLE_COUNT);
   expect(countResources()).toEqual(expectedCounts);
 });

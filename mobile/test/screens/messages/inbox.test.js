@@ -18,8 +18,11 @@ test("the inbox marks nothing as read on the senior's device", async () => {
 });
 
 test('a message is deleted after a confirmation', async () => {
-  await renderRoute('Inbox', {
+  const { server } = await renderRoute('Inbox', {
     messages: [{ body: 'Hello' }, { body: 'Pay now', senderName: null }],
+  });
+  server.addRoute(`DELETE /messages/${server.messages[0].id}`, () => {
+    server.messages.shift();
   });
 
   await pressAndWait('Delete the message from (514) 555-0117');
@@ -37,7 +40,8 @@ test("the senior's device cannot delete a message", async () => {
 });
 
 test('an unknown sender is blocked from its message', async () => {
-  const { listBodies } = await renderRoute('Inbox', { messages: [{ senderName: null }] });
+  const { server, listBodies } = await renderRoute('Inbox', { messages: [{ senderName: null }] });
+  server.addRoute('PUT /message-senders');
 
   await pressAndWait('Name or block');
   await pressControl('Block this number', 'switch');
@@ -70,7 +74,12 @@ test('a new sender needs a name or a block', async () => {
 });
 
 test('Named senders only is saved', async () => {
-  const { listBodies } = await renderRoute('Senders');
+  const { server, listBodies } = await renderRoute('Senders');
+  server.addRoute('PUT /group/inbox', ({ group, body }) => ({
+    ...group,
+    ...body,
+    displayNumber: null,
+  }));
 
   await pressControl('Named senders only', 'switch');
   await advanceSeconds(1);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { advanceSeconds, pressAndWait } from '../../support/playback';
@@ -66,8 +67,9 @@ test('an arriving message does not replace the one on screen', async () => {
 });
 
 test('Next continues into the following page', async () => {
-  await renderWithMessages([{ body: 'Oldest' }, { id: 'last-of-page' }, ...Array(49).fill({})]);
-  await openRoute('Messages', { messageId: 'last-of-page' });
+  const messageId = randomUUID();
+  await renderWithMessages([{ body: 'Oldest' }, { id: messageId }, ...Array(49).fill({})]);
+  await openRoute('Messages', { messageId });
   await advanceSeconds(1);
 
   await pressAndWait('Next');

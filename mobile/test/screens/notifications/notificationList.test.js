@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { NOTIFICATION_PAGE_SIZE } from '../../../src/api/notifications';
 import { createPermissionsStandIn } from '../../standIns/permissions';
@@ -10,8 +11,6 @@ async function renderWithPermission(status, route) {
   const permissions = createPermissionsStandIn({ statuses: { notifications: status } });
   return { permissions, ...(await renderFamilyApp({ services: { permissions }, route })) };
 }
-
-beforeEach(() => {});
 
 test('a notification is marked as new during the first visit only', async () => {
   const { server, owner } = await renderFamilyApp({ route: 'Family' });
@@ -28,7 +27,7 @@ test('a notification is marked as new during the first visit only', async () => 
 test('a notification of a deleted story is not a button', async () => {
   const { server, owner } = await renderFamilyApp({ route: 'Notifications' });
 
-  await runAndSettle(() => server.sendNotification(owner, { storyId: 'deleted' }));
+  await runAndSettle(() => server.sendNotification(owner, { storyId: randomUUID() }));
 
   expect(screen.getByText('Story deleted')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Picnic by Marc/ })).toBeNull();

@@ -2,12 +2,19 @@ import { act, screen } from '@testing-library/react-native';
 import { renderFamilyApp } from '../../support/renderApp';
 
 test('a notification of an unknown kind is left out of the list', async () => {
-  const { server, owner } = await renderFamilyApp({ route: 'Notifications' });
+  const { server, device, owner } = await renderFamilyApp({ route: 'Notifications' });
+  const knownItem = {
+    id: 'known',
+    kind: 'device_alert',
+    title: 'Alert',
+    body: 'Known kind',
+    createdAt: server.getTimestamp(),
+  };
+  const unknownItem = { ...knownItem, id: 'unknown', kind: 'future_kind', body: 'Unknown kind' };
+  const items = [unknownItem, knownItem];
+  device.replaceNextResponse('GET /notifications', JSON.stringify({ items, nextCursor: null }));
 
-  await act(async () => {
-    server.sendNotification(owner, { kind: 'future_kind', body: 'Unknown kind' });
-    server.sendNotification(owner, { kind: 'device_alert', body: 'Known kind' });
-  });
+  await act(async () => server.notifyChange(owner.groupId, 'notifications'));
 
   expect(await screen.findByText('Known kind')).toBeOnTheScreen();
   expect(screen.queryByText('Unknown kind')).toBeNull();

@@ -1,10 +1,31 @@
+import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
-import { ACTIVE_PLAN, createPlansFamily } from '../../support/fakeServer/plans';
 import { fillField, getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
+import { ACTIVE_PLAN, createPlansFamily } from './support';
+
+/** Makes the server list an invite to lea@example.com, and returns it. */
+function serveSentInvite(server, fields) {
+  const invite = {
+    id: randomUUID(),
+    email: 'lea@example.com',
+    expiresAt: '2027-01-16T12:00:00Z',
+    isExpired: false,
+    isInviteeSenior: false,
+    ...fields,
+  };
+  server.addRoute('GET /group/invites', () => ({ items: [invite] }));
+  return invite;
+}
 
 async function renderGroupPlan(family = createPlansFamily(), memberKey = 'owner') {
   await renderApp({ server: family.server, user: family[memberKey], route: 'GroupPlan' });
   return family;
+}
+
+async function renderBeforeLeaving() {
+  const { server } = await renderGroupPlan(createPlansFamily(), 'relative');
+  server.addRoute('POST /group/leave', ({ user }) => server.updateUser(user, { groupId: null }));
+  return server;
 }
 
 async function submitInvite() {
@@ -48,7 +69,8 @@ test('an invite that the server answers with plan_required opens the offer', asy
 });
 
 test('a sent invite is listed', async () => {
-  await renderGroupPlan();
+  const { server } = await renderGroupPlan();
+  server.addRoute('POST /group/invites', ({ body }) => serveSentInvite(server, body));
 
   await submitInvite();
 
@@ -67,7 +89,10 @@ test('a refused invite keeps the typed address beside its reason', async () => {
 
 test('a revoked invite leaves the list', async () => {
   const family = createPlansFamily();
-  family.server.addInvite(family.owner, 'lea@example.com');
+  const { server } = family;
+  server.addRoute(`DELETE /group/invites/${serveSentInvite(server).id}`, () =>
+    server.addRoute('GET /group/invites', () => ({ items: [] })),
+  );
   await renderGroupPlan(family);
 
   await pressControl(/^lea@example.com/);
@@ -82,6 +107,7 @@ test.each([
   ['Cancel', 0],
 ])('answering a removal with “%s” sends %i requests', async (answer, expectedCount) => {
   const { server, relative } = await renderGroupPlan();
+  server.addRoute('DELETE /group/members/:id');
   await pressControl(/^Marc/);
   await pressControl('Remove from the group');
 
@@ -92,7 +118,10 @@ test.each([
 });
 
 test('an owner who transfers ownership can then leave', async () => {
-  await renderGroupPlan();
+  const { server } = await renderGroupPlan();
+  server.addRoute('PUT /group/owner', ({ group, body }) => {
+    group.ownerId = body.userId;
+  });
   await pressControl(/^Marc/);
   await pressControl('Make owner');
 
@@ -102,7 +131,7 @@ test('an owner who transfers ownership can then leave', async () => {
 });
 
 test('leaving sends the choice about stories', async () => {
-  const { server } = await renderGroupPlan(createPlansFamily(), 'relative');
+  const server = await renderBeforeLeaving();
   await pressControl('Leave the group');
   await pressControl('Remove them', 'radio');
   await pressControl('Leave the group');
@@ -114,7 +143,7 @@ test('leaving sends the choice about stories', async () => {
 });
 
 test('leaving returns to Home', async () => {
-  await renderGroupPlan(createPlansFamily(), 'relative');
+  await renderBeforeLeaving();
   await pressControl('Leave the group');
   await pressControl('Leave the group');
 
@@ -125,7 +154,10 @@ test('leaving returns to Home', async () => {
 });
 
 test('the owner changes the country', async () => {
-  await renderGroupPlan();
+  const { server } = await renderGroupPlan();
+  server.addRoute('PUT /group/country', ({ group, body }) => {
+    group.country = body.country;
+  });
   await pressControl('Country, Canada');
   await fillField('Where does Margaret live?', 'britain');
 
@@ -136,7 +168,7 @@ test('the owner changes the country', async () => {
 
 test('an invite to a senior’s account says that it needs a pairing code', async () => {
   const { server } = await renderGroupPlan();
-  server.addUser({ email: 'lea@example.com', role: 'senior' });
+  server.addRoute('POST /group/invites', () => serveSentInvite(server, { isInviteeSenior: true }));
 
   await submitInvite();
 

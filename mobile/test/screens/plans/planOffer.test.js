@@ -2,14 +2,19 @@ import { screen } from '@testing-library/react-native';
 import { Button } from '../../../src/components';
 import { usePlanGate } from '../../../src/hooks/plans/usePlanGate';
 import { createBillingStandIn } from '../../standIns';
-import { ACTIVE_PLAN, createPlansFamily } from '../../support/fakeServer/plans';
 import { getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
+import { ACTIVE_PLAN, createPlansFamily } from './support';
 
 const BUY_LABEL = 'Get the Share Plan';
 
 async function renderFreeGroup({ memberKey = 'owner', billing, route = 'PlanOffer' } = {}) {
   const { server, ...family } = createPlansFamily({});
   const services = { billing: createBillingStandIn(billing) };
+  server.addRoute('POST /group/purchases', ({ group, body }) => {
+    const [, plan, planStatus] = body.receipt.split(':');
+    Object.assign(group, ACTIVE_PLAN, { plan, planStatus });
+    return { ...group, members: server.listMembers(group.id) };
+  });
   await renderApp({ server, user: family[memberKey], services, route });
   return { server, group: family.group, billing: services.billing };
 }

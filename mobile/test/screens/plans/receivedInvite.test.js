@@ -1,9 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { Button } from '../../../src/components';
 import { useNoticeCards } from '../../../src/hooks/noticeboard/useNoticeCards';
 import { advanceTime } from '../../support/dataRuntime';
 import { HttpError } from '../../support/fakeServer';
-import { createPlansFamily } from '../../support/fakeServer/plans';
 import {
   fillField,
   getCurrentRoute,
@@ -12,6 +12,7 @@ import {
   pressControl,
   renderApp,
 } from '../../support/renderApp';
+import { createPlansFamily, serveReceivedInvites } from './support';
 
 const HEADLINE = 'Claire invites you to join the family';
 const UNENROLLED_USER = { displayName: null, role: null };
@@ -19,7 +20,8 @@ const UNENROLLED_USER = { displayName: null, role: null };
 function createInvitee(userFields = { displayName: 'Léa' }) {
   const { server, owner } = createPlansFamily();
   const user = server.addUser(userFields);
-  return { server, owner, user, invite: server.addInvite(owner, user.email) };
+  const [invite] = serveReceivedInvites(server, owner);
+  return { server, owner, user, invite };
 }
 
 function SaveCardButton() {
@@ -47,7 +49,10 @@ test('an unanswered invite stays in Group & Plan', async () => {
 });
 
 test('a sole member joins after confirming that their content comes along', async () => {
-  const { server, user, owner } = createInvitee();
+  const { server, user, owner, invite } = createInvitee();
+  server.addRoute(`POST /me/invites/${invite.id}/accept`, () =>
+    server.updateUser(user, { groupId: owner.groupId }),
+  );
   await renderApp({ server, user });
   await pressControl('Join the family');
   expect(screen.getByText(/come with you/)).toBeOnTheScreen();
@@ -82,6 +87,7 @@ test('an owner with other members is told to transfer ownership first', async ()
 
 test('declining deletes the invite', async () => {
   const { server, user, invite } = createInvitee();
+  server.addRoute('DELETE /me/invites/:id');
   await renderApp({ server, user });
   await pressControl('No, thank you');
 
@@ -96,16 +102,16 @@ test('a link opens an invite that was sent after the last fetch', async () => {
   const user = server.addUser();
   await renderApp({ server, user });
 
-  await openLink(`veranda://invite/${server.addInvite(owner, user.email).id}`);
+  await openLink(`veranda://invite/${serveReceivedInvites(server, owner)[0].id}`);
 
   expect(await screen.findByText(HEADLINE)).toBeOnTheScreen();
 });
 
 test('a link for another address names the address in use', async () => {
-  const { server, invite } = createInvitee();
+  const { server } = createPlansFamily();
   await renderApp({ server, user: server.addUser({ email: 'work@example.com' }) });
 
-  await openLink(`veranda://invite/${invite.id}`);
+  await openLink(`veranda://invite/${randomUUID()}`);
 
   expect(await screen.findByText(/signed in as work@example.com/)).toBeOnTheScreen();
 });
@@ -153,11 +159,11 @@ test('an invitee is not asked for a role', async () => {
 });
 
 test('an invite that is cancelled during enrolment is withdrawn with an explanation', async () => {
-  const { server, user, invite } = createInvitee(UNENROLLED_USER);
+  const { server, user } = createInvitee(UNENROLLED_USER);
   await renderApp({ server, user });
   await pressControl('Join Claire’s family', 'radio');
 
-  server.cancelInvite(invite);
+  serveReceivedInvites(server);
   await advanceTime(5000);
 
   expect(await screen.findByText(/was cancelled or has expired/)).toBeOnTheScreen();
@@ -165,12 +171,12 @@ test('an invite that is cancelled during enrolment is withdrawn with an explanat
 });
 
 test('a chosen invite that is cancelled is not sent while another one remains', async () => {
-  const { server, user, invite } = createInvitee(UNENROLLED_USER);
-  server.addInvite(server.addUser({ displayName: 'Paul' }), user.email);
+  const { server, user, owner } = createInvitee(UNENROLLED_USER);
+  const invites = serveReceivedInvites(server, owner, server.addUser({ displayName: 'Paul' }));
   await renderApp({ server, user });
   await fillField('Your name', 'Léa');
   await pressControl('Join Claire’s family', 'radio');
-  server.cancelInvite(invite);
+  invites.shift();
   await advanceTime(5100);
 
   await pressControl('Continue');

@@ -123,8 +123,8 @@ describe('the reaction on the last slide', () => {
   });
 
   test('is sent', () => {
-    expect(app.server.collections.storyReactions.listRows()).toMatchObject([
-      { storyId: app.story.id },
+    expect(app.server.getRequests('PUT /story-reactions/:id')).toMatchObject([
+      { body: { storyId: app.story.id } },
     ]);
   });
 

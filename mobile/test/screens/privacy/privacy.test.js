@@ -1,13 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { createPlansFamily, createPlansServer } from '../../support/fakeServer/plans';
 import { pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
+import { createPlansFamily } from '../plans/support';
 
 function renderOnlyFamilyMember(route) {
-  return renderFamilyApp({ server: createPlansServer(), route });
+  return renderFamilyApp({ route });
+}
+
+function acceptDeletion(server) {
+  server.addRoute('DELETE /me', ({ user }) => server.rejectSessions(user, 'session_revoked'));
 }
 
 test('the export opens its signed link in the browser', async () => {
-  const { services } = await renderOnlyFamilyMember('Export');
+  const { server, services } = await renderOnlyFamilyMember('Export');
+  server.addRoute('POST /group/export/links', () => ({ url: 'https://veranda.test/export' }));
 
   await pressControl('Download');
 
@@ -30,6 +35,7 @@ test.each([
   ['Remove them', true],
 ])('a member who chooses “%s” sends removeStories=%s', async (choice, removeStories) => {
   const { server, relative } = createPlansFamily();
+  acceptDeletion(server);
   await renderApp({ server, user: relative, route: 'DeleteAccount' });
   await pressControl(choice, 'radio');
   await pressControl('Delete the account');
@@ -50,7 +56,8 @@ test('the only family member is told what the senior loses before anything is de
 });
 
 test('deletion signs the device out', async () => {
-  const { services } = await renderOnlyFamilyMember('DeleteAccount');
+  const { server, services } = await renderOnlyFamilyMember('DeleteAccount');
+  acceptDeletion(server);
   await pressControl('Delete everything');
 
   await pressControl('Delete for good');

@@ -15,6 +15,7 @@ async function renderGuestPhotos() {
   const { server, owner, album, renderRoute } = createAlbumFamily();
   let photos = ['Julie', 'Marc'].map((guestName) => ({
     albumId: album.id,
+    albumTitle: album.title,
     guestName,
     mediaItem: server.addMediaItem(owner),
   }));

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { readPinRecord } from '../../../src/store/pinStorage';
 import { advanceTime } from '../../support/dataRuntime';
-import { PIN_RESET_CODE } from '../../support/fakeServer/care';
 import { setAppState } from '../../support/playback';
 import {
   fillField,
@@ -88,20 +87,26 @@ test('the lockout ends after five minutes when the clock was set back a day', as
 });
 
 test('the e-mailed code allows a new PIN, also during a lockout', async () => {
-  await renderLockedSettings({ lockedUntilMs: Date.now() + 5 * MINUTE_MS });
+  const { server } = await renderLockedSettings({ lockedUntilMs: Date.now() + 5 * MINUTE_MS });
+  server.addRoute('POST /pin-reset/code');
+  server.addRoute('POST /pin-reset/verify');
 
   await pressControl('Forgot the PIN');
   await pressControl('Send the code');
-  await fillField('6-digit code', PIN_RESET_CODE);
+  await fillField('6-digit code', '246810');
   await pressControl('Continue');
   await screen.findByText('Choose a PIN');
   await enterPins('9753', '9753');
 
+  expect(server.getRequests('POST /pin-reset/verify')).toMatchObject([
+    { body: { code: '246810' } },
+  ]);
   expect(queryUnlockedSettings()).toBeOnTheScreen();
 });
 
 test('a wrong reset code does not allow a new PIN', async () => {
-  await renderLockedSettings();
+  const { server } = await renderLockedSettings();
+  server.failNext('POST /pin-reset/verify', { status: 422, code: 'invalid_code' });
 
   await pressControl('Forgot the PIN');
   await pressControl('I already have a code');

@@ -1,6 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { PIN_RESET_CODE } from '../../support/fakeServer/care';
-import { createPlansFamily } from '../../support/fakeServer/plans';
 import {
   fillField,
   getCurrentRoute,
@@ -8,6 +6,7 @@ import {
   pressControl,
   renderApp,
 } from '../../support/renderApp';
+import { createPlansFamily, serveReceivedInvites } from '../plans/support';
 import { createServicesWithPin, enterPins, PIN } from './support';
 
 const EXITS = [
@@ -28,11 +27,17 @@ const EXITS = [
     labels: ['Delete the account', 'Delete for good'],
     request: 'DELETE /me',
   },
-  { route: 'LeaveGroup', labels: ['Leave the group', 'Leave'], request: 'POST /group/leave' },
+  {
+    route: 'LeaveGroup',
+    labels: ['Leave the group', 'Leave'],
+    request: 'POST /group/leave',
+    buildResponse: ({ user }) => user,
+  },
   {
     route: 'ReceivedInvite',
     labels: ['Join the family', 'Yes, join'],
     request: 'POST /me/invites/:id/accept',
+    buildResponse: ({ user }) => user,
   },
 ];
 
@@ -44,13 +49,14 @@ async function renderPhoneWithPin({ route, pinned = true }) {
   const { server, relative } = createPlansFamily();
   const services = await createServicesWithPin();
   await renderApp({ server, user: relative, services, settings: { pinned } });
-  const invite = route === 'ReceivedInvite' && server.addInvite(server.addUser(), relative.email);
+  const [invite] = route === 'ReceivedInvite' ? serveReceivedInvites(server, server.addUser()) : [];
   await openRoute(route, invite ? { inviteId: invite.id } : undefined);
   return server;
 }
 
 test.each(EXITS)('a pinned phone sends $request only after the PIN', async (exit) => {
   const server = await renderPhoneWithPin(exit);
+  server.addRoute(exit.request, exit.buildResponse);
   await pressControls(exit.labels);
   expect(screen.getByText('Enter the PIN')).toBeOnTheScreen();
   expect(server.getRequests(exit.request)).toEqual([]);
@@ -84,9 +90,10 @@ test('the PIN allows one action only', async () => {
 });
 
 test('a reset of the forgotten PIN continues the action', async () => {
-  await renderPhoneWithPin({ route: 'Profile' });
+  const server = await renderPhoneWithPin({ route: 'Profile' });
+  server.addRoute('POST /pin-reset/verify');
   await pressControls(['Sign out', 'Forgot the PIN', 'I already have a code']);
-  await fillField('6-digit code', PIN_RESET_CODE);
+  await fillField('6-digit code', '246810');
   await pressControl('Continue');
 
   await enterPins('1357', '1357');

@@ -1,6 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressControl, renderSeniorApp } from '../../support/renderApp';
-import { createServicesWithPin, enterPins, PIN } from './support';
+import { createServicesWithPin, enterPins, PIN, servePairing } from './support';
+
+const PREVIEW_ROUTE = 'POST /auth/pair/preview';
 
 async function renderRejectedDevice() {
   const app = await renderSeniorApp({ route: 'Settings', services: await createServicesWithPin() });
@@ -14,40 +16,43 @@ async function submitCode(code) {
 }
 
 test('without the PIN, a code of the same group pairs the device again', async () => {
-  const { server, owner, senior } = await renderRejectedDevice();
+  const { server, senior } = await renderRejectedDevice();
   await pressControl('Forgot the PIN');
 
-  await submitCode(server.addPairingCode(owner));
+  await submitCode(servePairing(server, senior));
   await pressControl('Pair this device');
 
   await waitFor(() => expect(server.getSockets(senior)).toHaveLength(1));
 });
 
 test('without the PIN, a code of another group is refused', async () => {
-  const { server } = await renderRejectedDevice();
+  const { server, group } = await renderRejectedDevice();
+  server.failNext(PREVIEW_ROUTE, { status: 422, code: 'code_of_other_group' });
   await pressControl('Forgot the PIN');
 
-  await submitCode(server.addPairingCode(server.addUser()));
+  await submitCode('ACDE3456');
 
   expect(await screen.findByText(/This code is from another family/)).toBeOnTheScreen();
+  expect(server.getRequests(PREVIEW_ROUTE)[0].body.expectedGroupId).toBe(group.id);
   expect(server.getRequests('POST /auth/pair')).toEqual([]);
 });
 
 test('with the PIN, a code of another group is offered', async () => {
-  const { server } = await renderRejectedDevice();
+  const { server, senior } = await renderRejectedDevice();
   await enterPins(PIN);
   await pressControl('Enter a pairing code');
 
-  await submitCode(server.addPairingCode(server.addUser({ displayName: 'Paul' })));
+  await submitCode(servePairing(server, senior, 'Paul'));
 
   expect(await screen.findByText('Join Paul’s group?')).toBeOnTheScreen();
+  expect(server.getRequests(PREVIEW_ROUTE)[0].body.expectedGroupId).toBeUndefined();
 });
 
 test('a pairing whose response was lost succeeds when sent again', async () => {
-  const { server, owner, device } = await renderRejectedDevice();
+  const { server, senior, device } = await renderRejectedDevice();
   device.loseNextResponse('POST /auth/pair');
   await pressControl('Forgot the PIN');
-  await submitCode(server.addPairingCode(owner));
+  await submitCode(servePairing(server, senior));
   await pressControl('Pair this device');
   await screen.findByText(/can’t reach Veranda/);
 
@@ -55,4 +60,6 @@ test('a pairing whose response was lost succeeds when sent again', async () => {
   await pressControl('Pair this device');
 
   expect(await screen.findByText('This device is paired.')).toBeOnTheScreen();
+  const requests = [PREVIEW_ROUTE, 'POST /auth/pair'].flatMap(server.getRequests);
+  expect([...new Set(requests.map(({ body }) => body.deviceKey))]).toEqual([expect.any(String)]);
 });

@@ -26,3 +26,10 @@ export async function enterPins(...pins) {
     }
   }
 }
+
+/** Makes every pairing code one of ownerName's, which signs the device in as senior. Returns a code. */
+export function servePairing(server, senior, ownerName = 'Claire') {
+  server.addRoute('POST /auth/pair/preview', () => ({ ownerName, seniorName: senior.displayName }));
+  server.acceptSignIn(senior);
+  return 'ACDE3456';
+}

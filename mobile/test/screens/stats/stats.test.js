@@ -1,16 +1,18 @@
+import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { palettes } from '../../../src/theme';
 import { createFakeServer } from '../../support/fakeServer';
 import { getCurrentRoute, pressControl, renderFamilyApp } from '../../support/renderApp';
 
+const storyId = randomUUID();
 const STATS = {
   dailyPlayCounts: [
     { date: '2027-01-10', playCount: 7 },
     { date: '2027-01-11', playCount: 0 },
     { date: '2027-01-12', playCount: 5 },
   ],
-  topStories: [{ storyId: 'picnic', title: 'Picnic', playCount: 12, cover: null }],
+  topStories: [{ storyId, title: 'Picnic', authorName: 'Claire', playCount: 12, cover: null }],
 };
 
 function renderStats(server = createFakeServer()) {
@@ -58,7 +60,7 @@ test('a top story opens in the player', async () => {
 
   await pressControl('Picnic, 12 plays');
 
-  expect(getCurrentRoute()).toMatchObject({ name: 'StoryPlayer', params: { storyId: 'picnic' } });
+  expect(getCurrentRoute()).toMatchObject({ name: 'StoryPlayer', params: { storyId } });
 });
 
 test('the count of today restarts at midnight in the time zone of the group', async () => {

@@ -35,3 +35,11 @@ export function waitForStoredStory(server, expectedFields) {
     return stories[0];
   });
 }
+
+/** Changes the media item of the second slide of a story from renderStory. */
+export function updateSecondMediaItem({ server, owner, story }, changes) {
+  const { mediaItemId } = story.slides[1];
+  Object.assign(server.mediaItems.get(mediaItemId), changes);
+  server.collections.stories.storeRow(owner.groupId, { id: story.id });
+  return server.readMediaItem(mediaItemId);
+}

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { CURRENT_TIME, renderCalendarApp } from '../../support/calendar';
 import { advanceTime } from '../../support/dataRuntime';
@@ -6,7 +7,7 @@ import { renderStory, waitForStoredStory } from '../stories/editorSteps';
 
 beforeEach(() => jest.setSystemTime(CURRENT_TIME));
 
-const CARD = { id: 'doctor', label: 'Doctor', value: '555-0100', order: 1024 };
+const CARD = { id: randomUUID(), label: 'Doctor', value: '555-0100', order: 1024 };
 
 /** Opens the card's form. editRemotely changes the card as another device would. */
 async function renderCardForm(options) {
@@ -182,7 +183,13 @@ describe('stories', () => {
 test("a schedule's form keeps a switch that was turned off meanwhile", async () => {
   const { server, owner, story } = await renderStory('Stories');
   const { schedules } = server.collections;
-  const fields = { id: 'daily', storyId: story.id, timeOfDay: '10:00', days: [1], enabled: true };
+  const fields = {
+    id: randomUUID(),
+    storyId: story.id,
+    timeOfDay: '10:00',
+    days: [1],
+    enabled: true,
+  };
   schedules.storeRow(owner.groupId, fields);
   await openRoute('Schedules');
   await advanceTime(1000);
@@ -213,7 +220,7 @@ test("an album's rename keeps the title that it did not see in a conflict", asyn
 
 test('a note does not undo the move of an all-day event whose end the form normalizes', async () => {
   const buildDay = (date) => ({ start: `${date}T00:00:00`, end: `${date}T00:00:00` });
-  const event = { id: 'fair', title: 'Fair', allDay: true, ...buildDay('2027-01-20') };
+  const event = { id: randomUUID(), title: 'Fair', allDay: true, ...buildDay('2027-01-20') };
   const { server, group } = await renderCalendarApp({ events: [event], route: 'Calendar' });
   const { events } = server.collections;
   await openRoute('EventEditor', { eventId: event.id });

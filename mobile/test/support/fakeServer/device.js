@@ -1,10 +1,8 @@
+import { URL } from 'node:url';
+import axios from 'axios';
 import { createStandInServices } from '../../standIns';
-import { takeFault } from './router';
+import { compileRoute, takeFault } from './router';
 import { createFakeSocket } from './socket';
-
-function parseBearerToken(authorization) {
-  return authorization?.replace('Bearer ', '');
-}
 
 /** Writes values in redux-persist's format, as an earlier launch would have. */
 function seedSlice(services, sliceName, values) {
@@ -27,27 +25,36 @@ export function createDevice(server, { user, settings, services: overrides } = {
     if (!canReachServer()) throw new Error('Network Error');
   }
 
-  async function sendRequest(request) {
+  async function sendRequest({ url, headers = {}, ...fields }) {
     assertReachable();
+    const { pathname, searchParams } = new URL(url);
+    const request = {
+      ...fields,
+      path: pathname,
+      query: Object.fromEntries(searchParams),
+      token: headers.Authorization?.replace('Bearer ', ''),
+      idempotencyKey: headers['Idempotency-Key'],
+    };
     const fault = takeFault(responseFaults, request);
-    const { status, data = '' } = await server.handleRequest(request);
-    const body = typeof data === 'string' ? data : JSON.stringify(data);
-    await fault?.applyFault();
+    const response = server.handleRequest(request);
+    const replacement = await fault?.applyFault();
     assertReachable();
-    return { status, body };
+    return { ...response, ...replacement };
   }
 
   async function httpAdapter(config) {
     const { status, body } = await sendRequest({
       method: config.method.toUpperCase(),
-      path: config.url,
-      query: config.params ?? {},
-      body: config.data ? JSON.parse(config.data) : {},
-      token: parseBearerToken(config.headers.get('Authorization')),
-      idempotencyKey: config.headers.get('Idempotency-Key'),
+      url: axios.getUri(config),
+      headers: config.headers,
+      body: config.data ? JSON.parse(config.data) : undefined,
     });
     const headers = { date: new Date(server.getTimeMs()).toUTCString() };
     return { status, data: body, headers, config };
+  }
+
+  function addFault(route, applyFault) {
+    responseFaults.push({ matchRequest: compileRoute(route), applyFault });
   }
 
   const services = createStandInServices({
@@ -55,14 +62,12 @@ export function createDevice(server, { user, settings, services: overrides } = {
     createSocket: (url, options) => createFakeSocket(server, canReachServer, options),
     ...overrides,
   });
-  const getPath = (url) => url.replace(services.serverUrl, '');
 
   services.files.transferHandler = {
-    handleDownload: ({ url }) => sendRequest({ method: 'GET', path: getPath(url) }),
+    handleDownload: ({ url }) => sendRequest({ method: 'GET', url }),
     handleUpload({ url, fields, headers, file, onProgress }) {
       if (canReachServer()) onProgress?.(0.5);
-      const token = parseBearerToken(headers.Authorization);
-      return sendRequest({ method: 'POST', path: getPath(url), body: fields, file, token });
+      return sendRequest({ method: 'POST', url, headers, body: fields, file });
     },
   };
   services.network.subscribe(() => server.sockets.forEach((socket) => socket.updateConnection()));
@@ -79,17 +84,18 @@ export function createDevice(server, { user, settings, services: overrides } = {
     setOnline: (isOnline) => services.network.setConnected(isOnline),
 
     /** The server handles the next request that matches route, but its response never arrives. */
-    loseNextResponse(route) {
-      responseFaults.push({ route, applyFault: () => Promise.reject(new Error('Network Error')) });
-    },
+    loseNextResponse: (route) => addFault(route, () => Promise.reject(new Error('Network Error'))),
+
+    /** Replaces the next response to route with text that need not match openapi.json. */
+    replaceNextResponse: (route, body) => addFault(route, () => ({ body })),
 
     /** Delays the response to the next request that matches route until the result is called. */
     holdNextResponse(route) {
       let releaseResponse;
       const release = new Promise((resolve) => {
-        releaseResponse = resolve;
+        releaseResponse = () => resolve();
       });
-      responseFaults.push({ route, applyFault: () => release });
+      addFault(route, () => release);
       return releaseResponse;
     },
   };

@@ -1,43 +1,35 @@
 import { randomUUID } from 'node:crypto';
-import { jwtDecode } from 'jwt-decode';
-import { EVENTS } from '../../../src/api/calendar/events';
-import { NOTICE_CARDS } from '../../../src/api/calendar/noticeCards';
-import { SCHEDULES } from '../../../src/api/calendar/schedules';
-import { installAccounts } from './accounts';
-import { installCalls } from './calls';
-import { installCare } from './care';
-import { createCollection } from './collections';
+import { addCallHandlers } from './calls';
 import { createDevice } from './device';
-import { installMedia } from './media';
-import { installMessages } from './messages';
-import { installNotifications } from './notifications';
+import { addFactories } from './factories';
 import { createRouter, HttpError } from './router';
-import { installStories } from './stories';
+import { addDefaultRoutes } from './routes';
 
-export { SIGN_IN_CODE } from './accounts';
 export { HttpError };
 
-const TOKEN_LIFETIME_SEC = 365 * 24 * 60 * 60;
-
 /**
- * Creates an in-memory server that follows the API contract.
+ * Creates an in-memory server that serves what a test stores in it. Its only rule is the write
+ * contract in collections.js; a test states any other answer with addRoute or failNext.
  *
  *     const server = createFakeServer();
  *     const { owner, senior } = server.addFamily();
  *     server.addStory(owner, { title: 'Picnic', slideCount: 3 });
  *     const { services } = server.createDevice({ user: senior });
- *
- * A feature's tests extend it with addCollection and addRoute. Any other route answers 404.
  */
 export function createFakeServer() {
-  const sessionsById = new Map();
+  const sessionsByToken = new Map();
 
   const server = {
     ...createRouter((token) => server.authenticate(token)),
     users: new Map(),
     groups: new Map(),
-    collections: {},
+    mediaItems: new Map(),
+    messages: [],
+    notifications: [],
+    calls: [],
     sockets: new Set(),
+    /** Maps an event that the app emits to handler({user, payload}), which returns the ack. */
+    socketHandlers: new Map(),
     isReachable: true,
     /** The server's clock minus the devices' clock. */
     clockOffsetMs: 0,
@@ -48,40 +40,37 @@ export function createFakeServer() {
 
     createDevice: (options) => createDevice(server, options),
 
-    /** Adds GET, PUT and DELETE routes for {name, path}; see collections.js. */
-    addCollection(options) {
-      server.collections[options.name] = createCollection(server, options);
-      return server.collections[options.name];
-    },
-
     setReachable(isReachable) {
       server.isReachable = isReachable;
       server.sockets.forEach((socket) => socket.updateConnection());
     },
 
-    issueToken(user, sessionId = randomUUID()) {
-      if (!sessionsById.has(sessionId))
-        sessionsById.set(sessionId, { id: sessionId, userId: user.id });
-      const iat = Math.floor(server.getTimeMs() / 1000);
-      const claims = { sub: user.id, sid: sessionId, iat, exp: iat + TOKEN_LIFETIME_SEC };
-      return `header.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.signature`;
+    acceptToken(token, user) {
+      sessionsByToken.set(token, { user });
+      return token;
+    },
+
+    issueToken(user) {
+      const claims = Buffer.from(JSON.stringify({ sub: user.id, iat: server.getTimeMs() / 1000 }));
+      return server.acceptToken(`header.${claims.toString('base64url')}.${randomUUID()}`, user);
+    },
+
+    /** Makes every sign-in code and pairing code open a session of user. */
+    acceptSignIn(user) {
+      for (const route of ['POST /auth/verify', 'POST /auth/pair', 'POST /group/join'])
+        server.addRoute(route, () => ({ token: server.issueToken(user), user }));
     },
 
     authenticate(token) {
-      const claims = token ? jwtDecode(token) : {};
-      const session = sessionsById.get(claims.sid);
-      if (!session || claims.exp * 1000 < server.getTimeMs())
-        throw new HttpError(401, 'invalid_token');
-      if (session.errorCode)
-        throw new HttpError(401, session.errorCode, { reason: session.reason });
-      const user = server.users.get(session.userId);
-      return { session, user, group: server.groups.get(user.groupId) };
+      const { user, errorCode, reason } = sessionsByToken.get(token) ?? {};
+      if (errorCode || !user) throw new HttpError(401, errorCode ?? 'invalid_token', { reason });
+      return { user, group: server.groups.get(user.groupId) };
     },
 
     /** Makes the user's existing tokens answer 401 with errorCode; null accepts them again. */
     rejectSessions(user, errorCode, reason) {
-      for (const session of sessionsById.values()) {
-        if (session.userId === user.id) Object.assign(session, { errorCode, reason });
+      for (const session of sessionsByToken.values()) {
+        if (session.user.id === user.id) Object.assign(session, { errorCode, reason });
       }
       for (const socket of server.getSockets(user)) {
         if (errorCode === 'session_revoked') socket.receiveEvent('session:revoked', { reason });
@@ -92,31 +81,24 @@ export function createFakeServer() {
     getSockets: (user) =>
       [...server.sockets].filter((socket) => socket.connected && socket.userId === user.id),
 
+    listMembers: (groupId) => [...server.users.values()].filter((user) => user.groupId === groupId),
+
     emitToUser(user, eventName, payload) {
       server.getSockets(user).forEach((socket) => socket.receiveEvent(eventName, payload));
     },
 
-    listMembers: (groupId) => [...server.users.values()].filter((user) => user.groupId === groupId),
-
-    notifyChange(groupId, ...resourceNames) {
-      for (const member of server.listMembers(groupId)) {
-        resourceNames.forEach((resource) =>
-          server.emitToUser(member, 'resource:changed', { resource }),
-        );
-      }
+    emitToGroup(groupId, eventName, payload) {
+      server.listMembers(groupId).forEach((user) => server.emitToUser(user, eventName, payload));
     },
 
-    /** Maps an event that the app emits to handler({user, payload}), which returns the ack. */
-    socketHandlers: new Map(),
+    notifyChange(groupId, ...resourceNames) {
+      for (const resource of resourceNames)
+        server.emitToGroup(groupId, 'resource:changed', { resource });
+    },
   };
 
-  installAccounts(server);
-  installCalls(server);
-  installCare(server);
-  installMedia(server);
-  installMessages(server);
-  installNotifications(server);
-  installStories(server);
-  [EVENTS, NOTICE_CARDS, SCHEDULES].forEach(server.addCollection);
+  addDefaultRoutes(server);
+  addFactories(server);
+  addCallHandlers(server);
   return server;
 }

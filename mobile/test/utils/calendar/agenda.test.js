@@ -5,7 +5,7 @@ import {
 } from '../../../src/utils/calendar/agenda';
 import { listOccurrences } from '../../../src/utils/calendar/occurrences';
 import { formatWallClockDate, parseWallClock } from '../../../src/utils/calendar/wallClock';
-import { buildAllDayRow, buildEventRow } from '../../support/events';
+import { buildAllDayRow, buildEventRow, EVENT_ID } from '../../support/events';
 
 const TRIP = buildAllDayRow('2027-01-11', { id: 'trip', end: '2027-01-13T23:59:00' });
 
@@ -28,7 +28,7 @@ function listPast(events, time, maxCount = 40) {
 test('a multi-day event is listed on each of its days, among the other events', () => {
   expect(listUpcoming([buildEventRow(), TRIP], '2027-01-10T12:00')).toEqual([
     ...['2027-01-11', 'trip'],
-    ...['2027-01-12', 'trip', 'tea'],
+    ...['2027-01-12', 'trip', EVENT_ID],
     ...['2027-01-13', 'trip'],
   ]);
 });
@@ -40,7 +40,7 @@ test('a multi-day event in progress is listed from today', () => {
 test('an event that ends at midnight is not listed on the next day', () => {
   const event = buildEventRow({ end: '2027-01-13T00:00:00' });
 
-  expect(listUpcoming([event], '2027-01-12T12:00')).toEqual(['2027-01-12', 'tea']);
+  expect(listUpcoming([event], '2027-01-12T12:00')).toEqual(['2027-01-12', EVENT_ID]);
 });
 
 test('an event of a century fills only maxRowCount rows', () => {
