@@ -6,9 +6,9 @@ import { PassThrough } from 'node:stream';
 import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { OFFLINE_EXPO_ENVIRONMENT } from './expo.mjs';
 import { BACKEND_DIRECTORY, DEV_DIRECTORY, DEV_ENVIRONMENT_PATH, PYTHON_PATH } from './paths.mjs';
+import { reservePort, waitForApi, waitForExpo } from './ports.mjs';
 import {
   buildApiArguments,
   buildCeleryArguments,
@@ -16,7 +16,6 @@ import {
   buildSmtpSinkArguments,
   DEV_DATABASE_URL,
 } from './serverCommands.mjs';
-import { waitForUrl } from './waitForUrl.mjs';
 
 // Checkouts that share a database must also share its media files.
 const DATA_DIRECTORY = path.join(os.homedir(), '.veranda', new URL(DEV_DATABASE_URL).pathname);
@@ -66,9 +65,9 @@ if (!existsSync(PYTHON_PATH)) {
 }
 
 const listenAddress = options.phone ? '0.0.0.0' : LOOPBACK_ADDRESS;
-const apiPort = await getPort({ host: listenAddress, port: 8000 });
-const expoPort = await getPort({ host: listenAddress, port: 8081 });
-const smtpPort = await getPort({ host: LOOPBACK_ADDRESS, port: 1025 });
+const apiPort = await reservePort(listenAddress, 8000);
+const expoPort = await reservePort(listenAddress, 8081);
+const smtpPort = await reservePort(LOOPBACK_ADDRESS, 1025);
 const apiUrl = `http://${options.phone ? findNetworkAddress() : LOOPBACK_ADDRESS}:${apiPort}`;
 const appUrl = `http://localhost:${expoPort}`;
 const serverOptions = {
@@ -105,7 +104,7 @@ const outputStream = new PassThrough();
 outputStream.pipe(process.stdout);
 process.once('SIGINT', () => outputStream.unpipe().resume());
 
-const { result } = concurrently(
+const { commands, result } = concurrently(
   [
     buildPythonCommand('api', buildApiArguments(listenAddress, apiPort)),
     // Celery logs to stderr, and writes only its shutdown notices to stdout, even with --quiet.
@@ -125,9 +124,13 @@ const { result } = concurrently(
   { killOthersOn: ['failure', 'success'], outputStream, prefixColors: 'auto' },
 );
 
-Promise.all([waitForUrl(`${apiUrl}/health`), waitForUrl(`${appUrl}/status`)]).then(() =>
-  printLinks(appUrl, apiUrl),
-);
+const findCommand = (name) => commands.find((command) => command.name === name);
+Promise.all([
+  waitForApi(apiUrl, findCommand('api').pid),
+  waitForExpo(appUrl, DEV_DIRECTORY),
+  // The SMTP sink prints its first line once it listens.
+  new Promise((resolve) => findCommand('mail').stdout.subscribe(resolve)),
+]).then(() => printLinks(appUrl, apiUrl));
 result.then(
   () => process.exit(0),
   () => process.exit(1),

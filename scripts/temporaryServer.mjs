@@ -9,6 +9,7 @@ import { execa } from 'execa';
 import getPort from 'get-port';
 import sirv from 'sirv';
 import { BACKEND_DIRECTORY, PYTHON_PATH, WEB_EXPORT_DIRECTORY } from './paths.mjs';
+import { waitForApi } from './ports.mjs';
 import {
   buildApiArguments,
   buildCeleryArguments,
@@ -17,7 +18,6 @@ import {
   DEV_DATABASE_URL,
   getMailboxPath,
 } from './serverCommands.mjs';
-import { waitForUrl } from './waitForUrl.mjs';
 
 const HOST = '127.0.0.1';
 
@@ -57,7 +57,7 @@ export async function startTemporaryServer(environmentOverrides = {}) {
     await rm(dataDirectory, { recursive: true });
   }
 
-  await Promise.all(apiUrls.map((apiUrl) => waitForUrl(`${apiUrl}/health`)));
+  await Promise.all(apiUrls.map((apiUrl, index) => waitForApi(apiUrl, subprocesses[index].pid)));
   return {
     apiProcessIds: subprocesses.slice(0, apiPorts.length).map(({ pid }) => pid),
     apiUrls,

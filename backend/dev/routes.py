@@ -1,5 +1,6 @@
 """Test logins. These routes exist only on dev.main:app."""
 
+import os
 from typing import Literal
 from uuid import UUID, uuid4
 
@@ -23,6 +24,12 @@ class DemoAccountRead(ApiModel):
     id: UUID
     email: str | None
     token: str
+
+
+@router.get("/process-id")
+async def get_process_id() -> int:
+    """Lets a script tell the server that it started from another one on the same port."""
+    return os.getpid()
 
 
 @router.post("/sessions")

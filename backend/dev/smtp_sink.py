@@ -36,6 +36,7 @@ async def serve_smtp(port: int, mailbox_path: Path) -> None:
     server = await asyncio.get_running_loop().create_server(
         lambda: SMTP(handler, hostname="localhost", enable_SMTPUTF8=True), "127.0.0.1", port
     )
+    print(f"Listening on port {port}")
     await server.serve_forever()
 
 
