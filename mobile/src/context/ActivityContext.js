@@ -1,63 +1,84 @@
 import { createContext, useContext, useLayoutEffect, useState, useSyncExternalStore } from 'react';
 import { createEmitter } from '../utils/createEmitter';
-
-/**
- * `story` is an open player. `playback` is running speech, a recording, a video or autoplay; it has
- * no priority of its own, and auto-return waits for it.
- * @typedef {'call'|'reminder'|'story'|'prompt'|'playback'} ActivityName
- */
-
-const PRIORITY_ORDER = ['call', 'reminder', 'story', 'prompt'];
+import { isHigherPriority, selectActivePrompt } from '../utils/prompts/selectActivePrompt';
 
 const ActivityContext = createContext(null);
 
-function createActivityRegistry() {
-  const counts = new Map();
+function createActivityStore() {
   const { subscribe, notifyListeners } = createEmitter();
+  let state = { activities: [], activePrompt: null };
 
-  function changeCount(name, delta) {
-    counts.set(name, (counts.get(name) ?? 0) + delta);
+  function setActivities(activities) {
+    const candidates = activities.filter(({ priority }) => priority !== 'playback');
+    const hasPlayback = candidates.length < activities.length;
+    const { activePrompt } = state;
+    state = {
+      activities,
+      activePrompt: selectActivePrompt({ candidates, activePrompt, hasPlayback }),
+    };
     notifyListeners();
   }
 
   return {
-    hasActivity: (name) => counts.get(name) > 0,
-    registerActivity(name) {
-      changeCount(name, 1);
-      return () => changeCount(name, -1);
+    getState: () => state,
+    addActivity(activity) {
+      setActivities([...state.activities, activity]);
+      return () => setActivities(state.activities.filter((current) => current !== activity));
     },
     subscribe,
   };
 }
 
-/** Tracks which activities occupy the screen and the speaker. */
+/** Tracks what competes for the screen and the speaker, and which candidate has them. */
 export function ActivityProvider({ children }) {
-  const [registry] = useState(createActivityRegistry);
-  return <ActivityContext value={registry}>{children}</ActivityContext>;
+  const [store] = useState(createActivityStore);
+  return <ActivityContext value={store}>{children}</ActivityContext>;
 }
 
 /**
- * Registers an activity while the caller is mounted and isActive.
- * @param {ActivityName} name
+ * Offers a candidate to selectActivePrompt while the caller is mounted and isOffered.
+ *
+ * @param {string} priority One of PRIORITIES, or `playback` for running speech, audio, video,
+ *   autoplay or a recording, which is no candidate but delays prompts and auto-return.
+ * @param {number} [index] The position in PromptOutlet's list. A screen has none.
  */
-export function useActivity(name, isActive = true) {
-  const { registerActivity } = useContext(ActivityContext);
+export function useActivity(priority, isOffered = true, index = -1) {
+  const { addActivity } = useContext(ActivityContext);
   useLayoutEffect(
-    () => (isActive ? registerActivity(name) : undefined),
-    [registerActivity, name, isActive],
+    () => (isOffered ? addActivity({ priority, index }) : undefined),
+    [addActivity, priority, isOffered, index],
   );
 }
 
-/**
- * Returns whether any of names is registered, and re-renders only when that changes.
- * @param {...ActivityName} names
- */
-export function useHasActivity(...names) {
-  const { subscribe, hasActivity } = useContext(ActivityContext);
-  return useSyncExternalStore(subscribe, () => names.some(hasActivity));
+function useActivitySelector(selectValue) {
+  const { subscribe, getState } = useContext(ActivityContext);
+  return useSyncExternalStore(subscribe, () => selectValue(getState()));
 }
 
-/** Returns whether an activity that precedes name in PRIORITY_ORDER is registered. */
-export function useIsPreempted(name) {
-  return useHasActivity(...PRIORITY_ORDER.slice(0, PRIORITY_ORDER.indexOf(name)));
+/** Returns whether an activity of this priority is offered, even below a higher one. */
+export function useHasActivity(priority) {
+  return useActivitySelector(({ activities }) =>
+    activities.some((activity) => activity.priority === priority),
+  );
+}
+
+export function useIsActivePrompt(index) {
+  return useActivitySelector(({ activePrompt }) => activePrompt?.index === index);
+}
+
+/** Returns whether the active prompt has a higher priority. A null priority is never preempted. */
+export function useIsPreempted(priority) {
+  return useActivitySelector(
+    ({ activePrompt }) =>
+      priority !== null &&
+      activePrompt !== null &&
+      isHigherPriority(activePrompt.priority, priority),
+  );
+}
+
+/** Returns the active candidate if it is a call or awaits an answer, and otherwise null. */
+export function useOpenPrompt() {
+  return useActivitySelector(({ activePrompt }) =>
+    ['story', 'idle'].includes(activePrompt?.priority) ? null : activePrompt,
+  );
 }

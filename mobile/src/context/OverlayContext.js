@@ -3,20 +3,10 @@ import { createContext, useContext, useMemo, useState } from 'react';
 const OverlayListContext = createContext([]);
 const OverlayActionsContext = createContext(null);
 
+/** A new entry opens above the others, so a prompt covers a sheet without discarding its content. */
 function upsertEntry(entries, entry) {
-  if (entries.some(({ id }) => id === entry.id)) {
-    return entries.map((current) =>
-      current.id === entry.id ? { ...entry, priority: current.priority } : current,
-    );
-  }
-  // A sheet has no priority of its own. It opens above whatever is showing, and a call or prompt
-  // that arrives later covers it without discarding its content.
-  const priority = entry.priority ?? entries.at(-1)?.priority ?? 0;
-  return [
-    ...entries.filter((current) => current.priority <= priority),
-    { ...entry, priority },
-    ...entries.filter((current) => current.priority > priority),
-  ];
+  if (!entries.some(({ id }) => id === entry.id)) return [...entries, entry];
+  return entries.map((current) => (current.id === entry.id ? entry : current));
 }
 
 /**

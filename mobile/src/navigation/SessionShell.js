@@ -11,11 +11,6 @@ import { InteractionProvider } from '../context/settings/InteractionContext';
 import { PinProvider } from '../context/settings/PinContext';
 import { SystemSheetProvider } from '../context/settings/SystemSheetContext';
 import { useAccessStatus } from '../hooks/account/useAccessStatus';
-import ReminderHost from '../screens/calendar/ReminderHost';
-import CallHost from '../screens/calls/CallHost';
-import NightClockHost from '../screens/care/NightClockHost';
-import MessagePromptHost from '../screens/messages/MessagePromptHost';
-import ScheduleHost from '../screens/prompts/ScheduleHost';
 import AutoReturn from './background/AutoReturn';
 import {
   KeepAwake,
@@ -35,6 +30,7 @@ import {
   ProfileLocaleSync,
   PurchaseRecovery,
 } from './background/serverSync';
+import PromptOutlet from './PromptOutlet';
 import ScreenStack from './ScreenStack';
 
 export function SignedInProviders({ children }) {
@@ -75,11 +71,7 @@ function BackgroundComponents() {
       {isSenior && <DeviceReporter />}
       <NotificationChannel />
       {isSenior ? <SeniorNotifications /> : <FamilyNotifications />}
-      <ScheduleHost />
-      <ReminderHost />
-      <MessagePromptHost />
-      <NightClockHost />
-      <CallHost />
+      <PromptOutlet />
     </SeparateBoundaries>
   );
 }

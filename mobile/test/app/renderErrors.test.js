@@ -23,7 +23,7 @@ function ThrowOnProfile() {
 }
 
 const FAILING_OVERLAY = (
-  <FullScreenOverlay layer="prompt" label="Prompt">
+  <FullScreenOverlay label="Prompt">
     <ThrowOnProfile />
   </FullScreenOverlay>
 );

@@ -8,9 +8,9 @@ import RecoveryBoundary from '../states/RecoveryBoundary';
 /**
  * Renders children in OverlayOutlet with the caller's palette and navigation contexts.
  * Other contexts provided inside a screen do not reach children. A render error in children is
- * rethrown here, so that only the screen or host that opened the overlay has to recover.
+ * rethrown here, so that only the screen or prompt that opened the overlay has to recover.
  */
-export default function OverlayPortal({ priority, onBack, children }) {
+export default function OverlayPortal({ onBack, children }) {
   const id = useId();
   const { upsertOverlay, removeOverlay } = useOverlayActions();
   const palette = usePalette();
@@ -33,7 +33,7 @@ export default function OverlayPortal({ priority, onBack, children }) {
         </NavigationRouteContext>
       </NavigationContext>
     );
-    upsertOverlay({ id, priority, onBack, element });
+    upsertOverlay({ id, onBack, element });
   });
 
   return null;

@@ -27,7 +27,6 @@ export function useRingCycle({ callerId, announcement }) {
   const countdown = translate('calls.incoming.countdown', { count: AUTO_ANSWER_DELAY_SEC });
 
   const { isSpeaking, isListening, voiceHint } = useSpokenPrompt({
-    activity: 'call',
     vocabulary: 'call',
     text: canAutoAnswer ? `${announcement} ${countdown}.` : announcement,
     isPaused: isRinging,

@@ -1,47 +1,39 @@
 import { useState } from 'react';
-import { useHasActivity, useIsPreempted } from '../../context/ActivityContext';
 import { useAppNavigation, useCurrentRoute } from '../../context/AppNavigationContext';
 import { buildDeferral, findMessageToOffer } from '../../utils/messages/promptDeferral';
 import { useIsQuietHours } from '../care/useIsQuietHours';
+import { useDeviceSettings } from '../settings/useDeviceSettings';
 import { usePersistedState } from '../sync/usePersistedState';
 import { useCurrentMinute } from '../ui/useCurrentMinute';
 import { useIsForeground } from '../ui/useIsForeground';
-import { useTimeout } from '../ui/useTimeout';
 import { useMessages } from './useMessages';
 
-// Lets a reminder or a schedule that is due at the same moment register its activity first.
-const OPENING_DELAY_MS = 2000;
-
-/**
- * `message` is the one to offer now, or null. The prompt waits for an idle Home outside quiet hours.
- * closePrompt takes the outcome: accepted, declined or unanswered.
- */
-export function useMessagePrompt() {
+/** Offers an unread message in simple mode, on Home and outside quiet hours. */
+export function useMessagePrompt({ isActive }) {
   const { openRoute } = useAppNavigation();
   const { messages } = useMessages();
+  const { simpleMode } = useDeviceSettings().settings;
   const currentMinute = useCurrentMinute();
   const isOnHome = useCurrentRoute().name === 'Home';
   const isForeground = useIsForeground();
   const isQuietHours = useIsQuietHours();
-  const isPreempted = useIsPreempted('prompt');
-  const isBusy = useHasActivity('prompt', 'playback');
   const [deferral, setDeferral] = usePersistedState('messagePromptDeferral', null);
-  const [messageId, setMessageId] = useState(null);
+  // Keeps the open prompt on its message when a newer one arrives.
+  const [openMessageId, setOpenMessageId] = useState(null);
 
-  const canShow = isOnHome && isForeground && !isQuietHours && !isPreempted;
-  const message = messages.find(({ id }) => id === messageId) ?? null;
-  // An interrupted prompt is not deferred, so it opens again afterwards.
-  if (messageId && !(canShow && message)) setMessageId(null);
+  const canOffer = simpleMode && isOnHome && isForeground && !isQuietHours;
+  const openMessage = messages.find(({ id }) => id === openMessageId);
+  const message =
+    canOffer && (openMessage ?? findMessageToOffer(messages, deferral, currentMinute));
+  const shownMessageId = isActive && message ? message.id : null;
+  if (shownMessageId !== openMessageId) setOpenMessageId(shownMessageId);
 
-  const candidate = findMessageToOffer(messages, deferral, currentMinute);
-  const shouldOpen = candidate !== null && canShow && !isBusy;
-  useTimeout(() => setMessageId(candidate.id), shouldOpen ? OPENING_DELAY_MS : null);
-
+  /** @param {'accepted'|'declined'|'unanswered'} outcome */
   function closePrompt(outcome) {
     setDeferral(buildDeferral(messages.slice(messages.indexOf(message)), outcome, currentMinute));
-    setMessageId(null);
-    if (outcome === 'accepted') openRoute('Messages', { messageId, readsAloud: true });
+    setOpenMessageId(null);
+    if (outcome === 'accepted') openRoute('Messages', { messageId: message.id, readsAloud: true });
   }
 
-  return { message, closePrompt };
+  return message ? { key: message.id, message, onClose: closePrompt } : null;
 }

@@ -19,7 +19,7 @@ import { useIsSuspended } from './useIsSuspended';
  * @param {string|null} [options.text] Without text or a recording, `isFinished` is true at once.
  * @param {object|null} [options.recording] A MediaItem that replaces text unless it fails to play.
  * @param {string|number} [options.replayKey] A new value starts the narration again.
- * @param {import('../../context/ActivityContext').ActivityName} [options.activity]
+ * @param {string|null} [options.activity] The priority of the caller; null in the active prompt.
  * @param {boolean} [options.isPaused]
  * @param {() => void} [options.onFinish] Also called after an engine failure or a timeout.
  * @returns {{isSpeaking: boolean, isFinished: boolean}}

@@ -1,30 +1,27 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useActivity, useIsPreempted } from '../../context/ActivityContext';
 import { useLocale } from '../../context/LocaleContext';
 import { PROMPT_TIMEOUT_MS } from '../../utils/prompts/promptTimeout';
-import { useIsSuspended } from '../narration/useIsSuspended';
 import { useNarration } from '../narration/useNarration';
+import { useIsForeground } from '../ui/useIsForeground';
 import { useKeyedState } from '../ui/useKeyedState';
 import { useTimeout } from '../ui/useTimeout';
 import { useRecognition } from './useRecognition';
 
 /**
- * While the caller is mounted: registers `activity`, speaks text, then listens for one answer.
- * It is silent, with the microphone off, in the background and while `activity` is preempted.
+ * Speaks text, then listens for one answer, in a component that PromptOutlet mounts while it is the
+ * active prompt. In the background it is silent, with the microphone off.
  *
  * @param {object} options
- * @param {'call'|'reminder'|'prompt'} [options.activity]
  * @param {string} options.text Followed by "Say yes or no" when the recognizer can be relied on.
  * @param {'yesNo'|'acknowledge'|'call'} [options.vocabulary]
  * @param {boolean} [options.isPaused] Stops speaking and listening; text is repeated afterwards.
  * @param {() => void} options.onAccept
  * @param {() => void} [options.onDecline]
- * @param {() => void} [options.onTimeout] Called after PROMPT_TIMEOUT_MS without preemption.
+ * @param {() => void} [options.onTimeout] Called after PROMPT_TIMEOUT_MS.
  * @returns {{isSpeaking: boolean, isListening: boolean, voiceHint: string|null}} voiceHint is for
  *   PromptLayout, which shows it while isListening. It is null when only the buttons work.
  */
 export function useSpokenPrompt({
-  activity = 'prompt',
   text,
   vocabulary = 'yesNo',
   isPaused = false,
@@ -34,8 +31,7 @@ export function useSpokenPrompt({
 }) {
   const { translate } = useLocale();
   const { status, support, hasWorked, recordResult, startListening } = useRecognition();
-  const isPreempted = useIsPreempted(activity);
-  const isSuspended = useIsSuspended(activity);
+  const isForeground = useIsForeground();
   const [hasStoppedListening, setHasStoppedListening] = useKeyedState(text, false);
   const instruction = translate(`prompts.voiceHints.${vocabulary}`);
   // A recognizer that is untried or has failed still listens, but unannounced until it has worked.
@@ -43,17 +39,16 @@ export function useSpokenPrompt({
   // Decided once for each reading, because a change of text would start the narration again.
   const [speaksInstruction] = useKeyedState(`${isPaused}:${status}:${text}`, isReliable);
 
-  useActivity(activity);
-  useTimeout(onTimeout, onTimeout && !isPreempted ? PROMPT_TIMEOUT_MS : null);
+  useTimeout(onTimeout, onTimeout ? PROMPT_TIMEOUT_MS : null);
   const { isSpeaking, isFinished } = useNarration({
     text: speaksInstruction ? `${text} ${instruction}` : text,
-    activity,
+    activity: null,
     replayKey: String(isPaused),
     isPaused: isPaused || status === 'loading',
   });
 
   const acceptsVoice = status === 'ready' && !hasStoppedListening;
-  const shouldListen = acceptsVoice && isFinished && !isSuspended;
+  const shouldListen = acceptsVoice && isFinished && isForeground;
   const [hasStarted, setHasStarted] = useKeyedState(shouldListen, false);
 
   const handleAnswer = useEffectEvent((answer) => {

@@ -1,7 +1,9 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useHasActivity } from '../../context/ActivityContext';
+import { endOfMinute } from 'date-fns';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useHasActivity, useOpenPrompt } from '../../context/ActivityContext';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useServices } from '../../context/ServicesContext';
+import { isHigherPriority } from '../../utils/prompts/selectActivePrompt';
 import { listDueFirings } from '../../utils/schedules/scheduleFiring';
 import { useGroupTimeZone } from '../calendar/useGroupTimeZone';
 import { useIsQuietHours } from '../care/useIsQuietHours';
@@ -13,57 +15,60 @@ import { usePlayableSchedules } from './usePlayableSchedules';
 const MAX_HANDLED_KEY_COUNT = 20;
 
 /**
- * Fires the schedules. `story` is the summary to offer now, or null. A tap on a schedule's
- * notification counts as a yes.
+ * Offers the story of a due schedule. A firing is skipped during a call, a story, another prompt or
+ * quiet hours. It waits for a reminder, which would otherwise cancel a daily story every day.
+ * A tap on a schedule's notification counts as a yes.
  */
-export function useScheduledPrompt() {
+export function useScheduledPrompt({ isActive }) {
   const { notifications } = useServices();
   const { openRoute } = useAppNavigation();
   const schedules = usePlayableSchedules();
   const timeZone = useGroupTimeZone();
-  const currentMinute = useCurrentMinute();
+  const nowMs = endOfMinute(useCurrentMinute()).getTime();
   const isForeground = useIsForeground();
   const isQuietHours = useIsQuietHours();
   const isInCall = useHasActivity('call');
-  const shouldSkip = useHasActivity('call', 'story', 'prompt') || isQuietHours;
-  // A reminder only defers a firing; otherwise a daily reminder could cancel a daily story.
-  const shouldDefer = (useHasActivity('reminder', 'playback') && !shouldSkip) || !isForeground;
+  const isInStory = useHasActivity('story');
+  const openPrompt = useOpenPrompt();
   const [handledKeys, setHandledKeys] = usePersistedState('handledScheduleFirings', []);
-  const [storyId, setStoryId] = useState(null);
+  const [openStoryId, setOpenStoryId] = useState(null);
 
-  const story = schedules.find((schedule) => schedule.storyId === storyId)?.story ?? null;
-  if (storyId && (!story || isInCall || !isForeground)) setStoryId(null);
+  const isInOtherPrompt =
+    !isActive && openPrompt !== null && isHigherPriority('story', openPrompt.priority);
+  const shouldSkip =
+    isInCall || isInStory || isInOtherPrompt || isQuietHours || openStoryId !== null;
+  const [dueFiring] = isForeground
+    ? listDueFirings({ schedules, timeZone, nowMs, handledKeys })
+    : [];
+  const openStory = schedules.find(({ storyId }) => storyId === openStoryId)?.story;
+  const story = openStory ?? (shouldSkip ? null : dueFiring?.schedule.story);
+  if (isActive && story && !openStoryId) setOpenStoryId(story.id);
+  if (openStoryId && (!openStory || isInCall || !isForeground)) setOpenStoryId(null);
 
-  function markHandled(keys) {
-    setHandledKeys((currentKeys) => [...currentKeys, ...keys].slice(-MAX_HANDLED_KEY_COUNT));
+  function markHandled(key) {
+    setHandledKeys((currentKeys) => [...currentKeys, key].slice(-MAX_HANDLED_KEY_COUNT));
   }
 
-  function playStory(playedStoryId) {
-    setStoryId(null);
-    openRoute('StoryPlayer', { storyId: playedStoryId, trigger: 'schedule', autoplay: true });
+  function playStory(storyId) {
+    setOpenStoryId(null);
+    openRoute('StoryPlayer', { storyId, trigger: 'schedule', autoplay: true });
   }
 
-  const fireDueSchedules = useEffectEvent(() => {
-    const firings = listDueFirings({ schedules, timeZone, nowMs: Date.now(), handledKeys });
-    if (firings.length === 0) return;
-    markHandled(firings.map(({ key }) => key));
-    if (!shouldSkip) setStoryId(firings[0].schedule.storyId);
-  });
-
-  useEffect(() => {
-    if (shouldDefer) return undefined;
-    // The timer lets a reminder that is due in the same minute register its activity first.
-    const timeoutId = setTimeout(() => fireDueSchedules(), 0);
-    return () => clearTimeout(timeoutId);
-  }, [shouldDefer, currentMinute, schedules, timeZone]);
+  // A firing is handled once it is open or skipped. Until then it waits, for as long as it is due.
+  const keyToHandle = shouldSkip && dueFiring?.key;
+  const handleFiring = useEffectEvent(markHandled);
+  useLayoutEffect(() => {
+    if (keyToHandle) handleFiring(keyToHandle);
+  }, [keyToHandle]);
 
   const handleTap = useEffectEvent(({ firingKey, scheduledStoryId }) => {
     if (!firingKey || isInCall) return;
-    markHandled([firingKey]);
+    markHandled(firingKey);
     playStory(scheduledStoryId);
   });
 
   useEffect(() => notifications.subscribeToTaps((data) => handleTap(data)), [notifications]);
 
-  return { story, acceptPrompt: () => playStory(storyId), dismissPrompt: () => setStoryId(null) };
+  if (!story) return null;
+  return { story, onAccept: () => playStory(story.id), onDismiss: () => setOpenStoryId(null) };
 }

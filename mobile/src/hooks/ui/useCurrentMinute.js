@@ -3,27 +3,31 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+// One timer serves every subscriber, so prompts that are due in one minute are offered in one commit.
+const listeners = new Set();
+let timeoutId;
+
 function getMinuteStartMs() {
   return startOfMinute(Date.now()).getTime();
 }
 
+function scheduleTick() {
+  const delayMs = getMinuteStartMs() + millisecondsInMinute - Date.now();
+  timeoutId = setTimeout(() => {
+    scheduleTick();
+    listeners.forEach((listener) => listener());
+  }, delayMs);
+}
+
 /** Calls onChange at the start of each minute, and returns an unsubscribe function. */
 export function subscribeToMinutes(onChange) {
-  let timeoutId;
-
-  function scheduleTick() {
-    const delayMs = getMinuteStartMs() + millisecondsInMinute - Date.now();
-    timeoutId = setTimeout(() => {
-      scheduleTick();
-      onChange();
-    }, delayMs);
-  }
-
-  scheduleTick();
+  if (listeners.size === 0) scheduleTick();
+  listeners.add(onChange);
   // Timers are suspended while the app is in the background.
   const subscription = AppState.addEventListener('change', onChange);
   return () => {
-    clearTimeout(timeoutId);
+    listeners.delete(onChange);
+    if (listeners.size === 0) clearTimeout(timeoutId);
     subscription.remove();
   };
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useHasActivity } from '../../context/ActivityContext';
+import { useHasActivity, useOpenPrompt } from '../../context/ActivityContext';
 import { useAppNavigation, useCurrentRoute } from '../../context/AppNavigationContext';
 import { useSession } from '../../context/SessionContext';
 import { usePin } from '../../context/settings/PinContext';
@@ -32,7 +32,7 @@ export default function AutoReturn() {
   const { isSenior } = useSession();
   const { isUnlocked } = usePin();
   const { autoReturnSec } = useDeviceSettings().settings;
-  const isScreenOccupied = useHasActivity('call', 'reminder', 'prompt');
+  const openPrompt = useOpenPrompt();
   const isSystemSheetOpen = useIsSystemSheetOpen();
   const isForeground = useIsForeground();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
@@ -42,7 +42,7 @@ export default function AutoReturn() {
     isSenior,
     isScreenReaderEnabled,
   });
-  const canReturn = timeoutMs !== null && !isScreenOccupied && !isSystemSheetOpen;
+  const canReturn = timeoutMs !== null && !openPrompt && !isSystemSheetOpen;
 
   // The countdown stops in the background, so a device that slept would wake in unlocked Settings.
   useResumeAfterAbsence(EXTENDED_IDLE_TIMEOUT_MS, () => {

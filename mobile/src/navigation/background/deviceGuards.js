@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect } from 'react';
-import { useHasActivity } from '../../context/ActivityContext';
+import { useOpenPrompt } from '../../context/ActivityContext';
 import { useCurrentRoute } from '../../context/AppNavigationContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
@@ -20,7 +20,7 @@ export function SeniorInputLock() {
   const { isSenior } = useSession();
   const { isUnlocked } = usePin();
   const { name } = useCurrentRoute();
-  const isCovered = useHasActivity('call', 'reminder', 'prompt');
+  const openPrompt = useOpenPrompt();
   // Behind the PIN, the user is a visiting relative.
   const isUsedBySenior = isSenior && !isUnlocked;
 
@@ -31,7 +31,7 @@ export function SeniorInputLock() {
 
   useLayoutEffect(() => {
     if (isUsedBySenior) lockWindow();
-  }, [isUsedBySenior, name, isCovered, lockWindow]);
+  }, [isUsedBySenior, name, openPrompt, lockWindow]);
 
   return null;
 }

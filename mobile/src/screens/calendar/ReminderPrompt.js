@@ -75,7 +75,6 @@ export default function ReminderPrompt({ occurrence, nowMs, onClose }) {
   const { title, note } = occurrence;
   const { dayAndTime } = describeOccurrence(occurrence, nowMs, locale);
   const { voiceHint, isListening } = useSpokenPrompt({
-    activity: 'reminder',
     text: joinSentences([label, title, dayAndTime, note]),
     vocabulary: 'acknowledge',
     onAccept: onClose,
@@ -95,7 +94,7 @@ export default function ReminderPrompt({ occurrence, nowMs, onClose }) {
   );
 
   return (
-    <FullScreenOverlay layer="reminder" label={label}>
+    <FullScreenOverlay label={label}>
       <PromptLayout voiceHint={voiceHint} isListening={isListening} actions={actions}>
         <ReminderCard label={label} title={title} dayAndTime={dayAndTime} note={note} />
       </PromptLayout>

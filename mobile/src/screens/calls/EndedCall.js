@@ -34,7 +34,7 @@ export default function EndedCall({ call, outcome, peer, isCaller }) {
     dismissOutcome();
   }
 
-  useNarration({ text: isSpoken ? `${peer.displayName} ${status}.` : null, activity: 'call' });
+  useNarration({ text: isSpoken ? `${peer.displayName} ${status}.` : null, activity: null });
   useAnnouncement(isSpoken ? null : status);
   useTimeout(closeScreen, displayDurationMs);
 

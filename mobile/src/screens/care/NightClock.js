@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
-import { BasePressable, Icon, ScaledText } from '../../components';
+import { BasePressable, FullScreenOverlay, Icon, ScaledText } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
@@ -23,35 +23,37 @@ export default function NightClock({ onWake }) {
   const hint = translate('care.night.hint');
 
   return (
-    <View style={[styles.background, { backgroundColor: palette.nightBackground }]}>
-      <StatusBar hidden />
-      <BasePressable
-        label={[title, formatTime(now), hint].join(', ')}
-        onPress={onWake}
-        style={styles.content}
-      >
-        {(isTablet || !isLandscape) && <Icon name="moon" size={56} color="nightText" />}
-        <View style={styles.timeRow}>
-          <NightText variant="largeClock" weight="medium">
-            {time}
-          </NightText>
-          {period && (
-            <NightText variant="heading" maxScale={1.2}>
-              {period}
+    <FullScreenOverlay label={title}>
+      <View style={[styles.background, { backgroundColor: palette.nightBackground }]}>
+        <StatusBar hidden />
+        <BasePressable
+          label={[title, formatTime(now), hint].join(', ')}
+          onPress={onWake}
+          style={styles.content}
+        >
+          {(isTablet || !isLandscape) && <Icon name="moon" size={56} color="nightText" />}
+          <View style={styles.timeRow}>
+            <NightText variant="largeClock" weight="medium">
+              {time}
             </NightText>
-          )}
-        </View>
-        <NightText variant="title" weight="medium">
-          {title}
-        </NightText>
-        <NightText maxScale={1.4}>
-          {capitalizeFirstLetter(formatDate(now, 'weekdayMonthDay'))}
-        </NightText>
-        <NightText variant="secondary" maxScale={1.3} style={styles.hint}>
-          {hint}
-        </NightText>
-      </BasePressable>
-    </View>
+            {period && (
+              <NightText variant="heading" maxScale={1.2}>
+                {period}
+              </NightText>
+            )}
+          </View>
+          <NightText variant="title" weight="medium">
+            {title}
+          </NightText>
+          <NightText maxScale={1.4}>
+            {capitalizeFirstLetter(formatDate(now, 'weekdayMonthDay'))}
+          </NightText>
+          <NightText variant="secondary" maxScale={1.3} style={styles.hint}>
+            {hint}
+          </NightText>
+        </BasePressable>
+      </View>
+    </FullScreenOverlay>
   );
 }
 

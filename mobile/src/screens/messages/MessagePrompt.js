@@ -23,7 +23,7 @@ export default function MessagePrompt({ message, onClose }) {
   });
 
   return (
-    <FullScreenOverlay layer="prompt" label={question} onBack={answers.onDecline}>
+    <FullScreenOverlay label={question} onBack={answers.onDecline}>
       <PromptLayout
         question={question}
         voiceHint={voiceHint}

@@ -27,7 +27,7 @@ export default function StoryPrompt({ story, onAccept, onDismiss }) {
   });
 
   return (
-    <FullScreenOverlay layer="prompt" label={question} onBack={onDismiss}>
+    <FullScreenOverlay label={question} onBack={onDismiss}>
       <PromptLayout
         question={question}
         voiceHint={voiceHint}

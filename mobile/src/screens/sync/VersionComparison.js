@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Button, MediaTile, ScaledText } from '../../components';
-import { useActivity, useHasActivity } from '../../context/ActivityContext';
+import { useActivity, useIsPreempted } from '../../context/ActivityContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
@@ -17,7 +17,7 @@ const MIN_PANEL_WIDTH = 240;
 function useRecordingToggle() {
   const [recording, setRecording] = useState(null);
   const isFocused = useIsFocused();
-  const isInterrupted = useHasActivity('call', 'reminder') || !isFocused;
+  const isInterrupted = useIsPreempted('story') || !isFocused;
   const { isPlaying, setIsPlaying } = useRecordingPlayback(recording, { isInterrupted });
   useActivity('playback', isPlaying);
   const playingId = isPlaying ? recording.id : null;

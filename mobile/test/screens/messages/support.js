@@ -1,6 +1,6 @@
 import { renderWithStory } from '../../support/playback';
 
-const MESSAGING_GROUP = {
+export const MESSAGING_GROUP = {
   plan: 'share_messaging',
   planStatus: 'active',
   phoneNumber: '+14385550100',

@@ -8,7 +8,7 @@ import {
   ScaledText,
   SurfaceCard,
 } from '../../../components';
-import { useActivity, useHasActivity } from '../../../context/ActivityContext';
+import { useActivity, useIsPreempted } from '../../../context/ActivityContext';
 import { useConfirmation } from '../../../context/ConfirmationContext';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
@@ -79,7 +79,7 @@ export default function RecorderSheet({ recording, script, slide, onChange, onCl
   const { translate } = useLocale();
   const { shouldStack } = useLayout();
   const requestConfirmation = useConfirmation();
-  const isInterrupted = useHasActivity('call', 'reminder');
+  const isInterrupted = useIsPreempted('story');
   const recorder = useVoiceRecorder({ isInterrupted, onRecorded: onChange });
   const playback = useRecordingPlayback(recording, { isInterrupted });
   const { isRecording } = recorder;

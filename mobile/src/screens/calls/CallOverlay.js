@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { FullScreenOverlay } from '../../components';
-import { useActivity } from '../../context/ActivityContext';
 import { useCallController, useCallState } from '../../context/CallContext';
 import { useLocale } from '../../context/LocaleContext';
 import { PaletteProvider } from '../../context/PaletteContext';
@@ -42,8 +41,14 @@ function usePlanOffer(outcome) {
   }, [outcome, isSenior]);
 }
 
+/** Offers the call for as long as it rings, runs or shows its outcome. */
+export function useCurrentCall() {
+  const state = useCallState();
+  return state.phase === 'idle' ? null : { state };
+}
+
 // The overlay renders one commit later, so its screens get the state as props of one snapshot.
-function CallOverlay({ state }) {
+export default function CallOverlay({ state }) {
   const { phase, call, outcome } = state;
   const { translate } = useLocale();
   const { user, isSenior } = useSession();
@@ -55,7 +60,6 @@ function CallOverlay({ state }) {
   const isGuided = phase === 'active' && call.kind === 'guided';
   const Screen = isGuided ? GuidedSession : PHASE_SCREENS[phase];
 
-  useActivity('call');
   useKeepAwake('call');
   usePlanOffer(outcome);
   useLayoutEffect(() => {
@@ -64,18 +68,9 @@ function CallOverlay({ state }) {
 
   return (
     <PaletteProvider theme={isGuided ? 'player' : 'dark'}>
-      <FullScreenOverlay
-        layer="call"
-        label={translate('calls.callWith', { name: peer.displayName })}
-      >
+      <FullScreenOverlay label={translate('calls.callWith', { name: peer.displayName })}>
         <Screen key={call.id} {...state} peer={peer} isCaller={call.callerId === user.id} />
       </FullScreenOverlay>
     </PaletteProvider>
   );
-}
-
-/** Covers every screen for as long as a call rings, runs or shows its outcome. */
-export default function CallHost() {
-  const state = useCallState();
-  return state.phase === 'idle' ? null : <CallOverlay state={state} />;
 }

@@ -1,0 +1,48 @@
+import RecoveryBoundary from '../components/states/RecoveryBoundary';
+import { useActivity, useIsActivePrompt } from '../context/ActivityContext';
+import { useSession } from '../context/SessionContext';
+import { useDueReminder } from '../hooks/calendar/useDueReminder';
+import { useNightClock } from '../hooks/care/useNightClock';
+import { useMessagePrompt } from '../hooks/messages/useMessagePrompt';
+import { useScheduledPrompt } from '../hooks/schedules/useScheduledPrompt';
+import ReminderPrompt from '../screens/calendar/ReminderPrompt';
+import CallOverlay, { useCurrentCall } from '../screens/calls/CallOverlay';
+import NightClock from '../screens/care/NightClock';
+import MessagePrompt from '../screens/messages/MessagePrompt';
+import StoryPrompt from '../screens/prompts/StoryPrompt';
+
+/**
+ * useCandidate({isActive}) returns the props of component for as long as it has something to show,
+ * and otherwise null. A new `key` among them remounts component. Of two waiting candidates with one
+ * priority, the earlier line opens first.
+ */
+const PROMPTS = [
+  { priority: 'call', useCandidate: useCurrentCall, component: CallOverlay, isForFamily: true },
+  { priority: 'reminder', useCandidate: useDueReminder, component: ReminderPrompt },
+  { priority: 'prompt', useCandidate: useScheduledPrompt, component: StoryPrompt },
+  { priority: 'prompt', useCandidate: useMessagePrompt, component: MessagePrompt },
+  { priority: 'idle', useCandidate: useNightClock, component: NightClock },
+];
+
+function PromptCandidate({ index, priority, useCandidate, component: Prompt }) {
+  const isActive = useIsActivePrompt(index);
+  const candidate = useCandidate({ isActive });
+  useActivity(priority, Boolean(candidate), index);
+  if (!candidate || !isActive) return null;
+
+  const { key, ...promptProps } = candidate;
+  return <Prompt key={key} {...promptProps} />;
+}
+
+/**
+ * Renders the result of selectActivePrompt. Each kind has its own boundary, so an error in its hook
+ * or component withdraws only that candidate. A family phone runs only those that are isForFamily.
+ */
+export default function PromptOutlet() {
+  const { isSenior } = useSession();
+  return PROMPTS.map(({ isForFamily, ...prompt }, index) => (
+    <RecoveryBoundary key={index}>
+      {(isSenior || isForFamily) && <PromptCandidate index={index} {...prompt} />}
+    </RecoveryBoundary>
+  ));
+}
