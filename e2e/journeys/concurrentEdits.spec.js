@@ -229,5 +229,7 @@ test("a later text size at the offline device outranks the owner's", async ({
 
   await pollSettings().toMatchObject({ values: { fontScale: 180 }, isPending: false });
   await expect(seniorPage.getByText('180%')).toBeVisible();
-  await expect(ownerPage.getByRole('heading', { name: 'Changed on the device' })).toBeVisible();
+
+  await tapButton(ownerPage, 'Use mine');
+  await expect(seniorPage.getByText('140%')).toBeVisible();
 });

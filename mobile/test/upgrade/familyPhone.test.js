@@ -153,6 +153,20 @@ describe('after reconnecting', () => {
     expect(server.readMediaItem(slides[0].recordingId).kind).toBe('audio');
   });
 
+  test('the draft of an edited story has no base row, and is sent whole', async () => {
+    const { server } = await launchAndReconnect();
+
+    await openRoute('StoryEditor', { storyId: BEST_OF_SUMMER_ID });
+    await pressControl('Save story');
+    await advanceTime(5000);
+
+    const { body } = server.getRequests(`PUT /stories/${BEST_OF_SUMMER_ID}`).at(-1);
+    expect(body).not.toHaveProperty('baseVersion');
+    expect(JSON.stringify(server.collections.stories.getRow(BEST_OF_SUMMER_ID))).toContain(
+      'Big waves',
+    );
+  });
+
   test('a lost edit can still be restored', async () => {
     const { listServerRows } = await launchAndReconnect();
 
