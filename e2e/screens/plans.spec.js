@@ -157,7 +157,7 @@ test('export and group deletion', async ({ createHousehold, openGroupPlan, trans
   await tapButton(page, translate('privacy.deletion.title'));
   await captureScreen(page, 'delete-group');
   await tapButton(page, translate('privacy.deletion.group.action'));
-  await captureScreen(page, 'delete-group-confirmation');
+  await captureScreenVariants(page, 'delete-group-confirmation');
 
   await tapButton(page, translate('privacy.deletion.confirm'));
   await expect(page.getByText(translate('privacy.deletion.done'))).toBeVisible();

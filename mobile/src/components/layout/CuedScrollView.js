@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
@@ -11,7 +11,10 @@ import Button from '../buttons/Button';
 const OVERFLOW_TOLERANCE = 8;
 const PAGE_FRACTION = 0.7;
 
-/** A scroll view that shows a "More" button below its content whenever the content overflows. */
+/**
+ * A scroll view that shows a "More" button below its content whenever the content overflows,
+ * except above the keyboard, where the field needs the height.
+ */
 export default function CuedScrollView({ style, ...scrollProps }) {
   const { translate } = useLocale();
   const palette = usePalette();
@@ -21,6 +24,7 @@ export default function CuedScrollView({ style, ...scrollProps }) {
   const [{ height }, handleLayout] = useMeasuredSize();
   const [contentHeight, setContentHeight] = useState(0);
   const [isAtEnd, setIsAtEnd] = useState(false);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const hasOverflow = height > 0 && contentHeight > height + OVERFLOW_TOLERANCE;
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
@@ -44,7 +48,7 @@ export default function CuedScrollView({ style, ...scrollProps }) {
         scrollEventThrottle={16}
         {...scrollProps}
       />
-      {hasOverflow && (
+      {hasOverflow && !isKeyboardVisible && (
         <View style={[styles.cue, { borderColor: palette.divider }]}>
           <Button
             variant="tinted"

@@ -1,7 +1,8 @@
 import { BlurView } from 'expo-blur';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PaneLayoutProvider, useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useInputLock } from '../../context/settings/InputLockContext';
@@ -9,6 +10,7 @@ import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { radius, sizes, spacing } from '../../theme';
 import IconButton from '../buttons/IconButton';
+import CuedScrollView from '../layout/CuedScrollView';
 import FadeInView from '../surfaces/FadeInView';
 import ScaledText from '../text/ScaledText';
 
@@ -60,6 +62,36 @@ function SheetHeader({ title, onClose }) {
   );
 }
 
+function SheetBody({ footer, isScrollable, children }) {
+  const { bottom } = useSafeAreaInsets();
+  const { width, isShort } = useLayout();
+  // In a short window, a footer below the content would leave it no height.
+  const hasSideFooter = isShort && isScrollable && Boolean(footer && children);
+  const paneWidth = hasSideFooter ? Math.min(width, sizes.readableWidth) / 2 : width;
+  const footerStyle = [hasSideFooter && styles.sideFooter, { paddingBottom: bottom + spacing.lg }];
+
+  return (
+    <View style={[isScrollable ? styles.body : styles.fixedContent, hasSideFooter && styles.row]}>
+      <PaneLayoutProvider width={paneWidth}>
+        {isScrollable ? (
+          <CuedScrollView
+            // The whole sheet already avoids the keyboard.
+            enabled={false}
+            keyboardShouldPersistTaps="handled"
+            style={hasSideFooter ? { marginBottom: bottom } : styles.body}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </CuedScrollView>
+        ) : (
+          <View style={[styles.content, styles.fixedContent]}>{children}</View>
+        )}
+        {footer && <View style={[styles.footer, footerStyle]}>{footer}</View>}
+      </PaneLayoutProvider>
+    </View>
+  );
+}
+
 /** The visible part of a BottomSheet. Without isScrollable it is full height, for a FlashList. */
 export default function SheetPanel({ title, footer, isScrollable = true, onClose, children }) {
   const palette = usePalette();
@@ -67,7 +99,7 @@ export default function SheetPanel({ title, footer, isScrollable = true, onClose
   useAnnouncement(title);
   const panelStyle = {
     marginTop: safeArea.top + spacing.xl,
-    paddingBottom: safeArea.bottom,
+    paddingBottom: footer ? 0 : safeArea.bottom,
     backgroundColor: palette.screenBackground,
     borderColor: palette.cardBorder,
     flexGrow: isScrollable ? 0 : 1,
@@ -84,18 +116,9 @@ export default function SheetPanel({ title, footer, isScrollable = true, onClose
           style={[styles.panel, panelStyle]}
         >
           <SheetHeader title={title} onClose={onClose} />
-          {isScrollable ? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.content, styles.fixedContent]}>{children}</View>
-          )}
-          {footer && <View style={styles.content}>{footer}</View>}
+          <SheetBody footer={footer} isScrollable={isScrollable}>
+            {children}
+          </SheetBody>
         </View>
       </KeyboardAvoidingView>
     </FadeInView>
@@ -120,6 +143,11 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   title: { flex: 1 },
+  row: { flexDirection: 'row' },
+  // As high as its content, unless that does not fit.
+  body: { flex: -1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   fixedContent: { flex: 1 },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  sideFooter: { width: '50%', alignSelf: 'flex-end', paddingLeft: 0 },
 });
