@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../context/PaletteContext';
-import { SnackbarContext } from '../../context/SnackbarContext';
+import { FooterRegistrationContext, SnackbarContext } from '../../context/SnackbarContext';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { radius, sizes, spacing } from '../../theme';
 import Button from '../buttons/Button';
@@ -12,8 +12,8 @@ import IconText from '../text/IconText';
 
 const MESSAGE_TIMEOUT_MS = 5000;
 const ACTION_TIMEOUT_MS = 12_000;
-// Clears the floating tab bar and a screen's footer button.
-const BOTTOM_OFFSET = 104;
+// Clears the floating tab bar.
+const MIN_BOTTOM_OFFSET = 104;
 
 const TONE_ICONS = {
   success: 'checkmark-circle',
@@ -22,12 +22,15 @@ const TONE_ICONS = {
 };
 
 /** The message that useSnackbar() shows. Without an action, touches pass through it. */
-function Snackbar({ message, tone = 'success', action, onDismiss }) {
+function Snackbar({ message, tone = 'success', action, footers, onDismiss }) {
   const palette = usePalette();
   const safeArea = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   useAnnouncement(message);
-  const bottom = Math.max(safeArea.bottom, keyboardHeight) + BOTTOM_OFFSET;
+  const bottom = Math.max(
+    Math.max(safeArea.bottom, keyboardHeight) + MIN_BOTTOM_OFFSET,
+    ...footers.map(({ height }) => keyboardHeight + height + spacing.sm),
+  );
   const colors = { backgroundColor: palette.inverseBackground, boxShadow: palette.floatingShadow };
 
   function handleActionPress() {
@@ -36,7 +39,10 @@ function Snackbar({ message, tone = 'success', action, onDismiss }) {
   }
 
   return (
-    <View style={[styles.container, { bottom, pointerEvents: action ? 'auto' : 'none' }]}>
+    <View
+      testID="snackbar"
+      style={[styles.container, { bottom, pointerEvents: action ? 'auto' : 'none' }]}
+    >
       <FadeInView role="status" style={[styles.snackbar, colors]}>
         <IconText icon={TONE_ICONS[tone]} color="inverseText" weight="medium" maxScale={1.5}>
           {message}
@@ -56,6 +62,12 @@ function Snackbar({ message, tone = 'success', action, onDismiss }) {
 
 export default function SnackbarProvider({ children }) {
   const [snackbar, setSnackbar] = useState(null);
+  const [footers, setFooters] = useState([]);
+
+  const registerFooter = useCallback((footer) => {
+    setFooters((current) => [...current, footer]);
+    return () => setFooters((current) => current.filter((other) => other !== footer));
+  }, []);
 
   useEffect(() => {
     if (!snackbar) return undefined;
@@ -66,8 +78,8 @@ export default function SnackbarProvider({ children }) {
 
   return (
     <SnackbarContext value={setSnackbar}>
-      {children}
-      {snackbar && <Snackbar {...snackbar} onDismiss={() => setSnackbar(null)} />}
+      <FooterRegistrationContext value={registerFooter}>{children}</FooterRegistrationContext>
+      {snackbar && <Snackbar {...snackbar} footers={footers} onDismiss={() => setSnackbar(null)} />}
     </SnackbarContext>
   );
 }

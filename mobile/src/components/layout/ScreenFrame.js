@@ -10,6 +10,7 @@ import { sizes, spacing } from '../../theme';
 import Button from '../buttons/Button';
 import BottomFade from './BottomFade';
 import CuedScrollView from './CuedScrollView';
+import PinnedFooter from './PinnedFooter';
 import ScreenBackground from './ScreenBackground';
 import ScreenHeader from './ScreenHeader';
 
@@ -120,11 +121,11 @@ export default function ScreenFrame({
       </BodyLayoutContext>
       {hasFooter && (
         <KeyboardStickyView offset={{ opened: bottom - spacing.md }}>
-          <View onLayout={handleFooterLayout} style={[styles.footer, footerStyle]}>
+          <PinnedFooter onLayout={handleFooterLayout} style={[styles.footer, footerStyle]}>
             <BottomFade style={styles.footerFade} />
             {footer}
             {footerButton}
-          </View>
+          </PinnedFooter>
         </KeyboardStickyView>
       )}
     </ScreenBackground>

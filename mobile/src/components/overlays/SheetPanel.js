@@ -11,6 +11,7 @@ import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { radius, sizes, spacing } from '../../theme';
 import IconButton from '../buttons/IconButton';
 import CuedScrollView from '../layout/CuedScrollView';
+import PinnedFooter from '../layout/PinnedFooter';
 import FadeInView from '../surfaces/FadeInView';
 import ScaledText from '../text/ScaledText';
 
@@ -86,7 +87,7 @@ function SheetBody({ footer, isScrollable, children }) {
         ) : (
           <View style={[styles.content, styles.fixedContent]}>{children}</View>
         )}
-        {footer && <View style={[styles.footer, footerStyle]}>{footer}</View>}
+        {footer && <PinnedFooter style={[styles.footer, footerStyle]}>{footer}</PinnedFooter>}
       </PaneLayoutProvider>
     </View>
   );

@@ -22,19 +22,22 @@ export default function ExportScreen() {
     showSnackbar({ message: translate('privacy.export.started') });
   }
 
+  const footer = (
+    <OnlineActionButton
+      icon="download"
+      label={translate('privacy.export.action')}
+      action={startDownload}
+    />
+  );
+
   return (
-    <ScreenFrame title={translate('privacy.export.title')}>
+    <ScreenFrame title={translate('privacy.export.title')} footer={footer}>
       <OfflineBanner message={translate('plans.offline')} />
       <CollageHeading
         title={translate('privacy.export.headline')}
         subtitle={translate('privacy.export.introduction')}
       />
       <ExplanationRows scope="privacy.export.contents" icons={CONTENT_ICONS} />
-      <OnlineActionButton
-        icon="download"
-        label={translate('privacy.export.action')}
-        action={startDownload}
-      />
       <IconText icon="wifi">{translate('privacy.export.sizeNote')}</IconText>
     </ScreenFrame>
   );
