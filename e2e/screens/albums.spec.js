@@ -162,6 +162,33 @@ test('Album while loading and after an error', async ({
   await captureScreen(page, 'album-error');
 });
 
+test('Refused uploads', async ({ createHousehold, openDevice, translate }) => {
+  const { claire } = await createHousehold({ demoData: [] });
+  const page = await openDevice({ account: claire });
+  const albums = createAlbumActions(page, translate);
+  const rawFile = {
+    name: 'DSCF0001.RAF',
+    mimeType: 'image/x-fuji-raf',
+    buffer: Buffer.from('FUJIFILMCCD-RAW'),
+  };
+  // A GIF header that declares 20,000 by 20,000 pixels.
+  const oversizedFile = {
+    name: 'poster.gif',
+    mimeType: 'image/gif',
+    buffer: Buffer.from('474946383961204e204e0000002c00000000204e204e000200', 'hex'),
+  };
+
+  await albums.openAlbumList();
+  await albums.pressButton('stories.list.newLabels.albums');
+  await albums.getControl('textbox', 'albums.form.label').fill('2024');
+  await albums.pressButton('albums.form.create');
+  await albums.pressButton('albums.addPhotos');
+  await albums.uploadFiles([rawFile, oversizedFile]);
+  await expect(page.getByText(translate('errors.unsupported_media'))).toBeVisible();
+  await page.getByText(translate('errors.too_many_pixels')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'upload-refused');
+});
+
 test('Upload', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: [] });
   const page = await openDevice({ account: claire });
