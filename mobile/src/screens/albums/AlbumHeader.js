@@ -1,16 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import {
-  AdaptiveRow,
-  Button,
-  OfflineBanner,
-  SectionHeading,
-  StackedButton,
-} from '../../components';
+import { AdaptiveRow, Button, SectionHeading, StackedButton } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useAlbumUploads } from '../../hooks/albums/useAlbumUploads';
 import { spacing } from '../../theme';
 import { countUploads } from '../../utils/albums/itemStatus';
+import OfflineBanner from '../shared/OfflineBanner';
 import AttentionRows from './AttentionRows';
 import FailedRemovals from './FailedRemovals';
 

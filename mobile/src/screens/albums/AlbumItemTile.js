@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BasePressable, IconTile, MediaTile } from '../../components';
+import { BasePressable, IconTile } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { spacing } from '../../theme';
 import { getItemStatus } from '../../utils/albums/itemStatus';
+import MediaTile from '../shared/MediaTile';
 
 const FAILURE_MARKER = { icon: 'alert-circle', tone: 'danger' };
 export const STATUS_MARKERS = {

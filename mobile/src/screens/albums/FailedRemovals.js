@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { MediaTile, Row, SurfaceCard } from '../../components';
+import { Row, SurfaceCard } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useFailedWrites } from '../../hooks/sync/useFailedWrites';
 import { spacing } from '../../theme';
+import MediaTile from '../shared/MediaTile';
 import WriteFailureNotice from '../sync/WriteFailureNotice';
 
 const THUMBNAIL_SIZE = 80;

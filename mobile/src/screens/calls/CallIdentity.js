@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { MemberAvatar, PulseView, ScaledText } from '../../components';
+import { PulseView, ScaledText } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { usePalette } from '../../context/PaletteContext';
 import { radius, spacing } from '../../theme';
+import MemberAvatar from '../shared/MemberAvatar';
 
 const TABLET_AVATAR_SIZE = 300;
 const AVATAR_HEIGHT_RATIOS = { regular: 0.275, short: 0.24, landscape: 0.36 };

@@ -1,17 +1,10 @@
-import {
-  Banner,
-  LinkRow,
-  OfflineBanner,
-  QueryState,
-  RowGroup,
-  ScreenFrame,
-  SurfaceCard,
-} from '../../components';
+import { Banner, LinkRow, QueryState, RowGroup, ScreenFrame, SurfaceCard } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
 import { useGroup } from '../../hooks/account/useGroup';
 import { useSeniorDevice } from '../../hooks/care/useSeniorDevice';
+import OfflineBanner from '../shared/OfflineBanner';
 import AwaitingReportState from './AwaitingReportState';
 import DeviceStatusRows from './DeviceStatusRows';
 import SeniorSummary from './SeniorSummary';

@@ -1,17 +1,11 @@
 import { useState } from 'react';
-import {
-  Banner,
-  BottomSheet,
-  OfflineBanner,
-  QueryState,
-  ScaledText,
-  ScreenFrame,
-} from '../../components';
+import { Banner, BottomSheet, QueryState, ScaledText, ScreenFrame } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useRemoteSettings } from '../../hooks/care/useRemoteSettings';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
 import SettingsForm from '../settings/form/SettingsForm';
+import OfflineBanner from '../shared/OfflineBanner';
 import CitySearch from '../weather/CitySearch';
 import AwaitingReportState from './AwaitingReportState';
 import OverriddenSettingsCard from './OverriddenSettingsCard';

@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { StyleSheet, View } from 'react-native';
-import { BasePressable, Icon, IconText, MemberAvatar, ScaledText } from '../../components';
+import { BasePressable, Icon, IconText, ScaledText } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useGroupTimeZone } from '../../hooks/calendar/useGroupTimeZone';
@@ -8,6 +8,7 @@ import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
 import { spacing } from '../../theme';
 import { summarizeDeviceStatus } from '../../utils/care/deviceStatus';
 import { getTimeZoneCity } from '../../utils/timeZones';
+import MemberAvatar from '../shared/MemberAvatar';
 
 /** The senior's photo, name, device status and local time. With onPress it is one button. */
 export default function SeniorSummary({ senior, status, onPress }) {

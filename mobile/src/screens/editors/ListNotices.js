@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { OfflineBanner } from '../../components';
 import { spacing } from '../../theme';
+import OfflineBanner from '../shared/OfflineBanner';
 import FailedWritesBanner from '../sync/FailedWritesBanner';
 
 /** The header of an editable list: children, the offline banner and the rejected writes. */

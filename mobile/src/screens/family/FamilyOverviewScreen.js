@@ -1,12 +1,4 @@
-import {
-  LinkRow,
-  MemberAvatar,
-  OfflineBanner,
-  QueryState,
-  RowGroup,
-  ScreenFrame,
-  Skeleton,
-} from '../../components';
+import { LinkRow, QueryState, RowGroup, ScreenFrame, Skeleton } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
@@ -14,6 +6,8 @@ import { useSession } from '../../context/SessionContext';
 import { useGroup } from '../../hooks/account/useGroup';
 import NotificationsLinkRow from '../notifications/NotificationsLinkRow';
 import PermissionOffer from '../notifications/PermissionOffer';
+import MemberAvatar from '../shared/MemberAvatar';
+import OfflineBanner from '../shared/OfflineBanner';
 import PairingInvitationCard from './PairingInvitationCard';
 import SeniorCard from './SeniorCard';
 

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { OfflineBanner } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useSession } from '../../context/SessionContext';
 import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
 import { useHomeTimeZone } from '../../hooks/home/useHomeTimeZone';
 import { spacing } from '../../theme';
 import TimeZoneNote from '../calendar/TimeZoneNote';
+import OfflineBanner from '../shared/OfflineBanner';
 import ConflictsLink from '../sync/ConflictsLink';
 import WeatherTile from '../weather/WeatherTile';
 import { ClockDate, ClockTime } from './Clock';

@@ -4,7 +4,6 @@ import {
   Button,
   EmptyState,
   LinkRow,
-  OfflineBanner,
   QueryState,
   RowGroup,
   ScreenFrame,
@@ -16,6 +15,7 @@ import { useSession } from '../../context/SessionContext';
 import { useMessageAvailability } from '../../hooks/messages/useMessageAvailability';
 import { useMessages } from '../../hooks/messages/useMessages';
 import { spacing } from '../../theme';
+import OfflineBanner from '../shared/OfflineBanner';
 import DeleteMessageButton from './DeleteMessageButton';
 import MessagePanel from './MessagePanel';
 import PhoneNumberCard from './PhoneNumberCard';

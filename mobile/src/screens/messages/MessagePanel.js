@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Banner, CoverPhoto, IconText, ScaledText, SurfaceCard } from '../../components';
+import { Banner, IconText, ScaledText, SurfaceCard } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
 import { radius, spacing } from '../../theme';
 import { describeRejectedAttachments } from '../../utils/messages/rejectedAttachments';
+import CoverPhoto from '../shared/CoverPhoto';
 import MessageBody from './MessageBody';
 import SenderAvatar from './SenderAvatar';
 

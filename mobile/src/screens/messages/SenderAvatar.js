@@ -1,5 +1,6 @@
-import { IconTile, MemberAvatar } from '../../components';
+import { IconTile } from '../../components';
 import { useGroup } from '../../hooks/account/useGroup';
+import MemberAvatar from '../shared/MemberAvatar';
 
 /** A sender whom the family gave a member's name has that member's photo. */
 export default function SenderAvatar({ sender: { name, isBlocked }, size = 52, hasRing }) {

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, IconTile, ScaledText, SurfaceCard } from '../../components';
-import StoryThumbnail from '../../components/media/StoryThumbnail';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
@@ -11,6 +10,7 @@ import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { radius, spacing } from '../../theme';
 import { getDestination, NOTIFICATION_KINDS } from '../../utils/notifications/notificationKinds';
 import { capitalizeFirstLetter } from '../../utils/text';
+import StoryThumbnail from '../shared/StoryThumbnail';
 
 const THUMBNAIL_SIZE = 64;
 const KIND_BADGE_SIZE = 28;

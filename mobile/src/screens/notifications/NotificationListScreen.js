@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import {
   Banner,
   EmptyState,
-  OfflineBanner,
   QueryState,
   ScreenFrame,
   ScreenList,
@@ -19,6 +18,7 @@ import { useStories } from '../../hooks/stories/useStories';
 import { useIsForeground } from '../../hooks/ui/useIsForeground';
 import { spacing } from '../../theme';
 import { isAboutStory } from '../../utils/notifications/notificationKinds';
+import OfflineBanner from '../shared/OfflineBanner';
 import NotificationCard from './NotificationCard';
 
 function PermissionBanner() {

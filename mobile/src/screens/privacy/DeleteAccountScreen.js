@@ -4,7 +4,6 @@ import {
   Button,
   EmptyState,
   ExplanationRows,
-  OfflineBanner,
   QueryState,
   ScaledText,
   ScreenFrame,
@@ -18,6 +17,7 @@ import { useUnsentChangesWarning } from '../../hooks/plans/useUnsentChangesWarni
 import { usePrivacyActions } from '../../hooks/privacy/usePrivacyActions';
 import { useExitCheck } from '../../hooks/settings/useExitCheck';
 import { getMembershipKind } from '../../utils/plans/membershipKind';
+import OfflineBanner from '../shared/OfflineBanner';
 import OnlineActionButton from '../shared/OnlineActionButton';
 import StoryRemovalChoice from './StoryRemovalChoice';
 

@@ -1,13 +1,8 @@
-import {
-  CollageHeading,
-  ExplanationRows,
-  IconText,
-  OfflineBanner,
-  ScreenFrame,
-} from '../../components';
+import { CollageHeading, ExplanationRows, IconText, ScreenFrame } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { usePrivacyActions } from '../../hooks/privacy/usePrivacyActions';
+import OfflineBanner from '../shared/OfflineBanner';
 import OnlineActionButton from '../shared/OnlineActionButton';
 
 const CONTENT_ICONS = { originals: 'images', recordings: 'mic', text: 'document-text' };

@@ -1,16 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import {
-  AnswerButtons,
-  CoverPhoto,
-  FullScreenOverlay,
-  MemberAvatar,
-  ScaledText,
-  SurfaceCard,
-} from '../../components';
+import { AnswerButtons, FullScreenOverlay, ScaledText, SurfaceCard } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useSpokenPrompt } from '../../hooks/prompts/useSpokenPrompt';
 import { useStoryAuthor } from '../../hooks/stories/useStoryAuthor';
 import { spacing } from '../../theme';
+import CoverPhoto from '../shared/CoverPhoto';
+import MemberAvatar from '../shared/MemberAvatar';
 import PromptLayout from './PromptLayout';
 
 /** "Watch a story now?" for story, a summary. */

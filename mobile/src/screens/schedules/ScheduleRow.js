@@ -9,13 +9,13 @@ import {
   SwitchRow,
   SyncBadge,
 } from '../../components';
-import StoryThumbnail from '../../components/media/StoryThumbnail';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useRowSyncStatus } from '../../hooks/sync/useRowSyncStatus';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { spacing } from '../../theme';
 import { describeDays, describeTimeOfDay } from '../../utils/schedules/scheduleText';
+import StoryThumbnail from '../shared/StoryThumbnail';
 
 /**
  * story is undefined when it was deleted, which disables the schedule, or when it has nothing to

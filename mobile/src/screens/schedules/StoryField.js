@@ -11,9 +11,9 @@ import {
   RowGroup,
   SurfaceCard,
 } from '../../components';
-import StoryThumbnail from '../../components/media/StoryThumbnail';
 import { useLocale } from '../../context/LocaleContext';
 import { spacing } from '../../theme';
+import StoryThumbnail from '../shared/StoryThumbnail';
 
 const THUMBNAIL_SIZE = 64;
 

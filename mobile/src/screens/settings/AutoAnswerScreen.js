@@ -1,6 +1,5 @@
 import {
   EmptyState,
-  MemberAvatar,
   QueryState,
   RowGroup,
   ScaledText,
@@ -12,6 +11,7 @@ import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useGroup } from '../../hooks/account/useGroup';
 import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
+import MemberAvatar from '../shared/MemberAvatar';
 
 function MemberSwitchRow({ member }) {
   const { translate } = useLocale();

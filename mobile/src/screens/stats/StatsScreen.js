@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import {
   AdaptiveRow,
   EmptyState,
-  OfflineBanner,
   QueryState,
   Row,
   RowGroup,
@@ -11,7 +10,6 @@ import {
   Skeleton,
   SurfaceCard,
 } from '../../components';
-import StoryThumbnail from '../../components/media/StoryThumbnail';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
@@ -20,6 +18,8 @@ import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { sizes, spacing } from '../../theme';
 import { sumPlayCounts } from '../../utils/stats/dailyPlayCounts';
 import TimeZoneNote from '../calendar/TimeZoneNote';
+import OfflineBanner from '../shared/OfflineBanner';
+import StoryThumbnail from '../shared/StoryThumbnail';
 import DailyPlaysCard from './DailyPlaysCard';
 
 const SKELETON_CHART_HEIGHT = 180;

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { CoverPhoto, FittedImage, Icon, ScaledText, SurfaceCard } from '../../components';
+import { FittedImage, Icon, ScaledText, SurfaceCard } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { spacing } from '../../theme';
+import CoverPhoto from '../shared/CoverPhoto';
 
 export const MIN_ALBUM_TILE_WIDTH = 136;
 

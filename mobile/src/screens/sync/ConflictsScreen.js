@@ -1,7 +1,8 @@
-import { EmptyState, OfflineBanner, ScreenFrame } from '../../components';
+import { EmptyState, ScreenFrame } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useConflictCount } from '../../hooks/sync/useFailedWrites';
+import OfflineBanner from '../shared/OfflineBanner';
 import FailedWritesBanner from './FailedWritesBanner';
 
 export default function ConflictsScreen() {

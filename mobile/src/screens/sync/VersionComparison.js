@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Button, MediaTile, ScaledText } from '../../components';
+import { Badge, Button, ScaledText } from '../../components';
 import { useActivity, useIsPreempted } from '../../context/ActivityContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useRecordingPlayback } from '../../hooks/stories/editor/useRecordingPlayback';
 import { radius, sizes, spacing } from '../../theme';
+import MediaTile from '../shared/MediaTile';
 
 const LINES_PER_PAGE = 12;
 // Two versions stand side by side where each gets this width at 100% text.

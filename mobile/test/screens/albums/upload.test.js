@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import * as mediaTileModule from '../../../src/components/media/MediaTile';
+import * as mediaTileModule from '../../../src/screens/shared/MediaTile';
 import { buildPickedFiles } from '../../standIns/photos';
 import { advanceTime } from '../../support/dataRuntime';
 import { fillField, pressControl } from '../../support/renderApp';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton, MemberAvatar, SurfaceCard } from '../../../components';
+import { Button, IconButton, SurfaceCard } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
@@ -7,6 +7,7 @@ import { useProfilePhoto } from '../../../hooks/account/useProfilePhoto';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
 import { spacing } from '../../../theme';
+import MemberAvatar from '../../shared/MemberAvatar';
 
 export default function ProfilePhotoPicker() {
   const { translate } = useLocale();

@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CoverPhoto, IconText, ScaledText, SurfaceCard } from '../../../components';
+import { IconText, ScaledText, SurfaceCard } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { spacing } from '../../../theme';
+import CoverPhoto from '../../shared/CoverPhoto';
 import ReviewButtons from './ReviewButtons';
 
 /** Shows the photo uncropped, so that the reviewer sees all that the senior would. */

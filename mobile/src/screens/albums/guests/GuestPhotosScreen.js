@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import {
   EmptyState,
-  OfflineBanner,
   QueryState,
   ScaledText,
   ScreenFrame,
@@ -12,6 +11,7 @@ import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useGuestPhotos } from '../../../hooks/albums/useGuestPhotos';
 import { spacing } from '../../../theme';
+import OfflineBanner from '../../shared/OfflineBanner';
 import GuestPhotoCard from './GuestPhotoCard';
 import ReviewButtons from './ReviewButtons';
 

@@ -2,7 +2,6 @@ import {
   Banner,
   EmptyState,
   IconText,
-  OfflineBanner,
   QrCode,
   QueryState,
   Row,
@@ -19,6 +18,7 @@ import { useGroup } from '../../../hooks/account/useGroup';
 import { useUploadLinks } from '../../../hooks/albums/useUploadLinks';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
+import OfflineBanner from '../../shared/OfflineBanner';
 import AlbumLoader from '../AlbumLoader';
 import AttentionRows from '../AttentionRows';
 

@@ -4,7 +4,6 @@ import {
   Button,
   EmptyState,
   IconText,
-  OfflineBanner,
   ProgressBar,
   ScreenFrame,
   ScreenList,
@@ -20,6 +19,7 @@ import { useKeepAwake } from '../../../hooks/ui/useKeepAwake';
 import { useKeyedState } from '../../../hooks/ui/useKeyedState';
 import { spacing } from '../../../theme';
 import { countUploads } from '../../../utils/albums/itemStatus';
+import OfflineBanner from '../../shared/OfflineBanner';
 import AlbumField from './AlbumField';
 import OrphanedUploadsNotice from './OrphanedUploadsNotice';
 import UploadRow from './UploadRow';

@@ -1,7 +1,7 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { StyleSheet } from 'react-native';
-import { MediaTile } from '../../../components';
 import { useMediaSource } from '../../../hooks/media/useMediaSource';
+import MediaTile from '../../shared/MediaTile';
 
 function FirstFrame({ uri }) {
   return (

@@ -1,12 +1,13 @@
 import { parseISO } from 'date-fns';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Banner, MemberAvatar, ScaledText } from '../../../components';
+import { Banner, ScaledText } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { usePalette } from '../../../context/PaletteContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { useFailedWrites } from '../../../hooks/sync/useFailedWrites';
 import { radius, spacing } from '../../../theme';
 import { getItemStatus } from '../../../utils/albums/itemStatus';
+import MemberAvatar from '../../shared/MemberAvatar';
 import { STATUS_MARKERS } from '../AlbumItemTile';
 import RetryConversionButton from '../RetryConversionButton';
 

@@ -1,11 +1,11 @@
 import { Banner, BottomSheet, Button, Row, RowGroup, ScaledText } from '../../../components';
-import StoryThumbnail from '../../../components/media/StoryThumbnail';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { useAffectedStories } from '../../../hooks/albums/useAffectedStories';
 import { sizes } from '../../../theme';
+import StoryThumbnail from '../../shared/StoryThumbnail';
 
 function StoryRows({ stories }) {
   const { shouldStack } = useLayout();

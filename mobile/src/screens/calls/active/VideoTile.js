@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MemberAvatar } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { usePalette } from '../../../context/PaletteContext';
 import { useServices } from '../../../context/ServicesContext';
@@ -8,6 +7,7 @@ import { useSession } from '../../../context/SessionContext';
 import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
 import { radius } from '../../../theme';
 import { selectContentFit } from '../../../utils/imageFit';
+import MemberAvatar from '../../shared/MemberAvatar';
 
 const AVATAR_RATIO = 0.6;
 

@@ -1,11 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import {
-  BasePressable,
-  IconText,
-  MemberAvatar,
-  ScaledText,
-  SurfaceCard,
-} from '../../../components';
+import { BasePressable, IconText, ScaledText, SurfaceCard } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
@@ -13,6 +7,7 @@ import { useStartCall } from '../../../hooks/calls/useStartCall';
 import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
 import { spacing } from '../../../theme';
 import { capitalizeFirstLetter } from '../../../utils/text';
+import MemberAvatar from '../../shared/MemberAvatar';
 import CallButtons from '../CallButtons';
 
 const AVATAR_SIZES = { senior: 116, family: 64 };

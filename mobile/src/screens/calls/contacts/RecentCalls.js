@@ -1,4 +1,4 @@
-import { IconTile, MemberAvatar, Row, RowGroup } from '../../../components';
+import { IconTile, Row, RowGroup } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
@@ -6,6 +6,7 @@ import { useGroup } from '../../../hooks/account/useGroup';
 import { useStartCall } from '../../../hooks/calls/useStartCall';
 import { useCurrentMinute } from '../../../hooks/ui/useCurrentMinute';
 import { classifyCall, getDurationMin, getPeerId } from '../../../utils/calls/callHistory';
+import MemberAvatar from '../../shared/MemberAvatar';
 
 /** Finished calls, newest first. Pressing one calls back. */
 export default function RecentCalls({ calls }) {

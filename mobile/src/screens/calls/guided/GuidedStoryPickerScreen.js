@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import {
-  CoverPhoto,
   EmptyState,
   Icon,
   QueryState,
@@ -16,6 +15,7 @@ import { useLocale } from '../../../context/LocaleContext';
 import { useStartCall } from '../../../hooks/calls/useStartCall';
 import { useStories } from '../../../hooks/stories/useStories';
 import { radius, spacing } from '../../../theme';
+import CoverPhoto from '../../shared/CoverPhoto';
 
 // The other device can only open the version that the server has.
 function isShareable({ isPending, isFailed, slideCount }) {

@@ -1,7 +1,8 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CoverPhoto, FadeInView } from '../../../components';
+import { FadeInView } from '../../../components';
 import { usePalette } from '../../../context/PaletteContext';
+import CoverPhoto from '../../shared/CoverPhoto';
 
 const CROSS_FADE_DURATION_MS = 900;
 

@@ -1,12 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import {
-  FadeInView,
-  GradientSurface,
-  Icon,
-  MemberAvatar,
-  ScaledText,
-  SurfaceCard,
-} from '../../../components';
+import { FadeInView, GradientSurface, Icon, ScaledText, SurfaceCard } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
@@ -15,6 +8,7 @@ import { useHomeMetrics } from '../../../hooks/home/useHomeMetrics';
 import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
 import { radius, spacing } from '../../../theme';
 import { isLongTitle } from '../../../utils/home/isLongTitle';
+import MemberAvatar from '../../shared/MemberAvatar';
 import CrossFadingCover from './CrossFadingCover';
 
 // The primary tile's widths from which a title of ordinary length leaves room for each detail.

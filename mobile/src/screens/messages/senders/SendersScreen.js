@@ -3,7 +3,6 @@ import {
   Button,
   EmptyState,
   LinkRow,
-  OfflineBanner,
   QueryState,
   RowGroup,
   ScreenFrame,
@@ -18,6 +17,7 @@ import { useInbox } from '../../../hooks/messages/useInbox';
 import { useSenders } from '../../../hooks/messages/useSenders';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 import { spacing } from '../../../theme';
+import OfflineBanner from '../../shared/OfflineBanner';
 import FailedWritesBanner from '../../sync/FailedWritesBanner';
 import SenderAvatar from '../SenderAvatar';
 

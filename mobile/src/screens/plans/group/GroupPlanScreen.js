@@ -1,12 +1,4 @@
-import {
-  Button,
-  LinkRow,
-  OfflineBanner,
-  QueryState,
-  Row,
-  RowGroup,
-  ScreenFrame,
-} from '../../../components';
+import { Button, LinkRow, QueryState, Row, RowGroup, ScreenFrame } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
@@ -15,6 +7,7 @@ import { usePlanGate } from '../../../hooks/plans/usePlanGate';
 import { getCountryName } from '../../../utils/countries';
 import PhoneNumberCard from '../../messages/PhoneNumberCard';
 import DeleteAccountRow from '../../privacy/DeleteAccountRow';
+import OfflineBanner from '../../shared/OfflineBanner';
 import ReceivedInviteBanners from '../invites/ReceivedInviteBanners';
 import SentInviteRows from '../invites/SentInviteRows';
 import MemberRow from './MemberRow';

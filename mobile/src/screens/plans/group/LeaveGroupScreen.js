@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Banner, ExplanationRows, OfflineBanner, ScreenFrame } from '../../../components';
+import { Banner, ExplanationRows, ScreenFrame } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
@@ -7,6 +7,7 @@ import { useMembership } from '../../../hooks/plans/useMembership';
 import { useUnsentChangesWarning } from '../../../hooks/plans/useUnsentChangesWarning';
 import { useExitCheck } from '../../../hooks/settings/useExitCheck';
 import StoryRemovalChoice from '../../privacy/StoryRemovalChoice';
+import OfflineBanner from '../../shared/OfflineBanner';
 import OnlineActionButton from '../../shared/OnlineActionButton';
 
 const EFFECT_ICONS = { access: 'eye-off', account: 'person' };

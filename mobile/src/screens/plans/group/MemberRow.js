@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActionSheet, Icon, MemberAvatar, Row } from '../../../components';
+import { ActionSheet, Icon, Row } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useConfirmation } from '../../../context/ConfirmationContext';
 import { useLayout } from '../../../context/LayoutContext';
@@ -8,6 +8,7 @@ import { useSession } from '../../../context/SessionContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useMembership } from '../../../hooks/plans/useMembership';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import MemberAvatar from '../../shared/MemberAvatar';
 
 /** Returns the owner's ActionSheet actions for another member. */
 function useMemberActions(member) {

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { IconText, OfflineBanner, ScreenFrame, SubmitFooter } from '../../../components';
+import { IconText, ScreenFrame, SubmitFooter } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
@@ -9,6 +9,7 @@ import { useSentInvites } from '../../../hooks/plans/useSentInvites';
 import { spacing } from '../../../theme';
 import EmailField from '../../account/EmailField';
 import LanguageField from '../../account/LanguageField';
+import OfflineBanner from '../../shared/OfflineBanner';
 
 /** `route.params.email` fills in the address, to send an invite again. */
 export default function InviteScreen({ navigation, route }) {

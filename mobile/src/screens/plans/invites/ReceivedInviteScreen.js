@@ -4,7 +4,6 @@ import {
   CollageHeading,
   EmptyState,
   ExplanationRows,
-  OfflineBanner,
   QueryState,
   ScreenFrame,
 } from '../../../components';
@@ -14,6 +13,7 @@ import { useSession } from '../../../context/SessionContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { useReceivedInvites } from '../../../hooks/plans/useReceivedInvites';
 import { getMembershipKind } from '../../../utils/plans/membershipKind';
+import OfflineBanner from '../../shared/OfflineBanner';
 import InviteAnswerButtons from './InviteAnswerButtons';
 
 const BENEFIT_ICONS = { stories: 'images', calendar: 'calendar' };

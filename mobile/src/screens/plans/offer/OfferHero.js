@@ -1,14 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import {
-  GradientSurface,
-  MemberAvatar,
-  PrintCollage,
-  ScaledText,
-  SectionHeading,
-} from '../../../components';
+import { GradientSurface, PrintCollage, ScaledText, SectionHeading } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 import { radius, spacing } from '../../../theme';
+import MemberAvatar from '../../shared/MemberAvatar';
 
 const AVATAR_SIZE = 68;
 const COLLAGE_WIDTH = 164;

@@ -4,7 +4,6 @@ import {
   EmptyState,
   ExplanationRows,
   IconText,
-  OfflineBanner,
   QueryState,
   ScreenFrame,
   SegmentedControl,
@@ -14,6 +13,7 @@ import { useSession } from '../../../context/SessionContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { useBilling } from '../../../hooks/plans/useBilling';
+import OfflineBanner from '../../shared/OfflineBanner';
 import OnlineActionButton from '../../shared/OnlineActionButton';
 import OfferHero from './OfferHero';
 

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { MemberAvatar, ScaledText } from '../../../components';
+import { ScaledText } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { usePalette } from '../../../context/PaletteContext';
@@ -7,6 +7,7 @@ import { useCaptionPaging } from '../../../hooks/player/useCaptionPaging';
 import { usePlayerMetrics } from '../../../hooks/player/usePlayerMetrics';
 import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
 import { radius, resolveTextStyle, spacing } from '../../../theme';
+import MemberAvatar from '../../shared/MemberAvatar';
 import ToolButton from './ToolButton';
 
 const TEXT_STYLES = {

@@ -3,7 +3,6 @@ import {
   Banner,
   Button,
   EmptyState,
-  MediaTile,
   QueryState,
   ScaledText,
   ScreenGrid,
@@ -16,6 +15,7 @@ import { useAlbumSlides } from '../../../hooks/stories/editor/useAlbumSlides';
 import { useDraftActions, useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';
 import { useSlideSelection } from '../../../hooks/stories/editor/useSlideSelection';
 import { spacing } from '../../../theme';
+import MediaTile from '../../shared/MediaTile';
 import SelectableTile from './SelectableTile';
 import StepFrame from './StepFrame';
 

@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BasePressable, MediaTile, ScaledText } from '../../../components';
+import { BasePressable, ScaledText } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { usePalette } from '../../../context/PaletteContext';
 import { useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';
 import { radius, spacing } from '../../../theme';
+import MediaTile from '../../shared/MediaTile';
 
 const MARKER_SIZE = 28;
 

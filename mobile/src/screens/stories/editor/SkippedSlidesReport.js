@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, MediaTile, Row, ScreenList, SurfaceCard } from '../../../components';
+import { Banner, Button, Row, ScreenList, SurfaceCard } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { spacing } from '../../../theme';
+import MediaTile from '../../shared/MediaTile';
 import StepFrame from './StepFrame';
 
 const THUMBNAIL_SIZE = 80;

@@ -6,7 +6,6 @@ import {
   Icon,
   IconButton,
   IconText,
-  MediaTile,
   ScaledText,
   SurfaceCard,
 } from '../../../components';
@@ -16,6 +15,7 @@ import { usePalette } from '../../../context/PaletteContext';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
 import { useDraftActions, useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';
 import { radius, spacing } from '../../../theme';
+import MediaTile from '../../shared/MediaTile';
 import RecordingButton from '../recorder/RecordingButton';
 import DraftTextField from './DraftTextField';
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { AdaptiveRow, Button, MediaTile, Row, SurfaceCard } from '../../../components';
+import { AdaptiveRow, Button, Row, SurfaceCard } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
@@ -10,6 +10,7 @@ import {
 } from '../../../hooks/stories/useStoryDrafts';
 import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
 import { sizes, spacing } from '../../../theme';
+import MediaTile from '../../shared/MediaTile';
 
 function DraftCard({ draft }) {
   const { translate } = useLocale();

@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, OfflineBanner, QueryState, ScreenGrid, Skeleton } from '../../../components';
+import { EmptyState, QueryState, ScreenGrid, Skeleton } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useStories } from '../../../hooks/stories/useStories';
 import { spacing } from '../../../theme';
+import OfflineBanner from '../../shared/OfflineBanner';
 import FailedWritesBanner from '../../sync/FailedWritesBanner';
 import DraftCards from './DraftCards';
 import StoryActionSheet from './StoryActionSheet';

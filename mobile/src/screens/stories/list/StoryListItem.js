@@ -2,11 +2,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   BasePressable,
-  CoverPhoto,
   Icon,
   IconButton,
   IconText,
-  MemberAvatar,
   ScaledText,
   SurfaceCard,
 } from '../../../components';
@@ -16,6 +14,8 @@ import { useLocale } from '../../../context/LocaleContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { useCurrentMinute } from '../../../hooks/ui/useCurrentMinute';
 import { sizes, spacing } from '../../../theme';
+import CoverPhoto from '../../shared/CoverPhoto';
+import MemberAvatar from '../../shared/MemberAvatar';
 import StoryStatus from './StoryStatus';
 
 const AVATAR_SIZE = 44;

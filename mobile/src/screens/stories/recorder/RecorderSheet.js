@@ -4,7 +4,6 @@ import {
   Banner,
   BottomSheet,
   Button,
-  MediaTile,
   ScaledText,
   SurfaceCard,
 } from '../../../components';
@@ -19,6 +18,7 @@ import {
   useVoiceRecorder,
 } from '../../../hooks/stories/editor/useVoiceRecorder';
 import { spacing } from '../../../theme';
+import MediaTile from '../../shared/MediaTile';
 import LevelBars from './LevelBars';
 
 const THUMBNAIL_SIZE = 80;

@@ -1,7 +1,7 @@
+import { Banner } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
-import Banner from './Banner';
 
 /** Shown while a family member's device is offline. The senior never sees a sync message. */
 export default function OfflineBanner({ message }) {

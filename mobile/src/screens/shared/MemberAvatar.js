@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { GradientSurface, Icon, ScaledText } from '../../components';
 import { usePalette } from '../../context/PaletteContext';
 import { radius } from '../../theme';
 import { getInitials } from '../../utils/text';
-import GradientSurface from '../surfaces/GradientSurface';
-import Icon from '../text/Icon';
-import ScaledText from '../text/ScaledText';
 import CoverPhoto from './CoverPhoto';
 
 function Portrait({ member, size }) {

@@ -1,11 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { FittedImage, Icon, ScaledText } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
 import { radius, spacing } from '../../theme';
-import Icon from '../text/Icon';
-import ScaledText from '../text/ScaledText';
 import CoverPhoto from './CoverPhoto';
-import FittedImage from './FittedImage';
 
 function VideoBadge({ durationMs }) {
   const { formatTimer } = useLocale();

@@ -1,5 +1,5 @@
+import { FittedImage } from '../../components';
 import { useMediaSource } from '../../hooks/media/useMediaSource';
-import FittedImage from './FittedImage';
 
 /** A FittedImage of a media item's rendition. A null mediaItem shows the placeholder. */
 export default function CoverPhoto({ mediaItem, rendition = 'thumbnail', ...imageProps }) {
