@@ -1,15 +1,36 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
+import RecoveryBoundary from '../components/states/RecoveryBoundary';
+import { useAppNavigation } from '../context/AppNavigationContext';
 import { useSession } from '../context/SessionContext';
 import { useAccessStatus } from '../hooks/account/useAccessStatus';
 import { FADE_DURATION_MS } from '../theme';
 import FloatingTabBar from './FloatingTabBar';
+import RecoveryView from './RecoveryView';
 import { selectRoutes, tabRoutes, TABS_ROUTE_NAME } from './routes';
-import ScreenBoundary from './ScreenBoundary';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
+
+/**
+ * Confines a render error to one screen, so that calls, reminders and prompts go on. A focused
+ * screen other than Home is left for Home; any other screen is remounted.
+ */
+function ScreenBoundary({ navigation, children }) {
+  const { returnHome } = useAppNavigation();
+  const isSignedIn = useAccessStatus() === 'signedIn';
+
+  function leaveScreen() {
+    if (isSignedIn && navigation.isFocused() && navigation.canGoBack()) returnHome();
+  }
+
+  return (
+    <RecoveryBoundary fallback={<RecoveryView />} onError={leaveScreen}>
+      {children}
+    </RecoveryBoundary>
+  );
+}
 
 function renderScreenLayout({ navigation, children }) {
   return <ScreenBoundary navigation={navigation}>{children}</ScreenBoundary>;

@@ -2,15 +2,27 @@ import { useEffect, useState } from 'react';
 import { useCallController } from '../../context/CallContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
+import { useIsQuietHours } from '../care/useIsQuietHours';
+import { usePermission } from '../permissions/usePermission';
 import { useSpokenPrompt } from '../prompts/useSpokenPrompt';
+import { useDeviceSettings } from '../settings/useDeviceSettings';
+import { useIsForeground } from '../ui/useIsForeground';
 import { useKeyedState } from '../ui/useKeyedState';
 import { useTimeout } from '../ui/useTimeout';
-import { useCanAutoAnswer } from './useCanAutoAnswer';
 
 export const RINGTONE_DURATION_MS = 3000;
 export const LISTENING_DURATION_MS = 9000;
 const SILENCE_DURATION_MS = 1500;
 const AUTO_ANSWER_DELAY_SEC = 10;
+
+/** Returns whether this device answers a call from callerId by itself. */
+function useCanAutoAnswer(callerId) {
+  const { autoAnswerUserIds } = useDeviceSettings().settings;
+  const isQuietHours = useIsQuietHours();
+  const isForeground = useIsForeground();
+  const hasMicrophone = usePermission('microphone').status === 'granted';
+  return autoAnswerUserIds.includes(callerId) && !isQuietHours && isForeground && hasMicrophone;
+}
 
 /**
  * Rings, speaks announcement, listens for an answer, and repeats; the three never overlap. With

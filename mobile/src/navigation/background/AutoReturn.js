@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 import { useHasActivity, useOpenPrompt } from '../../context/ActivityContext';
 import { useAppNavigation, useCurrentRoute } from '../../context/AppNavigationContext';
 import { useSession } from '../../context/SessionContext';
@@ -6,10 +7,25 @@ import { usePin } from '../../context/settings/PinContext';
 import { useIsSystemSheetOpen } from '../../context/settings/SystemSheetContext';
 import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
 import { useIdleTimer } from '../../hooks/settings/useIdleTimer';
-import { useResumeAfterAbsence } from '../../hooks/settings/useResumeAfterAbsence';
 import { useIsForeground } from '../../hooks/ui/useIsForeground';
 import { useIsScreenReaderEnabled } from '../../hooks/ui/useIsScreenReaderEnabled';
 import { EXTENDED_IDLE_TIMEOUT_MS, getAutoReturnTimeoutMs } from '../../utils/settings/autoReturn';
+
+/** Calls onResume when the app becomes active after at least minAbsenceMs in the background. */
+function useResumeAfterAbsence(minAbsenceMs, onResume) {
+  const handleResume = useEffectEvent(onResume);
+
+  useEffect(() => {
+    let backgroundStartMs = null;
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') backgroundStartMs = Date.now();
+      if (appState !== 'active' || backgroundStartMs === null) return;
+      if (Date.now() - backgroundStartMs >= minAbsenceMs) handleResume();
+      backgroundStartMs = null;
+    });
+    return () => subscription.remove();
+  }, [minAbsenceMs]);
+}
 
 /** Playback does not restart the countdown; it only delays the return until it has finished. */
 function AutoReturnCountdown({ timeoutMs }) {

@@ -4,12 +4,25 @@ import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
 import { useGroup } from '../../hooks/account/useGroup';
-import NotificationsLinkRow from '../notifications/NotificationsLinkRow';
+import { useNotifications } from '../../hooks/notifications/useNotifications';
+import { useSeenNotifications } from '../../hooks/notifications/useSeenNotifications';
 import PermissionOffer from '../notifications/PermissionOffer';
 import MemberAvatar from '../shared/MemberAvatar';
 import OfflineBanner from '../shared/OfflineBanner';
 import PairingInvitationCard from './PairingInvitationCard';
 import SeniorCard from './SeniorCard';
+
+/** The Family tab's row, with the number of unseen notifications. */
+function NotificationsLinkRow(rowProps) {
+  const { translate } = useLocale();
+  const { notifications, hasNextPage } = useNotifications();
+  const { isUnseen } = useSeenNotifications();
+  const count = notifications.filter(isUnseen).length;
+  const isLowerBound = hasNextPage && count === notifications.length;
+  const countKey = isLowerBound ? 'notifications.minNewCount' : 'notifications.newCount';
+
+  return <LinkRow {...rowProps} value={count > 0 ? translate(countKey, { count }) : null} />;
+}
 
 export default function FamilyOverviewScreen() {
   const { translate } = useLocale();

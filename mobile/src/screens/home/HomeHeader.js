@@ -1,12 +1,15 @@
 import { StyleSheet, View } from 'react-native';
+import { LinkRow, RowGroup } from '../../components';
+import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
+import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
 import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
 import { useHomeTimeZone } from '../../hooks/home/useHomeTimeZone';
+import { useConflictCount } from '../../hooks/sync/useFailedWrites';
 import { spacing } from '../../theme';
 import TimeZoneNote from '../calendar/TimeZoneNote';
 import OfflineBanner from '../shared/OfflineBanner';
-import ConflictsLink from '../sync/ConflictsLink';
 import WeatherTile from '../weather/WeatherTile';
 import { ClockDate, ClockTime } from './Clock';
 import { usePaneWidth } from './HomePane';
@@ -14,6 +17,25 @@ import { usePaneWidth } from './HomePane';
 const WEATHER_TILE_WIDTH_EM = 5.2;
 // The pane widths from which the weather tile fits beside each element.
 const MIN_WIDTH_EM = { date: 13.5, regularClock: 16.4, largeClock: 22 };
+
+/** Opens this device's conflicts from the family's Home; nothing when there is none. */
+function ConflictsLink() {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const count = useConflictCount();
+  if (count === 0) return null;
+
+  return (
+    <RowGroup>
+      <LinkRow
+        icon="swap-horizontal"
+        tone="warning"
+        title={translate('conflicts.link', { count })}
+        onPress={() => openRoute('Conflicts')}
+      />
+    </RowGroup>
+  );
+}
 
 function selectWeatherPosition({ widthEm, isTablet, isCentered }) {
   if (isCentered || widthEm < MIN_WIDTH_EM.date) return 'below';
