@@ -1,9 +1,9 @@
 import { Children, memo } from 'react';
+import ConfirmationProvider from '../components/overlays/ConfirmationProvider';
 import OverlayOutlet from '../components/overlays/OverlayOutlet';
 import RecoveryBoundary from '../components/states/RecoveryBoundary';
 import { ActivityProvider } from '../context/ActivityContext';
 import { CallProvider } from '../context/CallContext';
-import { ConfirmationProvider } from '../context/ConfirmationContext';
 import { NarratorProvider } from '../context/NarratorContext';
 import { OverlayProvider } from '../context/OverlayContext';
 import { useSession } from '../context/SessionContext';
