@@ -49,11 +49,31 @@ const NATIVE_RENDERER_RULES = [
   },
 ];
 
-/** Builds an import/no-restricted-paths zone from directory names under mobile/src. */
-function buildImportZone(targetDirectories, forbiddenDirectories) {
-  const toPath = (directory) => `./mobile/src/${directory}`;
-  return { target: targetDirectories.map(toPath), from: forbiddenDirectories.map(toPath) };
-}
+/** Each directory of mobile/src, and the others that it may import. None may import device/. */
+const ALLOWED_IMPORTS = {
+  navigation: ['screens', 'components', 'hooks', 'context', 'theme', 'utils'],
+  screens: ['components', 'hooks', 'context', 'i18n', 'theme', 'utils'],
+  components: ['hooks/ui', 'context', 'theme', 'utils'],
+  device: ['hooks/ui', 'utils'],
+  hooks: ['context', 'sync', 'store', 'api', 'theme', 'utils'],
+  'hooks/ui': ['context', 'theme', 'utils'],
+  context: ['sync', 'store', 'api', 'i18n', 'theme', 'utils'],
+  sync: ['store', 'api', 'utils'],
+  store: ['api', 'utils'],
+  api: ['utils'],
+  i18n: ['utils'],
+  theme: [],
+  utils: [],
+};
+
+const LAYER_ZONES = Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDirectories]) => ({
+  target: `./mobile/src/${directory}`,
+  from: './mobile/src',
+  except: [directory, ...allowedDirectories],
+  message: `${directory}/ may import only [${allowedDirectories.join(', ')}].`,
+}));
+
+const DATA_ACCESS_MESSAGE = 'Read and write data through a hook in hooks/.';
 
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '**/.venv/', '**/*.d.ts', '.data/', 'test-results/']),
@@ -80,27 +100,8 @@ module.exports = defineConfig([
           zones: [
             { target: './mobile', from: './dev' },
             { target: ['./mobile/src', './mobile/App.js'], from: './mobile/test' },
-            buildImportZone(
-              [
-                'api',
-                'components',
-                'context',
-                'hooks',
-                'navigation',
-                'screens',
-                'store',
-                'sync',
-                'utils',
-              ],
-              ['device'],
-            ),
-            buildImportZone(['components', 'screens'], ['api', 'store', 'sync']),
-            buildImportZone(['components', 'hooks'], ['screens']),
-            buildImportZone(
-              ['api', 'store', 'sync', 'utils'],
-              ['components', 'context', 'hooks', 'screens'],
-            ),
-            buildImportZone(['utils'], ['api', 'store', 'sync']),
+            { target: './mobile/App.js', from: './mobile/src/device' },
+            ...LAYER_ZONES,
           ],
         },
       ],
@@ -126,6 +127,27 @@ module.exports = defineConfig([
     ignores: ['mobile/src/i18n/**', 'mobile/src/theme/**'],
     rules: {
       'no-restricted-syntax': ['error', ...UNTRANSLATED_TEXT_RULES, ...NATIVE_RENDERER_RULES],
+    },
+  },
+  {
+    files: ['mobile/src/{components,navigation,screens}/**/*.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['@tanstack/react-query', 'axios', 'react-redux'],
+              message: DATA_ACCESS_MESSAGE,
+            },
+            {
+              group: ['**/SessionContext'],
+              importNames: ['useApiClient', 'useDataRuntime'],
+              message: DATA_ACCESS_MESSAGE,
+            },
+          ],
+        },
+      ],
     },
   },
   {

@@ -1,6 +1,7 @@
 import { createContext, useContext, useState } from 'react';
-import { useAccessStatus } from '../hooks/account/useAccessStatus';
-import { useDeviceSettings } from '../hooks/settings/useDeviceSettings';
+import { useSelector } from 'react-redux';
+import { selectAccessStatus } from '../store/sessionSlice';
+import { selectSettings } from '../store/settingsSlice';
 import { LayoutProvider } from './LayoutContext';
 import { LocaleProvider } from './LocaleContext';
 import { PaletteProvider } from './PaletteContext';
@@ -11,9 +12,9 @@ const GuestLanguageContext = createContext(null);
 
 /** Applies the language, theme and font scale from the device settings and the session. */
 export function PreferencesProvider({ children }) {
-  const { settings } = useDeviceSettings();
+  const settings = useSelector(selectSettings);
   const { user } = useSession();
-  const status = useAccessStatus();
+  const status = useSelector(selectAccessStatus);
   const systemLanguage = useServices().localization.getLocaleInfo().language;
   const [guestLanguage, setGuestLanguage] = useState(null);
   const language =

@@ -84,3 +84,12 @@ export function selectSessionStatus(state) {
 export function selectIsSignedIn(state) {
   return selectSessionStatus(state) === 'signedIn';
 }
+
+/**
+ * Returns the session status that selects the screens. When the server rejects the token, a family
+ * member signs in again and keeps the unsent changes, while the senior stays on the cached Home.
+ */
+export function selectAccessStatus(state) {
+  const mustSignInAgain = selectIsAuthRejected(state) && selectUser(state)?.role !== 'senior';
+  return mustSignInAgain ? 'signedOut' : selectSessionStatus(state);
+}
