@@ -47,6 +47,11 @@ const NATIVE_RENDERER_RULES = [
       'JSXOpeningElement[name.name=/^(GradientSurface|Image|LinearGradient)$/] > JSXAttribute[name.name=/^aria-/]',
     message: 'Expo native views ignore aria-* props; set them on a View.',
   },
+  {
+    selector:
+      'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal[value=" "]',
+    message: 'React Native accepts a string, even a space, only inside a text component.',
+  },
 ];
 
 /** Each directory of mobile/src, and the others that it may import. None may import device/. */

@@ -13,7 +13,7 @@ export default function OrphanedUploadsNotice({ albumId }) {
 
   return (
     <SurfaceCard>
-      <FailedFileList files={files} />{' '}
+      <FailedFileList files={files} />
       <WriteFailureNotice
         error={{ code: 'not_found' }}
         message={translate('albums.upload.orphanedCount', { count: orphanedCount })}
