@@ -11,9 +11,9 @@ import { BACKEND_DIRECTORY, DEV_DIRECTORY, DEV_ENVIRONMENT_PATH, PYTHON_PATH } f
 import { reservePort, waitForApi, waitForExpo } from './ports.mjs';
 import {
   buildApiArguments,
-  buildCeleryArguments,
   buildServerEnvironment,
   buildSmtpSinkArguments,
+  CELERY_ARGUMENTS,
   DEV_DATABASE_URL,
 } from './serverCommands.mjs';
 
@@ -108,7 +108,7 @@ const { commands, result } = concurrently(
   [
     buildPythonCommand('api', buildApiArguments(listenAddress, apiPort)),
     // Celery logs to stderr, and writes only its shutdown notices to stdout, even with --quiet.
-    buildPythonCommand('jobs', buildCeleryArguments(DATA_DIRECTORY), '>/dev/null'),
+    buildPythonCommand('jobs', CELERY_ARGUMENTS, '>/dev/null'),
     buildPythonCommand('mail', buildSmtpSinkArguments(smtpPort, DATA_DIRECTORY)),
     {
       name: 'expo',

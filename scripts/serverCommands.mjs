@@ -26,11 +26,8 @@ export function buildApiArguments(host, port) {
   );
 }
 
-export function buildCeleryArguments(dataDirectory) {
-  const workerArguments =
-    '-m celery --quiet -A dev.worker worker --concurrency 2 --loglevel warning --beat'.split(' ');
-  return [...workerArguments, '--schedule', path.join(dataDirectory, 'celerybeat-schedule')];
-}
+export const CELERY_ARGUMENTS =
+  '-m celery --quiet -A dev.worker worker --concurrency 2 --loglevel warning --beat'.split(' ');
 
 export function buildSmtpSinkArguments(port, dataDirectory) {
   return ['-m', 'dev.smtp_sink', String(port), getMailboxPath(dataDirectory)];

@@ -12,9 +12,9 @@ import { BACKEND_DIRECTORY, PYTHON_PATH, WEB_EXPORT_DIRECTORY } from './paths.mj
 import { waitForApi } from './ports.mjs';
 import {
   buildApiArguments,
-  buildCeleryArguments,
   buildServerEnvironment,
   buildSmtpSinkArguments,
+  CELERY_ARGUMENTS,
   DEV_DATABASE_URL,
   getMailboxPath,
 } from './serverCommands.mjs';
@@ -46,7 +46,7 @@ export async function startTemporaryServer(environmentOverrides = {}) {
   await runPython(PYTHON_PATH, ['-m', 'dev.database_cli', 'prepare-database']);
   const subprocesses = [
     ...apiPorts.map((port) => buildApiArguments(HOST, port)),
-    buildCeleryArguments(dataDirectory),
+    CELERY_ARGUMENTS,
     buildSmtpSinkArguments(smtpPort, dataDirectory),
   ].map((pythonArguments) => runPython(PYTHON_PATH, pythonArguments, { reject: false }));
 

@@ -1,12 +1,15 @@
 import asyncio
+import signal
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager, suppress
 
 import socketio
+import uvicorn
 from fastapi import FastAPI
 from sqlalchemy.exc import DBAPIError
 
 from app.config import Settings
+from app.database import protect_pool
 from app.errors import CONNECTION_ERRORS
 from app.gateways import Gateways
 from app.log_redaction import install_log_redaction
@@ -49,6 +52,15 @@ from app.sockets.dispatcher import SocketDispatcher
 from app.unit_of_work import open_unit_of_work
 
 SOCKET_ROUTERS = [call_handlers.router, care_handlers.router]
+SHUTDOWN_TIMEOUT_SEC = 5
+
+
+def set_default_shutdown_timeout() -> None:
+    """Without --timeout-graceful-shutdown, uvicorn stops listening and awaits every download."""
+    # ASGI has no reference to the server, but uvicorn's signal handler is a method of it.
+    server = getattr(signal.getsignal(signal.SIGTERM), "__self__", None)
+    if isinstance(server, uvicorn.Server) and server.config.timeout_graceful_shutdown is None:
+        server.config.timeout_graceful_shutdown = SHUTDOWN_TIMEOUT_SEC
 
 
 async def check_storage_at_startup(runtime: Runtime) -> None:
@@ -61,13 +73,16 @@ async def check_storage_at_startup(runtime: Runtime) -> None:
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    set_default_shutdown_timeout()
     # The build takes seconds, which no request waits for: uvicorn listens only after the yield.
     load_city_index()
     async with aclosing(app.state.runtime) as runtime:
         await check_storage_at_startup(runtime)
         poll_task = asyncio.create_task(app.state.socket_dispatcher.poll_revocations())
+        pool_task = asyncio.create_task(protect_pool(runtime.engine, runtime.settings.database_url))
         yield
         poll_task.cancel()
+        pool_task.cancel()
         await runtime.socket_server.shutdown()
 
 

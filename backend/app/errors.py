@@ -15,6 +15,10 @@ CONNECTION_ERRORS = (
 )
 
 
+class StatementTimeoutError(sqlalchemy_errors.TimeoutError):
+    """PostgreSQL cancelled a statement that ran, or waited for a lock, for too long."""
+
+
 class ApiError(HTTPException):
     """Keyword arguments become extra keys of the response body, so they are camelCase."""
 
@@ -87,6 +91,8 @@ class InsufficientStorageError(ApiError):
 
 def convert_unexpected_error(error: Exception) -> ApiError:
     """Map an exception that no service handled to a response that reveals nothing about it."""
+    if isinstance(error, StatementTimeoutError):
+        return ServiceUnavailableError("service_unavailable", "a PostgreSQL statement timed out")
     is_disconnect = isinstance(error, sqlalchemy_errors.DBAPIError) and error.connection_invalidated
     if is_disconnect or isinstance(error, CONNECTION_ERRORS):
         return ServiceUnavailableError("service_unavailable", "PostgreSQL or Redis is unreachable")

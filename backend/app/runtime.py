@@ -1,5 +1,7 @@
 """The connections that one process shares. Each of them connects on first use."""
 
+import ssl
+
 from celery import Celery
 from kombu import Queue
 from limits.aio.storage import RedisStorage
@@ -8,13 +10,14 @@ from redis.asyncio import BlockingConnectionPool, Redis
 from socketio import AsyncServer
 
 from app.config import Settings
-from app.database import CONNECT_TIMEOUT_SEC, build_engine
+from app.database import API_SESSION_SETTINGS, CONNECT_TIMEOUT_SEC, build_engine
 from app.gateways import Gateways
 from app.socket_manager import RedisSocketManager
 
 DEFAULT_QUEUE_NAME = "default"
 VIDEO_QUEUE_NAME = "video"
 QUEUE_NAMES = (DEFAULT_QUEUE_NAME, VIDEO_QUEUE_NAME)
+VIDEO_TASK_NAME = "convert_uploaded_video"
 
 
 def build_celery_client(settings: Settings) -> Celery:
@@ -29,8 +32,11 @@ def build_celery_client(settings: Settings) -> Celery:
         task_ignore_result=True,
         # A worker consumes all of these, unless --queues selects some.
         task_queues=[Queue(name, routing_key=name) for name in QUEUE_NAMES],
-        task_routes={"convert_uploaded_video": {"queue": VIDEO_QUEUE_NAME}},
+        task_routes={VIDEO_TASK_NAME: {"queue": VIDEO_QUEUE_NAME}},
     )
+    if settings.redis_url.startswith("rediss://"):
+        # redis-py verifies the certificate and its host name, but Celery turns that off by default.
+        celery.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
     return celery
 
 
@@ -45,10 +51,15 @@ def build_socket_server(socket_manager: RedisSocketManager) -> AsyncServer:
 
 
 class Runtime:
-    def __init__(self, settings: Settings, gateways: Gateways) -> None:
+    def __init__(
+        self,
+        settings: Settings,
+        gateways: Gateways,
+        session_settings: dict[str, str] = API_SESSION_SETTINGS,
+    ) -> None:
         self.settings = settings
         self.gateways = gateways
-        self.engine = build_engine(settings.database_url)
+        self.engine = build_engine(settings.database_url, session_settings)
         self.celery = build_celery_client(settings)
         redis_pool = BlockingConnectionPool.from_url(
             settings.redis_url, decode_responses=True, socket_timeout=CONNECT_TIMEOUT_SEC

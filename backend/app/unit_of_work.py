@@ -13,6 +13,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.config import Settings
+from app.database import UNTIMED_SESSION_SETTINGS
 from app.gateways import Gateways
 from app.models.user import User
 from app.runtime import Runtime
@@ -128,11 +129,13 @@ async def open_unit_of_work(runtime: Runtime) -> AsyncIterator[UnitOfWork]:
 
 @asynccontextmanager
 async def open_standalone_unit_of_work(
-    settings: Settings, gateways: Gateways
+    settings: Settings,
+    gateways: Gateways,
+    session_settings: dict[str, str] = UNTIMED_SESSION_SETTINGS,
 ) -> AsyncIterator[UnitOfWork]:
     """Open a unit of work on connections of its own, for a task or command under asyncio.run."""
     async with (
-        aclosing(Runtime(settings, gateways)) as runtime,
+        aclosing(Runtime(settings, gateways, session_settings)) as runtime,
         open_unit_of_work(runtime) as unit_of_work,
     ):
         yield unit_of_work

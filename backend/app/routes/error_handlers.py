@@ -10,7 +10,13 @@ from sqlalchemy.exc import DBAPIError
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
-from app.errors import CONNECTION_ERRORS, ApiError, UnprocessableError, convert_unexpected_error
+from app.errors import (
+    CONNECTION_ERRORS,
+    ApiError,
+    StatementTimeoutError,
+    UnprocessableError,
+    convert_unexpected_error,
+)
 from app.routes.dependencies import authenticate_request, bearer_scheme
 from app.schemas.base import convert_validation_errors
 from app.unit_of_work import open_unit_of_work
@@ -65,6 +71,12 @@ async def handle_backend_error(request: Request, error: Exception) -> JSONRespon
     return build_error_response(convert_unexpected_error(error))
 
 
+async def handle_statement_timeout(request: Request, error: StatementTimeoutError) -> JSONResponse:
+    """A locked table fails many requests a second, so each gets one line and no traceback."""
+    logger.error("request failed in PostgreSQL: %s", error)
+    return build_error_response(convert_unexpected_error(error))
+
+
 async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
     """Starlette raises error again after this response, and the ASGI server logs it."""
     return build_error_response(convert_unexpected_error(error))
@@ -75,6 +87,7 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(HTTPException)(handle_http_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(ClientDisconnect)(handle_client_disconnect)
+    app.exception_handler(StatementTimeoutError)(handle_statement_timeout)
     for error_class in (*CONNECTION_ERRORS, DBAPIError):
         app.exception_handler(error_class)(handle_backend_error)
     app.exception_handler(Exception)(handle_unexpected_error)

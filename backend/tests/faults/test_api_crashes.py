@@ -4,10 +4,9 @@ from uuid import uuid4
 
 import httpx
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from app.models.stories.story import StorySlide
-from app.unit_of_work import open_unit_of_work
 from tests.media.multipart_bodies import FILE_PART, HEADERS, ID_PART, MEDIA_ID
 from tests.media.requests import (
     build_media_path,
@@ -17,12 +16,8 @@ from tests.media.requests import (
     upload_photo,
 )
 from tests.stories.requests import build_story_body
+from tests.support.databases import lock_table, select_lock_waits
 from tests.support.waiting import wait_until
-
-BLOCKED_SLIDE_WRITER_QUERY = text(
-    "SELECT pid FROM pg_locks JOIN pg_database ON pg_database.oid = database "
-    "WHERE datname = current_database() AND relation = 'story_slides'::regclass AND NOT granted"
-)
 
 
 async def test_upload_interrupted_by_kill_is_stored_once_by_its_retry(
@@ -62,10 +57,9 @@ async def test_write_interrupted_by_kill_is_stored_once_by_its_retry(
         headers={"Idempotency-Key": "entry-1"},
     )
     # The lock stops the transaction after the story and its Idempotency-Key, before its slide.
-    async with open_unit_of_work(runtime) as lock_holder:
-        await lock_holder.session.execute(text("LOCK TABLE story_slides IN SHARE MODE"))
+    async with lock_table(runtime.engine, "story_slides", "SHARE"):
         interrupted_write = asyncio.create_task(remote_owner.client.send(request))
-        await wait_until(lambda: fetch_rows(BLOCKED_SLIDE_WRITER_QUERY))
+        await wait_until(lambda: fetch_rows(select_lock_waits("story_slides")))
         await api_process.kill()
     with pytest.raises(httpx.TransportError):
         await interrupted_write

@@ -4,12 +4,10 @@ from contextlib import contextmanager
 from datetime import timedelta
 
 import pytest
-from celery.beat import PersistentScheduler
 from sqlalchemy import select
 
-from app.celery_application import build_celery
-from app.models.media.media_item import MediaItem
-from app.runtime import DEFAULT_QUEUE_NAME
+from app.models.media.media_item import MediaItem, UploadState
+from app.tasks import TASKS
 from tests.accounts.requests import create_invite
 from tests.media.requests import fetch_json, list_item_directories, upload_video
 from tests.support.waiting import wait_until
@@ -17,13 +15,14 @@ from tests.support.waiting import wait_until
 
 @contextmanager
 def block_conversion(settings):
-    """Replace the only original with a FIFO, on which a conversion blocks once it has begun."""
-    [directory] = list_item_directories(settings)
-    original_path = directory / "original"
-    backup_path = original_path.rename(settings.media_directory / "original")
-    os.mkfifo(original_path)
+    """Replace each original with a FIFO, on which a conversion blocks once it has begun."""
+    directories = list_item_directories(settings)
+    for directory in directories:
+        (directory / "original").rename(directory / "backup")
+        os.mkfifo(directory / "original")
     yield
-    backup_path.replace(original_path)
+    for directory in directories:
+        (directory / "backup").replace(directory / "original")
 
 
 async def test_conversion_interrupted_by_kill_is_finished_by_next_worker(
@@ -66,34 +65,52 @@ async def test_stopped_worker_does_not_use_up_an_attempt(
         assert await wait_until(lambda: has_attempt_count(0))
 
 
-async def test_video_does_not_delay_worker_of_default_queue(
-    owner, album, factory, settings, start_worker, smtp_sink
+@pytest.mark.parametrize(("concurrency", "expected_conversion_count"), [(1, 1), (3, 2)])
+async def test_videos_do_not_delay_email_in_worker_of_both_queues(
+    owner, album, factory, settings, start_worker, smtp_sink, concurrency, expected_conversion_count
 ):
+    video_count = 4
     await factory.grant_plan(owner.group_id)
-    await upload_video(owner, album)
+    for _ in range(video_count):
+        await upload_video(owner, album)
+
+    def count_conversions():
+        return len(list_item_directories(settings)) - video_count
 
     with block_conversion(settings):
-        await start_worker("--queues", DEFAULT_QUEUE_NAME)
+        await start_worker(f"--concurrency={concurrency}")
+        await wait_until(lambda: count_conversions() >= expected_conversion_count)
         await create_invite(owner, "lea@example.com")
+        await wait_until(lambda: smtp_sink.find_messages("lea@example.com"))
 
-        assert await wait_until(lambda: smtp_sink.find_messages("lea@example.com"))
+        assert count_conversions() == expected_conversion_count
 
 
-async def test_beat_enqueues_every_periodic_task_that_is_due(
-    settings, gateways, start_celery, task_queue, clock, tmp_path
+async def test_worker_of_both_queues_converts_more_videos_than_it_has_processes(
+    owner, album, start_worker, fetch_rows
 ):
-    schedule_path = str(tmp_path / "schedule")
-    # A schedule file from two days ago makes every interval overdue.
-    clock.shift(timedelta(days=-2))
-    with build_celery(settings, gateways) as celery:
-        PersistentScheduler(celery, schedule_filename=schedule_path).close()
+    for _ in range(3):
+        await upload_video(owner, album)
+
+    async def has_converted_all():
+        return set(await fetch_rows(select(MediaItem.upload_state))) == {UploadState.DONE}
+
+    await start_worker()
+
+    assert await wait_until(has_converted_all)
+
+
+async def test_beat_enqueues_every_periodic_task_at_start_without_a_schedule_file(
+    start_celery, task_queue, tmp_path
+):
+    expected_names = sorted(definition.name for definition in TASKS if definition.interval)
     task_names = []
 
     def has_every_task():
         task_names.extend(name for name, _ in task_queue.pop_tasks())
-        return len(task_names) >= len(celery.conf.beat_schedule)
+        return len(task_names) >= len(expected_names)
 
-    await start_celery("beat", "--schedule", schedule_path)
+    await start_celery("beat", "--schedule", str(tmp_path / "missing" / "schedule"))
     await wait_until(has_every_task)
 
-    assert sorted(task_names) == sorted(celery.conf.beat_schedule)
+    assert sorted(task_names) == expected_names

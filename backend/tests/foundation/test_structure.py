@@ -10,7 +10,7 @@ LAYERS = [
     {"main", "worker", "cli"},
     {"commands"},
     {"application", "celery_application"},
-    {"routes", "sockets", "tasks"},
+    {"routes", "sockets", "tasks", "video_consumer"},
     {"services"},
     {"unit_of_work"},
     {"runtime"},

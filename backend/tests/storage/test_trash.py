@@ -152,6 +152,18 @@ async def test_deleted_group_is_erased_when_its_task_is_lost(
     assert count_originals(settings) == 0
 
 
+async def test_queued_group_erasure_spares_the_items_of_a_restored_backup(
+    owner, photos, settings, runtime, task_queue
+):
+    restore_backup = await take_database_snapshot(runtime.engine)
+    await owner.client.delete("/me")
+    await restore_backup()
+
+    await task_queue.run_queued_tasks()
+
+    assert count_originals(settings) == len(photos)
+
+
 async def test_photo_removed_without_the_disk_is_erased_when_it_is_back(
     owner, photos, settings, task_queue, unmount_disk
 ):

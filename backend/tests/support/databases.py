@@ -2,6 +2,7 @@
 
 import asyncio
 import os
+from contextlib import asynccontextmanager
 from pathlib import Path
 from uuid import uuid4
 
@@ -61,6 +62,20 @@ async def delete_all_rows(engine):
     )
     async with engine.begin() as connection:
         await connection.execute(text(f"WITH {deletions} SELECT 1"))
+
+
+@asynccontextmanager
+async def lock_table(engine, table_name, mode="ACCESS EXCLUSIVE"):
+    async with engine.begin() as connection:
+        await connection.execute(text(f"LOCK TABLE {table_name} IN {mode} MODE"))
+        yield
+
+
+def select_lock_waits(table_name):
+    return text(
+        "SELECT pid FROM pg_locks JOIN pg_database ON pg_database.oid = database WHERE "
+        f"datname = current_database() AND relation = '{table_name}'::regclass AND NOT granted"
+    )
 
 
 async def delete_redis_keys(runtime):

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select, update
 
+from app.database import allow_long_statements
 from app.models.base import Base, GroupContent
 from app.models.group import Group, Plan, PlanStatus
 from app.models.messages.inbox import Inbox
@@ -18,6 +19,7 @@ from app.unit_of_work import UnitOfWork
 async def merge_group(unit_of_work: UnitOfWork, source_group: Group, target_group: Group) -> None:
     """Delete source_group. Its number moves when target_group has none, and its plan if better."""
     session = unit_of_work.session
+    await allow_long_statements(session)
     await convert_group_events(
         unit_of_work, source_group.id, source_group.time_zone, target_group.time_zone
     )

@@ -7,6 +7,7 @@ from functools import partial
 from sqlalchemy import ARRAY, Text, any_, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
+from app.models.media.media_item import MediaItem
 from app.models.media.pending_erasure import PendingErasure
 from app.runtime import Runtime
 from app.services.media import storage
@@ -28,7 +29,12 @@ async def enqueue_erasure(unit_of_work: UnitOfWork, storage_keys: Sequence[str])
 
 
 async def delete_group_files(unit_of_work: UnitOfWork, storage_keys: list[str]) -> None:
-    await _erase_files(unit_of_work, storage_keys)
+    """Redis keeps this task across the restore of a backup, which can have the items again."""
+    restored_key_query = select(MediaItem.storage_key).where(
+        MediaItem.storage_key == any_(literal(storage_keys, ARRAY(Text)))
+    )
+    restored_keys = set(await unit_of_work.session.scalars(restored_key_query))
+    await _erase_files(unit_of_work, [key for key in storage_keys if key not in restored_keys])
 
 
 async def erase_deleted_files(unit_of_work: UnitOfWork) -> None:

@@ -2,6 +2,7 @@
 
 from sqlalchemy import delete, select
 
+from app.database import allow_long_statements
 from app.errors import UnprocessableError
 from app.models.accounts.device_session import RevocationReason
 from app.models.base import Base, GroupScoped
@@ -26,6 +27,7 @@ async def delete_account(
 ) -> None:
     user = identity.user
     forbid_paired_device(user)
+    await allow_long_statements(unit_of_work.session)
     if identity.group is not None:
         group = await lock_membership(unit_of_work, require_enrolment(identity))
         await revoke_granted_access(unit_of_work, group.id, user.id)

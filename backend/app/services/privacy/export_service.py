@@ -7,6 +7,7 @@ from uuid import UUID
 from itsdangerous import BadData, URLSafeTimedSerializer
 
 from app.config import Settings
+from app.database import allow_long_statements
 from app.errors import ForbiddenError
 from app.services.accounts.access_service import Member, require_enrolment, require_owner
 from app.services.accounts.session_service import load_identity
@@ -21,6 +22,7 @@ LINK_LIFETIME_SEC = 5 * 60
 async def export_group(unit_of_work: UnitOfWork, member: Member) -> Iterator[bytes]:
     require_owner(member)
     await require_media_directory(unit_of_work)
+    await allow_long_statements(unit_of_work.session)
     snapshot = await load_export_snapshot(unit_of_work, member.group)
     return stream_archive(unit_of_work.settings, snapshot, member.user.language)
 
