@@ -8,7 +8,6 @@ from tests.support.databases import BACKEND_DIRECTORY
 # The modules and packages of app/. Each can import itself and those on later lines.
 LAYERS = [
     {"main", "worker", "cli"},
-    {"commands"},
     {"application", "celery_application"},
     {"routes", "sockets", "tasks", "video_consumer"},
     {"services"},
