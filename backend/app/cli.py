@@ -14,9 +14,9 @@ from app.config import Settings
 from app.errors import NotFoundError
 from app.gateways import build_gateways
 from app.models.group import Plan
-from app.schemas.fields import normalize_email
 from app.services.media import deployment_service, trash_service
 from app.services.plans import plan_service
+from app.typed_text import normalize_email
 from app.unit_of_work import open_standalone_unit_of_work
 
 ResultT = TypeVar("ResultT")

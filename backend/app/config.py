@@ -1,10 +1,13 @@
 """Server settings, read from environment variables of the same name in upper case."""
 
+import re
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import Field, PositiveInt, SecretStr, field_validator
+from pydantic import Field, NonNegativeInt, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+from app.typed_text import normalize_email
 
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
@@ -25,6 +28,10 @@ class Settings(BaseSettings):
 
     redis_key_prefix: str = "veranda"
     group_storage_limit_bytes: PositiveInt = 50 * 1024**3
+    client_storage_limit_bytes: PositiveInt = 200 * 1024**3
+    min_free_disk_bytes: NonNegativeInt | None = None
+    # E-mail addresses and @domains. None lets any address sign up.
+    sign_up_allowlist: Annotated[list[str] | None, NoDecode] = None
     weather_api_url: str | None = Field(default=None, pattern=r"^https?://.")
     turn_url: str | None = None
     turn_secret: SecretStr | None = None
@@ -58,6 +65,16 @@ class Settings(BaseSettings):
         if isinstance(value, str):
             return [item.strip() for item in value.split(",") if item.strip()]
         return value
+
+    @field_validator("sign_up_allowlist", mode="before")
+    @classmethod
+    def parse_allowlist(cls, value: object) -> object:
+        if not isinstance(value, str):
+            return value
+        return [
+            normalize_email(f"a{entry}")[1:] if entry.startswith("@") else normalize_email(entry)
+            for entry in re.findall(r"[^\s,;]+", value)
+        ]
 
     def build_redis_key(self, *parts: object) -> str:
         return ":".join([self.redis_key_prefix, *map(str, parts)])

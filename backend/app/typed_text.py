@@ -3,6 +3,9 @@
 import re
 import unicodedata
 
+from email_validator import EmailNotValidError, validate_email
+from pydantic_core import PydanticCustomError
+
 # Unicode's Default_Ignorable_Code_Point: direction marks, joiners, variation selectors, fillers.
 INVISIBLE_CHARACTER_PATTERN = re.compile(
     r"[\u00ad\u034f\u061c\u115f\u1160\u17b4\u17b5\u180b-\u180f\u200b-\u200f\u202a-\u202e"
@@ -18,3 +21,15 @@ def normalize_typed_text(text: str) -> str:
     """Remove invisible characters, and replace typographic and full-width ones with ASCII."""
     text = APOSTROPHE_PATTERN.sub("'", INVISIBLE_CHARACTER_PATTERN.sub("", text))
     return DASH_PATTERN.sub("-", unicodedata.normalize("NFKC", text)).strip()
+
+
+def normalize_email(email: str) -> str:
+    email = normalize_typed_text(email)
+    try:
+        address = validate_email(email, check_deliverability=False, allow_smtputf8=False)
+    except EmailNotValidError as error:
+        raise PydanticCustomError("invalid_email", "{reason}", {"reason": str(error)}) from error
+    # The To header would decode an RFC 2047 encoded word into another address.
+    if "=?" in address.local_part:
+        raise PydanticCustomError("invalid_email", "the local part must not contain =?")
+    return f"{address.local_part}@{address.ascii_domain}".lower()

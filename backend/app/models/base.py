@@ -8,6 +8,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
+from app.models.row_limit import HistoryLimit, RowLimit
+
 # Mapped[datetime] is an instant. Mapped[WallClockColumn] is a local time with no offset.
 WallClockColumn = Annotated[datetime, mapped_column(DateTime(timezone=False))]
 
@@ -36,6 +38,9 @@ class Base(DeclarativeBase):
             ),
         },
     )
+
+    # How many rows one group can have. row_limit_service enforces it.
+    row_limit: ClassVar[RowLimit | HistoryLimit | None] = None
 
 
 class GroupScoped(Base):

@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.models.base import GroupScoped
+from app.models.row_limit import HistoryLimit
 
 RING_TIMEOUT = timedelta(seconds=60)
 # A device in a call sends call:sync every 10 seconds.
@@ -41,6 +42,7 @@ class Call(GroupScoped):
     __table_args__ = (
         Index("ix_calls_open_group_id", "group_id", postgresql_where=text("ended_at IS NULL")),
     )
+    row_limit = HistoryLimit(10_000, "started_at")
 
     caller_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     callee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)

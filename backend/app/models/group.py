@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, false
+from sqlalchemy import ForeignKey, bindparam, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.clock import get_current_time
@@ -68,3 +68,10 @@ class Group(Base):
     @property
     def has_active_plan(self) -> bool:
         return self.plan_status in (PlanStatus.ACTIVE, PlanStatus.GRACE)
+
+
+# Group.has_active_plan, for a query.
+HAS_ACTIVE_PLAN = (Group.plan != Plan.NONE) & (
+    Group.plan_expires_at
+    > bindparam(None, callable_=lambda: get_current_time() - PLAN_GRACE_PERIOD)
+)

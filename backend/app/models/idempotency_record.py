@@ -5,12 +5,15 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from app.clock import get_current_time
 from app.models.base import Base
+from app.models.row_limit import HistoryLimit
 
 
 class IdempotencyRecord(Base):
     """An Idempotency-Key whose write to resource_id has been committed."""
 
     __tablename__ = "idempotency_records"
+    # For each resource_id.
+    row_limit = HistoryLimit(1000, "created_at")
 
     resource_id: Mapped[UUID] = mapped_column(primary_key=True)
     key: Mapped[str] = mapped_column(primary_key=True)

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from app.clock import get_current_time
 from app.models.base import GroupScoped
+from app.models.row_limit import HistoryLimit
 
 
 class NotificationKind(StrEnum):
@@ -24,6 +25,7 @@ class Notification(GroupScoped):
 
     __tablename__ = "notifications"
     __table_args__ = (Index(None, "user_id", "sequence_number"),)
+    row_limit = HistoryLimit(20_000, "sequence_number")
 
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))

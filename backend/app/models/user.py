@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from app.clock import get_current_time
 from app.models.base import Base
+from app.models.row_limit import RowLimit
 
 
 class Language(StrEnum):
@@ -44,6 +45,7 @@ class User(Base):
     """display_name, role and group_id are null until enrolment. A paired senior needs no email."""
 
     __tablename__ = "users"
+    row_limit = RowLimit(100, max_text_byte_size=None)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str | None] = mapped_column(unique=True)
@@ -61,4 +63,6 @@ class User(Base):
         ForeignKey("media_items.id", ondelete="SET NULL", use_alter=True), index=True
     )
     is_paired: Mapped[bool] = mapped_column(default=False)
+    # Shared by the users who signed up from one client address: see storage_limit_service.
+    storage_pool_id: Mapped[UUID | None] = mapped_column(index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

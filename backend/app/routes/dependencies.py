@@ -1,6 +1,7 @@
 """Annotated dependencies for route functions."""
 
 from collections.abc import AsyncIterator
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 from uuid import UUID
 
@@ -42,7 +43,13 @@ async def get_current_member(identity: CurrentIdentity) -> Member:
 
 
 async def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else "unknown"
+    """Name an IPv6 client by its /64, because it can use any address in that network."""
+    host = request.client.host if request.client else "unknown"
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
 CurrentMember = Annotated[Member, Depends(get_current_member)]

@@ -6,11 +6,9 @@ from importlib import resources
 from typing import Annotated, TypeVar
 
 import phonenumbers
-from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field, NaiveDatetime
-from pydantic_core import PydanticCustomError
 
-from app.typed_text import normalize_typed_text
+from app.typed_text import normalize_email
 
 MIN_YEAR = 1900
 MAX_YEAR = 2200
@@ -29,18 +27,6 @@ def clean_text(value: object) -> object:
     if UNSTORABLE_CHARACTER_PATTERN.search(value):
         raise ValueError("text must not contain NUL or a lone surrogate")
     return value.strip()
-
-
-def normalize_email(email: str) -> str:
-    email = normalize_typed_text(email)
-    try:
-        address = validate_email(email, check_deliverability=False, allow_smtputf8=False)
-    except EmailNotValidError as error:
-        raise PydanticCustomError("invalid_email", "{reason}", {"reason": str(error)}) from error
-    # The To header would decode an RFC 2047 encoded word into another address.
-    if "=?" in address.local_part:
-        raise PydanticCustomError("invalid_email", "the local part must not contain =?")
-    return f"{address.local_part}@{address.ascii_domain}".lower()
 
 
 def normalize_code(code: str) -> str:

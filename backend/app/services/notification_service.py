@@ -10,6 +10,7 @@ from app.models.user import User
 from app.schemas.notification import NotificationList, NotificationRead
 from app.schemas.page import PageRequest
 from app.services.accounts.access_service import Member
+from app.services.limits.row_limit_service import trim_history
 from app.services.pagination import fetch_page
 from app.services.resource_service import select_resources
 from app.unit_of_work import UnitOfWork
@@ -36,6 +37,11 @@ def notify_user(
     unit_of_work.emit_to_user(recipient.id, "resource:changed", {"resource": "notifications"})
     if push := unit_of_work.gateways.push:
         unit_of_work.run_after_commit(partial(push.send_notification, recipient.id, title, body))
+
+
+async def trim_notifications(unit_of_work: UnitOfWork, group_id: UUID) -> None:
+    """Call it after the notify_user calls for a change that a member can repeat at will."""
+    await trim_history(unit_of_work, Notification, Notification.group_id == group_id)
 
 
 async def list_notifications(

@@ -16,8 +16,16 @@ class RateLimit:
 
     async def count_attempt(self, unit_of_work: UnitOfWork, key: object) -> None:
         """Count one attempt, or raise 429 when key has none left."""
-        if not await unit_of_work.runtime.rate_limiter.hit(self.rate, self.name, str(key)):
+        if not await self.try_attempts(unit_of_work, key, 1):
             raise await self._build_error(unit_of_work, key)
+
+    async def try_attempts(self, unit_of_work: UnitOfWork, key: object, attempt_count: int) -> bool:
+        """Count attempt_count attempts, or return False when key has fewer left."""
+        rate_limiter = unit_of_work.runtime.rate_limiter
+        return await rate_limiter.hit(self.rate, self.name, str(key), cost=attempt_count)
+
+    async def clear_attempts(self, unit_of_work: UnitOfWork, key: object) -> None:
+        await unit_of_work.runtime.rate_limiter.clear(self.rate, self.name, str(key))
 
     async def has_remaining_attempt(self, unit_of_work: UnitOfWork, key: object) -> bool:
         return await unit_of_work.runtime.rate_limiter.test(self.rate, self.name, str(key))

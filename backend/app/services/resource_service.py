@@ -18,6 +18,13 @@ from app.errors import ConflictError, GoneError, NotFoundError
 from app.models.base import EditableResource, GroupScoped
 from app.models.idempotency_record import IdempotencyRecord
 from app.schemas.editable import EditableWrite
+from app.services.limits.row_limit_service import (
+    add_row,
+    list_text_columns,
+    measure_text,
+    require_capacity,
+    trim_history,
+)
 from app.unit_of_work import UnitOfWork
 
 # A device can stay offline, with an unacknowledged write, for as long as its token is valid.
@@ -105,7 +112,7 @@ async def accept_write(
         # Saving the same content again still outranks an older edit that arrives later.
         if base_version is None and row.updated_at < updated_at <= now:
             row.updated_at = updated_at
-        _record_idempotency_key(unit_of_work, row, write)
+        await _record_idempotency_key(unit_of_work, row, write)
         return False
     if base_version is not None:
         await _require_version(unit_of_work, row, base_version)
@@ -123,19 +130,26 @@ async def save_resource(
     write: ResourceWrite[BodyT],
     values: Mapping[str, object],
 ) -> None:
-    """Assign values to a new or existing row, flush it and notify the group."""
+    """Assign values to a new or existing row, flush it and notify the group.
+
+    Raises 422 past the model's row_limit.
+    """
+    model, is_stored = type(row), row in unit_of_work.session
+    if is_stored:
+        growth = measure_text(model, {**vars(row), **values}) - measure_text(model, vars(row))
+        await require_capacity(unit_of_work, model, row.group_id, 0, growth)
     for name, value in values.items():
         setattr(row, name, value)
     updated_at = min(write.body.updated_at, get_current_time())
-    if row in unit_of_work.session:
+    if is_stored:
         row.version += 1
         # A write with a current baseVersion is accepted even when its updatedAt is older.
         row.updated_at = max(updated_at, row.updated_at + UPDATED_AT_RESOLUTION)
+        await unit_of_work.session.flush()
     else:
         row.updated_at = updated_at
-        unit_of_work.session.add(row)
-    await unit_of_work.session.flush()
-    _record_idempotency_key(unit_of_work, row, write)
+        await add_row(unit_of_work, row)
+    await _record_idempotency_key(unit_of_work, row, write)
     _emit_change(unit_of_work, row)
 
 
@@ -181,7 +195,7 @@ async def delete_resource(
         authorize(row)
     if base_version is not None:
         await _require_version(unit_of_work, row, base_version)
-    row.deleted_at = get_current_time()
+    await _reduce_to_tombstone(unit_of_work, row)
     _emit_change(unit_of_work, row)
     return row
 
@@ -191,6 +205,15 @@ async def purge_idempotency_records(unit_of_work: UnitOfWork) -> None:
     await unit_of_work.session.execute(
         delete(IdempotencyRecord).where(IdempotencyRecord.created_at < cutoff)
     )
+
+
+async def _reduce_to_tombstone(unit_of_work: UnitOfWork, row: EditableResource) -> None:
+    """A tombstone does not count against row_limit, so it keeps no text and no keys."""
+    row.deleted_at = get_current_time()
+    for name in list_text_columns(type(row)):
+        if value := getattr(row, name):
+            setattr(row, name, type(value)())
+    await unit_of_work.session.execute(delete(IdempotencyRecord).filter_by(resource_id=row.id))
 
 
 def _emit_change(unit_of_work: UnitOfWork, row: EditableResource) -> None:
@@ -224,10 +247,11 @@ async def _is_replay(unit_of_work: UnitOfWork, write: ResourceWrite[BodyT]) -> b
     return await unit_of_work.session.get(IdempotencyRecord, primary_key) is not None
 
 
-def _record_idempotency_key(
+async def _record_idempotency_key(
     unit_of_work: UnitOfWork, row: EditableResource, write: ResourceWrite[BodyT]
 ) -> None:
     if write.idempotency_key is not None:
         unit_of_work.session.add(
             IdempotencyRecord(resource_id=row.id, key=write.idempotency_key, version=row.version)
         )
+        await trim_history(unit_of_work, IdempotencyRecord, IdempotencyRecord.resource_id == row.id)

@@ -33,6 +33,9 @@ class DeviceSession(Base):
     )
     # Lets the device that used a code repeat its request: see redemption_service.
     redemption_hash: Mapped[str | None] = mapped_column(index=True)
+    # Of the token that the device last sent. Null until a session from 1.1.0 is used again.
+    token_key_id: Mapped[str | None]
+    token_issued_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     revoked_at: Mapped[datetime | None]
     revocation_reason: Mapped[RevocationReason | None]

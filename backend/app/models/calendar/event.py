@@ -5,6 +5,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.models.base import EditableResource, WallClockColumn
+from app.models.row_limit import RowLimit
 
 
 class Recurrence(StrEnum):
@@ -20,6 +21,7 @@ class Event(EditableResource):
 
     __tablename__ = "events"
     resource_names = ("events",)
+    row_limit = RowLimit(10_000)
 
     title: Mapped[str]
     start: Mapped[WallClockColumn]

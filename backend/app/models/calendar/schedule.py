@@ -4,11 +4,13 @@ from sqlalchemy import ARRAY, ForeignKey, SmallInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.models.base import EditableResource
+from app.models.row_limit import RowLimit
 
 
 class Schedule(EditableResource):
     __tablename__ = "schedules"
     resource_names = ("schedules",)
+    row_limit = RowLimit(1000)
 
     story_id: Mapped[UUID] = mapped_column(ForeignKey("stories.id", ondelete="CASCADE"), index=True)
     # HH:MM in the group's time zone.

@@ -5,6 +5,7 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.models.base import EditableResource
+from app.models.row_limit import RowLimit
 
 
 class AlbumSource(StrEnum):
@@ -19,6 +20,8 @@ class Album(EditableResource):
 
     __tablename__ = "albums"
     resource_names = ("albums",)
+    # A story from a gallery has an album of its own, so this exceeds the limit of stories.
+    row_limit = RowLimit(12_000)
 
     title: Mapped[str]
     source: Mapped[AlbumSource]

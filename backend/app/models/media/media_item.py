@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from app.clock import get_current_time
 from app.models.base import GroupContent, WallClockColumn
+from app.models.row_limit import RowLimit
 
 MAX_BATCH_SIZE = 1_000_000
 
@@ -35,6 +36,7 @@ class MediaItem(GroupContent):
         Index(None, "created_at", postgresql_where=text("upload_state = 'uploading'")),
     )
     resource_names = ("albums", "albumMedia")
+    row_limit = RowLimit(100_000, max_text_byte_size=None)
 
     # The album order. Each generated value leaves room for the other items of its batch.
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity(increment=MAX_BATCH_SIZE))

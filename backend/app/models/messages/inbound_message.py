@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from app.clock import get_current_time
 from app.models.base import GroupContent
 from app.models.messages.message_sender import MessageSender
+from app.models.row_limit import MEGABYTE, RowLimit
 
 
 class AttachmentKind(StrEnum):
@@ -26,6 +27,7 @@ class InboundMessage(GroupContent):
         Index(None, "sender_id", "sequence_number"),
     )
     resource_names = MessageSender.resource_names
+    row_limit = RowLimit(100_000, max_text_byte_size=24 * MEGABYTE)
 
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     sender_id: Mapped[UUID] = mapped_column(ForeignKey("message_senders.id", ondelete="CASCADE"))

@@ -1,6 +1,7 @@
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.models.base import GroupContent
+from app.models.row_limit import RowLimit
 
 
 class MessageSender(GroupContent):
@@ -8,6 +9,7 @@ class MessageSender(GroupContent):
 
     __tablename__ = "message_senders"
     resource_names = ("messageSenders", "messages")
+    row_limit = RowLimit(5000)
 
     # Not unique in a group, because two merged groups can each have a row for it.
     phone_number: Mapped[str]

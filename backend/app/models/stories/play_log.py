@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.models.base import GroupContent
+from app.models.row_limit import HistoryLimit
 
 
 class PlayTrigger(StrEnum):
@@ -19,6 +20,7 @@ class PlayLog(GroupContent):
     __tablename__ = "play_logs"
     __table_args__ = (Index(None, "group_id", "started_at"),)
     resource_names = ("stats",)
+    row_limit = HistoryLimit(50_000, "started_at")
 
     story_id: Mapped[UUID] = mapped_column(ForeignKey("stories.id", ondelete="CASCADE"), index=True)
     device_user_id: Mapped[UUID | None] = mapped_column(

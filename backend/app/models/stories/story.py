@@ -5,6 +5,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.models.base import Base, EditableResource
+from app.models.row_limit import MEGABYTE, RowLimit
 
 MAX_SLIDE_COUNT = 1000
 
@@ -17,6 +18,7 @@ class StoryMode(StrEnum):
 class Story(EditableResource):
     __tablename__ = "stories"
     resource_names = ("stories", "stats")
+    row_limit = RowLimit(10_000, max_text_byte_size=24 * MEGABYTE)
 
     album_id: Mapped[UUID] = mapped_column(ForeignKey("albums.id", ondelete="CASCADE"), index=True)
     author_id: Mapped[UUID | None] = mapped_column(
@@ -40,6 +42,7 @@ class StorySlide(Base):
 
     __tablename__ = "story_slides"
     __table_args__ = (Index(None, "media_item_id", "story_id"),)
+    row_limit = RowLimit(250_000, max_text_byte_size=24 * MEGABYTE)
 
     story_id: Mapped[UUID] = mapped_column(
         ForeignKey("stories.id", ondelete="CASCADE"), primary_key=True

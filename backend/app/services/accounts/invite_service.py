@@ -19,6 +19,7 @@ from app.services.accounts.access_service import (
 )
 from app.services.accounts.group_service import join_group, lock_group, lock_owned_group
 from app.services.accounts.sign_in_service import find_user_by_email
+from app.services.limits.row_limit_service import require_capacity
 from app.services.mail_service import render_email
 from app.services.pending_email_service import enqueue_email
 from app.services.rate_limit_service import RateLimit
@@ -42,6 +43,7 @@ async def send_invite(
     invitee = await find_user_by_email(unit_of_work, request.email)
     if invitee is not None and invitee.group_id == group.id:
         raise UnprocessableError("already_member", "email belongs to a member of the group")
+    await require_capacity(unit_of_work, User, group.id, 1)
     await INVITES_PER_GROUP.count_attempt(unit_of_work, group.id)
 
     query = select_resources(Invite, group.id).filter_by(email=request.email)
@@ -107,6 +109,7 @@ async def accept_invite(unit_of_work: UnitOfWork, user: User, invite_id: UUID) -
         raise NotFoundError(Invite.__name__, invite_id)
     if invite.is_expired:
         raise UnprocessableError("invite_expired", f"invite is older than {INVITE_LIFETIME}")
+    await require_capacity(unit_of_work, User, invite.group_id, 1)
     await join_group(unit_of_work, await unit_of_work.session.get_one(Group, group_id), user)
 
 

@@ -13,6 +13,7 @@ from app.keyed_hash import compute_keyed_hash
 from app.models.accounts.sign_in_code import SignInCode
 from app.models.user import Language, User
 from app.services.accounts.code_service import generate_numeric_code
+from app.services.accounts.sign_up_service import require_sign_up_allowed, sign_up
 from app.services.mail_service import render_email, send_email
 from app.services.rate_limit_service import RateLimit
 from app.unit_of_work import UnitOfWork
@@ -33,9 +34,10 @@ async def send_sign_in_code(
     await CODES_PER_CLIENT.count_attempt(unit_of_work, client_address)
     await CODES_PER_EMAIL.count_attempt(unit_of_work, email)
     _reject_during_lockout(await unit_of_work.session.get(SignInCode, email))
-    if language is None:
-        user = await find_user_by_email(unit_of_work, email)
-        language = user.language if user else Language.EN
+    user = await find_user_by_email(unit_of_work, email)
+    if user is None:
+        await require_sign_up_allowed(unit_of_work, email)
+    language = language or (user.language if user else Language.EN)
     # A slow SMTP server must not hold a database connection.
     await unit_of_work.commit()
 
@@ -74,11 +76,7 @@ async def verify_sign_in_code(
 
     await unit_of_work.session.delete(sign_in_code)
     user = await find_user_by_email(unit_of_work, email)
-    if user is None:
-        user = User(email=email, language=sign_in_code.language)
-        unit_of_work.session.add(user)
-        await unit_of_work.session.flush()
-    return user
+    return user or await sign_up(unit_of_work, email, sign_in_code.language, client_address)
 
 
 async def find_user_by_email(unit_of_work: UnitOfWork, email: str) -> User | None:

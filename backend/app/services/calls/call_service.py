@@ -14,6 +14,7 @@ from app.services.accounts.group_service import get_member
 from app.services.calls.call_expiry_service import close_call, lock_open_calls
 from app.services.calls.relay_service import load_guided_state, save_room
 from app.services.calls.turn_service import build_ice_servers
+from app.services.limits.row_limit_service import add_row
 from app.services.rate_limit_service import RateLimit
 from app.services.resource_service import get_resource
 from app.unit_of_work import UnitOfWork, get_user_room
@@ -132,8 +133,7 @@ async def _insert_call(
         caller_socket_id=socket_id,
         caller_seen_at=now,
     )
-    unit_of_work.session.add(call)
-    await unit_of_work.session.flush()
+    await add_row(unit_of_work, call)
     return call
 
 

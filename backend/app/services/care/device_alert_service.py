@@ -12,7 +12,7 @@ from app.models.senior_device import DeviceHealth, SeniorDevice
 from app.models.user import Language, Role, User
 from app.services.care.senior_device_service import RESOURCE_NAME
 from app.services.mail_service import render_email
-from app.services.notification_service import notify_user
+from app.services.notification_service import notify_user, trim_notifications
 from app.services.pending_email_service import enqueue_email
 from app.unit_of_work import UnitOfWork
 
@@ -48,6 +48,7 @@ async def update_health_from_report(
     recipient_query = select(User).filter_by(group_id=device.group_id, role=Role.FAMILY)
     for recipient in await unit_of_work.session.scalars(recipient_query):
         _announce_health(unit_of_work, device, senior, recipient)
+    await trim_notifications(unit_of_work, device.group_id)
 
 
 async def alert_offline_devices(unit_of_work: UnitOfWork) -> None:

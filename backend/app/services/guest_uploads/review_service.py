@@ -11,7 +11,7 @@ from app.models.media.album import Album
 from app.models.media.media_item import MediaItem
 from app.models.media.upload_link import UploadLink
 from app.models.user import User
-from app.schemas.media.upload_link import GuestPhotoRead
+from app.schemas.media.upload_link import MAX_REVIEWED_PHOTO_COUNT, GuestPhotoRead
 from app.services.accounts.access_service import Member
 from app.services.media.media_service import IS_PENDING_REVIEW, delete_media_items, lock_group_media
 from app.services.media.signed_url_service import build_media_item_read
@@ -35,6 +35,7 @@ async def list_pending_photos(unit_of_work: UnitOfWork, member: Member) -> list[
         .join(Album, Album.id == UploadLink.album_id)
         .where(IS_PENDING_REVIEW, _build_reviewer_condition(member))
         .order_by(MediaItem.sequence_number)
+        .limit(MAX_REVIEWED_PHOTO_COUNT)
     )
     return [
         GuestPhotoRead(

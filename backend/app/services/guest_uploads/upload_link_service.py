@@ -20,6 +20,7 @@ from app.services.guest_uploads.link_access_service import (
     build_link_token,
     is_quota_reached,
 )
+from app.services.limits.row_limit_service import add_row
 from app.services.media.media_service import IS_PENDING_REVIEW, delete_media_items, lock_group_media
 from app.services.rate_limit_service import RateLimit
 from app.services.resource_service import get_resource, select_resources
@@ -55,8 +56,7 @@ async def create_upload_link(
         await LINK_CREATION_LIMIT.count_attempt(unit_of_work, group_id)
         expires_at = get_current_time() + LINK_LIFETIME
         link = UploadLink(group_id=group_id, expires_at=expires_at, **values)
-        unit_of_work.session.add(link)
-        await unit_of_work.session.flush()
+        await add_row(unit_of_work, link)
         # The insert waits for a parallel removal of member, which cannot have revoked this link.
         await get_member(unit_of_work, group_id, member.user.id)
         unit_of_work.emit_resource_changed(group_id, "uploadLinks")

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from app.errors import ConflictError, ContentTooLargeError, GoneError, UnprocessableError
+from app.errors import ConflictError, GoneError, UnprocessableError
 from app.models.group import Group
 from app.models.media.album import Album, AlbumSource
 from app.models.media.media_item import MediaItem, MediaKind, UploadState
@@ -15,7 +15,10 @@ from app.models.stories.story import Story, StoryMode
 from app.schemas.media.media_item import BatchPosition
 from app.services.accounts.group_service import get_member
 from app.services.guest_uploads.link_access_service import consume_link_quota
-from app.services.media import ingest, storage
+from app.services.limits.album_slide_limit_service import require_album_slides_within_limit
+from app.services.limits.row_limit_service import add_row, require_capacity
+from app.services.limits.storage_limit_service import require_storage
+from app.services.media import disk_space, ingest, storage
 from app.services.media.deployment_service import require_media_directory
 from app.services.media.media_service import lock_group_media
 from app.services.media.pipelines.capture_time import select_taken_at
@@ -67,12 +70,16 @@ async def store_upload(
     if incoming_file.media_id is not None:
         if replayed_item := await _find_replayed_item(unit_of_work, target, incoming_file.media_id):
             return replayed_item
-        await _require_quota(unit_of_work, target.group_id, incoming_file.min_byte_size)
+        await require_storage(unit_of_work, target.group_id, incoming_file.min_byte_size)
+        await require_capacity(unit_of_work, MediaItem, target.group_id, 1)
         await unit_of_work.commit()
 
     async with storage.create_item_directory(unit_of_work.settings) as directory:
         with storage.translate_storage_errors():
-            await ingest.write_original(directory, kind, header, incoming_file.chunks)
+            chunks = disk_space.stream_while_space_remains(
+                unit_of_work.settings, incoming_file.chunks, incoming_file.min_byte_size
+            )
+            await ingest.write_original(directory, kind, header, chunks)
             if incoming_file.media_id is None:
                 raise UnprocessableError("validation_failed", "the upload has no id")
             properties = await ingest.process_original(directory, kind)
@@ -104,7 +111,7 @@ async def store_upload(
 
 
 async def publish_album_addition(unit_of_work: UnitOfWork, album: Album) -> None:
-    """Tell the group's devices that album has a new item."""
+    """Tell the group's devices that album has a new item. Raises 422 past the slide limit."""
     unit_of_work.emit_resource_changed(album.group_id, *MediaItem.resource_names)
     # Whole-album stories include the items of a group album without listing them.
     story_query = select_resources(Story, album.group_id).filter_by(
@@ -113,6 +120,7 @@ async def publish_album_addition(unit_of_work: UnitOfWork, album: Album) -> None
     if album.source is AlbumSource.GROUP and await unit_of_work.session.scalar(
         story_query.limit(1)
     ):
+        await require_album_slides_within_limit(unit_of_work, album.group_id)
         unit_of_work.emit_resource_changed(album.group_id, "stories")
         await announce_playable_stories(unit_of_work, album.group_id)
 
@@ -124,11 +132,10 @@ async def _insert_item(
     if target.uploader_id is not None:
         await get_member(unit_of_work, target.group_id, target.uploader_id)
     album = await _find_target_album(unit_of_work, target)
-    await _require_quota(unit_of_work, target.group_id, item.stored_byte_size)
+    await require_storage(unit_of_work, target.group_id, item.stored_byte_size)
     group = await unit_of_work.session.get_one(Group, target.group_id)
     item.taken_at = select_taken_at(item.taken_at, file_name, group.time_zone)
-    unit_of_work.session.add(item)
-    await unit_of_work.session.flush()
+    await add_row(unit_of_work, item)
     # After the insert, which waits for a parallel removal of the link's creator.
     if target.upload_link_id is not None:
         await consume_link_quota(unit_of_work, target.upload_link_id, item.stored_byte_size)
@@ -180,19 +187,3 @@ def _has_same_target(item: MediaItem, target: UploadTarget) -> bool:
     if item.upload_link_id or target.upload_link_id:
         return item.upload_link_id == target.upload_link_id
     return (item.album_id, item.uploader_id) == (target.album_id, target.uploader_id)
-
-
-async def _require_quota(unit_of_work: UnitOfWork, group_id: UUID, added_byte_size: int) -> None:
-    used_byte_size = await unit_of_work.session.scalar(
-        select(func.sum(MediaItem.stored_byte_size)).where(
-            MediaItem.group_id == group_id, MediaItem.deleted_at.is_(None)
-        )
-    )
-    total_byte_size = (used_byte_size or 0) + added_byte_size
-    limit = unit_of_work.settings.group_storage_limit_bytes
-    if total_byte_size > limit:
-        raise ContentTooLargeError(
-            "storage_quota_exceeded",
-            f"{total_byte_size} bytes exceed GROUP_STORAGE_LIMIT_BYTES {limit}",
-            limit=limit,
-        )

@@ -18,8 +18,10 @@ from app.models.group import Group
 from app.models.media.media_item import MediaKind
 from app.models.messages.deleted_message import DeletedMessage
 from app.models.messages.inbound_message import AttachmentKind, InboundMessage
+from app.models.messages.message_sender import MessageSender
 from app.phone_numbers import normalize_number
 from app.schemas.messages.webhook import MessageDeliveryRequest
+from app.services.limits.row_limit_service import add_row, measure_text, require_capacity
 from app.services.media.upload_service import IncomingFile, UploadTarget, store_upload
 from app.services.messages.attachments import Attachment, parse_attachments
 from app.services.messages.inbox_service import load_inbox
@@ -39,12 +41,18 @@ async def deliver_message(unit_of_work: UnitOfWork, delivery: MessageDeliveryReq
         raise UnprocessableError("validation_failed", "body and photos are both empty")
     group = await _get_recipient_group(unit_of_work, normalize_number(delivery.to_number))
     from_number = normalize_number(delivery.from_number, group.country)
-    if any(sender.is_blocked for sender in await lock_senders(unit_of_work, group.id, from_number)):
+    senders = await lock_senders(unit_of_work, group.id, from_number)
+    if any(sender.is_blocked for sender in senders):
         return
     inbox = await load_inbox(unit_of_work, group.id)
     message_id = uuid5(inbox.message_id_namespace or group.id, delivery.id)
     if await _is_delivered(unit_of_work, group.id, message_id):
         return
+    # A refusal after _store_photos would leave photos that no message can delete.
+    if senders[0] not in unit_of_work.session:
+        await require_capacity(unit_of_work, MessageSender, group.id, 1)
+    byte_size = measure_text(InboundMessage, {"body": delivery.body})
+    await require_capacity(unit_of_work, InboundMessage, group.id, 1, byte_size)
     try:
         photo_ids = await _store_photos(unit_of_work, group.id, message_id, attachments)
     except GoneError:
@@ -56,7 +64,10 @@ async def deliver_message(unit_of_work: UnitOfWork, delivery: MessageDeliveryReq
     if await _is_delivered(unit_of_work, group.id, message_id):
         return
     rejected_kinds = [kind for index, _, kind in attachments if index not in photo_ids]
-    unit_of_work.session.add(
+    if sender not in unit_of_work.session:
+        await add_row(unit_of_work, sender)
+    await add_row(
+        unit_of_work,
         InboundMessage(
             id=message_id,
             group_id=group.id,
@@ -65,7 +76,7 @@ async def deliver_message(unit_of_work: UnitOfWork, delivery: MessageDeliveryReq
             photo_ids=list(photo_ids.values()),
             rejected_photo_count=len(rejected_kinds),
             rejected_attachment_kinds=list(filter(None, rejected_kinds)),
-        )
+        ),
     )
     unit_of_work.emit_resource_changed(group.id, *InboundMessage.resource_names)
 
@@ -97,7 +108,7 @@ async def _store_photos(
         try:
             photo_ids[index] = (await store_upload(unit_of_work, target, incoming_file)).id
         except (ContentTooLargeError, UnprocessableError, UnsupportedMediaError) as error:
-            logger.warning("photo %d of message %s rejected: %s", index, message_id, error.detail)
+            logger.warning("photo %d of message %s rejected: %s", index, message_id, error.code)
         await unit_of_work.commit()
     return photo_ids
 

@@ -17,6 +17,7 @@ from app.models.user import Role
 from app.schemas.messages.message import MessageList, MessageRead, ReadReceiptWrite
 from app.schemas.page import PageRequest
 from app.services.accounts.access_service import Member, require_active_plan
+from app.services.limits.row_limit_service import add_row
 from app.services.media.media_service import delete_media_items, select_media_items
 from app.services.media.signed_url_service import build_media_item_read
 from app.services.messages.inbox_service import load_inbox
@@ -80,7 +81,7 @@ async def delete_message(unit_of_work: UnitOfWork, member: Member, message_id: U
     if message is None:
         return
     await unit_of_work.session.delete(message)
-    unit_of_work.session.add(DeletedMessage(id=message_id, group_id=group_id))
+    await add_row(unit_of_work, DeletedMessage(id=message_id, group_id=group_id))
     await delete_media_items(unit_of_work, MediaItem.id.in_(message.photo_ids))
     unit_of_work.emit_resource_changed(group_id, *InboundMessage.resource_names)
 

@@ -13,6 +13,7 @@ from app.models.messages.message_sender import MessageSender
 from app.phone_numbers import format_display_number, is_valid_number, normalize_number
 from app.schemas.messages.sender import SenderList, SenderRead, SenderSummary, SenderWrite
 from app.services.accounts.access_service import require_active_plan
+from app.services.limits.row_limit_service import add_row
 from app.services.resource_service import has_values, select_resources
 from app.unit_of_work import UnitOfWork
 
@@ -81,8 +82,8 @@ async def save_sender(unit_of_work: UnitOfWork, group: Group, write: SenderWrite
             raise UnprocessableError(
                 "invalid_phone_number", f"phoneNumber is not valid when dialled in {group.country}"
             )
-        unit_of_work.session.add(
-            MessageSender(group_id=group.id, phone_number=phone_number, **values)
+        await add_row(
+            unit_of_work, MessageSender(group_id=group.id, phone_number=phone_number, **values)
         )
     elif not all(has_values(sender, values) for sender in senders):
         _update_senders(senders, values, write.base_version, group.country)

@@ -4,6 +4,7 @@ from app.clock import get_current_time
 from app.models.stories.play_log import PlayLog
 from app.schemas.stories.play_log import PlayLogWrite
 from app.services.accounts.access_service import Member
+from app.services.limits.row_limit_service import add_row
 from app.services.resource_service import lock_resource
 from app.services.stories.story_service import get_story_or_tombstone
 from app.unit_of_work import UnitOfWork
@@ -28,6 +29,6 @@ async def put_play_log(
         seconds_watched=body.seconds_watched,
         trigger=body.trigger,
     )
-    unit_of_work.session.add(play_log)
+    await add_row(unit_of_work, play_log)
     unit_of_work.emit_resource_changed(group_id, *PlayLog.resource_names)
     return play_log

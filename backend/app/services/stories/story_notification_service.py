@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, Select, select
 from app.models.notification import NotificationKind
 from app.models.stories.story import Story
 from app.models.user import Language, User
-from app.services.notification_service import notify_user
+from app.services.notification_service import notify_user, trim_notifications
 from app.services.resource_service import select_resources
 from app.services.stories.slide_queries import IS_SLIDE_PLAYABLE, SLIDES
 from app.services.stories.story_read_service import AUTHOR_NAME
@@ -24,6 +24,7 @@ REACTION_TITLES = {
 
 async def announce_story_edit(unit_of_work: UnitOfWork, story: Story, editor_id: UUID) -> None:
     await _announce_stories(unit_of_work, story.group_id, Story.id == story.id, editor_id)
+    await trim_notifications(unit_of_work, story.group_id)
 
 
 async def announce_playable_stories(unit_of_work: UnitOfWork, group_id: UUID) -> None:

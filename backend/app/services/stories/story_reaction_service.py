@@ -5,6 +5,7 @@ from sqlalchemy import select
 from app.database import acquire_lock
 from app.models.stories.story_reaction import StoryReaction
 from app.services.accounts.access_service import Member
+from app.services.limits.row_limit_service import add_row
 from app.services.resource_service import lock_resource
 from app.services.stories.story_notification_service import announce_reaction
 from app.services.stories.story_service import get_story_or_tombstone
@@ -25,8 +26,7 @@ async def put_story_reaction(
         return first_reaction
 
     reaction = StoryReaction(id=reaction_id, group_id=group_id, story_id=story_id, user_id=user_id)
-    unit_of_work.session.add(reaction)
-    await unit_of_work.session.flush()
+    await add_row(unit_of_work, reaction)
     if story.deleted_at is None:
         unit_of_work.emit_row_changed(group_id, "stories", story_id)
         await announce_reaction(unit_of_work, story, member.user)

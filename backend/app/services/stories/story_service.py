@@ -17,6 +17,8 @@ from app.services.accounts.access_service import (
     require_active_plan,
     require_author_or_owner,
 )
+from app.services.limits.album_slide_limit_service import require_album_slides_within_limit
+from app.services.limits.row_limit_service import measure_text, require_capacity
 from app.services.media.media_service import lock_group_media
 from app.services.resource_service import (
     ResourceWrite,
@@ -61,6 +63,7 @@ async def put_story(
         require_active_plan(member.group)
     await _reference_media(unit_of_work, group_id, body)
 
+    has_new_source = not has_values(story, {"mode": body.mode, "album_id": body.album_id})
     story = story or Story(
         id=write.resource_id,
         group_id=group_id,
@@ -68,7 +71,9 @@ async def put_story(
         fallback_author_name=member.user.display_name,
     )
     await save_resource(unit_of_work, story, write, values)
-    await _replace_slides(unit_of_work, story.id, body.slides)
+    await _replace_slides(unit_of_work, story, body.slides)
+    if has_new_source and body.mode is StoryMode.ALBUM and album.source is AlbumSource.GROUP:
+        await require_album_slides_within_limit(unit_of_work, group_id)
     await announce_story_edit(unit_of_work, story, member.user.id)
 
 
@@ -195,14 +200,25 @@ async def _reference_media(unit_of_work: UnitOfWork, group_id: UUID, body: Story
         )
 
 
-async def _replace_slides(
-    unit_of_work: UnitOfWork, story_id: UUID, slides: list[SlideWrite]
-) -> None:
-    await unit_of_work.session.execute(delete(StorySlide).where(StorySlide.story_id == story_id))
+async def _replace_slides(unit_of_work: UnitOfWork, story: Story, slides: list[SlideWrite]) -> None:
     slide_rows = [
-        {"story_id": story_id, "position": position, **slide.model_dump()}
+        {"story_id": story.id, "position": position, **slide.model_dump()}
         for position, slide in enumerate(slides)
     ]
+    stored_query = select(StorySlide.caption).filter_by(story_id=story.id)
+    stored_sizes = [
+        measure_text(StorySlide, {"caption": caption})
+        for caption in await unit_of_work.session.scalars(stored_query)
+    ]
+    await require_capacity(
+        unit_of_work,
+        StorySlide,
+        story.group_id,
+        added_row_count=len(slides) - len(stored_sizes),
+        added_byte_size=sum(measure_text(StorySlide, row) for row in slide_rows)
+        - sum(stored_sizes),
+    )
+    await unit_of_work.session.execute(delete(StorySlide).where(StorySlide.story_id == story.id))
     if slide_rows:
         # Without render_nulls, the ORM starts a new batch wherever recording_id turns null.
         statement = insert(StorySlide).execution_options(render_nulls=True)
