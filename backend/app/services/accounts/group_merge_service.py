@@ -7,13 +7,21 @@ from sqlalchemy import delete, select, update
 from app.database import allow_long_statements
 from app.models.base import Base, GroupContent
 from app.models.group import Group, Plan, PlanStatus
+from app.models.media.media_item import MediaItem
 from app.models.messages.inbox import Inbox
+from app.models.stories.story import Story, StorySlide
 from app.services.calendar.event_zone_service import convert_group_events
+from app.services.limits.album_slide_limit_service import require_album_slides_within_limit
+from app.services.limits.row_limit_service import require_usage_within
+from app.services.limits.storage_limit_service import require_group_storage
 from app.services.messages.number_withholding_service import (
     free_phone_number,
     move_withheld_numbers,
 )
 from app.unit_of_work import UnitOfWork
+
+# Two groups that are within their limits can always merge, but merges cannot add up without end.
+MERGED_LIMIT_FACTOR = 2
 
 
 async def merge_group(unit_of_work: UnitOfWork, source_group: Group, target_group: Group) -> None:
@@ -75,6 +83,18 @@ async def _move_content(
         )
         if moved_row_id is not None:
             unit_of_work.emit_resource_changed(target_group_id, *model.resource_names)
+            await _require_merged_limits(unit_of_work, model, target_group_id)
+
+
+async def _require_merged_limits(
+    unit_of_work: UnitOfWork, model: type[GroupContent], group_id: UUID
+) -> None:
+    await require_usage_within(unit_of_work, model, group_id, MERGED_LIMIT_FACTOR)
+    if model is MediaItem:
+        await require_group_storage(unit_of_work, group_id, 0, MERGED_LIMIT_FACTOR)
+    if model is Story:
+        await require_usage_within(unit_of_work, StorySlide, group_id, MERGED_LIMIT_FACTOR)
+        await require_album_slides_within_limit(unit_of_work, group_id, MERGED_LIMIT_FACTOR)
 
 
 async def _move_inbox(

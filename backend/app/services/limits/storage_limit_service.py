@@ -5,7 +5,6 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, func, select
 
-from app.database import acquire_lock
 from app.errors import ContentTooLargeError
 from app.models.group import HAS_ACTIVE_PLAN, Group
 from app.models.media.media_item import MediaItem
@@ -35,7 +34,7 @@ async def require_storage(unit_of_work: UnitOfWork, group_id: UUID, added_byte_s
     )
     if pool_id is None:
         return
-    await acquire_lock(unit_of_work.session, f"storage-pool:{pool_id}")
+    # No lock, so that groups never wait for each other. Parallel uploads can each pass the limit.
     is_in_pool = MediaItem.group_id.in_(free_groups.where(User.storage_pool_id == pool_id))
     byte_size = await _sum_stored_bytes(unit_of_work, is_in_pool) + added_byte_size
     settings = unit_of_work.settings
