@@ -11,9 +11,7 @@ import { ServicesProvider } from './src/context/ServicesContext';
 import AppNavigator from './src/navigation/AppNavigator';
 import { fontAssets } from './src/theme';
 
-export default function App({ services }) {
-  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
-
+export function AppProviders({ services, children }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -22,9 +20,7 @@ export default function App({ services }) {
             <DataProvider>
               <PreferencesProvider>
                 <InputLockProvider>
-                  <SnackbarProvider>
-                    {(areFontsLoaded || fontError) && <AppNavigator />}
-                  </SnackbarProvider>
+                  <SnackbarProvider>{children}</SnackbarProvider>
                 </InputLockProvider>
               </PreferencesProvider>
             </DataProvider>
@@ -32,5 +28,15 @@ export default function App({ services }) {
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+export default function App({ services }) {
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
+
+  return (
+    <AppProviders services={services}>
+      {(areFontsLoaded || fontError) && <AppNavigator />}
+    </AppProviders>
   );
 }

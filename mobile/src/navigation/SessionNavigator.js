@@ -6,6 +6,7 @@ import {
 import { useMemo, useState } from 'react';
 import { AppNavigationContext, CurrentRouteContext } from '../context/AppNavigationContext';
 import { usePalette } from '../context/PaletteContext';
+import { useSession } from '../context/SessionContext';
 import { findRoute, HOME_ROUTE_NAME } from './routes';
 import SessionShell from './SessionShell';
 import { useContainerNavigation } from './useContainerNavigation';
@@ -27,12 +28,13 @@ function findAutoReturn(container) {
 /** The navigation container of one session status and user. */
 export default function SessionNavigator({ pendingLink, onReady }) {
   const palette = usePalette();
+  const { isSenior } = useSession();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const [{ name, params, autoReturn }, setFocusedRoute] = useState({ name: HOME_ROUTE_NAME });
 
   const theme = useMemo(() => buildNavigationTheme(palette), [palette]);
-  const appNavigation = useContainerNavigation(navigationRef);
+  const appNavigation = useContainerNavigation(navigationRef, { hasTabs: !isSenior });
   const currentRoute = useMemo(() => ({ name, params, autoReturn }), [name, params, autoReturn]);
   useLinkRouting({ pendingLink, isReady, openRoute: appNavigation.openRoute });
 

@@ -1,7 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
-import { useSession } from '../context/SessionContext';
 import { createEmitter } from '../utils/createEmitter';
 import { findRoute, HOME_ROUTE_NAME, TABS_ROUTE_NAME } from './routes';
 
@@ -31,7 +30,6 @@ function createAppNavigation(container, { hasTabs }) {
 }
 
 /** Returns the value of AppNavigationContext for the ref of a NavigationContainer. */
-export function useContainerNavigation(container) {
-  const hasTabs = !useSession().isSenior;
+export function useContainerNavigation(container, { hasTabs }) {
   return useMemo(() => createAppNavigation(container, { hasTabs }), [container, hasTabs]);
 }

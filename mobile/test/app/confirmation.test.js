@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { openRoute, pressControl, renderFamilyApp } from '../support/renderApp';
+import { openRoute, pressControl } from '../support/controls';
+import { renderScreen } from '../support/renderScreen';
 
 test('an unanswered confirmation closes when another route opens', async () => {
-  await renderFamilyApp({ route: 'Profile' });
+  await renderScreen({ route: 'Profile' });
   await pressControl('Sign out');
   expect(screen.getByText('Sign out of this device?')).toBeOnTheScreen();
 

@@ -1,16 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { createFakeServer } from '../support/fakeServer';
 import {
   fillField,
   getCurrentRoute,
-  openLink,
   openRoute,
   pressControl,
-  renderApp,
-  renderFamilyApp,
-  renderSeniorApp,
   returnHome,
-} from '../support/renderApp';
+} from '../support/controls';
+import { createFakeServer } from '../support/fakeServer';
+import { openLink, renderApp } from '../support/renderApp';
 
 async function renderWithRejectedToken(memberKey) {
   const server = createFakeServer();
@@ -21,20 +18,20 @@ async function renderWithRejectedToken(memberKey) {
 }
 
 test('a family member starts on the Home tab', async () => {
-  await renderFamilyApp();
+  await renderApp();
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
 test('the senior has no tab bar', async () => {
-  await renderSeniorApp({ settings: { isSetupComplete: true } });
+  await renderApp({ member: 'senior', settings: { isSetupComplete: true } });
 
   expect(getCurrentRoute().name).toBe('Home');
   expect(screen.queryAllByRole('tab')).toEqual([]);
 });
 
 test('the Home button leaves an organizer screen on the senior’s device', async () => {
-  await renderSeniorApp({ route: 'Family', settings: { isSetupComplete: true } });
+  await renderApp({ member: 'senior', route: 'Family', settings: { isSetupComplete: true } });
 
   await pressControl('Home');
 
@@ -42,7 +39,7 @@ test('the Home button leaves an organizer screen on the senior’s device', asyn
 });
 
 test('openRoute reaches a tab from a pushed screen', async () => {
-  await renderFamilyApp({ route: 'Profile' });
+  await renderApp({ route: 'Profile' });
 
   await openRoute('Family');
 
@@ -50,7 +47,7 @@ test('openRoute reaches a tab from a pushed screen', async () => {
 });
 
 test('returnHome selects the Home tab every time', async () => {
-  await renderFamilyApp({ route: 'Family' });
+  await renderApp({ route: 'Family' });
   await returnHome();
   await pressControl('Family', 'tab');
 
@@ -60,7 +57,7 @@ test('returnHome selects the Home tab every time', async () => {
 });
 
 test('returnHome skips the discard guard', async () => {
-  await renderFamilyApp({ route: 'Profile' });
+  await renderApp({ route: 'Profile' });
   await fillField('Your name', 'Clara');
 
   await returnHome();
@@ -69,13 +66,13 @@ test('returnHome skips the discard guard', async () => {
 });
 
 test('the current route carries its auto-return exception', async () => {
-  await renderFamilyApp({ route: 'Profile' });
+  await renderApp({ route: 'Profile' });
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Profile', autoReturn: 'editor' });
 });
 
 test('a pairing link on a signed-in phone explains where to open it', async () => {
-  await renderFamilyApp();
+  await renderApp();
 
   await openLink('veranda://pair/ACDE3456');
 

@@ -4,15 +4,15 @@ import { useCurrentRoute } from '../../src/context/AppNavigationContext';
 import * as upcomingEventsModule from '../../src/hooks/calendar/useUpcomingEvents';
 import * as statsModule from '../../src/hooks/stats/useStats';
 import { FAMILY_WITH_PLAN, runAndFlush } from '../screens/calls/callScenarios';
-import { advanceSeconds } from '../support/playback';
 import {
   fillField,
   getCurrentRoute,
   openRoute,
   pressControl,
-  renderSeniorApp,
   returnHome,
-} from '../support/renderApp';
+} from '../support/controls';
+import { advanceSeconds } from '../support/playback';
+import { renderApp } from '../support/renderApp';
 
 function ThrowAlways() {
   throw new Error('Injected render error');
@@ -41,7 +41,11 @@ function injectHookError(hookModule, hookName) {
 }
 
 async function renderActiveCall(options) {
-  const { server, owner, senior } = await renderSeniorApp({ family: FAMILY_WITH_PLAN, ...options });
+  const { server, owner, senior } = await renderApp({
+    member: 'senior',
+    family: FAMILY_WITH_PLAN,
+    ...options,
+  });
   const call = await runAndFlush(() => server.ringCall(owner, senior));
   await pressControl('Answer');
   return call;
@@ -49,7 +53,7 @@ async function renderActiveCall(options) {
 
 test('the device returns to Home by itself after an error in a screen', async () => {
   injectHookError(statsModule, 'useStats');
-  await renderSeniorApp();
+  await renderApp({ member: 'senior' });
 
   await openRoute('Stats');
   await advanceSeconds(1);
@@ -60,7 +64,7 @@ test('the device returns to Home by itself after an error in a screen', async ()
 
 test('Home is remounted until it renders', async () => {
   const fault = injectHookError(upcomingEventsModule, 'useUpcomingEvents');
-  await renderSeniorApp();
+  await renderApp({ member: 'senior' });
   await advanceSeconds(3);
   expect(screen.getByText('One moment…')).toBeOnTheScreen();
 
@@ -80,7 +84,7 @@ test('a call can be answered while Home fails', async () => {
 });
 
 test('an error in a background component leaves the current screen open', async () => {
-  await renderSeniorApp({ element: <ThrowOnProfile /> });
+  await renderApp({ member: 'senior', element: <ThrowOnProfile /> });
 
   await openRoute('Profile');
 
@@ -98,7 +102,7 @@ test('an error in an overlay does not end a call', async () => {
 });
 
 test('an overlay that keeps failing leaves the form below it usable', async () => {
-  await renderSeniorApp({ element: FAILING_OVERLAY, route: 'Profile' });
+  await renderApp({ member: 'senior', element: FAILING_OVERLAY, route: 'Profile' });
 
   await fillField('Your name', 'Rosie');
   await advanceSeconds(3);
@@ -107,7 +111,7 @@ test('an overlay that keeps failing leaves the form below it usable', async () =
 });
 
 test('an overlay opens again once it renders', async () => {
-  await renderSeniorApp({ element: FAILING_OVERLAY, route: 'Profile' });
+  await renderApp({ member: 'senior', element: FAILING_OVERLAY, route: 'Profile' });
 
   await returnHome();
   await advanceSeconds(3);

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { AnswerButtons, Button, HomeButton } from '../../src/components';
+import { SeniorInputLock } from '../../src/navigation/background/deviceGuards';
+import { pressControl, tapControl } from '../support/controls';
 import { advanceTime } from '../support/dataRuntime';
-import { pressControl, renderSeniorApp } from '../support/renderApp';
-import { tapControl } from '../support/touches';
+import { renderScreen } from '../support/renderScreen';
 
 test.each([
   [500, 1],
@@ -11,7 +12,7 @@ test.each([
   'a button that a screen reader presses again after %d ms fires %d time(s)',
   async (delayMs, expectedCount) => {
     const onPress = jest.fn();
-    await renderSeniorApp({ element: <Button label="Next" onPress={onPress} /> });
+    await renderScreen({ member: 'senior', element: <Button label="Next" onPress={onPress} /> });
 
     await pressControl('Next');
     await advanceTime(delayMs);
@@ -30,21 +31,24 @@ test.each([
   ['a pill', <Button key="pill" shape="pill" icon="add" label="New" />, 'New'],
   ['Home', <HomeButton key="home" />, 'Home'],
 ])('the label of %s reaches 200%%', async (_description, element, label) => {
-  await renderSeniorApp({ element, settings: { fontScale: 200 } });
+  await renderScreen({ member: 'senior', element, settings: { fontScale: 200 } });
 
   expect(screen.getByText(label)).toHaveStyle({ fontSize: 40 });
 });
 
 test('a label shrinks when its longest word does not fit', async () => {
   const element = <Button label="Suivant" availableWidth={100} />;
-  await renderSeniorApp({ element, settings: { fontScale: 200 } });
+  await renderScreen({ member: 'senior', element, settings: { fontScale: 200 } });
 
   expect(screen.getByText('Suivant')).toHaveStyle({ fontSize: 26 });
 });
 
 test('a loading button ignores presses', async () => {
   const onPress = jest.fn();
-  await renderSeniorApp({ element: <Button label="Save" isLoading onPress={onPress} /> });
+  await renderScreen({
+    member: 'senior',
+    element: <Button label="Save" isLoading onPress={onPress} />,
+  });
 
   await pressControl('Save');
 
@@ -53,7 +57,15 @@ test('a loading button ignores presses', async () => {
 
 test('No is ignored immediately after Yes', async () => {
   const handlers = { onAccept: jest.fn(), onDecline: jest.fn() };
-  await renderSeniorApp({ element: <AnswerButtons {...handlers} /> });
+  await renderScreen({
+    member: 'senior',
+    element: (
+      <>
+        <AnswerButtons {...handlers} />
+        <SeniorInputLock />
+      </>
+    ),
+  });
   await advanceTime(600);
 
   await tapControl('Yes', { pageX: 300 });

@@ -9,7 +9,8 @@ import {
   ScreenList,
   SegmentedProgress,
 } from '../../src/components';
-import { pressControl, renderSeniorApp } from '../support/renderApp';
+import { pressControl } from '../support/controls';
+import { renderScreen } from '../support/renderScreen';
 
 const NETWORK_ERROR = { code: 'network_error' };
 
@@ -18,7 +19,8 @@ function reportLayout(element, layout) {
 }
 
 async function renderImageInWideTile(imageSize) {
-  await renderSeniorApp({
+  await renderScreen({
+    member: 'senior',
     element: <FittedImage uri="file:///photo.jpg" label="Photo" imageSize={imageSize} />,
   });
   reportLayout(screen.getByLabelText('Photo'), { width: 358, height: 200 });
@@ -26,7 +28,8 @@ async function renderImageInWideTile(imageSize) {
 }
 
 function renderQueryState(query, isEmpty) {
-  return renderSeniorApp({
+  return renderScreen({
+    member: 'senior',
     element: (
       <QueryState query={query} isEmpty={isEmpty} emptyState={<ScaledText>No rows</ScaledText>}>
         <ScaledText>Cached rows</ScaledText>
@@ -70,7 +73,8 @@ test('Retry refetches a failed query', async () => {
 });
 
 test('1,000 segments are drawn as one bar', async () => {
-  await renderSeniorApp({
+  await renderScreen({
+    member: 'senior',
     element: <SegmentedProgress label="Slides" segmentCount={1000} completedCount={250} />,
   });
 
@@ -80,7 +84,8 @@ test('1,000 segments are drawn as one bar', async () => {
 
 test('a list of 1,000 rows mounts only the first ones', async () => {
   const rows = Array.from({ length: 1000 }, (_, index) => `Row ${index}`);
-  await renderSeniorApp({
+  await renderScreen({
+    member: 'senior',
     element: (
       <ScreenFrame body="fixed">
         <ScreenList
@@ -99,7 +104,7 @@ test.each([
   [900, 1],
   [600, 0],
 ])('content %d high in a frame 600 high has %d More button(s)', async (height, expectedCount) => {
-  await renderSeniorApp({ element: <CuedScrollView testID="content" /> });
+  await renderScreen({ member: 'senior', element: <CuedScrollView testID="content" /> });
 
   reportLayout(screen.getByTestId('content'), { width: 390, height: 600 });
   fireEvent(screen.getByTestId('content'), 'contentSizeChange', 390, height);

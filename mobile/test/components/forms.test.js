@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ChipGroup, DateTimeField, Stepper, SwitchRow, TextField } from '../../src/components';
-import { pressControl, renderFamilyApp } from '../support/renderApp';
+import { pressControl } from '../support/controls';
+import { renderScreen } from '../support/renderScreen';
 
 async function renderControl(Control, props) {
   const onChange = jest.fn();
-  await renderFamilyApp({ element: <Control onChange={onChange} {...props} /> });
+  await renderScreen({ element: <Control onChange={onChange} {...props} /> });
   return onChange;
 }
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BottomSheet, Button, FullScreenOverlay, TextField } from '../../src/components';
-import { fillField, pressControl, renderSeniorApp, returnHome } from '../support/renderApp';
+import { fillField, pressControl, returnHome } from '../support/controls';
+import { renderScreen } from '../support/renderScreen';
 
 function NoteField() {
   const [note, setNote] = useState('');
@@ -39,7 +40,7 @@ function OverlayFixture() {
 }
 
 beforeEach(async () => {
-  await renderSeniorApp({ element: <OverlayFixture /> });
+  await renderScreen({ member: 'senior', element: <OverlayFixture /> });
   await pressControl('Open Editor');
 });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { openRoute, pressControl, renderFamilyApp } from '../support/renderApp';
+import { openRoute, pressControl } from '../support/controls';
+import { renderScreen } from '../support/renderScreen';
 
 const FOOTER_HEIGHT = 240;
 
@@ -16,7 +17,7 @@ function getSnackbarBottom() {
 }
 
 beforeEach(async () => {
-  const { server } = await renderFamilyApp({ route: 'Export' });
+  const { server } = await renderScreen({ route: 'Export' });
   server.failNext('POST /group/export/links', { status: 503, code: 'media_unavailable' });
   await pressControl('Download');
   await screen.findByTestId('snackbar');

@@ -5,12 +5,6 @@ import 'react-native-gesture-handler/jestSetup';
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
-// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
-Error.stackTraceLimit = 10;
-
-// The preset's performance.now reads real time and records every call, several for each render.
-performance.now = () => Date.now();
-
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -19,6 +13,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('../../src/navigation/ScreenStack', () => require('./ProbedScreenStack'));
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 

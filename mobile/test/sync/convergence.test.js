@@ -19,6 +19,7 @@ setUpDataTests();
 
 const SEED = 20270301;
 const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 60);
+const TIMEOUT_MS = RUN_COUNT * 3000;
 const ROUTES = [
   'PUT /events/:id',
   'PUT /events/:id',
@@ -209,16 +210,20 @@ function expectNoFalseConflict({ clients, history }) {
   }
 }
 
-test('three devices converge, and every edit is stored or shown in a conflict', async () => {
-  const property = asyncProperty(
-    array(stepArbitrary, { minLength: 10, maxLength: 40, size: 'max' }),
-    async (steps) => {
-      const outcome = await runSteps(steps);
-      expectConvergence(outcome);
-      expectEveryEditKept(outcome);
-      expectEveryDeletionAnswered(outcome);
-      expectNoFalseConflict(outcome);
-    },
-  );
-  await assert(property, { seed: SEED, numRuns: RUN_COUNT });
-});
+test(
+  'three devices converge, and every edit is stored or shown in a conflict',
+  async () => {
+    const property = asyncProperty(
+      array(stepArbitrary, { minLength: 10, maxLength: 40, size: 'max' }),
+      async (steps) => {
+        const outcome = await runSteps(steps);
+        expectConvergence(outcome);
+        expectEveryEditKept(outcome);
+        expectEveryDeletionAnswered(outcome);
+        expectNoFalseConflict(outcome);
+      },
+    );
+    await assert(property, { seed: SEED, numRuns: RUN_COUNT });
+  },
+  TIMEOUT_MS,
+);

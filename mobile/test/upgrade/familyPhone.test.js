@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { enterPins } from '../screens/settings/support';
+import { openRoute, pressControl } from '../support/controls';
 import { advanceTime } from '../support/dataRuntime';
-import { openRoute, pressControl, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { launchReleasedDevice, readStorage } from './releasedDevice';
 
 const BEST_OF_SUMMER_ID = '8a6a0526-6b85-45b2-ba01-6293f3b942da';

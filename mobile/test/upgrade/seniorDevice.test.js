@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { enterPins } from '../screens/settings/support';
-import { pressControl } from '../support/renderApp';
+import { pressControl } from '../support/controls';
 import { launchReleasedDevice, readStorage } from './releasedDevice';
 
 const launchTablet = (route) => launchReleasedDevice('tablet', { route });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { fillField, pressControl } from '../../support/controls';
 import { createFakeServer } from '../../support/fakeServer';
-import { fillField, pressControl, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 function renderEnrol() {
   const server = createFakeServer();

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { fillField, pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
 import { createFakeServer } from '../../support/fakeServer';
-import { fillField, pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 
 const CODE_LIFETIME_MS = 30 * 60_000;
 
@@ -21,7 +22,7 @@ async function renderWithNewCode() {
   const server = createFakeServer();
   const owner = server.addUser();
   servePairingCodes(server);
-  const app = await renderApp({ server, user: owner, route: 'Pairing' });
+  const app = await renderScreen({ server, user: owner, route: 'Pairing' });
   await fillField('Their name', 'Rose');
   await pressControl('Français', 'radio');
   await pressControl('Get a pairing code');
@@ -67,7 +68,7 @@ test('a device that never reports can get a new code', async () => {
 });
 
 test('the paired device’s screen says that it has not reported', async () => {
-  await renderFamilyApp({ route: 'Pairing', family: { senior: { isAwaitingDevice: true } } });
+  await renderScreen({ route: 'Pairing', family: { senior: { isAwaitingDevice: true } } });
 
   expect(await screen.findByText(/hasn’t connected yet/)).toBeOnTheScreen();
 });
@@ -90,7 +91,7 @@ test('an expired code can be replaced with a new one', async () => {
 });
 
 test('a replacement reports success only after the new device pairs', async () => {
-  const { server, senior } = await renderFamilyApp({ route: 'Pairing' });
+  const { server, senior } = await renderScreen({ route: 'Pairing' });
   servePairingCodes(server);
   await pressControl(/^Replace the device/);
   await pressControl('Get a pairing code');
@@ -105,7 +106,7 @@ test.each([
   ['Unpair', 1],
   ['Cancel', 0],
 ])('answering "%s" to the unpair question sends %i requests', async (answer, expectedCount) => {
-  const { server } = await renderFamilyApp({ route: 'Pairing' });
+  const { server } = await renderScreen({ route: 'Pairing' });
   server.addRoute('DELETE /group/senior-device');
 
   await pressControl('Unpair');
@@ -115,7 +116,7 @@ test.each([
 });
 
 test('the unpair question says that a senior with an address can sign in again', async () => {
-  await renderFamilyApp({ route: 'Pairing', family: { senior: { email: 'rose@example.com' } } });
+  await renderScreen({ route: 'Pairing', family: { senior: { email: 'rose@example.com' } } });
 
   await pressControl('Unpair');
 

@@ -2,7 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { Button } from '../../../src/components';
 import { useAlbums } from '../../../src/hooks/albums/useAlbums';
 import { buildPickedFiles } from '../../standIns';
-import { fillField, getCurrentRoute, pressControl, renderFamilyApp } from '../../support/renderApp';
+import { fillField, getCurrentRoute, pressControl } from '../../support/controls';
+import { renderApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 
 function CreateAlbumButton() {
   const { createAlbum } = useAlbums();
@@ -10,7 +12,7 @@ function CreateAlbumButton() {
 }
 
 function renderProfile(options) {
-  return renderFamilyApp({ route: 'Profile', ...options });
+  return renderScreen({ route: 'Profile', ...options });
 }
 
 test('Save stores the name and relationship', async () => {
@@ -34,7 +36,7 @@ test('Save closes the screen', async () => {
 });
 
 test('a saved language replaces the device’s language setting', async () => {
-  await renderProfile({ settings: { language: 'en' } });
+  await renderApp({ route: 'Profile', settings: { language: 'en' } });
 
   await pressControl('Français', 'radio');
   await pressControl('Save');
@@ -77,7 +79,7 @@ test('a rejected photo shows the reason', async () => {
 });
 
 test('a confirmed sign-out opens Sign-in', async () => {
-  await renderProfile();
+  await renderApp({ route: 'Profile' });
 
   await pressControl('Sign out');
   await pressControl('Sign out');

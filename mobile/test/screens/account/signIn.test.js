@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { fillField, pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
 import { createFakeServer } from '../../support/fakeServer';
-import { fillField, openLink, pressControl, renderApp } from '../../support/renderApp';
+import { openLink, renderApp } from '../../support/renderApp';
 
 const SIGN_IN_CODE = '123456';
 const PAIRING_CODE = 'ACDE3456';
@@ -13,7 +14,7 @@ async function renderSignIn({ userFields = { displayName: null, role: null }, se
   const user = server.addUser(userFields);
   server.addRoute('POST /auth/code');
   server.acceptSignIn(user);
-  return { user, ...(await renderApp({ server, settings })) };
+  return { user, ...(await renderApp({ server, settings, user: null })) };
 }
 
 async function requestCode(email = 'claire@example.com') {

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
+import { pressControl } from '../../support/controls';
+import { renderApp } from '../../support/renderApp';
 
 const REMOVAL_TEXT = /removed you from the family group/;
 
@@ -16,7 +17,7 @@ test.each([
   ['group_deleted', /group has been deleted/],
   ['reason_of_later_release', 'This device has been signed out.'],
 ])('Sign-in explains the reason %s', async (reason, expectedText) => {
-  const { server, owner } = await renderFamilyApp();
+  const { server, owner } = await renderApp();
 
   await revokeSessions(server, owner, reason);
 
@@ -24,7 +25,7 @@ test.each([
 });
 
 test('a member who was removed while offline gets the explanation', async () => {
-  const { server, owner, device } = await renderFamilyApp();
+  const { server, owner, device } = await renderApp();
   await act(async () => device.setOnline(false));
   await revokeSessions(server, owner, 'removed');
 
@@ -34,7 +35,7 @@ test('a member who was removed while offline gets the explanation', async () => 
 });
 
 test('the explanation survives a restart, in the language of the removed member', async () => {
-  const { server, owner, device, unmount } = await renderFamilyApp({
+  const { server, owner, device, unmount } = await renderApp({
     family: { owner: { language: 'fr' } },
   });
   await revokeSessions(server, owner, 'removed');
@@ -47,7 +48,7 @@ test('the explanation survives a restart, in the language of the removed member'
 });
 
 test('a family phone whose token is rejected says that its changes are kept', async () => {
-  const { server, owner } = await renderFamilyApp();
+  const { server, owner } = await renderApp();
 
   await act(async () => server.rejectSessions(owner, 'invalid_token'));
 
@@ -55,7 +56,7 @@ test('a family phone whose token is rejected says that its changes are kept', as
 });
 
 test('signing out needs no explanation', async () => {
-  await renderFamilyApp({ route: 'Profile' });
+  await renderApp({ route: 'Profile' });
 
   await pressControl('Sign out');
   await pressControl('Sign out');

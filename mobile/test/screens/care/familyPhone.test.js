@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { subHours } from 'date-fns';
+import { pressControl } from '../../support/controls';
 import { createFakeServer } from '../../support/fakeServer';
-import { pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 import { serveSeniorDevice } from '../../support/seniorDevice';
 
 const SETTINGS_ROUTE = 'PATCH /group/senior-device/settings';
@@ -14,7 +15,7 @@ async function renderWithReport({ route, status, isOwner = true }) {
     serveSeniorDevice(server, group, { values: body, isPending: true }),
   );
   const user = isOwner ? owner : server.addUser({ groupId: group.id });
-  return { group, ...(await renderApp({ server, user, route })) };
+  return { group, ...(await renderScreen({ server, user, route })) };
 }
 
 test('the senior’s card follows the device’s reports', async () => {
@@ -36,7 +37,7 @@ test('the card opens the details, which name a missing permission', async () => 
 });
 
 test('the details say what to do before the first report', async () => {
-  await renderFamilyApp({ route: 'DeviceStatus' });
+  await renderScreen({ route: 'DeviceStatus' });
 
   expect(await screen.findByText('No news yet')).toBeOnTheScreen();
 });

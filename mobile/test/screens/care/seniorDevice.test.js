@@ -1,8 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DEFAULT_QUIET_HOURS } from '../../../src/utils/care/quietHours';
 import { createPermissionsStandIn } from '../../standIns';
+import { pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
-import { pressControl, renderSeniorApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
+import { renderPrompts } from '../../support/renderScreen';
 import { MINUTE_MS } from '../settings/support';
 
 const REPORT_ROUTE = 'PUT /group/senior-device/report';
@@ -20,7 +22,7 @@ beforeEach(() => jest.setSystemTime(new Date(2027, 0, 12, 6, 50)));
 describe('reports', () => {
   test('a battery change is reported with the rest of the state', async () => {
     const permissions = createPermissionsStandIn({ statuses: { speechRecognition: 'denied' } });
-    const { server, services } = await renderSeniorApp({ services: { permissions } });
+    const { server, services } = await renderApp({ member: 'senior', services: { permissions } });
 
     await act(async () => services.battery.setState({ level: 0.149 }));
 
@@ -34,7 +36,7 @@ describe('reports', () => {
   });
 
   test('an untouched device reports once every five minutes', async () => {
-    const { server } = await renderSeniorApp();
+    const { server } = await renderApp({ member: 'senior' });
     await advanceTime(MINUTE_MS);
     const initialCount = listReports(server).length;
 
@@ -44,7 +46,7 @@ describe('reports', () => {
   });
 
   test('only the first report of a newly paired device asks for the previous settings', async () => {
-    const { server } = await renderSeniorApp({ settings: { isSetupComplete: false } });
+    const { server } = await renderApp({ member: 'senior', settings: { isSetupComplete: false } });
 
     await advanceTime(5 * MINUTE_MS);
 
@@ -53,7 +55,7 @@ describe('reports', () => {
   });
 
   test('a remote change is applied and acknowledged despite a lost response', async () => {
-    const { server, device, group } = await renderSeniorApp({ route: 'Settings' });
+    const { server, device, group } = await renderApp({ member: 'senior', route: 'Settings' });
     device.loseNextResponse(REPORT_ROUTE);
 
     sendPendingSettings(server, group, { language: 'fr' });
@@ -64,7 +66,7 @@ describe('reports', () => {
   });
 
   test('the time of a change at the device is reported until the server has it', async () => {
-    const { server, device } = await renderSeniorApp({ route: 'Settings' });
+    const { server, device } = await renderApp({ member: 'senior', route: 'Settings' });
     device.loseNextResponse(REPORT_ROUTE);
     const initialCount = listReports(server).length;
 
@@ -80,7 +82,7 @@ describe('reports', () => {
   });
 
   test('a response in transit does not undo a change at the device', async () => {
-    const { server, device, group } = await renderSeniorApp({ route: 'Settings' });
+    const { server, device, group } = await renderApp({ member: 'senior', route: 'Settings' });
     const releaseResponse = device.holdNextResponse(REPORT_ROUTE);
     sendPendingSettings(server, group, { fontScale: 140 });
     await advanceTime();
@@ -94,7 +96,7 @@ describe('reports', () => {
   });
 
   test('the device ignores a remote change to a device-only setting', async () => {
-    const { server, group, owner } = await renderSeniorApp({ route: 'AutoAnswer' });
+    const { server, group, owner } = await renderApp({ member: 'senior', route: 'AutoAnswer' });
 
     sendPendingSettings(server, group, { autoAnswerUserIds: [owner.id] });
     await advanceTime(1000);
@@ -107,7 +109,7 @@ describe('quiet hours', () => {
   const settings = { quietHours: DEFAULT_QUIET_HOURS };
 
   test('a touch hides the night clock until the device is idle again', async () => {
-    await renderSeniorApp({ settings });
+    await renderPrompts({ settings });
 
     await pressControl(/^It’s night-time/);
     expect(queryNightClock()).toBeNull();
@@ -117,7 +119,7 @@ describe('quiet hours', () => {
   });
 
   test('the night clock closes by itself in the morning', async () => {
-    await renderSeniorApp({ settings });
+    await renderPrompts({ settings });
     expect(queryNightClock()).toBeOnTheScreen();
 
     await advanceTime(10 * MINUTE_MS);

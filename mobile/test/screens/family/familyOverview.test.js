@@ -1,18 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
+import { getCurrentRoute, pressControl } from '../../support/controls';
 import { createFakeServer } from '../../support/fakeServer';
-import { getCurrentRoute, pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 
 test('the senior’s card shows the time in the senior’s zone', async () => {
   jest.setSystemTime(new Date('2027-01-12T15:24:00Z'));
 
-  await renderFamilyApp({ route: 'Family', family: { group: { timeZone: 'America/New_York' } } });
+  await renderScreen({ route: 'Family', family: { group: { timeZone: 'America/New_York' } } });
 
   expect(await screen.findByText('10:24 a.m. in New York')).toBeOnTheScreen();
 });
 
 test('an owner with no senior is invited to pair a device', async () => {
   const server = createFakeServer();
-  await renderApp({ server, user: server.addUser(), route: 'Family' });
+  await renderScreen({ server, user: server.addUser(), route: 'Family' });
 
   await pressControl('Pair a device');
 
@@ -24,14 +25,14 @@ test('another member is told that the owner pairs the device', async () => {
   const { groupId } = server.addUser({ displayName: 'Claire' });
   const user = server.addUser({ displayName: 'Marc', groupId });
 
-  await renderApp({ server, user, route: 'Family' });
+  await renderScreen({ server, user, route: 'Family' });
 
   expect(await screen.findByText(/^Claire can pair/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Pair a device' })).toBeNull();
 });
 
 test('the profile row opens Profile', async () => {
-  await renderFamilyApp({ route: 'Family' });
+  await renderScreen({ route: 'Family' });
 
   await pressControl('Your profile, Claire');
 
@@ -39,7 +40,7 @@ test('the profile row opens Profile', async () => {
 });
 
 test('an offline phone shows a banner', async () => {
-  const { device } = await renderFamilyApp({ route: 'Family' });
+  const { device } = await renderScreen({ route: 'Family' });
 
   await act(async () => device.setOnline(false));
 

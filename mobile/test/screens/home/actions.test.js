@@ -1,12 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
+import { getCurrentRoute, pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
-import { getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 import { createHousehold } from './homeHousehold';
 
 const ACTIVE_PLAN = { group: { plan: 'share', planStatus: 'active' } };
 
 async function renderSeniorHome({ server, senior }) {
-  const app = await renderApp({ server, user: senior, settings: { isSetupComplete: true } });
+  const app = await renderScreen({ server, user: senior, route: 'Home' });
   await advanceTime(1000);
   return app;
 }

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createScreenReaderStandIn } from '../../standIns';
+import { getCurrentRoute, pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
-import { getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 import { createHousehold } from './homeHousehold';
 
 const TILE_QUERY = ['button', { name: /From Claire$/ }];
@@ -12,10 +13,10 @@ function getTitles() {
 
 async function renderRotation({ storyCount = 7, ...options } = {}) {
   const household = createHousehold({ storyCount });
-  const app = await renderApp({
+  const app = await renderScreen({
     server: household.server,
     user: household.senior,
-    settings: { isSetupComplete: true },
+    route: 'Home',
     ...options,
   });
   const [firstTile] = await screen.findAllByRole(...TILE_QUERY);
@@ -57,7 +58,7 @@ test('an offline restart resumes at the same stories', async () => {
   unmount();
   device.setOnline(false);
 
-  await renderApp({ server, device });
+  await renderScreen({ server, device, route: 'Home' });
 
   expect(getTitles()).toEqual(expectedTitles);
 });
@@ -106,7 +107,7 @@ describe('with a screen reader', () => {
 test('a family member with no story is invited to add one', async () => {
   const { server, owner } = createHousehold();
 
-  await renderApp({ server, user: owner });
+  await renderScreen({ server, user: owner, route: 'Home' });
 
   expect(await screen.findByRole('button', { name: 'Add your first story' })).toBeOnTheScreen();
 });
@@ -115,7 +116,7 @@ test('a family member whose stories are all unfeatured is told so', async () => 
   const { server, owner } = createHousehold();
   server.addStory(owner, { featured: false });
 
-  await renderApp({ server, user: owner });
+  await renderScreen({ server, user: owner, route: 'Home' });
 
   expect(await screen.findByText(/^None of your stories/)).toBeOnTheScreen();
 });

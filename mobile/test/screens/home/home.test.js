@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import ScaledText from '../../../src/components/text/ScaledText';
 import { createLocalizationStandIn } from '../../standIns';
+import { getCurrentRoute, pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
-import { getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 import { advanceTimeTo, createHousehold, MONTREAL } from './homeHousehold';
 
 // The real component, wrapped to record each text that is rendered.
@@ -23,12 +25,13 @@ const FULL_HOME = {
   ],
 };
 
-async function renderFullHome(userKey, { settings, ...options } = {}) {
+async function renderFullHome(userKey, { settings, render = renderScreen, ...options } = {}) {
   const household = createHousehold(FULL_HOME);
-  const app = await renderApp({
+  const app = await render({
+    route: 'Home',
     server: household.server,
     user: household[userKey],
-    settings: { isSetupComplete: true, weatherLocation: MONTREAL, ...settings },
+    settings: { weatherLocation: MONTREAL, ...settings },
     ...options,
   });
   await advanceTime(5000);
@@ -76,7 +79,7 @@ describe('at midnight', () => {
 });
 
 test('a clock tick re-renders only the clock', async () => {
-  await renderFullHome('senior');
+  await renderFullHome('senior', { render: renderApp });
   ScaledText.mockClear();
 
   await advanceTime(30_000);
@@ -88,7 +91,7 @@ test('a clock tick re-renders only the clock', async () => {
 test.each(['senior', 'owner'])(
   'a new story re-renders no card on the Home of the %s',
   async (userKey) => {
-    const { server, owner } = await renderFullHome(userKey);
+    const { server, owner } = await renderFullHome(userKey, { render: renderApp });
     ScaledText.mockClear();
 
     server.addStory(owner, { title: 'Picnic' });
@@ -176,7 +179,7 @@ test.each([
   [/^Add to the noticeboard/, 'NoticeCardEditor'],
 ])('on an empty family Home, %s opens %s', async (name, expectedRouteName) => {
   const { server, owner } = createHousehold();
-  await renderApp({ server, user: owner });
+  await renderScreen({ server, user: owner, route: 'Home' });
 
   await pressControl(name);
 
@@ -187,7 +190,7 @@ test('a family Home that failed to load does not present its sections as empty',
   const { server, owner } = createHousehold(FULL_HOME);
   server.setReachable(false);
 
-  await renderApp({ server, user: owner });
+  await renderScreen({ server, user: owner, route: 'Home' });
   await advanceTime(30_000);
 
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();

@@ -2,8 +2,9 @@ import { act } from '@testing-library/react-native';
 import { createRef, useImperativeHandle } from 'react';
 import { AppState } from 'react-native';
 import { useDataRuntime } from '../../../src/context/SessionContext';
+import { getCurrentRoute, pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
-import { getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { createHousehold, MONTREAL } from './homeHousehold';
 
 const CYCLE_COUNT = 4;

@@ -1,9 +1,5 @@
-import {
-  getCurrentRoute,
-  renderApp,
-  renderFamilyApp,
-  renderSeniorApp,
-} from '../../support/renderApp';
+import { getCurrentRoute } from '../../support/controls';
+import { renderApp } from '../../support/renderApp';
 import { runAndSettle, sendNotifications } from './support';
 
 const listTitles = (services) =>
@@ -21,10 +17,8 @@ async function restartApp({ server, device, unmount }, runWhileClosed) {
   await runAndSettle();
 }
 
-beforeEach(() => {});
-
 test('a notification is presented once, also after a restart', async () => {
-  const app = await renderFamilyApp();
+  const app = await renderApp();
   await runAndSettle();
 
   await runAndSettle(() => app.server.sendNotification(app.owner));
@@ -39,7 +33,7 @@ test.each([
   [2, ['Alert 0', 'Alert 1']],
   [4, ['News from your family']],
 ])('%i notifications missed while closed are presented as %j', async (count, expectedTitles) => {
-  const app = await renderFamilyApp();
+  const app = await renderApp();
 
   await restartApp(app, () => sendNotifications(app.server, app.owner, count));
 
@@ -47,7 +41,7 @@ test.each([
 });
 
 test('a notification missed while offline is presented after reconnecting', async () => {
-  const { server, owner, device, services } = await renderFamilyApp();
+  const { server, owner, device, services } = await renderApp();
   await runAndSettle();
   await runAndSettle(() => device.setOnline(false));
   server.sendNotification(owner);
@@ -58,7 +52,7 @@ test('a notification missed while offline is presented after reconnecting', asyn
 });
 
 test('notifications that precede the sign-in are not presented', async () => {
-  const { server, owner, unmount } = await renderFamilyApp();
+  const { server, owner, unmount } = await renderApp();
   unmount();
   server.sendNotification(owner);
 
@@ -69,7 +63,7 @@ test('notifications that precede the sign-in are not presented', async () => {
 });
 
 test('the device of the senior presents nothing', async () => {
-  const { server, senior, services } = await renderSeniorApp();
+  const { server, senior, services } = await renderApp({ member: 'senior' });
 
   await runAndSettle(() => server.sendNotification(senior));
 
@@ -77,7 +71,7 @@ test('the device of the senior presents nothing', async () => {
 });
 
 test('the channel is named in the language of the app', async () => {
-  const { services } = await renderSeniorApp({ settings: { language: 'fr' } });
+  const { services } = await renderApp({ member: 'senior', settings: { language: 'fr' } });
 
   expect(services.notifications.channelName).toBe('Histoires, rappels et appels');
 });
@@ -86,7 +80,7 @@ test.each([
   ['device_alert', 'DeviceStatus'],
   ['guest_photos', 'GuestPhotos'],
 ])('a tap on %s opens %s', async (kind, expectedRouteName) => {
-  const { server, owner, services } = await renderFamilyApp();
+  const { server, owner, services } = await renderApp();
   await runAndSettle(() => server.sendNotification(owner, { kind }));
 
   await runAndSettle(() => tapFirstNotification(services));
@@ -95,7 +89,7 @@ test.each([
 });
 
 test('a tap opens the story from a cold start', async () => {
-  const app = await renderFamilyApp();
+  const app = await renderApp();
   const storyId = app.server.addStory(app.owner, { title: 'Picnic' }).id;
   await runAndSettle(() => app.server.sendNotification(app.owner, { storyId }));
 

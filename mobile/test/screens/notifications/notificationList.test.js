@@ -2,18 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { NOTIFICATION_PAGE_SIZE } from '../../../src/api/notifications';
 import { createPermissionsStandIn } from '../../standIns/permissions';
-import { openRoute, pressControl, renderFamilyApp } from '../../support/renderApp';
+import { openRoute, pressControl } from '../../support/controls';
+import { renderScreen } from '../../support/renderScreen';
 import { runAndSettle, sendNotifications } from './support';
 
 const OFFER_TITLE = 'Turn on notifications?';
 
 async function renderWithPermission(status, route) {
   const permissions = createPermissionsStandIn({ statuses: { notifications: status } });
-  return { permissions, ...(await renderFamilyApp({ services: { permissions }, route })) };
+  return { permissions, ...(await renderScreen({ services: { permissions }, route })) };
 }
 
 test('a notification is marked as new during the first visit only', async () => {
-  const { server, owner } = await renderFamilyApp({ route: 'Family' });
+  const { server, owner } = await renderScreen({ route: 'Family' });
   await runAndSettle(() => sendNotifications(server, owner, 1));
 
   await pressControl('Notices, 1 new');
@@ -25,7 +26,7 @@ test('a notification is marked as new during the first visit only', async () => 
 });
 
 test('a notification of a deleted story is not a button', async () => {
-  const { server, owner } = await renderFamilyApp({ route: 'Notifications' });
+  const { server, owner } = await renderScreen({ route: 'Notifications' });
 
   await runAndSettle(() => server.sendNotification(owner, { storyId: randomUUID() }));
 
@@ -34,7 +35,7 @@ test('a notification of a deleted story is not a button', async () => {
 });
 
 test('a failed next page can be retried', async () => {
-  const { server, owner } = await renderFamilyApp();
+  const { server, owner } = await renderScreen({ route: 'Family' });
   await runAndSettle(() => sendNotifications(server, owner, NOTIFICATION_PAGE_SIZE + 1));
   server.failNext('GET /notifications', { status: 404, code: 'not_found' });
   await openRoute('Notifications');

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { renderFamilyApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 
 test('a notification of an unknown kind is left out of the list', async () => {
-  const { server, device, owner } = await renderFamilyApp({ route: 'Notifications' });
+  const { server, device, owner } = await renderScreen({ route: 'Notifications' });
   const knownItem = {
     id: 'known',
     kind: 'device_alert',

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillField, getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
+import { fillField, getCurrentRoute, pressControl } from '../../support/controls';
+import { renderScreen } from '../../support/renderScreen';
 import { ACTIVE_PLAN, createPlansFamily } from './support';
 
 /** Makes the server list an invite to lea@example.com, and returns it. */
@@ -18,7 +19,7 @@ function serveSentInvite(server, fields) {
 }
 
 async function renderGroupPlan(family = createPlansFamily(), memberKey = 'owner') {
-  await renderApp({ server: family.server, user: family[memberKey], route: 'GroupPlan' });
+  await renderScreen({ server: family.server, user: family[memberKey], route: 'GroupPlan' });
   return family;
 }
 

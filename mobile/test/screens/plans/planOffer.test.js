@@ -2,12 +2,19 @@ import { screen } from '@testing-library/react-native';
 import { Button } from '../../../src/components';
 import { usePlanGate } from '../../../src/hooks/plans/usePlanGate';
 import { createBillingStandIn } from '../../standIns';
-import { getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
+import { getCurrentRoute, pressControl } from '../../support/controls';
+import { renderApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 import { ACTIVE_PLAN, createPlansFamily } from './support';
 
 const BUY_LABEL = 'Get the Share Plan';
 
-async function renderFreeGroup({ memberKey = 'owner', billing, route = 'PlanOffer' } = {}) {
+async function renderFreeGroup({
+  memberKey = 'owner',
+  billing,
+  route = 'PlanOffer',
+  render = renderScreen,
+} = {}) {
   const { server, ...family } = createPlansFamily({});
   const services = { billing: createBillingStandIn(billing) };
   server.addRoute('POST /group/purchases', ({ group, body }) => {
@@ -15,7 +22,7 @@ async function renderFreeGroup({ memberKey = 'owner', billing, route = 'PlanOffe
     Object.assign(group, ACTIVE_PLAN, { plan, planStatus });
     return { ...group, members: server.listMembers(group.id) };
   });
-  await renderApp({ server, user: family[memberKey], services, route });
+  await render({ server, user: family[memberKey], services, route });
   return { server, group: family.group, billing: services.billing };
 }
 
@@ -33,7 +40,7 @@ test.each([
   'the %s, who needs %s and has %s in status %s, ends on %s',
   async (memberKey, requiredPlan, plan, planStatus, expectedRouteName) => {
     const { server, ...family } = createPlansFamily({ ...ACTIVE_PLAN, plan, planStatus });
-    await renderApp({
+    await renderScreen({
       server,
       user: family[memberKey],
       settings: { isSetupComplete: true },
@@ -97,7 +104,7 @@ test.each([
 });
 
 test('a paid receipt that never reached the server is sent at launch', async () => {
-  await renderFreeGroup({ billing: { plan: 'share' }, route: 'GroupPlan' });
+  await renderFreeGroup({ billing: { plan: 'share' }, route: 'GroupPlan', render: renderApp });
 
   expect(await screen.findByText('Active')).toBeOnTheScreen();
 });

@@ -2,16 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { Button } from '../../../src/components';
 import { useNoticeCards } from '../../../src/hooks/noticeboard/useNoticeCards';
+import { fillField, getCurrentRoute, openRoute, pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
 import { HttpError } from '../../support/fakeServer';
-import {
-  fillField,
-  getCurrentRoute,
-  openLink,
-  openRoute,
-  pressControl,
-  renderApp,
-} from '../../support/renderApp';
+import { openLink, renderApp } from '../../support/renderApp';
 import { createPlansFamily, serveReceivedInvites } from './support';
 
 const HEADLINE = 'Claire invites you to join the family';

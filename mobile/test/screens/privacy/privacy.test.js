@@ -1,17 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
+import { pressControl } from '../../support/controls';
+import { renderApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 import { createPlansFamily } from '../plans/support';
-
-function renderOnlyFamilyMember(route) {
-  return renderFamilyApp({ route });
-}
 
 function acceptDeletion(server) {
   server.addRoute('DELETE /me', ({ user }) => server.rejectSessions(user, 'session_revoked'));
 }
 
 test('the export opens its signed link in the browser', async () => {
-  const { server, services } = await renderOnlyFamilyMember('Export');
+  const { server, services } = await renderScreen({ route: 'Export' });
   server.addRoute('POST /group/export/links', () => ({ url: 'https://veranda.test/export' }));
 
   await pressControl('Download');
@@ -21,7 +19,7 @@ test('the export opens its signed link in the browser', async () => {
 });
 
 test('the export says why it cannot start while the media disk is unavailable', async () => {
-  const { server, services } = await renderOnlyFamilyMember('Export');
+  const { server, services } = await renderScreen({ route: 'Export' });
   server.failNext('POST /group/export/links', { status: 503, code: 'media_unavailable' });
 
   await pressControl('Download');
@@ -47,7 +45,7 @@ test.each([
 });
 
 test('the only family member is told what the senior loses before anything is deleted', async () => {
-  const { server } = await renderOnlyFamilyMember('DeleteAccount');
+  const { server } = await renderScreen({ route: 'DeleteAccount' });
 
   await pressControl('Delete everything');
 
@@ -56,7 +54,7 @@ test('the only family member is told what the senior loses before anything is de
 });
 
 test('deletion signs the device out', async () => {
-  const { server, services } = await renderOnlyFamilyMember('DeleteAccount');
+  const { server, services } = await renderApp({ route: 'DeleteAccount' });
   acceptDeletion(server);
   await pressControl('Delete everything');
 
@@ -67,7 +65,7 @@ test('deletion signs the device out', async () => {
 });
 
 test('a failed deletion is reported and keeps the session', async () => {
-  const { server, services } = await renderOnlyFamilyMember('DeleteAccount');
+  const { server, services } = await renderScreen({ route: 'DeleteAccount' });
   server.failNext('DELETE /me', { status: 503, code: 'service_unavailable' });
   await pressControl('Delete everything');
 
@@ -80,7 +78,7 @@ test('a failed deletion is reported and keeps the session', async () => {
 test('an owner with other family members must transfer ownership first', async () => {
   const { server, owner } = createPlansFamily();
 
-  await renderApp({ server, user: owner, route: 'DeleteAccount' });
+  await renderScreen({ server, user: owner, route: 'DeleteAccount' });
 
   expect(await screen.findByText('Hand over the group first')).toBeOnTheScreen();
   expect(screen.queryByText('Delete everything')).not.toBeOnTheScreen();

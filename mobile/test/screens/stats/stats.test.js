@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { palettes } from '../../../src/theme';
+import { getCurrentRoute, pressControl } from '../../support/controls';
 import { createFakeServer } from '../../support/fakeServer';
-import { getCurrentRoute, pressControl, renderFamilyApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 
 const storyId = randomUUID();
 const STATS = {
@@ -17,7 +18,7 @@ const STATS = {
 
 function renderStats(server = createFakeServer()) {
   server.addRoute('GET /stats', () => STATS);
-  return renderFamilyApp({ server, family: { group: { timeZone: 'UTC' } }, route: 'Stats' });
+  return renderScreen({ server, family: { group: { timeZone: 'UTC' } }, route: 'Stats' });
 }
 
 beforeEach(() => {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createLocationStandIn, createPermissionsStandIn } from '../../standIns';
-import { fillField, pressControl, renderApp, returnHome } from '../../support/renderApp';
+import { fillField, openRoute, pressControl, returnHome } from '../../support/controls';
+import { renderScreen } from '../../support/renderScreen';
 import { createHousehold, MONTREAL } from '../home/homeHousehold';
 
 const CITY = { ...MONTREAL, regionCode: 'QC', countryCode: 'CA' };
@@ -9,11 +10,17 @@ function renderLocationScreen({ household = createHousehold(), ...options } = {}
   const { server, owner } = household;
   server.addRoute('GET /cities', ({ query }) => ({ items: query.query === 'montr' ? [CITY] : [] }));
   server.addRoute('GET /cities/nearest', () => CITY);
-  return renderApp({ server, user: owner, route: 'WeatherLocation', ...options });
+  return renderScreen({ server, user: owner, route: 'WeatherLocation', ...options });
+}
+
+async function renderAboveHome(options) {
+  const app = await renderLocationScreen({ route: 'Home', ...options });
+  await openRoute('WeatherLocation');
+  return app;
 }
 
 test('choosing a city shows its weather on Home', async () => {
-  await renderLocationScreen();
+  await renderAboveHome();
 
   await fillField('Town or city', ' montr ');
   await pressControl('Montréal, QC, Canada');
@@ -56,7 +63,7 @@ describe('an offline search', () => {
 });
 
 test('the device’s position is rounded before it is sent', async () => {
-  const { server } = await renderLocationScreen();
+  const { server } = await renderAboveHome();
 
   await pressControl('Use my location');
   await screen.findByText('−4 °C');
@@ -94,7 +101,7 @@ test('a server without a weather provider is explained', async () => {
 });
 
 test('hiding the weather removes the tile', async () => {
-  await renderLocationScreen({ settings: { weatherLocation: MONTREAL } });
+  await renderAboveHome({ settings: { weatherLocation: MONTREAL } });
   await screen.findByText('−4 °C', { includeHiddenElements: true });
 
   await pressControl('Hide the weather');

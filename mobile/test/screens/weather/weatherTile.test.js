@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { renderApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 import { advanceTimeTo, createHousehold, MONTREAL } from '../home/homeHousehold';
 
 async function renderTile(householdOptions) {
   const { server, senior } = createHousehold(householdOptions);
-  const settings = { isSetupComplete: true, weatherLocation: MONTREAL };
-  const { device } = await renderApp({ server, user: senior, settings });
+  const settings = { weatherLocation: MONTREAL };
+  const { device } = await renderScreen({ server, user: senior, route: 'Home', settings });
   return { device, tile: await screen.findByRole('img', { name: /^Weather/ }) };
 }
 
