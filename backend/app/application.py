@@ -78,7 +78,7 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     load_city_index()
     async with aclosing(app.state.runtime) as runtime:
         await check_storage_at_startup(runtime)
-        poll_task = asyncio.create_task(app.state.socket_dispatcher.poll_revocations())
+        poll_task = asyncio.create_task(app.state.socket_dispatcher.poll_connections())
         pool_task = asyncio.create_task(protect_pool(runtime.engine, runtime.settings.database_url))
         yield
         poll_task.cancel()

@@ -26,6 +26,7 @@ class Settings(BaseSettings):
     media_directory: Path
     public_url: str = Field(pattern=r"^https?://.")
 
+    previous_secret_key: SecretStr | None = None
     redis_key_prefix: str = "veranda"
     group_storage_limit_bytes: PositiveInt = 50 * 1024**3
     client_storage_limit_bytes: PositiveInt = 200 * 1024**3
@@ -38,9 +39,11 @@ class Settings(BaseSettings):
     phone_number_pool: Annotated[list[str], NoDecode] = []
     message_webhook_secret: SecretStr | None = None
 
-    @field_validator("secret_key")
+    @field_validator("secret_key", "previous_secret_key")
     @classmethod
-    def reject_weak_key(cls, secret_key: SecretStr) -> SecretStr:
+    def reject_weak_key(cls, secret_key: SecretStr | None) -> SecretStr | None:
+        if secret_key is None:
+            return None
         key = secret_key.get_secret_value()
         letters = "".join(filter(str.isalpha, key.lower()))
         if (
@@ -75,6 +78,12 @@ class Settings(BaseSettings):
             normalize_email(f"a{entry}")[1:] if entry.startswith("@") else normalize_email(entry)
             for entry in re.findall(r"[^\s,;]+", value)
         ]
+
+    @property
+    def accepted_keys(self) -> list[str]:
+        """SECRET_KEY, and then PREVIOUS_SECRET_KEY during a rotation."""
+        keys = (self.secret_key, self.previous_secret_key)
+        return [key.get_secret_value() for key in keys if key is not None]
 
     def build_redis_key(self, *parts: object) -> str:
         return ":".join([self.redis_key_prefix, *map(str, parts)])

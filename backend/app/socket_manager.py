@@ -24,6 +24,7 @@ class RedisSocketManager(AsyncPubSubManager):  # type: ignore[misc]
         super().__init__(channel=channel)
         self._redis = redis
         self._background_tasks: set[asyncio.Task[None]] = set()
+        self._unused_transport_ids: set[str] = set()
 
     def initialize(self) -> None:
         super().initialize()
@@ -38,6 +39,20 @@ class RedisSocketManager(AsyncPubSubManager):  # type: ignore[misc]
         """Disconnect the sockets of room on every process, including those still connecting."""
         self._disconnect_local_room(room)
         await self._publish({"method": DISCONNECT_ROOM_METHOD, "room": room})
+
+    def close_unused_transports(self) -> None:
+        """Close each transport that has no socket, now and at the previous call.
+
+        Socket.IO keeps one open after it refuses its socket, or when the client sends no token.
+        """
+        transport_ids = {
+            transport_id
+            for transport_id in self.server.eio.sockets
+            if self.sid_from_eio_sid(transport_id, "/") is None
+        }
+        for transport_id in transport_ids & self._unused_transport_ids:
+            self._close_transport(transport_id)
+        self._unused_transport_ids = transport_ids
 
     async def _publish(self, data: object) -> None:
         await self._redis.publish(self.channel, json.dumps(data))
@@ -75,8 +90,12 @@ class RedisSocketManager(AsyncPubSubManager):  # type: ignore[misc]
                 self.basic_leave_room(socket_id, "/", entered_room)
 
     def _close_local_transports(self, room: str | None) -> None:
-        """Close in the background, so that a stalled client delays nothing. None is every room."""
+        """None is every room."""
         for _, transport_id in self.get_participants("/", room):
-            task = asyncio.create_task(self.server.eio.disconnect(transport_id))
-            self._background_tasks.add(task)
-            task.add_done_callback(self._background_tasks.discard)
+            self._close_transport(transport_id)
+
+    def _close_transport(self, transport_id: str) -> None:
+        """Close in the background, so that a stalled client delays nothing."""
+        task = asyncio.create_task(self.server.eio.disconnect(transport_id))
+        self._background_tasks.add(task)
+        task.add_done_callback(self._background_tasks.discard)

@@ -5,6 +5,7 @@ from datetime import timedelta
 
 from app.services.accounts.invite_service import purge_invites
 from app.services.accounts.pairing_service import purge_pairing_codes
+from app.services.accounts.session_service import purge_device_sessions
 from app.services.accounts.sign_in_service import purge_sign_in_codes
 from app.services.calls.call_expiry_service import close_overdue_calls
 from app.services.care.device_alert_service import alert_offline_devices
@@ -52,6 +53,7 @@ class TaskDefinition:
 TASKS = [
     TaskDefinition(purge_sign_in_codes, interval=timedelta(minutes=10)),
     TaskDefinition(purge_pairing_codes, interval=timedelta(minutes=10)),
+    TaskDefinition(purge_device_sessions, interval=timedelta(days=1)),
     TaskDefinition(purge_invites, interval=timedelta(hours=12)),
     TaskDefinition(close_overdue_calls, interval=timedelta(minutes=1)),
     TaskDefinition(alert_offline_devices, interval=timedelta(minutes=10)),

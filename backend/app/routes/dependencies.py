@@ -5,15 +5,18 @@ from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Header, Query, Request
+from fastapi import Depends, Header, Query, Request, Response
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from app.keyed_hash import get_current_key_id
 from app.schemas.editable import BASE_VERSION_DESCRIPTION
 from app.schemas.fields import MAX_DATABASE_INTEGER
 from app.services.accounts.access_service import Identity, Member, require_enrolment
 from app.services.accounts.session_service import load_identity
 from app.services.accounts.token_service import decode_token
 from app.unit_of_work import UnitOfWork, open_unit_of_work
+
+TOKEN_RENEWAL_HEADER = "Veranda-Renew-Token"
 
 bearer_scheme = HTTPBearer(auto_error=False)
 
@@ -30,9 +33,12 @@ CurrentUnitOfWork = Annotated[UnitOfWork, Depends(provide_unit_of_work, scope="f
 async def authenticate_request(
     unit_of_work: CurrentUnitOfWork,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    response: Response,
 ) -> Identity:
     claims = decode_token(unit_of_work.settings, credentials and credentials.credentials)
-    return await load_identity(unit_of_work, claims.session_id)
+    if claims.key_id != get_current_key_id(unit_of_work.settings):
+        response.headers[TOKEN_RENEWAL_HEADER] = "true"
+    return await load_identity(unit_of_work, claims.session_id, claims)
 
 
 CurrentIdentity = Annotated[Identity, Depends(authenticate_request)]

@@ -44,7 +44,7 @@ async def reject_malformed_body(request: Request) -> JSONResponse:
     # A bad token raises here, and is answered with 401 like any other.
     if is_protected_route(request):
         async with open_unit_of_work(request.app.state.runtime) as unit_of_work:
-            await authenticate_request(unit_of_work, await bearer_scheme(request))
+            await authenticate_request(unit_of_work, await bearer_scheme(request), Response())
     return build_error_response(UnprocessableError("validation_failed", "body is not UTF-8 JSON"))
 
 

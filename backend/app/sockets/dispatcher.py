@@ -2,7 +2,9 @@
 
 import asyncio
 import logging
+from collections import Counter
 from functools import partial
+from uuid import UUID
 
 import socketio
 from fastapi.encoders import jsonable_encoder
@@ -17,12 +19,15 @@ from app.services.accounts.session_service import (
     load_identity,
 )
 from app.services.accounts.token_service import decode_token
+from app.services.limits.row_limit_service import require_within
 from app.sockets.router import DisconnectCallback, EventRoute, SocketConnection, SocketRouter
 from app.unit_of_work import get_user_room, open_unit_of_work
 
 logger = logging.getLogger(__name__)
 
-REVOCATION_POLL_INTERVAL_SEC = 5
+POLL_INTERVAL_SEC = 5
+# In each process, whose memory the sockets take. A dead socket counts until its ping times out.
+MAX_USER_SOCKET_COUNT = 20
 
 
 def convert_handler_error(event_name: str, error: Exception) -> ApiError:
@@ -39,6 +44,7 @@ class SocketDispatcher:
         self._runtime = runtime
         self._server = runtime.socket_server
         self._connections: dict[str, SocketConnection] = {}
+        self._user_socket_counts = Counter[UUID]()
         self._disconnect_callbacks: list[DisconnectCallback] = []
         self._server.on("connect", self._handle_connect)
         self._server.on("disconnect", self._handle_disconnect)
@@ -48,10 +54,11 @@ class SocketDispatcher:
         for route in router.event_routes:
             self._server.on(route.event_name, partial(self._handle_event, route))
 
-    async def poll_revocations(self) -> None:
-        """Until cancelled, find in PostgreSQL the revocations that Redis did not deliver."""
+    async def poll_connections(self) -> None:
+        """Until cancelled, close unused transports, and the revoked sockets that Redis missed."""
         while True:
-            await asyncio.sleep(REVOCATION_POLL_INTERVAL_SEC)
+            await asyncio.sleep(POLL_INTERVAL_SEC)
+            self._runtime.socket_manager.close_unused_transports()
             session_ids = [connection.session_id for connection in self._connections.values()]
             try:
                 async with open_unit_of_work(self._runtime) as unit_of_work:
@@ -63,11 +70,14 @@ class SocketDispatcher:
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
             connection = await self._authenticate_socket(socket_id, token)
+            socket_count = self._user_socket_counts[connection.user_id] + 1
+            require_within("socket_limit_exceeded", "sockets", socket_count, MAX_USER_SOCKET_COUNT)
         except Exception as error:
             refusal = convert_handler_error("connect", error)
             # The client's connect_error has the code as its message and the body as its data.
             raise socketio.exceptions.ConnectionRefusedError(refusal.code, refusal.body) from error
         self._connections[socket_id] = connection
+        self._user_socket_counts[connection.user_id] = socket_count
         await self._server.enter_room(socket_id, get_user_room(connection.user_id))
 
     async def _authenticate_socket(self, socket_id: str, token: object) -> SocketConnection:
@@ -82,6 +92,9 @@ class SocketDispatcher:
 
     async def _handle_disconnect(self, socket_id: str, _reason: str) -> None:
         connection = self._connections.pop(socket_id)
+        self._user_socket_counts[connection.user_id] -= 1
+        if not self._user_socket_counts[connection.user_id]:
+            del self._user_socket_counts[connection.user_id]
         for callback in self._disconnect_callbacks:
             try:
                 async with open_unit_of_work(self._runtime) as unit_of_work:

@@ -34,7 +34,7 @@ async def test_expired_token_is_invalid(owner, clock):
 
 async def test_token_signed_with_another_key_is_invalid(owner, settings, build_client):
     other_settings = settings.model_copy(update={"secret_key": SecretStr(secrets.token_hex(32))})
-    token = encode_token(other_settings, *decode_token(settings, owner.token))
+    token = encode_token(other_settings, owner.id, decode_token(settings, owner.token).session_id)
 
     assert get_error(await build_client(token).get("/me")) == (401, "invalid_token")
 

@@ -7,7 +7,7 @@ from sqlalchemy import delete, select
 
 from app.clock import get_current_time
 from app.errors import UnprocessableError
-from app.keyed_hash import compute_keyed_hash
+from app.keyed_hash import compute_keyed_hash, list_accepted_hashes
 from app.models.accounts.device_session import RevocationReason
 from app.models.accounts.pairing_code import PairingCode
 from app.models.group import Group
@@ -119,8 +119,8 @@ async def purge_pairing_codes(unit_of_work: UnitOfWork) -> None:
 
 async def get_valid_code(unit_of_work: UnitOfWork, code: str, client_address: str) -> PairingCode:
     await FAILURES_PER_CLIENT.require_remaining_attempt(unit_of_work, client_address)
-    code_hash = compute_keyed_hash(unit_of_work.settings, CODE_PURPOSE, code)
-    query = select(PairingCode).where(PairingCode.code_hash == code_hash)
+    code_hashes = list_accepted_hashes(unit_of_work.settings, CODE_PURPOSE, code)
+    query = select(PairingCode).where(PairingCode.code_hash.in_(code_hashes))
     pairing_code = await unit_of_work.session.scalar(query)
     if pairing_code is None:
         await FAILURES_PER_CLIENT.count_attempt(unit_of_work, client_address)

@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 from app.errors import UnprocessableError
-from app.keyed_hash import compute_keyed_hash
+from app.keyed_hash import list_accepted_hashes
 from app.models.user import User
 from app.services.accounts.access_service import Member
 from app.services.accounts.code_service import generate_numeric_code
@@ -35,17 +35,21 @@ async def send_pin_reset_code(unit_of_work: UnitOfWork, member: Member) -> None:
         "lifetime_minutes": CODE_LIFETIME // timedelta(minutes=1),
     }
     content = render_email("pin_reset_code", owner.language, variables)
-    await unit_of_work.redis.set(_build_key(unit_of_work, member, code), 1, ex=CODE_LIFETIME)
+    current_key, *_ = _list_keys(unit_of_work, member, code)
+    await unit_of_work.redis.set(current_key, 1, ex=CODE_LIFETIME)
     await send_email(unit_of_work, owner.email, **content)
 
 
 async def verify_pin_reset_code(unit_of_work: UnitOfWork, member: Member, code: str) -> None:
     """Consume code, or raise 422 when it is wrong, used or expired."""
     await ATTEMPTS_PER_USER.count_attempt(unit_of_work, member.user.id)
-    if not await unit_of_work.redis.delete(_build_key(unit_of_work, member, code)):
+    if not await unit_of_work.redis.delete(*_list_keys(unit_of_work, member, code)):
         raise UnprocessableError("invalid_code", "code does not match a current PIN reset code")
 
 
-def _build_key(unit_of_work: UnitOfWork, member: Member, code: str) -> str:
-    code_hash = compute_keyed_hash(unit_of_work.settings, CODE_PURPOSE, code)
-    return unit_of_work.settings.build_redis_key(CODE_PURPOSE, member.session_id, code_hash)
+def _list_keys(unit_of_work: UnitOfWork, member: Member, code: str) -> list[str]:
+    settings = unit_of_work.settings
+    return [
+        settings.build_redis_key(CODE_PURPOSE, member.session_id, code_hash)
+        for code_hash in list_accepted_hashes(settings, CODE_PURPOSE, code)
+    ]

@@ -10,7 +10,7 @@ from sqlalchemy import select
 
 from app.database import acquire_lock
 from app.errors import UnprocessableError
-from app.keyed_hash import compute_keyed_hash
+from app.keyed_hash import list_accepted_hashes
 from app.models.accounts.device_session import DeviceSession
 from app.models.group import Group
 from app.models.user import User
@@ -36,8 +36,8 @@ async def redeem_sign_in_code(
         await pairing_service.pair_returning_senior(unit_of_work, user)
         return user
 
-    redemption_hash = _hash_redemption(unit_of_work, request.email, request)
-    return await _start_session_once(unit_of_work, redemption_hash, consume_code)
+    redemption_hashes = _hash_redemption(unit_of_work, request.email, request)
+    return await _start_session_once(unit_of_work, redemption_hashes, consume_code)
 
 
 async def redeem_pairing_code(
@@ -53,20 +53,20 @@ async def redeem_pairing_code(
 async def redeem_pairing_code_in_session(
     unit_of_work: UnitOfWork, member: Member, request: PairRequest, client_address: str
 ) -> SessionRead:
-    redemption_hash = _hash_redemption(unit_of_work, PAIRING_SCOPE, request)
-    device_session = await _find_redeemed_session(unit_of_work, redemption_hash)
+    redemption_hashes = _hash_redemption(unit_of_work, PAIRING_SCOPE, request)
+    device_session = await _find_redeemed_session(unit_of_work, redemption_hashes)
     if device_session is None:
         await pairing_service.pair_signed_in_senior(unit_of_work, member, request, client_address)
         device_session = await unit_of_work.session.get_one(DeviceSession, member.session_id)
-        device_session.redemption_hash = redemption_hash
+        device_session.redemption_hash = next(iter(redemption_hashes), None)
     return await _read_session(unit_of_work, device_session)
 
 
 async def preview_pairing_code(
     unit_of_work: UnitOfWork, request: PairingPreviewRequest, client_address: str
 ) -> PairingPreviewRead:
-    redemption_hash = _hash_redemption(unit_of_work, PAIRING_SCOPE, request)
-    if device_session := await _find_redeemed_session(unit_of_work, redemption_hash):
+    redemption_hashes = _hash_redemption(unit_of_work, PAIRING_SCOPE, request)
+    if device_session := await _find_redeemed_session(unit_of_work, redemption_hashes):
         senior = await unit_of_work.session.get_one(User, device_session.user_id)
         group_id, senior_name = senior.group_id, senior.display_name
     else:
@@ -80,33 +80,36 @@ async def preview_pairing_code(
     return PairingPreviewRead(owner_name=owner_name, senior_name=senior_name)
 
 
-def _hash_redemption(unit_of_work: UnitOfWork, scope: str, request: CodeRedemption) -> str | None:
+def _hash_redemption(unit_of_work: UnitOfWork, scope: str, request: CodeRedemption) -> list[str]:
+    """Return a hash for each accepted key, or none without a deviceKey. The first is stored."""
     if request.device_key is None:
-        return None
+        return []
     text = f"{scope}:{request.code}:{request.device_key}"
-    return compute_keyed_hash(unit_of_work.settings, "redemption", text)
+    return list_accepted_hashes(unit_of_work.settings, "redemption", text)
 
 
 async def _find_redeemed_session(
-    unit_of_work: UnitOfWork, redemption_hash: str | None
+    unit_of_work: UnitOfWork, redemption_hashes: list[str]
 ) -> DeviceSession | None:
-    if redemption_hash is None:
+    if not redemption_hashes:
         return None
     # A retry can arrive while the first request is still running.
-    await acquire_lock(unit_of_work.session, f"redemption:{redemption_hash}")
-    query = select(DeviceSession).filter_by(redemption_hash=redemption_hash, revoked_at=None)
+    await acquire_lock(unit_of_work.session, f"redemption:{min(redemption_hashes)}")
+    query = select(DeviceSession).where(
+        DeviceSession.redemption_hash.in_(redemption_hashes), DeviceSession.revoked_at.is_(None)
+    )
     return (await unit_of_work.session.scalars(query)).first()
 
 
 async def _start_session_once(
     unit_of_work: UnitOfWork,
-    redemption_hash: str | None,
+    redemption_hashes: list[str],
     consume_code: Callable[[], Awaitable[User]],
 ) -> SessionRead:
-    if device_session := await _find_redeemed_session(unit_of_work, redemption_hash):
+    if device_session := await _find_redeemed_session(unit_of_work, redemption_hashes):
         return await _read_session(unit_of_work, device_session)
     user = await consume_code()
-    token = await start_session(unit_of_work, user.id, redemption_hash)
+    token = await start_session(unit_of_work, user.id, next(iter(redemption_hashes), None))
     return build_session_read(unit_of_work, user, token)
 
 

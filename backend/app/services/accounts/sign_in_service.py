@@ -1,6 +1,5 @@
 """Sign-in with an e-mailed code."""
 
-import hmac
 import math
 from datetime import timedelta
 
@@ -9,7 +8,7 @@ from sqlalchemy import delete, select
 from app.clock import get_current_time
 from app.database import acquire_lock
 from app.errors import TooManyRequestsError, UnprocessableError
-from app.keyed_hash import compute_keyed_hash
+from app.keyed_hash import compute_keyed_hash, is_accepted, list_accepted_hashes
 from app.models.accounts.sign_in_code import SignInCode
 from app.models.user import Language, User
 from app.services.accounts.code_service import generate_numeric_code
@@ -47,7 +46,7 @@ async def send_sign_in_code(
     await send_email(unit_of_work, email, **render_email("sign_in_code", language, variables))
 
     sign_in_code = await _lock_sign_in_code(unit_of_work, email) or SignInCode(email=email)
-    sign_in_code.code_hash = _hash_sign_in_code(unit_of_work, email, code)
+    sign_in_code.code_hash = compute_keyed_hash(unit_of_work.settings, f"sign-in:{email}", code)
     sign_in_code.language = language
     sign_in_code.expires_at = get_current_time() + CODE_LIFETIME
     unit_of_work.session.add(sign_in_code)
@@ -67,8 +66,8 @@ async def verify_sign_in_code(
         raise mismatch_error
     if sign_in_code.expires_at <= get_current_time():
         raise UnprocessableError("code_expired", f"code is older than {CODE_LIFETIME}")
-    code_hash = _hash_sign_in_code(unit_of_work, email, code)
-    if not hmac.compare_digest(sign_in_code.code_hash, code_hash):
+    code_hashes = list_accepted_hashes(unit_of_work.settings, f"sign-in:{email}", code)
+    if not is_accepted(sign_in_code.code_hash, code_hashes):
         _count_failed_attempt(sign_in_code)
         # Raising rolls the transaction back, and the attempt has to count.
         await unit_of_work.commit()
@@ -77,6 +76,25 @@ async def verify_sign_in_code(
     await unit_of_work.session.delete(sign_in_code)
     user = await find_user_by_email(unit_of_work, email)
     return user or await sign_up(unit_of_work, email, sign_in_code.language, client_address)
+
+
+async def unlock_sign_in(unit_of_work: UnitOfWork, email: str) -> bool:
+    """Reset the failed attempts and the limit on codes. Return whether either blocked email."""
+    was_blocked = await is_sign_in_blocked(unit_of_work, email)
+    if sign_in_code := await _lock_sign_in_code(unit_of_work, email):
+        sign_in_code.failed_attempt_count = 0
+        sign_in_code.locked_until = None
+    await CODES_PER_EMAIL.clear_attempts(unit_of_work, email)
+    return was_blocked
+
+
+async def is_sign_in_blocked(unit_of_work: UnitOfWork, email: str) -> bool:
+    try:
+        _reject_during_lockout(await unit_of_work.session.get(SignInCode, email))
+        await CODES_PER_EMAIL.require_remaining_attempt(unit_of_work, email)
+    except TooManyRequestsError:
+        return True
+    return False
 
 
 async def find_user_by_email(unit_of_work: UnitOfWork, email: str) -> User | None:
@@ -92,10 +110,6 @@ async def purge_sign_in_codes(unit_of_work: UnitOfWork) -> None:
 async def _lock_sign_in_code(unit_of_work: UnitOfWork, email: str) -> SignInCode | None:
     await acquire_lock(unit_of_work.session, f"sign-in:{email}")
     return await unit_of_work.session.get(SignInCode, email, populate_existing=True)
-
-
-def _hash_sign_in_code(unit_of_work: UnitOfWork, email: str, code: str) -> str:
-    return compute_keyed_hash(unit_of_work.settings, f"sign-in:{email}", code)
 
 
 def _reject_during_lockout(sign_in_code: SignInCode | None) -> None:

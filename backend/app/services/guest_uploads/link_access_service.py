@@ -1,17 +1,17 @@
 """An upload link's token, lifetime and quota."""
 
-import hmac
 from uuid import UUID
 
 from app.clock import get_current_time
 from app.config import Settings
 from app.errors import ContentTooLargeError, ForbiddenError, UnauthorizedError
-from app.keyed_hash import compute_keyed_hash
+from app.keyed_hash import compute_keyed_hash, is_accepted, list_accepted_hashes
 from app.models.media.upload_link import UploadLink
 from app.unit_of_work import UnitOfWork
 
 MAX_LINK_PHOTO_COUNT = 200
 MAX_LINK_BYTE_SIZE = 2 * 1024**3
+SIGNATURE_PURPOSE = "upload-link"
 # 128 bits in hexadecimal. A longer signature would only make the QR code denser.
 SIGNATURE_LENGTH = 32
 
@@ -23,8 +23,7 @@ class InvalidLinkError(UnauthorizedError):
 
 def build_link_token(settings: Settings, link_id: UUID) -> str:
     """The token is derived and never stored, so the database alone does not reveal it."""
-    signature = compute_keyed_hash(settings, "upload-link", link_id.hex)
-    return f"{link_id.hex}-{signature[:SIGNATURE_LENGTH]}"
+    return _format_token(link_id, compute_keyed_hash(settings, SIGNATURE_PURPOSE, link_id.hex))
 
 
 def verify_link_token(settings: Settings, token: str) -> UUID:
@@ -32,7 +31,8 @@ def verify_link_token(settings: Settings, token: str) -> UUID:
         link_id = UUID(token.partition("-")[0])
     except ValueError:
         raise InvalidLinkError from None
-    if not hmac.compare_digest(token.encode(), build_link_token(settings, link_id).encode()):
+    signatures = list_accepted_hashes(settings, SIGNATURE_PURPOSE, link_id.hex)
+    if not is_accepted(token, [_format_token(link_id, signature) for signature in signatures]):
         raise InvalidLinkError
     return link_id
 
@@ -68,3 +68,7 @@ async def consume_link_quota(unit_of_work: UnitOfWork, link_id: UUID, byte_size:
     link.photo_count += 1
     link.stored_byte_size += byte_size
     unit_of_work.emit_resource_changed(link.group_id, *UploadLink.resource_names)
+
+
+def _format_token(link_id: UUID, signature: str) -> str:
+    return f"{link_id.hex}-{signature[:SIGNATURE_LENGTH]}"

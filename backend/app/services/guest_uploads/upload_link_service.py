@@ -8,6 +8,7 @@ from sqlalchemy import Select, exists
 from app.clock import get_current_time
 from app.config import Settings
 from app.errors import UnprocessableError
+from app.keyed_hash import get_current_key_id
 from app.models.media.album import Album, AlbumSource
 from app.models.media.media_item import MediaItem
 from app.models.media.upload_link import UploadLink
@@ -55,7 +56,8 @@ async def create_upload_link(
     if link is None:
         await LINK_CREATION_LIMIT.count_attempt(unit_of_work, group_id)
         expires_at = get_current_time() + LINK_LIFETIME
-        link = UploadLink(group_id=group_id, expires_at=expires_at, **values)
+        key_id = get_current_key_id(unit_of_work.settings)
+        link = UploadLink(group_id=group_id, expires_at=expires_at, key_id=key_id, **values)
         await add_row(unit_of_work, link)
         # The insert waits for a parallel removal of member, which cannot have revoked this link.
         await get_member(unit_of_work, group_id, member.user.id)

@@ -1,12 +1,11 @@
 """Signs and verifies rendition URLs, and builds the responses that carry them."""
 
-import hmac
 from uuid import UUID
 
 from app.clock import get_current_time
 from app.config import Settings
 from app.errors import ForbiddenError
-from app.keyed_hash import compute_keyed_hash
+from app.keyed_hash import compute_keyed_hash, is_accepted, list_accepted_hashes
 from app.models.media.media_item import MediaItem, MediaKind, UploadState
 from app.schemas.media.media_item import ImageRead, MediaItemRead
 from app.services.media.pipelines.renditions import (
@@ -65,8 +64,7 @@ def verify_signed_url(
     settings: Settings, media_id: UUID, file_name: str, expires: int, signature: str
 ) -> None:
     signed_path = _build_signed_path(media_id, file_name, expires)
-    expected_signature = compute_keyed_hash(settings, SIGNATURE_PURPOSE, signed_path)
-    if not hmac.compare_digest(signature.encode(), expected_signature.encode()):
+    if not is_accepted(signature, list_accepted_hashes(settings, SIGNATURE_PURPOSE, signed_path)):
         raise ForbiddenError("invalid_signature", "signature does not match the URL")
     if expires < get_current_time().timestamp():
         raise ForbiddenError("url_expired", f"the URL expired; renew it with GET /media/{media_id}")

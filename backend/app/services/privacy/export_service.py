@@ -50,7 +50,8 @@ async def authenticate_export_token(unit_of_work: UnitOfWork, token: str) -> Mem
 
 def _build_serializer(settings: Settings) -> URLSafeTimedSerializer:
     return URLSafeTimedSerializer(
-        settings.secret_key.get_secret_value(),
+        # itsdangerous signs with the last key.
+        settings.accepted_keys[::-1],
         salt="export-link",
         signer_kwargs={"digest_method": hashlib.sha256},
     )
