@@ -7,11 +7,12 @@ import { startTurnServer } from './turnServer.js';
 const RELAY_ONLY_STAND_INS = { callMedia: { iceTransportPolicy: 'relay' } };
 
 const test = baseTest.extend({
+  transport: ['udp', { option: true }],
+
   /** Starts coturn, and points this worker at a server that issues credentials for it. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-  turnServer: async ({}, use) => {
+  turnServer: async ({ transport }, use) => {
     const sharedServer = getTestServer();
-    const turnServer = await startTurnServer();
+    const turnServer = await startTurnServer(transport);
     const { stopServer, ...server } = await startTemporaryServer(turnServer.environment);
     process.env.VERANDA_TEST_SERVER = JSON.stringify({ ...sharedServer, ...server });
     await use(turnServer);
@@ -20,13 +21,8 @@ const test = baseTest.extend({
   },
 });
 
-test('a call that needs TURN carries media, and ends on Home when the relay stops', async ({
-  turnServer,
-  createHousehold,
-  openDevice,
-  translate,
-}) => {
-  test.slow();
+/** Connects a video call through the relay, and returns the senior's page. */
+async function expectRelayedCall({ createHousehold, openDevice, translate }) {
   const { answerCall, getButton, placeCall } = createCallActions(translate);
   const { claire, rose } = await createHousehold({ demoData: [] });
   const pages = await Promise.all(
@@ -43,6 +39,18 @@ test('a call that needs TURN carries media, and ends on Home when the relay stop
     await expectMediaToArrive(page);
     expect((await readCallStatistics(page)).candidateType).toBe('relay');
   }
+  return seniorPage;
+}
+
+test('a call that needs TURN carries media, and ends on Home when the relay stops', async ({
+  turnServer,
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
+  test.slow();
+  const { getButton } = createCallActions(translate);
+  const seniorPage = await expectRelayedCall({ createHousehold, openDevice, translate });
 
   await turnServer.stopServer();
 
@@ -51,4 +59,14 @@ test('a call that needs TURN carries media, and ends on Home when the relay stop
     timeout: 45_000,
   });
   await expect(getButton(seniorPage, 'home.actions.call')).toBeVisible();
+});
+
+test.describe('with the plain TCP address alone', () => {
+  test.use({ transport: 'tcp' });
+
+  test('a call carries media', async ({ turnServer, createHousehold, openDevice, translate }) => {
+    expect(turnServer.environment.TURN_URL).toMatch(/transport=tcp$/);
+
+    await expectRelayedCall({ createHousehold, openDevice, translate });
+  });
 });

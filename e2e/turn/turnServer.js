@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { execa } from 'execa';
@@ -7,25 +7,33 @@ import getPort from 'get-port';
 import which from 'which';
 import { ROOT_DIRECTORY } from '../../scripts/paths.mjs';
 
+const DEPLOY_DIRECTORY = path.join(ROOT_DIRECTORY, 'deploy');
 const HOST = '127.0.0.1';
 
-async function readDocumentedConfiguration(secret) {
-  const page = await readFile(path.join(ROOT_DIRECTORY, 'docs', 'deployment.md'), 'utf8');
-  const [, configuration] = page.match(/```ini\n(.*?)```/s);
-  return configuration.replace('<TURN_SECRET>', secret);
+/** Returns the plain URL of deploy/veranda.env for transport, with port on loopback as its address. */
+async function readExampleUrl(transport, port) {
+  const example = await readFile(path.join(DEPLOY_DIRECTORY, 'veranda.env'), 'utf8');
+  const urls = example
+    .match(/TURN_URL='(.*)'/)[1]
+    .split(',')
+    .map((url) => new URL(url));
+  const { search } = urls.find(
+    ({ protocol, searchParams }) =>
+      protocol === 'turn:' && (searchParams.get('transport') ?? 'udp') === transport,
+  );
+  return `turn:${HOST}:${port}${search}`;
 }
 
-/** Starts coturn as docs/deployment.md configures it, without TLS and confined to loopback. */
-export async function startTurnServer() {
+/** Starts coturn with deploy/turnserver.conf, without TLS and confined to loopback. */
+export async function startTurnServer(transport) {
   const executablePath = await which('turnserver');
   const dataDirectory = await mkdtemp(path.join(os.tmpdir(), 'veranda-turn-'));
   const port = await getPort({ host: HOST });
   const secret = randomBytes(16).toString('hex');
-  const configurationPath = path.join(dataDirectory, 'turnserver.conf');
-  await writeFile(configurationPath, await readDocumentedConfiguration(secret));
   const turnArguments = [
     '-c',
-    configurationPath,
+    path.join(DEPLOY_DIRECTORY, 'turnserver.conf'),
+    `--static-auth-secret=${secret}`,
     `--listening-ip=${HOST}`,
     `--listening-port=${port}`,
     `--relay-ip=${HOST}`,
@@ -46,7 +54,7 @@ export async function startTurnServer() {
   });
 
   return {
-    environment: { TURN_URL: `turn:${HOST}:${port}`, TURN_SECRET: secret },
+    environment: { TURN_URL: await readExampleUrl(transport, port), TURN_SECRET: secret },
     async stopServer() {
       subprocess.kill('SIGKILL');
       await subprocess;
