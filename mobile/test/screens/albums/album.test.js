@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fillField, getCurrentRoute, pressControl } from '../../support/renderApp';
+import { fillField, getCurrentRoute, pressControl } from '../../support/controls';
 import { createAlbumFamily } from './albumFamily';
 
 async function removeFirstPhoto() {

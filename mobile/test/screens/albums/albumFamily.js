@@ -1,5 +1,5 @@
 import { createFakeServer } from '../../support/fakeServer';
-import { renderApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 
 /** Creates a family with the album "Summer". renderRoute opens a route for it as the owner. */
 export function createAlbumFamily(albumFields) {
@@ -7,6 +7,6 @@ export function createAlbumFamily(albumFields) {
   const members = server.addFamily();
   const album = server.addAlbum(members.owner, albumFields);
   const renderRoute = (route, options) =>
-    renderApp({ server, user: members.owner, route, params: { albumId: album.id }, ...options });
+    renderScreen({ server, user: members.owner, route, params: { albumId: album.id }, ...options });
   return { ...members, server, album, renderRoute };
 }

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { pressControl } from '../../support/renderApp';
+import { pressControl } from '../../support/controls';
 import { renderStory, updateSecondMediaItem } from '../stories/editorSteps';
 import { createAlbumFamily } from './albumFamily';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
-import { pressControl } from '../../support/renderApp';
+import { pressControl } from '../../support/controls';
 import { createAlbumFamily } from './albumFamily';
 
 const LINK_URL = 'http://veranda.test/guest/upload#token';

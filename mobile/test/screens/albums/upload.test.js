@@ -2,8 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import * as mediaTileModule from '../../../src/screens/shared/MediaTile';
 import { buildPickedFiles } from '../../standIns/photos';
+import { fillField, pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
-import { fillField, pressControl } from '../../support/renderApp';
 import { createAlbumFamily } from './albumFamily';
 
 const UPLOAD_ROUTE = 'POST /albums/:id/media';

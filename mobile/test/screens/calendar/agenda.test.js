@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import AgendaList from '../../../src/screens/calendar/AgendaList';
 import { createLocalizationStandIn } from '../../standIns/system';
-import { CURRENT_TIME, pickValue, renderCalendarApp } from '../../support/calendar';
+import { CURRENT_TIME, pickValue, renderWithCalendar } from '../../support/calendar';
+import { pressControl } from '../../support/controls';
 import { buildAllDayRow, buildEventRow } from '../../support/events';
-import { pressControl } from '../../support/renderApp';
 
 const SERIES = buildEventRow({ recurrence: 'weekly', lastDate: '2027-01-19' });
 const SERIES_WITH_CANCELLATION = {
@@ -15,7 +15,7 @@ const SERIES_WITH_CANCELLATION = {
 beforeEach(() => jest.setSystemTime(CURRENT_TIME));
 
 async function renderSeriesAction(event, actionName) {
-  const app = await renderCalendarApp({ route: 'Calendar', events: [event] });
+  const app = await renderWithCalendar({ route: 'Calendar', events: [event] });
   await pressControl(/^Tea with Claire, Next/);
   await pressControl(actionName);
   return app;
@@ -23,7 +23,7 @@ async function renderSeriesAction(event, actionName) {
 
 test('events are listed by day', async () => {
   const birthday = buildAllDayRow('2027-01-17', { id: randomUUID(), title: 'Birthday' });
-  await renderCalendarApp({ route: 'Calendar', events: [birthday, buildEventRow()] });
+  await renderWithCalendar({ route: 'Calendar', events: [birthday, buildEventRow()] });
 
   expect(await screen.findByText('Today, January 12')).toBeOnTheScreen();
   expect(screen.getByText('Sunday, January 17')).toBeOnTheScreen();
@@ -31,14 +31,14 @@ test('events are listed by day', async () => {
 });
 
 test('the next event is highlighted', async () => {
-  await renderCalendarApp({ route: 'Calendar', events: [buildEventRow()] });
+  await renderWithCalendar({ route: 'Calendar', events: [buildEventRow()] });
 
   expect(await screen.findByText('Next · 2:30 to 4:00 p.m.')).toBeOnTheScreen();
 });
 
 test('each day of a multi-day event has a row with its position', async () => {
   const event = buildEventRow({ end: '2027-01-14T09:00:00' });
-  await renderCalendarApp({ route: 'Calendar', events: [event] });
+  await renderWithCalendar({ route: 'Calendar', events: [event] });
 
   expect(await screen.findByText('Next · From 2:30 p.m. · Day 1 of 3')).toBeOnTheScreen();
   expect(screen.getByText('All day · Day 2 of 3')).toBeOnTheScreen();
@@ -47,13 +47,13 @@ test('each day of a multi-day event has a row with its position', async () => {
 
 test('a phone in another zone says whose time it shows', async () => {
   const localization = createLocalizationStandIn({ timeZone: 'Europe/London' });
-  await renderCalendarApp({ route: 'Calendar', services: { localization } });
+  await renderWithCalendar({ route: 'Calendar', services: { localization } });
 
   expect(await screen.findByText('Times are Margaret’s, in Toronto')).toBeOnTheScreen();
 });
 
 test('reaching the end of the list adds later occurrences', async () => {
-  await renderCalendarApp({ route: 'Calendar', events: [buildEventRow({ recurrence: 'daily' })] });
+  await renderWithCalendar({ route: 'Calendar', events: [buildEventRow({ recurrence: 'daily' })] });
   const heading = await screen.findByText('Today, January 12');
   const countItems = () => screen.UNSAFE_getByType(AgendaList).props.items.length;
   const initialCount = countItems();
@@ -64,7 +64,7 @@ test('reaching the end of the list adds later occurrences', async () => {
 });
 
 test('an event that has ended is under Past events', async () => {
-  await renderCalendarApp({ route: 'Calendar', events: [buildAllDayRow('2027-01-11')] });
+  await renderWithCalendar({ route: 'Calendar', events: [buildAllDayRow('2027-01-11')] });
 
   await pressControl('Past events');
 

@@ -1,19 +1,25 @@
 import { act, screen } from '@testing-library/react-native';
-import { advanceMinutes, CURRENT_TIME, pickValue, renderCalendarApp } from '../../support/calendar';
+import {
+  advanceMinutes,
+  CURRENT_TIME,
+  pickValue,
+  renderWithCalendar,
+} from '../../support/calendar';
+import { fillField, openRoute, pressControl, returnHome } from '../../support/controls';
 import { buildEventRow, EVENT_ID } from '../../support/events';
-import { fillField, openRoute, pressControl, renderApp, returnHome } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 
 beforeEach(() => jest.setSystemTime(CURRENT_TIME));
 
 async function renderNewEvent() {
-  const app = await renderCalendarApp({ route: 'Calendar' });
+  const app = await renderWithCalendar({ route: 'Calendar' });
   await pressControl('Add');
   await fillField('Title', ' Dentist ');
   return { ...app, events: app.server.collections.events };
 }
 
 async function renderStoredEvent() {
-  const app = await renderCalendarApp({ route: 'Calendar', events: [buildEventRow()] });
+  const app = await renderWithCalendar({ route: 'Calendar', events: [buildEventRow()] });
   await pressControl(/^Tea with Claire, Next/);
   return { ...app, events: app.server.collections.events };
 }
@@ -132,7 +138,7 @@ test('unsaved changes survive a restart', async () => {
   await advanceMinutes(1);
 
   unmount();
-  await renderApp({ server, device, route: 'EventEditor' });
+  await renderScreen({ server, device, route: 'EventEditor' });
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dentist');
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { sortCards } from '../../../src/utils/noticeboard/cardOrder';
-import { renderCalendarApp } from '../../support/calendar';
-import { fillField, pressControl } from '../../support/renderApp';
+import { renderWithCalendar } from '../../support/calendar';
+import { fillField, pressControl } from '../../support/controls';
 
 const CARDS = [
   { label: 'Dr. Roy', value: '514 555-0142', order: 1024 },
@@ -9,7 +9,7 @@ const CARDS = [
 ];
 
 async function renderNoticeboard() {
-  const { server } = await renderCalendarApp({ route: 'Noticeboard', cards: CARDS });
+  const { server } = await renderWithCalendar({ route: 'Noticeboard', cards: CARDS });
   const collection = server.collections.noticeCards;
   const listLabels = () => sortCards(collection.listRows()).map(({ label }) => label);
   return { collection, listLabels };

@@ -2,18 +2,23 @@ import { act, screen } from '@testing-library/react-native';
 import { useActivity } from '../../../src/context/ActivityContext';
 import { useReminderNotifications } from '../../../src/hooks/calendar/useReminderNotifications';
 import { useCurrentMinute } from '../../../src/hooks/ui/useCurrentMinute';
-import { advanceMinutes, renderCalendarApp } from '../../support/calendar';
+import { advanceMinutes, renderWithCalendar } from '../../support/calendar';
+import { pressControl, tapControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
 import { buildEventRow } from '../../support/events';
-import { pressControl, renderApp } from '../../support/renderApp';
-import { tapControl } from '../../support/touches';
+import { renderPrompts } from '../../support/renderScreen';
 
 const EVENT = buildEventRow({ reminderMin: 30, note: 'She is bringing scones' });
 
 beforeEach(() => jest.setSystemTime(new Date('2027-01-12T13:59:00-05:00')));
 
 function renderBeforeReminder(options) {
-  return renderCalendarApp({ memberKey: 'senior', events: [EVENT], ...options });
+  return renderWithCalendar({
+    render: renderPrompts,
+    member: 'senior',
+    events: [EVENT],
+    ...options,
+  });
 }
 
 async function renderAtReminder(options) {
@@ -78,7 +83,7 @@ test('a dismissed reminder is not shown again after a restart', async () => {
   await advanceMinutes(1);
 
   unmount();
-  await renderApp({ server, device });
+  await renderPrompts({ server, device });
   await advanceMinutes(1);
 
   expect(queryReminder()).not.toBeOnTheScreen();
@@ -108,7 +113,7 @@ test('a reminder that falls due during a call is shown after it', async () => {
 });
 
 test('a family phone shows no reminder', async () => {
-  await renderAtReminder({ memberKey: 'owner' });
+  await renderAtReminder({ member: 'owner' });
 
   expect(queryReminder()).not.toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { pickValue } from '../../support/calendar';
+import { openRoute, pressControl } from '../../support/controls';
 import { createFakeServer } from '../../support/fakeServer';
-import { openRoute, pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 
 /** Renders the list with one story, and with one schedule when scheduleOverrides is given. */
 async function renderSchedules(scheduleOverrides, storyOverrides) {
@@ -19,7 +20,7 @@ async function renderSchedules(scheduleOverrides, storyOverrides) {
       ...scheduleOverrides,
     });
   }
-  await renderApp({ server, user: owner, route: 'Schedules' });
+  await renderScreen({ server, user: owner, route: 'Schedules' });
   return { schedules, story };
 }
 
@@ -108,7 +109,7 @@ test('Delete story time removes the schedule after a confirmation', async () => 
 });
 
 test('without a story the editor offers to create one', async () => {
-  await renderFamilyApp({ route: 'ScheduleEditor' });
+  await renderScreen({ route: 'ScheduleEditor' });
 
   expect(await screen.findByRole('button', { name: 'Make a story' })).toBeOnTheScreen();
 });

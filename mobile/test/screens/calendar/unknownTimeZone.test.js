@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { renderFamilyApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 test.each(['Home', 'Family'])('%s renders when Intl rejects the group’s zone', async (route) => {
-  await renderFamilyApp({ route, family: { group: { timeZone: 'Europe/Unknown' } } });
+  await renderApp({ route, family: { group: { timeZone: 'Europe/Unknown' } } });
 
   expect(await screen.findByText(/in Unknown$/, { includeHiddenElements: true })).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: route })).toBeSelected();

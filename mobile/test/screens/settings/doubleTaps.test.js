@@ -1,9 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderCalendarApp } from '../../support/calendar';
+import { renderWithCalendar } from '../../support/calendar';
+import {
+  fillField,
+  getCurrentRoute,
+  pressControl,
+  tapControl,
+  TOUCH_POINT,
+} from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
 import { renderPlayer } from '../../support/playback';
-import { fillField, getCurrentRoute, pressControl, renderFamilyApp } from '../../support/renderApp';
-import { tapControl, TOUCH_POINT } from '../../support/touches';
+import { renderApp } from '../../support/renderApp';
 import { createAlbumFamily } from '../albums/albumFamily';
 import { renderNewStory, renderStory } from '../stories/editorSteps';
 import { createServicesWithPin, PIN } from './support';
@@ -28,7 +34,7 @@ async function renderGuestPhotos() {
 }
 
 async function saveNewCard() {
-  await renderCalendarApp({ route: 'Noticeboard' });
+  await renderWithCalendar({ route: 'Noticeboard' });
   await pressControl('Add a card');
   await fillField('Label', 'Lunch');
   await fillField('Text', 'At noon');
@@ -94,7 +100,7 @@ describe('a second tap on a family phone', () => {
   });
 
   test('does not reach Settings after the last digit of the PIN', async () => {
-    await renderFamilyApp({ route: 'Settings', services: await createServicesWithPin() });
+    await renderApp({ route: 'Settings', services: await createServicesWithPin() });
     await tapPin(PIN);
 
     await tapControl('Increase: Text size');
@@ -142,7 +148,7 @@ describe('a deliberate tap on a family phone acts', () => {
   });
 
   test('each time on a stepper', async () => {
-    await renderFamilyApp({ route: 'Settings' });
+    await renderApp({ route: 'Settings' });
 
     await tapControl('Increase: Text size');
     await tapControl('Increase: Text size');
@@ -171,7 +177,7 @@ describe('a deliberate tap on a family phone acts', () => {
 
   test('each time on a card that is followed as it moves', async () => {
     const cards = ['A', 'B', 'C'].map((label, order) => ({ label, value: 'Text', order }));
-    await renderCalendarApp({ route: 'Noticeboard', cards });
+    await renderWithCalendar({ route: 'Noticeboard', cards });
 
     await tapControl('Move up: C');
     await tapControl('Move up: C', DISTANT_POINT);

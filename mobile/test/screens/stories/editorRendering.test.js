@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField } from '../../support/renderApp';
+import { fillField } from '../../support/controls';
 import { renderStory } from './editorSteps';
 
 const mockRecordRender = jest.fn();

@@ -1,9 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
+import { fillField, pressControl } from '../../support/controls';
 import { createFakeServer } from '../../support/fakeServer';
-import { fillField, pressControl, renderApp, renderFamilyApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 
 export function renderNewStory(options) {
-  return renderFamilyApp({ route: 'StoryEditor', ...options });
+  return renderScreen({ route: 'StoryEditor', ...options });
 }
 
 /** Renders route, as the group's owner, for a story of theirs with storyFields. */
@@ -16,7 +17,7 @@ export async function renderStory(route, storyFields, options) {
     owner,
     senior,
     story,
-    ...(await renderApp({ server, user: owner, route, params, ...options })),
+    ...(await renderScreen({ server, user: owner, route, params, ...options })),
   };
 }
 

@@ -2,8 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { useActivity } from '../../../src/context/ActivityContext';
 import { useSocketEvent } from '../../../src/hooks/sync/useSocket';
+import { pressControl } from '../../support/controls';
 import { setAppState } from '../../support/playback';
-import { pressControl } from '../../support/renderApp';
 import { renderStory, waitForStoredStory } from './editorSteps';
 
 function CallActivity() {

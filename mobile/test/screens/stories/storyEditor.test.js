@@ -1,13 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { PlayLogger } from '../../../src/navigation/background/serverSync';
 import { buildSourceItems } from '../../standIns';
+import { fillField, getCurrentRoute, openRoute, pressControl } from '../../support/controls';
 import { setAppState } from '../../support/playback';
-import {
-  fillField,
-  getCurrentRoute,
-  openRoute,
-  pressControl,
-  renderApp,
-} from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 import {
   composeGalleryStory,
   renderNewStory,
@@ -152,7 +148,7 @@ test('a draft can be resumed after a restart', async () => {
   await setAppState('background');
   unmount();
 
-  await renderApp({ server, device, route: 'Stories' });
+  await renderScreen({ server, device, route: 'Stories' });
   await pressControl('Resume');
 
   expect(screen.getByLabelText('Caption for photo 1')).toHaveDisplayValue('The lake');
@@ -182,7 +178,7 @@ describe('a preview', () => {
   let app;
 
   beforeEach(async () => {
-    app = await renderNewStory();
+    app = await renderNewStory({ element: <PlayLogger /> });
     await composeGalleryStory();
     await fillField('Caption for photo 1', 'The lake');
     await pressControl('Preview');

@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { fillField, getCurrentRoute, pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
 import { createFakeServer } from '../../support/fakeServer';
-import { fillField, getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 import { createAlbumFamily } from '../albums/albumFamily';
 import {
   composeGalleryStory,
@@ -101,7 +102,7 @@ test('a member who is neither author nor owner cannot edit or delete', async () 
   const server = createFakeServer();
   const { owner, senior } = server.addFamily();
   server.addStory(owner, { title: 'Picnic' });
-  await renderApp({ server, user: senior, route: 'Stories' });
+  await renderScreen({ server, user: senior, route: 'Stories' });
 
   await pressControl('Options for “Picnic”');
 
@@ -185,7 +186,7 @@ test('a whole-album story can drop a photo that is not in its album', async () =
   const [ownPhoto] = server.addAlbum(owner, { source: 'local', itemCount: 1 }).items;
   const slides = [{ mediaItemId: ownPhoto.id, caption: '' }];
   const storyId = server.addStory(owner, { mode: 'album', slides }).id;
-  await renderApp({ server, user: owner, route: 'StoryEditor', params: { storyId } });
+  await renderScreen({ server, user: owner, route: 'StoryEditor', params: { storyId } });
   await screen.findByText(/added to the album later/);
 
   await pressControl('Options for photo 1');

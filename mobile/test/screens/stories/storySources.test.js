@@ -5,14 +5,9 @@ import {
   createPermissionsStandIn,
   createPhotoSourceStandIn,
 } from '../../standIns';
+import { getCurrentRoute, openRoute, pressControl } from '../../support/controls';
 import { setAppState } from '../../support/playback';
-import {
-  getCurrentRoute,
-  openRoute,
-  pressControl,
-  renderFamilyApp,
-  renderSeniorApp,
-} from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 import { renderNewStory, renderStory } from './editorSteps';
 
 const ACTIVE_PLAN = { group: { plan: 'share', planStatus: 'active' } };
@@ -87,7 +82,7 @@ test('linking a service lists its albums', async () => {
 });
 
 test('a service is unlinked after a confirmation', async () => {
-  await renderFamilyApp({ route: 'PhotoServices', services: buildCloudServices() });
+  await renderScreen({ route: 'PhotoServices', services: buildCloudServices() });
 
   await pressControl('Unlink Cirrus');
   await pressControl('Unlink');
@@ -125,7 +120,7 @@ test('a cloud album shows the offer to a family account without the plan', async
 });
 
 test('a cloud album needs no plan on the senior’s device', async () => {
-  await renderSeniorApp({ route: 'StoryEditor', services: buildCloudServices() });
+  await renderScreen({ member: 'senior', route: 'StoryEditor', services: buildCloudServices() });
 
   await openCloudAlbum();
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { CURRENT_TIME, renderCalendarApp } from '../../support/calendar';
+import { CURRENT_TIME, renderWithCalendar } from '../../support/calendar';
+import { fillField, openRoute, pressControl, returnHome } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
-import { fillField, openRoute, pressControl, returnHome } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { renderStory, waitForStoredStory } from '../stories/editorSteps';
 
 beforeEach(() => jest.setSystemTime(CURRENT_TIME));
@@ -11,7 +12,7 @@ const CARD = { id: randomUUID(), label: 'Doctor', value: '555-0100', order: 1024
 
 /** Opens the card's form. editRemotely changes the card as another device would. */
 async function renderCardForm(options) {
-  const app = await renderCalendarApp({ cards: [CARD], route: 'Noticeboard', ...options });
+  const app = await renderWithCalendar({ cards: [CARD], route: 'Noticeboard', ...options });
   const { noticeCards } = app.server.collections;
   await pressControl('Edit: Doctor');
   return {
@@ -38,7 +39,7 @@ async function renderCardConflict(options) {
 
 describe('two edits of one field', () => {
   test("the family's Home leads to both values", async () => {
-    await renderCardConflict();
+    await renderCardConflict({ render: renderApp });
     await returnHome();
 
     await pressControl('1 change to check');
@@ -49,7 +50,7 @@ describe('two edits of one field', () => {
   });
 
   test("the senior's Home shows no conflict", async () => {
-    await renderCardConflict({ memberKey: 'senior' });
+    await renderCardConflict({ render: renderApp, member: 'senior' });
     expect(screen.getByText('“Doctor” has two versions')).toBeOnTheScreen();
 
     await returnHome();
@@ -221,7 +222,7 @@ test("an album's rename keeps the title that it did not see in a conflict", asyn
 test('a note does not undo the move of an all-day event whose end the form normalizes', async () => {
   const buildDay = (date) => ({ start: `${date}T00:00:00`, end: `${date}T00:00:00` });
   const event = { id: randomUUID(), title: 'Fair', allDay: true, ...buildDay('2027-01-20') };
-  const { server, group } = await renderCalendarApp({ events: [event], route: 'Calendar' });
+  const { server, group } = await renderWithCalendar({ events: [event], route: 'Calendar' });
   const { events } = server.collections;
   await openRoute('EventEditor', { eventId: event.id });
   await fillField('Note (optional)', 'Bring a hat');
