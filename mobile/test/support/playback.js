@@ -3,9 +3,11 @@ import { useState, useImperativeHandle, createRef } from 'react';
 import { AppState } from 'react-native';
 import { useActivity } from '../../src/context/ActivityContext';
 import { createAudioPlayerStandIn, createSpeechStandIn } from '../standIns';
+import { openRoute, pressControl } from './controls';
 import { advanceTime } from './dataRuntime';
 import { createFakeServer } from './fakeServer';
-import { openRoute, pressControl, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
+import { renderScreen } from './renderScreen';
 
 const activityRef = createRef();
 
@@ -69,16 +71,18 @@ function addStory(server, author, { slides, hasRecording, ...storyFields }) {
 const DEFAULT_SLIDES = [{ caption: 'First' }, { caption: 'Second' }, { caption: 'Third' }];
 
 /**
- * Renders the app on Home, with one synchronized story. Speech and recordings
- * end only when the test says so. prepareServer({server, owner, story}) runs before the launch.
+ * Calls render for a family with one synchronized story. Speech and recordings end only when the
+ * test says so. prepareServer({server, owner, story}) runs before the launch.
  */
 export async function renderWithStory({
   story: storyFields,
   member = 'senior',
   family,
-  settings,
   services: serviceOverrides,
+  element,
   prepareServer,
+  render = renderApp,
+  ...options
 } = {}) {
   const server = createFakeServer();
   const members = server.addFamily(family);
@@ -86,12 +90,17 @@ export async function renderWithStory({
   prepareServer?.({ server, story, ...members });
   const speech = createSpeechStandIn({ finishesImmediately: false });
   const audioPlayer = createAudioPlayerStandIn({ finishesImmediately: false });
-  const app = await renderApp({
+  const app = await render({
+    ...options,
     server,
     user: members[member],
-    settings: { isSetupComplete: true, ...settings },
     services: { speech, audioPlayer, ...serviceOverrides },
-    element: <ActivityProbe />,
+    element: (
+      <>
+        <ActivityProbe />
+        {element}
+      </>
+    ),
   });
   await advanceSeconds(2);
   return {
@@ -106,7 +115,7 @@ export async function renderWithStory({
 
 /** renderWithStory, with the story open. options.params adds route params. */
 export async function renderPlayer({ params, ...options } = {}) {
-  const app = await renderWithStory(options);
+  const app = await renderWithStory({ render: renderScreen, ...options });
   await openRoute('StoryPlayer', { storyId: app.story.id, trigger: 'featured', ...params });
   return app;
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { fillField, getCurrentRoute, openRoute, pressControl } from '../../support/controls';
 import { advanceSeconds, pressAndWait } from '../../support/playback';
-import { fillField, getCurrentRoute, openRoute, pressControl } from '../../support/renderApp';
 import { renderWithMessages } from './support';
 
 async function renderRoute(routeName, { messages = [], ...options } = {}) {

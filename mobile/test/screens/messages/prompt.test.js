@@ -1,10 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { advanceSeconds, pressAndWait, setActivity } from '../../support/playback';
-import { renderApp } from '../../support/renderApp';
+import { renderPrompts } from '../../support/renderScreen';
 import { renderWithMessages } from './support';
 
 async function renderAfterArrival({ member, ...settings } = {}) {
-  const app = await renderWithMessages([], { member, settings: { simpleMode: true, ...settings } });
+  const app = await renderWithMessages([], {
+    render: renderPrompts,
+    member,
+    settings: { simpleMode: true, ...settings },
+  });
   await act(async () => app.server.addMessage(app.senior.groupId));
   await advanceSeconds(4);
   return app;
@@ -32,7 +36,7 @@ test('a declined message is not offered again after a restart', async () => {
   await pressAndWait('No');
   unmount();
 
-  await renderApp({ server, device });
+  await renderPrompts({ server, device });
   await advanceSeconds(5);
 
   expect(queryPrompt()).toBeNull();

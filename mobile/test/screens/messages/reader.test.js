@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
+import { openRoute, returnHome } from '../../support/controls';
 import { advanceSeconds, pressAndWait } from '../../support/playback';
-import { openRoute, returnHome } from '../../support/renderApp';
 import { renderWithMessages } from './support';
 
 const RECEIPT_ROUTE = 'PUT /read-receipts/:id';
@@ -10,14 +10,14 @@ const RECEIPT_ROUTE = 'PUT /read-receipts/:id';
 test.each([{ phoneNumber: null }, { planStatus: 'expired' }, { plan: 'share' }])(
   'Home has no Messages button for a group with %j',
   async (group) => {
-    await renderWithMessages([], { group });
+    await renderWithMessages([], { route: 'Home', group });
 
     expect(screen.queryByRole('button', { name: /Messages/ })).toBeNull();
   },
 );
 
 test('only the message that was shown leaves the unread count', async () => {
-  await renderWithMessages([{}, {}]);
+  await renderWithMessages([{}, {}], { route: 'Home' });
 
   await pressAndWait('Messages, 2 new messages');
   await returnHome();
@@ -26,7 +26,7 @@ test('only the message that was shown leaves the unread count', async () => {
 });
 
 test('a message read offline counts as read at once', async () => {
-  const { device } = await renderWithMessages([{}]);
+  const { device } = await renderWithMessages([{}], { route: 'Home' });
   await act(async () => device.setOnline(false));
   await pressAndWait('Messages, 1 new message');
   await returnHome();
@@ -34,7 +34,7 @@ test('a message read offline counts as read at once', async () => {
 });
 
 test('the receipt of a message read offline is sent after reconnecting', async () => {
-  const { server, device } = await renderWithMessages([{}]);
+  const { server, device } = await renderWithMessages([{}], { route: 'Home' });
   await act(async () => device.setOnline(false));
   await pressAndWait('Messages, 1 new message');
 
@@ -45,7 +45,7 @@ test('the receipt of a message read offline is sent after reconnecting', async (
 });
 
 test('a photo that was never opened shows offline from a local file', async () => {
-  const { device } = await renderWithMessages([{ hasPhoto: true }]);
+  const { device } = await renderWithMessages([{ hasPhoto: true }], { route: 'Home' });
   await act(async () => device.setOnline(false));
 
   await openRoute('Messages');
@@ -58,6 +58,7 @@ test('a photo that was never opened shows offline from a local file', async () =
 test('an arriving message does not replace the one on screen', async () => {
   const { server, senior } = await renderWithMessages([{ body: 'First' }]);
   await openRoute('Messages');
+  await screen.findByText('First');
 
   await act(async () => server.addMessage(senior.groupId, { body: 'Second' }));
   await advanceSeconds(1);
@@ -93,7 +94,7 @@ test('a message shows the kind of attachment that it left out', async () => {
 
   await openRoute('Messages');
 
-  expect(screen.getByText(/has an audio recording that can’t be played/)).toBeOnTheScreen();
+  expect(await screen.findByText(/has an audio recording that can’t be played/)).toBeOnTheScreen();
 });
 
 test.each(['Stop', 'Next'])('%s ends the speech', async (buttonName) => {
@@ -111,8 +112,8 @@ test('a link is inert text', async () => {
 
   await openRoute('Messages');
 
-  const { onPress, selectable, dataDetectorType } = screen.getByText(
-    'https://parcel.example/pay',
+  const { onPress, selectable, dataDetectorType } = (
+    await screen.findByText('https://parcel.example/pay')
   ).props;
   expect({ onPress, selectable, dataDetectorType }).toEqual({});
 });
@@ -122,5 +123,6 @@ test('a long link does not shrink the text around it', async () => {
 
   await openRoute('Messages');
 
-  expect(StyleSheet.flatten(screen.getByText('Look').props.style).fontSize).toBeGreaterThan(24);
+  const { style } = (await screen.findByText('Look')).props;
+  expect(StyleSheet.flatten(style).fontSize).toBeGreaterThan(24);
 });

@@ -1,4 +1,5 @@
 import { renderWithStory } from '../../support/playback';
+import { renderScreen } from '../../support/renderScreen';
 
 export const MESSAGING_GROUP = {
   plan: 'share_messaging',
@@ -7,10 +8,11 @@ export const MESSAGING_GROUP = {
   country: 'CA',
 };
 
-/** Renders the app on Home at noon. messages are oldest first, each `{hasPhoto?, ...fields}`. */
+/** renderWithStory at noon. messages are oldest first, each `{hasPhoto?, ...fields}`. */
 export function renderWithMessages(messages, { group, ...options } = {}) {
   jest.setSystemTime(new Date(2027, 0, 12, 12));
   return renderWithStory({
+    render: renderScreen,
     family: { group: { ...MESSAGING_GROUP, ...group } },
     prepareServer: ({ server, owner }) =>
       messages.forEach(({ hasPhoto, ...fields }) => {

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { getCurrentRoute } from '../../support/controls';
 import { advanceSeconds, pressAndWait, renderPlayer, setActivity } from '../../support/playback';
-import { getCurrentRoute } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 const SILENT_STORY = { slides: [{}, {}, {}] };
 
-function renderAutoplay(story = SILENT_STORY, settings = {}) {
-  return renderPlayer({ story, settings, params: { autoplay: true } });
+function renderAutoplay(story = SILENT_STORY, options = {}) {
+  return renderPlayer({ story, params: { autoplay: true }, ...options });
 }
 
 function expectSlideNumber(slideNumber) {
@@ -64,7 +65,10 @@ test('the slides of an album story are spread over its recording', async () => {
 
 describe('autoplay of five slides with a 30-second auto-return', () => {
   beforeEach(async () => {
-    await renderAutoplay({ slides: Array(5).fill({}) }, { autoReturnSec: 30 });
+    await renderAutoplay(
+      { slides: Array(5).fill({}) },
+      { render: renderApp, settings: { autoReturnSec: 30 } },
+    );
     await advanceSeconds(43);
   });
 

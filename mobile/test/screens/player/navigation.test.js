@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
+import { getCurrentRoute, openRoute } from '../../support/controls';
 import {
   advanceSeconds,
   pressAndWait,
   renderPlayer,
   renderWithStory,
 } from '../../support/playback';
-import { getCurrentRoute, openRoute } from '../../support/renderApp';
 
 async function editSlides({ server, story, owner }, selectSlides) {
   const { stories } = server.collections;

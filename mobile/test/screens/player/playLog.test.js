@@ -1,4 +1,6 @@
 import { act } from '@testing-library/react-native';
+import { PlayLogger } from '../../../src/navigation/background/serverSync';
+import { openRoute } from '../../support/controls';
 import {
   advanceSeconds,
   pressAndWait,
@@ -6,17 +8,19 @@ import {
   renderWithStory,
   setActivity,
 } from '../../support/playback';
-import { openRoute, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
+
+const element = <PlayLogger />;
 
 test.each(['featured', 'manual', 'schedule'])('a %s play is logged once', async (trigger) => {
-  const { story, listPlayLogs } = await renderPlayer({ params: { trigger } });
+  const { story, listPlayLogs } = await renderPlayer({ element, params: { trigger } });
   await advanceSeconds(12);
   await pressAndWait('Home');
   expect(listPlayLogs()).toMatchObject([{ storyId: story.id, trigger, secondsWatched: 12 }]);
 });
 
 test('time in a call is not counted as watched', async () => {
-  const { listPlayLogs } = await renderPlayer();
+  const { listPlayLogs } = await renderPlayer({ element });
   await advanceSeconds(5);
   await setActivity('call');
   await advanceSeconds(20);
@@ -26,7 +30,7 @@ test('time in a call is not counted as watched', async () => {
 });
 
 test('an offline play is logged after reconnecting', async () => {
-  const { device, listPlayLogs } = await renderPlayer();
+  const { device, listPlayLogs } = await renderPlayer({ element });
   act(() => device.setOnline(false));
   await pressAndWait('Home');
   act(() => device.setOnline(true));
@@ -35,7 +39,7 @@ test('an offline play is logged after reconnecting', async () => {
 });
 
 test('a play during which the app was killed is logged at the next launch', async () => {
-  const { server, device, services, unmount, listPlayLogs } = await renderPlayer();
+  const { server, device, services, unmount, listPlayLogs } = await renderPlayer({ element });
   await advanceSeconds(15);
   // A killed app runs no cleanup, so nothing more reaches the disk or the server.
   const writeText = jest.spyOn(services.files, 'writeText').mockResolvedValue();
@@ -51,7 +55,7 @@ test('a play during which the app was killed is logged at the next launch', asyn
 });
 
 test('a preview is not logged', async () => {
-  const { story, listPlayLogs } = await renderWithStory({ member: 'owner' });
+  const { story, listPlayLogs } = await renderWithStory({ element, member: 'owner' });
   await openRoute('StoryPreview', { story });
   await advanceSeconds(12);
   await pressAndWait('Close');

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createPermissionsStandIn, createRecognitionStandIn } from '../../standIns';
+import { flushPromises, getCurrentRoute } from '../../support/controls';
 import { advanceSeconds, pressAndWait, setActivity } from '../../support/playback';
-import { flushPromises, getCurrentRoute } from '../../support/renderApp';
 import { queryPrompt, renderBeforeSchedule, renderSpokenPrompt, waitUntilDue } from './support';
 
 const ONLINE_CONSENT = { allowsServerRecognition: true };

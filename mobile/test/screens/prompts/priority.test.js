@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import * as storyAuthorModule from '../../../src/hooks/stories/useStoryAuthor';
 import * as reminderRules from '../../../src/utils/calendar/reminders';
+import { getCurrentRoute } from '../../support/controls';
 import { buildEventRow } from '../../support/events';
 import { advanceSeconds, pressAndWait } from '../../support/playback';
-import { getCurrentRoute } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
+import { renderPrompts } from '../../support/renderScreen';
 import { runAndFlush } from '../calls/callScenarios';
 import { MESSAGING_GROUP } from '../messages/support';
 import { renderBeforeSchedule, waitUntilDue } from './support';
@@ -22,8 +24,9 @@ const QUIET_AT_DUE_TIME = { quietHours: { start: '14:00', end: '16:00' } };
 afterEach(() => jest.restoreAllMocks());
 
 /** Renders the senior's device in simple mode, 3 seconds before a schedule is due. */
-async function renderPrompts(settings) {
+async function renderSimpleMode(settings, render = renderPrompts) {
   const app = await renderBeforeSchedule({
+    render,
     family: { group: { ...MESSAGING_GROUP, timeZone: 'America/Toronto' } },
     settings: { simpleMode: true, ...settings },
   });
@@ -55,7 +58,7 @@ function injectError(targetModule, functionName) {
 }
 
 test('a reminder, a story time and a message of one minute open in that order', async () => {
-  const { addMessage, addReminder, listSpokenTexts } = await renderPrompts(QUIET_UNTIL_DUE_TIME);
+  const { addMessage, addReminder, listSpokenTexts } = await renderSimpleMode(QUIET_UNTIL_DUE_TIME);
   await addMessage();
   await addReminder('10:00');
 
@@ -72,7 +75,7 @@ test('a reminder, a story time and a message of one minute open in that order', 
 });
 
 test('a story time precedes a message of the same minute', async () => {
-  const { addMessage } = await renderPrompts(QUIET_UNTIL_DUE_TIME);
+  const { addMessage } = await renderSimpleMode(QUIET_UNTIL_DUE_TIME);
   await addMessage();
 
   await waitUntilDue();
@@ -81,7 +84,7 @@ test('a story time precedes a message of the same minute', async () => {
 });
 
 test('a story time during a message prompt is skipped', async () => {
-  const { addMessage } = await renderPrompts();
+  const { addMessage } = await renderSimpleMode();
   await addMessage();
   await waitUntilDue();
 
@@ -91,7 +94,7 @@ test('a story time during a message prompt is skipped', async () => {
 });
 
 test('a story time waits no more than five minutes for a reminder', async () => {
-  const { addReminder } = await renderPrompts();
+  const { addReminder } = await renderSimpleMode();
   await addReminder('10:00');
   await waitUntilDue();
   await advanceSeconds(300);
@@ -102,7 +105,7 @@ test('a story time waits no more than five minutes for a reminder', async () => 
 });
 
 test('an open story prompt returns after a long reminder', async () => {
-  const { addReminder } = await renderPrompts();
+  const { addReminder } = await renderSimpleMode();
   await waitUntilDue();
   await addReminder('10:00');
   await advanceSeconds(400);
@@ -113,7 +116,7 @@ test('an open story prompt returns after a long reminder', async () => {
 });
 
 test('a waiting message is silent when the story prompt opens its story', async () => {
-  const { addMessage, listSpokenTexts } = await renderPrompts();
+  const { addMessage, listSpokenTexts } = await renderSimpleMode();
   await waitUntilDue();
   await addMessage();
   await advanceSeconds(1);
@@ -125,7 +128,7 @@ test('a waiting message is silent when the story prompt opens its story', async 
 });
 
 test('a newer message does not replace the open one', async () => {
-  const { addMessage, listSpokenTexts } = await renderPrompts();
+  const { addMessage, listSpokenTexts } = await renderSimpleMode();
   await addMessage({ body: 'Older' });
   await advanceSeconds(3);
   await addMessage({ body: 'Newer' });
@@ -140,7 +143,7 @@ test('a newer message does not replace the open one', async () => {
 });
 
 test('a call replaces a reminder', async () => {
-  const { addReminder, ringCall } = await renderPrompts();
+  const { addReminder, ringCall } = await renderSimpleMode();
   await addReminder('10:00');
   await waitUntilDue();
 
@@ -150,7 +153,7 @@ test('a call replaces a reminder', async () => {
 });
 
 test('a reminder replaces the night clock', async () => {
-  const { addReminder } = await renderPrompts(QUIET_AT_DUE_TIME);
+  const { addReminder } = await renderSimpleMode(QUIET_AT_DUE_TIME);
   await addReminder('10:00');
 
   await waitUntilDue();
@@ -159,7 +162,7 @@ test('a reminder replaces the night clock', async () => {
 });
 
 test('the night clock returns after a reminder', async () => {
-  const { addReminder } = await renderPrompts(QUIET_AT_DUE_TIME);
+  const { addReminder } = await renderSimpleMode(QUIET_AT_DUE_TIME);
   await addReminder('10:00');
   await waitUntilDue();
 
@@ -169,7 +172,7 @@ test('the night clock returns after a reminder', async () => {
 });
 
 test('touches are ignored when one prompt replaces another', async () => {
-  const { addReminder } = await renderPrompts();
+  const { addReminder } = await renderSimpleMode({}, renderApp);
   await addReminder('10:01');
   await waitUntilDue();
   await advanceSeconds(59);
@@ -181,7 +184,7 @@ test('touches are ignored when one prompt replaces another', async () => {
 });
 
 test('a failing candidate hook does not stop another prompt', async () => {
-  await renderPrompts();
+  await renderSimpleMode();
   injectError(reminderRules, 'listDueReminders');
 
   await waitUntilDue();
@@ -190,7 +193,7 @@ test('a failing candidate hook does not stop another prompt', async () => {
 });
 
 test('a failing candidate hook does not end a call', async () => {
-  const { ringCall } = await renderPrompts();
+  const { ringCall } = await renderSimpleMode();
   const call = await ringCall();
   await pressAndWait('Answer');
   injectError(reminderRules, 'listDueReminders');
@@ -202,7 +205,7 @@ test('a failing candidate hook does not end a call', async () => {
 });
 
 test('a failing prompt leaves Home on screen', async () => {
-  await renderPrompts();
+  await renderSimpleMode({}, renderApp);
   injectError(storyAuthorModule, 'useStoryAuthor');
 
   await waitUntilDue();
@@ -211,7 +214,7 @@ test('a failing prompt leaves Home on screen', async () => {
 });
 
 test('a failing prompt opens once it renders', async () => {
-  await renderPrompts();
+  await renderSimpleMode();
   const fault = injectError(storyAuthorModule, 'useStoryAuthor');
   await waitUntilDue();
 

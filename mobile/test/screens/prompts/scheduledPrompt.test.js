@@ -1,8 +1,10 @@
 import { act } from '@testing-library/react-native';
 import { addHours, format } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { getCurrentRoute } from '../../support/controls';
 import { advanceSeconds, pressAndWait, setActivity, setAppState } from '../../support/playback';
-import { getCurrentRoute, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
+import { renderPrompts } from '../../support/renderScreen';
 import {
   DUE_TIME_MS,
   queryPrompt,
@@ -43,7 +45,7 @@ test('a declined schedule does not fire again after a restart', async () => {
   const { server, device, unmount } = await renderSpokenPrompt();
   await pressAndWait('No');
   unmount();
-  await renderApp({ server, device });
+  await renderPrompts({ server, device });
   await advanceSeconds(3);
   expect(queryPrompt()).toBeNull();
 });
@@ -72,7 +74,7 @@ test.each([
   ['in quiet hours', { settings: { quietHours: QUIET_HOURS } }],
   ['on a family phone', { member: 'owner' }],
 ])('there is no prompt and no notification %s', async (_condition, options) => {
-  const { services, listSpokenTexts } = await renderSpokenPrompt(options);
+  const { services, listSpokenTexts } = await renderSpokenPrompt({ render: renderApp, ...options });
   expect(listSpokenTexts()).toEqual([]);
   expect(services.notifications.scheduledNotifications).toEqual([]);
 });
@@ -87,7 +89,7 @@ test.each([
 });
 
 test('a tap on the notification plays the story without asking again', async () => {
-  const { notifications } = (await renderBeforeSchedule()).services;
+  const { notifications } = (await renderBeforeSchedule({ render: renderApp })).services;
   const [{ data, trigger }] = notifications.scheduledNotifications;
   expect(trigger).toEqual({ type: 'date', timestampMs: DUE_TIME_MS });
   await suspendAppPastDueTime(1);
@@ -97,7 +99,7 @@ test('a tap on the notification plays the story without asking again', async () 
 });
 
 test('event reminders share the scheduled notification set', async () => {
-  const { server, owner, services } = await renderBeforeSchedule();
+  const { server, owner, services } = await renderBeforeSchedule({ render: renderApp });
   const start = '2027-01-12T15:00:00';
   const event = {
     title: 'Tea',
@@ -124,7 +126,7 @@ test('deleting the story closes its prompt', async () => {
 });
 
 test('deleting the story cancels its notifications', async () => {
-  const { server, services, story } = await renderSpokenPrompt();
+  const { server, services, story } = await renderSpokenPrompt({ render: renderApp });
   act(() => server.collections.stories.deleteRow(story.id));
   await advanceSeconds(2);
   expect(services.notifications.scheduledNotifications).toEqual([]);

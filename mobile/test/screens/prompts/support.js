@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { advanceSeconds, renderWithStory } from '../../support/playback';
+import { renderPrompts } from '../../support/renderScreen';
 
 export const DUE_TIME_MS = Date.parse('2027-01-12T10:00:00-05:00');
 
-/** Renders the app 3 seconds before a daily schedule is due. */
+/** Renders the prompts 3 seconds before a daily schedule is due. */
 export function renderBeforeSchedule(options) {
   jest.setSystemTime(DUE_TIME_MS - 5000);
   return renderWithStory({
+    render: renderPrompts,
     family: { group: { timeZone: 'America/Toronto' } },
     prepareServer: ({ server, owner, story }) =>
       server.collections.schedules.storeRow(owner.groupId, {
@@ -23,7 +25,7 @@ export function waitUntilDue() {
   return advanceSeconds(3);
 }
 
-/** Renders the app with the prompt open and its question spoken. */
+/** Renders the prompt, open and its question spoken. */
 export async function renderSpokenPrompt(options) {
   const app = await renderBeforeSchedule(options);
   await waitUntilDue();

@@ -2,16 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { useActivity } from '../../../src/context/ActivityContext';
 import { useTimeout } from '../../../src/hooks/ui/useTimeout';
+import { fillField, getCurrentRoute, openRoute, pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
 import { setAppState } from '../../support/playback';
-import {
-  fillField,
-  getCurrentRoute,
-  openRoute,
-  pressControl,
-  renderFamilyApp,
-  renderSeniorApp,
-} from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { MINUTE_MS } from './support';
 
 const settings = { autoReturnSec: 30 };
@@ -29,7 +23,7 @@ async function getRouteNameAfter(durationMs) {
 }
 
 test('a press restarts the countdown', async () => {
-  await renderSeniorApp({ route: 'Settings', settings });
+  await renderApp({ member: 'senior', route: 'Settings', settings });
   await advanceTime(20_000);
 
   await pressControl(/^Language/);
@@ -39,7 +33,7 @@ test('a press restarts the countdown', async () => {
 });
 
 test('the return closes an open sheet', async () => {
-  await renderSeniorApp({ route: 'Settings', settings });
+  await renderApp({ member: 'senior', route: 'Settings', settings });
 
   await pressControl(/^Language/);
 
@@ -49,7 +43,12 @@ test('the return closes an open sheet', async () => {
 });
 
 test.each(['call', 'prompt', 'reminder'])('the countdown starts again after a %s', async (name) => {
-  await renderSeniorApp({ route: 'Family', settings, element: <OneMinuteActivity name={name} /> });
+  await renderApp({
+    member: 'senior',
+    route: 'Family',
+    settings,
+    element: <OneMinuteActivity name={name} />,
+  });
   await advanceTime(MINUTE_MS);
 
   expect(await getRouteNameAfter(29_000)).toBe('Family');
@@ -57,7 +56,8 @@ test.each(['call', 'prompt', 'reminder'])('the countdown starts again after a %s
 });
 
 test('playback delays the return only until it finishes', async () => {
-  await renderSeniorApp({
+  await renderApp({
+    member: 'senior',
     route: 'Family',
     settings,
     element: <OneMinuteActivity name="playback" />,
@@ -68,7 +68,7 @@ test('playback delays the return only until it finishes', async () => {
 });
 
 test('an editor on the senior’s device closes ten minutes after the last keystroke', async () => {
-  await renderSeniorApp({ route: 'SeniorPairing', settings });
+  await renderApp({ member: 'senior', route: 'SeniorPairing', settings });
   await advanceTime(9 * MINUTE_MS);
 
   await fillField('Pairing code', 'AC');
@@ -78,7 +78,7 @@ test('an editor on the senior’s device closes ten minutes after the last keyst
 });
 
 test('a screen above an editor stays open on a family phone', async () => {
-  await renderFamilyApp({ route: 'Profile', settings });
+  await renderApp({ route: 'Profile', settings });
   await openRoute('PinnedMode');
 
   expect(await getRouteNameAfter(11 * MINUTE_MS)).toBe('PinnedMode');
@@ -86,7 +86,7 @@ test('a screen above an editor stays open on a family phone', async () => {
 
 test('time in the photo picker does not count', async () => {
   const mediaPicker = { pickMedia: () => new Promise(jest.fn()) };
-  await renderSeniorApp({ route: 'Profile', settings, services: { mediaPicker } });
+  await renderApp({ member: 'senior', route: 'Profile', settings, services: { mediaPicker } });
 
   await pressControl('Add a photo');
 
@@ -94,7 +94,7 @@ test('time in the photo picker does not count', async () => {
 });
 
 test('time in the background does not count', async () => {
-  await renderSeniorApp({ route: 'Family', settings });
+  await renderApp({ member: 'senior', route: 'Family', settings });
 
   await setAppState('background');
   await advanceTime(2 * MINUTE_MS);

@@ -10,6 +10,7 @@ import {
 import { advanceTime } from '../../support/dataRuntime';
 import { renderPlayer } from '../../support/playback';
 import { renderApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 import { createAlbumFamily } from '../albums/albumFamily';
 import { renderNewStory, renderStory } from '../stories/editorSteps';
 import { createServicesWithPin, PIN } from './support';
@@ -100,7 +101,7 @@ describe('a second tap on a family phone', () => {
   });
 
   test('does not reach Settings after the last digit of the PIN', async () => {
-    await renderApp({ route: 'Settings', services: await createServicesWithPin() });
+    await renderScreen({ route: 'Settings', services: await createServicesWithPin() });
     await tapPin(PIN);
 
     await tapControl('Increase: Text size');
@@ -148,7 +149,7 @@ describe('a deliberate tap on a family phone acts', () => {
   });
 
   test('each time on a stepper', async () => {
-    await renderApp({ route: 'Settings' });
+    await renderScreen({ route: 'Settings' });
 
     await tapControl('Increase: Text size');
     await tapControl('Increase: Text size');
@@ -187,7 +188,7 @@ describe('a deliberate tap on a family phone acts', () => {
 });
 
 test('the senior’s second tap is ignored on any part of the screen', async () => {
-  await renderPlayer();
+  await renderPlayer({ render: renderApp });
   await advanceTime(LOCK_DURATION_MS);
 
   await tapControl('Next');

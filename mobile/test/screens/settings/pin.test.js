@@ -1,17 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { readPinRecord } from '../../../src/store/pinStorage';
-import { advanceTime } from '../../support/dataRuntime';
-import { setAppState } from '../../support/playback';
 import {
   fillField,
   flushPromises,
   openRoute,
   pressControl,
-  renderApp,
-  renderFamilyApp,
-  renderSeniorApp,
   returnHome,
-} from '../../support/renderApp';
+} from '../../support/controls';
+import { advanceTime } from '../../support/dataRuntime';
+import { setAppState } from '../../support/playback';
+import { renderApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 import { createServicesWithPin, enterPins, MINUTE_MS, PIN } from './support';
 
 const WRONG_PIN = '1111';
@@ -19,15 +18,16 @@ const WRONG_PIN = '1111';
 const queryUnlockedSettings = () => screen.queryByText('Text size');
 const queryLockoutNotice = () => screen.queryByText('Too many wrong tries');
 
-async function renderLockedSettings(recordOverrides) {
-  return renderSeniorApp({
+async function renderLockedSettings(recordOverrides, render = renderScreen) {
+  return render({
+    member: 'senior',
     route: 'Settings',
     services: await createServicesWithPin(recordOverrides),
   });
 }
 
 test('the corner’s accessibility action asks for the PIN', async () => {
-  await renderSeniorApp({ services: await createServicesWithPin() });
+  await renderScreen({ member: 'senior', route: 'Home', services: await createServicesWithPin() });
 
   fireEvent(screen.getByLabelText('Settings'), 'accessibilityAction');
   await flushPromises();
@@ -60,7 +60,7 @@ test('the lockout survives a restart', async () => {
   await advanceTime(4 * MINUTE_MS);
   unmount();
 
-  await renderApp({ server, device, route: 'Settings' });
+  await renderScreen({ server, device, route: 'Settings' });
   expect(queryLockoutNotice()).toBeOnTheScreen();
 });
 
@@ -70,7 +70,7 @@ test('a restart does not extend the five minutes of a lockout', async () => {
   await advanceTime(4 * MINUTE_MS);
   unmount();
 
-  await renderApp({ server, device, route: 'Settings' });
+  await renderScreen({ server, device, route: 'Settings' });
   await advanceTime(MINUTE_MS);
   await enterPins(PIN);
 
@@ -117,7 +117,7 @@ test('a wrong reset code does not allow a new PIN', async () => {
 });
 
 test('a new PIN is stored as a salted hash', async () => {
-  const { services } = await renderFamilyApp({ route: 'PinChange' });
+  const { services } = await renderScreen({ route: 'PinChange' });
 
   await enterPins(PIN, PIN);
 
@@ -127,7 +127,7 @@ test('a new PIN is stored as a salted hash', async () => {
 });
 
 test('a PIN that is repeated differently is not stored', async () => {
-  const { services } = await renderFamilyApp({ route: 'PinChange' });
+  const { services } = await renderScreen({ route: 'PinChange' });
 
   await enterPins(PIN, WRONG_PIN);
 
@@ -136,7 +136,7 @@ test('a PIN that is repeated differently is not stored', async () => {
 });
 
 test('the end of the session deletes the PIN', async () => {
-  const { server, senior, services } = await renderLockedSettings();
+  const { server, senior, services } = await renderLockedSettings({}, renderApp);
 
   await act(async () => server.rejectSessions(senior, 'session_revoked'));
 
@@ -144,7 +144,7 @@ test('the end of the session deletes the PIN', async () => {
 });
 
 test('Settings is locked when the device wakes after ten minutes', async () => {
-  await renderLockedSettings();
+  await renderLockedSettings({}, renderApp);
   await enterPins(PIN);
 
   await setAppState('background');

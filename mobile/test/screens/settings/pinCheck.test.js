@@ -1,11 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import {
-  fillField,
-  getCurrentRoute,
-  openRoute,
-  pressControl,
-  renderApp,
-} from '../../support/renderApp';
+import { fillField, getCurrentRoute, openRoute, pressControl } from '../../support/controls';
+import { renderApp } from '../../support/renderApp';
 import { createPlansFamily, serveReceivedInvites } from '../plans/support';
 import { createServicesWithPin, enterPins, PIN } from './support';
 

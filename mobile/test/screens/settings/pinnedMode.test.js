@@ -1,13 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { createPinningStandIn } from '../../standIns';
+import { getCurrentRoute, pressControl } from '../../support/controls';
 import { setAppState } from '../../support/playback';
-import {
-  getCurrentRoute,
-  pressControl,
-  renderFamilyApp,
-  renderSeniorApp,
-} from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { enterPins, PIN } from './support';
 
 const settings = { pinned: true };
@@ -17,19 +13,19 @@ async function getIsPinned({ pinning }) {
 }
 
 test('a launch in pinned mode pins the screen', async () => {
-  const { services } = await renderSeniorApp({ settings });
+  const { services } = await renderApp({ member: 'senior', settings });
 
   expect(await getIsPinned(services)).toBe(true);
 });
 
 test('pinned mode keeps the screen awake', async () => {
-  const { services } = await renderSeniorApp({ settings });
+  const { services } = await renderApp({ member: 'senior', settings });
 
   expect(services.keepAwake.getActiveTags()).toHaveLength(1);
 });
 
 test('the app pins the screen again when it returns after a system gesture', async () => {
-  const { services } = await renderSeniorApp({ settings });
+  const { services } = await renderApp({ member: 'senior', settings });
   await act(async () => services.pinning.setState({ isPinned: false }));
 
   await setAppState('background');
@@ -39,7 +35,7 @@ test('the app pins the screen again when it returns after a system gesture', asy
 });
 
 test('turning pinned mode off releases the screen', async () => {
-  const { services } = await renderSeniorApp({ route: 'PinnedMode', settings });
+  const { services } = await renderApp({ member: 'senior', route: 'PinnedMode', settings });
 
   await pressControl('Keep Veranda open', 'switch');
 
@@ -48,7 +44,7 @@ test('turning pinned mode off releases the screen', async () => {
 });
 
 test('turning pinned mode on first requires a PIN', async () => {
-  const { services } = await renderFamilyApp({ route: 'PinnedMode' });
+  const { services } = await renderApp({ route: 'PinnedMode' });
 
   await pressControl('Keep Veranda open', 'switch');
   expect(await getIsPinned(services)).toBe(false);
@@ -59,7 +55,7 @@ test('turning pinned mode on first requires a PIN', async () => {
 
 test('the screen follows the true state of Guided Access', async () => {
   const pinning = createPinningStandIn({ mechanism: 'guidedAccess' });
-  await renderSeniorApp({ route: 'PinnedMode', settings, services: { pinning } });
+  await renderApp({ member: 'senior', route: 'PinnedMode', settings, services: { pinning } });
   expect(screen.getByText(/^Guided Access is off/)).toBeOnTheScreen();
 
   await act(async () => pinning.setState({ isPinned: true }));
@@ -68,10 +64,10 @@ test('the screen follows the true state of Guided Access', async () => {
 });
 
 test.each([
-  ['the senior’s device stays', renderSeniorApp, 1],
-  ['a family phone does not stay', renderFamilyApp, 0],
-])('%s awake while it charges', async (_, renderDevice, expectedTagCount) => {
-  const { services } = await renderDevice();
+  ['the senior’s device stays', 'senior', 1],
+  ['a family phone does not stay', 'owner', 0],
+])('%s awake while it charges', async (_, member, expectedTagCount) => {
+  const { services } = await renderApp({ member });
 
   await act(async () => services.battery.setState({ isCharging: true }));
 
@@ -81,7 +77,7 @@ test.each([
 if (Platform.OS === 'android') {
   test('pinned mode swallows the Back button', async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    await renderSeniorApp({ route: 'Family', settings });
+    await renderApp({ member: 'senior', route: 'Family', settings });
     const [, handleBack] = addListener.mock.lastCall;
 
     expect(await act(async () => handleBack())).toBe(true);

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { pressControl, renderFamilyApp } from '../../support/renderApp';
+import { pressControl } from '../../support/controls';
+import { renderApp } from '../../support/renderApp';
 
 async function selectLanguage(label) {
   await pressControl(/^Langu/);
@@ -7,7 +8,7 @@ async function selectLanguage(label) {
 }
 
 test('a language chosen offline reaches the profile after reconnection', async () => {
-  const { device, owner } = await renderFamilyApp({ route: 'Settings' });
+  const { device, owner } = await renderApp({ route: 'Settings' });
   await act(async () => device.setOnline(false));
   await selectLanguage('Français');
 
@@ -17,7 +18,7 @@ test('a language chosen offline reaches the profile after reconnection', async (
 });
 
 test('a language chosen during the previous request is kept', async () => {
-  const { device, owner } = await renderFamilyApp({ route: 'Settings' });
+  const { device, owner } = await renderApp({ route: 'Settings' });
   const releaseResponse = device.holdNextResponse('PUT /me');
   await selectLanguage('Français');
   await selectLanguage('English');
@@ -29,13 +30,13 @@ test('a language chosen during the previous request is kept', async () => {
 });
 
 test('a profile without a time zone gets the device’s', async () => {
-  const { owner } = await renderFamilyApp({ family: { owner: { timeZone: null } } });
+  const { owner } = await renderApp({ family: { owner: { timeZone: null } } });
 
   await waitFor(() => expect(owner.timeZone).toBe('America/Toronto'));
 });
 
 test('a profile with another time zone keeps it', async () => {
-  const { server } = await renderFamilyApp({ family: { owner: { timeZone: 'Europe/Paris' } } });
+  const { server } = await renderApp({ family: { owner: { timeZone: 'Europe/Paris' } } });
 
   expect(server.getRequests('PUT /me')).toEqual([]);
 });

@@ -1,11 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressControl, renderSeniorApp } from '../../support/renderApp';
+import { fillField, pressControl } from '../../support/controls';
+import { renderApp } from '../../support/renderApp';
 import { createServicesWithPin, enterPins, PIN, servePairing } from './support';
 
 const PREVIEW_ROUTE = 'POST /auth/pair/preview';
 
 async function renderRejectedDevice() {
-  const app = await renderSeniorApp({ route: 'Settings', services: await createServicesWithPin() });
+  const app = await renderApp({
+    member: 'senior',
+    route: 'Settings',
+    services: await createServicesWithPin(),
+  });
   await act(async () => app.server.rejectSessions(app.senior, 'invalid_token'));
   return app;
 }

@@ -2,16 +2,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { NOTICE_CARDS } from '../../../src/api/calendar/noticeCards';
 import { useResourceWrites } from '../../../src/hooks/sync/useCollection';
+import { fillField, getCurrentRoute, pressControl } from '../../support/controls';
 import { buildCardRow } from '../../support/events';
 import { createFakeServer } from '../../support/fakeServer';
-import {
-  fillField,
-  getCurrentRoute,
-  pressControl,
-  renderApp,
-  renderFamilyApp,
-  renderSeniorApp,
-} from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 import { servePairing } from './support';
 
 function UnsentWrite() {
@@ -29,7 +24,7 @@ async function submitPairingCode(code) {
 }
 
 test('a larger text size enlarges the preview at once', async () => {
-  await renderSeniorApp({ route: 'Settings', settings: { fontScale: 140 } });
+  await renderScreen({ member: 'senior', route: 'Settings', settings: { fontScale: 140 } });
 
   await pressControl('Increase: Text size');
 
@@ -37,7 +32,7 @@ test('a larger text size enlarges the preview at once', async () => {
 });
 
 test('a new language applies to the screen at once', async () => {
-  await renderFamilyApp({ route: 'Settings' });
+  await renderScreen({ route: 'Settings' });
 
   await pressControl(/^Language/);
   await pressControl('Français', 'radio');
@@ -46,7 +41,7 @@ test('a new language applies to the screen at once', async () => {
 });
 
 test('a family member’s new language is saved in the profile', async () => {
-  const { owner } = await renderFamilyApp({ route: 'Settings' });
+  const { owner } = await renderApp({ route: 'Settings' });
 
   await pressControl(/^Language/);
   await pressControl('Français', 'radio');
@@ -55,14 +50,14 @@ test('a family member’s new language is saved in the profile', async () => {
 });
 
 test('photo services are not offered without a cloud source', async () => {
-  await renderFamilyApp({ route: 'Settings' });
+  await renderScreen({ route: 'Settings' });
 
   expect(screen.getByText('Voice commands')).toBeOnTheScreen();
   expect(screen.queryByText('Photo services')).toBeNull();
 });
 
 test('the senior’s Settings opens the organizer screens', async () => {
-  await renderSeniorApp({ route: 'Settings' });
+  await renderScreen({ member: 'senior', route: 'Settings' });
 
   await pressControl('Family');
 
@@ -70,7 +65,7 @@ test('the senior’s Settings opens the organizer screens', async () => {
 });
 
 test('auto-answer is off for a member until it is confirmed', async () => {
-  await renderSeniorApp({ route: 'AutoAnswer' });
+  await renderScreen({ member: 'senior', route: 'AutoAnswer' });
   expect(await screen.findByRole('switch', { name: 'Claire' })).not.toBeChecked();
 
   await pressControl('Claire', 'switch');
@@ -98,7 +93,7 @@ test('pairing warns of unsent changes', async () => {
   const server = createFakeServer();
   const user = server.addUser({ role: 'senior' });
   server.failNext('PUT /notice-cards/:id', { status: 403, code: 'plan_required' });
-  await renderApp({ server, user, route: 'Settings', element: <UnsentWrite /> });
+  await renderScreen({ server, user, route: 'Settings', element: <UnsentWrite /> });
 
   await submitPairingCode(servePairing(server, user));
 
@@ -106,7 +101,7 @@ test('pairing warns of unsent changes', async () => {
 });
 
 test('a pairing code reconnects a device whose token was rejected', async () => {
-  const { server, senior } = await renderSeniorApp({ route: 'Settings' });
+  const { server, senior } = await renderApp({ member: 'senior', route: 'Settings' });
   await act(async () => server.rejectSessions(senior, 'invalid_token'));
 
   await submitPairingCode(servePairing(server, senior));

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { flushPromises, getCurrentRoute, renderSeniorApp } from '../../support/renderApp';
+import { flushPromises, getCurrentRoute } from '../../support/controls';
+import { renderScreen } from '../../support/renderScreen';
 
 test('a VoiceOver double tap on the corner opens Settings', async () => {
-  await renderSeniorApp();
+  await renderScreen({ member: 'senior', route: 'Home' });
 
   fireEvent(screen.getByLabelText('Settings'), 'accessibilityTap');
   await flushPromises();

@@ -1,20 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createPermissionsStandIn } from '../../standIns';
-import {
-  getCurrentRoute,
-  openRoute,
-  pressControl,
-  renderFamilyApp,
-  renderSeniorApp,
-  returnHome,
-} from '../../support/renderApp';
+import { getCurrentRoute, openRoute, pressControl, returnHome } from '../../support/controls';
+import { renderApp } from '../../support/renderApp';
 import { createServicesWithPin, enterPins, PIN } from './support';
 
 const settings = { isSetupComplete: false };
 
 async function renderSetup(permissionOptions) {
   const permissions = createPermissionsStandIn(permissionOptions);
-  await renderSeniorApp({ settings, services: { permissions } });
+  await renderApp({ member: 'senior', settings, services: { permissions } });
   return permissions;
 }
 
@@ -28,7 +22,7 @@ test('the senior’s device cannot leave the checklist without a PIN', async () 
 });
 
 test('a family phone has no checklist', async () => {
-  await renderFamilyApp({ settings });
+  await renderApp({ settings });
 
   expect(getCurrentRoute().name).toBe('Home');
 });
@@ -73,7 +67,7 @@ test('a PIN that was just chosen is needed to change it', async () => {
 });
 
 test('the current PIN opens the choice of a new one', async () => {
-  await renderSeniorApp({ settings, services: await createServicesWithPin() });
+  await renderApp({ member: 'senior', settings, services: await createServicesWithPin() });
   await pressControl(/^PIN/);
 
   await enterPins(PIN);
@@ -83,7 +77,7 @@ test('the current PIN opens the choice of a new one', async () => {
 
 test('the checklist turns pinned mode off only after the PIN', async () => {
   const services = await createServicesWithPin();
-  await renderSeniorApp({ settings: { ...settings, pinned: true }, services });
+  await renderApp({ member: 'senior', settings: { ...settings, pinned: true }, services });
   await pressControl(/^Pinned mode/);
   await pressControl(/^Keep Veranda open/, 'switch');
   expect(screen.getByText('Enter the PIN')).toBeOnTheScreen();

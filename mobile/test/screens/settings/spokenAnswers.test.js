@@ -1,9 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { TRIAL_TIMEOUT_MS } from '../../../src/hooks/prompts/useVoiceTrial';
+import { PinCheckResolver } from '../../../src/navigation/background/deviceGuards';
 import { createPermissionsStandIn, createRecognitionStandIn } from '../../standIns';
+import { pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
 import { setAppState } from '../../support/playback';
-import { pressControl, renderFamilyApp, renderSeniorApp } from '../../support/renderApp';
+import { renderScreen } from '../../support/renderScreen';
 import { createServicesWithPin, enterPins, PIN } from './support';
 
 const CONSENT_TITLE = 'Allow online recognition';
@@ -12,7 +14,10 @@ const ANDROID_WITHOUT_MODEL = { provider: 'android', isOnDevice: false };
 /** Opens the screen from the setup checklist, and returns the recognition stand-in. */
 async function openFromSetup(recognitionOptions, services) {
   const recognition = createRecognitionStandIn(recognitionOptions);
-  await renderSeniorApp({
+  await renderScreen({
+    member: 'senior',
+    route: 'Setup',
+    element: <PinCheckResolver />,
     settings: { isSetupComplete: false },
     services: { recognition, ...services },
   });
@@ -144,7 +149,7 @@ describe('online recognition', () => {
   });
 
   test('is turned off from Settings', async () => {
-    await renderFamilyApp({ route: 'Settings', settings: { allowsServerRecognition: true } });
+    await renderScreen({ route: 'Settings', settings: { allowsServerRecognition: true } });
     await pressControl(/^Spoken answers/);
 
     await pressControl(CONSENT_TITLE, 'switch');

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { writePinRecord } from '../../../src/store/pinStorage';
 import { NO_LOCKOUT } from '../../../src/utils/settings/pinLockout';
 import { createCryptoStandIn, createStorageStandIn } from '../../standIns';
+import { flushPromises } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
-import { flushPromises } from '../../support/renderApp';
 
 export const PIN = '2580';
 export const MINUTE_MS = 60 * 1000;
