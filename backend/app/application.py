@@ -12,7 +12,6 @@ from app.config import Settings
 from app.database import protect_pool
 from app.errors import CONNECTION_ERRORS
 from app.gateways import Gateways
-from app.log_redaction import install_log_redaction
 from app.routes import (
     call_routes,
     health_routes,
@@ -42,6 +41,7 @@ from app.routes.media import (
     upload_routes,
 )
 from app.routes.messages import inbox_routes, message_routes, webhook_routes
+from app.routes.request_log import RequestLogMiddleware
 from app.routes.stories import stats_routes, story_reaction_routes, story_routes
 from app.runtime import Runtime
 from app.schemas.base import ErrorRead
@@ -99,6 +99,7 @@ def build_http_api() -> FastAPI:
         responses={"default": {"model": ErrorRead, "description": "Error"}},
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     app.include_router(auth_routes.router)
     app.include_router(group_routes.router)
@@ -132,7 +133,6 @@ def build_http_api() -> FastAPI:
 
 
 def build_app(settings: Settings, gateways: Gateways) -> FastAPI:
-    install_log_redaction()
     runtime = Runtime(settings, gateways)
     socket_dispatcher = SocketDispatcher(runtime)
     for socket_router in SOCKET_ROUTERS:

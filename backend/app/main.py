@@ -1,11 +1,10 @@
 """Production ASGI entry point: uvicorn app.main:app."""
 
-import logging
-
 from app.application import build_app
 from app.config import Settings
 from app.gateways import build_gateways
+from app.logs import configure_logging
 
-logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+configure_logging()
 settings = Settings()
 app = build_app(settings, build_gateways(settings))

@@ -1,5 +1,6 @@
 """The connections that one process shares. Each of them connects on first use."""
 
+import logging
 import ssl
 
 from celery import Celery
@@ -13,6 +14,7 @@ from app.config import Settings
 from app.database import API_SESSION_SETTINGS, CONNECT_TIMEOUT_SEC, build_engine
 from app.gateways import Gateways
 from app.socket_manager import RedisSocketManager
+from app.task_monitoring import LoggedTask
 
 DEFAULT_QUEUE_NAME = "default"
 VIDEO_QUEUE_NAME = "video"
@@ -21,7 +23,9 @@ VIDEO_TASK_NAME = "convert_uploaded_video"
 
 
 def build_celery_client(settings: Settings) -> Celery:
-    celery = Celery("veranda", broker=settings.redis_url, set_as_current=False)
+    celery: Celery = Celery(
+        "veranda", broker=settings.redis_url, set_as_current=False, task_cls=LoggedTask
+    )
     celery.conf.update(
         broker_connection_max_retries=None,
         broker_transport_options={
@@ -47,6 +51,9 @@ def build_socket_server(socket_manager: RedisSocketManager) -> AsyncServer:
         # A socket authenticates with a token and never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
         transports=["websocket"],
+        # The default loggers have handlers of their own, which would bypass RedactingFormatter.
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
     )
 
 

@@ -33,9 +33,11 @@ CurrentUnitOfWork = Annotated[UnitOfWork, Depends(provide_unit_of_work, scope="f
 async def authenticate_request(
     unit_of_work: CurrentUnitOfWork,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    request: Request,
     response: Response,
 ) -> Identity:
     claims = decode_token(unit_of_work.settings, credentials and credentials.credentials)
+    request.state.user_id = claims.user_id
     if claims.key_id != get_current_key_id(unit_of_work.settings):
         response.headers[TOKEN_RENEWAL_HEADER] = "true"
     return await load_identity(unit_of_work, claims.session_id, claims)

@@ -74,6 +74,7 @@ class SocketDispatcher:
             require_within("socket_limit_exceeded", "sockets", socket_count, MAX_USER_SOCKET_COUNT)
         except Exception as error:
             refusal = convert_handler_error("connect", error)
+            logger.info("socket refused with %s", refusal.code)
             # The client's connect_error has the code as its message and the body as its data.
             raise socketio.exceptions.ConnectionRefusedError(refusal.code, refusal.body) from error
         self._connections[socket_id] = connection

@@ -8,15 +8,17 @@ from tests.support.databases import BACKEND_DIRECTORY
 # The modules and packages of app/. Each can import itself and those on later lines.
 LAYERS = [
     {"main", "worker", "cli"},
+    {"commands"},
     {"application", "celery_application"},
     {"routes", "sockets", "tasks", "video_consumer"},
     {"services"},
     {"unit_of_work"},
     {"runtime"},
+    {"task_monitoring"},
     {"schemas", "gateways", "database", "socket_manager"},
     {"models", "keyed_hash", "phone_numbers"},
-    {"config"},
-    {"clock", "errors", "log_redaction", "typed_text"},
+    {"config", "logs"},
+    {"clock", "errors", "typed_text"},
 ]
 LAYER_INDEXES = {name: index for index, names in enumerate(LAYERS) for name in names}
 

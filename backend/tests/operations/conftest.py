@@ -1,7 +1,15 @@
 import secrets
+from functools import partial
 
 import pytest
 from pydantic import SecretStr
+
+from tests.support.commands import run_command
+
+
+@pytest.fixture
+def run_cli(settings):
+    return partial(run_command, settings)
 
 
 @pytest.fixture

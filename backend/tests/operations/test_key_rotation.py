@@ -1,9 +1,12 @@
+import re
 from datetime import timedelta
 
 import pytest
 from sqlalchemy import select
 
 from app.models.accounts.device_session import DeviceSession
+from tests.guest_uploads.requests import create_link
+from tests.media.requests import create_album
 from tests.support.signed_requests import build_requests_by_secret
 
 
@@ -84,6 +87,30 @@ async def test_renewed_token_outlasts_the_previous_key(
     drop_previous_key()
 
     assert (await build_client(token).get("/me")).status_code == 200
+
+
+async def test_check_counts_what_still_needs_the_previous_key(run_cli, household, rotate_key):
+    await create_link(household.owner, await create_album(household.owner))
+    rotate_key()
+    await create_link(household.owner, await create_album(household.owner))
+
+    result = await run_cli("check-key-rotation")
+
+    assert re.findall(r"again: (\d+)", result.output) == ["1", "2", "1"]
+    assert f"{household.senior.id}, owner {household.owner.email}" in result.output
+
+
+async def test_check_passes_only_when_the_seniors_device_has_used_its_new_token(
+    run_cli, household, build_client, rotate_key
+):
+    rotate_key()
+
+    token = await renew_token(household.senior)
+    result_after_renewal = await run_cli("check-key-rotation")
+    await build_client(token).get("/me")
+    result_after_use = await run_cli("check-key-rotation")
+
+    assert (result_after_renewal.exit_code, result_after_use.exit_code) == (1, 0)
 
 
 async def test_session_is_purged_only_when_no_token_of_it_can_be_valid(

@@ -19,6 +19,7 @@ class RevocationReason(StrEnum):
     REPLACED = auto()
     ACCOUNT_DELETED = auto()
     GROUP_DELETED = auto()
+    REVOKED_BY_OPERATOR = auto()
 
 
 class DeviceSession(Base):

@@ -65,4 +65,4 @@ async def _sum_stored_bytes(unit_of_work: UnitOfWork, condition: ColumnElement[b
     query = select(func.sum(MediaItem.stored_byte_size)).where(
         condition, MediaItem.deleted_at.is_(None)
     )
-    return await unit_of_work.session.scalar(query) or 0
+    return int(await unit_of_work.session.scalar(query) or 0)

@@ -5,6 +5,7 @@ the worker dies, so a task for any unconverted video can safely be enqueued agai
 """
 
 import asyncio
+import logging
 from datetime import timedelta
 from functools import partial
 from uuid import UUID
@@ -25,6 +26,8 @@ from app.services.media.pipelines.scheduler import PipelineCost, run_pipeline
 from app.services.media.pipelines.video.conversion import convert_video
 from app.services.stories.story_notification_service import announce_playable_stories
 from app.unit_of_work import UnitOfWork, open_unit_of_work
+
+logger = logging.getLogger(__name__)
 
 MAX_CONVERSION_ATTEMPT_COUNT = 3
 MIN_REQUEUE_AGE = timedelta(minutes=1)
@@ -142,3 +145,5 @@ async def _finish_conversion(
     await announce_playable_stories(unit_of_work, item.group_id)
     unit_of_work.emit_resource_changed(item.group_id, *CHANGED_RESOURCE_NAMES)
     await unit_of_work.commit()
+    if failure_code is not None:
+        logger.warning("video %s failed with %s", item.id, failure_code)

@@ -44,7 +44,7 @@ async def refresh_cell(
     try:
         conditions = await provider.fetch_conditions(latitude, longitude)
     except WeatherProviderError as error:
-        logger.warning("weather refresh failed: %s", error)
+        logger.warning("weather refresh failed: %s", str(error))
         return None
     reading = WeatherReading(**conditions._asdict(), fetched_at=get_current_time())
     await unit_of_work.redis.set(
