@@ -575,7 +575,7 @@ export interface paths {
         };
         /**
          * Check Health
-         * @description Answer 200 when PostgreSQL and Redis do and MEDIA_DIRECTORY is the database's, else 503.
+         * @description Answer 200 when the schema, MEDIA_DIRECTORY and Redis are ready for requests, else 503.
          */
         get: operations["check_health"];
         put?: never;
