@@ -1,4 +1,4 @@
-"""Creates the demo family: Claire (owner), Marc, and Rose (senior)."""
+"""Creates the demo family: Claire (owner), Marc, Rose (senior), and optionally six more."""
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -17,9 +17,17 @@ from app.schemas.base import ApiModel
 from app.services.accounts import session_service
 from app.unit_of_work import open_unit_of_work
 
-DemoUserName = Literal["claire", "marc", "rose"]
+DemoUserName = Literal["claire", "marc", "rose", "julie", "paul", "anne", "sophie", "emma", "lucie"]
 
-RELATIONSHIPS = {"claire": Relationship.DAUGHTER, "marc": Relationship.SON}
+RELATIONSHIPS = {
+    "claire": Relationship.DAUGHTER,
+    "marc": Relationship.SON,
+    "julie": Relationship.GRANDDAUGHTER,
+    "paul": Relationship.GRANDSON,
+    "anne": Relationship.DAUGHTER_IN_LAW,
+    "sophie": Relationship.NIECE,
+    "emma": Relationship.CAREGIVER,
+}
 
 
 class HouseholdOptions(ApiModel):

@@ -17,12 +17,9 @@ function buildCurrentQuietHours(timeZone) {
   return { start: format(addHours(now, -1), 'HH:00'), end: format(addHours(now, 2), 'HH:00') };
 }
 
-test('contacts, and a voice call from the senior', async ({
-  createHousehold,
-  openDevice,
-  translate,
-}) => {
-  const { answerCall, getButton, hangUp, openContacts, placeCall } = createCallActions(translate);
+test('contacts, and a voice call', async ({ createHousehold, openDevice, translate }) => {
+  const { answerCall, getButton, hangUp, openContacts, placeCall, pressFace } =
+    createCallActions(translate);
   const { claire, marc, rose } = await createHousehold({ demoData: ['profiles', 'calls'] });
   const [familyPage, secondCallerPage, seniorPage] = await Promise.all(
     [claire, marc, rose].map((account) => openDevice({ account, standIns: SIMULATED_MEDIA })),
@@ -35,12 +32,14 @@ test('contacts, and a voice call from the senior', async ({
     .scrollIntoViewIfNeeded();
   await captureScreen(familyPage, 'contacts-recent-calls');
   await getButton(seniorPage, 'home.actions.call').tap();
-  await captureScreenVariants(seniorPage, 'contacts-senior');
-
-  await placeCall(seniorPage, 'voice', 'Claire');
+  await pressFace(seniorPage, 'Claire');
   await captureAfterText(seniorPage, translate('calls.status.calling'), 'call-outgoing');
   await captureAfterText(familyPage, translate('calls.answer'), 'call-incoming-family');
-  await answerCall(familyPage);
+  await hangUp(seniorPage);
+  await captureAfterText(seniorPage, translate('calls.outcomes.hung_up'), 'call-ended');
+
+  await placeCall(familyPage, 'voice', 'Rose');
+  await answerCall(seniorPage);
   await captureAfterText(familyPage, translate('calls.controls.speaker'), 'call-voice');
   await seniorPage.getByRole('switch', { name: translate('calls.controls.microphone') }).tap();
   await captureAfterText(seniorPage, translate('calls.notices.muted'), 'call-voice-senior-muted');
@@ -59,10 +58,6 @@ test('contacts, and a voice call from the senior', async ({
     translate('calls.outcomes.connection_lost'),
     'call-connection-lost',
   );
-
-  await getButton(seniorPage, 'calls.callAgain').tap();
-  await hangUp(seniorPage);
-  await captureAfterText(seniorPage, translate('calls.outcomes.hung_up'), 'call-ended');
 });
 
 test('a video call to the senior', async ({ createHousehold, openDevice, translate }) => {

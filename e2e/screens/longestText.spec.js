@@ -81,7 +81,7 @@ test('longest names and titles on the senior’s device', async ({
   await captureAfterText(page, CAPTION, 'longest-player');
   await getButton(page, 'common.home').tap();
   await tapMatchingButton(page, translate('home.actions.call'));
-  await captureAfterText(page, translate('calls.contacts.seniorTitle'), 'longest-contacts-senior');
+  await captureAfterText(page, FAMILY_NAME, 'longest-contacts-senior');
 
   const familyPage = await openDevice({ account: claire, standIns });
   await openTab(familyPage, translate('common.tabs.family'));

@@ -13,6 +13,9 @@ export function createCallActions(translate) {
     hangUp: (page) => getButton(page, 'calls.hangUp').tap(),
     placeCall: (page, kind, name) => getButton(page, `calls.${kind}CallTo`, name).tap(),
 
+    pressFace: (seniorPage, name) =>
+      seniorPage.getByRole('button', { name: translate('calls.callMember', { name }) }).tap(),
+
     async openContacts(familyPage) {
       await familyPage.getByRole('tab', { name: translate('common.tabs.family') }).tap();
       await getButton(familyPage, 'calls.contacts.title').tap();

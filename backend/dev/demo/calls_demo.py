@@ -18,6 +18,7 @@ class DemoCall(NamedTuple):
 
 
 DEMO_CALLS = [
+    DemoCall("julie", "rose", CallKind.VIDEO, timedelta(minutes=50), None),
     DemoCall("claire", "rose", CallKind.VIDEO, timedelta(hours=2), timedelta(seconds=754)),
     DemoCall("marc", "rose", CallKind.VOICE, timedelta(hours=23), timedelta(seconds=412)),
     DemoCall("marc", "rose", CallKind.VIDEO, timedelta(hours=25), None),

@@ -15,9 +15,15 @@ export function LayoutProvider({ fontScale, children }) {
 }
 
 /** Lays its children out for a pane that is width wide, instead of for the window. */
-export function PaneLayoutProvider({ width, children }) {
+export function PaneLayoutProvider({ width, isLandscape, children }) {
   const windowLayout = useLayout();
-  const layout = useMemo(() => computePaneLayout(windowLayout, width), [windowLayout, width]);
+  const layout = useMemo(
+    () => ({
+      ...computePaneLayout(windowLayout, width),
+      isLandscape: isLandscape ?? windowLayout.isLandscape,
+    }),
+    [windowLayout, width, isLandscape],
+  );
   return <LayoutContext value={layout}>{children}</LayoutContext>;
 }
 

@@ -1,5 +1,5 @@
 export { palettes } from './palettes';
-export { fontAssets, fontFamilies, resolveTextStyle } from './typography';
+export { estimateTextWidth, fontAssets, fontFamilies, resolveTextStyle } from './typography';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 

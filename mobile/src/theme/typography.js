@@ -28,6 +28,7 @@ const textVariants = {
   title: { size: 32, weight: 'bold', lineHeightRatio: 1.22, maxScale: 1.4 },
   prompt: { size: 40, weight: 'bold', lineHeightRatio: 1.2, maxScale: 1.25 },
   display: { size: 52, weight: 'bold', lineHeightRatio: 1.2, maxScale: 1.2 },
+  largeDisplay: { size: 80, weight: 'bold', lineHeightRatio: 1.2, maxScale: 1.1 },
   clock: { size: 60, weight: 'bold', lineHeightRatio: 1.1, maxScale: 1.2 },
   largeClock: { size: 88, weight: 'bold', lineHeightRatio: 1.1, maxScale: 1.1 },
 };
@@ -35,18 +36,27 @@ const textVariants = {
 const TABLET_SIZE_RATIO = 1.25;
 const MIN_FITTED_FONT_SIZE = 18;
 
-// Approximate Lexend advance widths, in em.
-const NARROW_GLYPHS = "fijlrtI.,:;!'’\u00A0";
-const WIDE_GLYPHS = 'mwMW@';
-const GLYPH_WIDTHS = { narrow: 0.36, regular: 0.62, wide: 0.92 };
+// The advance widths of Lexend Bold, the widest weight, in em and rounded up.
+const DEFAULT_GLYPH_WIDTH = 0.67;
+const GLYPH_WIDTHS = new Map(
+  [
+    [0.32, "ijl.,:;!'’ \u00A0"],
+    [0.4, 'ft'],
+    [0.49, 'rs-'],
+    [0.56, 'czI1'],
+    [0.62, 'evxyFL'],
+    [0.64, 'hknouS'],
+    [0.71, 'ABCRVXYZ'],
+    [0.83, 'wDGHKNOQU'],
+    [1, 'mMWœ@'],
+  ].flatMap(([width, glyphs]) => [...glyphs].map((glyph) => [glyph, width])),
+);
 
-function estimateGlyphWidth(glyph) {
-  if (NARROW_GLYPHS.includes(glyph)) return GLYPH_WIDTHS.narrow;
-  return WIDE_GLYPHS.includes(glyph) ? GLYPH_WIDTHS.wide : GLYPH_WIDTHS.regular;
-}
-
-function estimateWordWidth(word) {
-  return [...word].reduce((width, glyph) => width + estimateGlyphWidth(glyph), 0);
+/** Returns the width of text on one line, or slightly more. */
+export function estimateTextWidth(text, fontSize = 1) {
+  const glyphs = [...text.normalize('NFD').replace(/[\u0300-\u036f]/g, '')];
+  const widths = glyphs.map((glyph) => GLYPH_WIDTHS.get(glyph) ?? DEFAULT_GLYPH_WIDTH);
+  return widths.reduce((sum, width) => sum + width, 0) * fontSize;
 }
 
 /** Returns the largest font size at which every word of text fits in availableWidth. */
@@ -55,7 +65,7 @@ function computeFittedFontSize(text, availableWidth) {
   // An e-mail address breaks rather than shrink the sentence around it.
   const plainWords = words.filter((word) => !word.includes('@'));
   const fittedWords = plainWords.length > 0 ? plainWords : words;
-  const widestWordWidth = Math.max(...fittedWords.map(estimateWordWidth));
+  const widestWordWidth = Math.max(...fittedWords.map((word) => estimateTextWidth(word)));
   return Math.max(MIN_FITTED_FONT_SIZE, availableWidth / widestWordWidth);
 }
 

@@ -54,6 +54,21 @@ test('text is reduced only when its longest word would not fit a line', () => {
   expect(getFontSize('Un enregistrement')).toBeLessThan(30);
 });
 
+// The widths are those of Lexend Bold's own metrics, in em.
+test.each([
+  ['déménagement', 7.92],
+  ['Wilhelminamargarethe', 11.75],
+])('%s fits the available width in bold', (text, widthEm) => {
+  const { fontSize } = resolveTextStyle({
+    variant: 'title',
+    textScale: 2,
+    text,
+    availableWidth: 290,
+  });
+
+  expect(fontSize * widthEm).toBeLessThanOrEqual(290);
+});
+
 test('an e-mail address does not shrink the sentence around it', () => {
   const text = 'You are signed in as claire.tremblay@example.com';
 

@@ -8,6 +8,12 @@ import ButtonSurface, { BUTTON_VARIANTS } from './ButtonSurface';
 
 const SHAPES = {
   regular: { minHeight: sizes.button, borderRadius: radius.button, padding: spacing.md },
+  large: {
+    minHeight: 104,
+    borderRadius: radius.button,
+    padding: spacing.md,
+    textVariant: 'heading',
+  },
   compact: { minHeight: sizes.touchTarget, borderRadius: radius.button, padding: spacing.md },
   pill: { minHeight: sizes.touchTarget, borderRadius: radius.sheet, padding: 20 },
 };
@@ -22,7 +28,7 @@ const MAX_ONE_LINE_LABEL_LENGTH = 13;
 
 /**
  * A labelled button with an optional icon. variant is a key of BUTTON_VARIANTS; shape is regular,
- * compact, or pill for a header action. `aria-label` overrides label for the screen reader.
+ * large, compact, or pill for a header action. `aria-label` overrides label for the screen reader.
  * isStacked puts the icon above the label. availableWidth and fittedText are the label's.
  */
 export default function Button({
@@ -40,7 +46,7 @@ export default function Button({
 }) {
   const palette = usePalette();
   const { width, shouldStack } = useLayout();
-  const { minHeight, borderRadius, padding } = SHAPES[shape];
+  const { minHeight, borderRadius, padding, textVariant } = SHAPES[shape];
   const color = BUTTON_VARIANTS[variant].content;
   const hasIcon = Boolean(icon) && !(shouldStack && label.length > MAX_ONE_LINE_LABEL_LENGTH);
   const labelWidth = isStacked
@@ -66,6 +72,7 @@ export default function Button({
       {isLoading && <ActivityIndicator aria-hidden color={palette[color]} />}
       {hasIcon && !isLoading && <Icon name={icon} color={color} />}
       <ScaledText
+        variant={textVariant}
         weight="semibold"
         color={color}
         align="center"

@@ -3,6 +3,7 @@ export default {
   video: 'Video',
   voiceCallTo: 'Voice call to {{name}}',
   videoCallTo: 'Video call to {{name}}',
+  call: 'Call',
   callMember: 'Call {{name}}',
   callBack: 'Call {{name}} back',
   callWith: 'Call with {{name}}',
@@ -16,6 +17,10 @@ export default {
   contacts: {
     title: 'Contacts',
     seniorTitle: 'Call your family',
+    seniorQuestion: 'Who would you like to call?',
+    missed: 'Called you {{time}}',
+    nextPage: 'More',
+    firstPage: 'First page',
     empty: 'When your family joins, you can call them from here.',
     invite: 'Invite family',
     offline: 'No connection. Calls will work again when you’re back online.',
@@ -23,6 +28,7 @@ export default {
     planRequired: 'Voice and video calls come with the Share Plan.',
     seePlans: 'See the plans',
   },
+  times: { today: 'at {{time}}', yesterday: 'yesterday', earlier: 'on {{date}}' },
   history: {
     title: 'Recent calls',
     incoming: 'Called you · {{minutes}}\u00A0min',

@@ -3,6 +3,7 @@ export default {
   video: 'Vidéo',
   voiceCallTo: 'Appel audio avec {{name}}',
   videoCallTo: 'Appel vidéo avec {{name}}',
+  call: 'Appeler',
   callMember: 'Appeler {{name}}',
   callBack: 'Rappeler {{name}}',
   callWith: 'Appel avec {{name}}',
@@ -16,6 +17,10 @@ export default {
   contacts: {
     title: 'Contacts',
     seniorTitle: 'Appeler un proche',
+    seniorQuestion: 'Qui voulez-vous appeler\u00A0?',
+    missed: 'A appelé {{time}}',
+    nextPage: 'La suite',
+    firstPage: 'Au début',
     empty: 'Quand vos proches vous auront rejoint, vous pourrez les appeler d’ici.',
     invite: 'Inviter un proche',
     offline: 'Pas de connexion. Les appels reprendront dès son retour.',
@@ -23,6 +28,7 @@ export default {
     planRequired: 'Les appels audio et vidéo sont inclus dans le forfait Partage.',
     seePlans: 'Voir les forfaits',
   },
+  times: { today: 'à {{time}}', yesterday: 'hier', earlier: 'le {{date}}' },
   history: {
     title: 'Appels récents',
     incoming: 'Appel reçu · {{minutes}}\u00A0min',

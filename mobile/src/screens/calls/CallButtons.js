@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { AdaptiveRow, Button } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
-import { useSession } from '../../context/SessionContext';
 import { useStartCall } from '../../hooks/calls/useStartCall';
 import { usePlanGate } from '../../hooks/plans/usePlanGate';
 import { spacing } from '../../theme';
@@ -10,7 +9,6 @@ import { spacing } from '../../theme';
 /** Voice and Video for member, and Watch together when member is the senior. */
 export default function CallButtons({ member }) {
   const { translate } = useLocale();
-  const { isSenior } = useSession();
   const { openRoute } = useAppNavigation();
   const { requirePlan } = usePlanGate();
   const startCall = useStartCall();
@@ -18,18 +16,18 @@ export default function CallButtons({ member }) {
 
   return (
     <View style={styles.buttons}>
-      <AdaptiveRow gap={isSenior ? spacing.lg : spacing.sm}>
+      <AdaptiveRow gap={spacing.sm}>
         <Button
           variant="tinted"
-          shape={isSenior ? 'regular' : 'compact'}
+          shape="compact"
           icon="call"
           label={translate('calls.voice')}
           aria-label={translate('calls.voiceCallTo', { name })}
           onPress={() => startCall(member, 'voice')}
         />
         <Button
-          variant={isSenior ? 'primary' : 'tinted'}
-          shape={isSenior ? 'regular' : 'compact'}
+          variant="tinted"
+          shape="compact"
           icon="videocam"
           label={translate('calls.video')}
           aria-label={translate('calls.videoCallTo', { name })}

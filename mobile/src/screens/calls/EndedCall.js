@@ -1,22 +1,22 @@
-import { StyleSheet, View } from 'react-native';
 import { Button, ScaledText } from '../../components';
 import { useAppNavigation, useCurrentRoute } from '../../context/AppNavigationContext';
 import { useCallController } from '../../context/CallContext';
+import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
 import { useNarration } from '../../hooks/narration/useNarration';
 import { useSystemSettingsAction } from '../../hooks/permissions/useSystemSettingsAction';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useTimeout } from '../../hooks/ui/useTimeout';
-import { spacing } from '../../theme';
 import { describeOutcome } from '../../utils/calls/callOutcomes';
-import PromptLayout from '../prompts/PromptLayout';
-import CallIdentity from './CallIdentity';
+import CallActions from './CallActions';
+import CallLayout from './CallLayout';
 
 /** Says how the call ended, then closes by itself. The senior's device returns to Home. */
 export default function EndedCall({ call, outcome, peer, isCaller }) {
   const { translate } = useLocale();
   const { isSenior } = useSession();
+  const { isTablet, isLandscape } = useLayout();
   const settingsAction = useSystemSettingsAction();
   const { returnHome } = useAppNavigation();
   const { autoReturn } = useCurrentRoute();
@@ -38,34 +38,43 @@ export default function EndedCall({ call, outcome, peer, isCaller }) {
   useAnnouncement(isSpoken ? null : status);
   useTimeout(closeScreen, displayDurationMs);
 
+  const buttonShape = isTablet ? 'large' : 'regular';
   const actions = (
-    <View style={styles.actions}>
+    <CallActions>
       {canRetry && (
-        <Button icon="call" label={translate('calls.callAgain')} onPress={() => startCall(call)} />
+        <Button
+          icon="call"
+          label={translate('calls.callAgain')}
+          onPress={() => startCall(call)}
+          shape={buttonShape}
+        />
       )}
-      {name === 'microphone_denied' && !isSenior && <Button icon="settings" {...settingsAction} />}
+      {name === 'microphone_denied' && !isSenior && (
+        <Button icon="settings" shape={buttonShape} {...settingsAction} />
+      )}
       <Button
         variant="tinted"
         icon={returnsHome ? 'home' : 'close'}
         label={translate(returnsHome ? 'common.home' : 'common.close')}
         onPress={closeScreen}
+        shape={buttonShape}
       />
-    </View>
+    </CallActions>
   );
 
   return (
-    <PromptLayout actions={actions}>
-      <CallIdentity member={peer} status={status}>
-        {hasHint && (
-          <ScaledText color="accentText" align="center" maxScale={1.35}>
-            {translate(`calls.outcomeHints.${name}`, { name: peer.displayName })}
-          </ScaledText>
-        )}
-      </CallIdentity>
-    </PromptLayout>
+    <CallLayout member={peer} status={status} actions={actions}>
+      {hasHint && (
+        <ScaledText
+          variant={isTablet ? 'heading' : 'body'}
+          weight="regular"
+          color="accentText"
+          align={isTablet && isLandscape ? 'left' : 'center'}
+          maxScale={1.35}
+        >
+          {translate(`calls.outcomeHints.${name}`, { name: peer.displayName })}
+        </ScaledText>
+      )}
+    </CallLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { gap: spacing.lg },
-});

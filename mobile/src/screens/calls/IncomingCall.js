@@ -8,9 +8,8 @@ import { useRingCycle } from '../../hooks/calls/useRingCycle';
 import { useIsForeground } from '../../hooks/ui/useIsForeground';
 import { logWarning } from '../../utils/logWarning';
 import { capitalizeFirstLetter } from '../../utils/text';
-import PromptLayout from '../prompts/PromptLayout';
 import VoiceHint from '../prompts/VoiceHint';
-import CallIdentity from './CallIdentity';
+import CallLayout from './CallLayout';
 
 function useBackgroundNotification(title, body) {
   const { notifications } = useServices();
@@ -63,10 +62,8 @@ export default function IncomingCall({ call, peer }) {
   );
 
   return (
-    <PromptLayout actions={actions}>
-      <CallIdentity member={peer} status={describeStatus()} isRinging>
-        {voiceHint ? <VoiceHint text={voiceHint} isListening={isListening} /> : null}
-      </CallIdentity>
-    </PromptLayout>
+    <CallLayout member={peer} status={describeStatus()} actions={actions} isRinging>
+      {voiceHint ? <VoiceHint text={voiceHint} isListening={isListening} /> : null}
+    </CallLayout>
   );
 }

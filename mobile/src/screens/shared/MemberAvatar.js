@@ -5,6 +5,10 @@ import { radius } from '../../theme';
 import { getInitials } from '../../utils/text';
 import CoverPhoto from './CoverPhoto';
 
+// A thumbnail has 480 px, which is blurred in a larger avatar.
+const MAX_THUMBNAIL_SIZE = 200;
+const MAX_RING_WIDTH = 7;
+
 function Portrait({ member, size }) {
   const palette = usePalette();
   const initials = getInitials(member?.displayName ?? '');
@@ -26,6 +30,7 @@ function Portrait({ member, size }) {
       {member?.photo && (
         <CoverPhoto
           mediaItem={member.photo}
+          rendition={size > MAX_THUMBNAIL_SIZE ? 'display' : 'thumbnail'}
           contentFit="cover"
           placeholderColor={palette.transparent}
           style={StyleSheet.absoluteFill}
@@ -40,7 +45,7 @@ export default function MemberAvatar({ member, size = 48, hasRing = false }) {
   const palette = usePalette();
   if (!hasRing) return <Portrait member={member} size={size} />;
 
-  const ringWidth = Math.max(2, Math.round(size * 0.028));
+  const ringWidth = Math.min(MAX_RING_WIDTH, Math.max(2, Math.round(size * 0.028)));
   const ringStyle = { padding: ringWidth, borderRadius: size / 2 };
   return (
     <GradientSurface gradient="avatarRingGradient" style={[ringStyle, { width: size }]}>

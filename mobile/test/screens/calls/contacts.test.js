@@ -36,7 +36,7 @@ test.each([
     const { server } = await renderMemberApp(CONTACTS_OPTIONS);
     server.socketHandlers.set('call:ring', () => ({ code: 'plan_required' }));
 
-    await pressControl(/^Video call to/);
+    await pressControl(/^Call (Rose|Claire)/);
     await advanceTime(0);
 
     expect(getCurrentRoute().name).toBe(expectedRoute);
@@ -58,7 +58,7 @@ test.each([
   ['declined', 'Claire can’t talk right now.'],
 ])('a caller whose call ends as %s hears "%s"', async (endReason, expectedText) => {
   const { server, services } = await renderSeniorApp(CONTACTS_OPTIONS);
-  await pressControl('Voice call to Claire');
+  await pressControl('Call Claire, Your daughter');
   await advanceTime(0);
 
   await runAndFlush(() => server.endCall(server.calls[0], endReason));
@@ -101,15 +101,15 @@ test('a call that is placed before the quiet hours have loaded still asks first'
 });
 
 test('pressing a missed call calls back in the same kind', async () => {
-  const { server, owner, senior } = await renderSeniorApp(CONTACTS_OPTIONS);
+  const { server, owner, senior } = await renderFamilyApp(CONTACTS_OPTIONS);
   await runAndFlush(() =>
-    server.endCall(server.ringCall(owner, senior, { kind: 'voice' }), 'no_answer', 'missed'),
+    server.endCall(server.ringCall(senior, owner, { kind: 'voice' }), 'no_answer', 'missed'),
   );
 
-  await pressControl(/^Call Claire back, Missed call/);
+  await pressControl(/^Call Rose back, Missed call/);
   await advanceTime(0);
 
-  expect(server.calls[0]).toMatchObject({ calleeId: owner.id, kind: 'voice', state: 'ringing' });
+  expect(server.calls[0]).toMatchObject({ calleeId: senior.id, kind: 'voice', state: 'ringing' });
 });
 
 test('each in-call control changes the media session', async () => {

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../../context/LocaleContext';
-import { spacing } from '../../../theme';
-import PromptLayout from '../../prompts/PromptLayout';
-import CallIdentity from '../CallIdentity';
+import { useSession } from '../../../context/SessionContext';
+import { useDeviceSettings } from '../../../hooks/settings/useDeviceSettings';
+import CallActions from '../CallActions';
+import CallLayout from '../CallLayout';
 import CallControls from './CallControls';
 import CallNotice from './CallNotice';
 import HangUpButton from './HangUpButton';
@@ -25,29 +25,25 @@ function CallDuration({ connectedAtMs }) {
 }
 
 export default function ActiveCall({ call, media, connectedAtMs, peer }) {
+  const { isSenior } = useSession();
+  const { simpleMode } = useDeviceSettings().settings;
   const status = <CallDuration connectedAtMs={connectedAtMs} />;
   const notice = <CallNotice call={call} media={media} connectedAtMs={connectedAtMs} peer={peer} />;
   const actions = (
-    <View style={styles.actions}>
-      <CallControls media={media} />
+    <CallActions>
+      {!(isSenior && simpleMode) && <CallControls media={media} />}
       <HangUpButton />
-    </View>
+    </CallActions>
   );
 
   if (call.kind === 'voice') {
     return (
-      <PromptLayout actions={actions}>
-        <CallIdentity member={peer} status={status}>
-          {notice}
-        </CallIdentity>
-      </PromptLayout>
+      <CallLayout member={peer} status={status} actions={actions}>
+        {notice}
+      </CallLayout>
     );
   }
   return (
     <VideoCallLayout media={media} peer={peer} status={status} notice={notice} actions={actions} />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { gap: spacing.xl },
-});

@@ -3,16 +3,13 @@ import { IconButton, StackedButton } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useSession } from '../../../context/SessionContext';
 import { useCallControls } from '../../../hooks/calls/useCallControls';
-import { useDeviceSettings } from '../../../hooks/settings/useDeviceSettings';
 import { sizes, spacing } from '../../../theme';
 
-/** A family member gets every control. The senior gets two, with words, and none in simple mode. */
+/** A family member gets every control. The senior gets two, with words. */
 export default function CallControls({ media }) {
   const { isSenior } = useSession();
-  const { sizeClass } = useLayout();
-  const { simpleMode } = useDeviceSettings().settings;
+  const { sizeClass, isTablet } = useLayout();
   const { microphone, camera, flip, speaker } = useCallControls(media);
-  if (isSenior && simpleMode) return null;
 
   const controls = (isSenior ? [microphone, camera] : [microphone, camera, flip, speaker]).filter(
     Boolean,
@@ -21,7 +18,7 @@ export default function CallControls({ media }) {
   const fittedText = controls.map(({ label }) => label).join(' ');
   const iconSize = sizeClass === 'compact' ? sizes.touchTarget : sizes.button;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !hasWords && styles.centered, isTablet && styles.fill]}>
       {controls.map((control) =>
         hasWords ? (
           <StackedButton key={control.label} fittedText={fittedText} {...control} />
@@ -35,4 +32,6 @@ export default function CallControls({ media }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-around', gap: spacing.md },
+  centered: { alignItems: 'center' },
+  fill: { flexGrow: 1 },
 });

@@ -10,21 +10,22 @@ export default function HangUpButton({ isCompact = false, isStacked = false }) {
   const { isSenior } = useSession();
   const { isLandscape, isTablet } = useLayout();
   const { hangUp } = useCallController();
-  const isLarge = isSenior && (isTablet || !isLandscape);
+  const fullShape = isTablet ? 'large' : 'regular';
+  const isTall = isSenior && !isTablet && !isLandscape;
   return (
     <Button
       variant="danger"
-      shape={isCompact ? 'compact' : 'regular'}
+      shape={isCompact ? 'compact' : fullShape}
       icon="call"
       label={translate('calls.hangUp')}
       isStacked={isStacked}
       onPress={hangUp}
-      style={isCompact ? styles.compact : isLarge && styles.large}
+      style={isCompact ? styles.compact : isTall && styles.tall}
     />
   );
 }
 
 const styles = StyleSheet.create({
   compact: { alignSelf: 'flex-start' },
-  large: { minHeight: 92 },
+  tall: { minHeight: 92 },
 });

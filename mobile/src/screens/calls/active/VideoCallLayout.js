@@ -1,25 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 import { ScaledText, ScreenFrame } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
-import { spacing } from '../../../theme';
+import { usePalette } from '../../../context/PaletteContext';
+import { radius, spacing } from '../../../theme';
 import VideoTile from './VideoTile';
 
-const SIDE_PANEL_WIDTHS = { phone: 300, tablet: 360 };
-const SELF_VIEW_RATIO = 0.24;
+const SIDE_PANEL_WIDTH = 300;
+const SELF_VIEW_RATIO = 0.22;
 
-/** The other member's video with the self view inset; actions go below it, or beside it. */
+/** The other member's video, as large as the window allows; actions go below it, or beside it. */
 export default function VideoCallLayout({ media, peer, status, notice, actions }) {
+  const palette = usePalette();
   const { width, height, isLandscape, isTablet } = useLayout();
-  const sidePanelWidth = SIDE_PANEL_WIDTHS[isTablet ? 'tablet' : 'phone'];
+  const hasSidePanel = isLandscape && !isTablet;
   const selfViewSize = Math.round(Math.min(width, height) * SELF_VIEW_RATIO);
 
   const header = (
-    <View style={styles.header}>
+    <View
+      style={[
+        styles.header,
+        isTablet && [styles.nameplate, { backgroundColor: palette.screenBackground }],
+      ]}
+    >
       <ScaledText
         role="heading"
         variant="title"
         maxScale={1.2}
-        availableWidth={sidePanelWidth}
+        availableWidth={isTablet ? width / 2 : SIDE_PANEL_WIDTH}
         style={styles.name}
       >
         {peer.displayName}
@@ -33,6 +40,7 @@ export default function VideoCallLayout({ media, peer, status, notice, actions }
     <View style={styles.column}>
       <View style={styles.fill}>
         <VideoTile media={media} peer={peer} style={styles.fill} />
+        {isTablet && header}
         {media.isCameraOn && (
           <VideoTile media={media} isInset style={[styles.selfView, { height: selfViewSize }]} />
         )}
@@ -41,11 +49,11 @@ export default function VideoCallLayout({ media, peer, status, notice, actions }
     </View>
   );
 
-  if (isLandscape) {
+  if (hasSidePanel) {
     return (
       <ScreenFrame body="fixed" maxWidth={Infinity} contentStyle={styles.row}>
         {videos}
-        <View style={[styles.sidePanel, { width: sidePanelWidth }]}>
+        <View style={styles.sidePanel}>
           {header}
           {actions}
         </View>
@@ -53,8 +61,8 @@ export default function VideoCallLayout({ media, peer, status, notice, actions }
     );
   }
   return (
-    <ScreenFrame body="fixed" maxWidth={Infinity}>
-      {header}
+    <ScreenFrame body="fixed" maxWidth={Infinity} contentStyle={isTablet && styles.spaced}>
+      {!isTablet && header}
       {videos}
       {actions}
     </ScreenFrame>
@@ -65,13 +73,23 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.xl },
-  sidePanel: { justifyContent: 'space-between' },
+  spaced: { gap: spacing.lg },
+  sidePanel: { width: SIDE_PANEL_WIDTH, justifyContent: 'space-between' },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
+    columnGap: spacing.lg,
+  },
+  nameplate: {
+    position: 'absolute',
+    left: spacing.md,
+    bottom: spacing.md,
+    maxWidth: '66%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.button,
   },
   name: { flexShrink: 1 },
   selfView: { position: 'absolute', right: spacing.md, bottom: spacing.md, aspectRatio: 1 },

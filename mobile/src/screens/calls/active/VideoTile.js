@@ -9,7 +9,7 @@ import { radius } from '../../../theme';
 import { selectContentFit } from '../../../utils/imageFit';
 import MemberAvatar from '../../shared/MemberAvatar';
 
-const AVATAR_RATIO = 0.6;
+const AVATAR_RATIO = 0.76;
 
 /** The video of peer, or the self view without one. It shows the face while the camera is off. */
 export default function VideoTile({ media, peer, isInset = false, style }) {

@@ -2,61 +2,40 @@ import { StyleSheet, View } from 'react-native';
 import { BasePressable, IconText, ScaledText, SurfaceCard } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
-import { useSession } from '../../../context/SessionContext';
 import { useStartCall } from '../../../hooks/calls/useStartCall';
 import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
 import { spacing } from '../../../theme';
-import { capitalizeFirstLetter } from '../../../utils/text';
 import MemberAvatar from '../../shared/MemberAvatar';
 import CallButtons from '../CallButtons';
 
-const AVATAR_SIZES = { senior: 116, family: 64 };
+const AVATAR_SIZE = 64;
 
-/** A member's face and name, which start a video call, above the call buttons. */
-export default function ContactCard({ member, hasMissedCall, style }) {
-  const { translate, describeRelationship } = useLocale();
-  const { isSenior } = useSession();
+/** On a family phone: a member's face and name, which start a video call, above the call buttons. */
+export default function ContactCard({ member, hasMissedCall }) {
+  const { translate } = useLocale();
   const { shouldStack } = useLayout();
   const startCall = useStartCall();
   const [textSize, handleTextLayout] = useMeasuredSize();
-  const relationship =
-    isSenior &&
-    member.relationship &&
-    capitalizeFirstLetter(describeRelationship(member.relationship));
-  const missedText = hasMissedCall && translate('calls.history.missed');
+  const callLabel = translate('calls.callMember', { name: member.displayName });
+  const missedText = translate('calls.history.missed');
 
   return (
-    <SurfaceCard style={style}>
+    <SurfaceCard>
       <BasePressable
-        label={[
-          translate('calls.callMember', { name: member.displayName }),
-          relationship,
-          missedText,
-        ]
-          .filter(Boolean)
-          .join(', ')}
+        label={hasMissedCall ? `${callLabel}, ${missedText}` : callLabel}
         onPress={() => startCall(member, 'video')}
         style={[styles.identity, !shouldStack && styles.row]}
       >
-        <MemberAvatar
-          member={member}
-          size={AVATAR_SIZES[isSenior ? 'senior' : 'family']}
-          hasRing={isSenior}
-        />
+        <MemberAvatar member={member} size={AVATAR_SIZE} />
         <View onLayout={handleTextLayout} style={!shouldStack && styles.text}>
-          <ScaledText variant={isSenior ? 'title' : 'heading'} availableWidth={textSize.width}>
+          <ScaledText variant="heading" availableWidth={textSize.width}>
             {member.displayName}
           </ScaledText>
-          {relationship ? (
-            <ScaledText color="secondaryText" availableWidth={textSize.width}>
-              {relationship}
-            </ScaledText>
-          ) : null}
-          {missedText ? (
+          {hasMissedCall && (
             <IconText icon="call" color="dangerText" weight="medium">
               {missedText}
             </IconText>
-          ) : null}
+          )}
         </View>
       </BasePressable>
       <CallButtons member={member} />
@@ -65,7 +44,7 @@ export default function ContactCard({ member, hasMissedCall, style }) {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexGrow: 1, columnGap: spacing.lg, rowGap: spacing.sm },
+  identity: { columnGap: spacing.lg, rowGap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
 });

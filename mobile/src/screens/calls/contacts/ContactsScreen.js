@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Banner, EmptyState, QueryState, ScreenFrame } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLayout } from '../../../context/LayoutContext';
@@ -9,13 +8,9 @@ import { useGroup } from '../../../hooks/account/useGroup';
 import { useCallHistory } from '../../../hooks/calls/useCallHistory';
 import { usePlanGate } from '../../../hooks/plans/usePlanGate';
 import { useSyncStatus } from '../../../hooks/sync/useSyncStatus';
-import { useScreenInsets } from '../../../hooks/ui/useScreenInsets';
-import { sizes, spacing } from '../../../theme';
 import ContactCard from './ContactCard';
+import FacePages from './FacePages';
 import RecentCalls from './RecentCalls';
-
-const TWO_COLUMN_WIDTH = 1000;
-const SENIOR_RECENT_CALL_COUNT = 3;
 
 /** Returns the members other than userId, with the senior first. */
 function listContacts(group, userId) {
@@ -28,11 +23,17 @@ function AvailabilityBanner() {
   const { isSenior } = useSession();
   const { isOnline } = useSyncStatus();
   const { hasPlan, openPlanOffer } = usePlanGate();
+  // The senior's screen does not scroll, so a banner takes its space from the faces.
+  const maxScale = isSenior ? 1.2 : undefined;
 
-  if (!isOnline)
-    return <Banner icon="cloud-offline" message={translate('calls.contacts.offline')} />;
+  if (!isOnline) {
+    const message = translate('calls.contacts.offline');
+    return <Banner icon="cloud-offline" message={message} maxScale={maxScale} />;
+  }
   if (hasPlan) return null;
-  if (isSenior) return <Banner message={translate('calls.contacts.unavailable')} />;
+  if (isSenior) {
+    return <Banner message={translate('calls.contacts.unavailable')} maxScale={maxScale} />;
+  }
   return (
     <Banner
       tone="accent"
@@ -63,24 +64,26 @@ function NoContacts({ canInvite }) {
 export default function ContactsScreen() {
   const { translate } = useLocale();
   const { user, isSenior } = useSession();
-  const { sizeClass, textScale } = useLayout();
+  const { shouldStack, sizeClass } = useLayout();
   const groupQuery = useGroup();
   const { calls, missedCalls, markCallsSeen } = useCallHistory();
   const contacts = listContacts(groupQuery.group, user.id);
-  const hasTwoColumns = isSenior && sizeClass === 'wide' && contacts.length > 1 && textScale < 1.5;
-  const maxWidth = hasTwoColumns ? TWO_COLUMN_WIDTH : sizes.readableWidth;
-  const { contentWidth } = useScreenInsets(maxWidth);
-  const cardWidth = hasTwoColumns ? Math.floor((contentWidth - spacing.md) / 2) : '100%';
 
   // Missed calls stay marked for as long as the screen is open.
   const handleClose = useEffectEvent(markCallsSeen);
   useEffect(() => () => handleClose(), []);
 
+  function getTitleKey() {
+    if (!isSenior) return 'calls.contacts.title';
+    if (sizeClass === 'wide') return 'calls.contacts.seniorQuestion';
+    return shouldStack ? 'calls.call' : 'calls.contacts.seniorTitle';
+  }
+
   return (
     <ScreenFrame
-      title={translate(isSenior ? 'calls.contacts.seniorTitle' : 'calls.contacts.title')}
-      body={isSenior ? 'cued' : 'scroll'}
-      maxWidth={maxWidth}
+      title={translate(getTitleKey())}
+      body={isSenior ? 'fixed' : 'scroll'}
+      maxWidth={isSenior ? Infinity : undefined}
     >
       <QueryState
         query={groupQuery}
@@ -88,24 +91,21 @@ export default function ContactsScreen() {
         emptyState={<NoContacts canInvite={groupQuery.isOwner && !isSenior} />}
       >
         <AvailabilityBanner />
-        <View style={styles.cards}>
-          {contacts.map((member) => (
-            <ContactCard
-              key={member.id}
-              member={member}
-              hasMissedCall={missedCalls.some(({ callerId }) => callerId === member.id)}
-              style={{ width: cardWidth }}
-            />
-          ))}
-        </View>
-        {calls.length > 0 && (
-          <RecentCalls calls={isSenior ? calls.slice(0, SENIOR_RECENT_CALL_COUNT) : calls} />
+        {isSenior ? (
+          <FacePages contacts={contacts} missedCalls={missedCalls} />
+        ) : (
+          <>
+            {contacts.map((member) => (
+              <ContactCard
+                key={member.id}
+                member={member}
+                hasMissedCall={missedCalls.some(({ callerId }) => callerId === member.id)}
+              />
+            ))}
+            {calls.length > 0 && <RecentCalls calls={calls} />}
+          </>
         )}
       </QueryState>
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-});

@@ -4,16 +4,14 @@ import { useStoryAuthor } from '../../../hooks/stories/useStoryAuthor';
 import { spacing } from '../../../theme';
 import { selectNarration } from '../../../utils/player/slides';
 import CaptionPanel from '../../player/controls/CaptionPanel';
-import { useInsetSize } from './VideoInsets';
 
 /**
- * The text of slide, with insets above it in portrait and beside it in landscape. Without insets,
- * it leaves their corner free. In portrait, notice covers the foot of the photo above it.
+ * The text of slide, with insets above it in portrait and beside it in landscape.
+ * In portrait, notice covers the foot of the photo above it.
  */
 export default function GuidedCaption({ story, slide, insets, notice }) {
   const { isLandscape, shouldStack } = useLayout();
   const author = useStoryAuthor(story);
-  const cornerWidth = useInsetSize(false);
   const { text } = selectNarration(story, slide);
 
   if (!isLandscape) {
@@ -26,7 +24,7 @@ export default function GuidedCaption({ story, slide, insets, notice }) {
     );
   }
   return (
-    <View style={[styles.row, !insets && { marginRight: cornerWidth }]}>
+    <View style={styles.row}>
       <View style={styles.caption}>
         <CaptionPanel author={author} text={text} />
       </View>

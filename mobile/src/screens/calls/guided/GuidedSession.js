@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useCallController } from '../../../context/CallContext';
-import { useLayout } from '../../../context/LayoutContext';
+import { PaneLayoutProvider, useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useCallControls } from '../../../hooks/calls/useCallControls';
 import { useStory } from '../../../hooks/stories/useStory';
@@ -13,6 +13,7 @@ import PlayTracker from '../../player/PlayTracker';
 import ActiveCall from '../active/ActiveCall';
 import CallNotice from '../active/CallNotice';
 import HangUpButton from '../active/HangUpButton';
+import FacePanel from './FacePanel';
 import GuidedCaption from './GuidedCaption';
 import VideoInsets from './VideoInsets';
 
@@ -21,29 +22,13 @@ import VideoInsets from './VideoInsets';
 const VIDEO_PLAYBACK = Platform.OS === 'ios' ? null : { isPlaying: true, isInCall: true };
 // The notice takes its space from the photo, which is smaller for the host.
 const MAX_NOTICE_SCALES = { host: 1.3, follower: 1.6 };
+const FACE_PANEL_WIDTH_RATIO = 0.35;
 
-function GuidedPlayer({ story, slides, ...callProps }) {
-  const { call, media, guidedState, peer, isCaller } = callProps;
+function StoryPane({ story, slides, slideIndex, insets, notice, media, guidedState, isCaller }) {
   const { translate } = useLocale();
   const { isLandscape, shouldStack } = useLayout();
   const { showSlide, shareViewport } = useCallController();
   const { microphone } = useCallControls(media);
-  const slideIndex = Math.min(guidedState.slideIndex, slides.length - 1);
-  const slide = slides[slideIndex];
-  useAnnouncement(translate('player.position', { number: slideIndex + 1, total: slides.length }));
-
-  // The host's Next button occupies the corner.
-  const isInCorner = isLandscape && !isCaller;
-  const insets = (
-    <VideoInsets media={media} peer={peer} isHost={isCaller} isInCorner={isInCorner} />
-  );
-  const notice = (
-    <CallNotice
-      {...callProps}
-      isVideoUnplayable={slide.isVideo && !VIDEO_PLAYBACK}
-      maxScale={MAX_NOTICE_SCALES[isCaller ? 'host' : 'follower']}
-    />
-  );
   const roleProps = isCaller
     ? {
         onStep: (step) => showSlide(slideIndex + step),
@@ -55,28 +40,56 @@ function GuidedPlayer({ story, slides, ...callProps }) {
     : { followedViewport: guidedState };
 
   return (
-    <>
+    <PlayerLayout
+      slides={slides}
+      slideIndex={slideIndex}
+      exitButton={<HangUpButton isCompact isStacked={isCaller && shouldStack} />}
+      exitLabel={translate('calls.hangUp')}
+      video={VIDEO_PLAYBACK}
+      caption={
+        <GuidedCaption story={story} slide={slides[slideIndex]} insets={insets} notice={notice} />
+      }
+      callToAction={isLandscape && notice}
+      {...roleProps}
+    />
+  );
+}
+
+function GuidedPlayer({ story, slides, ...callProps }) {
+  const { call, media, guidedState, peer, isCaller } = callProps;
+  const { translate } = useLocale();
+  const { width, isLandscape, isTablet } = useLayout();
+  const slideIndex = Math.min(guidedState.slideIndex, slides.length - 1);
+  useAnnouncement(translate('player.position', { number: slideIndex + 1, total: slides.length }));
+
+  // On a phone, the host's buttons need the whole width.
+  const hasPanel = isLandscape && (isTablet || !isCaller);
+  const panelWidth = hasPanel ? Math.round(width * FACE_PANEL_WIDTH_RATIO) : 0;
+  const notice = (
+    <CallNotice
+      {...callProps}
+      isVideoUnplayable={slides[slideIndex].isVideo && !VIDEO_PLAYBACK}
+      maxScale={MAX_NOTICE_SCALES[isCaller ? 'host' : 'follower']}
+    />
+  );
+
+  return (
+    <View style={styles.row}>
       {!isCaller && <PlayTracker storyId={call.storyId} trigger="guided" />}
-      <PlayerLayout
-        slides={slides}
-        slideIndex={slideIndex}
-        exitButton={<HangUpButton isCompact isStacked={isCaller && shouldStack} />}
-        exitLabel={translate('calls.hangUp')}
-        video={VIDEO_PLAYBACK}
-        caption={
-          <GuidedCaption
-            story={story}
-            slide={slide}
-            insets={isInCorner ? null : insets}
-            notice={notice}
-          />
-        }
-        callToAction={isLandscape && notice}
-        {...roleProps}
-      >
-        {isInCorner && insets}
-      </PlayerLayout>
-    </>
+      <PaneLayoutProvider width={width - panelWidth} isLandscape={isLandscape && !isTablet}>
+        <StoryPane
+          {...callProps}
+          story={story}
+          slides={slides}
+          slideIndex={slideIndex}
+          insets={!hasPanel && <VideoInsets media={media} peer={peer} isHost={isCaller} />}
+          notice={!(hasPanel && isTablet) && notice}
+        />
+      </PaneLayoutProvider>
+      {hasPanel && (
+        <FacePanel media={media} peer={peer} width={panelWidth} notice={isTablet && notice} />
+      )}
+    </View>
   );
 }
 
@@ -90,3 +103,7 @@ export default function GuidedSession(callProps) {
     <ActiveCall {...callProps} />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+});
