@@ -26,24 +26,30 @@ function useCanAutoAnswer(callerId) {
 
 /**
  * Rings, speaks announcement, listens for an answer, and repeats; the three never overlap. With
- * auto-answer it rings once, and then counts remainingSec down while it listens.
+ * auto-answer it rings once, and then counts remainingSec down while it listens. Any "no" ends the
+ * countdown at once, and unless it was a whole answer, the call rings on.
  * @returns {{voiceHint: string|null, isListening: boolean, remainingSec: number|null}}
  */
 export function useRingCycle({ callerId, announcement }) {
   const { callMedia } = useServices();
   const { translate } = useLocale();
   const { answerCall, declineCall } = useCallController();
-  const canAutoAnswer = useCanAutoAnswer(callerId);
+  const isAutoAnswerOn = useCanAutoAnswer(callerId);
+  const [hasHeardRefusal, setHasHeardRefusal] = useState(false);
+  const canAutoAnswer = isAutoAnswerOn && !hasHeardRefusal;
   const [isRinging, setIsRinging] = useState(true);
+  // A refusal changes the text only at the next ring, because a new text would stop the listening.
+  const [speaksCountdown] = useKeyedState(`${isRinging}:${isAutoAnswerOn}`, canAutoAnswer);
   const [remainingSec, setRemainingSec] = useKeyedState(canAutoAnswer, AUTO_ANSWER_DELAY_SEC);
   const countdown = translate('calls.incoming.countdown', { count: AUTO_ANSWER_DELAY_SEC });
 
   const { isSpeaking, isListening, voiceHint } = useSpokenPrompt({
     vocabulary: 'call',
-    text: canAutoAnswer ? `${announcement} ${countdown}.` : announcement,
+    text: speaksCountdown ? `${announcement} ${countdown}.` : announcement,
     isPaused: isRinging,
     onAccept: answerCall,
     onDecline: declineCall,
+    onRefusal: () => setHasHeardRefusal(true),
   });
   const isSilent = !isRinging && !isSpeaking;
   const silenceDurationMs = voiceHint ? LISTENING_DURATION_MS : SILENCE_DURATION_MS;

@@ -13,10 +13,11 @@ import { useRecognition } from './useRecognition';
  *
  * @param {object} options
  * @param {string} options.text Followed by "Say yes or no" when the recognizer can be relied on.
- * @param {'yesNo'|'acknowledge'|'call'} [options.vocabulary]
+ * @param {import('../../utils/prompts/voiceAnswers').VocabularyName} [options.vocabulary]
  * @param {boolean} [options.isPaused] Stops speaking and listening; text is repeated afterwards.
  * @param {() => void} options.onAccept
  * @param {() => void} [options.onDecline]
+ * @param {() => void} [options.onRefusal] Called for any "no", even one that is not an answer.
  * @param {() => void} [options.onTimeout] Called after PROMPT_TIMEOUT_MS.
  * @returns {{isSpeaking: boolean, isListening: boolean, voiceHint: string|null}} voiceHint is for
  *   PromptLayout, which shows it while isListening. It is null when only the buttons work.
@@ -27,6 +28,7 @@ export function useSpokenPrompt({
   isPaused = false,
   onAccept,
   onDecline,
+  onRefusal,
   onTimeout,
 }) {
   const { translate } = useLocale();
@@ -58,6 +60,8 @@ export function useSpokenPrompt({
     else onDecline?.();
   });
 
+  const handleRefusal = useEffectEvent(() => onRefusal?.());
+
   const handleFailure = useEffectEvent(({ canRestart }) => {
     recordResult(false);
     if (!canRestart) setHasStoppedListening(true);
@@ -70,6 +74,7 @@ export function useSpokenPrompt({
       onStart: () => setHasStarted(true),
       onConfirm: () => recordResult(true),
       onAnswer: (answer) => handleAnswer(answer),
+      onRefusal: () => handleRefusal(),
       onFailure: (failure) => handleFailure(failure),
     });
   }, [shouldListen, startListening, vocabulary, recordResult, setHasStarted]);

@@ -3,6 +3,7 @@ export default {
     yesNo: 'Say “yes” or “no”',
     acknowledge: 'Say “okay”',
     call: 'Say “answer” or “decline”',
+    doneLater: 'Say “done” or “later”',
   },
   setup: {
     title: 'Spoken answers',

@@ -3,6 +3,7 @@ export default {
     yesNo: 'Dites «\u00A0oui\u00A0» ou «\u00A0non\u00A0»',
     acknowledge: 'Dites «\u00A0d’accord\u00A0»',
     call: 'Dites «\u00A0répondre\u00A0» ou «\u00A0refuser\u00A0»',
+    doneLater: 'Dites «\u00A0c’est fait\u00A0» ou «\u00A0plus tard\u00A0»',
   },
   setup: {
     title: 'Réponses à voix haute',

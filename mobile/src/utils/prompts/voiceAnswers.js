@@ -1,58 +1,93 @@
-import { ECHO_WORDS, NEGATION_WORDS, VOCABULARIES } from './vocabularies';
+// A transcript is an answer only when all of it consists of known phrases that agree. One unknown
+// word can reverse or question the rest ("I'm okay", "are you sure"), so it makes the whole no answer.
+import en from './vocabularies/en';
+import fr from './vocabularies/fr';
 
-// A longer transcript is conversation or television.
-const MAX_ANSWER_WORD_COUNT = 10;
-const NEGATION_LOOKBEHIND_COUNT = 2;
+/**
+ * @typedef {object} Vocabulary The phrases of one kind of prompt in one language. All but
+ *   `expected` are patterns, in which `(a|b)` is a choice and `[a|b]` an optional choice.
+ * @property {string[]} expected Plain answers that bias the recognizer.
+ * @property {string[]} accept
+ * @property {string[]} [decline]
+ * @property {string[]} [withAccept] No answer alone, but can accompany an accepting phrase.
+ * @property {string[]} [withDecline]
+ * @property {string[]} fillers Can accompany either answer.
+ *
+ * @typedef {'yesNo'|'acknowledge'|'call'|'doneLater'} VocabularyName
+ */
+const VOCABULARIES = { en, fr };
 
-/** Splits text into lower-case words without accents, apostrophes or punctuation. */
-function splitWords(text) {
-  const plainText = text.normalize('NFD').replace(/[\u0300-\u036f'’.]/g, '');
-  return plainText.toLowerCase().match(/[a-z0-9]+/g) ?? [];
+// Bounds the backtracking of the regular expressions.
+const MAX_ANSWER_WORD_COUNT = 14;
+const PATTERN_SYNTAX = { '(': '(?:', ')': ')', '[': '(?:', ']': ')?', '|': '|', '?': '\\? ' };
+const NO_MATCH_SOURCE = '(?!)';
+
+// Compiled at first use, which keeps it out of the app's launch.
+const grammars = {};
+
+/** Removes case, accents, apostrophes and periods, as in "O.K.". */
+function normalizeText(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’.]/g, '')
+    .toLowerCase();
 }
 
-const negationWords = NEGATION_WORDS.flatMap(splitWords);
-
-/** Lists the phrases of every language, longest first: bilingual users answer in either. */
-function listPhrases(vocabulary) {
-  return Object.values(VOCABULARIES[vocabulary])
-    .flatMap(Object.entries)
-    .flatMap(([intent, texts]) => texts.map((text) => ({ intent, words: splitWords(text) })))
-    .sort((first, second) => second.words.length - first.words.length);
+/** Drops repeats. A question mark counts as a word, so that "Done?" is not "Done". */
+function splitWords(transcript) {
+  const words = normalizeText(transcript).match(/[\p{L}\p{N}]+|\?/gu) ?? [];
+  return words.filter((word, index) => word !== words[index - 1]);
 }
 
-/** Maps words to tokens: one intent for each phrase, and `negation` or `neutral` for other words. */
-function tokenizeWords(words, phrases) {
-  if (words.length === 0) return [];
-  const phrase = phrases.find((candidate) =>
-    candidate.words.every((word, index) => word === words[index]),
+/** Returns the source of a regular expression that matches one phrase under any of keys. */
+function compilePhrases(vocabularyName, ...keys) {
+  // Bilingual users answer in either language.
+  const patterns = Object.values(VOCABULARIES).flatMap((vocabularies) =>
+    keys.flatMap((key) => vocabularies[vocabularyName][key] ?? []),
   );
-  const token = phrase?.intent ?? (negationWords.includes(words[0]) ? 'negation' : 'neutral');
-  return [token, ...tokenizeWords(words.slice(phrase?.words.length ?? 1), phrases)];
+  if (patterns.length === 0) return NO_MATCH_SOURCE;
+  const tokens = normalizeText(patterns.join('|')).match(/\w+|[()[\]|?]/g);
+  return `(?:${tokens.map((token) => PATTERN_SYNTAX[token] ?? `${token} `).join('')})`;
 }
 
-/** A negation precedes its phrase ("not okay") or directly follows it ("ne réponds pas"). */
-function applyNegation(token, index, tokens) {
-  const nearbyTokens = tokens.slice(Math.max(0, index - NEGATION_LOOKBEHIND_COUNT), index + 2);
-  const isNegated = nearbyTokens.includes('negation') || nearbyTokens.includes('denial');
-  return token === 'denial' || (token === 'accept' && isNegated) ? 'decline' : token;
+/** Each expression is for words that are each followed by a space. */
+function compileGrammar(vocabularyName) {
+  function compileAnswer(answer, companionKey) {
+    const phrase = compilePhrases(vocabularyName, answer);
+    const companion = compilePhrases(vocabularyName, companionKey, 'fillers');
+    return new RegExp(`^${companion}*${phrase}(?:${phrase}|${companion})*$`);
+  }
+
+  return {
+    accept: compileAnswer('accept', 'withAccept'),
+    decline: compileAnswer('decline', 'withDecline'),
+    refusal: new RegExp(`(?:^| )${compilePhrases(vocabularyName, 'decline')}`),
+  };
+}
+
+function matchesGrammar(words, vocabularyName, rule) {
+  grammars[vocabularyName] ??= compileGrammar(vocabularyName);
+  return grammars[vocabularyName][rule].test(`${words.join(' ')} `);
 }
 
 /**
- * @param {'yesNo'|'call'} vocabulary
- * @returns {'accept'|'decline'|null} null when transcript holds neither answer, or both.
+ * @param {VocabularyName} vocabularyName
+ * @returns {'accept'|'decline'|null} For doneLater, `accept` is Done and `decline` is Later.
  */
-export function parseVoiceAnswer(transcript, vocabulary) {
+export function parseVoiceAnswer(transcript, vocabularyName) {
   const words = splitWords(transcript);
   if (words.length > MAX_ANSWER_WORD_COUNT) return null;
-  if (words.some((word) => ECHO_WORDS.includes(word))) return null;
-
-  const tokens = tokenizeWords(words, listPhrases(vocabulary)).map(applyNegation);
-  const answers = ['accept', 'decline'].filter((answer) => tokens.includes(answer));
+  const answers = ['accept', 'decline'].filter((rule) =>
+    matchesGrammar(words, vocabularyName, rule),
+  );
   return answers.length === 1 ? answers[0] : null;
 }
 
-/** Returns the phrases that bias the recognizer. */
-export function listExpectedPhrases(vocabulary, language) {
-  const { accept, decline } = VOCABULARIES[vocabulary][language];
-  return [...accept, ...decline];
+/** Returns whether a declining phrase occurs anywhere in transcript, whatever surrounds it. */
+export function containsRefusal(transcript, vocabularyName) {
+  return matchesGrammar(splitWords(transcript), vocabularyName, 'refusal');
+}
+
+export function listExpectedPhrases(vocabularyName, language) {
+  return VOCABULARIES[language][vocabularyName].expected;
 }
