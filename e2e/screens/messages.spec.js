@@ -20,7 +20,7 @@ const test = baseTest.extend({
 });
 
 test('message reader', async ({ createHousehold, openDevice, translate }) => {
-  const { rose } = await createHousehold({ demoData });
+  const { claire, rose } = await createHousehold({ demoData });
   const page = await openDevice({ account: rose, viewportName: 'small' });
   await expect(
     page.getByLabel(translate('home.actions.unreadMessages', { count: 1 })),
@@ -35,6 +35,11 @@ test('message reader', async ({ createHousehold, openDevice, translate }) => {
   await tapMatchingButton(page, translate('common.next'));
   await expect(page.getByText(translate('messages.unknownSenderAdvice'))).toBeVisible();
   await captureScreen(page, 'messages-unknown');
+
+  const { items } = (await claire.api.get('/messages')).data;
+  await claire.api.delete(`/messages/${items.find(({ sender }) => !sender.name).id}`);
+  await expect(page.getByText(translate('messages.removed.title'))).toBeVisible();
+  await captureScreenVariants(page, 'messages-removed');
 });
 
 test('attachments that were left out', async ({ createHousehold, openDevice, translate }) => {

@@ -39,6 +39,7 @@ export default {
     title: 'No messages yet',
     message: 'Texts and photos that people send you will appear here.',
   },
+  removed: { title: 'This message was removed', action: 'See my other messages' },
   speech: {
     link: 'A web link.',
     namedSender: 'A message from {{name}}.',

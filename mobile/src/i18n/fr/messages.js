@@ -39,6 +39,7 @@ export default {
     title: 'Aucun message',
     message: 'Les messages et les photos qu’on vous envoie apparaîtront ici.',
   },
+  removed: { title: 'Ce message a été retiré', action: 'Voir mes autres messages' },
   speech: {
     link: 'Un lien Internet.',
     namedSender: '{{name}} vous a envoyé un message.',

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CuedScrollView, ScreenFrame } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
@@ -15,18 +15,12 @@ import ReaderControls from './ReaderControls';
 const PREFETCH_MESSAGE_COUNT = 5;
 
 /**
- * Shows one of messages at a time, so that "read" means that the senior had it on screen.
- * It starts at initialMessageId, or at the newest unread one. With readsAloud, each is spoken.
+ * Shows one of messages at a time, so that "read" means that the senior had it on screen. With
+ * readsAloud, each is spoken. onOpen(messageId) asks for another.
  */
-export default function MessageReader({ messages, initialMessageId, readsAloud, loadNextPage }) {
+export default function MessageReader({ messages, message, readsAloud, onOpen, loadNextPage }) {
   const { translate } = useLocale();
   const { isLandscape } = useLayout();
-  const [messageId, setMessageId] = useState(
-    initialMessageId ?? messages.find(({ isRead }) => !isRead)?.id,
-  );
-  const message = messages.find(({ id }) => id === messageId) ?? messages[0];
-  // Holding the id keeps this message on screen when a newer one arrives.
-  if (message.id !== messageId) setMessageId(message.id);
   const index = messages.indexOf(message);
   const [isReadingAloud, setIsReadingAloud] = useKeyedState(message.id, readsAloud);
 
@@ -40,7 +34,7 @@ export default function MessageReader({ messages, initialMessageId, readsAloud, 
     if (messages.length - index <= PREFETCH_MESSAGE_COUNT) loadNextPage();
   }, [index, messages, loadNextPage]);
 
-  const buildOpenHandler = (target) => target && (() => setMessageId(target.id));
+  const buildOpenHandler = (target) => target && (() => onOpen(target.id));
 
   return (
     <ScreenFrame

@@ -1,26 +1,50 @@
+import { useState } from 'react';
 import { EmptyState, QueryState, ScreenFrame } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useMessages } from '../../hooks/messages/useMessages';
 import MessageReader from './MessageReader';
 
-/** The senior's messages. params.messageId opens one, and params.readsAloud speaks it. */
+function findFirstMessageId(messages) {
+  return (messages.find(({ isRead }) => !isRead) ?? messages[0]).id;
+}
+
+/**
+ * The senior's messages, from params.messageId or the newest unread one. params.readsAloud speaks
+ * them. Only the senior's own press moves to another message, because showing one marks it as read.
+ */
 export default function MessagesScreen({ route }) {
-  const { messageId, readsAloud = false } = route.params ?? {};
+  const { messageId: initialMessageId, readsAloud = false } = route.params ?? {};
   const { translate } = useLocale();
   const { messages, loadNextPage, ...query } = useMessages();
+  const [messageId, setMessageId] = useState(initialMessageId);
+  const hasMessages = messages.length > 0;
+  const openFirstMessage = () => setMessageId(findFirstMessageId(messages));
+  if (!messageId && hasMessages) openFirstMessage();
+  const message = messages.find(({ id }) => id === messageId);
 
-  if (messages.length > 0) {
+  if (message) {
     return (
       <MessageReader
         messages={messages}
-        initialMessageId={messageId}
+        message={message}
         readsAloud={readsAloud}
+        onOpen={setMessageId}
         loadNextPage={loadNextPage}
       />
     );
   }
 
-  const emptyState = (
+  const emptyState = hasMessages ? (
+    <EmptyState
+      icon="chatbubble"
+      title={translate('messages.removed.title')}
+      action={{
+        icon: 'chatbubbles',
+        label: translate('messages.removed.action'),
+        onPress: openFirstMessage,
+      }}
+    />
+  ) : (
     <EmptyState
       icon="chatbubble"
       title={translate('messages.empty.title')}

@@ -126,3 +126,29 @@ test('a long link does not shrink the text around it', async () => {
   const { style } = (await screen.findByText('Look')).props;
   expect(StyleSheet.flatten(style).fontSize).toBeGreaterThan(24);
 });
+
+describe('when the family deletes the open message', () => {
+  async function renderDeletion() {
+    const app = await renderWithMessages([{ body: 'Older' }, { body: 'Newer' }], { route: 'Home' });
+    await pressAndWait('Messages, 2 new messages');
+    app.server.messages.shift();
+    await act(async () => app.server.notifyChange(app.senior.groupId, 'messages'));
+    await advanceSeconds(2);
+    return app;
+  }
+
+  test('the next one stays unread', async () => {
+    const { server } = await renderDeletion();
+
+    expect(server.getRequests(RECEIPT_ROUTE)).toHaveLength(1);
+    expect(screen.getByText('This message was removed')).toBeOnTheScreen();
+  });
+
+  test('a button opens the next one', async () => {
+    await renderDeletion();
+
+    await pressAndWait('See my other messages');
+
+    expect(screen.getByText('Older')).toBeOnTheScreen();
+  });
+});
