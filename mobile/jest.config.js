@@ -42,6 +42,7 @@ function buildProject(platform, testMatch) {
 
 module.exports = {
   maxWorkers: '100%',
+  // With an empty cache, a test also transpiles the React Native components that it is first to use.
   testTimeout: 30_000,
   projects: [
     buildProject('ios', ['<rootDir>/test/**/*.test.js']),

@@ -14,6 +14,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// For renderApp. It is registered here, so that it precedes every import of the session shell.
 jest.mock('../../src/navigation/ScreenStack', () => require('./ProbedScreenStack'));
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
