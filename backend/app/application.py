@@ -32,6 +32,7 @@ from app.routes.accounts import (
 from app.routes.body_limit import BodyLimitMiddleware
 from app.routes.calendar import event_routes, notice_card_routes, schedule_routes
 from app.routes.error_handlers import register_error_handlers
+from app.routes.exchange import activity_routes, note_routes, reply_routes
 from app.routes.media import (
     album_routes,
     guest_routes,
@@ -111,6 +112,9 @@ def build_http_api() -> FastAPI:
     app.include_router(notice_card_routes.router)
     app.include_router(schedule_routes.router)
     app.include_router(call_routes.router)
+    app.include_router(activity_routes.router)
+    app.include_router(note_routes.router)
+    app.include_router(reply_routes.router)
     app.include_router(health_routes.router)
     app.include_router(album_routes.router)
     app.include_router(guest_routes.router)

@@ -9,6 +9,12 @@ from app.models.calendar.event import Event
 from app.models.calendar.notice_card import NoticeCard
 from app.models.calendar.schedule import Schedule
 from app.models.call import Call
+from app.models.exchange.activity_entry import ActivityEntry
+from app.models.exchange.follow_up import FollowUp
+from app.models.exchange.note import Note
+from app.models.exchange.reply import Reply
+from app.models.exchange.story_receipt import StoryReceipt
+from app.models.exchange.story_view import StoryView
 from app.models.group import Group
 from app.models.idempotency_record import IdempotencyRecord
 from app.models.media.album import Album

@@ -41,6 +41,7 @@ class Call(GroupScoped):
     __tablename__ = "calls"
     __table_args__ = (
         Index("ix_calls_open_group_id", "group_id", postgresql_where=text("ended_at IS NULL")),
+        Index(None, "group_id", "started_at"),
     )
     row_limit = HistoryLimit(10_000, "started_at")
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.clock import get_current_time
@@ -18,6 +18,8 @@ class NotificationKind(StrEnum):
     GUEST_PHOTOS = auto()
     DEVICE_ALERT = auto()
     DEVICE_RECOVERY = auto()
+    VOICE_REPLY = auto()
+    CALL_REQUEST = auto()
 
 
 class Notification(GroupScoped):
@@ -35,4 +37,6 @@ class Notification(GroupScoped):
     story_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("stories.id", ondelete="SET NULL"), index=True
     )
+    # False when its cause is an activity item of its own.
+    is_in_activity: Mapped[bool] = mapped_column(server_default=true())
     created_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)

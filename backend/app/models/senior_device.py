@@ -29,6 +29,7 @@ class SeniorDevice(GroupScoped):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     socket_id: Mapped[str | None]
     last_seen_at: Mapped[datetime]
+    last_touch_at: Mapped[datetime | None]
     battery_percent: Mapped[int | None]
     is_charging: Mapped[bool]
     is_pinned: Mapped[bool]

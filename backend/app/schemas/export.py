@@ -6,6 +6,7 @@ from uuid import UUID
 
 from pydantic import Field, PlainSerializer, SerializationInfo
 
+from app.models.exchange.reply import ReplyKind
 from app.models.stories.story import StoryMode
 from app.models.user import Relationship, Role
 from app.schemas.base import ApiModel
@@ -71,3 +72,34 @@ class MessageExport(ApiModel):
 
 class MessageExportList(ApiModel):
     items: list[MessageExport]
+
+
+class NoteExport(ApiModel):
+    id: UUID
+    author_name: str
+    text: str
+    recording: FileReference | None
+    sent_at: datetime
+    expires_at: datetime
+    seen_at: datetime | None
+
+
+class NoteExportList(ApiModel):
+    items: list[NoteExport]
+
+
+class ReplyExport(ApiModel):
+    """recipientName is null for a reply to the whole family."""
+
+    id: UUID
+    kind: ReplyKind
+    sender_name: str
+    recipient_name: str | None
+    story_id: UUID | None
+    note_id: UUID | None
+    recording: FileReference | None
+    created_at: datetime
+
+
+class ReplyExportList(ApiModel):
+    items: list[ReplyExport]

@@ -58,6 +58,7 @@ class DeviceReportWrite(ApiModel):
     # Not a TimeZoneName: an unknown zone must not reject the report and cause an offline alert.
     time_zone: Identifier
     is_new_device: bool
+    last_touch_at: Instant | None = None
 
 
 class DeviceReportRead(ApiModel):

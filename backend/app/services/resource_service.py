@@ -70,6 +70,16 @@ async def get_resource(
     return row
 
 
+async def get_resource_or_tombstone(
+    unit_of_work: UnitOfWork, model: type[ResourceT], group_id: UUID, resource_id: UUID
+) -> ResourceT:
+    """A device that was offline can refer to a row that has since been deleted."""
+    row = await unit_of_work.session.get(model, resource_id)
+    if row is None or row.group_id != group_id:
+        raise NotFoundError(model.__name__, resource_id)
+    return row
+
+
 async def lock_resource(
     unit_of_work: UnitOfWork, model: type[RowT], group_id: UUID, resource_id: UUID
 ) -> RowT | None:

@@ -5,6 +5,7 @@ from dev.demo import (
     calls_demo,
     care_demo,
     events_demo,
+    exchange_demo,
     invites_demo,
     messages_demo,
     notice_cards_demo,
@@ -27,6 +28,7 @@ FEATURE_SEEDERS = {
     "care": care_demo.seed_demo_data,
     "invites": invites_demo.seed_demo_data,
     "stats": stats_demo.seed_demo_data,
+    "exchange": exchange_demo.seed_demo_data,
 }
 
 

@@ -59,3 +59,14 @@ async def test_invalid_schedule_is_rejected(owner, changes):
     response = await put_row(owner, "/schedules", body)
 
     assert get_error(response) == (422, "validation_failed")
+
+
+async def test_schedule_of_whatever_is_new_outlives_its_former_story(owner):
+    story = await create_empty_story(owner)
+    schedule = await save_row(owner, "/schedules", build_schedule_body(story))
+    await save_row(owner, "/schedules", schedule | {"storyId": None})
+
+    await owner.client.delete(f"/stories/{story['id']}")
+
+    [schedule] = (await owner.client.get("/schedules")).json()["items"]
+    assert (schedule["storyId"], schedule["enabled"]) == (None, True)

@@ -14,6 +14,7 @@ from tests.calendar.requests import (
     build_schedule_body,
     save_row,
 )
+from tests.exchange.requests import build_note_body
 from tests.media.requests import (
     build_album_body,
     create_album,
@@ -52,6 +53,12 @@ async def build_album_case(_account):
 async def build_event_case(_account):
     optional_fields = {"allDay": True, "note": "Scones", "reminderMin": 30} | SERIES_FIELDS
     return ResourceCase("/events", build_event_body(), optional_fields, TITLE_EDITS)
+
+
+async def build_note_case(account):
+    optional_fields = {"recordingId": (await upload_recording(account))["id"]}
+    edits = ({"text": "First"}, {"text": "Second"})
+    return ResourceCase("/notes", build_note_body(), optional_fields, edits)
 
 
 async def build_notice_card_case(_account):
@@ -95,6 +102,7 @@ class StoredRow:
     params=[
         build_album_case,
         build_event_case,
+        build_note_case,
         build_notice_card_case,
         build_schedule_case,
         build_story_case,

@@ -9,12 +9,13 @@ from tests.support.filled_database import fill_every_table
 
 MODELS = [mapper.class_ for mapper in Base.registry.mappers]
 TABLES_BOUNDED_OTHERWISE = {
-    # They have at most one row for a deployment, group, member or phone number.
+    # They have at most one row for a deployment, group, member, story or phone number.
     "deployments",
     "groups",
     "inboxes",
     "pairing_codes",
     "senior_devices",
+    "story_receipts",
     "withheld_numbers",
     # A rate limit bounds their new rows, and a periodic task deletes the old ones.
     "device_sessions",

@@ -4,6 +4,7 @@ import pytest
 
 from app.models.base import Base
 from tests.accounts.requests import create_invite
+from tests.exchange.requests import NOTE_TEXT
 from tests.isolation.snapshot import fetch_all_rows, take_group_snapshot
 from tests.media.requests import list_item_directories
 from tests.privacy.household_content import STORY_NARRATION, STORY_TITLE, create_core_content
@@ -63,14 +64,17 @@ async def test_no_table_holds_anything_of_deleted_member(factory, household, own
         RELATIVE_NAME,
         STORY_TITLE,
         STORY_NARRATION,
+        NOTE_TEXT,
     ]
     rows = await fetch_all_rows(runtime.engine)
     assert [row for row in rows if any(value in repr(row) for value in personal_values)] == []
 
 
-async def test_deleted_member_leaves_no_profile_photo_story_photo_or_recording(household, settings):
+async def test_deleted_member_leaves_no_profile_photo_story_photo_or_recordings(
+    household, settings
+):
     directory_count = len(list_item_directories(settings))
 
     await household.relative.client.delete("/me", params={"removeStories": True})
 
-    assert len(list_item_directories(settings)) == directory_count - 3
+    assert len(list_item_directories(settings)) == directory_count - 4

@@ -61,7 +61,9 @@ async def test_archive_has_readable_paths(household):
         "events.json",
         "group.json",
         "messages.json",
+        "notes.json",
         "notice-cards.json",
+        "replies.json",
         "schedules.json",
         "stories.json",
     ]

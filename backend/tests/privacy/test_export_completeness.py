@@ -15,12 +15,16 @@ UNEXPORTED_TABLES = {
     "sign_in_codes",
     "upload_links",
     # They record the app's use or a setting, and hold nothing that the family wrote.
+    "activity_entries",
     "calls",
+    "follow_ups",
     "inboxes",
     "notifications",
     "play_logs",
     "senior_devices",
     "story_reactions",
+    "story_receipts",
+    "story_views",
     # They are the server's own state.
     "deleted_messages",
     "deployments",

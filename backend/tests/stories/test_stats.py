@@ -96,3 +96,23 @@ async def test_top_story_has_its_cover(owner):
     [top_story] = (await fetch_json(owner, "/stats"))["topStories"]
 
     assert top_story["cover"]["id"] == story["cover"]["id"]
+
+
+async def test_seniors_plays_are_counted_apart(household):
+    story = await create_story(household.owner)
+    for account in (household.senior, household.owner, household.relative):
+        await log_play(account, story)
+
+    stats = await fetch_json(household.owner, "/stats")
+
+    for counts in (stats["dailyPlayCounts"][-1], stats["topStories"][0]):
+        assert (counts["playCount"], counts["seniorPlayCount"]) == (3, 1)
+
+
+async def test_deleted_members_plays_are_not_those_of_a_missing_senior(factory, owner):
+    relative = await factory.create_member(owner.group_id)
+    await log_play(relative, await create_story(owner))
+
+    await relative.client.delete("/me")
+
+    assert (await fetch_json(owner, "/stats"))["dailyPlayCounts"][-1]["seniorPlayCount"] == 0

@@ -5,6 +5,8 @@ from app.models.media.pending_erasure import PendingErasure
 from app.models.messages.withheld_number import WithheldNumber
 from app.models.user import User
 from tests.accounts.requests import create_invite, create_pairing_code
+from tests.care.requests import change_settings
+from tests.exchange.requests import save_note, send_voice_reply
 from tests.guest_uploads.requests import Guest, create_link, get_link_token, upload_guest_photo
 from tests.media.requests import build_album_body
 from tests.messages.requests import (
@@ -50,4 +52,6 @@ async def fill_every_table(factory, household, build_client, connect_socket):
         PendingErasure(storage_key=uuid4().hex),
     )
     await accept_named_senders_only(relative)
+    await send_voice_reply(household.senior, noteId=(await save_note(relative))["id"])
+    await change_settings(owner, fontScale=150)
     return guest

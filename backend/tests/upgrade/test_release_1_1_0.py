@@ -152,3 +152,31 @@ async def test_unused_pairing_code_pairs_device(deployment):
     response = await deployment.build_client().post("/auth/pair", json=body)
 
     assert response.json()["user"]["displayName"] == "Odette"
+
+
+async def test_history_has_every_stored_notification(deployment):
+    client = deployment.build_client("owner")
+
+    items = (await fetch_response(client, "/activity"))["items"]
+
+    expected = EXPECTED["responses"]["owner"]["/notifications"]["items"]
+    notifications = [item["notification"] for item in items if item["notification"]]
+    assert notifications == expected != []
+
+
+async def test_stored_plays_of_the_senior_are_seen_and_in_the_history(deployment):
+    client = deployment.build_client("owner")
+    days = (await fetch_response(client, "/stats"))["dailyPlayCounts"]
+
+    receipts = (await fetch_response(client, "/story-receipts"))["items"]
+    items = (await fetch_response(client, "/activity"))["items"]
+
+    views = [item for item in items if item["kind"] == "story_view"]
+    assert sum(view["count"] for view in views) == sum(day["seniorPlayCount"] for day in days) > 0
+    assert {row["id"] for row in receipts if row["seenAt"]} == {view["storyId"] for view in views}
+
+
+async def test_stored_story_is_published_at_its_last_edit(deployment):
+    stories = (await fetch_response(deployment.build_client("senior"), "/stories"))["items"]
+
+    assert {story["publishedAt"] == story["updatedAt"] for story in stories} == {True}

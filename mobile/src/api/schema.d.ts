@@ -566,6 +566,156 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/activity": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Activity
+         * @description List the senior's activity and the caller's notifications, newest first.
+         */
+        get: operations["list_activity"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/activity/today": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Today */
+        get: operations["get_today"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/follow-ups/{item_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /**
+         * Close Follow Up
+         * @description Close an activity item for the caller, if it is open.
+         */
+        delete: operations["close_follow_up"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Notes
+         * @description List the notes that have not expired, oldest first.
+         */
+        get: operations["list_notes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notes/{note_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Note */
+        get: operations["get_note"];
+        /** Put Note */
+        put: operations["put_note"];
+        post?: never;
+        /** Delete Note */
+        delete: operations["delete_note"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/replies/{reply_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Put Reply */
+        put: operations["put_reply"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/deliveries/{delivery_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Put Delivery
+         * @description Mark stories and notes as delivered. delivery_id only names the write in the outbox.
+         */
+        put: operations["put_delivery"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/story-receipts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Story Receipts */
+        get: operations["list_story_receipts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -1327,6 +1477,74 @@ export interface paths {
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /**
+         * ActivityItemRead
+         * @description docs/exchange.md lists the fields that each kind sets.
+         */
+        ActivityItemRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["ActivityKind"];
+            /**
+             * Occurredat
+             * Format: date-time
+             */
+            occurredAt: string;
+            /**
+             * Isopen
+             * @description Whether the reader has yet to act on it.
+             * @default false
+             */
+            isOpen: boolean;
+            /** Memberid */
+            memberId: string | null;
+            /** Storyid */
+            storyId: string | null;
+            /** Noteid */
+            noteId: string | null;
+            /** Notetext */
+            noteText: string | null;
+            recording: components["schemas"]["MediaItemRead"] | null;
+            /**
+             * Count
+             * @default 1
+             */
+            count: number;
+            /**
+             * Iscompleted
+             * @default false
+             */
+            isCompleted: boolean;
+            /**
+             * Hasreaction
+             * @default false
+             */
+            hasReaction: boolean;
+            call: components["schemas"]["CallRead"] | null;
+            notification: components["schemas"]["NotificationRead"] | null;
+            /**
+             * Details
+             * @default {}
+             */
+            details: {
+                [key: string]: unknown;
+            };
+        };
+        /**
+         * ActivityKind
+         * @enum {string}
+         */
+        ActivityKind: "acknowledgement" | "voice" | "call_request" | "story_view" | "call" | "notification" | "settings_change";
+        /** ActivityList */
+        ActivityList: {
+            /** Items */
+            items: components["schemas"]["ActivityItemRead"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /** AlbumList */
         AlbumList: {
             /** Items */
@@ -1474,6 +1692,24 @@ export interface components {
             date: string;
             /** Playcount */
             playCount: number;
+            /** Seniorplaycount */
+            seniorPlayCount: number;
+        };
+        /**
+         * DeliveryWrite
+         * @description What the senior's device has downloaded. An id that the group lacks is ignored.
+         */
+        DeliveryWrite: {
+            /**
+             * Storyids
+             * @default []
+             */
+            storyIds: string[];
+            /**
+             * Noteids
+             * @default []
+             */
+            noteIds: string[];
         };
         /** DepartureRequest */
         DepartureRequest: {
@@ -1516,6 +1752,8 @@ export interface components {
             timeZone: string;
             /** Isnewdevice */
             isNewDevice: boolean;
+            /** Lasttouchat */
+            lastTouchAt?: string | null;
         };
         /** DeviceState */
         DeviceState: {
@@ -1893,6 +2131,81 @@ export interface components {
             /** Mediaurls */
             readonly mediaUrls: string[];
         };
+        /** NoteList */
+        NoteList: {
+            /** Items */
+            items: components["schemas"]["NoteRead"][];
+        };
+        /**
+         * NoteRead
+         * @description An edit of text or recordingId sets sentAt, and clears deliveredAt and seenAt.
+         */
+        NoteRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Version */
+            version: number;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Authorid
+             * Format: uuid
+             */
+            authorId: string;
+            /** Text */
+            text: string;
+            /** Recordingid */
+            recordingId: string | null;
+            recording: components["schemas"]["MediaItemRead"] | null;
+            /**
+             * Expiresat
+             * Format: date-time
+             */
+            expiresAt: string;
+            /**
+             * Sentat
+             * Format: date-time
+             */
+            sentAt: string;
+            /** Deliveredat */
+            deliveredAt: string | null;
+            /** Seenat */
+            seenAt: string | null;
+        };
+        /**
+         * NoteWrite
+         * @description A note needs text, a recording or both.
+         */
+        NoteWrite: {
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Baseversion
+             * @description The version that the client last saw, or 0 for a row that it creates.
+             */
+            baseVersion?: number | null;
+            /**
+             * Text
+             * @default
+             */
+            text: string;
+            /** Recordingid */
+            recordingId?: string | null;
+            /**
+             * Expiresat
+             * Format: date-time
+             */
+            expiresAt: string;
+        };
         /** NoticeCardList */
         NoticeCardList: {
             /** Items */
@@ -1948,7 +2261,7 @@ export interface components {
          * @description Selects a notification's icon, and the screen that it opens.
          * @enum {string}
          */
-        NotificationKind: "story" | "reaction" | "guest_photos" | "device_alert" | "device_recovery";
+        NotificationKind: "story" | "reaction" | "guest_photos" | "device_alert" | "device_recovery" | "voice_reply" | "call_request";
         /** NotificationList */
         NotificationList: {
             /** Items */
@@ -2128,6 +2441,12 @@ export interface components {
             secondsWatched: number;
             trigger: components["schemas"]["PlayTrigger"];
             /**
+             * Iscompleted
+             * @description Whether the last slide was reached.
+             * @default false
+             */
+            isCompleted: boolean;
+            /**
              * Id
              * Format: uuid
              */
@@ -2150,12 +2469,18 @@ export interface components {
             /** Secondswatched */
             secondsWatched: number;
             trigger: components["schemas"]["PlayTrigger"];
+            /**
+             * Iscompleted
+             * @description Whether the last slide was reached.
+             * @default false
+             */
+            isCompleted: boolean;
         };
         /**
          * PlayTrigger
          * @enum {string}
          */
-        PlayTrigger: "featured" | "schedule" | "guided" | "manual";
+        PlayTrigger: "featured" | "schedule" | "guided" | "manual" | "arrival";
         /** ProfileWrite */
         ProfileWrite: {
             /** Displayname */
@@ -2239,6 +2564,61 @@ export interface components {
             /** Appliedat */
             appliedAt: string | null;
         };
+        /**
+         * ReplyKind
+         * @enum {string}
+         */
+        ReplyKind: "acknowledgement" | "voice" | "call_request";
+        /**
+         * ReplyRead
+         * @description recipientId is null for a reply to the whole family.
+         */
+        ReplyRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["ReplyKind"];
+            /** Storyid */
+            storyId: string | null;
+            /** Noteid */
+            noteId: string | null;
+            /** Recipientid */
+            recipientId: string | null;
+            /** Recordingid */
+            recordingId: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** ReplyWrite */
+        ReplyWrite: {
+            kind: components["schemas"]["ReplyKind"];
+            /** Storyid */
+            storyId?: string | null;
+            /** Noteid */
+            noteId?: string | null;
+            /**
+             * Noteversion
+             * @description The version that was shown. A note edited since then stays unseen.
+             */
+            noteVersion?: number | null;
+            /**
+             * Recipientid
+             * @description Defaults to the author of the story or note, or else the whole family.
+             */
+            recipientId?: string | null;
+            /** Recordingid */
+            recordingId?: string | null;
+            /**
+             * Createdat
+             * @description Defaults to the time of the request.
+             */
+            createdAt?: string | null;
+        };
         /** ReviewRequest */
         ReviewRequest: {
             /** Mediaids */
@@ -2258,9 +2638,9 @@ export interface components {
         ScheduleRead: {
             /**
              * Storyid
-             * Format: uuid
+             * @description Null plays whatever is new.
              */
-            storyId: string;
+            storyId: string | null;
             /** Timeofday */
             timeOfDay: string;
             /** Days */
@@ -2287,9 +2667,9 @@ export interface components {
         ScheduleWrite: {
             /**
              * Storyid
-             * Format: uuid
+             * @description Null plays whatever is new.
              */
-            storyId: string;
+            storyId: string | null;
             /** Timeofday */
             timeOfDay: string;
             /** Days */
@@ -2524,6 +2904,8 @@ export interface components {
         /**
          * StatsRead
          * @description dailyPlayCounts ends with today, in the group's time zone.
+         *
+         *     Each playCount includes its seniorPlayCount.
          */
         StatsRead: {
             /** Dailyplaycounts */
@@ -2571,6 +2953,11 @@ export interface components {
              * Format: uuid
              */
             storyId: string;
+            /**
+             * Createdat
+             * @description Defaults to the time of the request.
+             */
+            createdAt?: string | null;
         };
         /** StoryRead */
         StoryRead: {
@@ -2600,6 +2987,11 @@ export interface components {
             mode: components["schemas"]["StoryMode"];
             /** Featured */
             featured: boolean;
+            /**
+             * Publishedat
+             * @description When it could first be played.
+             */
+            publishedAt: string | null;
             /** Slidecount */
             slideCount: number;
             /** Contentversion */
@@ -2614,6 +3006,31 @@ export interface components {
             recording: components["schemas"]["MediaItemRead"] | null;
             /** Slides */
             slides: components["schemas"]["SlideRead"][];
+        };
+        /** StoryReceiptList */
+        StoryReceiptList: {
+            /** Items */
+            items: components["schemas"]["StoryReceiptRead"][];
+        };
+        /**
+         * StoryReceiptRead
+         * @description id is the story's. seenAt and lastSeenAt are null until the senior has seen it.
+         */
+        StoryReceiptRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Deliveredat
+             * Format: date-time
+             */
+            deliveredAt: string;
+            /** Seenat */
+            seenAt: string | null;
+            /** Lastseenat */
+            lastSeenAt: string | null;
         };
         /**
          * StorySummary
@@ -2646,6 +3063,11 @@ export interface components {
             mode: components["schemas"]["StoryMode"];
             /** Featured */
             featured: boolean;
+            /**
+             * Publishedat
+             * @description When it could first be played.
+             */
+            publishedAt: string | null;
             /** Slidecount */
             slideCount: number;
             /** Contentversion */
@@ -2689,6 +3111,28 @@ export interface components {
             /** Slides */
             slides: components["schemas"]["SlideWrite"][];
         };
+        /** TodayRead */
+        TodayRead: {
+            /** Lasttouchat */
+            lastTouchAt: string | null;
+            /** @description Null without a reporting device. */
+            deviceHealth: components["schemas"]["DeviceHealth"] | null;
+            /**
+             * Openitems
+             * @description The reader's, of any date.
+             */
+            openItems: components["schemas"]["ActivityItemRead"][];
+            /**
+             * Items
+             * @description Today's, without notifications.
+             */
+            items: components["schemas"]["ActivityItemRead"][];
+            /**
+             * Attentioncount
+             * @description The open items, plus 1 for device trouble.
+             */
+            attentionCount: number;
+        };
         /** TokenRead */
         TokenRead: {
             /** Token */
@@ -2707,6 +3151,8 @@ export interface components {
             authorName: string;
             /** Playcount */
             playCount: number;
+            /** Seniorplaycount */
+            seniorPlayCount: number;
             cover: components["schemas"]["MediaItemRead"] | null;
         };
         /** UploadLinkList */
@@ -4079,6 +4525,325 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["CallList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    list_activity: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ActivityList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    get_today: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TodayRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    close_follow_up: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                item_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    list_notes: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NoteList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    get_note: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NoteRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    put_note: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NoteWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NoteRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    delete_note: {
+        parameters: {
+            query?: {
+                /** @description The version that the client last saw, or 0 for a row that it creates. */
+                baseVersion?: number | null;
+            };
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    put_reply: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                reply_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReplyWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReplyRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    put_delivery: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                delivery_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DeliveryWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    list_story_receipts: {
+        parameters: {
+            query?: {
+                /** @description Limits the list to this row, if it has it. */
+                id?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StoryReceiptList"];
                 };
             };
             /** @description Error */

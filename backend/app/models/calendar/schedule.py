@@ -12,7 +12,10 @@ class Schedule(EditableResource):
     resource_names = ("schedules",)
     row_limit = RowLimit(1000)
 
-    story_id: Mapped[UUID] = mapped_column(ForeignKey("stories.id", ondelete="CASCADE"), index=True)
+    # Null leaves the choice of a story to the senior's device.
+    story_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("stories.id", ondelete="CASCADE"), index=True
+    )
     # HH:MM in the group's time zone.
     time_of_day: Mapped[str]
     # 0 is Sunday.

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.models.base import GroupContent
@@ -14,6 +14,7 @@ class PlayTrigger(StrEnum):
     SCHEDULE = auto()
     GUIDED = auto()
     MANUAL = auto()
+    ARRIVAL = auto()
 
 
 class PlayLog(GroupContent):
@@ -29,3 +30,4 @@ class PlayLog(GroupContent):
     started_at: Mapped[datetime]
     seconds_watched: Mapped[int]
     trigger: Mapped[PlayTrigger]
+    is_completed: Mapped[bool] = mapped_column(server_default=false())

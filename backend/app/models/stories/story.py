@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -33,8 +34,8 @@ class Story(EditableResource):
     recording_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("media_items.id", ondelete="SET NULL"), index=True
     )
-    # False until the group is notified, which waits for the first playable slide.
-    is_announced: Mapped[bool] = mapped_column(default=False)
+    # Null until the group is notified, which waits for the first playable slide.
+    published_at: Mapped[datetime | None]
 
 
 class StorySlide(Base):

@@ -17,6 +17,6 @@ async def put_story_reaction(
     member: CurrentMember,
 ) -> StoryReactionRead:
     reaction = await story_reaction_service.put_story_reaction(
-        unit_of_work, member, reaction_id, body.story_id
+        unit_of_work, member, reaction_id, body
     )
     return StoryReactionRead.model_validate(reaction)

@@ -15,7 +15,7 @@ def normalize_days(days: list[int]) -> list[int]:
 
 
 class ScheduleFields(ApiModel):
-    story_id: UUID
+    story_id: UUID | None = Field(description="Null plays whatever is new.")
     time_of_day: TimeOfDay
     days: Annotated[
         list[Weekday], Field(min_length=1, max_length=7), AfterValidator(normalize_days)

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -43,6 +44,7 @@ class StorySummary(EditableRead):
     title: str
     mode: StoryMode
     featured: bool
+    published_at: datetime | None = Field(description="When it could first be played.")
     slide_count: int
     content_version: str
     cover: MediaItemRead | None

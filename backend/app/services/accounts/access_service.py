@@ -27,6 +27,10 @@ class Member(Identity):
     def is_owner(self) -> bool:
         return self.group.owner_id == self.user.id
 
+    @property
+    def is_senior(self) -> bool:
+        return self.group.senior_user_id == self.user.id
+
 
 def require_enrolment(identity: Identity) -> Member:
     if identity.group is None:
@@ -37,6 +41,11 @@ def require_enrolment(identity: Identity) -> Member:
 def require_owner(member: Member) -> None:
     if not member.is_owner:
         raise ForbiddenError("owner_required", f"user {member.user.id} is not the group's owner")
+
+
+def require_group_senior(member: Member) -> None:
+    if not member.is_senior:
+        raise ForbiddenError("senior_required", f"user {member.user.id} is not the group's senior")
 
 
 def require_role(user: User, role: Role) -> None:

@@ -15,6 +15,7 @@ from app.services.accounts.departure_service import revoke_granted_access
 from app.services.accounts.group_merge_service import merge_group
 from app.services.accounts.session_service import revoke_user_sessions
 from app.services.accounts.user_deletion_service import delete_user
+from app.services.exchange.exchange_erasure_service import end_member_exchange
 from app.unit_of_work import UnitOfWork
 
 
@@ -133,6 +134,7 @@ async def _attach_member(unit_of_work: UnitOfWork, group: Group, user: User) -> 
 
 async def _detach_member(unit_of_work: UnitOfWork, group: Group, user: User) -> None:
     await revoke_granted_access(unit_of_work, group.id, user.id)
+    await end_member_exchange(unit_of_work, group.id, user.id)
     if group.senior_user_id == user.id:
         group.senior_user_id = None
         await adopt_owner_time_zone(unit_of_work, group)

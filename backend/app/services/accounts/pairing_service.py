@@ -10,6 +10,7 @@ from app.errors import UnprocessableError
 from app.keyed_hash import compute_keyed_hash, list_accepted_hashes
 from app.models.accounts.device_session import RevocationReason
 from app.models.accounts.pairing_code import PairingCode
+from app.models.exchange.activity_entry import ACTIVITY_RESOURCE_NAMES, TODAY_RESOURCE_NAME
 from app.models.group import Group
 from app.models.user import Role, User
 from app.schemas.accounts.pairing import PairingCodeRead, PairingCodeRequest, PairRequest
@@ -25,6 +26,7 @@ from app.services.accounts.invite_service import delete_invite_of_member
 from app.services.accounts.profile_service import rename_user
 from app.services.accounts.session_service import revoke_user_sessions
 from app.services.care.senior_handover_service import hand_over_senior
+from app.services.exchange.receipt_service import reset_deliveries
 from app.services.rate_limit_service import RateLimit
 from app.unit_of_work import UnitOfWork
 
@@ -67,7 +69,7 @@ async def pair_device(unit_of_work: UnitOfWork, request: PairRequest, client_add
         await unit_of_work.session.flush()
     await revoke_user_sessions(unit_of_work, senior.id, RevocationReason.REPLACED)
     group.time_zone = request.time_zone
-    _assign_senior(unit_of_work, group, senior, pairing_code)
+    await _assign_senior(unit_of_work, group, senior, pairing_code)
     return senior
 
 
@@ -88,7 +90,7 @@ async def pair_signed_in_senior(
     await revoke_user_sessions(
         unit_of_work, user.id, RevocationReason.REPLACED, except_session_id=member.session_id
     )
-    _assign_senior(unit_of_work, group, user, pairing_code)
+    await _assign_senior(unit_of_work, group, user, pairing_code)
 
 
 async def pair_returning_senior(unit_of_work: UnitOfWork, user: User) -> None:
@@ -97,7 +99,7 @@ async def pair_returning_senior(unit_of_work: UnitOfWork, user: User) -> None:
         return
     group = await lock_group(unit_of_work, user.group_id)
     if group.senior_user_id == user.id != group.owner_id:
-        _record_pairing(unit_of_work, group, user)
+        await _record_pairing(unit_of_work, group, user)
 
 
 async def unpair_senior_device(unit_of_work: UnitOfWork, member: Member) -> None:
@@ -109,7 +111,8 @@ async def unpair_senior_device(unit_of_work: UnitOfWork, member: Member) -> None
         return
     senior.is_paired = False
     await revoke_user_sessions(unit_of_work, senior.id, RevocationReason.UNPAIRED)
-    unit_of_work.emit_resource_changed(group.id, "group")
+    await reset_deliveries(unit_of_work, group.id)
+    unit_of_work.emit_resource_changed(group.id, "group", TODAY_RESOURCE_NAME)
 
 
 async def purge_pairing_codes(unit_of_work: UnitOfWork) -> None:
@@ -159,20 +162,21 @@ async def _replace_senior(unit_of_work: UnitOfWork, group: Group, successor: Use
         await remove_member(unit_of_work, group, previous_senior, RevocationReason.REPLACED)
 
 
-def _assign_senior(
+async def _assign_senior(
     unit_of_work: UnitOfWork, group: Group, senior: User, pairing_code: PairingCode
 ) -> None:
     rename_user(unit_of_work, senior, pairing_code.senior_name)
     senior.language = pairing_code.senior_language
     group.senior_user_id = senior.id
-    _record_pairing(unit_of_work, group, senior)
+    await _record_pairing(unit_of_work, group, senior)
 
 
-def _record_pairing(unit_of_work: UnitOfWork, group: Group, senior: User) -> None:
+async def _record_pairing(unit_of_work: UnitOfWork, group: Group, senior: User) -> None:
     # A senior who owns the group has nobody else to unpair the device.
     senior.is_paired = senior.id != group.owner_id
     group.last_paired_at = get_current_time()
     group.is_awaiting_device = True
     # A device that kept its session has no other reason to report now.
     unit_of_work.emit_to_user(senior.id, "settings:pending", {})
-    unit_of_work.emit_resource_changed(group.id, "me", "group")
+    await reset_deliveries(unit_of_work, group.id)
+    unit_of_work.emit_resource_changed(group.id, "me", "group", "stats", *ACTIVITY_RESOURCE_NAMES)

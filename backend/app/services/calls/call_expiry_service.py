@@ -12,6 +12,7 @@ from app.models.user import User
 from app.schemas.call import CallRead
 from app.services.calls.missed_call_service import send_missed_call_email
 from app.services.calls.relay_service import delete_room
+from app.services.exchange.follow_up_service import record_ended_call
 from app.unit_of_work import UnitOfWork, get_user_room
 
 
@@ -24,6 +25,7 @@ async def close_call(
     rooms = [get_user_room(call.caller_id), get_user_room(call.callee_id)]
     unit_of_work.emit_to_room(rooms, "call:end", CallRead.model_validate(call))
     unit_of_work.emit_resource_changed(call.group_id, "calls")
+    await record_ended_call(unit_of_work, call, call.ended_at)
     was_app_open = call.callee_seen_at is not None or reason is CallEndReason.BUSY
     if call.state is CallState.MISSED and not was_app_open:
         await send_missed_call_email(unit_of_work, call)

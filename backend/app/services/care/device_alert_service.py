@@ -6,6 +6,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import aliased
 
 from app.clock import get_current_time
+from app.models.exchange.activity_entry import TODAY_RESOURCE_NAME
 from app.models.group import Group
 from app.models.notification import NotificationKind
 from app.models.senior_device import DeviceHealth, SeniorDevice
@@ -95,4 +96,4 @@ def _announce_health(
     notify_user(unit_of_work, recipient, content["subject"], body, kind)
     if recipient.email is not None:
         enqueue_email(unit_of_work, device.group_id, recipient.email, content)
-    unit_of_work.emit_resource_changed(device.group_id, RESOURCE_NAME)
+    unit_of_work.emit_resource_changed(device.group_id, RESOURCE_NAME, TODAY_RESOURCE_NAME)

@@ -8,12 +8,12 @@ from sqlalchemy import update
 
 from app.clock import get_current_time
 from app.database import acquire_lock
-from app.errors import ForbiddenError
+from app.models.exchange.activity_entry import TODAY_RESOURCE_NAME
 from app.models.senior_device import DeviceHealth, SeniorDevice
 from app.models.user import Language
 from app.schemas.fields import TIME_ZONE_NAMES
 from app.schemas.senior_device import DeviceReportRead, DeviceReportWrite, SettingValues
-from app.services.accounts.access_service import Member
+from app.services.accounts.access_service import Member, require_group_senior
 from app.services.care.device_alert_service import update_health_from_report
 from app.services.care.senior_device_service import RESOURCE_NAME, select_device, serialize_settings
 from app.unit_of_work import UnitOfWork
@@ -43,6 +43,7 @@ async def record_report(
     if unit_of_work.session.is_modified(device) or not was_online:
         unit_of_work.emit_resource_changed(device.group_id, RESOURCE_NAME)
     device.last_seen_at = get_current_time()
+    _store_touch_time(unit_of_work, device, report.last_touch_at)
     language = Language(device.target_settings["language"])
     _update_locale(unit_of_work, member, language, report.time_zone)
     await update_health_from_report(unit_of_work, device, member.user)
@@ -65,8 +66,7 @@ async def record_disconnection(unit_of_work: UnitOfWork, user_id: UUID, socket_i
 async def _lock_own_device(unit_of_work: UnitOfWork, member: Member) -> SeniorDevice:
     """Return the caller's row, which the first report creates."""
     group = member.group
-    if member.user.id != group.senior_user_id:
-        raise ForbiddenError("senior_required", f"user {member.user.id} is not the group's senior")
+    require_group_senior(member)
     # Parallel first reports must create one row.
     await acquire_lock(unit_of_work.session, f"senior-device:{group.id}")
     device = await unit_of_work.session.scalar(select_device(group).with_for_update())
@@ -83,6 +83,14 @@ async def _lock_own_device(unit_of_work: UnitOfWork, member: Member) -> SeniorDe
         )
         unit_of_work.session.add(device)
     return device
+
+
+def _store_touch_time(
+    unit_of_work: UnitOfWork, device: SeniorDevice, touched_at: datetime | None
+) -> None:
+    if touched_at and (device.last_touch_at is None or device.last_touch_at < touched_at):
+        device.last_touch_at = min(touched_at, get_current_time())
+        unit_of_work.emit_resource_changed(device.group_id, TODAY_RESOURCE_NAME)
 
 
 def _store_reported_settings(device: SeniorDevice, settings: SettingValues) -> None:
@@ -124,4 +132,4 @@ def _update_locale(
     if time_zone in TIME_ZONE_NAMES:
         member.group.time_zone = time_zone
     if any(map(unit_of_work.session.is_modified, (member.user, member.group))):
-        unit_of_work.emit_resource_changed(member.group.id, "me", "group")
+        unit_of_work.emit_resource_changed(member.group.id, "me", "group", TODAY_RESOURCE_NAME)

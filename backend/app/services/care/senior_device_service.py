@@ -6,6 +6,7 @@ from sqlalchemy import Select, select
 
 from app.clock import get_current_time
 from app.errors import NotFoundError
+from app.models.exchange.activity_entry import ActivityKind
 from app.models.group import Group
 from app.models.senior_device import SeniorDevice
 from app.schemas.senior_device import (
@@ -16,6 +17,7 @@ from app.schemas.senior_device import (
     SettingValuesRead,
 )
 from app.services.accounts.access_service import Member, require_owner
+from app.services.exchange.activity_sources import record_activity
 from app.unit_of_work import UnitOfWork
 
 RESOURCE_NAME = "seniorDevice"
@@ -46,6 +48,10 @@ async def change_settings(
     if unit_of_work.session.is_modified(device):
         unit_of_work.emit_to_user(device.user_id, "settings:pending", {})
         unit_of_work.emit_resource_changed(device.group_id, RESOURCE_NAME)
+    if values:
+        details = {"settingNames": list(serialize_settings(values))}
+        kind = ActivityKind.SETTINGS_CHANGE
+        await record_activity(unit_of_work, device.group_id, kind, member.user.id, details)
     return _build_device_read(device)
 
 

@@ -1,5 +1,6 @@
 """Reads and removes media items."""
 
+from collections.abc import Iterable
 from pathlib import Path
 from uuid import UUID
 
@@ -9,7 +10,7 @@ from sqlalchemy import ColumnElement, Select, delete, select, update
 from app.clock import get_current_time
 from app.database import acquire_lock
 from app.errors import NotFoundError, UnprocessableError
-from app.models.media.media_item import MediaItem
+from app.models.media.media_item import MediaItem, MediaKind
 from app.models.stories.story import Story, StoryMode, StorySlide
 from app.services.accounts.access_service import Member, require_author_or_owner
 from app.services.media.deployment_service import require_media_directory
@@ -46,6 +47,47 @@ async def get_media_item(unit_of_work: UnitOfWork, group_id: UUID, media_id: UUI
     if item is None:
         raise NotFoundError("MediaItem", media_id)
     return item
+
+
+async def reference_media(
+    unit_of_work: UnitOfWork,
+    group_id: UUID,
+    *,
+    album_item_ids: Iterable[UUID] = (),
+    recording_ids: Iterable[UUID | None] = (),
+) -> None:
+    """Check that the media exists, and keep delete_unreferenced_media from deleting it."""
+    missing_item_ids = set(album_item_ids)
+    missing_recording_ids = set(filter(None, recording_ids))
+    referenced_ids = missing_item_ids | missing_recording_ids
+    is_referenced = MediaItem.id.in_(referenced_ids) & MediaItem.deleted_at.is_(None)
+
+    await unit_of_work.session.execute(
+        update(MediaItem)
+        .where(
+            is_referenced, MediaItem.group_id == group_id, MediaItem.unreferenced_since.is_not(None)
+        )
+        .values(unreferenced_since=None)
+    )
+    rows = await unit_of_work.session.execute(
+        select(MediaItem.id, MediaItem.group_id, MediaItem.album_id, MediaItem.kind).where(
+            is_referenced
+        )
+    )
+    for row in rows:
+        if row.group_id != group_id:
+            raise NotFoundError("MediaItem", row.id)
+        if row.album_id is not None:
+            missing_item_ids.discard(row.id)
+        elif row.kind is MediaKind.AUDIO:
+            missing_recording_ids.discard(row.id)
+
+    if missing_ids := sorted(map(str, missing_item_ids | missing_recording_ids)):
+        raise UnprocessableError(
+            "media_missing",
+            f"{len(missing_ids)} referenced ids are not uploaded, deleted or of the wrong kind",
+            mediaIds=missing_ids,
+        )
 
 
 async def get_rendition_path(unit_of_work: UnitOfWork, media_id: UUID, file_name: str) -> Path:

@@ -16,6 +16,7 @@ from app.services.accounts.departure_service import revoke_granted_access
 from app.services.accounts.group_service import list_members, remove_member
 from app.services.accounts.membership_service import lock_membership
 from app.services.accounts.user_deletion_service import delete_user
+from app.services.exchange.exchange_erasure_service import end_member_exchange
 from app.services.media.erasure_service import enqueue_erasure
 from app.services.messages.number_withholding_service import free_phone_number
 from app.services.privacy.story_erasure_service import erase_authored_stories
@@ -31,6 +32,7 @@ async def delete_account(
     if identity.group is not None:
         group = await lock_membership(unit_of_work, require_enrolment(identity))
         await revoke_granted_access(unit_of_work, group.id, user.id)
+        await end_member_exchange(unit_of_work, group.id, user.id)
         if group.owner_id == user.id:
             await _delete_group(unit_of_work, group)
         elif remove_stories:

@@ -22,10 +22,22 @@ from app.schemas.base import ApiModel
 from app.schemas.calendar.event import EventList
 from app.schemas.calendar.notice_card import NoticeCardList
 from app.schemas.calendar.schedule import ScheduleList
-from app.schemas.export import GroupExport, MessageExportList, SlideExport, StoryExport
+from app.schemas.export import (
+    GroupExport,
+    MessageExportList,
+    NoteExportList,
+    ReplyExportList,
+    SlideExport,
+    StoryExport,
+)
 from app.services.accounts.group_service import list_members
 from app.services.media.media_service import select_media_items
 from app.services.privacy.archive_names import assign_unique_names
+from app.services.privacy.exchange_export import (
+    list_note_exports,
+    list_reply_exports,
+    name_recordings,
+)
 from app.services.resource_service import select_resources
 from app.services.stories.slide_queries import SLIDES
 from app.services.stories.story_read_service import AUTHOR_NAME
@@ -60,8 +72,13 @@ async def load_export_snapshot(unit_of_work: UnitOfWork, group: Group) -> Export
         .options(joinedload(InboundMessage.sender))
         .order_by(InboundMessage.sequence_number)
     )
+    notes = await list_note_exports(unit_of_work, group.id)
+    replies = await list_reply_exports(unit_of_work, group.id)
+    path_stems = name_recordings(notes, replies, group.time_zone) | _name_attachments(
+        members, stories
+    )
     return ExportSnapshot(
-        files=await _list_files(unit_of_work, group.id, _name_attachments(members, stories)),
+        files=await _list_files(unit_of_work, group.id, path_stems),
         stories=stories,
         documents={
             "group.json": GroupExport(
@@ -69,7 +86,9 @@ async def load_export_snapshot(unit_of_work: UnitOfWork, group: Group) -> Export
             ),
             "events.json": EventList(items=events.all()),
             "messages.json": MessageExportList(items=messages.all()),
+            "notes.json": NoteExportList(items=notes),
             "notice-cards.json": NoticeCardList(items=cards.all()),
+            "replies.json": ReplyExportList(items=replies),
             "schedules.json": ScheduleList(items=schedules.all()),
         },
     )

@@ -3,18 +3,21 @@ from uuid import UUID
 from sqlalchemy import delete, exists, update
 
 from app.clock import get_current_time
+from app.models.exchange.activity_entry import HISTORY_RESOURCE_NAME
+from app.models.exchange.reply import Reply
 from app.models.media.album import Album, AlbumSource
 from app.models.media.media_item import MediaItem
 from app.models.notification import Notification
 from app.models.stories.story import Story
-from app.services.media.cleanup_service import EXISTS_ONLY_FOR_STORIES, IS_REFERENCED
+from app.services.exchange.exchange_erasure_service import erase_replies
+from app.services.media.cleanup_service import IS_REFERENCED, NEEDS_REFERENCE
 from app.services.media.media_service import delete_media_items
 from app.services.stories.story_service import detach_deleted_stories
 from app.unit_of_work import UnitOfWork
 
 
 async def erase_authored_stories(unit_of_work: UnitOfWork, group_id: UUID, author_id: UUID) -> None:
-    """Delete the stories of author_id, with the files that were uploaded only for them.
+    """Delete the stories and replies of author_id, with the files that were uploaded only for them.
 
     The tombstones keep no text. The caller holds lock_group_media.
     """
@@ -30,8 +33,10 @@ async def erase_authored_stories(unit_of_work: UnitOfWork, group_id: UUID, autho
     await detach_deleted_stories(unit_of_work, group_id, story_ids)
     await session.execute(delete(Notification).where(Notification.story_id.in_(story_ids)))
 
+    await erase_replies(unit_of_work, (Reply.group_id == group_id) & (Reply.sender_id == author_id))
+
     is_own_upload = (MediaItem.group_id == group_id) & (MediaItem.uploader_id == author_id)
-    await delete_media_items(unit_of_work, is_own_upload & EXISTS_ONLY_FOR_STORIES & ~IS_REFERENCED)
+    await delete_media_items(unit_of_work, is_own_upload & NEEDS_REFERENCE & ~IS_REFERENCED)
     await session.execute(
         update(Album)
         .filter_by(group_id=group_id, creator_id=author_id)
@@ -43,5 +48,9 @@ async def erase_authored_stories(unit_of_work: UnitOfWork, group_id: UUID, autho
         .values(deleted_at=now, title="", external_ref=None)
     )
     unit_of_work.emit_resource_changed(
-        group_id, *Story.resource_names, *MediaItem.resource_names, "notifications"
+        group_id,
+        *Story.resource_names,
+        *MediaItem.resource_names,
+        "notifications",
+        HISTORY_RESOURCE_NAME,
     )

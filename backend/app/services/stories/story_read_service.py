@@ -107,6 +107,7 @@ async def list_summaries(
             mode=row.Story.mode,
             featured=row.Story.featured,
             updated_at=row.Story.updated_at,
+            published_at=row.Story.published_at,
             slide_count=row.slide_count,
             content_version=row.content_version,
             cover=build_optional_item_read(unit_of_work.settings, row.cover),

@@ -5,10 +5,10 @@ from uuid import UUID
 
 from sqlalchemy import delete, insert, select, true, update
 
-from app.errors import NotFoundError, UnprocessableError
+from app.errors import NotFoundError
 from app.models.calendar.schedule import Schedule
 from app.models.media.album import Album, AlbumSource
-from app.models.media.media_item import MediaItem, MediaKind
+from app.models.media.media_item import MediaItem
 from app.models.stories.story import MAX_SLIDE_COUNT, Story, StoryMode, StorySlide
 from app.models.user import Role
 from app.schemas.stories.story import SlideWrite, StoryWrite
@@ -19,7 +19,7 @@ from app.services.accounts.access_service import (
 )
 from app.services.limits.album_slide_limit_service import require_album_slides_within_limit
 from app.services.limits.row_limit_service import measure_text, require_capacity
-from app.services.media.media_service import lock_group_media
+from app.services.media.media_service import lock_group_media, reference_media
 from app.services.resource_service import (
     ResourceWrite,
     accept_write,
@@ -61,7 +61,12 @@ async def put_story(
         raise NotFoundError("Album", body.album_id)
     if album.source in CLOUD_SOURCES and member.user.role is Role.FAMILY:
         require_active_plan(member.group)
-    await _reference_media(unit_of_work, group_id, body)
+    await reference_media(
+        unit_of_work,
+        group_id,
+        album_item_ids=[slide.media_item_id for slide in body.slides],
+        recording_ids=[body.recording_id, *(slide.recording_id for slide in body.slides)],
+    )
 
     has_new_source = not has_values(story, {"mode": body.mode, "album_id": body.album_id})
     story = story or Story(
@@ -110,14 +115,6 @@ async def detach_deleted_stories(
         unit_of_work.emit_resource_changed(group_id, *Schedule.resource_names)
 
 
-async def get_story_or_tombstone(unit_of_work: UnitOfWork, group_id: UUID, story_id: UUID) -> Story:
-    """A device that was offline can report on a story that has since been deleted."""
-    story = await unit_of_work.session.get(Story, story_id)
-    if story is None or story.group_id != group_id:
-        raise NotFoundError("Story", story_id)
-    return story
-
-
 async def _keep_omitted_slide_fields(
     unit_of_work: UnitOfWork, story_id: UUID, body: StoryWrite
 ) -> StoryWrite:
@@ -163,41 +160,6 @@ async def _has_slides(unit_of_work: UnitOfWork, story_id: UUID, slides: list[Sli
     listed_count = sum(row.position < MAX_SLIDE_COUNT for row in rows)
     compared_rows = rows[: max(listed_count, len(slides))]
     return slides == [SlideWrite.model_validate(row) for row in compared_rows]
-
-
-async def _reference_media(unit_of_work: UnitOfWork, group_id: UUID, body: StoryWrite) -> None:
-    """Check that the media of body exists, and keep delete_unreferenced_media from deleting it."""
-    item_ids = {slide.media_item_id for slide in body.slides}
-    recording_ids = {slide.recording_id for slide in body.slides} | {body.recording_id}
-    recording_ids.discard(None)
-    is_referenced = MediaItem.id.in_(item_ids | recording_ids) & MediaItem.deleted_at.is_(None)
-
-    await unit_of_work.session.execute(
-        update(MediaItem)
-        .where(
-            is_referenced, MediaItem.group_id == group_id, MediaItem.unreferenced_since.is_not(None)
-        )
-        .values(unreferenced_since=None)
-    )
-    rows = await unit_of_work.session.execute(
-        select(MediaItem.id, MediaItem.group_id, MediaItem.album_id, MediaItem.kind).where(
-            is_referenced
-        )
-    )
-    for row in rows:
-        if row.group_id != group_id:
-            raise NotFoundError("MediaItem", row.id)
-        if row.album_id is not None:
-            item_ids.discard(row.id)
-        elif row.kind is MediaKind.AUDIO:
-            recording_ids.discard(row.id)
-
-    if missing_ids := sorted(map(str, item_ids | recording_ids)):
-        raise UnprocessableError(
-            "media_missing",
-            f"{len(missing_ids)} referenced ids are not uploaded, deleted or of the wrong kind",
-            mediaIds=missing_ids,
-        )
 
 
 async def _replace_slides(unit_of_work: UnitOfWork, story: Story, slides: list[SlideWrite]) -> None:

@@ -2,6 +2,7 @@ from tests.query_counts.scenario import Scenario
 
 COORDINATES = {"latitude": 45.5, "longitude": -73.6}
 COLLECTION_PATHS = (
+    "/activity",
     "/albums",
     "/calls",
     "/events",
@@ -12,11 +13,13 @@ COLLECTION_PATHS = (
     "/me",
     "/message-senders",
     "/messages",
+    "/notes",
     "/notice-cards",
     "/notifications",
     "/schedules",
     "/stats",
     "/stories",
+    "/story-receipts",
     "/upload-links",
 )
 DEVICE_REPORT = {

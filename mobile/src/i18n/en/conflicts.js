@@ -51,6 +51,7 @@ export default {
     offered: 'Turned on',
     photoOrder: 'Order of the photos',
     position: 'Position',
+    shownUntil: 'Shown until',
     voice: 'Voice',
     when: 'When',
   },
@@ -60,6 +61,7 @@ export default {
     noCaption: 'No caption',
     notInStory: 'Not in the story',
     usualDate: 'No change on this date',
+    voiceMessage: 'Voice message',
   },
   languages: { en: 'English', fr: 'French' },
 };

@@ -51,6 +51,7 @@ export default {
     offered: 'Activée',
     photoOrder: 'Ordre des photos',
     position: 'Position',
+    shownUntil: 'Fin de l’affichage',
     voice: 'Voix',
     when: 'Quand',
   },
@@ -60,6 +61,7 @@ export default {
     noCaption: 'Sans légende',
     notInStory: 'Pas dans l’histoire',
     usualDate: 'Aucun changement ce jour-là',
+    voiceMessage: 'Message vocal',
   },
   languages: { en: 'Anglais', fr: 'Français' },
 };

@@ -43,6 +43,19 @@ function describeCard(card, otherCard, { locale: { translate }, cards }) {
   ];
 }
 
+function describeNote({ text, recordingId, recording, expiresAt }, otherNote, { locale }) {
+  const { translate, formatDate, formatTime } = locale;
+  const expiry = new Date(expiresAt);
+  return [
+    { label: translate('conflicts.fields.note'), text },
+    { label: translate('conflicts.fields.voice'), identity: recordingId ?? null, recording },
+    {
+      label: translate('conflicts.fields.shownUntil'),
+      text: `${formatDate(expiry, 'full')}\n${formatTime(expiry)}`,
+    },
+  ];
+}
+
 function describeSchedule({ storyId, timeOfDay, days, enabled }, otherSchedule, context) {
   const { locale, stories } = context;
   const { translate } = locale;
@@ -104,6 +117,11 @@ export const ROW_DESCRIBERS = {
     icon: 'call',
     getName: ({ displayNumber }) => displayNumber,
     describeRow: describeSender,
+  },
+  notes: {
+    icon: 'chatbubble',
+    getName: ({ text }, { translate }) => text || translate('conflicts.values.voiceMessage'),
+    describeRow: describeNote,
   },
   noticeCards: { icon: 'reader', getName: ({ label }) => label, describeRow: describeCard },
   remoteSettings: { icon: 'settings', describeRow: describeSettings },

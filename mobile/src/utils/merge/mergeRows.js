@@ -2,11 +2,9 @@ import { mergeEvents } from './mergeEvents';
 import { mergeFields } from './mergeFields';
 import { getContentFields } from './writeFields';
 
+const RECORDING_FIELDS = ['recordingId', 'recording'];
 const STORY_RULES = {
-  fieldGroups: [
-    ['albumId', 'mode'],
-    ['recordingId', 'recording'],
-  ],
+  fieldGroups: [['albumId', 'mode'], RECORDING_FIELDS],
   listKeys: { slides: 'mediaItemId' },
 };
 
@@ -15,12 +13,16 @@ function mergeStories(sides, fields, winner) {
   return { ...story, slideCount: story.slides.length, cover: story.slides[0]?.mediaItem ?? null };
 }
 
+function mergeNotes(sides, fields, winner) {
+  return mergeFields(sides, fields, { fieldGroups: [RECORDING_FIELDS], winner });
+}
+
 function mergeIndependentFields(sides, fields, winner) {
   return mergeFields(sides, fields, { winner });
 }
 
 /** Only a resource with lists, or with fields that belong together, is listed here. */
-const MERGERS_BY_RESOURCE_NAME = { events: mergeEvents, stories: mergeStories };
+const MERGERS_BY_RESOURCE_NAME = { events: mergeEvents, notes: mergeNotes, stories: mergeStories };
 
 function selectNewerSide(localRow, remoteRow) {
   return Date.parse(localRow.updatedAt) > Date.parse(remoteRow.updatedAt) ? 'local' : 'remote';

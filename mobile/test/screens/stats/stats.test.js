@@ -9,11 +9,20 @@ import { renderScreen } from '../../support/renderScreen';
 const storyId = randomUUID();
 const STATS = {
   dailyPlayCounts: [
-    { date: '2027-01-10', playCount: 7 },
-    { date: '2027-01-11', playCount: 0 },
-    { date: '2027-01-12', playCount: 5 },
+    { date: '2027-01-10', playCount: 7, seniorPlayCount: 7 },
+    { date: '2027-01-11', playCount: 0, seniorPlayCount: 0 },
+    { date: '2027-01-12', playCount: 5, seniorPlayCount: 5 },
   ],
-  topStories: [{ storyId, title: 'Picnic', authorName: 'Claire', playCount: 12, cover: null }],
+  topStories: [
+    {
+      storyId,
+      title: 'Picnic',
+      authorName: 'Claire',
+      playCount: 12,
+      seniorPlayCount: 12,
+      cover: null,
+    },
+  ],
 };
 
 function renderStats(server = createFakeServer()) {

@@ -2,6 +2,7 @@ import { ALBUMS } from '../../../src/api/albums';
 import { EVENTS } from '../../../src/api/calendar/events';
 import { NOTICE_CARDS } from '../../../src/api/calendar/noticeCards';
 import { SCHEDULES } from '../../../src/api/calendar/schedules';
+import { NOTES } from '../../../src/api/exchange/notes';
 import { STORIES } from '../../../src/api/stories';
 import { createCollection } from './collections';
 import { HttpError } from './router';
@@ -34,6 +35,17 @@ export function addDefaultRoutes(server) {
     return { externalRef: null, creatorId, ...album, ...contents };
   }
 
+  function buildNote({ recordingId = null, ...note }, authorId) {
+    const defaults = {
+      authorId,
+      text: '',
+      sentAt: note.updatedAt,
+      deliveredAt: null,
+      seenAt: null,
+    };
+    return { ...defaults, ...note, recordingId, recording: server.readMediaItem(recordingId) };
+  }
+
   function buildStory(story, creatorId) {
     const authorId = story.authorId ?? creatorId;
     const addRecording = ({ recordingId = null, ...fields }) => ({
@@ -46,6 +58,7 @@ export function addDefaultRoutes(server) {
     );
     return {
       reactionUserIds: [],
+      publishedAt: story.updatedAt,
       ...addRecording(story),
       authorId,
       authorName: server.users.get(authorId).displayName,
@@ -74,6 +87,7 @@ export function addDefaultRoutes(server) {
   server.collections = {
     albums: createCollection(server, ALBUMS, buildAlbum),
     events: createCollection(server, EVENTS, (event) => ({ ...EVENT_DEFAULTS, ...event })),
+    notes: createCollection(server, NOTES, buildNote),
     noticeCards: createCollection(server, NOTICE_CARDS),
     schedules: createCollection(server, SCHEDULES),
     stories: createCollection(server, STORIES, buildStory),
@@ -114,6 +128,7 @@ export function addDefaultRoutes(server) {
     'GET /notifications': ({ query }) => buildPage(server.notifications, query),
     'GET /weather': () => ({ current: null }),
     'PUT /play-logs/:id': ({ params, body, user }) => ({
+      isCompleted: false,
       ...params,
       ...body,
       deviceUserId: user.id,
