@@ -1,5 +1,6 @@
 """Notes, replies and recordings through exports, departures, merges and cleanup."""
 
+import asyncio
 from datetime import timedelta
 
 import pytest
@@ -116,6 +117,14 @@ async def test_removed_member_leaves_no_note_or_its_recording(household, setting
 
     assert await fetch_items(household.senior, "/notes") == []
     assert list_item_directories(settings) == []
+
+
+async def test_note_sent_during_its_authors_removal_does_not_stay(household):
+    removal = household.owner.client.delete(f"/group/members/{household.relative.id}")
+
+    await asyncio.gather(removal, *(put_note(household.relative) for _ in range(3)))
+
+    assert await fetch_items(household.senior, "/notes") == []
 
 
 async def test_departure_keeps_a_recording_that_a_story_also_uses(household):

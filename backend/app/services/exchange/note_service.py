@@ -8,6 +8,7 @@ from app.models.exchange.note import Note
 from app.models.media.media_item import MediaItem
 from app.schemas.exchange.note import NoteRead, NoteWrite
 from app.services.accounts.access_service import Member, require_author_or_owner
+from app.services.accounts.group_service import get_member
 from app.services.media.media_service import lock_group_media, reference_media
 from app.services.media.signed_url_service import build_optional_item_read
 from app.services.resource_service import (
@@ -50,6 +51,8 @@ async def put_note(
         }
     note = note or Note(id=write.resource_id, group_id=group_id, author_id=member.user.id)
     await save_resource(unit_of_work, note, write, values)
+    # After the insert, which waits for a parallel removal of the author.
+    await get_member(unit_of_work, group_id, member.user.id)
 
 
 async def delete_note(
