@@ -1,5 +1,7 @@
 import asyncio
 import logging
+import math
+import time
 from typing import cast
 
 import asyncpg
@@ -15,6 +17,8 @@ CONNECT_TIMEOUT_SEC = 5
 POOL_SIZE = 5
 MAX_CONNECTION_COUNT = 15
 POOL_POLL_INTERVAL_SEC = 0.05
+# A shorter table lock, such as the one with which autovacuum truncates, fails no request.
+TABLE_LOCK_GRACE_SEC = 1
 LONG_STATEMENT_TIMEOUT = "10min"
 
 SERVER_SETTINGS = {
@@ -38,7 +42,8 @@ UNTIMED_SESSION_SETTINGS = {"application_name": "veranda"}
 TIMEOUT_SQLSTATES = {asyncpg.LockNotAvailableError.sqlstate, asyncpg.QueryCanceledError.sqlstate}
 CANCEL_TABLE_LOCK_WAITS = text(
     "SELECT pg_cancel_backend(pid) FROM pg_stat_activity WHERE wait_event = 'relation' "
-    "AND datname = current_database() AND application_name = current_setting('application_name')"
+    "AND datname = current_database() AND application_name = current_setting('application_name') "
+    "AND query_start <= now() - make_interval(secs => :min_wait_sec)"
 )
 
 
@@ -70,18 +75,25 @@ def build_engine(
 
 
 async def protect_pool(engine: AsyncEngine, database_url: str) -> None:
-    """Until cancelled, end the waits for a table lock whenever the API's engine is exhausted.
+    """Until cancelled, end the waits for a table lock while the API's engine is busy.
 
     lock_timeout alone frees MAX_CONNECTION_COUNT connections in each of its periods, so a backlog
     of requests for one locked table would still delay all others. Waits for a row lock or an
     advisory lock are routine and stay within one group, so they continue.
     """
     control_engine = build_engine(database_url, API_SESSION_SETTINGS)
+    last_cancel_time = -math.inf
     try:
         while True:
             await asyncio.sleep(POOL_POLL_INTERVAL_SEC)
-            if cast(QueuePool, engine.pool).checkedout() >= MAX_CONNECTION_COUNT:
-                await _cancel_table_lock_waits(control_engine)
+            # Not MAX_CONNECTION_COUNT: the pool closes its overflow connections when several return
+            # together, and does not reopen them for the requests that already wait.
+            if cast(QueuePool, engine.pool).checkedout() < POOL_SIZE:
+                continue
+            is_still_locked = time.monotonic() - last_cancel_time < TABLE_LOCK_GRACE_SEC
+            min_wait_sec = 0 if is_still_locked else TABLE_LOCK_GRACE_SEC
+            if await _cancel_table_lock_waits(control_engine, min_wait_sec):
+                last_cancel_time = time.monotonic()
     finally:
         await control_engine.dispose()
 
@@ -111,10 +123,15 @@ def _raise_statement_timeout(context: ExceptionContext) -> None:
         raise StatementTimeoutError(str(context.original_exception))
 
 
-async def _cancel_table_lock_waits(control_engine: AsyncEngine) -> None:
+async def _cancel_table_lock_waits(control_engine: AsyncEngine, min_wait_sec: float) -> bool:
+    """Return whether any statement had waited for min_wait_sec."""
     try:
         async with control_engine.connect() as connection:
-            await connection.execute(CANCEL_TABLE_LOCK_WAITS)
+            result = await connection.execute(
+                CANCEL_TABLE_LOCK_WAITS, {"min_wait_sec": min_wait_sec}
+            )
+            return result.first() is not None
     except Exception as error:
         logger.error("cancelling the waits for table locks failed: %s", error)
         await asyncio.sleep(CONNECT_TIMEOUT_SEC)
+        return False

@@ -2,7 +2,12 @@ import asyncio
 
 from sqlalchemy import text
 
-from app.database import MAX_CONNECTION_COUNT, POOL_POLL_INTERVAL_SEC
+from app.database import (
+    MAX_CONNECTION_COUNT,
+    POOL_POLL_INTERVAL_SEC,
+    POOL_SIZE,
+    TABLE_LOCK_GRACE_SEC,
+)
 from app.services.media.media_service import lock_group_media
 from app.unit_of_work import open_unit_of_work
 from tests.media.requests import upload_photo
@@ -12,7 +17,7 @@ from tests.support.waiting import wait_until
 LONG_ADVISORY_LOCK_WAITS = text(
     "SELECT pid FROM pg_stat_activity WHERE datname = current_database() "
     "AND wait_event = 'advisory' "
-    f"AND query_start < now() - interval '{4 * POOL_POLL_INTERVAL_SEC} s'"
+    f"AND query_start < now() - interval '{TABLE_LOCK_GRACE_SEC + 4 * POOL_POLL_INTERVAL_SEC} s'"
 )
 
 
@@ -24,7 +29,7 @@ async def test_backlog_for_a_locked_table_frees_the_pool_before_lock_timeout(
         backlog = [
             asyncio.create_task(client.get("/events")) for _ in range(3 * MAX_CONNECTION_COUNT)
         ]
-        await asyncio.wait(backlog, return_when=asyncio.FIRST_COMPLETED)
+        await wait_until(lambda: sum(not request.done() for request in backlog) < POOL_SIZE)
         unrelated_response = await client.get("/stories")
 
     assert unrelated_response.status_code == 200
