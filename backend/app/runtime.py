@@ -29,6 +29,9 @@ def build_celery_client(settings: Settings) -> Celery:
     celery.conf.update(
         broker_connection_max_retries=None,
         broker_transport_options={
+            # With it, Celery 5.7 exits when Redis goes away during a task. Periodic tasks already
+            # enqueue again what a dead worker left undone.
+            "ack_emulation": False,
             "global_keyprefix": settings.build_redis_key("tasks", ""),
             "socket_connect_timeout": CONNECT_TIMEOUT_SEC,
         },

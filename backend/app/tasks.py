@@ -35,7 +35,7 @@ class TaskDefinition:
     """A Celery task, named after its function. Keep the name: queued tasks outlive a release.
 
     function receives a unit of work and the keyword arguments of enqueue_task. It must be
-    idempotent, because a task whose worker died is delivered again. With interval, it also runs
+    idempotent, because a task that was interrupted runs again. With interval, it also runs
     periodically. It is retried with backoff after a connection error.
 
     on_worker_stop receives the same arguments when a worker is told to stop during the task.

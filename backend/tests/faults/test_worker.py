@@ -1,4 +1,5 @@
 import os
+import re
 import signal
 from contextlib import contextmanager
 from datetime import timedelta
@@ -84,6 +85,22 @@ async def test_videos_do_not_delay_email_in_worker_of_both_queues(
         await wait_until(lambda: smtp_sink.find_messages("lea@example.com"))
 
         assert count_conversions() == expected_conversion_count
+
+
+async def test_worker_that_lost_redis_during_a_conversion_sends_email(
+    owner, album, factory, settings, proxies, start_worker, smtp_sink
+):
+    await factory.grant_plan(owner.group_id)
+    await upload_video(owner, album)
+
+    with block_conversion(settings):
+        worker = await start_worker()
+        await wait_until(lambda: len(list_item_directories(settings)) == 2)
+        async with proxies["redis_url"].cause_outage():
+            await wait_until(lambda: re.search("Cannot connect|Unrecoverable", worker.log))
+        await create_invite(owner, "lea@example.com")
+
+        assert await wait_until(lambda: smtp_sink.find_messages("lea@example.com"))
 
 
 async def test_worker_of_both_queues_converts_more_videos_than_it_has_processes(
