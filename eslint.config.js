@@ -52,6 +52,10 @@ const NATIVE_RENDERER_RULES = [
       'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal[value=" "]',
     message: 'React Native accepts a string, even a space, only inside a text component.',
   },
+  {
+    selector: 'MemberExpression[property.name="announceForAccessibility"]',
+    message: 'It interrupts a prompt; use useAnnouncement or useAnnounceText.',
+  },
 ];
 
 /** Each directory of mobile/src, and the others that it may import. None may import device/. */

@@ -67,3 +67,22 @@ test('night clock', async ({ createHousehold, openDevice, timezoneId, translate 
   await expect(page.getByText(translate('care.night.hint'))).toBeVisible();
   await captureScreenVariants(page, 'night-clock');
 });
+
+test('quiet hours for a nap', async ({ createHousehold, openDevice, timezoneId, translate }) => {
+  const { rose } = await createHousehold({ demoData: [] });
+  const page = await openDevice({
+    account: rose,
+    clockTime: new TZDate(2027, 0, 12, 14, 50, timezoneId),
+    settings: { quietHours: { start: '13:00', end: '15:00' } },
+  });
+  await expect(page.getByText(translate('care.night.titles.afternoon'))).toBeVisible();
+  await captureScreenVariants(page, 'night-clock-nap');
+});
+
+test('Home just after midnight', async ({ createHousehold, openDevice, timezoneId }) => {
+  const { rose } = await createHousehold({ demoData: ['stories', 'events'] });
+  const clockTime = new TZDate(2027, 0, 13, 0, 10, timezoneId);
+  const page = await openDevice({ account: rose, clockTime });
+  await expect(page.getByText(/before dawn|avant l’aube/)).toBeVisible();
+  await captureScreenVariants(page, 'home-before-dawn');
+});

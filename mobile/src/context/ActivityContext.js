@@ -21,6 +21,7 @@ function createActivityStore() {
 
   return {
     getState: () => state,
+    isPromptShown: () => state.activePrompt?.index >= 0,
     addActivity(activity) {
       setActivities([...state.activities, activity]);
       return () => setActivities(state.activities.filter((current) => current !== activity));
@@ -64,6 +65,16 @@ export function useHasActivity(priority) {
 
 export function useIsActivePrompt(index) {
   return useActivitySelector(({ activePrompt }) => activePrompt?.index === index);
+}
+
+const isNeverShown = () => false;
+
+/**
+ * Returns isPromptShown(), which tells whether PromptOutlet shows anything now. It causes no
+ * re-render, and also works while signed out.
+ */
+export function usePromptCheck() {
+  return useContext(ActivityContext)?.isPromptShown ?? isNeverShown;
 }
 
 /** Returns whether the active prompt has a higher priority. A null priority is never preempted. */

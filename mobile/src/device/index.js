@@ -16,6 +16,7 @@ import { permissions } from './permissions';
 import { gallery } from './photos/gallery';
 import { mediaPicker } from './photos/mediaPicker';
 import { keyValueStorage, secureStorage } from './storage';
+import { createBacklight } from './system/backlight';
 import { battery } from './system/battery';
 import { location } from './system/location';
 import { pinning } from './system/pinning';
@@ -28,6 +29,7 @@ export function createDeviceServices(serverUrl) {
     ...createServerConnection(serverUrl),
     audioPlayer: createAudioPlayerAdapter(),
     audioRecorder: createAudioRecorder(),
+    backlight: createBacklight(keyValueStorage),
     battery,
     billing,
     callMedia,

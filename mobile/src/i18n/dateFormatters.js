@@ -47,9 +47,12 @@ const ADJACENT_DAY_KEYS = {
   1: 'common.time.tomorrow',
 };
 
+/** @returns {'beforeDawn'|'morning'|'afternoon'|'evening'|'night'} */
 function getDayPart(date) {
   const hour = date.getHours();
-  if (hour < 5 || hour >= 22) return 'night';
+  // "Monday night" would be read as the night that is still to come.
+  if (hour < 5) return 'beforeDawn';
+  if (hour >= 22) return 'night';
   if (hour < 12) return 'morning';
   return hour < 18 ? 'afternoon' : 'evening';
 }
@@ -142,6 +145,7 @@ export function createDateFormatters(language, translate) {
     formatTime,
     formatTimeRange,
     formatTimer,
+    getDayPart,
 
     /** "1 minute 30 seconds" */
     formatDuration: (durationSec) => formatDuration(splitSeconds(durationSec), { locale }),

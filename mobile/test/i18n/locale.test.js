@@ -21,6 +21,8 @@ test.each([
   ['formatTimeRange', [buildTime(14, 30), buildTime(16)], '2:30 to 4:00 p.m.', '14 h 30 à 16 h'],
   ['formatTimeRange', [buildTime(10), buildTime(13)], '10:00 a.m. to 1:00 p.m.', '10 h à 13 h'],
   ['formatDayPart', [buildTime(14)], 'Tuesday afternoon', 'Mardi après-midi'],
+  ['formatDayPart', [buildTime(0, 5)], 'Tuesday, before dawn', 'Mardi, avant l’aube'],
+  ['formatDayPart', [buildTime(23, 55)], 'Tuesday night', 'Mardi, la nuit'],
   ['formatRelativeDay', [new Date(2027, 0, 13), NOW], 'Tomorrow', 'Demain'],
   ['formatRelativeDay', [new Date(2027, 0, 15), NOW], 'Friday', 'Vendredi'],
   ['formatRelativeDay', [new Date(2027, 0, 19), NOW], 'Jan 19', '19 janv.'],

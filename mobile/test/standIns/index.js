@@ -13,6 +13,7 @@ import { createPermissionsStandIn } from './permissions';
 import { createMediaPickerStandIn, createPhotoSourceStandIn } from './photos';
 import { ANDROID_MAX_VALUE_LENGTH, createStorageStandIn } from './storage';
 import {
+  createBacklightStandIn,
   createBatteryStandIn,
   createCryptoStandIn,
   createKeepAwakeStandIn,
@@ -46,6 +47,7 @@ export function createStandInServices(overrides) {
     generateUuid: () => crypto.randomUUID(),
     audioPlayer: createAudioPlayerStandIn(),
     audioRecorder: createAudioRecorderStandIn(),
+    backlight: createBacklightStandIn(),
     battery: createBatteryStandIn(),
     billing: createBillingStandIn(),
     callMedia: createCallMediaStandIn(),

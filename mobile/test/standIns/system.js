@@ -37,7 +37,25 @@ export function createBatteryStandIn(initialState) {
 }
 
 export function createScreenReaderStandIn({ isEnabled = false } = {}) {
-  return createStateStandIn({ isEnabled });
+  const announcedTexts = [];
+  return {
+    ...createStateStandIn({ isEnabled }),
+    announcedTexts,
+    announceText(text) {
+      if (isEnabled) announcedTexts.push(text);
+    },
+    focusView() {},
+  };
+}
+
+export function createBacklightStandIn() {
+  const backlight = {
+    isDimmed: false,
+    async setDimmed(isDimmed) {
+      backlight.isDimmed = isDimmed;
+    },
+  };
+  return backlight;
 }
 
 /** Stands in for `pinning`. As on iOS, an app cannot start or stop `guidedAccess`. */

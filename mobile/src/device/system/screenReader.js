@@ -13,4 +13,14 @@ export const screenReader = {
     );
     return () => subscription.remove();
   },
+
+  /** On iOS, text waits for what is being spoken. React Native has no such option on Android. */
+  announceText(text) {
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+  },
+
+  /** view is the ref of a visible, `accessible` view. */
+  focusView(view) {
+    AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+  },
 };

@@ -46,8 +46,9 @@ export function useNarration({
   const isSpeaking = !isFinished && !isPaused && !isSuspended && hasScreenReader !== null;
   useActivity('playback', isSpeaking);
 
-  // A recording cannot join the screen reader's queue, so it starts after a delay.
-  const isDelayed = hasScreenReader && Boolean(uri) && !hasDelayElapsed;
+  // A recording cannot join the screen reader's queue, and a prompt that takes the focus would cut
+  // its own question off, so both start after a delay.
+  const isDelayed = hasScreenReader && (Boolean(uri) || activity === null) && !hasDelayElapsed;
   useTimeout(
     () => setHasDelayElapsed(true),
     isDelayed ? FOCUS_ANNOUNCEMENT_MS : null,

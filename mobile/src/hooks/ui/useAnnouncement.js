@@ -1,9 +1,27 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { useCallback, useContext, useEffect } from 'react';
+import { usePromptCheck } from '../../context/ActivityContext';
+import { useServices } from '../../context/ServicesContext';
 
-/** Announces message through the screen reader whenever it changes to a non-empty value. */
+/** Returns announceText(text) for the screen reader. A screen that a prompt covers stays silent. */
+export function useAnnounceText() {
+  const { screenReader } = useServices();
+  const isPromptShown = usePromptCheck();
+  const isInScreen = useContext(NavigationRouteContext) !== undefined;
+
+  return useCallback(
+    (text) => {
+      const isCovered = isInScreen && isPromptShown();
+      if (!isCovered) screenReader.announceText(text);
+    },
+    [screenReader, isPromptShown, isInScreen],
+  );
+}
+
+/** Announces message whenever it changes to a non-empty value. */
 export function useAnnouncement(message) {
+  const announceText = useAnnounceText();
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message) announceText(message);
+  }, [announceText, message]);
 }

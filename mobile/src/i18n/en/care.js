@@ -49,7 +49,16 @@ export default {
     end: 'Until',
     sameTime: 'Choose two different times.',
   },
-  night: { title: 'It’s night-time', hint: 'Touch the screen to wake it' },
+  night: {
+    titles: {
+      beforeDawn: 'It’s night-time',
+      morning: 'It’s morning',
+      afternoon: 'It’s afternoon',
+      evening: 'It’s evening',
+      night: 'It’s night-time',
+    },
+    hint: 'Touch the screen to wake it',
+  },
   autoAnswer: {
     title: 'Auto-answer',
     off: 'Off',

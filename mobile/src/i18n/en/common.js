@@ -57,6 +57,7 @@ export default {
     justNow: 'just now',
     range: '{{start}} to {{end}}',
     dayParts: {
+      beforeDawn: '{{weekday}}, before dawn',
       morning: '{{weekday}} morning',
       afternoon: '{{weekday}} afternoon',
       evening: '{{weekday}} evening',

@@ -49,7 +49,16 @@ export default {
     end: 'Jusqu’à',
     sameTime: 'Choisissez deux heures différentes.',
   },
-  night: { title: 'C’est la nuit', hint: 'Touchez l’écran pour le rallumer' },
+  night: {
+    titles: {
+      beforeDawn: 'C’est la nuit',
+      morning: 'C’est le matin',
+      afternoon: 'C’est l’après-midi',
+      evening: 'C’est le soir',
+      night: 'C’est la nuit',
+    },
+    hint: 'Touchez l’écran pour le rallumer',
+  },
   autoAnswer: {
     title: 'Réponse automatique',
     off: 'Désactivée',

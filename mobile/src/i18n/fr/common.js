@@ -57,6 +57,7 @@ export default {
     justNow: 'à l’instant',
     range: '{{start}} à {{end}}',
     dayParts: {
+      beforeDawn: '{{weekday}}, avant l’aube',
       morning: '{{weekday}} matin',
       afternoon: '{{weekday}} après-midi',
       evening: '{{weekday}} soir',

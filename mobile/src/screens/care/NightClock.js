@@ -1,26 +1,48 @@
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BasePressable, FullScreenOverlay, Icon, ScaledText } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
+import { useServices } from '../../context/ServicesContext';
 import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
 import { spacing } from '../../theme';
 import { capitalizeFirstLetter } from '../../utils/text';
+
+const DAY_PART_ICONS = {
+  beforeDawn: 'moon',
+  morning: 'sunny-outline',
+  afternoon: 'sunny',
+  evening: 'moon-outline',
+  night: 'moon',
+};
 
 function NightText(textProps) {
   return <ScaledText color="nightText" weight="regular" align="center" {...textProps} />;
 }
 
-/** The whole screen is one button that calls onWake. */
+/**
+ * The whole screen is one button that calls onWake. The backlight is dim only while it is mounted,
+ * so whatever replaces it has the usual brightness.
+ */
 export default function NightClock({ onWake }) {
-  const { translate, formatClock, formatDate, formatTime } = useLocale();
+  const { translate, formatClock, formatDate, formatTime, getDayPart } = useLocale();
+  const { backlight } = useServices();
   const { isLandscape, isTablet } = useLayout();
   const palette = usePalette();
   const now = useCurrentMinute();
   const { time, period } = formatClock(now);
-  const title = translate('care.night.title');
+  const dayPart = getDayPart(now);
+  const title = translate(`care.night.titles.${dayPart}`);
   const hint = translate('care.night.hint');
+
+  useEffect(() => {
+    backlight.setDimmed(true);
+    return () => {
+      backlight.setDimmed(false);
+    };
+  }, [backlight]);
 
   return (
     <FullScreenOverlay label={title}>
@@ -31,7 +53,9 @@ export default function NightClock({ onWake }) {
           onPress={onWake}
           style={styles.content}
         >
-          {(isTablet || !isLandscape) && <Icon name="moon" size={56} color="nightText" />}
+          {(isTablet || !isLandscape) && (
+            <Icon name={DAY_PART_ICONS[dayPart]} size={56} color="nightText" />
+          )}
           <View style={styles.timeRow}>
             <NightText variant="largeClock" weight="medium">
               {time}

@@ -1,8 +1,8 @@
-import { AccessibilityInfo } from 'react-native';
 import { EmptyState, QueryState, ScreenFrame, ScreenList } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useNoticeCards } from '../../hooks/noticeboard/useNoticeCards';
+import { useAnnounceText } from '../../hooks/ui/useAnnouncement';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import ListNotices from '../editors/ListNotices';
 import NoticeCardRow from './NoticeCardRow';
@@ -11,6 +11,7 @@ export default function NoticeboardScreen() {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
   const { cards, moveCard, ...query } = useNoticeCards();
+  const announceText = useAnnounceText();
   const addAction = {
     icon: 'add',
     label: translate('noticeboard.add'),
@@ -19,9 +20,7 @@ export default function NoticeboardScreen() {
 
   const [moveAndAnnounce] = useAsyncAction(async ({ fromIndex, toIndex }) => {
     await moveCard(fromIndex, toIndex);
-    AccessibilityInfo.announceForAccessibility(
-      translate('noticeboard.position', { position: toIndex + 1, total: cards.length }),
-    );
+    announceText(translate('noticeboard.position', { position: toIndex + 1, total: cards.length }));
   });
 
   function renderCard({ item: card, index }) {

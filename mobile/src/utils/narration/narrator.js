@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
 import { computeSpeechTimeoutMs, estimateSpeechDurationMs } from './speechDuration';
 
 const AUDIO_TIMEOUT_MARGIN_MS = 10_000;
@@ -10,7 +9,7 @@ export const FOCUS_ANNOUNCEMENT_MS = 2000;
  * Runs one voice at a time across the speech engine and the audio player. Each start function
  * calls `onEnd(outcome)` once, and returns a cancel function that never stops a later narration.
  */
-export function createNarrator({ speech, audioPlayer }) {
+export function createNarrator({ speech, audioPlayer, screenReader }) {
   let activeNarration = null;
 
   function startNarration({ startEngine, stopEngine, timeoutMs }, onEnd) {
@@ -52,7 +51,7 @@ export function createNarrator({ speech, audioPlayer }) {
     /** Has the screen reader speak text. Android reports no end, so the duration is estimated. */
     startAnnouncement({ text }, onEnd) {
       activeNarration?.stopEngine();
-      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+      screenReader.announceText(text);
       const durationMs = FOCUS_ANNOUNCEMENT_MS + estimateSpeechDurationMs(text);
       const timeoutId = setTimeout(() => onEnd('done'), durationMs);
       return () => clearTimeout(timeoutId);

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 function buildNotificationsEmitter() {
   const state = { lastResponse: null };
@@ -11,12 +11,31 @@ function buildNotificationsEmitter() {
   };
 }
 
+/** iOS sets the device's level, and not from the background. Android sets the window's. */
+function buildBrightness() {
+  const display = { systemLevel: 0.5, windowLevel: null };
+  return {
+    display,
+    getBrightnessAsync: async () => display.windowLevel ?? display.systemLevel,
+    async setBrightnessAsync(level) {
+      if (Platform.OS === 'android') display.windowLevel = level;
+      else if (AppState.currentState !== 'background') display.systemLevel = level;
+    },
+    ...(Platform.OS === 'android' && {
+      async restoreSystemBrightnessAsync() {
+        display.windowLevel = null;
+      },
+    }),
+  };
+}
+
 export function buildSystemModules() {
   return {
     ExpoBattery: {
       getBatteryLevelAsync: jest.fn(async () => 0.5),
       getBatteryStateAsync: jest.fn(async () => 1),
     },
+    ExpoBrightness: buildBrightness(),
     ExpoLinking: { getLinkingURL: () => null },
     ExpoNotificationChannelGroupManager: {},
     ExpoNotificationChannelManager: { setNotificationChannelAsync: jest.fn() },

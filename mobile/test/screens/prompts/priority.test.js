@@ -15,7 +15,7 @@ const PROMPT_TEXTS = {
   reminder: 'Okay',
   storyTime: 'Watch a story now?',
   message: 'Read it now?',
-  nightClock: 'It’s night-time',
+  nightClock: 'Touch the screen to wake it',
 };
 // The device's clock is in UTC, where the schedule is due at 15:00.
 const QUIET_UNTIL_DUE_TIME = { quietHours: { start: '14:00', end: '15:00' } };

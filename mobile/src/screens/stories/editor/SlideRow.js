@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   BasePressable,
   FieldError,
@@ -14,6 +14,7 @@ import { useLocale } from '../../../context/LocaleContext';
 import { usePalette } from '../../../context/PaletteContext';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
 import { useDraftActions, useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';
+import { useAnnounceText } from '../../../hooks/ui/useAnnouncement';
 import { radius, spacing } from '../../../theme';
 import MediaTile from '../../shared/MediaTile';
 import RecordingButton from '../recorder/RecordingButton';
@@ -38,13 +39,12 @@ function SlideThumbnail({ slide: { mediaItem, sourceItem }, number, size, onPres
 function MoveButtons({ slideKey, index, isLast }) {
   const { translate } = useLocale();
   const draftActions = useDraftActions();
+  const announceText = useAnnounceText();
   const number = index + 1;
 
   function moveSlide(offset) {
     draftActions.slideMoved({ key: slideKey, index: index + offset });
-    AccessibilityInfo.announceForAccessibility(
-      translate('stories.slides.moved', { number: number + offset }),
-    );
+    announceText(translate('stories.slides.moved', { number: number + offset }));
   }
 
   return (
