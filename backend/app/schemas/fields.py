@@ -44,6 +44,10 @@ def convert_to_utc(instant: datetime) -> datetime:
     return validate_year(instant.astimezone(UTC))
 
 
+def normalize_weekdays(weekdays: list[int]) -> list[int]:
+    return sorted(set(weekdays))
+
+
 def validate_time_zone(name: str) -> str:
     if name not in TIME_ZONE_NAMES:
         raise ValueError(f"{name!r} is not an IANA time zone")
@@ -73,4 +77,9 @@ Instant = Annotated[AwareDatetime, AfterValidator(validate_year), AfterValidator
 WallClockDateTime = Annotated[NaiveDatetime, AfterValidator(validate_year)]
 CalendarDate = Annotated[date, AfterValidator(validate_year)]
 TimeOfDay = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+Weekdays = Annotated[
+    list[Annotated[int, Field(ge=0, le=6, description="0 is Sunday.")]],
+    Field(min_length=1, max_length=7),
+    AfterValidator(normalize_weekdays),
+]
 NonNegativeInteger = Annotated[int, Field(ge=0, le=MAX_DATABASE_INTEGER)]

@@ -19,6 +19,8 @@ class DemoEvent(NamedTuple):
     recurrence: str | None = None
     reminder_min: int | None = None
     note: tuple[str, str] | None = None
+    weekdays: list[int] | None = None
+    week_of_month: int | None = None
 
 
 EVENTS = [
@@ -34,6 +36,15 @@ EVENTS = [
     DemoEvent(("Nurse’s visit", "Visite de l’infirmière"), 3, time(9, 30), 30, "weekly"),
     DemoEvent(("Marc’s birthday", "Fête de Marc"), 5, recurrence="yearly"),
     DemoEvent(("Choir practice", "Chorale"), 5, time(15), 90, "weekly"),
+    DemoEvent(
+        ("Nadia, home help", "Nadia, aide à domicile"),
+        6,
+        time(10),
+        120,
+        "weekly",
+        weekdays=[1, 3, 5],
+    ),
+    DemoEvent(("Bridge club", "Club de bridge"), 6, time(14), 120, "monthly", week_of_month=2),
     DemoEvent(("Lunch with Marc", "Dîner avec Marc"), -3, time(12), 90),
 ]
 
@@ -54,6 +65,8 @@ async def seed_demo_data(household: Household) -> None:
                 "note": household.select_text(*event.note) if event.note else None,
                 "reminderMin": event.reminder_min,
                 "recurrence": event.recurrence,
+                "weekdays": event.weekdays,
+                "weekOfMonth": event.week_of_month,
                 "updatedAt": get_current_time().isoformat(),
             },
         )

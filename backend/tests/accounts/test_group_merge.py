@@ -7,6 +7,7 @@ import pytest
 from app.models.group import Plan
 from tests.accounts.requests import accept_invite, create_invite, fetch_group, join_group
 from tests.calendar.requests import build_event_body, save_row
+from tests.calendar.rrule_reference import list_starts
 from tests.media.requests import fetch_items
 
 
@@ -121,6 +122,55 @@ async def test_cancelled_and_last_dates_follow_a_series_across_midnight(
     )
 
     assert (event["exceptions"][0]["date"], event["lastDate"]) == (expected_date, expected_date)
+
+
+@pytest.mark.parametrize("recurrence", ["weekly", "biweekly"])
+@pytest.mark.parametrize("weekdays", [[2, 4], [1], [0, 1, 3]], ids=str)
+@pytest.mark.parametrize("start", ["2027-01-11T08:00:00", "2027-01-13T08:00:00"])
+async def test_series_on_weekdays_keeps_every_instant_across_midnight(
+    inviter, invitee, recurrence, weekdays, start
+):
+    body = build_event_body(
+        start=start,
+        end=start,
+        recurrence=recurrence,
+        weekdays=weekdays,
+        lastDate="2027-02-22",
+        exceptions=[{"date": "2027-01-27"}, {"date": "2027-02-08"}],
+    )
+    await save_row(invitee, "/events", body)
+
+    await join_by_invite(invitee, inviter)
+
+    events = await fetch_items(inviter, "/events")
+    starts = [start for event in events for start in list_starts(event, "2027-01-01", "2028-01-01")]
+    assert sorted(start + timedelta(hours=9) for start in starts) == list_starts(
+        body, "2027-01-01", "2028-01-01"
+    )
+
+
+@pytest.mark.parametrize(
+    ("start_date", "week_of_month", "cancelled_date", "expected_values"),
+    [
+        ("2027-01-12", 2, "2027-02-09", ("2027-01-11", 2, "2027-02-08")),
+        ("2027-01-19", 2, "2027-03-09", ("2027-02-08", 2, "2027-03-08")),
+        ("2027-01-29", -1, "2027-02-26", ("2027-01-28", -1, "2027-02-25")),
+        ("2027-02-01", 1, "2027-03-01", ("2027-01-31", -1, "2027-02-28")),
+    ],
+)
+async def test_monthly_series_by_weekday_follows_its_start_across_midnight(
+    move_event, start_date, week_of_month, cancelled_date, expected_values
+):
+    event = await move_event(
+        start=f"{start_date}T08:00:00",
+        end=f"{start_date}T08:00:00",
+        recurrence="monthly",
+        weekOfMonth=week_of_month,
+        exceptions=[{"date": cancelled_date}],
+    )
+
+    values = (event["start"][:10], event["weekOfMonth"], event["exceptions"][0]["date"])
+    assert values == expected_values
 
 
 async def test_changed_occurrence_stays_at_the_same_instant(move_event):

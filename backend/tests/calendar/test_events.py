@@ -5,6 +5,8 @@ from tests.media.requests import fetch_items
 from tests.support.responses import get_error
 
 OVERRIDE = build_event_body(allDay=False, note="Apporter le thé 🫖", reminderMin=0)
+WEEKLY_RULE = {"recurrence": "weekly", "weekdays": [1, 3]}
+MONTHLY_RULE = {"recurrence": "monthly", "weekOfMonth": -1}
 
 
 async def test_event_with_only_required_fields_is_listed_for_the_senior(household):
@@ -27,6 +29,34 @@ async def test_series_keeps_its_last_date_and_exceptions(owner):
     [event] = await fetch_items(owner, "/events")
 
     assert body.items() <= event.items()
+
+
+async def test_weekdays_are_sorted_without_repeats(owner):
+    body = build_event_body(recurrence="weekly", weekdays=[5, 1, 5, 0])
+
+    assert (await save_row(owner, "/events", body))["weekdays"] == [0, 1, 5]
+
+
+@pytest.mark.parametrize(
+    ("rule", "changes", "expected_values"),
+    [
+        (WEEKLY_RULE, {}, ([1, 3], None)),
+        (WEEKLY_RULE, {"recurrence": "biweekly"}, ([1, 3], None)),
+        (WEEKLY_RULE, {"recurrence": "monthly"}, (None, None)),
+        (MONTHLY_RULE, {"recurrence": "monthly"}, (None, -1)),
+        (MONTHLY_RULE, {"recurrence": "yearly"}, (None, None)),
+        (MONTHLY_RULE, {"recurrence": None}, (None, None)),
+    ],
+    ids=str,
+)
+async def test_omitted_rule_field_stays_while_the_recurrence_allows_it(
+    owner, rule, changes, expected_values
+):
+    event = await save_row(owner, "/events", build_event_body(**rule))
+
+    event = await save_row(owner, "/events", build_event_body(id=event["id"], **changes))
+
+    assert (event["weekdays"], event["weekOfMonth"]) == expected_values
 
 
 async def test_replayed_series_is_not_a_conflict(owner):
@@ -73,6 +103,13 @@ async def test_event_can_end_when_it_starts(owner):
         {"reminderMin": 2**40},
         {"recurrence": "hourly"},
         {"lastDate": "2027-02-01"},
+        {"weekdays": [1]},
+        {"recurrence": "monthly", "weekdays": [1]},
+        {"recurrence": "weekly", "weekdays": []},
+        {"recurrence": "weekly", "weekdays": [7]},
+        {"recurrence": "weekly", "weekOfMonth": 2},
+        {"recurrence": "monthly", "weekOfMonth": 0},
+        {"recurrence": "monthly", "weekOfMonth": 5},
         {"recurrence": "daily", "lastDate": "2027-01-11"},
         {"recurrence": "daily", "exceptions": [{"date": "2027-01-13"}] * 2},
     ],

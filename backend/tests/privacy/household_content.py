@@ -19,7 +19,7 @@ async def create_core_content(household, author):
     story = await create_story(
         author, album, title=STORY_TITLE, narration=STORY_NARRATION, recordingId=recording["id"]
     )
-    await save_row(author, "/events", build_event_body())
+    await save_row(author, "/events", build_event_body(recurrence="weekly", weekdays=[2, 4]))
     await save_row(author, "/notice-cards", build_notice_card_body())
     await save_row(author, "/schedules", build_schedule_body(story))
     await send_report(household.senior)

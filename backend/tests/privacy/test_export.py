@@ -105,6 +105,7 @@ async def test_albums_with_one_unsafe_title_get_separate_directories(owner):
         ("stories.json", "narration", STORY_NARRATION),
         ("stories.json", "recording", "Recordings/The lake house/Narration.m4a"),
         ("events.json", "start", "2027-01-12T14:30:00"),
+        ("events.json", "weekdays", [2, 4]),
         ("notice-cards.json", "value", "514 555-0142"),
         ("schedules.json", "timeOfDay", "10:00"),
     ],

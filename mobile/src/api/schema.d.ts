@@ -1839,6 +1839,10 @@ export interface components {
             /** Remindermin */
             reminderMin: number | null;
             recurrence: components["schemas"]["Recurrence"] | null;
+            /** Weekdays */
+            weekdays: number[] | null;
+            /** Weekofmonth */
+            weekOfMonth: number | null;
             /** Lastdate */
             lastDate: string | null;
             /** Exceptions */
@@ -1885,6 +1889,16 @@ export interface components {
              */
             baseVersion?: number | null;
             recurrence?: components["schemas"]["Recurrence"] | null;
+            /**
+             * Weekdays
+             * @description For weekly and biweekly, whose weeks begin on Monday.
+             */
+            weekdays?: number[] | null;
+            /**
+             * Weekofmonth
+             * @description For monthly, on the weekday of start. -1 is the last.
+             */
+            weekOfMonth?: (1 | 2 | 3 | 4 | -1) | null;
             /** Lastdate */
             lastDate?: string | null;
             /**

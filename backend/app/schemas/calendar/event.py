@@ -1,5 +1,5 @@
 from datetime import date, datetime
-from typing import Annotated, Self
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, model_validator
@@ -7,7 +7,7 @@ from pydantic import AfterValidator, Field, model_validator
 from app.models.calendar.event import Recurrence
 from app.schemas.base import ApiModel
 from app.schemas.editable import EditableRead, EditableWrite
-from app.schemas.fields import CalendarDate, CleanText, WallClockDateTime, validate_year
+from app.schemas.fields import CalendarDate, CleanText, WallClockDateTime, Weekdays, validate_year
 
 MAX_REMINDER_MIN = 4 * 7 * 24 * 60
 MAX_EXCEPTION_COUNT = 1000
@@ -44,6 +44,12 @@ class OccurrenceException(ApiModel):
 
 class EventWrite(EditableWrite, EventDetails):
     recurrence: Recurrence | None = None
+    weekdays: Weekdays | None = Field(
+        default=None, description="For weekly and biweekly, whose weeks begin on Monday."
+    )
+    week_of_month: Literal[1, 2, 3, 4, -1] | None = Field(
+        default=None, description="For monthly, on the weekday of start. -1 is the last."
+    )
     last_date: CalendarDate | None = None
     exceptions: list[OccurrenceException] = Field(default=[], max_length=MAX_EXCEPTION_COUNT)
 
@@ -65,6 +71,8 @@ class EventRead(EditableRead):
     note: str | None
     reminder_min: int | None
     recurrence: Recurrence | None
+    weekdays: list[int] | None
+    week_of_month: int | None
     last_date: date | None
     exceptions: list[OccurrenceException]
     group_id: UUID

@@ -2,8 +2,10 @@ from datetime import datetime
 from typing import Any
 from zoneinfo import ZoneInfo
 
+from pydantic.alias_generators import to_camel
+
 from app.errors import UnprocessableError
-from app.models.calendar.event import Event
+from app.models.calendar.event import Event, Recurrence
 from app.models.group import Group
 from app.schemas.calendar.event import EventWrite, OccurrenceException
 from app.schemas.fields import validate_year
@@ -15,6 +17,8 @@ from app.services.resource_service import (
     save_resource,
 )
 from app.unit_of_work import UnitOfWork
+
+WEEKLY_RECURRENCES = (Recurrence.WEEKLY, Recurrence.BIWEEKLY)
 
 
 async def put_event(
@@ -40,9 +44,20 @@ def _build_values(
     values["end"] = _convert_to_wall_clock(body.end, time_zone)
     if "exceptions" in values:
         values["exceptions"] = _serialize_exceptions(body.exceptions, stored_event)
-    if "recurrence" in values and body.recurrence is None:
-        # Ending a series also clears the omitted fields that only a series has.
-        return {"last_date": None, "exceptions": []} | values
+    if "recurrence" in values:
+        return _build_cleared_values(body.recurrence) | values
+    return values
+
+
+def _build_cleared_values(recurrence: Recurrence | None) -> dict[str, Any]:
+    """Return an empty value for each field that an event with recurrence cannot have."""
+    values: dict[str, Any] = {}
+    if recurrence is None:
+        values |= {"last_date": None, "exceptions": []}
+    if recurrence not in WEEKLY_RECURRENCES:
+        values["weekdays"] = None
+    if recurrence != Recurrence.MONTHLY:
+        values["week_of_month"] = None
     return values
 
 
@@ -72,10 +87,12 @@ def _convert_to_wall_clock(time: datetime, time_zone: str) -> datetime:
 
 
 def _validate_event(event: Event, sent_exceptions: list[OccurrenceException]) -> None:
-    if event.recurrence is None and (event.last_date or event.exceptions):
-        raise UnprocessableError(
-            "validation_failed", "lastDate and exceptions require a recurrence"
-        )
+    for name in _build_cleared_values(event.recurrence):
+        if getattr(event, name):
+            raise UnprocessableError(
+                "validation_failed",
+                f"{to_camel(name)} is not allowed with recurrence {event.recurrence or 'null'}",
+            )
     overrides = [exception.override for exception in sent_exceptions if exception.override]
     for start, end in [(event.start, event.end), *((item.start, item.end) for item in overrides)]:
         if end < start:
