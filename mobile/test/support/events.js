@@ -11,6 +11,8 @@ export function buildEventRow(overrides) {
     note: null,
     reminderMin: null,
     recurrence: null,
+    weekdays: null,
+    weekOfMonth: null,
     lastDate: null,
     exceptions: [],
     ...overrides,

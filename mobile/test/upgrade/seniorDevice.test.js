@@ -31,6 +31,16 @@ test('an acknowledged reminder does not return', async () => {
   expect(screen.queryByRole('button', { name: 'Okay' })).toBeNull();
 });
 
+test('an acknowledged reminder stays closed after an edit of the reminder', async () => {
+  const { server, reconnect, listServerRows } = await launchTablet();
+  const lunch = listServerRows('events').find(({ title }) => title === 'Lunch with Tom');
+  server.collections.events.storeRow(lunch.groupId, { ...lunch, reminderMin: 120 });
+
+  await reconnect();
+
+  expect(screen.queryByRole('button', { name: 'Okay' })).toBeNull();
+});
+
 test('a downloaded story plays offline', async () => {
   const { services } = await launchTablet();
 

@@ -4,12 +4,12 @@ import { radius, spacing } from '../../theme';
 import IconText from '../text/IconText';
 
 /** A short status on a tinted pill. tone is accent, success, warning or danger. */
-export default function Badge({ label, icon, tone = 'accent', style }) {
+export default function Badge({ label, icon, tone = 'accent', variant = 'label', style }) {
   const palette = usePalette();
   return (
     <IconText
       icon={icon}
-      variant="label"
+      variant={variant}
       weight="medium"
       color={`${tone}Text`}
       style={[styles.badge, { backgroundColor: palette[`${tone}Background`] }, style]}

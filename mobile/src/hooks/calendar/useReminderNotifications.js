@@ -2,18 +2,21 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { describeOccurrence } from '../../utils/calendar/occurrenceText';
-import { listReminders } from '../../utils/calendar/reminders';
+import { getReminderStatus } from '../../utils/calendar/reminderClosures';
+import { findAnnouncementTime, listReminders } from '../../utils/calendar/reminders';
 import { convertToInstant } from '../../utils/calendar/wallClock';
+import { useDeviceSettings } from '../settings/useDeviceSettings';
 import { useEvents } from './useEvents';
 import { useGroupTimeZone } from './useGroupTimeZone';
+import { useReminderClosures } from './useReminderClosures';
 import { useWallClockMinute } from './useWallClockMinute';
 
 const LOOKAHEAD_MS = 14 * millisecondsInDay;
 const MAX_NOTIFICATION_COUNT = 32;
 
 /**
- * Returns the reminders from the start of this hour on, for local notifications. The array changes
- * once an hour, and with the events, the language and the time zone.
+ * Returns the announcements from the start of this hour on, for local notifications. The clock
+ * changes the array once an hour.
  * @returns {{id: string, title: string, body: string, date: Date}[]}
  */
 export function useReminderNotifications() {
@@ -21,17 +24,30 @@ export function useReminderNotifications() {
   const locale = useLocale();
   const timeZone = useGroupTimeZone();
   const fromMs = Math.floor(useWallClockMinute() / millisecondsInHour) * millisecondsInHour;
+  const { quietHours } = useDeviceSettings().settings;
+  const [closures] = useReminderClosures();
 
   return useMemo(
     () =>
-      listReminders(events, fromMs, fromMs + LOOKAHEAD_MS)
+      listReminders(events, fromMs - 1, fromMs + LOOKAHEAD_MS)
+        .map((reminder) => ({
+          ...reminder,
+          timeMs: findAnnouncementTime(reminder, fromMs, quietHours),
+          status: getReminderStatus(closures, reminder.occurrence, fromMs),
+        }))
+        .filter(({ timeMs, status }) => timeMs !== null && status !== 'closed')
         .slice(0, MAX_NOTIFICATION_COUNT)
-        .map(({ key, dueMs, occurrence }) => ({
+        .map(({ key, timeMs, status, occurrence }) => ({
           id: key,
           title: occurrence.title,
-          body: describeOccurrence(occurrence, dueMs, locale).dayAndTime,
-          date: convertToInstant(dueMs, timeZone),
+          body: [
+            status === 'moved' && locale.translate('calendar.reminder.moved'),
+            describeOccurrence(occurrence, timeMs, locale).dayAndTime,
+          ]
+            .filter(Boolean)
+            .join(' · '),
+          date: convertToInstant(timeMs, timeZone),
         })),
-    [events, fromMs, locale, timeZone],
+    [closures, events, fromMs, locale, quietHours, timeZone],
   );
 }

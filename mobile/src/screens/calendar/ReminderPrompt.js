@@ -1,21 +1,14 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  FullScreenOverlay,
-  GradientSurface,
-  Icon,
-  ScaledText,
-  StackedButton,
-  SurfaceCard,
-} from '../../components';
-import { useLayout } from '../../context/LayoutContext';
+import { FullScreenOverlay, StackedButton } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useSpokenPrompt } from '../../hooks/prompts/useSpokenPrompt';
-import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
+import { useIsForeground } from '../../hooks/ui/useIsForeground';
 import { useTimeout } from '../../hooks/ui/useTimeout';
-import { spacing } from '../../theme';
 import { describeOccurrence } from '../../utils/calendar/occurrenceText';
 import PromptLayout from '../prompts/PromptLayout';
+import PromptSubject from '../prompts/PromptSubject';
 
 // Longer than a story prompt's timeout, because the senior can be in another room.
 const REMINDER_TIMEOUT_MS = 10 * millisecondsInMinute;
@@ -28,67 +21,29 @@ function joinSentences(sentences) {
     .join(' ');
 }
 
-function ReminderCard({ label, title, dayAndTime, note }) {
-  const { shouldStack, isLandscape, isTablet, sizeClass } = useLayout();
-  const [{ width }, handleLayout] = useMeasuredSize();
-  const isSmall = shouldStack || sizeClass === 'compact' || (isLandscape && !isTablet);
-  const textProps = { align: 'center', availableWidth: width - 2 * spacing.xl };
-
-  return (
-    <SurfaceCard isPadded={false} onLayout={handleLayout} style={styles.card}>
-      <GradientSurface style={styles.subject}>
-        {!isSmall && <Icon name="notifications" size={72} color="actionText" />}
-        <ScaledText
-          variant="heading"
-          weight="medium"
-          color="actionText"
-          maxScale={1.2}
-          {...textProps}
-        >
-          {label}
-        </ScaledText>
-        <ScaledText
-          role="heading"
-          aria-level={1}
-          variant={isSmall ? 'title' : 'prompt'}
-          color="actionText"
-          {...textProps}
-        >
-          {title}
-        </ScaledText>
-        <ScaledText variant="caption" color="actionText" maxScale={1.3} {...textProps}>
-          {dayAndTime}
-        </ScaledText>
-      </GradientSurface>
-      {note ? (
-        <ScaledText variant="heading" weight="regular" style={styles.note} {...textProps}>
-          {note}
-        </ScaledText>
-      ) : null}
-    </SurfaceCard>
-  );
-}
-
-export default function ReminderPrompt({ occurrence, nowMs, onClose }) {
+export default function ReminderPrompt({ occurrence, nowMs, hasMoved, onAcknowledge, onTimeout }) {
   const locale = useLocale();
   const label = locale.translate('calendar.reminder.label');
+  const movedText = hasMoved && locale.translate('calendar.reminder.moved');
   const { title, note } = occurrence;
   const { dayAndTime } = describeOccurrence(occurrence, nowMs, locale);
+  // A new text would be spoken from its start: "Tomorrow" becomes "Today" at midnight.
+  const [spokenText] = useState(() => joinSentences([label, title, movedText, dayAndTime, note]));
   const { voiceHint, isListening } = useSpokenPrompt({
-    text: joinSentences([label, title, dayAndTime, note]),
+    text: spokenText,
     vocabulary: 'acknowledge',
-    onAccept: onClose,
+    onAccept: onAcknowledge,
   });
-  useTimeout(onClose, REMINDER_TIMEOUT_MS);
+  useTimeout(onTimeout, useIsForeground() ? REMINDER_TIMEOUT_MS : null);
 
   const actions = (
     <View style={styles.actions}>
       <StackedButton
         shape="answer"
-        variant="outline"
+        variant="primary"
         icon="checkmark"
         label={locale.translate('calendar.reminder.dismiss')}
-        onPress={onClose}
+        onPress={onAcknowledge}
       />
     </View>
   );
@@ -96,21 +51,18 @@ export default function ReminderPrompt({ occurrence, nowMs, onClose }) {
   return (
     <FullScreenOverlay label={label}>
       <PromptLayout voiceHint={voiceHint} isListening={isListening} actions={actions}>
-        <ReminderCard label={label} title={title} dayAndTime={dayAndTime} note={note} />
+        <PromptSubject
+          icon="notifications"
+          badge={hasMoved && { icon: 'swap-horizontal', label: movedText }}
+          caption={dayAndTime}
+          title={title}
+          note={note}
+        />
       </PromptLayout>
     </FullScreenOverlay>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
-  subject: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-  },
-  note: { padding: spacing.xl },
   actions: { flexDirection: 'row' },
 });

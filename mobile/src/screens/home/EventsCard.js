@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GradientSurface, Icon, ScaledText, SurfaceCard } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
+import { useIsAcknowledged } from '../../hooks/calendar/useReminderClosures';
 import { spacing } from '../../theme';
 import { describeOccurrence } from '../../utils/calendar/occurrenceText';
 import { isLongTitle } from '../../utils/home/isLongTitle';
@@ -18,8 +19,14 @@ function EventsCard({ occurrences, nowMs, isLarge, onPress }) {
   const hasColumns = useHasEventColumns();
   const [nextOccurrence, ...laterOccurrences] = occurrences;
   const padding = isLarge || isTablet ? styles.largePadding : styles.padding;
-  const { headline, dayAndTime } = describeOccurrence(nextOccurrence, nowMs, locale);
+  const isAcknowledged = useIsAcknowledged(nextOccurrence);
+  const { headline, acknowledgedHeadline, dayAndTime } = describeOccurrence(
+    nextOccurrence,
+    nowMs,
+    locale,
+  );
   const hasShortHeadline = (isLarge || !hasColumns) && nextOccurrence.startMs > nowMs;
+  const openHeadline = hasShortHeadline ? dayAndTime : headline;
   const hasLongTitle = isLongTitle(nextOccurrence.title);
   const titleVariant = isLarge || isTablet ? 'subtitle' : 'heading';
   const buttonProps = onPress && {
@@ -39,7 +46,7 @@ function EventsCard({ occurrences, nowMs, isLarge, onPress }) {
             color="actionText"
             maxScale={isTablet ? undefined : MAX_PHONE_HEADLINE_SCALE}
           >
-            {hasShortHeadline ? dayAndTime : headline}
+            {isAcknowledged ? acknowledgedHeadline : openHeadline}
           </ScaledText>
           <ScaledText
             variant={hasLongTitle || shouldStack ? 'body' : titleVariant}
@@ -50,7 +57,11 @@ function EventsCard({ occurrences, nowMs, isLarge, onPress }) {
           </ScaledText>
         </View>
         {hasColumns && !isLarge && !hasLongTitle && (
-          <Icon name="calendar" size={32} color="actionText" />
+          <Icon
+            name={isAcknowledged ? 'checkmark-circle' : 'calendar'}
+            size={32}
+            color="actionText"
+          />
         )}
       </GradientSurface>
       {laterOccurrences.length > 0 && (

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { ScaledText } from '../../components';
+import { Icon, ScaledText } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
+import { useIsAcknowledged } from '../../hooks/calendar/useReminderClosures';
 import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
 import { spacing } from '../../theme';
 import { describeOccurrence } from '../../utils/calendar/occurrenceText';
@@ -20,7 +21,14 @@ export function useHasEventColumns() {
 
 function LaterEventRow({ occurrence, nowMs, hasColumns, accessible }) {
   const { em } = useHomeMetrics();
-  const { day, time, dayAndTime } = describeOccurrence(occurrence, nowMs, useLocale());
+  const locale = useLocale();
+  const isAcknowledged = useIsAcknowledged(occurrence);
+  const { day, time, dayAndTime, acknowledgedHeadline } = describeOccurrence(
+    occurrence,
+    nowMs,
+    locale,
+  );
+  const longLabel = isAcknowledged ? acknowledgedHeadline : dayAndTime;
   const isToday = getDayStart(occurrence.startMs) === getDayStart(nowMs);
   const hasTimeColumn = usePaneWidth() >= MIN_TIME_COLUMN_WIDTH_EM * em;
   const shortLabel = isToday && time && !hasTimeColumn ? time : day;
@@ -31,11 +39,20 @@ function LaterEventRow({ occurrence, nowMs, hasColumns, accessible }) {
         color="secondaryText"
         style={{ minWidth: DAY_COLUMN_WIDTH_EM * em }}
       >
-        {hasColumns ? shortLabel : dayAndTime}
+        {hasColumns ? shortLabel : longLabel}
       </ScaledText>
       <ScaledText weight="semibold" style={hasColumns && styles.text}>
         {occurrence.title}
       </ScaledText>
+      {isAcknowledged && hasColumns && (
+        <View
+          role="img"
+          aria-label={locale.translate('calendar.reminder.acknowledged')}
+          style={styles.mark}
+        >
+          <Icon name="checkmark-circle" size={22} color="successText" />
+        </View>
+      )}
       {hasTimeColumn && time && (
         <ScaledText variant="secondary" color="secondaryText">
           {time}
@@ -70,4 +87,5 @@ const styles = StyleSheet.create({
   largePadding: { paddingHorizontal: 20, paddingVertical: spacing.md },
   columns: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   text: { flex: 1 },
+  mark: { alignSelf: 'center' },
 });

@@ -30,7 +30,8 @@ export default function PromptLayout({ question, voiceHint, isListening, actions
     </View>
   );
 
-  if (isLandscape) {
+  // On a tablet, a subject without a question has the whole width, above its buttons.
+  if (isLandscape && (question || !isTablet)) {
     return (
       <ScreenFrame body="fixed" maxWidth={Infinity} contentStyle={styles.centered}>
         <View style={[styles.columns, { maxHeight: width / 2 }]}>
@@ -53,7 +54,12 @@ export default function PromptLayout({ question, voiceHint, isListening, actions
     </>
   );
   return (
-    <ScreenFrame body="cued" contentStyle={styles.centered} footer={footer}>
+    <ScreenFrame
+      body="cued"
+      maxWidth={isLandscape ? Infinity : undefined}
+      contentStyle={styles.centered}
+      footer={footer}
+    >
       {children}
     </ScreenFrame>
   );

@@ -1,18 +1,14 @@
 import { useController } from 'react-hook-form';
-import { Banner, ChipGroup, DateTimeField } from '../../components';
+import { Banner, DateTimeField } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { findOverlappingSchedule } from '../../utils/schedules/scheduleFiring';
-import {
-  DAYS_FROM_MONDAY,
-  describeDays,
-  describeTimeOfDay,
-} from '../../utils/schedules/scheduleText';
-import { capitalizeFirstLetter } from '../../utils/text';
+import { describeTimeOfDay } from '../../utils/schedules/scheduleText';
 import TimeZoneNote from '../calendar/TimeZoneNote';
+import WeekdayField from '../shared/WeekdayField';
 
 export default function ScheduleTimeFields({ control, scheduleId, schedules }) {
   const locale = useLocale();
-  const { translate, formatWeekday } = locale;
+  const { translate } = locale;
   const { field: timeField } = useController({ control, name: 'timeOfDay' });
   const { field: daysField, fieldState: daysState } = useController({
     control,
@@ -23,11 +19,6 @@ export default function ScheduleTimeFields({ control, scheduleId, schedules }) {
     { id: scheduleId, timeOfDay: timeField.value, days: daysField.value },
     schedules,
   );
-  const dayOptions = DAYS_FROM_MONDAY.map((day) => ({
-    value: day,
-    label: capitalizeFirstLetter(formatWeekday(day, 'abbreviated')),
-    accessibilityLabel: formatWeekday(day),
-  }));
 
   return (
     <>
@@ -38,12 +29,8 @@ export default function ScheduleTimeFields({ control, scheduleId, schedules }) {
         onChange={timeField.onChange}
       />
       <TimeZoneNote />
-      <ChipGroup
-        isMultiple
-        label={translate('schedules.editor.days')}
-        hint={describeDays(daysField.value, locale)}
-        error={daysState.error && translate('schedules.editor.daysRequired')}
-        options={dayOptions}
+      <WeekdayField
+        isInvalid={daysState.invalid}
         value={daysField.value}
         onChange={daysField.onChange}
       />

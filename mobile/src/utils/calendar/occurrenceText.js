@@ -1,7 +1,16 @@
 import { daysInWeek, minutesInDay, secondsInMinute } from 'date-fns/constants';
+import { describeDays } from '../schedules/scheduleText';
+import { capitalizeFirstLetter } from '../text';
 import { getLastDayStart } from './occurrences';
+import { LAST_WEEK } from './recurrence';
 import { ALL_DAY_REMINDER_TIME_MS } from './reminders';
-import { convertToDisplayDate, convertToDisplayTime, countDays, getDayStart } from './wallClock';
+import {
+  convertToDisplayDate,
+  convertToDisplayTime,
+  countDays,
+  getDayStart,
+  parseWallClock,
+} from './wallClock';
 
 /** "Until tomorrow", "Until Friday" or "Until January 29", for a lastDayMs after today. */
 function describeLastDay(lastDayMs, nowMs, { translate, formatDate }) {
@@ -22,8 +31,8 @@ function describeEndTime(endMs, { translate, formatTime }) {
  * @param {import('./occurrences').Occurrence} occurrence
  * @param {number} nowMs The wall-clock time.
  * @param {object} locale The result of useLocale().
- * @returns {{day: string, time: string|null, dayAndTime: string, headline: string}} Such as
- *   "Today", "2:30 p.m.", "Today at 2:30 p.m." and "Next · Today at 2:30 p.m.".
+ * @returns {object} day ("Today"), time ("2:30 p.m." or null), dayAndTime ("Today at 2:30 p.m."),
+ *   headline ("Next · Today at 2:30 p.m.") and acknowledgedHeadline ("Acknowledged · 2:30 p.m.").
  */
 export function describeOccurrence(occurrence, nowMs, locale) {
   const { startMs, endMs, allDay } = occurrence;
@@ -43,7 +52,9 @@ export function describeOccurrence(occurrence, nowMs, locale) {
     return allDay ? day : `${translate('calendar.now')} · ${describeEndTime(endMs, locale)}`;
   }
 
-  return { day, time, dayAndTime, headline: buildHeadline() };
+  const shortTime = time && getDayStart(startMs) === todayMs ? time : dayAndTime;
+  const acknowledgedHeadline = `${translate('calendar.reminder.acknowledged')} · ${shortTime}`;
+  return { day, time, dayAndTime, headline: buildHeadline(), acknowledgedHeadline };
 }
 
 /**
@@ -81,4 +92,35 @@ export function describeReminder(reminderMin, allDay, { translate, formatDuratio
   if (Number.isInteger(count)) return translate('calendar.reminder.daysBefore', { count });
   const duration = formatDuration(reminderMin * secondsInMinute);
   return translate('calendar.reminder.durationBefore', { duration });
+}
+
+/** "today at 9:30 a.m." or "on Friday, January 15 at 9:30 a.m.", within a sentence. */
+export function describeMoment(timeMs, nowMs, { translate, formatDate, formatTime }) {
+  const key = ['today', 'tomorrow'][countDays(nowMs, timeMs) - 1] ?? 'onDate';
+  const date = convertToDisplayDate(timeMs);
+  const isThisYear = date.getFullYear() === convertToDisplayDate(nowMs).getFullYear();
+  return translate(`calendar.moments.${key}`, {
+    date: formatDate(date, isThisYear ? 'weekdayMonthDay' : 'full'),
+    time: formatTime(convertToDisplayTime(timeMs)),
+  });
+}
+
+/** "Every week", "Mon, Wed, Fri" or "The second Tuesday of the month"; with isShort, "Second Tuesday". */
+export function describeRule(
+  { start, recurrence, weekdays, weekOfMonth },
+  locale,
+  isShort = false,
+) {
+  const { translate, formatDate } = locale;
+  if (weekOfMonth) {
+    const text = translate(`calendar.weekOfMonth.${isShort ? 'short' : 'long'}`, {
+      week: translate(`calendar.weeks.${weekOfMonth === LAST_WEEK ? 'last' : weekOfMonth}`),
+      weekday: formatDate(convertToDisplayDate(parseWallClock(start)), 'weekday'),
+    });
+    return capitalizeFirstLetter(text);
+  }
+  const frequency = translate(`calendar.recurrences.${recurrence ?? 'none'}`);
+  if (!weekdays) return frequency;
+  const days = describeDays(weekdays, locale);
+  return recurrence === 'weekly' && weekdays.length > 1 ? days : `${frequency} · ${days}`;
 }

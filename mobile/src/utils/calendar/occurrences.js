@@ -1,6 +1,6 @@
 // Expands events into occurrences. All times are wall-clock times: see wallClock.js.
 import { millisecondsInDay } from 'date-fns/constants';
-import { findRecurrenceIndex, getRecurrenceStart } from './recurrence';
+import { findNextStart } from './recurrence';
 import { formatWallClockDate, getDayStart, parseWallClock } from './wallClock';
 
 /**
@@ -16,6 +16,7 @@ const COPIED_FIELDS = DETAIL_GROUPS.flat().filter((name) => name !== 'start' && 
  * @property {string} key Unique among all occurrences.
  * @property {import('../../api/calendar/events').Event} event
  * @property {string} date The `YYYY-MM-DD` that the series gives it, also after it was moved.
+ * @property {boolean} isChanged Whether an exception overrides it.
  * @property {number} startMs
  * @property {number} endMs For an all-day occurrence, the midnight after its last day.
  */
@@ -35,48 +36,59 @@ export function getLastDayStart({ startMs, endMs }) {
 }
 
 function buildOccurrence(event, date, details, { startMs, endMs }) {
-  const occurrence = { key: `${event.id}:${date}`, event, date, startMs, endMs };
+  const isChanged = details !== event;
+  const occurrence = { key: `${event.id}:${date}`, event, date, isChanged, startMs, endMs };
   for (const name of COPIED_FIELDS) occurrence[name] = details[name];
   return occurrence;
 }
 
-function* iterateStarts({ recurrence, lastDate }, firstStartMs, fromMs) {
-  if (!recurrence) {
-    if (firstStartMs >= fromMs) yield firstStartMs;
-    return;
+// Rows are immutable, so each is parsed once and not on every minute's tick.
+const parsedEvents = new WeakMap();
+
+function parseEvent(event) {
+  if (!parsedEvents.has(event)) {
+    const { startMs, endMs } = parseTimes(event);
+    const exceptions = event.exceptions ?? [];
+    parsedEvents.set(event, {
+      seriesStartMs: startMs,
+      seriesEndMs: event.lastDate ? parseWallClock(event.lastDate) + millisecondsInDay : Infinity,
+      durationMs: endMs - startMs,
+      exceptionDaysMs: new Set(exceptions.map(({ date }) => parseWallClock(date))),
+      changedOccurrences: exceptions
+        .filter(({ override }) => override)
+        .map(({ date, override }) => buildOccurrence(event, date, override, parseTimes(override))),
+    });
   }
-  const seriesEndMs = lastDate ? parseWallClock(lastDate) + millisecondsInDay : Infinity;
-  for (let index = findRecurrenceIndex(firstStartMs, recurrence, fromMs); ; index += 1) {
-    const startMs = getRecurrenceStart(firstStartMs, recurrence, index);
-    if (startMs >= seriesEndMs) return;
-    yield startMs;
-  }
+  return parsedEvents.get(event);
+}
+
+/** Returns the first start at or after fromMs, whatever the exceptions are, or Infinity. */
+export function findEventStart(event, fromMs) {
+  const { seriesStartMs, seriesEndMs } = parseEvent(event);
+  if (!event.recurrence) return seriesStartMs >= fromMs ? seriesStartMs : Infinity;
+  const startMs = findNextStart(event, seriesStartMs, fromMs);
+  return startMs < seriesEndMs ? startMs : Infinity;
 }
 
 /** Returns whether the series has an occurrence on date, whatever its exceptions are. */
 export function isSeriesDate(event, date) {
-  const [startMs] = iterateStarts(event, parseTimes(event).startMs, parseWallClock(date));
-  return startMs !== undefined && formatWallClockDate(startMs) === date;
+  const dayMs = parseWallClock(date);
+  return getDayStart(findEventStart(event, dayMs)) === dayMs;
 }
 
-function listRegularOccurrences(event, { afterMs, beforeMs, maxCount }) {
-  const firstTimes = parseTimes(event);
-  const durationMs = firstTimes.endMs - firstTimes.startMs;
+function listEventOccurrences(event, { afterMs, beforeMs, maxCount }) {
+  const { durationMs, exceptionDaysMs, changedOccurrences } = parseEvent(event);
   const occurrences = [];
-  for (const startMs of iterateStarts(event, firstTimes.startMs, afterMs - durationMs + 1)) {
-    if (startMs >= beforeMs || occurrences.length === maxCount) break;
-    const date = formatWallClockDate(startMs);
-    if (event.exceptions?.some((exception) => exception.date === date)) continue;
-    occurrences.push(buildOccurrence(event, date, event, { startMs, endMs: startMs + durationMs }));
+  let startMs = findEventStart(event, afterMs - durationMs + 1);
+  while (startMs < beforeMs && occurrences.length < maxCount) {
+    if (!exceptionDaysMs.has(getDayStart(startMs))) {
+      const times = { startMs, endMs: startMs + durationMs };
+      occurrences.push(buildOccurrence(event, formatWallClockDate(startMs), event, times));
+    }
+    startMs = findEventStart(event, startMs + 1);
   }
-  return occurrences;
-}
-
-function listOverriddenOccurrences(event, { afterMs, beforeMs }) {
-  return (event.exceptions ?? [])
-    .filter(({ override }) => override)
-    .map(({ date, override }) => buildOccurrence(event, date, override, parseTimes(override)))
-    .filter(({ startMs, endMs }) => endMs > afterMs && startMs < beforeMs);
+  const isInRange = (occurrence) => occurrence.endMs > afterMs && occurrence.startMs < beforeMs;
+  return occurrences.concat(changedOccurrences.filter(isInRange));
 }
 
 function compareOccurrences(first, second) {
@@ -96,10 +108,7 @@ export function listOccurrences(events, { afterMs, beforeMs = Infinity, maxCount
   const range = { afterMs, beforeMs, maxCount };
   let occurrences = [];
   for (const event of events) {
-    occurrences.push(
-      ...listRegularOccurrences(event, range),
-      ...listOverriddenOccurrences(event, range),
-    );
+    occurrences.push(...listEventOccurrences(event, range));
     // Narrowing the range keeps the remaining events from building occurrences that would be cut.
     if (occurrences.length >= 2 * maxCount) {
       occurrences = occurrences.sort(compareOccurrences).slice(0, maxCount);

@@ -1,6 +1,13 @@
 // The start times of a series. All times are wall-clock times: see wallClock.js.
-import { millisecondsInDay, monthsInYear } from 'date-fns/constants';
-import { getDayStart } from './wallClock';
+import { daysInWeek, millisecondsInDay, monthsInYear } from 'date-fns/constants';
+import { getDayStart, getMonthIndex, getMonthStart, getWeekday } from './wallClock';
+
+/**
+ * @typedef {object} Rule
+ * @property {string} recurrence One of RECURRENCES.
+ * @property {number[]|null} [weekdays] 0 is Sunday. Without them, the weekday of the series' start.
+ * @property {number|null} [weekOfMonth] 1 to 4, or LAST_WEEK, on the weekday of the series' start.
+ */
 
 const INTERVALS = {
   daily: { dayCount: 1 },
@@ -11,38 +18,78 @@ const INTERVALS = {
 };
 
 export const RECURRENCES = Object.keys(INTERVALS);
+/** Together these decide when an event occurs. */
+export const TIMING_FIELDS = [
+  'start',
+  'end',
+  'allDay',
+  'recurrence',
+  'weekdays',
+  'weekOfMonth',
+  'lastDate',
+];
+export const LAST_WEEK = -1;
+
+export function allowsWeekdays(recurrence) {
+  return recurrence === 'weekly' || recurrence === 'biweekly';
+}
+
+/** Returns the values of weekOfMonth that describe the date of timeMs: one, or 4 and LAST_WEEK. */
+export function listWeeksOfMonth(timeMs) {
+  const weekNumber = Math.ceil(new Date(timeMs).getUTCDate() / daysInWeek);
+  const isLast = getMonthIndex(timeMs + daysInWeek * millisecondsInDay) > getMonthIndex(timeMs);
+  return [weekNumber <= 4 && weekNumber, isLast && LAST_WEEK].filter(Boolean);
+}
+
+function countDaysBetween(fromWeekday, toWeekday) {
+  return (toWeekday - fromWeekday + daysInWeek) % daysInWeek;
+}
+
+/** Weeks begin on Monday, as in RFC 5545, which decides the weeks of a biweekly rule. */
+function findStartByDays({ weekdays }, dayCount, seriesStartMs, minMs) {
+  const intervalMs = dayCount * millisecondsInDay;
+  const advance = (timeMs) => timeMs + Math.ceil((minMs - timeMs) / intervalMs) * intervalMs;
+  if (!weekdays) return advance(seriesStartMs);
+  const mondayMs =
+    seriesStartMs - countDaysBetween(1, getWeekday(seriesStartMs)) * millisecondsInDay;
+  return Math.min(
+    ...weekdays.map((day) => advance(mondayMs + countDaysBetween(1, day) * millisecondsInDay)),
+  );
+}
 
 // date-fns computes in the device's zone, or through several Intl calls for each TZDate operation.
-function addMonths(timeMs, monthCount) {
-  const date = new Date(timeMs);
-  const year = date.getUTCFullYear();
-  const month = date.getUTCMonth() + monthCount;
-  const lastDayMs = Date.UTC(year, month + 1, 0);
-  const dayMs = Math.min(Date.UTC(year, month, date.getUTCDate()), lastDayMs);
-  return dayMs + timeMs - getDayStart(timeMs);
+function getStartInMonth({ weekOfMonth }, seriesStartMs, monthIndex) {
+  const timeOfDayMs = seriesStartMs - getDayStart(seriesStartMs);
+  const firstDayMs = getMonthStart(monthIndex) + timeOfDayMs;
+  const lastDayMs = getMonthStart(monthIndex + 1) - millisecondsInDay + timeOfDayMs;
+  if (!weekOfMonth) {
+    const dayOffset = new Date(seriesStartMs).getUTCDate() - 1;
+    return Math.min(firstDayMs + dayOffset * millisecondsInDay, lastDayMs);
+  }
+  const weekStartMs =
+    weekOfMonth === LAST_WEEK
+      ? lastDayMs - (daysInWeek - 1) * millisecondsInDay
+      : firstDayMs + (weekOfMonth - 1) * daysInWeek * millisecondsInDay;
+  const dayOffset = countDaysBetween(getWeekday(weekStartMs), getWeekday(seriesStartMs));
+  return weekStartMs + dayOffset * millisecondsInDay;
 }
 
-function getMonthIndex(timeMs) {
-  const date = new Date(timeMs);
-  return date.getUTCFullYear() * monthsInYear + date.getUTCMonth();
+function findStartByMonths(rule, monthCount, seriesStartMs, minMs) {
+  const minMonthIndex = getMonthIndex(minMs);
+  const monthIndex = minMonthIndex - ((minMonthIndex - getMonthIndex(seriesStartMs)) % monthCount);
+  const startMs = getStartInMonth(rule, seriesStartMs, monthIndex);
+  return startMs >= minMs ? startMs : getStartInMonth(rule, seriesStartMs, monthIndex + monthCount);
 }
 
-/** Returns the start of occurrence number index. A month that lacks the day uses its last day. */
-export function getRecurrenceStart(firstStartMs, recurrence, index) {
-  const { dayCount, monthCount } = INTERVALS[recurrence];
+/**
+ * Returns, in constant time, the first start of rule at or after both seriesStartMs and fromMs. A
+ * month that lacks the day of seriesStartMs uses its last day.
+ * @param {Rule} rule
+ */
+export function findNextStart(rule, seriesStartMs, fromMs = seriesStartMs) {
+  const { dayCount, monthCount } = INTERVALS[rule.recurrence];
+  const minMs = Math.max(seriesStartMs, fromMs);
   return dayCount
-    ? firstStartMs + index * dayCount * millisecondsInDay
-    : addMonths(firstStartMs, index * monthCount);
-}
-
-/** Returns, in constant time, the index of the first occurrence that starts at or after timeMs. */
-export function findRecurrenceIndex(firstStartMs, recurrence, timeMs) {
-  if (timeMs <= firstStartMs) return 0;
-  const { dayCount, monthCount } = INTERVALS[recurrence];
-  const index = Math.floor(
-    dayCount
-      ? (timeMs - firstStartMs) / (dayCount * millisecondsInDay)
-      : (getMonthIndex(timeMs) - getMonthIndex(firstStartMs)) / monthCount,
-  );
-  return getRecurrenceStart(firstStartMs, recurrence, index) < timeMs ? index + 1 : index;
+    ? findStartByDays(rule, dayCount, seriesStartMs, minMs)
+    : findStartByMonths(rule, monthCount, seriesStartMs, minMs);
 }

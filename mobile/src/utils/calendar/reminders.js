@@ -1,13 +1,27 @@
 // When reminders are due. All times are wall-clock times: see wallClock.js.
-import { millisecondsInHour, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  minutesInDay,
+} from 'date-fns/constants';
+import { DEFAULT_QUIET_HOURS, isWithinQuietHours } from '../care/quietHours';
 import { listOccurrences } from './occurrences';
+import { convertToDisplayTime, replaceTime } from './wallClock';
 
-/** @typedef {{key: string, dueMs: number, occurrence: import('./occurrences').Occurrence}} Reminder */
+/**
+ * @typedef {object} Reminder
+ * @property {string} key Changes with the start of its occurrence.
+ * @property {number} dueMs
+ * @property {import('./occurrences').Occurrence} occurrence
+ */
 
 export const ALL_DAY_REMINDER_TIME_MS = 9 * millisecondsInHour;
 const MAX_DELAY_MS = 3 * millisecondsInHour;
 // Leaves time to show the reminder of an event that ends as soon as it starts.
 const MIN_EVENT_DURATION_MS = 15 * millisecondsInMinute;
+// A late reminder waits for the morning only while it still precedes its event by this much.
+const MIN_DEFERRED_LEAD_MS = millisecondsInHour;
 
 /** An all-day event has no start time, so its reminder counts in whole days. */
 export function normalizeReminderMin(reminderMin, allDay) {
@@ -18,37 +32,86 @@ export function hasReminder(details) {
   return Number.isInteger(details?.reminderMin);
 }
 
-function buildReminder(occurrence) {
-  const { startMs, allDay, reminderMin } = occurrence;
-  const referenceMs = allDay ? startMs + ALL_DAY_REMINDER_TIME_MS : startMs;
-  const dueMs = referenceMs - normalizeReminderMin(reminderMin, allDay) * millisecondsInMinute;
-  // The key includes dueMs, so an occurrence that is moved after its reminder gets another one.
-  return { key: `${occurrence.key}:${dueMs}`, dueMs, occurrence };
+/** Returns the time from the reminder of an occurrence to its start. */
+export function computeLeadMs({ allDay, reminderMin }) {
+  const leadMs = normalizeReminderMin(reminderMin ?? 0, allDay) * millisecondsInMinute;
+  return allDay ? leadMs - ALL_DAY_REMINDER_TIME_MS : leadMs;
 }
 
-function listEventReminders(event, fromMs, toMs) {
-  const leadTimesMin = [event, ...(event.exceptions ?? []).map(({ override }) => override)]
-    .filter(hasReminder)
-    .map(({ reminderMin }) => reminderMin);
-  if (leadTimesMin.length === 0) return [];
-  const beforeMs = toMs + Math.max(...leadTimesMin) * millisecondsInMinute + 1;
-  return listOccurrences([event], { afterMs: fromMs - 1, beforeMs })
+/** @returns {Reminder} */
+function buildReminder(occurrence) {
+  const { key, startMs } = occurrence;
+  return { key: `${key}:${startMs}`, dueMs: startMs - computeLeadMs(occurrence), occurrence };
+}
+
+function getExpiry({ allDay, startMs, endMs }) {
+  if (allDay) return startMs + millisecondsInDay;
+  return Math.min(Math.max(endMs, startMs + MIN_EVENT_DURATION_MS), startMs + MAX_DELAY_MS);
+}
+
+/** Returns the first time from nowMs on that is outside quietHours. */
+function findQuietHoursEnd(quietHours, nowMs) {
+  if (!isWithinQuietHours(quietHours, convertToDisplayTime(nowMs))) return nowMs;
+  const endMs = replaceTime(nowMs, quietHours.end);
+  return endMs > nowMs ? endMs : endMs + millisecondsInDay;
+}
+
+/**
+ * Returns when a reminder that has not been shown by nowMs is announced, or null if its event is
+ * over by then. One that is late waits for the end of quietHours, or of the night if they are null.
+ */
+export function findAnnouncementTime({ dueMs, occurrence }, nowMs, quietHours) {
+  if (dueMs >= nowMs) return dueMs;
+  const latestMs = occurrence.allDay ? Infinity : occurrence.startMs - MIN_DEFERRED_LEAD_MS;
+  const morningMs = findQuietHoursEnd(quietHours ?? DEFAULT_QUIET_HOURS, nowMs);
+  const timeMs = Math.max(nowMs, Math.min(morningMs, latestMs));
+  return timeMs < getExpiry(occurrence) ? timeMs : null;
+}
+
+/** Returns the `{dueMs, timeMs, occurrence}` of the next announcement for event, or undefined. */
+export function findNextAnnouncement(event, nowMs, quietHours) {
+  // Only the occurrences in progress can have expired, and only changed ones can lack a reminder.
+  const range = { afterMs: nowMs - MIN_EVENT_DURATION_MS };
+  const startedCount = listOccurrences([event], { ...range, beforeMs: nowMs }).length;
+  const maxCount = startedCount + (event.exceptions?.length ?? 0) + 1;
+  return listOccurrences([event], { ...range, maxCount })
     .filter(hasReminder)
     .map(buildReminder)
-    .filter(({ dueMs }) => fromMs <= dueMs && dueMs <= toMs);
+    .map((reminder) => ({ ...reminder, timeMs: findAnnouncementTime(reminder, nowMs, quietHours) }))
+    .find(({ timeMs }) => timeMs !== null);
 }
 
-/** @returns {Reminder[]} The reminders due from fromMs to toMs inclusive, earliest first. */
-export function listReminders(events, fromMs, toMs) {
+function listEventReminders(event, afterMs, toMs) {
+  const leadTimesMs = [event, ...(event.exceptions ?? []).map(({ override }) => override)]
+    .filter(hasReminder)
+    .map(computeLeadMs);
+  if (leadTimesMs.length === 0) return [];
+  return listOccurrences([event], { afterMs, beforeMs: toMs + Math.max(...leadTimesMs) + 1 })
+    .filter(hasReminder)
+    .map(buildReminder)
+    .filter(({ dueMs }) => dueMs <= toMs);
+}
+
+/** @returns {Reminder[]} Those due by toMs, earliest first, of occurrences that end after afterMs. */
+export function listReminders(events, afterMs, toMs) {
   return events
-    .flatMap((event) => listEventReminders(event, fromMs, toMs))
+    .flatMap((event) => listEventReminders(event, afterMs, toMs))
     .sort((first, second) => first.dueMs - second.dueMs);
 }
 
-/** Returns the reminders that fell due within MAX_DELAY_MS and whose event is not over. */
-export function listDueReminders(events, nowMs) {
-  return listReminders(events, nowMs - MAX_DELAY_MS, nowMs).filter(
-    ({ occurrence: { startMs, endMs } }) =>
-      nowMs < Math.max(endMs, startMs + MIN_EVENT_DURATION_MS),
-  );
+/**
+ * Returns the reminders to announce at nowMs, in order. queue is `{keys, updatedAtMs}`, of the last
+ * result that differed. Its reminders stay first, and do not expire while the queue advances.
+ * @returns {Reminder[]}
+ */
+export function listDueReminders(events, nowMs, { quietHours, queue } = {}) {
+  const queuedKeys = queue && nowMs - queue.updatedAtMs <= MAX_DELAY_MS ? queue.keys : [];
+  const reminders = listReminders(events, nowMs - millisecondsInDay, nowMs);
+  const isNew = (reminder) =>
+    !queuedKeys.includes(reminder.key) &&
+    findAnnouncementTime(reminder, nowMs, quietHours) === nowMs;
+  return [
+    ...queuedKeys.flatMap((queuedKey) => reminders.filter(({ key }) => key === queuedKey)),
+    ...reminders.filter(isNew),
+  ];
 }

@@ -18,6 +18,12 @@ export function getOccurrenceDetails(event, date) {
   return exception?.override ?? getSeriesDetails(event, date);
 }
 
+/** Returns whether the occurrence on date has a start that no edit of a series changes. */
+export function hasOwnStart(event, date) {
+  if (!event.recurrence) return true;
+  return getOccurrenceDetails(event, date).start !== getSeriesDetails(event, date).start;
+}
+
 export function sortExceptions(exceptions) {
   return [...exceptions].sort((first, second) => (first.date < second.date ? -1 : 1));
 }

@@ -1,7 +1,7 @@
 // A wall-clock time is what a clock in the group's time zone reads. It is held as the timestamp
 // that this reading would have in UTC, so every day has 24 hours and the device's zone is unused.
 import { tzOffset } from '@date-fns/tz';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute, monthsInYear } from 'date-fns/constants';
 
 function getOffsetMs(instant, timeZone) {
   return tzOffset(timeZone, new Date(instant)) * millisecondsInMinute;
@@ -65,6 +65,21 @@ export function formatWallClockTime(wallClockMs) {
 
 export function getDayStart(wallClockMs) {
   return Math.floor(wallClockMs / millisecondsInDay) * millisecondsInDay;
+}
+
+/** 0 is Sunday. */
+export function getWeekday(wallClockMs) {
+  return new Date(wallClockMs).getUTCDay();
+}
+
+/** Returns the number of months since January of year 0. */
+export function getMonthIndex(wallClockMs) {
+  const date = new Date(wallClockMs);
+  return date.getUTCFullYear() * monthsInYear + date.getUTCMonth();
+}
+
+export function getMonthStart(monthIndex) {
+  return Date.UTC(Math.floor(monthIndex / monthsInYear), monthIndex % monthsInYear);
 }
 
 /** Returns the number of dates from that of firstMs to that of lastMs, inclusive. */

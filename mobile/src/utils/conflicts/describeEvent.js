@@ -1,5 +1,5 @@
 import { getLastDayStart } from '../calendar/occurrences';
-import { describeReminder, describeTimeSpan } from '../calendar/occurrenceText';
+import { describeReminder, describeRule, describeTimeSpan } from '../calendar/occurrenceText';
 import { normalizeReminderMin } from '../calendar/reminders';
 import { convertToDisplayDate, getDayStart, parseWallClock } from '../calendar/wallClock';
 import { capitalizeFirstLetter } from '../text';
@@ -55,15 +55,12 @@ function describeDate(event, otherEvent, date, locale) {
 /** @returns {import('./describeVersions').Line[]} */
 export function describeEvent(event, otherEvent, { locale }) {
   const { translate } = locale;
-  const { recurrence, lastDate } = event;
+  const { lastDate } = event;
   const exceptions = [event, otherEvent].flatMap((version) => version?.exceptions ?? []);
   const dates = [...new Set(exceptions.map(({ date }) => date))].sort();
   return [
     ...describeDetails(event, locale),
-    {
-      label: translate('calendar.editor.recurrence'),
-      text: translate(`calendar.recurrences.${recurrence ?? 'none'}`),
-    },
+    { label: translate('calendar.editor.recurrence'), text: describeRule(event, locale) },
     {
       label: translate('calendar.editor.lastDate'),
       text: lastDate && describeDay(parseWallClock(lastDate), locale),

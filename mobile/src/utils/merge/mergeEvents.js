@@ -1,11 +1,9 @@
 import { isSeriesDate } from '../calendar/occurrences';
+import { TIMING_FIELDS } from '../calendar/recurrence';
 import { applySeriesEdit, getOccurrenceDetails, sortExceptions } from '../calendar/seriesEdits';
 import { omitKeys, pickKeys } from '../objectKeys';
 import { mapSides, mergeFields } from './mergeFields';
 import { serializeFields } from './writeFields';
-
-/** Together these decide when an event occurs. */
-const TIMING_FIELDS = ['start', 'end', 'allDay', 'recurrence', 'lastDate'];
 
 const RULES = {
   fieldGroups: [TIMING_FIELDS],

@@ -30,7 +30,7 @@ test('a new event is saved with its recurrence, reminder and note', async () => 
   await pressControl('Repeat, Does not repeat');
   await pressControl('Every month', 'radio');
   await pressControl('Stop on a date', 'switch');
-  await pressControl('Reminder, No reminder');
+  await pressControl('Reminder, 30 minutes before');
   await pressControl('1 hour before', 'radio');
   await fillField('Note (optional)', 'Bring your card');
   await pressControl('Save event');

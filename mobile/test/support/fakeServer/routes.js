@@ -12,6 +12,8 @@ const EVENT_DEFAULTS = {
   note: null,
   reminderMin: null,
   recurrence: null,
+  weekdays: null,
+  weekOfMonth: null,
   lastDate: null,
   exceptions: [],
 };

@@ -1,4 +1,8 @@
-import { listDueReminders, listReminders } from '../../../src/utils/calendar/reminders';
+import {
+  findNextAnnouncement,
+  listDueReminders,
+  listReminders,
+} from '../../../src/utils/calendar/reminders';
 import { formatWallClock, parseWallClock } from '../../../src/utils/calendar/wallClock';
 import { buildAllDayRow, buildEventRow, buildException } from '../../support/events';
 
@@ -50,7 +54,13 @@ test.each([
   ['is due on time', { reminderMin: 30 }, '2027-01-12T14:00', 1],
   ['stays due while its event lasts', { reminderMin: 30 }, '2027-01-12T15:59', 1],
   ['expires when its event ends', { reminderMin: 30 }, '2027-01-12T16:00', 0],
-  ['expires after three hours', { reminderMin: 1440 }, '2027-01-11T17:31', 0],
+  ['is still due many hours late', { reminderMin: 1440 }, '2027-01-12T09:00', 1],
+  [
+    'expires three hours into a long event',
+    { reminderMin: 0, end: '2027-01-20T16:00:00' },
+    '2027-01-12T17:30',
+    0,
+  ],
   [
     'is due for an event without duration',
     { reminderMin: 0, end: '2027-01-12T14:30:00' },
@@ -61,4 +71,42 @@ test.each([
   expect(listDueReminders([buildEventRow(overrides)], parseWallClock(time))).toHaveLength(
     expectedCount,
   );
+});
+
+describe('a late reminder at night', () => {
+  const buildTimedRow = (start) => buildEventRow({ start, end: start, reminderMin: 1440 });
+
+  test.each([
+    ['waits for the morning', buildTimedRow('2027-01-13T20:00:00'), '2027-01-13T07:00:00'],
+    [
+      'comes an hour before an early event',
+      buildTimedRow('2027-01-13T06:00:00'),
+      '2027-01-13T05:00:00',
+    ],
+    ['comes at once within that hour', buildTimedRow('2027-01-12T23:30:00'), '2027-01-12T23:00:00'],
+    [
+      'of a birthday waits for the morning',
+      buildAllDayRow('2027-01-13', { reminderMin: 1440 }),
+      '2027-01-13T07:00:00',
+    ],
+    [
+      'is dropped for the day that is ending',
+      buildAllDayRow('2027-01-12', { reminderMin: 0 }),
+      undefined,
+    ],
+  ])('%s', (_description, event, expectedTime) => {
+    const announcement = findNextAnnouncement(event, parseWallClock('2027-01-12T23:00'), null);
+
+    expect(announcement && formatWallClock(announcement.timeMs)).toBe(expectedTime);
+  });
+});
+
+test('a queued reminder expires once the queue has stood still for three hours', () => {
+  const event = buildEventRow({ reminderMin: 0 });
+  const [{ key, dueMs }] = listDueReminders([event], parseWallClock(event.start));
+  const queue = { keys: [key], updatedAtMs: dueMs };
+
+  const countDue = (time) => listDueReminders([event], parseWallClock(time), { queue }).length;
+
+  expect(['2027-01-12T17:30', '2027-01-12T17:31'].map(countDue)).toEqual([1, 0]);
 });

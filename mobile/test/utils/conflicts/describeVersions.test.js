@@ -61,6 +61,8 @@ test.each([
   ['albums', { itemCount: 3 }, 'Photos and videos', '3 items'],
   ['events', { allDay: true }, 'When', 'Tuesday, March 2, 2027 All day'],
   ['events', { reminderMin: 30 }, 'Reminder', '30 minutes before'],
+  ['events', { weekdays: [1, 3, 5] }, 'Repeat', 'Mon, Wed, Fri'],
+  ['events', { recurrence: 'monthly', weekOfMonth: 1 }, 'Repeat', 'The first Tuesday of the month'],
   ['events', { lastDate: '2027-03-30' }, 'Last date', 'Tuesday, March 30, 2027'],
   [
     'events',

@@ -148,6 +148,15 @@ describe('events', () => {
     expect(merged).toMatchObject({ start: series.start, end: '2027-03-02T12:00:00' });
   });
 
+  test.each([
+    ['weekdays', { weekdays: [2, 4] }],
+    ['a week of the month', { recurrence: 'monthly', weekOfMonth: 1 }],
+  ])('a rule with %s comes from one side', (_description, rule) => {
+    const dailyRule = { recurrence: 'daily', weekdays: null, weekOfMonth: null };
+
+    expect(merge(dailyRule, rule)).toMatchObject(dailyRule);
+  });
+
   test('exceptions of different dates survive, sorted by date', () => {
     const moved = changeDate('2027-03-09', buildTimes('2027-03-10'));
     const cancelled = cancelDate('2027-03-16');

@@ -1,16 +1,18 @@
 import { useState } from 'react';
-import { Banner, FormTextField } from '../../../components';
+import { Banner, Button, FormTextField } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useEvents } from '../../../hooks/calendar/useEvents';
 import { useGroupTimeZone } from '../../../hooks/calendar/useGroupTimeZone';
 import { useEditorForm } from '../../../hooks/forms/useEditorForm';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
 import {
-  buildDefaultDetails,
+  buildDefaultValues,
   buildDetails,
+  buildDuplicateValues,
   buildEvent,
   buildFormValues,
 } from '../../../utils/calendar/eventForm';
+import { hasReminder } from '../../../utils/calendar/reminders';
 import { getOccurrenceDetails } from '../../../utils/calendar/seriesEdits';
 import { convertToWallClock } from '../../../utils/calendar/wallClock';
 import EditorFrame from '../../editors/EditorFrame';
@@ -19,9 +21,12 @@ import RecurrenceFields from './RecurrenceFields';
 import ReminderField from './ReminderField';
 import TimingFields from './TimingFields';
 
-/** Adds an event, edits the one with params.eventId, or only its occurrence on params.date. */
-export default function EventEditorScreen({ route }) {
-  const { eventId, date } = route.params ?? {};
+/**
+ * Edits the event with params.eventId, or only its occurrence on params.date. Otherwise it adds one:
+ * a copy of params.copiedEventId, or an empty one on params.startDate.
+ */
+export default function EventEditorScreen({ navigation, route }) {
+  const { eventId, date, copiedEventId, startDate } = route.params ?? {};
   const { translate } = useLocale();
   const limits = useFieldLimits('EventWrite');
   const timeZone = useGroupTimeZone();
@@ -30,10 +35,18 @@ export default function EventEditorScreen({ route }) {
   const hasOccurrence = (event) => Boolean(event?.recurrence && date);
   const getDetails = (event) => (hasOccurrence(event) ? getOccurrenceDetails(event, date) : event);
 
+  function buildValues(event) {
+    if (event) return buildFormValues(getDetails(event));
+    const copiedEvent = events.find(({ id }) => id === copiedEventId);
+    return copiedEvent
+      ? buildDuplicateValues(copiedEvent, openedAtMs)
+      : buildDefaultValues(openedAtMs, startDate);
+  }
+
   const form = useEditorForm({
-    draftKey: `event:${eventId ?? 'new'}:${date ?? 'all'}`,
+    draftKey: `event:${eventId ?? 'new'}:${date ?? copiedEventId ?? 'all'}`,
     row: events.find(({ id }) => id === eventId),
-    buildValues: (event) => buildFormValues(getDetails(event) ?? buildDefaultDetails(openedAtMs)),
+    buildValues,
     onSubmit: (values, event) =>
       hasOccurrence(event)
         ? saveException(event, { date, override: buildDetails(values) })
@@ -67,6 +80,9 @@ export default function EventEditorScreen({ route }) {
           message={translate(`calendar.series.${isOccurrence ? 'editingOne' : 'editingAll'}`)}
         />
       )}
+      {copiedEventId && (
+        <Banner tone="accent" icon="copy" message={translate('calendar.editor.duplicating')} />
+      )}
       <FormTextField
         control={control}
         name="title"
@@ -75,11 +91,15 @@ export default function EventEditorScreen({ route }) {
         enterKeyHint="done"
       />
       <TimingFields control={control} />
-      {!isOccurrence && <RecurrenceFields control={control} />}
+      {!isOccurrence && <RecurrenceFields control={control} nowMs={openedAtMs} />}
       {!isOccurrence && event?.exceptions?.length > 0 && (
         <ExceptionList control={control} event={event} nowMs={openedAtMs} />
       )}
-      <ReminderField control={control} />
+      <ReminderField
+        control={control}
+        buildPreview={(values) => (isOccurrence ? buildDetails(values) : buildEvent(event, values))}
+        hadReminder={hasReminder(getDetails(event))}
+      />
       <FormTextField
         multiline
         control={control}
@@ -88,6 +108,14 @@ export default function EventEditorScreen({ route }) {
         label={translate('calendar.editor.note')}
         hint={translate('calendar.editor.noteHint')}
       />
+      {event && !isOccurrence && (
+        <Button
+          variant="tinted"
+          icon="copy"
+          label={translate('calendar.editor.duplicate')}
+          onPress={() => navigation.replace('EventEditor', { copiedEventId: event.id })}
+        />
+      )}
     </EditorFrame>
   );
 }

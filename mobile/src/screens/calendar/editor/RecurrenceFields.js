@@ -1,26 +1,92 @@
 import { useController, useWatch } from 'react-hook-form';
-import { ChoiceField, DateTimeField, RowGroup, SwitchRow } from '../../../components';
+import { Banner, ChoiceField, DateTimeField, RowGroup, SwitchRow } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
-import { isLastDateValid } from '../../../utils/calendar/eventForm';
-import { getRecurrenceStart, RECURRENCES } from '../../../utils/calendar/recurrence';
-import { formatWallClockDate } from '../../../utils/calendar/wallClock';
+import {
+  buildRule,
+  computeDefaultLastDate,
+  findFirstStart,
+  hasUpcomingDate,
+  isLastDateValid,
+} from '../../../utils/calendar/eventForm';
+import { describeRule } from '../../../utils/calendar/occurrenceText';
+import { allowsWeekdays, listWeeksOfMonth, RECURRENCES } from '../../../utils/calendar/recurrence';
+import {
+  convertToDisplayDate,
+  formatWallClock,
+  formatWallClockDate,
+  getWeekday,
+} from '../../../utils/calendar/wallClock';
+import WeekdayField from '../../shared/WeekdayField';
 
-const DEFAULT_LAST_INDEX = 4;
+function RuleField({ control, values }) {
+  const locale = useLocale();
+  const { field: recurrenceField } = useController({ control, name: 'recurrence' });
+  const { field: weekField } = useController({ control, name: 'weekOfMonth' });
+  const { startMs } = values.timing;
+  const rules = [null, ...RECURRENCES].flatMap((recurrence) => {
+    const weeks = recurrence === 'monthly' ? listWeeksOfMonth(startMs) : [];
+    return [null, ...weeks].map((weekOfMonth) => ({ recurrence, weekOfMonth }));
+  });
+  const selectedRule = buildRule(values);
 
-function LastDateFields({ control, recurrence }) {
+  function selectRule(index) {
+    recurrenceField.onChange(rules[index].recurrence);
+    weekField.onChange(rules[index].weekOfMonth);
+  }
+
+  return (
+    <ChoiceField
+      label={locale.translate('calendar.editor.recurrence')}
+      options={rules.map((rule, index) => ({
+        value: index,
+        label: describeRule({ ...rule, start: formatWallClock(startMs) }, locale),
+      }))}
+      value={rules.findIndex(
+        ({ recurrence, weekOfMonth }) =>
+          recurrence === selectedRule.recurrence && weekOfMonth === selectedRule.weekOfMonth,
+      )}
+      onChange={selectRule}
+    />
+  );
+}
+
+function SeriesWeekdayField({ control, values }) {
+  const { translate, formatDate } = useLocale();
+  const { field } = useController({
+    control,
+    name: 'weekdays',
+    rules: {
+      validate: (days, { recurrence }) => !allowsWeekdays(recurrence) || days?.length !== 0,
+    },
+  });
+  const startWeekdays = [getWeekday(values.timing.startMs)];
+  const weekdays = field.value ?? startWeekdays;
+  const firstStartMs = findFirstStart(values);
+  const date = formatDate(convertToDisplayDate(firstStartMs), 'weekdayMonthDay');
+
+  return (
+    <WeekdayField
+      value={weekdays}
+      isInvalid={weekdays.length === 0}
+      hint={
+        firstStartMs > values.timing.startMs && translate('calendar.editor.firstDate', { date })
+      }
+      // Null follows the date, so that picking another date moves a series of one weekday.
+      onChange={(days) => field.onChange(days.join() === startWeekdays.join() ? null : days)}
+    />
+  );
+}
+
+function LastDateFields({ control, values, nowMs }) {
   const { translate } = useLocale();
-  const timing = useWatch({ control, name: 'timing' });
   const {
     field: { value: lastDate, onChange },
   } = useController({
     control,
     name: 'lastDate',
-    rules: { validate: (_lastDate, values) => isLastDateValid(values) },
+    rules: { validate: (_lastDate, formValues) => isLastDateValid(formValues) },
   });
-  const defaultLastDate = formatWallClockDate(
-    getRecurrenceStart(timing.startMs, recurrence, DEFAULT_LAST_INDEX),
-  );
-  const isValid = isLastDateValid({ recurrence, lastDate, timing });
+  const isValid = isLastDateValid(values);
 
   return (
     <>
@@ -28,7 +94,7 @@ function LastDateFields({ control, recurrence }) {
         <SwitchRow
           title={translate('calendar.editor.hasLastDate')}
           value={lastDate !== null}
-          onChange={(isOn) => onChange(isOn ? defaultLastDate : null)}
+          onChange={(isOn) => onChange(isOn ? computeDefaultLastDate(values, nowMs) : null)}
         />
       </RowGroup>
       {lastDate !== null && (
@@ -36,34 +102,26 @@ function LastDateFields({ control, recurrence }) {
           mode="date"
           label={translate('calendar.editor.lastDate')}
           value={lastDate}
-          minimumValue={formatWallClockDate(timing.startMs)}
+          minimumValue={formatWallClockDate(findFirstStart(values))}
           error={isValid ? null : translate('calendar.editor.lastDateBeforeStart')}
           onChange={onChange}
         />
+      )}
+      {isValid && !hasUpcomingDate(values, nowMs) && (
+        <Banner message={translate('calendar.editor.noUpcomingDate')} />
       )}
     </>
   );
 }
 
-export default function RecurrenceFields({ control }) {
-  const { translate } = useLocale();
-  const {
-    field: { value: recurrence, onChange },
-  } = useController({ control, name: 'recurrence' });
-  const options = [null, ...RECURRENCES].map((value) => ({
-    value,
-    label: translate(`calendar.recurrences.${value ?? 'none'}`),
-  }));
-
+export default function RecurrenceFields({ control, nowMs }) {
+  const values = useWatch({ control });
+  const fieldProps = { control, values };
   return (
     <>
-      <ChoiceField
-        label={translate('calendar.editor.recurrence')}
-        options={options}
-        value={recurrence}
-        onChange={onChange}
-      />
-      {recurrence !== null && <LastDateFields control={control} recurrence={recurrence} />}
+      <RuleField {...fieldProps} />
+      {allowsWeekdays(values.recurrence) && <SeriesWeekdayField {...fieldProps} />}
+      {values.recurrence !== null && <LastDateFields nowMs={nowMs} {...fieldProps} />}
     </>
   );
 }

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { useController } from 'react-hook-form';
 import { DateTimeField, RowGroup, SwitchRow } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
-import { isTimingValid, moveStart } from '../../../utils/calendar/eventForm';
+import { changeAllDay, isTimingValid, moveStart } from '../../../utils/calendar/eventForm';
 import {
   formatWallClockDate,
   formatWallClockTime,
@@ -29,7 +29,7 @@ export default function TimingFields({ control }) {
         <SwitchRow
           title={translate('calendar.allDay')}
           value={allDay}
-          onChange={(isOn) => onChange({ ...timing, allDay: isOn })}
+          onChange={(isOn) => onChange(changeAllDay(timing, isOn))}
         />
         <SwitchRow
           title={translate('calendar.editor.multiDay')}
