@@ -1,4 +1,4 @@
-// Exports backend/openapi.json and derives the app's API types, form limits and write fields.
+// Exports backend/openapi.json and derives the app's API types, limits and write fields.
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { execa } from 'execa';
@@ -60,6 +60,12 @@ function extractWriteFields({ paths, components }) {
   return Object.fromEntries(entries);
 }
 
+/** Maps each media kind to the largest file that the server accepts, in bytes. */
+function extractUploadLimits({ paths }) {
+  const { content } = paths['/albums/{album_id}/media'].post.requestBody;
+  return content['multipart/form-data'].schema.properties.file['x-max-byte-sizes'];
+}
+
 function writeJson(filePath, value) {
   return writeFile(filePath, `${JSON.stringify(value, null, 2)}\n`);
 }
@@ -73,6 +79,7 @@ const apiDirectory = path.join(MOBILE_DIRECTORY, 'src/api');
 await mkdir(apiDirectory, { recursive: true });
 await writeJson(path.join(BACKEND_DIRECTORY, 'openapi.json'), openApiDocument);
 await writeJson(path.join(apiDirectory, 'fieldLimits.json'), extractFieldLimits(openApiDocument));
+await writeJson(path.join(apiDirectory, 'uploadLimits.json'), extractUploadLimits(openApiDocument));
 await writeJson(path.join(apiDirectory, 'writeFields.json'), extractWriteFields(openApiDocument));
 await writeFile(
   path.join(apiDirectory, 'schema.d.ts'),

@@ -43,7 +43,8 @@ async function buildPickedFile(file) {
   const uri = URL.createObjectURL(file);
   const kind = file.type.startsWith('video/') ? 'video' : 'photo';
   const mimeType = file.type || 'application/octet-stream';
-  return { uri, fileName: file.name, mimeType, kind, ...(await readMetadata(uri, kind)) };
+  const metadata = await readMetadata(uri, kind);
+  return { uri, fileName: file.name, mimeType, byteSize: file.size, kind, ...metadata };
 }
 
 // expo-image-picker's web build rejects a whole selection when one file has an unknown type.

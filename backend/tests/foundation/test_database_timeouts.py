@@ -8,6 +8,7 @@ from sqlalchemy import text
 from app.application import build_app
 from app.celery_application import build_celery
 from app.database import API_SESSION_SETTINGS, TASK_SESSION_SETTINGS, build_engine
+from tests.media.requests import create_album
 from tests.support.databases import lock_table
 from tests.support.responses import get_error
 from tests.support.waiting import wait_until
@@ -60,11 +61,15 @@ async def test_request_that_times_out_returns_503(short_timeout_client, runtime)
 
 
 @pytest.mark.parametrize("setting_name", ["statement_timeout"])
-@pytest.mark.parametrize(("method", "path"), [("GET", "/group/export"), ("DELETE", "/me")])
-async def test_request_for_a_whole_group_outlasts_statement_timeout(
-    short_timeout_client, runtime, fetch_rows, method, path
+@pytest.mark.parametrize(
+    ("method", "path"), [("GET", "/group/export"), ("DELETE", "/me"), ("DELETE", "/albums/{id}")]
+)
+async def test_bulk_request_outlasts_statement_timeout(
+    owner, short_timeout_client, runtime, fetch_rows, method, path
 ):
-    async with lock_table(runtime.engine, "events"):
+    path = path.format_map(await create_album(owner))
+
+    async with lock_table(runtime.engine, "media_items"):
         request = asyncio.create_task(short_timeout_client.request(method, path))
         await wait_until(lambda: request.done() or fetch_rows(OUTLASTING_WAITS))
 

@@ -28,3 +28,9 @@ test('supplies a file name and a MIME type that the system omits', async () => {
     { fileName: 'a.mov', mimeType: 'application/octet-stream', kind: 'video', durationMs: 1500 },
   ]);
 });
+
+test("reports a file's byteSize", async () => {
+  const asset = { uri: 'file:///cache/a.jpg', type: 'image', fileSize: 2048 };
+  launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [asset] });
+  expect(await mediaPicker.pickMedia({})).toMatchObject([{ byteSize: 2048 }]);
+});

@@ -32,7 +32,11 @@ UPLOAD_OPENAPI_EXTRA = {
                     "required": ["id", "file"],
                     "properties": {
                         "id": {"type": "string", "format": "uuid"},
-                        "file": {"type": "string", "format": "binary"},
+                        "file": {
+                            "type": "string",
+                            "format": "binary",
+                            "x-max-byte-sizes": MAX_BYTE_SIZE_BY_KIND,
+                        },
                         "fileName": {
                             "type": "string",
                             "description": "Replaces the file part's filename.",

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import aliased
 
+from app.database import allow_long_statements
 from app.errors import ConflictError, NotFoundError, UnprocessableError
 from app.models.media.album import Album
 from app.models.media.media_item import MediaItem, UploadState
@@ -134,6 +135,7 @@ async def delete_album(
     if album is None:
         return
 
+    await allow_long_statements(unit_of_work.session)
     is_album_item = (MediaItem.album_id == album_id) & MediaItem.deleted_at.is_(None)
     uploader_query = select(MediaItem.uploader_id).where(is_album_item)
     uploader_ids = (await unit_of_work.session.scalars(uploader_query)).all()

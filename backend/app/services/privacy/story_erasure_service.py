@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import delete, exists, update
 
 from app.clock import get_current_time
+from app.database import allow_long_statements
 from app.models.exchange.activity_entry import HISTORY_RESOURCE_NAME
 from app.models.exchange.reply import Reply
 from app.models.media.album import Album, AlbumSource
@@ -22,6 +23,7 @@ async def erase_authored_stories(unit_of_work: UnitOfWork, group_id: UUID, autho
     The tombstones keep no text. The caller holds lock_group_media.
     """
     session = unit_of_work.session
+    await allow_long_statements(session)
     now = get_current_time()
     erased_ids = await session.scalars(
         update(Story)

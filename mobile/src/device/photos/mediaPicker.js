@@ -9,11 +9,12 @@ const ORIGINAL_FILE_OPTIONS = {
   preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
 };
 
-function buildPickedFile({ uri, fileName, mimeType, type, width, height, duration }) {
+function buildPickedFile({ uri, fileName, fileSize, mimeType, type, width, height, duration }) {
   return {
     uri,
     fileName: fileName ?? uri.split('/').pop(),
     mimeType: mimeType ?? 'application/octet-stream',
+    byteSize: fileSize,
     kind: type === 'video' ? 'video' : 'photo',
     width,
     height,

@@ -1,3 +1,4 @@
+import uploadLimits from '../../api/uploadLimits.json';
 import { DeviceStorageError } from '../../store/DeviceStorageError';
 import {
   selectCompletedUploads,
@@ -9,16 +10,26 @@ import {
 } from '../../store/uploadsSlice';
 
 const DEFAULT_EXTENSIONS = { photo: 'jpg', video: 'mp4', audio: 'm4a' };
-// The size limit of a video. With more free space than this, a failed copy has another cause.
-const MAX_FILE_BYTE_COUNT = 1024 ** 3;
 
 /** Native players select a decoder by extension, so a file keeps the one that it came with. */
 export function getExtension({ kind, fileName, uri }) {
   return /\.([a-z0-9]{2,4})$/i.exec(fileName ?? uri ?? '')?.[1] ?? DEFAULT_EXTENSIONS[kind];
 }
 
+/** Throws with the code `file_too_large`, as the server would. byteSize can be undefined. */
+export function requireByteSizeWithinLimit({ kind, mimeType }, byteSize) {
+  // A file of unknown type is picked as a photo, and the server can find a video in it.
+  const isUnknownType = kind === 'photo' && !mimeType?.startsWith('image/');
+  const limit = uploadLimits[isUnknownType ? 'video' : kind];
+  if (byteSize > limit) {
+    const error = new Error(`byteSize ${byteSize} exceeds the limit ${limit} of kind ${kind}`);
+    throw Object.assign(error, { code: 'file_too_large' });
+  }
+}
+
 async function describeCopyError(files, mediaItemId, cause) {
-  if ((await files.getAvailableByteCount()) < MAX_FILE_BYTE_COUNT) {
+  // With more free space than the largest file takes, a failed copy has another cause.
+  if ((await files.getAvailableByteCount()) < uploadLimits.video) {
     return new DeviceStorageError(`media item ${mediaItemId}`, cause);
   }
   const error = new Error(`Copying the source of media item ${mediaItemId} failed`, { cause });
@@ -27,7 +38,7 @@ async function describeCopyError(files, mediaItemId, cause) {
 
 /**
  * Copies a picked or recorded file into private storage and returns a local media item, which is
- * plain JSON. Rejects with the code `device_storage_full` or `file_missing`.
+ * plain JSON. Rejects with the code `file_too_large`, `device_storage_full` or `file_missing`.
  */
 export async function importMediaFile({ services, localMedia }, file) {
   const {
@@ -39,6 +50,7 @@ export async function importMediaFile({ services, localMedia }, file) {
     height = null,
     durationMs = null,
   } = file;
+  requireByteSizeWithinLimit(file, file.byteSize);
   const id = services.generateUuid();
   try {
     const path = await localMedia.importOriginal(id, uri, getExtension(file));
