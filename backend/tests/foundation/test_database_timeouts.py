@@ -8,7 +8,7 @@ from sqlalchemy import text
 from app.application import build_app
 from app.celery_application import build_celery
 from app.database import API_SESSION_SETTINGS, TASK_SESSION_SETTINGS, build_engine
-from tests.media.requests import create_album
+from tests.media.requests import create_album, upload_photo
 from tests.support.databases import lock_table
 from tests.support.responses import get_error
 from tests.support.waiting import wait_until
@@ -67,10 +67,11 @@ async def test_request_that_times_out_returns_503(short_timeout_client, runtime)
 async def test_bulk_request_outlasts_statement_timeout(
     owner, short_timeout_client, runtime, fetch_rows, method, path
 ):
-    path = path.format_map(await create_album(owner))
+    album = await create_album(owner)
+    await upload_photo(owner, album)
 
     async with lock_table(runtime.engine, "media_items"):
-        request = asyncio.create_task(short_timeout_client.request(method, path))
+        request = asyncio.create_task(short_timeout_client.request(method, path.format_map(album)))
         await wait_until(lambda: request.done() or fetch_rows(OUTLASTING_WAITS))
 
     assert (await request).is_success
