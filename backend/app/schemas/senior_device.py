@@ -37,6 +37,7 @@ class SettingValues(ApiModel):
     auto_return_sec: Annotated[int, Field(ge=30, le=600)] = 90
     weather_location: WeatherLocationSetting | None = None
     quiet_hours: QuietHours | None = None
+    announces_arrivals: bool = True
 
 
 class DeviceState(ApiModel):

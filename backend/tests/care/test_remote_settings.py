@@ -163,3 +163,13 @@ async def test_invalid_change_is_rejected(household, changes):
     response = await household.owner.client.patch(SETTINGS_PATH, json=changes)
 
     assert get_error(response) == (422, "validation_failed")
+
+
+async def test_announcements_are_on_by_default(household):
+    assert (await fetch_settings(household.owner))["values"]["announcesArrivals"] is True
+
+
+async def test_announcements_stay_off_for_a_device_that_does_not_report_the_setting(household):
+    await change_settings(household.owner, announcesArrivals=False)
+
+    assert await send_report(household.senior) == {"announcesArrivals": False}

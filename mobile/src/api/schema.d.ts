@@ -2848,6 +2848,11 @@ export interface components {
             autoReturnSec: number;
             weatherLocation?: components["schemas"]["WeatherLocationSetting"] | null;
             quietHours?: components["schemas"]["QuietHours"] | null;
+            /**
+             * Announcesarrivals
+             * @default true
+             */
+            announcesArrivals: boolean;
         };
         /**
          * SettingValuesRead
@@ -2879,6 +2884,11 @@ export interface components {
             autoReturnSec: number;
             weatherLocation: components["schemas"]["WeatherLocationSetting"] | null;
             quietHours: components["schemas"]["QuietHours"] | null;
+            /**
+             * Announcesarrivals
+             * @default true
+             */
+            announcesArrivals: boolean;
         };
         /** SignInCodeRequest */
         SignInCodeRequest: {

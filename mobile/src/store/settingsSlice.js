@@ -14,6 +14,7 @@ const DEFAULT_SETTINGS = {
   voiceEnabled: true,
   allowsServerRecognition: false,
   quietHours: null,
+  announcesArrivals: true,
   autoAnswerUserIds: [],
   isSetupComplete: false,
 };

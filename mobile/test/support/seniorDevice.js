@@ -21,6 +21,7 @@ export function serveSeniorDevice(server, group, { status, values, ...delivery }
         autoReturnSec: 90,
         weatherLocation: null,
         quietHours: null,
+        announcesArrivals: true,
         ...values,
       },
       overriddenValues: {},

@@ -46,6 +46,7 @@ export default {
   deleteMessage: 'It will be deleted for everyone, along with what was changed.',
   fields: {
     albumItems: 'Photos and videos',
+    announcesArrivals: 'Announce new stories',
     blocked: 'Blocked',
     note: 'Note',
     offered: 'Turned on',

@@ -46,6 +46,7 @@ export default {
   deleteMessage: 'La suppression vaut pour tout le monde, et le changement sera perdu.',
   fields: {
     albumItems: 'Photos et vidéos',
+    announcesArrivals: 'Annoncer les nouvelles histoires',
     blocked: 'Numéro bloqué',
     note: 'Note',
     offered: 'Activée',

@@ -81,7 +81,7 @@ function describeSender({ name, isBlocked }, otherSender, { locale: { translate 
 function describeSettings(settings, otherSettings, { locale }) {
   const { translate, formatDuration } = locale;
   const { fontScale, language, theme, simpleMode, weatherLocation, autoReturnSec } = settings;
-  const { quietHours } = settings;
+  const { quietHours, announcesArrivals } = settings;
   const describeRange = ({ start, end }) =>
     translate('common.time.range', {
       start: describeTimeOfDay(start, locale),
@@ -103,6 +103,10 @@ function describeSettings(settings, otherSettings, { locale }) {
     {
       label: translate('care.quietHours.title'),
       text: quietHours && describeRange(quietHours),
+    },
+    {
+      label: translate('conflicts.fields.announcesArrivals'),
+      text: describeFlag(announcesArrivals, translate),
     },
   ];
 }

@@ -23,6 +23,7 @@ const ROWS = {
     recurrence: 'weekly',
   },
   messageSenders: { name: null, isBlocked: false },
+  notes: { text: 'Late', recordingId: null, expiresAt: '2027-03-02T23:00:00Z' },
   noticeCards: { id: 'card', label: 'Doctor', value: '555-0100', order: 2048 },
   schedules: { storyId: 'hill', timeOfDay: '10:00', days: [1], enabled: true },
   stories: {
@@ -39,6 +40,7 @@ const ROWS = {
     autoReturnSec: 90,
     weatherLocation: null,
     quietHours: null,
+    announcesArrivals: true,
   },
 };
 
@@ -77,6 +79,7 @@ test.each([
     'When: Wednesday, March 10, 2027 All day',
   ],
   ['messageSenders', { isBlocked: true }, 'Blocked', 'Yes'],
+  ['notes', { text: 'On my way' }, 'Note', 'On my way'],
   ['noticeCards', { order: 512 }, 'Position', 'Card 1 of 2'],
   ['schedules', { storyId: 'lake' }, 'Story', 'Lake'],
   ['schedules', { days: [0, 6] }, 'Days', 'Weekends'],
@@ -116,6 +119,7 @@ test('every remote setting has a line', () => {
     autoReturnSec: 30,
     weatherLocation: { name: 'Halifax' },
     quietHours: { start: '22:00', end: '07:00' },
+    announcesArrivals: false,
   };
 
   expect(describeChanges('remoteSettings', changes)).toHaveLength(REMOTE_SETTING_KEYS.length);
