@@ -1,9 +1,9 @@
-import RecoveryBoundary from '../components/states/RecoveryBoundary';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { useAccessStatus } from '../hooks/account/useAccessStatus';
 import { useImageCacheCleanup } from '../hooks/account/useImageCacheCleanup';
 import RecoveryView from './RecoveryView';
+import RefetchingBoundary from './RefetchingBoundary';
 import SessionNavigator from './SessionNavigator';
 import { usePendingLink } from './useLinks';
 
@@ -16,12 +16,12 @@ export default function AppNavigator() {
   useImageCacheCleanup();
 
   return (
-    <RecoveryBoundary fallback={<RecoveryView />} onError={splashScreen.hideSplashScreen}>
+    <RefetchingBoundary fallback={<RecoveryView />} onError={splashScreen.hideSplashScreen}>
       <SessionNavigator
         key={`${status}:${user?.id}`}
         pendingLink={pendingLink}
         onReady={splashScreen.hideSplashScreen}
       />
-    </RecoveryBoundary>
+    </RefetchingBoundary>
   );
 }

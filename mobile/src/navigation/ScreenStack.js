@@ -5,19 +5,27 @@ import RecoveryBoundary from '../components/states/RecoveryBoundary';
 import { useAppNavigation } from '../context/AppNavigationContext';
 import { useSession } from '../context/SessionContext';
 import { useAccessStatus } from '../hooks/account/useAccessStatus';
+import ReducedHome from '../screens/home/ReducedHome';
 import { FADE_DURATION_MS } from '../theme';
 import FloatingTabBar from './FloatingTabBar';
 import RecoveryView from './RecoveryView';
-import { selectRoutes, tabRoutes, TABS_ROUTE_NAME } from './routes';
+import RefetchingBoundary from './RefetchingBoundary';
+import { HOME_ROUTE_NAME, selectRoutes, tabRoutes, TABS_ROUTE_NAME } from './routes';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
+
+const HOME_FALLBACK = (
+  <RecoveryBoundary fallback={<RecoveryView />}>
+    <ReducedHome />
+  </RecoveryBoundary>
+);
 
 /**
  * Confines a render error to one screen, so that calls, reminders and prompts go on. A focused
  * screen other than Home is left for Home; any other screen is remounted.
  */
-function ScreenBoundary({ navigation, children }) {
+function ScreenBoundary({ navigation, route, children }) {
   const { returnHome } = useAppNavigation();
   const isSignedIn = useAccessStatus() === 'signedIn';
 
@@ -26,14 +34,17 @@ function ScreenBoundary({ navigation, children }) {
   }
 
   return (
-    <RecoveryBoundary fallback={<RecoveryView />} onError={leaveScreen}>
+    <RefetchingBoundary
+      fallback={route.name === HOME_ROUTE_NAME ? HOME_FALLBACK : <RecoveryView />}
+      onError={leaveScreen}
+    >
       {children}
-    </RecoveryBoundary>
+    </RefetchingBoundary>
   );
 }
 
-function renderScreenLayout({ navigation, children }) {
-  return <ScreenBoundary navigation={navigation}>{children}</ScreenBoundary>;
+function renderScreenLayout(layoutProps) {
+  return <ScreenBoundary {...layoutProps} />;
 }
 
 function TabNavigator() {

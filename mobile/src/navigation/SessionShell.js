@@ -1,7 +1,6 @@
 import { Children, memo } from 'react';
 import ConfirmationProvider from '../components/overlays/ConfirmationProvider';
 import OverlayOutlet from '../components/overlays/OverlayOutlet';
-import RecoveryBoundary from '../components/states/RecoveryBoundary';
 import { ActivityProvider } from '../context/ActivityContext';
 import { CallProvider } from '../context/CallContext';
 import { NarratorProvider } from '../context/NarratorContext';
@@ -31,6 +30,7 @@ import {
   PurchaseRecovery,
 } from './background/serverSync';
 import PromptOutlet from './PromptOutlet';
+import RefetchingBoundary from './RefetchingBoundary';
 import ScreenStack from './ScreenStack';
 
 export function SignedInProviders({ children }) {
@@ -51,7 +51,7 @@ export function SignedInProviders({ children }) {
 
 /** Each child recovers by itself, so that its error neither removes Home nor ends a call. */
 function SeparateBoundaries({ children }) {
-  return Children.map(children, (child) => <RecoveryBoundary>{child}</RecoveryBoundary>);
+  return Children.map(children, (child) => <RefetchingBoundary>{child}</RefetchingBoundary>);
 }
 
 function BackgroundComponents() {

@@ -1,10 +1,12 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { createMigrate, persistReducer, persistStore } from 'redux-persist';
+import { hasSameShape } from '../utils/hasSameShape';
 import { logWarning } from '../utils/logWarning';
 import { connectionSlice } from './connectionSlice';
 import { DeviceStorageError } from './DeviceStorageError';
 import { DRAFTS_MIGRATIONS, draftsSlice, userStateSlice } from './keyedSlices';
 import { OUTBOX_MIGRATIONS, outboxSlice } from './outboxSlice';
+import { createRedundantStorage } from './redundantStorage';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { uploadProgressSlice } from './uploadProgressSlice';
@@ -16,12 +18,26 @@ import {
   writeSucceeded,
 } from './writeFailuresSlice';
 
+/** Throws unless text is the state of slice in redux-persist's format: JSON values inside JSON. */
+function validateSliceText(text, slice, version) {
+  const entries = Object.entries(JSON.parse(text)).map(([key, json]) => [key, JSON.parse(json)]);
+  const template = { ...slice.getInitialState(), _persist: { version } };
+  const state = { ...template, ...Object.fromEntries(entries) };
+  // An earlier version can have another shape.
+  const isValid = state._persist.version < version || hasSameShape(state, template);
+  if (entries.length === 0 || !isValid) throw new Error(`Slice ${slice.name} has the wrong shape`);
+}
+
 /** Creates the Redux store. `rehydration` resolves when the persisted slices have been read. */
 export function createPersistedStore({ keyValueStorage, fileStorage }) {
   const rewritersBySliceName = new Map();
 
   /** To change a slice's stored format, raise its `version` and add `migrations[version]`. */
-  function persistSlice(slice, storage, { version, migrations = {}, whitelist }) {
+  function persistSlice(slice, baseStorage, { version, migrations = {}, whitelist }) {
+    const storage = createRedundantStorage(baseStorage, (text) =>
+      validateSliceText(text, slice, version),
+    );
+
     function writeFailHandler(error) {
       logWarning(`Persisting slice ${slice.name} failed`, error);
       store.dispatch(writeFailed(slice.name));

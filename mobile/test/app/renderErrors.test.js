@@ -62,16 +62,28 @@ test('the device returns to Home by itself after an error in a screen', async ()
   expect(screen.getByRole('timer')).toBeOnTheScreen();
 });
 
+test('a Home that keeps failing still has its clock, Call button and way into Settings', async () => {
+  injectHookError(upcomingEventsModule, 'useUpcomingEvents');
+  await renderApp({ member: 'senior', family: FAMILY_WITH_PLAN });
+
+  await advanceSeconds(5);
+
+  expect(screen.getByRole('timer')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Call' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+});
+
 test('Home is remounted until it renders', async () => {
   const fault = injectHookError(upcomingEventsModule, 'useUpcomingEvents');
-  await renderApp({ member: 'senior' });
+  const { server, owner } = await renderApp({ member: 'senior' });
+  await runAndFlush(() => server.addStory(owner, { title: 'Picnic' }));
   await advanceSeconds(3);
-  expect(screen.getByText('One moment…')).toBeOnTheScreen();
+  expect(screen.queryByText('Picnic')).toBeNull();
 
   fault.mockRestore();
   await advanceSeconds(10);
 
-  expect(screen.getByRole('timer')).toBeOnTheScreen();
+  expect(screen.getByText('Picnic')).toBeOnTheScreen();
 });
 
 test('a call can be answered while Home fails', async () => {

@@ -13,6 +13,17 @@ export function isPersistedQuery(query) {
   return query.state.data !== undefined && !query.meta?.isEphemeral;
 }
 
+function isIntactQuery({ meta, state: { data } }) {
+  return !meta?.resource || (Array.isArray(data) && data.every((row) => row?.id));
+}
+
+/** Drops a list that is not an array of rows, which the outbox could not update. */
+function parseSnapshot(text) {
+  const snapshot = JSON.parse(text);
+  if (snapshot) snapshot.clientState.queries = snapshot.clientState.queries.filter(isIntactQuery);
+  return snapshot;
+}
+
 /**
  * Reads and writes the query cache's files. Details are most of the data and rarely change, so each
  * has its own file. All other queries share one file.
@@ -46,7 +57,7 @@ export function createCacheFiles({ queryClient, fileStorage, signal }, userId) {
         async restoreClient() {
           const text = await fileStorage.getItem(fileKey);
           // A sign-out during the read has cleared the cache, which must stay empty.
-          return signal.aborted ? null : JSON.parse(text);
+          return signal.aborted ? null : parseSnapshot(text);
         },
       },
     };

@@ -1,0 +1,13 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+/**
+ * Returns refetchUnobserved(). Synchronization refetches only what a mounted component observes,
+ * so damaged data that stops its component from mounting would otherwise stay for good.
+ */
+export function useUnobservedRefetch() {
+  const queryClient = useQueryClient();
+  // A restored query has no queryFn until a render has asked for it.
+  const predicate = (query) => query.state.isInvalidated && Boolean(query.options.queryFn);
+  return () =>
+    queryClient.refetchQueries({ type: 'inactive', predicate }, { cancelRefetch: false });
+}
