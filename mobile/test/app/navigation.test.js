@@ -8,6 +8,7 @@ import {
 } from '../support/controls';
 import { createFakeServer } from '../support/fakeServer';
 import { openLink, renderApp } from '../support/renderApp';
+import { renderScreen } from '../support/renderScreen';
 
 async function renderWithRejectedToken(memberKey) {
   const server = createFakeServer();
@@ -89,4 +90,14 @@ test('a senior whose token is rejected is not asked to sign in', async () => {
   await renderWithRejectedToken('senior');
 
   expect(screen.queryByLabelText('E-mail address')).toBeNull();
+});
+
+test('an unanswered confirmation closes when another route opens', async () => {
+  await renderScreen({ route: 'Profile' });
+  await pressControl('Sign out');
+  expect(screen.getByText('Sign out of this device?')).toBeOnTheScreen();
+
+  await openRoute('Noticeboard');
+
+  expect(screen.queryByText('Sign out of this device?')).toBeNull();
 });

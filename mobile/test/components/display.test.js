@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import {
   CuedScrollView,
+  ErrorState,
   FittedImage,
   QueryState,
   ScaledText,
@@ -110,4 +111,28 @@ test.each([
   fireEvent(screen.getByTestId('content'), 'contentSizeChange', 390, height);
 
   expect(screen.queryAllByRole('button', { name: 'More' })).toHaveLength(expectedCount);
+});
+
+test('the senior is not told to sign in after a rejected request', async () => {
+  await renderScreen({
+    member: 'senior',
+    element: <ErrorState error={{ code: 'invalid_token' }} />,
+  });
+
+  expect(screen.getByText('Please try again a little later.')).toBeOnTheScreen();
+  expect(screen.queryByText('Please sign in again.')).toBeNull();
+});
+
+test.each([
+  [500, 1],
+  [300, 0],
+])('a message %d high in a sheet body 300 high has %d More button(s)', async (height, count) => {
+  await renderScreen({ route: 'DeleteAccount' });
+  await pressControl('Delete everything');
+  const message = screen.getByText(/This can’t be undone/);
+
+  fireEvent(message, 'layout', { nativeEvent: { layout: { width: 390, height: 300 } } });
+  fireEvent(message, 'contentSizeChange', 390, height);
+
+  expect(screen.queryAllByRole('button', { name: 'More' })).toHaveLength(count);
 });

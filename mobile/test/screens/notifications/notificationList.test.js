@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NOTIFICATION_PAGE_SIZE } from '../../../src/api/notifications';
 import { createPermissionsStandIn } from '../../standIns/permissions';
 import { openRoute, pressControl } from '../../support/controls';
@@ -85,4 +85,23 @@ test('a denied permission leads to the system settings', async () => {
   await pressControl('Open Settings');
 
   expect(permissions.openedSettingsCount).toBe(1);
+});
+
+test('a notification of an unknown kind is left out of the list', async () => {
+  const { server, device, owner } = await renderScreen({ route: 'Notifications' });
+  const knownItem = {
+    id: 'known',
+    kind: 'device_alert',
+    title: 'Alert',
+    body: 'Known kind',
+    createdAt: server.getTimestamp(),
+  };
+  const unknownItem = { ...knownItem, id: 'unknown', kind: 'future_kind', body: 'Unknown kind' };
+  const items = [unknownItem, knownItem];
+  device.replaceNextResponse('GET /notifications', JSON.stringify({ items, nextCursor: null }));
+
+  await act(async () => server.notifyChange(owner.groupId, 'notifications'));
+
+  expect(await screen.findByText('Known kind')).toBeOnTheScreen();
+  expect(screen.queryByText('Unknown kind')).toBeNull();
 });

@@ -8,7 +8,7 @@ import {
   TOUCH_POINT,
 } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
-import { renderPlayer } from '../../support/playback';
+import { advanceSeconds, renderPlayer, renderWithStory, setActivity } from '../../support/playback';
 import { renderApp } from '../../support/renderApp';
 import { renderScreen } from '../../support/renderScreen';
 import { createAlbumFamily } from '../albums/albumFamily';
@@ -195,4 +195,36 @@ test('the senior’s second tap is ignored on any part of the screen', async () 
   await tapControl('Back', DISTANT_POINT);
 
   expect(screen.getByText('Second')).toBeOnTheScreen();
+});
+
+function queryInputLock() {
+  return screen.queryByTestId('input-lock');
+}
+
+test('the senior’s touches are ignored for 600 ms after a screen opens', async () => {
+  await renderPlayer({ render: renderApp });
+
+  await advanceTime(599);
+  expect(queryInputLock()).toBeOnTheScreen();
+  await advanceTime(1);
+  expect(queryInputLock()).toBeNull();
+});
+
+test.each(['call', 'reminder', 'prompt'])(
+  'the senior’s touches are ignored after a %s closes',
+  async (name) => {
+    await renderWithStory({ render: renderApp });
+    await setActivity(name);
+    await advanceSeconds(1);
+
+    await setActivity(null);
+
+    expect(queryInputLock()).toBeOnTheScreen();
+  },
+);
+
+test('a family phone ignores no touch', async () => {
+  await renderPlayer({ render: renderApp, member: 'owner' });
+
+  expect(queryInputLock()).toBeNull();
 });

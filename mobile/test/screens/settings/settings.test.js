@@ -1,8 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { NOTICE_CARDS } from '../../../src/api/calendar/noticeCards';
 import { useResourceWrites } from '../../../src/hooks/sync/useCollection';
-import { fillField, getCurrentRoute, pressControl } from '../../support/controls';
+import { fillField, flushPromises, getCurrentRoute, pressControl } from '../../support/controls';
 import { buildCardRow } from '../../support/events';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
@@ -108,4 +108,13 @@ test('a pairing code reconnects a device whose token was rejected', async () => 
   await pressControl('Pair this device');
 
   await waitFor(() => expect(server.getSockets(senior)).toHaveLength(1));
+});
+
+test('a VoiceOver double tap on the corner opens Settings', async () => {
+  await renderScreen({ member: 'senior', route: 'Home' });
+
+  fireEvent(screen.getByLabelText('Settings'), 'accessibilityTap');
+  await flushPromises();
+
+  expect(getCurrentRoute().name).toBe('Settings');
 });
