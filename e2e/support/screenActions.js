@@ -4,8 +4,12 @@ export function tapMatchingButton(page, text) {
 }
 
 /** Answers a routed API request with the server's error body. */
-export function rejectRequest(route, status, code) {
-  return route.fulfill({ status, json: { code }, headers: { 'access-control-allow-origin': '*' } });
+export function rejectRequest(route, status, code, details) {
+  return route.fulfill({
+    status,
+    json: { code, ...details },
+    headers: { 'access-control-allow-origin': '*' },
+  });
 }
 
 /**

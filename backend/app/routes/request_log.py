@@ -50,7 +50,8 @@ class RequestLogMiddleware:
 def _log_request(scope: Scope, status: int, duration_sec: float) -> None:
     """A path or a method can hold anything, so the line has only what the routes declare."""
     method = scope.get("method", HTTPMethod.GET)
-    route_path = getattr(scope.get("route"), "path", "-")
+    # A mounted app, such as /socket.io, has no route.
+    route_path = getattr(scope.get("route"), "path", None) or scope.get("root_path") or "-"
     state = scope.get("state", {})
     logger.info(
         "%s %s %d %.0fms%s",

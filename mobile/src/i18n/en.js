@@ -7,6 +7,7 @@ import common from './en/common';
 import conflicts from './en/conflicts';
 import family from './en/family';
 import home from './en/home';
+import limits from './en/limits';
 import messages from './en/messages';
 import noticeboard from './en/noticeboard';
 import notifications from './en/notifications';
@@ -30,6 +31,7 @@ export default {
   conflicts,
   family,
   home,
+  limits,
   messages,
   noticeboard,
   notifications,

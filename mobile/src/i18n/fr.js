@@ -7,6 +7,7 @@ import common from './fr/common';
 import conflicts from './fr/conflicts';
 import family from './fr/family';
 import home from './fr/home';
+import limits from './fr/limits';
 import messages from './fr/messages';
 import noticeboard from './fr/noticeboard';
 import notifications from './fr/notifications';
@@ -30,6 +31,7 @@ export default {
   conflicts,
   family,
   home,
+  limits,
   messages,
   noticeboard,
   notifications,

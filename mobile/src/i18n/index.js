@@ -3,6 +3,8 @@ import { createDateFormatters } from './dateFormatters';
 import en from './en';
 import fr from './fr';
 
+const BYTES_PER_MEGABYTE = 1e6;
+
 /** Each language is labelled in that language, so that anyone can find their own. */
 export const LANGUAGE_OPTIONS = [
   { value: 'en', label: 'English' },
@@ -44,10 +46,12 @@ export function createLocale(language) {
       relationship ? `${displayName}, ${describeRelationship(relationship)}` : displayName,
 
     /** Returns the user-facing sentence for an ApiError, or for any `{code, details?}`. */
-    describeError: (error) =>
-      translate(`errors.${error.code}`, {
-        ...error.details,
-        defaults: [{ scope: 'errors.unknown' }],
+    describeError: ({ code, details = {} }) =>
+      translate(`limits.${code}.${details.resource}`, {
+        ...details,
+        limit: details.limit?.toLocaleString(language),
+        limitMb: details.limit / BYTES_PER_MEGABYTE,
+        defaults: [{ scope: `errors.${code}` }, { scope: 'errors.unknown' }],
       }),
   };
 }

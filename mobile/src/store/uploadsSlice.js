@@ -10,7 +10,8 @@ import { resetWithAccount } from './sessionSlice';
  * @property {string} path The private copy of the file.
  * @property {string} mimeType
  * @property {'queued' | 'failed' | 'done'} uploadState
- * @property {string | null} failureCode
+ * @property {string | null} failureCode Of the last attempt, also when the upload stays queued.
+ * @property {object} [failureDetails] The details of a failed upload's error, such as limit.
  * @property {string} [storyId] The story that the file was queued for, if any.
  * @property {number} sequenceNumber The order in which the user picked the files.
  * @property {{id: string, firstSequenceNumber: number}} batch The server lists a batch's files
@@ -48,11 +49,14 @@ export const uploadsSlice = createSlice({
       state.queue.push(...uploads);
       state.lastSequenceNumber = uploads.at(-1).sequenceNumber;
     },
-    uploadDeferred(state, { payload: uploadId }) {
-      updateUpload(state, uploadId, ({ attemptCount }) => ({ attemptCount: attemptCount + 1 }));
+    uploadDeferred(state, { payload: { uploadId, failureCode } }) {
+      updateUpload(state, uploadId, ({ attemptCount }) => ({
+        attemptCount: attemptCount + 1,
+        failureCode,
+      }));
     },
-    uploadFailed(state, { payload: { uploadId, failureCode } }) {
-      updateUpload(state, uploadId, () => ({ uploadState: 'failed', failureCode }));
+    uploadFailed(state, { payload: { uploadId, ...failure } }) {
+      updateUpload(state, uploadId, () => ({ uploadState: 'failed', ...failure }));
     },
     uploadRetried(state, { payload: uploadId }) {
       updateUpload(state, uploadId, () => RETRY_FIELDS);

@@ -1,4 +1,4 @@
-import { connectionChanged } from '../store/connectionSlice';
+import { connectionChanged, socketLimitReached } from '../store/connectionSlice';
 import { createRetryTimer, runOnAbort } from '../utils/taskScheduling';
 import { refreshResources } from './cache/queries';
 
@@ -22,6 +22,12 @@ export function maintainConnection(context, onReconnect) {
     refreshResources(queryClient, ['me']);
   }
 
+  function handleConnectError({ data }) {
+    handleConnectionLoss();
+    if (data?.code === 'socket_limit_exceeded')
+      store.dispatch(socketLimitReached({ code: data.code, details: { limit: data.limit } }));
+  }
+
   function handleNetworkChange(isConnected) {
     if (isConnected === hasNetwork) return;
     hasNetwork = isConnected;
@@ -38,7 +44,7 @@ export function maintainConnection(context, onReconnect) {
     onReconnect();
   });
   subscribeToSocketEvent(context, 'disconnect', handleConnectionLoss);
-  subscribeToSocketEvent(context, 'connect_error', handleConnectionLoss);
+  subscribeToSocketEvent(context, 'connect_error', handleConnectError);
   runOnAbort(signal, services.network.subscribe(handleNetworkChange));
   runOnAbort(signal, () => socket.disconnect());
   socket.connect();

@@ -22,6 +22,8 @@ export function createDataRuntime(services) {
   function onResponse({ status, headers, data }, requestToken) {
     measureClockOffset(store, headers.get('date'));
     if (status === 401) session.handleUnauthorized(data, requestToken);
+    // The operator has rotated the server's key, and will drop the one that signed this token.
+    if (headers.get('veranda-renew-token')) session.renewToken(requestToken);
   }
 
   const dependencies = {

@@ -236,6 +236,18 @@ describe('token renewal', () => {
     expect(server.getRequests('POST /auth/renew')).toHaveLength(expectedCount);
   });
 
+  test('a new token is renewed once when responses ask for it', async () => {
+    const { server, tablet } = await launchTablet();
+    const previousToken = getStoredToken(tablet);
+    for (const route of ['GET /me', 'GET /group', 'POST /auth/renew'])
+      tablet.addNextResponseHeaders(route, { 'Veranda-Renew-Token': 'true' });
+
+    await advanceTime(2 * SYNC_INTERVAL_MS);
+
+    expect(server.getRequests('POST /auth/renew')).toHaveLength(1);
+    expect(getStoredToken(tablet)).not.toBe(previousToken);
+  });
+
   test('90 days offline, a restart and a lost renewal response leave the device signed in', async () => {
     const { app, server, tablet } = await launchTablet();
     const previousToken = getStoredToken(tablet);

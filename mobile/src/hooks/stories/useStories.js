@@ -4,6 +4,7 @@ import { ALBUMS } from '../../api/albums';
 import { STORIES } from '../../api/stories';
 import { selectUploads } from '../../store/uploadsSlice';
 import { addSyncFlags } from '../../sync/outbox/pendingMutations';
+import { getUploadError } from '../../utils/albums/itemStatus';
 import { sortNewestFirst } from '../../utils/sortNewestFirst';
 import { useCollection, useOutboxEntries } from '../sync/useCollection';
 
@@ -18,8 +19,7 @@ function describeWaitingStory(story, { storyEntries, albumEntries, uploads }) {
   const albumError = albumEntries.find(
     ({ rowId, isCreation, error }) => albumIds.has(rowId) && isCreation && error,
   )?.error;
-  const uploadError =
-    failedUploads.length > 0 ? { code: failedUploads[0].failureCode, details: {} } : null;
+  const uploadError = failedUploads.length > 0 ? getUploadError(failedUploads[0]) : null;
   return {
     ...addSyncFlags(story, albumError ?? uploadError),
     pendingUploadCount: storyUploads.length - failedUploads.length,

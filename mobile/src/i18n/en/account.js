@@ -74,6 +74,7 @@ export default {
       'Another device has replaced this one. To use it again, ask your family for a new pairing code.',
     account_deleted: 'Your account has been deleted.',
     group_deleted: 'Your family’s group has been deleted.',
+    revoked_by_operator: 'The people who run Veranda have signed this device out.',
     token_rejected: 'Please sign in again. Changes that you have not sent are kept for you.',
   },
   pairing: {

@@ -69,6 +69,7 @@ export default {
     states: {
       queued: 'Waiting',
       offline: 'Waiting for a connection',
+      serverFull: 'Veranda can’t store files right now. This one will be sent when it can.',
       deferred: 'Trying again soon',
       done: 'Sent',
     },

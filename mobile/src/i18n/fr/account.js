@@ -78,6 +78,7 @@ export default {
       'Un autre appareil a remplacé celui-ci. Pour le réutiliser, demandez un nouveau code de jumelage à votre famille.',
     account_deleted: 'Votre compte a été supprimé.',
     group_deleted: 'Le groupe de votre famille a été supprimé.',
+    revoked_by_operator: 'L’équipe qui gère Veranda a déconnecté cet appareil.',
     token_rejected: 'Veuillez vous reconnecter. Vos modifications non envoyées sont conservées.',
   },
   pairing: {

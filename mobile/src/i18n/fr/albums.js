@@ -75,6 +75,8 @@ export default {
     states: {
       queued: 'En attente',
       offline: 'En attente de connexion',
+      serverFull:
+        'Veranda ne peut pas garder de fichiers pour le moment. Celui-ci partira dès que possible.',
       deferred: 'Nouvel essai sous peu',
       done: 'Envoyée',
     },

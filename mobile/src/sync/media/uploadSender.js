@@ -70,11 +70,12 @@ export function startUploadSender({ services, store, queryClient, client, signal
   }
 
   function handleFailure(upload, error) {
+    const failure = { uploadId: upload.id, failureCode: error.code };
     if (isTransientError(error) || error.status === 401) {
       retryTimer.scheduleRetry();
-      store.dispatch(uploadDeferred(upload.id));
+      store.dispatch(uploadDeferred(failure));
     } else {
-      store.dispatch(uploadFailed({ uploadId: upload.id, failureCode: error.code }));
+      store.dispatch(uploadFailed({ ...failure, failureDetails: error.details }));
     }
   }
 

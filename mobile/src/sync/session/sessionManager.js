@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { jwtDecode } from 'jwt-decode';
-import { renewToken } from '../../api/account/auth';
+import * as authApi from '../../api/account/auth';
 import { buildProfileQuery } from '../../api/account/profile';
 import { DeviceStorageError } from '../../store/DeviceStorageError';
 import { ACCOUNT_DIRECTORY } from '../../store/fileStorage';
@@ -58,6 +58,7 @@ export function createSessionManager(runtime) {
   let stopProfileWatcher = null;
   let launchController = null;
   let enqueueRevocation = null;
+  let isRenewing = false;
 
   /** Runs transition unless the session of expectedToken has been replaced in the meantime. */
   function runInBackground(expectedToken, transition) {
@@ -131,17 +132,24 @@ export function createSessionManager(runtime) {
     runInBackground(revokedToken, () => endSession(revocation?.reason ?? 'unknown'));
   }
 
-  async function renewTokenIfDue() {
-    const currentToken = token;
-    if (!currentToken) return;
-    if (getServerTimeMs(store) - jwtDecode(currentToken).iat * 1000 < TOKEN_RENEWAL_AGE_MS) return;
+  /** Does nothing when currentToken has been replaced, or is being renewed. */
+  async function renewToken(currentToken) {
+    if (isRenewing || currentToken !== token) return;
+    isRenewing = true;
     try {
-      const renewedToken = await renewToken(client);
+      const renewedToken = await authApi.renewToken(client);
       await runInBackground(currentToken, () => storeToken(renewedToken));
     } catch (error) {
       // currentToken stays valid, and the next profile fetch tries again.
       logWarning('Renewing the token failed', error);
+    } finally {
+      isRenewing = false;
     }
+  }
+
+  function renewTokenIfDue() {
+    if (token && getServerTimeMs(store) - jwtDecode(token).iat * 1000 >= TOKEN_RENEWAL_AGE_MS)
+      renewToken(token);
   }
 
   async function restoreSession() {
@@ -157,6 +165,8 @@ export function createSessionManager(runtime) {
 
   return {
     getToken: () => token,
+
+    renewToken,
 
     /** Resumes the stored session without awaiting a request. */
     start: () => runTransition(restoreSession),

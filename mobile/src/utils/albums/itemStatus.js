@@ -21,6 +21,11 @@ export function getItemStatus({ path, uploadState, syncError }) {
   return uploadState === 'queued' ? 'queued' : null;
 }
 
+/** Returns why an upload or a conversion failed, for describeError. */
+export function getUploadError({ failureCode, failureDetails = {} }) {
+  return { code: failureCode, details: failureDetails };
+}
+
 export function canRetryUpload({ path, uploadState, failureCode }) {
   return (
     Boolean(path) && uploadState === 'failed' && !PERMANENT_FAILURE_CODES.includes(failureCode)

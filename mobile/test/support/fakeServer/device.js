@@ -43,13 +43,17 @@ export function createDevice(server, { user, settings, services: overrides } = {
   }
 
   async function httpAdapter(config) {
-    const { status, body } = await sendRequest({
+    const {
+      status,
+      body,
+      headers: extraHeaders,
+    } = await sendRequest({
       method: config.method.toUpperCase(),
       url: axios.getUri(config),
       headers: config.headers,
       body: config.data ? JSON.parse(config.data) : undefined,
     });
-    const headers = { date: new Date(server.getTimeMs()).toUTCString() };
+    const headers = { date: new Date(server.getTimeMs()).toUTCString(), ...extraHeaders };
     return { status, data: body, headers, config };
   }
 
@@ -88,6 +92,8 @@ export function createDevice(server, { user, settings, services: overrides } = {
 
     /** Replaces the next response to route with text that need not match openapi.json. */
     replaceNextResponse: (route, body) => addFault(route, () => ({ body })),
+
+    addNextResponseHeaders: (route, headers) => addFault(route, () => ({ headers })),
 
     /** Delays the response to the next request that matches route until the result is called. */
     holdNextResponse(route) {

@@ -12,19 +12,20 @@ import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useUploadProgress } from '../../../hooks/albums/useAlbumUploads';
 import { spacing } from '../../../theme';
-import { canRetryUpload } from '../../../utils/albums/itemStatus';
+import { canRetryUpload, getUploadError } from '../../../utils/albums/itemStatus';
 import UploadTile from './UploadTile';
 
 const THUMBNAIL_SIZE = 88;
 
-function UploadStatus({ upload: { id, uploadState, failureCode, attemptCount }, name, isOnline }) {
+function UploadStatus({ upload, name, isOnline }) {
+  const { id, uploadState, failureCode, attemptCount } = upload;
   const { translate, describeError } = useLocale();
   const fraction = useUploadProgress(id);
 
   if (uploadState === 'failed') {
     return (
       <ScaledText variant="secondary" color="dangerText">
-        {describeError({ code: failureCode })}
+        {describeError(getUploadError(upload))}
       </ScaledText>
     );
   }
@@ -43,9 +44,10 @@ function UploadStatus({ upload: { id, uploadState, failureCode, attemptCount }, 
     );
   }
   if (fraction === null) {
+    const retryKey = failureCode === 'storage_unavailable' ? 'serverFull' : 'deferred';
     return (
       <ScaledText variant="secondary" color="secondaryText">
-        {translate(`albums.upload.states.${attemptCount > 0 ? 'deferred' : 'queued'}`)}
+        {translate(`albums.upload.states.${attemptCount > 0 ? retryKey : 'queued'}`)}
       </ScaledText>
     );
   }

@@ -6,12 +6,13 @@ import { usePalette } from '../../../context/PaletteContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { useFailedWrites } from '../../../hooks/sync/useFailedWrites';
 import { radius, spacing } from '../../../theme';
-import { getItemStatus } from '../../../utils/albums/itemStatus';
+import { getItemStatus, getUploadError } from '../../../utils/albums/itemStatus';
 import MemberAvatar from '../../shared/MemberAvatar';
 import { STATUS_MARKERS } from '../AlbumItemTile';
 import RetryConversionButton from '../RetryConversionButton';
 
-function StatusBanner({ mediaItem: { id, fileName, syncError, failureCode }, status }) {
+function StatusBanner({ mediaItem, status }) {
+  const { id, fileName, syncError } = mediaItem;
   const { translate, describeError } = useLocale();
   const { failedWrites, discardWrite } = useFailedWrites('mediaItems');
   const failedRemoval = failedWrites.find(({ rowId }) => rowId === id);
@@ -19,7 +20,7 @@ function StatusBanner({ mediaItem: { id, fileName, syncError, failureCode }, sta
     queued: translate('albums.statuses.queued'),
     converting: translate('albums.viewer.converting'),
   };
-  const message = pendingMessages[status] ?? describeError(syncError ?? { code: failureCode });
+  const message = pendingMessages[status] ?? describeError(syncError ?? getUploadError(mediaItem));
 
   return (
     <ScrollView tabIndex={0} alwaysBounceVertical={false}>
