@@ -22,6 +22,7 @@ test('a card past the limit', async ({ createHousehold, openDevice, translate })
   const page = await openDevice({ account: claire });
   const details = { resource: 'notice_cards', limit: 500 };
   await rejectWrites(page, '**/notice-cards/*', 422, 'row_limit_exceeded', details);
+  await openTab(page, translate('common.tabs.family'));
   await tapMatchingButton(page, translate('noticeboard.title'));
   await tapButton(page, translate('noticeboard.add'));
   await fillTextbox(page, translate('noticeboard.editor.label'), 'Pharmacie');
