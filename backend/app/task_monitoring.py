@@ -8,11 +8,11 @@ from typing import Any
 from celery import Celery, Task
 from celery.beat import Service
 from celery.exceptions import Retry
-from celery.signals import after_setup_logger, after_task_publish, beat_init, before_task_publish
+from celery.signals import after_task_publish, beat_init, before_task_publish
 from redis import Redis
 
 from app.database import CONNECT_TIMEOUT_SEC
-from app.logs import configure_logging, current_request_id
+from app.logs import current_request_id
 
 logger = logging.getLogger(__name__)
 
@@ -45,11 +45,6 @@ class LoggedTask(Task):  # type: ignore[type-arg]
 
 def build_broker_key(celery: Celery, name: str) -> str:
     return f"{celery.conf.broker_transport_options['global_keyprefix']}{name}"
-
-
-@after_setup_logger.connect
-def configure_celery_logging(**_: object) -> None:
-    configure_logging()
 
 
 @before_task_publish.connect

@@ -23,7 +23,7 @@ export default {
     socket_limit_exceeded:
       'Your account is open on {{limit}} other devices, which is the limit. Close Veranda on one of them.',
     client_storage_exceeded:
-      'The free groups created from your internet connection have filled their shared storage. Remove some photos or videos, or get the Share Plan.',
+      'The storage that this free group shares is full. Remove some photos, or get the Share Plan.',
     sign_up_restricted:
       'This address needs an invitation. Check its spelling, or ask your family to invite you.',
   },

@@ -27,7 +27,7 @@ export default {
     socket_limit_exceeded:
       'Votre compte est ouvert sur {{limit}} autres appareils, ce qui est la limite. Fermez Veranda sur l’un d’eux.',
     client_storage_exceeded:
-      'Les groupes gratuits créés depuis votre connexion Internet ont rempli leur espace commun. Retirez des photos ou des vidéos, ou prenez le forfait Partage.',
+      'L’espace que partage ce groupe gratuit est plein. Retirez des photos, ou prenez le forfait Partage.',
     sign_up_restricted:
       'Cette adresse a besoin d’une invitation. Vérifiez-la, ou demandez à votre famille de vous inviter.',
   },
