@@ -2,7 +2,6 @@ import { startOfDay } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { useLocale } from '../../context/LocaleContext';
-import { isWithinQuietHours } from '../../utils/care/quietHours';
 import { listFirings } from '../../utils/schedules/scheduleFiring';
 import { useGroupTimeZone } from '../calendar/useGroupTimeZone';
 import { useDeviceSettings } from '../settings/useDeviceSettings';
@@ -17,21 +16,20 @@ const HORIZON_MS = 28 * millisecondsInDay;
  */
 export function useScheduleNotifications() {
   const { translate } = useLocale();
-  const schedules = usePlayableSchedules();
+  const schedules = usePlayableSchedules(useDeviceSettings().settings.quietHours);
   const timeZone = useGroupTimeZone();
-  const { quietHours } = useDeviceSettings().settings;
   const startMs = startOfDay(useCurrentMinute()).getTime();
 
   return useMemo(
     () =>
-      listFirings({ schedules, timeZone, startMs, endMs: startMs + HORIZON_MS })
-        .filter(({ dueAtMs }) => !isWithinQuietHours(quietHours, new Date(dueAtMs)))
-        .map(({ key, schedule: { story }, dueAtMs }) => ({
+      listFirings({ schedules, timeZone, startMs, endMs: startMs + HORIZON_MS }).map(
+        ({ key, schedule: { story }, dueAtMs }) => ({
           title: translate('prompts.story.question'),
           body: translate('prompts.story.summary', { title: story.title, name: story.authorName }),
           data: { firingKey: key, scheduledStoryId: story.id },
           trigger: { type: 'date', timestampMs: dueAtMs },
-        })),
-    [schedules, timeZone, startMs, quietHours, translate],
+        }),
+      ),
+    [schedules, timeZone, startMs, translate],
   );
 }

@@ -7,6 +7,7 @@ import { isHigherPriority } from '../../utils/prompts/selectActivePrompt';
 import { listDueFirings } from '../../utils/schedules/scheduleFiring';
 import { useGroupTimeZone } from '../calendar/useGroupTimeZone';
 import { useIsQuietHours } from '../care/useIsQuietHours';
+import { useDeviceSettings } from '../settings/useDeviceSettings';
 import { usePersistedState } from '../sync/usePersistedState';
 import { useCurrentMinute } from '../ui/useCurrentMinute';
 import { useIsForeground } from '../ui/useIsForeground';
@@ -22,7 +23,7 @@ const MAX_HANDLED_KEY_COUNT = 20;
 export function useScheduledPrompt({ isActive }) {
   const { notifications } = useServices();
   const { openRoute } = useAppNavigation();
-  const schedules = usePlayableSchedules();
+  const schedules = usePlayableSchedules(useDeviceSettings().settings.quietHours);
   const timeZone = useGroupTimeZone();
   const nowMs = endOfMinute(useCurrentMinute()).getTime();
   const isForeground = useIsForeground();

@@ -5,12 +5,17 @@ export default {
   weekdays: 'Monday to Friday',
   weekends: 'Weekends',
   enabled: 'On',
+  notOffered: 'On, but not offered',
   disabled: 'Off',
   switchLabel: 'Offer “{{title}}” at {{time}}',
   storyUnavailable: 'This story has nothing to play',
   storyDeleted: 'This story was deleted',
   chooseAnotherStory: 'Choose another story',
-  overlapBadge: 'Overlaps another',
+  warnings: {
+    quietHours: 'Never offered: quiet hours are from {{start}} until {{end}}',
+    skipped: '{{days}}: “{{title}}” at {{time}} is offered instead',
+    preferred: '{{days}}: offered instead of “{{title}}” at {{time}}',
+  },
   empty: {
     title: 'No story times yet',
     message: 'At the time you choose, Veranda offers a story aloud. Saying “yes” is all it takes.',
@@ -29,8 +34,6 @@ export default {
     time: 'Time',
     days: 'Days',
     daysRequired: 'Please choose at least one day.',
-    overlap:
-      'Another story is set for {{time}} on one of these days. Only the earlier one will be offered.',
     save: 'Save story time',
     saved: 'Story time saved',
     delete: 'Delete story time',

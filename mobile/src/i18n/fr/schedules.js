@@ -5,12 +5,17 @@ export default {
   weekdays: 'Du lundi au vendredi',
   weekends: 'Samedi et dimanche',
   enabled: 'Activée',
+  notOffered: 'Activée, mais pas proposée',
   disabled: 'Désactivée',
   switchLabel: 'Proposer «\u00A0{{title}}\u00A0» à {{time}}',
   storyUnavailable: 'Cette histoire n’a rien à montrer',
   storyDeleted: 'Cette histoire a été supprimée',
   chooseAnotherStory: 'Choisir une autre histoire',
-  overlapBadge: 'Trop proche d’une autre',
+  warnings: {
+    quietHours: 'Jamais proposée\u00A0: les heures calmes vont de {{start}} à {{end}}',
+    skipped: '{{days}}\u00A0: «\u00A0{{title}}\u00A0» est proposée à sa place, à {{time}}',
+    preferred: '{{days}}\u00A0: proposée à la place de «\u00A0{{title}}\u00A0», prévue à {{time}}',
+  },
   empty: {
     title: 'Pas encore d’heure d’histoire',
     message:
@@ -30,8 +35,6 @@ export default {
     time: 'Heure',
     days: 'Jours',
     daysRequired: 'Veuillez choisir au moins un jour.',
-    overlap:
-      'Une autre histoire est prévue à {{time}} l’un de ces jours. Seule la première sera proposée.',
     save: 'Enregistrer',
     saved: 'Heure d’histoire enregistrée',
     delete: 'Supprimer cette heure',

@@ -1,8 +1,12 @@
-import { EmptyState, QueryState, ScreenFrame } from '../../components';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Banner, EmptyState, QueryState, ScreenFrame } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
+import { useServices } from '../../context/ServicesContext';
 import { useEditorForm } from '../../hooks/forms/useEditorForm';
 import { useSchedules } from '../../hooks/schedules/useSchedules';
+import { useScheduleWarning } from '../../hooks/schedules/useScheduleWarning';
 import { useStories } from '../../hooks/stories/useStories';
 import { DAYS_FROM_MONDAY } from '../../utils/schedules/scheduleText';
 import EditorFrame from '../editors/EditorFrame';
@@ -28,17 +32,27 @@ function NoStoriesState() {
   );
 }
 
+function WarningBanner({ control, id, enabled }) {
+  const findWarning = useScheduleWarning();
+  const warning = findWarning({ ...useWatch({ control }), id, enabled });
+  return warning && <Banner message={warning.message} />;
+}
+
 /** Edits the schedule with params.scheduleId, or adds one, optionally for params.storyId. */
 export default function ScheduleEditorScreen({ route }) {
   const { scheduleId, storyId = null } = route.params ?? {};
   const { translate } = useLocale();
   const { stories, ...storyQuery } = useStories();
   const { schedules, saveSchedule, deleteSchedule } = useSchedules();
+  const { generateUuid } = useServices();
+  // The id decides between two schedules at one minute, so the warning needs it before saving.
+  const [newId] = useState(() => generateUuid());
+  const hasStory = (schedule) => stories.some(({ id }) => id === schedule?.storyId);
 
   function saveValues(values, schedule) {
     // The server sorts days, and its order must not look like another device's edit.
-    const changes = { ...values, id: schedule?.id, days: [...values.days].sort() };
-    if (stories.some(({ id }) => id === schedule?.storyId)) return saveSchedule(changes, schedule);
+    const changes = { ...values, id: schedule?.id ?? newId, days: [...values.days].sort() };
+    if (hasStory(schedule)) return saveSchedule(changes, schedule);
     // A schedule that its story's deletion disabled resumes once it has another story.
     return saveSchedule({ ...changes, enabled: true }, schedule && { ...schedule, enabled: false });
   }
@@ -79,7 +93,12 @@ export default function ScheduleEditorScreen({ route }) {
       deletion={deletion}
     >
       <StoryField control={form.control} stories={stories} />
-      <ScheduleTimeFields control={form.control} scheduleId={scheduleId} schedules={schedules} />
+      <ScheduleTimeFields control={form.control} />
+      <WarningBanner
+        control={form.control}
+        id={schedule?.id ?? newId}
+        enabled={!hasStory(schedule) || schedule.enabled}
+      />
     </EditorFrame>
   );
 }

@@ -21,7 +21,7 @@ import StoryThumbnail from '../shared/StoryThumbnail';
  * story is undefined when it was deleted, which disables the schedule, or when it has nothing to
  * play and the user is not one of its editors.
  */
-export default function ScheduleRow({ schedule, story, hasOverlap, onEdit, onToggle }) {
+export default function ScheduleRow({ schedule, story, warning, onEdit, onToggle }) {
   const locale = useLocale();
   const { shouldStack } = useLayout();
   const syncStatus = useRowSyncStatus(schedule);
@@ -32,14 +32,15 @@ export default function ScheduleRow({ schedule, story, hasOverlap, onEdit, onTog
   const title =
     story?.title ??
     translate(schedule.enabled ? 'schedules.storyUnavailable' : 'schedules.storyDeleted');
-  const overlapText = hasOverlap && translate('schedules.overlapBadge');
   const emptyText = story?.slideCount === 0 && translate('stories.list.noPhotos');
+  const enabledKey =
+    emptyText || warning?.isNeverOffered ? 'schedules.notOffered' : 'schedules.enabled';
   const label = [
     time,
     title,
     days,
     emptyText,
-    overlapText,
+    warning?.message,
     syncStatus && translate(`common.${syncStatus}`),
   ];
 
@@ -70,12 +71,12 @@ export default function ScheduleRow({ schedule, story, hasOverlap, onEdit, onTog
           <Icon name="chevron-forward" size={24} color="secondaryText" />
         </View>
         {emptyText && <Badge tone="warning" icon="images" label={emptyText} />}
-        {hasOverlap && <Badge tone="warning" icon="warning" label={overlapText} />}
+        {warning && <Badge tone="warning" icon="warning" label={warning.message} />}
         <SyncBadge status={syncStatus} />
       </BasePressable>
       {story ? (
         <SwitchRow
-          title={translate(schedule.enabled ? 'schedules.enabled' : 'schedules.disabled')}
+          title={translate(schedule.enabled ? enabledKey : 'schedules.disabled')}
           label={translate('schedules.switchLabel', { title, time })}
           value={schedule.enabled}
           onChange={onToggle}

@@ -2,9 +2,9 @@ import { EmptyState, QueryState, ScreenFrame, ScreenList } from '../../component
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSchedules } from '../../hooks/schedules/useSchedules';
+import { useScheduleWarning } from '../../hooks/schedules/useScheduleWarning';
 import { useStories } from '../../hooks/stories/useStories';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
-import { findOverlappingSchedule } from '../../utils/schedules/scheduleFiring';
 import TimeZoneNote from '../calendar/TimeZoneNote';
 import ListNotices from '../editors/ListNotices';
 import ScheduleRow from './ScheduleRow';
@@ -15,6 +15,7 @@ export default function SchedulesScreen() {
   const { schedules, saveSchedule, ...scheduleQuery } = useSchedules();
   const { stories, ...storyQuery } = useStories();
   const [updateSchedule] = useAsyncAction(saveSchedule);
+  const findWarning = useScheduleWarning();
   // Until the stories have loaded, every schedule would look as if its story were deleted.
   const hasLoadedStories = !storyQuery.isLoading && !storyQuery.error;
   const query = hasLoadedStories ? scheduleQuery : storyQuery;
@@ -25,11 +26,12 @@ export default function SchedulesScreen() {
   };
 
   function renderSchedule({ item: schedule }) {
+    const story = stories.find(({ id }) => id === schedule.storyId);
     return (
       <ScheduleRow
         schedule={schedule}
-        story={stories.find(({ id }) => id === schedule.storyId)}
-        hasOverlap={schedule.enabled && Boolean(findOverlappingSchedule(schedule, schedules))}
+        story={story}
+        warning={story?.slideCount > 0 ? findWarning(schedule) : null}
         onEdit={() => openRoute('ScheduleEditor', { scheduleId: schedule.id })}
         onToggle={(enabled) => updateSchedule({ id: schedule.id, enabled })}
       />

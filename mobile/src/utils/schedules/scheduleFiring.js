@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import {
   convertToInstant,
   convertToWallClock,
@@ -10,7 +10,7 @@ import { PROMPT_TIMEOUT_MS } from '../prompts/promptTimeout';
 
 /**
  * One schedule on one day. key holds the wall-clock time, so a clock change cannot repeat it.
- * @typedef {{key: string, schedule: object, dueAtMs: number}} Firing
+ * @typedef {{key: string, schedule: object, dueAtMs: number, weekday: number}} Firing
  */
 
 const MAX_LATENESS_MS = 5 * millisecondsInMinute;
@@ -22,7 +22,7 @@ function listDayFirings(schedules, dayStartMs, timeZone) {
     .map((schedule) => {
       const wallClock = `${formatWallClockDate(dayStartMs)}T${schedule.timeOfDay}`;
       const dueAtMs = convertToInstant(parseWallClock(wallClock), timeZone).getTime();
-      return { key: `${schedule.id} ${wallClock}`, schedule, dueAtMs };
+      return { key: `${schedule.id} ${wallClock}`, schedule, dueAtMs, weekday };
     });
 }
 
@@ -34,20 +34,29 @@ function listCandidateFirings({ schedules, timeZone, startMs, endMs }) {
   for (let dayMs = firstDayMs; dayMs <= lastDayMs; dayMs += millisecondsInDay) {
     firings.push(...listDayFirings(schedules, dayMs, timeZone));
   }
-  return firings.sort((first, second) => first.dueAtMs - second.dueAtMs);
+  return firings.sort(
+    (first, second) => first.dueAtMs - second.dueAtMs || (first.key < second.key ? -1 : 1),
+  );
 }
 
-function areOverlapping(firstFiring, secondFiring) {
-  return Math.abs(firstFiring.dueAtMs - secondFiring.dueAtMs) <= PROMPT_TIMEOUT_MS;
+/** Lists those in [startMs, endMs], each with `skippedFor`: the earlier firing that overlaps it. */
+function listAllFirings(query) {
+  let lastFiring = null;
+  return listCandidateFirings(query)
+    .map((firing) => {
+      const isSkipped = lastFiring && firing.dueAtMs - lastFiring.dueAtMs <= PROMPT_TIMEOUT_MS;
+      if (!isSkipped) lastFiring = firing;
+      return { ...firing, skippedFor: isSkipped ? lastFiring : null };
+    })
+    .filter(({ dueAtMs }) => dueAtMs >= query.startMs && dueAtMs <= query.endMs);
 }
 
-/** @returns {Firing[]} Those in [startMs, endMs], in order. Of two that overlap, only the earlier. */
-export function listFirings({ schedules, timeZone, startMs, endMs }) {
-  const firings = [];
-  for (const firing of listCandidateFirings({ schedules, timeZone, startMs, endMs })) {
-    if (firings.length === 0 || !areOverlapping(firings.at(-1), firing)) firings.push(firing);
-  }
-  return firings.filter(({ dueAtMs }) => dueAtMs >= startMs && dueAtMs <= endMs);
+/**
+ * @param {{schedules: object[], timeZone: string, startMs: number, endMs: number}} query
+ * @returns {Firing[]} In order. Of two that overlap, only the earlier, or the one with the lower id.
+ */
+export function listFirings(query) {
+  return listAllFirings(query).filter(({ skippedFor }) => !skippedFor);
 }
 
 /** @returns {Firing[]} Those that are at most MAX_LATENESS_MS old and not in handledKeys. */
@@ -60,12 +69,26 @@ export function listDueFirings({ schedules, timeZone, nowMs, handledKeys }) {
   }).filter(({ key }) => !handledKeys.includes(key));
 }
 
-/** Returns another enabled schedule whose prompt overlaps that of schedule on some day. */
-export function findOverlappingSchedule(schedule, schedules) {
-  const week = { timeZone: 'UTC', startMs: 0, endMs: 7 * millisecondsInDay };
-  const ownFirings = listCandidateFirings({ ...week, schedules: [{ ...schedule, enabled: true }] });
-  const otherSchedules = schedules.filter(({ id }) => id !== schedule.id);
-  return listCandidateFirings({ ...week, schedules: otherSchedules }).find((firing) =>
-    ownFirings.some((ownFiring) => areOverlapping(ownFiring, firing)),
-  )?.schedule;
+/**
+ * Finds one of schedules that fires instead of schedule, or else one that it fires instead of.
+ * @returns {{other: object, isSkipped: boolean, days: number[]}|null} days are those of schedule.
+ */
+export function findOverlap(schedule, schedules) {
+  const skippedFirings = listAllFirings({
+    schedules: [schedule, ...schedules.filter(({ id }) => id !== schedule.id)],
+    timeZone: 'UTC',
+    startMs: 0,
+    endMs: millisecondsInWeek - 1,
+  }).filter(({ skippedFor }) => skippedFor);
+  const overlaps = [
+    ...skippedFirings.map((firing) => [firing, firing.skippedFor, true]),
+    ...skippedFirings.map((firing) => [firing.skippedFor, firing, false]),
+  ]
+    .filter(([firing]) => firing.schedule === schedule)
+    .map(([{ weekday }, { schedule: other }, isSkipped]) => ({ weekday, other, isSkipped }));
+  if (overlaps.length === 0) return null;
+
+  const [{ other, isSkipped }] = overlaps;
+  const days = overlaps.filter((overlap) => overlap.other === other).map(({ weekday }) => weekday);
+  return { other, isSkipped, days };
 }

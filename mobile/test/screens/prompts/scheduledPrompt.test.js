@@ -1,5 +1,4 @@
 import { act } from '@testing-library/react-native';
-import { addHours, format } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { getCurrentRoute } from '../../support/controls';
 import { advanceSeconds, pressAndWait, setActivity, setAppState } from '../../support/playback';
@@ -13,10 +12,7 @@ import {
   waitUntilDue,
 } from './support';
 
-const QUIET_HOURS = {
-  start: format(addHours(DUE_TIME_MS, -1), 'HH:mm'),
-  end: format(addHours(DUE_TIME_MS, 1), 'HH:mm'),
-};
+const QUIET_HOURS = { start: '09:00', end: '11:00' };
 
 async function suspendAppPastDueTime(lateMinuteCount) {
   await setAppState('background');

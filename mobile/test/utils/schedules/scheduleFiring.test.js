@@ -1,5 +1,5 @@
 import {
-  findOverlappingSchedule,
+  findOverlap,
   listDueFirings,
   listFirings,
 } from '../../../src/utils/schedules/scheduleFiring';
@@ -62,12 +62,39 @@ test('a firing stays due across midnight until it is handled', () => {
   expect(listDueFirings({ ...query, handledKeys: [key] })).toEqual([]);
 });
 
-test('findOverlappingSchedule sees an overlap across the end of the week', () => {
-  const schedules = [buildSchedule('23:59', SATURDAY), buildSchedule('00:00', SUNDAY)];
-  expect(findOverlappingSchedule(schedules[1], schedules)).toBe(schedules[0]);
-});
+describe('findOverlap', () => {
+  test('sees an overlap across the end of the week', () => {
+    const [earlier, later] = [buildSchedule('23:59', SATURDAY), buildSchedule('00:00', SUNDAY)];
 
-test('findOverlappingSchedule ignores the same time on another day', () => {
-  const schedules = [buildSchedule('10:00'), buildSchedule('10:00', WEDNESDAY)];
-  expect(findOverlappingSchedule(schedules[0], schedules)).toBeUndefined();
+    expect(findOverlap(later, [earlier])).toEqual({
+      other: earlier,
+      isSkipped: true,
+      days: [SUNDAY],
+    });
+    expect(findOverlap(earlier, [later])).toEqual({
+      other: later,
+      isSkipped: false,
+      days: [SATURDAY],
+    });
+  });
+
+  test('ignores the same time on another day', () => {
+    expect(findOverlap(buildSchedule('10:00'), [buildSchedule('10:00', WEDNESDAY)])).toBeNull();
+  });
+
+  test('ignores a neighbour that is itself skipped', () => {
+    const schedules = ['10:00', '10:02'].map((timeOfDay) => buildSchedule(timeOfDay));
+
+    expect(findOverlap(buildSchedule('10:04'), schedules)).toBeNull();
+  });
+
+  test('agrees with the device on two at one minute, in any order', () => {
+    const schedules = ['b', 'a'].map((id) => buildSchedule('10:00', TUESDAY, { id }));
+    const startMs = Date.parse('2027-01-12T00:00Z');
+
+    const [firing] = listFirings({ schedules, timeZone, startMs, endMs: startMs + 86_400_000 });
+
+    expect(firing.schedule.id).toBe('a');
+    expect(findOverlap(schedules[0], schedules)).toMatchObject({ isSkipped: true });
+  });
 });
