@@ -17,6 +17,16 @@ export async function fetchMediaItem(client, mediaItemId) {
   return (await client.get(`/media/${mediaItemId}`)).data;
 }
 
+export async function isMediaItemStored(client, mediaItemId, signal) {
+  try {
+    await client.get(`/media/${mediaItemId}`, { signal });
+    return true;
+  } catch (error) {
+    if (error.status === 404) return false;
+    throw error;
+  }
+}
+
 /** @returns {Promise<MediaItem>} */
 export async function retryConversion(client, mediaItemId) {
   return (await client.post(`/media/${mediaItemId}/conversion`)).data;

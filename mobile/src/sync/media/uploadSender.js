@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isTransientError } from '../../api/ApiError';
 import { buildUploadConfig } from '../../api/client';
-import { MEDIA_ITEMS, uploadAlbumMedia, uploadRecording } from '../../api/media';
+import { isMediaItemStored, MEDIA_ITEMS, uploadAlbumMedia, uploadRecording } from '../../api/media';
 import { selectUncreatedRowIds } from '../../store/outboxSlice';
 import { selectIsAuthRejected } from '../../store/sessionSlice';
 import { progressCleared, progressReported } from '../../store/uploadProgressSlice';
@@ -14,8 +14,11 @@ import {
 import { coalesceCalls, createRetryTimer, runOnAbort } from '../../utils/taskScheduling';
 import { refreshResources } from '../cache/queries';
 import { discardUploadsOfDeletedAlbums, selectDeletingAlbumIds } from './albumWrites';
+import { requireByteSizeWithinLimit } from './uploadWrites';
 
 export const MAX_CONCURRENT_UPLOADS = 3;
+// The server answers a replay early, but a phone's uploader first sends the whole file.
+export const MIN_LARGE_FILE_BYTE_COUNT = 1024 ** 2;
 
 /** Sorted by attemptCount, so that a file that keeps failing does not block the others. */
 const selectSendableUploads = createSelector(
@@ -39,8 +42,10 @@ function buildBatchFields({ batch, sequenceNumber }) {
 }
 
 /** Sends queued files with bounded concurrency until signal aborts. */
-export function startUploadSender({ services, store, queryClient, client, signal }) {
+export function startUploadSender({ services, store, queryClient, client, localMedia, signal }) {
   const controllersById = new Map();
+  // An earlier launch can have sent these without counting the attempt.
+  const restoredIds = new Set(selectUploads(store.getState()).map(({ id }) => id));
   const requestUpdate = coalesceCalls(updateTransfers);
   const retryTimer = createRetryTimer(requestUpdate, signal);
 
@@ -59,6 +64,15 @@ export function startUploadSender({ services, store, queryClient, client, signal
     return upload.kind === 'audio'
       ? uploadRecording(client, config)
       : uploadAlbumMedia(client, upload.albumId, config);
+  }
+
+  async function storeFile(upload, transferSignal) {
+    const byteSize = localMedia.findFile(upload.id, 'original')?.byteSize;
+    requireByteSizeWithinLimit(upload, byteSize);
+    const isRepeat = upload.attemptCount > 0 || restoredIds.has(upload.id);
+    const needsLookup = isRepeat && byteSize >= MIN_LARGE_FILE_BYTE_COUNT;
+    if (needsLookup && (await isMediaItemStored(client, upload.id, transferSignal))) return;
+    await postFile(upload, transferSignal);
   }
 
   function handleSuccess(upload) {
@@ -83,7 +97,7 @@ export function startUploadSender({ services, store, queryClient, client, signal
     const controller = new AbortController();
     controllersById.set(upload.id, controller);
     try {
-      await postFile(upload, controller.signal);
+      await storeFile(upload, controller.signal);
       if (!controller.signal.aborted) handleSuccess(upload);
     } catch (error) {
       if (!controller.signal.aborted) handleFailure(upload, error);
