@@ -20,6 +20,13 @@ class DeviceHealth(StrEnum):
     OFFLINE = auto()
 
 
+class SpokenAnswersState(StrEnum):
+    WORKING = auto()
+    UNTRIED = auto()
+    NOT_WORKING = auto()
+    OFF = auto()
+
+
 class SeniorDevice(GroupScoped):
     """The latest report of a senior's device. The row carries over to a replacement device."""
 
@@ -35,14 +42,15 @@ class SeniorDevice(GroupScoped):
     is_pinned: Mapped[bool]
     missing_permissions: Mapped[list[str]] = mapped_column(JSONB)
     is_newest_story_downloaded: Mapped[bool | None]
+    spoken_answers: Mapped[SpokenAnswersState | None]
     # The state that the family was last told about.
     health: Mapped[DeviceHealth]
     # The keys of these four are the field names of schemas.senior_device.SettingValues.
     reported_settings: Mapped[dict[str, Any]] = mapped_column(JSONB)
     pending_settings: Mapped[dict[str, Any]] = mapped_column(JSONB)
-    # When the owner made each pending change, in ISO 8601.
+    # When a member made each pending change, in ISO 8601.
     pending_change_times: Mapped[dict[str, str]] = mapped_column(JSONB)
-    # The owner's values that a later change at the device replaced before they were applied.
+    # The members' values that a later change at the device replaced before they were applied.
     overridden_settings: Mapped[dict[str, Any]] = mapped_column(JSONB)
     settings_applied_at: Mapped[datetime | None]
 

@@ -23,7 +23,10 @@ async def get_senior_device(
 async def change_remote_settings(
     unit_of_work: CurrentUnitOfWork, member: CurrentMember, body: SettingValues
 ) -> SeniorDeviceRead:
-    """Queue the fields that the body names for the senior's device, and clear overriddenValues."""
+    """Queue the fields that the body names for the senior's device.
+
+    Those fields leave overriddenValues, and an empty body clears all of it.
+    """
     return await senior_device_service.change_settings(unit_of_work, member, body)
 
 

@@ -3,7 +3,7 @@ from typing import Annotated, Any, Literal
 
 from pydantic import Field
 
-from app.models.senior_device import DeviceHealth
+from app.models.senior_device import DeviceHealth, SpokenAnswersState
 from app.models.user import Language
 from app.schemas.base import ApiModel
 from app.schemas.fields import CleanText, Instant, TimeOfDay
@@ -20,12 +20,14 @@ class WeatherLocationSetting(ApiModel):
 
 
 class QuietHours(ApiModel):
-    start: TimeOfDay
-    end: TimeOfDay
+    """A PATCH can name one time only, and the other then keeps its value."""
+
+    start: TimeOfDay = "22:00"
+    end: TimeOfDay = "07:00"
 
 
 class SettingValues(ApiModel):
-    """The settings that the owner can change remotely, with the app's defaults.
+    """The settings that the family can change remotely, with the app's defaults.
 
     The PIN, pinned mode and auto-answer are absent by design: they change only at the device.
     """
@@ -46,6 +48,7 @@ class DeviceState(ApiModel):
     is_pinned: bool
     missing_permissions: Annotated[list[PermissionName], Field(max_length=3)]
     is_newest_story_downloaded: bool | None
+    spoken_answers: SpokenAnswersState | None = None
 
 
 class DeviceReportWrite(ApiModel):
@@ -79,7 +82,7 @@ class SettingValuesRead(SettingValues):
 
 
 class RemoteSettingsRead(ApiModel):
-    """overriddenValues has the owner's changes that later changes at the device replaced."""
+    """overriddenValues has the family's changes that later changes at the device replaced."""
 
     values: SettingValuesRead
     overridden_values: dict[str, Any]
@@ -88,7 +91,7 @@ class RemoteSettingsRead(ApiModel):
 
 
 class SeniorDeviceRead(ApiModel):
-    """Both fields are null until the senior's device has reported."""
+    """Both are null before any report. status is also null while no paired device has reported."""
 
     status: DeviceStatusRead | None
     settings: RemoteSettingsRead | None

@@ -7,6 +7,7 @@ from tests.care.requests import DEVICE_PATH, send_report
 
 OFFLINE_TITLE = "Odette’s device is offline"
 LOW_BATTERY_TITLE = "Odette’s device needs charging"
+RECHARGING_TITLE = "Odette’s device is back online and recharging"
 RECOVERY_TITLE = "Odette’s device is back to normal"
 
 
@@ -53,6 +54,21 @@ async def test_outage_sends_one_alert_and_one_recovery(
     assert list_owner_titles() == [OFFLINE_TITLE, RECOVERY_TITLE]
 
 
+@pytest.mark.parametrize(
+    ("is_charging", "expected_title"), [(True, RECHARGING_TITLE), (False, LOW_BATTERY_TITLE)]
+)
+async def test_device_that_returns_nearly_empty_is_normal_only_once_recharged(
+    household, run_offline_check, list_owner_titles, is_charging, expected_title
+):
+    await send_report(household.senior)
+    await run_offline_check(hours=12)
+
+    for battery_percent in (3, 10, 35):
+        await report_battery(household.senior, battery_percent, is_charging)
+
+    assert list_owner_titles() == [OFFLINE_TITLE, expected_title, RECOVERY_TITLE]
+
+
 async def test_unpaired_device_raises_no_alert(household, run_offline_check, list_owner_titles):
     await send_report(household.senior)
     await household.owner.client.delete(DEVICE_PATH)
@@ -95,11 +111,13 @@ async def test_each_alert_is_emailed_in_the_recipient_language(
     await report_battery(household.senior, 10)
     await run_offline_check(hours=12)
     await report_battery(household.senior, 2, is_charging=True)
+    await report_battery(household.senior, 40, is_charging=True)
     await task_queue.run_queued_tasks()
 
     messages = smtp_sink.find_messages(household.relative.email)
     assert [message["Subject"].partition(": ")[2] for message in messages] == [
         "son appareil doit être rechargé",
         "son appareil est hors ligne",
+        "son appareil est reconnecté et se recharge",
         "son appareil fonctionne de nouveau",
     ]

@@ -1,9 +1,10 @@
 import asyncio
 from datetime import timedelta
 
-from tests.accounts.requests import fetch_group
+from tests.accounts.requests import fetch_group, pair_new_device
 from tests.care.requests import (
     DEFAULT_STATE,
+    DEVICE_PATH,
     REPORT_PATH,
     build_report_body,
     fetch_device,
@@ -26,6 +27,28 @@ async def test_any_member_reads_the_reported_state(household):
     await send_report(household.senior, state=state)
 
     assert (await fetch_status(household.relative)).items() >= (state | {"isOnline": True}).items()
+
+
+async def test_status_says_when_spoken_answers_do_not_work(household):
+    await send_report(household.senior, state={"spokenAnswers": "not_working"})
+
+    assert (await fetch_status(household.relative))["spokenAnswers"] == "not_working"
+
+
+async def test_unpaired_device_has_no_status(household):
+    await send_report(household.senior)
+
+    await household.owner.client.delete(DEVICE_PATH)
+
+    assert await fetch_status(household.relative) is None
+
+
+async def test_replacement_device_has_no_status_before_its_first_report(household, build_client):
+    await send_report(household.senior)
+
+    await pair_new_device(build_client, household.owner)
+
+    assert await fetch_status(household.relative) is None
 
 
 async def test_parallel_first_reports_both_succeed(household):

@@ -1310,7 +1310,9 @@ export interface paths {
         head?: never;
         /**
          * Change Remote Settings
-         * @description Queue the fields that the body names for the senior's device, and clear overriddenValues.
+         * @description Queue the fields that the body names for the senior's device.
+         *
+         *     Those fields leave overriddenValues, and an empty body clears all of it.
          */
         patch: operations["change_remote_settings"];
         trace?: never;
@@ -1767,6 +1769,7 @@ export interface components {
             missingPermissions: ("microphone" | "camera" | "notifications")[];
             /** Isneweststorydownloaded */
             isNewestStoryDownloaded: boolean | null;
+            spokenAnswers?: components["schemas"]["SpokenAnswersState"] | null;
         };
         /** DeviceStatusRead */
         DeviceStatusRead: {
@@ -1780,6 +1783,7 @@ export interface components {
             missingPermissions: ("microphone" | "camera" | "notifications")[];
             /** Isneweststorydownloaded */
             isNewestStoryDownloaded: boolean | null;
+            spokenAnswers: components["schemas"]["SpokenAnswersState"] | null;
             /** Isonline */
             isOnline: boolean;
             /**
@@ -2514,11 +2518,36 @@ export interface components {
             /** Receipt */
             receipt: string;
         };
-        /** QuietHours */
-        QuietHours: {
-            /** Start */
+        /**
+         * QuietHours
+         * @description A PATCH can name one time only, and the other then keeps its value.
+         */
+        "QuietHours-Input": {
+            /**
+             * Start
+             * @default 22:00
+             */
             start: string;
-            /** End */
+            /**
+             * End
+             * @default 07:00
+             */
+            end: string;
+        };
+        /**
+         * QuietHours
+         * @description A PATCH can name one time only, and the other then keeps its value.
+         */
+        "QuietHours-Output": {
+            /**
+             * Start
+             * @default 22:00
+             */
+            start: string;
+            /**
+             * End
+             * @default 07:00
+             */
             end: string;
         };
         /**
@@ -2565,7 +2594,7 @@ export interface components {
         Relationship: "daughter" | "son" | "granddaughter" | "grandson" | "wife" | "husband" | "partner" | "sister" | "brother" | "niece" | "nephew" | "daughter_in_law" | "son_in_law" | "female_friend" | "male_friend" | "caregiver";
         /**
          * RemoteSettingsRead
-         * @description overriddenValues has the owner's changes that later changes at the device replaced.
+         * @description overriddenValues has the family's changes that later changes at the device replaced.
          */
         RemoteSettingsRead: {
             values: components["schemas"]["SettingValuesRead"];
@@ -2777,7 +2806,7 @@ export interface components {
         };
         /**
          * SeniorDeviceRead
-         * @description Both fields are null until the senior's device has reported.
+         * @description Both are null before any report. status is also null while no paired device has reported.
          */
         SeniorDeviceRead: {
             status: components["schemas"]["DeviceStatusRead"] | null;
@@ -2818,7 +2847,7 @@ export interface components {
         };
         /**
          * SettingValues
-         * @description The settings that the owner can change remotely, with the app's defaults.
+         * @description The settings that the family can change remotely, with the app's defaults.
          *
          *     The PIN, pinned mode and auto-answer are absent by design: they change only at the device.
          */
@@ -2847,7 +2876,7 @@ export interface components {
              */
             autoReturnSec: number;
             weatherLocation?: components["schemas"]["WeatherLocationSetting"] | null;
-            quietHours?: components["schemas"]["QuietHours"] | null;
+            quietHours?: components["schemas"]["QuietHours-Input"] | null;
             /**
              * Announcesarrivals
              * @default true
@@ -2883,7 +2912,7 @@ export interface components {
              */
             autoReturnSec: number;
             weatherLocation: components["schemas"]["WeatherLocationSetting"] | null;
-            quietHours: components["schemas"]["QuietHours"] | null;
+            quietHours: components["schemas"]["QuietHours-Output"] | null;
             /**
              * Announcesarrivals
              * @default true
@@ -2925,6 +2954,11 @@ export interface components {
             /** Recordingid */
             recordingId?: string | null;
         };
+        /**
+         * SpokenAnswersState
+         * @enum {string}
+         */
+        SpokenAnswersState: "working" | "untried" | "not_working" | "off";
         /**
          * StatsRead
          * @description dailyPlayCounts ends with today, in the group's time zone.

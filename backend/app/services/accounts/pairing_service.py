@@ -25,6 +25,7 @@ from app.services.accounts.group_service import (
 from app.services.accounts.invite_service import delete_invite_of_member
 from app.services.accounts.profile_service import rename_user
 from app.services.accounts.session_service import revoke_user_sessions
+from app.services.care.senior_device_service import RESOURCE_NAME as DEVICE_RESOURCE_NAME
 from app.services.care.senior_handover_service import hand_over_senior
 from app.services.exchange.receipt_service import reset_deliveries
 from app.services.rate_limit_service import RateLimit
@@ -112,7 +113,7 @@ async def unpair_senior_device(unit_of_work: UnitOfWork, member: Member) -> None
     senior.is_paired = False
     await revoke_user_sessions(unit_of_work, senior.id, RevocationReason.UNPAIRED)
     await reset_deliveries(unit_of_work, group.id)
-    unit_of_work.emit_resource_changed(group.id, "group", TODAY_RESOURCE_NAME)
+    unit_of_work.emit_resource_changed(group.id, "group", DEVICE_RESOURCE_NAME, TODAY_RESOURCE_NAME)
 
 
 async def purge_pairing_codes(unit_of_work: UnitOfWork) -> None:
@@ -179,4 +180,6 @@ async def _record_pairing(unit_of_work: UnitOfWork, group: Group, senior: User) 
     # A device that kept its session has no other reason to report now.
     unit_of_work.emit_to_user(senior.id, "settings:pending", {})
     await reset_deliveries(unit_of_work, group.id)
-    unit_of_work.emit_resource_changed(group.id, "me", "group", "stats", *ACTIVITY_RESOURCE_NAMES)
+    unit_of_work.emit_resource_changed(
+        group.id, "me", "group", "stats", DEVICE_RESOURCE_NAME, *ACTIVITY_RESOURCE_NAMES
+    )

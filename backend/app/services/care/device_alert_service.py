@@ -22,8 +22,8 @@ LOW_BATTERY_PERCENT = 20
 # The hysteresis keeps a loose cable from alternating alerts and recoveries.
 RECOVERED_BATTERY_PERCENT = 35
 
-# The title of a notification is the subject of templates/email/<language>/device_<health>.jinja.
-NOTIFICATION_BODIES = {
+# The title of a notification is the subject of templates/email/<language>/device_<key>.jinja.
+NOTIFICATION_BODIES: dict[str, dict[Language, str]] = {
     DeviceHealth.OFFLINE: {
         Language.EN: "It has not connected for {offline_hours} hours.",
         Language.FR: "Il ne s’est pas connecté depuis {offline_hours} heures.",
@@ -31,6 +31,10 @@ NOTIFICATION_BODIES = {
     DeviceHealth.LOW_BATTERY: {
         Language.EN: "The battery is at {battery_percent}% and is not charging.",
         Language.FR: "La batterie est à {battery_percent}\u00a0% et ne se recharge pas.",
+    },
+    "recharging": {
+        Language.EN: "The battery is only at {battery_percent}%, so it must stay plugged in.",
+        Language.FR: "La batterie n’est qu’à {battery_percent}\u00a0%. Il doit rester branché.",
     },
     DeviceHealth.NORMAL: {
         Language.EN: "It is online and has power.",
@@ -79,18 +83,22 @@ def _has_low_battery(device: SeniorDevice) -> bool:
         return False
     if device.health is DeviceHealth.LOW_BATTERY:
         return device.battery_percent < RECOVERED_BATTERY_PERCENT
-    return device.battery_percent <= LOW_BATTERY_PERCENT and not device.is_charging
+    # A device that returns nearly empty is not back to normal, even while it charges.
+    is_concern = device.health is DeviceHealth.OFFLINE or not device.is_charging
+    return is_concern and device.battery_percent <= LOW_BATTERY_PERCENT
 
 
 def _announce_health(
     unit_of_work: UnitOfWork, device: SeniorDevice, senior: User, recipient: User
 ) -> None:
-    body = NOTIFICATION_BODIES[device.health][recipient.language].format(
+    is_recharging = device.health is DeviceHealth.LOW_BATTERY and device.is_charging
+    key = "recharging" if is_recharging else device.health
+    body = NOTIFICATION_BODIES[key][recipient.language].format(
         battery_percent=device.battery_percent,
         offline_hours=OFFLINE_ALERT_DELAY // timedelta(hours=1),
     )
     variables = {"name": senior.display_name, "summary": body}
-    content = render_email(f"device_{device.health}", recipient.language, variables)
+    content = render_email(f"device_{key}", recipient.language, variables)
     has_recovered = device.health is DeviceHealth.NORMAL
     kind = NotificationKind.DEVICE_RECOVERY if has_recovered else NotificationKind.DEVICE_ALERT
     notify_user(unit_of_work, recipient, content["subject"], body, kind)

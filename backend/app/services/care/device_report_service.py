@@ -23,7 +23,7 @@ async def record_report(
     unit_of_work: UnitOfWork, member: Member, report: DeviceReportWrite
 ) -> DeviceReportRead:
     device = await _lock_own_device(unit_of_work, member)
-    was_online = device.is_online
+    was_online = device.is_online and not member.group.is_awaiting_device
     device.socket_id = report.socket_id
     for field_name, value in report.state:
         setattr(device, field_name, value)
@@ -36,7 +36,7 @@ async def record_report(
         pairing_time = {"language": member.group.last_paired_at.isoformat()}
         device.pending_change_times = device.pending_change_times | pairing_time
         member.group.is_awaiting_device = False
-    _store_reported_settings(device, report.settings)
+    _store_reported_settings(device, report.settings, member.group.last_paired_at)
     _cancel_overridden_changes(device, report.setting_change_times)
 
     # last_seen_at is set after this check, so that an unchanged report causes no refetch.
@@ -93,7 +93,9 @@ def _store_touch_time(
         unit_of_work.emit_resource_changed(device.group_id, TODAY_RESOURCE_NAME)
 
 
-def _store_reported_settings(device: SeniorDevice, settings: SettingValues) -> None:
+def _store_reported_settings(
+    device: SeniorDevice, settings: SettingValues, paired_at: datetime | None
+) -> None:
     """A change stays pending until the device reports its value, so no response can lose it."""
     device.reported_settings = settings.model_dump()
     remaining_settings = {
@@ -101,13 +103,15 @@ def _store_reported_settings(device: SeniorDevice, settings: SettingValues) -> N
         for name, value in device.pending_settings.items()
         if value != device.reported_settings[name]
     }
-    if device.pending_settings and not remaining_settings:
+    # Neither the language chosen at pairing nor an inherited value is a member's change.
+    change_times = map(datetime.fromisoformat, device.pending_change_times.values())
+    if not remaining_settings and any(time != paired_at for time in change_times):
         device.settings_applied_at = get_current_time()
     device.pending_settings = remaining_settings
 
 
 def _cancel_overridden_changes(device: SeniorDevice, change_times: dict[str, datetime]) -> None:
-    """Where the owner and someone at the device changed one setting, the later change wins."""
+    """Where a member and someone at the device changed one setting, the later change wins."""
     pending_settings = dict(device.pending_settings)
     for key, changed_at in change_times.items():
         name = to_snake(key)

@@ -14,7 +14,6 @@ from app.models.exchange.reply import Reply
 from app.models.group import Group
 from app.models.senior_device import DeviceHealth, SeniorDevice
 from app.models.stories.play_log import PlayLog, PlayTrigger
-from app.models.user import User
 from app.schemas.exchange.activity import (
     ActivityItemRead,
     ActivityList,
@@ -22,7 +21,7 @@ from app.schemas.exchange.activity import (
     TodayRead,
 )
 from app.services.accounts.access_service import Member
-from app.services.care.senior_device_service import select_device
+from app.services.care.senior_device_service import has_current_report, select_device
 from app.services.exchange.activity_sources import (
     ActivityFilter,
     ActivitySource,
@@ -108,14 +107,10 @@ def _select_shown_ids(follow_ups: list[FollowUp]) -> list[UUID]:
 
 
 async def _fetch_device_health(unit_of_work: UnitOfWork, group: Group) -> DeviceHealth | None:
-    """The last report of a device that was unpaired or replaced is out of date."""
-    if group.is_awaiting_device:
+    if not await has_current_report(unit_of_work, group):
         return None
     return await unit_of_work.session.scalar(
-        select_device(group)
-        .join(User)
-        .where(User.is_paired | (User.id == group.owner_id))
-        .with_only_columns(SeniorDevice.health)
+        select_device(group).with_only_columns(SeniorDevice.health)
     )
 
 
