@@ -11,6 +11,9 @@ from app.models.row_limit import HistoryLimit
 RING_TIMEOUT = timedelta(seconds=60)
 # A device in a call sends call:sync every 10 seconds.
 HEARTBEAT_TIMEOUT = timedelta(seconds=45)
+MAX_HEARTBEAT_GAP = timedelta(seconds=20)
+# When both heartbeats stop together, the server may be the one that is away, while media flows.
+OUTAGE_TIMEOUT = timedelta(hours=1)
 
 
 class CallKind(StrEnum):
@@ -33,6 +36,10 @@ class CallEndReason(StrEnum):
     NO_ANSWER = auto()
     BUSY = auto()
     CONNECTION_LOST = auto()
+    # The callee answered, but could not connect.
+    CALLEE_MICROPHONE_DENIED = auto()
+    CALLEE_MICROPHONE_UNAVAILABLE = auto()
+    PLAN_EXPIRED = auto()
 
 
 class Call(GroupScoped):
@@ -76,12 +83,21 @@ class Call(GroupScoped):
         return CallState.DECLINED if self.end_reason is CallEndReason.DECLINED else CallState.MISSED
 
     @property
-    def expires_at(self) -> datetime:
-        """When an open call is over, unless it is answered or a heartbeat arrives first."""
+    def overdue_at(self) -> datetime:
+        """When the ring, or the older of the two heartbeats, times out."""
         caller_deadline = self.caller_seen_at + HEARTBEAT_TIMEOUT
         if self.answered_at and self.callee_seen_at:
             return min(caller_deadline, self.callee_seen_at + HEARTBEAT_TIMEOUT)
         return min(caller_deadline, self.started_at + RING_TIMEOUT)
+
+    @property
+    def expires_at(self) -> datetime:
+        """When an open call is over, unless it is answered or a heartbeat arrives first."""
+        if self.answered_at and self.callee_seen_at:
+            earlier_at, later_at = sorted([self.caller_seen_at, self.callee_seen_at])
+            if later_at - earlier_at <= MAX_HEARTBEAT_GAP:
+                return later_at + OUTAGE_TIMEOUT
+        return self.overdue_at
 
     def has_user(self, user_id: UUID) -> bool:
         return user_id in (self.caller_id, self.callee_id)

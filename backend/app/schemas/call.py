@@ -46,13 +46,17 @@ class RingRequest(CallRequest):
 
 
 class EndRequest(CallRequest):
+    """Without a failure, the user chose to end the call."""
+
     is_connection_lost: bool = False
+    microphone_error: Literal["denied", "unavailable"] | None = None
 
 
 class SyncRequest(ApiModel):
     """call_id is the call that the device is in, or null when it is in none."""
 
     call_id: UUID | None
+    is_media_connected: bool = False
 
 
 class DescriptionSignal(ApiModel):

@@ -45,7 +45,7 @@ async def sync_call(
     unit_of_work: UnitOfWork, connection: SocketConnection, request: SyncRequest
 ) -> CallSnapshot:
     member = await connection.load_member(unit_of_work)
-    return await call_service.sync_call(unit_of_work, member, connection.socket_id, request.call_id)
+    return await call_service.sync_call(unit_of_work, member, connection.socket_id, request)
 
 
 @router.on_event("call:signal", SignalRequest)

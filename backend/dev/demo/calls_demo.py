@@ -13,8 +13,9 @@ class DemoCall(NamedTuple):
     callee_name: DemoUserName
     kind: CallKind
     age: timedelta
-    # None for a missed call.
+    # None for a call that was not answered.
     duration: timedelta | None
+    end_reason: CallEndReason | None = None
 
 
 DEMO_CALLS = [
@@ -25,11 +26,22 @@ DEMO_CALLS = [
     DemoCall("rose", "claire", CallKind.VOICE, timedelta(days=2, minutes=40), None),
     DemoCall("claire", "rose", CallKind.GUIDED, timedelta(days=4), timedelta(seconds=1265)),
     DemoCall("marc", "claire", CallKind.VOICE, timedelta(days=6), timedelta(seconds=188)),
+    DemoCall("claire", "marc", CallKind.VOICE, timedelta(days=7), None, CallEndReason.DECLINED),
+    DemoCall("claire", "rose", CallKind.VIDEO, timedelta(days=8), None, CallEndReason.BUSY),
+    DemoCall(
+        "claire",
+        "rose",
+        CallKind.VIDEO,
+        timedelta(days=9),
+        timedelta(seconds=250),
+        CallEndReason.CONNECTION_LOST,
+    ),
 ]
 
 
 def build_call(household: Household, demo_call: DemoCall) -> Call:
     started_at = get_current_time() - demo_call.age
+    default_reason = CallEndReason.HUNG_UP if demo_call.duration else CallEndReason.NO_ANSWER
     return Call(
         group_id=household.group_id,
         caller_id=household.accounts[demo_call.caller_name].user_id,
@@ -38,7 +50,7 @@ def build_call(household: Household, demo_call: DemoCall) -> Call:
         started_at=started_at,
         answered_at=started_at if demo_call.duration else None,
         ended_at=started_at + (demo_call.duration or RING_TIMEOUT),
-        end_reason=CallEndReason.HUNG_UP if demo_call.duration else CallEndReason.NO_ANSWER,
+        end_reason=demo_call.end_reason or default_reason,
         caller_session_id=uuid4(),
         caller_socket_id="demo",
         caller_seen_at=started_at,

@@ -1,5 +1,9 @@
-import pytest
+from datetime import timedelta
 
+import pytest
+from sqlalchemy import select
+
+from app.models.call import HEARTBEAT_TIMEOUT, Call
 from app.models.user import User
 from tests.calls.devices import OFFER, connect_call, list_calls
 
@@ -31,6 +35,50 @@ async def test_call_ends_when_the_peer_sends_no_heartbeat(caller, callee, backda
     await backdate_call(call_id, caller_seen_at=45)
 
     assert (await callee.sync_call(call_id))["endReason"] == "connection_lost"
+
+
+@pytest.mark.parametrize("outage_sec", [40, 45, 600])
+async def test_call_outlasts_a_server_outage(caller, callee, backdate_call, task_queue, outage_sec):
+    call_id = await connect_call(caller, callee)
+    await backdate_call(call_id, caller_seen_at=outage_sec + 9, callee_seen_at=outage_sec)
+    await task_queue.run_task("close_overdue_calls")
+
+    calls = [await device.sync_call(call_id) for device in (callee, callee, caller)]
+
+    assert [call["state"] for call in calls] == ["active"] * 3
+
+
+async def test_media_stands_in_for_the_heartbeat_of_the_peer(
+    caller, callee, backdate_call, fetch_rows
+):
+    call_id = await connect_call(caller, callee)
+    await backdate_call(call_id, caller_seen_at=40, callee_seen_at=10)
+
+    await callee.send_event("call:sync", call_id, isMediaConnected=True)
+
+    [call] = await fetch_rows(select(Call))
+    assert call.callee_seen_at - call.caller_seen_at < timedelta(seconds=10)
+
+
+async def test_call_that_both_devices_left_does_not_make_a_member_busy(
+    caller, callee, relative, backdate_call
+):
+    await backdate_call(await connect_call(caller, callee), caller_seen_at=50, callee_seen_at=45)
+
+    assert (await relative.send_ring(callee.account))["call"]["state"] == "ringing"
+
+
+async def test_call_that_both_devices_left_ends_near_its_last_heartbeat(
+    caller, callee, backdate_call, fetch_rows
+):
+    await backdate_call(
+        await connect_call(caller, callee), caller_seen_at=3605, callee_seen_at=3600
+    )
+
+    await list_calls(caller.account)
+
+    [call] = await fetch_rows(select(Call))
+    assert call.ended_at == call.caller_seen_at + HEARTBEAT_TIMEOUT
 
 
 async def test_overdue_call_does_not_make_a_member_busy(caller, callee, relative, backdate_call):

@@ -120,6 +120,31 @@ async def test_answer_needs_the_plan(caller, callee, household, factory):
     assert (await callee.send_event("call:answer", call_id))["code"] == "plan_required"
 
 
+async def test_answer_without_the_plan_tells_the_caller(caller, callee, household, factory):
+    call_id = await caller.start_call(callee.account)
+    await factory.grant_plan(household.group_id, expires_in=timedelta(days=-8))
+
+    await callee.send_event("call:answer", call_id)
+
+    call = await caller.socket.wait_for_event("call:end")
+    assert (call["state"], call["endReason"]) == ("missed", "plan_expired")
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_reason"),
+    [
+        ({"microphoneError": "denied"}, "callee_microphone_denied"),
+        ({"microphoneError": "unavailable"}, "callee_microphone_unavailable"),
+        ({"isConnectionLost": True}, "connection_lost"),
+    ],
+)
+async def test_failed_answer_is_not_a_decline(caller, callee, fields, expected_reason):
+    await callee.send_event("call:end", await caller.start_call(callee.account), **fields)
+
+    call = await caller.socket.wait_for_event("call:end")
+    assert (call["state"], call["endReason"]) == ("missed", expected_reason)
+
+
 async def test_ring_to_another_group_is_not_found(caller, factory):
     assert (await caller.send_ring(await factory.create_owner()))["code"] == "not_found"
 

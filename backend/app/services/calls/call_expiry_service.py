@@ -43,7 +43,7 @@ async def lock_open_calls(unit_of_work: UnitOfWork, group_id: UUID) -> list[Call
     for call in calls:
         if call.expires_at <= get_current_time():
             reason = CallEndReason.CONNECTION_LOST if call.answered_at else CallEndReason.NO_ANSWER
-            await close_call(unit_of_work, call, reason, call.expires_at)
+            await close_call(unit_of_work, call, reason, call.overdue_at)
         elif not {call.caller_id, call.callee_id} <= member_ids:
             await close_call(unit_of_work, call, CallEndReason.HUNG_UP)
     return [call for call in calls if call.ended_at is None]

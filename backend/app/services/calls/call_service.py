@@ -6,9 +6,9 @@ from sqlalchemy import select
 
 from app.clock import get_current_time
 from app.errors import ConflictError, UnprocessableError
-from app.models.call import Call, CallEndReason, CallState
+from app.models.call import MAX_HEARTBEAT_GAP, Call, CallEndReason, CallState
 from app.models.stories.story import Story
-from app.schemas.call import CallRead, CallSnapshot, EndRequest, RingRequest
+from app.schemas.call import CallRead, CallSnapshot, EndRequest, RingRequest, SyncRequest
 from app.services.accounts.access_service import Member, require_active_plan
 from app.services.accounts.group_service import get_member
 from app.services.calls.call_expiry_service import close_call, lock_open_calls
@@ -20,6 +20,10 @@ from app.services.resource_service import get_resource
 from app.unit_of_work import UnitOfWork, get_user_room
 
 RING_LIMIT = RateLimit("call_ring", "120/hour")
+MICROPHONE_END_REASONS = {
+    "denied": CallEndReason.CALLEE_MICROPHONE_DENIED,
+    "unavailable": CallEndReason.CALLEE_MICROPHONE_UNAVAILABLE,
+}
 
 
 async def start_call(
@@ -29,6 +33,14 @@ async def start_call(
     await RING_LIMIT.count_attempt(unit_of_work, member.user.id)
     open_calls = await lock_open_calls(unit_of_work, member.group.id)
     await _validate_ring(unit_of_work, member, request)
+
+    # A call that has no heartbeats is kept for its devices, but makes nobody busy.
+    for user_id in (member.user.id, request.callee_id):
+        open_call = _find_user_call(open_calls, user_id)
+        if open_call and open_call.overdue_at <= get_current_time():
+            reason = CallEndReason.CONNECTION_LOST
+            await close_call(unit_of_work, open_call, reason, open_call.overdue_at)
+            open_calls.remove(open_call)
 
     if own_call := _find_user_call(open_calls, member.user.id):
         # Two members are calling each other, so the later ring answers the earlier one.
@@ -50,9 +62,14 @@ async def start_call(
 async def answer_call(
     unit_of_work: UnitOfWork, member: Member, socket_id: str, call_id: UUID
 ) -> CallSnapshot:
-    require_active_plan(member.group)
     call = await _lock_own_call(unit_of_work, member)
-    if call is None or call.id != call_id or not _is_ringing_for(call, member):
+    if call and (call.id != call_id or not _is_ringing_for(call, member)):
+        call = None
+    if call and not member.group.has_active_plan:
+        await close_call(unit_of_work, call, CallEndReason.PLAN_EXPIRED)
+        await unit_of_work.commit()
+    require_active_plan(member.group)
+    if call is None:
         raise ConflictError("call_not_ringing", f"call {call_id} is not ringing for this user")
     return await _accept_call(unit_of_work, member, socket_id, call)
 
@@ -62,24 +79,23 @@ async def end_call(unit_of_work: UnitOfWork, member: Member, request: EndRequest
     call = await _lock_own_call(unit_of_work, member)
     if call is None or call.id != request.call_id:
         return
-    if _is_ringing_for(call, member):
-        await close_call(unit_of_work, call, CallEndReason.DECLINED)
-    elif call.has_session(member.session_id):
-        is_lost = request.is_connection_lost
-        reason = CallEndReason.CONNECTION_LOST if is_lost else CallEndReason.HUNG_UP
-        await close_call(unit_of_work, call, reason)
+    is_ringing = _is_ringing_for(call, member)
+    if is_ringing or call.has_session(member.session_id):
+        await close_call(unit_of_work, call, _select_end_reason(request, is_ringing))
 
 
 async def sync_call(
-    unit_of_work: UnitOfWork, member: Member, socket_id: str, call_id: UUID | None
+    unit_of_work: UnitOfWork, member: Member, socket_id: str, request: SyncRequest
 ) -> CallSnapshot:
     """Record a heartbeat for call_id and return its state. For None, return any incoming call."""
+    call_id = request.call_id
     call = await _lock_own_call(unit_of_work, member)
     if call and _is_ringing_for(call, member) and call_id in (None, call.id):
         call.callee_seen_at = get_current_time()
         return await _build_snapshot(unit_of_work, member, call)
     if call and call.has_session(member.session_id):
         if call.id == call_id:
+            _extend_peer_heartbeat(member, call, request.is_media_connected)
             await _record_heartbeat(unit_of_work, member, socket_id, call)
             return await _build_snapshot(unit_of_work, member, call)
         # The app was restarted, or it hung up while offline.
@@ -93,6 +109,25 @@ async def sync_call(
     if ended_call and ended_call.has_user(member.user.id):
         return await _build_snapshot(unit_of_work, member, ended_call)
     return CallSnapshot()
+
+
+def _select_end_reason(request: EndRequest, is_ringing: bool) -> CallEndReason:
+    if request.is_connection_lost:
+        return CallEndReason.CONNECTION_LOST
+    if not is_ringing:
+        return CallEndReason.HUNG_UP
+    if request.microphone_error:
+        return MICROPHONE_END_REASONS[request.microphone_error]
+    return CallEndReason.DECLINED
+
+
+def _extend_peer_heartbeat(member: Member, call: Call, is_media_connected: bool) -> None:
+    """Media shows that the peer is there. After an outage, the peer needs time to reconnect too."""
+    now = get_current_time()
+    seen_at = call.caller_seen_at if call.caller_id == member.user.id else call.callee_seen_at
+    was_cut_off = seen_at is not None and now - seen_at > MAX_HEARTBEAT_GAP
+    if call.state is CallState.ACTIVE and (is_media_connected or was_cut_off):
+        call.caller_seen_at = call.callee_seen_at = now
 
 
 def _find_user_call(calls: list[Call], user_id: UUID) -> Call | None:
