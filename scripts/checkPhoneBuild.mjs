@@ -10,7 +10,7 @@ const EXPORT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
 const FORBIDDEN_SOURCE_PATTERN =
   /^\/(dev|e2e|mobile\/test)\/|node_modules\/(@solid-design-system|@testing-library|idb-keyval|react-native-web)\//;
 const LOCAL_MODULE_NAMES = {
-  apple: ['backup-exclusion', 'on-device-speech', 'screen-pinning'],
+  apple: ['backup-exclusion', 'call-capabilities', 'on-device-speech', 'screen-pinning'],
   android: ['ongoing-call', 'screen-pinning'],
 };
 const MANIFEST_PERMISSION_PATTERN = /<uses-permission[^>]*android:name="([^"]+)"/g;
@@ -72,6 +72,8 @@ async function checkPermissions() {
   const { stdout } = await runCommand`expo config --type introspect --json`;
   const { ios, android } = JSON.parse(stdout)._internal.modResults;
   checkIosPermissions(ios.infoPlist);
+  // Without `voip`, only an iPad with Stage Manager keeps its camera in split view.
+  assertSameMembers(ios.infoPlist.UIBackgroundModes, ['audio', 'voip'], 'UIBackgroundModes');
   checkAndroidPermissions(android.manifest.manifest);
   console.log('Permissions match app.json and have English and French texts');
 }

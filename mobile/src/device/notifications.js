@@ -65,13 +65,19 @@ export function createNotifications() {
       }
     },
 
-    /** @param {Content} content Shown at once, also in the foreground. */
-    async presentNotification(content) {
-      await Notifications.scheduleNotificationAsync({
-        content: buildExpoContent(content),
-        trigger: { channelId: CHANNEL_ID },
-      });
+    /** @param {Content & {id?: string}} content Shown at once, also in the foreground. */
+    async presentNotification({ id, ...content }) {
+      await runExclusive(() =>
+        Notifications.scheduleNotificationAsync({
+          identifier: id,
+          content: buildExpoContent(content),
+          trigger: { channelId: CHANNEL_ID },
+        }),
+      );
     },
+
+    /** Removes the presented notification with id, which the system otherwise keeps until a tap. */
+    dismissNotification: (id) => runExclusive(() => Notifications.dismissNotificationAsync(id)),
 
     /**
      * Replaces every pending notification with the 64 that fire first. Calls run in order.

@@ -6,6 +6,7 @@ import * as MediaLibrary from 'expo-media-library';
 import * as Notifications from 'expo-notifications';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { PermissionsAndroid, Platform } from 'react-native';
+import CallCapabilities from '../../modules/call-capabilities';
 
 const GALLERY_MEDIA_TYPES = ['photo', 'video'];
 const MICROPHONE_PERMISSION_NAMES = ['microphone', 'speechRecognition'];
@@ -43,8 +44,12 @@ function parseStatus({ status, accessPrivileges }) {
   return accessPrivileges === 'limited' ? 'limited' : status;
 }
 
-/** Without it, react-native-incall-manager ignores Bluetooth headsets. A call works either way. */
-async function requestBluetoothPermission() {
+/**
+ * Without Bluetooth, react-native-incall-manager ignores headsets on Android. Without the local
+ * network, iOS sends a call within one home through the TURN server.
+ */
+async function requestCallPermissions() {
+  await CallCapabilities?.requestLocalNetworkAccess();
   if (Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL) {
     await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
   }
@@ -64,9 +69,9 @@ export const permissions = {
     // On Android a request pauses the activity even when it shows no dialog.
     if ((await permissions.getStatus(name)) === 'granted') return 'granted';
     const status = parseStatus(await PERMISSION_APIS[name].request());
-    // Asking with the microphone puts the dialog in the setup of the senior's device, not in a call.
+    // Asking with the microphone puts the dialogs in the setup of the senior's device, not in a call.
     if (status === 'granted' && MICROPHONE_PERMISSION_NAMES.includes(name)) {
-      await requestBluetoothPermission();
+      await requestCallPermissions();
     }
     return status;
   },

@@ -173,7 +173,7 @@ test('close releases the microphone, the camera and the connection', async () =>
 test('close restores the keep-awake flag that InCallManager.stop clears', async () => {
   await openSession();
   session.close();
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(100);
   expect(InCallManager.stop).toHaveBeenCalled();
   expect(InCallManager.setKeepScreenOn).toHaveBeenCalledWith(true);
 });

@@ -4,6 +4,7 @@ import { createNotifications } from '../../src/device/notifications';
 
 const {
   ExpoNotificationChannelManager: channelManager,
+  ExpoNotificationPresenter: presenter,
   ExpoNotificationScheduler: scheduler,
   ExpoNotificationsEmitter: emitter,
   ExpoNotificationsHandlerModule: handler,
@@ -77,6 +78,19 @@ test('a failed replacement does not block the next', async () => {
 test('shows an immediate notification in the foreground', async () => {
   await notifications.presentNotification(CONTENT);
   expect(await deliverInForeground()).toMatchObject({ shouldShowBanner: true });
+});
+
+test('a presented notification stays', async () => {
+  await notifications.presentNotification({ id: 'kept', ...CONTENT });
+  expect(presenter.deliveredIds).toContain('kept');
+});
+
+test('dismisses a notification that is still being presented', async () => {
+  await Promise.all([
+    notifications.presentNotification({ id: 'call', ...CONTENT }),
+    notifications.dismissNotification('call'),
+  ]);
+  expect(presenter.deliveredIds).not.toContain('call');
 });
 
 test('hides a scheduled notification in the foreground', async () => {

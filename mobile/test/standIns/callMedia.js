@@ -13,6 +13,7 @@ export function createCallMediaStandIn({ connectsImmediately = true } = {}) {
       isSpeakerOn: true,
       hasCamera: hasVideo,
       isCameraOn: hasVideo,
+      isCameraInterrupted: false,
       isFrontCamera: true,
       isRemoteMuted: false,
       isRemoteCameraOn: false,

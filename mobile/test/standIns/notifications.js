@@ -14,6 +14,11 @@ export function createNotificationsStandIn() {
     async presentNotification(notification) {
       notifications.presentedNotifications.push(notification);
     },
+    async dismissNotification(dismissedId) {
+      notifications.presentedNotifications = notifications.presentedNotifications.filter(
+        ({ id }) => id !== dismissedId,
+      );
+    },
     async replaceScheduledNotifications(scheduledNotifications) {
       notifications.scheduledNotifications = scheduledNotifications;
     },

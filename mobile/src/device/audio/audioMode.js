@@ -10,10 +10,22 @@ const PLAYBACK_MODE = {
   shouldRouteThroughEarpiece: false,
 };
 
+let sessionRelease = null;
+
+/** Makes the modes wait for release, the promise of another library leaving the audio session. */
+export function deferAudioModes(release) {
+  sessionRelease = Promise.allSettled([release]);
+}
+
+async function applyMode(mode) {
+  await sessionRelease;
+  await setAudioModeAsync(mode);
+}
+
 export function applyPlaybackMode() {
-  return setAudioModeAsync(PLAYBACK_MODE);
+  return applyMode(PLAYBACK_MODE);
 }
 
 export function applyRecordingMode() {
-  return setAudioModeAsync({ ...PLAYBACK_MODE, allowsRecording: true });
+  return applyMode({ ...PLAYBACK_MODE, allowsRecording: true });
 }

@@ -1,19 +1,24 @@
 import { createAudioPlayer } from 'expo-audio';
 import { createPlaybackController } from './playbackController';
 
-function startPlayer(uri, offsetMs, settle) {
+/**
+ * Plays source in the current audio mode, and returns a function that releases the player. It calls
+ * the optional settle with `done` or `failed`.
+ */
+export function startPlayer(source, { offsetMs = 0, isLooping = false, settle }) {
   // By default iOS deactivates the session 100 ms after a player stops, which would silence the
   // speech or video of the next slide.
-  const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
+  const player = createAudioPlayer(source, { keepAudioSessionActive: true });
+  player.loop = isLooping;
   const subscription = player.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
     if (error) {
-      settle('failed');
+      settle?.('failed');
     } else if (didJustFinish) {
-      settle('done');
+      settle?.('done');
     }
   });
   if (offsetMs > 0) {
-    player.seekTo(offsetMs / 1000).catch(() => settle('failed'));
+    player.seekTo(offsetMs / 1000).catch(() => settle?.('failed'));
   }
   player.play();
 
@@ -34,7 +39,7 @@ export function createAudioPlayerAdapter() {
      * @returns {Promise<import('./playbackController').PlaybackOutcome>} Never rejects.
      */
     playAudio: (uri, { offsetMs = 0 } = {}) =>
-      startPlayback((settle) => startPlayer(uri, offsetMs, settle)),
+      startPlayback((settle) => startPlayer({ uri }, { offsetMs, settle })),
     stopAudio: stopPlayback,
   };
 }

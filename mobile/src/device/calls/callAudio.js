@@ -1,24 +1,56 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Platform } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
+import RINGBACK from '../../../assets/tones/ringback.wav';
+import RINGTONE from '../../../assets/tones/ringtone.wav';
+import { deferAudioModes } from '../audio/audioMode';
+import { startPlayer } from '../audio/audioPlayer';
+import { createPlaybackController } from '../audio/playbackController';
 
 const KEEP_AWAKE_TAG = 'call-audio';
 const VIBRATION_PATTERN_MS = [0, 800, 400, 800];
-// Android suspends the timers that stop a ringtone in the background, so it has a native limit.
-const MAX_RINGTONE_DURATION_SEC = 60;
+// Android suspends the timers that stop a ringtone in the background. This lasts about 60 s.
+const MAX_RINGTONE_PLAY_COUNT = 17;
+
+// The tones use the app's player: on iOS, InCallManager deactivates the audio session when its own
+// ringtone stops, and its ringback is the system's Marimba ringtone.
+const ringtone = createPlaybackController();
+let stopRingbackPlayer = null;
+
+async function startRingtone() {
+  let outcome = 'done';
+  for (let count = 0; count < MAX_RINGTONE_PLAY_COUNT && outcome === 'done'; count += 1) {
+    Vibration.vibrate(VIBRATION_PATTERN_MS);
+    outcome = await ringtone.startPlayback((settle) => startPlayer(RINGTONE, { settle }));
+  }
+}
+
+function stopRingback() {
+  stopRingbackPlayer?.();
+  stopRingbackPlayer = null;
+}
+
+/** stop() returns before it has run. These promises resolve behind it, on the same native queue. */
+function stopInCallManager() {
+  InCallManager.stop();
+  return Platform.OS === 'android'
+    ? InCallManager.abandonAudioFocus()
+    : InCallManager.getIsWiredHeadsetPluggedIn();
+}
 
 export const callAudio = {
-  // The `playback` category rings with iOS's silent switch on.
-  startRingtone: () =>
-    InCallManager.startRingtone(
-      '_DEFAULT_',
-      VIBRATION_PATTERN_MS,
-      'playback',
-      MAX_RINGTONE_DURATION_SEC,
-    ),
-  stopRingtone: () => InCallManager.stopRingtone(),
-  startRingback: () => InCallManager.startRingback('_DTMF_'),
-  stopRingback: () => InCallManager.stopRingback(),
+  startRingtone,
+
+  stopRingtone() {
+    Vibration.cancel();
+    ringtone.stopPlayback();
+  },
+
+  // It plays within the call's audio session; the playback mode would take the microphone from it.
+  startRingback() {
+    stopRingbackPlayer ??= startPlayer(RINGBACK, { isLooping: true });
+  },
+  stopRingback,
 
   async startAudioSession() {
     // The default route of `video` is a connected headset, and otherwise the speaker.
@@ -30,9 +62,11 @@ export const callAudio = {
   setSpeakerOn: (isSpeakerOn) => InCallManager.setForceSpeakerphoneOn(isSpeakerOn ? null : false),
 
   async stopAudioSession() {
-    InCallManager.stop();
-    // Android runs stop() on another thread; this promise resolves behind it on the same thread.
-    if (Platform.OS === 'android') await InCallManager.abandonAudioFocus();
+    stopRingback();
+    const stop = stopInCallManager();
+    // It deactivates iOS's audio session, which would silence the spoken outcome.
+    deferAudioModes(stop);
+    await stop;
     // stop() clears the flag that pinned mode holds through expo-keep-awake. Set it again, and let
     // expo-keep-awake clear it when its last tag is released.
     InCallManager.setKeepScreenOn(true);

@@ -11,7 +11,8 @@ const VIDEO_FORMAT = { width: 960, height: 720, frameRate: 24 };
  * @property {boolean} isMuted
  * @property {boolean} isSpeakerOn
  * @property {boolean} hasCamera
- * @property {boolean} isCameraOn
+ * @property {boolean} isCameraOn False too while isCameraInterrupted.
+ * @property {boolean} isCameraInterrupted The system has paused the camera.
  * @property {boolean} isFrontCamera
  * @property {boolean} isRemoteMuted
  * @property {boolean} isRemoteCameraOn
@@ -45,6 +46,7 @@ function createSession(platform, localStream, { onChange, onSignal }) {
     isSpeakerOn: true,
     hasCamera: Boolean(videoTrack),
     isCameraOn: Boolean(videoTrack),
+    isCameraInterrupted: false,
     isFrontCamera: true,
     isRemoteMuted: false,
     isRemoteCameraOn: false,
@@ -59,6 +61,11 @@ function createSession(platform, localStream, { onChange, onSignal }) {
   function sendTrackState() {
     if (!peer) return;
     onSignal({ type: 'track_state', isMuted: state.isMuted, isCameraOn: state.isCameraOn });
+  }
+
+  function updateCameraState(isCameraInterrupted) {
+    updateState({ isCameraInterrupted, isCameraOn: videoTrack.enabled && !isCameraInterrupted });
+    sendTrackState();
   }
 
   function sendSignal(signal) {
@@ -106,9 +113,11 @@ function createSession(platform, localStream, { onChange, onSignal }) {
 
     setCameraOn(isCameraOn) {
       videoTrack.enabled = isCameraOn;
-      updateState({ isCameraOn });
-      sendTrackState();
+      updateCameraState(state.isCameraInterrupted);
     },
+
+    /** The track stays enabled, because the system resumes only a capture that is running. */
+    setCameraInterrupted: updateCameraState,
 
     setSpeakerOn(isSpeakerOn) {
       callAudio.setSpeakerOn(isSpeakerOn);

@@ -2,6 +2,7 @@ import { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
 import { continueInBackground } from './backgroundCall';
 import { callAudio } from './callAudio';
 import { createCallMedia } from './callMedia';
+import { openWithSplitViewCamera } from './splitViewCamera';
 import VideoView from './VideoView';
 
 const foregroundCallMedia = createCallMedia({
@@ -15,5 +16,8 @@ const foregroundCallMedia = createCallMedia({
 
 export const callMedia = {
   ...foregroundCallMedia,
-  openSession: (options) => foregroundCallMedia.openSession(options).then(continueInBackground),
+  openSession: (options) =>
+    openWithSplitViewCamera(() => foregroundCallMedia.openSession(options)).then(
+      continueInBackground,
+    ),
 };

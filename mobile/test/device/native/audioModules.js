@@ -1,3 +1,5 @@
+import { audioSession } from './audioSession';
+
 class AudioPlayer extends globalThis.expo.SharedObject {
   static lastInstance = null;
   play = jest.fn();
@@ -54,10 +56,18 @@ export function buildAudioModules() {
     ExpoAudio: {
       AudioPlayer,
       AudioRecorder,
-      setAudioModeAsync: jest.fn(),
+      setAudioModeAsync: jest.fn(async ({ allowsRecording }) => {
+        audioSession.category = allowsRecording ? 'playAndRecord' : 'playback';
+      }),
       getRecordingPermissionsAsync: jest.fn(),
       requestRecordingPermissionsAsync: jest.fn(),
     },
-    ExpoSpeech: { isSpeaking: jest.fn(), speak: jest.fn(), stop: jest.fn() },
+    ExpoSpeech: {
+      isSpeaking: jest.fn(),
+      speak: jest.fn(() => {
+        audioSession.isSpeechAudible = true;
+      }),
+      stop: jest.fn(),
+    },
   };
 }

@@ -2,7 +2,7 @@
 // adapter tests. Import it before any adapter; tests read the fakes from globalThis.expo.modules.
 import { NativeModules } from 'react-native';
 import { buildAudioModules } from './audioModules';
-import { buildCallModules } from './callModules';
+import { buildCallExpoModules, buildCallModules } from './callModules';
 import { buildPhotoModules } from './photoModules';
 import { buildRecognitionModules, resetPhone } from './recognitionModules';
 import { buildSystemModules } from './systemModules';
@@ -38,6 +38,7 @@ function installNativeModule([name, members]) {
 
 Object.entries({
   ...buildAudioModules(),
+  ...buildCallExpoModules(),
   ...buildPhotoModules(),
   ...buildRecognitionModules(),
   ...buildSystemModules(),

@@ -30,6 +30,7 @@ function buildBrightness() {
 }
 
 export function buildSystemModules() {
+  const deliveredIds = new Set();
   return {
     ExpoBattery: {
       getBatteryLevelAsync: jest.fn(async () => 0.5),
@@ -43,8 +44,16 @@ export function buildSystemModules() {
       getPermissionsAsync: jest.fn(),
       requestPermissionsAsync: jest.fn(),
     },
+    ExpoNotificationPresenter: {
+      deliveredIds,
+      dismissNotificationAsync: async (identifier) => deliveredIds.delete(identifier),
+    },
     ExpoNotificationScheduler: {
-      scheduleNotificationAsync: jest.fn(),
+      scheduleNotificationAsync: jest.fn(async (identifier, _content, trigger) => {
+        // Without a date it is delivered at once, but after JavaScript has gone on.
+        await Promise.resolve();
+        if (!trigger?.timestamp) deliveredIds.add(identifier);
+      }),
       cancelAllScheduledNotificationsAsync: jest.fn(),
     },
     ExpoNotificationsEmitter: buildNotificationsEmitter(),

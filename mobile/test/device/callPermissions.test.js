@@ -29,6 +29,18 @@ test.each(Object.keys(PROMPTS))('only Android asks for Bluetooth after %s', asyn
   );
 });
 
+if (Platform.OS === 'ios') {
+  test.each([
+    ['granted', 1],
+    ['denied', 0],
+  ])('a %s microphone asks for local network access %i times', async (answer, expectedCount) => {
+    await answerPrompt({ answer });
+
+    const { requestLocalNetworkAccess } = globalThis.expo.modules.CallCapabilities;
+    expect(requestLocalNetworkAccess).toHaveBeenCalledTimes(expectedCount);
+  });
+}
+
 test('a denial of Bluetooth leaves the microphone granted', async () => {
   expect((await answerPrompt({})).status).toBe('granted');
 });
