@@ -2,11 +2,16 @@ import { addDays, format } from 'date-fns';
 import { createCallActions, expectMediaToArrive } from '../support/calls.js';
 import { disconnectNetwork, reconnectNetwork } from '../support/device.js';
 import { expect, test } from '../support/fixtures.js';
-import { getSlide, readSlideTransform } from '../support/player.js';
+import { getSlide, readSlideTransform, speakAnswer } from '../support/player.js';
 import { createEvent } from '../support/server.js';
 import { dragTouch, pinchTouch } from '../support/touch.js';
 
 const SWIPE_OFFSET = { x: -150 };
+
+const SIMULATED_MEDIA = {
+  permissions: { defaultStatus: 'granted' },
+  callMedia: { isSimulated: true },
+};
 
 const getPhoto = (page, number) => page.getByRole('img', { name: `Photo ${number} of` });
 
@@ -30,12 +35,12 @@ async function readDisplayedViewport(page) {
   return { zoom, panX: 0.5 - offsetX / (photoWidth * zoom) };
 }
 
-async function startGuidedSession({ createHousehold, openDevice, translate }) {
+async function startGuidedSession({ createHousehold, openDevice, translate, standIns }) {
   const { answerCall, getButton, openContacts } = createCallActions(translate);
   const { claire, rose } = await createHousehold({ demoData: ['stories'] });
   const [hostPage, seniorPage] = await Promise.all([
-    openDevice({ account: claire, apiIndex: 0 }),
-    openDevice({ account: rose, apiIndex: 1, viewportName: 'tablet' }),
+    openDevice({ account: claire, apiIndex: 0, standIns }),
+    openDevice({ account: rose, apiIndex: 1, viewportName: 'tablet', standIns }),
   ]);
   await openContacts(hostPage);
   await getButton(hostPage, 'calls.guided.title').tap();
@@ -56,6 +61,21 @@ async function startVideoCall({ createHousehold, openDevice, translate }) {
   await openContacts(callerPage);
   await placeCall(callerPage, 'video', 'Rose');
   await answerCall(seniorPage);
+  return { callerPage, seniorPage };
+}
+
+/** Resolves once the senior's device counts down to answering Claire by itself. */
+async function startAutoAnswerCountdown({ createHousehold, openDevice, translate }) {
+  const { openContacts, placeCall } = createCallActions(translate);
+  const { claire, rose } = await createHousehold({ demoData: [] });
+  const settings = { autoAnswerUserIds: [claire.id] };
+  const [callerPage, seniorPage] = await Promise.all([
+    openDevice({ account: claire, standIns: SIMULATED_MEDIA }),
+    openDevice({ account: rose, apiIndex: 1, standIns: SIMULATED_MEDIA, settings }),
+  ]);
+  await openContacts(callerPage);
+  await placeCall(callerPage, 'video', 'Rose');
+  await expect(seniorPage.getByText(translate('prompts.voiceHints.call'))).toBeVisible();
   return { callerPage, seniorPage };
 }
 
@@ -153,6 +173,72 @@ test('a guided session restores the same part of the photo after an outage, and 
   await expect(
     seniorPage.getByRole('button', { name: translate('home.actions.call'), exact: true }),
   ).toBeVisible();
+});
+
+test('after a zoom, Next and Back show both devices the whole photo', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
+  const { getButton } = createCallActions(translate);
+  const { hostPage, seniorPage } = await startGuidedSession({
+    createHousehold,
+    openDevice,
+    translate,
+    standIns: SIMULATED_MEDIA,
+  });
+  const readZoom = async (page) => (await readSlideTransform(page)).zoom;
+
+  for (const [buttonKey, photoNumber] of [
+    ['common.next', 2],
+    ['common.back', 1],
+  ]) {
+    await getButton(hostPage, 'player.zoomIn').tap();
+    await expect.poll(() => readZoom(seniorPage)).toBeCloseTo(2.5);
+
+    await getButton(hostPage, buttonKey).tap();
+
+    await expect(getPhoto(seniorPage, photoNumber)).toBeVisible();
+    // A late viewport of the previous slide would arrive within this time.
+    await seniorPage.waitForTimeout(1000);
+    expect(await Promise.all([hostPage, seniorPage].map(readZoom))).toEqual([1, 1]);
+  }
+});
+
+test('a Decline during a network cut stops an auto-answer', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
+  const { getButton } = createCallActions(translate);
+  const { callerPage, seniorPage } = await startAutoAnswerCountdown({
+    createHousehold,
+    openDevice,
+    translate,
+  });
+
+  await disconnectNetwork(seniorPage);
+  await getButton(seniorPage, 'calls.decline').tap();
+  await reconnectNetwork(seniorPage);
+
+  await expect(callerPage.getByText(translate('calls.outcomes.declined'))).toBeVisible();
+  await expect(getButton(seniorPage, 'home.actions.call')).toBeVisible();
+});
+
+test('a spoken "not now" stops an auto-answer', async ({
+  createHousehold,
+  openDevice,
+  translate,
+}) => {
+  const { callerPage, seniorPage } = await startAutoAnswerCountdown({
+    createHousehold,
+    openDevice,
+    translate,
+  });
+
+  await speakAnswer(seniorPage, 'not now');
+
+  await expect(callerPage.getByText(translate('calls.outcomes.declined'))).toBeVisible();
 });
 
 test('a video call carries audio and video both ways', async ({

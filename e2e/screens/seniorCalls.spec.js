@@ -57,6 +57,23 @@ for (const { suffix, settings, viewportNames, displayName = 'Claire' } of CASES)
     });
   }
 
+  test(`the offer to call back${suffix}`, async ({ createHousehold, openDevice, translate }) => {
+    const { hangUp, openContacts, placeCall } = createCallActions(translate);
+    const { claire, rose } = await createFamily(createHousehold, { demoData: ['profiles'] });
+    const [familyPage, page] = await Promise.all([
+      openDevice({ account: claire, standIns }),
+      openDevice({ account: rose, standIns, settings: { ...settings, simpleMode: true } }),
+    ]);
+    await openContacts(familyPage);
+    await placeCall(familyPage, 'video', 'Rose');
+    await expect(page.getByText(translate('calls.answer'), { exact: true })).toBeVisible();
+
+    await hangUp(familyPage);
+
+    await expect(page.getByText(translate('prompts.voiceHints.yesNo'))).toBeVisible();
+    await captureViewports(page, 'call-back-prompt');
+  });
+
   test(`the senior’s calls on a tablet${suffix}`, async ({
     createHousehold,
     openDevice,

@@ -15,6 +15,20 @@ export function buildCallsQuery(client) {
   return { queryKey: ['calls'], queryFn: () => fetchCalls(client) };
 }
 
+/** Resolves when socket is connected, or after ACKNOWLEDGEMENT_TIMEOUT_MS. */
+export async function waitForConnection(socket) {
+  if (socket.connected) return;
+  await new Promise((resolve) => {
+    const timeoutId = setTimeout(stopWaiting, ACKNOWLEDGEMENT_TIMEOUT_MS);
+    function stopWaiting() {
+      clearTimeout(timeoutId);
+      socket.off('connect', stopWaiting);
+      resolve();
+    }
+    socket.on('connect', stopWaiting);
+  });
+}
+
 /** Emits eventName and resolves with its acknowledgement, or rejects with an ApiError. */
 async function sendCallRequest(socket, eventName, payload) {
   // socket.io would buffer the event, and a call must never start later by itself.

@@ -1609,7 +1609,7 @@ export interface components {
          * CallEndReason
          * @enum {string}
          */
-        CallEndReason: "hung_up" | "declined" | "no_answer" | "busy" | "connection_lost";
+        CallEndReason: "hung_up" | "declined" | "no_answer" | "busy" | "connection_lost" | "callee_microphone_denied" | "callee_microphone_unavailable" | "plan_expired";
         /**
          * CallKind
          * @enum {string}

@@ -2,10 +2,12 @@ import RecoveryBoundary from '../components/states/RecoveryBoundary';
 import { useActivity, useIsActivePrompt } from '../context/ActivityContext';
 import { useSession } from '../context/SessionContext';
 import { useDueReminder } from '../hooks/calendar/useDueReminder';
+import { useCallBackPrompt } from '../hooks/calls/useCallBackPrompt';
 import { useNightClock } from '../hooks/care/useNightClock';
 import { useMessagePrompt } from '../hooks/messages/useMessagePrompt';
 import { useScheduledPrompt } from '../hooks/schedules/useScheduledPrompt';
 import ReminderPrompt from '../screens/calendar/ReminderPrompt';
+import CallBackPrompt from '../screens/calls/CallBackPrompt';
 import CallOverlay, { useCurrentCall } from '../screens/calls/CallOverlay';
 import NightClock from '../screens/care/NightClock';
 import MessagePrompt from '../screens/messages/MessagePrompt';
@@ -20,6 +22,7 @@ const PROMPTS = [
   { priority: 'call', useCandidate: useCurrentCall, component: CallOverlay, isForFamily: true },
   { priority: 'reminder', useCandidate: useDueReminder, component: ReminderPrompt },
   { priority: 'prompt', useCandidate: useScheduledPrompt, component: StoryPrompt },
+  { priority: 'prompt', useCandidate: useCallBackPrompt, component: CallBackPrompt },
   { priority: 'prompt', useCandidate: useMessagePrompt, component: MessagePrompt },
   { priority: 'idle', useCandidate: useNightClock, component: NightClock },
 ];

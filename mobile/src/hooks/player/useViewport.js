@@ -1,14 +1,15 @@
 import { useEffect } from 'react';
 import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { INITIAL_VIEWPORT } from '../../utils/player/viewport';
+import { INITIAL_VIEWPORT, isSameViewport } from '../../utils/player/viewport';
 
 // Slightly longer than the interval between a guided session's states, so that motion is continuous.
 const FOLLOW_TIMING = { duration: 120, easing: Easing.linear };
 
 /**
  * Returns one slide's Viewport as a shared value. While isCurrent, it moves to followedViewport if
- * there is one, and reports each change to onViewportChange. It resets when the slide is left.
+ * there is one, and reports its first value and each change to onViewportChange. It resets when
+ * the slide is left, and reports that are already queued still arrive after that.
  */
 export function useViewport({ isCurrent, followedViewport, onViewportChange }) {
   const viewport = useSharedValue(INITIAL_VIEWPORT);
@@ -19,14 +20,10 @@ export function useViewport({ isCurrent, followedViewport, onViewportChange }) {
   }, [viewport, isCurrent, zoom, panX, panY]);
 
   useAnimatedReaction(
-    () => viewport.get(),
+    () => (isCurrent ? viewport.get() : null),
     (current, previous) => {
-      if (!isCurrent || !previous) return;
-      const hasChanged =
-        current.zoom !== previous.zoom ||
-        current.panX !== previous.panX ||
-        current.panY !== previous.panY;
-      if (hasChanged) scheduleOnRN(onViewportChange, current);
+      if (!current || (previous && isSameViewport(current, previous))) return;
+      scheduleOnRN(onViewportChange, current);
     },
   );
 

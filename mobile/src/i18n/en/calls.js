@@ -35,7 +35,13 @@ export default {
     outgoing: 'You called · {{minutes}}\u00A0min',
     missed: 'Missed call',
     declined: 'You declined',
+    missedWhileBusy: 'Missed during another call',
+    declinedByCallee: 'Declined',
     unanswered: 'No answer',
+    cancelled: 'You cancelled',
+    busy: 'On another call',
+    dropped: 'Cut off · {{minutes}}\u00A0min',
+    failed: 'Couldn’t connect',
   },
   incoming: {
     title: '{{name}} is calling',
@@ -49,6 +55,7 @@ export default {
     },
     countdown: { one: 'Answering in 1\u00A0second', other: 'Answering in {{count}}\u00A0seconds' },
   },
+  callBackPrompt: { spoken: '{{name}} called you {{time}}', question: 'Call back now?' },
   status: { calling: 'Calling…', connecting: 'Connecting…' },
   controls: {
     microphone: 'Microphone',
@@ -62,6 +69,7 @@ export default {
     muted: 'Your microphone is off',
     remoteMuted: '{{name}}’s microphone is off',
     videoAfterCall: 'This video can be watched after the call',
+    cameraInterrupted: 'The camera is paused, so {{name}} can’t see you',
     noCamera: 'No camera access, so {{name}} can’t see you',
   },
   outcomes: {
@@ -76,6 +84,10 @@ export default {
     connection_lost: 'The call was cut off',
     network_error: 'No connection',
     microphone_unavailable: 'The microphone isn’t working',
+    callee_microphone_denied: 'couldn’t connect',
+    callee_microphone_unavailable: 'couldn’t connect',
+    plan_expired: 'The call couldn’t connect',
+    unavailable: 'Calls aren’t available right now',
     failed: 'The call didn’t go through',
   },
   outcomeHints: {
@@ -87,6 +99,11 @@ export default {
     connection_lost: 'The connection was lost. It’s nothing you did.',
     network_error: 'Check the Wi-Fi, then try again.',
     microphone_unavailable: 'Another app may be using it.',
+    callee_microphone_denied:
+      '{{name}} tried to answer, but that device isn’t allowed to use its microphone.',
+    callee_microphone_unavailable: '{{name}} tried to answer, but the microphone isn’t working.',
+    plan_expired: 'The Share Plan ended while it was ringing.',
+    unavailable: 'It’s nothing you did.',
     failed: 'Try again a little later.',
   },
   quietHours: {

@@ -34,8 +34,14 @@ export default {
     incoming: 'Appel reçu · {{minutes}}\u00A0min',
     outgoing: 'Appel passé · {{minutes}}\u00A0min',
     missed: 'Appel manqué',
-    declined: 'Appel refusé',
+    declined: 'Vous avez refusé',
+    missedWhileBusy: 'Manqué pendant un autre appel',
+    declinedByCallee: 'Appel refusé',
     unanswered: 'Pas de réponse',
+    cancelled: 'Vous avez annulé',
+    busy: 'Déjà en ligne',
+    dropped: 'Appel coupé · {{minutes}}\u00A0min',
+    failed: 'Connexion impossible',
   },
   incoming: {
     title: '{{name}} vous appelle',
@@ -52,6 +58,7 @@ export default {
       other: 'L’appel commence dans {{count}}\u00A0secondes',
     },
   },
+  callBackPrompt: { spoken: '{{name}} a appelé {{time}}', question: 'Rappeler maintenant\u00A0?' },
   status: { calling: 'Appel en cours…', connecting: 'Connexion…' },
   controls: {
     microphone: 'Micro',
@@ -65,6 +72,7 @@ export default {
     muted: 'Votre micro est coupé',
     remoteMuted: '{{name}} a coupé son micro',
     videoAfterCall: 'Cette vidéo se regarde après l’appel',
+    cameraInterrupted: 'La caméra est en pause\u00A0: {{name}} ne vous voit pas',
     noCamera: 'Sans accès à la caméra, {{name}} ne vous voit pas',
   },
   outcomes: {
@@ -79,6 +87,10 @@ export default {
     connection_lost: 'L’appel a été coupé',
     network_error: 'Pas de connexion',
     microphone_unavailable: 'Le micro ne répond pas',
+    callee_microphone_denied: 'n’a pas pu se connecter',
+    callee_microphone_unavailable: 'n’a pas pu se connecter',
+    plan_expired: 'L’appel n’a pas abouti',
+    unavailable: 'Les appels ne sont pas disponibles',
     failed: 'L’appel n’a pas abouti',
   },
   outcomeHints: {
@@ -90,6 +102,11 @@ export default {
     connection_lost: 'La connexion a été perdue. Vous n’y êtes pour rien.',
     network_error: 'Vérifiez le Wi-Fi, puis réessayez.',
     microphone_unavailable: 'Une autre application l’utilise peut-être.',
+    callee_microphone_denied:
+      '{{name}} a voulu répondre, mais son appareil n’a pas accès au micro.',
+    callee_microphone_unavailable: '{{name}} a voulu répondre, mais son micro ne fonctionne pas.',
+    plan_expired: 'Le forfait Partage a pris fin pendant la sonnerie.',
+    unavailable: 'Vous n’y êtes pour rien.',
     failed: 'Réessayez un peu plus tard.',
   },
   quietHours: {

@@ -40,7 +40,7 @@ function Face({ member, size, isRinging }) {
   );
 }
 
-function PhoneLayout({ member, status, isRinging, actions, children }) {
+function PhoneLayout({ member, status, question, isRinging, actions, children }) {
   const { height, textScale, isLandscape } = useLayout();
   const isShort = height < SHORT_WINDOW_HEIGHT;
   const portraitShape = isShort ? 'short' : 'regular';
@@ -51,7 +51,7 @@ function PhoneLayout({ member, status, isRinging, actions, children }) {
       : { variant: isShort ? 'prompt' : 'display' };
 
   return (
-    <PromptLayout actions={actions}>
+    <PromptLayout question={question} actions={actions}>
       <View style={styles.identity}>
         <Face
           member={member}
@@ -76,7 +76,7 @@ function PhoneLayout({ member, status, isRinging, actions, children }) {
   );
 }
 
-function TabletLayout({ member, status, isRinging, actions, children }) {
+function TabletLayout({ member, status, question, isRinging, actions, children }) {
   const { height, textScale, isLandscape } = useLayout();
   const { contentWidth } = useScreenInsets();
   const faceRatio = TABLET_FACE_RATIOS[isLandscape ? 'landscape' : 'portrait'];
@@ -103,6 +103,11 @@ function TabletLayout({ member, status, isRinging, actions, children }) {
           <ScaledText variant="title" weight="regular" color="secondaryText" {...textProps}>
             {status}
           </ScaledText>
+          {question ? (
+            <ScaledText variant="prompt" style={styles.name} {...textProps}>
+              {question}
+            </ScaledText>
+          ) : null}
           <View style={[styles.details, styles.name, isLandscape && styles.leading]}>
             {children}
           </View>
@@ -112,7 +117,7 @@ function TabletLayout({ member, status, isRinging, actions, children }) {
   );
 }
 
-/** member's face and name, a status line and children, with actions, which stay on screen. */
+/** member's face and name, a status line, an optional question and children, above actions. */
 export default function CallLayout({ isRinging = false, ...props }) {
   const Layout = useLayout().isTablet ? TabletLayout : PhoneLayout;
   return <Layout isRinging={isRinging} {...props} />;

@@ -6,6 +6,7 @@ import { PaletteProvider } from '../../context/PaletteContext';
 import { useSession } from '../../context/SessionContext';
 import { useInputLock } from '../../context/settings/InputLockContext';
 import { useGroup } from '../../hooks/account/useGroup';
+import { useCallNotification } from '../../hooks/calls/useCallNotification';
 import { usePlanGate } from '../../hooks/plans/usePlanGate';
 import { useKeepAwake } from '../../hooks/ui/useKeepAwake';
 import { getPeerId } from '../../utils/calls/callHistory';
@@ -44,6 +45,7 @@ function usePlanOffer(outcome) {
 /** Offers the call for as long as it rings, runs or shows its outcome. */
 export function useCurrentCall() {
   const state = useCallState();
+  useCallNotification(state);
   return state.phase === 'idle' ? null : { state };
 }
 

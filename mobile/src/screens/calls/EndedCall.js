@@ -4,8 +4,10 @@ import { useCallController } from '../../context/CallContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
+import { useStartCall } from '../../hooks/calls/useStartCall';
 import { useNarration } from '../../hooks/narration/useNarration';
 import { useSystemSettingsAction } from '../../hooks/permissions/useSystemSettingsAction';
+import { usePlanGate } from '../../hooks/plans/usePlanGate';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useTimeout } from '../../hooks/ui/useTimeout';
 import { describeOutcome } from '../../utils/calls/callOutcomes';
@@ -20,11 +22,13 @@ export default function EndedCall({ call, outcome, peer, isCaller }) {
   const settingsAction = useSystemSettingsAction();
   const { returnHome } = useAppNavigation();
   const { autoReturn } = useCurrentRoute();
-  const { startCall, dismissOutcome } = useCallController();
-  const { name, hasHint, canRetry, isSpoken, displayDurationMs } = describeOutcome(
-    outcome,
+  const { dismissOutcome } = useCallController();
+  const { openPlanOffer } = usePlanGate();
+  const startCall = useStartCall();
+  const { name, hasHint, canRetry, isSpoken, displayDurationMs } = describeOutcome(outcome, {
     isCaller,
-  );
+    isSenior,
+  });
   const status = translate(`calls.outcomes.${name}`, { name: peer.displayName });
   // An open editor stays, so that its unsaved input is kept.
   const returnsHome = isSenior && !autoReturn;
@@ -34,6 +38,15 @@ export default function EndedCall({ call, outcome, peer, isCaller }) {
     dismissOutcome();
   }
 
+  async function callAgain() {
+    if (!(await startCall(peer, call.kind, call.storyId))) dismissOutcome();
+  }
+
+  function showPlans() {
+    dismissOutcome();
+    openPlanOffer();
+  }
+
   useNarration({ text: isSpoken ? `${peer.displayName} ${status}.` : null, activity: null });
   useAnnouncement(isSpoken ? null : status);
   useTimeout(closeScreen, displayDurationMs);
@@ -41,11 +54,19 @@ export default function EndedCall({ call, outcome, peer, isCaller }) {
   const buttonShape = isTablet ? 'large' : 'regular';
   const actions = (
     <CallActions>
-      {canRetry && (
+      {canRetry && peer.id && (
         <Button
           icon="call"
           label={translate('calls.callAgain')}
-          onPress={() => startCall(call)}
+          onPress={callAgain}
+          shape={buttonShape}
+        />
+      )}
+      {name === 'plan_expired' && (
+        <Button
+          icon="sparkles"
+          label={translate('calls.contacts.seePlans')}
+          onPress={showPlans}
           shape={buttonShape}
         />
       )}

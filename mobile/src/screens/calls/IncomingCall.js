@@ -1,26 +1,11 @@
-import { useEffect } from 'react';
 import { AnswerButtons } from '../../components';
 import { useCallController } from '../../context/CallContext';
 import { useLocale } from '../../context/LocaleContext';
-import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useRingCycle } from '../../hooks/calls/useRingCycle';
-import { useIsForeground } from '../../hooks/ui/useIsForeground';
-import { logWarning } from '../../utils/logWarning';
 import { capitalizeFirstLetter } from '../../utils/text';
 import VoiceHint from '../prompts/VoiceHint';
 import CallLayout from './CallLayout';
-
-function useBackgroundNotification(title, body) {
-  const { notifications } = useServices();
-  const isForeground = useIsForeground();
-  useEffect(() => {
-    if (isForeground) return;
-    notifications
-      .presentNotification({ title, body })
-      .catch((error) => logWarning('presentNotification failed', error));
-  }, [notifications, isForeground, title, body]);
-}
 
 export default function IncomingCall({ call, peer }) {
   const { translate, describeRelationship } = useLocale();
@@ -35,11 +20,6 @@ export default function IncomingCall({ call, peer }) {
       ? translate('calls.incoming.spokenWithRelative', { name, relative })
       : translate('calls.incoming.spoken', { name }),
   });
-
-  useBackgroundNotification(
-    translate('calls.incoming.title', { name }),
-    translate('calls.incoming.notificationBody'),
-  );
 
   function describeStatus() {
     if (remainingSec !== null)

@@ -4,7 +4,6 @@ import { Button, ScreenBackground } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
-import { useKeyedState } from '../../hooks/ui/useKeyedState';
 import { MIN_INTENDED_ZOOM } from '../../utils/player/viewport';
 import LandscapeControls from './controls/LandscapeControls';
 import PlayerButton from './controls/PlayerButton';
@@ -39,8 +38,8 @@ function ZoomButton({ isZoomed, exitLabel, onPress }) {
  * @param {number} props.slideIndex
  * @param {(step: 1|-1) => void} [props.onStep] Called by Back, Next and swipes, within bounds.
  * @param {boolean} [props.canFinish] Also allows onStep(1) on the last slide, as "Finish".
- * @param {(viewport: Viewport) => void} [props.onViewportChange] Called on every frame of a zoom
- *   or pan. Each slide starts at INITIAL_VIEWPORT, which is not reported.
+ * @param {(viewport: Viewport) => void} [props.onViewportChange] Called when a slide appears, and on
+ *   every frame of a zoom or pan. A slide that was just left can still call its own render's callback.
  * @param {Viewport} [props.followedViewport] Makes this a follower: it interpolates to the value,
  *   ignores gestures, and has no Back, Next or Zoom button.
  * @param {{key?, isPlaying, isInCall?, onEnd?, onFailure?}} [props.video] Without it, a video shows
@@ -73,7 +72,8 @@ export default function PlayerLayout({
   const { isLandscape } = useLayout();
   const { isSenior } = useSession();
   const zoomRef = useRef(null);
-  const [isZoomed, setIsZoomed] = useKeyedState(slides[slideIndex].key, false);
+  const slideKey = slides[slideIndex].key;
+  const [zoomedSlideKey, setZoomedSlideKey] = useState(null);
   const [photoInset, setPhotoInset] = useState(0);
   const isLastSlide = slideIndex === slides.length - 1;
   const showsFinish = isLastSlide && canFinish;
@@ -84,7 +84,7 @@ export default function PlayerLayout({
   }
 
   function handleViewportChange(viewport) {
-    setIsZoomed(viewport.zoom >= MIN_INTENDED_ZOOM);
+    setZoomedSlideKey(viewport.zoom >= MIN_INTENDED_ZOOM ? slideKey : null);
     onViewportChange?.(viewport);
   }
 
@@ -119,7 +119,7 @@ export default function PlayerLayout({
       <PlayerHeader slideNumber={slideIndex + 1} slideCount={slides.length} exitButton={exitButton}>
         {!followedViewport && (
           <ZoomButton
-            isZoomed={isZoomed}
+            isZoomed={zoomedSlideKey === slideKey}
             exitLabel={exitLabel}
             onPress={() => zoomRef.current.toggleZoom()}
           />

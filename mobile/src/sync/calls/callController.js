@@ -1,7 +1,8 @@
-import { createCallRequestQueue } from '../../api/calls';
+import { createCallRequestQueue, waitForConnection } from '../../api/calls';
 import { runOnAbort } from '../../utils/taskScheduling';
 import { subscribeToSocketEvent } from '../connection';
 import { createCallStore, IDLE_STATE } from './callStore';
+import { createEndRequests } from './endRequests';
 import { createGuidedStateSync } from './guidedStateSync';
 import { openMediaConnection } from './mediaConnection';
 
@@ -14,6 +15,7 @@ export function createCallController({ socket, services, userId }) {
   const store = createCallStore();
   const guidedSync = createGuidedStateSync({ socket, store });
   const { sendRequest, trySendRequest } = createCallRequestQueue(socket);
+  const endRequests = createEndRequests(trySendRequest);
   // Aborted when the current call finishes, which stops its timers and its media.
   let callScope = new AbortController();
   let media = null;
@@ -29,12 +31,12 @@ export function createCallController({ socket, services, userId }) {
     store.updateState(outcome ? { ...IDLE_STATE, phase: 'ended', call, outcome } : IDLE_STATE);
   }
 
-  function endCall(outcome, eventName = 'call:end') {
+  function endCall(outcome) {
     const callId = store.getCallId();
     if (!callId) return;
     finishCall(outcome);
-    trySendRequest(eventName, { callId, isConnectionLost: outcome === 'connection_lost' });
-    // A call that came in during the `starting` phase was ignored, and can still be open.
+    endRequests.addRequest(callId, outcome);
+    // It sends the request, and then finds a call that was ignored during the `starting` phase.
     syncCall();
   }
 
@@ -62,7 +64,7 @@ export function createCallController({ socket, services, userId }) {
   }
 
   function handleRing(call) {
-    if (store.getCallId()) return;
+    if (store.getCallId() || endRequests.hasRequest(call.id)) return;
     store.updateState({ ...IDLE_STATE, phase: 'incoming', call });
     startTimers();
     // Confirms the ring, so that the server sends no missed-call e-mail.
@@ -82,9 +84,11 @@ export function createCallController({ socket, services, userId }) {
   }
 
   async function syncCall() {
+    await endRequests.sendRequests();
     if (store.getState().phase === 'starting') return;
     const callId = store.getCallId();
-    const snapshot = await trySendRequest('call:sync', { callId });
+    const isMediaConnected = Boolean(store.getState().media?.isConnected);
+    const snapshot = await trySendRequest('call:sync', { callId, isMediaConnected });
     if (!snapshot || callId !== store.getCallId()) return;
     if (!snapshot.call) {
       if (callId) finishCall(store.getState().phase === 'incoming' ? null : 'hung_up');
@@ -130,6 +134,8 @@ export function createCallController({ socket, services, userId }) {
         signal,
         onConnectionLost,
       });
+      // Answer can be pressed during a short outage.
+      await waitForConnection(socket);
       if (signal.aborted) return;
       media = opened;
       const snapshot = await sendRequest(eventName, payload);
@@ -147,6 +153,12 @@ export function createCallController({ socket, services, userId }) {
 
   function handleGuidedState(guidedState) {
     if (guidedState.callId === store.getCallId()) guidedSync.reconcileState(guidedState);
+  }
+
+  /** An incoming call is left ringing, because nobody has declined it. */
+  function leaveCall() {
+    if (store.getState().phase === 'incoming') finishCall();
+    else endCall('hung_up');
   }
 
   function handleConnect() {
@@ -168,7 +180,7 @@ export function createCallController({ socket, services, userId }) {
         'call:signal': handleSignal,
         'guided:state': handleGuidedState,
       }).forEach(([name, listener]) => subscribeToSocketEvent({ socket, signal }, name, listener));
-      runOnAbort(signal, () => endCall());
+      runOnAbort(signal, leaveCall);
       syncCall();
     },
 
@@ -189,7 +201,7 @@ export function createCallController({ socket, services, userId }) {
       await joinCall('call:answer', { callId: store.getCallId() });
     },
 
-    declineCall: () => endCall('declined', 'call:decline'),
+    declineCall: () => endCall('declined'),
     hangUp: () => endCall('hung_up'),
     dismissOutcome: () => store.getState().phase === 'ended' && finishCall(),
     setMuted: (isMuted) => media.setMuted(isMuted),

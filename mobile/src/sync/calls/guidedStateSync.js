@@ -1,5 +1,5 @@
 import { relayCallEvent } from '../../api/calls';
-import { INITIAL_VIEWPORT } from '../../utils/player/viewport';
+import { INITIAL_VIEWPORT, isSameViewport } from '../../utils/player/viewport';
 
 export const GUIDED_STATE_INTERVAL_MS = 80;
 
@@ -19,8 +19,10 @@ export function createGuidedStateSync({ socket, store }) {
     }, GUIDED_STATE_INTERVAL_MS);
   }
 
+  const getState = () => latestState ?? store.getState().guidedState;
+
   function advanceState(changes) {
-    const previousState = latestState ?? store.getState().guidedState;
+    const previousState = getState();
     const sequenceNumber = previousState.sequenceNumber + 1;
     latestState = { ...previousState, ...changes, sequenceNumber };
     hasUnsentState = true;
@@ -33,9 +35,13 @@ export function createGuidedStateSync({ socket, store }) {
       store.updateState({ guidedState: latestState });
     },
 
-    /** It bypasses the store, so that a gesture does not re-render the host on every frame. */
-    shareViewport(viewport) {
-      if (store.getState().phase !== 'active') return;
+    /**
+     * It bypasses the store, so that a gesture does not re-render the host on every frame. The UI
+     * thread can report the viewport of slideIndex after the host has left that slide.
+     */
+    shareViewport(slideIndex, viewport) {
+      if (store.getState().phase !== 'active' || slideIndex !== getState().slideIndex) return;
+      if (isSameViewport(viewport, getState())) return;
       advanceState(viewport);
       if (throttleTimeoutId === null) sendLatestState();
     },

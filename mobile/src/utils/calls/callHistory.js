@@ -4,11 +4,30 @@ export function getPeerId(call, userId) {
   return call.callerId === userId ? call.calleeId : call.callerId;
 }
 
-/** Returns what a finished call was for userId: missed, declined, unanswered, incoming or outgoing. */
-export function classifyCall({ state, calleeId }, userId) {
+export function getCallBackKind({ kind }) {
+  return kind === 'voice' ? 'voice' : 'video';
+}
+
+// The category of a call that was never answered, by endReason. Every other reason is a failure.
+const UNANSWERED_CATEGORIES = {
+  declined: { caller: 'declinedByCallee', callee: 'declined' },
+  no_answer: { caller: 'unanswered', callee: 'missed' },
+  hung_up: { caller: 'cancelled', callee: 'missed' },
+  busy: { caller: 'busy', callee: 'missedWhileBusy' },
+};
+
+/** Returns what a finished call was for userId, as a key of the translations in `calls.history`. */
+export function classifyCall({ state, endReason, calleeId }, userId) {
   const isIncoming = calleeId === userId;
-  if (state === 'ended') return isIncoming ? 'incoming' : 'outgoing';
-  return isIncoming ? state : 'unanswered';
+  if (state !== 'ended') {
+    return UNANSWERED_CATEGORIES[endReason]?.[isIncoming ? 'callee' : 'caller'] ?? 'failed';
+  }
+  if (endReason === 'connection_lost') return 'dropped';
+  return isIncoming ? 'incoming' : 'outgoing';
+}
+
+export function isMissedBy({ state, calleeId }, userId) {
+  return state === 'missed' && calleeId === userId;
 }
 
 /** Returns the whole minutes of an answered call, at least 1, or null. */
@@ -25,7 +44,7 @@ export function listNewMissedCalls(calls, userId, lastSeenCallId) {
   const missedCalls = [];
   for (const call of calls) {
     if (call.id === lastSeenCallId) break;
-    if (classifyCall(call, userId) !== 'missed') {
+    if (!isMissedBy(call, userId)) {
       contactedIds.add(getPeerId(call, userId));
     } else if (!contactedIds.has(call.callerId)) {
       missedCalls.push(call);

@@ -21,6 +21,11 @@ export function computeGeometry({ width, height }, frameSize) {
   return { frame, photo: { width: width * scale, height: height * scale } };
 }
 
+export function isSameViewport(first, second) {
+  'worklet';
+  return first.zoom === second.zoom && first.panX === second.panX && first.panY === second.panY;
+}
+
 function clampValue(value, minValue, maxValue) {
   'worklet';
   return Math.min(maxValue, Math.max(minValue, value));

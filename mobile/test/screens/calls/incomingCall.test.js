@@ -4,7 +4,7 @@ import { AppState, BackHandler, Platform } from 'react-native';
 import { LISTENING_DURATION_MS, RINGTONE_DURATION_MS } from '../../../src/hooks/calls/useRingCycle';
 import { createSpeechStandIn } from '../../standIns';
 import { advanceTime } from '../../support/dataRuntime';
-import { advanceSeconds } from '../../support/playback';
+import { advanceSeconds, setAppState } from '../../support/playback';
 import { getCurrentRoute, pressControl, renderSeniorApp } from '../../support/renderApp';
 import { FAMILY_WITH_PLAN, runAndFlush } from './callScenarios';
 
@@ -94,6 +94,18 @@ test('a call in the background raises a notification', async () => {
   ]);
 });
 
+test.each([
+  ['the call ends', ({ server, call }) => runAndFlush(() => server.endCall(call, 'no_answer'))],
+  ['the app opens', () => setAppState('active')],
+])('the notification goes when %s', async (_description, changeState) => {
+  AppState.currentState = 'background';
+  const app = await renderIncomingCall();
+
+  await changeState(app);
+
+  expect(app.services.notifications.presentedNotifications).toEqual([]);
+});
+
 test('a call keeps the screen awake', async () => {
   const { services } = await renderIncomingCall();
 
@@ -141,6 +153,19 @@ describe('auto-answer', () => {
 
     await pressControl('Decline');
     await advanceSeconds(8);
+
+    expect(call.state).toBe('declined');
+    expect(services.callMedia.session).toBeNull();
+  });
+
+  test('stays declined when Decline is pressed during a short outage', async () => {
+    const { device, services, call } = await renderIncomingCall({ settings: AUTO_ANSWER_SETTINGS });
+    await runAndFlush(() => device.setOnline(false));
+    await pressControl('Decline');
+    await advanceSeconds(1);
+
+    await runAndFlush(() => device.setOnline(true));
+    await advanceSeconds(16);
 
     expect(call.state).toBe('declined');
     expect(services.callMedia.session).toBeNull();

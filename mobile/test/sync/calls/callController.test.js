@@ -105,13 +105,71 @@ describe('an incoming call', () => {
     expect(controller.getState().phase).toBe('idle');
   });
 
-  test('is ended for the caller when the microphone is denied', async () => {
-    const { controller, permissions, receiveCall } = await setUpController();
+  test('that is answered with the microphone denied ends with that cause', async () => {
+    const { controller, permissions, receiveCall, listPayloads } = await setUpController();
     permissions.setStatus('microphone', 'denied');
-    const call = await receiveCall();
+    await receiveCall();
     await controller.answerCall();
     await advanceTime();
-    expect(call).toMatchObject({ answeredAt: null, endedAt: expect.any(String) });
+    expect(listPayloads('call:end')).toMatchObject([{ microphoneError: 'denied' }]);
+  });
+
+  test('that is answered while the microphone fails ends with that cause', async () => {
+    const { controller, callMedia, receiveCall, listPayloads } = await setUpController();
+    callMedia.openSession = () => Promise.reject(new Error('NotReadableError'));
+    await receiveCall();
+    await controller.answerCall();
+    await advanceTime();
+    expect(listPayloads('call:end')).toMatchObject([{ microphoneError: 'unavailable' }]);
+  });
+
+  test('that is declined during an outage is declined after the reconnect', async () => {
+    const { controller, receiveCall, setOnline } = await setUpController();
+    const call = await receiveCall();
+    await setOnline(false);
+    controller.declineCall();
+    await advanceTime(1000);
+    await setOnline(true);
+    expect(call.state).toBe('declined');
+    expect(controller.getState().phase).toBe('ended');
+  });
+
+  test('does not ring again while the server fails to record its decline', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const { server, controller, receiveCall } = await setUpController();
+    server.socketHandlers.set('call:decline', () => ({ code: 'service_unavailable' }));
+    await receiveCall();
+    controller.declineCall();
+    await advanceTime();
+    expect(controller.getState().phase).toBe('ended');
+  });
+
+  test('that is answered during a short outage connects after the reconnect', async () => {
+    const { controller, receiveCall, setOnline } = await setUpController();
+    await receiveCall();
+    await setOnline(false);
+    controller.answerCall();
+    await advanceTime(1000);
+    await setOnline(true);
+    expect(controller.getState().phase).toBe('active');
+  });
+
+  test('that is answered during a long outage ends as a lost connection', async () => {
+    const { controller, receiveCall, setOnline } = await setUpController();
+    const call = await receiveCall();
+    await setOnline(false);
+    controller.answerCall();
+    await advanceTime(20_000);
+    await setOnline(true);
+    expect(call).toMatchObject({ answeredAt: null, endReason: 'connection_lost' });
+  });
+
+  test('is not declined when the app closes', async () => {
+    const { receiveCall, stopListening } = await setUpController();
+    const call = await receiveCall();
+    stopListening();
+    await advanceTime();
+    expect(call.state).toBe('ringing');
   });
 });
 
@@ -122,6 +180,28 @@ describe('an active call', () => {
     await advanceTime(360 * HEARTBEAT_INTERVAL_MS);
     expect(controller.getState().phase).toBe('active');
     expect(listPayloads('call:sync').filter(({ callId }) => callId === call.id)).toHaveLength(360);
+  });
+
+  test('reports in each heartbeat whether media flows', async () => {
+    const { callMedia, connectCall, listPayloads } = await setUpController();
+    await connectCall();
+    await advanceTime(HEARTBEAT_INTERVAL_MS);
+    callMedia.session.updateState({ isConnected: false });
+    await advanceTime(HEARTBEAT_INTERVAL_MS);
+    expect(listPayloads('call:sync').slice(-2)).toMatchObject([
+      { isMediaConnected: true },
+      { isMediaConnected: false },
+    ]);
+  });
+
+  test('that is hung up during an outage ends as hung up after the reconnect', async () => {
+    const { controller, connectCall, setOnline } = await setUpController();
+    const call = await connectCall();
+    await setOnline(false);
+    controller.hangUp();
+    await advanceTime(1000);
+    await setOnline(true);
+    expect(call.endReason).toBe('hung_up');
   });
 
   test('survives a socket reconnect and restarts ICE once', async () => {

@@ -16,7 +16,7 @@ test('a one-second gesture sends 10 to 15 states and ends with the latest', asyn
   const { controller, listPayloads } = await setUpHost();
 
   for (let frameIndex = 1; frameIndex <= 100; frameIndex += 1) {
-    controller.shareViewport({ ...INITIAL_VIEWPORT, zoom: 1 + frameIndex / 100 });
+    controller.shareViewport(0, { ...INITIAL_VIEWPORT, zoom: 1 + frameIndex / 100 });
     await advanceTime(10);
   }
   await advanceTime(GUIDED_STATE_INTERVAL_MS);
@@ -29,11 +29,21 @@ test('a one-second gesture sends 10 to 15 states and ends with the latest', asyn
 
 test('a slide change is sent at once and resets the viewport', async () => {
   const { controller, listPayloads } = await setUpHost();
-  controller.shareViewport({ zoom: 3, panX: 0.2, panY: 0.2 });
+  controller.shareViewport(0, { zoom: 3, panX: 0.2, panY: 0.2 });
 
   controller.showSlide(1);
 
   expect(listPayloads('guided:state').at(-1)).toMatchObject({ slideIndex: 1, ...INITIAL_VIEWPORT });
+});
+
+test('a late viewport of the previous slide is not sent', async () => {
+  const { controller, listPayloads } = await setUpHost();
+  controller.showSlide(1);
+
+  controller.shareViewport(0, { zoom: 2.5, panX: 0.5, panY: 0.5 });
+  await advanceTime(GUIDED_STATE_INTERVAL_MS);
+
+  expect(listPayloads('guided:state')).toMatchObject([{ slideIndex: 1, zoom: 1 }]);
 });
 
 test('the host sends only its latest state after a reconnect', async () => {

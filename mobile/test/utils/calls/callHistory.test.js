@@ -3,15 +3,23 @@ import { classifyCall, listNewMissedCalls } from '../../../src/utils/calls/callH
 const buildCall = (id, state, callerId, calleeId) => ({ id, state, callerId, calleeId });
 
 test.each([
-  ['missed', 'rose', 'missed'],
-  ['missed', 'claire', 'unanswered'],
-  ['declined', 'rose', 'declined'],
-  ['declined', 'claire', 'unanswered'],
-  ['ended', 'rose', 'incoming'],
-  ['ended', 'claire', 'outgoing'],
-])('a call from claire to rose in state %s is, for %s, %s', (state, userId, expectedCategory) => {
-  expect(classifyCall(buildCall(1, state, 'claire', 'rose'), userId)).toBe(expectedCategory);
-});
+  ['ended', 'hung_up', 'outgoing', 'incoming'],
+  ['ended', 'connection_lost', 'dropped', 'dropped'],
+  ['declined', 'declined', 'declinedByCallee', 'declined'],
+  ['missed', 'no_answer', 'unanswered', 'missed'],
+  ['missed', 'hung_up', 'cancelled', 'missed'],
+  ['missed', 'busy', 'busy', 'missedWhileBusy'],
+  ['missed', 'connection_lost', 'failed', 'failed'],
+  ['missed', 'callee_microphone_denied', 'failed', 'failed'],
+  ['missed', 'plan_expired', 'failed', 'failed'],
+])(
+  'a call %s as %s is %s for its caller and %s for its callee',
+  (state, endReason, ...expected) => {
+    const call = { ...buildCall(1, state, 'claire', 'rose'), endReason };
+
+    expect([classifyCall(call, 'claire'), classifyCall(call, 'rose')]).toEqual(expected);
+  },
+);
 
 test('calling a member back clears only their missed call', () => {
   const calls = [

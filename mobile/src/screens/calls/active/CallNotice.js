@@ -8,6 +8,9 @@ function selectNotice({ call, media, connectedAtMs, isVideoUnplayable }) {
   if (call.kind !== 'voice' && !media.hasCamera) {
     return { name: 'noCamera', icon: 'videocam-off', tone: 'accent' };
   }
+  if (media.isCameraInterrupted) {
+    return { name: 'cameraInterrupted', icon: 'videocam-off', tone: 'accent' };
+  }
   if (isVideoUnplayable) return { name: 'videoAfterCall', icon: 'film', tone: 'accent' };
   return null;
 }

@@ -5,7 +5,13 @@ import { useSession } from '../../../context/SessionContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { useStartCall } from '../../../hooks/calls/useStartCall';
 import { useCurrentMinute } from '../../../hooks/ui/useCurrentMinute';
-import { classifyCall, getDurationMin, getPeerId } from '../../../utils/calls/callHistory';
+import {
+  classifyCall,
+  getCallBackKind,
+  getDurationMin,
+  getPeerId,
+  isMissedBy,
+} from '../../../utils/calls/callHistory';
 import MemberAvatar from '../../shared/MemberAvatar';
 
 /** Finished calls, newest first. Pressing one calls back. */
@@ -20,8 +26,8 @@ export default function RecentCalls({ calls }) {
   function renderCall(call) {
     const member = findMember(getPeerId(call, user.id));
     const category = classifyCall(call, user.id);
-    const kind = call.kind === 'voice' ? 'voice' : 'video';
-    const tone = category === 'missed' ? 'danger' : 'accent';
+    const kind = getCallBackKind(call);
+    const tone = isMissedBy(call, user.id) ? 'danger' : 'accent';
     const startedAt = new Date(call.startedAt);
     const summary = translate(`calls.history.${category}`, { minutes: getDurationMin(call) });
     const time = `${formatRelativeDay(startedAt, now)}, ${formatTime(startedAt)}`;

@@ -32,7 +32,7 @@ function StoryPane({ story, slides, slideIndex, insets, notice, media, guidedSta
   const roleProps = isCaller
     ? {
         onStep: (step) => showSlide(slideIndex + step),
-        onViewportChange: shareViewport,
+        onViewportChange: (viewport) => shareViewport(guidedState.slideIndex, viewport),
         middleButton: (
           <PlayerButton {...microphone} label={translate('calls.controls.microphoneShort')} />
         ),

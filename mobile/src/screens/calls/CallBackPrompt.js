@@ -1,0 +1,44 @@
+import { AnswerButtons, FullScreenOverlay } from '../../components';
+import { useLocale } from '../../context/LocaleContext';
+import { useDescribeCallTime } from '../../hooks/calls/useDescribeCallTime';
+import { useStartCall } from '../../hooks/calls/useStartCall';
+import { useSpokenPrompt } from '../../hooks/prompts/useSpokenPrompt';
+import { getCallBackKind } from '../../utils/calls/callHistory';
+import VoiceHint from '../prompts/VoiceHint';
+import CallLayout from './CallLayout';
+
+/** "Call back now?" for call, which the senior missed. */
+export default function CallBackPrompt({ caller, call, onClose }) {
+  const { translate, describeMember } = useLocale();
+  const startCall = useStartCall();
+  const time = useDescribeCallTime()(call);
+  const question = translate('calls.callBackPrompt.question');
+  const name = caller.relationship ? `${describeMember(caller)},` : caller.displayName;
+  const summary = translate('calls.callBackPrompt.spoken', { name, time });
+
+  function callBack() {
+    onClose();
+    startCall(caller, getCallBackKind(call));
+  }
+
+  const answers = { onAccept: callBack, onDecline: onClose };
+  const { isListening, voiceHint } = useSpokenPrompt({
+    // An English time already ends in a full stop.
+    text: `${summary.replace(/\.?$/, '.')} ${question}`,
+    onTimeout: onClose,
+    ...answers,
+  });
+
+  return (
+    <FullScreenOverlay label={question} onBack={onClose}>
+      <CallLayout
+        member={caller}
+        status={translate('calls.contacts.missed', { time })}
+        question={question}
+        actions={<AnswerButtons {...answers} />}
+      >
+        {voiceHint ? <VoiceHint text={voiceHint} isListening={isListening} /> : null}
+      </CallLayout>
+    </FullScreenOverlay>
+  );
+}
