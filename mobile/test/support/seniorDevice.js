@@ -7,6 +7,7 @@ export function serveSeniorDevice(server, group, { status, values, ...delivery }
       isPinned: true,
       missingPermissions: [],
       isNewestStoryDownloaded: true,
+      spokenAnswers: null,
       isOnline: true,
       lastSeenAt: server.getTimestamp(),
       health: 'normal',
