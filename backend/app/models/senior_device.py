@@ -43,6 +43,7 @@ class SeniorDevice(GroupScoped):
     missing_permissions: Mapped[list[str]] = mapped_column(JSONB)
     is_newest_story_downloaded: Mapped[bool | None]
     spoken_answers: Mapped[SpokenAnswersState | None]
+    is_home_app: Mapped[bool | None]
     # The state that the family was last told about.
     health: Mapped[DeviceHealth]
     # The keys of these four are the field names of schemas.senior_device.SettingValues.

@@ -49,6 +49,7 @@ class DeviceState(ApiModel):
     missing_permissions: Annotated[list[PermissionName], Field(max_length=3)]
     is_newest_story_downloaded: bool | None
     spoken_answers: SpokenAnswersState | None = None
+    is_home_app: bool | None = Field(default=None, description="Null on iOS, which has none.")
 
 
 class DeviceReportWrite(ApiModel):

@@ -35,6 +35,12 @@ async def test_status_says_when_spoken_answers_do_not_work(household):
     assert (await fetch_status(household.relative))["spokenAnswers"] == "not_working"
 
 
+async def test_status_says_whether_veranda_is_the_home_app(household):
+    await send_report(household.senior, state={"isHomeApp": True})
+
+    assert (await fetch_status(household.relative))["isHomeApp"] is True
+
+
 async def test_unpaired_device_has_no_status(household):
     await send_report(household.senior)
 

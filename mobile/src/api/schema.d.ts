@@ -1770,6 +1770,11 @@ export interface components {
             /** Isneweststorydownloaded */
             isNewestStoryDownloaded: boolean | null;
             spokenAnswers?: components["schemas"]["SpokenAnswersState"] | null;
+            /**
+             * Ishomeapp
+             * @description Null on iOS, which has none.
+             */
+            isHomeApp?: boolean | null;
         };
         /** DeviceStatusRead */
         DeviceStatusRead: {
@@ -1784,6 +1789,11 @@ export interface components {
             /** Isneweststorydownloaded */
             isNewestStoryDownloaded: boolean | null;
             spokenAnswers: components["schemas"]["SpokenAnswersState"] | null;
+            /**
+             * Ishomeapp
+             * @description Null on iOS, which has none.
+             */
+            isHomeApp: boolean | null;
             /** Isonline */
             isOnline: boolean;
             /**

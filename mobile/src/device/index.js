@@ -18,6 +18,7 @@ import { mediaPicker } from './photos/mediaPicker';
 import { keyValueStorage, secureStorage } from './storage';
 import { createBacklight } from './system/backlight';
 import { battery } from './system/battery';
+import { homeApp } from './system/homeApp';
 import { location } from './system/location';
 import { pinning } from './system/pinning';
 import { screenReader } from './system/screenReader';
@@ -37,6 +38,7 @@ export function createDeviceServices(serverUrl) {
     DateTimePicker,
     files: createFiles(),
     generateUuid,
+    homeApp,
     // expo-image stores each remote photo that it displays, outside the account's directory.
     imageCache: { clearCache: () => Image.clearDiskCache() },
     keepAwake,

@@ -12,6 +12,7 @@ import { SystemSheetProvider } from '../context/settings/SystemSheetContext';
 import { useAccessStatus } from '../hooks/account/useAccessStatus';
 import AutoReturn from './background/AutoReturn';
 import {
+  HomeRoleRelease,
   KeepAwake,
   PinCheckResolver,
   PinnedMode,
@@ -65,6 +66,7 @@ function BackgroundComponents() {
       <PinCheckResolver />
       <PinnedMode />
       <KeepAwake />
+      {!isSenior && <HomeRoleRelease />}
       <PlayLogger />
       <ProfileLocaleSync />
       <PurchaseRecovery />

@@ -37,6 +37,7 @@ import ExportScreen from '../screens/privacy/ExportScreen';
 import ScheduleEditorScreen from '../screens/schedules/ScheduleEditorScreen';
 import SchedulesScreen from '../screens/schedules/SchedulesScreen';
 import AutoAnswerScreen from '../screens/settings/AutoAnswerScreen';
+import HomeAppScreen from '../screens/settings/HomeAppScreen';
 import PinChangeScreen from '../screens/settings/pin/PinChangeScreen';
 import PinCheckScreen from '../screens/settings/pin/PinCheckScreen';
 import PinResetScreen from '../screens/settings/pin/PinResetScreen';
@@ -162,6 +163,7 @@ const ROUTES = [
   { name: 'PinChange', component: PinChangeScreen },
   { name: 'PinCheck', component: PinCheckScreen },
   { name: 'PinReset', component: PinResetScreen, autoReturn: 'editor' },
+  { name: 'HomeApp', component: HomeAppScreen },
   { name: 'PinnedMode', component: PinnedModeScreen },
   { name: 'SpokenAnswers', component: SpokenAnswersScreen, autoReturn: 'editor' },
   { name: 'AutoAnswer', component: AutoAnswerScreen },

@@ -25,12 +25,13 @@ async function listMissingPermissions(permissions) {
   return missingNames;
 }
 
-async function readSystemState({ battery, permissions, pinning }) {
+async function readSystemState({ battery, homeApp, permissions, pinning }) {
   const { level, isCharging } = await battery.getState();
   return {
     batteryPercent: level === null ? null : Math.round(level * 100),
     isCharging,
     isPinned: (await pinning.getState()).isPinned,
+    isHomeApp: (await homeApp.getState()).isHomeApp,
     missingPermissions: await listMissingPermissions(permissions),
   };
 }
@@ -62,10 +63,11 @@ function subscribeToSettings(store, listener) {
 }
 
 /**
- * Reports the senior's device on every change and every SYNC_INTERVAL_MS, and applies the owner's
- * pending settings, until context.signal aborts. Returns requestReport().
+ * Reports the senior's device on every change and every SYNC_INTERVAL_MS, and applies the family's
+ * pending settings, until context.signal aborts. getAppState() returns the fields of the report's
+ * state that come from hooks. Returns requestReport().
  */
-export function startDeviceReporter(context, getIsNewestStoryDownloaded) {
+export function startDeviceReporter(context, getAppState) {
   const { client, services, signal, store } = context;
   const canReport = () =>
     !signal.aborted &&
@@ -75,8 +77,7 @@ export function startDeviceReporter(context, getIsNewestStoryDownloaded) {
   async function sendReport() {
     const systemState = await readSystemState(services);
     if (!canReport()) return;
-    const deviceState = { ...systemState, isNewestStoryDownloaded: getIsNewestStoryDownloaded() };
-    const report = buildReport(context, deviceState);
+    const report = buildReport(context, { ...systemState, ...getAppState() });
     const pendingSettings = await sendDeviceReport(client, report);
     if (!canReport()) return;
     retryTimer.reset();
@@ -100,6 +101,7 @@ export function startDeviceReporter(context, getIsNewestStoryDownloaded) {
   runOnAbort(signal, () => appStateSubscription.remove());
   runOnAbort(signal, subscribeToSettings(store, requestReport));
   runOnAbort(signal, services.battery.subscribe(requestReport));
+  runOnAbort(signal, services.homeApp.subscribe(requestReport));
   runOnAbort(signal, services.pinning.subscribe(requestReport));
   subscribeToSocketEvent(context, 'connect', requestReport);
   subscribeToSocketEvent(context, 'settings:pending', requestReport);

@@ -58,6 +58,23 @@ export function createBacklightStandIn() {
   return backlight;
 }
 
+/** Stands in for `homeApp`, whose user always chooses Veranda. isHomeApp is null on iOS. */
+export function createHomeAppStandIn({ isHomeApp = false } = {}) {
+  const homeApp = createStateStandIn({ isHomeApp });
+  let settingsOpenCount = 0;
+  return {
+    ...homeApp,
+    getSettingsOpenCount: () => settingsOpenCount,
+    requestHomeRole: async () => homeApp.setState({ isHomeApp: true }),
+    async releaseHomeRole() {
+      if (isHomeApp !== null) homeApp.setState({ isHomeApp: false });
+    },
+    async openSystemSettings() {
+      settingsOpenCount += 1;
+    },
+  };
+}
+
 /** Stands in for `pinning`. As on iOS, an app cannot start or stop `guidedAccess`. */
 export function createPinningStandIn({ mechanism = 'screenPinning', isPinned = false } = {}) {
   const pinning = createStateStandIn({ mechanism, isPinned });

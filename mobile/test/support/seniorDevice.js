@@ -8,6 +8,7 @@ export function serveSeniorDevice(server, group, { status, values, ...delivery }
       missingPermissions: [],
       isNewestStoryDownloaded: true,
       spokenAnswers: null,
+      isHomeApp: null,
       isOnline: true,
       lastSeenAt: server.getTimestamp(),
       health: 'normal',

@@ -1,12 +1,23 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { changeRemoteSettings, SENIOR_DEVICE_QUERY_KEY } from '../../api/seniorDevice';
 import { useLocale } from '../../context/LocaleContext';
 import { useDataRuntime } from '../../context/SessionContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { refreshQueries } from '../../sync/cache/queries';
+import { useSyncStatus } from '../sync/useSyncStatus';
 import { useSeniorDevice } from './useSeniorDevice';
 
 const MUTATION_KEY = ['remoteSettings'];
+
+/** Leaves out an unchanged time of the quiet hours, which another member may have just changed. */
+function buildRequestBody(changes, values) {
+  if (!changes.quietHours || !values.quietHours) return changes;
+  const changedTimes = Object.entries(changes.quietHours).filter(
+    ([name, timeOfDay]) => timeOfDay !== values.quietHours[name],
+  );
+  return { ...changes, quietHours: Object.fromEntries(changedTimes) };
+}
 
 /**
  * Returns the senior's settings, with the changes in flight applied, and changeSettings(changes).
@@ -17,11 +28,11 @@ export function useRemoteSettings() {
   const { describeError } = useLocale();
   const showSnackbar = useSnackbar();
   const { status, remoteSettings, ...loadState } = useSeniorDevice();
-  const { mutate, isError } = useMutation({
+  const { mutate, reset, isError } = useMutation({
     mutationKey: MUTATION_KEY,
     // Requests in one scope run in order, so the last press on a stepper wins.
     scope: { id: 'remoteSettings' },
-    mutationFn: (changes) => changeRemoteSettings(client, changes),
+    mutationFn: ({ body }) => changeRemoteSettings(client, body),
     onError: (error) => showSnackbar({ tone: 'danger', message: describeError(error) }),
     onSuccess(device) {
       queryClient.setQueryData(SENIOR_DEVICE_QUERY_KEY, device);
@@ -31,22 +42,28 @@ export function useRemoteSettings() {
   });
   const unsavedChanges = useMutationState({
     filters: { mutationKey: MUTATION_KEY, status: 'pending' },
-    select: (mutation) => mutation.state.variables,
+    select: (mutation) => mutation.state.variables.changes,
   });
+  const { isOnline } = useSyncStatus();
 
+  useEffect(() => {
+    if (isOnline) reset();
+  }, [isOnline, reset]);
+
+  const values = remoteSettings && Object.assign({}, remoteSettings.values, ...unsavedChanges);
   const overriddenValues = remoteSettings?.overriddenValues ?? {};
   const isOverridden = Object.keys(overriddenValues).length > 0;
 
   return {
     overriddenValues,
-    values: remoteSettings && Object.assign({}, remoteSettings.values, ...unsavedChanges),
+    values,
     delivery: {
       isPending: unsavedChanges.length > 0 || remoteSettings?.isPending,
       isDeviceOnline: status?.isOnline,
       appliedAt: isOverridden ? null : remoteSettings?.appliedAt,
       hasFailed: isError,
     },
-    changeSettings: mutate,
+    changeSettings: (changes) => mutate({ changes, body: buildRequestBody(changes, values) }),
     ...loadState,
   };
 }

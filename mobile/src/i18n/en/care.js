@@ -19,6 +19,15 @@ export default {
     },
     pinned: 'On. Veranda stays open.',
     notPinned: 'Off. Veranda can be closed by accident.',
+    afterRestart: 'After a restart',
+    homeApp: 'Veranda opens by itself.',
+    notHomeApp: 'Someone has to open Veranda.',
+    spokenAnswers: {
+      working: 'Working',
+      untried: 'Not tried yet',
+      not_working: 'Not working. The buttons still do. Open Settings on the device to see why.',
+      off: 'Off',
+    },
     permissions: 'Permissions',
     allPermissions: 'Everything is allowed',
     missingPermissions: 'To allow on the device: {{names}}',
@@ -47,7 +56,10 @@ export default {
     description: 'A dim clock, and no story prompts',
     start: 'From',
     end: 'Until',
-    sameTime: 'Choose two different times.',
+    sameTime: 'Choose two different times. This change is not saved.',
+  },
+  errors: {
+    invalid_quiet_hours: 'Someone else just changed the quiet hours. Check them and try again.',
   },
   night: {
     titles: {

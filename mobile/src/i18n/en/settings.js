@@ -64,6 +64,19 @@ export default {
     sendCode: 'Send the code',
     haveCode: 'I already have a code',
   },
+  homeApp: {
+    title: 'Open after a restart',
+    shortTitle: 'Home app',
+    on: 'On',
+    off: 'Off',
+    introduction:
+      'Make Veranda this device’s home app. It then opens by itself after a restart or an update, and the Home button returns to it. In Android’s list, choose Veranda.',
+    choose: 'Choose the home app',
+    confirmation: 'Veranda is the home app. It opens after a restart and with the Home button.',
+    openSystemSettings: 'Open Android’s settings',
+    screenLockNote: 'Set Android’s screen lock to “None”, or a restart stops at the lock screen.',
+    release: 'Go back to the usual home screen',
+  },
   pinnedMode: {
     title: 'Pinned mode',
     switch: 'Keep Veranda open',

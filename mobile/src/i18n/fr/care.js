@@ -19,6 +19,16 @@ export default {
     },
     pinned: 'Activé. Veranda reste à l’écran.',
     notPinned: 'Désactivé. On peut fermer Veranda par erreur.',
+    afterRestart: 'Au démarrage',
+    homeApp: 'Veranda s’ouvre sans aide.',
+    notHomeApp: 'Quelqu’un doit ouvrir Veranda.',
+    spokenAnswers: {
+      working: 'Ça fonctionne',
+      untried: 'À essayer',
+      not_working:
+        'En panne. Les boutons fonctionnent. Les réglages de l’appareil disent pourquoi.',
+      off: 'Désactivées',
+    },
     permissions: 'Autorisations',
     allPermissions: 'Tout est autorisé',
     missingPermissions: 'À autoriser sur l’appareil\u00A0: {{names}}',
@@ -47,7 +57,11 @@ export default {
     description: 'Une horloge tamisée, sans histoire proposée',
     start: 'À partir de',
     end: 'Jusqu’à',
-    sameTime: 'Choisissez deux heures différentes.',
+    sameTime: 'Choisissez deux heures différentes. Ce changement n’est pas enregistré.',
+  },
+  errors: {
+    invalid_quiet_hours:
+      'Quelqu’un vient de modifier les heures calmes. Vérifiez-les et réessayez.',
   },
   night: {
     titles: {

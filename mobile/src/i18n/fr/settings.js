@@ -76,6 +76,21 @@ export default {
     sendCode: 'Envoyer le code',
     haveCode: 'J’ai déjà un code',
   },
+  homeApp: {
+    title: 'Ouvrir au démarrage',
+    shortTitle: 'Appli d’accueil',
+    on: 'Activé',
+    off: 'Désactivé',
+    introduction:
+      'Faites de Veranda l’application d’accueil. Elle s’ouvrira seule après un redémarrage ou une mise à jour, et le bouton d’accueil y ramènera. Dans la liste d’Android, choisissez Veranda.',
+    choose: 'Choisir l’appli',
+    confirmation:
+      'Veranda est l’application d’accueil. Elle s’ouvre au démarrage et avec le bouton d’accueil.',
+    openSystemSettings: 'Ouvrir les paramètres d’Android',
+    screenLockNote:
+      'Réglez le verrouillage d’Android sur «\u00A0Aucun\u00A0», sinon l’appareil redémarre sur son écran verrouillé.',
+    release: 'Remettre l’accueil habituel',
+  },
   pinnedMode: {
     title: 'Mode épinglé',
     switch: 'Garder Veranda à l’écran',

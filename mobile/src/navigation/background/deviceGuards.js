@@ -10,6 +10,7 @@ import { useScreenPinning } from '../../hooks/settings/useScreenPinning';
 import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
 import { useKeepAwake } from '../../hooks/ui/useKeepAwake';
 import { useServiceState } from '../../hooks/ui/useServiceState';
+import { logWarning } from '../../utils/logWarning';
 
 /**
  * A tremor's second tap can land far from the first, so for the senior a press locks the whole
@@ -57,6 +58,17 @@ export function PinnedMode() {
   const { pinned } = useDeviceSettings().settings;
   useAndroidBack(pinned);
   useScreenPinning(pinned);
+  return null;
+}
+
+/** Only the senior's Settings can undo the home role, so it must not outlive the senior's use. */
+export function HomeRoleRelease() {
+  const { homeApp } = useServices();
+
+  useEffect(() => {
+    homeApp.releaseHomeRole().catch((error) => logWarning('Releasing the home role failed', error));
+  }, [homeApp]);
+
   return null;
 }
 

@@ -7,10 +7,12 @@ const BATTERY_APPEARANCES = {
   discharging: { icon: 'battery-half', tone: 'accent' },
   low: { icon: 'battery-dead', tone: 'danger' },
 };
+const SPOKEN_ANSWERS_TONES = { working: 'success', not_working: 'warning' };
 
 export default function DeviceStatusRows({ status }) {
   const { translate } = useLocale();
   const { batteryPercent, isPinned, missingPermissions, isNewestStoryDownloaded } = status;
+  const { isHomeApp, spokenAnswers } = status;
   const batteryState = getBatteryState(status);
   const missingNames = missingPermissions.map((name) =>
     translate(`settings.permissions.${name}.title`),
@@ -31,6 +33,22 @@ export default function DeviceStatusRows({ status }) {
         title={translate('settings.pinnedMode.title')}
         subtitle={translate(isPinned ? 'care.status.pinned' : 'care.status.notPinned')}
       />
+      {typeof isHomeApp === 'boolean' && (
+        <Row
+          icon="power"
+          tone={isHomeApp ? 'success' : 'warning'}
+          title={translate('care.status.afterRestart')}
+          subtitle={translate(isHomeApp ? 'care.status.homeApp' : 'care.status.notHomeApp')}
+        />
+      )}
+      {spokenAnswers && (
+        <Row
+          icon="ear"
+          tone={SPOKEN_ANSWERS_TONES[spokenAnswers] ?? 'accent'}
+          title={translate('prompts.setup.title')}
+          subtitle={translate(`care.status.spokenAnswers.${spokenAnswers}`)}
+        />
+      )}
       <Row
         icon={missingNames.length > 0 ? 'warning' : 'shield-checkmark'}
         tone={missingNames.length > 0 ? 'warning' : 'success'}

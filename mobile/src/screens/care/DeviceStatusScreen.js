@@ -16,7 +16,7 @@ export default function DeviceStatusScreen() {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
   const { isSenior } = useSession();
-  const { senior, isOwner } = useGroup();
+  const { senior } = useGroup();
   const { status, ...deviceQuery } = useSeniorDevice();
   const name = senior?.displayName;
   const titleKey =
@@ -37,7 +37,7 @@ export default function DeviceStatusScreen() {
           <Banner message={translate('care.status.offlineAdvice')} />
         )}
         <DeviceStatusRows status={status} />
-        {isOwner && !isSenior && (
+        {!isSenior && (
           <RowGroup>
             <LinkRow
               icon="options"

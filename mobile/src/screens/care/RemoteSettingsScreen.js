@@ -17,7 +17,7 @@ function AppliedBanner({ appliedAt }) {
   return <Banner tone="success" message={translate('care.remote.applied', { time })} />;
 }
 
-/** Says whether the owner's latest change has reached the senior's device. */
+/** Says whether the latest change has reached the senior's device. */
 function DeliveryBanner({ hasFailed, isPending, isDeviceOnline, appliedAt }) {
   const { translate } = useLocale();
   if (hasFailed) return <Banner tone="danger" message={translate('care.remote.failed')} />;

@@ -6,7 +6,8 @@ import { useGroup } from '../../hooks/account/useGroup';
 import { useRecognition } from '../../hooks/prompts/useRecognition';
 import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
 import { useHasCloudSources } from '../../hooks/stories/useCloudSources';
-import SpokenAnswersRow, { summarizeVoice } from './voice/SpokenAnswersRow';
+import { summarizeVoice } from '../../utils/prompts/voiceSummary';
+import SpokenAnswersRow from './voice/SpokenAnswersRow';
 
 export default function FeatureSettingRows() {
   const { translate } = useLocale();

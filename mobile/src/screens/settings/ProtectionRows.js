@@ -4,8 +4,10 @@ import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
 import { usePin } from '../../context/settings/PinContext';
 import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
+import { useIsHomeApp } from '../../hooks/settings/useIsHomeApp';
 import { usePinnedModeStatus } from '../../hooks/settings/usePinnedModeStatus';
 import { useConfirmedAction } from '../../hooks/ui/useConfirmedAction';
+import HomeAppRow from './HomeAppRow';
 import PinnedModeRow from './PinnedModeRow';
 
 export default function ProtectionRows() {
@@ -15,6 +17,7 @@ export default function ProtectionRows() {
   const { hasPin, removePin } = usePin();
   const { pinned } = useDeviceSettings().settings;
   const { status } = usePinnedModeStatus();
+  const isHomeApp = useIsHomeApp();
 
   const [confirmRemoval] = useConfirmedAction(
     {
@@ -29,6 +32,7 @@ export default function ProtectionRows() {
   return (
     <RowGroup title={translate('settings.sections.protection')}>
       <PinnedModeRow status={status} />
+      {isHomeApp !== null && <HomeAppRow isHomeApp={isHomeApp} />}
       <LinkRow
         icon="keypad"
         title={translate(hasPin ? 'settings.pin.change' : 'settings.pin.chooseTitle')}

@@ -68,7 +68,15 @@ export function buildSystemModules() {
     ...(Platform.OS === 'ios' && {
       BackupExclusion: { excludeDirectory: jest.fn(async () => {}) },
     }),
-    ...(Platform.OS === 'android' && { OngoingCall: { startService: jest.fn(async () => {}) } }),
+    ...(Platform.OS === 'android' && {
+      HomeApp: {
+        isHomeApp: jest.fn(async () => false),
+        openHomeSettings: jest.fn(async () => {}),
+        disableHomeActivity: jest.fn(async () => {}),
+        openSystemSettings: jest.fn(async () => {}),
+      },
+      OngoingCall: { startService: jest.fn(async () => {}) },
+    }),
     ScreenPinning: {
       isPinned: jest.fn(async () => false),
       startPinning: jest.fn(),

@@ -1,18 +1,25 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subHours } from 'date-fns';
 import { pressControl } from '../../support/controls';
+import { advanceTime } from '../../support/dataRuntime';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderScreen } from '../../support/renderScreen';
 import { serveSeniorDevice } from '../../support/seniorDevice';
 
 const SETTINGS_ROUTE = 'PATCH /group/senior-device/settings';
 
-async function renderWithReport({ route, status, isOwner = true }) {
+async function renderWithReport({ route, status, values, isOwner = true }) {
   const server = createFakeServer();
   const { owner, group } = server.addFamily();
-  serveSeniorDevice(server, group, { status });
+  serveSeniorDevice(server, group, { status, values });
   server.addRoute(SETTINGS_ROUTE, ({ body }) =>
-    serveSeniorDevice(server, group, { values: body, isPending: true }),
+    serveSeniorDevice(server, group, {
+      values: {
+        ...body,
+        quietHours: (body.quietHours && { ...values?.quietHours, ...body.quietHours }) || null,
+      },
+      isPending: true,
+    }),
   );
   const user = isOwner ? owner : server.addUser({ groupId: group.id });
   return { group, ...(await renderScreen({ server, user, route })) };
@@ -42,11 +49,27 @@ test('the details say what to do before the first report', async () => {
   expect(await screen.findByText('No news yet')).toBeOnTheScreen();
 });
 
-test('only the owner is offered the remote settings', async () => {
+test('the details of an unpaired device offer to pair it again', async () => {
+  await renderScreen({ route: 'DeviceStatus', family: { senior: { isPaired: false } } });
+
+  expect(await screen.findByRole('button', { name: 'Pair a device' })).toBeOnTheScreen();
+  expect(screen.queryByText('No news yet')).toBeNull();
+});
+
+test.each([
+  [{ spokenAnswers: 'not_working' }, /^Not working\. The buttons still do/],
+  [{ isHomeApp: true }, 'Veranda opens by itself.'],
+  [{ isHomeApp: false }, 'Someone has to open Veranda.'],
+])('the details describe %j', async (status, expectedText) => {
+  await renderWithReport({ route: 'DeviceStatus', status });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a member who is not the owner is offered the remote settings', async () => {
   await renderWithReport({ route: 'DeviceStatus', isOwner: false });
 
-  expect(await screen.findByText('Plugged in')).toBeOnTheScreen();
-  expect(screen.queryByText('Remote settings')).toBeNull();
+  expect(await screen.findByText('Remote settings')).toBeOnTheScreen();
 });
 
 test('a remote change shows as waiting, then as applied', async () => {
@@ -100,4 +123,54 @@ test('a remote change that fails is reverted', async () => {
   expect(
     await screen.findByRole('switch', { name: 'Simple mode', checked: false }),
   ).toBeOnTheScreen();
+});
+
+test('the failure of a remote change is cleared when the connection returns', async () => {
+  const { device } = await renderWithReport({ route: 'RemoteSettings' });
+  await screen.findByText('The device is up to date');
+  await act(async () => device.setOnline(false));
+  await pressControl('Simple mode', 'switch');
+  await screen.findByText('That change was not sent');
+
+  await act(async () => device.setOnline(true));
+
+  await waitFor(() => expect(screen.queryByText('That change was not sent')).toBeNull());
+});
+
+describe('quiet hours', () => {
+  const values = { quietHours: { start: '22:00', end: '07:00' } };
+  const listBodies = (server) => server.getRequests(SETTINGS_ROUTE).map(({ body }) => body);
+
+  async function pickTime(label, timeOfDay) {
+    await advanceTime(600);
+    await pressControl(new RegExp(`^${label}`));
+    fireEvent.changeText(screen.getByTestId('time-picker'), timeOfDay);
+    await advanceTime();
+  }
+
+  test('only the changed time is sent, so another member’s change to the other stays', async () => {
+    const { server } = await renderWithReport({ route: 'RemoteSettings', values });
+
+    await pickTime('Until', '08:00');
+
+    expect(listBodies(server)).toEqual([{ quietHours: { end: '08:00' } }]);
+  });
+
+  test('equal times show an error and are not sent', async () => {
+    const { server } = await renderWithReport({ route: 'RemoteSettings', values });
+
+    await pickTime('From', '07:00');
+
+    expect(screen.getByText(/^Choose two different times/)).toBeOnTheScreen();
+    expect(listBodies(server)).toEqual([]);
+  });
+
+  test('a time that was held back is sent once the other one differs', async () => {
+    const { server } = await renderWithReport({ route: 'RemoteSettings', values });
+    await pickTime('From', '07:00');
+
+    await pickTime('Until', '09:00');
+
+    expect(listBodies(server)).toEqual([{ quietHours: { start: '07:00', end: '09:00' } }]);
+  });
 });

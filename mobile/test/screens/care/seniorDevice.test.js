@@ -27,6 +27,8 @@ describe('reports', () => {
       isPinned: false,
       missingPermissions: ['microphone'],
       isNewestStoryDownloaded: null,
+      spokenAnswers: 'untried',
+      isHomeApp: false,
     });
   });
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DateTimeField, RowGroup, SwitchRow } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
@@ -6,6 +7,16 @@ import { DEFAULT_QUIET_HOURS } from '../../../utils/care/quietHours';
 
 export default function QuietHoursGroup({ quietHours, onChange }) {
   const { translate } = useLocale();
+  // Equal times are shown but not saved, so that the user can pass through them.
+  const [equalTimes, setEqualTimes] = useState(null);
+  const times = equalTimes ?? quietHours;
+
+  function changeTimes(nextTimes) {
+    const areEqual = nextTimes !== null && nextTimes.start === nextTimes.end;
+    setEqualTimes(areEqual ? nextTimes : null);
+    if (!areEqual) onChange(nextTimes);
+  }
+
   return (
     <RowGroup>
       <SwitchRow
@@ -13,24 +24,22 @@ export default function QuietHoursGroup({ quietHours, onChange }) {
         title={translate('care.quietHours.title')}
         subtitle={translate('care.quietHours.description')}
         value={quietHours !== null}
-        onChange={(isOn) => onChange(isOn ? DEFAULT_QUIET_HOURS : null)}
+        onChange={(isOn) => changeTimes(isOn ? DEFAULT_QUIET_HOURS : null)}
       />
       {quietHours && (
         <View style={styles.fields}>
           <DateTimeField
             mode="time"
             label={translate('care.quietHours.start')}
-            value={quietHours.start}
-            onChange={(start) => onChange({ ...quietHours, start })}
+            value={times.start}
+            onChange={(start) => changeTimes({ ...times, start })}
           />
           <DateTimeField
             mode="time"
             label={translate('care.quietHours.end')}
-            value={quietHours.end}
-            error={
-              quietHours.start === quietHours.end ? translate('care.quietHours.sameTime') : null
-            }
-            onChange={(end) => onChange({ ...quietHours, end })}
+            value={times.end}
+            error={times.start === times.end ? translate('care.quietHours.sameTime') : null}
+            onChange={(end) => changeTimes({ ...times, end })}
           />
         </View>
       )}

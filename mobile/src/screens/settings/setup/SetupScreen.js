@@ -13,11 +13,14 @@ import { usePin } from '../../../context/settings/PinContext';
 import { useRecognition } from '../../../hooks/prompts/useRecognition';
 import { useDevicePermissions } from '../../../hooks/settings/useDevicePermissions';
 import { useDeviceSettings } from '../../../hooks/settings/useDeviceSettings';
+import { useIsHomeApp } from '../../../hooks/settings/useIsHomeApp';
 import { usePinnedModeStatus } from '../../../hooks/settings/usePinnedModeStatus';
 import { useAndroidBack } from '../../../hooks/ui/useAndroidBack';
+import { summarizeVoice } from '../../../utils/prompts/voiceSummary';
 import WeatherLocationRow from '../form/WeatherLocationRow';
+import HomeAppRow from '../HomeAppRow';
 import PinnedModeRow from '../PinnedModeRow';
-import SpokenAnswersRow, { summarizeVoice } from '../voice/SpokenAnswersRow';
+import SpokenAnswersRow from '../voice/SpokenAnswersRow';
 import ChecklistMark from './ChecklistMark';
 import PermissionRow from './PermissionRow';
 
@@ -29,6 +32,7 @@ export default function SetupScreen() {
   const { settings, updateSettings } = useDeviceSettings();
   const permissions = useDevicePermissions();
   const pinnedStatus = usePinnedModeStatus().status;
+  const isHomeApp = useIsHomeApp();
   const voiceSummary = summarizeVoice(useRecognition());
   useAndroidBack(useIsFocused());
   // Choosing a PIN unlocks the device, and the checklist can then be left open for days.
@@ -42,6 +46,7 @@ export default function SetupScreen() {
     ...permissions.map(({ isGranted }) => isGranted),
     isVoiceWorking,
     hasCity,
+    ...(isHomeApp === null ? [] : [isHomeApp]),
     isPinned,
   ];
   const progress = {
@@ -87,6 +92,9 @@ export default function SetupScreen() {
           trailing={<ChecklistMark isDone={hasCity} />}
           onPress={() => openRoute('WeatherLocation')}
         />
+        {isHomeApp !== null && (
+          <HomeAppRow isHomeApp={isHomeApp} trailing={<ChecklistMark isDone={isHomeApp} />} />
+        )}
         <PinnedModeRow status={pinnedStatus} trailing={<ChecklistMark isDone={isPinned} />} />
       </RowGroup>
     </ScreenFrame>

@@ -2,13 +2,6 @@ import { LinkRow } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
 
-/** Returns working, untried or notWorking for the result of useRecognition. */
-export function summarizeVoice({ status, hasWorked }) {
-  if (status === 'noModel' || hasWorked === false) return 'notWorking';
-  if (hasWorked === null) return 'untried';
-  return status === 'ready' || status === 'loading' ? 'working' : 'notWorking';
-}
-
 /** summary comes from summarizeVoice. */
 export default function SpokenAnswersRow({ summary, ...rowProps }) {
   const { translate } = useLocale();
