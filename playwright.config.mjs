@@ -28,5 +28,11 @@ export default defineConfig({
     { name: 'turn', testDir: 'e2e/turn' },
     { name: 'screens-en', testDir: 'e2e/screens' },
     { name: 'screens-fr-200', testDir: 'e2e/screens', use: { language: 'fr', fontScale: 200 } },
+    {
+      name: 'screens-tablet-150',
+      testDir: 'e2e/screens',
+      grep: /@senior/,
+      use: { fontScale: 150, seniorViewportNames: ['tablet', 'tabletPortrait'] },
+    },
   ],
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { VIEWPORTS } from '../support/device.js';
-import { findLayoutViolations } from '../support/layoutAudit.js';
+import { findHalfShownRows, findLayoutViolations } from '../support/layoutAudit.js';
 import { findAxeViolations } from '../support/screenCapture.js';
 
 const TARGET_STYLE = 'width: 56px; height: 56px';
@@ -97,6 +97,24 @@ const VALID_LAYOUTS = [
   },
 ];
 
+const ROW_HTML = '<div data-testid="keep-together"><div>Tomorrow</div><div>Hairdresser</div></div>';
+const LINE_HTML = '<div>Hairdresser</div>';
+
+// Each line is 20 px high.
+const SCROLL_VIEWS = [
+  { name: 'a line cut by the bottom edge', html: LINE_HTML, height: 210, expectedCount: 1 },
+  {
+    name: 'a line cut by the top edge',
+    html: LINE_HTML,
+    height: 210,
+    offset: 10,
+    expectedCount: 1,
+  },
+  { name: 'a row cut between its lines', html: ROW_HTML, height: 220, expectedCount: 1 },
+  { name: 'whole lines', html: LINE_HTML, height: 220, expectedCount: 0 },
+  { name: 'whole rows', html: ROW_HTML, height: 200, offset: 40, expectedCount: 0 },
+];
+
 function setBody(page, html) {
   return page.setContent(
     `<!doctype html><html lang="en"><meta name="viewport" content="width=device-width"><title>Audit</title><body style="overflow: hidden">${html}`,
@@ -118,6 +136,16 @@ for (const { name, html } of VALID_LAYOUTS) {
     await setBody(page, html);
 
     expect(await page.evaluate(findLayoutViolations)).toEqual([]);
+  });
+}
+
+for (const { name, html, height, offset = 0, expectedCount } of SCROLL_VIEWS) {
+  test(`the audit finds ${expectedCount} half-shown rows with ${name}`, async ({ page }) => {
+    const style = `height: ${height}px; line-height: 20px; overflow-y: auto`;
+    await setBody(page, `<main style="${style}">${html.repeat(20)}</main>`);
+    await page.getByRole('main').evaluate((main, top) => main.scrollTo({ top }), offset);
+
+    expect(await page.evaluate(findHalfShownRows)).toHaveLength(expectedCount);
   });
 }
 

@@ -164,3 +164,45 @@ export function findLayoutViolations() {
   }
   return [...violations, ...findOverlaps()];
 }
+
+/**
+ * Runs in the page and returns one description for each line of text, and each KeepTogetherView,
+ * that the top or bottom edge of a scroll view cuts.
+ */
+export function findHalfShownRows() {
+  const ROW_TOLERANCE_PX = 2;
+  // A taller row may be split between its lines.
+  const MAX_WHOLE_ROW_FRACTION = 0.4;
+  const rootElement = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
+  const violations = new Set();
+
+  function checkBounds(element, { top, bottom, height }, tolerance) {
+    let scrollView = element;
+    while (scrollView && !/auto|scroll/.test(getComputedStyle(scrollView).overflowY)) {
+      scrollView = scrollView.parentElement;
+    }
+    if (!scrollView || element.closest('[aria-hidden=true], [inert]')) return;
+    const viewport = scrollView.getBoundingClientRect();
+    const isCut = [viewport.top, viewport.bottom].some(
+      (edge) => top + tolerance < edge && edge < bottom - tolerance,
+    );
+    if (isCut && height < viewport.height * MAX_WHOLE_ROW_FRACTION) {
+      violations.add(`row is half shown: "${element.textContent.slice(0, 60)}"`);
+    }
+  }
+
+  for (const row of rootElement.querySelectorAll('[data-testid=keep-together]')) {
+    checkBounds(row, row.getBoundingClientRect(), ROW_TOLERANCE_PX);
+  }
+  const textWalker = document.createTreeWalker(rootElement, NodeFilter.SHOW_TEXT);
+  while (textWalker.nextNode()) {
+    const { data, parentElement } = textWalker.currentNode;
+    // An icon is a glyph too.
+    if (!/[\p{L}\p{N}]/u.test(data)) continue;
+    const range = document.createRange();
+    range.selectNodeContents(textWalker.currentNode);
+    const tolerance = parseFloat(getComputedStyle(parentElement).fontSize) / 4;
+    for (const line of range.getClientRects()) checkBounds(parentElement, line, tolerance);
+  }
+  return [...violations];
+}

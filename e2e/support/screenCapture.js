@@ -2,8 +2,8 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../scripts/paths.mjs';
-import { setViewport } from './device.js';
-import { findLayoutViolations } from './layoutAudit.js';
+import { setViewport, VIEWPORTS } from './device.js';
+import { findHalfShownRows, findLayoutViolations } from './layoutAudit.js';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const SERIOUS_IMPACTS = ['serious', 'critical'];
@@ -21,6 +21,7 @@ const VARIANTS = [
 ];
 // The theme does not affect the layout, so the project with large text captures only one.
 const LARGE_TEXT_VARIANTS = VARIANTS.filter(([, colorScheme]) => colorScheme === 'light');
+const SENIOR_VIEWPORT_NAMES = ['phone', 'tablet', 'tabletPortrait'];
 
 /** Runs in the page. Returns why the screen is not ready for a capture, or null. */
 async function findPendingWork({ isAnimated = false, isLoading = false } = {}) {
@@ -110,4 +111,23 @@ export async function captureScreenVariants(page, name) {
   }
   await setViewport(page, 'phone');
   await waitForStableScreen(page);
+}
+
+/**
+ * Like captureScreen, for a screen of the senior's: on a phone and on a tablet both ways. It also
+ * fails on a half-shown row. A test with SENIOR_TAG repeats the tablet's captures at 150% text.
+ */
+export async function captureSeniorScreen(page, name, options) {
+  const { seniorViewportNames = SENIOR_VIEWPORT_NAMES } = test.info().project.use;
+  const { width } = page.viewportSize();
+  const initialViewportName = Object.keys(VIEWPORTS).find((key) => VIEWPORTS[key].width === width);
+  for (const viewportName of seniorViewportNames) {
+    const fileName = viewportName === 'phone' ? name : `${name}--${viewportName}`;
+    await setViewport(page, viewportName);
+    await captureLayout(page, fileName, options);
+    expect.soft(await page.evaluate(findHalfShownRows), `rows of ${fileName}`).toEqual([]);
+  }
+  expect.soft(await findAxeViolations(page), `axe findings of ${name}`).toEqual([]);
+  await setViewport(page, initialViewportName);
+  await waitForStableScreen(page, options);
 }

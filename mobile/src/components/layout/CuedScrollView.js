@@ -1,31 +1,50 @@
-import { useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useLocale } from '../../context/LocaleContext';
-import { usePalette } from '../../context/PaletteContext';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
+import { PageSpanContext, usePageSpans } from '../../hooks/ui/usePageSpans';
 import { spacing } from '../../theme';
+import { findNextPageTop, findPageBottom } from '../../utils/pageBreaks';
 import Button from '../buttons/Button';
 
 const OVERFLOW_TOLERANCE = 8;
-const PAGE_FRACTION = 0.7;
 
 /**
  * A scroll view that shows a "More" button below its content whenever the content overflows,
- * except above the keyboard, where the field needs the height.
+ * except above the keyboard, where the field needs the height. Each page then ends between lines
+ * of text, and outside any KeepTogetherView. ref receives `{scrollToOffset(offset)}`.
  */
-export default function CuedScrollView({ style, ...scrollProps }) {
+export default function CuedScrollView({ ref, style, ...scrollProps }) {
   const { translate } = useLocale();
-  const palette = usePalette();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
   const scrollOffsetRef = useRef(0);
-  const [{ height }, handleLayout] = useMeasuredSize();
+  const [{ width, height }, handleLayout] = useMeasuredSize();
+  const [cueSize, handleCueLayout] = useMeasuredSize();
   const [contentHeight, setContentHeight] = useState(0);
   const [isAtEnd, setIsAtEnd] = useState(false);
+  const [page, setPage] = useState({ top: 0, needsScroll: false });
+  const { spans, addElement } = usePageSpans(scrollViewRef, `${width}:${contentHeight}`);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const hasOverflow = height > 0 && contentHeight > height + OVERFLOW_TOLERANCE;
+  const hasCue = height > 0 && contentHeight > height + OVERFLOW_TOLERANCE && !isKeyboardVisible;
+
+  const layout = { spans, contentHeight, viewportHeight: height - cueSize.height };
+  // Content that has shrunk can end above the page.
+  const pageTop = page.top < contentHeight ? page.top : 0;
+  const unusedHeight = hasCue
+    ? pageTop + layout.viewportHeight - findPageBottom(layout, pageTop)
+    : 0;
+
+  // The scroll follows the render, because the last page's top is in range only at its own height.
+  useEffect(() => {
+    if (!page.needsScroll) return;
+    scrollViewRef.current.scrollTo({ y: page.top, animated: !isMotionReduced });
+  }, [page, isMotionReduced]);
+
+  const scrollToOffset = (top) => setPage({ top, needsScroll: true });
+  useImperativeHandle(ref, () => ({ scrollToOffset }));
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     scrollOffsetRef.current = contentOffset.y;
@@ -33,29 +52,37 @@ export default function CuedScrollView({ style, ...scrollProps }) {
     setIsAtEnd(remainingHeight <= OVERFLOW_TOLERANCE);
   }
 
-  function scrollOnePage() {
-    const y = isAtEnd ? 0 : scrollOffsetRef.current + height * PAGE_FRACTION;
-    scrollViewRef.current.scrollTo({ y, animated: !isMotionReduced });
+  function handleScrollEnd() {
+    setPage({ top: Math.max(0, scrollOffsetRef.current), needsScroll: false });
+  }
+
+  function showNextPage() {
+    scrollToOffset(isAtEnd ? 0 : findNextPageTop(layout, scrollOffsetRef.current));
   }
 
   return (
     <View onLayout={handleLayout} style={[styles.frame, style]}>
-      <KeyboardAwareScrollView
-        ref={scrollViewRef}
-        tabIndex={0}
-        onContentSizeChange={(_width, newHeight) => setContentHeight(newHeight)}
-        onScroll={handleScroll}
-        scrollEventThrottle={16}
-        {...scrollProps}
-      />
-      {hasOverflow && !isKeyboardVisible && (
-        <View style={[styles.cue, { borderColor: palette.divider }]}>
+      <PageSpanContext value={hasCue ? addElement : null}>
+        <KeyboardAwareScrollView
+          ref={scrollViewRef}
+          tabIndex={0}
+          onContentSizeChange={(_width, newHeight) => setContentHeight(newHeight)}
+          onScroll={handleScroll}
+          onScrollEndDrag={handleScrollEnd}
+          onMomentumScrollEnd={handleScrollEnd}
+          scrollEventThrottle={16}
+          style={{ marginBottom: unusedHeight }}
+          {...scrollProps}
+        />
+      </PageSpanContext>
+      {hasCue && (
+        <View onLayout={handleCueLayout} style={styles.cue}>
           <Button
             variant="tinted"
             shape="pill"
             icon={isAtEnd ? 'arrow-up' : 'arrow-down'}
             label={translate(isAtEnd ? 'common.scrollToTop' : 'common.scrollDown')}
-            onPress={scrollOnePage}
+            onPress={showNextPage}
           />
         </View>
       )}
@@ -65,5 +92,5 @@ export default function CuedScrollView({ style, ...scrollProps }) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  cue: { alignItems: 'center', paddingTop: spacing.sm, borderTopWidth: 1 },
+  cue: { alignItems: 'center', paddingTop: spacing.sm },
 });

@@ -2,6 +2,7 @@ import { Children } from 'react';
 import { Text } from 'react-native';
 import { useLayout } from '../../context/LayoutContext';
 import { usePalette } from '../../context/PaletteContext';
+import { usePageSpanRef } from '../../hooks/ui/usePageSpans';
 import { resolveTextStyle } from '../../theme';
 
 // Screen padding, card padding and one icon: what usually shares a line with text.
@@ -32,18 +33,21 @@ export default function ScaledText({
 }) {
   const palette = usePalette();
   const { width, textScale, isTablet } = useLayout();
+  const text = extractText(children);
   const textStyle = resolveTextStyle({
     variant,
     weight,
     textScale,
     maxScale,
     isTablet,
-    text: fittedText ?? extractText(children),
+    text: fittedText ?? text,
     availableWidth: availableWidth > 0 ? availableWidth : width - DEFAULT_RESERVED_WIDTH,
   });
+  const ref = usePageSpanRef({ lineHeight: textStyle.lineHeight, contentKey: text });
 
   return (
     <Text
+      ref={ref}
       // textScale already includes the system's font scale.
       allowFontScaling={false}
       style={[textStyle, { color: palette[color], textAlign: align }, style]}
