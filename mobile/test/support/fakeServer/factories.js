@@ -58,7 +58,7 @@ const DEFAULT_MEDIA_ITEM = {
 
 /** Adds the methods that store a test's data. Each takes overrides for its default fields. */
 export function addFactories(server) {
-  const { albums, stories } = server.collections;
+  const { albums, notes, stories } = server.collections;
 
   /** Changes a user and notifies the group. With a role and no groupId, the user owns a new one. */
   server.updateUser = (user, changes) => {
@@ -140,6 +140,25 @@ export function addFactories(server) {
       ...fields,
     });
     return stories.buildResponse(story);
+  };
+
+  /** Marks a story as delivered now, or changes its receipt, and notifies the group. */
+  server.storeStoryReceipt = ({ id, groupId }, fields) => {
+    const defaults = { id, deliveredAt: server.getTimestamp(), seenAt: null, lastSeenAt: null };
+    server.storyReceipts.set(id, { ...defaults, ...server.storyReceipts.get(id), ...fields });
+    server.emitToGroup(groupId, 'resource:changed', { resource: 'storyReceipts', rowId: id });
+  };
+
+  /** Adds a note that expires in six hours. */
+  server.addNote = (author, fields) => {
+    const note = notes.storeRow(author.groupId, {
+      authorId: author.id,
+      text: 'I will be 20 minutes late',
+      sentAt: server.getTimestamp(),
+      expiresAt: new Date(server.getTimeMs() + 6 * HOUR_SEC * 1000).toISOString(),
+      ...fields,
+    });
+    return notes.buildResponse(note);
   };
 
   /** Delivers a text message. A null senderName is an unknown sender. */

@@ -24,6 +24,7 @@ export function createFakeServer() {
     users: new Map(),
     groups: new Map(),
     mediaItems: new Map(),
+    storyReceipts: new Map(),
     messages: [],
     notifications: [],
     calls: [],

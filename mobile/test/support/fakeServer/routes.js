@@ -128,6 +128,9 @@ export function addDefaultRoutes(server) {
       server.messages.find(({ id }) => id === params.id).readAt = body.updatedAt;
     },
     'GET /notifications': ({ query }) => buildPage(server.notifications, query),
+    'GET /story-receipts': ({ query }) => ({
+      items: [...server.storyReceipts.values()].filter(({ id }) => !query.id || id === query.id),
+    }),
     'GET /weather': () => ({ current: null }),
     'PUT /play-logs/:id': ({ params, body, user }) => ({
       isCompleted: false,

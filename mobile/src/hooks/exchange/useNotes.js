@@ -1,0 +1,37 @@
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { NOTES } from '../../api/exchange/notes';
+import { useDataRuntime } from '../../context/SessionContext';
+import { selectClockOffsetMs } from '../../store/sessionSlice';
+import { sendNote, withdrawNote } from '../../sync/exchange/noteWrites';
+import { useCollection } from '../sync/useCollection';
+import { useCurrentMinute } from '../ui/useCurrentMinute';
+
+/**
+ * Returns the notes that have not expired by the server's clock, newest first, with unsent ones.
+ * The list is evaluated again every minute, so a note also expires offline.
+ */
+export function useNotes() {
+  const { rows, isLoading, error, refetch } = useCollection(NOTES);
+  const serverTimeMs = useCurrentMinute().getTime() + useSelector(selectClockOffsetMs);
+  const notes = useMemo(
+    () =>
+      rows
+        .filter(({ expiresAt }) => Date.parse(expiresAt) > serverTimeMs)
+        .sort((first, second) => Date.parse(second.sentAt) - Date.parse(first.sentAt)),
+    [rows, serverTimeMs],
+  );
+  return { notes, isLoading, error, refetch };
+}
+
+/** Returns the note writes, which noteWrites.js documents. Both work offline. */
+export function useNoteActions() {
+  const runtime = useDataRuntime();
+  return useMemo(
+    () => ({
+      sendNote: (fields) => sendNote(runtime, fields),
+      withdrawNote: (noteId) => withdrawNote(runtime, noteId),
+    }),
+    [runtime],
+  );
+}

@@ -1,0 +1,44 @@
+import { NOTES } from '../../api/exchange/notes';
+import { selectUser } from '../../store/sessionSlice';
+import { selectUploads, uploadsRemoved } from '../../store/uploadsSlice';
+import { queueUploads } from '../media/uploadWrites';
+import { deleteRow, findLatestRow, saveRow } from '../outbox/outboxWrites';
+import { getServerTimeMs } from '../session/serverClock';
+
+function cancelUpload({ store }, mediaItemId) {
+  const isQueued = selectUploads(store.getState()).some(({ id }) => id === mediaItemId);
+  if (isQueued) store.dispatch(uploadsRemoved([mediaItemId]));
+}
+
+/**
+ * Queues a new note in the shape of the server's Note, after its recording. Resolves with the note
+ * once both are on disk, and rejects with DeviceStorageError.
+ * @param {{text: string, recording?: object | null, expiresAt: string}} fields recording is the
+ *   result of importMediaFile.
+ */
+export async function sendNote(runtime, { text, recording = null, expiresAt }) {
+  const { store } = runtime;
+  if (recording) await queueUploads(runtime, null, [recording]);
+  try {
+    return await saveRow(runtime, NOTES, {
+      authorId: selectUser(store.getState()).id,
+      text: text.trim(),
+      recordingId: recording?.id ?? null,
+      recording,
+      expiresAt,
+      sentAt: new Date(getServerTimeMs(store)).toISOString(),
+      deliveredAt: null,
+      seenAt: null,
+    });
+  } catch (error) {
+    cancelUpload(runtime, recording?.id);
+    throw error;
+  }
+}
+
+/** Queues a note's deletion, and cancels the upload of its recording. */
+export async function withdrawNote(runtime, noteId) {
+  const note = findLatestRow(runtime, NOTES, noteId);
+  await deleteRow(runtime, NOTES, noteId);
+  cancelUpload(runtime, note?.recordingId);
+}
