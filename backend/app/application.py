@@ -43,6 +43,7 @@ from app.routes.media import (
 )
 from app.routes.messages import inbox_routes, message_routes, webhook_routes
 from app.routes.request_log import RequestLogMiddleware
+from app.routes.routines import completion_routes, routine_routes
 from app.routes.stories import stats_routes, story_reaction_routes, story_routes
 from app.runtime import Runtime
 from app.schemas.base import ErrorRead
@@ -111,6 +112,8 @@ def build_http_api() -> FastAPI:
     app.include_router(event_routes.router)
     app.include_router(notice_card_routes.router)
     app.include_router(schedule_routes.router)
+    app.include_router(routine_routes.router)
+    app.include_router(completion_routes.router)
     app.include_router(call_routes.router)
     app.include_router(activity_routes.router)
     app.include_router(note_routes.router)

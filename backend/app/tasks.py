@@ -26,6 +26,7 @@ from app.services.notification_service import purge_notifications
 from app.services.pending_email_service import requeue_pending_emails, send_pending_email
 from app.services.plans.plan_status_service import enqueue_plan_status_updates, update_plan_status
 from app.services.resource_service import purge_idempotency_records
+from app.services.routines.miss_service import enqueue_routine_miss_reports, report_routine_miss
 from app.services.weather.weather_service import refresh_weather
 from app.unit_of_work import TaskFunction
 
@@ -57,6 +58,8 @@ TASKS = [
     TaskDefinition(purge_invites, interval=timedelta(hours=12)),
     TaskDefinition(close_overdue_calls, interval=timedelta(minutes=1)),
     TaskDefinition(alert_offline_devices, interval=timedelta(minutes=10)),
+    TaskDefinition(enqueue_routine_miss_reports, interval=timedelta(minutes=1)),
+    TaskDefinition(report_routine_miss),
     TaskDefinition(purge_idempotency_records, interval=timedelta(hours=6)),
     TaskDefinition(send_pending_email),
     TaskDefinition(requeue_pending_emails, interval=timedelta(seconds=30)),

@@ -1,4 +1,4 @@
-"""Test logins. These routes exist only on dev.main:app."""
+"""Test logins and controls. These routes exist only on dev.main:app."""
 
 import os
 from typing import Literal
@@ -12,6 +12,7 @@ from app.services.accounts import session_service
 from app.unit_of_work import open_unit_of_work
 from dev.demo.features import seed_features
 from dev.household import DemoUserName, HouseholdOptions, create_household, get_demo_user_id
+from dev.routine_misses import report_past_occurrences
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
 
@@ -41,6 +42,11 @@ async def create_demo_session(
         if user is None:
             raise HTTPException(404, f"demo_user {body.demo_user} is not in this database")
         return {"token": await session_service.start_session(unit_of_work, user.id)}
+
+
+@router.post("/routines/{routine_id}/misses", status_code=204)
+async def create_routine_misses(routine_id: UUID, request: Request) -> None:
+    await report_past_occurrences(request.app.state.runtime, str(routine_id))
 
 
 @router.post("/households")

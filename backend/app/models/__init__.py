@@ -29,6 +29,9 @@ from app.models.messages.message_sender import MessageSender
 from app.models.messages.withheld_number import WithheldNumber
 from app.models.notification import Notification
 from app.models.pending_email import PendingEmail
+from app.models.routines.routine import Routine
+from app.models.routines.routine_completion import RoutineCompletion
+from app.models.routines.routine_miss import RoutineMiss
 from app.models.senior_device import SeniorDevice
 from app.models.stories.play_log import PlayLog
 from app.models.stories.story import Story, StorySlide

@@ -20,6 +20,8 @@ class NotificationKind(StrEnum):
     DEVICE_RECOVERY = auto()
     VOICE_REPLY = auto()
     CALL_REQUEST = auto()
+    ROUTINE_MISSED = auto()
+    ROUTINE_DONE = auto()
 
 
 class Notification(GroupScoped):

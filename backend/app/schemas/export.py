@@ -10,6 +10,7 @@ from app.models.exchange.reply import ReplyKind
 from app.models.stories.story import StoryMode
 from app.models.user import Relationship, Role
 from app.schemas.base import ApiModel
+from app.schemas.fields import CalendarDate
 
 
 def find_archive_path(media_id: UUID, info: SerializationInfo[dict[UUID, str]]) -> str | None:
@@ -103,3 +104,15 @@ class ReplyExport(ApiModel):
 
 class ReplyExportList(ApiModel):
     items: list[ReplyExport]
+
+
+class RoutineCompletionExport(ApiModel):
+    routine_id: UUID
+    title: str
+    date: CalendarDate
+    completed_at: datetime
+    member_name: str | None
+
+
+class RoutineCompletionExportList(ApiModel):
+    items: list[RoutineCompletionExport]

@@ -22,6 +22,7 @@ from tests.media.requests import (
     upload_photo,
     upload_recording,
 )
+from tests.routines.requests import build_routine_body
 from tests.stories.requests import build_story_body, create_story, edit_story, fetch_story
 from tests.support.responses import get_error
 
@@ -66,6 +67,11 @@ async def build_notice_card_case(_account):
     return ResourceCase("/notice-cards", build_notice_card_body(), {}, edits)
 
 
+async def build_routine_case(_account):
+    optional_fields = {"note": "Blue box", "enabled": False, "alertsWhenMissed": False}
+    return ResourceCase("/routines", build_routine_body(), optional_fields, TITLE_EDITS)
+
+
 async def build_schedule_case(account):
     required_fields = build_schedule_body(await create_story(account))
     del required_fields["enabled"]
@@ -104,6 +110,7 @@ class StoredRow:
         build_event_case,
         build_note_case,
         build_notice_card_case,
+        build_routine_case,
         build_schedule_case,
         build_story_case,
     ]

@@ -19,6 +19,7 @@ from tests.isolation.cases import (
     messages,
     plans,
     privacy,
+    routines,
     stories,
     weather,
 )
@@ -43,6 +44,7 @@ REGISTRIES = [
     messages.cases,
     plans.cases,
     privacy.cases,
+    routines.cases,
     stories.cases,
     weather.cases,
 ]

@@ -15,6 +15,8 @@ CORE_PATHS = [
     "/group/senior-device",
     "/notice-cards",
     "/notifications",
+    "/routine-completions",
+    "/routines",
     "/schedules",
     "/stats",
     "/stories",

@@ -64,6 +64,8 @@ async def test_archive_has_readable_paths(household):
         "notes.json",
         "notice-cards.json",
         "replies.json",
+        "routine-completions.json",
+        "routines.json",
         "schedules.json",
         "stories.json",
     ]
@@ -107,6 +109,8 @@ async def test_albums_with_one_unsafe_title_get_separate_directories(owner):
         ("events.json", "start", "2027-01-12T14:30:00"),
         ("events.json", "weekdays", [2, 4]),
         ("notice-cards.json", "value", "514 555-0142"),
+        ("routines.json", "timeOfDay", "08:00"),
+        ("routine-completions.json", "memberName", "Tom"),
         ("schedules.json", "timeOfDay", "10:00"),
     ],
 )

@@ -21,6 +21,7 @@ UNEXPORTED_TABLES = {
     "inboxes",
     "notifications",
     "play_logs",
+    "routine_misses",
     "senior_devices",
     "story_reactions",
     "story_receipts",

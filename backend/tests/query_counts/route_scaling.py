@@ -19,7 +19,7 @@ from dev.benchmarks.photo_templates import create_photo_template
 from dev.gateways import build_dev_gateways
 from tests.query_counts.request_recorder import RequestRecorder, RequestSample
 from tests.query_counts.scenario import CodeRecorder, Scenario
-from tests.query_counts.workflows import accounts, content, devices, exchange, messages
+from tests.query_counts.workflows import accounts, content, devices, exchange, messages, routines
 
 Workflow = Callable[[Scenario], Awaitable[None]]
 
@@ -31,6 +31,7 @@ REPEATABLE_WORKFLOWS: tuple[Workflow, ...] = (
     content.manage_media,
     content.review_guest_photos,
     exchange.answer_note,
+    routines.complete_routine,
     messages.receive_message,
     accounts.add_family_member,
     accounts.replace_senior_device,

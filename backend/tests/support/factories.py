@@ -62,30 +62,30 @@ async def insert_group(unit_of_work, time_zone="America/Toronto", country="CA", 
 
 class AccountFactory:
     def __init__(self, runtime, build_client):
-        self._runtime = runtime
+        self.runtime = runtime
         self._build_client = build_client
 
     async def insert_rows(self, *rows):
-        async with open_unit_of_work(self._runtime) as unit_of_work:
+        async with open_unit_of_work(self.runtime) as unit_of_work:
             for row in rows:
                 unit_of_work.session.add(row)
                 await unit_of_work.session.flush()
 
     async def update_row(self, model, row_id, **values):
-        async with open_unit_of_work(self._runtime) as unit_of_work:
+        async with open_unit_of_work(self.runtime) as unit_of_work:
             row = await unit_of_work.session.get_one(model, row_id)
             for name, value in values.items():
                 setattr(row, name, value)
 
     async def create_user(self, **user_values):
         """Create a signed-in user, who has not enrolled unless user_values say so."""
-        async with open_unit_of_work(self._runtime) as unit_of_work:
+        async with open_unit_of_work(self.runtime) as unit_of_work:
             user = await insert_user(unit_of_work, user_values)
             return await self._start_session(unit_of_work, user)
 
     async def create_session(self, user):
         """Sign a User or an Account in on one more device."""
-        async with open_unit_of_work(self._runtime) as unit_of_work:
+        async with open_unit_of_work(self.runtime) as unit_of_work:
             return await self._start_session(unit_of_work, user)
 
     async def create_member(self, group_id, **user_values):
@@ -93,7 +93,7 @@ class AccountFactory:
 
     async def create_owner(self, **owner_values):
         """Create a family member who is alone in a new group."""
-        async with open_unit_of_work(self._runtime) as unit_of_work:
+        async with open_unit_of_work(self.runtime) as unit_of_work:
             _, owner = await insert_group(unit_of_work, **owner_values)
             return await self._start_session(unit_of_work, owner)
 
@@ -105,7 +105,7 @@ class AccountFactory:
 
     async def create_household(self, **owner_values):
         """Create a group with its owner, another family member and a paired senior."""
-        async with open_unit_of_work(self._runtime) as unit_of_work:
+        async with open_unit_of_work(self.runtime) as unit_of_work:
             group, owner = await insert_group(unit_of_work, **owner_values)
             relative = await insert_user(unit_of_work, RELATIVE_VALUES | {"group_id": group.id})
             senior = await insert_user(unit_of_work, SENIOR_VALUES | {"group_id": group.id})

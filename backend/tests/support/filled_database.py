@@ -1,9 +1,12 @@
+from datetime import timedelta
 from uuid import uuid4
+from zoneinfo import ZoneInfo
 
 from app.clock import get_current_time
 from app.models.media.pending_erasure import PendingErasure
 from app.models.messages.withheld_number import WithheldNumber
 from app.models.user import User
+from dev.routine_misses import report_past_occurrences
 from tests.accounts.requests import create_invite, create_pairing_code
 from tests.care.requests import change_settings
 from tests.exchange.requests import save_note, send_voice_reply
@@ -17,6 +20,7 @@ from tests.messages.requests import (
     fetch_messages,
 )
 from tests.privacy.household_content import create_core_content
+from tests.routines.requests import save_routine
 
 RELATIVE_NAME = "Bartholomew"
 
@@ -54,4 +58,7 @@ async def fill_every_table(factory, household, build_client, connect_socket):
     await accept_named_senders_only(relative)
     await send_voice_reply(household.senior, noteId=(await save_note(relative))["id"])
     await change_settings(owner, fontScale=150)
+    overdue_time = get_current_time().astimezone(ZoneInfo("America/Toronto")) - timedelta(hours=3)
+    routine = await save_routine(relative, timeOfDay=f"{overdue_time:%H:%M}")
+    await report_past_occurrences(factory.runtime, routine["id"])
     return guest

@@ -546,6 +546,77 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/routines": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Routines */
+        get: operations["list_routines"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/routines/{routine_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Routine */
+        get: operations["get_routine"];
+        /** Put Routine */
+        put: operations["put_routine"];
+        post?: never;
+        /** Delete Routine */
+        delete: operations["delete_routine"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/routine-completions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Routine Completions */
+        get: operations["list_routine_completions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/routine-completions/{completion_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Put Routine Completion */
+        put: operations["put_routine_completion"];
+        post?: never;
+        /** Delete Routine Completion */
+        delete: operations["delete_routine_completion"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/calls": {
         parameters: {
             query?: never;
@@ -1527,6 +1598,7 @@ export interface components {
             hasReaction: boolean;
             call: components["schemas"]["CallRead"] | null;
             notification: components["schemas"]["NotificationRead"] | null;
+            routine: components["schemas"]["ActivityRoutineRead"] | null;
             /**
              * Details
              * @default {}
@@ -1539,13 +1611,29 @@ export interface components {
          * ActivityKind
          * @enum {string}
          */
-        ActivityKind: "acknowledgement" | "voice" | "call_request" | "story_view" | "call" | "notification" | "settings_change";
+        ActivityKind: "acknowledgement" | "voice" | "call_request" | "story_view" | "call" | "notification" | "settings_change" | "routine_done" | "routine_missed";
         /** ActivityList */
         ActivityList: {
             /** Items */
             items: components["schemas"]["ActivityItemRead"][];
             /** Nextcursor */
             nextCursor: string | null;
+        };
+        /** ActivityRoutineRead */
+        ActivityRoutineRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Title */
+            title: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            missReason: components["schemas"]["MissReason"] | null;
         };
         /** AlbumList */
         AlbumList: {
@@ -2159,6 +2247,11 @@ export interface components {
             /** Mediaurls */
             readonly mediaUrls: string[];
         };
+        /**
+         * MissReason
+         * @enum {string}
+         */
+        MissReason: "no_answer" | "device_offline";
         /** NoteList */
         NoteList: {
             /** Items */
@@ -2289,7 +2382,7 @@ export interface components {
          * @description Selects a notification's icon, and the screen that it opens.
          * @enum {string}
          */
-        NotificationKind: "story" | "reaction" | "guest_photos" | "device_alert" | "device_recovery" | "voice_reply" | "call_request";
+        NotificationKind: "story" | "reaction" | "guest_photos" | "device_alert" | "device_recovery" | "voice_reply" | "call_request" | "routine_missed" | "routine_done";
         /** NotificationList */
         NotificationList: {
             /** Items */
@@ -2682,6 +2775,134 @@ export interface components {
          * @enum {string}
          */
         Role: "senior" | "family";
+        /** RoutineCompletionList */
+        RoutineCompletionList: {
+            /** Items */
+            items: components["schemas"]["RoutineCompletionRead"][];
+        };
+        /** RoutineCompletionRead */
+        RoutineCompletionRead: {
+            /**
+             * Routineid
+             * Format: uuid
+             */
+            routineId: string;
+            /**
+             * Date
+             * Format: date
+             * @description The date of the occurrence, in the group's time zone.
+             */
+            date: string;
+            /**
+             * Completedat
+             * Format: date-time
+             */
+            completedAt: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Memberid
+             * @description Who marked it done; null for a deleted account.
+             */
+            memberId: string | null;
+        };
+        /** RoutineCompletionWrite */
+        RoutineCompletionWrite: {
+            /**
+             * Routineid
+             * Format: uuid
+             */
+            routineId: string;
+            /**
+             * Date
+             * Format: date
+             * @description The date of the occurrence, in the group's time zone.
+             */
+            date: string;
+            /**
+             * Completedat
+             * Format: date-time
+             */
+            completedAt: string;
+        };
+        /** RoutineList */
+        RoutineList: {
+            /** Items */
+            items: components["schemas"]["RoutineRead"][];
+        };
+        /** RoutineRead */
+        RoutineRead: {
+            /** Title */
+            title: string;
+            /** Note */
+            note: string | null;
+            /** Timeofday */
+            timeOfDay: string;
+            /** Days */
+            days: number[];
+            /**
+             * Enabled
+             * @default true
+             */
+            enabled: boolean;
+            /**
+             * Alertswhenmissed
+             * @default true
+             */
+            alertsWhenMissed: boolean;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Version */
+            version: number;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Activesince
+             * Format: date-time
+             * @description An earlier occurrence is not prompted.
+             */
+            activeSince: string;
+        };
+        /** RoutineWrite */
+        RoutineWrite: {
+            /** Title */
+            title: string;
+            /** Note */
+            note?: string | null;
+            /** Timeofday */
+            timeOfDay: string;
+            /** Days */
+            days: number[];
+            /**
+             * Enabled
+             * @default true
+             */
+            enabled: boolean;
+            /**
+             * Alertswhenmissed
+             * @default true
+             */
+            alertsWhenMissed: boolean;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Baseversion
+             * @description The version that the client last saw, or 0 for a row that it creates.
+             */
+            baseVersion?: number | null;
+        };
         /** ScheduleList */
         ScheduleList: {
             /** Items */
@@ -4554,6 +4775,228 @@ export interface operations {
             header?: never;
             path: {
                 schedule_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    list_routines: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RoutineList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    get_routine: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                routine_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RoutineRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    put_routine: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                routine_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RoutineWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RoutineRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    delete_routine: {
+        parameters: {
+            query?: {
+                /** @description The version that the client last saw, or 0 for a row that it creates. */
+                baseVersion?: number | null;
+            };
+            header?: never;
+            path: {
+                routine_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    list_routine_completions: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RoutineCompletionList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    put_routine_completion: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                completion_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RoutineCompletionWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RoutineCompletionRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    delete_routine_completion: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                completion_id: string;
             };
             cookie?: never;
         };

@@ -25,6 +25,8 @@ class ActivityKind(StrEnum):
     CALL = auto()
     NOTIFICATION = auto()
     SETTINGS_CHANGE = auto()
+    ROUTINE_DONE = auto()
+    ROUTINE_MISSED = auto()
 
 
 class ActivityEntry(GroupScoped):

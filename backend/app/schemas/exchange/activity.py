@@ -5,9 +5,11 @@ from uuid import UUID
 from pydantic import Field
 
 from app.models.exchange.activity_entry import ActivityKind
+from app.models.routines.routine_miss import MissReason
 from app.models.senior_device import DeviceHealth
 from app.schemas.base import ApiModel
 from app.schemas.call import CallRead
+from app.schemas.fields import CalendarDate
 from app.schemas.media.media_item import MediaItemRead
 from app.schemas.notification import NotificationRead
 from app.schemas.page import PageRequest
@@ -15,6 +17,13 @@ from app.schemas.page import PageRequest
 
 class ActivityPageRequest(PageRequest):
     cursor: Annotated[str, Field(pattern=r"^[0-9]{1,17}-[0-9a-f]{32}$")] | None = None
+
+
+class ActivityRoutineRead(ApiModel):
+    id: UUID
+    title: str
+    date: CalendarDate
+    miss_reason: MissReason | None = None
 
 
 class ActivityItemRead(ApiModel):
@@ -34,6 +43,7 @@ class ActivityItemRead(ApiModel):
     has_reaction: bool = False
     call: CallRead | None = None
     notification: NotificationRead | None = None
+    routine: ActivityRoutineRead | None = None
     details: dict[str, Any] = Field(default={})
 
 

@@ -12,6 +12,7 @@ from app.models.exchange.activity_entry import ActivityKind
 from app.models.exchange.follow_up import FollowUp
 from app.models.exchange.reply import Reply
 from app.models.group import Group
+from app.models.routines.routine_completion import RoutineCompletion
 from app.models.senior_device import DeviceHealth, SeniorDevice
 from app.models.stories.play_log import PlayLog, PlayTrigger
 from app.schemas.exchange.activity import (
@@ -36,10 +37,12 @@ from app.services.exchange.follow_up_service import (
     MAX_OPEN_ITEM_COUNT,
     list_follow_ups,
 )
+from app.services.routines.activity_sources import list_completion_items, list_miss_items
 from app.unit_of_work import UnitOfWork
 
 FOLLOW_UP_SOURCES = (list_reply_items, list_call_items)
-TODAY_SOURCES = (*FOLLOW_UP_SOURCES, list_story_view_items, list_entry_items)
+ROUTINE_SOURCES = (list_completion_items, list_miss_items)
+TODAY_SOURCES = (*FOLLOW_UP_SOURCES, *ROUTINE_SOURCES, list_story_view_items, list_entry_items)
 HISTORY_SOURCES = (*TODAY_SOURCES, list_notification_items)
 
 MAX_TODAY_ITEM_COUNT = 50
@@ -115,7 +118,7 @@ async def _fetch_device_health(unit_of_work: UnitOfWork, group: Group) -> Device
 
 
 async def _fetch_last_touch_time(unit_of_work: UnitOfWork, group: Group) -> datetime | None:
-    """A play or a reply counts too: a 1.1.0 device reports no touch, nor does a spoken answer."""
+    """A play or an answer counts too: a 1.1.0 device reports no touch, nor does a spoken one."""
     if group.senior_user_id is None:
         return None
     reported_time = select_device(group).with_only_columns(SeniorDevice.last_touch_at)
@@ -127,7 +130,11 @@ async def _fetch_last_touch_time(unit_of_work: UnitOfWork, group: Group) -> date
         PlayLog.device_user_id == group.senior_user_id,
         PlayLog.trigger != PlayTrigger.GUIDED,
     )
-    subqueries = (query.scalar_subquery() for query in (reported_time, reply_time, play_time))
+    completion_time = select(func.max(RoutineCompletion.completed_at)).filter_by(
+        group_id=group.id, member_id=group.senior_user_id
+    )
+    queries = (reported_time, reply_time, play_time, completion_time)
+    subqueries = (query.scalar_subquery() for query in queries)
     last_touch_time: datetime | None = await unit_of_work.session.scalar(
         select(func.greatest(*subqueries))
     )

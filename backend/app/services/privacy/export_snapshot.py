@@ -38,7 +38,9 @@ from app.services.privacy.exchange_export import (
     list_reply_exports,
     name_recordings,
 )
+from app.services.privacy.routine_export import list_completion_exports
 from app.services.resource_service import select_resources
+from app.services.routines.routine_service import list_routines
 from app.services.stories.slide_queries import SLIDES
 from app.services.stories.story_read_service import AUTHOR_NAME
 from app.unit_of_work import UnitOfWork
@@ -89,6 +91,8 @@ async def load_export_snapshot(unit_of_work: UnitOfWork, group: Group) -> Export
             "notes.json": NoteExportList(items=notes),
             "notice-cards.json": NoticeCardList(items=cards.all()),
             "replies.json": ReplyExportList(items=replies),
+            "routine-completions.json": await list_completion_exports(unit_of_work, group.id),
+            "routines.json": await list_routines(unit_of_work, group.id),
             "schedules.json": ScheduleList(items=schedules.all()),
         },
     )
