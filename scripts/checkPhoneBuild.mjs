@@ -5,14 +5,22 @@ import path from 'node:path';
 import { execa } from 'execa';
 import { OFFLINE_EXPO_ENVIRONMENT } from './expo.mjs';
 import { MOBILE_DIRECTORY, ROOT_DIRECTORY } from './paths.mjs';
+import { readNativeProjects } from './prebuild.mjs';
 
 const EXPORT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
 const FORBIDDEN_SOURCE_PATTERN =
   /^\/(dev|e2e|mobile\/test)\/|node_modules\/(@solid-design-system|@testing-library|idb-keyval|react-native-web)\//;
 const LOCAL_MODULE_NAMES = {
   apple: ['backup-exclusion', 'call-capabilities', 'on-device-speech', 'screen-pinning'],
-  android: ['ongoing-call', 'screen-pinning'],
+  android: ['home-app', 'ongoing-call', 'screen-pinning'],
 };
+const ENTITLEMENT_KEYS = ['aps-environment'];
+const HERMESC_PATH = path.join(
+  ROOT_DIRECTORY,
+  'node_modules/hermes-compiler/hermesc',
+  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
+  'hermesc',
+);
 const MANIFEST_PERMISSION_PATTERN = /<uses-permission[^>]*android:name="([^"]+)"/g;
 
 const runCommand = execa({
@@ -34,7 +42,7 @@ function assertSameMembers(actual, expected, subject) {
   );
 }
 
-function checkIosPermissions(infoPlist) {
+function checkIosPermissions(infoPlist, frenchStrings) {
   const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
   const englishTexts = readJson('locales/en.json').ios;
   const frenchTexts = readJson('locales/fr.json').ios;
@@ -43,10 +51,11 @@ function checkIosPermissions(infoPlist) {
   for (const key of usageKeys) {
     assert.equal(infoPlist[key], englishTexts[key], `A config plugin replaced the text of ${key}`);
     assert.notEqual(frenchTexts[key], englishTexts[key], `${key} is not translated`);
+    assert(frenchStrings.includes(frenchTexts[key]), `fr.lproj/InfoPlist.strings lacks ${key}`);
   }
 }
 
-// Gradle merges each library's manifest into the app's; introspection does not.
+// Gradle merges each library's manifest into the app's; prebuild does not.
 function listLibraryPermissions() {
   return Object.keys(readJson('package.json').dependencies)
     .map((name) =>
@@ -68,14 +77,26 @@ function checkAndroidPermissions(manifest) {
   assertSameMembers(mergedPermissions, permissions, 'Android permissions');
 }
 
-async function checkPermissions() {
-  const { stdout } = await runCommand`expo config --type introspect --json`;
-  const { ios, android } = JSON.parse(stdout)._internal.modResults;
-  checkIosPermissions(ios.infoPlist);
+function checkIosProject({ infoPlist, entitlements, frenchStrings }) {
+  checkIosPermissions(infoPlist, frenchStrings);
+  // A build made with Xcode 27 closes at launch without it.
+  assert(infoPlist.UIApplicationSceneManifest, 'Info.plist lacks UIApplicationSceneManifest');
   // Without `voip`, only an iPad with Stage Manager keeps its camera in split view.
-  assertSameMembers(ios.infoPlist.UIBackgroundModes, ['audio', 'voip'], 'UIBackgroundModes');
-  checkAndroidPermissions(android.manifest.manifest);
-  console.log('Permissions match app.json and have English and French texts');
+  assertSameMembers(infoPlist.UIBackgroundModes, ['audio', 'voip'], 'UIBackgroundModes');
+  assertSameMembers(Object.keys(entitlements), ENTITLEMENT_KEYS, 'Entitlements');
+  console.log('The iOS project has its scene manifest, entitlements and texts in both languages');
+}
+
+function checkAndroidProject({ manifest }) {
+  checkAndroidPermissions(manifest);
+  const [application] = manifest.application;
+  assert.equal(application.$['android:allowBackup'], 'false', 'android:allowBackup must be false');
+  // The home activity is in modules/home-app, where it is disabled by default.
+  assert(
+    !JSON.stringify(application).includes('android.intent.category.HOME'),
+    'The application manifest makes every installation a home app',
+  );
+  console.log('The Android manifest has the permissions of app.json, and no backup');
 }
 
 async function checkAutolinking([platform, moduleNames]) {
@@ -88,7 +109,16 @@ async function checkAutolinking([platform, moduleNames]) {
   console.log(`Autolinking resolves ${moduleNames.join(' and ')} for ${platform}`);
 }
 
-function checkBundle(platform) {
+async function compileBundle(bundlePath) {
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    console.log(`Not compiled: hermes-compiler has no hermesc for linux ${process.arch}`);
+    return;
+  }
+  await runCommand`${HERMESC_PATH} -w -O0 -emit-binary -out ${bundlePath}.hbc ${bundlePath}`;
+  console.log(`hermesc compiles ${path.basename(bundlePath)}`);
+}
+
+async function checkBundle(platform) {
   const bundleDirectory = path.join(EXPORT_DIRECTORY, '_expo/static/js', platform);
   const sourceMapName = readdirSync(bundleDirectory).find((name) => name.endsWith('.map'));
   const { sources } = readJson(path.join(bundleDirectory, sourceMapName));
@@ -96,10 +126,13 @@ function checkBundle(platform) {
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
   assertSameMembers(forbiddenSources, [], `Dev or test code in the ${platform} bundle`);
   console.log(`The ${platform} bundle has ${sources.length} modules and no dev or test code`);
+  await compileBundle(path.join(bundleDirectory, path.basename(sourceMapName, '.map')));
 }
 
-await checkPermissions();
+const nativeProjects = await readNativeProjects();
+checkIosProject(nativeProjects);
+checkAndroidProject(nativeProjects);
 await Promise.all(Object.entries(LOCAL_MODULE_NAMES).map(checkAutolinking));
 await runCommand`expo export --platform ios --platform android --no-bytecode --no-minify
   --source-maps --output-dir ${EXPORT_DIRECTORY}`;
-['ios', 'android'].forEach(checkBundle);
+await Promise.all(['ios', 'android'].map(checkBundle));
