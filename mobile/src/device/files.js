@@ -4,10 +4,6 @@ import { logWarning } from '../utils/logWarning';
 
 const STAGING_DIRECTORY = 'staging';
 
-// An iOS background session survives the screen locking, but waits instead of reporting a network
-// error. Only uploads that take long use one.
-const MIN_BACKGROUND_UPLOAD_BYTES = 20 * 1024 * 1024;
-
 /**
  * `uri` is valid for this launch only, because iOS moves the app's container: persist `path`.
  * @typedef {{name: string, path: string, uri: string, byteSize: number}} FileEntry
@@ -42,7 +38,8 @@ async function uploadFile({ url, path, mimeType, fields, headers, onProgress, si
   }
   const { status, body } = await file.upload(url, {
     uploadType: UploadType.MULTIPART,
-    sessionType: file.size >= MIN_BACKGROUND_UPLOAD_BYTES ? 'background' : 'foreground',
+    // On iOS it survives the screen locking, and waits for a network instead of reporting an error.
+    sessionType: 'background',
     fieldName: 'file',
     mimeType,
     parameters: fields,

@@ -30,6 +30,7 @@ import {
   ProfileLocaleSync,
   PurchaseRecovery,
 } from './background/serverSync';
+import UploadGuard from './background/UploadGuard';
 import PromptOutlet from './PromptOutlet';
 import RefetchingBoundary from './RefetchingBoundary';
 import ScreenStack from './ScreenStack';
@@ -67,6 +68,7 @@ function BackgroundComponents() {
       <PinnedMode />
       <KeepAwake />
       {!isSenior && <HomeRoleRelease />}
+      <UploadGuard />
       <PlayLogger />
       <ProfileLocaleSync />
       <PurchaseRecovery />

@@ -91,7 +91,7 @@ test('uploadFile sends a multipart request', async () => {
   await files.uploadFile(UPLOAD_REQUEST);
   expect(upload.mock.calls[0][1]).toMatchObject({
     uploadType: UploadType.MULTIPART,
-    sessionType: 'foreground',
+    sessionType: 'background',
     fieldName: 'file',
     parameters: { id: '1' },
   });

@@ -25,6 +25,9 @@ export default {
     deleted: 'Story deleted',
   },
   status: {
+    keepOpen: 'Keep Veranda open until it’s sent.',
+    interruptedTitle: 'Not everything is sent yet',
+    interruptedMessage: 'Open Veranda to finish sending.',
     sending: { one: 'Sending, 1 to go', other: 'Sending, {{count}} to go' },
     rejected: {
       zero: 'Not sent. {{reason}}',

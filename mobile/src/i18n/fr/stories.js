@@ -28,6 +28,9 @@ export default {
     deleted: 'Histoire supprimée',
   },
   status: {
+    keepOpen: 'Laissez Veranda à l’écran jusqu’à la fin de l’envoi.',
+    interruptedTitle: 'L’envoi n’est pas terminé',
+    interruptedMessage: 'Ouvrez Veranda pour le terminer.',
     sending: { one: 'Envoi en cours, encore 1', other: 'Envoi en cours, encore {{count}}' },
     rejected: {
       zero: 'Échec de l’envoi. {{reason}}',

@@ -12,6 +12,7 @@ import {
 } from '../../store/uploadsSlice';
 import { isOrphanedUpload } from '../../utils/albums/itemStatus';
 import { DRAFT_KEY_PREFIX } from '../../utils/stories/storyDraft';
+import { runOnAbort } from '../../utils/taskScheduling';
 import { createAlbum } from '../media/albumWrites';
 import { importMediaFile, queueUploads } from '../media/uploadWrites';
 import { deleteRow, findLatestRow, saveRow } from '../outbox/outboxWrites';
@@ -41,12 +42,13 @@ const GALLERY_ALBUM = { source: 'local' };
 async function importSlides(
   runtime,
   { slides: draftSlides, sourceAlbum = GALLERY_ALBUM },
-  onProgress,
+  { onProgress, signal },
 ) {
   const slides = [];
   const importedItems = [];
   const failures = [];
   for (const [index, { sourceItem, ...slide }] of draftSlides.entries()) {
+    if (signal.aborted) break;
     if (!sourceItem) {
       slides.push(slide);
       continue;
@@ -60,7 +62,7 @@ async function importSlides(
     } catch (error) {
       failures.push({ sourceItem, code: error.code ?? 'file_missing' });
     }
-    onProgress?.((index + 1) / draftSlides.length);
+    if (!signal.aborted) onProgress?.((index + 1) / draftSlides.length);
   }
   return { slides, importedItems, failures };
 }
@@ -145,13 +147,24 @@ async function resolveUploadAlbumId(runtime, { albumId, title }) {
 
 /**
  * Queues a story with its files, which join no group album. Resolves once all of it is on disk, and rejects with
- * DeviceStorageError. `story` is null, and nothing is queued, when no slide's file was readable.
+ * DeviceStorageError. `story` is null, and nothing is queued, when no slide's file was readable
+ * or options.signal aborted during the copying.
  * @param {StoryDraft} draft
- * @param {{onProgress?: (fraction: number) => void}} [options] Reports the copying of files.
+ * @param {{onProgress?: (fraction: number) => void, signal?: AbortSignal}} [options]
  * @returns {Promise<{story: object | null, failures: {sourceItem: object, code: string}[]}>}
  */
-export async function saveStory(runtime, draft, { onProgress } = {}) {
-  const { slides, importedItems, failures } = await importSlides(runtime, draft, onProgress);
+export async function saveStory(
+  runtime,
+  draft,
+  { onProgress, signal = new AbortController().signal } = {},
+) {
+  // A download from iCloud cannot be stopped, so an abort does not wait for it.
+  const importResult = await Promise.race([
+    importSlides(runtime, draft, { onProgress, signal }),
+    new Promise((resolve) => runOnAbort(signal, resolve)),
+  ]);
+  if (signal.aborted) return { story: null, failures: [] };
+  const { slides, importedItems, failures } = importResult;
   if (slides.length === 0) return { story: null, failures };
 
   const storyId = draft.id ?? runtime.services.generateUuid();

@@ -129,6 +129,18 @@ describe('saving twelve photos of which two are not on the device', () => {
   });
 });
 
+test('Cancel during a slow copy returns to the editor and sends nothing', async () => {
+  const { server, services } = await renderNewStory();
+  await composeGalleryStory();
+  services.photoSources.local.resolveItemFile = () => new Promise(() => {});
+  await pressControl('Save story');
+
+  await pressControl('Cancel');
+
+  expect(await screen.findByRole('button', { name: 'Save story' })).toBeEnabled();
+  expect(server.getRequests('PUT /albums/:id')).toEqual([]);
+});
+
 test('a story with no readable photo stays in the editor', async () => {
   const { services } = await renderNewStory();
   const externalRefs = buildSourceItems(12).map(({ externalRef }) => externalRef);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
@@ -12,7 +12,7 @@ import { useDraftStorage, useDraftStore } from './useEditorDraft';
  * saveDraftStory(storyDraft) queues the story, deletes its draft and opens the Story List. If some
  * files were unreadable, `report` is `{story, skippedSlides}` until closeReport() is called; its
  * `story` is null when all were, and the draft is then kept. `copiedFraction` is null unless
- * files are being copied.
+ * files are being copied, which cancelSaving() stops.
  */
 export function useSaveDraftStory() {
   const navigation = useNavigation();
@@ -26,6 +26,7 @@ export function useSaveDraftStory() {
   const [copiedFraction, setCopiedFraction] = useState(null);
   const [isSaved, setIsSaved] = useState(false);
   const [report, setReport] = useState(null);
+  const controllerRef = useRef(null);
 
   function showSavedStory(story) {
     showSnackbar({ message: translate('stories.details.saved') });
@@ -34,9 +35,10 @@ export function useSaveDraftStory() {
 
   const [saveDraftStory, isPending] = useAsyncAction(async (storyDraft) => {
     if (storyDraft.slides.some(({ sourceItem }) => sourceItem)) setCopiedFraction(0);
+    controllerRef.current = new AbortController();
     const { story, failures } = await saveStory(
       { ...storyDraft, id: needsNewId ? undefined : storyDraft.id },
-      { onProgress: setCopiedFraction },
+      { onProgress: setCopiedFraction, signal: controllerRef.current.signal },
     );
     if (story) await clearDraft();
     setIsSaved(Boolean(story));
@@ -45,7 +47,7 @@ export function useSaveDraftStory() {
       return { ...storyDraft.slides[index], index, code };
     });
     if (skippedSlides.length > 0) setReport({ story, skippedSlides });
-    else showSavedStory(story);
+    else if (story) showSavedStory(story);
   });
 
   function closeReport() {
@@ -57,6 +59,7 @@ export function useSaveDraftStory() {
   const isSaving = isPending || isSaved;
   return {
     saveDraftStory,
+    cancelSaving: () => controllerRef.current.abort(),
     isSaving,
     copiedFraction: isSaving ? copiedFraction : null,
     report,

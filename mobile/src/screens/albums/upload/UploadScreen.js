@@ -15,7 +15,6 @@ import { useUploadPicker } from '../../../hooks/albums/useUploadPicker';
 import { useSyncStatus } from '../../../hooks/sync/useSyncStatus';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
-import { useKeepAwake } from '../../../hooks/ui/useKeepAwake';
 import { useKeyedState } from '../../../hooks/ui/useKeyedState';
 import { spacing } from '../../../theme';
 import { countUploads } from '../../../utils/albums/itemStatus';
@@ -56,7 +55,6 @@ export default function UploadScreen({ navigation, route }) {
   const [hasAlbumError, setHasAlbumError] = useKeyedState(albumId, false);
   const hasUploads = uploads.length > 0;
   // A locked phone suspends the app, and its uploads with it.
-  useKeepAwake('upload', isOnline && countUploads(uploads, 'queued') > 0);
 
   const pickButtonProps = {
     icon: 'images',

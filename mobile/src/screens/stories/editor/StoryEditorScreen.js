@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { EmptyState, ProgressBar, QueryState, ScreenFrame } from '../../../components';
+import { Button, EmptyState, ProgressBar, QueryState, ScreenFrame } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import {
   EditorDraftProvider,
@@ -17,11 +17,22 @@ import SkippedSlidesReport from './SkippedSlidesReport';
 import SourceStep from './SourceStep';
 
 /** Replaces the editor while files are copied, because an edit made meanwhile would be lost. */
-function SavingProgress({ fraction }) {
-  const title = useLocale().translate('stories.details.saving');
+function SavingProgress({ fraction, onCancel }) {
+  const { translate } = useLocale();
+  const title = translate('stories.details.saving');
   useAndroidBack(true);
   return (
-    <ScreenFrame body="fixed">
+    <ScreenFrame
+      body="fixed"
+      footer={
+        <Button
+          variant="outline"
+          label={translate('common.cancel')}
+          isDisabled={fraction === 1}
+          onPress={onCancel}
+        />
+      }
+    >
       <EmptyState icon="images" title={title}>
         <ProgressBar label={title} fraction={fraction} style={styles.bar} />
       </EmptyState>
@@ -51,7 +62,9 @@ function EditorSteps() {
   const showOwnAlbum = () => setStep({ name: 'photos', album: store.getState().album });
 
   if (saving.report) return <SkippedSlidesReport {...saving.report} onClose={saving.closeReport} />;
-  if (saving.copiedFraction !== null) return <SavingProgress fraction={saving.copiedFraction} />;
+  if (saving.copiedFraction !== null) {
+    return <SavingProgress fraction={saving.copiedFraction} onCancel={saving.cancelSaving} />;
+  }
   if (name === 'source') {
     return (
       <SourceStep

@@ -1,4 +1,4 @@
-import { Banner, IconText, ProgressBar, SyncBadge } from '../../../components';
+import { Banner, IconText, ProgressBar, ScaledText, SyncBadge } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
@@ -22,6 +22,9 @@ function PendingStatus({ story: { id, pendingUploadCount } }) {
         {label}
       </IconText>
       <ProgressBar label={label} fraction={fraction} />
+      <ScaledText variant="secondary" color="secondaryText">
+        {translate('stories.status.keepOpen')}
+      </ScaledText>
     </>
   );
 }

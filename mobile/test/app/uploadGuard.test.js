@@ -1,0 +1,50 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { useStoryActions } from '../../src/hooks/stories/useStoryActions';
+import UploadGuard from '../../src/navigation/background/UploadGuard';
+import { buildSourceItems } from '../standIns/photos';
+import { advanceTime } from '../support/dataRuntime';
+import { setAppState } from '../support/playback';
+import { renderScreen } from '../support/renderScreen';
+
+/** Saves a story whose upload does not end until releaseResponse() is called. */
+async function startStoryUpload() {
+  let storyActions;
+  function StoryActionsProbe() {
+    storyActions = useStoryActions();
+    return <UploadGuard />;
+  }
+  const app = await renderScreen({ element: <StoryActionsProbe /> });
+  const releaseResponse = app.device.holdNextResponse('POST /albums/:id/media');
+  const slides = buildSourceItems(1).map((sourceItem) => ({ sourceItem }));
+  await act(() => storyActions.saveStory({ title: 'Lunch', mode: 'photo', slides }));
+  await advanceTime();
+  return { ...app, releaseResponse };
+}
+
+test('the screen stays on until a saved story has been sent', async () => {
+  const { services, releaseResponse } = await startStoryUpload();
+  expect(services.keepAwake.getActiveTags()).toEqual(['upload']);
+
+  releaseResponse();
+
+  await waitFor(() => expect(services.keepAwake.getActiveTags()).toEqual([]));
+});
+
+test('leaving the app during an upload shows a notification', async () => {
+  const { services } = await startStoryUpload();
+
+  await setAppState('background');
+
+  expect(services.notifications.presentedNotifications).toMatchObject([
+    { title: 'Not everything is sent yet' },
+  ]);
+});
+
+test('the notification goes when the upload ends in the background', async () => {
+  const { services, releaseResponse } = await startStoryUpload();
+  await setAppState('background');
+
+  releaseResponse();
+
+  await waitFor(() => expect(services.notifications.presentedNotifications).toEqual([]));
+});
