@@ -68,11 +68,13 @@ function useBestSource(mediaItem, requestedVariant) {
  * Resolves a media item, an upload or a member's photo to a local file, else to its signed URL.
  * Pass onError to the image or player: it moves on to the next source and renews an expired URL.
  * A source is kept until then, so that a finished download or a new signature neither reloads a
- * picture nor restarts playback. `uri` is null while no source works.
+ * picture nor restarts playback. `uri` is null while no source works. `isRendition` is false for a
+ * camera's original, which must not be decoded at its full size.
  * @param {'thumbnail' | 'display' | 'poster'} variant The poster of a photo is its display.
- * @returns {{uri: string | null, cacheKey: string | undefined, onError: () => void}}
+ * @returns {{uri: string | null, cacheKey: string | undefined, isRendition: boolean, onError: () => void}}
  */
 export function useMediaSource(mediaItem, variant) {
+  const { localMedia } = useDataRuntime();
   const { source, mediaKey, isFallback, markFailed } = useBestSource(mediaItem, variant);
   const [activeSource, setActiveSource] = useKeyedState(mediaKey, isFallback ? null : source);
   if (!activeSource && !isFallback) setActiveSource(source);
@@ -83,5 +85,6 @@ export function useMediaSource(mediaItem, variant) {
     setActiveSource(null);
   }
 
-  return { uri, cacheKey, onError: handleError };
+  const isRendition = uri !== localMedia.findFile(mediaItem?.id, 'original')?.uri;
+  return { uri, cacheKey, isRendition, onError: handleError };
 }

@@ -28,8 +28,12 @@ function SlideView({
 }) {
   const { translate } = useLocale();
   const isMotionReduced = useReducedMotion();
-  const { onError, ...poster } = useMediaSource(slide.mediaItem, 'poster');
-  const { onError: onThumbnailError, ...thumbnail } = useMediaSource(slide.mediaItem, 'thumbnail');
+  const { onError, isRendition, ...poster } = useMediaSource(slide.mediaItem, 'poster');
+  const {
+    onError: onThumbnailError,
+    isRendition: isThumbnailRendition,
+    ...thumbnail
+  } = useMediaSource(slide.mediaItem, 'thumbnail');
   const source = slide.previewUri ? { uri: slide.previewUri } : poster;
 
   const geometry = computeGeometry(slide.mediaSize, frameSize);
@@ -59,6 +63,7 @@ function SlideView({
           accessibilityLabel=""
           source={thumbnail.uri ? thumbnail : source}
           blurRadius={BACKDROP_BLUR_RADIUS}
+          enforceEarlyResizing
           onError={onThumbnailError}
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
@@ -70,7 +75,9 @@ function SlideView({
               <Image
                 accessibilityLabel=""
                 source={source}
-                placeholder={thumbnail.uri ? thumbnail : null}
+                enforceEarlyResizing={!isRendition}
+                // iOS holds a placeholder at its full size, so an original is never one.
+                placeholder={thumbnail.uri && isThumbnailRendition ? thumbnail : null}
                 contentFit="contain"
                 placeholderContentFit="contain"
                 onError={onError}
