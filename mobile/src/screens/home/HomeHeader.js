@@ -1,15 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { LinkRow, RowGroup } from '../../components';
-import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
-import { useLocale } from '../../context/LocaleContext';
-import { useSession } from '../../context/SessionContext';
 import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
 import { useHomeTimeZone } from '../../hooks/home/useHomeTimeZone';
-import { useConflictCount } from '../../hooks/sync/useFailedWrites';
 import { spacing } from '../../theme';
-import TimeZoneNote from '../calendar/TimeZoneNote';
-import OfflineBanner from '../shared/OfflineBanner';
 import WeatherTile from '../weather/WeatherTile';
 import { ClockDate, ClockTime } from './Clock';
 import { usePaneWidth } from './HomePane';
@@ -17,25 +10,6 @@ import { usePaneWidth } from './HomePane';
 const WEATHER_TILE_WIDTH_EM = 5.2;
 // The pane widths from which the weather tile fits beside each element.
 const MIN_WIDTH_EM = { date: 13.5, regularClock: 16.4, largeClock: 22 };
-
-/** Opens this device's conflicts from the family's Home; nothing when there is none. */
-function ConflictsLink() {
-  const { translate } = useLocale();
-  const { openRoute } = useAppNavigation();
-  const count = useConflictCount();
-  if (count === 0) return null;
-
-  return (
-    <RowGroup>
-      <LinkRow
-        icon="swap-horizontal"
-        tone="warning"
-        title={translate('conflicts.link', { count })}
-        onPress={() => openRoute('Conflicts')}
-      />
-    </RowGroup>
-  );
-}
 
 function selectWeatherPosition({ widthEm, isTablet, isCentered }) {
   if (isCentered || widthEm < MIN_WIDTH_EM.date) return 'below';
@@ -47,31 +21,25 @@ function selectWeatherPosition({ widthEm, isTablet, isCentered }) {
 export default function HomeHeader({ isCentered, hasWeather }) {
   const { isTablet } = useLayout();
   const { em, gap } = useHomeMetrics();
-  const { isSenior } = useSession();
   const timeZone = useHomeTimeZone();
   const widthEm = usePaneWidth() / em;
   const weatherPosition = hasWeather && selectWeatherPosition({ widthEm, isTablet, isCentered });
   const tileProps = { timeZone, width: WEATHER_TILE_WIDTH_EM * em };
 
   return (
-    <>
-      <View style={[isCentered && styles.centeredHeader, { gap }]}>
-        <View style={styles.row}>
-          <View style={[styles.clock, isCentered && styles.centered]}>
-            <ClockTime timeZone={timeZone} isLarge={isCentered || isTablet} />
-            <View style={styles.row}>
-              <ClockDate timeZone={timeZone} isCentered={isCentered} />
-              {weatherPosition === 'besideDate' && <WeatherTile isCompact {...tileProps} />}
-            </View>
+    <View style={[isCentered && styles.centeredHeader, { gap }]}>
+      <View style={styles.row}>
+        <View style={[styles.clock, isCentered && styles.centered]}>
+          <ClockTime timeZone={timeZone} isLarge={isCentered || isTablet} />
+          <View style={styles.row}>
+            <ClockDate timeZone={timeZone} isCentered={isCentered} />
+            {weatherPosition === 'besideDate' && <WeatherTile isCompact {...tileProps} />}
           </View>
-          {weatherPosition === 'besideClock' && <WeatherTile {...tileProps} />}
         </View>
-        {!isSenior && <TimeZoneNote />}
-        {weatherPosition === 'below' && <WeatherTile timeZone={timeZone} />}
+        {weatherPosition === 'besideClock' && <WeatherTile {...tileProps} />}
       </View>
-      <OfflineBanner />
-      {!isSenior && <ConflictsLink />}
-    </>
+      {weatherPosition === 'below' && <WeatherTile timeZone={timeZone} />}
+    </View>
   );
 }
 
