@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { spacing } from '../../theme';
+import ListCell from './ListCell';
 import { useBodyLayout } from './ScreenFrame';
 
 // FlashList's default keeps the first visible row in position, which hides a row added above it.
@@ -31,6 +32,7 @@ export default function ScreenList({ hasTextFields = false, ...listProps }) {
       <FlashList
         tabIndex={0}
         contentContainerStyle={{ flexGrow, paddingHorizontal, paddingBottom }}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={ItemSeparator}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={UNANCHORED_POSITION}
