@@ -18,6 +18,8 @@ test('agenda', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: ['events'] });
   const page = await openDevice({ account: claire, timeZone: OTHER_TIME_ZONE });
   await openTab(page, translate('common.tabs.calendar'));
+  await tapMatchingButton(page, translate('calendar.strip.chooseMonth'));
+  await captureScreenVariants(page, 'calendar-months');
   await tapMatchingButton(page, translate('calendar.past.title'));
   await captureScreen(page, 'calendar-past');
   await tapMatchingButton(page, translate('common.back'));

@@ -2,35 +2,42 @@ import { useMemo, useState } from 'react';
 import { AddButton, Button, EmptyState, QueryState, ScreenFrame } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
-import { useEvents } from '../../hooks/calendar/useEvents';
-import { useUpcomingEvents } from '../../hooks/calendar/useUpcomingEvents';
-import {
-  AGENDA_PAGE_SIZE,
-  buildUpcomingItems,
-  computeNextRowLimit,
-} from '../../utils/calendar/agenda';
+import { useAgenda } from '../../hooks/calendar/useAgenda';
+import { listOccurrences } from '../../utils/calendar/occurrences';
+import { formatWallClockDate, getMonthStart } from '../../utils/calendar/wallClock';
 import AgendaList from './AgendaList';
+import DayStrip from './DayStrip';
+import MonthSheet from './MonthSheet';
 
 export default function CalendarScreen() {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
-  const { events } = useEvents();
-  const [maxCount, setMaxCount] = useState(AGENDA_PAGE_SIZE);
-  const { occurrences, nowMs, ...query } = useUpcomingEvents(maxCount);
-  const items = useMemo(
-    () => buildUpcomingItems(occurrences, nowMs, maxCount),
-    [occurrences, nowMs, maxCount],
+  const agenda = useAgenda();
+  const { events, query, days, nowMs, todayMs, selectedDayMs } = agenda;
+  const [sheetMonthIndex, setSheetMonthIndex] = useState(null);
+  const [nextOccurrence] = useMemo(
+    () => listOccurrences(events, { afterMs: nowMs, maxCount: 1 }),
+    [events, nowMs],
   );
-  const addAction = { icon: 'add', onPress: () => openRoute('EventEditor') };
+  const editorParams =
+    selectedDayMs === todayMs ? undefined : { startDate: formatWallClockDate(selectedDayMs) };
+  const addAction = { icon: 'add', onPress: () => openRoute('EventEditor', editorParams) };
 
-  const pastEventsButton = (
-    <Button
-      variant="text"
-      shape="compact"
-      icon="time-outline"
-      label={translate('calendar.past.shortTitle')}
-      aria-label={translate('calendar.past.title')}
-      onPress={() => openRoute('PastEvents')}
+  function selectMonth(monthIndex) {
+    setSheetMonthIndex(null);
+    agenda.jumpToDay(getMonthStart(monthIndex));
+  }
+
+  const strip = (
+    <DayStrip
+      key={agenda.jumpCount}
+      events={events}
+      firstDayMs={agenda.firstDayMs}
+      selectedDayMs={selectedDayMs}
+      todayMs={todayMs}
+      onSelectDay={agenda.selectDay}
+      onOpenMonths={setSheetMonthIndex}
+      onReturnToToday={() => agenda.jumpToDay(null)}
     />
   );
   const emptyState = (
@@ -39,9 +46,7 @@ export default function CalendarScreen() {
       title={translate('calendar.empty.title')}
       message={translate('calendar.empty.message')}
       action={{ ...addAction, label: translate('calendar.empty.action') }}
-    >
-      {events.length > 0 && pastEventsButton}
-    </EmptyState>
+    />
   );
 
   return (
@@ -50,13 +55,28 @@ export default function CalendarScreen() {
       action={<AddButton label={translate('common.add')} {...addAction} />}
       body="fixed"
     >
+      {sheetMonthIndex !== null && (
+        <MonthSheet
+          monthIndex={sheetMonthIndex}
+          onSelect={selectMonth}
+          onClose={() => setSheetMonthIndex(null)}
+        >
+          <Button
+            variant="text"
+            shape="compact"
+            icon="time-outline"
+            label={translate('calendar.past.title')}
+            onPress={() => openRoute('PastEvents')}
+          />
+        </MonthSheet>
+      )}
       <AgendaList
-        items={items}
+        days={days}
         nowMs={nowMs}
-        highlightsNext
-        headingAction={pastEventsButton}
+        nextOccurrence={nextOccurrence}
+        header={days.length > 0 && strip}
         ListEmptyComponent={<QueryState isEmpty query={query} emptyState={emptyState} />}
-        onEndReached={() => setMaxCount(computeNextRowLimit(items))}
+        onEndReached={agenda.loadMoreDays}
       />
     </ScreenFrame>
   );

@@ -1,34 +1,44 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GradientSurface, Icon, ScaledText, SurfaceCard, SyncBadge } from '../../components';
+import { BasePressable, Icon, IconTile, ScaledText, SyncBadge } from '../../components';
+import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useRowSyncStatus } from '../../hooks/sync/useRowSyncStatus';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
-import { radius, spacing } from '../../theme';
-import { describeDayPosition, describeTimeSpan } from '../../utils/calendar/occurrenceText';
+import { spacing } from '../../theme';
+import { isAnniversary } from '../../utils/calendar/agenda';
+import {
+  describeDayPosition,
+  describeRule,
+  describeTimeSpan,
+} from '../../utils/calendar/occurrenceText';
 import { hasReminder } from '../../utils/calendar/reminders';
 
-function selectIconName(occurrence) {
-  if (hasReminder(occurrence)) return 'notifications';
-  return occurrence.event.recurrence ? 'repeat' : 'chevron-forward';
+function selectTile(occurrence) {
+  if (isAnniversary(occurrence)) return { icon: 'gift', tone: 'danger' };
+  if (occurrence.event.recurrence) return { icon: 'repeat' };
+  return { icon: occurrence.allDay ? 'calendar' : 'time' };
 }
 
-/** An occurrence on the day dayMs. highlightLabel, such as "Next", puts it on the gradient. */
+function describeSeries({ event, isChanged }, locale) {
+  if (isChanged) return locale.translate('calendar.series.oneTimeChange');
+  return event.recurrence && describeRule(event, locale, true);
+}
+
+/** An occurrence on the day dayMs, as a row of a RowGroup. highlightLabel, such as "Next", tints it. */
 function OccurrenceRow({ occurrence, dayMs, highlightLabel, onPress }) {
   const locale = useLocale();
   const palette = usePalette();
+  const { shouldStack } = useLayout();
   const syncStatus = useRowSyncStatus(occurrence.event);
   const [{ width }, handleTextLayout] = useMeasuredSize();
   const { translate } = locale;
-  const { recurrence } = occurrence.event;
-  const recurrenceText = recurrence && translate(`calendar.recurrences.${recurrence}`);
-  const includesEndTime = Boolean(highlightLabel) || !recurrence;
   const details = [
     highlightLabel,
-    describeTimeSpan(occurrence, dayMs, locale, { includesEndTime }),
+    describeTimeSpan(occurrence, dayMs, locale, { includesEndTime: !occurrence.event.recurrence }),
     describeDayPosition(occurrence, dayMs, locale),
-    !highlightLabel && recurrenceText,
+    describeSeries(occurrence, locale),
   ];
   const detailText = details.filter(Boolean).join(' · ');
   const label = [
@@ -37,47 +47,47 @@ function OccurrenceRow({ occurrence, dayMs, highlightLabel, onPress }) {
     hasReminder(occurrence) && translate('calendar.reminder.label'),
     syncStatus && translate(`common.${syncStatus}`),
   ];
-  const detailColor = highlightLabel ? 'actionText' : 'secondaryText';
+  const detailProps = {
+    variant: 'secondary',
+    color: highlightLabel ? 'accentText' : 'secondaryText',
+    availableWidth: width,
+  };
 
   return (
-    <SurfaceCard
+    <BasePressable
       label={label.filter(Boolean).join(', ')}
-      style={[styles.card, highlightLabel && { borderWidth: 0, boxShadow: palette.actionShadow }]}
+      accessibilityHint={occurrence.note ?? undefined}
+      style={[styles.row, highlightLabel && { backgroundColor: palette.accentBackground }]}
       onPress={() => onPress(occurrence)}
     >
-      {highlightLabel ? (
-        <GradientSurface style={[StyleSheet.absoluteFill, styles.gradient]} />
-      ) : (
-        <View style={[styles.accentBar, { backgroundColor: palette.accentText }]} />
-      )}
+      {!shouldStack && <IconTile {...selectTile(occurrence)} />}
       <View onLayout={handleTextLayout} style={styles.text}>
-        <View style={highlightLabel && styles.reversed}>
-          <ScaledText
-            variant={highlightLabel ? 'heading' : 'body'}
-            weight="semibold"
-            color={highlightLabel ? 'actionText' : 'primaryText'}
-            availableWidth={width}
-          >
-            {occurrence.title}
+        <ScaledText weight="semibold" availableWidth={width}>
+          {occurrence.title}
+        </ScaledText>
+        <ScaledText {...detailProps}>{detailText}</ScaledText>
+        {occurrence.note ? (
+          <ScaledText numberOfLines={2} {...detailProps}>
+            {occurrence.note}
           </ScaledText>
-          <ScaledText variant="secondary" color={detailColor} availableWidth={width}>
-            {detailText}
-          </ScaledText>
-        </View>
+        ) : null}
         <SyncBadge status={syncStatus} style={styles.badge} />
       </View>
-      <Icon name={selectIconName(occurrence)} color={detailColor} />
-    </SurfaceCard>
+      {hasReminder(occurrence) && <Icon name="notifications" size={20} color={detailProps.color} />}
+    </BasePressable>
   );
 }
 
 export default memo(OccurrenceRow);
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 14 },
-  gradient: { borderRadius: radius.card },
-  accentBar: { alignSelf: 'stretch', width: 5, borderRadius: radius.round },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
   text: { flex: 1 },
-  reversed: { flexDirection: 'column-reverse' },
   badge: { marginTop: spacing.sm },
 });

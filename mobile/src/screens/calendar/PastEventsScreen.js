@@ -2,35 +2,26 @@ import { useMemo, useState } from 'react';
 import { EmptyState, QueryState, ScreenFrame } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useEvents } from '../../hooks/calendar/useEvents';
-import { useUpcomingEvents } from '../../hooks/calendar/useUpcomingEvents';
-import {
-  AGENDA_PAGE_SIZE,
-  buildPastItems,
-  computeNextRowLimit,
-  listPastOccurrences,
-} from '../../utils/calendar/agenda';
+import { useWallClockMinute } from '../../hooks/calendar/useWallClockMinute';
+import { AGENDA_PAGE_SIZE, computeNextRowLimit, listPastDays } from '../../utils/calendar/agenda';
 import AgendaList from './AgendaList';
 
 export default function PastEventsScreen() {
   const { translate } = useLocale();
-  const { events } = useEvents();
-  // nowMs advances when an upcoming occurrence ends, which is when this list changes.
-  const { nowMs, ...query } = useUpcomingEvents(AGENDA_PAGE_SIZE);
+  const { events, isLoading, error, refetch } = useEvents();
+  const query = { isLoading, error, refetch };
+  const nowMs = useWallClockMinute();
   const [maxCount, setMaxCount] = useState(AGENDA_PAGE_SIZE);
-  const occurrences = useMemo(
-    () => listPastOccurrences(events, nowMs, maxCount),
-    [events, nowMs, maxCount],
-  );
-  const items = useMemo(() => buildPastItems(occurrences, maxCount), [occurrences, maxCount]);
+  const days = useMemo(() => listPastDays(events, nowMs, maxCount), [events, nowMs, maxCount]);
   const emptyState = <EmptyState icon="time" message={translate('calendar.past.empty')} />;
 
   return (
     <ScreenFrame title={translate('calendar.past.title')} body="fixed">
       <AgendaList
-        items={items}
+        days={days}
         nowMs={nowMs}
         ListEmptyComponent={<QueryState isEmpty query={query} emptyState={emptyState} />}
-        onEndReached={() => setMaxCount(computeNextRowLimit(items))}
+        onEndReached={() => setMaxCount(computeNextRowLimit(days))}
       />
     </ScreenFrame>
   );

@@ -4,11 +4,13 @@ import { useConfirmation } from '../../context/ConfirmationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useEvents } from '../../hooks/calendar/useEvents';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { describeRule } from '../../utils/calendar/occurrenceText';
 import { convertToDisplayDate } from '../../utils/calendar/wallClock';
 
 /** Offers to change or remove one occurrence of a series, or the whole series. */
 export default function SeriesActionSheet({ occurrence, onClose }) {
-  const { translate, formatDate } = useLocale();
+  const locale = useLocale();
+  const { translate, formatDate } = locale;
   const { openRoute } = useAppNavigation();
   const { saveException, deleteEvent } = useEvents();
   const requestConfirmation = useConfirmation();
@@ -18,7 +20,7 @@ export default function SeriesActionSheet({ occurrence, onClose }) {
   const { event, date, title, startMs } = occurrence;
   const day = formatDate(convertToDisplayDate(startMs), 'monthDay');
   const occurrenceScope = translate('calendar.series.onlyDay', { day });
-  const seriesScope = translate(`calendar.recurrences.${event.recurrence}`);
+  const seriesScope = describeRule(event, locale);
 
   const actions = [
     {

@@ -4,7 +4,7 @@ import AgendaList from '../../../src/screens/calendar/AgendaList';
 import { createLocalizationStandIn } from '../../standIns/system';
 import { CURRENT_TIME, pickValue, renderWithCalendar } from '../../support/calendar';
 import { pressControl } from '../../support/controls';
-import { buildAllDayRow, buildEventRow } from '../../support/events';
+import { buildAllDayRow, buildEventRow, buildException } from '../../support/events';
 
 const SERIES = buildEventRow({ recurrence: 'weekly', lastDate: '2027-01-19' });
 const SERIES_WITH_CANCELLATION = {
@@ -45,6 +45,16 @@ test('each day of a multi-day event has a row with its position', async () => {
   expect(screen.getByText('Until 9:00 a.m. · Day 3 of 3')).toBeOnTheScreen();
 });
 
+test('a series names its rule, and a changed occurrence says that it is a one-time change', async () => {
+  const series = buildEventRow({ recurrence: 'monthly', weekOfMonth: 2, lastDate: '2027-03-31' });
+  const changes = { start: '2027-02-09T09:00:00', end: '2027-02-09T10:00:00' };
+  const exceptions = [buildException(series, '2027-02-09', changes)];
+  await renderWithCalendar({ route: 'Calendar', events: [{ ...series, exceptions }] });
+
+  expect(await screen.findByText('9:00 a.m. · One-time change')).toBeOnTheScreen();
+  expect(screen.getByText('2:30 p.m. · Second Tuesday')).toBeOnTheScreen();
+});
+
 test('a phone in another zone says whose time it shows', async () => {
   const localization = createLocalizationStandIn({ timeZone: 'Europe/London' });
   await renderWithCalendar({ route: 'Calendar', services: { localization } });
@@ -55,7 +65,7 @@ test('a phone in another zone says whose time it shows', async () => {
 test('reaching the end of the list adds later occurrences', async () => {
   await renderWithCalendar({ route: 'Calendar', events: [buildEventRow({ recurrence: 'daily' })] });
   const heading = await screen.findByText('Today, January 12');
-  const countItems = () => screen.UNSAFE_getByType(AgendaList).props.items.length;
+  const countItems = () => screen.UNSAFE_getByType(AgendaList).props.days.length;
   const initialCount = countItems();
 
   fireEvent(heading, 'endReached');
@@ -66,6 +76,7 @@ test('reaching the end of the list adds later occurrences', async () => {
 test('an event that has ended is under Past events', async () => {
   await renderWithCalendar({ route: 'Calendar', events: [buildAllDayRow('2027-01-11')] });
 
+  await pressControl('January 2027, Choose a month');
   await pressControl('Past events');
 
   expect(await screen.findByText('Yesterday, January 11')).toBeOnTheScreen();
@@ -76,7 +87,7 @@ test('Cancel this one keeps the other occurrences', async () => {
 
   await pressControl('Cancel this one');
 
-  expect(screen.queryByText('Today, January 12')).not.toBeOnTheScreen();
+  expect(screen.getByText('No events')).toBeOnTheScreen();
   expect(screen.getByText('Tuesday, January 19')).toBeOnTheScreen();
 });
 
