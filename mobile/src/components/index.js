@@ -11,6 +11,7 @@ export { default as IconButton } from './buttons/IconButton';
 export { default as StackedButton } from './buttons/StackedButton';
 export { default as Badge } from './feedback/Badge';
 export { default as Banner } from './feedback/Banner';
+export { default as NewMark } from './feedback/NewMark';
 export { default as ProgressBar } from './feedback/ProgressBar';
 export { default as SegmentedProgress } from './feedback/SegmentedProgress';
 export { default as SyncBadge } from './feedback/SyncBadge';

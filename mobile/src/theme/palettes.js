@@ -6,6 +6,8 @@ const sharedTokens = {
   declineBackground: '#991B1B',
   reactionBackground: '#9D174D',
   avatarRingGradient: ['#8B5CF6', '#38BDF8'],
+  newMarkBackground: '#FDE68A',
+  newMarkText: '#451A03',
   printBorder: '#FFFFFF',
   qrCodeBackground: '#FFFFFF',
   qrCodeForeground: '#0F172A',

@@ -18,6 +18,7 @@ const TEXT_PAIRS = [
   ['chartHighlightText', 'cardBackground'],
   ['inverseText', 'inverseBackground'],
   ['nightText', 'nightBackground'],
+  ['newMarkText', 'newMarkBackground'],
   ['actionText', 'actionGradient'],
   ['actionText', 'answerBackground'],
   ['actionText', 'declineBackground'],

@@ -10,6 +10,7 @@ export default {
   edit: 'Edit',
   home: 'Home',
   loading: 'Loading',
+  new: 'New',
   next: 'Next',
   no: 'No',
   remove: 'Remove',

@@ -10,6 +10,7 @@ export default {
   edit: 'Modifier',
   home: 'Accueil',
   loading: 'Chargement',
+  new: 'Nouveau',
   next: 'Suivant',
   no: 'Non',
   remove: 'Retirer',

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
+import { useMarkStorySeen } from '../../hooks/exchange/useStorySeenTimes';
 import { useUnloggedPlays } from '../../hooks/player/useUnloggedPlays';
 
 const CHECKPOINT_INTERVAL_MS = 10_000;
@@ -13,6 +14,9 @@ export default function PlayTracker({ storyId, trigger, isRunning = true }) {
   const { generateUuid } = useServices();
   const [id] = useState(generateUuid);
   const [, setPlays] = useUnloggedPlays();
+  const markStorySeen = useMarkStorySeen();
+
+  useEffect(() => markStorySeen(storyId), [storyId, markStorySeen]);
 
   useEffect(() => {
     if (!isRunning) return undefined;

@@ -1,0 +1,52 @@
+import { useCallback, useMemo } from 'react';
+import { STORY_RECEIPTS } from '../../api/exchange/replies';
+import { useDataRuntime, useSession } from '../../context/SessionContext';
+import { getServerTimeMs } from '../../sync/session/serverClock';
+import { useCollection } from '../sync/useCollection';
+import { usePersistedState } from '../sync/usePersistedState';
+
+// A local entry matters only until the receipt has its time.
+const MAX_RECENT_PLAY_COUNT = 200;
+
+/** Each entry is `[storyId, startedAtMs]`, oldest first. */
+function useRecentPlays() {
+  return usePersistedState('recentPlays', []);
+}
+
+/** Returns markStorySeen(storyId), which has an effect only on the senior's device. */
+export function useMarkStorySeen() {
+  const { store } = useDataRuntime();
+  const { isSenior } = useSession();
+  const [, setRecentPlays] = useRecentPlays();
+
+  return useCallback(
+    (storyId) => {
+      if (!isSenior) return;
+      setRecentPlays((plays) =>
+        [...plays.filter(([id]) => id !== storyId), [storyId, getServerTimeMs(store)]].slice(
+          -MAX_RECENT_PLAY_COUNT,
+        ),
+      );
+    },
+    [store, isSenior, setRecentPlays],
+  );
+}
+
+/**
+ * Returns a Map from story id to the time in ms at which the senior last saw it, including plays
+ * that the server lacks. It is null until the receipts have been fetched once.
+ */
+export function useStorySeenTimes() {
+  const { rows: receipts, isLoading, error } = useCollection(STORY_RECEIPTS);
+  const [recentPlays] = useRecentPlays();
+  const hasReceipts = !isLoading && !error;
+
+  return useMemo(() => {
+    if (!hasReceipts) return null;
+    const seenTimes = new Map(recentPlays);
+    for (const { id, lastSeenAt } of receipts) {
+      if (lastSeenAt) seenTimes.set(id, Math.max(Date.parse(lastSeenAt), seenTimes.get(id) ?? 0));
+    }
+    return seenTimes;
+  }, [hasReceipts, receipts, recentPlays]);
+}
