@@ -131,6 +131,15 @@ export function addDefaultRoutes(server) {
     'GET /story-receipts': ({ query }) => ({
       items: [...server.storyReceipts.values()].filter(({ id }) => !query.id || id === query.id),
     }),
+    'PUT /deliveries/:id': () => undefined,
+    'PUT /replies/:id': ({ params, body }) => ({
+      storyId: null,
+      noteId: null,
+      recipientId: null,
+      recordingId: null,
+      ...params,
+      ...body,
+    }),
     'GET /weather': () => ({ current: null }),
     'PUT /play-logs/:id': ({ params, body, user }) => ({
       isCompleted: false,
