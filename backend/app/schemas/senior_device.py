@@ -35,6 +35,7 @@ class SettingValues(ApiModel):
     language: Language = Language.EN
     font_scale: Annotated[int, Field(ge=100, le=200)] = 100
     simple_mode: bool = False
+    shows_photo_frame: bool = False
     theme: Literal["system", "light", "dark"] = "system"
     auto_return_sec: Annotated[int, Field(ge=30, le=600)] = 90
     weather_location: WeatherLocationSetting | None = None

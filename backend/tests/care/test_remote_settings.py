@@ -267,3 +267,13 @@ async def test_announcements_stay_off_for_a_device_that_does_not_report_the_sett
     await change_settings(household.owner, announcesArrivals=False)
 
     assert await send_report(household.senior) == {"announcesArrivals": False}
+
+
+async def test_photo_frame_is_off_by_default(household):
+    assert (await fetch_settings(household.owner))["values"]["showsPhotoFrame"] is False
+
+
+async def test_photo_frame_setting_reaches_the_device(household):
+    await change_settings(household.owner, showsPhotoFrame=True)
+
+    assert await send_report(household.senior) == {"showsPhotoFrame": True}

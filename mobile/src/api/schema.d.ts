@@ -3096,6 +3096,11 @@ export interface components {
              */
             simpleMode: boolean;
             /**
+             * Showsphotoframe
+             * @default false
+             */
+            showsPhotoFrame: boolean;
+            /**
              * Theme
              * @default system
              * @enum {string}
@@ -3131,6 +3136,11 @@ export interface components {
              * @default false
              */
             simpleMode: boolean;
+            /**
+             * Showsphotoframe
+             * @default false
+             */
+            showsPhotoFrame: boolean;
             /**
              * Theme
              * @default system

@@ -1,6 +1,7 @@
 import {
   differenceInCalendarDays,
   differenceInMinutes,
+  differenceInMonths,
   format,
   formatDistanceStrict,
   formatDuration,
@@ -12,6 +13,8 @@ import { capitalizeFirstLetter } from '../utils/text';
 
 const DATE_LOCALES = { en: enUS, fr };
 const DAYS_PER_WEEK = 7;
+// An older date without its year could be taken for one of another year.
+const MAX_MONTH_DAY_AGE_MONTHS = 6;
 
 // Times contain no-break spaces, so that they never wrap.
 const PATTERNS = {
@@ -24,6 +27,7 @@ const PATTERNS = {
     full: 'EEEE, MMMM d, yyyy',
     weekdayMonthDay: 'EEEE, MMMM d',
     monthDay: 'MMMM d',
+    monthYear: 'MMMM yyyy',
     short: 'MMM d',
     weekday: 'EEEE',
   },
@@ -36,6 +40,7 @@ const PATTERNS = {
     full: 'EEEE do MMMM yyyy',
     weekdayMonthDay: 'EEEE do MMMM',
     monthDay: 'do MMMM',
+    monthYear: 'MMMM yyyy',
     short: 'do MMM',
     weekday: 'EEEE',
   },
@@ -77,7 +82,7 @@ export function createDateFormatters(language, translate) {
   const locale = DATE_LOCALES[language];
   const patterns = PATTERNS[language];
 
-  /** style is long, full, weekdayMonthDay, monthDay, short or weekday. */
+  /** style is long, full, weekdayMonthDay, monthDay, monthYear, short or weekday. */
   function formatDate(date, style = 'long') {
     // French uses the ordinal (`do`) only for the first day of the month.
     const pattern = date.getDate() === 1 ? patterns[style] : patterns[style].replace('do', 'd');
@@ -129,6 +134,25 @@ export function createDateFormatters(language, translate) {
     return capitalizeFirstLetter(formatDate(date, style));
   }
 
+  /** "Today", "Yesterday", "Tuesday" within the past week, "December 12", or "August 2026". */
+  function formatPastDay(date, now) {
+    // A date after now comes from a device with a fast clock.
+    const dayOffset = Math.min(0, differenceInCalendarDays(date, now));
+    if (dayOffset in ADJACENT_DAY_KEYS) return translate(ADJACENT_DAY_KEYS[dayOffset]);
+    const olderStyle =
+      differenceInMonths(now, date) < MAX_MONTH_DAY_AGE_MONTHS ? 'monthDay' : 'monthYear';
+    return capitalizeFirstLetter(
+      formatDate(date, -dayOffset < DAYS_PER_WEEK ? 'weekday' : olderStyle),
+    );
+  }
+
+  /** Like formatPastDay, with the time during the past week: "Today at 2:12 p.m." */
+  function formatPastTime(date, now) {
+    const day = formatPastDay(date, now);
+    if (differenceInCalendarDays(now, date) >= DAYS_PER_WEEK) return day;
+    return translate('calendar.dayAndTime', { day, time: formatTime(date) });
+  }
+
   /** "2 hours ago". A date after now, as from a device with a fast clock, is "just now". */
   function formatRelativeTime(date, now) {
     if (differenceInMinutes(now, date) < 1) return translate('common.time.justNow');
@@ -140,6 +164,8 @@ export function createDateFormatters(language, translate) {
     formatDate,
     formatDayHeading,
     formatDayPart,
+    formatPastDay,
+    formatPastTime,
     formatRelativeDay,
     formatRelativeTime,
     formatTime,

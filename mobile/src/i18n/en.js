@@ -9,8 +9,10 @@ import family from './en/family';
 import home from './en/home';
 import limits from './en/limits';
 import messages from './en/messages';
+import myStories from './en/myStories';
 import noticeboard from './en/noticeboard';
 import notifications from './en/notifications';
+import photoFrame from './en/photoFrame';
 import plans from './en/plans';
 import player from './en/player';
 import privacy from './en/privacy';
@@ -33,8 +35,10 @@ export default {
   home,
   limits,
   messages,
+  myStories,
   noticeboard,
   notifications,
+  photoFrame,
   plans,
   player,
   privacy,

@@ -9,8 +9,10 @@ import family from './fr/family';
 import home from './fr/home';
 import limits from './fr/limits';
 import messages from './fr/messages';
+import myStories from './fr/myStories';
 import noticeboard from './fr/noticeboard';
 import notifications from './fr/notifications';
+import photoFrame from './fr/photoFrame';
 import plans from './fr/plans';
 import player from './fr/player';
 import privacy from './fr/privacy';
@@ -33,8 +35,10 @@ export default {
   home,
   limits,
   messages,
+  myStories,
   noticeboard,
   notifications,
+  photoFrame,
   plans,
   player,
   privacy,

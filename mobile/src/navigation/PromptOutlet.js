@@ -5,12 +5,14 @@ import { useDueReminder } from '../hooks/calendar/useDueReminder';
 import { useCallBackPrompt } from '../hooks/calls/useCallBackPrompt';
 import { useNightClock } from '../hooks/care/useNightClock';
 import { useMessagePrompt } from '../hooks/messages/useMessagePrompt';
+import { usePhotoFrame } from '../hooks/photoFrame/usePhotoFrame';
 import { useScheduledPrompt } from '../hooks/schedules/useScheduledPrompt';
 import ReminderPrompt from '../screens/calendar/ReminderPrompt';
 import CallBackPrompt from '../screens/calls/CallBackPrompt';
 import CallOverlay, { useCurrentCall } from '../screens/calls/CallOverlay';
 import NightClock from '../screens/care/NightClock';
 import MessagePrompt from '../screens/messages/MessagePrompt';
+import PhotoFrame from '../screens/photoFrame/PhotoFrame';
 import StoryPrompt from '../screens/prompts/StoryPrompt';
 
 /**
@@ -25,6 +27,7 @@ const PROMPTS = [
   { priority: 'prompt', useCandidate: useCallBackPrompt, component: CallBackPrompt },
   { priority: 'prompt', useCandidate: useMessagePrompt, component: MessagePrompt },
   { priority: 'idle', useCandidate: useNightClock, component: NightClock },
+  { priority: 'idle', useCandidate: usePhotoFrame, component: PhotoFrame },
 ];
 
 function PromptCandidate({ index, priority, useCandidate, component: Prompt }) {

@@ -21,6 +21,7 @@ import InboxScreen from '../screens/messages/InboxScreen';
 import MessagesScreen from '../screens/messages/MessagesScreen';
 import SenderEditorScreen from '../screens/messages/senders/SenderEditorScreen';
 import SendersScreen from '../screens/messages/senders/SendersScreen';
+import MyStoriesScreen from '../screens/myStories/MyStoriesScreen';
 import NoticeboardScreen from '../screens/noticeboard/NoticeboardScreen';
 import NoticeCardEditorScreen from '../screens/noticeboard/NoticeCardEditorScreen';
 import NotificationListScreen from '../screens/notifications/NotificationListScreen';
@@ -100,6 +101,7 @@ const ROUTES = [
   },
 
   // Stories and albums
+  { name: 'MyStories', component: MyStoriesScreen },
   { name: 'StoryPlayer', component: StoryPlayerScreen, options: NO_BACK_GESTURE },
   {
     name: 'StoryPreview',

@@ -6,6 +6,7 @@ import { sessionEnded } from './sessionSlice';
 const DEFAULT_SETTINGS = {
   language: null,
   simpleMode: false,
+  showsPhotoFrame: false,
   fontScale: 100,
   theme: 'system',
   pinned: false,

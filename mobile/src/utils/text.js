@@ -2,6 +2,17 @@ export function capitalizeFirstLetter(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Returns text on one line, ending with an ellipsis after the last word within maxLength. */
+export function shortenText(text, maxLength) {
+  const characters = [...text.trim().replace(/\s*\n\s*/g, ' ')];
+  if (characters.length <= maxLength) return characters.join('');
+  const wholeWords = characters
+    .slice(0, maxLength)
+    .join('')
+    .replace(/[ ,;:.]+[^ ]*$/, '');
+  return `${wholeWords}…`;
+}
+
 /** Counts the code points of the trimmed text, as the server does for its length limits. */
 export function countCharacters(text) {
   return [...text.trim()].length;

@@ -19,6 +19,7 @@ export function serveSeniorDevice(server, group, { status, values, ...delivery }
         language: 'fr',
         fontScale: 100,
         simpleMode: false,
+        showsPhotoFrame: false,
         theme: 'system',
         autoReturnSec: 90,
         weatherLocation: null,

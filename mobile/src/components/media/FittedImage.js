@@ -22,6 +22,7 @@ export default function FittedImage({
   placeholderColor,
   label = '',
   recyclingKey = uri,
+  onLoad,
   onError,
   style,
   children,
@@ -33,6 +34,11 @@ export default function FittedImage({
   const fit = contentFit ?? selectContentFit(hasKnownSize ? imageSize : loadedSize, frameSize);
   const backgroundColor = placeholderColor ?? palette.placeholderBackground;
   const imageProps = { source: { uri, cacheKey }, recyclingKey };
+
+  function handleLoad({ source }) {
+    if (!hasKnownSize) setLoadedSize(source);
+    onLoad?.();
+  }
 
   return (
     <View onLayout={handleLayout} style={[styles.frame, { backgroundColor }, style]}>
@@ -51,7 +57,7 @@ export default function FittedImage({
           accessibilityLabel={label}
           contentFit={fit}
           contentPosition={fit === 'cover' ? CROP_POSITION : 'center'}
-          onLoad={hasKnownSize ? undefined : ({ source }) => setLoadedSize(source)}
+          onLoad={handleLoad}
           onError={onError}
           style={StyleSheet.absoluteFill}
         />

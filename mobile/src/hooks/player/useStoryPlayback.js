@@ -10,10 +10,21 @@ import { useTimeout } from '../ui/useTimeout';
  * Runs a story: the current slide, its narration, its video and autoplay. slides is not empty.
  * onFinish is called when the user or autoplay moves past the last slide.
  */
-export function useStoryPlayback({ story, slides, startsInAutoplay, isSuspended, onFinish }) {
+export function useStoryPlayback({
+  story,
+  slides,
+  startIndex,
+  startsInAutoplay,
+  isSuspended,
+  onFinish,
+}) {
   // In `manual` mode a slide's narration and video play, but only the user changes the slide.
   const [mode, setMode] = useState(startsInAutoplay ? 'autoplay' : 'manual');
-  const [position, setPosition] = useState({ key: slides[0].key, index: 0, lastStep: 1 });
+  const [position, setPosition] = useState(() => ({
+    key: slides[startIndex].key,
+    index: startIndex,
+    lastStep: 1,
+  }));
   const [replayCount, setReplayCount] = useState(0);
 
   const slideIndex = findSlideIndex(slides, position);
@@ -55,9 +66,10 @@ export function useStoryPlayback({ story, slides, startsInAutoplay, isSuspended,
     if (slides[slideIndex + position.lastStep]) moveBySteps(position.lastStep);
   }
 
-  function replaySlide() {
-    setReplayCount(replayCount + 1);
-    if (mode === 'paused') setMode('manual');
+  /** A narration or video that was paused midway resumes. A finished slide plays again. */
+  function startAutoplay() {
+    if (narration.isFinished && !isVideoPending) setReplayCount(replayCount + 1);
+    setMode('autoplay');
   }
 
   const minDisplayMs = computeMinDisplayMs(story, slides.length);
@@ -73,7 +85,8 @@ export function useStoryPlayback({ story, slides, startsInAutoplay, isSuspended,
     isLastSlide,
     isRunning,
     isSpeaking: narration.isSpeaking,
-    canPause: mode === 'autoplay' || (mode === 'manual' && isVideoPending),
+    canPause:
+      mode === 'autoplay' || (mode === 'manual' && (isVideoPending || !narration.isFinished)),
     video: {
       key: playKey,
       isPlaying: isVideoPlaying,
@@ -81,9 +94,8 @@ export function useStoryPlayback({ story, slides, startsInAutoplay, isSuspended,
       onFailure: skipFailedVideo,
     },
     moveBySteps,
-    replaySlide,
     setIsZoomed,
-    startAutoplay: () => setMode('autoplay'),
+    startAutoplay,
     pausePlayback: () => setMode('paused'),
   };
 }

@@ -1,8 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useInteractions } from '../../context/settings/InteractionContext';
 
-/** Calls onIdle after timeoutMs without an interaction, and onInteraction on each one. */
-export function useIdleTimer({ timeoutMs, onIdle, onInteraction }) {
+/**
+ * Calls onIdle after timeoutMs without an interaction, and onInteraction on each one. A new
+ * restartKey restarts the timer.
+ */
+export function useIdleTimer({ timeoutMs, restartKey, onIdle, onInteraction }) {
   const { subscribeToInteractions } = useInteractions();
   const handleIdle = useEffectEvent(onIdle);
   const handleInteraction = useEffectEvent(onInteraction);
@@ -19,5 +22,5 @@ export function useIdleTimer({ timeoutMs, onIdle, onInteraction }) {
       clearTimeout(timeoutId);
       unsubscribe();
     };
-  }, [subscribeToInteractions, timeoutMs]);
+  }, [subscribeToInteractions, timeoutMs, restartKey]);
 }

@@ -60,7 +60,7 @@ export default function RemoteSettingsScreen() {
         />
         <SettingsForm
           values={values}
-          hasQuietHours
+          isForSenior
           onChange={changeSettings}
           onEditWeatherLocation={() => setIsChoosingCity(true)}
         />

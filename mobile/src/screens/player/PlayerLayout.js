@@ -7,9 +7,12 @@ import { useSession } from '../../context/SessionContext';
 import { MIN_INTENDED_ZOOM } from '../../utils/player/viewport';
 import LandscapeControls from './controls/LandscapeControls';
 import PlayerButton from './controls/PlayerButton';
-import PlayerHeader from './controls/PlayerHeader';
+import PlayerHeader, { SlideProgress } from './controls/PlayerHeader';
 import PortraitControls from './controls/PortraitControls';
 import SlideViewer from './viewer/SlideViewer';
+
+// Above this scale, three buttons leave the caption too little of a landscape tablet's row.
+const MAX_ONE_ROW_TABLET_SCALE = 1.3;
 
 /** Its label has the size of exitLabel, in the other corner. */
 function ZoomButton({ isZoomed, exitLabel, onPress }) {
@@ -37,7 +40,8 @@ function ZoomButton({ isZoomed, exitLabel, onPress }) {
  * @param {import('../../utils/player/slides').Slide[]} props.slides
  * @param {number} props.slideIndex
  * @param {(step: 1|-1) => void} [props.onStep] Called by Back, Next and swipes, within bounds.
- * @param {boolean} [props.canFinish] Also allows onStep(1) on the last slide, as "Finish".
+ * @param {{icon, label}} [props.finishButton] Replaces Next on the last slide, and also calls
+ *   onStep(1). A single slide has no counter, Back or Next.
  * @param {(viewport: Viewport) => void} [props.onViewportChange] Called when a slide appears, and on
  *   every frame of a zoom or pan. A slide that was just left can still call its own render's callback.
  * @param {Viewport} [props.followedViewport] Makes this a follower: it interpolates to the value,
@@ -49,14 +53,13 @@ function ZoomButton({ isZoomed, exitLabel, onPress }) {
  * @param {ReactNode} [props.middleButton] A PlayerButton between Back and Next.
  * @param {ReactNode} [props.caption] A CaptionPanel.
  * @param {ReactNode} [props.callToAction] Shown between the caption and the buttons.
- * @param {ReactNode} [props.sideButton] A StackedButton above Back, in landscape only.
  * @param {ReactNode} [props.children] Drawn above the photo, inside its frame.
  */
 export default function PlayerLayout({
   slides,
   slideIndex,
   onStep,
-  canFinish = false,
+  finishButton,
   onViewportChange,
   followedViewport,
   video,
@@ -65,19 +68,18 @@ export default function PlayerLayout({
   middleButton,
   caption,
   callToAction,
-  sideButton,
   children,
 }) {
   const { translate } = useLocale();
-  const { isLandscape } = useLayout();
+  const { isLandscape, isTablet, textScale } = useLayout();
   const { isSenior } = useSession();
   const zoomRef = useRef(null);
   const slideKey = slides[slideIndex].key;
   const [zoomedSlideKey, setZoomedSlideKey] = useState(null);
-  const [photoInset, setPhotoInset] = useState(0);
   const isLastSlide = slideIndex === slides.length - 1;
-  const showsFinish = isLastSlide && canFinish;
-  const canStep = (step) => (step < 0 ? slideIndex > 0 : !isLastSlide || canFinish);
+  const showsFinish = isLastSlide && Boolean(finishButton);
+  const hasSeveralSlides = slides.length > 1;
+  const canStep = (step) => (step < 0 ? slideIndex > 0 : !isLastSlide || showsFinish);
 
   function handleSwipe(step) {
     if (canStep(step)) onStep(step);
@@ -92,7 +94,7 @@ export default function PlayerLayout({
     caption,
     callToAction,
     middleButton,
-    backButton: !followedViewport && (
+    backButton: !followedViewport && hasSeveralSlides && (
       <PlayerButton
         icon="chevron-back"
         label={translate('common.back')}
@@ -101,21 +103,24 @@ export default function PlayerLayout({
         onPress={() => onStep(-1)}
       />
     ),
-    nextButton: !followedViewport && (
+    nextButton: !followedViewport && (hasSeveralSlides || showsFinish) && (
       <PlayerButton
         variant="primary"
-        icon={showsFinish ? 'checkmark' : 'chevron-forward'}
-        label={translate(showsFinish ? 'player.finish' : 'common.next')}
+        icon="chevron-forward"
+        label={translate('common.next')}
         isDisabled={!canStep(1)}
         isRepeatable={!isSenior && !showsFinish}
         onPress={() => onStep(1)}
+        {...(showsFinish && finishButton)}
       />
     ),
   };
 
+  const hasOneRow = isLandscape && !(isTablet && textScale > MAX_ONE_ROW_TABLET_SCALE);
+
   // The viewer keeps its position in the tree, so rotating the device does not restart a video.
   return (
-    <ScreenBackground style={styles.screen}>
+    <ScreenBackground>
       <PlayerHeader slideNumber={slideIndex + 1} slideCount={slides.length} exitButton={exitButton}>
         {!followedViewport && (
           <ZoomButton
@@ -125,9 +130,7 @@ export default function PlayerLayout({
           />
         )}
       </PlayerHeader>
-      <View
-        style={isLandscape ? [StyleSheet.absoluteFill, { bottom: photoInset }] : styles.photoArea}
-      >
+      <View style={styles.photoArea}>
         <SlideViewer
           slides={slides}
           slideIndex={slideIndex}
@@ -139,20 +142,14 @@ export default function PlayerLayout({
         />
         {children}
       </View>
-      {isLandscape ? (
-        <LandscapeControls
-          {...controlProps}
-          sideButton={sideButton}
-          onPhotoInsetChange={setPhotoInset}
-        />
-      ) : (
-        <PortraitControls {...controlProps} />
+      {isLandscape && hasSeveralSlides && (
+        <SlideProgress slideNumber={slideIndex + 1} slideCount={slides.length} />
       )}
+      {hasOneRow ? <LandscapeControls {...controlProps} /> : <PortraitControls {...controlProps} />}
     </ScreenBackground>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { justifyContent: 'flex-end' },
   photoArea: { flexGrow: 1, flexBasis: '20%' },
 });

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useActivity } from '../../context/ActivityContext';
+import { useEffect, useEffectEvent } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
 import { useIsSuspended } from '../../hooks/narration/useIsSuspended';
@@ -14,18 +14,24 @@ import { MIN_INTENDED_ZOOM } from '../../utils/player/viewport';
 import CaptionPanel from './controls/CaptionPanel';
 import PlayerButton from './controls/PlayerButton';
 import ReactionButton from './controls/ReactionButton';
+import StoryHeading from './controls/StoryHeading';
 import ToolButton from './controls/ToolButton';
 import PlayerLayout from './PlayerLayout';
 import PlayTracker from './PlayTracker';
 
-/** Plays the non-empty slides of story. Without a trigger it is a preview, which is not logged. */
+/**
+ * Plays the non-empty slides of story from startIndex, and logs the play if it has a trigger.
+ * The optional onLeave receives the index of the current slide when this component unmounts.
+ */
 export default function StoryPlayback({
   story,
   slides,
+  startIndex,
   trigger,
   startsInAutoplay,
   exitButton,
   onFinish,
+  onLeave,
 }) {
   const { translate } = useLocale();
   const { isSenior } = useSession();
@@ -33,26 +39,27 @@ export default function StoryPlayback({
   const author = useStoryAuthor(story);
   const isFocused = useIsFocused();
   const isSuspended = useIsSuspended('story') || !isFocused;
-  const playback = useStoryPlayback({ story, slides, startsInAutoplay, isSuspended, onFinish });
+  const playback = useStoryPlayback({
+    story,
+    slides,
+    startIndex,
+    startsInAutoplay,
+    isSuspended,
+    onFinish,
+  });
   const { slideIndex, isLastSlide, isRunning, isSpeaking, canPause } = playback;
   const { text, recording } = selectNarration(story, slides[slideIndex]);
-  const hasNarration = Boolean(text || recording);
+  const isSingleSlide = slides.length === 1;
   const position = translate('player.position', { number: slideIndex + 1, total: slides.length });
 
-  useActivity('story', isFocused);
   useKeepAwake('story-player', isRunning);
-  useAnnouncement(hasNarration ? null : position);
+  useAnnouncement(text || recording || isSingleSlide ? null : position);
+  const handleLeave = useEffectEvent(() => onLeave?.(slideIndex));
+  useEffect(() => () => handleLeave(), []);
 
-  const narrationButton = hasNarration && (
-    <ToolButton
-      icon={isSpeaking ? 'volume-high' : 'volume-medium-outline'}
-      label={translate(isSpeaking ? 'player.stop' : 'player.listen')}
-      aria-label={translate(isSpeaking ? 'player.pauseNarration' : 'player.replayNarration')}
-      onPress={isSpeaking ? playback.pausePlayback : playback.replaySlide}
-    />
-  );
   // In a narrow window it joins the tools, so that Back and Next have the width for large labels.
-  const PlayButton = isNarrow ? ToolButton : PlayerButton;
+  const isPlayTool = isNarrow && !isSingleSlide;
+  const PlayButton = isPlayTool ? ToolButton : PlayerButton;
   const playButton = (
     <PlayButton
       icon={canPause ? 'pause' : 'play'}
@@ -61,25 +68,6 @@ export default function StoryPlayback({
     />
   );
   const canReact = Boolean(trigger) && isSenior && isLastSlide;
-  const reactionButton = canReact && <ReactionButton storyId={story.id} />;
-  const caption = (
-    <CaptionPanel
-      author={author}
-      text={text}
-      narrationMs={isSpeaking ? estimateNarrationMs({ text, recording }) : null}
-      tools={
-        isNarrow ? (
-          <>
-            {playButton}
-            {narrationButton}
-          </>
-        ) : (
-          narrationButton
-        )
-      }
-      callToAction={reactionButton}
-    />
-  );
 
   return (
     <>
@@ -87,14 +75,22 @@ export default function StoryPlayback({
       <PlayerLayout
         slides={slides}
         slideIndex={slideIndex}
-        canFinish
+        finishButton={!isSingleSlide && { icon: 'checkmark', label: translate('player.finish') }}
         onStep={playback.moveBySteps}
         onViewportChange={({ zoom }) => playback.setIsZoomed(zoom >= MIN_INTENDED_ZOOM)}
         video={playback.video}
         exitButton={exitButton}
-        middleButton={!isNarrow && playButton}
-        caption={caption}
-        sideButton={reactionButton}
+        middleButton={!isPlayTool && playButton}
+        caption={
+          <CaptionPanel
+            author={author}
+            heading={slideIndex === 0 && <StoryHeading story={story} />}
+            text={text}
+            narrationMs={isSpeaking ? estimateNarrationMs({ text, recording }) : null}
+            tools={isPlayTool && playButton}
+          />
+        }
+        callToAction={canReact && <ReactionButton storyId={story.id} />}
       />
     </>
   );

@@ -5,11 +5,11 @@ import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { PaletteProvider } from '../../context/PaletteContext';
 import { listPlayableSlides } from '../../utils/player/slides';
-import StoryPlayback from './StoryPlayback';
+import StorySequence from './StorySequence';
 
 /**
  * Plays story, or shows fallback while story is null. It exits to Home with exitsToHome, and
- * otherwise to the previous screen. The remaining props go to StoryPlayback.
+ * otherwise to the previous screen. The remaining props go to StorySequence.
  */
 export default function StoryPlayer({ story, fallback, exitsToHome = false, ...playbackProps }) {
   const { translate } = useLocale();
@@ -26,12 +26,12 @@ export default function StoryPlayer({ story, fallback, exitsToHome = false, ...p
   return (
     <PaletteProvider theme="player">
       {slides.length > 0 ? (
-        <StoryPlayback
+        <StorySequence
           key={story.id}
           story={story}
           slides={slides}
           exitButton={exitButton}
-          onFinish={exitPlayer}
+          onExit={exitPlayer}
           {...playbackProps}
         />
       ) : (

@@ -69,7 +69,7 @@ function UnlockedSettings() {
       {isSenior && <ReceivedInviteBanners />}
       <SettingsForm
         values={{ ...settings, language }}
-        hasQuietHours={isSenior}
+        isForSenior={isSenior}
         onChange={updateSettings}
         onEditWeatherLocation={() => openRoute('WeatherLocation')}
       />

@@ -81,7 +81,7 @@ function describeSender({ name, isBlocked }, otherSender, { locale: { translate 
 function describeSettings(settings, otherSettings, { locale }) {
   const { translate, formatDuration } = locale;
   const { fontScale, language, theme, simpleMode, weatherLocation, autoReturnSec } = settings;
-  const { quietHours, announcesArrivals } = settings;
+  const { quietHours, announcesArrivals, showsPhotoFrame } = settings;
   const describeRange = ({ start, end }) =>
     translate('common.time.range', {
       start: describeTimeOfDay(start, locale),
@@ -95,6 +95,7 @@ function describeSettings(settings, otherSettings, { locale }) {
     { label: translate('account.language'), text: translate(`conflicts.languages.${language}`) },
     { label: translate('settings.theme.title'), text: translate(`settings.theme.${theme}`) },
     { label: translate('settings.simpleMode.title'), text: describeFlag(simpleMode, translate) },
+    { label: translate('photoFrame.title'), text: describeFlag(showsPhotoFrame, translate) },
     {
       label: translate('settings.weather.title'),
       text: weatherLocation && (weatherLocation.name ?? translate('weather.location.unnamed')),

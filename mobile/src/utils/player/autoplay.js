@@ -2,7 +2,7 @@ import { estimateNarrationMs } from '../narration/speechDuration';
 
 const MIN_SLIDE_DURATION_MS = 8000;
 const SLIDE_GAP_MS = 1000;
-// Leaves time to press the reaction button.
+// Autoplay cannot be stepped back once it has left the last slide.
 const LAST_SLIDE_GAP_MS = 5000;
 const ZOOMED_SLIDE_GAP_MS = 30_000;
 

@@ -18,7 +18,7 @@ async function renderGuidedSession({ story, route = 'Home' } = {}) {
     server.ringCall(owner, senior, { kind: 'guided', storyId: app.story.id }),
   );
   await pressControl('Answer');
-  await screen.findByText(/^1 of/);
+  await screen.findByLabelText(/^(Photo|Video) 1 of/);
 
   function showSlide(slideIndex) {
     const state = { callId: call.id, sequenceNumber: 1, slideIndex, ...INITIAL_VIEWPORT };

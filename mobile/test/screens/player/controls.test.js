@@ -13,7 +13,29 @@ test.each([100, 200])('at %d%%, every button of the player shows a word', async 
     .getAllByRole('button')
     .map((button) => within(button).getByText(/\w/).props.children);
 
-  expect(words.sort()).toEqual(['Back', 'Home', 'More', 'Next', 'Play', 'Stop', 'Zoom']);
+  expect(words.sort()).toEqual(['Back', 'Home', 'More', 'Next', 'Pause', 'Zoom']);
+});
+
+function listButtonNames() {
+  return screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
+}
+
+test('the player has five controls', async () => {
+  await renderPlayer();
+  expect(listButtonNames()).toEqual(['Home', 'Zoom in', 'Back', 'Pause', 'Next']);
+});
+
+test('a story of one photo has no counter, Back or Next', async () => {
+  await renderPlayer({ member: 'owner', story: { slides: [{}] } });
+  expect(listButtonNames()).toEqual(['Home', 'Zoom in', 'Play']);
+  expect(screen.queryByText('1 of 1')).toBeNull();
+});
+
+test('the first slide has the title, who sent the story and when', async () => {
+  jest.setSystemTime(new Date('2027-01-14T16:00:00Z'));
+  await renderPlayer({ story: { title: 'The lake', publishedAt: '2027-01-13T14:12:00Z' } });
+  expect(screen.getByRole('heading', { name: 'The lake' })).toBeOnTheScreen();
+  expect(screen.getByText('From Claire · Yesterday at 2:12 p.m.')).toBeOnTheScreen();
 });
 
 test('at 200%, the label of Next is twice as large in half of the row', async () => {

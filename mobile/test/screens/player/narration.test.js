@@ -47,10 +47,10 @@ test('speech replaces a recording whose file and URL both fail', async () => {
   expect(app.services.speech.isSpeaking()).toBe(true);
 });
 
-test('Listen again repeats a finished caption', async () => {
+test('Play repeats a finished caption', async () => {
   const { finishSpeaking, listSpokenTexts } = await renderPlayer();
   await finishSpeaking();
-  await pressAndWait('Listen again');
+  await pressAndWait('Play');
   expect(listSpokenTexts()).toEqual(['First', 'First']);
 });
 
@@ -78,7 +78,7 @@ test('a paused recording resumes shortly before the pause', async () => {
   const { services } = await renderPlayer({ story: RECORDED_STORY });
   const playAudio = jest.spyOn(services.audioPlayer, 'playAudio');
   await advanceSeconds(20);
-  await pressAndWait('Stop the voice');
+  await pressAndWait('Pause');
   await pressAndWait('Play');
   expect(playAudio).toHaveBeenCalledWith(expect.any(String), { offsetMs: 17_000 });
 });

@@ -26,7 +26,8 @@ test('Next and Back change the slide and its caption', async () => {
 });
 
 test('Finish on the last slide returns the senior to Home', async () => {
-  await renderPlayer({ story: { slides: [{}] } });
+  await renderPlayer({ story: { slides: [{}, {}] } });
+  await pressAndWait('Next');
   await pressAndWait('Finish');
   expect(getCurrentRoute().name).toBe('Home');
 });
@@ -35,7 +36,10 @@ test('a preview of unsaved gallery items returns to the screen that opened it', 
   await renderWithStory({ member: 'owner' });
   const sourceItem = { externalRef: 'IMG_1', kind: 'photo', previewUri: 'ph://IMG_1' };
   await openRoute('Profile');
-  await openRoute('StoryPreview', { story: { mode: 'photo', slides: [{ sourceItem }] } });
+  await openRoute('StoryPreview', {
+    story: { mode: 'photo', slides: [{ sourceItem }, { sourceItem }] },
+  });
+  await pressAndWait('Next');
   await pressAndWait('Finish');
   expect(getCurrentRoute().name).toBe('Profile');
 });
@@ -134,7 +138,8 @@ describe('the reaction on the last slide', () => {
 });
 
 test('a family member gets no reaction button', async () => {
-  await renderPlayer({ member: 'owner', story: { slides: [{}] } });
+  await renderPlayer({ member: 'owner', story: { slides: [{}, {}] } });
+  await pressAndWait('Next');
   expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
   expect(screen.queryByText('I love it')).toBeNull();
 });

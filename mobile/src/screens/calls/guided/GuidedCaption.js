@@ -19,7 +19,7 @@ export default function GuidedCaption({ story, slide, insets, notice }) {
     return (
       <View style={styles.column}>
         <View style={styles.notice}>{notice}</View>
-        <CaptionPanel author={author} text={text} callToAction={insets} hasToolRow={!shouldStack} />
+        <CaptionPanel author={author} text={text} insets={insets} hasToolRow={!shouldStack} />
       </View>
     );
   }

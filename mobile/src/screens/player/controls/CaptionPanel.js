@@ -2,11 +2,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ScaledText } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
-import { usePalette } from '../../../context/PaletteContext';
 import { useCaptionPaging } from '../../../hooks/player/useCaptionPaging';
 import { usePlayerMetrics } from '../../../hooks/player/usePlayerMetrics';
 import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
-import { radius, resolveTextStyle, spacing } from '../../../theme';
+import { resolveTextStyle, spacing } from '../../../theme';
 import MemberAvatar from '../../shared/MemberAvatar';
 import ToolButton from './ToolButton';
 
@@ -14,26 +13,24 @@ const TEXT_STYLES = {
   regular: { variant: 'caption' },
   compact: { variant: 'subheading', weight: 'medium', maxScale: 1.4 },
 };
-// A longer name does not fit between the avatar and two ToolButtons on a phone.
-const MAX_SHORT_NAME_LENGTH = 12;
-// Above this scale, two ToolButtons leave the text too little of a landscape tablet's row.
-const MAX_ONE_ROW_TABLET_SCALE = 1.3;
+// On a phone in portrait, a longer text needs the avatar's width too.
+const MAX_SHORT_TEXT_LENGTH = 60;
 
 /**
- * A slide's text with its author, a group member. tools are optional ToolButtons. In portrait,
- * callToAction replaces the author. hasToolRow overrides whether the buttons are
- * in a row below the text. useCaptionPaging documents narrationMs.
+ * A slide's text with its author, a group member. The optional heading names the author above the
+ * text, and insets replaces the author. tools are ToolButtons for a narrow window. hasToolRow
+ * overrides whether the buttons are in a row below the text. useCaptionPaging documents narrationMs.
  */
 export default function CaptionPanel({
   author,
   text,
   narrationMs = null,
   tools,
-  callToAction,
+  heading,
+  insets,
   hasToolRow,
 }) {
   const { translate, describeMember } = useLocale();
-  const palette = usePalette();
   const { width, sizeClass, isLandscape, isShort, isTablet, textScale } = useLayout();
   const { isNarrow } = usePlayerMetrics();
   const [textSize, handleTextLayout] = useMeasuredSize();
@@ -67,69 +64,49 @@ export default function CaptionPanel({
     />
   );
   const authorName = (
-    <ScaledText color="secondaryText" maxScale={1.15} style={styles.shrinking}>
-      {hasPages && !isNarrow ? author.displayName : describeMember(author)}
+    <ScaledText color="secondaryText" maxScale={1.15}>
+      {hasPages ? author.displayName : describeMember(author)}
     </ScaledText>
   );
-  const avatar = <MemberAvatar member={author} size={isTablet ? 56 : 44} />;
-  const byline = (!isLandscape && callToAction) || (
-    <View style={styles.row}>
-      {avatar}
-      {authorName}
-    </View>
-  );
+  const avatar = <MemberAvatar member={author} size={isTablet ? 68 : 48} />;
+  const isShortText = (text?.length ?? 0) <= MAX_SHORT_TEXT_LENGTH;
+  const fitsBesideAvatar = isLandscape || isTablet || (isShortText && !heading);
 
-  const cardStyle = isLandscape && [styles.card, { backgroundColor: palette.screenBackground }];
-  const hasToolsAboveText = isTablet && textScale > MAX_ONE_ROW_TABLET_SCALE;
-
-  if (isLandscape && !text && !tools) return null;
-  if (isLandscape && !hasToolsAboveText) {
+  if (fitsBesideAvatar && !isNarrow && !insets) {
     return (
-      <View style={[styles.row, cardStyle]}>
-        {!(isShort && hasPages) && avatar}
-        <View style={styles.fill}>{captionText ?? authorName}</View>
+      <View style={[styles.shrinking, styles.row]}>
+        {!(isShort && (hasPages || heading)) && avatar}
+        <View style={[styles.fill, !isShort && styles.column]}>
+          {heading}
+          {captionText ?? (!heading && authorName)}
+        </View>
         {pageButton}
-        {tools}
       </View>
     );
   }
 
-  const hasLongName = author.displayName.length > MAX_SHORT_NAME_LENGTH;
-  if (hasToolRow ?? (isNarrow || (hasPages && hasLongName && !isTablet))) {
-    return (
-      <View style={[styles.shrinking, styles.column]}>
-        {byline}
-        {captionText}
-        {(hasPages || tools) && (
-          <View style={[styles.row, styles.toolRow]}>
-            {tools}
-            {pageButton}
-          </View>
-        )}
-      </View>
-    );
-  }
-
+  const isToolRowShown = hasToolRow ?? (isNarrow || Boolean(heading));
   return (
-    <View style={[styles.shrinking, styles.column, cardStyle]}>
+    <View style={[styles.shrinking, styles.column]}>
       <View style={styles.row}>
-        <View style={styles.fill}>{byline}</View>
-        {pageButton}
-        {tools}
+        {!insets && !(isNarrow && heading) && avatar}
+        <View style={styles.fill}>{insets || heading || authorName}</View>
+        {!isToolRowShown && pageButton}
       </View>
       {captionText}
+      {isToolRowShown && (hasPages || tools) && (
+        <View style={[styles.row, styles.toolRow]}>
+          {tools}
+          {pageButton}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   column: { gap: spacing.sm },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  card: { paddingVertical: spacing.sm, paddingHorizontal: spacing.md, borderRadius: radius.button },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   toolRow: { justifyContent: 'flex-end' },
   fill: { flex: 1 },
   shrinking: { flexShrink: 1 },

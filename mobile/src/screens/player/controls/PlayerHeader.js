@@ -2,51 +2,56 @@ import { StyleSheet, View } from 'react-native';
 import { ScaledText, SegmentedProgress } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
-import { usePalette } from '../../../context/PaletteContext';
 import { usePlayerMetrics } from '../../../hooks/player/usePlayerMetrics';
 import { useScreenInsets } from '../../../hooks/ui/useScreenInsets';
-import { radius, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 
-/** The exit button, the position and children. In landscape they float in the photo's corners. */
+export function SlideProgress({ slideNumber, slideCount }) {
+  const { translate } = useLocale();
+  return (
+    <SegmentedProgress
+      label={translate('player.progress')}
+      segmentCount={slideCount}
+      completedCount={slideNumber}
+    />
+  );
+}
+
+/**
+ * The exit button and children, with the position if there are several slides. In landscape the
+ * buttons float in the photo's corners, and PlayerLayout shows the progress below the photo.
+ */
 export default function PlayerHeader({ slideNumber, slideCount, exitButton, children }) {
   const { translate } = useLocale();
-  const palette = usePalette();
   const { isLandscape } = useLayout();
   const { isNarrow } = usePlayerMetrics();
   const { top, horizontal } = useScreenInsets();
   const padding = { paddingTop: top, paddingHorizontal: horizontal };
-  const position = (
-    <ScaledText color="secondaryText" align="center" maxScale={1.2} style={styles.position}>
-      {translate('player.position', { number: slideNumber, total: slideCount })}
-    </ScaledText>
-  );
 
   if (isLandscape) {
     return (
       <View style={[styles.floatingRow, padding]}>
-        <View style={styles.corner}>
-          {exitButton}
-          <View style={[styles.pill, { backgroundColor: palette.screenBackground }]}>
-            {position}
-          </View>
-        </View>
+        {exitButton}
         {children}
       </View>
     );
   }
 
+  const position = slideCount > 1 && (
+    <ScaledText color="secondaryText" align="center" maxScale={1.2} style={styles.position}>
+      {translate('player.position', { number: slideNumber, total: slideCount })}
+    </ScaledText>
+  );
   return (
     <View style={[styles.header, isNarrow && styles.narrowHeader, padding]}>
-      <View style={styles.row}>
-        <View style={styles.progress}>
-          <SegmentedProgress
-            label={translate('player.progress')}
-            segmentCount={slideCount}
-            completedCount={slideNumber}
-          />
+      {position && (
+        <View style={styles.row}>
+          <View style={styles.progress}>
+            <SlideProgress slideNumber={slideNumber} slideCount={slideCount} />
+          </View>
+          {isNarrow && position}
         </View>
-        {isNarrow && position}
-      </View>
+      )}
       <View style={styles.row}>
         {exitButton}
         {!isNarrow && position}
@@ -78,6 +83,4 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
   },
-  corner: { alignItems: 'flex-start', gap: spacing.sm },
-  pill: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radius.input },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../../context/LayoutContext';
 import { usePlayerMetrics } from '../../../hooks/player/usePlayerMetrics';
 import { useScreenInsets } from '../../../hooks/ui/useScreenInsets';
 import { spacing } from '../../../theme';
@@ -13,6 +14,7 @@ export default function PortraitControls({
 }) {
   const { bottom, horizontal } = useScreenInsets();
   const gap = usePlayerMetrics().isNarrow ? spacing.sm : spacing.md;
+  const buttonGap = useLayout().isTablet ? spacing.xxl : spacing.lg;
   return (
     <View
       style={[
@@ -22,7 +24,7 @@ export default function PortraitControls({
     >
       {caption}
       {callToAction}
-      <View style={[styles.row, { gap }]}>
+      <View style={[styles.row, { gap: buttonGap }]}>
         {backButton}
         {middleButton}
         {nextButton}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, StackedButton } from '../../../components';
-import { useLayout } from '../../../context/LayoutContext';
+import { Button } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useStoryReaction } from '../../../hooks/stories/useStoryReaction';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
@@ -9,17 +8,15 @@ import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 /** Sends the senior's StoryReaction, and then confirms it. */
 export default function ReactionButton({ storyId }) {
   const { translate } = useLocale();
-  const { isLandscape } = useLayout();
   const { hasReacted, sendReaction } = useStoryReaction(storyId);
   const [hadReacted] = useState(hasReacted);
   const label = translate(hasReacted ? 'player.reactionSent' : 'player.sendReaction');
   useAnnouncement(hasReacted && !hadReacted ? label : null);
 
-  const ButtonComponent = isLandscape ? StackedButton : Button;
   return (
-    <ButtonComponent
+    <Button
       variant={hasReacted ? 'dangerTinted' : 'reaction'}
-      shape={isLandscape ? 'regular' : 'compact'}
+      shape="compact"
       icon="heart"
       label={label}
       isDisabled={hasReacted}

@@ -3,7 +3,7 @@ import { StackedButton } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { usePlayerMetrics } from '../../../hooks/player/usePlayerMetrics';
 
-const LABEL_KEYS = ['player.listen', 'player.stop', 'player.captionMore', 'player.play'];
+const LABEL_KEYS = ['player.captionMore', 'player.play', 'player.pause'];
 
 /** A small button of a CaptionPanel. All of them have the same label size. */
 export default function ToolButton(buttonProps) {

@@ -3,6 +3,7 @@ import { ChoiceSheet, LinkRow, RowGroup, SwitchRow } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
 import { LANGUAGE_OPTIONS } from '../../../i18n';
+import PhotoFrameRow from './PhotoFrameRow';
 import QuietHoursGroup from './QuietHoursGroup';
 import TextSizeCard from './TextSizeCard';
 import WeatherLocationRow from './WeatherLocationRow';
@@ -33,7 +34,7 @@ function ChoiceRow({ icon, title, options, value, onChange }) {
 }
 
 /** The settings that are edited both on a device and remotely. onChange gets the changed field. */
-export default function SettingsForm({ values, hasQuietHours, onChange, onEditWeatherLocation }) {
+export default function SettingsForm({ values, isForSenior, onChange, onEditWeatherLocation }) {
   const { translate, formatDuration } = useLocale();
   const themeOptions = useFieldLimits('SettingValues').theme.enum.map((theme) => ({
     value: theme,
@@ -74,6 +75,9 @@ export default function SettingsForm({ values, hasQuietHours, onChange, onEditWe
           value={values.simpleMode}
           onChange={(simpleMode) => onChange({ simpleMode })}
         />
+        {isForSenior && (
+          <PhotoFrameRow showsPhotoFrame={values.showsPhotoFrame} onChange={onChange} />
+        )}
         <WeatherLocationRow
           weatherLocation={values.weatherLocation}
           onPress={onEditWeatherLocation}
@@ -86,7 +90,7 @@ export default function SettingsForm({ values, hasQuietHours, onChange, onEditWe
           onChange={(autoReturnSec) => onChange({ autoReturnSec })}
         />
       </RowGroup>
-      {hasQuietHours && (
+      {isForSenior && (
         <QuietHoursGroup
           quietHours={values.quietHours}
           onChange={(quietHours) => onChange({ quietHours })}

@@ -17,6 +17,7 @@ import { useIsHomeApp } from '../../../hooks/settings/useIsHomeApp';
 import { usePinnedModeStatus } from '../../../hooks/settings/usePinnedModeStatus';
 import { useAndroidBack } from '../../../hooks/ui/useAndroidBack';
 import { summarizeVoice } from '../../../utils/prompts/voiceSummary';
+import PhotoFrameRow from '../form/PhotoFrameRow';
 import WeatherLocationRow from '../form/WeatherLocationRow';
 import HomeAppRow from '../HomeAppRow';
 import PinnedModeRow from '../PinnedModeRow';
@@ -96,6 +97,9 @@ export default function SetupScreen() {
           <HomeAppRow isHomeApp={isHomeApp} trailing={<ChecklistMark isDone={isHomeApp} />} />
         )}
         <PinnedModeRow status={pinnedStatus} trailing={<ChecklistMark isDone={isPinned} />} />
+      </RowGroup>
+      <RowGroup>
+        <PhotoFrameRow showsPhotoFrame={settings.showsPhotoFrame} onChange={updateSettings} />
       </RowGroup>
     </ScreenFrame>
   );

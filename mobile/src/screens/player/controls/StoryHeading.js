@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { ScaledText } from '../../../components';
+import { useLayout } from '../../../context/LayoutContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { useStoryAuthor } from '../../../hooks/stories/useStoryAuthor';
+import { useCurrentMinute } from '../../../hooks/ui/useCurrentMinute';
+import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
+import { isLongTitle } from '../../../utils/home/isLongTitle';
+import { getSentDate } from '../../../utils/stories/getSentDate';
+
+// It shares the space below the photo with the caption, which grows further.
+const MAX_SCALES = { regular: 1.3, compact: 1.1 };
+
+/** A story's title, with who sent it and when. An editor's draft has no time yet. */
+export default function StoryHeading({ story }) {
+  const { translate, formatPastTime } = useLocale();
+  const { isShort, sizeClass } = useLayout();
+  const [{ width }, handleLayout] = useMeasuredSize();
+  const now = useCurrentMinute();
+  const { displayName } = useStoryAuthor(story);
+  const isCompact = isShort || sizeClass === 'compact';
+  const textProps = {
+    maxScale: MAX_SCALES[isCompact ? 'compact' : 'regular'],
+    availableWidth: width,
+  };
+  const bylineParts = [
+    translate('player.sender', { name: displayName }),
+    story.updatedAt && formatPastTime(getSentDate(story), now),
+  ];
+
+  return (
+    <View onLayout={handleLayout}>
+      {story.title ? (
+        <ScaledText
+          role="heading"
+          variant={isCompact || isLongTitle(story.title) ? 'secondary' : 'heading'}
+          weight="bold"
+          color="accentText"
+          {...textProps}
+        >
+          {story.title}
+        </ScaledText>
+      ) : null}
+      <ScaledText variant={isCompact ? 'label' : 'secondary'} color="secondaryText" {...textProps}>
+        {bylineParts.filter(Boolean).join(' · ')}
+      </ScaledText>
+    </View>
+  );
+}
