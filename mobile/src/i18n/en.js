@@ -1,4 +1,5 @@
 import account from './en/account';
+import activity from './en/activity';
 import albums from './en/albums';
 import calendar from './en/calendar';
 import calls from './en/calls';
@@ -25,6 +26,7 @@ import weather from './en/weather';
 
 export default {
   account,
+  activity,
   albums,
   calendar,
   calls,

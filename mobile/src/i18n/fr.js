@@ -1,4 +1,5 @@
 import account from './fr/account';
+import activity from './fr/activity';
 import albums from './fr/albums';
 import calendar from './fr/calendar';
 import calls from './fr/calls';
@@ -25,6 +26,7 @@ import weather from './fr/weather';
 
 export default {
   account,
+  activity,
   albums,
   calendar,
   calls,

@@ -5,25 +5,44 @@ import { BasePressable, BottomFade, Icon, ScaledText, SurfaceCard } from '../com
 import { useLayout } from '../context/LayoutContext';
 import { useLocale } from '../context/LocaleContext';
 import { usePalette } from '../context/PaletteContext';
+import { useToday } from '../hooks/activity/useToday';
 import { radius, sizes, spacing } from '../theme';
-import { findRoute } from './routes';
+import { findRoute, HOME_ROUTE_NAME } from './routes';
 
 // The window width that the four longest labels need at 100%.
 const LABEL_ROW_WIDTH = 330;
 const MAX_LABEL_SCALE = 1.4;
 
-function TabButton({ tab, isSelected, onPress }) {
+function AttentionBadge({ count }) {
+  const palette = usePalette();
+  const colors = {
+    backgroundColor: palette.declineBackground,
+    borderColor: palette.cardBackground,
+  };
+  return (
+    <View aria-hidden testID="attention-badge" style={[styles.badge, colors]}>
+      <ScaledText variant="label" weight="bold" color="actionText" maxScale={1}>
+        {count}
+      </ScaledText>
+    </View>
+  );
+}
+
+function TabButton({ tab, attentionCount, isSelected, onPress }) {
   const { translate } = useLocale();
   const palette = usePalette();
   const { width, isLandscape, isTablet } = useLayout();
   const label = translate(tab.titleKey);
   const color = isSelected ? 'accentText' : 'secondaryText';
+  const hasBadge = attentionCount > 0;
+  const badgeText = translate('activity.today.attentionCount', { count: attentionCount });
 
   return (
     <BasePressable
       role="tab"
       label={label}
       aria-selected={isSelected}
+      accessibilityValue={hasBadge ? { text: badgeText } : undefined}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
@@ -33,7 +52,10 @@ function TabButton({ tab, isSelected, onPress }) {
         isSelected && { backgroundColor: palette.accentBackground },
       ]}
     >
-      <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={28} color={color} />
+      <View>
+        <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={28} color={color} />
+        {hasBadge && <AttentionBadge count={attentionCount} />}
+      </View>
       <ScaledText
         variant="label"
         weight={isSelected ? 'semibold' : 'regular'}
@@ -49,6 +71,7 @@ function TabButton({ tab, isSelected, onPress }) {
 export default function FloatingTabBar({ state, navigation, insets }) {
   const palette = usePalette();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const { attentionCount } = useToday();
   const paddingBottom = Math.max(insets.bottom, spacing.md);
 
   function selectTab(route) {
@@ -67,6 +90,7 @@ export default function FloatingTabBar({ state, navigation, insets }) {
           <TabButton
             key={route.key}
             tab={findRoute(route.name).tab}
+            attentionCount={route.name === HOME_ROUTE_NAME ? attentionCount : 0}
             isSelected={index === state.index}
             onPress={() => selectTab(route)}
           />
@@ -101,5 +125,15 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
     borderRadius: radius.sheet - 6,
   },
-  inlineTab: { flexDirection: 'row', gap: spacing.sm },
+  inlineTab: { flexDirection: 'row', gap: spacing.lg },
+  badge: {
+    position: 'absolute',
+    top: -10,
+    left: 17,
+    minWidth: 24,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    borderWidth: 2,
+    borderRadius: radius.round,
+  },
 });

@@ -3,6 +3,7 @@ import PairingScreen from '../screens/account/pairing/PairingScreen';
 import ProfileScreen from '../screens/account/profile/ProfileScreen';
 import PairingCodeEntryScreen from '../screens/account/signIn/PairingCodeEntryScreen';
 import SignInScreen from '../screens/account/signIn/SignInScreen';
+import HistoryScreen from '../screens/activity/HistoryScreen';
 import AlbumScreen from '../screens/albums/AlbumScreen';
 import GuestPhotosScreen from '../screens/albums/guests/GuestPhotosScreen';
 import UploadLinkScreen from '../screens/albums/guests/UploadLinkScreen';
@@ -24,7 +25,6 @@ import SendersScreen from '../screens/messages/senders/SendersScreen';
 import MyStoriesScreen from '../screens/myStories/MyStoriesScreen';
 import NoticeboardScreen from '../screens/noticeboard/NoticeboardScreen';
 import NoticeCardEditorScreen from '../screens/noticeboard/NoticeCardEditorScreen';
-import NotificationListScreen from '../screens/notifications/NotificationListScreen';
 import GroupCountryScreen from '../screens/plans/group/GroupCountryScreen';
 import GroupPlanScreen from '../screens/plans/group/GroupPlanScreen';
 import LeaveGroupScreen from '../screens/plans/group/LeaveGroupScreen';
@@ -143,7 +143,7 @@ const ROUTES = [
   { name: 'DeviceStatus', component: DeviceStatusScreen },
   { name: 'RemoteSettings', component: RemoteSettingsScreen, autoReturn: 'editor' },
   { name: 'Stats', component: StatsScreen },
-  { name: 'Notifications', component: NotificationListScreen },
+  { name: 'History', component: HistoryScreen },
   { name: 'Conflicts', component: ConflictsScreen },
 
   // Account, group and plan

@@ -186,7 +186,9 @@ describe('after reconnecting', () => {
     await openRoute('Family');
 
     expect(services.notifications.presentedNotifications).toEqual([]);
-    expect(screen.getByRole('button', { name: 'Notices' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'History' })).toHaveAccessibilityValue({
+      text: 'Day by day',
+    });
   });
 });
 

@@ -13,7 +13,7 @@ const MAX_HANDLED_ID_COUNT = NOTIFICATION_PAGE_SIZE * 3;
 
 function buildContents(notifications, translate) {
   if (notifications.length > MAX_SEPARATE_COUNT) {
-    return [{ ...translate('notifications.summary'), data: { routeName: 'Notifications' } }];
+    return [{ ...translate('notifications.summary'), data: { routeName: 'History' } }];
   }
   return notifications.map((notification) => ({
     title: notification.title,

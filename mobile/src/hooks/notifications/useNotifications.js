@@ -5,24 +5,17 @@ import { useApiClient, useSession } from '../../context/SessionContext';
 import { hasKnownKind } from '../../utils/notifications/notificationKinds';
 import { getLoadState } from '../sync/useAccountQuery';
 
-/** Returns the loaded pages of the user's notifications, newest first. */
+/** Returns the user's latest notifications, newest first. */
 export function useNotifications() {
   const query = useInfiniteQuery({
     ...buildNotificationsQuery(useApiClient()),
     enabled: useSession().status === 'signedIn',
   });
-  const { data, hasNextPage, fetchNextPage } = query;
+  const { data, hasNextPage } = query;
   const notifications = useMemo(
     () => data?.pages.flatMap((page) => page.items).filter(hasKnownKind) ?? [],
     [data],
   );
 
-  return {
-    notifications,
-    hasNextPage,
-    nextPageError: query.isFetchNextPageError ? query.error : null,
-    // The default would cancel a refetch that is loading a new notification.
-    loadNextPage: () => fetchNextPage({ cancelRefetch: false }),
-    ...getLoadState(query),
-  };
+  return { notifications, hasNextPage, ...getLoadState(query) };
 }

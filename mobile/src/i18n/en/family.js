@@ -1,6 +1,24 @@
 export default {
   devicePaired: 'Device paired',
   localTime: '{{time}} in {{city}}',
+  previews: {
+    missedCalls: { one: '1 missed call', other: '{{count}} missed calls' },
+    noContacts: 'Nobody else yet',
+    withMessagingPlan: 'With Share + Messaging',
+    noMessages: 'No messages yet',
+    unreadMessages: { one: '1 not read yet', other: '{{count}} not read yet' },
+    latestMessage: 'Latest {{time}}',
+    cards: { zero: 'No cards yet', one: '1 card', other: '{{count}} cards' },
+    schedules: { zero: 'None is on', one: '1 is on', other: '{{count}} are on' },
+    plays: { zero: 'No plays today', one: '1 play today', other: '{{count}} plays today' },
+    seniorPlays: {
+      zero: 'No plays by {{name}} today',
+      one: '1 play by {{name}} today',
+      other: '{{count}} plays by {{name}} today',
+    },
+    history: 'Day by day',
+    members: { one: '1 member · {{plan}}', other: '{{count}} members · {{plan}}' },
+  },
   invitation: {
     title: 'Bring someone closer',
     unpairedTitle: '{{name}} has no device',

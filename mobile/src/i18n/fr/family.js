@@ -1,6 +1,28 @@
 export default {
   devicePaired: 'Appareil jumelé',
   localTime: '{{time}} à {{city}}',
+  previews: {
+    missedCalls: { one: '1 appel manqué', other: '{{count}} appels manqués' },
+    noContacts: 'Personne d’autre pour l’instant',
+    withMessagingPlan: 'Avec Partage + Messages',
+    noMessages: 'Aucun message',
+    unreadMessages: { one: '1 non lu', other: '{{count}} non lus' },
+    latestMessage: 'Le dernier {{time}}',
+    cards: { zero: 'Aucune fiche', one: '1 fiche', other: '{{count}} fiches' },
+    schedules: { zero: 'Aucune activée', one: '1 activée', other: '{{count}} activées' },
+    plays: {
+      zero: 'Aucune lecture aujourd’hui',
+      one: '1 lecture aujourd’hui',
+      other: '{{count}} lectures aujourd’hui',
+    },
+    seniorPlays: {
+      zero: 'Aucune lecture par {{name}} aujourd’hui',
+      one: '1 lecture par {{name}} aujourd’hui',
+      other: '{{count}} lectures par {{name}} aujourd’hui',
+    },
+    history: 'Jour après jour',
+    members: { one: '1 membre · {{plan}}', other: '{{count}} membres · {{plan}}' },
+  },
   invitation: {
     title: 'Rapprochez-vous',
     unpairedTitle: '{{name}} n’a pas d’appareil',

@@ -9,8 +9,8 @@ import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useGroup } from '../../hooks/account/useGroup';
 
-/** Shown in place of SeniorCard while no device is paired. Only the owner can pair one. */
-export default function PairingInvitationCard() {
+/** Shown while no device is paired. Only the owner can pair one. */
+export default function PairingInvitationCard({ isCompact = false }) {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
   const { group, senior, isOwner, findMember } = useGroup();
@@ -20,14 +20,15 @@ export default function PairingInvitationCard() {
   const message = isOwner
     ? translate('family.invitation.message')
     : translate('family.invitation.askOwner', { name: findMember(group.ownerId).displayName });
+  const align = isCompact ? 'left' : 'center';
 
   return (
     <SurfaceCard>
-      <DeviceIllustration icon="link" tone="accent" />
-      <SectionHeading variant="heading" align="center">
+      {!isCompact && <DeviceIllustration icon="link" tone="accent" />}
+      <SectionHeading variant={isCompact ? 'body' : 'heading'} align={align}>
         {title}
       </SectionHeading>
-      <ScaledText variant="secondary" color="secondaryText" align="center">
+      <ScaledText variant="secondary" color="secondaryText" align={align}>
         {message}
       </ScaledText>
       {isOwner && (

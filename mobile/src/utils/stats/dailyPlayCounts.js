@@ -10,6 +10,7 @@ export function listChartDays(dailyPlayCounts, todayDate) {
   return dailyPlayCounts.map(({ date }, index) => ({
     date: addDays(parseISO(date), dayOffset),
     playCount: dailyPlayCounts[index + dayOffset]?.playCount ?? 0,
+    seniorPlayCount: dailyPlayCounts[index + dayOffset]?.seniorPlayCount ?? 0,
   }));
 }
 

@@ -4,6 +4,7 @@ import { NOTICE_CARDS } from '../../../src/api/calendar/noticeCards';
 import { SCHEDULES } from '../../../src/api/calendar/schedules';
 import { NOTES } from '../../../src/api/exchange/notes';
 import { STORIES } from '../../../src/api/stories';
+import { addActivityRoutes } from './activity';
 import { createCollection } from './collections';
 import { HttpError } from './router';
 
@@ -94,6 +95,8 @@ export function addDefaultRoutes(server) {
     schedules: createCollection(server, SCHEDULES),
     stories: createCollection(server, STORIES, buildStory),
   };
+
+  addActivityRoutes(server, buildPage);
 
   Object.entries({
     'POST /auth/renew': ({ user }) => ({ token: server.issueToken(user) }),

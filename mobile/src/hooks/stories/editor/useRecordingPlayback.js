@@ -3,7 +3,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { useMediaSource } from '../../media/useMediaSource';
 
 /** Plays a recording while `isPlaying` is true. It is silent while isInterrupted is true. */
-export function useRecordingPlayback(recording, { isInterrupted }) {
+export function useRecordingPlayback(recording, { isInterrupted, onFinish }) {
   const { audioPlayer } = useServices();
   const { uri, onError } = useMediaSource(recording, 'display');
   const [isPlaying, setIsPlaying] = useState(Boolean(recording));
@@ -11,7 +11,9 @@ export function useRecordingPlayback(recording, { isInterrupted }) {
 
   const handleOutcome = useEffectEvent((outcome) => {
     if (outcome === 'failed') onError();
-    if (outcome === 'done') setIsPlaying(false);
+    if (outcome !== 'done') return;
+    setIsPlaying(false);
+    onFinish?.();
   });
 
   useEffect(() => {

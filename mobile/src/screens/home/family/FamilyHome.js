@@ -4,6 +4,7 @@ import { useLayout } from '../../../context/LayoutContext';
 import { useHomeMetrics } from '../../../hooks/home/useHomeMetrics';
 import { useDeviceSettings } from '../../../hooks/settings/useDeviceSettings';
 import { useScreenInsets } from '../../../hooks/ui/useScreenInsets';
+import TodayCard from '../../activity/TodayCard';
 import SettingsCorner from '../../settings/SettingsCorner';
 import OfflineBanner from '../../shared/OfflineBanner';
 import HomePane from '../HomePane';
@@ -45,6 +46,7 @@ export default function FamilyHome() {
       <CompactHeader hasWeather={!isSimple} />
       <OfflineBanner />
       <ConflictsLink />
+      {!isSimple && <TodayCard />}
     </>
   );
   const trailingSections = (
