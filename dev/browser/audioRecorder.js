@@ -1,11 +1,14 @@
 import { createMutex } from 'veranda-mobile/src/utils/taskScheduling';
 
 const PROGRESS_INTERVAL_MS = 100;
+const SILENCE_DECIBELS = -60;
 
+/** Returns 0 to 1 on the decibel scale of the phone's recorder. */
 function readPeakLevel(analyser) {
   const samples = new Float32Array(analyser.fftSize);
   analyser.getFloatTimeDomainData(samples);
-  return Math.min(1, Math.max(...samples.map(Math.abs)));
+  const decibels = 20 * Math.log10(Math.max(...samples.map(Math.abs)));
+  return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DECIBELS));
 }
 
 /** Starts a MediaRecorder, and resolves with a function that stops it and returns the file. */

@@ -1,9 +1,8 @@
 import { useCallback, useMemo } from 'react';
-import { STORY_RECEIPTS } from '../../api/exchange/replies';
 import { useDataRuntime, useSession } from '../../context/SessionContext';
 import { getServerTimeMs } from '../../sync/session/serverClock';
-import { useCollection } from '../sync/useCollection';
 import { usePersistedState } from '../sync/usePersistedState';
+import { useStoryReceipts } from './useStoryReceipts';
 
 // A local entry matters only until the receipt has its time.
 const MAX_RECENT_PLAY_COUNT = 200;
@@ -37,16 +36,16 @@ export function useMarkStorySeen() {
  * that the server lacks. It is null until the receipts have been fetched once.
  */
 export function useStorySeenTimes() {
-  const { rows: receipts, isLoading, error } = useCollection(STORY_RECEIPTS);
+  const { receiptsByStoryId, isLoading, error } = useStoryReceipts();
   const [recentPlays] = useRecentPlays();
   const hasReceipts = !isLoading && !error;
 
   return useMemo(() => {
     if (!hasReceipts) return null;
     const seenTimes = new Map(recentPlays);
-    for (const { id, lastSeenAt } of receipts) {
+    for (const { id, lastSeenAt } of receiptsByStoryId.values()) {
       if (lastSeenAt) seenTimes.set(id, Math.max(Date.parse(lastSeenAt), seenTimes.get(id) ?? 0));
     }
     return seenTimes;
-  }, [hasReceipts, receipts, recentPlays]);
+  }, [hasReceipts, receiptsByStoryId, recentPlays]);
 }

@@ -1,15 +1,17 @@
 import { useCallHistory } from '../calls/useCallHistory';
 import { useCanCall } from '../calls/useCanCall';
+import { useCanRequestCall } from '../exchange/useReplyRecipient';
 import { useMessageAvailability } from '../messages/useMessageAvailability';
 
 /** Lists the senior's Home buttons that would work now. countKey words count for a screen reader. */
 export function useHomeActions() {
   const canCall = useCanCall();
+  const canRequestCall = useCanRequestCall();
   const { missedCalls } = useCallHistory();
   const { canReadMessages, unreadCount } = useMessageAvailability();
   return [
     {
-      isAvailable: canCall,
+      isAvailable: canCall || canRequestCall,
       routeName: 'Contacts',
       icon: 'call',
       labelKey: 'home.actions.call',

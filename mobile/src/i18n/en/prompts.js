@@ -1,4 +1,11 @@
+import arrivals from './prompts/arrivals';
+import notes from './prompts/notes';
+import replies from './prompts/replies';
+
 export default {
+  arrivals,
+  notes,
+  replies,
   voiceHints: {
     yesNo: 'Say “yes” or “no”',
     acknowledge: 'Say “okay”',

@@ -1,4 +1,11 @@
+import arrivals from './prompts/arrivals';
+import notes from './prompts/notes';
+import replies from './prompts/replies';
+
 export default {
+  arrivals,
+  notes,
+  replies,
   voiceHints: {
     yesNo: 'Dites «\u00A0oui\u00A0» ou «\u00A0non\u00A0»',
     acknowledge: 'Dites «\u00A0d’accord\u00A0»',

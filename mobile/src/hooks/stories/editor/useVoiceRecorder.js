@@ -8,15 +8,22 @@ import { useStoryActions } from '../useStoryActions';
 
 export const MAX_RECORDING_DURATION_MS = 5 * 60 * 1000;
 export const LEVEL_SAMPLE_COUNT = 32;
-const INITIAL_PROGRESS = { durationMs: 0, levels: [] };
+// -45 dBFS: above a quiet room, and below soft speech at arm's length.
+const MIN_AUDIBLE_LEVEL = 0.25;
+const INITIAL_PROGRESS = { durationMs: 0, levels: [], audibleSampleCount: 0 };
 
 /**
  * Records from the microphone and passes the stored file to onRecorded. It stops, and keeps what it
- * has, at the duration limit, when isInterrupted turns true, when the app leaves the foreground and
- * on unmount. `progress` is the `{durationMs, levels}` of the latest recording. `stopReason` is
- * `limit` or `interruption` after an automatic stop, and `tooShort` when nothing was kept.
+ * has, at maxDurationMs, when isInterrupted turns true, when the app leaves the foreground and on
+ * unmount. `progress` is the `{durationMs, levels, audibleSampleCount}` of the latest recording.
+ * `stopReason` is `limit` or `interruption` after an automatic stop, and `tooShort` when nothing
+ * was kept.
  */
-export function useVoiceRecorder({ isInterrupted, onRecorded }) {
+export function useVoiceRecorder({
+  isInterrupted,
+  maxDurationMs = MAX_RECORDING_DURATION_MS,
+  onRecorded,
+}) {
   const { audioRecorder } = useServices();
   const { storeRecording } = useStoryActions();
   const { status: permissionStatus, requestPermission } = usePermission('microphone');
@@ -46,11 +53,12 @@ export function useVoiceRecorder({ isInterrupted, onRecorded }) {
   }
 
   function handleProgress({ durationMs, level }) {
-    setProgress(({ levels }) => ({
+    setProgress(({ levels, audibleSampleCount }) => ({
       durationMs,
       levels: [...levels, level].slice(-LEVEL_SAMPLE_COUNT),
+      audibleSampleCount: audibleSampleCount + Number(level >= MIN_AUDIBLE_LEVEL),
     }));
-    if (durationMs >= MAX_RECORDING_DURATION_MS) stopRecording('limit');
+    if (durationMs >= maxDurationMs) stopRecording('limit');
   }
 
   async function startRecording() {

@@ -1,13 +1,16 @@
-import { useEffect, useEffectEvent } from 'react';
-import { Banner, EmptyState, QueryState, ScreenFrame } from '../../../components';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Banner, EmptyState, HomeButton, QueryState, ScreenFrame } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { useCallHistory } from '../../../hooks/calls/useCallHistory';
+import { useCanRequestCall } from '../../../hooks/exchange/useReplyRecipient';
+import { useReplySender } from '../../../hooks/exchange/useReplySender';
 import { usePlanGate } from '../../../hooks/plans/usePlanGate';
 import { useSyncStatus } from '../../../hooks/sync/useSyncStatus';
+import ReplyResult from '../../replies/ReplyResult';
 import ContactCard from './ContactCard';
 import FacePages from './FacePages';
 import RecentCalls from './RecentCalls';
@@ -31,9 +34,6 @@ function AvailabilityBanner() {
     return <Banner icon="cloud-offline" message={message} maxScale={maxScale} />;
   }
   if (hasPlan) return null;
-  if (isSenior) {
-    return <Banner message={translate('calls.contacts.unavailable')} maxScale={maxScale} />;
-  }
   return (
     <Banner
       tone="accent"
@@ -61,6 +61,26 @@ function NoContacts({ canInvite }) {
   );
 }
 
+/** Queues a call request to recipient when it mounts, and says whether that has gone. */
+function CallRequest({ recipient }) {
+  const { returnHome } = useAppNavigation();
+  const { reply, sendCallRequest } = useReplySender({ recipientId: recipient.id });
+  const handleMount = useEffectEvent(() => sendCallRequest());
+  useEffect(() => {
+    handleMount();
+  }, []);
+
+  return (
+    <ReplyResult
+      reply={reply ?? { kind: 'call_request', status: 'sending' }}
+      recipient={recipient}
+      activity="prompt"
+      header={<HomeButton />}
+      onClose={returnHome}
+    />
+  );
+}
+
 export default function ContactsScreen() {
   const { translate } = useLocale();
   const { user, isSenior } = useSession();
@@ -68,6 +88,8 @@ export default function ContactsScreen() {
   const groupQuery = useGroup();
   const { calls, missedCalls, markCallsSeen } = useCallHistory();
   const contacts = listContacts(groupQuery.group, user.id);
+  const canRequestCall = useCanRequestCall();
+  const [requestRecipient, setRequestRecipient] = useState(null);
 
   // Missed calls stay marked for as long as the screen is open.
   const handleClose = useEffectEvent(markCallsSeen);
@@ -75,9 +97,13 @@ export default function ContactsScreen() {
 
   function getTitleKey() {
     if (!isSenior) return 'calls.contacts.title';
+    if (canRequestCall && sizeClass === 'wide') return 'prompts.replies.contacts.question';
+    if (canRequestCall && !shouldStack) return 'prompts.replies.contacts.title';
     if (sizeClass === 'wide') return 'calls.contacts.seniorQuestion';
     return shouldStack ? 'calls.call' : 'calls.contacts.seniorTitle';
   }
+
+  if (requestRecipient) return <CallRequest recipient={requestRecipient} />;
 
   return (
     <ScreenFrame
@@ -90,9 +116,13 @@ export default function ContactsScreen() {
         isEmpty={contacts.length === 0}
         emptyState={<NoContacts canInvite={groupQuery.isOwner && !isSenior} />}
       >
-        <AvailabilityBanner />
+        {!canRequestCall && <AvailabilityBanner />}
         {isSenior ? (
-          <FacePages contacts={contacts} missedCalls={missedCalls} />
+          <FacePages
+            contacts={contacts}
+            missedCalls={missedCalls}
+            onRequestCall={canRequestCall ? setRequestRecipient : null}
+          />
         ) : (
           <>
             {contacts.map((member) => (

@@ -24,7 +24,7 @@ function CardText({ variant, weight, width, children, ...textProps }) {
 }
 
 /** Looks like a button; the whole card is the control. It has a name if all names fit. */
-function CallLabel({ name, names, card: { variants, textWidth, buttonHeight } }) {
+function CallLabel({ name, names, isRequest, card: { variants, textWidth, buttonHeight } }) {
   const { translate } = useLocale();
   const palette = usePalette();
   const variant = variants.at(-1);
@@ -34,14 +34,19 @@ function CallLabel({ name, names, card: { variants, textWidth, buttonHeight } })
   const hasName = names.every(
     (otherName) => estimateTextWidth(buildLabel(otherName), fontSize) <= labelWidth,
   );
+  const callLabel = hasName ? buildLabel(name) : translate('calls.call');
 
   return (
     <View
       style={[styles.button, { height: buttonHeight, backgroundColor: palette.answerBackground }]}
     >
-      <Icon name="videocam" size={Math.max(26, buttonHeight * 0.3)} color="actionText" />
+      <Icon
+        name={isRequest ? 'call' : 'videocam'}
+        size={Math.max(26, buttonHeight * 0.3)}
+        color="actionText"
+      />
       <CardText variant={variant} weight="semibold" width={labelWidth} color="actionText">
-        {hasName ? buildLabel(name) : translate('calls.call')}
+        {isRequest ? translate('prompts.replies.contacts.action') : callLabel}
       </CardText>
     </View>
   );
@@ -72,8 +77,19 @@ function MissedCallBadge({ text, card }) {
   );
 }
 
-/** A relative's face, name and relationship, as one button. card is from computeFaceGrid. */
-export default function FaceCard({ member, relationship, names, missedCall, card, onPress }) {
+/**
+ * A relative's face, name and relationship, as one button that calls or, with isRequest, asks for a
+ * call. card is from computeFaceGrid.
+ */
+export default function FaceCard({
+  member,
+  relationship,
+  names,
+  missedCall,
+  card,
+  isRequest,
+  onPress,
+}) {
   const { translate } = useLocale();
   const describeCallTime = useDescribeCallTime();
   const { width, height, isRow, faceSize, textWidth, textHeight, variants, padding, gap } = card;
@@ -82,12 +98,13 @@ export default function FaceCard({ member, relationship, names, missedCall, card
   const missedText =
     missedCall && translate('calls.contacts.missed', { time: describeCallTime(missedCall) });
   const textProps = { width: textWidth, align: 'center' };
+  const action = translate(isRequest ? 'prompts.replies.contacts.label' : 'calls.callMember', {
+    name,
+  });
 
   return (
     <SurfaceCard
-      label={[translate('calls.callMember', { name }), relationship, missedText]
-        .filter(Boolean)
-        .join(', ')}
+      label={[action, relationship, missedText].filter(Boolean).join(', ')}
       onPress={onPress}
       style={[styles.card, isRow && styles.row, { width, height, gap: isRow ? padding : gap }]}
     >
@@ -108,7 +125,7 @@ export default function FaceCard({ member, relationship, names, missedCall, card
             </CardText>
           ) : null}
         </View>
-        <CallLabel name={name} names={names} card={card} />
+        <CallLabel name={name} names={names} card={card} isRequest={isRequest} />
       </View>
       {missedText ? <MissedCallBadge text={missedText} card={card} /> : null}
     </SurfaceCard>

@@ -28,8 +28,11 @@ function PageButton({ isLastPage, onPress }) {
   );
 }
 
-/** The senior's contacts as large faces. It opens on the page of the newest of missedCalls. */
-export default function FacePages({ contacts, missedCalls }) {
+/**
+ * The senior's contacts as large faces. It opens on the page of the newest of missedCalls. A face
+ * starts a video call, or calls onRequestCall(member) where that is given.
+ */
+export default function FacePages({ contacts, missedCalls, onRequestCall }) {
   const { describeRelationship } = useLocale();
   const layout = useLayout();
   const startCall = useStartCall();
@@ -62,7 +65,8 @@ export default function FacePages({ contacts, missedCalls }) {
               names={names}
               missedCall={missedCalls.find(({ callerId }) => callerId === member.id)}
               card={isLastPage ? lastPageCard : card}
-              onPress={() => startCall(member, 'video')}
+              isRequest={Boolean(onRequestCall)}
+              onPress={() => (onRequestCall ? onRequestCall(member) : startCall(member, 'video'))}
             />
           ))}
         </View>

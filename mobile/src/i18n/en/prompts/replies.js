@@ -1,0 +1,40 @@
+export default {
+  question: 'Answer {{name}}?',
+  familyQuestion: 'Answer your family?',
+  family: 'your family',
+  okay: 'Okay',
+  actions: { reaction: 'I love it', voice: 'Say something', call_request: 'Please call me' },
+  recorder: {
+    recording: { title: 'Speak to {{name}} now' },
+    stopped: { title: 'Send it to {{name}}?', message: 'The recording has stopped.' },
+    silent: { title: 'I didn’t hear anything.', message: 'Nothing was sent.' },
+    unavailable: { title: 'The microphone isn’t working.', message: 'Nothing was sent.' },
+    timer: 'Recording {{time}}',
+    send: 'Send',
+    retry: 'Try again',
+  },
+  sending: 'Sending…',
+  sent: {
+    reaction: 'Your heart has gone to {{name}}.',
+    voice: 'Your message has gone to {{name}}.',
+    call_request: 'We’ve asked {{name}} to call you.',
+  },
+  queued: {
+    reaction: 'Your heart hasn’t gone yet.',
+    voice: 'Your message hasn’t gone yet.',
+    call_request: 'Your request hasn’t gone yet.',
+    advice: 'It will go to {{name}} by itself, as soon as it can.',
+  },
+  failed: {
+    reaction: 'Your heart didn’t go.',
+    voice: 'Your message didn’t go.',
+    call_request: 'Your request didn’t go.',
+    advice: 'It’s nothing you did.',
+  },
+  contacts: {
+    title: 'Ask for a call',
+    question: 'Who should call you?',
+    label: 'Ask {{name}} to call you',
+    action: 'Call me',
+  },
+};

@@ -1,0 +1,40 @@
+export default {
+  question: 'Répondre à {{name}}\u00A0?',
+  familyQuestion: 'Répondre à votre famille\u00A0?',
+  family: 'votre famille',
+  okay: 'D’accord',
+  actions: { reaction: 'J’adore', voice: 'Dire un mot', call_request: 'Appelle-moi' },
+  recorder: {
+    recording: { title: 'Parlez à {{name}}' },
+    stopped: { title: 'L’envoyer à {{name}}\u00A0?', message: 'L’enregistrement est arrêté.' },
+    silent: { title: 'Je n’ai rien entendu.', message: 'Rien n’a été envoyé.' },
+    unavailable: { title: 'Le micro ne fonctionne pas.', message: 'Rien n’a été envoyé.' },
+    timer: 'Micro ouvert {{time}}',
+    send: 'Envoyer',
+    retry: 'Refaire',
+  },
+  sending: 'Envoi en cours…',
+  sent: {
+    reaction: 'Votre cœur a été envoyé à {{name}}.',
+    voice: 'Votre message a été envoyé à {{name}}.',
+    call_request: 'Nous avons demandé à {{name}} de vous appeler.',
+  },
+  queued: {
+    reaction: 'Votre cœur n’est pas encore parti.',
+    voice: 'Votre message n’est pas encore parti.',
+    call_request: 'Votre demande n’est pas encore partie.',
+    advice: 'L’envoi à {{name}} se fera tout seul, dès que possible.',
+  },
+  failed: {
+    reaction: 'Votre cœur n’est pas parti.',
+    voice: 'Votre message n’est pas parti.',
+    call_request: 'Votre demande n’est pas partie.',
+    advice: 'Vous n’y êtes pour rien.',
+  },
+  contacts: {
+    title: 'Demander un appel',
+    question: 'Qui doit vous appeler\u00A0?',
+    label: 'Demander à {{name}} de vous appeler',
+    action: 'Appelle-moi',
+  },
+};
