@@ -25,6 +25,7 @@ import {
 } from './background/notifications';
 import { InviteRedirect, SetupRedirect } from './background/redirects';
 import {
+  DeliveryReporter,
   DeviceReporter,
   PlayLogger,
   ProfileLocaleSync,
@@ -73,6 +74,7 @@ function BackgroundComponents() {
       <ProfileLocaleSync />
       <PurchaseRecovery />
       {isSenior && <DeviceReporter />}
+      {isSenior && <DeliveryReporter />}
       <NotificationChannel />
       {isSenior ? <SeniorNotifications /> : <FamilyNotifications />}
       <PromptOutlet />

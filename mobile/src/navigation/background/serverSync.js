@@ -3,6 +3,7 @@ import { useSession } from '../../context/SessionContext';
 import { useGroup } from '../../hooks/account/useGroup';
 import { useProfile } from '../../hooks/account/useProfile';
 import { useDeviceReporter } from '../../hooks/care/useDeviceReporter';
+import { useDeliveryReporter } from '../../hooks/exchange/useDeliveryReporter';
 import { useBilling } from '../../hooks/plans/useBilling';
 import { useUnloggedPlays } from '../../hooks/player/useUnloggedPlays';
 import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
@@ -74,5 +75,10 @@ export function ProfileLocaleSync() {
 
 export function DeviceReporter() {
   useDeviceReporter();
+  return null;
+}
+
+export function DeliveryReporter() {
+  useDeliveryReporter();
   return null;
 }

@@ -34,6 +34,10 @@ function describeMessageDownloads({ photos }) {
   return photos.flatMap((photo) => describeDownloads(photo, ['display']));
 }
 
+export function describeNoteDownloads({ recording }) {
+  return describeDownloads(recording, ['display']);
+}
+
 /** Memoized, because every synchronization plans all stories and few of them change. */
 export const describeStoryDownloads = weakMapMemoize((story) =>
   [story.recording, ...story.slides.flatMap((slide) => [slide.mediaItem, slide.recording])].flatMap(
@@ -43,11 +47,21 @@ export const describeStoryDownloads = weakMapMemoize((story) =>
 
 /**
  * Lists the files that the device should hold, in download order and within maxByteCount: members'
- * photos, the cover of every summary, messages' photos, then the content of `stories` in order.
+ * photos, notes' recordings, the cover of every summary, messages' photos, then the content of
+ * `stories` in order.
  */
-export function planDownloads({ members, messages, summaries, stories, localMedia, maxByteCount }) {
+export function planDownloads({
+  members,
+  notes = [],
+  messages,
+  summaries,
+  stories,
+  localMedia,
+  maxByteCount,
+}) {
   const candidates = [
     ...members.flatMap(({ photo }) => describeDownloads(photo, ['thumbnail', 'display'])),
+    ...notes.flatMap(describeNoteDownloads),
     ...summaries.flatMap(describeCoverDownloads),
     ...messages.flatMap(describeMessageDownloads),
     // flatMap's other arguments must not become part of the memoized function's cache key.

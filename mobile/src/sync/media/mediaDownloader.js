@@ -1,5 +1,6 @@
 import { buildGroupQuery } from '../../api/account/group';
 import { isTransientError } from '../../api/ApiError';
+import { NOTES } from '../../api/exchange/notes';
 import { fetchMediaItem } from '../../api/media';
 import { MESSAGES_RESOURCE_NAME } from '../../api/messages';
 import { STORIES } from '../../api/stories';
@@ -44,6 +45,7 @@ async function buildPlan(context) {
   );
   const downloads = planDownloads({
     members: group?.members ?? [],
+    notes: user.role === 'senior' ? queryClient.getQueryData([NOTES.name]) : [],
     messages: listOfflineMessages(context),
     summaries: sortNewestFirst(summaries ?? []),
     stories: stories.filter(Boolean),
@@ -110,7 +112,7 @@ export function startMediaDownloader(context) {
   observeQuery(context, buildGroupQuery(client), requestPass);
   startStoryPrefetcher(context, requestPass);
   subscribeToQueryActions(context, 'success', ({ queryKey }) => {
-    if (queryKey[0] === MESSAGES_RESOURCE_NAME) requestPass();
+    if ([MESSAGES_RESOURCE_NAME, NOTES.name].includes(queryKey[0])) requestPass();
   });
   return { retryNow: retryTimer.retryNow };
 }
