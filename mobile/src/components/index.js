@@ -30,6 +30,7 @@ export { default as TextField } from './forms/TextField';
 export { default as AdaptiveRow } from './layout/AdaptiveRow';
 export { default as BottomFade } from './layout/BottomFade';
 export { default as CuedScrollView } from './layout/CuedScrollView';
+export { default as KeepTogetherView } from './layout/KeepTogetherView';
 export { default as ScreenBackground } from './layout/ScreenBackground';
 export { default as ScreenFrame } from './layout/ScreenFrame';
 export { default as ScreenGrid } from './layout/ScreenGrid';

@@ -67,6 +67,10 @@ export function useIsActivePrompt(index) {
   return useActivitySelector(({ activePrompt }) => activePrompt?.index === index);
 }
 
+export function useIsPromptShown() {
+  return useActivitySelector(({ activePrompt }) => activePrompt !== null);
+}
+
 const isNeverShown = () => false;
 
 /**

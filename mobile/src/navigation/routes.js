@@ -53,6 +53,7 @@ import PhotoServicesScreen from '../screens/stories/PhotoServicesScreen';
 import StoriesScreen from '../screens/stories/StoriesScreen';
 import ConflictsScreen from '../screens/sync/ConflictsScreen';
 import WeatherLocationScreen from '../screens/weather/WeatherLocationScreen';
+import MyWeekScreen from '../screens/week/MyWeekScreen';
 import { INVITE_LINK_PATTERN, PAIRING_LINK_PATTERN } from '../utils/links';
 
 /**
@@ -123,6 +124,7 @@ const ROUTES = [
   { name: 'GuestPhotos', component: GuestPhotosScreen },
 
   // The senior's day
+  { name: 'MyWeek', component: MyWeekScreen },
   { name: 'PastEvents', component: PastEventsScreen },
   { name: 'EventEditor', component: EventEditorScreen, autoReturn: 'editor' },
   { name: 'Noticeboard', component: NoticeboardScreen },

@@ -1,4 +1,4 @@
-const MAX_CROPPED_FRACTION = 0.4;
+export const MAX_CROPPED_FRACTION = 0.4;
 
 /** Returns 'contain' when covering frameSize would crop over 40% of imageSize, else 'cover'. */
 export function selectContentFit(imageSize, frameSize) {

@@ -6,8 +6,8 @@ import { useEvents } from './useEvents';
 import { useGroupTimeZone } from './useGroupTimeZone';
 
 /**
- * Returns the first maxCount occurrences that have not ended, as of the wall-clock time nowMs.
- * The clock re-renders the caller only at midnight and when one of them starts or ends.
+ * Returns Home's occurrences, as createUpcomingSelector selects them at the wall-clock time nowMs.
+ * The clock re-renders the caller only at midnight and when an occurrence starts or ends.
  */
 export function useUpcomingEvents(maxCount) {
   const { events, isLoading, error, refetch } = useEvents();

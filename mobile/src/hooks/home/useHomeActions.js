@@ -2,6 +2,7 @@ import { useCallHistory } from '../calls/useCallHistory';
 import { useCanCall } from '../calls/useCanCall';
 import { useCanRequestCall } from '../exchange/useReplyRecipient';
 import { useMessageAvailability } from '../messages/useMessageAvailability';
+import { useStories } from '../stories/useStories';
 
 /** Lists the senior's Home buttons that would work now. countKey words count for a screen reader. */
 export function useHomeActions() {
@@ -9,7 +10,14 @@ export function useHomeActions() {
   const canRequestCall = useCanRequestCall();
   const { missedCalls } = useCallHistory();
   const { canReadMessages, unreadCount } = useMessageAvailability();
+  const { stories } = useStories();
   return [
+    {
+      isAvailable: stories.some(({ slideCount }) => slideCount > 0),
+      routeName: 'MyStories',
+      icon: 'images',
+      labelKey: 'home.actions.stories',
+    },
     {
       isAvailable: canCall || canRequestCall,
       routeName: 'Contacts',

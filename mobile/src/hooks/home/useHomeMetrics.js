@@ -9,6 +9,6 @@ export function useHomeMetrics() {
   const { textScale, isTablet } = useLayout();
   return {
     em: resolveTextStyle({ variant: 'body', textScale, isTablet }).fontSize,
-    gap: isTablet ? spacing.lg : PHONE_GAP,
+    gap: isTablet ? spacing.md : PHONE_GAP,
   };
 }

@@ -7,18 +7,22 @@ import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
 import { spacing } from '../../theme';
 import { usePaneWidth } from './HomePane';
 
-// The fraction of the pane's width that the digits can take when "a.m." or "p.m." follows them.
+// The fraction of the clock's width that the digits can take when "a.m." or "p.m." follows them.
 const DIGITS_WIDTH_FRACTION = 0.76;
+// The digits are fitted to this time, so that their size stays the same all day.
+const WIDEST_TIME = new Date(2001, 0, 15, 22);
 
-export function ClockTime({ timeZone, isLarge }) {
+/** reservedWidth is the part of the pane's width that is taken beside the clock. */
+export function ClockTime({ timeZone, isLarge, reservedWidth = 0 }) {
   const { formatClock } = useLocale();
-  const paneWidth = usePaneWidth();
+  const width = usePaneWidth() - reservedWidth;
   const { time, period } = formatClock(new TZDate(useCurrentMinute(), timeZone));
   return (
     <View accessible role="timer" style={styles.time}>
       <ScaledText
         variant={isLarge ? 'largeClock' : 'clock'}
-        availableWidth={paneWidth * (period ? DIGITS_WIDTH_FRACTION : 1)}
+        fittedText={formatClock(WIDEST_TIME).time}
+        availableWidth={width * (period ? DIGITS_WIDTH_FRACTION : 1)}
       >
         {time}
       </ScaledText>
@@ -35,22 +39,29 @@ export function ClockTime({ timeZone, isLarge }) {
 export function ClockDate({ timeZone, isCentered }) {
   const { formatDate, formatDayPart } = useLocale();
   const now = new TZDate(useCurrentMinute(), timeZone);
-  const regularVariant = useLayout().isTablet ? 'heading' : 'subheading';
+  const { isTablet } = useLayout();
+  const paneWidth = usePaneWidth();
+  const dayPart = formatDayPart(now);
+  const phoneVariant = isCentered ? 'subtitle' : 'subheading';
+  const regularDateVariant = isTablet ? 'subheading' : 'body';
   // At these scales the weekday and the part of the day still share one line on a phone.
-  const maxScale = isCentered ? 1.25 : 1.55;
+  const maxScale = isCentered || isTablet ? 1.25 : 1.55;
   const align = isCentered ? 'center' : 'left';
   return (
     <View accessible style={styles.date}>
       <ScaledText
-        variant={isCentered ? 'subtitle' : regularVariant}
+        variant={isTablet ? 'title' : phoneVariant}
+        // No-break spaces fit all of it to one line.
+        fittedText={isTablet ? dayPart.replace(/[ -]/g, '\u00A0') : undefined}
+        availableWidth={paneWidth}
         weight="semibold"
         maxScale={maxScale}
         align={align}
       >
-        {formatDayPart(now)}
+        {dayPart}
       </ScaledText>
       <ScaledText
-        variant={isCentered ? 'heading' : 'body'}
+        variant={isCentered ? 'heading' : regularDateVariant}
         weight="regular"
         maxScale={maxScale}
         color="secondaryText"

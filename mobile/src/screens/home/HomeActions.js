@@ -9,9 +9,10 @@ import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
 import { radius, spacing } from '../../theme';
 import { usePaneWidth } from './HomePane';
 
-const MIN_EQUAL_COLUMNS_WIDTH_EM = 15.5;
-const MIN_UNSTACKED_WIDTH_EM = 13.5;
-const BUTTON_PADDING = spacing.sm;
+// A button's widths from which its longest label fits an equal column, and fits beside its icon.
+const MIN_EQUAL_COLUMN_WIDTH_EM = 5.9;
+const MIN_UNSTACKED_WIDTH_EM = 7.8;
+const BUTTON_PADDING = spacing.xs;
 const MAX_SHOWN_COUNT = 99;
 
 function ActionButton({
@@ -60,9 +61,10 @@ export default function HomeActions() {
   const actions = useHomeActions();
   if (actions.length === 0) return null;
 
+  const columnWidthEm = widthEm / actions.length;
   // The labels share one row, so they are fitted as one word to the width that they have together.
   const labelProps = {
-    isStacked: actions.length > 1 && widthEm < MIN_UNSTACKED_WIDTH_EM,
+    isStacked: actions.length > 1 && columnWidthEm < MIN_UNSTACKED_WIDTH_EM,
     fittedText: actions.map(({ labelKey }) => translate(labelKey)).join(''),
     availableWidth: widthEm * em + gap - actions.length * (2 * BUTTON_PADDING + gap),
   };
@@ -73,7 +75,9 @@ export default function HomeActions() {
         <ActionButton
           key={action.routeName}
           action={action}
-          style={widthEm >= MIN_EQUAL_COLUMNS_WIDTH_EM ? styles.equalColumn : styles.contentColumn}
+          style={
+            columnWidthEm >= MIN_EQUAL_COLUMN_WIDTH_EM ? styles.equalColumn : styles.contentColumn
+          }
           {...labelProps}
         />
       ))}

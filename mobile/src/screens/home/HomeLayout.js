@@ -6,13 +6,15 @@ import { useScreenInsets } from '../../hooks/ui/useScreenInsets';
 import HomePane from './HomePane';
 
 const MIN_TWO_PANE_WIDTH_EM = 17.5;
-const CLOCK_PANE_WIDTH_EM = 18.5;
+const CLOCK_PANE_WIDTH_EM = 20;
 // In a shorter window, pinned buttons would leave too little height for the scrolling sections.
 const MIN_PINNED_ACTIONS_HEIGHT = 600;
 
 function SinglePane({
-  hasEventsFirst,
+  isEventBeforeRoutines,
+  isEventBeforeStories,
   header,
+  routines,
   featured,
   deferredDetails,
   events,
@@ -26,16 +28,27 @@ function SinglePane({
     <HomePane width={contentWidth} footer={hasPinnedActions && actions}>
       {header}
       {!hasPinnedActions && actions}
-      {hasEventsFirst && events}
+      {!isEventBeforeRoutines && routines}
+      {isEventBeforeStories && events}
+      {isEventBeforeRoutines && routines}
       {featured}
       {deferredDetails}
-      {!hasEventsFirst && events}
+      {!isEventBeforeStories && events}
       {noticeboard}
     </HomePane>
   );
 }
 
-function TwoPanes({ header, featured, deferredDetails, events, noticeboard, actions }) {
+function TwoPanes({
+  isEventBeforeRoutines,
+  header,
+  routines,
+  featured,
+  deferredDetails,
+  events,
+  noticeboard,
+  actions,
+}) {
   const { isTablet } = useLayout();
   const { contentWidth } = useScreenInsets();
   const { em, gap } = useHomeMetrics();
@@ -43,7 +56,9 @@ function TwoPanes({ header, featured, deferredDetails, events, noticeboard, acti
   const clockPaneWidth = Math.min(panesWidth / 2, featured ? CLOCK_PANE_WIDTH_EM * em : Infinity);
   const details = (
     <>
+      {!isEventBeforeRoutines && routines}
       {events}
+      {isEventBeforeRoutines && routines}
       {deferredDetails}
       {noticeboard}
     </>
@@ -55,18 +70,18 @@ function TwoPanes({ header, featured, deferredDetails, events, noticeboard, acti
         {featured && details}
       </HomePane>
       <HomePane width={panesWidth - clockPaneWidth} footer={!isTablet && featured && actions}>
-        {featured ?? details}
+        {featured || details}
       </HomePane>
     </>
   );
 }
 
-/** Arranges Home's sections for the window. Each section but header can be null. */
+/** Arranges Home's sections for the window. Each section but header can be falsy. */
 export default function HomeLayout(sections) {
   const { isLandscape } = useLayout();
   const { contentWidth } = useScreenInsets();
   const { em } = useHomeMetrics();
-  const hasSecondPane = Boolean(sections.featured ?? sections.events ?? sections.noticeboard);
+  const hasSecondPane = Boolean(sections.featured || sections.events || sections.noticeboard);
   const fitsTwoPanes = isLandscape && contentWidth >= MIN_TWO_PANE_WIDTH_EM * em;
   return (
     <ScreenFrame body="fixed" maxWidth={Infinity} contentStyle={styles.panes}>

@@ -1,10 +1,10 @@
 import { createContext, useContext } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { CuedScrollView } from '../../components';
 import { useSession } from '../../context/SessionContext';
 import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
 import { useScreenInsets } from '../../hooks/ui/useScreenInsets';
 import { spacing } from '../../theme';
+import SeniorScrollView from './SeniorScrollView';
 
 // The scroll view clips its content, so it extends this far past the cards for their shadows.
 const SHADOW_MARGIN = spacing.sm;
@@ -24,7 +24,7 @@ export default function HomePane({ width, footer, children }) {
   const { isSenior } = useSession();
   const { gap } = useHomeMetrics();
   const { bottom } = useScreenInsets();
-  const ScrollContainer = isSenior ? CuedScrollView : ScrollView;
+  const ScrollContainer = isSenior ? SeniorScrollView : ScrollView;
   const tabBarOverlap = isSenior ? 0 : bottom;
   return (
     <PaneWidthContext value={width}>

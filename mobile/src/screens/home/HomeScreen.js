@@ -1,19 +1,24 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SurfaceCard } from '../../components';
+import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useSession } from '../../context/SessionContext';
 import { useUpcomingEvents } from '../../hooks/calendar/useUpcomingEvents';
+import { useUnseenStoryIds } from '../../hooks/exchange/useUnseenStoryIds';
 import { useHomeTimeZone } from '../../hooks/home/useHomeTimeZone';
 import { useNoticeCards } from '../../hooks/noticeboard/useNoticeCards';
 import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
 import { useStories } from '../../hooks/stories/useStories';
+import { isOngoing } from '../../utils/calendar/upcomingSelector';
+import { isCompactTitle } from '../../utils/home/featuredArrangement';
 import { selectFeaturedStories } from '../../utils/home/rotation';
 import SettingsCorner from '../settings/SettingsCorner';
 import WeatherTile from '../weather/WeatherTile';
 import EventsCard from './EventsCard';
 import FamilyHome from './family/FamilyHome';
 import FeaturedArea from './featured/FeaturedArea';
+import NewStoryButton from './featured/NewStoryButton';
 import HomeActions from './HomeActions';
 import HomeHeader from './HomeHeader';
 import HomeLayout from './HomeLayout';
@@ -24,79 +29,92 @@ const STORY_SLOT_COUNT = 3;
 const EVENT_COUNT = 4;
 // Each event is one row, and so is each pair of cards.
 const MAX_SPARSE_ROW_COUNT = 2;
+const MIN_DEFERRED_EVENTS_TEXT_SCALE = 1.2;
 // Above this scale, the weather no longer fits beside the date in phone landscape.
 const MAX_SHORT_WINDOW_TEXT_SCALE = 1.3;
 
+/** Returns the stories in the rotation, and all the unseen ones, newest first. */
+function useHomeStories() {
+  const { stories } = useStories();
+  const unseenStoryIds = useUnseenStoryIds();
+  return useMemo(() => {
+    const featuredStories = selectFeaturedStories(stories);
+    return {
+      featuredStories,
+      hasCompactTitles: featuredStories.every(({ title }) => isCompactTitle(title)),
+      unseenStories: stories.filter(({ id }) => unseenStoryIds.has(id)),
+    };
+  }, [stories, unseenStoryIds]);
+}
+
 /** An empty, loading or failed section is left out. */
 function SeniorHome() {
+  const { openRoute } = useAppNavigation();
   const isSimple = useDeviceSettings().settings.simpleMode;
-  const { stories: allStories } = useStories();
-  const stories = useMemo(() => selectFeaturedStories(allStories), [allStories]);
-  const eventsQuery = useUpcomingEvents(isSimple ? 1 : EVENT_COUNT);
+  const { featuredStories, hasCompactTitles, unseenStories } = useHomeStories();
+  const { occurrences, nowMs } = useUpcomingEvents(isSimple ? 1 : EVENT_COUNT);
   const { cards } = useNoticeCards();
   const timeZone = useHomeTimeZone();
-  const { shouldStack, isShort, sizeClass, textScale } = useLayout();
-  const hasLargeText = shouldStack || (isShort && textScale > MAX_SHORT_WINDOW_TEXT_SCALE);
-  // With large text, only the clock and the senior's next event leave space for a photo below them.
-  const hasDeferredDetails = hasLargeText && !isSimple && stories.length > 0;
+  const openWeek = useCallback(() => openRoute('MyWeek'), [openRoute]);
+  const { shouldStack, isShort, isTablet, sizeClass, textScale } = useLayout();
+  const hasFeatured = featuredStories.length > 0;
+  const hasVeryLargeText = shouldStack || (isShort && textScale > MAX_SHORT_WINDOW_TEXT_SCALE);
+  // With larger text the next event comes first, and the lesser details follow the stories.
+  const hasDeferredEvents = textScale >= MIN_DEFERRED_EVENTS_TEXT_SCALE && hasFeatured && !isSimple;
+  const hasDeferredWeather = hasVeryLargeText && hasDeferredEvents;
   // In these windows, a large clock would push the next event off screen.
-  const hasLimitedHeight = hasLargeText && (isShort || sizeClass === 'compact');
+  const hasLimitedHeight = hasVeryLargeText && (isShort || sizeClass === 'compact');
+  const deferredOccurrences = hasDeferredEvents
+    ? occurrences.slice(1).filter((occurrence) => !isOngoing(occurrence, nowMs))
+    : [];
+  const rowCount = occurrences.length + Math.ceil(cards.length / 2);
 
-  function renderFeatured() {
-    if (stories.length === 0) return null;
-    const rowCount = eventsQuery.occurrences.length + Math.ceil(cards.length / 2);
-    return (
-      <FeaturedArea
-        stories={stories}
-        isHomeSparse={rowCount <= MAX_SPARSE_ROW_COUNT}
-        slotCount={isSimple ? 1 : STORY_SLOT_COUNT}
-      />
-    );
-  }
+  const featured = hasFeatured && (
+    <FeaturedArea
+      stories={featuredStories}
+      unseenStories={unseenStories}
+      isHomeSparse={rowCount <= MAX_SPARSE_ROW_COUNT}
+      slotCount={isSimple ? 1 : STORY_SLOT_COUNT}
+    />
+  );
+  const events = occurrences.length > 0 && (
+    <EventsCard
+      occurrences={occurrences}
+      nowMs={nowMs}
+      hasLaterEvents={!hasDeferredEvents}
+      isLarge={isSimple && !hasLimitedHeight}
+      onPress={openWeek}
+    />
+  );
+  const deferredDetails = (
+    <>
+      {hasDeferredWeather && <WeatherTile timeZone={timeZone} />}
+      {deferredOccurrences.length > 0 && (
+        <SurfaceCard isPadded={false}>
+          <LaterEvents accessible occurrences={deferredOccurrences} nowMs={nowMs} />
+        </SurfaceCard>
+      )}
+      {!hasFeatured && unseenStories.length > 0 && <NewStoryButton story={unseenStories[0]} />}
+    </>
+  );
 
-  function renderEvents() {
-    const { occurrences, nowMs } = eventsQuery;
-    if (occurrences.length === 0) return null;
-    const shownOccurrences = hasDeferredDetails ? occurrences.slice(0, 1) : occurrences;
-    return (
-      <EventsCard
-        occurrences={shownOccurrences}
-        nowMs={nowMs}
-        isLarge={isSimple && !hasLimitedHeight}
-      />
-    );
-  }
-
-  function renderDeferredDetails() {
-    const laterOccurrences = eventsQuery.occurrences.slice(1);
-    return (
-      <>
-        <WeatherTile timeZone={timeZone} />
-        {laterOccurrences.length > 0 && (
-          <SurfaceCard isPadded={false}>
-            <LaterEvents accessible occurrences={laterOccurrences} nowMs={eventsQuery.nowMs} />
-          </SurfaceCard>
-        )}
-      </>
-    );
-  }
-
-  const featured = renderFeatured();
   return (
     <View style={styles.screen}>
       <HomeLayout
-        hasEventsFirst={isSimple || hasDeferredDetails}
+        isEventBeforeRoutines={hasDeferredEvents}
+        isEventBeforeStories={isSimple || isTablet || hasDeferredEvents || !hasCompactTitles}
         header={
           <HomeHeader
-            isCentered={(isSimple && !hasLimitedHeight) || !featured}
-            hasWeather={!isSimple && !hasDeferredDetails}
+            isCentered={(isSimple && !hasLimitedHeight) || !hasFeatured}
+            hasWeather={!isSimple && !hasDeferredWeather}
           />
         }
+        routines={null}
         featured={featured}
-        events={renderEvents()}
-        deferredDetails={hasDeferredDetails ? renderDeferredDetails() : null}
-        noticeboard={isSimple || cards.length === 0 ? null : <NoticeCardGrid cards={cards} />}
-        actions={isSimple ? null : <HomeActions />}
+        events={events}
+        deferredDetails={deferredDetails}
+        noticeboard={!isSimple && cards.length > 0 && <NoticeCardGrid cards={cards} />}
+        actions={!isSimple && <HomeActions />}
       />
       <SettingsCorner />
     </View>

@@ -1,81 +1,87 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, ScaledText } from '../../components';
+import { Icon, KeepTogetherView, ScaledText } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
+import { usePalette } from '../../context/PaletteContext';
 import { useIsAcknowledged } from '../../hooks/calendar/useReminderClosures';
 import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
-import { spacing } from '../../theme';
-import { describeOccurrence } from '../../utils/calendar/occurrenceText';
-import { getDayStart } from '../../utils/calendar/wallClock';
+import { estimateTextWidth, spacing } from '../../theme';
+import { describeOngoing, describeStart } from '../../utils/calendar/occurrenceText';
 import { usePaneWidth } from './HomePane';
 
-const MIN_COLUMNS_WIDTH_EM = 16;
-const MIN_TIME_COLUMN_WIDTH_EM = 24;
-const DAY_COLUMN_WIDTH_EM = 5.3;
+// The size of a label's regular, secondary text relative to the bold body text that is estimated.
+const LABEL_WIDTH_RATIO = 0.85;
+// A wider label takes the width that it needs, and does not move the other rows' titles.
+const MAX_LABEL_COLUMN_FRACTION = 0.5;
 
-/** Returns whether the pane fits an event's day beside its title. */
-export function useHasEventColumns() {
-  const { em } = useHomeMetrics();
-  return usePaneWidth() >= MIN_COLUMNS_WIDTH_EM * em;
+function useRowPadding() {
+  return useLayout().isTablet ? 20 : spacing.lg;
 }
 
-function LaterEventRow({ occurrence, nowMs, hasColumns, accessible }) {
-  const { em } = useHomeMetrics();
-  const locale = useLocale();
+/** A label and a title. A title that does not fit beside the label goes below it, whole. */
+function EventRow({ occurrence, label, labelColor, labelWidth, ...viewProps }) {
+  const { translate } = useLocale();
   const isAcknowledged = useIsAcknowledged(occurrence);
-  const { day, time, dayAndTime, acknowledgedHeadline } = describeOccurrence(
-    occurrence,
-    nowMs,
-    locale,
-  );
-  const longLabel = isAcknowledged ? acknowledgedHeadline : dayAndTime;
-  const isToday = getDayStart(occurrence.startMs) === getDayStart(nowMs);
-  const hasTimeColumn = usePaneWidth() >= MIN_TIME_COLUMN_WIDTH_EM * em;
-  const shortLabel = isToday && time && !hasTimeColumn ? time : day;
+  const availableWidth = usePaneWidth() - 2 * useRowPadding() - (isAcknowledged ? 36 : 2);
   return (
-    <View accessible={accessible} style={hasColumns && styles.columns}>
-      <ScaledText
-        variant="secondary"
-        color="secondaryText"
-        style={{ minWidth: DAY_COLUMN_WIDTH_EM * em }}
-      >
-        {hasColumns ? shortLabel : longLabel}
-      </ScaledText>
-      <ScaledText weight="semibold" style={hasColumns && styles.text}>
-        {occurrence.title}
-      </ScaledText>
-      {isAcknowledged && hasColumns && (
-        <View
-          role="img"
-          aria-label={locale.translate('calendar.reminder.acknowledged')}
-          style={styles.mark}
-        >
-          <Icon name="checkmark-circle" size={22} color="successText" />
+    <KeepTogetherView {...viewProps}>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <ScaledText
+            variant="secondary"
+            color={labelColor}
+            availableWidth={availableWidth}
+            style={[styles.text, { minWidth: labelWidth }]}
+          >
+            {label}
+          </ScaledText>
+          <ScaledText weight="semibold" availableWidth={availableWidth} style={styles.text}>
+            {occurrence.title}
+          </ScaledText>
         </View>
-      )}
-      {hasTimeColumn && time && (
-        <ScaledText variant="secondary" color="secondaryText">
-          {time}
-        </ScaledText>
-      )}
-    </View>
+        {isAcknowledged && (
+          <View role="img" aria-label={translate('calendar.reminder.acknowledged')}>
+            <Icon name="checkmark-circle" size={22} color="successText" />
+          </View>
+        )}
+      </View>
+    </KeepTogetherView>
   );
 }
 
-/** The events after the next one, as the content of a card without padding. */
-export default function LaterEvents({ occurrences, ...rowProps }) {
-  const { isTablet } = useLayout();
-  const { em } = useHomeMetrics();
-  const hasColumns = useHasEventColumns();
-  const padding = isTablet ? styles.largePadding : styles.padding;
+/** The tinted line of an occurrence that isOngoing, in a card without padding. */
+export function OngoingEvent({ occurrence, nowMs }) {
+  const locale = useLocale();
+  const backgroundColor = usePalette().accentBackground;
   return (
-    <View style={[padding, { gap: hasColumns ? em / 10 : spacing.sm }]}>
-      {occurrences.map((occurrence) => (
-        <LaterEventRow
+    <EventRow
+      occurrence={occurrence}
+      label={describeOngoing(occurrence, nowMs, locale)}
+      labelColor="accentText"
+      style={[styles.ongoing, { backgroundColor, paddingHorizontal: useRowPadding() }]}
+    />
+  );
+}
+
+/** The events after the next one, in a card without padding. */
+export default function LaterEvents({ occurrences, nowMs, accessible }) {
+  const locale = useLocale();
+  const { em } = useHomeMetrics();
+  const maxColumnWidth = usePaneWidth() * MAX_LABEL_COLUMN_FRACTION;
+  const labels = occurrences.map((occurrence) => describeStart(occurrence, nowMs, locale));
+  const labelWidths = labels.map((label) => estimateTextWidth(label, LABEL_WIDTH_RATIO * em));
+  const labelWidth = Math.max(0, ...labelWidths.filter((width) => width <= maxColumnWidth));
+
+  return (
+    <View style={[styles.list, { gap: em / 8, paddingHorizontal: useRowPadding() }]}>
+      {occurrences.map((occurrence, index) => (
+        <EventRow
           key={occurrence.key}
           occurrence={occurrence}
-          hasColumns={hasColumns}
-          {...rowProps}
+          label={labels[index]}
+          labelColor="secondaryText"
+          labelWidth={labelWidth}
+          accessible={accessible}
         />
       ))}
     </View>
@@ -83,9 +89,15 @@ export default function LaterEvents({ occurrences, ...rowProps }) {
 }
 
 const styles = StyleSheet.create({
-  padding: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  largePadding: { paddingHorizontal: 20, paddingVertical: spacing.md },
-  columns: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  text: { flex: 1 },
-  mark: { alignSelf: 'center' },
+  list: { paddingVertical: spacing.sm },
+  ongoing: { paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  text: { maxWidth: '100%' },
 });

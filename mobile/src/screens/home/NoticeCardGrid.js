@@ -5,11 +5,15 @@ import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
 import { usePaneWidth } from './HomePane';
 import NoticeCardTile from './NoticeCardTile';
 
-/** Two cards a row. A card whose text is wider takes a whole row, so a phone number never wraps. */
+const MIN_FOUR_COLUMN_WIDTH_EM = 28;
+
+/** Two or four cards a row. A card whose text is wider takes more of it, so a phone number never wraps. */
 function NoticeCardGrid({ cards, onPress }) {
   const { translate } = useLocale();
-  const { gap } = useHomeMetrics();
-  const minWidth = Math.floor((usePaneWidth() - gap) / 2) - 1;
+  const { em, gap } = useHomeMetrics();
+  const paneWidth = usePaneWidth();
+  const columnCount = paneWidth >= MIN_FOUR_COLUMN_WIDTH_EM * em ? 4 : 2;
+  const minWidth = Math.floor((paneWidth + gap) / columnCount - gap) - 1;
   return (
     <View style={[styles.grid, { gap }]}>
       {cards.map(({ id, label, value }) => (

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { BasePressable, ScaledText } from '../../components';
+import { StyleSheet } from 'react-native';
+import { BasePressable, KeepTogetherView, ScaledText } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { usePalette } from '../../context/PaletteContext';
 import { radius, spacing } from '../../theme';
@@ -8,7 +8,7 @@ import { radius, spacing } from '../../theme';
 export default function NoticeCardTile({ label, value, style, ...pressableProps }) {
   const palette = usePalette();
   const { isTablet } = useLayout();
-  const Container = pressableProps.onPress ? BasePressable : View;
+  const Container = pressableProps.onPress ? BasePressable : KeepTogetherView;
   const containerProps = pressableProps.onPress
     ? { label: `${label}, ${value}`, ...pressableProps }
     : { accessible: true };

@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, ScaledText, SurfaceCard } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useGroup } from '../../hooks/account/useGroup';
@@ -10,9 +10,9 @@ import { formatTemperature, getCondition } from '../../utils/weather/readings';
 /**
  * The current weather, or nothing without a reading. With width it is a vertical tile, and
  * otherwise a row. An outdated reading shows its time, in timeZone. isCompact leaves the
- * condition to the icon.
+ * condition to the icon. isPlain leaves out the card, and keeps the text within width.
  */
-export default function WeatherTile({ timeZone, width, isCompact = false }) {
+export default function WeatherTile({ timeZone, width, isCompact = false, isPlain = false }) {
   const { translate, formatTime } = useLocale();
   const { group } = useGroup();
   const { reading, isOutdated } = useWeather();
@@ -25,16 +25,21 @@ export default function WeatherTile({ timeZone, width, isCompact = false }) {
     ? translate('weather.updated', { time: formatTime(new TZDate(reading.fetchedAt, timeZone)) })
     : null;
   const labelParts = [translate('weather.title'), temperature, condition, updateNote];
+  const Container = isPlain ? View : SurfaceCard;
 
   return (
-    <SurfaceCard
+    <Container
       accessible
       role="img"
       aria-label={labelParts.filter(Boolean).join(', ')}
       style={width ? [styles.tile, { width }] : styles.row}
     >
       <Icon name={icon} size={isOutdated ? 28 : 40} color="weatherIcon" />
-      <ScaledText variant="heading" weight="bold">
+      <ScaledText
+        variant="heading"
+        weight="bold"
+        availableWidth={isPlain ? width - 2 * spacing.xs : undefined}
+      >
         {temperature}
       </ScaledText>
       {(isOutdated || !isCompact) && (
@@ -42,13 +47,13 @@ export default function WeatherTile({ timeZone, width, isCompact = false }) {
           variant={isOutdated ? 'label' : 'secondary'}
           color="secondaryText"
           align="center"
-          maxScale={1.6}
+          maxScale={isPlain ? 1 : 1.6}
           style={styles.note}
         >
           {updateNote ?? condition}
         </ScaledText>
       )}
-    </SurfaceCard>
+    </Container>
   );
 }
 

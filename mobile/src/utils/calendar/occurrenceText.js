@@ -9,17 +9,33 @@ import {
   convertToDisplayTime,
   countDays,
   getDayStart,
+  getWeekday,
   parseWallClock,
 } from './wallClock';
+
+/** Returns whether the date of timeMs is in another year, and too far ahead for a weekday. */
+function needsYear(timeMs, nowMs) {
+  const isSameYear = new Date(timeMs).getUTCFullYear() === new Date(nowMs).getUTCFullYear();
+  return !isSameYear && countDays(nowMs, timeMs) > daysInWeek;
+}
+
+/** "Today", "Tomorrow", "Friday", "Jan 29" or "March 3, 2028". */
+function describeDay(timeMs, nowMs, { formatDate, formatRelativeDay }) {
+  const date = convertToDisplayDate(timeMs);
+  return needsYear(timeMs, nowMs)
+    ? formatDate(date, 'long')
+    : formatRelativeDay(date, convertToDisplayDate(nowMs));
+}
 
 /** "Until tomorrow", "Until Friday" or "Until January 29", for a lastDayMs after today. */
 function describeLastDay(lastDayMs, nowMs, { translate, formatDate }) {
   const dayOffset = countDays(nowMs, lastDayMs) - 1;
   const date = convertToDisplayDate(lastDayMs);
   if (dayOffset === 1) return translate('calendar.until.tomorrow');
+  const dateStyle = needsYear(lastDayMs, nowMs) ? 'long' : 'monthDay';
   return dayOffset < daysInWeek
     ? translate('calendar.until.weekday', { weekday: formatDate(date, 'weekday') })
-    : translate('calendar.until.date', { date: formatDate(date, 'monthDay') });
+    : translate('calendar.until.date', { date: formatDate(date, dateStyle) });
 }
 
 function describeEndTime(endMs, { translate, formatTime }) {
@@ -36,12 +52,9 @@ function describeEndTime(endMs, { translate, formatTime }) {
  */
 export function describeOccurrence(occurrence, nowMs, locale) {
   const { startMs, endMs, allDay } = occurrence;
-  const { translate, formatRelativeDay, formatTime } = locale;
+  const { translate, formatTime } = locale;
   const todayMs = getDayStart(nowMs);
-  const day = formatRelativeDay(
-    convertToDisplayDate(Math.max(startMs, nowMs)),
-    convertToDisplayDate(nowMs),
-  );
+  const day = describeDay(Math.max(startMs, nowMs), nowMs, locale);
   const time = allDay || startMs < todayMs ? null : formatTime(convertToDisplayTime(startMs));
   const dayAndTime = time ? translate('calendar.dayAndTime', { day, time }) : day;
 
@@ -55,6 +68,26 @@ export function describeOccurrence(occurrence, nowMs, locale) {
   const shortTime = time && getDayStart(startMs) === todayMs ? time : dayAndTime;
   const acknowledgedHeadline = `${translate('calendar.reminder.acknowledged')} · ${shortTime}`;
   return { day, time, dayAndTime, headline: buildHeadline(), acknowledgedHeadline };
+}
+
+/** The shortest words for a later event: "Today 6:00 p.m.", "Mon 10:00 a.m." or "Jan 29, 9:30 a.m.". */
+export function describeStart(occurrence, nowMs, locale) {
+  const { day, time } = describeOccurrence(occurrence, nowMs, locale);
+  const dayOffset = countDays(nowMs, occurrence.startMs) - 1;
+  if (!time) return day;
+  if (dayOffset === 0) return `${day} ${time}`;
+  if (dayOffset >= daysInWeek) return `${day}, ${time}`;
+  const weekday = locale.formatWeekday(getWeekday(occurrence.startMs), 'abbreviated');
+  return `${capitalizeFirstLetter(weekday)} ${time}`;
+}
+
+/** "Today", "Until Friday" or "Until 9:00 a.m.", for an occurrence that isOngoing. */
+export function describeOngoing(occurrence, nowMs, locale) {
+  const lastDayMs = getLastDayStart(occurrence);
+  if (lastDayMs > getDayStart(nowMs)) return describeLastDay(lastDayMs, nowMs, locale);
+  return occurrence.allDay
+    ? locale.translate('common.time.today')
+    : describeEndTime(occurrence.endMs, locale);
 }
 
 /**

@@ -43,3 +43,17 @@ test('Call is hidden while the device is offline', async () => {
 
   expect(screen.queryByRole('button', { name: 'Call' })).toBeNull();
 });
+
+test('Stories opens My stories', async () => {
+  await renderSeniorHome(createHousehold({ storyCount: 1 }));
+
+  await pressControl('Stories');
+
+  expect(getCurrentRoute().name).toBe('MyStories');
+});
+
+test('Stories is hidden while there is no story', async () => {
+  await renderSeniorHome(createHousehold());
+
+  expect(screen.queryByRole('button', { name: 'Stories' })).toBeNull();
+});

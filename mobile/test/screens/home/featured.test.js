@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { createScreenReaderStandIn } from '../../standIns';
 import { getCurrentRoute, pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
@@ -39,6 +40,99 @@ test('a tile opens its story with the featured trigger', async () => {
     name: 'StoryPlayer',
     params: { storyId: server.collections.stories.listRows()[0].id, trigger: 'featured' },
   });
+});
+
+function measureLargeTile(width) {
+  const nativeEvent = { layout: { width, height: 400 } };
+  fireEvent(screen.getAllByRole(...TILE_QUERY)[0], 'layout', { nativeEvent });
+}
+
+test('the Watch button starts autoplay', async () => {
+  await renderRotation({ storyCount: 1 });
+  measureLargeTile(358);
+
+  await pressControl('Watch');
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'StoryPlayer',
+    params: { trigger: 'featured', autoplay: true },
+  });
+});
+
+describe('the large tile', () => {
+  const getTopPhotoId = () => screen.UNSAFE_getAllByType(Image).at(-1).props.recyclingKey;
+
+  async function renderLongStory(options) {
+    const { server, owner, senior } = createHousehold(options);
+    // The newest story has the first turn.
+    await advanceTime(1000);
+    const { slides } = server.addStory(owner, { title: 'Story long', slideCount: 9 });
+    await renderScreen({ server, user: senior, route: 'Home', settings: { simpleMode: true } });
+    await screen.findByText('Story long');
+    await advanceTime(1000);
+    return slides.map(({ mediaItem }) => mediaItem.id);
+  }
+
+  test('fades through its story’s photos', async () => {
+    const photoIds = await renderLongStory();
+    const shownIds = [getTopPhotoId()];
+
+    for (let step = 0; step < 2; step += 1) {
+      await advanceTime(10_500);
+      shownIds.push(getTopPhotoId());
+    }
+
+    expect(shownIds).toEqual(photoIds.slice(0, 3));
+  });
+
+  test('goes on from the same photo when its story returns', async () => {
+    const photoIds = await renderLongStory({ storyCount: 1 });
+
+    for (let second = 0; second < 124; second += 1) await advanceTime(1000);
+
+    expect(getTopPhotoId()).toBe(photoIds[5]);
+  });
+});
+
+describe.each([false, true])('an unseen story, with simpleMode %s,', (simpleMode) => {
+  const BUTTON_NAME = 'New from Claire, Story new';
+
+  async function renderUnseenStory() {
+    const household = await renderRotation({ settings: { simpleMode } });
+    await publishStory(household, 'Story new');
+    await screen.findByText('Story new');
+    return household;
+  }
+
+  test('is marked New on its tile, and needs no other button', async () => {
+    await renderUnseenStory();
+
+    expect(screen.getByRole('button', { name: 'Story new, From Claire, New' })).toBeOnTheScreen();
+    expect(screen.getAllByText('New')).toHaveLength(1);
+    expect(screen.queryByRole('button', { name: BUTTON_NAME })).toBeNull();
+  });
+
+  test('has a button once it has rotated away, until it has been seen', async () => {
+    await renderUnseenStory();
+    await advanceTime(61_000);
+    expect(getTitles()).not.toContain('Story new');
+
+    await pressControl(BUTTON_NAME);
+    await advanceTime(1000);
+    await pressControl('Home');
+
+    expect(getCurrentRoute().name).toBe('Home');
+    expect(screen.queryByRole('button', { name: BUTTON_NAME })).toBeNull();
+  });
+});
+
+test('an unseen story that is not featured has a button', async () => {
+  const { server, owner, senior } = createHousehold();
+  server.addStory(owner, { title: 'Picnic', featured: false });
+
+  await renderScreen({ server, user: senior, route: 'Home' });
+
+  expect(await screen.findByRole('button', { name: 'New from Claire, Picnic' })).toBeOnTheScreen();
 });
 
 test('three other stories are shown after 60 seconds', async () => {

@@ -12,7 +12,7 @@ export function advanceTimeTo(instant) {
   return advanceTime(60_000);
 }
 
-/** Sets the clock, and creates a family on a fake server that has all of Home's routes. */
+/** Sets the clock, and creates a family on a fake server that has all of Home's routes. Its stories are seen. */
 export function createHousehold({ storyCount = 0, events = [], cards = [], weather, group } = {}) {
   jest.setSystemTime(START_TIME);
   const server = createFakeServer();
@@ -20,7 +20,9 @@ export function createHousehold({ storyCount = 0, events = [], cards = [], weath
   const { events: eventCollection, noticeCards: cardCollection } = server.collections;
 
   for (let index = 0; index < storyCount; index += 1) {
-    server.addStory(owner, { title: `Story ${index}`, slideCount: 1 });
+    const { id } = server.addStory(owner, { title: `Story ${index}`, slideCount: 1 });
+    const seenAt = server.getTimestamp();
+    server.storeStoryReceipt({ id, groupId: owner.groupId }, { seenAt, lastSeenAt: seenAt });
   }
   events.forEach((event) =>
     eventCollection.storeRow(owner.groupId, { end: event.start, ...event }),

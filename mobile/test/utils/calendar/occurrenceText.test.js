@@ -1,6 +1,10 @@
 import { createLocale } from '../../../src/i18n';
 import { listOccurrences } from '../../../src/utils/calendar/occurrences';
-import { describeOccurrence, describeTimeSpan } from '../../../src/utils/calendar/occurrenceText';
+import {
+  describeOccurrence,
+  describeStart,
+  describeTimeSpan,
+} from '../../../src/utils/calendar/occurrenceText';
 import { convertToWallClock, parseWallClock } from '../../../src/utils/calendar/wallClock';
 import { buildAllDayRow, buildEventRow } from '../../support/events';
 
@@ -74,4 +78,30 @@ test.each([
   const text = describeTimeSpan(occurrence, parseWallClock('2027-01-12'), createLocale('en'));
 
   expect(normalizeSpaces(text)).toBe(expectedText);
+});
+
+test.each([
+  ['en', '2027-01-12T18:00:00', 'Today 6:00 p.m.'],
+  ['en', '2027-01-15T09:30:00', 'Fri 9:30 a.m.'],
+  ['en', '2027-01-19T09:30:00', 'Jan 19, 9:30 a.m.'],
+  ['en', '2028-03-03T09:30:00', 'March 3, 2028, 9:30 a.m.'],
+  ['fr', '2027-01-15T09:00:00', 'Ven. 9 h'],
+  ['fr', '2028-03-01T09:30:00', '1er mars 2028, 9 h 30'],
+])('in %s, a later event at %s is labelled "%s"', (language, start, expectedLabel) => {
+  const nowMs = parseWallClock('2027-01-12T10:00');
+  const occurrence = findNextOccurrence(buildEventRow({ start, end: start }), nowMs);
+
+  const label = describeStart(occurrence, nowMs, createLocale(language));
+
+  expect(normalizeSpaces(label)).toBe(expectedLabel);
+});
+
+test.each([
+  ['2028-01-01', 'Saturday'],
+  ['2028-01-20', 'January 20, 2028'],
+])('on December 29, an event on %s is on "%s"', (date, expectedDay) => {
+  const nowMs = parseWallClock('2027-12-29T10:00');
+  const occurrence = findNextOccurrence(buildAllDayRow(date), nowMs);
+
+  expect(describeOccurrence(occurrence, nowMs, createLocale('en')).day).toBe(expectedDay);
 });

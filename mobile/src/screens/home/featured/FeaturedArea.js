@@ -4,9 +4,12 @@ import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useHomeMetrics } from '../../../hooks/home/useHomeMetrics';
 import { useRotation } from '../../../hooks/home/useRotation';
+import { estimateTextWidth } from '../../../theme';
 import { selectFeaturedArrangement } from '../../../utils/home/featuredArrangement';
 import { usePaneWidth } from '../HomePane';
-import FeaturedTile from './FeaturedTile';
+import LargeTile from './LargeTile';
+import NewStoryButton from './NewStoryButton';
+import SmallTile from './SmallTile';
 
 // Minimum photo heights, as fractions of the area's width. Photos grow into any spare height.
 const MIN_PHOTO_FRACTIONS = {
@@ -20,8 +23,13 @@ const MIN_PHOTO_HEIGHT = 58;
 // From this window height, tiles side by side on a sparse Home would be too narrow for a photo.
 const MIN_TALL_WINDOW_HEIGHT = 780;
 
-/** The rotating story tiles. stories must not be empty. isHomeSparse: little else is on Home. */
-export default function FeaturedArea({ stories, slotCount, isHomeSparse }) {
+const includesStory = (stories, { id }) => stories.some((story) => story.id === id);
+
+/**
+ * The rotating story tiles. stories must not be empty. unseenStories are marked, and the first of
+ * them that no tile shows gets a button. isHomeSparse: little else is on Home.
+ */
+export default function FeaturedArea({ stories, unseenStories = [], slotCount, isHomeSparse }) {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
   const { height, isTablet, isLandscape } = useLayout();
@@ -29,56 +37,69 @@ export default function FeaturedArea({ stories, slotCount, isHomeSparse }) {
   const width = usePaneWidth();
   const { visibleStories, setPressedStoryId, showNextStories } = useRotation(stories, slotCount);
   const [primaryStory, ...secondaryStories] = visibleStories;
+  const hiddenUnseenStory = unseenStories.find((story) => !includesStory(visibleStories, story));
   const { kind, secondaryFraction } = selectFeaturedArrangement({
     widthEm: width / em,
     isTall: isLandscape ? isTablet : isHomeSparse && height >= MIN_TALL_WINDOW_HEIGHT,
     titles: visibleStories.map(({ title }) => title),
+    measureWord: estimateTextWidth,
   });
   const isBeside = kind === 'beside';
 
-  function getTileProps(story) {
-    return {
-      story,
-      accessibilityActions: [{ name: 'showOthers', label: translate('home.featured.showOthers') }],
-      onAccessibilityAction: showNextStories,
-      onPress: () => openRoute('StoryPlayer', { storyId: story.id, trigger: 'featured' }),
-      onPressIn: () => setPressedStoryId(story.id),
-      onPressOut: () => setPressedStoryId(null),
-    };
-  }
+  const openStory = (story, options) =>
+    openRoute('StoryPlayer', { storyId: story.id, trigger: 'featured', ...options });
+
+  const getPressProps = (story) => ({
+    onPressIn: () => setPressedStoryId(story.id),
+    onPressOut: () => setPressedStoryId(null),
+  });
+
+  const getTileProps = (story) => ({
+    story,
+    isNew: includesStory(unseenStories, story),
+    accessibilityActions: [{ name: 'showOthers', label: translate('home.featured.showOthers') }],
+    onAccessibilityAction: showNextStories,
+    onPress: () => openStory(story),
+    ...getPressProps(story),
+  });
 
   return (
-    <View style={[styles.growing, isBeside && styles.row, { gap }]}>
-      <FeaturedTile
-        isPrimary
-        minPhotoHeight={width * MIN_PHOTO_FRACTIONS[kind].primary}
-        style={isBeside ? styles.column : styles.primaryRow}
-        {...getTileProps(primaryStory)}
-      />
-      {secondaryStories.length > 0 && (
-        <View
-          style={[
-            isBeside && { width: width * secondaryFraction },
-            kind === 'below' && [styles.growing, styles.row],
-            { gap },
-          ]}
-        >
-          {secondaryStories.map((story, slotIndex) => (
-            <FeaturedTile
-              // A slot keeps its tile, which cross-fades from one story to the next.
-              key={slotIndex}
-              isHorizontal={kind === 'rows'}
-              minPhotoHeight={Math.max(
-                MIN_PHOTO_HEIGHT,
-                width * MIN_PHOTO_FRACTIONS[kind].secondary,
-              )}
-              style={kind === 'below' ? styles.column : styles.growing}
-              {...getTileProps(story)}
-            />
-          ))}
-        </View>
+    <>
+      {hiddenUnseenStory && (
+        <NewStoryButton story={hiddenUnseenStory} {...getPressProps(hiddenUnseenStory)} />
       )}
-    </View>
+      <View style={[styles.growing, isBeside && styles.row, { gap }]}>
+        <LargeTile
+          minPhotoHeight={width * MIN_PHOTO_FRACTIONS[kind].primary}
+          style={isBeside ? styles.column : styles.primaryRow}
+          onWatch={() => openStory(primaryStory, { autoplay: true })}
+          {...getTileProps(primaryStory)}
+        />
+        {secondaryStories.length > 0 && (
+          <View
+            style={[
+              isBeside && { width: width * secondaryFraction },
+              kind === 'below' && [styles.growing, styles.row],
+              { gap },
+            ]}
+          >
+            {secondaryStories.map((story, slotIndex) => (
+              <SmallTile
+                // A slot keeps its tile, which cross-fades from one story to the next.
+                key={slotIndex}
+                isHorizontal={kind === 'rows'}
+                minPhotoHeight={Math.max(
+                  MIN_PHOTO_HEIGHT,
+                  width * MIN_PHOTO_FRACTIONS[kind].secondary,
+                )}
+                style={kind === 'below' ? styles.column : styles.growing}
+                {...getTileProps(story)}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+    </>
   );
 }
 

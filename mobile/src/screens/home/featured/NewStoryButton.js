@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { BasePressable, Icon, KeepTogetherView, ScaledText } from '../../../components';
+import { useAppNavigation } from '../../../context/AppNavigationContext';
+import { useLayout } from '../../../context/LayoutContext';
+import { useLocale } from '../../../context/LocaleContext';
+import { usePalette } from '../../../context/PaletteContext';
+import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
+import { radius, spacing } from '../../../theme';
+import StoryThumbnail from '../../shared/StoryThumbnail';
+
+/** Plays an unseen story that no tile shows. */
+export default function NewStoryButton({ story, ...pressableProps }) {
+  const { translate } = useLocale();
+  const { openRoute } = useAppNavigation();
+  const { isTablet } = useLayout();
+  const backgroundColor = usePalette().newMarkBackground;
+  const [textSize, handleTextLayout] = useMeasuredSize();
+  const text = story.authorName
+    ? translate('home.featured.newStoryFrom', { name: story.authorName })
+    : translate('home.featured.newStory');
+
+  return (
+    <KeepTogetherView>
+      <BasePressable
+        label={`${text}, ${story.title}`}
+        style={[styles.button, { backgroundColor }]}
+        onPress={() =>
+          openRoute('StoryPlayer', { storyId: story.id, trigger: 'featured', autoplay: true })
+        }
+        {...pressableProps}
+      >
+        <StoryThumbnail story={story} size={isTablet ? 64 : 48} />
+        <View onLayout={handleTextLayout} style={styles.text}>
+          <ScaledText weight="semibold" color="newMarkText" availableWidth={textSize.width}>
+            {text}
+          </ScaledText>
+        </View>
+        <Icon name="play-circle" size={36} color="newMarkText" />
+      </BasePressable>
+    </KeepTogetherView>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.xs,
+    paddingRight: spacing.md,
+    borderRadius: radius.button,
+  },
+  text: { flex: 1 },
+});
