@@ -18,6 +18,7 @@ import plans from './en/plans';
 import player from './en/player';
 import privacy from './en/privacy';
 import prompts from './en/prompts';
+import routines from './en/routines';
 import schedules from './en/schedules';
 import settings from './en/settings';
 import stats from './en/stats';
@@ -45,6 +46,7 @@ export default {
   player,
   privacy,
   prompts,
+  routines,
   schedules,
   settings,
   stats,

@@ -18,6 +18,7 @@ import plans from './fr/plans';
 import player from './fr/player';
 import privacy from './fr/privacy';
 import prompts from './fr/prompts';
+import routines from './fr/routines';
 import schedules from './fr/schedules';
 import settings from './fr/settings';
 import stats from './fr/stats';
@@ -45,6 +46,7 @@ export default {
   player,
   privacy,
   prompts,
+  routines,
   schedules,
   settings,
   stats,

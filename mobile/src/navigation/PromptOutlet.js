@@ -6,6 +6,7 @@ import { useCallBackPrompt } from '../hooks/calls/useCallBackPrompt';
 import { useNightClock } from '../hooks/care/useNightClock';
 import { useMessagePrompt } from '../hooks/messages/useMessagePrompt';
 import { usePhotoFrame } from '../hooks/photoFrame/usePhotoFrame';
+import { useDueRoutine } from '../hooks/routines/useDueRoutine';
 import { useScheduledPrompt } from '../hooks/schedules/useScheduledPrompt';
 import ReminderPrompt from '../screens/calendar/ReminderPrompt';
 import CallBackPrompt from '../screens/calls/CallBackPrompt';
@@ -14,6 +15,7 @@ import NightClock from '../screens/care/NightClock';
 import MessagePrompt from '../screens/messages/MessagePrompt';
 import PhotoFrame from '../screens/photoFrame/PhotoFrame';
 import StoryPrompt from '../screens/prompts/StoryPrompt';
+import RoutinePrompt from '../screens/routines/RoutinePrompt';
 
 /**
  * useCandidate({isActive}) returns the props of component for as long as it has something to show,
@@ -22,6 +24,7 @@ import StoryPrompt from '../screens/prompts/StoryPrompt';
  */
 const PROMPTS = [
   { priority: 'call', useCandidate: useCurrentCall, component: CallOverlay, isForFamily: true },
+  { priority: 'routine', useCandidate: useDueRoutine, component: RoutinePrompt },
   { priority: 'reminder', useCandidate: useDueReminder, component: ReminderPrompt },
   { priority: 'prompt', useCandidate: useScheduledPrompt, component: StoryPrompt },
   { priority: 'prompt', useCandidate: useCallBackPrompt, component: CallBackPrompt },

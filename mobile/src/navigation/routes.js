@@ -35,6 +35,8 @@ import StoryPlayerScreen from '../screens/player/StoryPlayerScreen';
 import StoryPreviewScreen from '../screens/player/StoryPreviewScreen';
 import DeleteAccountScreen from '../screens/privacy/DeleteAccountScreen';
 import ExportScreen from '../screens/privacy/ExportScreen';
+import RoutineEditorScreen from '../screens/routines/RoutineEditorScreen';
+import RoutinesScreen from '../screens/routines/RoutinesScreen';
 import ScheduleEditorScreen from '../screens/schedules/ScheduleEditorScreen';
 import SchedulesScreen from '../screens/schedules/SchedulesScreen';
 import AutoAnswerScreen from '../screens/settings/AutoAnswerScreen';
@@ -129,6 +131,8 @@ const ROUTES = [
   { name: 'EventEditor', component: EventEditorScreen, autoReturn: 'editor' },
   { name: 'Noticeboard', component: NoticeboardScreen },
   { name: 'NoticeCardEditor', component: NoticeCardEditorScreen, autoReturn: 'editor' },
+  { name: 'Routines', component: RoutinesScreen },
+  { name: 'RoutineEditor', component: RoutineEditorScreen, autoReturn: 'editor' },
   { name: 'Schedules', component: SchedulesScreen },
   { name: 'ScheduleEditor', component: ScheduleEditorScreen, autoReturn: 'editor' },
   { name: 'WeatherLocation', component: WeatherLocationScreen },

@@ -13,6 +13,14 @@ export function shortenText(text, maxLength) {
   return `${wholeWords}…`;
 }
 
+/** Ends each sentence with punctuation, at which the speech engine pauses. */
+export function joinSentences(sentences) {
+  return sentences
+    .filter(Boolean)
+    .map((sentence) => (/[.!?…]$/.test(sentence) ? sentence : `${sentence}.`))
+    .join(' ');
+}
+
 /** Counts the code points of the trimmed text, as the server does for its length limits. */
 export function countCharacters(text) {
   return [...text.trim()].length;

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { AGENDA_PAGE_SIZE, computeNextRowLimit, listDaysFrom } from '../../utils/calendar/agenda';
 import { getDayStart } from '../../utils/calendar/wallClock';
+import { useRoutines } from '../routines/useRoutines';
 import { useEvents } from './useEvents';
 import { useWallClockMinute } from './useWallClockMinute';
 
@@ -13,11 +14,14 @@ const INITIAL_POSITION = {
 };
 
 /**
- * Returns the Calendar's days from selectedDayMs on, or none while the group has no event.
+ * Returns the Calendar's days from selectedDayMs on, or none while the group has no event or routine.
  * jumpToDay(dayMs) also makes dayMs the strip's firstDayMs, and takes null for today.
  */
 export function useAgenda() {
   const { events, isLoading, error, refetch } = useEvents();
+  const { routines } = useRoutines();
+  // Routines alone do not hide that the events have failed to load.
+  const hasContent = events.length > 0 || (routines.length > 0 && !isLoading && !error);
   const nowMs = useWallClockMinute();
   const [position, setPosition] = useState(INITIAL_POSITION);
   const { maxRowCount, jumpCount } = position;
@@ -25,8 +29,8 @@ export function useAgenda() {
   const firstDayMs = position.firstDayMs ?? todayMs;
   const selectedDayMs = Math.max(firstDayMs, position.selectedDayMs ?? firstDayMs);
   const days = useMemo(
-    () => (events.length > 0 ? listDaysFrom(events, selectedDayMs, maxRowCount) : []),
-    [events, selectedDayMs, maxRowCount],
+    () => (hasContent ? listDaysFrom(events, selectedDayMs, maxRowCount) : []),
+    [events, hasContent, selectedDayMs, maxRowCount],
   );
   const selectDay = useCallback(
     (dayMs) =>

@@ -5,6 +5,7 @@ import { selectIsSignedIn } from '../../store/sessionSlice';
 import { logWarning } from '../../utils/logWarning';
 import { useReminderNotifications } from '../calendar/useReminderNotifications';
 import { usePermission } from '../permissions/usePermission';
+import { useRoutineNotifications } from '../routines/useRoutineNotifications';
 import { useScheduleNotifications } from '../schedules/useScheduleNotifications';
 
 function replaceNotifications(notifications, scheduledNotifications) {
@@ -14,13 +15,14 @@ function replaceNotifications(notifications, scheduledNotifications) {
 }
 
 /**
- * Keeps the system's pending notifications equal to the upcoming schedules and event reminders.
+ * Keeps the system's pending notifications equal to the upcoming routines, schedules and reminders.
  * It is the only caller of replaceScheduledNotifications, which replaces the whole set.
  */
 export function useBackgroundNotifications() {
   const { notifications } = useServices();
   const store = useStore();
   const { status: permissionStatus } = usePermission('notifications');
+  const routineNotifications = useRoutineNotifications();
   const scheduleNotifications = useScheduleNotifications();
   const reminderNotifications = useReminderNotifications().map(({ title, body, date }) => ({
     title,
@@ -28,7 +30,11 @@ export function useBackgroundNotifications() {
     trigger: { type: 'date', timestampMs: date.getTime() },
   }));
   // Comparing by value avoids up to 64 native calls after each unrelated edit.
-  const serializedSet = JSON.stringify([...scheduleNotifications, ...reminderNotifications]);
+  const serializedSet = JSON.stringify([
+    ...routineNotifications,
+    ...scheduleNotifications,
+    ...reminderNotifications,
+  ]);
 
   useEffect(() => {
     if (permissionStatus === 'granted')

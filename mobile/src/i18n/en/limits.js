@@ -7,6 +7,7 @@ export default {
       'A group can have up to {{limit}} photos, videos and recordings. Remove some, then try again.',
     message_senders: 'A group can have up to {{limit}} senders.',
     notice_cards: 'The noticeboard can have up to {{limit}} cards. Delete one, then try again.',
+    routines: 'A group can have up to {{limit}} routines. Delete one, then try again.',
     schedules: 'A group can have up to {{limit}} story times. Delete one, then try again.',
     stories: 'A group can have up to {{limit}} stories. Delete an old one, then try again.',
     story_slides:

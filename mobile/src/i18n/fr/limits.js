@@ -9,6 +9,7 @@ export default {
     message_senders: 'Un groupe peut avoir jusqu’à {{limit}} expéditeurs.',
     notice_cards:
       'L’aide-mémoire peut avoir jusqu’à {{limit}} fiches. Supprimez-en une, puis réessayez.',
+    routines: 'Un groupe peut avoir jusqu’à {{limit}} routines. Supprimez-en une, puis réessayez.',
     schedules:
       'Un groupe peut avoir jusqu’à {{limit}} heures d’histoire. Supprimez-en une, puis réessayez.',
     stories:

@@ -5,8 +5,8 @@ import { spacing } from '../../theme';
 import { convertToDisplayDate, getDayStart } from '../../utils/calendar/wallClock';
 import OccurrenceRow from './OccurrenceRow';
 
-/** A day's heading and its card of rows. The row of nextOccurrence is highlighted once. */
-export default function AgendaDay({ day, nowMs, nextOccurrence, onOpenOccurrence }) {
+/** A day's heading and its rows, which end with children. nextOccurrence is highlighted once. */
+export default function AgendaDay({ day, nowMs, nextOccurrence, onOpenOccurrence, children }) {
   const { translate, formatDayHeading } = useLocale();
   const { dayMs, occurrences } = day;
 
@@ -34,6 +34,7 @@ export default function AgendaDay({ day, nowMs, nextOccurrence, onOpenOccurrence
             onPress={onOpenOccurrence}
           />
         ))}
+        {children}
       </RowGroup>
     </View>
   );

@@ -7,12 +7,16 @@ import AgendaDay from './AgendaDay';
 import SeriesActionSheet from './SeriesActionSheet';
 import TimeZoneNote from './TimeZoneNote';
 
-/** The result of listDaysFrom or listPastDays, under header. Each row opens its editor. */
+/**
+ * The result of listDaysFrom or listPastDays, under header. Each row opens its editor. firstDayRow
+ * ends the first day's card.
+ */
 export default function AgendaList({
   days,
   nowMs,
   nextOccurrence,
   header,
+  firstDayRow,
   onEndReached,
   ...listProps
 }) {
@@ -37,13 +41,15 @@ export default function AgendaList({
       <ScreenList
         data={days}
         keyExtractor={({ dayMs }) => String(dayMs)}
-        renderItem={({ item }) => (
+        renderItem={({ item, index }) => (
           <AgendaDay
             day={item}
             nowMs={nowMs}
             nextOccurrence={nextOccurrence}
             onOpenOccurrence={openOccurrence}
-          />
+          >
+            {index === 0 && firstDayRow}
+          </AgendaDay>
         )}
         // A hidden list can measure its rows as empty, and would page an endless series forever.
         onEndReached={() => navigation.isFocused() && onEndReached()}

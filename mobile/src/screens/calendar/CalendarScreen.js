@@ -5,6 +5,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useAgenda } from '../../hooks/calendar/useAgenda';
 import { listOccurrences } from '../../utils/calendar/occurrences';
 import { formatWallClockDate, getMonthStart } from '../../utils/calendar/wallClock';
+import DayRoutinesRow from '../routines/DayRoutinesRow';
 import AgendaList from './AgendaList';
 import DayStrip from './DayStrip';
 import MonthSheet from './MonthSheet';
@@ -46,7 +47,14 @@ export default function CalendarScreen() {
       title={translate('calendar.empty.title')}
       message={translate('calendar.empty.message')}
       action={{ ...addAction, label: translate('calendar.empty.action') }}
-    />
+    >
+      <Button
+        variant="tinted"
+        icon="checkmark-done"
+        label={translate('routines.title')}
+        onPress={() => openRoute('Routines')}
+      />
+    </EmptyState>
   );
 
   return (
@@ -75,6 +83,7 @@ export default function CalendarScreen() {
         nowMs={nowMs}
         nextOccurrence={nextOccurrence}
         header={days.length > 0 && strip}
+        firstDayRow={<DayRoutinesRow dayMs={selectedDayMs} todayMs={todayMs} />}
         ListEmptyComponent={<QueryState isEmpty query={query} emptyState={emptyState} />}
         onEndReached={agenda.loadMoreDays}
       />

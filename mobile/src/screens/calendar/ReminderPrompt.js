@@ -7,19 +7,12 @@ import { useSpokenPrompt } from '../../hooks/prompts/useSpokenPrompt';
 import { useIsForeground } from '../../hooks/ui/useIsForeground';
 import { useTimeout } from '../../hooks/ui/useTimeout';
 import { describeOccurrence } from '../../utils/calendar/occurrenceText';
+import { joinSentences } from '../../utils/text';
 import PromptLayout from '../prompts/PromptLayout';
 import PromptSubject from '../prompts/PromptSubject';
 
 // Longer than a story prompt's timeout, because the senior can be in another room.
 const REMINDER_TIMEOUT_MS = 10 * millisecondsInMinute;
-
-/** Ends each sentence with punctuation, at which the speech engine pauses. */
-function joinSentences(sentences) {
-  return sentences
-    .filter(Boolean)
-    .map((sentence) => (/[.!?…]$/.test(sentence) ? sentence : `${sentence}.`))
-    .join(' ');
-}
 
 export default function ReminderPrompt({ occurrence, nowMs, hasMoved, onAcknowledge, onTimeout }) {
   const locale = useLocale();

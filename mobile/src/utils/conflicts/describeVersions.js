@@ -56,6 +56,25 @@ function describeNote({ text, recordingId, recording, expiresAt }, otherNote, { 
   ];
 }
 
+function describeRoutine(routine, otherRoutine, { locale }) {
+  const { translate } = locale;
+  const describeSwitch = (name) => ({
+    label: translate(`routines.editor.${name}.title`),
+    text: describeFlag(routine[name], translate),
+  });
+  return [
+    { label: translate('routines.editor.title'), text: routine.title },
+    {
+      label: translate('schedules.editor.time'),
+      text: describeTimeOfDay(routine.timeOfDay, locale),
+    },
+    { label: translate('schedules.editor.days'), text: describeDays(routine.days, locale) },
+    { label: translate('routines.editor.note'), text: routine.note },
+    describeSwitch('enabled'),
+    describeSwitch('alertsWhenMissed'),
+  ];
+}
+
 function describeSchedule({ storyId, timeOfDay, days, enabled }, otherSchedule, context) {
   const { locale, stories } = context;
   const { translate } = locale;
@@ -130,6 +149,7 @@ export const ROW_DESCRIBERS = {
   },
   noticeCards: { icon: 'reader', getName: ({ label }) => label, describeRow: describeCard },
   remoteSettings: { icon: 'settings', describeRow: describeSettings },
+  routines: { icon: 'checkmark-done', getName: getTitle, describeRow: describeRoutine },
   schedules: {
     icon: 'alarm',
     getName: ({ timeOfDay }, locale) => timeOfDay && describeTimeOfDay(timeOfDay, locale),

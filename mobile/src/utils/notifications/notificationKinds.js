@@ -5,6 +5,10 @@ export const NOTIFICATION_KINDS = {
   guest_photos: { icon: 'camera', tone: 'accent', routeName: 'GuestPhotos' },
   device_alert: { icon: 'warning', tone: 'warning', routeName: 'DeviceStatus' },
   device_recovery: { icon: 'checkmark-circle', tone: 'success', routeName: 'DeviceStatus' },
+  voice_reply: { icon: 'mic', tone: 'accent', routeName: 'Home' },
+  call_request: { icon: 'call', tone: 'warning', routeName: 'Home' },
+  routine_missed: { icon: 'alert', tone: 'warning', routeName: 'Routines' },
+  routine_done: { icon: 'checkmark', tone: 'success', routeName: 'Routines' },
 };
 
 /** A newer server can send a kind that this version of the app cannot show. */
@@ -16,8 +20,4 @@ export function hasKnownKind({ kind }) {
 export function getDestination({ kind, storyId }) {
   const { routeName } = NOTIFICATION_KINDS[kind];
   return { routeName, params: storyId ? { storyId, trigger: 'manual' } : {} };
-}
-
-export function isAboutStory({ kind }) {
-  return NOTIFICATION_KINDS[kind].routeName === 'StoryPlayer';
 }

@@ -7,6 +7,7 @@ import { STORIES } from '../../../src/api/stories';
 import { addActivityRoutes } from './activity';
 import { createCollection } from './collections';
 import { HttpError } from './router';
+import { addRoutineRoutes } from './routines';
 
 const EVENT_DEFAULTS = {
   allDay: false,
@@ -97,6 +98,7 @@ export function addDefaultRoutes(server) {
   };
 
   addActivityRoutes(server, buildPage);
+  addRoutineRoutes(server);
 
   Object.entries({
     'POST /auth/renew': ({ user }) => ({ token: server.issueToken(user) }),

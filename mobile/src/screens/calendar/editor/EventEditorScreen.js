@@ -16,6 +16,7 @@ import { hasReminder } from '../../../utils/calendar/reminders';
 import { getOccurrenceDetails } from '../../../utils/calendar/seriesEdits';
 import { convertToWallClock } from '../../../utils/calendar/wallClock';
 import EditorFrame from '../../editors/EditorFrame';
+import RoutineOffer from '../../routines/RoutineOffer';
 import ExceptionList from './ExceptionList';
 import RecurrenceFields from './RecurrenceFields';
 import ReminderField from './ReminderField';
@@ -100,6 +101,7 @@ export default function EventEditorScreen({ navigation, route }) {
         buildPreview={(values) => (isOccurrence ? buildDetails(values) : buildEvent(event, values))}
         hadReminder={hasReminder(getDetails(event))}
       />
+      {!isOccurrence && <RoutineOffer form={form} />}
       <FormTextField
         multiline
         control={control}

@@ -1,0 +1,28 @@
+import { deferPrompt, findDuePrompt } from '../../utils/routines/routinePrompts';
+import { useCurrentMinute } from '../ui/useCurrentMinute';
+import { useIsForeground } from '../ui/useIsForeground';
+import { useRoutineDeferrals } from './useRoutineDeferrals';
+import { useCompletionWrites, useRoutinePlan } from './useRoutines';
+
+/**
+ * Offers the routine that has been due for longest, in quiet hours too. None opens in the
+ * background, and an open one stays mounted there, so that it is not spoken again.
+ */
+export function useDueRoutine({ isActive }) {
+  const { plan } = useRoutinePlan();
+  const { markDone } = useCompletionWrites();
+  const [deferrals, setDeferrals] = useRoutineDeferrals();
+  const nowAtMs = useCurrentMinute().getTime();
+  const isForeground = useIsForeground();
+
+  const prompt = findDuePrompt(plan, deferrals, nowAtMs);
+  if (!prompt || !(isForeground || isActive)) return null;
+
+  const { occurrence } = prompt;
+  return {
+    key: occurrence.key,
+    occurrence,
+    onDone: () => markDone(occurrence),
+    onLater: () => setDeferrals((stored) => deferPrompt(stored, prompt, nowAtMs)),
+  };
+}
