@@ -105,3 +105,16 @@ async def delete_own_profile_photo(scenario):
     for household in (scenario.caller, scenario.other):
         await post_upload(household.owner, "/me/photo")
     return scenario.caller.owner.client.build_request("DELETE", "/me/photo")
+
+
+@cases.register("POST /group/members/{id}/photo", expected_status=404)
+async def upload_photo_of_other_member(scenario):
+    path = f"/group/members/{scenario.other.relative.id}/photo"
+    return build_upload_request(scenario.caller.owner, path)
+
+
+@cases.register("DELETE /group/members/{id}/photo", expected_status=404)
+async def delete_photo_of_other_member(scenario):
+    await post_upload(scenario.other.relative, "/me/photo")
+    path = f"/group/members/{scenario.other.relative.id}/photo"
+    return scenario.caller.owner.client.build_request("DELETE", path)

@@ -63,6 +63,9 @@ async def manage_media(scenario: Scenario) -> None:
     await upload_file(owner, "/recordings", encode_silent_recording())
     await upload_file(owner, "/me/photo", scenario.photo)
     await owner.delete("/me/photo")
+    member_photo_path = f"/group/members/{scenario.relative_id}/photo"
+    await upload_file(owner, member_photo_path, scenario.photo)
+    await owner.delete(member_photo_path)
     new_album_path = f"/albums/{uuid4()}"
     await put_edit(owner, new_album_path, {"title": "Summer", "source": "group"})
     await owner.delete(new_album_path)

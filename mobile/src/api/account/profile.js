@@ -11,12 +11,12 @@ export async function saveProfile(client, fields) {
 }
 
 /** @param uploadConfig The result of buildUploadConfig. */
-export async function uploadProfilePhoto(client, uploadConfig) {
-  await client.post('/me/photo', undefined, uploadConfig);
+export async function uploadProfilePhoto(client, userId, uploadConfig) {
+  await client.post(`/group/members/${userId}/photo`, undefined, uploadConfig);
 }
 
-export async function deleteProfilePhoto(client) {
-  await client.delete('/me/photo');
+export async function deleteProfilePhoto(client, userId) {
+  await client.delete(`/group/members/${userId}/photo`);
 }
 
 export function buildProfileQuery(client) {

@@ -5,24 +5,29 @@ import { useDataRuntime } from '../../context/SessionContext';
 import { refreshResources } from '../../sync/cache/queries';
 import { importMediaFile } from '../../sync/media/uploadWrites';
 
-/** Returns the requests that change the user's photo. Neither is queued. */
-export function useProfilePhoto() {
+/** Returns the requests that change the photo of the member userId. Neither is queued. */
+export function useProfilePhoto(userId) {
   const runtime = useDataRuntime();
 
   return useMemo(() => {
     const { services, client, queryClient } = runtime;
     const refreshProfile = () => refreshResources(queryClient, ['me', 'group']);
     return {
-      /** @param pickedFile An element of the result of mediaPicker.pickMedia. */
-      async saveProfilePhoto(pickedFile) {
+      /** Opens the system's picker, and does nothing when it is cancelled. */
+      async chooseProfilePhoto() {
+        const [pickedFile] = await services.mediaPicker.pickMedia({
+          allowsMultiple: false,
+          includesVideos: false,
+        });
+        if (!pickedFile) return;
         const mediaItem = await importMediaFile(runtime, pickedFile);
-        await uploadProfilePhoto(client, buildUploadConfig(services.files, mediaItem));
+        await uploadProfilePhoto(client, userId, buildUploadConfig(services.files, mediaItem));
         await refreshProfile();
       },
       async removeProfilePhoto() {
-        await deleteProfilePhoto(client);
+        await deleteProfilePhoto(client, userId);
         await refreshProfile();
       },
     };
-  }, [runtime]);
+  }, [runtime, userId]);
 }

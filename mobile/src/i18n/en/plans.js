@@ -27,6 +27,7 @@ export default {
       '{{name}} will manage the members, the paired device and the plan. You stay in the group. A subscription that you pay for runs until you cancel it in your app store.',
     done: '{{name}} now owns the group.',
   },
+  removePhoto: { title: 'Remove {{name}}’s photo?', message: 'Initials are shown instead.' },
   removeMember: {
     action: 'Remove from the group',
     title: 'Remove {{name}}?',

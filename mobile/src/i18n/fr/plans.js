@@ -32,6 +32,10 @@ export default {
       '{{name}} gérera les membres, l’appareil jumelé et le forfait. Vous restez dans le groupe. Un abonnement que vous payez continue jusqu’à sa résiliation dans votre boutique d’applications.',
     done: '{{name}} est maintenant responsable du groupe.',
   },
+  removePhoto: {
+    title: '{{name}}\u00A0: retirer sa photo\u00A0?',
+    message: 'Ses initiales s’afficheront à la place.',
+  },
   removeMember: {
     action: 'Retirer du groupe',
     title: 'Retirer {{name}}\u00A0?',

@@ -22,7 +22,7 @@ function useAccount() {
     ...useSession(),
     ...useGroup(),
     ...usePairing(),
-    ...useProfilePhoto(),
+    ...useProfilePhoto(useSession().user?.id),
     ...useDeviceSettings(),
     ...useStories(),
   };
@@ -103,13 +103,14 @@ test("joining another group replaces the previous group's data in mounted hooks"
   expect(result.current.stories).toMatchObject([{ title: 'Next group' }]);
 });
 
-test('saveProfilePhoto gives the user a photo', async () => {
+test('chooseProfilePhoto gives the user a photo', async () => {
   const { server, owner, phone } = createHousehold();
   const photo = server.addMediaItem(owner);
-  server.addRoute('POST /me/photo', () => server.updateUser(owner, { photo }).photo);
+  server.addRoute('POST /group/members/:id/photo', () => server.updateUser(owner, { photo }).photo);
   const { result } = await renderDataHook(phone, useAccount);
+  phone.services.mediaPicker.pickedFiles = buildPickedFiles(1);
 
-  await performAction(() => result.current.saveProfilePhoto(buildPickedFiles(1)[0]));
+  await performAction(result.current.chooseProfilePhoto);
 
   expect(result.current.user.photo.thumbnailUrl).toBe(photo.thumbnailUrl);
 });
@@ -117,7 +118,7 @@ test('saveProfilePhoto gives the user a photo', async () => {
 test('removeProfilePhoto removes the photo', async () => {
   const { server, owner, phone } = createHousehold();
   owner.photo = server.addMediaItem(owner);
-  server.addRoute('DELETE /me/photo', () => {
+  server.addRoute('DELETE /group/members/:id/photo', () => {
     server.updateUser(owner, { photo: null });
   });
   const { result } = await renderDataHook(phone, useAccount);

@@ -60,7 +60,7 @@ test.each([
 test('a picked photo becomes the profile photo', async () => {
   const { server, owner, services } = await renderProfile();
   const photo = server.addMediaItem(owner);
-  server.addRoute('POST /me/photo', () => server.updateUser(owner, { photo }).photo);
+  server.addRoute('POST /group/members/:id/photo', () => server.updateUser(owner, { photo }).photo);
   services.mediaPicker.pickedFiles = buildPickedFiles(1);
 
   await pressControl('Add a photo');
@@ -71,7 +71,7 @@ test('a picked photo becomes the profile photo', async () => {
 test('a rejected photo shows the reason', async () => {
   const { server, services } = await renderProfile();
   services.mediaPicker.pickedFiles = buildPickedFiles(1);
-  server.failNext('POST /me/photo', { status: 422, code: 'media_corrupt' });
+  server.failNext('POST /group/members/:id/photo', { status: 422, code: 'media_corrupt' });
 
   await pressControl('Add a photo');
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
+import { buildPickedFiles } from '../../standIns';
 import { fillField, getCurrentRoute, pressControl } from '../../support/controls';
 import { renderScreen } from '../../support/renderScreen';
 import { ACTIVE_PLAN, createPlansFamily } from './support';
@@ -186,4 +187,20 @@ test('removing a senior with an address says that what they brought stays', asyn
   await pressControl('Remove from the group');
 
   expect(screen.getByText(/including those that Margaret brought/)).toBeOnTheScreen();
+});
+
+test('the owner sets the photo of another member', async () => {
+  const { server, owner, senior } = createPlansFamily();
+  const photo = server.addMediaItem(senior);
+  server.addRoute(
+    'POST /group/members/:id/photo',
+    ({ params }) => server.updateUser(server.users.get(params.id), { photo }).photo,
+  );
+  const { services } = await renderScreen({ server, user: owner, route: 'GroupPlan' });
+  services.mediaPicker.pickedFiles = buildPickedFiles(1);
+
+  await pressControl(/^Margaret/);
+  await pressControl('Add a photo');
+
+  await waitFor(() => expect(senior.photo).toEqual(photo));
 });

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, SurfaceCard } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
-import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
 import { useProfilePhoto } from '../../../hooks/account/useProfilePhoto';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
@@ -11,14 +10,9 @@ import MemberAvatar from '../../shared/MemberAvatar';
 
 export default function ProfilePhotoPicker() {
   const { translate } = useLocale();
-  const { mediaPicker } = useServices();
   const { user } = useSession();
-  const { saveProfilePhoto, removeProfilePhoto } = useProfilePhoto();
-
-  const [choosePhoto, isSaving] = useAsyncAction(async () => {
-    const [file] = await mediaPicker.pickMedia({ allowsMultiple: false, includesVideos: false });
-    if (file) await saveProfilePhoto(file);
-  });
+  const { chooseProfilePhoto, removeProfilePhoto } = useProfilePhoto(user.id);
+  const [choosePhoto, isSaving] = useAsyncAction(chooseProfilePhoto);
 
   const [removePhoto, isRemoving] = useConfirmedAction(
     {

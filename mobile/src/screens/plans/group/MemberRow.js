@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { ActionSheet, Icon, Row } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useConfirmation } from '../../../context/ConfirmationContext';
@@ -6,9 +7,37 @@ import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
+import { useProfilePhoto } from '../../../hooks/account/useProfilePhoto';
 import { useMembership } from '../../../hooks/plans/useMembership';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
 import MemberAvatar from '../../shared/MemberAvatar';
+
+/** Returns the owner's ActionSheet actions for the photo of another member. */
+function usePhotoActions({ id, displayName: name, photo }) {
+  const { translate } = useLocale();
+  const { chooseProfilePhoto, removeProfilePhoto } = useProfilePhoto(id);
+  const [choosePhoto, isSaving] = useAsyncAction(chooseProfilePhoto);
+  const [removePhoto] = useConfirmedAction(
+    {
+      title: translate('plans.removePhoto.title', { name }),
+      message: translate('plans.removePhoto.message'),
+      confirmLabel: translate('common.remove'),
+      isDestructive: true,
+    },
+    removeProfilePhoto,
+  );
+  const chooseLabel = translate(photo ? 'account.profile.changePhoto' : 'account.profile.addPhoto');
+  const photoActions = [
+    { icon: 'camera', label: chooseLabel, onPress: choosePhoto },
+    photo && {
+      icon: 'trash',
+      label: translate('account.profile.removePhoto'),
+      onPress: removePhoto,
+    },
+  ];
+  return { photoActions: photoActions.filter(Boolean), isSaving };
+}
 
 /** Returns the owner's ActionSheet actions for another member. */
 function useMemberActions(member) {
@@ -60,6 +89,7 @@ export default function MemberRow({ member, ownerId }) {
   const { user } = useSession();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const actions = useMemberActions(member);
+  const { photoActions, isSaving } = usePhotoActions(member);
   const isSelf = member.id === user.id;
   const isManageable = user.id === ownerId && !isSelf;
   const role = member.id === ownerId ? 'owner' : member.role;
@@ -78,13 +108,19 @@ export default function MemberRow({ member, ownerId }) {
             : member.displayName
         }
         subtitle={[roleName, relationship].filter(Boolean).join(' · ')}
-        trailing={isManageable && <Icon name="ellipsis-horizontal" color="accentText" />}
+        trailing={
+          isSaving ? (
+            <ActivityIndicator aria-label={translate('common.loading')} />
+          ) : (
+            isManageable && <Icon name="ellipsis-horizontal" color="accentText" />
+          )
+        }
         onPress={isManageable ? () => setIsMenuOpen(true) : undefined}
       />
       <ActionSheet
         isVisible={isMenuOpen}
         title={member.displayName}
-        actions={actions}
+        actions={[...photoActions, ...actions]}
         onClose={() => setIsMenuOpen(false)}
       />
     </>
