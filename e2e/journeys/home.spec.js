@@ -42,11 +42,11 @@ test('acceptance 12: in French, Home shows its labels and the date in French', a
     timeZone: TORONTO_TIME_ZONE,
   });
 
-  for (const text of ['Lundi matin', '1er février 2027', 'À venir · Aujourd’hui à 14 h 30']) {
+  for (const text of ['Lundi 1er février', 'À venir · Aujourd’hui à 14 h 30']) {
     await expect(page.getByText(text)).toBeVisible();
   }
   await expect(page.getByRole('timer')).toHaveText(/^10\sh\s2\d$/);
-  await expect(page.getByRole('img', { name: 'Météo' })).toContainText('Nuageux');
+  await expect(page.getByRole('img', { name: 'Météo' })).toHaveAccessibleName(/Nuageux/);
   await expect(page.getByRole('button', { name: 'Ajoutez votre première histoire' })).toBeVisible();
   await expect(page.getByRole('tab')).toContainText(['Accueil', 'Histoires', 'Agenda', 'Famille']);
 });

@@ -54,7 +54,8 @@ test('a reaction notifies the author, and its row opens the story', async ({
   const story = await keepNewestStory(claire);
   const page = await openDevice({ account: claire });
   await openTab(page, 'Family');
-  await expect(page.getByRole('button', { name: 'Notices, 2 new' })).toBeVisible();
+  const historyRow = page.getByRole('button', { name: 'History' });
+  await expect(historyRow).toContainText('2 new');
 
   await rose.api.put(`/story-reactions/${randomUUID()}`, { storyId: story.id });
 
@@ -63,7 +64,8 @@ test('a reaction notifies the author, and its row opens the story', async ({
       page.evaluate(() => globalThis.verandaStandIns.notifications.presentedNotifications),
     )
     .toMatchObject([{ title: 'Rose loved your story', body: story.title }]);
-  await page.getByRole('button', { name: 'Notices, 3 new' }).tap();
-  await page.getByRole('button', { name: 'New, Rose loved your story' }).tap();
+  await expect(historyRow).toContainText('3 new');
+  await historyRow.tap();
+  await page.getByRole('button', { name: `Loved “${story.title}”` }).tap();
   await expect(getSlide(page)).toBeVisible();
 });

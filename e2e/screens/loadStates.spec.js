@@ -16,7 +16,7 @@ const SCENARIOS = [
     title: 'tabs and their lists',
     demoData: [],
     pathPattern:
-      /^\/(albums|events|group|messages|notice-cards|notifications|schedules|stats|stories)/,
+      /^\/(activity|albums|events|group|messages|notice-cards|notifications|schedules|stats|stories)/,
     screens: [
       { name: 'home-family', tab: 'home' },
       { name: 'story-list', tab: 'stories', segment: 'stories' },
@@ -28,7 +28,7 @@ const SCENARIOS = [
       { name: 'noticeboard', tab: 'family', buttons: ['noticeboard.title'] },
       { name: 'schedules', tab: 'family', buttons: ['schedules.title'] },
       { name: 'stats', tab: 'family', buttons: ['stats.title'] },
-      { name: 'notifications', tab: 'family', buttons: ['notifications.title'] },
+      { name: 'history', tab: 'family', buttons: ['activity.history.title'] },
       { name: 'group-plan', tab: 'family', buttons: ['plans.title'] },
     ],
   },
@@ -59,7 +59,7 @@ const SCENARIOS = [
         largeTextButtons: [DEMO_ALBUM_PATTERN, 'albums.album.menu', 'albums.link.title'],
         backCount: 2,
       },
-      { name: 'guest-review', tab: 'family', buttons: ['notifications.title', /photos/] },
+      { name: 'guest-review', tab: 'family', buttons: ['activity.history.title', /photos/] },
     ],
   },
   {

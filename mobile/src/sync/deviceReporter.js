@@ -36,7 +36,7 @@ async function readSystemState({ battery, homeApp, permissions, pinning }) {
   };
 }
 
-function buildReport({ services, socket, store }, deviceState) {
+function buildReport({ services, socket, store }, { lastTouchAt, ...deviceState }) {
   const storeState = store.getState();
   const settings = selectSettings(storeState);
   const hasReported = userStateSlice.selectors.selectValue(storeState, HAS_REPORTED_KEY);
@@ -49,6 +49,7 @@ function buildReport({ services, socket, store }, deviceState) {
     settingChangeTimes: selectSettingChangeTimes(storeState),
     socketId: socket.id ?? null,
     timeZone: services.localization.getLocaleInfo().timeZone,
+    lastTouchAt,
     isNewDevice: !settings.isSetupComplete && !hasReported,
   };
 }
@@ -64,8 +65,8 @@ function subscribeToSettings(store, listener) {
 
 /**
  * Reports the senior's device on every change and every SYNC_INTERVAL_MS, and applies the family's
- * pending settings, until context.signal aborts. getAppState() returns the fields of the report's
- * state that come from hooks. Returns requestReport().
+ * pending settings, until context.signal aborts. getAppState() returns lastTouchAt and the fields
+ * of the report's state that come from hooks. Returns requestReport().
  */
 export function startDeviceReporter(context, getAppState) {
   const { client, services, signal, store } = context;

@@ -4,6 +4,7 @@ import { startDeviceReporter } from '../../sync/deviceReporter';
 import { summarizeVoice } from '../../utils/prompts/voiceSummary';
 import { useRecognition } from '../prompts/useRecognition';
 import { useIsNewestStoryDownloaded } from '../stories/useIsNewestStoryDownloaded';
+import { useLastTouchTime } from './useLastTouchTime';
 
 const SPOKEN_ANSWERS_STATES = { working: 'working', untried: 'untried', notWorking: 'not_working' };
 
@@ -17,7 +18,12 @@ export function useDeviceReporter() {
   const runtime = useDataRuntime();
   const isNewestStoryDownloaded = useIsNewestStoryDownloaded();
   const spokenAnswers = useSpokenAnswersState();
-  const getAppState = useEffectEvent(() => ({ isNewestStoryDownloaded, spokenAnswers }));
+  const lastTouchAt = useLastTouchTime();
+  const getAppState = useEffectEvent(() => ({
+    isNewestStoryDownloaded,
+    spokenAnswers,
+    lastTouchAt,
+  }));
   const requestReportRef = useRef(null);
 
   useEffect(() => {
@@ -29,5 +35,5 @@ export function useDeviceReporter() {
 
   useEffect(() => {
     requestReportRef.current();
-  }, [isNewestStoryDownloaded, spokenAnswers]);
+  }, [isNewestStoryDownloaded, spokenAnswers, lastTouchAt]);
 }

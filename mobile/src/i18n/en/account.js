@@ -35,6 +35,18 @@ export default {
       },
     },
   },
+  firstRun: {
+    start: 'Set up their device',
+    progress: 'Step {{completedCount}} of {{segmentCount}}',
+    skip: 'Skip',
+    relativeTitle: 'About you',
+    relativeIntroduction: 'Your face appears when you call or send a photo.',
+    relationship: 'Next, who are you to them?',
+    comfortTitle: 'Almost done',
+    paired: '{{name}}’s device is paired.',
+    textSize: 'Last, press the text that {{name}} reads best',
+    sizes: { 100: 'Large', 130: 'Larger', 160: 'Largest' },
+  },
   profile: {
     title: 'Your profile',
     addPhoto: 'Add a photo',

@@ -86,5 +86,5 @@ export default {
     },
   },
   visibility:
-    'The family can see when this device was last touched, its battery, the stories and notes that were seen, answers and calls. The camera and microphone never start in secret.',
+    'The family can see when this device was last touched, its battery and settings, which stories and notes were seen, routines marked done, answers, texts and calls.',
 };

@@ -3,6 +3,20 @@ export default {
   playsToday: { one: 'Play today', other: 'Plays today' },
   playsInPeriod: 'In 30 days',
   playCount: { zero: 'No plays', one: '1 play', other: '{{count}} plays' },
+  senior: {
+    today: '{{name}} today',
+    period: '{{name}} in 30 days',
+    playCount: {
+      zero: 'No plays by {{name}}',
+      one: '1 play by {{name}}',
+      other: '{{count}} plays by {{name}}',
+    },
+  },
+  family: {
+    legend: 'The family',
+    playCount: '{{count}} by the family',
+    extraCount: '+{{count}} by the family',
+  },
   topStories: 'Top stories',
   offline: 'You’re offline. Recent plays may be missing.',
   chart: {

@@ -87,5 +87,5 @@ export default {
     },
   },
   visibility:
-    'La famille voit quand cet appareil a été touché, sa batterie, les histoires et les mots vus, les réponses et les appels. La caméra et le micro ne s’allument jamais en secret.',
+    'La famille voit quand cet appareil a été touché, sa batterie et ses réglages, les histoires et les mots vus, les routines faites, les réponses, les messages et les appels.',
 };

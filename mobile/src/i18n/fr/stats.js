@@ -3,6 +3,20 @@ export default {
   playsToday: { one: 'Lecture aujourd’hui', other: 'Lectures aujourd’hui' },
   playsInPeriod: 'En 30 jours',
   playCount: { zero: 'Aucune lecture', one: '1 lecture', other: '{{count}} lectures' },
+  senior: {
+    today: '{{name}} aujourd’hui',
+    period: '{{name}} en 30 jours',
+    playCount: {
+      zero: 'Aucune lecture par {{name}}',
+      one: '1 lecture par {{name}}',
+      other: '{{count}} lectures par {{name}}',
+    },
+  },
+  family: {
+    legend: 'La famille',
+    playCount: '{{count}} par la famille',
+    extraCount: '+{{count}} par la famille',
+  },
   topStories: 'Les plus regardées',
   offline: 'Vous êtes hors ligne. Il peut manquer des lectures récentes.',
   chart: {

@@ -2,20 +2,20 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet, Icon, Row, RowGroup, ScaledText, SurfaceCard } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
+import { useGroup } from '../../hooks/account/useGroup';
+import { useDescribePlays } from '../../hooks/stats/useDescribePlays';
 import { spacing } from '../../theme';
 import { findPeakDay } from '../../utils/stats/dailyPlayCounts';
 import DailyPlaysChart from './DailyPlaysChart';
 
 function DayRows({ days }) {
-  const { translate, formatDayHeading } = useLocale();
+  const { formatDayHeading } = useLocale();
+  const describePlays = useDescribePlays();
   return (
     <RowGroup>
-      {[...days].reverse().map(({ date, playCount }) => (
+      {[...days].reverse().map(({ date, ...counts }) => (
         <View key={date.getTime()} accessible>
-          <Row
-            title={formatDayHeading(date, days.at(-1).date)}
-            subtitle={translate('stats.playCount', { count: playCount })}
-          />
+          <Row title={formatDayHeading(date, days.at(-1).date)} subtitle={describePlays(counts)} />
         </View>
       ))}
     </RowGroup>
@@ -26,6 +26,7 @@ function DayRows({ days }) {
 export default function DailyPlaysCard({ days }) {
   const { translate, formatDate } = useLocale();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { senior } = useGroup();
   const title = translate('stats.chart.title');
   const peakDay = findPeakDay(days);
   const label = translate('stats.chart.summary', {
@@ -43,7 +44,11 @@ export default function DailyPlaysCard({ days }) {
           </ScaledText>
           <Icon name="chevron-forward" size={24} color="secondaryText" />
         </View>
-        <DailyPlaysChart days={days} maxPlayCount={peakDay.playCount} />
+        <DailyPlaysChart
+          days={days}
+          maxPlayCount={peakDay.playCount}
+          seniorName={senior?.displayName}
+        />
       </SurfaceCard>
       <BottomSheet
         isVisible={isSheetVisible}

@@ -5,7 +5,8 @@ import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
-import { spacing } from '../../theme';
+import { radius, spacing } from '../../theme';
+import { countFamilyPlays } from '../../utils/stats/dailyPlayCounts';
 
 const PHONE_PLOT_HEIGHT = 150;
 const TABLET_PLOT_HEIGHT = 320;
@@ -16,7 +17,29 @@ function AxisLabel(textProps) {
   return <ScaledText variant="label" color="secondaryText" maxScale={1.3} {...textProps} />;
 }
 
-function Bars({ days, maxPlayCount, width, height }) {
+/** Covers the top of a bar, in proportion to the family's share of the day's plays. */
+function FamilySegment({ day, barWidth }) {
+  const palette = usePalette();
+  const familyCount = countFamilyPlays(day);
+  if (familyCount === 0) return null;
+  const height = `${(100 * familyCount) / day.playCount}%`;
+  return (
+    <View style={[styles.bar, { borderRadius: barWidth / 2 }]}>
+      <View style={{ height, backgroundColor: palette.progressTrack }} />
+    </View>
+  );
+}
+
+function LegendItem({ color, label }) {
+  return (
+    <View style={styles.legendItem}>
+      <View style={[styles.swatch, { backgroundColor: color }]} />
+      <AxisLabel style={styles.legendLabel}>{label}</AxisLabel>
+    </View>
+  );
+}
+
+function Bars({ days, maxPlayCount, hasFamilySegments, width, height }) {
   const { chartBarGradient, chartHighlightBar } = usePalette();
   // The last bar has no gap after it.
   const dayWidth = width / (days.length - 1 + BAR_WIDTH_RATIO);
@@ -45,6 +68,11 @@ function Bars({ days, maxPlayCount, width, height }) {
       yAxisThickness={0}
       yAxisLabelWidth={0}
       yAxisExtraHeight={0}
+      barInnerComponent={
+        hasFamilySegments
+          ? (_bar, index) => <FamilySegment day={days[index]} barWidth={barWidth} />
+          : undefined
+      }
       showGradient
       hideAxesAndRules
       disablePress
@@ -53,11 +81,16 @@ function Bars({ days, maxPlayCount, width, height }) {
   );
 }
 
-/** One bar for each of days. The axes are ScaledText, because the library's labels do not reflow. */
-export default function DailyPlaysChart({ days, maxPlayCount }) {
+/**
+ * One bar for each of days. With seniorName, the family's plays are its pale part.
+ * The axes are ScaledText, because the library's labels do not reflow.
+ */
+export default function DailyPlaysChart({ days, maxPlayCount, seniorName }) {
   const { translate, formatDate } = useLocale();
   const { isTablet, shouldStack, sizeClass } = useLayout();
   const [{ width }, handleLayout] = useMeasuredSize();
+  const palette = usePalette();
+  const hasFamilySegments = Boolean(seniorName) && days.some((day) => countFamilyPlays(day) > 0);
   const height = isTablet ? TABLET_PLOT_HEIGHT : PHONE_PLOT_HEIGHT;
   const middleDay = days[Math.floor(days.length / 2)];
   const hasMiddleLabel = !shouldStack && sizeClass !== 'compact';
@@ -71,7 +104,13 @@ export default function DailyPlaysChart({ days, maxPlayCount }) {
         </View>
         <View aria-hidden testID="daily-play-bars" onLayout={handleLayout} style={styles.plot}>
           {width > 0 && (
-            <Bars days={days} maxPlayCount={maxPlayCount} width={width} height={height} />
+            <Bars
+              days={days}
+              hasFamilySegments={hasFamilySegments}
+              maxPlayCount={maxPlayCount}
+              width={width}
+              height={height}
+            />
           )}
         </View>
       </View>
@@ -87,6 +126,12 @@ export default function DailyPlaysChart({ days, maxPlayCount }) {
           {translate('common.time.today')}
         </AxisLabel>
       </View>
+      {hasFamilySegments && (
+        <View style={styles.legend}>
+          <LegendItem color={palette.chartBarGradient[0]} label={seniorName} />
+          <LegendItem color={palette.progressTrack} label={translate('stats.family.legend')} />
+        </View>
+      )}
     </View>
   );
 }
@@ -98,4 +143,9 @@ const styles = StyleSheet.create({
   plot: { flex: 1 },
   dateAxis: { flexDirection: 'row' },
   outerLabel: { flex: 1 },
+  bar: { flex: 1, overflow: 'hidden' },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
+  legendLabel: { flexShrink: 1 },
+  swatch: { width: 14, height: 14, borderRadius: radius.round },
 });

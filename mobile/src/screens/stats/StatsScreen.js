@@ -13,10 +13,12 @@ import {
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
+import { useGroup } from '../../hooks/account/useGroup';
+import { useDescribePlays } from '../../hooks/stats/useDescribePlays';
 import { useStats } from '../../hooks/stats/useStats';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { sizes, spacing } from '../../theme';
-import { sumPlayCounts } from '../../utils/stats/dailyPlayCounts';
+import { countFamilyPlays, sumPlayCounts } from '../../utils/stats/dailyPlayCounts';
 import TimeZoneNote from '../calendar/TimeZoneNote';
 import OfflineBanner from '../shared/OfflineBanner';
 import StoryThumbnail from '../shared/StoryThumbnail';
@@ -29,16 +31,31 @@ const MIN_TWO_COLUMN_WIDTH = 560;
 const PHONE_THUMBNAIL_SIZE = 64;
 const TABLET_THUMBNAIL_SIZE = 88;
 
-function PlayCountTile({ labelKey, playCount }) {
+const TILE_LABEL_KEYS = { today: 'stats.playsToday', period: 'stats.playsInPeriod' };
+
+/** Leads with the senior's plays, if the group has a senior. span is today or period. */
+function PlayCountTile({ span, counts }) {
   const { translate } = useLocale();
+  const { senior } = useGroup();
   const [{ width }, handleLayout] = useMeasuredSize();
+  const familyCount = countFamilyPlays(counts);
+  const textProps = { color: 'secondaryText', availableWidth: width };
   return (
     <SurfaceCard accessible style={styles.tile}>
       <View onLayout={handleLayout}>
-        <ScaledText variant="prompt">{playCount}</ScaledText>
-        <ScaledText variant="secondary" color="secondaryText" availableWidth={width}>
-          {translate(labelKey, { count: playCount })}
+        <ScaledText variant="prompt">
+          {senior ? counts.seniorPlayCount : counts.playCount}
         </ScaledText>
+        <ScaledText variant="secondary" {...textProps}>
+          {senior
+            ? translate(`stats.senior.${span}`, { name: senior.displayName })
+            : translate(TILE_LABEL_KEYS[span], { count: counts.playCount })}
+        </ScaledText>
+        {senior && familyCount > 0 && (
+          <ScaledText variant="label" {...textProps}>
+            {translate('stats.family.extraCount', { count: familyCount })}
+          </ScaledText>
+        )}
       </View>
     </SurfaceCard>
   );
@@ -47,6 +64,7 @@ function PlayCountTile({ labelKey, playCount }) {
 function TopStories({ stories }) {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
+  const describePlays = useDescribePlays();
   const thumbnailSize = useLayout().isTablet ? TABLET_THUMBNAIL_SIZE : PHONE_THUMBNAIL_SIZE;
   return (
     <RowGroup title={translate('stats.topStories')}>
@@ -55,7 +73,7 @@ function TopStories({ stories }) {
           key={story.storyId}
           leading={<StoryThumbnail story={story} size={thumbnailSize} />}
           title={story.title}
-          subtitle={translate('stats.playCount', { count: story.playCount })}
+          subtitle={describePlays(story)}
           onPress={() => openRoute('StoryPlayer', { storyId: story.storyId, trigger: 'manual' })}
         />
       ))}
@@ -71,8 +89,8 @@ function StatsContent({ days, topStories, hasTwoColumns }) {
       <View style={hasTwoColumns ? styles.columns : styles.stack}>
         <View style={[styles.stack, hasTwoColumns && styles.chartColumn]}>
           <AdaptiveRow>
-            <PlayCountTile labelKey="stats.playsToday" playCount={days.at(-1).playCount} />
-            <PlayCountTile labelKey="stats.playsInPeriod" playCount={sumPlayCounts(days)} />
+            <PlayCountTile span="today" counts={days.at(-1)} />
+            <PlayCountTile span="period" counts={sumPlayCounts(days)} />
           </AdaptiveRow>
           <DailyPlaysCard days={days} />
           <TimeZoneNote />
@@ -115,7 +133,7 @@ export default function StatsScreen() {
     >
       <QueryState
         query={query}
-        isEmpty={sumPlayCounts(days) === 0}
+        isEmpty={sumPlayCounts(days).playCount === 0}
         skeleton={<Skeleton count={2} coverHeight={SKELETON_CHART_HEIGHT} />}
         emptyState={emptyState}
       >

@@ -15,7 +15,12 @@ export function listChartDays(dailyPlayCounts, todayDate) {
 }
 
 export function sumPlayCounts(days) {
-  return days.reduce((sum, { playCount }) => sum + playCount, 0);
+  const sumField = (name) => days.reduce((sum, day) => sum + day[name], 0);
+  return { playCount: sumField('playCount'), seniorPlayCount: sumField('seniorPlayCount') };
+}
+
+export function countFamilyPlays({ playCount, seniorPlayCount }) {
+  return playCount - seniorPlayCount;
 }
 
 /** Returns the latest of the days with the highest playCount. */

@@ -42,6 +42,19 @@ describe('reports', () => {
     expect(listReports(server)).toHaveLength(initialCount + 2);
   });
 
+  test('touches are reported at once, but at most once a minute', async () => {
+    const { server } = await renderApp({ member: 'senior', route: 'Family' });
+    const firstTouchAt = new Date().toISOString();
+
+    await pressControl('Stats');
+    await advanceTime(20_000);
+    await pressControl('Back');
+    await advanceTime();
+
+    const touchTimes = listReports(server).map(({ lastTouchAt }) => lastTouchAt);
+    expect([...new Set(touchTimes)]).toEqual([null, firstTouchAt]);
+  });
+
   test('only the first report of a newly paired device asks for the previous settings', async () => {
     const { server } = await renderApp({ member: 'senior', settings: { isSetupComplete: false } });
 

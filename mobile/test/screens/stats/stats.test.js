@@ -11,7 +11,7 @@ const STATS = {
   dailyPlayCounts: [
     { date: '2027-01-10', playCount: 7, seniorPlayCount: 7 },
     { date: '2027-01-11', playCount: 0, seniorPlayCount: 0 },
-    { date: '2027-01-12', playCount: 5, seniorPlayCount: 5 },
+    { date: '2027-01-12', playCount: 5, seniorPlayCount: 3 },
   ],
   topStories: [
     {
@@ -19,7 +19,7 @@ const STATS = {
       title: 'Picnic',
       authorName: 'Claire',
       playCount: 12,
-      seniorPlayCount: 12,
+      seniorPlayCount: 10,
       cover: null,
     },
   ],
@@ -61,14 +61,33 @@ test('the chart opens the count of every day as text', async () => {
   await pressControl(/Today: 5\. Highest: 7, on January 10/);
 
   expect(await screen.findByText('Yesterday, January 11')).toBeOnTheScreen();
-  expect(screen.getByText('No plays')).toBeOnTheScreen();
-  expect(screen.getByText('7 plays')).toBeOnTheScreen();
+  expect(screen.getByText('No plays by Margaret')).toBeOnTheScreen();
+  expect(screen.getByText('7 plays by Margaret')).toBeOnTheScreen();
+});
+
+test('the tiles count the senior’s plays, and the family’s apart', async () => {
+  await renderStats();
+
+  await screen.findByText('Margaret today');
+
+  expect(screen.getByText('3')).toBeOnTheScreen();
+  expect(screen.getByText('10')).toBeOnTheScreen();
+  expect(screen.getAllByText('+2 by the family')).toHaveLength(2);
+});
+
+test('without a senior, every play counts alike', async () => {
+  const server = createFakeServer();
+  server.addRoute('GET /stats', () => STATS);
+
+  await renderScreen({ server, user: server.addUser(), route: 'Stats' });
+
+  expect(await screen.findByRole('button', { name: 'Picnic, 12 plays' })).toBeOnTheScreen();
 });
 
 test('a top story opens in the player', async () => {
   await renderStats();
 
-  await pressControl('Picnic, 12 plays');
+  await pressControl('Picnic, 10 plays by Margaret · 2 by the family');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'StoryPlayer', params: { storyId } });
 });

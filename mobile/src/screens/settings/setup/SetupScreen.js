@@ -1,6 +1,7 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import {
   Button,
+  IconText,
   Row,
   RowGroup,
   ScaledText,
@@ -101,6 +102,7 @@ export default function SetupScreen() {
       <RowGroup>
         <PhotoFrameRow showsPhotoFrame={settings.showsPhotoFrame} onChange={updateSettings} />
       </RowGroup>
+      <IconText icon="eye">{translate('activity.visibility')}</IconText>
     </ScreenFrame>
   );
 }
