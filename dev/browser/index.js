@@ -14,10 +14,12 @@ import { createBrowserAudioRecorder } from './audioRecorder';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { createBrowserCallMedia } from './callMedia';
 import './coveredScreens.css';
+import './textFields.css';
 import { addDemoSession, addDemoSettings } from './demoSession';
 import { createBrowserFiles } from './files';
 import { createBrowserGallery } from './gallery';
 import { browserMediaPicker } from './mediaPicker';
+import { createBrowserPhoneCalendar } from './phoneCalendar';
 import { createBrowserAudioPlayer, createBrowserSpeech } from './playback';
 import { createBrowserStorage } from './storage';
 import { createBrowserNetwork, createBrowserPermissions, createBrowserSharing } from './system';
@@ -61,6 +63,7 @@ export function createBrowserServices() {
     mediaPicker: browserMediaPicker,
     network: createBrowserNetwork(options.network),
     permissions: createBrowserPermissions(`${namespace}:permissions`, options.permissions),
+    phoneCalendar: createBrowserPhoneCalendar(options.phoneCalendar),
     photoSources: { local: createBrowserGallery(), ...createCloudSources(keyValueStorage) },
     pinning: createPinningStandIn(options.pinning),
     recognition: createRecognitionStandIn(options.recognition),

@@ -20,6 +20,7 @@ import { createBacklight } from './system/backlight';
 import { battery } from './system/battery';
 import { homeApp } from './system/homeApp';
 import { location } from './system/location';
+import { phoneCalendar } from './system/phoneCalendar';
 import { pinning } from './system/pinning';
 import { screenReader } from './system/screenReader';
 import { createSplashScreen, keepAwake, sharing } from './system/systemUi';
@@ -49,6 +50,7 @@ export function createDeviceServices(serverUrl) {
     network: createNetwork(),
     notifications: createNotifications(),
     permissions,
+    phoneCalendar,
     photoSources: { local: gallery },
     pinning,
     recognition: createRecognition(),

@@ -1,4 +1,5 @@
 import * as Audio from 'expo-audio';
+import * as Calendar from 'expo-calendar';
 import * as ImagePicker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
@@ -13,6 +14,11 @@ const MICROPHONE_PERMISSION_NAMES = ['microphone', 'speechRecognition'];
 const ANDROID_12_API_LEVEL = 31;
 
 const PERMISSION_APIS = {
+  // On Android the library also asks for write access, in the same dialog. Nothing is written.
+  calendar: {
+    get: () => Calendar.getCalendarPermissions(),
+    request: () => Calendar.requestCalendarPermissions(),
+  },
   camera: {
     get: ImagePicker.getCameraPermissionsAsync,
     request: ImagePicker.requestCameraPermissionsAsync,

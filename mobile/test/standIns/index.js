@@ -10,6 +10,7 @@ import DateTimePickerStandIn from './DateTimePickerStandIn';
 import { createFilesStandIn } from './files';
 import { createNotificationsStandIn } from './notifications';
 import { createPermissionsStandIn } from './permissions';
+import { createPhoneCalendarStandIn } from './phoneCalendar';
 import { createMediaPickerStandIn, createPhotoSourceStandIn } from './photos';
 import { ANDROID_MAX_VALUE_LENGTH, createStorageStandIn } from './storage';
 import {
@@ -65,6 +66,7 @@ export function createStandInServices(overrides) {
     network: createNetworkStandIn(),
     notifications: createNotificationsStandIn(),
     permissions: createPermissionsStandIn(),
+    phoneCalendar: createPhoneCalendarStandIn(),
     photoSources: { local: createPhotoSourceStandIn() },
     pinning: createPinningStandIn(),
     recognition: createRecognitionStandIn(),

@@ -2,6 +2,7 @@
 // adapter tests. Import it before any adapter; tests read the fakes from globalThis.expo.modules.
 import { NativeModules } from 'react-native';
 import { buildAudioModules } from './audioModules';
+import { buildCalendarModules } from './calendarModules';
 import { buildCallExpoModules, buildCallModules } from './callModules';
 import { buildPhotoModules } from './photoModules';
 import { buildRecognitionModules, resetPhone } from './recognitionModules';
@@ -38,6 +39,7 @@ function installNativeModule([name, members]) {
 
 Object.entries({
   ...buildAudioModules(),
+  ...buildCalendarModules(),
   ...buildCallExpoModules(),
   ...buildPhotoModules(),
   ...buildRecognitionModules(),

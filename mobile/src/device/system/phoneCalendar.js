@@ -1,0 +1,62 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { CalendarType, EntityTypes, EventStatus, getCalendars, listEvents } from 'expo-calendar';
+import { Platform } from 'react-native';
+
+function formatLocalDate(date) {
+  const dayMs = Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
+  return new Date(dayMs).toISOString().slice(0, 10);
+}
+
+/**
+ * Android's all-day event runs from midnight UTC to the midnight after its last day. That of iOS
+ * runs from local midnight to the last second of its last day.
+ */
+function parseAllDayRange(start, end) {
+  const lastInstant = new Date(Math.max(start, end - 1));
+  const formatDate =
+    Platform.OS === 'android' ? (date) => date.toISOString().slice(0, 10) : formatLocalDate;
+  const startMs = Date.parse(formatDate(start));
+  return { startMs, endMs: Date.parse(formatDate(lastInstant)) + millisecondsInDay };
+}
+
+/** Android reports no weekdays or days of the month, so no platform's are passed on. */
+function parseRule({ frequency, interval, endDate, occurrence }) {
+  return {
+    frequency,
+    interval: interval ?? 1,
+    untilMs: endDate ? Date.parse(endDate) : null,
+    hasCount: Boolean(occurrence),
+  };
+}
+
+function parseInstance(event, calendar) {
+  const { id, allDay, recurrenceRule, isDetached, originalStartDate } = event;
+  const [start, end] = [new Date(event.startDate), new Date(event.endDate)];
+  return {
+    // Android gives a changed occurrence its own id and no rule; iOS only marks it.
+    sourceId: isDetached ? `${id}:${originalStartDate}` : id,
+    title: event.title ?? '',
+    calendarTitle: calendar?.title ?? null,
+    isBirthday: calendar?.type === CalendarType.BIRTHDAYS,
+    allDay,
+    ...(allDay ? parseAllDayRange(start, end) : { startMs: Number(start), endMs: Number(end) }),
+    rule: recurrenceRule && !isDetached ? parseRule(recurrenceRule) : null,
+  };
+}
+
+export const phoneCalendar = {
+  /**
+   * Resolves with each occurrence between two Dates, which iOS limits to four years apart. Rejects
+   * without the `calendar` permission.
+   * @returns {Promise<import('../../utils/calendar/import/phoneEntries').Instance[]>}
+   */
+  async listInstances(from, to) {
+    // Without an entity type, iOS also requires the permission for reminders.
+    const calendars = await getCalendars(EntityTypes.EVENT);
+    const calendarsById = new Map(calendars.map((calendar) => [calendar.id, calendar]));
+    const events = await listEvents(calendars, from, to);
+    return events
+      .filter(({ status }) => status !== EventStatus.CANCELED)
+      .map((event) => parseInstance(event, calendarsById.get(event.calendarId)));
+  },
+};
