@@ -80,7 +80,8 @@ test.each([
 test('moved and removed slides are saved in their new order', async () => {
   const { server } = await renderStory('StoryEditor', { captions: CAPTIONS });
 
-  await pressControl('Move photo 3 up');
+  await pressControl('Options for photo 3');
+  await pressControl('Move earlier');
   await pressControl('Options for photo 1');
   await pressControl('Remove from story');
   await pressControl('Save story');

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Banner, IconButton, ScreenList } from '../../../components';
+import { Banner, Button, IconButton, SectionHeading } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
@@ -15,8 +15,10 @@ import { useFollowsAlbum } from '../../../hooks/stories/useFollowsAlbum';
 import { spacing } from '../../../theme';
 import { buildStoryDraft, findInvalidField } from '../../../utils/stories/storyDraft';
 import RecorderSheet from '../recorder/RecorderSheet';
+import OrderStep from './OrderStep';
+import ReadingLanguageNotice from './ReadingLanguageNotice';
 import SlideActionSheet from './SlideActionSheet';
-import SlideRow from './SlideRow';
+import SlideList from './SlideList';
 import StepFrame from './StepFrame';
 import StoryFields from './StoryFields';
 import StoryOptions from './StoryOptions';
@@ -62,6 +64,7 @@ export default function DetailsStep({ isSaving, onSave, onAddPhotos, onBack }) {
   const followsAlbum = useFollowsAlbum({ mode, albumId });
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [sheet, setSheet] = useState(null);
+  const [isOrdering, setIsOrdering] = useState(false);
   const isLongList = slideKeys.length > MAX_SLIDE_COUNT_ABOVE_OPTIONS;
   const isEmpty = slideKeys.length === 0;
 
@@ -80,6 +83,10 @@ export default function DetailsStep({ isSaving, onSave, onAddPhotos, onBack }) {
     } else {
       listRef.current.scrollToOffset({ offset: 0 });
     }
+  }
+
+  if (isOrdering) {
+    return <OrderStep followsAlbum={followsAlbum} onClose={() => setIsOrdering(false)} />;
   }
 
   const options = <StoryOptions followsAlbum={followsAlbum} onAddPhotos={onAddPhotos} />;
@@ -106,26 +113,16 @@ export default function DetailsStep({ isSaving, onSave, onAddPhotos, onBack }) {
         onPress: handleSave,
       }}
     >
-      <ScreenList
+      <SlideList
         ref={listRef}
-        hasTextFields
-        data={slideKeys}
-        keyExtractor={(slideKey) => slideKey}
-        renderItem={({ item, index }) => (
-          <SlideRow
-            slideKey={item}
-            index={index}
-            isLast={index === slideKeys.length - 1}
-            hasCaption={mode === 'photo'}
-            onOpenSheet={setSheet}
-          />
-        )}
+        onOpenSheet={setSheet}
         ListHeaderComponent={
           <View style={styles.header}>
             <StoryFields
               isSubmitted={isSubmitted}
               onRecord={() => setSheet({ name: 'recorder' })}
             />
+            <ReadingLanguageNotice />
             {isEmpty && (
               <Banner
                 tone="accent"
@@ -135,6 +132,20 @@ export default function DetailsStep({ isSaving, onSave, onAddPhotos, onBack }) {
               />
             )}
             {isLongList && options}
+            {slideKeys.length > 1 && (
+              <View style={styles.slidesHeading}>
+                <SectionHeading>
+                  {translate('stories.order.count', { count: slideKeys.length })}
+                </SectionHeading>
+                <Button
+                  variant="surface"
+                  shape="compact"
+                  icon="grid"
+                  label={translate('stories.order.open')}
+                  onPress={() => setIsOrdering(true)}
+                />
+              </View>
+            )}
           </View>
         }
         ListFooterComponent={isLongList ? null : <View style={styles.footer}>{options}</View>}
@@ -149,5 +160,12 @@ export default function DetailsStep({ isSaving, onSave, onAddPhotos, onBack }) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
+  slidesHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   footer: { paddingTop: spacing.md },
 });

@@ -1,82 +1,21 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  BasePressable,
-  FieldError,
-  Icon,
-  IconButton,
-  IconText,
-  ScaledText,
-  SurfaceCard,
-} from '../../../components';
+import { SurfaceCard } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
-import { usePalette } from '../../../context/PaletteContext';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
 import { useDraftActions, useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';
-import { useAnnounceText } from '../../../hooks/ui/useAnnouncement';
-import { radius, spacing } from '../../../theme';
-import MediaTile from '../../shared/MediaTile';
+import { sizes, spacing } from '../../../theme';
 import RecordingButton from '../recorder/RecordingButton';
+import ConversionStatus from './ConversionStatus';
 import DraftTextField from './DraftTextField';
+import SlideTile from './SlideTile';
 
-const THUMBNAIL_SIZES = { captioned: 112, plain: 80 };
+// As high as an empty caption and the recording button beside it.
+const PHONE_TILE_SIZE = 2 * sizes.touchTarget + spacing.sm;
+const LARGE_TILE_SIZE = 168;
 
-function SlideThumbnail({ slide: { mediaItem, sourceItem }, number, size, onPress }) {
-  const { translate } = useLocale();
-  const palette = usePalette();
-  return (
-    <BasePressable label={translate('stories.slides.menu', { number })} onPress={onPress}>
-      <MediaTile mediaItem={mediaItem} sourceItem={sourceItem} size={size}>
-        <View style={[styles.menuMarker, { backgroundColor: palette.cardBackground }]}>
-          <Icon name="ellipsis-horizontal" size={18} color="accentText" />
-        </View>
-      </MediaTile>
-    </BasePressable>
-  );
-}
-
-function MoveButtons({ slideKey, index, isLast }) {
-  const { translate } = useLocale();
-  const draftActions = useDraftActions();
-  const announceText = useAnnounceText();
-  const number = index + 1;
-
-  function moveSlide(offset) {
-    draftActions.slideMoved({ key: slideKey, index: index + offset });
-    announceText(translate('stories.slides.moved', { number: number + offset }));
-  }
-
-  return (
-    <View style={styles.moveButtons}>
-      <IconButton
-        icon="arrow-up"
-        label={translate('stories.slides.moveUp', { number })}
-        isDisabled={index === 0}
-        onPress={() => moveSlide(-1)}
-      />
-      <IconButton
-        icon="arrow-down"
-        label={translate('stories.slides.moveDown', { number })}
-        isDisabled={isLast}
-        onPress={() => moveSlide(1)}
-      />
-    </View>
-  );
-}
-
-function ConversionStatus({ mediaItem }) {
-  const { translate, describeError } = useLocale();
-  if (mediaItem?.uploadState === 'failed') {
-    return <FieldError message={describeError({ code: mediaItem.failureCode })} />;
-  }
-  if (mediaItem?.uploadState !== 'uploading') return null;
-  return (
-    <IconText icon="film">{translate('stories.status.videoConverting', { count: 1 })}</IconText>
-  );
-}
-
-function CaptionField({ slide, number, style }) {
+function CaptionField({ slide, number }) {
   const { translate } = useLocale();
   const draftActions = useDraftActions();
   return (
@@ -88,67 +27,39 @@ function CaptionField({ slide, number, style }) {
       limits={useFieldLimits('SlideWrite').caption}
       value={slide.caption}
       onChangeText={(caption) => draftActions.slideChanged({ key: slide.key, caption })}
-      style={style}
       inputStyle={styles.captionInput}
     />
   );
 }
 
-function SlideRow({ slideKey, index, isLast, hasCaption, onOpenSheet }) {
-  const { shouldStack, sizeClass } = useLayout();
+/** A slide's picture, with a caption that starts at one line and grows, and its recording. */
+function SlideRow({ slideKey, index, onOpenSheet }) {
+  const { shouldStack, sizeClass, isTablet } = useLayout();
   const slide = useDraftSelector((draft) => draft.slidesByKey[slideKey]);
   const isStacked = shouldStack || sizeClass === 'compact';
   const number = index + 1;
 
-  const thumbnail = (
-    <SlideThumbnail
-      slide={slide}
-      number={number}
-      size={hasCaption ? THUMBNAIL_SIZES.captioned : THUMBNAIL_SIZES.plain}
-      onPress={() => onOpenSheet({ name: 'actions', slideKey })}
-    />
-  );
-  const moveButtons = <MoveButtons slideKey={slideKey} index={index} isLast={isLast} />;
-  // The key drops the focus when FlashList recycles the row, so typing never reaches another slide.
-  const captionField = hasCaption && (
-    <CaptionField key={slideKey} slide={slide} number={number} style={!isStacked && styles.fill} />
-  );
-  const recordingButton = hasCaption && (
-    <RecordingButton
-      recording={slide.recording}
-      slideNumber={number}
-      onPress={() => onOpenSheet({ name: 'recorder', slideKey })}
-      style={!isStacked && styles.fill}
-    />
-  );
-
   return (
     <SurfaceCard style={styles.card}>
-      {hasCaption && !isStacked ? (
-        <>
-          <View style={styles.captionRow}>
-            {thumbnail}
-            {captionField}
-          </View>
-          <View style={styles.row}>
-            {recordingButton}
-            {moveButtons}
-          </View>
-        </>
-      ) : (
-        <>
-          <View style={styles.row}>
-            {thumbnail}
-            <ScaledText weight="semibold" color="secondaryText" maxScale={1} style={styles.number}>
-              {number}
-            </ScaledText>
-            {moveButtons}
-          </View>
-          {captionField}
-          {recordingButton}
-        </>
-      )}
-      <ConversionStatus mediaItem={slide.mediaItem} />
+      <View style={[styles.content, !isStacked && styles.row]}>
+        <SlideTile
+          slideKey={slideKey}
+          index={index}
+          size={isTablet || isStacked ? LARGE_TILE_SIZE : PHONE_TILE_SIZE}
+          style={styles.tile}
+          onOpenSheet={onOpenSheet}
+        />
+        <View style={[styles.fields, !isStacked && styles.fill]}>
+          {/* The key drops the focus when FlashList recycles the row, so typing never reaches another slide. */}
+          <CaptionField key={slideKey} slide={slide} number={number} />
+          <RecordingButton
+            recording={slide.recording}
+            slideNumber={number}
+            onPress={() => onOpenSheet({ name: 'recorder', slideKey })}
+          />
+        </View>
+      </View>
+      <ConversionStatus slideKey={slideKey} />
     </SurfaceCard>
   );
 }
@@ -157,17 +68,14 @@ export default memo(SlideRow);
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  captionRow: { flexDirection: 'row', gap: spacing.md },
-  moveButtons: { flexDirection: 'row', gap: spacing.sm },
+  content: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  tile: { alignSelf: 'flex-start' },
+  fields: { justifyContent: 'space-between', gap: spacing.sm },
   fill: { flex: 1 },
-  number: { flex: 1, textAlign: 'center' },
-  captionInput: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  menuMarker: {
-    position: 'absolute',
-    top: spacing.xs,
-    right: spacing.xs,
-    padding: spacing.xs,
-    borderRadius: radius.round,
+  captionInput: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 14,
   },
 });
