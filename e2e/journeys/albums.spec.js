@@ -45,10 +45,9 @@ test('photos from a member and from a guest are listed in the order picked', asy
   const albums = createAlbumActions(await openDevice({ account: claire }), translate);
   await albums.openAlbumList();
   await albums.openAlbum('Summer');
-  await albums.pressButton('albums.addPhotos');
   await guestPage.goto((await claire.api.post(`/albums/${albumId}/upload-links`)).data.url);
 
-  const memberButton = albums.getControl('button', 'albums.upload.pick');
+  const memberButton = albums.getControl('button', 'albums.addPhotos');
   await uploadWithFirstLast(memberButton, '**/albums/*/media', photos);
   const guestButton = guestPage.getByRole('button', { name: 'Choose photos' });
   await uploadWithFirstLast(guestButton, '**/guest/photos?*', photos);
@@ -71,7 +70,6 @@ test('a truncated photo fails alone, and the rest of its batch reaches a new alb
   await albums.pressButton('stories.list.newLabels.albums');
   await albums.getControl('textbox', 'albums.form.label').fill('Holidays');
   await albums.pressButton('albums.form.create');
-  await albums.pressButton('albums.addPhotos');
 
   await albums.uploadFiles([
     readPhoto('family'),

@@ -107,10 +107,9 @@ test('Upload to an album that was deleted', async ({ createHousehold, openDevice
   const albums = createAlbumActions(page, translate);
   await albums.openAlbumList();
   await albums.openAlbum('Summer');
-  await albums.pressButton('albums.addPhotos');
   await disconnectNetwork(page);
   await albums.uploadFiles([readPhoto('family'), readPhoto('friends')]);
-  await expect(page.getByText('friends.jpg')).toBeAttached();
+  await expect(page.getByLabel(translate('albums.upload.states.offline'))).toHaveCount(2);
 
   await claire.api.delete(`/albums/${albumId}`);
   await reconnectNetwork(page);
@@ -182,7 +181,6 @@ test('Refused uploads', async ({ createHousehold, openDevice, translate }) => {
   await albums.pressButton('stories.list.newLabels.albums');
   await albums.getControl('textbox', 'albums.form.label').fill('2024');
   await albums.pressButton('albums.form.create');
-  await albums.pressButton('albums.addPhotos');
   await albums.uploadFiles([rawFile, oversizedFile]);
   await expect(page.getByText(translate('errors.unsupported_media'))).toBeVisible();
   await page.getByText(translate('errors.too_many_pixels')).scrollIntoViewIfNeeded();
@@ -203,16 +201,19 @@ test('Upload', async ({ createHousehold, openDevice, translate }) => {
   await captureScreen(page, 'album-new');
   await albums.pressButton('albums.form.create');
   await captureScreen(page, 'album-empty');
-  await albums.pressButton('albums.addPhotos');
+  await albums.uploadFiles([]);
   await captureScreen(page, 'upload-empty');
 
-  await albums.uploadFiles([readPhoto('family'), readTruncatedPhoto('skyline')]);
+  const photos = ['family', 'friends', 'skyline'].map(readPhoto);
+  await albums.uploadFiles([...photos, readTruncatedPhoto('skyline')], 'albums.upload.pick');
   await expect(
-    page.getByText(translate('albums.upload.states.done'), { exact: true }),
+    page.getByText(translate('albums.upload.summary', { sentCount: 3, totalCount: 4 })),
   ).toBeVisible();
-  await expect(page.getByText(translate('errors.media_corrupt'))).toBeVisible();
+  await page.getByRole('button', { name: translate('errors.media_corrupt') }).click();
+  await captureScreen(page, 'upload-photo');
+  await albums.pressButton('common.close');
   await suspendRequests(page, ALBUM_MEDIA_URL);
-  await albums.uploadFiles([readPhoto('friends')], 'albums.upload.pickMore');
+  await albums.uploadFiles([...photos, ...photos], 'albums.upload.pickMore');
   await captureScreenVariants(page, 'upload');
   await disconnectNetwork(page);
   await expect(page.getByText(translate('albums.upload.offline'))).toBeVisible();

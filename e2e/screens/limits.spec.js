@@ -42,7 +42,6 @@ test('uploads past the storage limits', async ({ createHousehold, openDevice, tr
   const albums = createAlbumActions(page, translate);
   await albums.openAlbumList();
   await albums.openAlbum('Summer');
-  await albums.pressButton('albums.addPhotos');
 
   await rejectWrites(page, ALBUM_MEDIA_URL, 413, 'client_storage_exceeded');
   await albums.uploadFiles([readPhoto('family')]);

@@ -61,7 +61,8 @@ export function createAlbumActions(page, translate) {
       await openList();
       await selectOption('stories.list.segments.albums');
     },
-    uploadFiles: (files, buttonKey = 'albums.upload.pick') =>
+    /** Add photos, on an album's screen, opens the Upload screen and its picker. */
+    uploadFiles: (files, buttonKey = 'albums.addPhotos') =>
       chooseFiles(getControl('button', buttonKey), files),
   };
 }

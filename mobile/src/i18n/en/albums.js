@@ -65,11 +65,10 @@ export default {
     summary: '{{sentCount}} of {{totalCount}} sent',
     openAlbum: 'See the album',
     percentage: 'Sending, {{percentage}}%',
-    progressLabel: 'Sending {{name}}',
     states: {
       queued: 'Waiting',
       offline: 'Waiting for a connection',
-      serverFull: 'Veranda can’t store files right now. This one will be sent when it can.',
+      serverFull: 'Veranda can’t store files right now. Sending resumes when it can.',
       deferred: 'Trying again soon',
       done: 'Sent',
     },

@@ -71,12 +71,11 @@ export default {
     summary: 'Envois\u00A0: {{sentCount}} sur {{totalCount}}',
     openAlbum: 'Voir l’album',
     percentage: 'Envoi, {{percentage}}\u00A0%',
-    progressLabel: 'Envoi\u00A0: {{name}}',
     states: {
       queued: 'En attente',
       offline: 'En attente de connexion',
       serverFull:
-        'Veranda ne peut pas garder de fichiers pour le moment. Celui-ci partira dès que possible.',
+        'Veranda ne peut pas garder de fichiers pour le moment. L’envoi reprendra dès que possible.',
       deferred: 'Nouvel essai sous peu',
       done: 'Envoyée',
     },

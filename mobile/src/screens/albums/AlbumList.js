@@ -36,7 +36,7 @@ export default function AlbumList({ header, isCreating, onCloseCreation }) {
   const uploadAction = {
     icon: 'cloud-upload',
     label: translate('albums.addPhotos'),
-    onPress: () => openRoute('Upload'),
+    onPress: () => openRoute('Upload', { opensPicker: true }),
   };
 
   return (

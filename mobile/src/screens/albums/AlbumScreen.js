@@ -106,7 +106,7 @@ function AlbumContent({ album, onDeleted }) {
       mainAction={{
         icon: 'add',
         label: translate('albums.addPhotos'),
-        onPress: () => openRoute('Upload', { albumId: album.id }),
+        onPress: () => openRoute('Upload', { albumId: album.id, opensPicker: true }),
       }}
     >
       <AlbumGrid

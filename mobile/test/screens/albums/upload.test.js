@@ -62,19 +62,38 @@ test('photos go to an album created on the same screen', async () => {
   expect(server.collections.albums.getRow(albumId).title).toBe('Winter');
 });
 
-test('progress updates its own status and re-renders no row', async () => {
+test('Add photos in an album opens the picker at once, and only once', async () => {
+  const { services } = await createAlbumFamily().renderRoute('Album');
+  services.mediaPicker.pickedFiles = buildPickedFiles(2);
+
+  await pressControl('Add photos');
+
+  expect(await screen.findByText('2 of 2 sent')).toBeOnTheScreen();
+  expect(services.mediaPicker.requests).toHaveLength(1);
+});
+
+test('without an album, the picker opens as soon as one is chosen', async () => {
+  await renderUpload({ params: { opensPicker: true } });
+
+  await pressControl(/^Album(?!, New album)/);
+  await pressControl('Summer', 'radio');
+
+  expect(await screen.findByText('1 of 1 sent')).toBeOnTheScreen();
+});
+
+test('progress updates its own cell and re-renders no picture', async () => {
   const { services } = await renderUpload({ pickedFiles: buildPickedFiles(3) });
   const transfers = [];
   services.files.transferHandler.handleUpload = (request) =>
     new Promise(() => transfers.push(request));
   const renderTile = jest.spyOn(mediaTileModule, 'default');
   await pressControl('Choose photos');
-  await waitFor(() => expect(screen.getAllByText('Sending, 0%')).toHaveLength(3));
+  await waitFor(() => expect(screen.getAllByLabelText(/Sending, 0%$/)).toHaveLength(3));
   const initialRenderCount = renderTile.mock.calls.length;
 
   await act(async () => transfers[1].onProgress(0.4));
 
-  expect(screen.getByText('Sending, 40%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Photo 2, Sending, 40%')).toBeOnTheScreen();
   expect(initialRenderCount).toBeGreaterThan(0);
   expect(renderTile).toHaveBeenCalledTimes(initialRenderCount);
 });
@@ -84,7 +103,7 @@ test('a photo picked offline waits, and is sent on reconnection', async () => {
   await screen.findByLabelText('Album, Summer');
   await act(async () => device.setOnline(false));
   await pressControl('Choose photos');
-  await screen.findByText('Waiting for a connection');
+  await screen.findByLabelText('Photo 1, Waiting for a connection');
 
   await act(async () => device.setOnline(true));
 
@@ -95,7 +114,7 @@ test('a photo is sent again by itself after the media disk was unavailable', asy
   const { server } = await renderUpload();
   server.failNext(UPLOAD_ROUTE, { status: 503, code: 'media_unavailable' });
   await pressControl('Choose photos');
-  await screen.findByText('Trying again soon');
+  await screen.findByLabelText('Photo 1, Trying again soon');
 
   await advanceTime(1000);
 
@@ -103,7 +122,7 @@ test('a photo is sent again by itself after the media disk was unavailable', asy
 });
 
 test.each([
-  ['storage_quota_exceeded', 413, 'Retry Photo 1'],
+  ['storage_quota_exceeded', 413, 'Retry'],
   ['not_found', 404, 'Send here'],
 ])('an upload refused with %s can be sent again', async (code, status, buttonName) => {
   const { server } = await renderUpload();
@@ -115,11 +134,25 @@ test.each([
   expect(await screen.findByText('1 of 1 sent')).toBeOnTheScreen();
 });
 
-test('a discarded upload leaves the list', async () => {
+test('files refused for one reason share a notice, whose Retry sends them all', async () => {
+  const { server } = await renderUpload({ pickedFiles: buildPickedFiles(5) });
+  for (let index = 0; index < 5; index += 1) {
+    server.failNext(UPLOAD_ROUTE, { status: 413, code: 'storage_quota_exceeded' });
+  }
+  await pressControl('Choose photos');
+  await screen.findByText('photo-1.jpg, photo-2.jpg, photo-3.jpg and 2 more');
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('5 of 5 sent')).toBeOnTheScreen();
+});
+
+test('a discarded upload leaves the grid', async () => {
   const { server } = await renderUpload({ pickedFiles: buildPickedFiles(2) });
   server.failNext(UPLOAD_ROUTE, MEDIA_CORRUPT);
   await pressControl('Choose photos');
 
+  await pressControl(/^Photo 1, This file is damaged/);
   await pressControl('Don’t send Photo 1');
 
   expect(await screen.findByText('1 of 1 sent')).toBeOnTheScreen();

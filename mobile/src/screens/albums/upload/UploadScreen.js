@@ -1,51 +1,37 @@
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Banner,
-  Button,
-  EmptyState,
-  IconText,
-  ProgressBar,
-  ScreenFrame,
-  ScreenList,
-  SectionHeading,
-} from '../../../components';
+import { Banner, Button, EmptyState, ScreenFrame, ScreenGrid } from '../../../components';
+import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useAlbums } from '../../../hooks/albums/useAlbums';
 import { useUploadPicker } from '../../../hooks/albums/useUploadPicker';
 import { useSyncStatus } from '../../../hooks/sync/useSyncStatus';
-import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 import { useKeyedState } from '../../../hooks/ui/useKeyedState';
 import { spacing } from '../../../theme';
-import { countUploads } from '../../../utils/albums/itemStatus';
 import OfflineBanner from '../../shared/OfflineBanner';
 import AlbumField from './AlbumField';
 import OrphanedUploadsNotice from './OrphanedUploadsNotice';
-import UploadRow from './UploadRow';
+import UploadCell from './UploadCell';
+import UploadSheet from './UploadSheet';
+import UploadSummary from './UploadSummary';
 
-function UploadSummary({ uploads }) {
-  const { translate } = useLocale();
-  const sentCount = countUploads(uploads, 'done');
-  const failedCount = countUploads(uploads, 'failed');
-  const summary = translate('albums.upload.summary', { sentCount, totalCount: uploads.length });
-  useAnnouncement(countUploads(uploads, 'queued') === 0 ? summary : null);
+const MIN_TILE_SIZES = { phone: 88, tablet: 150 };
 
-  return (
-    <View style={styles.summary}>
-      <SectionHeading>{summary}</SectionHeading>
-      <ProgressBar label={summary} fraction={sentCount / uploads.length} />
-      {failedCount > 0 && (
-        <IconText icon="alert-circle" color="dangerText">
-          {translate('albums.album.failedCount', { count: failedCount })}
-        </IconText>
-      )}
-    </View>
-  );
+/** Calls pickFiles once, as soon as isReady. */
+function useInitialPick(isReady, pickFiles) {
+  const hasPickedRef = useRef(false);
+  useEffect(() => {
+    if (!isReady || hasPickedRef.current) return;
+    hasPickedRef.current = true;
+    pickFiles();
+  });
 }
 
-/** Route params: `{albumId?}`. */
+/** Route params: `{albumId?, opensPicker?}`. opensPicker opens the picker once there is an album. */
 export default function UploadScreen({ navigation, route }) {
   const { translate } = useLocale();
+  const { isTablet, isShort } = useLayout();
   const { isOnline } = useSyncStatus();
   const { albums, isLoading } = useAlbums();
   const album = albums.find(({ id }) => id === route.params?.albumId);
@@ -54,7 +40,12 @@ export default function UploadScreen({ navigation, route }) {
   const [handleDiscard] = useAsyncAction(discardUpload);
   const [hasAlbumError, setHasAlbumError] = useKeyedState(albumId, false);
   const hasUploads = uploads.length > 0;
-  // A locked phone suspends the app, and its uploads with it.
+  const [openedId, setOpenedId] = useState(null);
+  const openedIndex = uploads.findIndex(({ id }) => id === openedId);
+  const getName = (index) =>
+    translate(`stories.itemNames.${uploads[index].kind}`, { number: index + 1 });
+  const retryUploads = (failedUploads) => failedUploads.forEach(({ id }) => retryUpload(id));
+  useInitialPick(Boolean(route.params?.opensPicker && albumId), pickFiles);
 
   const pickButtonProps = {
     icon: 'images',
@@ -89,22 +80,39 @@ export default function UploadScreen({ navigation, route }) {
       )}
       <OfflineBanner message={translate('albums.upload.offline')} />
       <OrphanedUploadsNotice albumId={albumId} />
-      {hasUploads && <UploadSummary uploads={uploads} />}
+      {hasUploads && <UploadSummary uploads={uploads} onRetry={retryUploads} />}
     </View>
   );
 
   return (
-    <ScreenFrame body="fixed" title={translate('albums.addPhotos')} mainAction={mainAction}>
-      <ScreenList
+    <ScreenFrame
+      body="fixed"
+      maxWidth={isShort ? Infinity : undefined}
+      title={translate('albums.addPhotos')}
+      mainAction={mainAction}
+    >
+      {openedIndex >= 0 && (
+        <UploadSheet
+          upload={uploads[openedIndex]}
+          name={getName(openedIndex)}
+          isOnline={isOnline}
+          onRetry={() => retryUpload(openedId)}
+          onDiscard={() => handleDiscard(openedId)}
+          onClose={() => setOpenedId(null)}
+        />
+      )}
+      <ScreenGrid
         data={uploads}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <UploadRow
+        minColumnWidth={MIN_TILE_SIZES[isTablet ? 'tablet' : 'phone']}
+        gap={spacing.sm}
+        renderItem={({ item, index, columnWidth }) => (
+          <UploadCell
             upload={item}
-            index={index}
+            name={getName(index)}
+            size={columnWidth}
             isOnline={isOnline}
-            onRetry={retryUpload}
-            onDiscard={handleDiscard}
+            onOpen={setOpenedId}
           />
         )}
         ListHeaderComponent={header}
