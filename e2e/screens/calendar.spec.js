@@ -7,8 +7,15 @@ import {
   captureAfterText,
   captureScreen,
   captureScreenVariants,
+  captureSeniorScreen,
 } from '../support/screenCapture.js';
-import { expect, OTHER_TIME_ZONE, test } from '../support/screenFixtures.js';
+import {
+  expect,
+  LONG_WORD_TITLE,
+  OTHER_TIME_ZONE,
+  SENIOR_TAG,
+  test,
+} from '../support/screenFixtures.js';
 import { createEvent } from '../support/server.js';
 
 const LONGEST_TITLE =
@@ -80,25 +87,40 @@ test('empty agenda and event editor', async ({ createHousehold, openDevice, tran
   await captureScreen(page, 'event-editor-series');
 });
 
-test('reminder', async ({ createHousehold, language, openDevice, timezoneId, translate }) => {
-  const { claire, rose } = await createHousehold({ demoData: [] });
-  await createEvent(claire, {
-    title: language === 'fr' ? 'Visite de l’infirmière' : 'Tea with Claire',
-    note: language === 'fr' ? 'Préparez votre carte.' : 'Claire is bringing the scones.',
-    start: '2027-01-12T14:30:00',
-    end: '2027-01-12T16:00:00',
-    reminderMin: 30,
-  });
-  const page = await openDevice({
-    account: rose,
-    standIns: { permissions: { defaultStatus: 'granted' } },
-    clockTime: new TZDate(2027, 0, 12, 14, 0, timezoneId),
-  });
-  await expect(
-    page.getByRole('dialog', { name: translate('calendar.reminder.label') }),
-  ).toBeVisible();
-  await captureScreenVariants(page, 'reminder');
-});
+test(
+  'reminder',
+  SENIOR_TAG,
+  async ({ createHousehold, language, openDevice, timezoneId, translate }) => {
+    const { claire, rose } = await createHousehold({ demoData: [] });
+    const eventPath = await createEvent(claire, {
+      title: language === 'fr' ? 'Visite de l’infirmière' : 'Tea with Claire',
+      note: language === 'fr' ? 'Préparez votre carte.' : 'Claire is bringing the scones.',
+      start: '2027-01-12T14:30:00',
+      end: '2027-01-12T16:00:00',
+      reminderMin: 30,
+    });
+    const page = await openDevice({
+      account: rose,
+      standIns: { permissions: { defaultStatus: 'granted' } },
+      clockTime: new TZDate(2027, 0, 12, 14, 0, timezoneId),
+    });
+    await expect(
+      page.getByRole('dialog', { name: translate('calendar.reminder.label') }),
+    ).toBeVisible();
+    await captureSeniorScreen(page, 'reminder');
+
+    await tapMatchingButton(page, translate('calendar.reminder.dismiss'));
+    await claire.api.put(eventPath, {
+      title: LONG_WORD_TITLE,
+      start: '2027-01-12T14:45:00',
+      end: '2027-01-12T16:00:00',
+      reminderMin: 60,
+      updatedAt: new Date().toISOString(),
+    });
+    await expect(page.getByText(translate('calendar.reminder.moved'))).toBeVisible();
+    await captureSeniorScreen(page, 'reminder-moved');
+  },
+);
 
 test('noticeboard', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: ['notice_cards'] });

@@ -28,6 +28,7 @@ const PATTERNS = {
     weekdayMonthDay: 'EEEE, MMMM d',
     monthDay: 'MMMM d',
     monthYear: 'MMMM yyyy',
+    shortMonth: 'MMM',
     short: 'MMM d',
     weekday: 'EEEE',
   },
@@ -41,6 +42,7 @@ const PATTERNS = {
     weekdayMonthDay: 'EEEE do MMMM',
     monthDay: 'do MMMM',
     monthYear: 'MMMM yyyy',
+    shortMonth: 'MMM',
     short: 'do MMM',
     weekday: 'EEEE',
   },
@@ -82,7 +84,7 @@ export function createDateFormatters(language, translate) {
   const locale = DATE_LOCALES[language];
   const patterns = PATTERNS[language];
 
-  /** style is long, full, weekdayMonthDay, monthDay, monthYear, short or weekday. */
+  /** style is long, full, weekdayMonthDay, monthDay, monthYear, shortMonth, short or weekday. */
   function formatDate(date, style = 'long') {
     // French uses the ordinal (`do`) only for the first day of the month.
     const pattern = date.getDate() === 1 ? patterns[style] : patterns[style].replace('do', 'd');

@@ -36,6 +36,11 @@ export default function SeriesActionSheet({ occurrence, onClose }) {
       onPress: () => openRoute('EventEditor', { eventId: event.id }),
     },
     {
+      icon: 'copy',
+      label: translate('calendar.editor.duplicate'),
+      onPress: () => openRoute('EventEditor', { copiedEventId: event.id }),
+    },
+    {
       icon: 'close-circle',
       label: translate('calendar.series.cancelOne'),
       subtitle: occurrenceScope,

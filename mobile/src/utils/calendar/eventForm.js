@@ -19,7 +19,7 @@ import {
 
 // The value of reminderMin until the user chooses one, because the default depends on allDay.
 const DEFAULT_REMINDER = 'default';
-const DEFAULT_REMINDER_MIN = 30;
+export const DEFAULT_REMINDER_MIN = 30;
 const DEFAULT_REPEAT_COUNT = 4;
 // A shorter event that runs past midnight is one evening, not two days.
 const MIN_TWO_DAY_DURATION_MS = 12 * millisecondsInHour;

@@ -103,6 +103,15 @@ test('Change this one saves an override and leaves the series', async () => {
   });
 });
 
+test('Duplicate adds a second series with the same rule', async () => {
+  const { server } = await renderSeriesAction(SERIES, 'Duplicate');
+
+  await pressControl('Save event');
+
+  const rules = server.collections.events.listRows().map(({ recurrence }) => recurrence);
+  expect(rules).toEqual(['weekly', 'weekly']);
+});
+
 test('Delete all removes the series after a confirmation', async () => {
   const { server } = await renderSeriesAction(SERIES, /^Delete all/);
 
