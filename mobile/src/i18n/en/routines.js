@@ -25,6 +25,7 @@ export default {
   status: {
     done: 'Marked done at {{time}}',
     doneBy: 'Marked done at {{time}} by {{name}}',
+    forDay: 'For {{day}}',
     upcoming: 'At {{time}}',
     due: '{{time}} · Not marked done yet',
     missed: '{{time}} · Not marked done',

@@ -26,6 +26,7 @@ export default {
   status: {
     done: 'Marqué comme fait à {{time}}',
     doneBy: 'Marqué comme fait à {{time}} par {{name}}',
+    forDay: 'Pour {{day}}',
     upcoming: 'À {{time}}',
     due: '{{time}} · Pas encore marqué comme fait',
     missed: '{{time}} · Pas marqué comme fait',

@@ -50,9 +50,10 @@ export default function ActivityRow({ item, description, timeText, playback, isN
   const { icon, tone, title, details, destination, warning, story } = description;
   const needsCall = isAwaitingCall(item);
   const playbackStatus = playback.getStatus(item);
+  const timeDetail = description.describeTime?.(timeText) ?? timeText;
   const subtitle =
     playbackStatus === 'idle'
-      ? capitalizeFirstLetter([...details, timeText].join('\u00A0· '))
+      ? capitalizeFirstLetter([...details, timeDetail].join('\u00A0· '))
       : translate(`activity.voice.${playbackStatus}`);
   const newLabel = isNew && translate('activity.new');
 

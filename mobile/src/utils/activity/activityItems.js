@@ -14,8 +14,8 @@ export function isAwaitingCall({ kind, isOpen }) {
 }
 
 /**
- * Chooses the rows of the Today card. Every item that awaits a call is shown. Voice replies that
- * the reader can play come next, so that a reply keeps its row once it has been played.
+ * Chooses the rows of the Today card. Every item that awaits a call is shown. Missed routines
+ * come next, then the voice replies that the reader can play, which keep their rows once played.
  * @param {TZDate} now Items cached on an earlier day in its time zone are left out unless open.
  */
 export function selectTodayRows({ openItems, items }, now) {
@@ -26,6 +26,7 @@ export function selectTodayRows({ openItems, items }, now) {
   const callItems = openItems.filter(isAwaitingCall);
   const otherItems = [...openItems.filter((item) => !isAwaitingCall(item)), ...closedItems].sort(
     (first, second) =>
+      (second.kind === 'routine_missed') - (first.kind === 'routine_missed') ||
       Boolean(second.recording) - Boolean(first.recording) ||
       Date.parse(second.occurredAt) - Date.parse(first.occurredAt),
   );

@@ -1,6 +1,7 @@
 import { classifyCall, getDurationMin } from '../calls/callHistory';
 import { getDestination, NOTIFICATION_KINDS } from '../notifications/notificationKinds';
 import { capitalizeFirstLetter } from '../text';
+import { describeRoutineDone, describeRoutineMissed } from './describeRoutineItem';
 
 const MAX_QUOTATION_LENGTH = 60;
 
@@ -147,6 +148,8 @@ const DESCRIBERS = {
   call_request: describeCallRequest,
   story_view: describeStoryView,
   call: describeCall,
+  routine_done: describeRoutineDone,
+  routine_missed: describeRoutineMissed,
   settings_change: describeSettingsChange,
   notification: describeNotification,
 };
@@ -157,8 +160,8 @@ export function isKnownItem({ kind, notification }) {
 }
 
 /**
- * Returns `{icon, tone, title, details, destination?, warning?}` for an activity item.
- * @param {object} context The locale, with userId, findMember, findStory and areStoriesLoaded.
+ * Returns `{icon, tone, title, details, describeTime?, destination?, warning?}` for an activity item.
+ * @param {object} context The locale, with userId, findMember, findStory, areStoriesLoaded and timeZone.
  */
 export function describeActivityItem(item, context) {
   const description = DESCRIBERS[item.kind](item, context);
