@@ -1,11 +1,12 @@
 // A desktop system may not know these extensions as images.
 const PHOTO_TYPES = 'image/*,.heic,.heif,.hif,.avif,.dng,.nef,.cr2,.arw,.pef';
 
-function chooseFiles({ allowsMultiple = false, includesVideos = false }) {
+function chooseFiles({ allowsMultiple = false, includesVideos = false, capture }) {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), {
       type: 'file',
       hidden: true,
+      capture,
       multiple: allowsMultiple,
       accept: includesVideos ? `${PHOTO_TYPES},video/*` : PHOTO_TYPES,
     });
@@ -47,7 +48,11 @@ async function buildPickedFile(file) {
   return { uri, fileName: file.name, mimeType, byteSize: file.size, kind, ...metadata };
 }
 
+const pickMedia = async (options) => Promise.all((await chooseFiles(options)).map(buildPickedFile));
+
 // expo-image-picker's web build rejects a whole selection when one file has an unknown type.
 export const browserMediaPicker = {
-  pickMedia: async (options) => Promise.all((await chooseFiles(options)).map(buildPickedFile)),
+  pickMedia,
+  // A phone's browser opens its camera, and a desktop's a file chooser.
+  captureMedia: () => pickMedia({ includesVideos: true, capture: 'environment' }),
 };

@@ -20,6 +20,7 @@ import privacy from './en/privacy';
 import prompts from './en/prompts';
 import routines from './en/routines';
 import schedules from './en/schedules';
+import send from './en/send';
 import settings from './en/settings';
 import stats from './en/stats';
 import stories from './en/stories';
@@ -48,6 +49,7 @@ export default {
   prompts,
   routines,
   schedules,
+  send,
   settings,
   stats,
   stories,

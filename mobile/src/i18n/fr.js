@@ -20,6 +20,7 @@ import privacy from './fr/privacy';
 import prompts from './fr/prompts';
 import routines from './fr/routines';
 import schedules from './fr/schedules';
+import send from './fr/send';
 import settings from './fr/settings';
 import stats from './fr/stats';
 import stories from './fr/stories';
@@ -48,6 +49,7 @@ export default {
   prompts,
   routines,
   schedules,
+  send,
   settings,
   stats,
   stories,

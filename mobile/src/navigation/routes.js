@@ -39,6 +39,8 @@ import RoutineEditorScreen from '../screens/routines/RoutineEditorScreen';
 import RoutinesScreen from '../screens/routines/RoutinesScreen';
 import ScheduleEditorScreen from '../screens/schedules/ScheduleEditorScreen';
 import SchedulesScreen from '../screens/schedules/SchedulesScreen';
+import SendScreen from '../screens/send/SendScreen';
+import SentScreen from '../screens/sent/SentScreen';
 import AutoAnswerScreen from '../screens/settings/AutoAnswerScreen';
 import HomeAppScreen from '../screens/settings/HomeAppScreen';
 import PinChangeScreen from '../screens/settings/pin/PinChangeScreen';
@@ -104,6 +106,8 @@ const ROUTES = [
   },
 
   // Stories and albums
+  { name: 'Send', component: SendScreen, autoReturn: 'editor' },
+  { name: 'Sent', component: SentScreen },
   { name: 'MyStories', component: MyStoriesScreen },
   { name: 'StoryPlayer', component: StoryPlayerScreen, options: NO_BACK_GESTURE },
   {

@@ -1,5 +1,6 @@
 import './native';
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { gallery } from '../../src/device/photos/gallery';
 
 const { library } = globalThis.expo.modules.ExpoMediaLibraryNext;
@@ -7,6 +8,14 @@ const { library } = globalThis.expo.modules.ExpoMediaLibraryNext;
 function buildAsset(index, overrides) {
   const metadata = { mediaType: 'image', width: 400, height: 300, duration: null };
   return { id: `ph://${index}`, albumId: 'garden', ...metadata, ...overrides };
+}
+
+const describeOnIos = Platform.OS === 'ios' ? describe : describe.skip;
+
+function writeFile(name) {
+  const file = new File(Paths.cache, name);
+  file.write('video');
+  return file;
 }
 
 beforeEach(() => {
@@ -60,10 +69,9 @@ test('a video item carries its duration', async () => {
 });
 
 test('resolves the file of a video whose URI has a fragment', async () => {
-  const file = new File(Paths.cache, 'IMG_1.MOV');
-  file.write('video');
+  const file = writeFile('IMG_1.MOV');
   library.assets = [buildAsset(1, { uri: `${file.uri}#YnBsaXN0` })];
-  expect(await gallery.resolveItemFile({ externalRef: 'ph://1' })).toMatchObject({
+  expect(await gallery.resolveItemFile({ externalRef: 'ph://1', kind: 'video' })).toMatchObject({
     uri: file.uri,
     fileName: 'IMG_1.MOV',
   });
@@ -76,5 +84,35 @@ test.each([
   library.assets = [buildAsset(1, { uri })];
   await expect(gallery.resolveItemFile({ externalRef: 'ph://1' })).rejects.toMatchObject({
     code: 'not_on_device',
+  });
+});
+
+describeOnIos('on iOS', () => {
+  const videoItem = { externalRef: 'ph://1', kind: 'video' };
+
+  test('Favourites follows all photos', async () => {
+    library.assets = [buildAsset(1), buildAsset(2, { isFavorite: true })];
+    const [, favorites] = await gallery.listAlbums();
+    expect(favorites).toMatchObject({ externalRef: 'favorites', title: null, coverUri: 'ph://2' });
+  });
+
+  test('Favourites holds only the marked items', async () => {
+    library.assets = [buildAsset(1), buildAsset(2, { isFavorite: true })];
+    const { items } = await gallery.listItems('favorites');
+    expect(items).toMatchObject([{ externalRef: 'ph://2' }]);
+  });
+
+  test('a trimmed video resolves without the parts that were cut', async () => {
+    const editedUri = writeFile('FullSizeRender.mov').uri;
+    library.assets = [buildAsset(1, { uri: writeFile('IMG_1.MOV').uri, editedUri })];
+    expect(await gallery.resolveItemFile(videoItem)).toMatchObject({ uri: editedUri });
+  });
+
+  test('a slow-motion video is refused, because only its uncut original is readable', async () => {
+    const uri = writeFile('IMG_1.MOV').uri;
+    library.assets = [buildAsset(1, { uri, subtypes: ['highFrameRate'] })];
+    await expect(gallery.resolveItemFile(videoItem)).rejects.toMatchObject({
+      code: 'slow_motion_video',
+    });
   });
 });

@@ -1,7 +1,7 @@
 import './native';
 import { mediaPicker } from '../../src/device/photos/mediaPicker';
 
-const { launchImageLibraryAsync } = globalThis.expo.modules.ExponentImagePicker;
+const { launchCameraAsync, launchImageLibraryAsync } = globalThis.expo.modules.ExponentImagePicker;
 
 beforeEach(() => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
@@ -33,4 +33,10 @@ test("reports a file's byteSize", async () => {
   const asset = { uri: 'file:///cache/a.jpg', type: 'image', fileSize: 2048 };
   launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [asset] });
   expect(await mediaPicker.pickMedia({})).toMatchObject([{ byteSize: 2048 }]);
+});
+
+test("the camera stops a video at the server's limit", async () => {
+  launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await mediaPicker.captureMedia()).toEqual([]);
+  expect(launchCameraAsync.mock.calls[0][0]).toMatchObject({ videoMaxDuration: 600 });
 });

@@ -1,3 +1,4 @@
+import { createEmitter } from '../../src/utils/createEmitter';
 import { createStorageStandIn } from './storage';
 
 /** Builds `count` PhotoSource items named `${prefix}-1` onwards. */
@@ -87,15 +88,38 @@ export function createCloudSourceStandIn({
   });
 }
 
-/** Stands in for `mediaPicker`. Every pick returns `pickedFiles`; an empty list is a cancel. */
-export function createMediaPickerStandIn({ pickedFiles = [] } = {}) {
+/**
+ * Stands in for `mediaPicker`. Every pick returns `pickedFiles`, and the camera `capturedFiles`. An
+ * empty list is a cancel.
+ */
+export function createMediaPickerStandIn({ pickedFiles = [], capturedFiles = [] } = {}) {
   const mediaPicker = {
     pickedFiles,
+    capturedFiles,
     requests: [],
+    captureMedia: async () => mediaPicker.capturedFiles,
     async pickMedia(options) {
       mediaPicker.requests.push(options);
       return mediaPicker.pickedFiles;
     },
   };
   return mediaPicker;
+}
+
+/** Stands in for `incomingShares`. emitShare({text, files}) shares from another app. */
+export function createIncomingSharesStandIn({ share = null } = {}) {
+  const { subscribe, notifyListeners } = createEmitter();
+  const incomingShares = {
+    share,
+    subscribe,
+    readShare: async () => incomingShares.share && { text: '', files: [], ...incomingShares.share },
+    clearShare() {
+      incomingShares.share = null;
+    },
+    emitShare(newShare) {
+      incomingShares.share = newShare;
+      notifyListeners();
+    },
+  };
+  return incomingShares;
 }

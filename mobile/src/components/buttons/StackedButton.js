@@ -20,6 +20,13 @@ const SHAPES = {
     textVariant: 'body',
     padding: 6,
   },
+  tile: {
+    minHeight: sizes.touchTarget,
+    borderRadius: radius.input,
+    iconSize: 32,
+    textVariant: 'secondary',
+    padding: spacing.xs,
+  },
   answer: {
     minHeight: sizes.answerButton + spacing.md,
     borderRadius: radius.sheet,

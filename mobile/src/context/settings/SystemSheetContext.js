@@ -4,8 +4,8 @@ import { ServicesProvider, useServices } from '../ServicesContext';
 const SystemSheetContext = createContext(false);
 
 /**
- * Tracks the photo picker and the share sheet. The app receives none of their touches, and on iOS
- * AppState stays `active` while they are open.
+ * Tracks the photo picker, the camera and the share sheet. The app receives none of their touches,
+ * and on iOS AppState stays `active` while they are open.
  */
 export function SystemSheetProvider({ children }) {
   const services = useServices();
@@ -24,6 +24,7 @@ export function SystemSheetProvider({ children }) {
       mediaPicker: {
         ...mediaPicker,
         pickMedia: (options) => trackSheet(mediaPicker.pickMedia(options)),
+        captureMedia: () => trackSheet(mediaPicker.captureMedia()),
       },
       sharing: { ...sharing, shareText: (text) => trackSheet(sharing.shareText(text)) },
     };

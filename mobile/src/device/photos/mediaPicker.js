@@ -1,4 +1,5 @@
 import {
+  launchCameraAsync,
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
@@ -8,6 +9,9 @@ const ORIGINAL_FILE_OPTIONS = {
   quality: 1,
   preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
 };
+
+// The server's limit for a video.
+const MAX_VIDEO_DURATION_SEC = 10 * 60;
 
 function buildPickedFile({ uri, fileName, fileSize, mimeType, type, width, height, duration }) {
   return {
@@ -34,6 +38,18 @@ export const mediaPicker = {
       allowsMultipleSelection: allowsMultiple,
       orderedSelection: allowsMultiple,
       shouldDownloadFromNetwork: true,
+    });
+    return (assets ?? []).map(buildPickedFile);
+  },
+
+  /**
+   * Opens the camera, which needs the `camera` permission, and resolves as pickMedia does. Only the
+   * iOS camera can switch to video.
+   */
+  async captureMedia() {
+    const { assets } = await launchCameraAsync({
+      mediaTypes: ['images', 'videos'],
+      videoMaxDuration: MAX_VIDEO_DURATION_SEC,
     });
     return (assets ?? []).map(buildPickedFile);
   },

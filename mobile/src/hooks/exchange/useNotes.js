@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { NOTES } from '../../api/exchange/notes';
 import { useDataRuntime } from '../../context/SessionContext';
 import { selectClockOffsetMs } from '../../store/sessionSlice';
-import { sendNote, withdrawNote } from '../../sync/exchange/noteWrites';
+import { retryNote, sendNote, withdrawNote } from '../../sync/exchange/noteWrites';
 import { useCollection } from '../sync/useCollection';
 import { useCurrentMinute } from '../ui/useCurrentMinute';
 
@@ -24,12 +24,13 @@ export function useNotes() {
   return { notes, isLoading, error, refetch };
 }
 
-/** Returns the note writes, which noteWrites.js documents. Both work offline. */
+/** Returns the note writes, which noteWrites.js documents. All of them work offline. */
 export function useNoteActions() {
   const runtime = useDataRuntime();
   return useMemo(
     () => ({
       sendNote: (fields) => sendNote(runtime, fields),
+      retryNote: (noteId) => retryNote(runtime, noteId),
       withdrawNote: (noteId) => withdrawNote(runtime, noteId),
     }),
     [runtime],

@@ -8,6 +8,7 @@ import { countUploads } from '../../utils/albums/itemStatus';
 import OfflineBanner from '../shared/OfflineBanner';
 import AttentionRows from './AttentionRows';
 import FailedRemovals from './FailedRemovals';
+import ShowAlbumCard from './ShowAlbumCard';
 
 // The screen's header does not scroll and has three lines, which a longer title can exceed.
 const MAX_SCREEN_TITLE_LENGTH = 24;
@@ -39,6 +40,7 @@ export default function AlbumHeader({ album, items, actions }) {
         </AdaptiveRow>
       )}
       <OfflineBanner />
+      <ShowAlbumCard albumId={albumId} />
       <AttentionRows
         albumId={albumId}
         queuedCount={countUploads(uploads, 'queued')}

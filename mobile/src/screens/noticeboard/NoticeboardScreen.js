@@ -5,6 +5,7 @@ import { useNoticeCards } from '../../hooks/noticeboard/useNoticeCards';
 import { useAnnounceText } from '../../hooks/ui/useAnnouncement';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import ListNotices from '../editors/ListNotices';
+import NoteList from '../sent/NoteList';
 import NoticeCardRow from './NoticeCardRow';
 
 export default function NoticeboardScreen() {
@@ -54,7 +55,11 @@ export default function NoticeboardScreen() {
         data={cards}
         keyExtractor={({ id }) => id}
         renderItem={renderCard}
-        ListHeaderComponent={<ListNotices resourceName="noticeCards" />}
+        ListHeaderComponent={
+          <ListNotices resourceName="noticeCards">
+            <NoteList />
+          </ListNotices>
+        }
         ListEmptyComponent={<QueryState isEmpty query={query} emptyState={emptyState} />}
       />
     </ScreenFrame>

@@ -4,13 +4,18 @@ import { useLocale } from '../../context/LocaleContext';
 import { spacing } from '../../theme';
 import CoverPhoto from '../shared/CoverPhoto';
 
+const UNTITLED_ALBUM_KEYS = {
+  all: 'stories.source.allPhotos',
+  favorites: 'send.gallery.favorites',
+};
+
 export const MIN_ALBUM_TILE_WIDTH = 136;
 
 /** An album's cover, title and size. The cover is album.coverUri or the media item album.cover. */
 export default function AlbumTile({ album, subtitle, width, onPress, children }) {
   const { translate } = useLocale();
   const { cover, coverUri, itemCount } = album;
-  const title = album.title ?? translate('stories.source.allPhotos');
+  const title = album.title ?? translate(UNTITLED_ALBUM_KEYS[album.externalRef]);
   const details = [
     itemCount !== null && translate('stories.itemCount', { count: itemCount }),
     subtitle,

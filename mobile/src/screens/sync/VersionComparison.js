@@ -1,52 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Button, ScaledText } from '../../components';
-import { useActivity, useIsPreempted } from '../../context/ActivityContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
-import { useRecordingPlayback } from '../../hooks/stories/editor/useRecordingPlayback';
+import { useRecordingToggle } from '../../hooks/media/useRecordingToggle';
 import { radius, sizes, spacing } from '../../theme';
+import ListenButton from '../shared/ListenButton';
 import MediaTile from '../shared/MediaTile';
 
 const LINES_PER_PAGE = 12;
 // Two versions stand side by side where each gets this width at 100% text.
 const MIN_PANEL_WIDTH = 240;
-
-/** Plays one recording at a time. */
-function useRecordingToggle() {
-  const [recording, setRecording] = useState(null);
-  const isFocused = useIsFocused();
-  const isInterrupted = useIsPreempted('story') || !isFocused;
-  const { isPlaying, setIsPlaying } = useRecordingPlayback(recording, { isInterrupted });
-  useActivity('playback', isPlaying);
-  const playingId = isPlaying ? recording.id : null;
-
-  function toggleRecording(nextRecording) {
-    setRecording(nextRecording);
-    setIsPlaying(nextRecording.id !== playingId);
-  }
-
-  return { playingId, toggleRecording };
-}
-
-function RecordingButton({ recording, playback: { playingId, toggleRecording } }) {
-  const { translate, formatTimer } = useLocale();
-  const isPlaying = recording.id === playingId;
-  const duration = formatTimer(recording.durationMs ?? 0);
-  return (
-    <Button
-      variant="surface"
-      shape="compact"
-      icon={isPlaying ? 'stop' : 'play'}
-      label={
-        isPlaying ? translate('stories.recorder.stop') : translate('conflicts.listen', { duration })
-      }
-      onPress={() => toggleRecording(recording)}
-    />
-  );
-}
 
 function ValueLine({ line: { label, text, mediaItems = [], recording }, playback }) {
   const { translate } = useLocale();
@@ -72,7 +37,7 @@ function ValueLine({ line: { label, text, mediaItems = [], recording }, playback
           </ScaledText>
         )}
       </View>
-      {recording && <RecordingButton recording={recording} playback={playback} />}
+      {recording && <ListenButton recording={recording} playback={playback} />}
     </View>
   );
 }

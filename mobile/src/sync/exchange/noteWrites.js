@@ -1,6 +1,7 @@
 import { NOTES } from '../../api/exchange/notes';
+import { entryRetried, selectRowEntry } from '../../store/outboxSlice';
 import { selectUser } from '../../store/sessionSlice';
-import { selectUploads, uploadsRemoved } from '../../store/uploadsSlice';
+import { selectUploads, uploadRetried, uploadsRemoved } from '../../store/uploadsSlice';
 import { queueUploads } from '../media/uploadWrites';
 import { deleteRow, findLatestRow, saveRow } from '../outbox/outboxWrites';
 import { getServerTimeMs } from '../session/serverClock';
@@ -41,4 +42,13 @@ export async function withdrawNote(runtime, noteId) {
   const note = findLatestRow(runtime, NOTES, noteId);
   await deleteRow(runtime, NOTES, noteId);
   cancelUpload(runtime, note?.recordingId);
+}
+
+/** Retries whichever was rejected: the note's write or the upload of its recording. */
+export function retryNote({ store }, noteId) {
+  const entry = selectRowEntry(store.getState(), noteId);
+  if (entry?.status === 'failed') store.dispatch(entryRetried(entry.id));
+  selectUploads(store.getState())
+    .filter(({ id, uploadState }) => uploadState === 'failed' && id === entry?.row.recordingId)
+    .forEach(({ id }) => store.dispatch(uploadRetried(id)));
 }

@@ -33,7 +33,8 @@ import { buildUnsentRow } from '../outbox/pendingMutations';
  * @property {object | null} [recording] A MediaItem, or the result of storeRecording.
  * @property {{mediaItem?: object, sourceItem?: object, caption?: string, recording?: object}[]} slides
  *   Each has either the mediaItem of an album or the sourceItem of a PhotoSource. A slide's own
- *   `source` overrides that of sourceAlbum.
+ *   `source` overrides that of sourceAlbum. With `isImported`, mediaItem is the result of
+ *   importMediaFile, and is uploaded with the story.
  */
 
 const GALLERY_ALBUM = { source: 'local' };
@@ -51,6 +52,7 @@ async function importSlides(
     if (signal.aborted) break;
     if (!sourceItem) {
       slides.push(slide);
+      if (slide.isImported) importedItems.push(slide.mediaItem);
       continue;
     }
     try {

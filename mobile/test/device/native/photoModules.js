@@ -1,4 +1,7 @@
-/** The photo library that Query, Album and Asset read. Assets are listed newest first. */
+/**
+ * The photo library that Query, Album and Asset read. Assets are listed newest first. A video that
+ * was edited in Photos has `editedUri`.
+ */
 const library = { accessPrivileges: 'all', albumTitles: {}, assets: [] };
 
 class Album {
@@ -6,6 +9,7 @@ class Album {
     this.id = id;
   }
 
+  // Lists only the user's albums, so never Favourites.
   static async getAll() {
     if (library.accessPrivileges !== 'all') {
       throw new Error('Album.getAll requires full access');
@@ -27,6 +31,11 @@ class Asset {
     this.id = id;
   }
 
+  async getMediaSubtypes() {
+    return library.assets.find(({ id }) => id === this.id).subtypes ?? [];
+  }
+
+  // UriExtractor.swift requests a video with `version = .original`.
   async getUri() {
     const { uri } = library.assets.find(({ id }) => id === this.id);
     if (!uri) {
@@ -42,6 +51,10 @@ class Query {
   within(field, values) {
     this.assets = this.assets.filter((asset) => values.includes(asset[field]));
     return this;
+  }
+
+  eq(field, value) {
+    return this.within(field, [value]);
   }
 
   album({ id }) {
@@ -65,8 +78,33 @@ class Query {
   }
 }
 
+// MediaLibraryModule.swift takes an id without `ph://`, and requests a video's current version.
+async function getAssetInfoAsync(localIdentifier) {
+  const asset = library.assets.find(({ id }) => id === `ph://${localIdentifier}`);
+  return asset ? { localUri: asset.editedUri ?? asset.uri ?? null } : null;
+}
+
+/** `payloads` are raw. Resolving adds each one's `resolution`, and requests a link. */
+function buildSharingModule() {
+  const share = { payloads: [] };
+  return {
+    share,
+    getSharedPayloads: () => share.payloads.map(({ resolution, ...payload }) => payload),
+    getResolvedSharedPayloadsAsync: async () =>
+      share.payloads.map(({ resolution, ...payload }) => {
+        if (payload.shareType === 'url') throw new Error(`Requesting ${payload.value} failed`);
+        return { ...payload, ...resolution };
+      }),
+    clearSharedPayloads() {
+      share.payloads = [];
+    },
+  };
+}
+
 export function buildPhotoModules() {
   return {
+    ExpoMediaLibrary: { getAssetInfoAsync },
+    ExpoSharing: buildSharingModule(),
     ExpoMediaLibraryNext: {
       library,
       Album,
@@ -79,6 +117,7 @@ export function buildPhotoModules() {
       requestPermissionsAsync: jest.fn(),
     },
     ExponentImagePicker: {
+      launchCameraAsync: jest.fn(),
       launchImageLibraryAsync: jest.fn(),
       getCameraPermissionsAsync: jest.fn(),
       requestCameraPermissionsAsync: jest.fn(),

@@ -19,7 +19,8 @@ function useGroupAlbumSlides(albumId) {
   return { slides, ...pageState };
 }
 
-function usePhotoSourceSlides({ source, externalRef }) {
+/** Returns the loaded pages of a PhotoSource's album as slides. */
+export function usePhotoSourceSlides({ source, externalRef }, { isEnabled }) {
   const { photoSources } = useServices();
   const query = useInfiniteQuery({
     ...buildPhotoSourceQuery([source, 'items', externalRef], ({ pageParam }) =>
@@ -27,7 +28,7 @@ function usePhotoSourceSlides({ source, externalRef }) {
     ),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    enabled: source !== 'group',
+    enabled: isEnabled,
   });
   const { data, hasNextPage, isFetching, fetchNextPage } = query;
   const slides = useMemo(
@@ -57,7 +58,7 @@ function usePhotoSourceSlides({ source, externalRef }) {
 export function useAlbumSlides(album) {
   const maxSlideCount = useFieldLimits('StoryWrite').slides.maxItems;
   const groupPages = useGroupAlbumSlides(album.id);
-  const sourcePages = usePhotoSourceSlides(album);
+  const sourcePages = usePhotoSourceSlides(album, { isEnabled: album.source !== 'group' });
   const pages = album.source === 'group' ? groupPages : sourcePages;
   const { slides, hasNextPage, nextPageError, loadNextPage } = pages;
   const isIncomplete = hasNextPage && slides.length <= maxSlideCount;

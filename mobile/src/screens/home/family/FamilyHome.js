@@ -5,6 +5,7 @@ import { useHomeMetrics } from '../../../hooks/home/useHomeMetrics';
 import { useDeviceSettings } from '../../../hooks/settings/useDeviceSettings';
 import { useScreenInsets } from '../../../hooks/ui/useScreenInsets';
 import TodayCard from '../../activity/TodayCard';
+import SendAction from '../../send/SendAction';
 import SettingsCorner from '../../settings/SettingsCorner';
 import OfflineBanner from '../../shared/OfflineBanner';
 import HomePane from '../HomePane';
@@ -47,6 +48,7 @@ export default function FamilyHome() {
       <OfflineBanner />
       <ConflictsLink />
       {!isSimple && <TodayCard />}
+      {!isSimple && <SendAction />}
     </>
   );
   const trailingSections = (

@@ -1,4 +1,4 @@
-import { Banner } from '../../../components';
+import { Banner, Button } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
 import {
@@ -6,6 +6,7 @@ import {
   useDraftSelector,
   useDraftStorage,
 } from '../../../hooks/stories/editor/useEditorDraft';
+import { suggestTitle } from '../../../utils/stories/storyTitle';
 import RecordingButton from '../recorder/RecordingButton';
 import DraftTextField from './DraftTextField';
 
@@ -24,6 +25,31 @@ function StoryField({ name, ...fieldProps }) {
   );
 }
 
+function selectLeadingText({ mode, narration, slideKeys, slidesByKey }) {
+  if (mode === 'album') return narration;
+  return slidesByKey[slideKeys.find((key) => slidesByKey[key].caption.trim())]?.caption ?? '';
+}
+
+/** While the title is empty, offers one from the story's text, its album or today's date. */
+function TitleSuggestion() {
+  const { translate, formatDate } = useLocale();
+  const draftActions = useDraftActions();
+  const title = useDraftSelector((draft) =>
+    draft.title.trim()
+      ? null
+      : suggestTitle(selectLeadingText(draft), draft.album.title ?? formatDate(new Date())),
+  );
+  if (!title) return null;
+  return (
+    <Button
+      variant="tinted"
+      shape="compact"
+      label={translate('send.suggestedTitle', { title })}
+      onPress={() => draftActions.fieldsChanged({ title })}
+    />
+  );
+}
+
 /** The title and, for a whole-album story, the narration and its recording. */
 export default function StoryFields({ isSubmitted, onRecord }) {
   const { translate } = useLocale();
@@ -34,6 +60,7 @@ export default function StoryFields({ isSubmitted, onRecord }) {
     <>
       {hasSaveFailed && <Banner message={translate('stories.drafts.notStored')} />}
       <StoryField name="title" isSubmitted={isSubmitted} returnKeyType="done" />
+      <TitleSuggestion />
       {isWholeAlbum && <StoryField name="narration" multiline />}
       {isWholeAlbum && <RecordingButton recording={recording} onPress={onRecord} />}
     </>

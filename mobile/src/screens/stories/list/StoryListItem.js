@@ -14,6 +14,7 @@ import { useLocale } from '../../../context/LocaleContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { useCurrentMinute } from '../../../hooks/ui/useCurrentMinute';
 import { sizes, spacing } from '../../../theme';
+import StoryDelivery from '../../sent/StoryDelivery';
 import CoverPhoto from '../../shared/CoverPhoto';
 import MemberAvatar from '../../shared/MemberAvatar';
 import StoryStatus from './StoryStatus';
@@ -110,6 +111,7 @@ function StoryListItem({ story, width, onOpenMenu }) {
             <IconText icon="eye-off-outline">{translate('stories.list.notFeatured')}</IconText>
           )}
           <StoryStatus key={id} story={story} />
+          <StoryDelivery story={story} />
         </View>
       </View>
     </SurfaceCard>

@@ -74,8 +74,16 @@ function Meter({ recorder: { isRecording, progress }, recording }) {
 /**
  * Records, plays, replaces or removes one recording. `script` is the text to read, shown beside the
  * optional slide. onChange gets each new recording at once, so closing the sheet loses nothing.
+ * isMessage words it for the Send screen, where a recording can stand alone.
  */
-export default function RecorderSheet({ recording, script, slide, onChange, onClose }) {
+export default function RecorderSheet({
+  recording,
+  script,
+  slide,
+  isMessage = false,
+  onChange,
+  onClose,
+}) {
   const { translate } = useLocale();
   const { shouldStack } = useLayout();
   const requestConfirmation = useConfirmation();
@@ -84,6 +92,7 @@ export default function RecorderSheet({ recording, script, slide, onChange, onCl
   const playback = useRecordingPlayback(recording, { isInterrupted });
   const { isRecording } = recorder;
   const { isPlaying, setIsPlaying } = playback;
+  const textScope = isMessage ? 'send.recorder' : 'stories.recorder';
   useActivity('playback', isRecording || isPlaying);
 
   function startRecording() {
@@ -95,7 +104,7 @@ export default function RecorderSheet({ recording, script, slide, onChange, onCl
     setIsPlaying(false);
     const isConfirmed = await requestConfirmation({
       title: translate('stories.recorder.removeTitle'),
-      message: translate('stories.recorder.removeMessage'),
+      message: translate(`${textScope}.removeMessage`),
       confirmLabel: translate('common.remove'),
       isDestructive: true,
     });
@@ -155,7 +164,7 @@ export default function RecorderSheet({ recording, script, slide, onChange, onCl
             />
           )}
           <ScaledText color={script ? 'primaryText' : 'secondaryText'} style={styles.scriptText}>
-            {script || translate('stories.recorder.hint')}
+            {script || translate(`${textScope}.hint`)}
           </ScaledText>
         </View>
       )}

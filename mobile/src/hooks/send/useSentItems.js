@@ -1,0 +1,51 @@
+import { useMemo } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
+import { useSession } from '../../context/SessionContext';
+import { selectUploads } from '../../store/uploadsSlice';
+import { addSyncFlags } from '../../sync/outbox/pendingMutations';
+import { getUploadError } from '../../utils/albums/itemStatus';
+import { useNotes } from '../exchange/useNotes';
+import { useStories } from '../stories/useStories';
+
+/** Like useNotes, but a note whose recording was rejected has `isFailed` and `syncError` too. */
+export function useNotesWithUploadState() {
+  const { notes, ...loadState } = useNotes();
+  const failedRecordings = useSelector(
+    (state) =>
+      selectUploads(state).filter(
+        ({ kind, uploadState }) => kind === 'audio' && uploadState === 'failed',
+      ),
+    shallowEqual,
+  );
+  const flaggedNotes = useMemo(
+    () =>
+      notes.map((note) => {
+        const upload = failedRecordings.find(({ id }) => id === note.recordingId);
+        return upload ? addSyncFlags(note, getUploadError(upload)) : note;
+      }),
+    [notes, failedRecordings],
+  );
+  return { notes: flaggedNotes, ...loadState };
+}
+
+/** Returns the user's stories and unexpired notes as `{id, sentAtMs, story?, note?}`, newest first. */
+export function useSentItems() {
+  const userId = useSession().user?.id;
+  const { stories, ...storiesState } = useStories();
+  const { notes, ...notesState } = useNotesWithUploadState();
+
+  const items = useMemo(() => {
+    const isOwn = ({ authorId }) => authorId === userId;
+    const storyItems = stories.filter(isOwn).map((story) => ({
+      id: story.id,
+      sentAtMs: Date.parse(story.publishedAt ?? story.updatedAt),
+      story,
+    }));
+    const noteItems = notes
+      .filter(isOwn)
+      .map((note) => ({ id: note.id, sentAtMs: Date.parse(note.sentAt), note }));
+    return [...noteItems, ...storyItems].sort((first, second) => second.sentAtMs - first.sentAtMs);
+  }, [stories, notes, userId]);
+
+  return { items, ...(storiesState.isLoading || storiesState.error ? storiesState : notesState) };
+}

@@ -1,0 +1,107 @@
+import { StyleSheet, View } from 'react-native';
+import { Button, IconTile, ScaledText, SurfaceCard } from '../../components';
+import { useLayout } from '../../context/LayoutContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useSession } from '../../context/SessionContext';
+import { useSnackbar } from '../../context/SnackbarContext';
+import { useGroup } from '../../hooks/account/useGroup';
+import { useIsAuthorOrOwner } from '../../hooks/account/useIsAuthorOrOwner';
+import { useGroupTimeZone } from '../../hooks/calendar/useGroupTimeZone';
+import { useNoteActions } from '../../hooks/exchange/useNotes';
+import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useConfirmedAction } from '../../hooks/ui/useConfirmedAction';
+import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
+import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
+import { spacing } from '../../theme';
+import {
+  convertToDisplayDate,
+  convertToWallClock,
+  countDays,
+} from '../../utils/calendar/wallClock';
+import ListenButton from '../shared/ListenButton';
+import WriteFailureNotice from '../sync/WriteFailureNotice';
+import DeliveryStatus from './DeliveryStatus';
+
+/** "Until tonight", by the senior's calendar. */
+function useExpiryText({ expiresAt }) {
+  const { translate, formatDate } = useLocale();
+  const timeZone = useGroupTimeZone();
+  const nowMs = convertToWallClock(useCurrentMinute(), timeZone);
+  const lastMs = convertToWallClock(Date.parse(expiresAt) - 1, timeZone);
+  const dayCount = Math.max(1, countDays(nowMs, lastMs));
+  if (dayCount <= 2) return translate(`send.duration.options.${dayCount}`);
+  const date = formatDate(convertToDisplayDate(lastMs), 'weekdayMonthDay');
+  return translate('send.note.until', { date });
+}
+
+/** A note with its state. playback is the list's useRecordingToggle. */
+export default function NoteCard({ note, playback }) {
+  const { translate } = useLocale();
+  const { shouldStack } = useLayout();
+  const { user } = useSession();
+  const showSnackbar = useSnackbar();
+  const author = useGroup().findMember(note.authorId);
+  const canWithdraw = useIsAuthorOrOwner(note.authorId);
+  const { withdrawNote, retryNote } = useNoteActions();
+  const expiryText = useExpiryText(note);
+  const [{ width }, handleLayout] = useMeasuredSize();
+
+  const [retry] = useAsyncAction(() => retryNote(note.id));
+  const [withdraw] = useConfirmedAction(
+    {
+      title: translate('send.note.withdrawTitle'),
+      message: translate(note.seenAt ? 'send.note.withdrawSeen' : 'send.note.withdrawMessage'),
+      confirmLabel: translate('send.note.withdrawConfirm'),
+      isDestructive: true,
+    },
+    async () => {
+      await withdrawNote(note.id);
+      showSnackbar({ message: translate('send.note.withdrawn') });
+    },
+  );
+  const withdrawAction = { label: translate('send.note.withdraw'), onPress: withdraw };
+  const authorName = author?.id !== user?.id && author?.displayName;
+
+  return (
+    <SurfaceCard style={styles.card}>
+      <View style={styles.heading}>
+        {!shouldStack && <IconTile icon={note.text ? 'chatbubble' : 'mic'} tone="warning" />}
+        <View onLayout={handleLayout} style={styles.text}>
+          <ScaledText weight="semibold" availableWidth={width}>
+            {note.text || translate('send.voiceMessage')}
+          </ScaledText>
+          <ScaledText variant="secondary" color="secondaryText">
+            {[authorName, expiryText].filter(Boolean).join('\u00A0· ')}
+          </ScaledText>
+        </View>
+      </View>
+      <DeliveryStatus row={note} receipt={note} />
+      {note.isFailed ? (
+        <WriteFailureNotice
+          error={note.syncError}
+          retryAction={{ label: translate('common.retry'), onPress: retry }}
+          discardAction={withdrawAction}
+        />
+      ) : (
+        (note.recording || canWithdraw) && (
+          <View style={styles.buttons}>
+            {note.recording && (
+              <ListenButton recording={note.recording} playback={playback} style={styles.button} />
+            )}
+            {canWithdraw && (
+              <Button variant="surface" shape="compact" style={styles.button} {...withdrawAction} />
+            )}
+          </View>
+        )
+      )}
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});
