@@ -11,6 +11,8 @@ const FAULTY_STATE = {
   isPinned: false,
   missingPermissions: ['microphone', 'camera'],
   isNewestStoryDownloaded: false,
+  isHomeApp: false,
+  spokenAnswers: 'not_working',
 };
 
 test('device status and remote settings', async ({

@@ -98,6 +98,12 @@ test('settings on the senior’s device', async ({ createHousehold, openDevice, 
   );
   await captureScreen(page, 'pinned-mode-android');
 
+  await page.getByRole('button', { name: translate('common.back'), exact: true }).tap();
+  await tapMatchingButton(page, translate('settings.homeApp.title'));
+  await captureScreen(page, 'home-app-off');
+  await page.evaluate(() => globalThis.verandaStandIns.homeApp.setState({ isHomeApp: true }));
+  await captureScreen(page, 'home-app-on');
+
   await tapButton(page, translate('common.back'));
   await tapMatchingButton(page, translate('care.autoAnswer.title'));
   await page.getByRole('switch', { name: 'Claire' }).tap();

@@ -11,6 +11,8 @@ async def seed_demo_data(household: Household) -> None:
             "isPinned": True,
             "missingPermissions": [],
             "isNewestStoryDownloaded": True,
+            "isHomeApp": True,
+            "spokenAnswers": "working",
         },
         "settings": {"language": household.options.language},
         "socketId": "demo",

@@ -17,6 +17,7 @@ const BLUR_RADIUS = 28;
 export default function FittedImage({
   uri,
   cacheKey,
+  isRendition = false,
   imageSize,
   contentFit,
   placeholderColor,
@@ -33,7 +34,13 @@ export default function FittedImage({
   const hasKnownSize = Boolean(imageSize?.width);
   const fit = contentFit ?? selectContentFit(hasKnownSize ? imageSize : loadedSize, frameSize);
   const backgroundColor = placeholderColor ?? palette.placeholderBackground;
-  const imageProps = { source: { uri, cacheKey }, recyclingKey };
+  // iOS otherwise decodes a camera's original whole, at about 100 MB. Early resizing fits the image
+  // inside its frame, which softens a crop, so a rendition goes without.
+  const imageProps = {
+    source: { uri, cacheKey },
+    recyclingKey,
+    enforceEarlyResizing: !isRendition,
+  };
 
   function handleLoad({ source }) {
     if (!hasKnownSize) setLoadedSize(source);
