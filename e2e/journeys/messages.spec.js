@@ -41,9 +41,7 @@ test('a photo message reaches the senior, and the family names its sender', asyn
 
   const { phoneNumber } = (await claire.api.get('/group')).data;
   await sendMessage('See you on Sunday!', '--to', phoneNumber, '--photo', PHOTO_PATH);
-  await seniorPage
-    .getByRole('button', { name: translate('home.actions.unreadMessages', { count: 1 }) })
-    .tap();
+  await tapButton(seniorPage, translate('common.yes'));
   await expect(seniorPage.getByText('See you on Sunday!')).toBeVisible();
   await expect(
     seniorPage.getByAltText(translate('player.photoLabel', { number: 1, total: 1 })),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { tzOffset } from '@date-fns/tz';
+import { tapButton } from '../support/controls.js';
 import { disconnectNetwork, setViewport } from '../support/device.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
 import { expect, OTHER_TIME_ZONE, test } from '../support/screenFixtures.js';
@@ -53,6 +54,7 @@ test('senior Home', async ({ createHousehold, openDevice, timezoneId, translate 
     longitude: tzOffset(timezoneId, new Date()) / 4,
   };
   const page = await openDevice({ account: rose, settings: { weatherLocation } });
+  await tapButton(page, translate('common.no'));
   await waitForHome(
     page,
     '°C',
@@ -74,6 +76,7 @@ test('senior Home shows the clock, the next event and a photo without scrolling'
 }) => {
   const { rose } = await createHousehold({ demoData: [...HOME_DEMO_DATA, 'messages'] });
   const page = await openDevice({ account: rose, settings });
+  await tapButton(page, translate('common.no'));
   await waitForHome(page, '°C', '514 555-0142', translate('home.actions.messages'));
   const photo = page.getByRole('button', { name: BYLINE_PATTERN }).first().locator('img').last();
 

@@ -2,8 +2,12 @@ import { writeFile } from 'node:fs/promises';
 import { fillTextbox, openTab, tapButton } from '../support/controls.js';
 import { disconnectNetwork, setViewport } from '../support/device.js';
 import { tapMatchingButton } from '../support/screenActions.js';
-import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
-import { test as baseTest, expect } from '../support/screenFixtures.js';
+import {
+  captureScreen,
+  captureScreenVariants,
+  captureSeniorScreen,
+} from '../support/screenCapture.js';
+import { test as baseTest, expect, SENIOR_TAG } from '../support/screenFixtures.js';
 import { sendMessage } from '../support/server.js';
 
 const demoData = ['profiles', 'messages'];
@@ -22,6 +26,7 @@ const test = baseTest.extend({
 test('message reader', async ({ createHousehold, openDevice, translate }) => {
   const { claire, rose } = await createHousehold({ demoData });
   const page = await openDevice({ account: rose, viewportName: 'small' });
+  await tapButton(page, translate('common.no'));
   await expect(
     page.getByLabel(translate('home.actions.unreadMessages', { count: 1 })),
   ).toBeVisible();
@@ -52,22 +57,30 @@ test('attachments that were left out', async ({ createHousehold, openDevice, tra
   await writeFile(cardPath, 'BEGIN:VCARD');
   await sendMessage('', '--to', phoneNumber, '--photo', audioPath, '--photo', cardPath);
   const page = await openDevice({ account: rose });
+  await tapButton(page, translate('common.no'));
 
   await tapMatchingButton(page, translate('home.actions.messages'));
   await expect(page.getByText(translate('messages.rejected.audio', { count: 1 }))).toBeVisible();
   await captureScreenVariants(page, 'messages-attachments');
 });
 
-test('message prompt', async ({ createHousehold, openDevice, translate }) => {
-  const { rose } = await createHousehold({ demoData });
-  const page = await openDevice({
-    account: rose,
-    settings: { simpleMode: true },
-    standIns: { permissions: { defaultStatus: 'granted' } },
-  });
-  await expect(page.getByText(translate('messages.prompt.question'))).toBeVisible();
-  await captureScreenVariants(page, 'messages-prompt');
-});
+test(
+  'message prompt, and the message that it opens',
+  SENIOR_TAG,
+  async ({ createHousehold, openDevice, translate }) => {
+    const { rose } = await createHousehold({ demoData });
+    const page = await openDevice({
+      account: rose,
+      standIns: { permissions: { defaultStatus: 'granted' } },
+    });
+    await expect(page.getByText(translate('messages.prompt.question'))).toBeVisible();
+    await captureScreenVariants(page, 'messages-prompt');
+
+    await tapButton(page, translate('common.yes'));
+    await expect(page.getByText(translate('messages.title'), { exact: true }).last()).toBeVisible();
+    await captureSeniorScreen(page, 'messages-offered');
+  },
+);
 
 test('inbox and senders', async ({ createHousehold, openInbox, translate }) => {
   const page = await openInbox((await createHousehold({ demoData })).claire);

@@ -1,5 +1,6 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays, format } from 'date-fns';
+import { tapButton } from '../support/controls.js';
 import { setViewport } from '../support/device.js';
 import { findHalfShownRows } from '../support/layoutAudit.js';
 import { keepNewestStory, updateStory } from '../support/player.js';
@@ -64,6 +65,7 @@ test(
     const { rose } = await createHousehold({ demoData: DEMO_DATA });
     await markSeen(rose, (await listStories(rose)).slice(1));
     const page = await openDevice({ account: rose, settings: buildSettings(timezoneId) });
+    await tapButton(page, translate('common.no'));
     await expect(page.getByText('°C')).toBeAttached();
     await expect(page.getByText(translate('common.new'), { exact: true })).toBeAttached();
     await captureSeniorScreen(page, 'senior-home');
@@ -86,6 +88,7 @@ test(
       settings: buildSettings(timezoneId),
       standIns: { speech: { isManual: true } },
     });
+    await tapButton(page, translate('common.no'));
     await expect(page.getByText('°C')).toBeAttached();
     await captureSeniorScreen(page, 'senior-home-long-words');
     await expectNextEventInView(page);

@@ -1,38 +1,41 @@
-import { useState } from 'react';
-import { useAppNavigation, useCurrentRoute } from '../../context/AppNavigationContext';
+import { useEffect, useState } from 'react';
+import { useAppNavigation } from '../../context/AppNavigationContext';
 import { buildDeferral, findMessageToOffer } from '../../utils/messages/promptDeferral';
-import { useIsQuietHours } from '../care/useIsQuietHours';
-import { useDeviceSettings } from '../settings/useDeviceSettings';
+import { useCanAnnounce } from '../prompts/useCanAnnounce';
 import { usePersistedState } from '../sync/usePersistedState';
 import { useCurrentMinute } from '../ui/useCurrentMinute';
-import { useIsForeground } from '../ui/useIsForeground';
 import { useMessages } from './useMessages';
 
-/** Offers an unread message in simple mode, on Home and outside quiet hours. */
+/** Offers the unread messages, oldest first. A yes opens them all; a no postpones them all. */
 export function useMessagePrompt({ isActive }) {
   const { openRoute } = useAppNavigation();
-  const { messages } = useMessages();
-  const { simpleMode } = useDeviceSettings().settings;
+  const { messages, unreadCount, loadNextPage } = useMessages();
   const currentMinute = useCurrentMinute();
-  const isOnHome = useCurrentRoute().name === 'Home';
-  const isForeground = useIsForeground();
-  const isQuietHours = useIsQuietHours();
+  const canAnnounce = useCanAnnounce();
   const [deferral, setDeferral] = usePersistedState('messagePromptDeferral', null);
-  // Keeps the open prompt on its message when a newer one arrives.
+  // Keeps the open prompt on its message when an older one is loaded.
   const [openMessageId, setOpenMessageId] = useState(null);
+  const unreadIds = messages.filter(({ isRead }) => !isRead).map(({ id }) => id);
 
-  const canOffer = simpleMode && isOnHome && isForeground && !isQuietHours;
+  const hasUnloadedUnread = unreadCount > unreadIds.length;
+  useEffect(() => {
+    if (hasUnloadedUnread) loadNextPage();
+  }, [hasUnloadedUnread, messages.length, loadNextPage]);
+
   const openMessage = messages.find(({ id }) => id === openMessageId);
   const message =
-    canOffer && (openMessage ?? findMessageToOffer(messages, deferral, currentMinute));
+    canAnnounce && (openMessage ?? findMessageToOffer(messages, deferral, currentMinute));
   const shownMessageId = isActive && message ? message.id : null;
   if (shownMessageId !== openMessageId) setOpenMessageId(shownMessageId);
 
   /** @param {'accepted'|'declined'|'unanswered'} outcome */
   function closePrompt(outcome) {
-    setDeferral(buildDeferral(messages.slice(messages.indexOf(message)), outcome, currentMinute));
+    const isAccepted = outcome === 'accepted';
+    setDeferral(buildDeferral(isAccepted ? [message] : messages, outcome, currentMinute));
     setOpenMessageId(null);
-    if (outcome === 'accepted') openRoute('Messages', { messageId: message.id, readsAloud: true });
+    if (!isAccepted) return;
+    const nextMessageIds = unreadIds.filter((id) => id !== message.id).reverse();
+    openRoute('Messages', { messageIds: [message.id, ...nextMessageIds], readsAloud: true });
   }
 
   return message ? { key: message.id, message, onClose: closePrompt } : null;

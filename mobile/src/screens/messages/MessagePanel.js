@@ -1,26 +1,32 @@
 import { StyleSheet, View } from 'react-native';
-import { Banner, IconText, ScaledText, SurfaceCard } from '../../components';
-import { useLayout } from '../../context/LayoutContext';
+import { Banner, CuedScrollView, IconText, ScaledText, SurfaceCard } from '../../components';
+import { PaneLayoutProvider, useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
 import { radius, spacing } from '../../theme';
 import { describeRejectedAttachments } from '../../utils/messages/rejectedAttachments';
 import CoverPhoto from '../shared/CoverPhoto';
 import MessageBody from './MessageBody';
+import PhotoArea from './PhotoArea';
 import SenderAvatar from './SenderAvatar';
 
-const MAX_PHOTO_HEIGHT_FRACTION = 0.55;
+const MAX_PHOTO_HEIGHT_FRACTION = 0.45;
+const MAX_SHORT_BODY_LENGTH = 120;
 
-function Byline({ message: { sender, receivedAt } }) {
+function Byline({ message: { sender, receivedAt }, isLarge = false }) {
   const { translate, formatRelativeDay, formatTime } = useLocale();
   const now = useCurrentMinute();
   const date = new Date(receivedAt);
-  const detailProps = { variant: 'secondary', color: 'secondaryText', maxScale: 1.3 };
+  const detailProps = {
+    variant: isLarge ? 'body' : 'secondary',
+    color: 'secondaryText',
+    maxScale: 1.3,
+  };
   return (
     <View style={styles.byline}>
-      <SenderAvatar sender={sender} />
+      <SenderAvatar sender={sender} size={isLarge ? 88 : undefined} />
       <View style={styles.titles}>
-        <ScaledText variant="heading" maxScale={1.3}>
+        <ScaledText variant={isLarge ? 'subtitle' : 'heading'} maxScale={1.3}>
           {sender.name ?? translate('messages.unknownSender')}
         </ScaledText>
         {!sender.name && <ScaledText {...detailProps}>{sender.displayNumber}</ScaledText>}
@@ -33,15 +39,50 @@ function Byline({ message: { sender, receivedAt } }) {
 }
 
 function MessagePhoto({ photo, label }) {
-  const maxHeight = useLayout().height * MAX_PHOTO_HEIGHT_FRACTION;
+  const aspectRatio = photo.width / photo.height;
+  const maxWidth = useLayout().height * MAX_PHOTO_HEIGHT_FRACTION * aspectRatio;
   return (
     <CoverPhoto
       mediaItem={photo}
       rendition="display"
       contentFit="contain"
       label={label}
-      style={[styles.photo, { aspectRatio: photo.width / photo.height, maxHeight }]}
+      style={[styles.photo, { aspectRatio, maxWidth }]}
     />
+  );
+}
+
+function RejectedAttachments({ message }) {
+  const { translate } = useLocale();
+  return describeRejectedAttachments(message, translate).map(({ icon, text }) => (
+    <IconText key={icon} icon={icon} variant="body">
+      {text}
+    </IconText>
+  ));
+}
+
+/** One message that fills a tablet. Only its text scrolls; its photos are whole, beside or above. */
+export function TabletMessagePanel({ message, warning }) {
+  const { isLandscape, width, screenPadding } = useLayout();
+  const { body, photos } = message;
+  const hasPhotos = photos.length > 0;
+  const isShortBody = body.length <= MAX_SHORT_BODY_LENGTH;
+  const textVariant = hasPhotos || !isShortBody ? 'caption' : 'prompt';
+  const textWidth =
+    (width - 2 * screenPadding - 3 * spacing.xl) / (hasPhotos && isLandscape ? 2 : 1);
+  const photoStyle = { flex: isShortBody && !isLandscape ? 2 : 1 };
+  return (
+    <SurfaceCard style={[styles.tabletCard, isLandscape && styles.columns]}>
+      {hasPhotos && <PhotoArea photos={photos} style={photoStyle} />}
+      <CuedScrollView contentContainerStyle={styles.tabletText}>
+        <PaneLayoutProvider width={textWidth}>
+          <Byline message={message} isLarge />
+          {warning && <Banner tone="warning" icon="shield" message={warning} />}
+          <MessageBody body={body} textVariant={textVariant} />
+          <RejectedAttachments message={message} />
+        </PaneLayoutProvider>
+      </CuedScrollView>
+    </SurfaceCard>
   );
 }
 
@@ -61,11 +102,7 @@ export default function MessagePanel({ message, textVariant, warning, children }
           label={translate('player.photoLabel', { number: index + 1, total: photos.length })}
         />
       ))}
-      {describeRejectedAttachments(message, translate).map(({ icon, text }) => (
-        <IconText key={icon} icon={icon} variant="body">
-          {text}
-        </IconText>
-      ))}
+      <RejectedAttachments message={message} />
       {children}
     </SurfaceCard>
   );
@@ -73,6 +110,9 @@ export default function MessagePanel({ message, textVariant, warning, children }
 
 const styles = StyleSheet.create({
   byline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  tabletCard: { flex: 1, gap: spacing.xl, padding: spacing.xl },
+  columns: { flexDirection: 'row' },
+  tabletText: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   titles: { flex: 1 },
   photo: { width: '100%', alignSelf: 'center', borderRadius: radius.button },
 });

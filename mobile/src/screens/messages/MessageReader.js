@@ -9,7 +9,7 @@ import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useKeyedState } from '../../hooks/ui/useKeyedState';
 import { sizes, spacing } from '../../theme';
 import { buildIntroduction, buildSpokenText } from '../../utils/messages/spokenText';
-import MessagePanel from './MessagePanel';
+import MessagePanel, { TabletMessagePanel } from './MessagePanel';
 import ReaderControls from './ReaderControls';
 
 const PREFETCH_MESSAGE_COUNT = 5;
@@ -20,7 +20,7 @@ const PREFETCH_MESSAGE_COUNT = 5;
  */
 export default function MessageReader({ messages, message, readsAloud, onOpen, loadNextPage }) {
   const { translate } = useLocale();
-  const { isLandscape } = useLayout();
+  const { isLandscape, isTablet } = useLayout();
   const index = messages.indexOf(message);
   const [isReadingAloud, setIsReadingAloud] = useKeyedState(message.id, readsAloud);
 
@@ -35,21 +35,22 @@ export default function MessageReader({ messages, message, readsAloud, onOpen, l
   }, [index, messages, loadNextPage]);
 
   const buildOpenHandler = (target) => target && (() => onOpen(target.id));
+  const warning = !message.sender.name && translate('messages.unknownSenderAdvice');
 
   return (
     <ScreenFrame
       title={translate('messages.title')}
       body="fixed"
-      maxWidth={isLandscape ? Infinity : sizes.readableWidth}
+      maxWidth={isLandscape || isTablet ? Infinity : sizes.readableWidth}
     >
-      <View style={[styles.content, isLandscape && styles.columns]}>
-        <CuedScrollView key={message.id} contentContainerStyle={styles.scrollContent}>
-          <MessagePanel
-            message={message}
-            textVariant="caption"
-            warning={!message.sender.name && translate('messages.unknownSenderAdvice')}
-          />
-        </CuedScrollView>
+      <View style={[styles.content, isLandscape && !isTablet && styles.columns]}>
+        {isTablet ? (
+          <TabletMessagePanel key={message.id} message={message} warning={warning} />
+        ) : (
+          <CuedScrollView key={message.id} contentContainerStyle={styles.scrollContent}>
+            <MessagePanel message={message} textVariant="caption" warning={warning} />
+          </CuedScrollView>
+        )}
         <ReaderControls
           isReadingAloud={isReadingAloud}
           onToggleReading={() => setIsReadingAloud(!isReadingAloud)}

@@ -9,23 +9,25 @@ function findFirstMessageId(messages) {
 }
 
 /**
- * The senior's messages, from params.messageId or the newest unread one. params.readsAloud speaks
- * them. Only the senior's own press moves to another message, because showing one marks it as read.
+ * The senior's messages from the newest unread one, or those with params.messageIds in that order.
+ * params.readsAloud speaks them. Only the senior's own press moves to another message, because
+ * showing one marks it as read.
  */
 export default function MessagesScreen({ route }) {
-  const { messageId: initialMessageId, readsAloud = false } = route.params ?? {};
+  const { messageIds = [], readsAloud = false } = route.params ?? {};
   const { translate } = useLocale();
   const { messages, loadNextPage, ...query } = useMessages();
-  const [messageId, setMessageId] = useState(initialMessageId);
+  const [messageId, setMessageId] = useState(messageIds[0]);
   const hasMessages = messages.length > 0;
   const openFirstMessage = () => setMessageId(findFirstMessageId(messages));
   if (!messageId && hasMessages) openFirstMessage();
   const message = messages.find(({ id }) => id === messageId);
 
   if (message) {
+    const offeredMessages = messageIds.flatMap((id) => messages.filter((other) => other.id === id));
     return (
       <MessageReader
-        messages={messages}
+        messages={messageIds.includes(messageId) ? offeredMessages : messages}
         message={message}
         readsAloud={readsAloud}
         onOpen={setMessageId}

@@ -8,11 +8,16 @@ const COLUMN_WIDTH = 220;
 // Without the button's padding and icon.
 const COLUMN_LABEL_WIDTH = COLUMN_WIDTH - 66;
 
-/** A row below the message, or a column beside it. A button without its handler is disabled. */
+/**
+ * A row below the message, or a column beside it. A button without its handler is disabled, and a
+ * single message has neither Back nor Next.
+ */
 export default function ReaderControls({ isReadingAloud, onToggleReading, onBack, onNext }) {
   const { translate } = useLocale();
   const { isLandscape, isTablet } = useLayout();
-  const Control = isLandscape && !isTablet ? Button : StackedButton;
+  const isColumn = isLandscape && !isTablet;
+  const hasOthers = Boolean(onBack ?? onNext);
+  const Control = isColumn ? Button : StackedButton;
   const labels = {
     back: translate('common.back'),
     next: translate('common.next'),
@@ -26,14 +31,16 @@ export default function ReaderControls({ isReadingAloud, onToggleReading, onBack
   };
 
   return (
-    <View style={isLandscape ? styles.column : styles.row}>
-      <Control
-        {...sharedProps}
-        icon="chevron-back"
-        label={labels.back}
-        isDisabled={!onBack}
-        onPress={onBack}
-      />
+    <View style={isColumn ? styles.column : styles.row}>
+      {hasOthers && (
+        <Control
+          {...sharedProps}
+          icon="chevron-back"
+          label={labels.back}
+          isDisabled={!onBack}
+          onPress={onBack}
+        />
+      )}
       <Control
         {...sharedProps}
         variant="primary"
@@ -41,13 +48,15 @@ export default function ReaderControls({ isReadingAloud, onToggleReading, onBack
         label={isReadingAloud ? labels.stop : labels.read}
         onPress={onToggleReading}
       />
-      <Control
-        {...sharedProps}
-        icon="chevron-forward"
-        label={labels.next}
-        isDisabled={!onNext}
-        onPress={onNext}
-      />
+      {hasOthers && (
+        <Control
+          {...sharedProps}
+          icon="chevron-forward"
+          label={labels.next}
+          isDisabled={!onNext}
+          onPress={onNext}
+        />
+      )}
     </View>
   );
 }

@@ -1,9 +1,8 @@
 import { addHours, differenceInDays } from 'date-fns';
+import { isRepeatDue } from '../prompts/repeatTime';
 
-// Simple mode has no Messages button, so an unread message is offered again after these delays.
+// An unread message is offered again after these delays.
 const REPEAT_DELAY_HOURS = { accepted: 1, unanswered: 1, declined: 24 };
-const FIRST_REPEAT_HOUR = 9;
-const LAST_REPEAT_HOUR = 19;
 const MAX_MESSAGE_AGE_DAYS = 7;
 
 /** Postpones the unread ones among messages, after a prompt that ended with outcome. */
@@ -15,17 +14,18 @@ export function buildDeferral(messages, outcome, now) {
 }
 
 function listDeferredIds(deferral, now) {
-  if (!deferral) return [];
-  const isDaytime = now.getHours() >= FIRST_REPEAT_HOUR && now.getHours() <= LAST_REPEAT_HOUR;
-  return isDaytime && now.getTime() >= deferral.repeatAtMs ? [] : deferral.messageIds;
+  return !deferral || isRepeatDue(deferral.repeatAtMs, now) ? [] : deferral.messageIds;
 }
 
-/** Returns the first of messages that is unread, recent and not deferred, or null. */
+/**
+ * Returns the oldest unread one of messages, which are newest first, when any unread one is recent
+ * and not deferred. Otherwise it returns null.
+ */
 export function findMessageToOffer(messages, deferral, now) {
   const deferredIds = listDeferredIds(deferral, now);
   const canOffer = ({ id, isRead, receivedAt }) =>
     !isRead &&
     !deferredIds.includes(id) &&
     differenceInDays(now, receivedAt) < MAX_MESSAGE_AGE_DAYS;
-  return messages.find(canOffer) ?? null;
+  return messages.some(canOffer) ? messages.findLast(({ isRead }) => !isRead) : null;
 }

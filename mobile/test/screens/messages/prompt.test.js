@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { returnHome } from '../../support/controls';
 import { advanceSeconds, pressAndWait, setActivity } from '../../support/playback';
 import { renderPrompts } from '../../support/renderScreen';
 import { renderWithMessages } from './support';
@@ -7,7 +8,7 @@ async function renderAfterArrival({ member, ...settings } = {}) {
   const app = await renderWithMessages([], {
     render: renderPrompts,
     member,
-    settings: { simpleMode: true, ...settings },
+    settings: settings,
   });
   await act(async () => app.server.addMessage(app.senior.groupId));
   await advanceSeconds(4);
@@ -42,14 +43,54 @@ test('a declined message is not offered again after a restart', async () => {
   expect(queryPrompt()).toBeNull();
 });
 
-test.each([{ simpleMode: false }, { member: 'owner' }])(
-  'no prompt opens with %j',
-  async (options) => {
-    await renderAfterArrival(options);
+test.each([true, false])('the prompt opens with simpleMode %s', async (simpleMode) => {
+  await renderAfterArrival({ simpleMode });
 
-    expect(queryPrompt()).toBeNull();
-  },
-);
+  expect(queryPrompt()).toBeOnTheScreen();
+});
+
+test('no prompt opens on a family phone', async () => {
+  await renderAfterArrival({ member: 'owner' });
+
+  expect(queryPrompt()).toBeNull();
+});
+
+describe('with two unread messages', () => {
+  async function acceptFirstPrompt() {
+    const messages = [{ body: 'Older' }, { body: 'Newer' }];
+    const app = await renderWithMessages(messages, { render: renderPrompts });
+    await pressAndWait('Yes');
+    return app;
+  }
+
+  test('a yes opens the older, and Next the newer', async () => {
+    await acceptFirstPrompt();
+    expect(screen.getByText('Older')).toBeOnTheScreen();
+
+    await pressAndWait('Next');
+
+    expect(screen.getByText('Newer')).toBeOnTheScreen();
+  });
+
+  test('the one that was not reached is offered on Home', async () => {
+    await acceptFirstPrompt();
+
+    await returnHome();
+    await advanceSeconds(1);
+    await pressAndWait('Yes');
+
+    expect(screen.getByText('Newer')).toBeOnTheScreen();
+  });
+});
+
+test('a single message has neither Back nor Next', async () => {
+  await renderAfterArrival();
+
+  await pressAndWait('Yes');
+
+  expect(screen.getByText('Hello')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
+});
 
 test('the prompt waits for the end of quiet hours', async () => {
   await renderAfterArrival({ quietHours: { start: '11:00', end: '12:01' } });

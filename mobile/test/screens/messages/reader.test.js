@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { openRoute, returnHome } from '../../support/controls';
@@ -68,9 +67,9 @@ test('an arriving message does not replace the one on screen', async () => {
 });
 
 test('Next continues into the following page', async () => {
-  const messageId = randomUUID();
-  await renderWithMessages([{ body: 'Oldest' }, { id: messageId }, ...Array(49).fill({})]);
-  await openRoute('Messages', { messageId });
+  const readMessages = Array(49).fill({ readAt: '2027-01-12T11:00:00Z' });
+  await renderWithMessages([{ body: 'Oldest' }, {}, ...readMessages]);
+  await openRoute('Messages');
   await advanceSeconds(1);
 
   await pressAndWait('Next');

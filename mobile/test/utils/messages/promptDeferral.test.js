@@ -26,11 +26,11 @@ test.each([8, 20])('a prompt does not repeat at night, %d hours after noon', (ho
   expect(findMessageToOffer([MESSAGE], deferral, addHours(NOON, hourCount))).toBeNull();
 });
 
-test('a new message is offered during a deferral', () => {
+test('a new message ends a deferral, and the oldest unread one is offered', () => {
   const deferral = buildDeferral([MESSAGE], 'declined', NOON);
   const newMessage = { ...MESSAGE, id: 'second' };
 
-  expect(findMessageToOffer([newMessage, MESSAGE], deferral, NOON)).toBe(newMessage);
+  expect(findMessageToOffer([newMessage, MESSAGE], deferral, NOON)).toBe(MESSAGE);
 });
 
 test('a read message is not offered', () => {
