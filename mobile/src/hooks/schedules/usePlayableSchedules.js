@@ -1,21 +1,33 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { isQuietTimeOfDay } from '../../utils/care/quietHours';
+import { selectWhateverIsNew } from '../../utils/exchange/whateverIsNew';
+import { useStorySeenTimes } from '../exchange/useStorySeenTimes';
 import { useStories } from '../stories/useStories';
 import { useSchedules } from './useSchedules';
+
+/** Returns findStory(storyId), for a schedule's storyId. A null one finds whatever is new. */
+export function useScheduledStoryLookup() {
+  const { stories } = useStories();
+  const seenTimes = useStorySeenTimes();
+  return useCallback(
+    (storyId) =>
+      storyId === null
+        ? selectWhateverIsNew(stories, seenTimes ?? new Map())
+        : stories.find(({ id }) => id === storyId),
+    [stories, seenTimes],
+  );
+}
 
 /** Returns the schedules outside quietHours whose story has slides, each with it as `story`. */
 export function usePlayableSchedules(quietHours) {
   const { schedules } = useSchedules();
-  const { stories } = useStories();
+  const findStory = useScheduledStoryLookup();
   return useMemo(
     () =>
       schedules
         .filter(({ timeOfDay }) => !isQuietTimeOfDay(quietHours, timeOfDay))
-        .map((schedule) => ({
-          ...schedule,
-          story: stories.find(({ id }) => id === schedule.storyId),
-        }))
+        .map((schedule) => ({ ...schedule, story: findStory(schedule.storyId) }))
         .filter(({ story }) => story?.slideCount > 0),
-    [schedules, stories, quietHours],
+    [schedules, findStory, quietHours],
   );
 }

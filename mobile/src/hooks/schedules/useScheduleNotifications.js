@@ -23,10 +23,13 @@ export function useScheduleNotifications() {
   return useMemo(
     () =>
       listFirings({ schedules, timeZone, startMs, endMs: startMs + HORIZON_MS }).map(
-        ({ key, schedule: { story }, dueAtMs }) => ({
+        ({ key, schedule: { story, storyId }, dueAtMs }) => ({
           title: translate('prompts.story.question'),
-          body: translate('prompts.story.summary', { title: story.title, name: story.authorName }),
-          data: { firingKey: key, scheduledStoryId: story.id },
+          // Whatever is new is chosen when the notification is tapped.
+          body: storyId
+            ? translate('prompts.story.summary', { title: story.title, name: story.authorName })
+            : translate('schedules.whateverIsNew.title'),
+          data: { firingKey: key, scheduledStoryId: storyId },
           trigger: { type: 'date', timestampMs: dueAtMs },
         }),
       ),

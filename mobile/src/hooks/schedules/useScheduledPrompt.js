@@ -11,7 +11,7 @@ import { useDeviceSettings } from '../settings/useDeviceSettings';
 import { usePersistedState } from '../sync/usePersistedState';
 import { useCurrentMinute } from '../ui/useCurrentMinute';
 import { useIsForeground } from '../ui/useIsForeground';
-import { usePlayableSchedules } from './usePlayableSchedules';
+import { usePlayableSchedules, useScheduledStoryLookup } from './usePlayableSchedules';
 
 const MAX_HANDLED_KEY_COUNT = 20;
 
@@ -24,6 +24,7 @@ export function useScheduledPrompt({ isActive }) {
   const { notifications } = useServices();
   const { openRoute } = useAppNavigation();
   const schedules = usePlayableSchedules(useDeviceSettings().settings.quietHours);
+  const findStory = useScheduledStoryLookup();
   const timeZone = useGroupTimeZone();
   const nowMs = endOfMinute(useCurrentMinute()).getTime();
   const isForeground = useIsForeground();
@@ -41,7 +42,7 @@ export function useScheduledPrompt({ isActive }) {
   const [dueFiring] = isForeground
     ? listDueFirings({ schedules, timeZone, nowMs, handledKeys })
     : [];
-  const openStory = schedules.find(({ storyId }) => storyId === openStoryId)?.story;
+  const openStory = openStoryId && findStory(openStoryId);
   const story = openStory ?? (shouldSkip ? null : dueFiring?.schedule.story);
   if (isActive && story && !openStoryId) setOpenStoryId(story.id);
   if (openStoryId && (!openStory || isInCall || !isForeground)) setOpenStoryId(null);
@@ -65,7 +66,8 @@ export function useScheduledPrompt({ isActive }) {
   const handleTap = useEffectEvent(({ firingKey, scheduledStoryId }) => {
     if (!firingKey || isInCall) return;
     markHandled(firingKey);
-    playStory(scheduledStoryId);
+    const storyId = scheduledStoryId ?? findStory(null)?.id;
+    if (storyId) playStory(storyId);
   });
 
   useEffect(() => notifications.subscribeToTaps((data) => handleTap(data)), [notifications]);

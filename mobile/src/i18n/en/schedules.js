@@ -11,6 +11,10 @@ export default {
   storyUnavailable: 'This story has nothing to play',
   storyDeleted: 'This story was deleted',
   chooseAnotherStory: 'Choose another story',
+  whateverIsNew: {
+    title: 'Whatever is new',
+    description: 'Or else the story not seen for the longest',
+  },
   warnings: {
     quietHours: 'Never offered: quiet hours are from {{start}} until {{end}}',
     skipped: '{{days}}: “{{title}}” at {{time}} is offered instead',

@@ -11,6 +11,10 @@ export default {
   storyUnavailable: 'Cette histoire n’a rien à montrer',
   storyDeleted: 'Cette histoire a été supprimée',
   chooseAnotherStory: 'Choisir une autre histoire',
+  whateverIsNew: {
+    title: 'Ce qui est nouveau',
+    description: 'Ou sinon, l’histoire vue il y a le plus longtemps',
+  },
   warnings: {
     quietHours: 'Jamais proposée\u00A0: les heures calmes vont de {{start}} à {{end}}',
     skipped: '{{days}}\u00A0: «\u00A0{{title}}\u00A0» est proposée à sa place, à {{time}}',

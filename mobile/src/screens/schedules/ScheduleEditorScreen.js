@@ -38,7 +38,7 @@ function WarningBanner({ control, id, enabled }) {
   return warning && <Banner message={warning.message} />;
 }
 
-/** Edits the schedule with params.scheduleId, or adds one, optionally for params.storyId. */
+/** Edits the schedule with params.scheduleId, or adds one for params.storyId or whatever is new. */
 export default function ScheduleEditorScreen({ route }) {
   const { scheduleId, storyId = null } = route.params ?? {};
   const { translate } = useLocale();
@@ -47,7 +47,8 @@ export default function ScheduleEditorScreen({ route }) {
   const { generateUuid } = useServices();
   // The id decides between two schedules at one minute, so the warning needs it before saving.
   const [newId] = useState(() => generateUuid());
-  const hasStory = (schedule) => stories.some(({ id }) => id === schedule?.storyId);
+  const hasStory = (schedule) =>
+    schedule?.storyId === null || stories.some(({ id }) => id === schedule?.storyId);
 
   function saveValues(values, schedule) {
     // The server sorts days, and its order must not look like another device's edit.
@@ -61,7 +62,7 @@ export default function ScheduleEditorScreen({ route }) {
     draftKey: `schedule:${scheduleId ?? storyId ?? 'new'}`,
     row: schedules.find(({ id }) => id === scheduleId),
     buildValues: (schedule) => ({
-      storyId: schedule?.storyId ?? storyId,
+      storyId: schedule ? schedule.storyId : storyId,
       timeOfDay: schedule?.timeOfDay ?? DEFAULT_TIME_OF_DAY,
       days: schedule?.days ?? DAYS_FROM_MONDAY,
     }),

@@ -3,6 +3,7 @@ import {
   Badge,
   BasePressable,
   Icon,
+  IconTile,
   LinkRow,
   RowGroup,
   ScaledText,
@@ -17,9 +18,11 @@ import { spacing } from '../../theme';
 import { describeDays, describeTimeOfDay } from '../../utils/schedules/scheduleText';
 import StoryThumbnail from '../shared/StoryThumbnail';
 
+const THUMBNAIL_SIZE = 84;
+
 /**
  * story is undefined when it was deleted, which disables the schedule, or when it has nothing to
- * play and the user is not one of its editors.
+ * play and the user is not one of its editors. For whatever is new, it has only title and slideCount.
  */
 export default function ScheduleRow({ schedule, story, warning, onEdit, onToggle }) {
   const locale = useLocale();
@@ -52,7 +55,12 @@ export default function ScheduleRow({ schedule, story, warning, onEdit, onToggle
         onPress={onEdit}
       >
         <View style={styles.row}>
-          {!shouldStack && <StoryThumbnail story={story} size={84} />}
+          {!shouldStack &&
+            (schedule.storyId ? (
+              <StoryThumbnail story={story} size={THUMBNAIL_SIZE} />
+            ) : (
+              <IconTile icon="sparkles" size={THUMBNAIL_SIZE} />
+            ))}
           <View onLayout={handleTextLayout} style={styles.text}>
             <ScaledText
               variant="heading"

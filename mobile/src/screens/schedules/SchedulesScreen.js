@@ -19,6 +19,10 @@ export default function SchedulesScreen() {
   // Until the stories have loaded, every schedule would look as if its story were deleted.
   const hasLoadedStories = !storyQuery.isLoading && !storyQuery.error;
   const query = hasLoadedStories ? scheduleQuery : storyQuery;
+  const whateverIsNew = {
+    title: translate('schedules.whateverIsNew.title'),
+    slideCount: stories.find(({ slideCount }) => slideCount > 0)?.slideCount ?? 0,
+  };
   const addAction = {
     icon: 'add',
     label: translate('schedules.add'),
@@ -26,7 +30,9 @@ export default function SchedulesScreen() {
   };
 
   function renderSchedule({ item: schedule }) {
-    const story = stories.find(({ id }) => id === schedule.storyId);
+    const story = schedule.storyId
+      ? stories.find(({ id }) => id === schedule.storyId)
+      : whateverIsNew;
     return (
       <ScheduleRow
         schedule={schedule}

@@ -6,6 +6,7 @@ import {
   BottomSheet,
   FieldFrame,
   Icon,
+  IconTile,
   LinkRow,
   Row,
   RowGroup,
@@ -17,6 +18,11 @@ import StoryThumbnail from '../shared/StoryThumbnail';
 
 const THUMBNAIL_SIZE = 64;
 
+function OptionThumbnail({ option }) {
+  if (option.id === null) return <IconTile icon="sparkles" size={THUMBNAIL_SIZE} />;
+  return <StoryThumbnail story={option} size={THUMBNAIL_SIZE} />;
+}
+
 function StorySheet({ stories, selectedId, onSelect, onClose }) {
   const { translate } = useLocale();
 
@@ -24,9 +30,9 @@ function StorySheet({ stories, selectedId, onSelect, onClose }) {
     return (
       <SurfaceCard isPadded={false} style={styles.story}>
         <Row
-          leading={<StoryThumbnail story={story} size={THUMBNAIL_SIZE} />}
+          leading={<OptionThumbnail option={story} />}
           title={story.title}
-          subtitle={story.authorName}
+          subtitle={story.authorName ?? story.description}
           trailing={
             story.id === selectedId && <Icon name="checkmark-circle" size={30} color="accentText" />
           }
@@ -42,7 +48,7 @@ function StorySheet({ stories, selectedId, onSelect, onClose }) {
       isScrollable={false}
       onClose={onClose}
     >
-      <FlashList data={stories} keyExtractor={({ id }) => id} renderItem={renderStory} />
+      <FlashList data={stories} keyExtractor={({ id }) => String(id)} renderItem={renderStory} />
     </BottomSheet>
   );
 }
@@ -50,7 +56,8 @@ function StorySheet({ stories, selectedId, onSelect, onClose }) {
 export default function StoryField({ control, stories }) {
   const { translate } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
-  const findStory = (storyId) => stories.find(({ id }) => id === storyId);
+  const options = [{ id: null, ...translate('schedules.whateverIsNew') }, ...stories];
+  const findStory = (storyId) => options.find(({ id }) => id === storyId);
   const { field, fieldState } = useController({
     control,
     name: 'storyId',
@@ -71,15 +78,15 @@ export default function StoryField({ control, stories }) {
       <RowGroup>
         <LinkRow
           icon={story ? null : 'images'}
-          leading={story && <StoryThumbnail story={story} size={THUMBNAIL_SIZE} />}
+          leading={story && <OptionThumbnail option={story} />}
           title={story?.title ?? translate('schedules.editor.chooseStory')}
-          subtitle={story?.authorName}
+          subtitle={story?.authorName ?? story?.description}
           onPress={() => setIsOpen(true)}
         />
       </RowGroup>
       {isOpen && (
         <StorySheet
-          stories={stories}
+          stories={options}
           selectedId={field.value}
           onSelect={selectStory}
           onClose={() => setIsOpen(false)}

@@ -78,10 +78,11 @@ function describeRoutine(routine, otherRoutine, { locale }) {
 function describeSchedule({ storyId, timeOfDay, days, enabled }, otherSchedule, context) {
   const { locale, stories } = context;
   const { translate } = locale;
+  const fallbackKey = storyId ? 'schedules.storyDeleted' : 'schedules.whateverIsNew.title';
   return [
     {
       label: translate('schedules.editor.story'),
-      text: stories.find(({ id }) => id === storyId)?.title ?? translate('schedules.storyDeleted'),
+      text: stories.find(({ id }) => id === storyId)?.title ?? translate(fallbackKey),
       identity: storyId,
     },
     { label: translate('schedules.editor.time'), text: describeTimeOfDay(timeOfDay, locale) },

@@ -39,13 +39,36 @@ test('a schedule is saved with its story, time and days', async () => {
   ]);
 });
 
-test('a schedule needs a story', async () => {
-  await renderSchedules();
+test('a new schedule plays whatever is new', async () => {
+  const { schedules } = await renderSchedules();
 
   await pressControl('Add a story time');
   await pressControl('Save story time');
 
+  expect(await screen.findByRole('switch', { name: /Whatever is new/ })).toBeChecked();
+  expect(schedules.listRows()).toMatchObject([{ storyId: null, enabled: true }]);
+});
+
+test('a schedule whose story was deleted needs another', async () => {
+  await renderSchedules({ storyId: randomUUID(), enabled: false });
+
+  await pressControl('Choose another story');
+  await pressControl('Save story time');
+
   expect(screen.getByText('Please choose a story.')).toBeOnTheScreen();
+});
+
+test('an edit of the time keeps a schedule of whatever is new switched off', async () => {
+  const { schedules } = await renderSchedules({ storyId: null, enabled: false });
+
+  await pressControl(/Whatever is new/);
+  await pickValue('Time', '16:30');
+  await pressControl('Save story time');
+
+  await screen.findByText('Story time saved');
+  expect(schedules.listRows()).toMatchObject([
+    { storyId: null, timeOfDay: '16:30', enabled: false },
+  ]);
 });
 
 test('a schedule needs a day', async () => {

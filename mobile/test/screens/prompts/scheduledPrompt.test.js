@@ -29,6 +29,24 @@ test('a schedule fires offline', async () => {
   expect(queryPrompt()).toBeOnTheScreen();
 });
 
+test('a schedule without a story plays the unseen one, although a seen one is newer', async () => {
+  const { story } = await renderBeforeSchedule({
+    prepareServer({ server, owner }) {
+      const updatedAt = new Date(DUE_TIME_MS).toISOString();
+      const { id } = server.addStory(owner, { updatedAt });
+      const { groupId } = owner;
+      server.storeStoryReceipt({ id, groupId }, { seenAt: updatedAt, lastSeenAt: updatedAt });
+      const schedule = { storyId: null, timeOfDay: '10:00', days: [2], enabled: true };
+      server.collections.schedules.storeRow(groupId, schedule);
+    },
+  });
+  await waitUntilDue();
+
+  await pressAndWait('Yes');
+
+  expect(getCurrentRoute().params).toMatchObject({ storyId: story.id, trigger: 'schedule' });
+});
+
 test('an unanswered prompt closes after two minutes', async () => {
   await renderSpokenPrompt();
   await advanceSeconds(119);
