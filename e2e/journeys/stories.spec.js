@@ -106,13 +106,15 @@ test('a new family’s first story reaches the senior and plays aloud, offline t
   const storyResponse = waitForStoryResponse(familyPage);
   await editor.saveStory();
   const arrivalTime = await seniorPage.waitForFunction(
-    (title) => document.body.textContent.includes(title) && Date.now(),
-    STORY.title,
+    (question) => document.body.textContent.includes(question) && Date.now(),
+    'Claire sent you 12\u00A0photos. See them now?',
     { timeout: STORY_UPLOAD_TIMEOUT_MS },
   );
-  console.info(`Last upload to Home: ${(await arrivalTime.jsonValue()) - lastUploadTimeMs} ms`);
+  console.info(
+    `Last upload to the prompt: ${(await arrivalTime.jsonValue()) - lastUploadTimeMs} ms`,
+  );
 
-  await getFeaturedTile(seniorPage).tap();
+  await tapButton(seniorPage, 'Yes');
   await expectSlideToPlay(seniorPage, 0);
 
   const { slides } = await (await storyResponse).json();

@@ -4,10 +4,14 @@ import { useSession } from '../context/SessionContext';
 import { useDueReminder } from '../hooks/calendar/useDueReminder';
 import { useCallBackPrompt } from '../hooks/calls/useCallBackPrompt';
 import { useNightClock } from '../hooks/care/useNightClock';
+import { useArrivalPrompt } from '../hooks/exchange/useArrivalPrompt';
+import { useNotePrompt } from '../hooks/exchange/useNotePrompt';
 import { useMessagePrompt } from '../hooks/messages/useMessagePrompt';
 import { usePhotoFrame } from '../hooks/photoFrame/usePhotoFrame';
 import { useDueRoutine } from '../hooks/routines/useDueRoutine';
 import { useScheduledPrompt } from '../hooks/schedules/useScheduledPrompt';
+import ArrivalPrompt from '../screens/arrivals/ArrivalPrompt';
+import NotePrompt from '../screens/arrivals/NotePrompt';
 import ReminderPrompt from '../screens/calendar/ReminderPrompt';
 import CallBackPrompt from '../screens/calls/CallBackPrompt';
 import CallOverlay, { useCurrentCall } from '../screens/calls/CallOverlay';
@@ -26,8 +30,10 @@ const PROMPTS = [
   { priority: 'call', useCandidate: useCurrentCall, component: CallOverlay, isForFamily: true },
   { priority: 'routine', useCandidate: useDueRoutine, component: RoutinePrompt },
   { priority: 'reminder', useCandidate: useDueReminder, component: ReminderPrompt },
+  { priority: 'note', useCandidate: useNotePrompt, component: NotePrompt },
   { priority: 'prompt', useCandidate: useScheduledPrompt, component: StoryPrompt },
   { priority: 'prompt', useCandidate: useCallBackPrompt, component: CallBackPrompt },
+  { priority: 'prompt', useCandidate: useArrivalPrompt, component: ArrivalPrompt },
   { priority: 'prompt', useCandidate: useMessagePrompt, component: MessagePrompt },
   { priority: 'idle', useCandidate: useNightClock, component: NightClock },
   { priority: 'idle', useCandidate: usePhotoFrame, component: PhotoFrame },

@@ -5,6 +5,7 @@ import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useSession } from '../../context/SessionContext';
 import { useUpcomingEvents } from '../../hooks/calendar/useUpcomingEvents';
+import { useHasNotes } from '../../hooks/exchange/useNoteCards';
 import { useUnseenStoryIds } from '../../hooks/exchange/useUnseenStoryIds';
 import { useHomeTimeZone } from '../../hooks/home/useHomeTimeZone';
 import { useNoticeCards } from '../../hooks/noticeboard/useNoticeCards';
@@ -23,6 +24,7 @@ import HomeActions from './HomeActions';
 import HomeHeader from './HomeHeader';
 import HomeLayout from './HomeLayout';
 import LaterEvents from './LaterEvents';
+import NoticeboardWithNotes from './NoticeboardWithNotes';
 import NoticeCardGrid from './NoticeCardGrid';
 
 const STORY_SLOT_COUNT = 3;
@@ -54,6 +56,8 @@ function SeniorHome() {
   const { featuredStories, hasCompactTitles, unseenStories } = useHomeStories();
   const { occurrences, nowMs } = useUpcomingEvents(isSimple ? 1 : EVENT_COUNT);
   const { cards } = useNoticeCards();
+  const hasNotes = useHasNotes();
+  const Noticeboard = hasNotes ? NoticeboardWithNotes : NoticeCardGrid;
   const timeZone = useHomeTimeZone();
   const openWeek = useCallback(() => openRoute('MyWeek'), [openRoute]);
   const { shouldStack, isShort, isTablet, sizeClass, textScale } = useLayout();
@@ -113,7 +117,7 @@ function SeniorHome() {
         featured={featured}
         events={events}
         deferredDetails={deferredDetails}
-        noticeboard={!isSimple && cards.length > 0 && <NoticeCardGrid cards={cards} />}
+        noticeboard={!isSimple && (hasNotes || cards.length > 0) && <Noticeboard cards={cards} />}
         actions={!isSimple && <HomeActions />}
       />
       <SettingsCorner />

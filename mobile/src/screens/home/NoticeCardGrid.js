@@ -7,7 +7,10 @@ import NoticeCardTile from './NoticeCardTile';
 
 const MIN_FOUR_COLUMN_WIDTH_EM = 28;
 
-/** Two or four cards a row. A card whose text is wider takes more of it, so a phone number never wraps. */
+/**
+ * Two or four cards a row. A card whose text is wider takes more of it, so a phone number never
+ * wraps. A card can have its own onPress and accessibilityHint.
+ */
 function NoticeCardGrid({ cards, onPress }) {
   const { translate } = useLocale();
   const { em, gap } = useHomeMetrics();
@@ -16,13 +19,13 @@ function NoticeCardGrid({ cards, onPress }) {
   const minWidth = Math.floor((paneWidth + gap) / columnCount - gap) - 1;
   return (
     <View style={[styles.grid, { gap }]}>
-      {cards.map(({ id, label, value }) => (
+      {cards.map(({ id, label, value, ...card }) => (
         <NoticeCardTile
           key={id}
           label={label}
           value={value}
-          accessibilityHint={translate('home.noticeboard.openHint')}
-          onPress={onPress}
+          accessibilityHint={card.accessibilityHint ?? translate('home.noticeboard.openHint')}
+          onPress={card.onPress ?? onPress}
           style={[styles.card, { minWidth }]}
         />
       ))}

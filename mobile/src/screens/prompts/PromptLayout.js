@@ -4,6 +4,15 @@ import { useLayout } from '../../context/LayoutContext';
 import { spacing } from '../../theme';
 import VoiceHint from './VoiceHint';
 
+// A longer question in the largest type would take the subject's height.
+const MAX_SHORT_QUESTION_LENGTH = 24;
+
+function selectQuestionType(question, { isSmall, isTablet }) {
+  const isLong = !isTablet && question.length > MAX_SHORT_QUESTION_LENGTH;
+  if (isSmall) return { variant: isLong ? 'heading' : 'subtitle', maxScale: isLong ? 1.1 : 1.15 };
+  return { variant: isLong ? 'title' : 'prompt', maxScale: 1.15 };
+}
+
 /**
  * The content of a FullScreenOverlay that asks one question. children are its subject, and can use
  * flexGrow to fill the free space. actions, such as AnswerButtons, stay on screen.
@@ -18,9 +27,8 @@ export default function PromptLayout({ question, voiceHint, isListening, actions
         <ScaledText
           role="heading"
           aria-level={1}
-          variant={isSmall ? 'subtitle' : 'prompt'}
+          {...selectQuestionType(question, { isSmall, isTablet })}
           align="center"
-          maxScale={1.15}
           availableWidth={(isLandscape ? width / 2 : width) - 2 * screenPadding}
         >
           {question}

@@ -96,7 +96,8 @@ test.each(['senior', 'owner'])(
 
     server.addStory(owner, { title: 'Picnic' });
     await act(async () => server.notifyChange(owner.groupId, 'stories'));
-    await screen.findByText('Picnic');
+    // On the senior's device, the arrival prompt covers Home.
+    await screen.findByText('Picnic', { includeHiddenElements: true });
 
     expect(ScaledText.mock.calls.map(([{ children }]) => children)).not.toContain('Dr. Roy');
   },

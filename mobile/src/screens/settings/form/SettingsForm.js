@@ -78,6 +78,14 @@ export default function SettingsForm({ values, isForSenior, onChange, onEditWeat
         {isForSenior && (
           <PhotoFrameRow showsPhotoFrame={values.showsPhotoFrame} onChange={onChange} />
         )}
+        {isForSenior && (
+          <SwitchRow
+            icon="megaphone"
+            {...translate('prompts.arrivals.setting')}
+            value={values.announcesArrivals}
+            onChange={(announcesArrivals) => onChange({ announcesArrivals })}
+          />
+        )}
         <WeatherLocationRow
           weatherLocation={values.weatherLocation}
           onPress={onEditWeatherLocation}

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import { ButtonSurface, Icon, ScaledText, StackedButton } from '../../components';
+import { useLayout } from '../../context/LayoutContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
+import { radius, spacing } from '../../theme';
+import ReplyButton from '../replies/ReplyButton';
+
+/** Half of a phone's width. Its text grows little, which leaves the height to the note. */
+function HalfButton({ label, icon, fittedText, onPress }) {
+  const { isShort, sizeClass } = useLayout();
+  const [{ width }, handleLayout] = useMeasuredSize();
+  const isSmall = isShort || sizeClass === 'compact';
+  return (
+    <ButtonSurface
+      label={label}
+      variant="outline"
+      borderRadius={radius.sheet}
+      onLayout={handleLayout}
+      onPress={onPress}
+      style={styles.halfButton}
+    >
+      <Icon name={icon} size={isSmall ? 22 : 28} />
+      <ScaledText
+        weight="semibold"
+        align="center"
+        maxScale={isSmall ? 1 : 1.2}
+        fittedText={fittedText}
+        availableWidth={width - 2 * spacing.sm}
+      >
+        {label}
+      </ScaledText>
+    </ButtonSurface>
+  );
+}
+
+/** Please call me, Say something and Okay. A reply without its handler is left out. */
+export default function NoteActions({ onRequestCall, onRecord, onAcknowledge }) {
+  const { translate } = useLocale();
+  const { isTablet, isLandscape } = useLayout();
+  const replies = [
+    {
+      icon: 'call',
+      label: translate('prompts.replies.actions.call_request'),
+      onPress: onRequestCall,
+    },
+    { icon: 'mic', label: translate('prompts.replies.actions.voice'), onPress: onRecord },
+  ].filter(({ onPress }) => onPress);
+  const okay = {
+    icon: 'checkmark',
+    label: translate('prompts.replies.okay'),
+    onPress: onAcknowledge,
+  };
+  const fittedText = replies.map(({ label }) => label).join(' ');
+  const stackedProps = { shape: 'answer', fittedText };
+  const ReplyControl = isTablet ? StackedButton : HalfButton;
+  const isOneRow = isTablet && isLandscape;
+
+  return (
+    <View style={{ gap: isTablet ? spacing.xl : spacing.lg }}>
+      <View style={[styles.row, isTablet && styles.tabletRow]}>
+        {replies.map((reply) => (
+          <ReplyControl key={reply.icon} variant="outline" {...stackedProps} {...reply} />
+        ))}
+        {isOneRow && <StackedButton variant="primary" {...stackedProps} {...okay} />}
+      </View>
+      {!isOneRow && <ReplyButton {...okay} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.lg },
+  tabletRow: { minHeight: 168, gap: spacing.xl },
+  halfButton: { flex: 1, paddingVertical: spacing.sm },
+});

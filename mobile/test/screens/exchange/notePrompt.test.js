@@ -1,0 +1,158 @@
+import { act, screen } from '@testing-library/react-native';
+import { HOUR_MS } from '../../support/dataRuntime';
+import { advanceSeconds, pressAndWait, renderWithStory } from '../../support/playback';
+import { renderPrompts } from '../../support/renderScreen';
+import { emitSound, listReplies } from './replySupport';
+
+const TEXT = 'Put the kettle on!';
+
+async function renderWithNote({ hasRecording, note: fields, ...options } = {}) {
+  jest.setSystemTime(new Date('2027-01-12T14:12:00Z'));
+  const app = await renderWithStory({ render: renderPrompts, ...options });
+  const { server, owner } = app;
+  const recording = hasRecording && server.addMediaItem(owner, { kind: 'audio', durationMs: 4000 });
+  const note = await act(async () =>
+    server.addNote(owner, {
+      text: TEXT,
+      ...(recording && { recordingId: recording.id }),
+      ...fields,
+    }),
+  );
+  await advanceSeconds(2);
+  return { ...app, note };
+}
+
+function queryNote() {
+  return screen.queryByRole('button', { name: 'Please call me', includeHiddenElements: true });
+}
+
+async function skipHours(hourCount) {
+  jest.setSystemTime(Date.now() + hourCount * HOUR_MS);
+  await advanceSeconds(61);
+}
+
+test.each([true, false])('a note is read aloud with simpleMode %s', async (simpleMode) => {
+  const { listSpokenTexts } = await renderWithNote({ settings: { simpleMode } });
+
+  expect(screen.getByText(TEXT)).toBeOnTheScreen();
+  expect(listSpokenTexts()).toEqual([
+    expect.stringMatching(/^A note from Claire, today at 2:12\sp\.m\. Put the kettle on!$/),
+  ]);
+});
+
+test('a spoken okay acknowledges the version that was shown', async () => {
+  const { server, services, note, finishSpeaking } = await renderWithNote();
+  await finishSpeaking();
+  await finishSpeaking();
+
+  await act(async () => services.recognition.emitTranscript('okay'));
+  await advanceSeconds(1);
+
+  expect(listReplies(server)).toMatchObject([
+    { kind: 'acknowledgement', noteId: note.id, noteVersion: note.version },
+  ]);
+  expect(queryNote()).toBeNull();
+});
+
+test('a recording plays from a local file, with the microphone off', async () => {
+  const { services, finishSpeaking } = await renderWithNote({ hasRecording: true });
+
+  await finishSpeaking();
+
+  expect(services.audioPlayer.playedUris).toEqual([expect.stringMatching(/^file:/)]);
+  expect(services.recognition.isListening()).toBe(false);
+});
+
+test('a note acknowledged offline is not announced again', async () => {
+  const { device } = await renderWithNote();
+  await act(async () => device.setOnline(false));
+  await pressAndWait('Okay');
+
+  await skipHours(1);
+
+  expect(queryNote()).toBeNull();
+});
+
+test('an edited note is announced again', async () => {
+  const { server, owner, note } = await renderWithNote();
+  await pressAndWait('Okay');
+
+  const changes = { id: note.id, text: 'Two cups', sentAt: server.getTimestamp() };
+  await act(async () => server.collections.notes.storeRow(owner.groupId, changes));
+
+  expect(await screen.findByText('Two cups')).toBeOnTheScreen();
+});
+
+test('an unanswered note is offered again an hour later', async () => {
+  await renderWithNote();
+  await advanceSeconds(150);
+  expect(queryNote()).toBeNull();
+
+  await skipHours(1);
+
+  expect(queryNote()).toBeOnTheScreen();
+});
+
+test('a note that expires in quiet hours is never announced, offline too', async () => {
+  const { device, listSpokenTexts } = await renderWithNote({
+    note: { expiresAt: '2027-01-12T14:30:00Z' },
+    settings: { quietHours: { start: '14:00', end: '15:00' } },
+  });
+  await act(async () => device.setOnline(false));
+
+  await skipHours(1);
+
+  expect(listSpokenTexts()).toEqual([]);
+});
+
+test('two notes are offered oldest first', async () => {
+  const { server, owner } = await renderWithNote();
+  await act(async () => server.addNote(owner, { text: 'Two cups' }));
+  await advanceSeconds(1);
+  expect(screen.getByText(TEXT)).toBeOnTheScreen();
+
+  await pressAndWait('Okay');
+
+  expect(screen.getByText('Two cups')).toBeOnTheScreen();
+});
+
+test('Please call me stays open to say that it has gone', async () => {
+  const { server, note } = await renderWithNote();
+
+  await pressAndWait('Please call me');
+
+  expect(listReplies(server)).toMatchObject([{ kind: 'call_request', noteId: note.id }]);
+  expect(screen.getByText('We’ve asked Claire to call you.')).toBeOnTheScreen();
+});
+
+test('a voice reply is sent although the note expires during it', async () => {
+  const { server, services } = await renderWithNote({
+    note: { expiresAt: '2027-01-12T14:13:00Z' },
+  });
+  await pressAndWait('Say something');
+  await emitSound(services);
+  await advanceSeconds(60);
+
+  await pressAndWait('Send');
+
+  expect(listReplies(server)).toMatchObject([{ kind: 'voice' }]);
+});
+
+test('after Okay a note is on the noticeboard, which opens it again', async () => {
+  await renderWithNote({ route: 'Home' });
+  await pressAndWait('Okay');
+
+  await pressAndWait(/Claire.*Put the kettle on!/);
+
+  expect(queryNote()).toBeOnTheScreen();
+});
+
+test('a note leaves the noticeboard when it expires', async () => {
+  await renderWithNote({ route: 'Home', note: { expiresAt: '2027-01-12T14:13:00Z' } });
+  await pressAndWait('Okay');
+  expect(screen.getByText(TEXT)).toBeOnTheScreen();
+
+  await advanceSeconds(60);
+
+  expect(screen.queryByText(TEXT)).toBeNull();
+});
