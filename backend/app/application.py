@@ -6,6 +6,7 @@ from contextlib import aclosing, asynccontextmanager, suppress
 import socketio
 import uvicorn
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy.exc import DBAPIError
 
 from app.config import Settings
@@ -55,6 +56,9 @@ from app.unit_of_work import open_unit_of_work
 
 SOCKET_ROUTERS = [call_handlers.router, care_handlers.router]
 SHUTDOWN_TIMEOUT_SEC = 5
+# Ids and signatures do not compress, so a higher level costs CPU and saves few bytes.
+GZIP_LEVEL = 3
+GZIP_MIN_BYTE_COUNT = 300
 
 
 def set_default_shutdown_timeout() -> None:
@@ -100,6 +104,8 @@ def build_http_api() -> FastAPI:
         lifespan=manage_lifespan,
         responses={"default": {"model": ErrorRead, "description": "Error"}},
     )
+    # It skips images, audio, video and ZIP archives.
+    app.add_middleware(GZipMiddleware, minimum_size=GZIP_MIN_BYTE_COUNT, compresslevel=GZIP_LEVEL)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)

@@ -5,29 +5,23 @@ import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import aclosing, asynccontextmanager
 from functools import partial
-from typing import Concatenate, NamedTuple
+from typing import Concatenate
 from uuid import UUID
 
 from fastapi.encoders import jsonable_encoder
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.config import Settings
 from app.database import UNTIMED_SESSION_SETTINGS
 from app.gateways import Gateways
 from app.models.user import User
+from app.resource_changes import CHANGE_EVENT_NAME, ResourceChange, ResourceKey, raise_revisions
 from app.runtime import Runtime
 
 logger = logging.getLogger(__name__)
 
 AfterCommitAction = Callable[[], Awaitable[object]]
 TaskFunction = Callable[Concatenate["UnitOfWork", ...], Awaitable[None]]
-
-
-class GroupEvent(NamedTuple):
-    group_id: UUID
-    name: str
-    payload: object
 
 
 def get_user_room(user_id: UUID) -> str:
@@ -42,7 +36,7 @@ class UnitOfWork:
         self.gateways = runtime.gateways
         self.redis = runtime.redis
         self._after_commit_actions: list[AfterCommitAction] = []
-        self._group_events: list[GroupEvent] = []
+        self._resource_changes: dict[ResourceKey, ResourceChange] = {}
 
     def run_after_commit(self, action: AfterCommitAction) -> None:
         """Await action after the commit. It is dropped on rollback, and its failure is logged."""
@@ -59,21 +53,26 @@ class UnitOfWork:
     def emit_to_user(self, user_id: UUID, event_name: str, payload: object) -> None:
         self.emit_to_room(get_user_room(user_id), event_name, payload)
 
-    def emit_to_group(self, group_id: UUID, event_name: str, payload: object) -> None:
-        """Emit after the commit to the users who are then in the group. Duplicates are merged."""
-        event = GroupEvent(group_id, event_name, payload)
-        if event not in self._group_events:
-            self._group_events.append(event)
-
     def emit_resource_changed(self, group_id: UUID, *resource_names: str) -> None:
-        """Make the group's devices refetch. A name is the first element of an app query key."""
+        """Raise each resource's revision with the commit, and make the group's devices refetch.
+
+        A name is the first element of an app query key.
+        """
         for resource_name in resource_names:
-            self.emit_to_group(group_id, "resource:changed", {"resource": resource_name})
+            self._record_change(ResourceKey(group_id, resource_name), ResourceChange())
 
     def emit_row_changed(self, group_id: UUID, resource_name: str, row_id: UUID) -> None:
         """Like emit_resource_changed, when no row of that collection but row_id has changed."""
-        payload = {"resource": resource_name, "rowId": row_id}
-        self.emit_to_group(group_id, "resource:changed", payload)
+        self._record_change(ResourceKey(group_id, resource_name), ResourceChange(row_id=row_id))
+
+    def emit_user_resource_changed(self, user: User, resource_name: str) -> None:
+        """Like emit_resource_changed, for a list that only user sees."""
+        if user.group_id is None:
+            # A user who has not enrolled has no counters.
+            self.emit_to_user(user.id, CHANGE_EVENT_NAME, {"resource": resource_name})
+        else:
+            change = ResourceChange(user_ids=frozenset([user.id]))
+            self._record_change(ResourceKey(user.group_id, resource_name), change)
 
     def enqueue_task(self, function: TaskFunction, **arguments: object) -> None:
         """Enqueue a function that app/tasks.py lists, after the commit.
@@ -95,7 +94,7 @@ class UnitOfWork:
 
         Loaded rows stay readable, and the next statement starts a new transaction.
         """
-        await self._address_group_events()
+        await self._announce_resource_changes()
         await self.session.commit()
         actions, self._after_commit_actions = self._after_commit_actions, []
         for action in actions:
@@ -104,18 +103,15 @@ class UnitOfWork:
             except Exception:
                 logger.exception("after-commit action failed; the transaction is committed")
 
-    async def _address_group_events(self) -> None:
-        # Recipients come from the database and not from a group room, so a socket never has to
-        # change rooms when its user changes groups.
-        events, self._group_events = self._group_events, []
-        if not events:
+    def _record_change(self, key: ResourceKey, change: ResourceChange) -> None:
+        self._resource_changes[key] = change.merge(self._resource_changes.get(key, change))
+
+    async def _announce_resource_changes(self) -> None:
+        changes, self._resource_changes = self._resource_changes, {}
+        if not changes:
             return
-        group_ids = {event.group_id for event in events}
-        query = select(User.id, User.group_id).where(User.group_id.in_(group_ids))
-        users = (await self.session.execute(query)).all()
-        for event in events:
-            rooms = [get_user_room(user.id) for user in users if user.group_id == event.group_id]
-            self.emit_to_room(rooms, event.name, event.payload)
+        for user_ids, payload in await raise_revisions(self.session, changes):
+            self.emit_to_room(list(map(get_user_room, user_ids)), CHANGE_EVENT_NAME, payload)
 
 
 @asynccontextmanager

@@ -29,6 +29,7 @@ from app.models.messages.message_sender import MessageSender
 from app.models.messages.withheld_number import WithheldNumber
 from app.models.notification import Notification
 from app.models.pending_email import PendingEmail
+from app.models.resource_revision import ResourceRevision
 from app.models.routines.routine import Routine
 from app.models.routines.routine_completion import RoutineCompletion
 from app.models.routines.routine_miss import RoutineMiss

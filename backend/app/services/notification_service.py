@@ -41,7 +41,7 @@ def notify_user(
         )
     )
     unit_of_work.emit_to_user(recipient.id, "notification:created", content | {"storyId": story_id})
-    unit_of_work.emit_to_user(recipient.id, "resource:changed", {"resource": "notifications"})
+    unit_of_work.emit_user_resource_changed(recipient, "notifications")
     if is_in_activity and recipient.group_id is not None:
         unit_of_work.emit_resource_changed(recipient.group_id, HISTORY_RESOURCE_NAME)
     if push := unit_of_work.gateways.push:

@@ -97,7 +97,7 @@ async def test_renaming_notifies_group(household, connect_socket):
 
     await put_profile(household.owner, displayName="Claire T.")
 
-    assert await socket.drain_changed_resources() == {"me", "group", "stories"}
+    assert await socket.drain_changed_resources() == {"me", "group", "stories", "stats"}
 
 
 async def test_unchanged_profile_emits_no_event(owner, connect_socket):

@@ -15,6 +15,7 @@ from tests.exchange.requests import (
 )
 from tests.media.requests import create_album, fetch_items, upload_photo
 from tests.stories.requests import create_reaction, create_story, edit_story, fetch_story, log_play
+from tests.support.live_server import build_change_event
 from tests.support.responses import get_error
 
 
@@ -51,8 +52,7 @@ async def test_delivery_names_only_its_receipt(household, story, connect_socket)
 
     await put_delivery(household.senior, storyIds=[story["id"]])
 
-    expected_payload = {"resource": "storyReceipts", "rowId": story["id"]}
-    assert await socket.drain_events() == [("resource:changed", expected_payload)]
+    assert await socket.drain_events() == [build_change_event("storyReceipts", story["id"])]
 
 
 async def test_play_does_not_change_the_stories(household, story, connect_socket):

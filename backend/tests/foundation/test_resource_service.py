@@ -19,9 +19,10 @@ from app.services.resource_service import (
     select_resources,
 )
 from app.unit_of_work import open_unit_of_work
+from tests.support.live_server import build_change_event
 
 ALBUM_ID = uuid4()
-ALBUM_CHANGE_EVENT = ("resource:changed", {"resource": "albums", "rowId": str(ALBUM_ID)})
+ALBUM_CHANGE_EVENT = build_change_event("albums", ALBUM_ID)
 EDIT_TIME = datetime(2024, 5, 1, 12, tzinfo=UTC)
 FUTURE_TIME = datetime(2199, 1, 1, tzinfo=UTC)
 ONE_MINUTE = timedelta(minutes=1)

@@ -13,7 +13,7 @@ LAYERS = [
     {"routes", "sockets", "tasks", "video_consumer"},
     {"services"},
     {"unit_of_work"},
-    {"runtime"},
+    {"runtime", "resource_changes"},
     {"task_monitoring"},
     {"schemas", "gateways", "database", "socket_manager"},
     {"models", "keyed_hash", "phone_numbers"},

@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from app.models.user import User
 from app.unit_of_work import open_unit_of_work
+from tests.support.live_server import build_change_event
 
 
 async def run_example_task(unit_of_work, **arguments): ...
@@ -17,7 +18,7 @@ async def test_resource_changed_reaches_every_member_once(runtime, household, co
         unit_of_work.emit_resource_changed(household.group_id, "stories", "stories")
 
     for socket in sockets:
-        assert await socket.drain_events() == [("resource:changed", {"resource": "stories"})]
+        assert await socket.drain_events() == [build_change_event("stories")]
 
 
 async def test_resource_changed_skips_other_groups(runtime, household, owner, connect_socket):

@@ -9,11 +9,12 @@ from tests.support.filled_database import fill_every_table
 
 MODELS = [mapper.class_ for mapper in Base.registry.mappers]
 TABLES_BOUNDED_OTHERWISE = {
-    # They have at most one row for a deployment, group, member, story or phone number.
+    # They have at most one row for a deployment, group, member, story, resource or phone number.
     "deployments",
     "groups",
     "inboxes",
     "pairing_codes",
+    "resource_revisions",
     "senior_devices",
     "story_receipts",
     "withheld_numbers",

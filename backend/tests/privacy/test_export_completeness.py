@@ -32,6 +32,7 @@ UNEXPORTED_TABLES = {
     "idempotency_records",
     "pending_emails",
     "pending_erasures",
+    "resource_revisions",
     "withheld_numbers",
 }
 

@@ -1,17 +1,20 @@
 """What a workflow acts on: one seeded household, and the e-mail that the app sends."""
 
 import re
+from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from email.message import EmailMessage
 from typing import Any
 from uuid import uuid4
 
 from fastapi import FastAPI
-from httpx import ASGITransport, AsyncClient
+from httpx import ASGITransport, AsyncClient, Response
 
 from app.clock import get_current_time
 from dev.benchmarks.dataset import SeededHousehold
 from dev.household import raise_on_error
+
+ResponseHook = Callable[[Response], Awaitable[None]]
 
 
 class CodeRecorder:
@@ -42,13 +45,20 @@ class Scenario:
         self.relative_id = str(accounts["marc"].user_id)
         self.senior = accounts["rose"].client
         self.album_id = str(self.seeded.shared_album_id)
+        self._response_hooks: list[ResponseHook] = [raise_on_error]
+
+    def add_response_hook(self, hook: ResponseHook) -> None:
+        """Await hook after each response to the members, and to the clients built from now on."""
+        self._response_hooks.append(hook)
+        for client in (self.owner, self.relative, self.senior):
+            client.event_hooks["response"].append(hook)
 
     def build_client(self, token: str | None = None) -> AsyncClient:
         return AsyncClient(
             transport=ASGITransport(self.app),
             base_url=self.owner.base_url,
             headers={"Authorization": f"Bearer {token}"} if token else {},
-            event_hooks={"response": [raise_on_error]},
+            event_hooks={"response": self._response_hooks},
         )
 
 

@@ -4,10 +4,7 @@ from uuid import uuid4
 
 from tests.media.requests import fetch_items, fetch_json
 from tests.stories.requests import create_reaction, create_story, edit_story
-
-
-def build_change_event(story):
-    return ("resource:changed", {"resource": "stories", "rowId": story["id"]})
+from tests.support.live_server import build_change_event
 
 
 async def fetch_filtered_items(account, path, row):
@@ -26,7 +23,7 @@ async def test_story_edit_names_its_row(household, connect_socket):
 
     await edit_story(household.owner, story, title="Edited")
 
-    assert build_change_event(story) in await socket.drain_events()
+    assert build_change_event("stories", story["id"]) in await socket.drain_events()
 
 
 async def test_reaction_names_the_row_of_its_story(household, connect_socket):
@@ -35,7 +32,7 @@ async def test_reaction_names_the_row_of_its_story(household, connect_socket):
 
     await create_reaction(household.senior, story)
 
-    assert build_change_event(story) in await socket.drain_events()
+    assert build_change_event("stories", story["id"]) in await socket.drain_events()
 
 
 async def test_id_filter_lists_one_story(owner):

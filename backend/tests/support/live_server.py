@@ -2,6 +2,7 @@
 
 import asyncio
 from contextlib import asynccontextmanager
+from unittest.mock import ANY
 from uuid import uuid4
 
 import socketio
@@ -10,6 +11,12 @@ import uvicorn
 from tests.support.waiting import WAIT_TIMEOUT_SEC, wait_until
 
 BARRIER_EVENT = "test:barrier"
+
+
+def build_change_event(resource_name, row_id=None):
+    """Return the (name, payload) of a resource:changed event, with any revisions."""
+    payload = {"resource": resource_name, "revision": ANY, "previousRevision": ANY}
+    return "resource:changed", payload | ({"rowId": str(row_id)} if row_id else {})
 
 
 @asynccontextmanager

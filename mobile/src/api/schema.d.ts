@@ -104,6 +104,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/group/revisions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Revisions
+         * @description A resource's revision differs from an earlier one whenever its content does.
+         */
+        get: operations["get_revisions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/group/country": {
         parameters: {
             query?: never;
@@ -2788,6 +2808,16 @@ export interface components {
             /** Mediaids */
             mediaIds: string[];
         };
+        /** RevisionsRead */
+        RevisionsRead: {
+            /**
+             * Revisions
+             * @description By resource name. A resource that has never changed is absent.
+             */
+            revisions: {
+                [key: string]: number;
+            };
+        };
         /**
          * Role
          * @enum {string}
@@ -3749,6 +3779,35 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["GroupRead"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorRead"];
+                };
+            };
+        };
+    };
+    get_revisions: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RevisionsRead"];
                 };
             };
             /** @description Error */

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { createCachePersistence } from './cache/cachePersistence';
-import { refetchAllResources, refetchChangedResources } from './cache/refetchTriggers';
+import { refetchChangedResources } from './cache/refetchTriggers';
+import { createRevisionTracker } from './cache/revisionTracker';
 import { maintainConnection } from './connection';
 import { startMediaDownloader } from './media/mediaDownloader';
 import { startUploadSender } from './media/uploadSender';
@@ -26,12 +27,13 @@ export async function startSyncEngine(runtime, user) {
     startMediaDownloader(context),
   ];
 
+  const { checkRevisions, advanceRevision } = createRevisionTracker(context);
   const retryNow = () => workers.forEach((worker) => worker.retryNow());
 
   function syncNow() {
     runtime.rewriteFailedSlices();
     retryNow();
-    refetchAllResources(context);
+    checkRevisions();
   }
 
   const intervalId = setInterval(syncNow, SYNC_INTERVAL_MS);
@@ -39,9 +41,9 @@ export async function startSyncEngine(runtime, user) {
     if (appState === 'active') syncNow();
     if (appState === 'background') saveCache();
   });
-  refetchChangedResources(context);
+  refetchChangedResources(context, advanceRevision);
   maintainConnection(context, syncNow);
-  refetchAllResources(context);
+  checkRevisions();
 
   async function stop() {
     controller.abort();

@@ -35,6 +35,8 @@ const SERIES = {
   note: null,
   reminderMin: null,
   recurrence: 'weekly',
+  weekdays: null,
+  weekOfMonth: null,
   lastDate: null,
   exceptions: [],
 };

@@ -239,7 +239,7 @@ describe('token renewal', () => {
   test('a new token is renewed once when responses ask for it', async () => {
     const { server, tablet } = await launchTablet();
     const previousToken = getStoredToken(tablet);
-    for (const route of ['GET /me', 'GET /group', 'POST /auth/renew'])
+    for (const route of ['GET /group/revisions', 'POST /auth/renew'])
       tablet.addNextResponseHeaders(route, { 'Veranda-Renew-Token': 'true' });
 
     await advanceTime(2 * SYNC_INTERVAL_MS);

@@ -3,8 +3,15 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.routes.dependencies import CurrentMember, CurrentUnitOfWork
-from app.schemas.accounts.group import CountryWrite, DepartureRequest, GroupRead, OwnerWrite
+from app.schemas.accounts.group import (
+    CountryWrite,
+    DepartureRequest,
+    GroupRead,
+    OwnerWrite,
+    RevisionsRead,
+)
 from app.schemas.accounts.user import UserRead
+from app.services import revision_service
 from app.services.accounts import group_service, membership_service
 from app.services.accounts.account_read_service import build_group_read, build_user_read
 
@@ -14,6 +21,12 @@ router = APIRouter(tags=["group"])
 @router.get("/group")
 async def get_group(unit_of_work: CurrentUnitOfWork, member: CurrentMember) -> GroupRead:
     return await build_group_read(unit_of_work, member)
+
+
+@router.get("/group/revisions")
+async def get_revisions(unit_of_work: CurrentUnitOfWork, member: CurrentMember) -> RevisionsRead:
+    """A resource's revision differs from an earlier one whenever its content does."""
+    return RevisionsRead(revisions=await revision_service.get_revisions(unit_of_work, member.group))
 
 
 @router.put("/group/country", status_code=204)

@@ -31,6 +31,12 @@ class GroupRead(ApiModel):
     members: list[MemberRead] = Field(default_factory=list)
 
 
+class RevisionsRead(ApiModel):
+    revisions: dict[str, int] = Field(
+        description="By resource name. A resource that has never changed is absent."
+    )
+
+
 class CountryWrite(ApiModel):
     country: CountryCode
 

@@ -22,8 +22,6 @@ async def revoke_granted_access(unit_of_work: UnitOfWork, group_id: UUID, user_i
         .where(or_(Invite.sender_id == user_id, Invite.sender_id.is_(None)))
         .returning(Invite.email)
     )
-    for invitee_id in await session.scalars(
-        select(User.id).where(User.email.in_(invited_emails.all()))
-    ):
-        unit_of_work.emit_to_user(invitee_id, "resource:changed", {"resource": "receivedInvites"})
+    for invitee in await session.scalars(select(User).where(User.email.in_(invited_emails.all()))):
+        unit_of_work.emit_user_resource_changed(invitee, "receivedInvites")
     unit_of_work.emit_resource_changed(group_id, *UploadLink.resource_names, "sentInvites")

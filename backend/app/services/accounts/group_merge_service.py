@@ -18,6 +18,7 @@ from app.services.messages.number_withholding_service import (
     free_phone_number,
     move_withheld_numbers,
 )
+from app.services.revision_service import delete_revisions
 from app.unit_of_work import UnitOfWork
 
 # Two groups that are within their limits can always merge, but merges cannot add up without end.
@@ -42,6 +43,7 @@ async def merge_group(unit_of_work: UnitOfWork, source_group: Group, target_grou
     # subscription_id and phone_number are unique, so source_group is deleted before they move.
     await session.delete(source_group)
     await session.flush()
+    delete_revisions(unit_of_work, source_group.id)
 
     target_group.phone_number = target_group.phone_number or source_group.phone_number
     if source_group.has_active_plan:

@@ -16,6 +16,7 @@ from app.services.accounts.group_merge_service import merge_group
 from app.services.accounts.session_service import revoke_user_sessions
 from app.services.accounts.user_deletion_service import delete_user
 from app.services.exchange.exchange_erasure_service import end_member_exchange
+from app.services.revision_service import announce_membership_change
 from app.unit_of_work import UnitOfWork
 
 
@@ -140,4 +141,4 @@ async def _detach_member(unit_of_work: UnitOfWork, group: Group, user: User) -> 
         await adopt_owner_time_zone(unit_of_work, group)
     user.group_id = None
     user.is_paired = False
-    unit_of_work.emit_resource_changed(group.id, "group")
+    announce_membership_change(unit_of_work, group.id)

@@ -183,4 +183,4 @@ async def _delete_invite(unit_of_work: UnitOfWork, condition: ColumnElement[bool
 async def _emit_invite_changed(unit_of_work: UnitOfWork, invite: Invite) -> None:
     unit_of_work.emit_resource_changed(invite.group_id, "sentInvites")
     if invitee := await find_user_by_email(unit_of_work, invite.email):
-        unit_of_work.emit_to_user(invitee.id, "resource:changed", {"resource": "receivedInvites"})
+        unit_of_work.emit_user_resource_changed(invitee, "receivedInvites")

@@ -13,6 +13,7 @@ from app.services.accounts import group_service
 from app.services.accounts.access_service import Member, forbid_paired_device
 from app.services.media.media_service import lock_group_media
 from app.services.privacy.story_erasure_service import erase_authored_stories
+from app.services.revision_service import announce_membership_change
 from app.unit_of_work import UnitOfWork
 
 
@@ -52,7 +53,7 @@ async def transfer_ownership(unit_of_work: UnitOfWork, owner: Member, user_id: U
     owner.user.is_paired = owner.user.role is Role.SENIOR
     # The previous owner's codes could still displace the senior's device.
     await unit_of_work.session.execute(delete(PairingCode).filter_by(group_id=group.id))
-    unit_of_work.emit_resource_changed(group.id, "me", "group", "stories")
+    announce_membership_change(unit_of_work, group.id)
 
 
 def _forbid_owner(group: Group, user: User) -> None:

@@ -42,6 +42,6 @@ async def save_profile(unit_of_work: UnitOfWork, user: User, profile: ProfileWri
 
 def rename_user(unit_of_work: UnitOfWork, user: User, display_name: str) -> None:
     if user.group_id is not None and user.display_name not in (None, display_name):
-        # A story summary includes its author's name.
-        unit_of_work.emit_resource_changed(user.group_id, "stories")
+        # A story summary and a top story include their author's name.
+        unit_of_work.emit_resource_changed(user.group_id, "stories", "stats")
     user.display_name = display_name

@@ -82,6 +82,7 @@ async def _lock_own_device(unit_of_work: UnitOfWork, member: Member) -> SeniorDe
             overridden_settings={},
         )
         unit_of_work.session.add(device)
+        unit_of_work.emit_resource_changed(group.id, TODAY_RESOURCE_NAME)
     return device
 
 

@@ -5,14 +5,15 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 
 from app.models.accounts.invite import Invite
-from app.models.base import Base, GroupContent, GroupScoped
+from app.models.base import Base, GroupScoped
 from app.models.group import Group
 from app.models.media.upload_link import UploadLink
 from app.models.senior_device import SeniorDevice
 from app.models.stories.story_reaction import StoryReaction
 from app.models.user import User
 from app.schemas.senior_device import SettingValues
-from app.services.care.senior_device_service import RESOURCE_NAME, select_device
+from app.services.care.senior_device_service import select_device
+from app.services.revision_service import announce_membership_change
 from app.unit_of_work import UnitOfWork
 
 # These end with the user who made them: see departure_service.
@@ -24,6 +25,7 @@ async def hand_over_senior(unit_of_work: UnitOfWork, group: Group, successor: Us
     await _hand_over_device(unit_of_work, group, successor)
     if group.senior_user_id is not None:
         await _hand_over_rows(unit_of_work, group.id, group.senior_user_id, successor.id)
+    announce_membership_change(unit_of_work, group.id)
 
 
 async def _hand_over_device(unit_of_work: UnitOfWork, group: Group, successor: User) -> None:
@@ -40,7 +42,6 @@ async def _hand_over_device(unit_of_work: UnitOfWork, group: Group, successor: U
             .filter_by(group_id=successor.group_id, user_id=successor.id)
             .values(group_id=group.id)
         )
-    unit_of_work.emit_resource_changed(group.id, RESOURCE_NAME)
 
 
 async def _hand_over_rows(
@@ -66,5 +67,3 @@ async def _hand_over_rows(
                     .where(model.group_id == group_id, column == previous_id)
                     .values({column.key: successor_id})
                 )
-                if issubclass(model, GroupContent):
-                    unit_of_work.emit_resource_changed(group_id, *model.resource_names)

@@ -20,6 +20,7 @@ from app.services.exchange.exchange_erasure_service import end_member_exchange
 from app.services.media.erasure_service import enqueue_erasure
 from app.services.messages.number_withholding_service import free_phone_number
 from app.services.privacy.story_erasure_service import erase_authored_stories
+from app.services.revision_service import delete_revisions
 from app.unit_of_work import UnitOfWork
 
 
@@ -58,6 +59,7 @@ async def _delete_group(unit_of_work: UnitOfWork, group: Group) -> None:
     await enqueue_erasure(unit_of_work, storage_keys.all())
     await free_phone_number(unit_of_work, group)
     await _delete_idempotency_records(unit_of_work, group)
+    delete_revisions(unit_of_work, group.id)
     await unit_of_work.session.delete(group)
     await unit_of_work.session.flush()
 

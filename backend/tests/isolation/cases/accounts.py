@@ -31,6 +31,11 @@ async def revoke_own_other_sessions(scenario):
     return scenario.caller.owner.client.build_request("POST", "/auth/sign-out-others")
 
 
+@cases.register("GET /group/revisions", expected_status=200)
+async def read_own_revisions(scenario):
+    return scenario.caller.owner.client.build_request("GET", "/group/revisions")
+
+
 @cases.register("GET /me", expected_status=200)
 async def read_own_profile(scenario):
     return scenario.caller.owner.client.build_request("GET", "/me")

@@ -44,6 +44,7 @@ async def refetch_collections(scenario: Scenario) -> None:
 
 async def configure_device(scenario: Scenario) -> None:
     await scenario.senior.get("/health")
+    await scenario.senior.get("/group/revisions")
     await scenario.senior.get("/cities", params={"query": "Laval"})
     await scenario.senior.get("/cities/nearest", params=COORDINATES)
     await scenario.senior.get("/weather", params=COORDINATES)

@@ -5,6 +5,11 @@ async function fetchGroup(client) {
   return (await client.get('/group')).data;
 }
 
+/** @returns {Promise<Record<string, number>>} A resource that has never changed is absent. */
+export async function fetchRevisions(client) {
+  return (await client.get('/group/revisions')).data.revisions;
+}
+
 /** @returns {Promise<{code: string, expiresAt: string}>} */
 export async function createPairingCode(client, { displayName, language }) {
   return (await client.post('/group/pairing-codes', { displayName, language })).data;

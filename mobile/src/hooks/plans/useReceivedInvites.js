@@ -23,7 +23,7 @@ export function useReceivedInvites() {
     refetchInterval: status === 'enrolling' && ENROLMENT_REFETCH_INTERVAL_MS,
     // A link can name an invite that is newer than the cached list.
     refetchOnMount: 'always',
-    meta: { isEphemeral: true },
+    meta: { isEphemeral: true, hasRevision: true },
   });
   const invites = query.data ?? NO_INVITES;
   const markInvitesSeen = useCallback(() => {

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { SYNC_INTERVAL_MS } from '../../sync/syncEngine';
 
 /**
  * Returns refetchUnobserved(). Synchronization refetches only what a mounted component observes,
@@ -7,7 +8,8 @@ import { useQueryClient } from '@tanstack/react-query';
 export function useUnobservedRefetch() {
   const queryClient = useQueryClient();
   // A restored query has no queryFn until a render has asked for it.
-  const predicate = (query) => query.state.isInvalidated && Boolean(query.options.queryFn);
+  const predicate = (query) =>
+    query.isStaleByTime(SYNC_INTERVAL_MS) && Boolean(query.options.queryFn);
   return () =>
     queryClient.refetchQueries({ type: 'inactive', predicate }, { cancelRefetch: false });
 }

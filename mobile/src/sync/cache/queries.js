@@ -4,7 +4,7 @@ import { runOnAbort } from '../../utils/taskScheduling';
 
 const DETAIL_KEY = 'detail';
 
-/** Creates a client whose queries are refetched only by refetchTriggers.js. */
+/** Creates a client whose queries are refetched only by refetchTriggers.js and revisionTracker.js. */
 export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {

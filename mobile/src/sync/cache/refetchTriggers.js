@@ -2,18 +2,13 @@ import { isTransientError } from '../../api/ApiError';
 import { coalesceCalls, createRetryTimer } from '../../utils/taskScheduling';
 import { subscribeToSocketEvent } from '../connection';
 import { refreshRow } from './listUpdates';
-import {
-  isDetailQuery,
-  refreshQueries,
-  refreshResources,
-  subscribeToQueryActions,
-} from './queries';
+import { refreshResources, subscribeToQueryActions } from './queries';
 
 function hasTransientError({ state }) {
   return state.error !== null && isTransientError(state.error);
 }
 
-/** Returns reportChange(rowId). A burst of changes shares one further request. */
+/** Returns reportChange(rowId), which resolves after its refetch. A burst shares one request. */
 function createRefresher(context, resourceName) {
   // An element is undefined for a change that names no row.
   const changedRowIds = new Set();
@@ -26,16 +21,18 @@ function createRefresher(context, resourceName) {
   });
   return function reportChange(rowId) {
     changedRowIds.add(rowId);
-    requestRefresh();
+    return requestRefresh();
   };
 }
 
 /** Refetches the row or the whole resource that each `resource:changed` names. */
-export function refetchChangedResources(context) {
+export function refetchChangedResources(context, onChangeCached) {
   const refreshers = new Map();
-  subscribeToSocketEvent(context, 'resource:changed', ({ resource, rowId }) => {
+  subscribeToSocketEvent(context, 'resource:changed', async (change) => {
+    const { resource, rowId } = change;
     if (!refreshers.has(resource)) refreshers.set(resource, createRefresher(context, resource));
-    refreshers.get(resource)(rowId);
+    await refreshers.get(resource)(rowId);
+    onChangeCached(change);
   });
 }
 
@@ -51,9 +48,4 @@ export function refetchFailedQueries(context) {
   subscribeToQueryActions(context, 'error', (query) => {
     if (hasTransientError(query)) retryTimer.scheduleRetry();
   });
-}
-
-/** Refetches everything except details, which follow their summary's contentVersion. */
-export function refetchAllResources({ queryClient }) {
-  return refreshQueries(queryClient, { predicate: (query) => !isDetailQuery(query) });
 }

@@ -34,7 +34,8 @@ function watchProfile({ queryClient, client }, onProfile) {
   const controller = new AbortController();
   const context = { queryClient, signal: controller.signal };
   // The session slice persists the user, so the query is not persisted too.
-  const query = { ...buildProfileQuery(client), staleTime: 0, meta: { isEphemeral: true } };
+  const meta = { isEphemeral: true, hasRevision: true };
+  const query = { ...buildProfileQuery(client), staleTime: 0, meta };
 
   refetchFailedQueries(context);
   observeQuery(context, query, onProfile);
@@ -140,7 +141,8 @@ export function createSessionManager(runtime) {
       const renewedToken = await authApi.renewToken(client);
       await runInBackground(currentToken, () => storeToken(renewedToken));
     } catch (error) {
-      // currentToken stays valid, and the next profile fetch tries again.
+      // currentToken stays valid. The next revision check refetches the profile, which tries again.
+      queryClient.invalidateQueries({ queryKey: ['me'], refetchType: 'none' });
       logWarning('Renewing the token failed', error);
     } finally {
       isRenewing = false;

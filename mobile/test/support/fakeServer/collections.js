@@ -33,7 +33,7 @@ export function createCollection(server, { name, path }, buildRead = (row) => ro
     const version = (storedRow?.version ?? 0) + 1;
     const updatedAt = computeUpdatedAt(storedRow, server.getTimeMs());
     rowsById.set(id, { ...storedRow, updatedAt, ...fields, id, groupId, version });
-    server.emitToGroup(groupId, 'resource:changed', { resource: name, rowId: id });
+    server.notifyRowChange(groupId, name, id);
     return rowsById.get(id);
   }
 
@@ -42,7 +42,7 @@ export function createCollection(server, { name, path }, buildRead = (row) => ro
     if (!row) return;
     rowsById.delete(rowId);
     deletedIds.add(rowId);
-    server.emitToGroup(row.groupId, 'resource:changed', { resource: name, rowId });
+    server.notifyRowChange(row.groupId, name, rowId);
   }
 
   function requireVersion(row, baseVersion) {

@@ -192,6 +192,10 @@ export function addFactories(server) {
       ...fields,
     });
     server.emitToUser(user, 'notification:created', server.notifications[0]);
-    server.emitToUser(user, 'resource:changed', { resource: 'notifications' });
+    server.emitToUser(
+      user,
+      'resource:changed',
+      server.raiseRevision(user.groupId, 'notifications'),
+    );
   };
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addCallHandlers } from './calls';
 import { createDevice } from './device';
 import { addFactories } from './factories';
+import { addRevisions } from './revisions';
 import { createRouter, HttpError } from './router';
 import { addDefaultRoutes } from './routes';
 
@@ -91,13 +92,9 @@ export function createFakeServer() {
     emitToGroup(groupId, eventName, payload) {
       server.listMembers(groupId).forEach((user) => server.emitToUser(user, eventName, payload));
     },
-
-    notifyChange(groupId, ...resourceNames) {
-      for (const resource of resourceNames)
-        server.emitToGroup(groupId, 'resource:changed', { resource });
-    },
   };
 
+  addRevisions(server);
   addDefaultRoutes(server);
   addFactories(server);
   addCallHandlers(server);
