@@ -39,7 +39,7 @@ function ActionButton({
         label={label}
         aria-label={count > 0 ? `${label}, ${translate(countKey, { count })}` : label}
         onPress={() => openRoute(routeName)}
-        style={styles.button}
+        style={[styles.button, isTablet && styles.tabletButton]}
         {...buttonProps}
       />
       {count > 0 && (
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
   equalColumn: { flex: 1 },
   contentColumn: { flexGrow: 1, maxWidth: '100%' },
   button: { paddingHorizontal: BUTTON_PADDING },
+  tabletButton: { paddingVertical: spacing.sm },
   count: {
     position: 'absolute',
     top: -spacing.sm,

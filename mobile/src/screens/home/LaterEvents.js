@@ -10,7 +10,7 @@ import { describeOngoing, describeStart } from '../../utils/calendar/occurrenceT
 import { usePaneWidth } from './HomePane';
 
 // The size of a label's regular, secondary text relative to the bold body text that is estimated.
-const LABEL_WIDTH_RATIO = 0.85;
+const LABEL_WIDTH_RATIO = 0.83;
 // A wider label takes the width that it needs, and does not move the other rows' titles.
 const MAX_LABEL_COLUMN_FRACTION = 0.5;
 
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: spacing.sm,
+    columnGap: spacing.md,
   },
   text: { maxWidth: '100%' },
 });

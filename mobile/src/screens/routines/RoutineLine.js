@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { BasePressable, Icon, ScaledText } from '../../components';
+import { BasePressable, Icon, KeepTogetherView, ScaledText } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useRoutineLine } from '../../hooks/routines/useRoutineLine';
@@ -29,7 +29,7 @@ export default function RoutineLine({ variant = 'secondary', style }) {
     </>
   );
 
-  if (!line.onOpen) return <View style={lineStyle}>{content}</View>;
+  if (!line.onOpen) return <KeepTogetherView style={lineStyle}>{content}</KeepTogetherView>;
   return (
     <BasePressable
       label={line.text}

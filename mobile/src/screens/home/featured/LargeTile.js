@@ -25,6 +25,8 @@ const MIN_WIDTH_EM = { watchButton: 14, unstackedButton: 20, avatar: 22, sideCap
 // From this shape of the tile, portraits are shown at full height with the caption beside them.
 const MIN_SIDE_CAPTION_ASPECT_RATIO = 1.1;
 const SIDE_CAPTION_WIDTH_EM = 9;
+// Above this scale, a title larger than body text would leave the photo too little height.
+const MAX_LARGE_TITLE_TEXT_SCALE = 1.3;
 const BUTTON_ICON_WIDTH = 42;
 
 /** Returns the Watch button's props, or null where the title needs its space. */
@@ -52,7 +54,7 @@ export default function LargeTile({
   onWatch,
   ...pressableProps
 }) {
-  const { isTablet } = useLayout();
+  const { isTablet, textScale } = useLayout();
   const { em } = useHomeMetrics();
   const [tileSize, handleTileLayout] = useMeasuredSize();
   const [textSize, handleTextLayout] = useMeasuredSize();
@@ -75,7 +77,10 @@ export default function LargeTile({
     photos.length === 1 && tileSize.width > 0
       ? computeSlotSize(photos[0], tileSize).height
       : undefined;
-  const hasLargeTitle = (watchButton || isTablet) && !isLongTitle(story.title);
+  const hasLargeTitle =
+    (watchButton || isTablet) &&
+    textScale <= MAX_LARGE_TITLE_TEXT_SCALE &&
+    !isLongTitle(story.title);
 
   return (
     <SurfaceCard isPadded={false} onLayout={handleTileLayout} style={style}>
@@ -84,7 +89,7 @@ export default function LargeTile({
         style={[styles.growing, hasSideCaption && styles.row]}
         {...pressableProps}
       >
-        <KeepTogetherView
+        <View
           style={[
             styles.photo,
             { minHeight: minPhotoHeight, maxHeight: hasSideCaption ? undefined : maxPhotoHeight },
@@ -92,7 +97,7 @@ export default function LargeTile({
         >
           <TilePhotos storyId={story.id} photos={photos} style={styles.growing} />
           {isNew && <NewMark isOverlaid />}
-        </KeepTogetherView>
+        </View>
         <KeepTogetherView
           style={hasSideCaption ? { width: SIDE_CAPTION_WIDTH_EM * em } : styles.growing}
         >
