@@ -14,7 +14,7 @@ const LOCAL_MODULE_NAMES = {
   apple: ['backup-exclusion', 'call-capabilities', 'on-device-speech', 'screen-pinning'],
   android: ['home-app', 'ongoing-call', 'screen-pinning'],
 };
-const ENTITLEMENT_KEYS = ['aps-environment'];
+const ENTITLEMENT_KEYS = ['aps-environment', 'com.apple.security.application-groups'];
 const HERMESC_PATH = path.join(
   ROOT_DIRECTORY,
   'node_modules/hermes-compiler/hermesc',
@@ -91,6 +91,10 @@ function checkAndroidProject({ manifest }) {
   checkAndroidPermissions(manifest);
   const [application] = manifest.application;
   assert.equal(application.$['android:allowBackup'], 'false', 'android:allowBackup must be false');
+  assert(
+    JSON.stringify(application).includes('android.intent.action.SEND_MULTIPLE'),
+    'The application manifest accepts no shared photos',
+  );
   // The home activity is in modules/home-app, where it is disabled by default.
   assert(
     !JSON.stringify(application).includes('android.intent.category.HOME'),

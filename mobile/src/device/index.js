@@ -14,6 +14,7 @@ import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { permissions } from './permissions';
 import { gallery } from './photos/gallery';
+import { incomingShares } from './photos/incomingShares';
 import { mediaPicker } from './photos/mediaPicker';
 import { keyValueStorage, secureStorage } from './storage';
 import { createBacklight } from './system/backlight';
@@ -42,6 +43,7 @@ export function createDeviceServices(serverUrl) {
     homeApp,
     // expo-image stores each remote photo that it displays, outside the account's directory.
     imageCache: { clearCache: () => Image.clearDiskCache() },
+    incomingShares,
     keepAwake,
     keyValueStorage,
     localization,

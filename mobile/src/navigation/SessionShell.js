@@ -23,7 +23,7 @@ import {
   NotificationChannel,
   SeniorNotifications,
 } from './background/notifications';
-import { InviteRedirect, SetupRedirect } from './background/redirects';
+import { InviteRedirect, SetupRedirect, ShareRedirect } from './background/redirects';
 import {
   DeliveryReporter,
   DeviceReporter,
@@ -63,6 +63,7 @@ function BackgroundComponents() {
     <SeparateBoundaries>
       <SetupRedirect />
       <InviteRedirect />
+      <ShareRedirect />
       <AutoReturn />
       <SeniorInputLock />
       <PinCheckResolver />

@@ -11,7 +11,11 @@ import { createFilesStandIn } from './files';
 import { createNotificationsStandIn } from './notifications';
 import { createPermissionsStandIn } from './permissions';
 import { createPhoneCalendarStandIn } from './phoneCalendar';
-import { createMediaPickerStandIn, createPhotoSourceStandIn } from './photos';
+import {
+  createIncomingSharesStandIn,
+  createMediaPickerStandIn,
+  createPhotoSourceStandIn,
+} from './photos';
 import { ANDROID_MAX_VALUE_LENGTH, createStorageStandIn } from './storage';
 import {
   createBacklightStandIn,
@@ -58,6 +62,7 @@ export function createStandInServices(overrides) {
     files: createFilesStandIn(),
     homeApp: createHomeAppStandIn(),
     imageCache: { clearCache: async () => true },
+    incomingShares: createIncomingSharesStandIn(),
     keepAwake: createKeepAwakeStandIn(),
     keyValueStorage: createStorageStandIn({ maxValueLength: ANDROID_MAX_VALUE_LENGTH }),
     localization: createLocalizationStandIn(),

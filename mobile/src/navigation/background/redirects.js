@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useAppNavigation, useCurrentRoute } from '../../context/AppNavigationContext';
 import { useSession } from '../../context/SessionContext';
 import { useReceivedInvites } from '../../hooks/plans/useReceivedInvites';
+import { useIncomingShare } from '../../hooks/send/useIncomingShare';
 import { useDeviceSettings } from '../../hooks/settings/useDeviceSettings';
 
 /** Covers the senior's Home with the checklist until the setup is complete. */
@@ -30,5 +31,12 @@ export function InviteRedirect() {
     if (inviteId && isOnHome && !isSenior) openRoute('ReceivedInvite', { inviteId });
   }, [inviteId, isOnHome, isSenior, openRoute]);
 
+  return null;
+}
+
+/** Opens the Send screen with what another app shared. */
+export function ShareRedirect() {
+  const { openRoute } = useAppNavigation();
+  useIncomingShare((sharedContent) => openRoute('Send', { sharedContent }));
   return null;
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildPickedFiles, createMediaPickerStandIn } from '../../standIns';
 import { pressControl } from '../../support/controls';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderScreen } from '../../support/renderScreen';
@@ -29,4 +30,17 @@ test('an album that a story already follows is not offered again', async () => {
 
   await screen.findByText(/^The story “A day at the lake” shows this album/);
   expect(screen.queryByRole('button', { name: OFFER_NAME })).toBeNull();
+});
+
+test('the offer follows an upload to an empty album', async () => {
+  const server = createFakeServer();
+  const { owner } = server.addFamily();
+  const params = { albumId: server.addAlbum(owner).id };
+  const services = { mediaPicker: createMediaPickerStandIn({ pickedFiles: buildPickedFiles(2) }) };
+  await renderScreen({ server, user: owner, route: 'Upload', params, services });
+  await pressControl(/^Choose photos/);
+
+  await pressControl(OFFER_NAME);
+
+  await waitForStoredStory(server, { ...params, mode: 'album', slides: [{}, {}] });
 });

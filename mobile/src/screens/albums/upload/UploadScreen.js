@@ -10,6 +10,7 @@ import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 import { useKeyedState } from '../../../hooks/ui/useKeyedState';
 import { spacing } from '../../../theme';
 import OfflineBanner from '../../shared/OfflineBanner';
+import ShowAlbumCard from '../ShowAlbumCard';
 import AlbumField from './AlbumField';
 import OrphanedUploadsNotice from './OrphanedUploadsNotice';
 import UploadCell from './UploadCell';
@@ -81,6 +82,7 @@ export default function UploadScreen({ navigation, route }) {
       <OfflineBanner message={translate('albums.upload.offline')} />
       <OrphanedUploadsNotice albumId={albumId} />
       {hasUploads && <UploadSummary uploads={uploads} onRetry={retryUploads} />}
+      {hasUploads && <ShowAlbumCard albumId={albumId} />}
     </View>
   );
 
