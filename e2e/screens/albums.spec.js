@@ -214,6 +214,9 @@ test('Upload', async ({ createHousehold, openDevice, translate }) => {
   await albums.pressButton('common.close');
   await suspendRequests(page, ALBUM_MEDIA_URL);
   await albums.uploadFiles([...photos, ...photos], 'albums.upload.pickMore');
+  await expect(
+    page.getByText(translate('albums.upload.summary', { sentCount: 3, totalCount: 10 })),
+  ).toBeVisible();
   await captureScreenVariants(page, 'upload');
   await disconnectNetwork(page);
   await expect(page.getByText(translate('albums.upload.offline'))).toBeVisible();

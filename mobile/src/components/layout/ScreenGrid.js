@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { PaneLayoutProvider, useLayout } from '../../context/LayoutContext';
 import { spacing } from '../../theme';
 import { useBodyLayout } from './ScreenFrame';
@@ -12,16 +13,21 @@ const SHADOW_MARGIN = spacing.sm;
 
 /** A scrolling column at the side of a ScreenFrame's fixed body. */
 function SidePane({ width, children }) {
-  const { paddingBottom } = useBodyLayout().padding;
+  const {
+    padding: { paddingBottom },
+    keyboardOffset,
+  } = useBodyLayout();
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
+      bottomOffset={keyboardOffset}
+      keyboardShouldPersistTaps="handled"
       tabIndex={0}
       alwaysBounceVertical={false}
       style={[styles.pane, { width: width + 2 * SHADOW_MARGIN, marginBottom: -paddingBottom }]}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       <PaneLayoutProvider width={width + 2 * spacing.lg}>{children}</PaneLayoutProvider>
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 

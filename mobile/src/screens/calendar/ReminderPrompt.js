@@ -46,7 +46,7 @@ export default function ReminderPrompt({ occurrence, nowMs, hasMoved, onAcknowle
       <PromptLayout voiceHint={voiceHint} isListening={isListening} actions={actions}>
         <PromptSubject
           icon="notifications"
-          badge={hasMoved && { icon: 'swap-horizontal', label: movedText }}
+          badge={hasMoved && { icon: 'swap-horizontal', tone: 'warning', label: movedText }}
           caption={dayAndTime}
           title={title}
           note={note}

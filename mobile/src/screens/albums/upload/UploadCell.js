@@ -33,7 +33,7 @@ function ProgressOverlay({ upload, name, isOnline, onPress }) {
       onPress={onPress}
     >
       <View style={styles.marker}>
-        <IconTile size={36} {...MARKERS[phase]} />
+        <IconTile size={30} {...MARKERS[phase]} />
       </View>
       {phase === 'sending' && (
         <View aria-hidden style={[styles.bar, { backgroundColor: palette.cardBackground }]}>

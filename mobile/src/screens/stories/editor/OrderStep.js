@@ -72,6 +72,7 @@ export default function OrderStep({ followsAlbum, onClose }) {
         slideKey={item}
         index={firstIndex + index}
         size={tileSize}
+        hasMenuMarker={false}
         delayLongPress={DRAG_DELAY_MS}
         onLongPress={signalDragStart}
         onOpenSheet={setSheet}

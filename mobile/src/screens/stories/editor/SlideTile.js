@@ -9,7 +9,14 @@ import { radius, spacing } from '../../../theme';
 import MediaTile from '../../shared/MediaTile';
 
 /** A slide's numbered picture. It opens the slide's menu, and has its moves as screen-reader actions. */
-function SlideTile({ slideKey, index, size, onOpenSheet, ...pressableProps }) {
+function SlideTile({
+  slideKey,
+  index,
+  size,
+  hasMenuMarker = true,
+  onOpenSheet,
+  ...pressableProps
+}) {
   const { translate } = useLocale();
   const palette = usePalette();
   const { mediaItem, sourceItem } = useDraftSelector((draft) => draft.slidesByKey[slideKey]) ?? {};
@@ -35,9 +42,11 @@ function SlideTile({ slideKey, index, size, onOpenSheet, ...pressableProps }) {
             {String(number)}
           </ScaledText>
         </View>
-        <View style={[markerStyle, styles.menu]}>
-          <Icon name="ellipsis-horizontal" size={18} color="accentText" />
-        </View>
+        {hasMenuMarker && (
+          <View style={[markerStyle, styles.menu]}>
+            <Icon name="ellipsis-horizontal" size={18} color="accentText" />
+          </View>
+        )}
       </MediaTile>
     </BasePressable>
   );
@@ -48,13 +57,12 @@ export default memo(SlideTile);
 const styles = StyleSheet.create({
   marker: {
     position: 'absolute',
-    top: spacing.xs,
     minWidth: 28,
     minHeight: 28,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
   },
-  number: { left: spacing.xs, paddingHorizontal: spacing.sm },
-  menu: { right: spacing.xs },
+  number: { top: spacing.xs, left: spacing.xs, paddingHorizontal: spacing.sm },
+  menu: { top: spacing.xs, right: spacing.xs },
 });
