@@ -13,6 +13,7 @@ import messages from './en/messages';
 import myStories from './en/myStories';
 import noticeboard from './en/noticeboard';
 import notifications from './en/notifications';
+import phoneCalendar from './en/phoneCalendar';
 import photoFrame from './en/photoFrame';
 import plans from './en/plans';
 import player from './en/player';
@@ -42,6 +43,7 @@ export default {
   myStories,
   noticeboard,
   notifications,
+  phoneCalendar,
   photoFrame,
   plans,
   player,

@@ -13,6 +13,7 @@ import messages from './fr/messages';
 import myStories from './fr/myStories';
 import noticeboard from './fr/noticeboard';
 import notifications from './fr/notifications';
+import phoneCalendar from './fr/phoneCalendar';
 import photoFrame from './fr/photoFrame';
 import plans from './fr/plans';
 import player from './fr/player';
@@ -42,6 +43,7 @@ export default {
   myStories,
   noticeboard,
   notifications,
+  phoneCalendar,
   photoFrame,
   plans,
   player,

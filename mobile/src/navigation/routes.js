@@ -11,6 +11,7 @@ import UploadScreen from '../screens/albums/upload/UploadScreen';
 import AlbumItemScreen from '../screens/albums/viewer/AlbumItemScreen';
 import CalendarScreen from '../screens/calendar/CalendarScreen';
 import EventEditorScreen from '../screens/calendar/editor/EventEditorScreen';
+import PhoneCalendarScreen from '../screens/calendar/import/PhoneCalendarScreen';
 import PastEventsScreen from '../screens/calendar/PastEventsScreen';
 import ContactsScreen from '../screens/calls/contacts/ContactsScreen';
 import GuidedStoryPickerScreen from '../screens/calls/guided/GuidedStoryPickerScreen';
@@ -131,6 +132,7 @@ const ROUTES = [
 
   // The senior's day
   { name: 'MyWeek', component: MyWeekScreen },
+  { name: 'PhoneCalendar', component: PhoneCalendarScreen, autoReturn: 'editor' },
   { name: 'PastEvents', component: PastEventsScreen },
   { name: 'EventEditor', component: EventEditorScreen, autoReturn: 'editor' },
   { name: 'Noticeboard', component: NoticeboardScreen },

@@ -8,6 +8,7 @@ import { formatWallClockDate, getMonthStart } from '../../utils/calendar/wallClo
 import DayRoutinesRow from '../routines/DayRoutinesRow';
 import AgendaList from './AgendaList';
 import DayStrip from './DayStrip';
+import PhoneCalendarButton from './import/PhoneCalendarButton';
 import MonthSheet from './MonthSheet';
 
 export default function CalendarScreen() {
@@ -48,6 +49,7 @@ export default function CalendarScreen() {
       message={translate('calendar.empty.message')}
       action={{ ...addAction, label: translate('calendar.empty.action') }}
     >
+      <PhoneCalendarButton onPress={() => openRoute('PhoneCalendar')} />
       <Button
         variant="tinted"
         icon="checkmark-done"

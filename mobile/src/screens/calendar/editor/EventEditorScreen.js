@@ -17,6 +17,7 @@ import { getOccurrenceDetails } from '../../../utils/calendar/seriesEdits';
 import { convertToWallClock } from '../../../utils/calendar/wallClock';
 import EditorFrame from '../../editors/EditorFrame';
 import RoutineOffer from '../../routines/RoutineOffer';
+import PhoneCalendarButton from '../import/PhoneCalendarButton';
 import ExceptionList from './ExceptionList';
 import RecurrenceFields from './RecurrenceFields';
 import ReminderField from './ReminderField';
@@ -83,6 +84,9 @@ export default function EventEditorScreen({ navigation, route }) {
       )}
       {copiedEventId && (
         <Banner tone="accent" icon="copy" message={translate('calendar.editor.duplicating')} />
+      )}
+      {!event && !copiedEventId && (
+        <PhoneCalendarButton onPress={() => navigation.replace('PhoneCalendar')} />
       )}
       <FormTextField
         control={control}

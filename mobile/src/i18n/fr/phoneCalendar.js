@@ -1,0 +1,36 @@
+export default {
+  open: 'Ajouter depuis l’agenda de ce téléphone',
+  title: 'Agenda du téléphone',
+  permissionTitle: 'Copier depuis votre agenda',
+  permissionMessage:
+    'Veranda affiche vos prochains événements et anniversaires. Seuls le titre, l’heure et la répétition de ceux que vous cochez quittent ce téléphone.',
+  deniedTitle: 'L’accès à l’agenda est désactivé',
+  deniedMessage: 'Autorisez Veranda à lire votre agenda dans les réglages de ce téléphone.',
+  categories: { events: 'Événements', birthdays: 'Anniversaires' },
+  empty: {
+    events: 'L’agenda de ce téléphone n’a aucun événement dans l’année à venir.',
+    birthdays: 'L’agenda de ce téléphone n’a aucun anniversaire.',
+  },
+  statuses: {
+    copied: 'Déjà dans Veranda.',
+    changed: 'Diffère de celui de Veranda. Cochez pour le mettre à jour.',
+  },
+  truncated: 'Veranda peut suivre ses dates jusqu’au {{date}}.',
+  unsupported: 'Copie impossible\u00A0: Veranda ne gère pas cette répétition ({{rule}}).',
+  rules: {
+    daily: { one: 'certains jours', other: 'tous les {{count}} jours' },
+    weekly: { one: 'certaines dates de chaque semaine', other: 'toutes les {{count}} semaines' },
+    monthly: { one: 'certaines dates de chaque mois', other: 'tous les {{count}} mois' },
+    yearly: { one: 'certaines dates de chaque année', other: 'tous les {{count}} ans' },
+    other: 'plusieurs fois par jour',
+  },
+  copy: {
+    zero: 'Cochez quoi copier',
+    one: 'Copier 1 événement',
+    other: 'Copier {{count}} événements',
+  },
+  copied: { one: '1 événement copié', other: '{{count}} événements copiés' },
+  errors: {
+    phone_calendar_unavailable: 'Impossible de lire l’agenda de ce téléphone. Veuillez réessayer.',
+  },
+};

@@ -1,0 +1,88 @@
+// Relates the entries of a phone's calendar to the group's events.
+import { pickKeys } from '../../objectKeys';
+import { DEFAULT_REMINDER_MIN } from '../eventForm';
+import { findEventStart, listOccurrences } from '../occurrences';
+import { normalizeReminderMin } from '../reminders';
+import { getOccurrenceDetails } from '../seriesEdits';
+import { parseWallClock } from '../wallClock';
+import { YEAR_MS } from './seriesMatch';
+
+const RULE_FIELDS = ['allDay', 'recurrence', 'weekdays', 'weekOfMonth'];
+
+function normalizeTitle(title) {
+  return title.normalize().toLowerCase();
+}
+
+/**
+ * Returns the event that entry was copied to: the one that this device recorded in eventIds, or
+ * else one with its title at its next time, which another phone copied or a member typed.
+ * @param {Object<string, string>} eventIds By sourceId.
+ */
+export function findCopy({ sourceId, next, fields }, events, eventIds) {
+  const isRepeating = Boolean(fields?.recurrence);
+  const title = normalizeTitle(next.title);
+  const isSameEvent = (event) =>
+    // Updating a series from one of its dates would delete the others.
+    (isRepeating || !event.recurrence) &&
+    normalizeTitle(event.title) === title &&
+    listOccurrences([event], { afterMs: next.startMs - 1, beforeMs: next.startMs + 1 }).some(
+      ({ startMs }) => startMs === next.startMs,
+    );
+  return events.find(({ id }) => id === eventIds[sourceId]) ?? events.find(isSameEvent);
+}
+
+function describeComingYear(event, nowMs) {
+  const occurrences = listOccurrences([event], { afterMs: nowMs, beforeMs: nowMs + YEAR_MS });
+  return JSON.stringify([
+    event.recurrence ?? null,
+    occurrences.map(({ title, startMs, endMs }) => [title, startMs, endMs]),
+  ]);
+}
+
+/**
+ * @param {import('./phoneEntries').PhoneEntry} entry
+ * @returns {'unsupported'|'new'|'copied'|'changed'} `changed` when copy differs in the coming year.
+ */
+export function getCopyStatus({ fields }, copy, nowMs) {
+  if (!fields) return 'unsupported';
+  if (!copy) return 'new';
+  return describeComingYear(fields, nowMs) === describeComingYear(copy, nowMs)
+    ? 'copied'
+    : 'changed';
+}
+
+/** Returns whether fields continue the series copy, whose past dates can then stay. */
+function continuesSeries(copy, fields) {
+  const getDuration = ({ start, end }) => parseWallClock(end) - parseWallClock(start);
+  const startMs = parseWallClock(fields.start);
+  return (
+    RULE_FIELDS.every((name) => String(copy[name]) === String(fields[name])) &&
+    getDuration(copy) === getDuration(fields) &&
+    findEventStart(copy, startMs) === startMs
+  );
+}
+
+/** Returns the row to save for fields. An existing copy keeps its notes, reminders and past dates. */
+export function buildCopy(fields, copy) {
+  const defaults = { note: null, reminderMin: fields.allDay ? null : DEFAULT_REMINDER_MIN };
+  function getOwnFields(details) {
+    const { note, reminderMin } = details ?? defaults;
+    return { note, reminderMin: normalizeReminderMin(reminderMin, fields.allDay) };
+  }
+  const exceptions = fields.exceptions.map(({ date, override }) => ({
+    date,
+    override: override && {
+      ...getOwnFields(copy && getOccurrenceDetails(copy, date)),
+      ...override,
+    },
+  }));
+  const row = { ...copy, ...fields, ...getOwnFields(copy), exceptions };
+  if (!copy || !continuesSeries(copy, fields)) return row;
+
+  const pastExceptions = copy.exceptions.filter(({ date }) => date < fields.start.slice(0, 10));
+  return {
+    ...row,
+    ...pickKeys(copy, ['start', 'end']),
+    exceptions: [...pastExceptions, ...exceptions],
+  };
+}
