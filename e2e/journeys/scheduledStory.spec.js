@@ -108,14 +108,15 @@ test('a recorded story plays on schedule offline, and the family sees the play a
     const { audioPlayer } = globalThis.verandaStandIns;
     return audioPlayer.playedUris.length > 0 && !audioPlayer.isPlaying();
   });
-  await advanceUntilVisible(page.getByText('3 of 3'));
+  await advanceUntilVisible(page.getByText('Answer Claire?'));
   await tapButton(page, 'I love it');
   await advanceUntilVisible(page.getByRole('button', { name: story.title }));
   // The first caption is absent, because its recording played.
   const [, ...narrations] = await listUtterances(page);
-  expect(narrations.map(({ text }) => text)).toEqual(
-    story.slides.slice(1).map(({ caption }) => caption),
-  );
+  expect(narrations.slice(0, 3).map(({ text }) => text)).toEqual([
+    ...story.slides.slice(1).map(({ caption }) => caption),
+    'Answer Claire?',
+  ]);
 
   await reconnectNetwork(page);
   await editor.openList();

@@ -1,4 +1,5 @@
 import { tapButton } from '../support/controls.js';
+import { createPhotoStory } from '../support/photoFrame.js';
 import {
   advanceToSchedule,
   getScheduleTime,
@@ -15,8 +16,9 @@ import {
   captureAfterText,
   captureScreen,
   captureScreenVariants,
+  captureSeniorScreen,
 } from '../support/screenCapture.js';
-import { expect, test } from '../support/screenFixtures.js';
+import { expect, LONG_WORD_TITLE, SENIOR_TAG, test } from '../support/screenFixtures.js';
 import { dragTouch } from '../support/touch.js';
 
 test('story player', async ({ createHousehold, openDevice, translate }) => {
@@ -38,12 +40,37 @@ test('story player', async ({ createHousehold, openDevice, translate }) => {
   await expect(page.getByText(narration.trim())).toBeVisible();
   await captureScreenVariants(page, 'player-long-narration');
 
-  await tapButton(page, translate('player.sendReaction'));
-  await captureScreen(page, 'player-reaction-sent');
-
   await claire.api.delete(`/stories/${story.id}`);
   await expect(page.getByText(translate('player.deleted.title'))).toBeVisible();
   await captureScreen(page, 'player-deleted');
+});
+
+test('long story', SENIOR_TAG, async ({ createHousehold, openDevice, translate }) => {
+  const { claire, rose } = await createHousehold({ demoData: ['profiles', 'stories'] });
+  const story = await keepNewestStory(claire);
+  const slides = [...story.slides, ...story.slides, ...story.slides];
+  await updateStory(claire, story, { title: LONG_WORD_TITLE, slides });
+  const page = await openDevice({ account: rose });
+  await openFeaturedStory(page, { title: LONG_WORD_TITLE });
+  await captureSeniorScreen(page, 'player-opening');
+
+  await tapButton(page, translate('common.next'));
+  await tapButton(page, translate('common.next'));
+  await captureSeniorScreen(page, 'player-midway');
+
+  await tapButton(page, translate('common.home'));
+  await openFeaturedStory(page, { title: LONG_WORD_TITLE });
+  await captureSeniorScreen(page, 'player-resume');
+  await captureScreenVariants(page, 'player-resume');
+});
+
+test('story of one photo', SENIOR_TAG, async ({ createHousehold, openDevice }) => {
+  const { claire, rose } = await createHousehold({ demoData: ['profiles'] });
+  const photo = { photoName: 'family', isPortrait: true, caption: 'All three of us, at last.' };
+  const story = await createPhotoStory(claire, LONG_WORD_TITLE, [photo]);
+  const page = await openDevice({ account: rose });
+  await openFeaturedStory(page, story);
+  await captureSeniorScreen(page, 'player-one-photo');
 });
 
 test('story that has not arrived', async ({ createHousehold, openDevice, translate }) => {

@@ -82,7 +82,6 @@ export function useStoryPlayback({
 
   return {
     slideIndex,
-    isLastSlide,
     isRunning,
     isSpeaking: narration.isSpeaking,
     canPause:

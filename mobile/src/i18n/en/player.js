@@ -12,9 +12,8 @@ export default {
   captionMore: 'More',
   captionStart: 'Top',
   sender: 'From {{name}}',
-  resume: { question: 'Go on from this photo?', accept: 'Go on', restart: 'Start over' },
-  sendReaction: 'I love it',
-  reactionSent: 'Heart sent',
+  resume: { question: 'Go on from this photo?', accept: 'Go on', restart: 'Restart' },
+  answer: 'Answer',
   photoUnavailable: 'This photo isn’t here yet.',
   videoUnavailable: 'This video can’t play right now.',
   notReady: {

@@ -17,8 +17,7 @@ export default {
     accept: 'Reprendre',
     restart: 'Du début',
   },
-  sendReaction: 'J’adore',
-  reactionSent: 'Cœur envoyé',
+  answer: 'Répondre',
   photoUnavailable: 'Cette photo n’est pas encore arrivée.',
   videoUnavailable: 'Cette vidéo ne peut pas être lue pour le moment.',
   notReady: {

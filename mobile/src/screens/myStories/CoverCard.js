@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ScaledText, SurfaceCard } from '../../components';
+import { NewMark, ScaledText, SurfaceCard } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { spacing } from '../../theme';
@@ -12,8 +12,8 @@ const MAX_TEXT_SCALES = { regular: 1.6, compact: 1.2 };
 const BORDER_WIDTH = 1;
 
 /** A story's cover above its title, author and day, in a card of the given size. */
-export default function CoverCard({ story, size, now, onPress }) {
-  const { formatPastDay } = useLocale();
+export default function CoverCard({ story, isNew, size, now, onPress }) {
+  const { translate, formatPastDay } = useLocale();
   const { isShort, sizeClass } = useLayout();
   const hasLongTitle = isLongTitle(story.title);
   const isCompact = hasLongTitle || isShort || sizeClass === 'compact';
@@ -25,12 +25,16 @@ export default function CoverCard({ story, size, now, onPress }) {
 
   return (
     <SurfaceCard
-      label={[story.title, ...bylineParts].join(', ')}
+      label={[story.title, ...bylineParts, isNew && translate('common.new')]
+        .filter(Boolean)
+        .join(', ')}
       isPadded={false}
       onPress={onPress}
       style={size}
     >
-      <CoverPhoto mediaItem={story.cover} rendition="poster" style={styles.cover} />
+      <CoverPhoto mediaItem={story.cover} rendition="poster" style={styles.cover}>
+        {isNew && <NewMark isOverlaid />}
+      </CoverPhoto>
       <View style={styles.text}>
         <ScaledText
           variant={hasLongTitle ? 'secondary' : 'subheading'}

@@ -4,6 +4,7 @@ import { EmptyState, QueryState, ScaledText, ScreenFrame } from '../../component
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
+import { useUnseenStoryIds } from '../../hooks/exchange/useUnseenStoryIds';
 import { useStories } from '../../hooks/stories/useStories';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
@@ -31,6 +32,7 @@ export default function MyStoriesScreen() {
   const now = useCurrentMinute();
   const { stories: summaries, isLoading } = useStories();
   const stories = useMemo(() => listNewestSentFirst(summaries), [summaries]);
+  const unseenStoryIds = useUnseenStoryIds();
   const [measuredSize, handleLayout] = useMeasuredSize();
   // The index of a story, not of a page, so that the story stays in view after a rotation.
   const [selectedIndex, setSelectedIndex] = useState(null);
@@ -78,6 +80,7 @@ export default function MyStoriesScreen() {
                 <CoverCard
                   key={story.id}
                   story={story}
+                  isNew={unseenStoryIds.has(story.id)}
                   size={cardSize}
                   now={now}
                   onPress={() => openRoute('StoryPlayer', { storyId: story.id, trigger: 'manual' })}

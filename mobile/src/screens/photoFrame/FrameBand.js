@@ -10,7 +10,7 @@ import { radius, spacing } from '../../theme';
 import { describeOccurrence } from '../../utils/calendar/occurrenceText';
 import { isLongTitle } from '../../utils/home/isLongTitle';
 import { shortenText } from '../../utils/text';
-import PhotoCredit, { getCreditText, useBandTextProps } from './PhotoCredit';
+import PhotoCredit, { useBandTextProps } from './PhotoCredit';
 
 const MAX_EVENT_TITLE_LENGTH = 48;
 const MAX_INLINE_CREDIT_SCALE = 1.2;
@@ -59,26 +59,22 @@ function NextEvent({ maxWidth }) {
   );
 }
 
-/** The time, the day, the next event, and the caption and sender of each of photos. */
+/** The time, the day, the next event, and the caption and sender of photos. */
 export default function FrameBand({ photos }) {
   const palette = usePalette();
   const { isLandscape, isShort, isTablet, textScale } = useLayout();
   const { bottom, horizontal, contentWidth } = useScreenInsets();
-  const hasInlineCredit =
-    isLandscape &&
-    photos.length === 1 &&
-    !isLongTitle(getCreditText(photos[0])) &&
-    (isShort || textScale <= MAX_INLINE_CREDIT_SCALE);
+  const hasInlineCredit = isLandscape && (isShort || textScale <= MAX_INLINE_CREDIT_SCALE);
   const isColumn = !isLandscape && !isTablet;
   const eventRow = (hasInlineCredit && 'withCredit') || (isColumn ? 'alone' : 'withClock');
-  const credits = photos.map((photo) => <PhotoCredit key={photo.mediaItem.id} photo={photo} />);
+  const credit = <PhotoCredit photos={photos} />;
   const gap = isTablet ? spacing.lg : spacing.sm;
 
   return (
     <View style={{ gap, paddingTop: gap, paddingBottom: bottom, paddingHorizontal: horizontal }}>
       {!hasInlineCredit && (
         <>
-          <View style={styles.row}>{credits}</View>
+          <View style={styles.row}>{credit}</View>
           <View style={[styles.rule, { backgroundColor: palette.divider }]} />
         </>
       )}
@@ -87,7 +83,7 @@ export default function FrameBand({ photos }) {
         {hasInlineCredit && (
           <>
             <View style={[styles.divider, { backgroundColor: palette.divider }]} />
-            {credits}
+            {credit}
           </>
         )}
         <NextEvent maxWidth={contentWidth * EVENT_WIDTH_RATIOS[eventRow]} />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScaledText } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
-import { useStoryAuthor } from '../../hooks/stories/useStoryAuthor';
+import { useGroup } from '../../hooks/account/useGroup';
 import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { spacing } from '../../theme';
@@ -12,7 +12,9 @@ import { getSentDate } from '../../utils/stories/getSentDate';
 import { shortenText } from '../../utils/text';
 import MemberAvatar from '../shared/MemberAvatar';
 
-const MAX_CAPTION_LENGTH = 110;
+const MAX_CAPTION_LENGTHS = { regular: 100, compact: 64 };
+
+const listUnique = (values) => [...new Set(values)];
 
 /** Returns the ScaledText props of the band, whose text takes its space from the photo. */
 export function useBandTextProps() {
@@ -26,25 +28,37 @@ export function useBandTextProps() {
   };
 }
 
-export function getCreditText({ caption, story }) {
-  return shortenText(caption || story.title, MAX_CAPTION_LENGTH);
+/** Returns the photos' captions, one line each from left to right, or else their stories' titles. */
+function describePhotos(photos, maxLength) {
+  const isOneStory = photos.every(({ story }) => story === photos[0].story);
+  const captionedPhotos = photos.filter(({ caption }) => caption);
+  const describedPhotos = isOneStory && captionedPhotos.length > 0 ? captionedPhotos : photos;
+  const texts = listUnique(describedPhotos.map(({ caption, story }) => caption || story.title));
+  return texts.map((text) => shortenText(text, maxLength / texts.length)).join('\n');
 }
 
-/** A photo's caption, or else its story's title, with who sent it and when it was taken or sent. */
-export default function PhotoCredit({ photo }) {
-  const { mediaItem, story } = photo;
+function getPhotoDate({ mediaItem, story }) {
+  return mediaItem.takenAt ? parseISO(mediaItem.takenAt) : getSentDate(story);
+}
+
+/** The caption of one or two photos, who sent them and, if they share it, their day. */
+export default function PhotoCredit({ photos }) {
   const { translate, formatPastDay } = useLocale();
-  const { isShort, isTablet } = useLayout();
+  const { isShort, isTablet, sizeClass } = useLayout();
+  const { findMember } = useGroup();
   const textProps = useBandTextProps();
-  const author = useStoryAuthor(story);
   const now = useCurrentMinute();
   const [{ width }, handleLayout] = useMeasuredSize();
-  const text = getCreditText(photo);
-  const date = mediaItem.takenAt ? parseISO(mediaItem.takenAt) : getSentDate(story);
+  const isCompact = isShort || sizeClass === 'compact';
+  const text = describePhotos(photos, MAX_CAPTION_LENGTHS[isCompact ? 'compact' : 'regular']);
+  const names = listUnique(photos.map(({ story }) => story.authorName));
+  const days = listUnique(photos.map((photo) => formatPastDay(getPhotoDate(photo), now)));
+  const author = names.length === 1 && findMember(photos[0].story.authorId);
+  const sender = translate('player.sender', { name: names.join(', ') });
 
   return (
     <View accessible style={styles.credit}>
-      {!isShort && <MemberAvatar member={author} size={isTablet ? 68 : 48} />}
+      {author && !isCompact && <MemberAvatar member={author} size={isTablet ? 68 : 48} />}
       <View onLayout={handleLayout} style={styles.text}>
         <ScaledText
           {...textProps[isLongTitle(text) ? 'longPrimary' : 'primary']}
@@ -53,7 +67,7 @@ export default function PhotoCredit({ photo }) {
           {text}
         </ScaledText>
         <ScaledText {...textProps.secondary} color="secondaryText" availableWidth={width}>
-          {`${translate('player.sender', { name: author.displayName })} · ${formatPastDay(date, now)}`}
+          {days.length === 1 ? `${sender} · ${days[0]}` : sender}
         </ScaledText>
       </View>
     </View>

@@ -51,6 +51,7 @@ function ZoomButton({ isZoomed, exitLabel, onPress }) {
  * @param {ReactNode} props.exitButton The top left corner.
  * @param {string} [props.exitLabel] The label of exitButton, unless it is Home.
  * @param {ReactNode} [props.middleButton] A PlayerButton between Back and Next.
+ * @param {ReactNode} [props.heading] Shown above the caption.
  * @param {ReactNode} [props.caption] A CaptionPanel.
  * @param {ReactNode} [props.callToAction] Shown between the caption and the buttons.
  * @param {ReactNode} [props.children] Drawn above the photo, inside its frame.
@@ -66,6 +67,7 @@ export default function PlayerLayout({
   exitButton,
   exitLabel,
   middleButton,
+  heading,
   caption,
   callToAction,
   children,
@@ -91,6 +93,7 @@ export default function PlayerLayout({
   }
 
   const controlProps = {
+    heading,
     caption,
     callToAction,
     middleButton,

@@ -42,7 +42,7 @@ export default function ResumeOffer({
         <CoverPhoto
           mediaItem={slides[resumeIndex].mediaItem}
           rendition="poster"
-          style={styles.photo}
+          style={[styles.photo, isLandscape && { maxHeight: contentWidth - paneWidth }]}
         />
       </View>
       <PaneLayoutProvider width={isLandscape ? paneWidth : width}>
@@ -70,7 +70,7 @@ export default function ResumeOffer({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xl },
   photoPane: { flex: 1, gap: spacing.md },
-  photo: { flex: 1, borderRadius: radius.card },
+  photo: { flex: 1, marginVertical: 'auto', borderRadius: radius.card },
   answerPane: { justifyContent: 'center', gap: spacing.md },
   tabletPane: { gap: spacing.xl },
 });

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useLocale } from '../../context/LocaleContext';
-import { useSession } from '../../context/SessionContext';
 import { useIsSuspended } from '../../hooks/narration/useIsSuspended';
 import { usePlayerMetrics } from '../../hooks/player/usePlayerMetrics';
 import { useStoryPlayback } from '../../hooks/player/useStoryPlayback';
@@ -13,11 +12,18 @@ import { selectNarration } from '../../utils/player/slides';
 import { MIN_INTENDED_ZOOM } from '../../utils/player/viewport';
 import CaptionPanel from './controls/CaptionPanel';
 import PlayerButton from './controls/PlayerButton';
-import ReactionButton from './controls/ReactionButton';
 import StoryHeading from './controls/StoryHeading';
 import ToolButton from './controls/ToolButton';
 import PlayerLayout from './PlayerLayout';
 import PlayTracker from './PlayTracker';
+
+/** Returns the button that leaves the last slide. A single slide needs one only to be answered. */
+function selectFinishButton({ hasAnswerPage, isSingleSlide }) {
+  if (isSingleSlide) return hasAnswerPage && { icon: 'heart', labelKey: 'player.answer' };
+  return hasAnswerPage
+    ? { icon: 'chevron-forward', labelKey: 'common.next' }
+    : { icon: 'checkmark', labelKey: 'player.finish' };
+}
 
 /**
  * Plays the non-empty slides of story from startIndex, and logs the play if it has a trigger.
@@ -29,12 +35,12 @@ export default function StoryPlayback({
   startIndex,
   trigger,
   startsInAutoplay,
+  hasAnswerPage,
   exitButton,
   onFinish,
   onLeave,
 }) {
   const { translate } = useLocale();
-  const { isSenior } = useSession();
   const { isNarrow } = usePlayerMetrics();
   const author = useStoryAuthor(story);
   const isFocused = useIsFocused();
@@ -47,9 +53,11 @@ export default function StoryPlayback({
     isSuspended,
     onFinish,
   });
-  const { slideIndex, isLastSlide, isRunning, isSpeaking, canPause } = playback;
+  const { slideIndex, isRunning, isSpeaking, canPause } = playback;
   const { text, recording } = selectNarration(story, slides[slideIndex]);
   const isSingleSlide = slides.length === 1;
+  const finishButton = selectFinishButton({ hasAnswerPage, isSingleSlide });
+  const hasHeading = slideIndex === 0;
   const position = translate('player.position', { number: slideIndex + 1, total: slides.length });
 
   useKeepAwake('story-player', isRunning);
@@ -67,7 +75,6 @@ export default function StoryPlayback({
       onPress={canPause ? playback.pausePlayback : playback.startAutoplay}
     />
   );
-  const canReact = Boolean(trigger) && isSenior && isLastSlide;
 
   return (
     <>
@@ -75,22 +82,24 @@ export default function StoryPlayback({
       <PlayerLayout
         slides={slides}
         slideIndex={slideIndex}
-        finishButton={!isSingleSlide && { icon: 'checkmark', label: translate('player.finish') }}
+        finishButton={
+          finishButton && { icon: finishButton.icon, label: translate(finishButton.labelKey) }
+        }
         onStep={playback.moveBySteps}
         onViewportChange={({ zoom }) => playback.setIsZoomed(zoom >= MIN_INTENDED_ZOOM)}
         video={playback.video}
         exitButton={exitButton}
         middleButton={!isPlayTool && playButton}
+        heading={hasHeading && <StoryHeading story={story} />}
         caption={
           <CaptionPanel
             author={author}
-            heading={slideIndex === 0 && <StoryHeading story={story} />}
+            isAuthorNamed={hasHeading}
             text={text}
             narrationMs={isSpeaking ? estimateNarrationMs({ text, recording }) : null}
             tools={isPlayTool && playButton}
           />
         }
-        callToAction={canReact && <ReactionButton storyId={story.id} />}
       />
     </>
   );

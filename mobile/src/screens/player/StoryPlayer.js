@@ -9,9 +9,16 @@ import StorySequence from './StorySequence';
 
 /**
  * Plays story, or shows fallback while story is null. It exits to Home with exitsToHome, and
- * otherwise to the previous screen. The remaining props go to StorySequence.
+ * otherwise to the previous screen. The optional onFinish replaces the exit at the story's end.
+ * The remaining props go to StorySequence.
  */
-export default function StoryPlayer({ story, fallback, exitsToHome = false, ...playbackProps }) {
+export default function StoryPlayer({
+  story,
+  fallback,
+  exitsToHome = false,
+  onFinish,
+  ...playbackProps
+}) {
   const { translate } = useLocale();
   const navigation = useNavigation();
   const { returnHome } = useAppNavigation();
@@ -31,7 +38,7 @@ export default function StoryPlayer({ story, fallback, exitsToHome = false, ...p
           story={story}
           slides={slides}
           exitButton={exitButton}
-          onExit={exitPlayer}
+          onFinish={onFinish ?? exitPlayer}
           {...playbackProps}
         />
       ) : (

@@ -21,13 +21,19 @@ function StoryFallback({ isDeleted, error, onRetry }) {
   return <ErrorState error={error} onRetry={onRetry} />;
 }
 
-/** Route params: `{storyId, trigger, autoplay?}`. trigger is the PlayLog's. */
-export default function StoryPlayerScreen({ route }) {
-  const { storyId, trigger = 'manual', autoplay = false } = route.params;
+/**
+ * Route params: `{storyId, trigger, autoplay?, nextStoryIds?}`. trigger is the PlayLog's. The
+ * stories of nextStoryIds follow when this one has finished.
+ */
+export default function StoryPlayerScreen({ route, navigation }) {
+  const { storyId, trigger = 'manual', autoplay = false, nextStoryIds = [] } = route.params;
   const { isSenior } = useSession();
   const { simpleMode } = useDeviceSettings().settings;
   const { story, error, refetch } = useStory(storyId);
   const isDeleted = useIsStoryDeleted(storyId);
+  const [nextStoryId, ...laterStoryIds] = nextStoryIds;
+  const openNextStory = () =>
+    navigation.setParams({ storyId: nextStoryId, nextStoryIds: laterStoryIds });
 
   return (
     <StoryPlayer
@@ -36,6 +42,7 @@ export default function StoryPlayerScreen({ route }) {
       exitsToHome={isSenior || trigger !== 'manual'}
       trigger={trigger}
       startsInAutoplay={autoplay || simpleMode}
+      onFinish={nextStoryId && openNextStory}
     />
   );
 }

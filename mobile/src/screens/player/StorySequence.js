@@ -1,20 +1,28 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useActivity } from '../../context/ActivityContext';
+import { useSession } from '../../context/SessionContext';
+import { useReplyRecipient } from '../../hooks/exchange/useReplyRecipient';
 import { useResumePosition } from '../../hooks/player/useResumePosition';
+import AnswerPage from '../replies/AnswerPage';
 import ResumeOffer from './ResumeOffer';
 import StoryPlayback from './StoryPlayback';
 
 /**
- * The pages of one opening of story: the offer to resume it, then its non-empty slides. Without a
- * trigger it is a preview, which is neither resumed nor logged.
+ * The pages of one opening of story: the offer to resume it, its non-empty slides, and on the
+ * senior's device the answer page. Without a trigger it is a preview, which has only the slides.
  */
-export default function StorySequence({ onExit, ...pageProps }) {
-  const { story, slides, trigger } = pageProps;
+export default function StorySequence({ onFinish, ...pageProps }) {
+  const { story, slides, trigger, exitButton } = pageProps;
+  const { isSenior } = useSession();
+  const { canReply } = useReplyRecipient(story.authorId);
   const { resumeIndex, saveResumeIndex } = useResumePosition(story.id, slides);
   const [chosenIndex, setChosenIndex] = useState(null);
+  const [isAnswering, setIsAnswering] = useState(false);
+  const hasAnswerPage = Boolean(trigger) && isSenior && canReply;
   useActivity('story', useIsFocused());
 
+  if (isAnswering) return <AnswerPage story={story} exitButton={exitButton} onFinish={onFinish} />;
   if (trigger && resumeIndex !== null && chosenIndex === null) {
     return <ResumeOffer {...pageProps} resumeIndex={resumeIndex} onChoose={setChosenIndex} />;
   }
@@ -22,7 +30,8 @@ export default function StorySequence({ onExit, ...pageProps }) {
     <StoryPlayback
       {...pageProps}
       startIndex={chosenIndex ?? 0}
-      onFinish={onExit}
+      hasAnswerPage={hasAnswerPage}
+      onFinish={hasAnswerPage ? () => setIsAnswering(true) : onFinish}
       onLeave={trigger && saveResumeIndex}
     />
   );

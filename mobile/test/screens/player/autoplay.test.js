@@ -76,8 +76,13 @@ describe('autoplay of five slides with a 30-second auto-return', () => {
     expect(screen.getByText('5 of 5')).toBeOnTheScreen();
   });
 
-  test('returns to Home after the last slide', async () => {
+  test('ends with the answer page', async () => {
     await advanceSeconds(1);
+    expect(screen.getByText('Answer Claire?')).toBeOnTheScreen();
+  });
+
+  test('returns to Home when the answer page is left untouched', async () => {
+    await advanceSeconds(25);
     expect(getCurrentRoute().name).toBe('Home');
   });
 });

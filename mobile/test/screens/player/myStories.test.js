@@ -38,6 +38,15 @@ test('a card says who sent the story and when', async () => {
   expect(screen.getByText('Claire · Tuesday')).toBeOnTheScreen();
 });
 
+test('only a story that has not been seen is marked New', async () => {
+  const { server, stories } = await renderMyStories();
+  const lastSeenAt = server.getTimestamp();
+  const seenStory = server.collections.stories.getRow(stories[2].id);
+  act(() => server.storeStoryReceipt(seenStory, { seenAt: lastSeenAt, lastSeenAt }));
+  await advanceSeconds(2);
+  expect(screen.getByRole('button', { name: /New$/ })).toHaveTextContent(/New.*Tooth/);
+});
+
 test('Older stories shows the next page', async () => {
   await renderMyStories();
   await pressAndWait('Older stories');

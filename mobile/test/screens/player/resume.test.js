@@ -26,7 +26,7 @@ test('a long story that was left midway asks aloud whether to go on', async () =
 
 test.each([
   ['Go on', '3 of 8'],
-  ['Start over', '1 of 8'],
+  ['Restart', '1 of 8'],
 ])('%s shows slide %s', async (label, expectedPosition) => {
   const { reopenStory } = await leaveStory();
   await reopenStory();

@@ -17,8 +17,8 @@ const TEXT_STYLES = {
 const MAX_SHORT_TEXT_LENGTH = 60;
 
 /**
- * A slide's text with its author, a group member. The optional heading names the author above the
- * text, and insets replaces the author. tools are ToolButtons for a narrow window. hasToolRow
+ * A slide's text with its author, a group member. With isAuthorNamed, a heading above already names
+ * the author. insets replaces the author. tools are ToolButtons for a narrow window. hasToolRow
  * overrides whether the buttons are in a row below the text. useCaptionPaging documents narrationMs.
  */
 export default function CaptionPanel({
@@ -26,7 +26,7 @@ export default function CaptionPanel({
   text,
   narrationMs = null,
   tools,
-  heading,
+  isAuthorNamed = false,
   insets,
   hasToolRow,
 }) {
@@ -70,29 +70,29 @@ export default function CaptionPanel({
   );
   const avatar = <MemberAvatar member={author} size={isTablet ? 68 : 48} />;
   const isShortText = (text?.length ?? 0) <= MAX_SHORT_TEXT_LENGTH;
-  const fitsBesideAvatar = isLandscape || isTablet || (isShortText && !heading);
+  const fitsBesideAvatar = !isNarrow && (isLandscape || isTablet || isShortText);
 
-  if (fitsBesideAvatar && !isNarrow && !insets) {
+  if (fitsBesideAvatar && !insets) {
+    if (!text && isAuthorNamed) return null;
     return (
       <View style={[styles.shrinking, styles.row]}>
-        {!(isShort && (hasPages || heading)) && avatar}
-        <View style={[styles.fill, !isShort && styles.column]}>
-          {heading}
-          {captionText ?? (!heading && authorName)}
-        </View>
+        {!(isShort && hasPages) && avatar}
+        <View style={styles.fill}>{captionText ?? authorName}</View>
         {pageButton}
       </View>
     );
   }
 
-  const isToolRowShown = hasToolRow ?? (isNarrow || Boolean(heading));
+  const isToolRowShown = hasToolRow ?? (isNarrow || isAuthorNamed);
   return (
     <View style={[styles.shrinking, styles.column]}>
-      <View style={styles.row}>
-        {!insets && !(isNarrow && heading) && avatar}
-        <View style={styles.fill}>{insets || heading || authorName}</View>
-        {!isToolRowShown && pageButton}
-      </View>
+      {!isAuthorNamed && (
+        <View style={styles.row}>
+          {!insets && avatar}
+          <View style={styles.fill}>{insets || authorName}</View>
+          {!isToolRowShown && pageButton}
+        </View>
+      )}
       {captionText}
       {isToolRowShown && (hasPages || tools) && (
         <View style={[styles.row, styles.toolRow]}>

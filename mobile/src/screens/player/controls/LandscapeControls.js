@@ -17,8 +17,9 @@ function ButtonSlots({ children }) {
   );
 }
 
-/** One band below the photo: Back, the caption, then the other buttons. */
+/** One band below the photo: the optional heading, above Back, the caption, then the other buttons. */
 export default function LandscapeControls({
+  heading,
   caption,
   callToAction,
   backButton,
@@ -28,30 +29,33 @@ export default function LandscapeControls({
   const { height, isTablet } = useLayout();
   const { bottom, horizontal } = useScreenInsets();
   const bandStyle = {
-    gap: isTablet ? spacing.xl : spacing.lg,
+    gap: isTablet ? spacing.md : spacing.xs,
     paddingTop: isTablet ? spacing.lg : spacing.sm,
     paddingBottom: bottom,
     paddingHorizontal: horizontal,
   };
 
   return (
-    <View style={[styles.band, bandStyle]}>
-      <ButtonSlots>{backButton}</ButtonSlots>
-      <View style={[styles.center, { maxHeight: height / 2 }]}>
-        {caption}
-        {callToAction}
+    <View style={bandStyle}>
+      {heading}
+      <View style={[styles.row, { gap: isTablet ? spacing.xl : spacing.lg }]}>
+        <ButtonSlots>{backButton}</ButtonSlots>
+        <View style={[styles.center, { maxHeight: height / 2 }]}>
+          {caption}
+          {callToAction}
+        </View>
+        <ButtonSlots>
+          {middleButton}
+          {nextButton}
+        </ButtonSlots>
       </View>
-      <ButtonSlots>
-        {middleButton}
-        {nextButton}
-      </ButtonSlots>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   // The buttons keep their position when the caption's height changes.
-  band: { flexDirection: 'row', alignItems: 'flex-end' },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
   center: { flex: 1, alignSelf: 'center', gap: spacing.sm },
   slot: { flexDirection: 'row' },
 });

@@ -6,6 +6,7 @@ import { spacing } from '../../../theme';
 
 /** Below the photo: the caption, which shrinks to leave the photo its area, and the buttons. */
 export default function PortraitControls({
+  heading,
   caption,
   callToAction,
   backButton,
@@ -22,6 +23,7 @@ export default function PortraitControls({
         { gap, paddingTop: gap, paddingBottom: bottom, paddingHorizontal: horizontal },
       ]}
     >
+      {heading}
       {caption}
       {callToAction}
       <View style={[styles.row, { gap: buttonGap }]}>

@@ -1,10 +1,11 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ScaledText } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useStoryAuthor } from '../../../hooks/stories/useStoryAuthor';
 import { useCurrentMinute } from '../../../hooks/ui/useCurrentMinute';
 import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
+import { spacing } from '../../../theme';
 import { isLongTitle } from '../../../utils/home/isLongTitle';
 import { getSentDate } from '../../../utils/stories/getSentDate';
 
@@ -22,6 +23,7 @@ export default function StoryHeading({ story }) {
   const textProps = {
     maxScale: MAX_SCALES[isCompact ? 'compact' : 'regular'],
     availableWidth: width,
+    style: styles.text,
   };
   const bylineParts = [
     translate('player.sender', { name: displayName }),
@@ -29,7 +31,7 @@ export default function StoryHeading({ story }) {
   ];
 
   return (
-    <View onLayout={handleLayout}>
+    <View onLayout={handleLayout} style={styles.heading}>
       {story.title ? (
         <ScaledText
           role="heading"
@@ -47,3 +49,14 @@ export default function StoryHeading({ story }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Where they fit, the two texts share a line, which leaves the photo more height.
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.lg,
+  },
+  text: { flexShrink: 1 },
+});
