@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
-import { buildCopy, findCopy, getCopyStatus } from '../../utils/calendar/import/copies';
+import { buildCopy, createCopyFinder, getCopyStatus } from '../../utils/calendar/import/copies';
 import { buildPhoneEntries, getPhoneCalendarRange } from '../../utils/calendar/import/phoneEntries';
 import { convertToWallClock } from '../../utils/calendar/wallClock';
 import { useFieldLimits } from '../forms/useFieldLimits';
@@ -62,14 +62,14 @@ export function usePhoneCalendar() {
   );
   // Without the group's events, an earlier copy would not be found.
   const isReady = Boolean(phoneEntries) && !eventQuery.isLoading && !eventQuery.error;
-  const entries = useMemo(
-    () =>
-      (isReady ? phoneEntries : []).map((entry) => {
-        const copy = findCopy(entry, events, eventIds);
-        return { ...entry, copy, status: getCopyStatus(entry, copy, nowMs) };
-      }),
-    [isReady, phoneEntries, events, eventIds, nowMs],
-  );
+  const entries = useMemo(() => {
+    if (!isReady) return [];
+    const findCopy = createCopyFinder(events, eventIds);
+    return phoneEntries.map((entry) => {
+      const copy = findCopy(entry);
+      return { ...entry, copy, status: getCopyStatus(entry, copy, nowMs) };
+    });
+  }, [isReady, phoneEntries, events, eventIds, nowMs]);
 
   async function copyEntries(selectedEntries) {
     for (const { sourceId, fields, copy } of selectedEntries) {

@@ -14,6 +14,9 @@ import {
   describeTimeSpan,
 } from '../../utils/calendar/occurrenceText';
 import { hasReminder } from '../../utils/calendar/reminders';
+import { shortenText } from '../../utils/text';
+
+const MAX_NOTE_LENGTH = 60;
 
 function selectTile(occurrence) {
   if (isAnniversary(occurrence)) return { icon: 'gift', tone: 'danger' };
@@ -67,9 +70,7 @@ function OccurrenceRow({ occurrence, dayMs, highlightLabel, onPress }) {
         </ScaledText>
         <ScaledText {...detailProps}>{detailText}</ScaledText>
         {occurrence.note ? (
-          <ScaledText numberOfLines={2} {...detailProps}>
-            {occurrence.note}
-          </ScaledText>
+          <ScaledText {...detailProps}>{shortenText(occurrence.note, MAX_NOTE_LENGTH)}</ScaledText>
         ) : null}
         <SyncBadge status={syncStatus} style={styles.badge} />
       </View>

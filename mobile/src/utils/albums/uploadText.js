@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import { getUploadError } from './itemStatus';
 
 /**
@@ -22,13 +23,7 @@ export function describeUpload(upload, progress, { translate, describeError }) {
 
 /** Returns `{message, uploads}` for each reason why some of uploads failed. */
 export function groupFailedUploads(uploads, { describeError }) {
-  const uploadsByMessage = new Map();
-  for (const upload of uploads.filter(({ uploadState }) => uploadState === 'failed')) {
-    const message = describeError(getUploadError(upload));
-    uploadsByMessage.set(message, [...(uploadsByMessage.get(message) ?? []), upload]);
-  }
-  return [...uploadsByMessage].map(([message, failedUploads]) => ({
-    message,
-    uploads: failedUploads,
-  }));
+  const failedUploads = uploads.filter(({ uploadState }) => uploadState === 'failed');
+  const groups = groupBy(failedUploads, (upload) => describeError(getUploadError(upload)));
+  return [...groups].map(([message, groupUploads]) => ({ message, uploads: groupUploads }));
 }

@@ -55,6 +55,13 @@ test('a series names its rule, and a changed occurrence says that it is a one-ti
   expect(screen.getByText('2:30 p.m. · Second Tuesday')).toBeOnTheScreen();
 });
 
+test('a long note is cut between words', async () => {
+  const event = buildEventRow({ note: 'Fasting.\n'.repeat(20) });
+  await renderWithCalendar({ route: 'Calendar', events: [event] });
+
+  expect(await screen.findByText(`${'Fasting. '.repeat(5)}Fasting…`)).toBeOnTheScreen();
+});
+
 test('a phone in another zone says whose time it shows', async () => {
   const localization = createLocalizationStandIn({ timeZone: 'Europe/London' });
   await renderWithCalendar({ route: 'Calendar', services: { localization } });

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import { buildCopy, findCopy, getCopyStatus } from '../../../src/utils/calendar/import/copies';
+import {
+  buildCopy,
+  createCopyFinder,
+  getCopyStatus,
+} from '../../../src/utils/calendar/import/copies';
 import { buildPhoneEntries } from '../../../src/utils/calendar/import/phoneEntries';
 import { listOccurrences } from '../../../src/utils/calendar/occurrences';
 import {
@@ -204,11 +208,11 @@ describe('an earlier copy', () => {
   });
 
   test('is found by its title and time when this phone did not make it', () => {
-    expect(findCopy(buildSeriesEntry(), [SERIES], {})).toBe(SERIES);
+    expect(createCopyFinder([SERIES], {})(buildSeriesEntry())).toBe(SERIES);
   });
 
   test('is not a series that has the date of a single event', () => {
-    expect(findCopy(buildEntry(['2027-01-15T15:00Z']), [SERIES], {})).toBeUndefined();
+    expect(createCopyFinder([SERIES], {})(buildEntry(['2027-01-15T15:00Z']))).toBeUndefined();
   });
 
   test('is up to date although it began earlier', () => {

@@ -1,4 +1,5 @@
 // Relates the entries of a phone's calendar to the group's events.
+import { groupBy } from '../../groupBy';
 import { pickKeys } from '../../objectKeys';
 import { DEFAULT_REMINDER_MIN } from '../eventForm';
 import { findEventStart, listOccurrences } from '../occurrences';
@@ -13,22 +14,30 @@ function normalizeTitle(title) {
   return title.normalize().toLowerCase();
 }
 
+function hasStart(event, startMs) {
+  return listOccurrences([event], { afterMs: startMs - 1, beforeMs: startMs + 1 }).some(
+    (occurrence) => occurrence.startMs === startMs,
+  );
+}
+
 /**
- * Returns the event that entry was copied to: the one that this device recorded in eventIds, or
- * else one with its title at its next time, which another phone copied or a member typed.
+ * Returns findCopy(entry), which gives the event that entry was copied to: the one that this device
+ * recorded in eventIds, or else one with its title at its next time, as from another phone.
  * @param {Object<string, string>} eventIds By sourceId.
  */
-export function findCopy({ sourceId, next, fields }, events, eventIds) {
-  const isRepeating = Boolean(fields?.recurrence);
-  const title = normalizeTitle(next.title);
-  const isSameEvent = (event) =>
+export function createCopyFinder(events, eventIds) {
+  const eventsById = new Map(events.map((event) => [event.id, event]));
+  const eventsByTitle = groupBy(events, ({ title }) => normalizeTitle(title));
+
+  return function findCopy({ sourceId, next, fields }) {
     // Updating a series from one of its dates would delete the others.
-    (isRepeating || !event.recurrence) &&
-    normalizeTitle(event.title) === title &&
-    listOccurrences([event], { afterMs: next.startMs - 1, beforeMs: next.startMs + 1 }).some(
-      ({ startMs }) => startMs === next.startMs,
+    const canReplace = (event) => Boolean(fields?.recurrence) || !event.recurrence;
+    const sameTitleEvents = eventsByTitle.get(normalizeTitle(next.title)) ?? [];
+    return (
+      eventsById.get(eventIds[sourceId]) ??
+      sameTitleEvents.find((event) => canReplace(event) && hasStart(event, next.startMs))
     );
-  return events.find(({ id }) => id === eventIds[sourceId]) ?? events.find(isSameEvent);
+  };
 }
 
 function describeComingYear(event, nowMs) {

@@ -1,5 +1,6 @@
 // Turns the occurrences in a phone's calendar into entries that can be copied as events.
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { groupBy } from '../../groupBy';
 import { capitalizeFirstLetter } from '../../text';
 import { convertToWallClock, formatWallClock, getDayStart } from '../wallClock';
 import { matchSeries, YEAR_MS } from './seriesMatch';
@@ -105,17 +106,12 @@ function removeRepeatedEntries(entries) {
  */
 export function buildPhoneEntries(instances, { nowMs, timeZone, maxTitleLength }) {
   const rangeEndMs = getDayStart(nowMs) + RANGE_MS;
-  const instancesById = new Map();
-  instances
+  const comingInstances = instances
     .map((instance) => convertInstance(instance, timeZone, maxTitleLength))
     .filter(({ title, startMs, endMs }) => title && endMs > nowMs && startMs <= rangeEndMs)
-    .sort((first, second) => first.startMs - second.startMs)
-    .forEach((instance) => {
-      if (!instancesById.has(instance.sourceId)) instancesById.set(instance.sourceId, []);
-      instancesById.get(instance.sourceId).push(instance);
-    });
+    .sort((first, second) => first.startMs - second.startMs);
 
-  const entries = [...instancesById.values()]
+  const entries = [...groupBy(comingInstances, ({ sourceId }) => sourceId).values()]
     .filter(([next]) => next.startMs < getDayStart(nowMs) + YEAR_MS)
     .map((seriesInstances) => {
       const [next] = seriesInstances;
