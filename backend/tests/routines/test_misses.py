@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from app.models.user import Language, User
+from tests.accounts.requests import create_invite
 from tests.calendar.requests import save_row
 from tests.care.requests import DEVICE_PATH, send_report
 from tests.exchange.requests import fetch_activity
@@ -235,3 +236,19 @@ async def test_unpaired_device_misses_nothing(household, routine, run_check):
     await run_check("09:00", is_online=False)
 
     assert await fetch_titles(household.owner) == []
+
+
+async def test_merged_routine_moves_without_a_miss_for_a_past_time(
+    household, factory, set_local_time, run_check
+):
+    await factory.grant_plan(household.group_id)
+    newcomer = await factory.create_owner()
+    routine = await save_routine(newcomer)
+    set_local_time("12:00")
+    invite = await create_invite(household.owner, newcomer.email)
+    (await newcomer.client.post(f"/me/invites/{invite['id']}/accept")).raise_for_status()
+
+    await run_check("12:01")
+
+    assert [row["id"] for row in await fetch_items(household.owner, "/routines")] == [routine["id"]]
+    assert await fetch_activity(household.owner, "routine_missed") == []

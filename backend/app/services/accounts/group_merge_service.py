@@ -19,6 +19,7 @@ from app.services.messages.number_withholding_service import (
     move_withheld_numbers,
 )
 from app.services.revision_service import delete_revisions
+from app.services.routines.routine_service import expire_past_occurrences
 from app.unit_of_work import UnitOfWork
 
 # Two groups that are within their limits can always merge, but merges cannot add up without end.
@@ -32,6 +33,7 @@ async def merge_group(unit_of_work: UnitOfWork, source_group: Group, target_grou
     await convert_group_events(
         unit_of_work, source_group.id, source_group.time_zone, target_group.time_zone
     )
+    await expire_past_occurrences(unit_of_work, source_group.id)
     await _move_content(unit_of_work, source_group.id, target_group.id)
     if source_group.phone_number and not target_group.phone_number:
         await _move_inbox(unit_of_work, source_group.id, target_group.id)

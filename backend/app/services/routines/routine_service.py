@@ -3,6 +3,8 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import func, update
+
 from app.clock import get_current_time
 from app.models.routines.routine import Routine
 from app.schemas.routines.routine import RoutineList, RoutineWrite
@@ -26,6 +28,16 @@ async def put_routine(
         return values | {"active_since": _compute_active_since(routine, values)}
 
     return await put_resource(unit_of_work, Routine, group_id, write, build_values)
+
+
+async def expire_past_occurrences(unit_of_work: UnitOfWork, group_id: UUID) -> None:
+    """Call it before the routines move to a group whose senior was never prompted for them."""
+    cutoff = get_current_time() - ANSWER_PERIOD
+    await unit_of_work.session.execute(
+        update(Routine)
+        .filter_by(group_id=group_id)
+        .values(active_since=func.greatest(Routine.active_since, cutoff))
+    )
 
 
 def _compute_active_since(routine: Routine | None, values: Mapping[str, Any]) -> datetime:
