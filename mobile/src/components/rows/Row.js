@@ -6,13 +6,14 @@ import BasePressable from '../buttons/BasePressable';
 import IconTile from '../surfaces/IconTile';
 import ScaledText from '../text/ScaledText';
 
-function RowText({ title, subtitle, value, tone }) {
+function RowText({ title, titleWeight, subtitle, value, tone }) {
   const [{ width }, handleLayout] = useMeasuredSize();
   const secondaryProps = { variant: 'secondary', color: 'secondaryText', availableWidth: width };
   return (
     <View onLayout={handleLayout} style={styles.text}>
       <View style={styles.titleLine}>
         <ScaledText
+          weight={titleWeight}
           color={tone === 'danger' ? 'dangerText' : 'primaryText'}
           availableWidth={width}
           style={styles.wrappingText}
@@ -39,6 +40,7 @@ export default function Row({
   tone,
   leading,
   title,
+  titleWeight,
   subtitle,
   value,
   trailing,
@@ -49,7 +51,13 @@ export default function Row({
     <>
       {leading}
       {icon && !shouldStack && <IconTile icon={icon} tone={tone} />}
-      <RowText title={title} subtitle={subtitle} value={value} tone={tone} />
+      <RowText
+        title={title}
+        titleWeight={titleWeight}
+        subtitle={subtitle}
+        value={value}
+        tone={tone}
+      />
       {trailing}
     </>
   );

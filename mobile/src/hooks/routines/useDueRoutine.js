@@ -1,6 +1,6 @@
 import { deferPrompt, findDuePrompt } from '../../utils/routines/routinePrompts';
 import { useCurrentMinute } from '../ui/useCurrentMinute';
-import { useIsForeground } from '../ui/useIsForeground';
+import { useIsCompletionChecked } from './useIsCompletionChecked';
 import { useRoutineDeferrals } from './useRoutineDeferrals';
 import { useCompletionWrites, useRoutinePlan } from './useRoutines';
 
@@ -13,10 +13,9 @@ export function useDueRoutine({ isActive }) {
   const { markDone } = useCompletionWrites();
   const [deferrals, setDeferrals] = useRoutineDeferrals();
   const nowAtMs = useCurrentMinute().getTime();
-  const isForeground = useIsForeground();
-
   const prompt = findDuePrompt(plan, deferrals, nowAtMs);
-  if (!prompt || !(isForeground || isActive)) return null;
+  const canOpen = useIsCompletionChecked(prompt?.occurrence);
+  if (!prompt || !(canOpen || isActive)) return null;
 
   const { occurrence } = prompt;
   return {

@@ -35,7 +35,7 @@ export default {
     count: { one: '{{count}} routine', other: '{{count}} routines' },
     twoTimes: '{{start}} and {{end}}',
     examples: 'Pills, meals or a walk',
-    doneCount: { one: '{{count}} marked done', other: '{{count}} marked done' },
+    doneCount: { one: '{{count}}\u00A0marked done', other: '{{count}}\u00A0marked done' },
   },
   undo: {
     action: 'Undo',

@@ -39,7 +39,10 @@ export default {
     count: { one: '{{count}} routine', other: '{{count}} routines' },
     twoTimes: '{{start}} et {{end}}',
     examples: 'Pilules, repas ou promenade',
-    doneCount: { one: '{{count}} marquée comme faite', other: '{{count}} marquées comme faites' },
+    doneCount: {
+      one: '{{count}}\u00A0marquée comme faite',
+      other: '{{count}}\u00A0marquées comme faites',
+    },
   },
   undo: {
     action: 'Annuler',

@@ -18,6 +18,7 @@ export default function DayRoutinesRow({ dayMs, todayMs }) {
     <LinkRow
       icon="checkmark-done"
       tone="success"
+      titleWeight="semibold"
       {...describeRoutineDay(occurrences, locale)}
       onPress={() => openRoute('Routines')}
     />

@@ -63,6 +63,7 @@ export default function RoutineOccurrenceRow({ occurrence, nowMs, timeZone, dayL
       <Row
         {...STATUS_STYLES[status]}
         title={routine.title}
+        titleWeight="semibold"
         subtitle={statusText}
         trailing={isButtonBeside && button}
       />

@@ -161,6 +161,22 @@ test('a device that has not loaded the completions does not ask', async () => {
   expect(queryPrompt()).toBeOnTheScreen();
 });
 
+test('a launch does not ask about what a relative marked done while the app was closed', async () => {
+  const { device, server, owner, routine, unmount } = await renderSenior('07:00');
+  await waitForCacheSave();
+  unmount();
+  server.addCompletion(owner, { routineId: routine.id, date: TODAY });
+  jest.setSystemTime(buildInstant('08:05'));
+  const releaseResponse = device.holdNextResponse('GET /routine-completions');
+
+  await renderPrompts({ device });
+  await advanceTime(1000);
+  await changeRemotely(releaseResponse);
+  await passMinutes(1);
+
+  expect(listSpokenTexts(device)).toEqual([]);
+});
+
 test('in the background it waits, and asks on return', async () => {
   await renderSenior('07:59');
   await setAppState('background');
@@ -168,6 +184,7 @@ test('in the background it waits, and asks on return', async () => {
   expect(queryPrompt()).not.toBeOnTheScreen();
 
   await setAppState('active');
+  await advanceTime();
 
   expect(queryPrompt()).toBeOnTheScreen();
 });
