@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import { SeniorNotifications } from '../../../src/navigation/background/notifications';
-import RoutineLine from '../../../src/screens/routines/RoutineLine';
 import { pressControl, tapControl } from '../../support/controls';
 import { advanceTime, waitForCacheSave } from '../../support/dataRuntime';
 import { buildEventRow } from '../../support/events';
@@ -215,15 +214,25 @@ describe('background notifications', () => {
 
 describe('the line on Home', () => {
   test('says when the routine was done', async () => {
-    await renderSenior('08:04', { element: <RoutineLine /> });
+    await renderSenior('08:04', { route: 'Home' });
 
     await pressControl('Done');
 
     expect(await screen.findByText('Morning pills: done at 8:04 a.m.')).toBeOnTheScreen();
   });
 
+  test.each([
+    [false, 1],
+    [true, 0],
+  ])('with simpleMode %s, Home has %i', async (simpleMode, expectedCount) => {
+    await renderSenior('07:00', { route: 'Home', settings: { simpleMode } });
+    await advanceTime(1000);
+
+    expect(screen.queryAllByText('Morning pills at 8:00 a.m.')).toHaveLength(expectedCount);
+  });
+
   test('brings back a deferred prompt', async () => {
-    await renderSenior('08:00', { element: <RoutineLine /> });
+    await renderSenior('08:00', { route: 'Home' });
     await pressControl('Later');
     await passMinutes(3);
 
