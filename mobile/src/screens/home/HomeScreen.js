@@ -14,6 +14,7 @@ import { useStories } from '../../hooks/stories/useStories';
 import { isOngoing } from '../../utils/calendar/upcomingSelector';
 import { isCompactTitle } from '../../utils/home/featuredArrangement';
 import { selectFeaturedStories } from '../../utils/home/rotation';
+import RoutineLine from '../routines/RoutineLine';
 import SettingsCorner from '../settings/SettingsCorner';
 import WeatherTile from '../weather/WeatherTile';
 import EventsCard from './EventsCard';
@@ -113,7 +114,7 @@ function SeniorHome() {
             hasWeather={!isSimple && !hasDeferredWeather}
           />
         }
-        routines={null}
+        routines={!isSimple && <RoutineLine />}
         featured={featured}
         events={events}
         deferredDetails={deferredDetails}

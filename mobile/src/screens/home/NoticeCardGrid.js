@@ -5,17 +5,17 @@ import { useHomeMetrics } from '../../hooks/home/useHomeMetrics';
 import { usePaneWidth } from './HomePane';
 import NoticeCardTile from './NoticeCardTile';
 
-const MIN_FOUR_COLUMN_WIDTH_EM = 28;
+const MIN_WIDE_PANE_WIDTH_EM = 28;
 
 /**
- * Two or four cards a row. A card whose text is wider takes more of it, so a phone number never
+ * Two cards a row, or up to five. A card whose text is wider takes more of it, so a phone number never
  * wraps. A card can have its own onPress and accessibilityHint.
  */
 function NoticeCardGrid({ cards, onPress }) {
   const { translate } = useLocale();
   const { em, gap } = useHomeMetrics();
   const paneWidth = usePaneWidth();
-  const columnCount = paneWidth >= MIN_FOUR_COLUMN_WIDTH_EM * em ? 4 : 2;
+  const columnCount = paneWidth >= MIN_WIDE_PANE_WIDTH_EM * em ? 5 : 2;
   const minWidth = Math.floor((paneWidth + gap) / columnCount - gap) - 1;
   return (
     <View style={[styles.grid, { gap }]}>

@@ -5,6 +5,7 @@ import { getCurrentRoute, pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
 import { renderApp } from '../../support/renderApp';
 import { renderScreen } from '../../support/renderScreen';
+import { renderWithRoutines } from '../../support/routines';
 import { advanceTimeTo, createHousehold, MONTREAL } from './homeHousehold';
 
 // The real component, wrapped to record each text that is rendered.
@@ -176,6 +177,16 @@ test.each([false, true])(
     expect(getTexts(/^(Tea|Visit|Until.*)$/)).toEqual(['Tea', 'Until January 26', 'Visit']);
   },
 );
+
+test.each([
+  [false, 1],
+  [true, 0],
+])('with simpleMode %s, Home has %d line for routines', async (simpleMode, expectedCount) => {
+  await renderWithRoutines('07:30', { member: 'senior', route: 'Home', settings: { simpleMode } });
+  await advanceTime(1000);
+
+  expect(screen.queryAllByText(/Morning pills/)).toHaveLength(expectedCount);
+});
 
 test('the senior’s events card opens My week', async () => {
   await renderFullHome('senior');
