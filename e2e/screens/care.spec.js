@@ -2,8 +2,12 @@ import { TZDate } from '@date-fns/tz';
 import { openTab } from '../support/controls.js';
 import { disconnectNetwork } from '../support/device.js';
 import { tapMatchingButton } from '../support/screenActions.js';
-import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
-import { expect, test } from '../support/screenFixtures.js';
+import {
+  captureScreen,
+  captureScreenVariants,
+  captureSeniorScreen,
+} from '../support/screenCapture.js';
+import { expect, SENIOR_TAG, test } from '../support/screenFixtures.js';
 
 const FAULTY_STATE = {
   batteryPercent: 9,
@@ -59,7 +63,7 @@ test('device status and remote settings', async ({
   await captureScreen(page, 'family-device-faults');
 });
 
-test('night clock', async ({ createHousehold, openDevice, timezoneId, translate }) => {
+test('night clock', SENIOR_TAG, async ({ createHousehold, openDevice, timezoneId, translate }) => {
   const { rose } = await createHousehold({ demoData: [] });
   const page = await openDevice({
     account: rose,
@@ -68,6 +72,7 @@ test('night clock', async ({ createHousehold, openDevice, timezoneId, translate 
   });
   await expect(page.getByText(translate('care.night.hint'))).toBeVisible();
   await captureScreenVariants(page, 'night-clock');
+  await captureSeniorScreen(page, 'night-clock');
 });
 
 test('quiet hours for a nap', async ({ createHousehold, openDevice, timezoneId, translate }) => {

@@ -9,7 +9,7 @@ import { captureScreen, captureSeniorScreen } from '../support/screenCapture.js'
 import { expect, LONG_WORD_TITLE, SENIOR_TAG, test } from '../support/screenFixtures.js';
 import { createEvent } from '../support/server.js';
 
-const DEMO_DATA = ['profiles', 'stories', 'events', 'notice_cards', 'messages'];
+const DEMO_DATA = ['profiles', 'stories', 'events', 'notice_cards', 'messages', 'routines'];
 const NEXT_EVENT_PATTERN = /(with|avec) Claire/;
 
 // The weather stand-in derives daylight from the longitude, at 4 minutes a degree.
@@ -93,9 +93,8 @@ test(
     await captureSeniorScreen(page, 'senior-home-long-words');
     await expectNextEventInView(page);
 
-    await setViewport(page, 'tablet');
-    await tapMatchingButton(page, new RegExp(`^${translate('common.scrollDown')}$`));
-    await captureScreen(page, 'senior-home-second-page--tablet');
+    await tapButton(page, translate('common.scrollDown'));
+    await captureScreen(page, 'senior-home-second-page');
     expect(await page.evaluate(findHalfShownRows)).toEqual([]);
 
     await tapMatchingButton(page, NEXT_EVENT_PATTERN);

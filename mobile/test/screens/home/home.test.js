@@ -98,7 +98,7 @@ test.each(['senior', 'owner'])(
     server.addStory(owner, { title: 'Picnic' });
     await act(async () => server.notifyChange(owner.groupId, 'stories'));
     // On the senior's device, the arrival prompt covers Home.
-    await screen.findByText('Picnic', { includeHiddenElements: true });
+    await screen.findAllByText('Picnic', { includeHiddenElements: true });
 
     expect(ScaledText.mock.calls.map(([{ children }]) => children)).not.toContain('Dr. Roy');
   },

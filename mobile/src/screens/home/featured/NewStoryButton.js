@@ -6,7 +6,7 @@ import { useLocale } from '../../../context/LocaleContext';
 import { usePalette } from '../../../context/PaletteContext';
 import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
 import { radius, spacing } from '../../../theme';
-import StoryThumbnail from '../../shared/StoryThumbnail';
+import CoverPhoto from '../../shared/CoverPhoto';
 
 /** Plays an unseen story that no tile shows. */
 export default function NewStoryButton({ story, ...pressableProps }) {
@@ -29,7 +29,11 @@ export default function NewStoryButton({ story, ...pressableProps }) {
         }
         {...pressableProps}
       >
-        <StoryThumbnail story={story} size={isTablet ? 64 : 48} />
+        <CoverPhoto
+          mediaItem={story.cover}
+          contentFit="cover"
+          style={[styles.cover, { width: isTablet ? 64 : 48 }]}
+        />
         <View onLayout={handleTextLayout} style={styles.text}>
           <ScaledText weight="semibold" color="newMarkText" availableWidth={textSize.width}>
             {text}
@@ -50,5 +54,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     borderRadius: radius.button,
   },
+  cover: { aspectRatio: 1, borderRadius: radius.input },
   text: { flex: 1 },
 });
