@@ -23,8 +23,8 @@ import TilePhotos from './TilePhotos';
 // The tile's widths from which a title of ordinary length leaves room for each detail.
 const MIN_WIDTH_EM = { watchButton: 14, unstackedButton: 20, avatar: 22, sideCaption: 20 };
 // From this shape of the tile, portraits are shown at full height with the caption beside them.
-const MIN_SIDE_CAPTION_ASPECT_RATIO = 1.1;
-const SIDE_CAPTION_WIDTH_EM = 9;
+const MIN_SIDE_CAPTION_ASPECT_RATIO = 1;
+const SIDE_CAPTION_WIDTH_EM = 10;
 // Above this scale, a title larger than body text would leave the photo too little height.
 const MAX_LARGE_TITLE_TEXT_SCALE = 1.3;
 const BUTTON_ICON_WIDTH = 42;

@@ -4,13 +4,23 @@ import { FadeInView } from '../../../components';
 import { usePalette } from '../../../context/PaletteContext';
 import { usePhotoPage } from '../../../hooks/home/usePhotoPage';
 import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
+import { radius } from '../../../theme';
 import { computeSlotSize } from '../../../utils/home/photoSlots';
 import CoverPhoto from '../../shared/CoverPhoto';
 
 const CROSS_FADE_DURATION_MS = 900;
 const PAIR_GAP = 4;
+const INSET = 6;
 // A 480 px thumbnail is sharp up to this width on a 3× screen.
 const MAX_THUMBNAIL_WIDTH = 160;
+
+/** A photo that cannot fill its cell has a margin on every side and rounded corners. */
+function getSlotStyle(mediaItem, cellSize) {
+  const { width, height } = computeSlotSize(mediaItem, cellSize);
+  if (width === cellSize.width && height === cellSize.height) return cellSize;
+  const insetSize = { width: cellSize.width - 2 * INSET, height: cellSize.height - 2 * INSET };
+  return { ...computeSlotSize(mediaItem, insetSize), borderRadius: radius.input };
+}
 
 /** In a large slot, the thumbnail shows until the full-size rendition has loaded over it. */
 function SlotPhoto({ mediaItem, cellSize }) {
@@ -18,7 +28,7 @@ function SlotPhoto({ mediaItem, cellSize }) {
   const photoProps = { mediaItem, contentFit: 'cover' };
   return (
     <View style={styles.cell}>
-      <CoverPhoto {...photoProps} style={computeSlotSize(mediaItem, cellSize)}>
+      <CoverPhoto {...photoProps} style={getSlotStyle(mediaItem, cellSize)}>
         {cellSize.width > MAX_THUMBNAIL_WIDTH && (
           <CoverPhoto
             {...photoProps}
