@@ -49,7 +49,9 @@ test('the history of removed stories, offline', async ({
   await keepNewestStory(claire);
   const page = await openDevice({ account: claire });
   await openFamilyRow(page, translate, 'activity.history.title');
-  await expect(page.getByText(translate('activity.story.unavailable')).first()).toBeVisible();
+  await expect(page.getByTestId('history-list')).toContainText(
+    translate('activity.story.unavailable'),
+  );
 
   await disconnectNetwork(page);
 

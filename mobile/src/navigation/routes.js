@@ -1,4 +1,5 @@
 import EnrolScreen from '../screens/account/EnrolScreen';
+import FirstRunScreen from '../screens/account/firstRun/FirstRunScreen';
 import PairingScreen from '../screens/account/pairing/PairingScreen';
 import ProfileScreen from '../screens/account/profile/ProfileScreen';
 import PairingCodeEntryScreen from '../screens/account/signIn/PairingCodeEntryScreen';
@@ -160,6 +161,7 @@ const ROUTES = [
 
   // Account, group and plan
   { name: 'Profile', component: ProfileScreen, autoReturn: 'editor' },
+  { name: 'FirstRun', component: FirstRunScreen, autoReturn: 'editor' },
   { name: 'Pairing', component: PairingScreen, autoReturn: 'editor' },
   { name: 'GroupPlan', component: GroupPlanScreen },
   { name: 'GroupCountry', component: GroupCountryScreen },

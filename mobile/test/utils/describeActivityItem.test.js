@@ -25,7 +25,7 @@ test.each([
   [{ kind: 'voice' }, 'Answered Marc | Voice message'],
   [
     { kind: 'voice', memberId: null, recording: { durationMs: 12_000 } },
-    'Answered the family | Voice message | 0:12',
+    'Answered the family | Voice 0:12',
   ],
   [{ kind: 'call_request', count: 3 }, 'Asked Marc to call | 3 times'],
   [{ kind: 'call_request', memberId: null, isOpen: true }, 'Asks for a call'],

@@ -1,24 +1,35 @@
 import { useCallback } from 'react';
 import { FOLLOW_UPS } from '../../api/exchange/activity';
 import { isKnownItem } from '../../utils/activity/describeActivityItem';
-import { useOutboxEntries, useResourceWrites } from '../sync/useCollection';
+import { useResourceWrites } from '../sync/useCollection';
+import { usePersistedState } from '../sync/usePersistedState';
+
+// The server keeps at most this many items open for a member.
+const MAX_CLOSED_ID_COUNT = 100;
+
+/** An item never reopens, and its outbox entry can be gone before the refetch that shows it closed. */
+function useClosedIds() {
+  return usePersistedState('closedActivityIds', []);
+}
 
 /** Returns closeItem(item), which closes an open activity item for this member, offline too. */
 export function useCloseItem() {
   const { deleteRow } = useResourceWrites(FOLLOW_UPS);
-  return useCallback(({ id }) => deleteRow(id), [deleteRow]);
+  const [, setClosedIds] = useClosedIds();
+  return function closeItem({ id }) {
+    setClosedIds((ids) => [...ids, id].slice(-MAX_CLOSED_ID_COUNT));
+    return deleteRow(id);
+  };
 }
 
-/** Returns prepareItems(items), which omits unknown kinds and applies the unsent closures. */
+/** Returns prepareItems(items), which omits unknown kinds and applies this device's closures. */
 export function usePrepareItems() {
-  const entries = useOutboxEntries(FOLLOW_UPS);
+  const [closedIds] = useClosedIds();
   return useCallback(
-    (items) => {
-      const closedIds = new Set(entries.map(({ rowId }) => rowId));
-      return items
+    (items) =>
+      items
         .filter(isKnownItem)
-        .map((item) => (closedIds.has(item.id) ? { ...item, isOpen: false } : item));
-    },
-    [entries],
+        .map((item) => (closedIds.includes(item.id) ? { ...item, isOpen: false } : item)),
+    [closedIds],
   );
 }

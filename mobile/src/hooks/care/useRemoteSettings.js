@@ -12,7 +12,7 @@ const MUTATION_KEY = ['remoteSettings'];
 
 /** Leaves out an unchanged time of the quiet hours, which another member may have just changed. */
 function buildRequestBody(changes, values) {
-  if (!changes.quietHours || !values.quietHours) return changes;
+  if (!changes.quietHours || !values?.quietHours) return changes;
   const changedTimes = Object.entries(changes.quietHours).filter(
     ([name, timeOfDay]) => timeOfDay !== values.quietHours[name],
   );
@@ -53,6 +53,7 @@ export function useRemoteSettings() {
   const values = remoteSettings && Object.assign({}, remoteSettings.values, ...unsavedChanges);
   const overriddenValues = remoteSettings?.overriddenValues ?? {};
   const isOverridden = Object.keys(overriddenValues).length > 0;
+  const buildVariables = (changes) => ({ changes, body: buildRequestBody(changes, values) });
 
   return {
     overriddenValues,
@@ -63,7 +64,10 @@ export function useRemoteSettings() {
       appliedAt: isOverridden ? null : remoteSettings?.appliedAt,
       hasFailed: isError,
     },
-    changeSettings: (changes) => mutate({ changes, body: buildRequestBody(changes, values) }),
+    changeSettings: (changes) => mutate(buildVariables(changes)),
+    /** Like changeSettings, and calls onSuccess once the server has the changes. */
+    submitSettings: (changes, onSuccess) => mutate(buildVariables(changes), { onSuccess }),
+    isSaving: unsavedChanges.length > 0,
     ...loadState,
   };
 }

@@ -44,6 +44,7 @@ export default {
     member: 'Answered {{name}}',
     family: 'Answered the family',
     message: 'Voice message',
+    duration: 'Voice\u00A0{{duration}}',
     play: 'Play the voice message, {{time}}',
     stop: 'Stop the voice message',
     playing: 'Playing…',

@@ -9,7 +9,7 @@ export default {
     unreadMessages: { one: '1 not read yet', other: '{{count}} not read yet' },
     latestMessage: 'Latest {{time}}',
     cards: { zero: 'No cards yet', one: '1 card', other: '{{count}} cards' },
-    schedules: { zero: 'None is on', one: '1 is on', other: '{{count}} are on' },
+    schedules: { zero: 'None active', one: '1 active', other: '{{count}} active' },
     plays: { zero: 'No plays today', one: '1 play today', other: '{{count}} plays today' },
     seniorPlays: {
       zero: 'No plays by {{name}} today',

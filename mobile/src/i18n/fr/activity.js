@@ -45,6 +45,7 @@ export default {
     member: 'A répondu à {{name}}',
     family: 'A répondu à la famille',
     message: 'Message vocal',
+    duration: 'Vocal\u00A0{{duration}}',
     play: 'Écouter le message vocal, {{time}}',
     stop: 'Arrêter le message vocal',
     playing: 'Lecture…',

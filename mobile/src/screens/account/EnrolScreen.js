@@ -77,6 +77,7 @@ export default function EnrolScreen({ route }) {
         label={translate('account.yourName')}
         autoCapitalize="words"
         autoComplete="given-name"
+        autoFocus
         enterKeyHint="done"
       />
       <LanguageField

@@ -51,9 +51,10 @@ export default function ActivityRow({ item, description, timeText, playback, isN
   const needsCall = isAwaitingCall(item);
   const playbackStatus = playback.getStatus(item);
   const timeDetail = description.describeTime?.(timeText) ?? timeText;
+  const separator = description.hasLongDetails ? '\n' : '\u00A0· ';
   const subtitle =
     playbackStatus === 'idle'
-      ? capitalizeFirstLetter([...details, timeDetail].join('\u00A0· '))
+      ? capitalizeFirstLetter([...details, timeDetail].join(separator))
       : translate(`activity.voice.${playbackStatus}`);
   const newLabel = isNew && translate('activity.new');
 

@@ -9,7 +9,10 @@ import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useGroup } from '../../hooks/account/useGroup';
 
-/** Shown while no device is paired. Only the owner can pair one. */
+/**
+ * Shown while no device is paired. Only the owner can pair one. The compact card, on Home, starts
+ * the guided first run when the group has never had a senior.
+ */
 export default function PairingInvitationCard({ isCompact = false }) {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
@@ -20,6 +23,7 @@ export default function PairingInvitationCard({ isCompact = false }) {
   const message = isOwner
     ? translate('family.invitation.message')
     : translate('family.invitation.askOwner', { name: findMember(group.ownerId).displayName });
+  const isFirstRun = isCompact && !senior;
   const align = isCompact ? 'left' : 'center';
 
   return (
@@ -32,7 +36,10 @@ export default function PairingInvitationCard({ isCompact = false }) {
         {message}
       </ScaledText>
       {isOwner && (
-        <Button label={translate('account.pairing.title')} onPress={() => openRoute('Pairing')} />
+        <Button
+          label={translate(isFirstRun ? 'account.firstRun.start' : 'account.pairing.title')}
+          onPress={() => openRoute(isFirstRun ? 'FirstRun' : 'Pairing')}
+        />
       )}
     </SurfaceCard>
   );

@@ -13,15 +13,23 @@ export function isAwaitingCall({ kind, isOpen }) {
   return isOpen && ['call_request', 'call'].includes(kind);
 }
 
+function isUrgent({ kind, recording }) {
+  return kind === 'routine_missed' || Boolean(recording);
+}
+
 /**
  * Chooses the rows of the Today card. Every item that awaits a call is shown. Missed routines
  * come next, then the voice replies that the reader can play, which keep their rows once played.
+ * A change of settings is not the senior's doing, so only the history has it.
  * @param {TZDate} now Items cached on an earlier day in its time zone are left out unless open.
  */
 export function selectTodayRows({ openItems, items }, now) {
   const openIds = new Set(openItems.map(({ id }) => id));
   const closedItems = items.filter(
-    (item) => !openIds.has(item.id) && isSameDay(now, getItemTime(item, now.timeZone)),
+    (item) =>
+      item.kind !== 'settings_change' &&
+      !openIds.has(item.id) &&
+      isSameDay(now, getItemTime(item, now.timeZone)),
   );
   const callItems = openItems.filter(isAwaitingCall);
   const otherItems = [...openItems.filter((item) => !isAwaitingCall(item)), ...closedItems].sort(
@@ -30,7 +38,12 @@ export function selectTodayRows({ openItems, items }, now) {
       Boolean(second.recording) - Boolean(first.recording) ||
       Date.parse(second.occurredAt) - Date.parse(first.occurredAt),
   );
-  const otherRowCount = Math.max(MIN_OTHER_ROW_COUNT, TODAY_ROW_COUNT - callItems.length);
+  const urgentCount = otherItems.filter(isUrgent).length;
+  const otherRowCount = Math.max(
+    MIN_OTHER_ROW_COUNT,
+    TODAY_ROW_COUNT - callItems.length,
+    Math.min(urgentCount, TODAY_ROW_COUNT),
+  );
   return {
     callItems,
     otherItems: otherItems.slice(0, otherRowCount),

@@ -53,6 +53,7 @@ function describeAcknowledgement(item, context) {
       ? context.translate('activity.acknowledgement.withoutNote')
       : translateForMember('activity.acknowledgement', item, context, 'family'),
     details: [item.noteText && quoteText(item.noteText, context)],
+    hasLongDetails: true,
   };
 }
 
@@ -63,8 +64,11 @@ function describeVoiceReply(item, context) {
     tone: 'accent',
     title: translateForMember('activity.voice', item, context, 'family'),
     details: [
-      context.translate('activity.voice.message'),
-      durationMs && context.formatTimer(durationMs),
+      durationMs
+        ? context.translate('activity.voice.duration', {
+            duration: context.formatTimer(durationMs),
+          })
+        : context.translate('activity.voice.message'),
     ],
   };
 }
@@ -126,6 +130,7 @@ function describeSettingsChange(item, context) {
     tone: 'accent',
     title: translateForMember('activity.settingsChange', item, context),
     details: [names.filter(Boolean).join(', ')],
+    hasLongDetails: true,
   };
 }
 
@@ -137,6 +142,7 @@ function describeNotification({ notification }, context) {
     tone,
     title: notification.title,
     details: [notification.body],
+    hasLongDetails: true,
     destination,
     ...(destination.routeName === 'StoryPlayer' && describeStoryLink(notification, context)),
   };
@@ -161,6 +167,7 @@ export function isKnownItem({ kind, notification }) {
 
 /**
  * Returns `{icon, tone, title, details, describeTime?, destination?, warning?}` for an activity item.
+ * With `hasLongDetails`, the time takes a line of its own.
  * @param {object} context The locale, with userId, findMember, findStory, areStoriesLoaded and timeZone.
  */
 export function describeActivityItem(item, context) {

@@ -70,6 +70,17 @@ test('Already called closes a request offline, and tells the server later', asyn
   expect(server.getRequests('DELETE /follow-ups/:id')).toHaveLength(1);
 });
 
+test('a closed request stays closed while the server’s summary still lists it', async () => {
+  const { server, addItem } = await renderActivity('Home');
+  await addItem({ kind: 'call_request', isOpen: true });
+  server.addRoute('DELETE /follow-ups/:id');
+
+  await pressControl('Already called');
+  await advanceTime(2000);
+
+  expect(screen.queryByRole('button', { name: 'Call Margaret' })).toBeNull();
+});
+
 test('items beyond the fourth are counted, and a voice reply is not among them', async () => {
   const { addItem, addVoiceReply } = await renderActivity('Home');
   await addVoiceReply({ occurredAt: YESTERDAY_EVENING });

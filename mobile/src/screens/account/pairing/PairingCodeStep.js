@@ -50,7 +50,11 @@ function PairingCodeCard({ code, expiryDate }) {
   );
 }
 
-export default function PairingCodeStep({ pairing: { code, expiresAt, seniorDetails }, onRenew }) {
+export default function PairingCodeStep({
+  pairing: { code, expiresAt, seniorDetails },
+  progress,
+  onRenew,
+}) {
   const { translate } = useLocale();
   const { sharing } = useServices();
   const now = useCurrentMinute();
@@ -93,6 +97,7 @@ export default function PairingCodeStep({ pairing: { code, expiresAt, seniorDeta
         />
       }
     >
+      {progress}
       <PairingCodeCard code={code} expiryDate={expiryDate} />
       <RowGroup title={translate('account.pairing.stepsTitle', { name })}>
         <Row icon="keypad" title={translate('account.pairing.typeStep')} />

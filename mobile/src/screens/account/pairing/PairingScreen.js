@@ -3,7 +3,7 @@ import { EmptyState, QueryState, ScreenFrame } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 import { useGroup } from '../../../hooks/account/useGroup';
-import { usePairing } from '../../../hooks/account/usePairing';
+import { usePairingProgress } from '../../../hooks/account/usePairingProgress';
 import PairedDeviceStep from './PairedDeviceStep';
 import PairingCodeStep from './PairingCodeStep';
 import PairingResultStep from './PairingResultStep';
@@ -14,17 +14,8 @@ export default function PairingScreen({ navigation }) {
   const { translate } = useLocale();
   const { isSenior } = useSession();
   const { group, senior, isOwner, ...groupQuery } = useGroup();
-  const { createPairingCode } = usePairing();
+  const { pairing, isCodeUsed, startPairing, renewCode } = usePairingProgress();
   const [isReplacing, setIsReplacing] = useState(false);
-  const [pairing, setPairing] = useState(null);
-  const pairedAt = senior?.pairedAt ?? null;
-
-  async function startPairing(seniorDetails) {
-    const { code, expiresAt } = await createPairingCode(seniorDetails);
-    setPairing({ code, expiresAt, seniorDetails, previousPairedAt: pairedAt });
-  }
-
-  const renewCode = () => startPairing(pairing.seniorDetails);
 
   if (!isOwner || isSenior) {
     return (
@@ -35,7 +26,7 @@ export default function PairingScreen({ navigation }) {
       </ScreenFrame>
     );
   }
-  if (pairing && pairedAt && pairedAt !== pairing.previousPairedAt) {
+  if (isCodeUsed) {
     return (
       <PairingResultStep
         senior={senior}

@@ -13,7 +13,7 @@ import { useRequestForm } from '../../../hooks/forms/useRequestForm';
 import { spacing } from '../../../theme';
 import LanguageField from '../LanguageField';
 
-export default function SeniorDetailsStep({ senior, onSubmit }) {
+export default function SeniorDetailsStep({ senior, progress, onBack, onSubmit }) {
   const { language, translate } = useLocale();
   const limits = useFieldLimits('PairingCodeRequest');
   const { control, formState, submitForm } = useRequestForm({
@@ -37,8 +37,10 @@ export default function SeniorDetailsStep({ senior, onSubmit }) {
     <ScreenFrame
       title={translate('account.pairing.title')}
       footer={footer}
+      onBack={onBack}
       contentStyle={styles.form}
     >
+      {progress}
       <DeviceIllustration icon="link" tone="accent" />
       <ScaledText color="secondaryText" align="center">
         {translate(
@@ -52,6 +54,7 @@ export default function SeniorDetailsStep({ senior, onSubmit }) {
         label={translate('account.pairing.seniorName')}
         autoCapitalize="words"
         autoComplete="off"
+        autoFocus={!senior}
         enterKeyHint="done"
       />
       <LanguageField control={control} label={translate('account.pairing.seniorLanguage')} />

@@ -34,7 +34,10 @@ function Panes({ leadingSections, trailingSections }) {
   const paneWidth = contentWidth / 2 - gap;
   return (
     <>
-      <HomePane width={paneWidth}>{leadingSections}</HomePane>
+      <HomePane width={paneWidth}>
+        {leadingSections}
+        <View style={styles.spacer} />
+      </HomePane>
       <HomePane width={paneWidth}>{trailingSections}</HomePane>
     </>
   );
@@ -71,5 +74,7 @@ export default function FamilyHome() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  // HomePane would centre the clock and the card vertically.
+  spacer: { flexGrow: 1 },
   panes: { flexDirection: 'row', justifyContent: 'space-between', gap: 0, paddingTop: 0 },
 });

@@ -1,0 +1,42 @@
+import { ChipGroup, ScaledText, ScreenFrame } from '../../../components';
+import { useLocale } from '../../../context/LocaleContext';
+import { useSession } from '../../../context/SessionContext';
+import { useProfile } from '../../../hooks/account/useProfile';
+import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
+import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import ProfilePhotoPicker from '../profile/ProfilePhotoPicker';
+import SkipButton from './SkipButton';
+
+/** Asks for the user's photo and relationship. Choosing the relationship ends the step. */
+export default function RelativeStep({ progress, onDone }) {
+  const { language, translate } = useLocale();
+  const { displayName, role, relationship: savedRelationship } = useSession().user;
+  const { updateProfile } = useProfile();
+  const options = useFieldLimits('Relationship').enum.map((value) => ({
+    value,
+    label: translate(`family.relationships.${value}`),
+  }));
+  const [saveRelationship] = useAsyncAction(async (relationship) => {
+    await updateProfile({ displayName, role, language, relationship });
+    onDone();
+  });
+
+  return (
+    <ScreenFrame
+      title={translate('account.firstRun.relativeTitle')}
+      action={<SkipButton onPress={onDone} />}
+    >
+      {progress}
+      <ScaledText color="secondaryText">
+        {translate('account.firstRun.relativeIntroduction')}
+      </ScaledText>
+      <ProfilePhotoPicker />
+      <ChipGroup
+        label={translate('account.firstRun.relationship')}
+        options={options}
+        value={savedRelationship}
+        onChange={saveRelationship}
+      />
+    </ScreenFrame>
+  );
+}
