@@ -63,7 +63,7 @@ test('acceptance 1: a new user signs in, enrols and sees an empty Home', async (
 
   await expect(page.getByRole('button', { name: 'Add your first story' })).toBeVisible();
   await expect(page.getByRole('timer')).toHaveText(/^\d{1,2}:\d{2}/);
-  await expect(page.getByText(/^[A-Z][a-z]+ \d{1,2}, \d{4}$/)).toBeVisible();
+  await expect(page.getByText(/^[A-Z][a-z]+, [A-Z][a-z]+ \d{1,2}$/)).toBeVisible();
 });
 
 test('acceptance 2: a per-photo story is listed and featured', async ({
