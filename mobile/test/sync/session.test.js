@@ -2,6 +2,7 @@ import { pairDevice, verifySignInCode } from '../../src/api/account/auth';
 import { saveProfile } from '../../src/api/account/profile';
 import { NOTICE_CARDS } from '../../src/api/calendar/noticeCards';
 import { STORIES } from '../../src/api/stories';
+import { readPinRecord, writePinRecord } from '../../src/store/pinStorage';
 import {
   selectIsAuthRejected,
   selectSessionStatus,
@@ -112,6 +113,18 @@ describe('change of account', () => {
     await app.restart();
 
     expect(cards.appliedWrites).toEqual([]);
+  });
+
+  test("another user does not inherit a family member's PIN", async () => {
+    const { server, owner } = createHousehold();
+    const phone = server.createDevice({ user: owner });
+    const app = await launchRuntime(phone);
+    await writePinRecord(phone.services.secureStorage, { salt: 'salt', hash: 'hash' });
+    server.rejectSessions(owner, 'invalid_token');
+
+    await signInByEmail({ app, server }, server.addUser());
+
+    expect(await readPinRecord(phone.services.secureStorage)).toBeNull();
   });
 
   test("a new groupId from GET /me drops the previous group's data", async () => {

@@ -189,6 +189,9 @@ export function createSessionManager(runtime) {
         // The previous user's language setting would be saved to this user's profile.
         if (user.role && user.id !== getStoredUser()?.id)
           store.dispatch(settingsUpdated({ language: null }));
+        // A senior's PIN guards the device, but a family member's is that person's own.
+        if (getStoredUser()?.role === 'family' && user.id !== getStoredUser().id)
+          await deletePinRecord(services.secureStorage);
         await activateUser(user, nextToken);
         store.dispatch(signInCompleted());
         await deleteDeviceKey(services);
