@@ -96,7 +96,7 @@ def build_http_api() -> FastAPI:
     """Build the routes alone, which is enough to export the OpenAPI document."""
     app = FastAPI(
         title="Veranda",
-        version="1.1.0",
+        version="1.2.0",
         # The documentation pages load scripts from a CDN; backend/openapi.json is the reference.
         docs_url=None,
         redoc_url=None,
