@@ -21,7 +21,7 @@ export function buildServerEnvironment({ databaseUrl, dataDirectory, publicUrl, 
 }
 
 export function buildApiArguments(host, port) {
-  return `-m uvicorn dev.main:app --host ${host} --port ${port} --log-level warning --ws-per-message-deflate false --timeout-graceful-shutdown 2`.split(
+  return `-m uvicorn dev.main:app --host ${host} --port ${port} --log-level warning --ws-per-message-deflate false --ws-ping-interval 0 --timeout-graceful-shutdown 2`.split(
     ' ',
   );
 }

@@ -54,6 +54,8 @@ def build_socket_server(socket_manager: RedisSocketManager) -> AsyncServer:
         # A socket authenticates with a token and never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
         transports=["websocket"],
+        # The monitor wakes for each socket every 20 s. A silent WebSocket times out without it.
+        monitor_clients=False,
         # The default loggers have handlers of their own, which would bypass RedactingFormatter.
         logger=logging.getLogger("socketio"),
         engineio_logger=logging.getLogger("engineio"),

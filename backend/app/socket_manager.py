@@ -96,6 +96,15 @@ class RedisSocketManager(AsyncPubSubManager):  # type: ignore[misc]
 
     def _close_transport(self, transport_id: str) -> None:
         """Close in the background, so that a stalled client delays nothing."""
-        task = asyncio.create_task(self.server.eio.disconnect(transport_id))
+        task = asyncio.create_task(self._disconnect_transport(transport_id))
         self._background_tasks.add(task)
         task.add_done_callback(self._background_tasks.discard)
+
+    async def _disconnect_transport(self, transport_id: str) -> None:
+        transport = self.server.eio.sockets.get(transport_id)
+        if transport is None:
+            return
+        await self.server.eio.disconnect(transport_id)
+        # Engine.IO only asks the client to close, and waits 45 s for one that does not. None ends
+        # the transport's writer, which closes the WebSocket.
+        transport.queue.put_nowait(None)

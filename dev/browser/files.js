@@ -77,6 +77,10 @@ export function createBrowserFiles(databaseName) {
       form.append('file', new File([blob], path.split('/').pop(), { type: mimeType }));
       return postForm({ ...request, form });
     },
+    async findFile(path) {
+      const blob = await get(path, store);
+      return blob ? buildFileEntry(path, blob) : null;
+    },
     async listFiles(directory) {
       const paths = (await listDescendantPaths(directory)).filter(
         (path) => path.lastIndexOf('/') === directory.length,

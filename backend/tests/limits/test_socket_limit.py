@@ -4,7 +4,7 @@ import pytest
 from aiohttp import ClientSession
 
 from app.sockets import dispatcher
-from tests.support.waiting import wait_until
+from tests.support.waiting import WAIT_TIMEOUT_SEC, wait_until
 
 
 @pytest.fixture(autouse=True)
@@ -52,5 +52,6 @@ async def test_second_poll_closes_only_transports_without_a_socket(
         for _ in range(2):
             runtime.socket_manager.close_unused_transports()
 
-        assert [message.data async for message in transport] == ["1"]
+        async with asyncio.timeout(WAIT_TIMEOUT_SEC):
+            assert [message.data async for message in transport] == ["1"]
     assert await socket.drain_events() == []

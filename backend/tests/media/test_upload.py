@@ -40,7 +40,7 @@ async def test_upload_keeps_the_original(owner, media_path, settings):
 
 @pytest.mark.parametrize(
     ("story_mode", "expected_resources"),
-    [("photo", {"albums", "albumMedia"}), ("album", {"albums", "albumMedia", "stories"})],
+    [("photo", {"albums", "albumMedia"}), ("album", {"albums", "albumMedia", "stories", "stats"})],
 )
 async def test_upload_makes_devices_refetch_what_changed(
     owner, album, connect_socket, story_mode, expected_resources

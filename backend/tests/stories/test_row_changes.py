@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from tests.media.requests import fetch_items, fetch_json
+from tests.media.requests import create_album, fetch_items, fetch_json, upload_photo
 from tests.stories.requests import create_reaction, create_story, edit_story
 from tests.support.live_server import build_change_event
 
@@ -31,6 +31,26 @@ async def test_reaction_names_the_row_of_its_story(household, connect_socket):
     socket = await connect_socket(household.owner.token)
 
     await create_reaction(household.senior, story)
+
+    assert build_change_event("stories", story["id"]) in await socket.drain_events()
+
+
+async def test_upload_names_the_row_of_its_whole_album_story(owner, connect_socket):
+    album = await create_album(owner)
+    story = await create_story(owner, album, mode="album")
+    socket = await connect_socket(owner.token)
+
+    await upload_photo(owner, album)
+
+    assert build_change_event("stories", story["id"]) in await socket.drain_events()
+
+
+async def test_removed_photo_names_the_row_of_its_story(owner, connect_socket):
+    await create_story(owner)
+    story = await create_story(owner)
+    socket = await connect_socket(owner.token)
+
+    await owner.client.delete(f"/media/{story['cover']['id']}")
 
     assert build_change_event("stories", story["id"]) in await socket.drain_events()
 

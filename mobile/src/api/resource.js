@@ -10,6 +10,8 @@ import WRITE_FIELDS from './writeFields.json';
  * @property {string[]} methods The supported methods. Without GET, no list is cached.
  * @property {string[]} detailFields The keys that the list omits and `GET ${path}/${id}` has.
  * @property {string[]} affectedNames Other resources to refetch after a write.
+ * @property {{resourceName: string, idField: string}} [affectedRow] One row of another resource to
+ *   refetch after a write, and the field of the written row that has its id.
  * @property {boolean} hasIdFilter Whether `GET ${path}?id=` lists one row, so that a change to it
  *   refetches no other. The readers of such a list sort it themselves.
  * @property {boolean} isDisposable Whether a rejected write is dropped without telling the user.

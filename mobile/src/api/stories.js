@@ -36,6 +36,6 @@ export const STORY_REACTIONS = defineResource({
   name: 'storyReactions',
   path: '/story-reactions',
   methods: ['PUT'],
-  affectedNames: [STORIES.name],
+  affectedRow: { resourceName: STORIES.name, idField: 'storyId' },
   isDisposable: true,
 });

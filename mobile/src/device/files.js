@@ -96,6 +96,9 @@ export function createFiles() {
 
     uploadFile,
 
+    /** @returns {Promise<FileEntry | null>} */
+    findFile: async (path) => (getFile(path).exists ? buildFileEntry(path) : null),
+
     /** @returns {Promise<FileEntry[]>} The files directly inside `directoryPath`. */
     async listFiles(directoryPath) {
       const directory = getDirectory(directoryPath);

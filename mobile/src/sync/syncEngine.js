@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { createCachePersistence } from './cache/cachePersistence';
+import { restoreAccountData } from './cache/launchRestoration';
 import { refetchChangedResources } from './cache/refetchTriggers';
 import { createRevisionTracker } from './cache/revisionTracker';
 import { maintainConnection } from './connection';
@@ -13,14 +14,13 @@ export const SYNC_INTERVAL_MS = 5 * 60 * 1000;
 export async function startSyncEngine(runtime, user) {
   const controller = new AbortController();
   const { signal } = controller;
-  const { restoreLists, restoreDetails, saveCache } = createCachePersistence(
-    { ...runtime, signal },
-    user.id,
-  );
-  await Promise.all([restoreLists(), runtime.localMedia.loadIndex()]);
+  const restorationContext = { ...runtime, signal };
+  const persistence = createCachePersistence(restorationContext, user.id);
+  const { saveCache } = persistence;
+  const { detailRestoration } = await restoreAccountData(restorationContext, persistence);
 
   // Home needs no detail, so only the workers that read details await detailRestoration.
-  const context = { ...runtime, user, signal, saveCache, detailRestoration: restoreDetails() };
+  const context = { ...runtime, user, signal, saveCache, detailRestoration };
   const workers = [
     startOutboxSender(context),
     startUploadSender(context),
@@ -32,6 +32,7 @@ export async function startSyncEngine(runtime, user) {
 
   function syncNow() {
     runtime.rewriteFailedSlices();
+    saveCache();
     retryNow();
     checkRevisions();
   }

@@ -54,6 +54,15 @@ test('listFiles returns downloaded files and omits directories', async () => {
   expect(await files.listFiles('user/media')).toEqual([entry]);
 });
 
+test('findFile returns a downloaded file', async () => {
+  const entry = await files.downloadFile('https://veranda.test/photo', PHOTO_PATH);
+  expect(await files.findFile(PHOTO_PATH)).toEqual(entry);
+});
+
+test('findFile returns null for a missing file', async () => {
+  expect(await files.findFile(PHOTO_PATH)).toBeNull();
+});
+
 test('an interrupted download leaves no partial file', async () => {
   jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, destination) => {
     destination.write('partial');

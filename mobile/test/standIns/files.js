@@ -82,6 +82,7 @@ export function createFilesStandIn({
       request.onProgress?.(1);
       return response;
     },
+    findFile: async (path) => (contents.has(path) ? buildFileEntry(path) : null),
     listFiles: async (directory) =>
       listDescendantPaths(directory)
         .map(buildFileEntry)

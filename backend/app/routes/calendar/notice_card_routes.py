@@ -20,7 +20,9 @@ router = APIRouter(prefix="/notice-cards", tags=["calendar"])
 async def list_notice_cards(
     unit_of_work: CurrentUnitOfWork, member: CurrentMember
 ) -> NoticeCardList:
-    query = select_resources(NoticeCard, member.group.id).order_by(NoticeCard.order, NoticeCard.id)
+    query = select_resources(NoticeCard, member.group.id).order_by(
+        NoticeCard.order, NoticeCard.label.collate("C"), NoticeCard.id
+    )
     notice_cards = await unit_of_work.session.scalars(query)
     return NoticeCardList(
         items=[NoticeCardRead.model_validate(notice_card) for notice_card in notice_cards]

@@ -17,6 +17,7 @@ from app.services.media.deployment_service import require_media_directory
 from app.services.media.erasure_service import erase_after_commit
 from app.services.media.storage import get_item_directory
 from app.services.resource_service import lock_resource, select_resources
+from app.services.stories.story_change_service import emit_item_stories_changed
 from app.unit_of_work import UnitOfWork
 
 # A guest's photo that has been neither accepted nor rejected. Only its reviewer may see it.
@@ -129,6 +130,7 @@ async def remove_album_item(unit_of_work: UnitOfWork, member: Member, media_id: 
             & Story.author_id.is_distinct_from(member.user.id),
         )
 
+    await emit_item_stories_changed(unit_of_work, item)
     await unit_of_work.session.execute(
         update(Story).where(Story.id.in_(listing_story_ids)).values(version=Story.version + 1)
     )
@@ -136,7 +138,7 @@ async def remove_album_item(unit_of_work: UnitOfWork, member: Member, media_id: 
         delete(StorySlide).where(StorySlide.media_item_id == media_id)
     )
     await delete_media_items(unit_of_work, MediaItem.id == media_id)
-    unit_of_work.emit_resource_changed(group_id, *MediaItem.resource_names, *Story.resource_names)
+    unit_of_work.emit_resource_changed(group_id, *MediaItem.resource_names)
 
 
 async def require_no_story(

@@ -24,6 +24,7 @@ from app.services.media.media_service import lock_group_media
 from app.services.media.pipelines.capture_time import select_taken_at
 from app.services.media.video_conversion_service import convert_uploaded_video
 from app.services.resource_service import get_resource, lock_resource, select_resources
+from app.services.stories.story_change_service import emit_stories_changed
 from app.services.stories.story_notification_service import announce_playable_stories
 from app.unit_of_work import UnitOfWork
 
@@ -117,11 +118,12 @@ async def publish_album_addition(unit_of_work: UnitOfWork, album: Album) -> None
     story_query = select_resources(Story, album.group_id).filter_by(
         album_id=album.id, mode=StoryMode.ALBUM
     )
-    if album.source is AlbumSource.GROUP and await unit_of_work.session.scalar(
-        story_query.limit(1)
-    ):
+    if album.source is not AlbumSource.GROUP:
+        return
+    story_ids = list(await unit_of_work.session.scalars(story_query.with_only_columns(Story.id)))
+    if story_ids:
         await require_album_slides_within_limit(unit_of_work, album.group_id)
-        unit_of_work.emit_resource_changed(album.group_id, "stories")
+        emit_stories_changed(unit_of_work, album.group_id, story_ids)
         await announce_playable_stories(unit_of_work, album.group_id)
 
 

@@ -24,6 +24,7 @@ from app.services.media.media_service import get_media_item, lock_group_media
 from app.services.media.pipelines.renditions import ORIGINAL_FILE_NAME
 from app.services.media.pipelines.scheduler import PipelineCost, run_pipeline
 from app.services.media.pipelines.video.conversion import convert_video
+from app.services.stories.story_change_service import emit_item_stories_changed
 from app.services.stories.story_notification_service import announce_playable_stories
 from app.unit_of_work import UnitOfWork, open_unit_of_work
 
@@ -143,7 +144,8 @@ async def _finish_conversion(
     item.upload_state = UploadState.DONE if failure_code is None else UploadState.FAILED
     item.failure_code = failure_code
     await announce_playable_stories(unit_of_work, item.group_id)
-    unit_of_work.emit_resource_changed(item.group_id, *CHANGED_RESOURCE_NAMES)
+    unit_of_work.emit_resource_changed(item.group_id, *MediaItem.resource_names)
+    await emit_item_stories_changed(unit_of_work, item)
     await unit_of_work.commit()
     if failure_code is not None:
         logger.warning("video %s failed with %s", item.id, failure_code)

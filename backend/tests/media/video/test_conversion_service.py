@@ -17,6 +17,8 @@ from app.services.media.video_conversion_service import (
 )
 from app.unit_of_work import open_unit_of_work
 from tests.media.requests import fetch_json, list_item_directories, upload_video
+from tests.stories.requests import create_story
+from tests.support.live_server import build_change_event
 
 
 @pytest.fixture
@@ -73,7 +75,19 @@ async def test_conversion_makes_devices_refetch(owner, video, task_queue, connec
 
     await task_queue.run_queued_tasks()
 
-    assert await socket.drain_changed_resources() >= {"albumMedia", "stories"}
+    assert await socket.drain_changed_resources() == {"albums", "albumMedia"}
+
+
+async def test_conversion_names_the_story_that_shows_the_video(
+    owner, album, video, task_queue, connect_socket
+):
+    await create_story(owner, album)
+    story = await create_story(owner, album, [video])
+    socket = await connect_socket(owner.token)
+
+    await task_queue.run_queued_tasks()
+
+    assert build_change_event("stories", story["id"]) in await socket.drain_events()
 
 
 async def test_undecodable_video_fails_with_its_reason(owner, video, task_queue, settings):

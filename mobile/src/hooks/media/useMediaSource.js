@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { fetchMediaItem } from '../../api/media';
 import { useDataRuntime } from '../../context/SessionContext';
 import { getVariantUrl } from '../../sync/media/downloadPlan';
 import { buildMediaKey } from '../../sync/media/localMedia';
+import { getExtension } from '../../sync/media/uploadWrites';
 import { useKeyedState } from '../ui/useKeyedState';
 
 const NO_FAILURES = { localUris: [], remoteAttemptKey: null };
@@ -25,6 +26,15 @@ function useLocalUri(mediaItemId, variants, failedUris) {
   );
 }
 
+/** Returns false while it is unknown whether the item has files, just after a launch. */
+function useIsIndexed(mediaItemId, kind) {
+  const { localMedia } = useDataRuntime();
+  useEffect(() => {
+    if (mediaItemId) localMedia.indexItem(mediaItemId, getExtension({ kind }));
+  }, [localMedia, mediaItemId, kind]);
+  return useSyncExternalStore(localMedia.subscribe, () => localMedia.isItemIndexed(mediaItemId));
+}
+
 /** Returns the best source that has not failed. With isFallback, it is a thumbnail or null. */
 function useBestSource(mediaItem, requestedVariant) {
   const { client } = useDataRuntime();
@@ -37,6 +47,7 @@ function useBestSource(mediaItem, requestedVariant) {
   const failures = storedFailures.mediaKey === mediaKey ? storedFailures : NO_FAILURES;
 
   const isStillImage = kind === 'photo' || variant !== 'display';
+  const isIndexed = useIsIndexed(id, kind);
   const localUri = useLocalUri(id, listLocalVariants(kind, variant), failures.localUris);
   const fallbackUri = useLocalUri(id, isStillImage ? ['thumbnail'] : [], failures.localUris);
 
@@ -52,7 +63,7 @@ function useBestSource(mediaItem, requestedVariant) {
   // After an outage a renewal can return the same URL, which then gets another attempt.
   const remoteAttemptKey = `${renewal.dataUpdatedAt} ${signedUrl}`;
   const isRemote =
-    !localUri && signedUrl !== null && remoteAttemptKey !== failures.remoteAttemptKey;
+    isIndexed && !localUri && signedUrl !== null && remoteAttemptKey !== failures.remoteAttemptKey;
   const uri = isRemote ? signedUrl : (localUri ?? fallbackUri ?? null);
 
   function markFailed() {

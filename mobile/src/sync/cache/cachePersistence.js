@@ -20,7 +20,10 @@ export function createCachePersistence(context, userId) {
 
   async function restoreDetails() {
     const fileKeys = await files.listDetailFileKeys().catch(logRestoreFailure);
-    for (const fileKey of fileKeys ?? []) await restoreFile(fileKey);
+    for (const fileKey of fileKeys ?? []) {
+      if (signal.aborted) return;
+      await restoreFile(fileKey);
+    }
   }
 
   const saveCache = coalesceCalls(async () => {

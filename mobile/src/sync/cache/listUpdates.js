@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { fetchRows } from '../../api/resource';
-import { refreshResources } from './queries';
+import { getQuery, refreshResources } from './queries';
 
 /** Returns rows with nextRow replacing the row with rowId or added last. No nextRow removes it. */
 export function replaceRow(rows, rowId, nextRow) {
@@ -26,7 +26,7 @@ export async function refreshRow(context, resourceName, rowId) {
   const { queryClient, client } = context;
   const queryKey = [resourceName];
   const refreshList = () => refreshResources(queryClient, [resourceName]);
-  const resource = queryClient.getQueryCache().find({ queryKey })?.meta?.resource;
+  const resource = getQuery(queryClient, queryKey)?.meta?.resource;
   const stateBeforeRequest = queryClient.getQueryState(queryKey);
   if (!resource?.hasIdFilter || !isListCurrent(stateBeforeRequest)) return refreshList();
 

@@ -1,8 +1,10 @@
-import { QueryClient, QueryObserver } from '@tanstack/react-query';
+import { hashKey, QueryClient, QueryObserver } from '@tanstack/react-query';
 import { fetchRow, fetchRows } from '../../api/resource';
 import { runOnAbort } from '../../utils/taskScheduling';
 
 const DETAIL_KEY = 'detail';
+// Refetching a list of this length, or listing its files, takes long enough to notice.
+export const LONG_LIST_ROW_COUNT = 200;
 
 /** Creates a client whose queries are refetched only by refetchTriggers.js and revisionTracker.js. */
 export function createQueryClient() {
@@ -28,6 +30,15 @@ export function buildDetailQuery(client, resource, rowId) {
     queryKey: [DETAIL_KEY, resource.name, rowId],
     queryFn: () => fetchRow(client, resource, rowId),
   };
+}
+
+export function isLongList(queryClient, resourceName) {
+  return queryClient.getQueryData([resourceName])?.length >= LONG_LIST_ROW_COUNT;
+}
+
+/** QueryCache.find compares every key, and the cache can hold thousands of details. */
+export function getQuery(queryClient, queryKey) {
+  return queryClient.getQueryCache().get(hashKey(queryKey));
 }
 
 export function isDetailQuery(query) {

@@ -2,22 +2,31 @@ import { isTransientError } from '../../api/ApiError';
 import { coalesceCalls, createRetryTimer } from '../../utils/taskScheduling';
 import { subscribeToSocketEvent } from '../connection';
 import { refreshRow } from './listUpdates';
-import { refreshResources, subscribeToQueryActions } from './queries';
+import { getQuery, isLongList, refreshResources, subscribeToQueryActions } from './queries';
+
+const MAX_ROW_REQUEST_COUNT = 10;
 
 function hasTransientError({ state }) {
   return state.error !== null && isTransientError(state.error);
+}
+
+/** Returns how many changed rows are fetched one by one in place of the whole list. */
+function getMaxRowRequestCount({ queryClient }, resourceName) {
+  const hasIdFilter = getQuery(queryClient, [resourceName])?.meta?.resource?.hasIdFilter;
+  return hasIdFilter && isLongList(queryClient, resourceName) ? MAX_ROW_REQUEST_COUNT : 1;
 }
 
 /** Returns reportChange(rowId), which resolves after its refetch. A burst shares one request. */
 function createRefresher(context, resourceName) {
   // An element is undefined for a change that names no row.
   const changedRowIds = new Set();
-  const requestRefresh = coalesceCalls(() => {
-    const [rowId, ...otherRowIds] = changedRowIds;
+  const requestRefresh = coalesceCalls(async () => {
+    const rowIds = [...changedRowIds];
     changedRowIds.clear();
-    return rowId && otherRowIds.length === 0
-      ? refreshRow(context, resourceName, rowId)
-      : refreshResources(context.queryClient, [resourceName]);
+    const maxRowCount = getMaxRowRequestCount(context, resourceName);
+    if (rowIds.length > maxRowCount || !rowIds.every(Boolean))
+      await refreshResources(context.queryClient, [resourceName]);
+    else for (const rowId of rowIds) await refreshRow(context, resourceName, rowId);
   });
   return function reportChange(rowId) {
     changedRowIds.add(rowId);

@@ -4,8 +4,11 @@ import { selectIsAuthRejected } from '../../store/sessionSlice';
 import { logWarning } from '../../utils/logWarning';
 import { coalesceCalls, createRetryTimer } from '../../utils/taskScheduling';
 import { getServerTimeMs } from '../session/serverClock';
-import { isDetailQuery, refreshQueries, refreshResources } from './queries';
+import { isDetailQuery, isLongList, refreshQueries, refreshResources } from './queries';
 import { getMaxAgeMs, isQueryOutdated } from './stalenessRules';
+
+// As a query, the checkpoints reach the disk in the same write as the lists that they describe.
+const CHECKPOINTS_KEY = 'revisionCheckpoints';
 
 /**
  * What the cache holds of one resource: each of its queries has all changes up to `revision`, or is
@@ -17,13 +20,21 @@ import { getMaxAgeMs, isQueryOutdated } from './stalenessRules';
 export function createRevisionTracker(context) {
   const { client, queryClient, store, signal, user } = context;
   /** @type {Map<string, Checkpoint>} */
-  const checkpoints = new Map();
+  const checkpoints = new Map(Object.entries(queryClient.getQueryData([CHECKPOINTS_KEY]) ?? {}));
   let firstCheckTimeMs = null;
 
   /** After the first check, a resource without a checkpoint is one that had no counter then. */
   function getCheckpoint(resourceName) {
     const initialCheckpoint = firstCheckTimeMs && { revision: 0, refreshedAtMs: firstCheckTimeMs };
     return checkpoints.get(resourceName) ?? initialCheckpoint;
+  }
+
+  /** A launch refetches every other resource, which also repairs a damaged one. */
+  function saveLongListCheckpoints() {
+    if (signal.aborted) return;
+    const entries = [...checkpoints].filter(([name]) => isLongList(queryClient, name));
+    if (entries.length > 0)
+      queryClient.setQueryData([CHECKPOINTS_KEY], Object.fromEntries(entries));
   }
 
   function isResourceOutdated(resourceName, revision) {
@@ -36,7 +47,10 @@ export function createRevisionTracker(context) {
   }
 
   function refreshOutdatedQueries(revisions) {
-    const queries = queryClient.getQueryCache().findAll();
+    // A detail follows its summary's contentVersion.
+    const queries = queryClient.getQueryCache().findAll({
+      predicate: (query) => !isDetailQuery(query) && query.queryKey[0] !== CHECKPOINTS_KEY,
+    });
     const outdatedNames = new Set(
       [...Object.keys(revisions), ...queries.map(({ queryKey }) => queryKey[0])].filter((name) =>
         isResourceOutdated(name, revisions[name] ?? 0),
@@ -51,13 +65,11 @@ export function createRevisionTracker(context) {
     const serverTimeMs = getServerTimeMs(store);
     const outdatedQueries = new Set(
       queries.filter(
-        (query) =>
-          // A detail follows its summary's contentVersion.
-          !isDetailQuery(query) &&
-          (outdatedNames.has(query.queryKey[0]) || isQueryOutdated(query, serverTimeMs)),
+        (query) => outdatedNames.has(query.queryKey[0]) || isQueryOutdated(query, serverTimeMs),
       ),
     );
-    refreshQueries(queryClient, { predicate: (query) => outdatedQueries.has(query) });
+    const predicate = (query) => outdatedQueries.has(query);
+    refreshQueries(queryClient, { predicate }).then(saveLongListCheckpoints);
   }
 
   function handleFailure(error) {
@@ -87,8 +99,9 @@ export function createRevisionTracker(context) {
     /** Records that the cache has one more change. After a missed one, the next check refetches. */
     advanceRevision({ resource, previousRevision, revision }) {
       const checkpoint = getCheckpoint(resource);
-      if (checkpoint && checkpoint.revision === previousRevision)
-        checkpoints.set(resource, { ...checkpoint, revision });
+      if (!checkpoint || checkpoint.revision !== previousRevision) return;
+      checkpoints.set(resource, { ...checkpoint, revision });
+      if (isLongList(queryClient, resource)) saveLongListCheckpoints();
     },
   };
 }

@@ -26,9 +26,9 @@ function describeDownloads(mediaItem, variants) {
     });
 }
 
-function describeCoverDownloads({ cover }) {
-  return describeDownloads(cover, ['thumbnail', cover?.kind === 'video' ? 'poster' : 'display']);
-}
+const describeCoverDownloads = weakMapMemoize(({ cover }) =>
+  describeDownloads(cover, ['thumbnail', cover?.kind === 'video' ? 'poster' : 'display']),
+);
 
 function describeMessageDownloads({ photos }) {
   return photos.flatMap((photo) => describeDownloads(photo, ['display']));
@@ -59,12 +59,12 @@ export function planDownloads({
   localMedia,
   maxByteCount,
 }) {
+  // flatMap's other arguments must not become part of a memoized function's cache key.
   const candidates = [
     ...members.flatMap(({ photo }) => describeDownloads(photo, ['thumbnail', 'display'])),
     ...notes.flatMap(describeNoteDownloads),
-    ...summaries.flatMap(describeCoverDownloads),
+    ...summaries.flatMap((summary) => describeCoverDownloads(summary)),
     ...messages.flatMap(describeMessageDownloads),
-    // flatMap's other arguments must not become part of the memoized function's cache key.
     ...stories.flatMap((story) => describeStoryDownloads(story)),
   ];
   const storedByteCounts = new Map(localMedia.listFiles().map((file) => [file.key, file.byteSize]));

@@ -21,12 +21,15 @@ function buildPath(mediaItemId, variant, extension) {
  */
 export function createLocalMedia(files) {
   const filesByKey = new Map();
+  // Until the listing is complete, maps a media item's id to whether its lookup has ended.
+  let lookupStates = null;
   const { subscribe, notifyListeners } = createEmitter();
 
-  function indexFile(fileEntry, importedAtMs = 0) {
+  function indexFile(fileEntry, importTimeMs) {
     const [, mediaItemId, variant] = FILE_NAME_PATTERN.exec(fileEntry.name) ?? [];
     if (!mediaItemId) return;
     const key = buildMediaKey(mediaItemId, variant);
+    const importedAtMs = importTimeMs ?? filesByKey.get(key)?.importedAtMs ?? 0;
     filesByKey.set(key, { ...fileEntry, key, mediaItemId, variant, importedAtMs });
   }
 
@@ -37,17 +40,45 @@ export function createLocalMedia(files) {
 
     subscribe,
 
-    async loadIndex() {
+    /** Until the next loadIndex() ends, findFile knows only the items passed to indexItem. */
+    deferIndex() {
+      lookupStates = new Map();
+    },
+
+    isItemIndexed: (mediaItemId) => lookupStates === null || lookupStates.get(mediaItemId) === true,
+
+    /** Looks up the renditions of one item without listing the directory. Never rejects. */
+    async indexItem(mediaItemId, displayExtension) {
+      const states = lookupStates;
+      if (!states || states.has(mediaItemId)) return;
+      states.set(mediaItemId, false);
+      const extensions = { display: displayExtension, thumbnail: 'jpg', poster: 'jpg' };
+      const results = await Promise.allSettled(
+        Object.entries(extensions).map(([variant, extension]) =>
+          files.findFile(buildPath(mediaItemId, variant, extension)),
+        ),
+      );
+      if (states !== lookupStates) return;
+      for (const { value: fileEntry } of results) if (fileEntry) indexFile(fileEntry);
+      states.set(mediaItemId, true);
+      notifyListeners();
+    },
+
+    async loadIndex(signal) {
       try {
-        for (const fileEntry of await files.listFiles(MEDIA_DIRECTORY)) indexFile(fileEntry);
+        const fileEntries = await files.listFiles(MEDIA_DIRECTORY);
+        if (signal.aborted) return;
+        for (const fileEntry of fileEntries) indexFile(fileEntry);
       } catch (error) {
         logWarning(`Listing ${MEDIA_DIRECTORY} failed`, error);
       }
+      lookupStates = null;
       notifyListeners();
     },
 
     clearIndex() {
       filesByKey.clear();
+      lookupStates = null;
       notifyListeners();
     },
 

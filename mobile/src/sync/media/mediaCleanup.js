@@ -36,16 +36,25 @@ function listUnreferencedOriginals({ store, localMedia }, plannedDownloads) {
   );
 }
 
-/** Deletes the downloads outside plannedDownloads and the originals that nothing needs. */
-export async function deleteUnreferencedFiles(context, plannedDownloads) {
-  const { store, localMedia } = context;
-  expireCompletedUploads(store);
+function listUnreferencedFiles(context, plannedDownloads) {
   const plannedKeys = new Set(plannedDownloads.map(({ key }) => key));
-  const unreferencedFiles = [
-    ...localMedia
+  return [
+    ...context.localMedia
       .listFiles()
       .filter(({ variant, key }) => variant !== 'original' && !plannedKeys.has(key)),
     ...listUnreferencedOriginals(context, plannedDownloads),
   ];
-  for (const file of unreferencedFiles) await localMedia.deleteFile(file);
+}
+
+/** Deletes the downloads outside plannedDownloads and the originals that nothing needs. */
+export async function deleteUnreferencedFiles(context, plannedDownloads) {
+  const { store, localMedia, saveCache, signal } = context;
+  expireCompletedUploads(store);
+  if (listUnreferencedFiles(context, plannedDownloads).length === 0) return;
+  // After a kill, the saved cache must not list a story whose files are gone.
+  await saveCache();
+  if (signal.aborted) return;
+  // Listed again, because a draft can have taken an original during the save.
+  for (const file of listUnreferencedFiles(context, plannedDownloads))
+    await localMedia.deleteFile(file);
 }

@@ -7,7 +7,7 @@ import { STORIES } from '../../api/stories';
 import { logWarning } from '../../utils/logWarning';
 import { sortNewestFirst } from '../../utils/sortNewestFirst';
 import { coalesceCalls, createRetryTimer } from '../../utils/taskScheduling';
-import { observeQuery, subscribeToQueryActions } from '../cache/queries';
+import { isLongList, observeQuery, subscribeToQueryActions } from '../cache/queries';
 import { getCachedStoryDetail } from '../stories/storyDetails';
 import { selectOfflineSummaries, startStoryPrefetcher } from '../stories/storyPrefetcher';
 import { getVariantUrl, planDownloads } from './downloadPlan';
@@ -93,8 +93,9 @@ export function startMediaDownloader(context) {
     await context.detailRestoration;
     isPlanStale = false;
     const { downloads, isComplete } = await buildPlan(context);
-    // The cache is saved before any file changes, so that both agree after the app is killed.
-    await context.saveCache();
+    // A downloaded story then survives a kill. A long list would delay the download, so it is
+    // saved by its timer, and a kill before that costs a second download.
+    if (!isLongList(context.queryClient, STORIES.name)) await context.saveCache();
     if (signal.aborted) return;
     if (isComplete) await deleteUnreferencedFiles(context, downloads);
 

@@ -24,5 +24,8 @@ export async function cacheServerRow(context, { resource, rowId }, serverRow) {
 
 export async function cacheConfirmedWrite(context, entry, serverRow) {
   if (entry.resource.methods.includes('GET')) await cacheServerRow(context, entry, serverRow);
-  await refreshResources(context.queryClient, entry.resource.affectedNames);
+  const { affectedNames, affectedRow } = entry.resource;
+  if (affectedRow)
+    await refreshRow(context, affectedRow.resourceName, entry.row[affectedRow.idField]);
+  await refreshResources(context.queryClient, affectedNames);
 }

@@ -1,8 +1,8 @@
 import { STORIES } from '../../api/stories';
-import { buildDetailQuery } from '../cache/queries';
+import { buildDetailQuery, getQuery } from '../cache/queries';
 
 export function getCachedStoryDetail({ queryClient, client }, storyId) {
-  return queryClient.getQueryData(buildDetailQuery(client, STORIES, storyId).queryKey);
+  return getQuery(queryClient, buildDetailQuery(client, STORIES, storyId).queryKey)?.state.data;
 }
 
 export function isStoryDetailCurrent(runtime, { id, contentVersion }) {

@@ -1,13 +1,13 @@
 import { STORIES } from '../../api/stories';
 import { sortNewestFirst } from '../../utils/sortNewestFirst';
 import { coalesceCalls, createRetryTimer } from '../../utils/taskScheduling';
-import { buildListQuery, observeQuery, removeOtherDetails } from '../cache/queries';
+import { buildListQuery, isLongList, observeQuery, removeOtherDetails } from '../cache/queries';
 import { isStoryDetailCurrent, refreshStoryDetail } from './storyDetails';
 
 /** Selects the stories to keep playable offline, newest first: all for a senior, else the user's. */
 export function selectOfflineSummaries(summaries, user) {
-  return sortNewestFirst(
-    summaries.filter(({ authorId }) => user.role === 'senior' || authorId === user.id),
+  return sortNewestFirst(summaries).filter(
+    ({ authorId }) => user.role === 'senior' || authorId === user.id,
   );
 }
 
@@ -24,16 +24,20 @@ export function startStoryPrefetcher(context, onUpdate) {
     if (!summaries || signal.aborted) return;
     removeOtherDetails(queryClient, STORIES, new Set(summaries.map(({ id }) => id)));
 
-    const offlineSummaries = selectOfflineSummaries(summaries, user);
-    for (const summary of offlineSummaries) {
+    const outdatedSummaries = selectOfflineSummaries(summaries, user).filter(
+      (summary) => !isStoryDetailCurrent(context, summary),
+    );
+    for (const summary of outdatedSummaries) {
       await refreshStoryDetail(context, summary);
       if (signal.aborted) return;
     }
-    if (offlineSummaries.every((summary) => isStoryDetailCurrent(context, summary)))
+    if (outdatedSummaries.every((summary) => isStoryDetailCurrent(context, summary)))
       retryTimer.reset();
     else retryTimer.scheduleRetry();
     onUpdate();
   }
 
   observeQuery(context, listQuery, requestPass);
+  // A launch does not refetch a long list that is unchanged.
+  if (isLongList(queryClient, STORIES.name)) requestPass();
 }

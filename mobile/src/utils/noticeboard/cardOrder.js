@@ -1,10 +1,16 @@
 // The gap between orders lets a move write only the moved card.
 const ORDER_STEP = 1024;
 
-/** The id breaks a tie, which two devices create by each adding a card offline. */
+// Not localeCompare: every device must sort alike, whatever its language.
+const compareText = (first, second) => Number(first > second) - Number(first < second);
+
+/** The label breaks a tie, which two devices create by each adding or moving a card offline. */
 export function sortCards(cards) {
   return [...cards].sort(
-    (first, second) => first.order - second.order || (first.id < second.id ? -1 : 1),
+    (first, second) =>
+      first.order - second.order ||
+      compareText(first.label, second.label) ||
+      compareText(first.id, second.id),
   );
 }
 

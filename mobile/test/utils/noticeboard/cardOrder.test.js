@@ -33,3 +33,12 @@ test('a move gives the requested sequence for any orders, equal ones included', 
     { seed: 20270112 },
   );
 });
+
+test('cards with the same order are sorted by label', () => {
+  const cards = [
+    { id: 'a', order: 1024, label: 'Front desk' },
+    { id: 'b', order: 1024, label: 'Dr. Roy' },
+  ];
+
+  expect(sortCards(cards).map(({ label }) => label)).toEqual(['Dr. Roy', 'Front desk']);
+});

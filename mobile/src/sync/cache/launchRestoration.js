@@ -1,0 +1,37 @@
+import { STORIES } from '../../api/stories';
+import { selectUploads } from '../../store/uploadsSlice';
+import { runOnAbort } from '../../utils/taskScheduling';
+import { isLongList } from './queries';
+
+// Long enough for Home to render and load its covers.
+export const RESTORATION_DELAY_MS = 2000;
+
+/** Resolves after RESTORATION_DELAY_MS, and never when signal aborts first. */
+function waitForHome(signal) {
+  return new Promise((resolve) => {
+    const timeoutId = setTimeout(resolve, RESTORATION_DELAY_MS);
+    runOnAbort(signal, () => clearTimeout(timeoutId));
+  });
+}
+
+/**
+ * Restores what Home needs, and returns `detailRestoration`, a promise of the rest. Years of stories
+ * have thousands of files, which are then listed after Home has looked up the few that it shows.
+ */
+export async function restoreAccountData(context, { restoreLists, restoreDetails }) {
+  const { queryClient, localMedia, store, signal } = context;
+  await restoreLists();
+  // The upload sender needs the size of each original.
+  if (!isLongList(queryClient, STORIES.name) || selectUploads(store.getState()).length > 0) {
+    await localMedia.loadIndex(signal);
+    return { detailRestoration: restoreDetails() };
+  }
+
+  async function restoreAfterHome() {
+    await waitForHome(signal);
+    await localMedia.loadIndex(signal);
+    await restoreDetails();
+  }
+  localMedia.deferIndex();
+  return { detailRestoration: restoreAfterHome() };
+}
