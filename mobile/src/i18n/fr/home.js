@@ -3,7 +3,7 @@ export default {
     byline: 'Par {{name}}',
     watch: 'Regarder',
     newStory: 'Nouvelle histoire',
-    newStoryFrom: 'Du nouveau de {{name}}',
+    newStoryFrom: 'Nouveau, par {{name}}',
     showOthers: 'Afficher d’autres histoires',
     empty: 'Quelques photos suffisent pour une histoire. Elle apparaîtra ici.',
     addFirstStory: 'Ajoutez votre première histoire',

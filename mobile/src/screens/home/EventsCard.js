@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: 6,
   },
   largePadding: { paddingHorizontal: 20, paddingVertical: spacing.md },
   text: { flex: 1 },

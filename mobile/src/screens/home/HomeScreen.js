@@ -32,6 +32,8 @@ const STORY_SLOT_COUNT = 3;
 const EVENT_COUNT = 4;
 // Each event is one row, and so is each pair of cards.
 const MAX_SPARSE_ROW_COUNT = 2;
+// In a shorter window, the stories would push the next event below "More".
+const MIN_STORIES_FIRST_HEIGHT = 780;
 const MIN_DEFERRED_EVENTS_TEXT_SCALE = 1.2;
 // Above this scale, the weather no longer fits beside the date in phone landscape.
 const MAX_SHORT_WINDOW_TEXT_SCALE = 1.3;
@@ -61,7 +63,7 @@ function SeniorHome() {
   const Noticeboard = hasNotes ? NoticeboardWithNotes : NoticeCardGrid;
   const timeZone = useHomeTimeZone();
   const openWeek = useCallback(() => openRoute('MyWeek'), [openRoute]);
-  const { shouldStack, isShort, isTablet, sizeClass, textScale } = useLayout();
+  const { height, shouldStack, isShort, isTablet, sizeClass, textScale } = useLayout();
   const hasFeatured = featuredStories.length > 0;
   const hasVeryLargeText = shouldStack || (isShort && textScale > MAX_SHORT_WINDOW_TEXT_SCALE);
   // With larger text the next event comes first, and the lesser details follow the stories.
@@ -72,6 +74,7 @@ function SeniorHome() {
   const deferredOccurrences = hasDeferredEvents
     ? occurrences.slice(1).filter((occurrence) => !isOngoing(occurrence, nowMs))
     : [];
+  const fitsEventBelowStories = !isTablet && hasCompactTitles && height >= MIN_STORIES_FIRST_HEIGHT;
   const rowCount = occurrences.length + Math.ceil(cards.length / 2);
 
   const featured = hasFeatured && (
@@ -107,14 +110,14 @@ function SeniorHome() {
     <View style={styles.screen}>
       <HomeLayout
         isEventBeforeRoutines={hasDeferredEvents}
-        isEventBeforeStories={isSimple || isTablet || hasDeferredEvents || !hasCompactTitles}
+        isEventBeforeStories={isSimple || hasDeferredEvents || !fitsEventBelowStories}
         header={
           <HomeHeader
             isCentered={(isSimple && !hasLimitedHeight) || !hasFeatured}
             hasWeather={!isSimple && !hasDeferredWeather}
           />
         }
-        routines={!isSimple && <RoutineLine />}
+        routines={!isSimple && <RoutineLine style={!isTablet && styles.phoneRoutineLine} />}
         featured={featured}
         events={events}
         deferredDetails={deferredDetails}
@@ -132,4 +135,5 @@ export default function HomeScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  phoneRoutineLine: { paddingVertical: 5 },
 });

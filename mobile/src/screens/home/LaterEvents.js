@@ -67,13 +67,14 @@ export function OngoingEvent({ occurrence, nowMs }) {
 export default function LaterEvents({ occurrences, nowMs, accessible }) {
   const locale = useLocale();
   const { em } = useHomeMetrics();
+  const padding = useLayout().isTablet ? spacing.sm : 6;
   const maxColumnWidth = usePaneWidth() * MAX_LABEL_COLUMN_FRACTION;
   const labels = occurrences.map((occurrence) => describeStart(occurrence, nowMs, locale));
   const labelWidths = labels.map((label) => estimateTextWidth(label, LABEL_WIDTH_RATIO * em));
   const labelWidth = Math.max(0, ...labelWidths.filter((width) => width <= maxColumnWidth));
 
   return (
-    <View style={[styles.list, { gap: em / 8, paddingHorizontal: useRowPadding() }]}>
+    <View style={{ gap: em / 10, paddingHorizontal: useRowPadding() }}>
       {occurrences.map((occurrence, index) => (
         <EventRow
           key={occurrence.key}
@@ -82,6 +83,11 @@ export default function LaterEvents({ occurrences, nowMs, accessible }) {
           labelColor="secondaryText"
           labelWidth={labelWidth}
           accessible={accessible}
+          // The card's padding belongs to its rows, so that no page ends with that padding alone.
+          style={{
+            paddingTop: index === 0 ? padding : 0,
+            paddingBottom: index === occurrences.length - 1 ? padding : 0,
+          }}
         />
       ))}
     </View>
@@ -89,7 +95,6 @@ export default function LaterEvents({ occurrences, nowMs, accessible }) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingVertical: spacing.sm },
   ongoing: { paddingVertical: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   texts: {

@@ -32,6 +32,6 @@ export default function NoticeCardTile({ label, value, style, ...pressableProps 
 }
 
 const styles = StyleSheet.create({
-  tile: { paddingHorizontal: spacing.lg, paddingVertical: 6, borderRadius: radius.button },
-  tabletTile: { paddingHorizontal: 20 },
+  tile: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, borderRadius: radius.button },
+  tabletTile: { paddingHorizontal: 20, paddingVertical: 6 },
 });

@@ -126,6 +126,20 @@ describe.each([false, true])('an unseen story, with simpleMode %s,', (simpleMode
   });
 });
 
+test('an older unseen story gets the button once the newest has been seen', async () => {
+  const { server, owner, senior } = createHousehold();
+  server.addStory(owner, { title: 'Picnic', featured: false });
+  await advanceTime(1000);
+  server.addStory(owner, { title: 'Wedding' });
+  await renderScreen({ server, user: senior, route: 'Home' });
+
+  await pressControl('Wedding, From Claire, New');
+  await advanceTime(1000);
+  await pressControl('Home');
+
+  expect(await screen.findByRole('button', { name: 'New from Claire, Picnic' })).toBeOnTheScreen();
+});
+
 test('an unseen story that is not featured has a button', async () => {
   const { server, owner, senior } = createHousehold();
   server.addStory(owner, { title: 'Picnic', featured: false });

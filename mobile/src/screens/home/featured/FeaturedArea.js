@@ -13,13 +13,13 @@ import SmallTile from './SmallTile';
 
 // Minimum photo heights, as fractions of the area's width. Photos grow into any spare height.
 const MIN_PHOTO_FRACTIONS = {
-  beside: { primary: 0.34, secondary: 0.16 },
+  beside: { primary: 0.34, secondary: 0.15 },
   below: { primary: 0.42, secondary: 0.24 },
   rows: { primary: 0.5, secondary: 0.26 },
   stack: { primary: 0.56, secondary: 0.5 },
 };
 // In a narrow window, a lower photo would be too wide a strip to crop.
-const MIN_PHOTO_HEIGHT = 58;
+const MIN_PHOTO_HEIGHT = 56;
 // From this window height, tiles side by side on a sparse Home would be too narrow for a photo.
 const MIN_TALL_WINDOW_HEIGHT = 780;
 
@@ -27,7 +27,7 @@ const includesStory = (stories, { id }) => stories.some((story) => story.id === 
 
 /**
  * The rotating story tiles. stories must not be empty. unseenStories are marked, and the first of
- * them that no tile shows gets a button. isHomeSparse: little else is on Home.
+ * them gets a button while no tile shows it. isHomeSparse: little else is on Home.
  */
 export default function FeaturedArea({ stories, unseenStories = [], slotCount, isHomeSparse }) {
   const { translate } = useLocale();
@@ -37,7 +37,8 @@ export default function FeaturedArea({ stories, unseenStories = [], slotCount, i
   const width = usePaneWidth();
   const { visibleStories, setPressedStoryId, showNextStories } = useRotation(stories, slotCount);
   const [primaryStory, ...secondaryStories] = visibleStories;
-  const hiddenUnseenStory = unseenStories.find((story) => !includesStory(visibleStories, story));
+  const [newestUnseenStory] = unseenStories;
+  const hasNewStoryButton = newestUnseenStory && !includesStory(visibleStories, newestUnseenStory);
   const { kind, secondaryFraction } = selectFeaturedArrangement({
     widthEm: width / em,
     isTall: isLandscape ? isTablet : isHomeSparse && height >= MIN_TALL_WINDOW_HEIGHT,
@@ -65,8 +66,8 @@ export default function FeaturedArea({ stories, unseenStories = [], slotCount, i
 
   return (
     <>
-      {hiddenUnseenStory && (
-        <NewStoryButton story={hiddenUnseenStory} {...getPressProps(hiddenUnseenStory)} />
+      {hasNewStoryButton && (
+        <NewStoryButton story={newestUnseenStory} {...getPressProps(newestUnseenStory)} />
       )}
       <View style={[styles.growing, isBeside && styles.row, { gap }]}>
         <LargeTile

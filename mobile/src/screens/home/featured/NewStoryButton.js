@@ -4,15 +4,20 @@ import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { usePalette } from '../../../context/PaletteContext';
+import { useHomeMetrics } from '../../../hooks/home/useHomeMetrics';
 import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
 import { radius, spacing } from '../../../theme';
 import CoverPhoto from '../../shared/CoverPhoto';
+import { usePaneWidth } from '../HomePane';
+
+const MIN_PLAY_ICON_WIDTH_EM = 13;
 
 /** Plays an unseen story that no tile shows. */
 export default function NewStoryButton({ story, ...pressableProps }) {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
   const { isTablet } = useLayout();
+  const isNarrow = usePaneWidth() / useHomeMetrics().em < MIN_PLAY_ICON_WIDTH_EM;
   const backgroundColor = usePalette().newMarkBackground;
   const [textSize, handleTextLayout] = useMeasuredSize();
   const text = story.authorName
@@ -35,11 +40,16 @@ export default function NewStoryButton({ story, ...pressableProps }) {
           style={[styles.cover, { width: isTablet ? 64 : 48 }]}
         />
         <View onLayout={handleTextLayout} style={styles.text}>
-          <ScaledText weight="semibold" color="newMarkText" availableWidth={textSize.width}>
+          <ScaledText
+            variant={isNarrow ? 'secondary' : 'body'}
+            weight="semibold"
+            color="newMarkText"
+            availableWidth={textSize.width}
+          >
             {text}
           </ScaledText>
         </View>
-        <Icon name="play-circle" size={36} color="newMarkText" />
+        {!isNarrow && <Icon name="play-circle" size={36} color="newMarkText" />}
       </BasePressable>
     </KeepTogetherView>
   );
