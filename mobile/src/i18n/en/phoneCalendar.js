@@ -3,7 +3,7 @@ export default {
   title: 'Phone’s calendar',
   permissionTitle: 'Copy from your calendar',
   permissionMessage:
-    'Veranda lists your coming events and birthdays. Only the title, time and repeats of those that you tick leave this phone.',
+    'Tick the events and birthdays to share. Only their title and dates leave this phone.',
   deniedTitle: 'Calendar access is off',
   deniedMessage: 'Allow Veranda to read your calendar in this phone’s settings.',
   categories: { events: 'Events', birthdays: 'Birthdays' },
@@ -16,12 +16,21 @@ export default {
     changed: 'Differs from the one in Veranda. Tick to update it.',
   },
   truncated: 'Veranda can follow its dates until {{date}}.',
-  unsupported: 'Can’t be copied. Veranda doesn’t have its rule: {{rule}}.',
+  unsupported: 'Can’t be copied, because it repeats {{rule}}.',
   rules: {
-    daily: { one: 'certain days', other: 'every {{count}} days' },
-    weekly: { one: 'certain dates of each week', other: 'every {{count}} weeks' },
-    monthly: { one: 'certain dates of each month', other: 'every {{count}} months' },
-    yearly: { one: 'certain dates of each year', other: 'every {{count}} years' },
+    daily: { one: 'on certain days only', other: 'every {{count}} days' },
+    weekly: {
+      one: 'on dates of the week that Veranda can’t follow',
+      other: 'every {{count}} weeks',
+    },
+    monthly: {
+      one: 'on dates of the month that Veranda can’t follow',
+      other: 'every {{count}} months',
+    },
+    yearly: {
+      one: 'on dates of the year that Veranda can’t follow',
+      other: 'every {{count}} years',
+    },
     other: 'several times a day',
   },
   copy: { zero: 'Tick what to copy', one: 'Copy 1 event', other: 'Copy {{count}} events' },

@@ -3,7 +3,7 @@ export default {
   title: 'Agenda du téléphone',
   permissionTitle: 'Copier depuis votre agenda',
   permissionMessage:
-    'Veranda affiche vos prochains événements et anniversaires. Seuls le titre, l’heure et la répétition de ceux que vous cochez quittent ce téléphone.',
+    'Cochez ce que vous voulez partager. Seuls les titres et les dates quittent ce téléphone.',
   deniedTitle: 'L’accès à l’agenda est désactivé',
   deniedMessage: 'Autorisez Veranda à lire votre agenda dans les réglages de ce téléphone.',
   categories: { events: 'Événements', birthdays: 'Anniversaires' },

@@ -38,7 +38,7 @@ async function copyEntry(name) {
 test('only the ticked events and birthdays are copied, in the senior’s zone', async () => {
   const { listEvents } = await renderPhoneCalendar([...DENTIST, ...MEETING, ...BIRTHDAY]);
 
-  await pressControl(/^Dentist, Friday, January 15 at 9:30/, 'checkbox');
+  await pressControl(/^Dentist, Friday, January 15, 9:30/, 'checkbox');
   await pressControl('Birthdays', 'radio');
   await pressControl(/^Léa’s Birthday/, 'checkbox');
   await pressControl('Copy 2 events');

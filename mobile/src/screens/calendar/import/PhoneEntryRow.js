@@ -20,10 +20,10 @@ export function canCopyEntry({ status }) {
 export default function PhoneEntryRow({ entry, nowMs, isChecked, onToggle }) {
   const [{ width }, handleTextLayout] = useMeasuredSize();
   const { title } = entry.next;
-  const { timing, origin, notice } = describeEntry(entry, nowMs, useLocale());
+  const { day, details, notice } = describeEntry(entry, nowMs, useLocale());
   const checkboxProps = canCopyEntry(entry) && {
     role: 'checkbox',
-    label: [title, timing, origin, notice].filter(Boolean).join(', '),
+    label: [title, day, details, notice].filter(Boolean).join(', '),
     'aria-checked': isChecked,
     isRepeatable: true,
     onPress: () => onToggle(entry.sourceId),
@@ -36,8 +36,8 @@ export default function PhoneEntryRow({ entry, nowMs, isChecked, onToggle }) {
         <ScaledText weight="semibold" availableWidth={width}>
           {title}
         </ScaledText>
-        <ScaledText {...detailProps}>{timing}</ScaledText>
-        {origin ? <ScaledText {...detailProps}>{origin}</ScaledText> : null}
+        <ScaledText {...detailProps}>{day}</ScaledText>
+        {details ? <ScaledText {...detailProps}>{details}</ScaledText> : null}
         {notice ? (
           <IconText {...NOTICE_STYLES[entry.status]} style={styles.notice}>
             {notice}

@@ -1,7 +1,7 @@
 import { describeRule } from '../occurrenceText';
 import { convertToDisplayDate, convertToDisplayTime, parseWallClock } from '../wallClock';
 
-/** "every 3 weeks", or "certain dates of each month" when the interval is not the obstacle. */
+/** Ends "it repeats": "every 3 weeks". With the interval 1, it says that the dates are the cause. */
 function describePhoneRule({ frequency, interval }, { translate }) {
   return translate(`phoneCalendar.rules.${frequency}`, {
     count: interval,
@@ -23,18 +23,17 @@ function describeNotice({ status, fields, isTruncated, phoneRule }, locale) {
 }
 
 /**
- * Words an entry of usePhoneCalendar: `timing` ("Friday, January 15 at 9:30 a.m."), `origin`
- * ("Mon, Wed, Fri · Family") and a `notice` on its status. The last two can be empty.
+ * Words an entry of usePhoneCalendar: `day` ("Friday, January 15"), `details` ("9:30 a.m. · Mon,
+ * Wed, Fri · Family") and a `notice` on its status. The last two can be empty.
  */
 export function describeEntry(entry, nowMs, locale) {
-  const { translate, formatDayHeading, formatTime } = locale;
+  const { formatDayHeading, formatTime } = locale;
   const { next, fields, calendarTitle } = entry;
-  const day = formatDayHeading(convertToDisplayDate(next.startMs), convertToDisplayDate(nowMs));
-  const time = formatTime(convertToDisplayTime(next.startMs));
+  const time = !next.allDay && formatTime(convertToDisplayTime(next.startMs));
   const rule = fields?.recurrence && describeRule(fields, locale, true);
   return {
-    timing: next.allDay ? day : translate('calendar.dayAndTime', { day, time }),
-    origin: [rule, calendarTitle].filter(Boolean).join(' · '),
+    day: formatDayHeading(convertToDisplayDate(next.startMs), convertToDisplayDate(nowMs)),
+    details: [time, rule, calendarTitle].filter(Boolean).join(' · '),
     notice: describeNotice(entry, locale),
   };
 }
