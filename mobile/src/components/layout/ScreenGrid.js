@@ -18,16 +18,18 @@ function SidePane({ width, children }) {
     keyboardOffset,
   } = useBodyLayout();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={keyboardOffset}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-      alwaysBounceVertical={false}
-      style={[styles.pane, { width: width + 2 * SHADOW_MARGIN, marginBottom: -paddingBottom }]}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
-    >
-      <PaneLayoutProvider width={width + 2 * spacing.lg}>{children}</PaneLayoutProvider>
-    </KeyboardAwareScrollView>
+    // KeyboardAwareScrollView has a wrapper that grows and ignores its style.
+    <View style={[styles.pane, { width: width + 2 * SHADOW_MARGIN, marginBottom: -paddingBottom }]}>
+      <KeyboardAwareScrollView
+        bottomOffset={keyboardOffset}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        <PaneLayoutProvider width={width + 2 * spacing.lg}>{children}</PaneLayoutProvider>
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
 
@@ -79,6 +81,6 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: SIDE_PANE_GAP },
   cell: { flexGrow: 1 },
   // The body's list extends under the pane, into the screen's padding.
-  pane: { flexGrow: 0, zIndex: 1, marginHorizontal: -SHADOW_MARGIN },
+  pane: { zIndex: 1, marginHorizontal: -SHADOW_MARGIN },
   content: { paddingHorizontal: SHADOW_MARGIN },
 });
