@@ -1,7 +1,11 @@
+import { TZDate } from '@date-fns/tz';
 import { differenceInCalendarDays } from 'date-fns';
 import { useLocale } from '../../context/LocaleContext';
+import { useServices } from '../../context/ServicesContext';
 import { getDeliveryState } from '../../utils/send/deliveryState';
+import { hasSameOffsets } from '../../utils/timeZones';
 import { useGroup } from '../account/useGroup';
+import { useGroupTimeZone } from '../calendar/useGroupTimeZone';
 import { useSyncStatus } from '../sync/useSyncStatus';
 import { useCurrentMinute } from '../ui/useCurrentMinute';
 
@@ -13,15 +17,24 @@ const STATE_STYLES = {
   seen: { icon: 'eye', color: 'successText' },
 };
 
-/** Returns describeDelivery(row, receipt), which gives `{text, icon, color}` for a story or note. */
+/** Returns describeDelivery(row, receipt), which gives a story's or note's `{text, icon, color}`. */
 export function useDescribeDelivery() {
   const { translate, formatDate, formatTime } = useLocale();
   const { senior } = useGroup();
   const { isOnline } = useSyncStatus();
-  const now = useCurrentMinute();
+  const { localization } = useServices();
+  const timeZone = useGroupTimeZone();
+  const now = new TZDate(useCurrentMinute(), timeZone);
+
+  /** Times are the senior's, as on the rest of Home. A phone in another zone says so. */
+  function describeTime(date) {
+    const time = formatTime(date);
+    if (!senior || hasSameOffsets(timeZone, localization.getLocaleInfo().timeZone)) return time;
+    return translate('send.states.seniorTime', { time, name: senior.displayName });
+  }
 
   function describeSeenTime(seenAt) {
-    const time = formatTime(seenAt);
+    const time = describeTime(seenAt);
     const dayCount = differenceInCalendarDays(now, seenAt);
     if (dayCount <= 0) return translate('send.states.seenToday', { time });
     if (dayCount === 1) return translate('send.states.seenYesterday', { time });
@@ -32,7 +45,7 @@ export function useDescribeDelivery() {
   function describeState(state, receipt) {
     if (state === 'failed') return translate('common.failed');
     if (state === 'sending') return translate(isOnline ? 'send.states.sending' : 'common.pending');
-    if (state === 'seen') return describeSeenTime(new Date(receipt.seenAt));
+    if (state === 'seen') return describeSeenTime(new TZDate(Date.parse(receipt.seenAt), timeZone));
     if (!senior) return translate('send.states.noDevice');
     return translate(`send.states.${state}`, { name: senior.displayName });
   }

@@ -28,6 +28,11 @@ export function useNotesWithUploadState() {
   return { notes: flaggedNotes, ...loadState };
 }
 
+/** An edit moves updatedAt, and publishedAt is late for a story that was sent offline. */
+function computeSentTimeMs({ publishedAt, updatedAt }) {
+  return Math.min(Date.parse(publishedAt ?? updatedAt), Date.parse(updatedAt));
+}
+
 /** Returns the user's stories and unexpired notes as `{id, sentAtMs, story?, note?}`, newest first. */
 export function useSentItems() {
   const userId = useSession().user?.id;
@@ -38,7 +43,7 @@ export function useSentItems() {
     const isOwn = ({ authorId }) => authorId === userId;
     const storyItems = stories.filter(isOwn).map((story) => ({
       id: story.id,
-      sentAtMs: Date.parse(story.publishedAt ?? story.updatedAt),
+      sentAtMs: computeSentTimeMs(story),
       story,
     }));
     const noteItems = notes

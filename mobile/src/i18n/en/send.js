@@ -6,6 +6,7 @@ export default {
   voice: 'Voice',
   voiceMessage: 'Voice message',
   message: 'Message',
+  tooLong: 'Too long: {{length}} of {{maxLength}} characters.',
   placeholders: { note: 'Write a note…', story: 'Add a few words…' },
   submit: {
     empty: 'Send',
@@ -53,11 +54,13 @@ export default {
     delivered: 'On {{name}}’s device',
     seenToday: 'Seen at {{time}}',
     seenYesterday: 'Seen yesterday at {{time}}',
+    seniorTime: '{{time}}, {{name}}’s time',
     seenOn: 'Seen on {{date}}',
   },
   sent: {
     title: 'What you sent',
-    latest: 'What you sent: {{name}}, {{state}}',
+    latestStory: 'Your latest story',
+    latestNote: 'Your latest note',
     empty: 'Your photos and notes appear here, with when they were seen.',
   },
   note: {

@@ -6,6 +6,7 @@ export default {
   voice: 'Voix',
   voiceMessage: 'Message vocal',
   message: 'Message',
+  tooLong: 'Trop long\u00A0: {{length}} caractères sur {{maxLength}}.',
   placeholders: { note: 'Écrire un mot…', story: 'Quelques mots…' },
   submit: {
     empty: 'Envoyer',
@@ -60,11 +61,13 @@ export default {
     delivered: 'Arrivé chez {{name}}',
     seenToday: 'Vu à {{time}}',
     seenYesterday: 'Vu hier à {{time}}',
+    seniorTime: '{{time}}, heure locale chez {{name}}',
     seenOn: 'Vu le {{date}}',
   },
   sent: {
     title: 'Vos envois',
-    latest: 'Vos envois\u00A0: {{name}}, {{state}}',
+    latestStory: 'Votre dernière histoire',
+    latestNote: 'Votre dernier mot',
     empty: 'Vos photos et vos mots s’affichent ici, avec l’heure où ils ont été vus.',
   },
   note: {

@@ -66,6 +66,11 @@ function SendGrid({
     ...(gallery.isLoading ? PLACEHOLDER_TILES : []),
   ];
 
+  // Both actions are fitted to the longer label as one word, so they match and stay on one line.
+  const [fittedText] = ['send.camera', 'send.allPhotos']
+    .map((key) => translate(key).replaceAll(' ', '\u00A0'))
+    .sort((first, second) => second.length - first.length);
+
   function renderTile({ item: tile, columnWidth: size }) {
     const tileStyle = [styles.tile, { height: size }];
     if (tile.type === 'placeholder') {
@@ -76,8 +81,10 @@ function SendGrid({
         <View style={tileStyle}>
           <StackedButton
             shape="tile"
+            variant="surface"
             icon={tile.icon}
             label={translate(`send.${tile.key}`)}
+            fittedText={fittedText}
             isDisabled={isBusy}
             onPress={tile.onPress}
           />

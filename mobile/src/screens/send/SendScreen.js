@@ -1,6 +1,7 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { ScreenFrame } from '../../components';
+import { FieldError, ScreenFrame } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSnackbar } from '../../context/SnackbarContext';
@@ -11,14 +12,16 @@ import { useMediaImport } from '../../hooks/send/useMediaImport';
 import { useSendDraft } from '../../hooks/send/useSendDraft';
 import { useSubmitSendDraft } from '../../hooks/send/useSubmitSendDraft';
 import { hasMessage, hasUnsavedContent } from '../../utils/send/sendDraft';
-import { findTextViolation } from '../../utils/text';
+import { countCharacters } from '../../utils/text';
 import MemberAvatar from '../shared/MemberAvatar';
 import RecorderSheet from '../stories/recorder/RecorderSheet';
 import MessageRow from './MessageRow';
 import NoteDuration from './NoteDuration';
 import SendGrid from './SendGrid';
 
-const TABLET_MAX_WIDTH = 960;
+const WIDE_MAX_WIDTH = 960;
+// The footer does not scroll, so its error grows less than other text.
+const MAX_ERROR_SCALE = 1.2;
 
 function describeSendButton({ slides, text, recording }, translate) {
   if (slides.length === 0) {
@@ -33,7 +36,7 @@ function describeSendButton({ slides, text, recording }, translate) {
 /** params.sharedContent is `{text, mediaItems}` from another app, and is added to the draft once. */
 export default function SendScreen({ navigation, route }) {
   const { translate } = useLocale();
-  const { isTablet, isShort, shouldStack } = useLayout();
+  const { isTablet, isShort, shouldStack, sizeClass } = useLayout();
   const showSnackbar = useSnackbar();
   const { senior } = useGroup();
   const { draft, actions, hasSaveFailed, clearDraft, flushDraft } = useSendDraft();
@@ -43,7 +46,7 @@ export default function SendScreen({ navigation, route }) {
   const isNote = draft.slides.length === 0;
   const noteLimits = useFieldLimits('NoteWrite').text;
   const captionLimits = useFieldLimits('SlideWrite').caption;
-  const textLimits = isNote ? noteLimits : captionLimits;
+  const { maxLength } = isNote ? noteLimits : captionLimits;
   const { maxItems } = useFieldLimits('StoryWrite').slides;
 
   const sharedContent = route.params?.sharedContent;
@@ -58,7 +61,9 @@ export default function SendScreen({ navigation, route }) {
     await clearDraft();
     allowRemoval();
     const failureCodes = failures.map(({ code }) => code);
-    if (navigation.isFocused()) navigation.replace('Sent', { failureCodes });
+    // With a target, this route is replaced even when another has opened above it meanwhile.
+    const target = navigation.getState().key;
+    navigation.dispatch({ ...StackActions.replace('Sent', { failureCodes }), target });
   });
 
   function handleSend() {
@@ -81,10 +86,19 @@ export default function SendScreen({ navigation, route }) {
     flushDraft();
   }
 
-  const isValid = (!isNote || hasMessage(draft)) && !findTextViolation(draft.text, textLimits);
+  const length = countCharacters(draft.text);
+  const isTooLong = length > maxLength;
+  const isValid = (!isNote || hasMessage(draft)) && !isTooLong;
+  const hasAvatar = senior && !shouldStack && !isShort && sizeClass !== 'compact';
   const footer = (
     <>
-      {isNote && hasMessage(draft) && (
+      {isTooLong && (
+        <FieldError
+          message={translate('send.tooLong', { length, maxLength })}
+          maxScale={MAX_ERROR_SCALE}
+        />
+      )}
+      {isNote && isValid && (
         <NoteDuration
           dayCount={draft.dayCount}
           onChange={(dayCount) => actions.fieldsChanged({ dayCount })}
@@ -92,7 +106,6 @@ export default function SendScreen({ navigation, route }) {
       )}
       <MessageRow
         draft={draft}
-        limits={textLimits}
         isDisabled={isSending}
         onChangeText={(text) => actions.fieldsChanged({ text })}
         onRecord={openRecorder}
@@ -103,11 +116,11 @@ export default function SendScreen({ navigation, route }) {
   return (
     <ScreenFrame
       body="fixed"
-      maxWidth={isTablet || isShort ? TABLET_MAX_WIDTH : undefined}
+      maxWidth={isTablet || isShort ? WIDE_MAX_WIDTH : undefined}
       title={
         senior ? translate('send.title', { name: senior.displayName }) : translate('send.untitled')
       }
-      action={senior && !shouldStack && !isShort && <MemberAvatar member={senior} />}
+      action={hasAvatar && <MemberAvatar member={senior} />}
       footer={footer}
       mainAction={{
         icon: 'paper-plane',

@@ -9,11 +9,9 @@ import { useDescribeDelivery } from '../../hooks/send/useDescribeDelivery';
 import { useSentItems } from '../../hooks/send/useSentItems';
 import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
 import { spacing } from '../../theme';
-import { shortenText } from '../../utils/text';
 import StoryThumbnail from '../shared/StoryThumbnail';
 
 const THUMBNAIL_SIZE = 48;
-const MAX_EXCERPT_LENGTH = 40;
 
 /** A rejected item comes first. A story that the server has is left out after a day. */
 function selectShownItem(items, now) {
@@ -35,10 +33,7 @@ export default function LatestSentRow() {
   if (!row || isStateUnknown) return null;
 
   const { text, ...statusStyle } = describeDelivery(row, note ?? receiptsByStoryId.get(story.id));
-  const name = shortenText(
-    story?.title ?? (note.text || translate('send.voiceMessage')),
-    MAX_EXCERPT_LENGTH,
-  );
+  const name = translate(story ? 'send.sent.latestStory' : 'send.sent.latestNote');
   const picture = story ? (
     <StoryThumbnail story={story} size={THUMBNAIL_SIZE} />
   ) : (
@@ -48,7 +43,7 @@ export default function LatestSentRow() {
   return (
     <SurfaceCard isPadded={false}>
       <BasePressable
-        label={translate('send.sent.latest', { name, state: text })}
+        label={`${name}, ${text}`}
         onPress={() => openRoute('Sent')}
         style={styles.row}
       >

@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { Banner, EmptyState, QueryState, ScreenFrame, ScreenList } from '../../components';
 import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useRecordingToggle } from '../../hooks/media/useRecordingToggle';
 import { useSentItems } from '../../hooks/send/useSentItems';
 import ListNotices from '../editors/ListNotices';
+import StoryActionSheet from '../stories/list/StoryActionSheet';
 import NoteCard from './NoteCard';
 import SentStoryCard from './SentStoryCard';
 
@@ -17,6 +19,8 @@ export default function SentScreen({ navigation, route }) {
   const { items, ...query } = useSentItems();
   const playback = useRecordingToggle();
   const { failureCodes } = route.params ?? {};
+  const [menuStoryId, setMenuStoryId] = useState(null);
+  const menuStory = items.find(({ id }) => id === menuStoryId)?.story;
 
   const header = (
     <ListNotices resourceName="notes" status="conflict">
@@ -50,16 +54,22 @@ export default function SentScreen({ navigation, route }) {
         data={items}
         keyExtractor={({ id }) => id}
         getItemType={({ note }) => (note ? 'note' : 'story')}
-        renderItem={({ item: { id, note, story, sentAtMs } }) =>
+        renderItem={({ item: { id, note, story, sentAtMs }, index }) =>
           note ? (
             <NoteCard key={id} note={note} playback={playback} />
           ) : (
-            <SentStoryCard story={story} sentAtMs={sentAtMs} />
+            <SentStoryCard
+              story={story}
+              sentAtMs={sentAtMs}
+              isLatest={index === 0}
+              onOpenMenu={setMenuStoryId}
+            />
           )
         }
         ListHeaderComponent={header}
         ListEmptyComponent={<QueryState isEmpty query={query} emptyState={emptyState} />}
       />
+      {menuStory && <StoryActionSheet story={menuStory} onClose={() => setMenuStoryId(null)} />}
     </ScreenFrame>
   );
 }

@@ -1,51 +1,56 @@
 import { StyleSheet, View } from 'react-native';
-import { BasePressable, ScaledText, SurfaceCard } from '../../components';
-import { useAppNavigation } from '../../context/AppNavigationContext';
+import { IconButton, ScaledText, SurfaceCard } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { spacing } from '../../theme';
+import CoverPhoto from '../shared/CoverPhoto';
 import StoryThumbnail from '../shared/StoryThumbnail';
 import StoryStatus from '../stories/list/StoryStatus';
 import StoryDelivery from './StoryDelivery';
 
-const THUMBNAIL_SIZE = 80;
+const THUMBNAIL_SIZE = 64;
 
-export default function SentStoryCard({ story, sentAtMs }) {
+/** With isLatest, the cover is large wherever that leaves the state on screen. */
+export default function SentStoryCard({ story, sentAtMs, isLatest, onOpenMenu }) {
   const { translate, formatRelativeTime } = useLocale();
-  const { shouldStack } = useLayout();
-  const { openRoute } = useAppNavigation();
+  const { shouldStack, isShort, sizeClass } = useLayout();
   const now = useCurrentMinute();
   const [{ width }, handleLayout] = useMeasuredSize();
-  const { id, title } = story;
+  const { id, title, cover } = story;
+  const hasLargeCover = isLatest && !isShort && !shouldStack && sizeClass !== 'compact';
 
   return (
-    <SurfaceCard style={styles.card}>
-      <BasePressable
-        label={translate('stories.list.playStory', { title })}
-        onPress={() => openRoute('StoryPlayer', { storyId: id, trigger: 'manual' })}
-        style={[styles.heading, !shouldStack && styles.row]}
-      >
-        <StoryThumbnail story={story} size={THUMBNAIL_SIZE} />
-        <View onLayout={handleLayout} style={!shouldStack && styles.text}>
-          <ScaledText weight="semibold" availableWidth={width}>
-            {title}
-          </ScaledText>
-          <ScaledText variant="secondary" color="secondaryText">
-            {formatRelativeTime(new Date(sentAtMs), now)}
-          </ScaledText>
+    <SurfaceCard isPadded={false}>
+      {hasLargeCover && <CoverPhoto mediaItem={cover} rendition="poster" style={styles.cover} />}
+      <View style={styles.body}>
+        <View style={styles.row}>
+          {!hasLargeCover && !shouldStack && <StoryThumbnail story={story} size={THUMBNAIL_SIZE} />}
+          <View onLayout={handleLayout} style={styles.text}>
+            <ScaledText weight="semibold" availableWidth={width}>
+              {title}
+            </ScaledText>
+            <ScaledText variant="secondary" color="secondaryText" availableWidth={width}>
+              {formatRelativeTime(new Date(sentAtMs), now)}
+            </ScaledText>
+          </View>
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={translate('stories.list.storyMenu', { title })}
+            onPress={() => onOpenMenu(id)}
+          />
         </View>
-      </BasePressable>
-      <StoryStatus key={id} story={story} />
-      <StoryDelivery story={story} />
+        <StoryStatus key={id} story={story} />
+        <StoryDelivery story={story} />
+      </View>
     </SurfaceCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  heading: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  cover: { aspectRatio: 3 / 2 },
+  body: { gap: spacing.md, padding: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });

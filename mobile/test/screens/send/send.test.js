@@ -168,7 +168,7 @@ describe('a note', () => {
 
     await fillField('Message', 'a'.repeat(301));
 
-    expect(screen.getByText('Please use 300 characters or fewer.')).toBeOnTheScreen();
+    expect(screen.getByText('Too long: 301 of 300 characters.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send note' })).toBeDisabled();
   });
 
