@@ -1,5 +1,6 @@
 import { buildTodayQuery } from '../../api/exchange/activity';
 import { useApiClient } from '../../context/SessionContext';
+import { useGroup } from '../account/useGroup';
 import { getLoadState, useAccountQuery } from '../sync/useAccountQuery';
 import { usePrepareItems } from './useFollowUps';
 
@@ -15,7 +16,9 @@ const NO_ACTIVITY = {
 export function useToday() {
   const query = useAccountQuery(buildTodayQuery(useApiClient()));
   const prepareItems = usePrepareItems();
-  const today = query.data ?? NO_ACTIVITY;
+  const { senior } = useGroup();
+  // Without a paired device Home has no card, so nothing could clear the tab's badge.
+  const today = (senior?.isPaired && query.data) || NO_ACTIVITY;
   const openItems = prepareItems(today.openItems).filter(({ isOpen }) => isOpen);
 
   return {

@@ -4,8 +4,8 @@ export default {
   playsInPeriod: 'In 30 days',
   playCount: { zero: 'No plays', one: '1 play', other: '{{count}} plays' },
   senior: {
-    today: '{{name}} today',
-    period: '{{name}} in 30 days',
+    today: '{{name}}’s plays today',
+    period: '{{name}}’s plays in 30 days',
     playCount: {
       zero: 'No plays by {{name}}',
       one: '1 play by {{name}}',

@@ -113,6 +113,16 @@ test('the Home tab counts what needs attention', async () => {
   expect(getTab()).toHaveAccessibilityValue({ text: '1 needs attention' });
 });
 
+test('the Home tab has no badge while no device is paired', async () => {
+  const family = { senior: { isPaired: false } };
+  const { addItem } = await renderActivity('Home', { render: renderApp, family });
+
+  await addItem({ kind: 'call_request', isOpen: true });
+
+  expect(screen.getByText('Margaret has no device')).toBeOnTheScreen();
+  expect(screen.queryByTestId('attention-badge', { includeHiddenElements: true })).toBeNull();
+});
+
 describe('a voice reply', () => {
   async function playReply() {
     const context = await renderActivity('Home');

@@ -68,7 +68,7 @@ test('the chart opens the count of every day as text', async () => {
 test('the tiles count the senior’s plays, and the family’s apart', async () => {
   await renderStats();
 
-  await screen.findByText('Margaret today');
+  await screen.findByText('Margaret’s plays today');
 
   expect(screen.getByText('3')).toBeOnTheScreen();
   expect(screen.getByText('10')).toBeOnTheScreen();
