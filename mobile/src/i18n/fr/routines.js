@@ -80,7 +80,7 @@ export default {
     action: 'En faire une routine',
     question: 'Faire de « {{title}} » une routine ?',
     schedule: 'Désormais, Veranda posera la question à {{time}} tous les jours, sans date de fin.',
-    removal: 'L’événement quitte le calendrier, avec toutes ses dates.',
+    removal: 'L’événement quitte l’agenda, avec toutes ses dates.',
     confirm: 'Créer la routine',
   },
 };

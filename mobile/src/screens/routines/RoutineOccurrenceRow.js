@@ -13,6 +13,8 @@ import { describeInstantTime } from '../../utils/routines/routineText';
 import { describeTimeOfDay } from '../../utils/schedules/scheduleText';
 import { STATUS_STYLES } from './statusStyles';
 
+const MAX_SIDE_BY_SIDE_TEXT_SCALE = 1.15;
+
 function useStatusText({ routine, completion }, status, timeZone) {
   const locale = useLocale();
   const { group } = useGroup();
@@ -28,7 +30,7 @@ function useStatusText({ routine, completion }, status, timeZone) {
 /** A routine on one date, with the button that marks it done or undoes that. */
 export default function RoutineOccurrenceRow({ occurrence, nowMs, timeZone, dayLabel }) {
   const { translate } = useLocale();
-  const { isTablet, shouldStack } = useLayout();
+  const { isTablet, shouldStack, textScale } = useLayout();
   const { markDone, undoCompletion } = useCompletionWrites();
   const { routine, completion } = occurrence;
   const status = getOccurrenceStatus(occurrence, nowMs);
@@ -56,7 +58,8 @@ export default function RoutineOccurrenceRow({ occurrence, nowMs, timeZone, dayL
       onPress={() => (completion ? confirmUndo(completion) : runMarkDone(occurrence))}
     />
   );
-  const isButtonBeside = !shouldStack && (isTablet || Boolean(completion));
+  const hasRoom = !shouldStack && textScale <= MAX_SIDE_BY_SIDE_TEXT_SCALE;
+  const isButtonBeside = hasRoom && (isTablet || Boolean(completion));
 
   return (
     <View>
