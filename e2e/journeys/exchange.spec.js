@@ -102,7 +102,7 @@ test('a note that was written offline is read, and then withdrawn', async ({ dev
   await disconnectNetwork(phone);
   await send.typeMessage('20 minutes late');
   await tapButton(phone, 'Send note');
-  await expect(getState(phone, 'Waiting to send')).toBeVisible();
+  await expect(getState(phone, 'Will go when you’re online')).toBeVisible();
 
   await reconnectNetwork(phone);
   await tapButton(tablet, 'Okay');

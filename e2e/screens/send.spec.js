@@ -59,7 +59,7 @@ test('A note', async ({ createHousehold, language, openDevice, translate }) => {
   await send.typeMessage(TEXTS[language].note);
   await disconnectNetwork(page);
   await send.pressButton('send.submit.note');
-  await expect(page.getByText(translate('common.pending')).last()).toBeVisible();
+  await expect(page.getByText(translate('send.states.offline')).last()).toBeVisible();
   await captureScreenVariants(page, 'sent');
   await page
     .getByRole('button', { name: translate('send.note.withdraw') })

@@ -44,7 +44,7 @@ export function useDescribeDelivery() {
 
   function describeState(state, receipt) {
     if (state === 'failed') return translate('common.failed');
-    if (state === 'sending') return translate(isOnline ? 'send.states.sending' : 'common.pending');
+    if (state === 'sending') return translate(`send.states.${isOnline ? 'sending' : 'offline'}`);
     if (state === 'seen') return describeSeenTime(new TZDate(Date.parse(receipt.seenAt), timeZone));
     if (!senior) return translate('send.states.noDevice');
     return translate(`send.states.${state}`, { name: senior.displayName });

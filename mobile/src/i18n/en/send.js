@@ -49,6 +49,7 @@ export default {
   },
   states: {
     sending: 'Sending…',
+    offline: 'Will go when you’re online',
     sent: 'Sent, waiting for {{name}}’s device',
     noDevice: 'Saved. No device is paired yet.',
     delivered: 'On {{name}}’s device',

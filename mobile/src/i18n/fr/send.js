@@ -56,6 +56,7 @@ export default {
   },
   states: {
     sending: 'Envoi en cours…',
+    offline: 'Partira au retour de la connexion',
     sent: 'Envoyé, {{name}} ne l’a pas encore reçu',
     noDevice: 'Enregistré. Aucun appareil n’est encore jumelé.',
     delivered: 'Arrivé chez {{name}}',
