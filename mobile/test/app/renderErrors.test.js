@@ -75,7 +75,8 @@ test('a Home that keeps failing still has its clock, Call button and way into Se
 
 test('Home is remounted until it renders', async () => {
   const fault = injectHookError(upcomingEventsModule, 'useUpcomingEvents');
-  const { server, owner } = await renderApp({ member: 'senior' });
+  const settings = { announcesArrivals: false };
+  const { server, owner } = await renderApp({ member: 'senior', settings });
   await runAndFlush(() => server.addStory(owner, { title: 'Picnic' }));
   await advanceSeconds(3);
   expect(screen.queryByText('Picnic')).toBeNull();

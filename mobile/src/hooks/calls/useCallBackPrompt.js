@@ -1,11 +1,9 @@
 import { differenceInHours } from 'date-fns';
-import { useCurrentRoute } from '../../context/AppNavigationContext';
 import { useGroup } from '../account/useGroup';
-import { useIsQuietHours } from '../care/useIsQuietHours';
+import { useCanAnnounce } from '../prompts/useCanAnnounce';
 import { useDeviceSettings } from '../settings/useDeviceSettings';
 import { usePersistedState } from '../sync/usePersistedState';
 import { useCurrentMinute } from '../ui/useCurrentMinute';
-import { useIsForeground } from '../ui/useIsForeground';
 import { useCallHistory } from './useCallHistory';
 import { useCanCall } from './useCanCall';
 
@@ -18,16 +16,14 @@ export function useCallBackPrompt() {
   const { simpleMode } = useDeviceSettings().settings;
   const now = useCurrentMinute();
   const canCall = useCanCall();
-  const isOnHome = useCurrentRoute().name === 'Home';
-  const isForeground = useIsForeground();
-  const isQuietHours = useIsQuietHours();
+  const canAnnounce = useCanAnnounce();
   const [offeredCallIds, setOfferedCallIds] = usePersistedState('offeredCallIds', []);
 
   const waitingCalls = missedCalls.filter(
     ({ id, startedAt }) =>
       !offeredCallIds.includes(id) && differenceInHours(now, startedAt) < MAX_CALL_AGE_HOURS,
   );
-  const canOffer = simpleMode && canCall && isOnHome && isForeground && !isQuietHours;
+  const canOffer = simpleMode && canCall && canAnnounce;
   if (!canOffer || waitingCalls.length === 0) return null;
 
   // The oldest call selects the relative, so that a new call does not replace the open prompt.

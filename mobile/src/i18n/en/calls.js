@@ -24,7 +24,6 @@ export default {
     empty: 'When your family joins, you can call them from here.',
     invite: 'Invite family',
     offline: 'No connection. Calls will work again when you’re back online.',
-    unavailable: 'Calls aren’t available right now.',
     planRequired: 'Voice and video calls come with the Share Plan.',
     seePlans: 'See the plans',
   },

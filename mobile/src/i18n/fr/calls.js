@@ -24,7 +24,6 @@ export default {
     empty: 'Quand vos proches vous auront rejoint, vous pourrez les appeler d’ici.',
     invite: 'Inviter un proche',
     offline: 'Pas de connexion. Les appels reprendront dès son retour.',
-    unavailable: 'Les appels ne sont pas disponibles pour le moment.',
     planRequired: 'Les appels audio et vidéo sont inclus dans le forfait Partage.',
     seePlans: 'Voir les forfaits',
   },

@@ -12,10 +12,10 @@ import RecipientFace from '../replies/RecipientFace';
 const TEXT_VARIANTS = {
   small: ['heading', 'subheading', 'body'],
   phone: ['title', 'subtitle', 'subheading'],
-  tablet: ['display', 'prompt', 'subtitle'],
+  tablet: ['display', 'title', 'heading'],
 };
 const MAX_TEXT_LENGTHS = [70, 140, Infinity];
-const FACE_SIZES = { small: [48, 48, 48], phone: [120, 88, 64], tablet: [280, 240, 200] };
+const FACE_SIZES = { small: [48, 48, 48], phone: [120, 88, 64], tablet: [280, 200, 140] };
 
 function Author({ author, faceSize, isColumn, size }) {
   const { translate, describeRelationship } = useLocale();
@@ -49,11 +49,14 @@ export default function NoteSubject({ note, author, time, onReplay }) {
   const size = isTablet ? 'tablet' : phoneSize;
   const lengthIndex = MAX_TEXT_LENGTHS.findIndex((maxLength) => note.text.length <= maxLength);
   const padding = isTablet ? spacing.xxl + spacing.sm : spacing.lg;
-  const textProps = { availableWidth: width - 2 * padding, maxScale: 1.25 };
+  const isShortText = lengthIndex === 0;
+  // A short text on a tablet is already in the largest type that fits above the buttons.
+  const maxScale = isTablet && isShortText ? 1 : 1.25;
+  const textProps = { availableWidth: width - 2 * padding, maxScale };
   const isRow = isTablet && isLandscape;
 
   return (
-    <View style={isRow ? styles.row : styles.column}>
+    <View style={isRow ? [styles.row, isShortText && styles.centered] : styles.column}>
       <Author
         author={author}
         faceSize={FACE_SIZES[size][lengthIndex]}
@@ -85,6 +88,7 @@ export default function NoteSubject({ note, author, time, onReplay }) {
             icon="volume-high"
             label={translate('prompts.notes.replay')}
             onPress={onReplay}
+            style={styles.replay}
           />
         )}
       </View>
@@ -93,11 +97,13 @@ export default function NoteSubject({ note, author, time, onReplay }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xxl },
+  centered: { alignItems: 'center' },
   column: { gap: spacing.lg },
   authorRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   authorColumn: { width: '30%', alignItems: 'center', gap: spacing.sm },
   stretched: { alignSelf: 'stretch' },
   flexible: { flex: 1 },
+  replay: { marginTop: spacing.sm },
   card: { gap: spacing.sm, borderRadius: radius.sheet },
 });

@@ -67,13 +67,14 @@ export function TabletMessagePanel({ message, warning }) {
   const { body, photos } = message;
   const hasPhotos = photos.length > 0;
   const isShortBody = body.length <= MAX_SHORT_BODY_LENGTH;
-  const textVariant = hasPhotos || !isShortBody ? 'caption' : 'prompt';
+  const shortBodyVariant = hasPhotos ? 'title' : 'prompt';
+  const photoFlex = isShortBody ? 1.5 : 1;
+  const textVariant = isShortBody ? shortBodyVariant : 'caption';
   const textWidth =
-    (width - 2 * screenPadding - 3 * spacing.xl) / (hasPhotos && isLandscape ? 2 : 1);
-  const photoStyle = { flex: isShortBody && !isLandscape ? 2 : 1 };
+    (width - 2 * screenPadding - 3 * spacing.xl) / (hasPhotos && isLandscape ? photoFlex + 1 : 1);
   return (
     <SurfaceCard style={[styles.tabletCard, isLandscape && styles.columns]}>
-      {hasPhotos && <PhotoArea photos={photos} style={photoStyle} />}
+      {hasPhotos && <PhotoArea photos={photos} style={{ flex: photoFlex }} />}
       <CuedScrollView contentContainerStyle={styles.tabletText}>
         <PaneLayoutProvider width={textWidth}>
           <Byline message={message} isLarge />

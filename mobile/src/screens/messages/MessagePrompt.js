@@ -7,13 +7,13 @@ import { buildIntroduction } from '../../utils/messages/spokenText';
 import PromptLayout from '../prompts/PromptLayout';
 import SenderAvatar from './SenderAvatar';
 
-const AVATAR_HEIGHT_FRACTION = 0.25;
+const AVATAR_HEIGHT_FRACTIONS = { phone: 0.25, tablet: 0.38 };
 
 /** Names the sender, and shows nothing of the message before a yes. */
 export default function MessagePrompt({ message, onClose }) {
   const { translate } = useLocale();
-  const { height } = useLayout();
-  const avatarSize = Math.round(height * AVATAR_HEIGHT_FRACTION);
+  const { height, isTablet } = useLayout();
+  const avatarSize = Math.round(height * AVATAR_HEIGHT_FRACTIONS[isTablet ? 'tablet' : 'phone']);
   const question = translate('messages.prompt.question');
   const answers = { onAccept: () => onClose('accepted'), onDecline: () => onClose('declined') };
   const { isListening, voiceHint } = useSpokenPrompt({

@@ -1,6 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useActivity } from '../../context/ActivityContext';
 import { useLocale } from '../../context/LocaleContext';
 import { PaletteProvider, usePalette } from '../../context/PaletteContext';
 import { useReplyRecipient } from '../../hooks/exchange/useReplyRecipient';
@@ -64,23 +63,17 @@ function Question({ cover, recipient, header, answers, onTimeout }) {
 
 /**
  * "Answer Claire?", the last page of a story on the senior's device. It calls onFinish after an
- * answer, when left untouched, and at once in a group without relatives.
+ * answer, and when left untouched.
  */
 export default function AnswerPage({ story, exitButton, onFinish }) {
   const { translate } = useLocale();
-  const { recipient, canReply, canRecord } = useReplyRecipient(story.authorId);
+  const { recipient, canRecord } = useReplyRecipient(story.authorId);
   const { reply, sendCallRequest, sendVoiceReply, trackWrite } = useReplySender({
     storyId: story.id,
   });
   const { sendReaction } = useStoryReaction(story.id);
   const [isRecorderOpen, setIsRecorderOpen] = useState(false);
-  useActivity(ACTIVITY);
   useKeepAwake('answer-page', true);
-
-  const handleNoRelatives = useEffectEvent(() => onFinish());
-  useEffect(() => {
-    if (!canReply) handleNoRelatives();
-  }, [canReply]);
 
   function renderStep() {
     const stepProps = { recipient, activity: ACTIVITY, header: exitButton };
@@ -115,7 +108,7 @@ export default function AnswerPage({ story, exitButton, onFinish }) {
     return <Question {...stepProps} cover={story.cover} answers={answers} onTimeout={onFinish} />;
   }
 
-  return <PaletteProvider theme="dark">{canReply && renderStep()}</PaletteProvider>;
+  return <PaletteProvider theme="dark">{renderStep()}</PaletteProvider>;
 }
 
 const styles = StyleSheet.create({

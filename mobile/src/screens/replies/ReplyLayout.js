@@ -39,7 +39,11 @@ export default function ReplyLayout({ header, renderPicture, title, message, act
   };
   const titleVariant = isTablet ? 'prompt' : 'title';
   const texts = (
-    <ScrollView tabIndex={0} style={styles.textArea} contentContainerStyle={styles.texts}>
+    <ScrollView
+      tabIndex={0}
+      style={styles.textArea}
+      contentContainerStyle={[styles.texts, isTablet && styles.tabletTexts]}
+    >
       <ScaledText
         role="heading"
         aria-level={1}
@@ -95,5 +99,6 @@ const styles = StyleSheet.create({
   pictureArea: { flex: 1 },
   picture: { alignItems: 'center', justifyContent: 'center' },
   textArea: { flexGrow: 0, flexShrink: 1 },
+  tabletTexts: { paddingBottom: spacing.xl },
   texts: { gap: spacing.sm, paddingBottom: spacing.sm },
 });

@@ -35,6 +35,6 @@ export default {
     title: 'Ask for a call',
     question: 'Who should call you?',
     label: 'Ask {{name}} to call you',
-    action: 'Call me',
+    action: 'Call\u00A0me',
   },
 };

@@ -8,9 +8,9 @@ export default {
     mixed: 'des images',
   },
   questions: {
-    photo: { one: 'La regarder\u00A0?', other: 'Les regarder\u00A0?' },
-    video: { one: 'La regarder\u00A0?', other: 'Les regarder\u00A0?' },
-    mixed: 'Les regarder\u00A0?',
+    photo: { one: 'La\u00A0regarder\u00A0?', other: 'Les\u00A0regarder\u00A0?' },
+    video: { one: 'La\u00A0regarder\u00A0?', other: 'Les\u00A0regarder\u00A0?' },
+    mixed: 'Les\u00A0regarder\u00A0?',
   },
   setting: {
     title: 'Annoncer les nouvelles histoires',

@@ -35,6 +35,6 @@ export default {
     title: 'Demander un appel',
     question: 'Qui doit vous appeler\u00A0?',
     label: 'Demander à {{name}} de vous appeler',
-    action: 'Appelle-moi',
+    action: 'Demander',
   },
 };

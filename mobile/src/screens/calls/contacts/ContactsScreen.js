@@ -98,7 +98,7 @@ export default function ContactsScreen() {
   function getTitleKey() {
     if (!isSenior) return 'calls.contacts.title';
     if (canRequestCall && sizeClass === 'wide') return 'prompts.replies.contacts.question';
-    if (canRequestCall && !shouldStack) return 'prompts.replies.contacts.title';
+    if (canRequestCall) return 'prompts.replies.contacts.title';
     if (sizeClass === 'wide') return 'calls.contacts.seniorQuestion';
     return shouldStack ? 'calls.call' : 'calls.contacts.seniorTitle';
   }

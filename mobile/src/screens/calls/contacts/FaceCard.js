@@ -30,11 +30,13 @@ function CallLabel({ name, names, isRequest, card: { variants, textWidth, button
   const variant = variants.at(-1);
   const { fontSize } = resolveCardText(variant, useLayout());
   const labelWidth = textWidth - BUTTON_RESERVED_WIDTH;
-  const buildLabel = (labelName) => translate('calls.callMember', { name: labelName });
-  const hasName = names.every(
+  const [fullKey, shortKey] = isRequest
+    ? ['prompts.replies.actions.call_request', 'prompts.replies.contacts.action']
+    : ['calls.callMember', 'calls.call'];
+  const buildLabel = (labelName) => translate(fullKey, { name: labelName });
+  const hasFullLabel = names.every(
     (otherName) => estimateTextWidth(buildLabel(otherName), fontSize) <= labelWidth,
   );
-  const callLabel = hasName ? buildLabel(name) : translate('calls.call');
 
   return (
     <View
@@ -46,7 +48,7 @@ function CallLabel({ name, names, isRequest, card: { variants, textWidth, button
         color="actionText"
       />
       <CardText variant={variant} weight="semibold" width={labelWidth} color="actionText">
-        {isRequest ? translate('prompts.replies.contacts.action') : callLabel}
+        {hasFullLabel ? buildLabel(name) : translate(shortKey)}
       </CardText>
     </View>
   );
