@@ -19,8 +19,10 @@ from app.unit_of_work import UnitOfWork, open_unit_of_work
 # The resources that depend on the members, apart from those of the GroupContent models.
 MEMBER_RESOURCE_NAMES = ("me", "group", "calls", "notifications", "seniorDevice", "sentInvites")
 # Built once, because every connected device runs it every five minutes.
-SELECT_REVISIONS = select(ResourceRevision.resource_name, ResourceRevision.revision).where(
-    ResourceRevision.group_id == bindparam("group_id")
+SELECT_REVISIONS = (
+    select(ResourceRevision.resource_name, ResourceRevision.revision)
+    .where(ResourceRevision.group_id == bindparam("group_id"))
+    .order_by(ResourceRevision.resource_name)
 )
 
 

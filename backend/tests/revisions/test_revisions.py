@@ -1,9 +1,11 @@
 import asyncio
+import secrets
 from datetime import datetime, time, timedelta
 from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 import pytest
+from pydantic import SecretStr
 from sqlalchemy import delete, select
 
 from app.clock import get_current_time
@@ -205,3 +207,38 @@ async def test_reading_the_revisions_takes_one_query_after_authentication(
         await fetch_revisions(household.senior.client)
 
     assert len(statements) == 2
+
+
+async def revalidate_revisions(client, previous_response):
+    headers = {"If-None-Match": previous_response.headers["ETag"]}
+    return await client.get("/group/revisions", headers=headers)
+
+
+async def test_unchanged_revisions_are_answered_with_304(household):
+    client = household.senior.client
+
+    response = await revalidate_revisions(client, await client.get("/group/revisions"))
+
+    assert (response.status_code, response.content) == (304, b"")
+
+
+async def test_changed_revisions_are_sent_again(household, commit_change):
+    previous_response = await household.senior.client.get("/group/revisions")
+    await commit_change("stories")
+
+    response = await revalidate_revisions(household.senior.client, previous_response)
+
+    assert "stories" in response.json()["revisions"]
+
+
+async def test_response_that_asks_for_a_new_token_cannot_be_revalidated(
+    household, settings, monkeypatch
+):
+    previous_response = await household.senior.client.get("/group/revisions")
+    monkeypatch.setattr(settings, "previous_secret_key", settings.secret_key)
+    monkeypatch.setattr(settings, "secret_key", SecretStr(secrets.token_hex(32)))
+
+    response = await revalidate_revisions(household.senior.client, previous_response)
+
+    assert response.headers["Veranda-Renew-Token"] == "true"
+    assert "ETag" not in response.headers

@@ -137,3 +137,13 @@ test('a sign-out before the deferred listing leaves no file in the index', async
 
   expect(nextApp.localMedia.listFiles()).toEqual([]);
 });
+
+test('a launch with no change does not rewrite the cache file', async () => {
+  const { app, tablet } = await launchWithLongList();
+  const writeText = jest.spyOn(tablet.services.files, 'writeText');
+
+  await app.restart();
+  await waitForCacheSave();
+
+  expect(writeText.mock.calls.filter(([path]) => path.includes('queryCache'))).toEqual([]);
+});

@@ -1,7 +1,8 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request, Response
 
+from app.routes.conditional_responses import apply_etag
 from app.routes.dependencies import CurrentMember, CurrentUnitOfWork
 from app.schemas.accounts.group import (
     CountryWrite,
@@ -24,9 +25,13 @@ async def get_group(unit_of_work: CurrentUnitOfWork, member: CurrentMember) -> G
 
 
 @router.get("/group/revisions")
-async def get_revisions(unit_of_work: CurrentUnitOfWork, member: CurrentMember) -> RevisionsRead:
+async def get_revisions(
+    unit_of_work: CurrentUnitOfWork, member: CurrentMember, request: Request, response: Response
+) -> RevisionsRead:
     """A resource's revision differs from an earlier one whenever its content does."""
-    return RevisionsRead(revisions=await revision_service.get_revisions(unit_of_work, member.group))
+    body = RevisionsRead(revisions=await revision_service.get_revisions(unit_of_work, member.group))
+    apply_etag(request, response, body)
+    return body
 
 
 @router.put("/group/country", status_code=204)

@@ -4,7 +4,18 @@ from collections.abc import Iterable
 from functools import partial
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, delete, func, literal, select, update
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Uuid,
+    any_,
+    bindparam,
+    delete,
+    func,
+    literal,
+    select,
+    update,
+)
 
 from app.clock import get_current_time
 from app.errors import UnauthorizedError
@@ -20,6 +31,16 @@ from app.services.accounts.token_service import (
     encode_token,
 )
 from app.unit_of_work import UnitOfWork, open_unit_of_work
+
+# Built once, because every request runs it.
+SELECT_IDENTITY = (
+    select(DeviceSession.revoked_at, DeviceSession.revocation_reason, User, Group)
+    .add_columns(DeviceSession.token_key_id, DeviceSession.token_issued_at)
+    .select_from(DeviceSession)
+    .outerjoin(User, User.id == DeviceSession.user_id)
+    .outerjoin(Group, Group.id == User.group_id)
+    .where(DeviceSession.id == bindparam("session_id"))
+)
 
 
 def get_session_room(session_id: UUID) -> str:
@@ -49,14 +70,7 @@ async def load_identity(
     unit_of_work: UnitOfWork, session_id: UUID, claims: TokenClaims | None = None
 ) -> Identity:
     """claims, those of the request's token, are recorded when the device has changed tokens."""
-    result = await unit_of_work.session.execute(
-        select(DeviceSession.revoked_at, DeviceSession.revocation_reason, User, Group)
-        .add_columns(DeviceSession.token_key_id, DeviceSession.token_issued_at)
-        .select_from(DeviceSession)
-        .outerjoin(User, User.id == DeviceSession.user_id)
-        .outerjoin(Group, Group.id == User.group_id)
-        .where(DeviceSession.id == session_id)
-    )
+    result = await unit_of_work.session.execute(SELECT_IDENTITY, {"session_id": session_id})
     row = result.one_or_none()
     # session_revoked makes a device erase its data, so it is never the answer for a session that
     # is merely unknown, as after the restore of an older backup.

@@ -67,9 +67,12 @@ async def _lock_own_device(unit_of_work: UnitOfWork, member: Member) -> SeniorDe
     """Return the caller's row, which the first report creates."""
     group = member.group
     require_group_senior(member)
+    query = select_device(group).with_for_update()
+    if device := await unit_of_work.session.scalar(query):
+        return device
     # Parallel first reports must create one row.
     await acquire_lock(unit_of_work.session, f"senior-device:{group.id}")
-    device = await unit_of_work.session.scalar(select_device(group).with_for_update())
+    device = await unit_of_work.session.scalar(query)
     if device is None:
         device = SeniorDevice(
             group_id=group.id,

@@ -50,6 +50,8 @@ export function createCachePersistence(context, userId) {
 
   function handleCacheEvent({ type, query, action }) {
     if (isPersistedQuery(query)) {
+      // A restored query's data is already on disk.
+      if (type === 'added') previousDataByQuery.set(query, query.state.data);
       const isRemoved = type === 'removed';
       if (isRemoved || action?.type === 'success') scheduleSave(query, isRemoved);
     } else if (type === 'observerAdded' && isDetailQuery(query)) {
