@@ -73,6 +73,16 @@ class DeviceReportRead(ApiModel):
     pending_settings: dict[str, Any]
 
 
+class HeartbeatWrite(ApiModel):
+    """Repeats the device's last report."""
+
+
+class HeartbeatRead(ApiModel):
+    """When isAccepted is false, the device sends its report in full."""
+
+    is_accepted: bool
+
+
 class DeviceStatusRead(DeviceState):
     is_online: bool
     last_seen_at: datetime

@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { isTransientError } from '../api/ApiError';
+import { sendDeviceHeartbeat } from '../api/deviceHeartbeat';
 import { REMOTE_SETTING_KEYS, sendDeviceReport } from '../api/seniorDevice';
 import { userStateSlice } from '../store/keyedSlices';
 import { selectIsAuthRejected, selectUser } from '../store/sessionSlice';
@@ -69,7 +70,8 @@ function subscribeToSettings(store, listener) {
  * of the report's state that come from hooks. Returns requestReport().
  */
 export function startDeviceReporter(context, getAppState) {
-  const { client, services, signal, store } = context;
+  const { client, services, signal, socket, store } = context;
+  let acceptedContent = null;
   const canReport = () =>
     !signal.aborted &&
     selectUser(store.getState()) !== null &&
@@ -79,8 +81,15 @@ export function startDeviceReporter(context, getAppState) {
     const systemState = await readSystemState(services);
     if (!canReport()) return;
     const report = buildReport(context, { ...systemState, ...getAppState() });
+    // A heartbeat names its socket by arriving on it.
+    const content = JSON.stringify({ ...report, socketId: null });
+    if (content === acceptedContent && (await sendDeviceHeartbeat(socket))) return;
+    if (!canReport()) return;
+    // The server can store a report whose response is then lost.
+    acceptedContent = null;
     const pendingSettings = await sendDeviceReport(client, report);
     if (!canReport()) return;
+    acceptedContent = content;
     retryTimer.reset();
     applyPendingSettings(store, pendingSettings, report.settingChangeTimes);
     store.dispatch(userStateSlice.actions.valueStored({ key: HAS_REPORTED_KEY, value: true }));

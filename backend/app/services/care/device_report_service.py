@@ -4,12 +4,13 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic.alias_generators import to_snake
-from sqlalchemy import update
+from sqlalchemy import bindparam, select, update
 
 from app.clock import get_current_time
 from app.database import acquire_lock
 from app.models.exchange.activity_entry import TODAY_RESOURCE_NAME
-from app.models.senior_device import DeviceHealth, SeniorDevice
+from app.models.group import Group
+from app.models.senior_device import ONLINE_TIMEOUT, DeviceHealth, SeniorDevice
 from app.models.user import Language
 from app.schemas.fields import TIME_ZONE_NAMES
 from app.schemas.senior_device import DeviceReportRead, DeviceReportWrite, SettingValues
@@ -17,6 +18,16 @@ from app.services.accounts.access_service import Member, require_group_senior
 from app.services.care.device_alert_service import update_health_from_report
 from app.services.care.senior_device_service import RESOURCE_NAME, select_device, serialize_settings
 from app.unit_of_work import UnitOfWork
+
+# Built once, because every senior's device runs it every five minutes.
+LOCK_REPORTED_DEVICE = (
+    select(SeniorDevice)
+    .join(
+        Group, (Group.id == SeniorDevice.group_id) & (Group.senior_user_id == SeniorDevice.user_id)
+    )
+    .where(SeniorDevice.user_id == bindparam("user_id"), ~Group.is_awaiting_device)
+    .with_for_update(of=SeniorDevice)
+)
 
 
 async def record_report(
@@ -49,6 +60,22 @@ async def record_report(
     await update_health_from_report(unit_of_work, device, member.user)
 
     return DeviceReportRead(pending_settings=serialize_settings(device.pending_settings))
+
+
+async def record_heartbeat(unit_of_work: UnitOfWork, user_id: UUID, socket_id: str) -> bool:
+    """Keep the last report current. Return False when only a full report can do that."""
+    device = await unit_of_work.session.scalar(LOCK_REPORTED_DEVICE, {"user_id": user_id})
+    now = get_current_time()
+    if device is None or device.pending_settings or device.health is DeviceHealth.OFFLINE:
+        return False
+    # A row that old can come from a restored backup, and hold an earlier report.
+    if now - device.last_seen_at >= ONLINE_TIMEOUT:
+        return False
+    if not device.is_online:
+        unit_of_work.emit_resource_changed(device.group_id, RESOURCE_NAME)
+    device.socket_id = socket_id
+    device.last_seen_at = now
+    return True
 
 
 async def record_disconnection(unit_of_work: UnitOfWork, user_id: UUID, socket_id: str) -> None:

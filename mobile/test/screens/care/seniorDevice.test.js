@@ -32,7 +32,7 @@ describe('reports', () => {
     });
   });
 
-  test('an untouched device reports once every five minutes', async () => {
+  test('a device whose heartbeats are not accepted reports every five minutes', async () => {
     const { server } = await renderApp({ member: 'senior' });
     await advanceTime(MINUTE_MS);
     const initialCount = listReports(server).length;
@@ -40,6 +40,28 @@ describe('reports', () => {
     await advanceTime(10 * MINUTE_MS);
 
     expect(listReports(server)).toHaveLength(initialCount + 2);
+  });
+
+  test('an unchanged report is replaced by a heartbeat that the server accepts', async () => {
+    const { server } = await renderApp({ member: 'senior' });
+    const handleHeartbeat = jest.fn(() => ({ isAccepted: true }));
+    await advanceTime(MINUTE_MS);
+    server.socketHandlers.set('device:heartbeat', handleHeartbeat);
+    const initialCount = listReports(server).length;
+
+    await advanceTime(10 * MINUTE_MS);
+
+    expect(handleHeartbeat).toHaveBeenCalledTimes(2);
+    expect(listReports(server)).toHaveLength(initialCount);
+  });
+
+  test('a change is reported in full although the server accepts heartbeats', async () => {
+    const { server, services } = await renderApp({ member: 'senior' });
+    server.socketHandlers.set('device:heartbeat', () => ({ isAccepted: true }));
+
+    await act(async () => services.battery.setState({ level: 0.5 }));
+
+    expect(listReports(server).at(-1).state.batteryPercent).toBe(50);
   });
 
   test('touches are reported at once, but at most once a minute', async () => {
