@@ -54,7 +54,7 @@ def open_heif(path: Path) -> PhotoSource:
     region, orientation = _apply_transformations(grid.size, transformations)
     alpha_grid = _find_alpha_grid(items, image_id, grid)
 
-    def decode(size: Size) -> Image.Image:
+    def decode_image(size: Size) -> Image.Image:
         pixels, color_codes = decode_grid(grid, region, size, band_count=3)
         if alpha_grid is not None:
             alpha_region = _scale_region(region, grid.size, alpha_grid.size)
@@ -70,7 +70,7 @@ def open_heif(path: Path) -> PhotoSource:
     # An EXIF item starts with the offset of its TIFF header.
     exif_block = exif_item[4 + int.from_bytes(exif_item[:4]) :]
     _, taken_at = read_metadata(exif_block, _read_description(items, primary_id, b"mime"))
-    return PhotoSource(region.size, orientation, taken_at, byte_count, decode)
+    return PhotoSource(region.size, orientation, taken_at, byte_count, decode_image)
 
 
 def _apply_transformations(size: Size, properties: list[tuple[bytes, bytes]]) -> tuple[Region, int]:

@@ -97,13 +97,13 @@ def open_jpeg(path: Path, start_offset: int = 0, length: int | None = None) -> P
         or scan.read_content(data)[0] < component_count,
     )
 
-    def decode(size: Size) -> Image.Image:
+    def decode_image(size: Size) -> Image.Image:
         # Each part starts with its index and the number of parts.
         icc_profile = b"".join(part[2:] for part in sorted(icc_parts))
         return convert_to_srgb(_decode_stream(stream, size), icc_profile)
 
     byte_count = _estimate_byte_count(stream, (width, height))
-    return PhotoSource((width, height), *read_metadata(exif_block, xmp), byte_count, decode)
+    return PhotoSource((width, height), *read_metadata(exif_block, xmp), byte_count, decode_image)
 
 
 def _estimate_byte_count(stream: JpegStream, size: Size) -> int:

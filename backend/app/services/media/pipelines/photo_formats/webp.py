@@ -39,7 +39,7 @@ def open_webp(path: Path) -> PhotoSource:
     content = b"".join([riff_header, *(data[chunk] for chunk in image_chunks)])
     width, height = _read_size(content[FIRST_CHUNK_OFFSET:SIZE_END_OFFSET])
 
-    def decode(size: Size) -> Image.Image:
+    def decode_image(size: Size) -> Image.Image:
         scale = max(size[0] / width, size[1] / height)
         image = pyvips.Image.webpload_buffer(content, scale=scale, **LOAD_OPTIONS)
         return decode_with_vips(image, size, icc_profile)
@@ -47,7 +47,7 @@ def open_webp(path: Path) -> PhotoSource:
     byte_count = len(data) * FILE_COPY_COUNT
     if LOSSLESS_CHUNK_TYPES & chunks.keys():
         byte_count += width * height * LOSSLESS_PIXEL_BYTE_COUNT
-    return PhotoSource((width, height), *read_metadata(exif_block, xmp), byte_count, decode)
+    return PhotoSource((width, height), *read_metadata(exif_block, xmp), byte_count, decode_image)
 
 
 def _read_size(first_chunk: bytes) -> Size:
