@@ -10,15 +10,15 @@ export const ALBUMS = defineResource({
 });
 
 /** @returns {Promise<{items: import('./media').MediaItem[], nextCursor: string | null}>} */
-async function fetchAlbumMediaPage(client, albumId, cursor) {
+async function fetchAlbumMediaPage(client, albumId, cursor, signal) {
   const params = { cursor, limit: PAGE_SIZE };
-  return (await client.get(`/albums/${albumId}/media`, { params })).data;
+  return (await client.get(`/albums/${albumId}/media`, { params, signal })).data;
 }
 
 export function buildAlbumMediaQuery(client, albumId) {
   return {
     queryKey: ['albumMedia', albumId],
-    queryFn: ({ pageParam }) => fetchAlbumMediaPage(client, albumId, pageParam),
+    queryFn: ({ pageParam, signal }) => fetchAlbumMediaPage(client, albumId, pageParam, signal),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
   };

@@ -7,12 +7,12 @@ import { ApiError } from './ApiError';
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 8000;
 
 /** @returns {Promise<Call[]>} */
-async function fetchCalls(client) {
-  return (await client.get('/calls')).data.items;
+async function fetchCalls(client, signal) {
+  return (await client.get('/calls', { signal })).data.items;
 }
 
 export function buildCallsQuery(client) {
-  return { queryKey: ['calls'], queryFn: () => fetchCalls(client) };
+  return { queryKey: ['calls'], queryFn: ({ signal }) => fetchCalls(client, signal) };
 }
 
 /** Resolves when socket is connected, or after ACKNOWLEDGEMENT_TIMEOUT_MS. */

@@ -25,19 +25,19 @@ export const SENDERS = defineResource({
 });
 
 /** @returns {Promise<MessagePage>} */
-async function fetchMessagePage(client, cursor) {
-  return (await client.get('/messages', { params: { cursor, limit: PAGE_SIZE } })).data;
+async function fetchMessagePage(client, cursor, signal) {
+  return (await client.get('/messages', { params: { cursor, limit: PAGE_SIZE }, signal })).data;
 }
 
 /** @returns {Promise<Inbox>} */
-async function fetchInbox(client) {
-  return (await client.get('/group/inbox')).data;
+async function fetchInbox(client, signal) {
+  return (await client.get('/group/inbox', { signal })).data;
 }
 
 export function buildMessagesQuery(client) {
   return {
     queryKey: [MESSAGES_RESOURCE_NAME],
-    queryFn: ({ pageParam }) => fetchMessagePage(client, pageParam),
+    queryFn: ({ pageParam, signal }) => fetchMessagePage(client, pageParam, signal),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
   };
@@ -45,7 +45,7 @@ export function buildMessagesQuery(client) {
 
 /** The key begins with `group`, because the inbox depends on the group's country and plan. */
 export function buildInboxQuery(client) {
-  return { queryKey: ['group', 'inbox'], queryFn: () => fetchInbox(client) };
+  return { queryKey: ['group', 'inbox'], queryFn: ({ signal }) => fetchInbox(client, signal) };
 }
 
 export async function deleteMessage(client, messageId) {

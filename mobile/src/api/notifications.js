@@ -3,15 +3,15 @@
 export const NOTIFICATION_PAGE_SIZE = 30;
 
 /** @returns {Promise<{items: Notification[], nextCursor: string | null}>} */
-async function fetchNotificationPage(client, cursor) {
+async function fetchNotificationPage(client, cursor, signal) {
   const params = { cursor, limit: NOTIFICATION_PAGE_SIZE };
-  return (await client.get('/notifications', { params })).data;
+  return (await client.get('/notifications', { params, signal })).data;
 }
 
 export function buildNotificationsQuery(client) {
   return {
     queryKey: ['notifications'],
-    queryFn: ({ pageParam }) => fetchNotificationPage(client, pageParam),
+    queryFn: ({ pageParam, signal }) => fetchNotificationPage(client, pageParam, signal),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
   };

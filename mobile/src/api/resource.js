@@ -30,8 +30,8 @@ export function defineResource(options) {
   };
 }
 
-export async function fetchRows(client, resource, params) {
-  return (await client.get(resource.path, { params })).data.items;
+export async function fetchRows(client, resource, { params, signal } = {}) {
+  return (await client.get(resource.path, { params, signal })).data.items;
 }
 
 export async function fetchRow(client, resource, rowId) {

@@ -9,12 +9,15 @@ export const SENIOR_DEVICE_QUERY_KEY = ['seniorDevice'];
 export const REMOTE_SETTING_KEYS = Object.keys(WRITE_FIELDS['/group/senior-device/settings']);
 
 /** @returns {Promise<SeniorDevice>} */
-async function fetchSeniorDevice(client) {
-  return (await client.get('/group/senior-device')).data;
+async function fetchSeniorDevice(client, signal) {
+  return (await client.get('/group/senior-device', { signal })).data;
 }
 
 export function buildSeniorDeviceQuery(client) {
-  return { queryKey: SENIOR_DEVICE_QUERY_KEY, queryFn: () => fetchSeniorDevice(client) };
+  return {
+    queryKey: SENIOR_DEVICE_QUERY_KEY,
+    queryFn: ({ signal }) => fetchSeniorDevice(client, signal),
+  };
 }
 
 /** @returns {Promise<SeniorDevice>} */

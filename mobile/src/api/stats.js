@@ -1,5 +1,8 @@
 /** @typedef {import('./schema').components['schemas']['StatsRead']} Stats */
 
 export function buildStatsQuery(client) {
-  return { queryKey: ['stats'], queryFn: async () => (await client.get('/stats')).data };
+  return {
+    queryKey: ['stats'],
+    queryFn: async ({ signal }) => (await client.get('/stats', { signal })).data,
+  };
 }

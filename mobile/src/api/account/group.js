@@ -1,8 +1,8 @@
 /** @typedef {import('../schema').components['schemas']['GroupRead']} Group */
 
 /** @returns {Promise<Group>} */
-async function fetchGroup(client) {
-  return (await client.get('/group')).data;
+async function fetchGroup(client, signal) {
+  return (await client.get('/group', { signal })).data;
 }
 
 /** @returns {Promise<Record<string, number>>} A resource that has never changed is absent. */
@@ -25,5 +25,5 @@ export async function joinGroup(client, { code, timeZone }, deviceKey) {
 }
 
 export function buildGroupQuery(client) {
-  return { queryKey: ['group'], queryFn: () => fetchGroup(client) };
+  return { queryKey: ['group'], queryFn: ({ signal }) => fetchGroup(client, signal) };
 }

@@ -1,8 +1,8 @@
 /** @typedef {import('../schema').components['schemas']['UserRead']} User */
 
 /** @returns {Promise<User>} */
-async function fetchProfile(client) {
-  return (await client.get('/me')).data;
+async function fetchProfile(client, signal) {
+  return (await client.get('/me', { signal })).data;
 }
 
 /** @returns {Promise<User>} */
@@ -20,5 +20,5 @@ export async function deleteProfilePhoto(client, userId) {
 }
 
 export function buildProfileQuery(client) {
-  return { queryKey: ['me'], queryFn: () => fetchProfile(client) };
+  return { queryKey: ['me'], queryFn: ({ signal }) => fetchProfile(client, signal) };
 }

@@ -15,25 +15,25 @@ export const FOLLOW_UPS = defineResource({
 });
 
 /** @returns {Promise<{items: ActivityItem[], nextCursor: string | null}>} */
-async function fetchActivityPage(client, cursor) {
+async function fetchActivityPage(client, cursor, signal) {
   const params = { cursor, limit: ACTIVITY_PAGE_SIZE };
-  return (await client.get('/activity', { params })).data;
+  return (await client.get('/activity', { params, signal })).data;
 }
 
 export function buildActivityQuery(client) {
   return {
     queryKey: ['activity'],
-    queryFn: ({ pageParam }) => fetchActivityPage(client, pageParam),
+    queryFn: ({ pageParam, signal }) => fetchActivityPage(client, pageParam, signal),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
   };
 }
 
 /** @returns {Promise<Today>} */
-async function fetchToday(client) {
-  return (await client.get('/activity/today')).data;
+async function fetchToday(client, signal) {
+  return (await client.get('/activity/today', { signal })).data;
 }
 
 export function buildTodayQuery(client) {
-  return { queryKey: ['activityToday'], queryFn: () => fetchToday(client) };
+  return { queryKey: ['activityToday'], queryFn: ({ signal }) => fetchToday(client, signal) };
 }

@@ -30,7 +30,9 @@ export async function refreshRow(context, resourceName, rowId) {
   const stateBeforeRequest = queryClient.getQueryState(queryKey);
   if (!resource?.hasIdFilter || !isListCurrent(stateBeforeRequest)) return refreshList();
 
-  const fetchedRows = await fetchRows(client, resource, { id: rowId }).catch(() => null);
+  const fetchedRows = await fetchRows(client, resource, { params: { id: rowId } }).catch(
+    () => null,
+  );
   if (!fetchedRows) return refreshList();
 
   // A list that changed during the request can be newer than the response.

@@ -19,7 +19,7 @@ export function createQueryClient() {
 export function buildListQuery(client, resource) {
   return {
     queryKey: [resource.name],
-    queryFn: () => fetchRows(client, resource),
+    queryFn: ({ signal }) => fetchRows(client, resource, { signal }),
     meta: { resource },
   };
 }
@@ -56,6 +56,7 @@ export function removeOtherDetails(queryClient, resource, retainedRowIds) {
 /** Refetches the observed queries that match filters, and marks the others stale. Never rejects. */
 export async function refreshQueries(queryClient, filters) {
   // invalidateQueries alone reuses a running first fetch, whose response can predate the change.
+  // Its request is aborted only if its queryFn passes the signal on.
   await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);
 }
