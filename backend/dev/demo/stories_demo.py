@@ -3,7 +3,11 @@ from datetime import timedelta
 from typing import NamedTuple
 from uuid import uuid4
 
+from sqlalchemy import update
+
 from app.clock import get_current_time
+from app.models.stories.story import Story
+from app.unit_of_work import open_unit_of_work
 from dev.demo.photos import upload_photo
 from dev.household import DemoUserName, Household
 
@@ -116,3 +120,10 @@ async def seed_story(household: Household, story: DemoStory) -> None:
 
 async def seed_demo_data(household: Household) -> None:
     await asyncio.gather(*(seed_story(household, story) for story in STORIES))
+    # The API stamps published_at with the current time, which would make every story today's.
+    async with open_unit_of_work(household.runtime) as unit_of_work:
+        await unit_of_work.session.execute(
+            update(Story)
+            .where(Story.group_id == household.group_id)
+            .values(published_at=Story.updated_at)
+        )

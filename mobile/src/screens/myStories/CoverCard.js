@@ -9,17 +9,22 @@ import CoverPhoto from '../shared/CoverPhoto';
 
 // The card does not scroll, so its text takes its space from the cover.
 const MAX_TEXT_SCALES = { regular: 1.6, compact: 1.2 };
+// In a wider card, a cover above the text would be a strip.
+const MAX_COLUMN_ASPECT_RATIO = 1.6;
 const BORDER_WIDTH = 1;
 
-/** A story's cover above its title, author and day, in a card of the given size. */
+/** A story's cover with its title, author and day, in a card of the given size. */
 export default function CoverCard({ story, isNew, size, now, onPress }) {
   const { translate, formatPastDay } = useLocale();
-  const { isShort, sizeClass } = useLayout();
+  const { isShort, isTablet, sizeClass } = useLayout();
   const hasLongTitle = isLongTitle(story.title);
   const isCompact = hasLongTitle || isShort || sizeClass === 'compact';
+  const isRow = size.width > size.height * MAX_COLUMN_ASPECT_RATIO;
+  const rowTextWidth = isTablet ? size.width - size.height : size.width / 2;
+  const textWidth = isRow ? rowTextWidth : size.width;
   const textProps = {
     maxScale: MAX_TEXT_SCALES[isCompact ? 'compact' : 'regular'],
-    availableWidth: size.width - 2 * (spacing.lg + BORDER_WIDTH),
+    availableWidth: textWidth - 2 * (spacing.lg + BORDER_WIDTH),
   };
   const bylineParts = [story.authorName, formatPastDay(getSentDate(story), now)].filter(Boolean);
 
@@ -30,12 +35,12 @@ export default function CoverCard({ story, isNew, size, now, onPress }) {
         .join(', ')}
       isPadded={false}
       onPress={onPress}
-      style={size}
+      style={[size, isRow && styles.row]}
     >
       <CoverPhoto mediaItem={story.cover} rendition="poster" style={styles.cover}>
         {isNew && <NewMark isOverlaid />}
       </CoverPhoto>
-      <View style={styles.text}>
+      <View style={[styles.text, isRow && { width: textWidth }]}>
         <ScaledText
           variant={hasLongTitle ? 'secondary' : 'subheading'}
           weight="semibold"
@@ -52,6 +57,7 @@ export default function CoverCard({ story, isNew, size, now, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
   cover: { flex: 1 },
-  text: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  text: { justifyContent: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

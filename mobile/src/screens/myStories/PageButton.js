@@ -7,26 +7,29 @@ const DIRECTIONS = {
   newer: { variant: 'surface', icon: 'chevron-back' },
   older: { variant: 'primary', icon: 'chevron-forward' },
 };
-const SIDE_BUTTON_WIDTH = 112;
+const MAX_LONG_LABEL_SCALE = 1.3;
+const SIDE_BUTTON_WIDTH = 124;
 
 /** Turns to the `newer` or `older` page. Without onPress, it only holds the button's space. */
 export default function PageButton({ direction, onPress }) {
   const { translate } = useLocale();
-  const { isShort, isTablet } = useLayout();
+  const { isShort, isTablet, textScale } = useLayout();
   const getLabels = (name) => translate(`myStories.${name}`);
   const { short: shortLabel, long: longLabel } = getLabels(direction);
-  const buttonProps = { ...DIRECTIONS[direction], onPress };
+  const buttonProps = { ...DIRECTIONS[direction], 'aria-label': longLabel, onPress };
 
   return (
     <View style={[styles.slot, isShort ? styles.sideSlot : styles.fill]}>
       {onPress &&
         (isTablet ? (
-          <Button label={longLabel} style={styles.tabletButton} {...buttonProps} />
+          <Button
+            label={textScale > MAX_LONG_LABEL_SCALE ? shortLabel : longLabel}
+            style={styles.tabletButton}
+            {...buttonProps}
+          />
         ) : (
           <StackedButton
-            shape="small"
             label={shortLabel}
-            aria-label={longLabel}
             fittedText={`${getLabels('newer').short} ${getLabels('older').short}`}
             style={isShort && styles.sideButton}
             {...buttonProps}

@@ -2,12 +2,12 @@ import { spacing } from '../../theme';
 
 export const GRID_GAP = spacing.lg;
 
-const MIN_CARD_SIZES = { phone: { width: 240, height: 250 }, tablet: { width: 300, height: 270 } };
+const MIN_CARD_SIZES = { phone: { width: 240, height: 250 }, tablet: { width: 290, height: 270 } };
 const MAX_CARD_COUNT_PER_AXIS = 3;
 // Only a card's text grows with textScale, so the card grows by this share of it.
 const TEXT_GROWTH_SHARE = 0.45;
 // A narrower card would crop a landscape cover too much.
-const MIN_CARD_ASPECT_RATIO = 0.8;
+const MIN_CARD_ASPECT_RATIO = 0.75;
 
 function countFittingCards(length, minCardLength) {
   const cardCount = Math.floor((length + GRID_GAP) / (minCardLength + GRID_GAP));

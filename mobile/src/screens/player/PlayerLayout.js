@@ -154,5 +154,5 @@ export default function PlayerLayout({
 }
 
 const styles = StyleSheet.create({
-  photoArea: { flexGrow: 1, flexBasis: '20%' },
+  photoArea: { flex: 1, minHeight: '10%' },
 });

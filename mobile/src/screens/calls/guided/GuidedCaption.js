@@ -6,37 +6,27 @@ import { selectNarration } from '../../../utils/player/slides';
 import CaptionPanel from '../../player/controls/CaptionPanel';
 
 /**
- * The text of slide, with insets above it in portrait and beside it in landscape.
- * In portrait, notice covers the foot of the photo above it.
+ * The text of slide, with insets above it in portrait, where notice also covers the foot of the
+ * photo. Landscape has neither.
  */
 export default function GuidedCaption({ story, slide, insets, notice }) {
   const { isLandscape, shouldStack } = useLayout();
   const author = useStoryAuthor(story);
   const { text } = selectNarration(story, slide);
 
-  if (!isLandscape) {
-    // Only the smaller insets of large text leave space for the page button beside them.
-    return (
-      <View style={styles.column}>
-        <View style={styles.notice}>{notice}</View>
-        <CaptionPanel author={author} text={text} insets={insets} hasToolRow={!shouldStack} />
-      </View>
-    );
-  }
+  if (isLandscape) return <CaptionPanel author={author} text={text} />;
+
+  // Only the smaller insets of large text leave space for the page button beside them.
   return (
-    <View style={styles.row}>
-      <View style={styles.caption}>
-        <CaptionPanel author={author} text={text} />
-      </View>
-      {insets}
+    <View style={styles.column}>
+      <View style={styles.notice}>{notice}</View>
+      <CaptionPanel author={author} text={text} insets={insets} hasToolRow={!shouldStack} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, pointerEvents: 'box-none' },
   column: { flexShrink: 1 },
-  caption: { flex: 1 },
   notice: {
     position: 'absolute',
     bottom: '100%',

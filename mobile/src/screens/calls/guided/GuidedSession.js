@@ -51,7 +51,9 @@ function StoryPane({ story, slides, slideIndex, insets, notice, media, guidedSta
       }
       callToAction={isLandscape && notice}
       {...roleProps}
-    />
+    >
+      {isLandscape && insets}
+    </PlayerLayout>
   );
 }
 

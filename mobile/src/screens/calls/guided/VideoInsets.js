@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../../context/LayoutContext';
+import { useScreenInsets } from '../../../hooks/ui/useScreenInsets';
 import { spacing } from '../../../theme';
 import VideoTile from '../active/VideoTile';
 
@@ -11,9 +12,10 @@ const HEIGHT_RATIOS = {
 };
 const SELF_VIEW_RATIO = 0.6;
 
-/** Both members' video, with the caption of a guided session that has no FacePanel. */
+/** Both members' video, in a guided session without a FacePanel. In landscape it floats in a corner. */
 export default function VideoInsets({ media, peer, isHost }) {
   const { width, height, isLandscape, isTablet, shouldStack } = useLayout();
+  const { horizontal } = useScreenInsets();
   const ratios = HEIGHT_RATIOS[isTablet ? 'tablet' : 'phone'];
   const roleRatio = isHost && !isLandscape ? ratios.portraitHost : ratios.regular;
   const heightRatio = shouldStack ? HEIGHT_RATIOS.largeText : roleRatio;
@@ -21,7 +23,7 @@ export default function VideoInsets({ media, peer, isHost }) {
   const selfViewSize = Math.round(size * SELF_VIEW_RATIO);
 
   return (
-    <View style={[styles.row, isLandscape && styles.trailing]}>
+    <View style={[styles.row, isLandscape && [styles.floating, { right: horizontal }]]}>
       <VideoTile media={media} peer={peer} isInset style={{ width: size, height: size }} />
       {media.isCameraOn && (
         <VideoTile media={media} isInset style={{ width: selfViewSize, height: selfViewSize }} />
@@ -38,5 +40,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     pointerEvents: 'none',
   },
-  trailing: { flexDirection: 'row-reverse', justifyContent: 'flex-start' },
+  floating: { position: 'absolute', bottom: spacing.sm, zIndex: 1, flexDirection: 'row-reverse' },
 });

@@ -107,7 +107,7 @@ export default function CaptionPanel({
 const styles = StyleSheet.create({
   column: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  toolRow: { justifyContent: 'flex-end' },
+  toolRow: { justifyContent: 'flex-end', gap: spacing.lg },
   fill: { flex: 1 },
   shrinking: { flexShrink: 1 },
 });

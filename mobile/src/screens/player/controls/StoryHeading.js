@@ -15,11 +15,11 @@ const MAX_SCALES = { regular: 1.3, compact: 1.1 };
 /** A story's title, with who sent it and when. An editor's draft has no time yet. */
 export default function StoryHeading({ story }) {
   const { translate, formatPastTime } = useLocale();
-  const { isShort, sizeClass } = useLayout();
+  const { isShort, shouldStack, sizeClass } = useLayout();
   const [{ width }, handleLayout] = useMeasuredSize();
   const now = useCurrentMinute();
   const { displayName } = useStoryAuthor(story);
-  const isCompact = isShort || sizeClass === 'compact';
+  const isCompact = isShort || shouldStack || sizeClass === 'compact';
   const textProps = {
     maxScale: MAX_SCALES[isCompact ? 'compact' : 'regular'],
     availableWidth: width,
