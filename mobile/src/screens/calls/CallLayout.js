@@ -42,6 +42,9 @@ function Face({ member, size, isRinging }) {
 
 function PhoneLayout({ member, status, question, isRinging, actions, children }) {
   const { height, textScale, isLandscape } = useLayout();
+  const { contentWidth } = useScreenInsets();
+  // In landscape, PromptLayout gives the name one of two columns.
+  const availableWidth = isLandscape ? (contentWidth - spacing.xl) / 2 : contentWidth;
   const isShort = height < SHORT_WINDOW_HEIGHT;
   const portraitShape = isShort ? 'short' : 'regular';
   const faceRatio = PHONE_FACE_RATIOS[isLandscape ? 'landscape' : portraitShape];
@@ -58,7 +61,13 @@ function PhoneLayout({ member, status, question, isRinging, actions, children })
           size={(height * faceRatio) / Math.sqrt(textScale)}
           isRinging={isRinging}
         />
-        <ScaledText role="heading" align="center" style={!isShort && styles.name} {...nameProps}>
+        <ScaledText
+          role="heading"
+          align="center"
+          availableWidth={availableWidth}
+          style={!isShort && styles.name}
+          {...nameProps}
+        >
           {member.displayName}
         </ScaledText>
         <ScaledText

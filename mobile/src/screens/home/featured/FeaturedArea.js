@@ -88,6 +88,8 @@ export default function FeaturedArea({ stories, unseenStories = [], slotCount, i
               <SmallTile
                 // A slot keeps its tile, which cross-fades from one story to the next.
                 key={slotIndex}
+                // Otherwise a page that lacks room for this tile would also lose the large one's title.
+                canSpanPages={isBeside}
                 isHorizontal={kind === 'rows'}
                 minPhotoHeight={Math.max(
                   MIN_PHOTO_HEIGHT,

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   FadeInView,
   KeepTogetherView,
@@ -18,6 +18,7 @@ export default function SmallTile({
   story,
   isNew,
   isHorizontal,
+  canSpanPages,
   minPhotoHeight,
   style,
   ...pressableProps
@@ -26,9 +27,10 @@ export default function SmallTile({
   const [textSize, handleTextLayout] = useMeasuredSize();
   const { label } = useTileText(story, { isNew });
   const photos = useMemo(() => [story.cover], [story.cover]);
+  const Container = canSpanPages ? View : KeepTogetherView;
 
   return (
-    <KeepTogetherView style={style}>
+    <Container style={style}>
       <SurfaceCard
         label={label}
         isPadded={false}
@@ -59,7 +61,7 @@ export default function SmallTile({
         </FadeInView>
         {isNew && <NewMark isOverlaid variant="label" style={styles.mark} />}
       </SurfaceCard>
-    </KeepTogetherView>
+    </Container>
   );
 }
 
