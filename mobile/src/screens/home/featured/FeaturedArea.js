@@ -13,7 +13,7 @@ import SmallTile from './SmallTile';
 
 // Minimum photo heights, as fractions of the area's width. Photos grow into any spare height.
 const MIN_PHOTO_FRACTIONS = {
-  beside: { primary: 0.34, secondary: 0.15 },
+  beside: { primary: 0.34, secondary: 0.158 },
   below: { primary: 0.42, secondary: 0.24 },
   rows: { primary: 0.5, secondary: 0.26 },
   stack: { primary: 0.56, secondary: 0.5 },
