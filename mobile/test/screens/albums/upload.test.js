@@ -179,6 +179,16 @@ test('a file that cannot be copied shows its picture and file name', async () =>
   expect(screen.UNSAFE_getByType(Image).props.source.uri).toBe(pickedFiles[0].uri);
 });
 
+test('a photo refused for its pixel count is not decoded for its tile', async () => {
+  const { server } = await renderUpload();
+  server.failNext(UPLOAD_ROUTE, { status: 422, code: 'too_many_pixels' });
+
+  await pressControl('Choose photos');
+
+  await screen.findByText('photo-1.jpg');
+  expect(screen.UNSAFE_queryByType(Image)).toBeNull();
+});
+
 test('a failed video shows its first frame', async () => {
   const { server } = await renderUpload({ pickedFiles: buildPickedFiles(1, { kind: 'video' }) });
   server.failNext(UPLOAD_ROUTE, { status: 422, code: 'media_too_long' });
