@@ -86,3 +86,11 @@ test('the checklist turns pinned mode off only after the PIN', async () => {
 
   expect(await screen.findByRole('switch', { checked: false })).toBeOnTheScreen();
 });
+
+test('the checklist turns the photo frame on', async () => {
+  await renderSetup();
+
+  await pressControl('Photo frame', 'switch');
+
+  expect(screen.getByRole('switch', { name: 'Photo frame' })).toBeChecked();
+});
