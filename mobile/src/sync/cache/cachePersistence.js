@@ -4,6 +4,8 @@ import { createCacheFiles, isPersistedQuery } from './cacheFiles';
 import { isDetailQuery } from './queries';
 
 export const CACHE_SAVE_DELAY_MS = 1000;
+// A download waits for every detail, and a batch is still too short to delay a frame.
+const RESTORE_BATCH_SIZE = 20;
 
 function logRestoreFailure(error) {
   logWarning('Restoring the query cache failed', error);
@@ -19,11 +21,9 @@ export function createCachePersistence(context, userId) {
   let timeoutId = null;
 
   async function restoreDetails() {
-    const fileKeys = await files.listDetailFileKeys().catch(logRestoreFailure);
-    for (const fileKey of fileKeys ?? []) {
-      if (signal.aborted) return;
-      await restoreFile(fileKey);
-    }
+    const fileKeys = (await files.listDetailFileKeys().catch(logRestoreFailure)) ?? [];
+    for (let index = 0; index < fileKeys.length && !signal.aborted; index += RESTORE_BATCH_SIZE)
+      await Promise.all(fileKeys.slice(index, index + RESTORE_BATCH_SIZE).map(restoreFile));
   }
 
   const saveCache = coalesceCalls(async () => {
