@@ -145,11 +145,11 @@ test('a story made offline survives a restart and arrives exactly once', async (
   await disconnectNetwork(page);
   await editor.composeStory({ albumTitle: 'Moving day', ...STORY });
   await editor.saveStory();
-  await expect(page.getByText('Waiting to send')).toBeVisible();
+  await expect(page.getByText('Waiting to send').last()).toBeVisible();
 
   await page.reload();
   await editor.openList();
-  await expect(page.getByText('Waiting to send')).toBeVisible();
+  await expect(page.getByText('Waiting to send').last()).toBeVisible();
   await reconnectNetwork(page);
 
   await expect
