@@ -170,11 +170,11 @@ test('Refused uploads', async ({ createHousehold, openDevice, translate }) => {
     mimeType: 'image/x-fuji-raf',
     buffer: Buffer.from('FUJIFILMCCD-RAW'),
   };
-  // A GIF header that declares 20,000 by 20,000 pixels.
+  // A GIF header that declares 65,535 by 65,535 pixels. Chromium would decode a smaller one for its tile.
   const oversizedFile = {
     name: 'poster.gif',
     mimeType: 'image/gif',
-    buffer: Buffer.from('474946383961204e204e0000002c00000000204e204e000200', 'hex'),
+    buffer: Buffer.from('474946383961ffffffff0000002c00000000ffffffff000200', 'hex'),
   };
 
   await albums.openAlbumList();
