@@ -1,9 +1,7 @@
-import { AnswerButtons, FullScreenOverlay } from '../../components';
 import { useLocale } from '../../context/LocaleContext';
 import { useUnseenStoryIds } from '../../hooks/exchange/useUnseenStoryIds';
-import { useSpokenPrompt } from '../../hooks/prompts/useSpokenPrompt';
 import { useStoryAuthor } from '../../hooks/stories/useStoryAuthor';
-import PromptLayout from './PromptLayout';
+import QuestionPrompt from './QuestionPrompt';
 import StorySubject from './StorySubject';
 
 /** "Watch a story now?" for story, a summary. */
@@ -13,29 +11,21 @@ export default function StoryPrompt({ story, onAccept, onDismiss }) {
   const isNew = useUnseenStoryIds().has(story.id);
   const name = author.displayName;
   const question = translate('prompts.story.question');
-  const { isListening, voiceHint } = useSpokenPrompt({
-    text: `${translate('prompts.story.summary', { title: story.title, name })} ${question}`,
-    onAccept,
-    onDecline: onDismiss,
-    onTimeout: onDismiss,
-  });
 
   return (
-    <FullScreenOverlay label={question} onBack={onDismiss}>
-      <PromptLayout
-        question={question}
-        voiceHint={voiceHint}
-        isListening={isListening}
-        actions={<AnswerButtons onAccept={onAccept} onDecline={onDismiss} />}
-      >
-        <StorySubject
-          cover={story.cover}
-          isNew={isNew}
-          author={author}
-          title={story.title}
-          subtitle={translate('prompts.story.author', { name })}
-        />
-      </PromptLayout>
-    </FullScreenOverlay>
+    <QuestionPrompt
+      question={question}
+      spokenText={`${translate('prompts.story.summary', { title: story.title, name })} ${question}`}
+      onAccept={onAccept}
+      onDecline={onDismiss}
+    >
+      <StorySubject
+        cover={story.cover}
+        isNew={isNew}
+        author={author}
+        title={story.title}
+        subtitle={translate('prompts.story.author', { name })}
+      />
+    </QuestionPrompt>
   );
 }
