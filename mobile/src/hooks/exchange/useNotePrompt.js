@@ -18,23 +18,36 @@ export function useNotePrompt({ isActive }) {
   // A reply goes on to its result although its note is seen by then, expires or is withdrawn.
   const [replyNote, setReplyNote] = useState(null);
   if (replyNote && !isActive) setReplyNote(null);
+  // `{note, recording}` while the recorder is open. A higher priority unmounts the prompt, not this.
+  const [voiceDraft, setVoiceDraft] = useState(null);
+  const savedRecording = voiceDraft?.recording ?? null;
 
   const dueNotes = notes.filter(
     ({ isSeen, repeatAtMs }) => !isSeen && (repeatAtMs === null || isRepeatDue(repeatAtMs, now)),
   );
   const note =
-    replyNote ?? notes.find(({ isReopened }) => isReopened) ?? (canAnnounce && dueNotes.at(-1));
+    replyNote ??
+    (savedRecording && voiceDraft.note) ??
+    notes.find(({ isReopened }) => isReopened) ??
+    (canAnnounce && dueNotes.at(-1));
   if (!note) return null;
+
+  function setReplyStep(step) {
+    setReplyNote(step ? note : null);
+    setVoiceDraft(step === 'recording' ? { note, recording: null } : null);
+  }
 
   function closePrompt() {
     updateNoteState(note, { isReopened: false, repeatAtMs: now.getTime() + NOTE_REPEAT_DELAY_MS });
-    setReplyNote(null);
+    setReplyStep(null);
   }
 
   return {
     key: getNoteKey(note),
     note,
-    onReplyChange: (isReplying) => setReplyNote(isReplying ? note : null),
+    savedRecording,
+    onRecorded: (recording) => setVoiceDraft((draft) => draft && { ...draft, recording }),
+    onReplyChange: setReplyStep,
     onClose: closePrompt,
   };
 }

@@ -38,13 +38,16 @@ function NoteReading({ note, author, name, handlers, onTimeout }) {
   );
 }
 
-/** A note, read aloud, and its reply. onReplyChange(isReplying) reports when one is under way. */
-export default function NotePrompt({ note, onReplyChange, onClose }) {
+/**
+ * A note, read aloud, and its reply. onReplyChange(step) reports `recording`, `sending` or null.
+ * savedRecording is the unsent recording that onRecorded received.
+ */
+export default function NotePrompt({ note, savedRecording, onRecorded, onReplyChange, onClose }) {
   const { translate } = useLocale();
   const { updateNoteState } = useSeniorNotes();
   const { recipient, canRecord } = useReplyRecipient(note.authorId);
   const sender = useReplySender({ noteId: note.id, noteVersion: note.version });
-  const [isRecorderOpen, setIsRecorderOpen] = useState(false);
+  const [isRecorderOpen, setIsRecorderOpen] = useState(savedRecording !== null);
   const name = recipient?.displayName ?? translate('prompts.replies.family');
   const markSeen = () => updateNoteState(note, { isSeen: true });
 
@@ -55,18 +58,19 @@ export default function NotePrompt({ note, onReplyChange, onClose }) {
   }
 
   function requestCall() {
-    onReplyChange(true);
+    onReplyChange('sending');
     sender.sendCallRequest();
     markSeen();
   }
 
   function sendRecording(recording) {
+    onReplyChange('sending');
     sender.sendVoiceReply(recording);
     markSeen();
   }
 
   function toggleRecorder(isOpen) {
-    onReplyChange(isOpen);
+    onReplyChange(isOpen ? 'recording' : null);
     setIsRecorderOpen(isOpen);
   }
 
@@ -77,7 +81,13 @@ export default function NotePrompt({ note, onReplyChange, onClose }) {
     }
     if (isRecorderOpen) {
       return (
-        <VoiceReply {...stepProps} onSend={sendRecording} onCancel={() => toggleRecorder(false)} />
+        <VoiceReply
+          {...stepProps}
+          savedRecording={savedRecording}
+          onRecorded={onRecorded}
+          onSend={sendRecording}
+          onCancel={() => toggleRecorder(false)}
+        />
       );
     }
     const handlers = {

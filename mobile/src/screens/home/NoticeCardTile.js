@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BasePressable, KeepTogetherView, ScaledText } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { usePalette } from '../../context/PaletteContext';
@@ -8,30 +8,36 @@ import { radius, spacing } from '../../theme';
 export default function NoticeCardTile({ label, value, style, ...pressableProps }) {
   const palette = usePalette();
   const { isTablet } = useLayout();
-  const Container = pressableProps.onPress ? BasePressable : KeepTogetherView;
+  const Container = pressableProps.onPress ? BasePressable : View;
   const containerProps = pressableProps.onPress
     ? { label: `${label}, ${value}`, ...pressableProps }
     : { accessible: true };
 
   return (
-    <Container
-      style={[
-        styles.tile,
-        isTablet && styles.tabletTile,
-        { backgroundColor: palette.noticeCardBackground },
-        style,
-      ]}
-      {...containerProps}
-    >
-      <ScaledText variant="secondary" color="noticeCardLabel">
-        {label}
-      </ScaledText>
-      <ScaledText weight="semibold">{value}</ScaledText>
-    </Container>
+    <KeepTogetherView style={style}>
+      <Container
+        style={[
+          styles.tile,
+          isTablet && styles.tabletTile,
+          { backgroundColor: palette.noticeCardBackground },
+        ]}
+        {...containerProps}
+      >
+        <ScaledText variant="secondary" color="noticeCardLabel">
+          {label}
+        </ScaledText>
+        <ScaledText weight="semibold">{value}</ScaledText>
+      </Container>
+    </KeepTogetherView>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, borderRadius: radius.button },
+  tile: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.button,
+  },
   tabletTile: { paddingHorizontal: 20, paddingVertical: 6 },
 });

@@ -37,13 +37,13 @@ function Meter({ progress: { levels, durationMs } }) {
   );
 }
 
-/** Records a reply as soon as it opens. Only its Send button calls onSend(recording). */
-export default function VoiceReply({ recipient, activity, header, onSend, onCancel }) {
+/** Records a reply as soon as it opens. recorderOptions go to useVoiceReply, onSend among them. */
+export default function VoiceReply({ recipient, activity, header, onCancel, ...recorderOptions }) {
   const { translate } = useLocale();
   const isInterrupted = useIsSuspended(activity);
   const { status, progress, submitRecording, restartRecording } = useVoiceReply({
     isInterrupted,
-    onSend,
+    ...recorderOptions,
   });
   const isRecording = status === 'recording';
   const name = recipient?.displayName ?? translate('prompts.replies.family');

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { MAX_VOICE_REPLY_DURATION_MS } from '../../../src/hooks/exchange/useVoiceReply';
 import { HOUR_MS } from '../../support/dataRuntime';
-import { advanceSeconds, pressAndWait, renderWithStory } from '../../support/playback';
+import { advanceSeconds, pressAndWait, renderWithStory, setActivity } from '../../support/playback';
 import { renderPrompts } from '../../support/renderScreen';
 import { emitSound, listReplies } from './replySupport';
 
@@ -138,6 +139,47 @@ test('a voice reply is sent although the note expires during it', async () => {
   expect(listReplies(server)).toMatchObject([{ kind: 'voice' }]);
 });
 
+describe('a voice reply that a reminder interrupts', () => {
+  async function interruptRecording(sound) {
+    const app = await renderWithNote();
+    await pressAndWait('Say something');
+    await emitSound(app.services, sound);
+    await setActivity('reminder');
+    await advanceSeconds(1);
+    await setActivity(null);
+    await advanceSeconds(1);
+    return app;
+  }
+
+  test.each([3000, MAX_VOICE_REPLY_DURATION_MS])(
+    'can be sent afterwards with durationMs %d',
+    async (durationMs) => {
+      const { server, note } = await interruptRecording({ durationMs });
+      expect(screen.getByText('Send it to Claire?')).toBeOnTheScreen();
+
+      await pressAndWait('Send');
+
+      expect(listReplies(server)).toMatchObject([{ kind: 'voice', noteId: note.id }]);
+      expect(screen.getByText('Your message has gone to Claire.')).toBeOnTheScreen();
+    },
+  );
+
+  test('is discarded by Cancel', async () => {
+    const { services } = await interruptRecording();
+
+    await pressAndWait('Cancel');
+    await pressAndWait('Say something');
+
+    expect(services.audioRecorder.isRecording()).toBe(true);
+  });
+
+  test('without sound returns to the note', async () => {
+    await interruptRecording({ level: 0.1 });
+
+    expect(queryNote()).toBeOnTheScreen();
+  });
+});
+
 test('after Okay a note is on the noticeboard, which opens it again', async () => {
   await renderWithNote({ route: 'Home' });
   await pressAndWait('Okay');
@@ -145,6 +187,15 @@ test('after Okay a note is on the noticeboard, which opens it again', async () =
   await pressAndWait(/Claire.*Put the kettle on!/);
 
   expect(queryNote()).toBeOnTheScreen();
+});
+
+test('a note on the noticeboard is not split between pages', async () => {
+  await renderWithNote({ route: 'Home' });
+  await pressAndWait('Okay');
+
+  const rows = screen.queryAllByTestId('keep-together');
+
+  expect(rows.filter((row) => within(row).queryByText(TEXT))).toHaveLength(1);
 });
 
 test('a note leaves the noticeboard when it expires', async () => {
