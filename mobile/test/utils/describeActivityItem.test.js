@@ -2,11 +2,15 @@ import { REMOTE_SETTING_KEYS } from '../../src/api/seniorDevice';
 import { createLocale } from '../../src/i18n';
 import { describeActivityItem, isKnownItem } from '../../src/utils/activity/describeActivityItem';
 
+const STORIES_BY_ID = {
+  picnic: { title: 'Picnic', slideCount: 3 },
+  tooth: { title: 'Tooth', slideCount: 1 },
+};
 const CONTEXT = {
   ...createLocale('en'),
   userId: 'claire',
   findMember: (id) => (id === 'marc' ? { displayName: 'Marc' } : null),
-  findStory: (id) => (id === 'picnic' ? { title: 'Picnic' } : undefined),
+  findStory: (id) => STORIES_BY_ID[id],
   areStoriesLoaded: true,
 };
 
@@ -35,6 +39,7 @@ test.each([
     'Loved “Picnic” | twice',
   ],
   [{ kind: 'story_view', storyId: 'deleted', isCompleted: true }, 'Watched a story | To the end'],
+  [{ kind: 'story_view', storyId: 'tooth', isCompleted: true }, 'Watched “Tooth”'],
   [
     { kind: 'settings_change', details: { settingNames: ['fontScale', 'quietHours'] } },
     'Marc changed the settings | Text size, Quiet hours',

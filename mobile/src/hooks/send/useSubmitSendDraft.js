@@ -14,7 +14,7 @@ import { useAsyncAction } from '../ui/useAsyncAction';
  */
 export function useSubmitSendDraft(onSent) {
   const { store } = useDataRuntime();
-  const { formatDate } = useLocale();
+  const { translate, formatDate } = useLocale();
   const timeZone = useGroupTimeZone();
   const { saveStory } = useStoryActions();
   const { sendNote } = useNoteActions();
@@ -30,7 +30,9 @@ export function useSubmitSendDraft(onSent) {
 
   async function queueStory(draft) {
     controllerRef.current = new AbortController();
-    const { story, failures } = await saveStory(buildSentStory(draft, formatDate(new Date())), {
+    // On the senior's Home, a date alone would read as a second, wrong date for today.
+    const fallbackTitle = translate('send.fallbackTitle', { date: formatDate(new Date()) });
+    const { story, failures } = await saveStory(buildSentStory(draft, fallbackTitle), {
       signal: controllerRef.current.signal,
     });
     if (!story && failures.length > 0) {

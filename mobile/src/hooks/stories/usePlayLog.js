@@ -5,8 +5,8 @@ import { selectClockOffsetMs } from '../../store/sessionSlice';
 import { useResourceWrites } from '../sync/useCollection';
 
 /**
- * Returns logPlay({id, storyId, startedAtMs, secondsWatched, trigger}), which queues one play log.
- * The server stores each optional id once.
+ * Returns logPlay({id, storyId, startedAtMs, secondsWatched, trigger, isCompleted}), which queues one
+ * play log. The server stores each optional id once.
  * startedAtMs is a value of Date.now(), and is corrected here for a wrong device clock.
  */
 export function usePlayLog() {
@@ -14,7 +14,7 @@ export function usePlayLog() {
   const { saveRow } = useResourceWrites(PLAY_LOGS);
 
   const logPlay = useCallback(
-    ({ id, storyId, startedAtMs, secondsWatched, trigger }) => {
+    ({ id, storyId, startedAtMs, secondsWatched, trigger, isCompleted = false }) => {
       const startedAt = new Date(startedAtMs + selectClockOffsetMs(store.getState())).toISOString();
       return saveRow({
         id,
@@ -22,6 +22,7 @@ export function usePlayLog() {
         startedAt,
         secondsWatched: Math.round(secondsWatched),
         trigger,
+        isCompleted,
       });
     },
     [store, saveRow],

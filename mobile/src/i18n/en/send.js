@@ -80,6 +80,7 @@ export default {
     show: 'Show this album to {{name}}',
     shown: 'The story “{{title}}” shows this album, and photos added later.',
   },
+  fallbackTitle: 'Sent on {{date}}',
   suggestedTitle: 'Use “{{title}}”',
   errors: {
     slow_motion_video:

@@ -88,6 +88,7 @@ export default {
     shown:
       'L’histoire «\u00A0{{title}}\u00A0» montre cet album, ainsi que les photos ajoutées plus tard.',
   },
+  fallbackTitle: 'Envoyé le {{date}}',
   suggestedTitle: 'Utiliser «\u00A0{{title}}\u00A0»',
   errors: {
     slow_motion_video:

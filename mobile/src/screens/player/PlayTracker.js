@@ -9,8 +9,11 @@ function updatePlay(plays, playId, computeChanges) {
   return plays.map((play) => (play.id === playId ? { ...play, ...computeChanges(play) } : play));
 }
 
-/** Records one play for as long as it is mounted. Only time with isRunning counts as watched. */
-export default function PlayTracker({ storyId, trigger, isRunning = true }) {
+/**
+ * Records one play for as long as it is mounted. Only time with isRunning counts as watched, and
+ * the play is completed once isLastSlide has been true.
+ */
+export default function PlayTracker({ storyId, trigger, isLastSlide, isRunning = true }) {
   const { generateUuid } = useServices();
   const [id] = useState(generateUuid);
   const [, setPlays] = useUnloggedPlays();
@@ -42,6 +45,10 @@ export default function PlayTracker({ storyId, trigger, isRunning = true }) {
     setPlays((plays) => [...plays, play]);
     return () => setPlays((plays) => updatePlay(plays, id, () => ({ hasEnded: true })));
   }, [id, storyId, trigger, setPlays]);
+
+  useEffect(() => {
+    if (isLastSlide) setPlays((plays) => updatePlay(plays, id, () => ({ isCompleted: true })));
+  }, [id, isLastSlide, setPlays]);
 
   return null;
 }

@@ -78,7 +78,14 @@ export default function StoryPlayback({
 
   return (
     <>
-      {trigger && <PlayTracker storyId={story.id} trigger={trigger} isRunning={isRunning} />}
+      {trigger && (
+        <PlayTracker
+          storyId={story.id}
+          trigger={trigger}
+          isRunning={isRunning}
+          isLastSlide={slideIndex === slides.length - 1}
+        />
+      )}
       <PlayerLayout
         slides={slides}
         slideIndex={slideIndex}
@@ -90,7 +97,7 @@ export default function StoryPlayback({
         video={playback.video}
         exitButton={exitButton}
         middleButton={!isPlayTool && playButton}
-        heading={hasHeading && <StoryHeading story={story} />}
+        heading={hasHeading && <StoryHeading story={story} caption={text} />}
         caption={
           <CaptionPanel
             author={author}

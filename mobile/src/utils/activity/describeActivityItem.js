@@ -85,14 +85,14 @@ function describeCallRequest(item, context) {
 
 function describeStoryView(item, context) {
   const { translate, findStory } = context;
-  const title = findStory(item.storyId)?.title;
+  const { title, slideCount } = findStory(item.storyId) ?? {};
   const verb = item.hasReaction ? 'loved' : 'watched';
   return {
     icon: item.hasReaction ? 'heart' : 'images',
     tone: item.hasReaction ? 'danger' : 'accent',
     title: translate(`activity.story.${verb}${title ? '' : 'Untitled'}`, { title }),
     details: [
-      item.isCompleted && translate('activity.story.completed'),
+      item.isCompleted && slideCount !== 1 && translate('activity.story.completed'),
       describeCount(item.count, context),
     ],
     ...describeStoryLink(item, context),

@@ -38,6 +38,13 @@ test('the first slide has the title, who sent the story and when', async () => {
   expect(screen.getByText('From Claire · Yesterday at 2:12 p.m.')).toBeOnTheScreen();
 });
 
+test('a title that is the first sentence of the caption is not repeated', async () => {
+  const caption = 'Léa lost a tooth! She is so proud.';
+  await renderPlayer({ story: { title: 'Léa lost a tooth!', slides: [{ caption }] } });
+  expect(screen.getAllByText(/Léa lost a tooth/)).toHaveLength(1);
+  expect(screen.getByText(/^From Claire/)).toBeOnTheScreen();
+});
+
 test('at 200%, the label of Next is twice as large in half of the row', async () => {
   await renderPlayer({ settings: { fontScale: 200 } });
 

@@ -19,6 +19,20 @@ test.each(['featured', 'manual', 'schedule'])('a %s play is logged once', async 
   expect(listPlayLogs()).toMatchObject([{ storyId: story.id, trigger, secondsWatched: 12 }]);
 });
 
+test('a play that is left before the last slide is not completed', async () => {
+  const { listPlayLogs } = await renderPlayer({ element });
+  await pressAndWait('Home');
+  expect(listPlayLogs()).toMatchObject([{ isCompleted: false }]);
+});
+
+test('a play that reached the last slide is completed, also after Back', async () => {
+  const { listPlayLogs } = await renderPlayer({ element, story: { slides: [{}, {}] } });
+  await pressAndWait('Next');
+  await pressAndWait('Back');
+  await pressAndWait('Home');
+  expect(listPlayLogs()).toMatchObject([{ isCompleted: true }]);
+});
+
 test('time in a call is not counted as watched', async () => {
   const { listPlayLogs } = await renderPlayer({ element });
   await advanceSeconds(5);

@@ -48,7 +48,7 @@ describe('a story', () => {
     await selectPhoto(1);
     await pressControl('Send 1 photo');
 
-    await waitForStoredStory(server, { title: 'March 1, 2027' });
+    await waitForStoredStory(server, { title: 'Sent on March 1, 2027' });
   });
 
   test('of several photos is narrated by its text and recording', async () => {

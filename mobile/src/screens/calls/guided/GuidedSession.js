@@ -77,7 +77,13 @@ function GuidedPlayer({ story, slides, ...callProps }) {
 
   return (
     <View style={styles.row}>
-      {!isCaller && <PlayTracker storyId={call.storyId} trigger="guided" />}
+      {!isCaller && (
+        <PlayTracker
+          storyId={call.storyId}
+          trigger="guided"
+          isLastSlide={slideIndex === slides.length - 1}
+        />
+      )}
       <PaneLayoutProvider width={width - panelWidth} isLandscape={isLandscape && !isTablet}>
         <StoryPane
           {...callProps}

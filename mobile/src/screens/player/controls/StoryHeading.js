@@ -8,17 +8,22 @@ import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
 import { spacing } from '../../../theme';
 import { isLongTitle } from '../../../utils/home/isLongTitle';
 import { getSentDate } from '../../../utils/stories/getSentDate';
+import { suggestTitle } from '../../../utils/stories/storyTitle';
 
 // It shares the space below the photo with the caption, which grows further.
 const MAX_SCALES = { regular: 1.3, compact: 1.1 };
 
-/** A story's title, with who sent it and when. An editor's draft has no time yet. */
-export default function StoryHeading({ story }) {
+/**
+ * A story's title, with who sent it and when. An editor's draft has no time yet. A title that was
+ * taken from caption, the text below it, is left out.
+ */
+export default function StoryHeading({ story, caption }) {
   const { translate, formatPastTime } = useLocale();
   const { isShort, shouldStack, sizeClass } = useLayout();
   const [{ width }, handleLayout] = useMeasuredSize();
   const now = useCurrentMinute();
   const { displayName } = useStoryAuthor(story);
+  const hasOwnTitle = Boolean(story.title) && story.title !== suggestTitle(caption ?? '', null);
   const isCompact = isShort || shouldStack || sizeClass === 'compact';
   const textProps = {
     maxScale: MAX_SCALES[isCompact ? 'compact' : 'regular'],
@@ -32,7 +37,7 @@ export default function StoryHeading({ story }) {
 
   return (
     <View onLayout={handleLayout} style={styles.heading}>
-      {story.title ? (
+      {hasOwnTitle ? (
         <ScaledText
           role="heading"
           variant={isCompact || isLongTitle(story.title) ? 'secondary' : 'heading'}
