@@ -25,12 +25,17 @@ def references_any(row, row_ids):
     return any(isinstance(value, UUID) and value in row_ids for value in row.values())
 
 
+def is_invite_counter(row):
+    """Another group raises this counter when it invites a member, whose device must refetch."""
+    return row["table"] == "resource_revisions" and row["resource_name"] == "receivedInvites"
+
+
 async def take_group_snapshot(engine, group_id):
     """Collect the group's row and every row that references it, directly or not.
 
     A row of another group enters the snapshot as soon as it references one of these.
     """
-    all_rows = await fetch_all_rows(engine)
+    all_rows = [row for row in await fetch_all_rows(engine) if not is_invite_counter(row)]
     row_ids = {group_id}
     while True:
         rows = [row for row in all_rows if references_any(row, row_ids)]
