@@ -115,6 +115,13 @@ test.each([
   expect(server.getRequests('DELETE /group/senior-device')).toHaveLength(expectedCount);
 });
 
+test('a senior who transferred ownership, and has no pairedAt, shows no date', async () => {
+  await renderScreen({ route: 'Pairing', family: { senior: { pairedAt: null } } });
+
+  expect(await screen.findByRole('button', { name: 'Unpair' })).toBeOnTheScreen();
+  expect(screen.queryByText(/^Paired on/)).toBeNull();
+});
+
 test('the unpair question says that a senior with an address can sign in again', async () => {
   await renderScreen({ route: 'Pairing', family: { senior: { email: 'rose@example.com' } } });
 

@@ -20,7 +20,11 @@ export default function PairedDeviceStep({ senior, onReplace }) {
   const { translate, formatDate } = useLocale();
   const { unpairSeniorDevice } = usePairing();
   const showSnackbar = useSnackbar();
-  const { isAwaitingDevice, displayName: name } = senior;
+  const { isAwaitingDevice, pairedAt, displayName: name } = senior;
+  // pairedAt is null for a senior who transferred ownership without ever using a pairing code.
+  const pairedText =
+    pairedAt && translate('account.pairing.pairedSince', { date: formatDate(new Date(pairedAt)) });
+  const statusText = isAwaitingDevice ? translate('account.pairing.waitingMessage') : pairedText;
 
   const [unpairDevice, isUnpairing] = useConfirmedAction(
     {
@@ -49,13 +53,11 @@ export default function PairedDeviceStep({ senior, onReplace }) {
         <SectionHeading variant="heading" align="center">
           {name}
         </SectionHeading>
-        <ScaledText color="secondaryText" align="center">
-          {isAwaitingDevice
-            ? translate('account.pairing.waitingMessage')
-            : translate('account.pairing.pairedSince', {
-                date: formatDate(new Date(senior.pairedAt)),
-              })}
-        </ScaledText>
+        {statusText && (
+          <ScaledText color="secondaryText" align="center">
+            {statusText}
+          </ScaledText>
+        )}
       </View>
       <RowGroup>
         <LinkRow
