@@ -6,7 +6,7 @@ import { usePalette } from '../../../context/PaletteContext';
 import { useDescribeCallTime } from '../../../hooks/calls/useDescribeCallTime';
 import { estimateTextWidth, fontFamilies, radius, spacing } from '../../../theme';
 import MemberAvatar from '../../shared/MemberAvatar';
-import { BADGE_CLEARANCE, MAX_NAME_LINE_COUNT, resolveCardText } from './faceGrid';
+import { BADGE_CLEARANCE, resolveCardText } from './faceGrid';
 
 // The width of the button's padding, icon and gap.
 const BUTTON_RESERVED_WIDTH = 66;
@@ -113,7 +113,7 @@ export default function FaceCard({
       {faceSize > 0 && <MemberAvatar member={member} size={faceSize} hasRing />}
       <View style={{ width: textWidth, gap }}>
         <View style={[styles.texts, !isRow && { minHeight: textHeight }]}>
-          <CardText variant={nameVariant} numberOfLines={MAX_NAME_LINE_COUNT} {...textProps}>
+          <CardText variant={nameVariant} {...textProps}>
             {name}
           </CardText>
           {relationship ? (

@@ -3,7 +3,6 @@ import { estimateTextWidth, resolveTextStyle, spacing } from '../../../theme';
 export const GRID_GAP = spacing.lg;
 // Keeps a missed call's badge, on the card's top edge, off the face and the name.
 export const BADGE_CLEARANCE = spacing.md;
-export const MAX_NAME_LINE_COUNT = 3;
 export const PAGE_BUTTON_SIZES = { width: 112, height: 64 };
 
 const MAX_TEXT_SCALE = 1.6;
@@ -61,7 +60,7 @@ function countLines(text, fontSize, width) {
 function estimateHeight(texts, variant, width, layout) {
   const heights = texts.map((text) => {
     const { fontSize, lineHeight } = resolveCardText(variant, layout, text, width);
-    return Math.min(MAX_NAME_LINE_COUNT, countLines(text, fontSize, width)) * lineHeight;
+    return countLines(text, fontSize, width) * lineHeight;
   });
   return Math.max(0, ...heights);
 }
