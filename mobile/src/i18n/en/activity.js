@@ -37,7 +37,7 @@ export default {
     you: 'Read your note',
     member: 'Read {{name}}’s note',
     family: 'Read a note',
-    withoutNote: 'Said okay',
+    withoutText: 'Said okay',
   },
   voice: {
     you: 'Answered you',

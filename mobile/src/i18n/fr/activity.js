@@ -38,7 +38,7 @@ export default {
     you: 'A lu votre mot',
     member: 'A lu le mot envoyé par {{name}}',
     family: 'A lu un mot',
-    withoutNote: 'A dit d’accord',
+    withoutText: 'A dit d’accord',
   },
   voice: {
     you: 'Vous a répondu',

@@ -49,9 +49,9 @@ function describeAcknowledgement(item, context) {
   return {
     icon: 'chatbubble',
     tone: 'warning',
-    title: item.storyId
-      ? context.translate('activity.acknowledgement.withoutNote')
-      : translateForMember('activity.acknowledgement', item, context, 'family'),
+    title: item.noteText
+      ? translateForMember('activity.acknowledgement', item, context, 'family')
+      : context.translate('activity.acknowledgement.withoutText'),
     details: [item.noteText && quoteText(item.noteText, context)],
     hasLongDetails: true,
   };

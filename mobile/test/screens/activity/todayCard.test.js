@@ -45,6 +45,14 @@ test('a call request from yesterday stays, with its day', async () => {
   expect(screen.getByText('Yesterday, 8:00 p.m.')).toBeOnTheScreen();
 });
 
+test('a note that is only a recording is not said to have been read', async () => {
+  const { addItem } = await renderActivity('Home');
+
+  await addItem({ kind: 'acknowledgement', noteText: '' });
+
+  expect(screen.getByText('Said okay')).toBeOnTheScreen();
+});
+
 test('a closed item leaves the card at the senior’s midnight', async () => {
   const { addItem } = await renderActivity('Home');
   await addItem({ kind: 'acknowledgement', noteText: 'Running late' });
