@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { deleteProfilePhoto, uploadProfilePhoto } from '../../api/account/profile';
 import { buildUploadConfig } from '../../api/client';
+import { useServices } from '../../context/ServicesContext';
 import { useDataRuntime } from '../../context/SessionContext';
 import { refreshResources } from '../../sync/cache/queries';
 import { importMediaFile } from '../../sync/media/uploadWrites';
@@ -8,6 +9,8 @@ import { importMediaFile } from '../../sync/media/uploadWrites';
 /** Returns the requests that change the photo of the member userId. Neither is queued. */
 export function useProfilePhoto(userId) {
   const runtime = useDataRuntime();
+  // Unlike that of runtime.services, this picker suspends auto-return while it is open.
+  const { mediaPicker } = useServices();
 
   return useMemo(() => {
     const { services, client, queryClient } = runtime;
@@ -15,7 +18,7 @@ export function useProfilePhoto(userId) {
     return {
       /** Opens the system's picker, and does nothing when it is cancelled. */
       async chooseProfilePhoto() {
-        const [pickedFile] = await services.mediaPicker.pickMedia({
+        const [pickedFile] = await mediaPicker.pickMedia({
           allowsMultiple: false,
           includesVideos: false,
         });
@@ -29,5 +32,5 @@ export function useProfilePhoto(userId) {
         await refreshProfile();
       },
     };
-  }, [runtime, userId]);
+  }, [runtime, mediaPicker, userId]);
 }
