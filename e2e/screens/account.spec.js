@@ -37,7 +37,9 @@ test('pairing', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ userNames: ['claire'], demoData: [] });
   const page = await openDevice({ account: claire });
   await openTab(page, translate('common.tabs.family'));
-  await expect(page.getByText(translate('family.invitation.title'))).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: translate('family.invitation.title') }),
+  ).toBeVisible();
   await captureScreen(page, 'family-unpaired');
 
   await tapMatchingButton(page, translate('account.pairing.title'));

@@ -19,6 +19,8 @@ export function createCallActions(translate) {
     async openContacts(familyPage) {
       await familyPage.getByRole('tab', { name: translate('common.tabs.family') }).tap();
       await getButton(familyPage, 'calls.contacts.title').tap();
+      // The Family tab has the same call buttons until this screen has replaced it.
+      await familyPage.getByRole('heading', { name: translate('calls.contacts.title') }).waitFor();
     },
   };
 }
