@@ -40,7 +40,8 @@ export default function AlbumHeader({ album, items, actions }) {
         </AdaptiveRow>
       )}
       <OfflineBanner />
-      <ShowAlbumCard albumId={albumId} />
+      {/* With large text it would push the photos off screen. The Upload screen also has it. */}
+      {!shouldStack && <ShowAlbumCard albumId={albumId} />}
       <AttentionRows
         albumId={albumId}
         queuedCount={countUploads(uploads, 'queued')}
