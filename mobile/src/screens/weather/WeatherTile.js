@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     rowGap: 0,
