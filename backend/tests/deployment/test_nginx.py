@@ -1,5 +1,4 @@
 import asyncio
-import json
 import ssl
 import time
 from contextlib import closing
@@ -13,6 +12,7 @@ from tests.deployment.programs import DEPLOY_DIRECTORY, HOST, find_free_port, ru
 from tests.media.media_files import encode_photo
 from tests.media.multipart_bodies import CLOSING_BOUNDARY, HEADERS, encode_part
 from tests.media.requests import build_media_path, upload_photo
+from tests.support.raw_requests import read_response
 from tests.support.waiting import WAIT_TIMEOUT_SEC, wait_until
 
 MIB = 1024**2
@@ -69,8 +69,8 @@ def upload_slowly(owner, album, nginx_port, ssl_context):
             HTTPSConnection(HOST, nginx_port, timeout=WAIT_TIMEOUT_SEC, context=ssl_context)
         ) as connection:
             connection.request("POST", build_media_path(album), stream_body(), headers)
-            response = connection.getresponse()
-            return response.status, json.load(response).get("code")
+            response = read_response(connection)
+            return response.status_code, response.json().get("code")
 
     return lambda *arguments: asyncio.to_thread(send_whole_body_then_read, *arguments)
 
