@@ -1,5 +1,6 @@
 import './native';
 import { createAudioPlayerAdapter } from '../../src/device/audio/audioPlayer';
+import { audioSession } from './native/audioSession';
 
 const { AudioPlayer } = globalThis.expo.modules.ExpoAudio;
 
@@ -41,6 +42,14 @@ describe.each([
     nativePlayer.emit('playbackStatusUpdate', status);
     expect(nativePlayer.isReleased).toBe(true);
   });
+});
+
+test('a player that cannot activate the audio session is released', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  audioSession.canActivate = false;
+  const { outcome, nativePlayer } = await startPlayback();
+  expect(await outcome).toBe('failed');
+  expect(nativePlayer.isReleased).toBe(true);
 });
 
 test('stopAudio silences the player and resolves with stopped', async () => {

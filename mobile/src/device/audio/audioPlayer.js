@@ -3,7 +3,7 @@ import { createPlaybackController } from './playbackController';
 
 /**
  * Plays source in the current audio mode, and returns a function that releases the player. It calls
- * the optional settle with `done` or `failed`.
+ * the optional settle with `done` or `failed`. Throws when iOS refuses to activate the session.
  */
 export function startPlayer(source, { offsetMs = 0, isLooping = false, settle }) {
   // By default iOS deactivates the session 100 ms after a player stops, which would silence the
@@ -20,14 +20,21 @@ export function startPlayer(source, { offsetMs = 0, isLooping = false, settle })
   if (offsetMs > 0) {
     player.seekTo(offsetMs / 1000).catch(() => settle?.('failed'));
   }
-  player.play();
 
-  return () => {
+  function releasePlayer() {
     subscription.remove();
     player.pause();
     player.remove();
     player.release();
-  };
+  }
+
+  try {
+    player.play();
+  } catch (error) {
+    releasePlayer();
+    throw error;
+  }
+  return releasePlayer;
 }
 
 export function createAudioPlayerAdapter() {

@@ -3,6 +3,7 @@ import { Platform, Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import RINGBACK from '../../../assets/tones/ringback.wav';
 import RINGTONE from '../../../assets/tones/ringtone.wav';
+import { logWarning } from '../../utils/logWarning';
 import { deferAudioModes } from '../audio/audioMode';
 import { startPlayer } from '../audio/audioPlayer';
 import { createPlaybackController } from '../audio/playbackController';
@@ -48,7 +49,11 @@ export const callAudio = {
 
   // It plays within the call's audio session; the playback mode would take the microphone from it.
   startRingback() {
-    stopRingbackPlayer ??= startPlayer(RINGBACK, { isLooping: true });
+    try {
+      stopRingbackPlayer ??= startPlayer(RINGBACK, { isLooping: true });
+    } catch (error) {
+      logWarning('Starting the ringback failed', error);
+    }
   },
   stopRingback,
 

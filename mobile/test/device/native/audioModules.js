@@ -2,7 +2,10 @@ import { audioSession } from './audioSession';
 
 class AudioPlayer extends globalThis.expo.SharedObject {
   static lastInstance = null;
-  play = jest.fn();
+  // AudioModule.swift activates the session in this synchronous function.
+  play = jest.fn(() => {
+    if (!audioSession.canActivate) throw new Error('Session activation failed');
+  });
   pause = jest.fn();
   remove = jest.fn();
   seekTo = jest.fn().mockResolvedValue();
