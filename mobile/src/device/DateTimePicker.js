@@ -1,17 +1,31 @@
 import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { format, parse } from 'date-fns';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-
-const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+import {
+  convertToInstant,
+  convertToWallClock,
+  formatWallClockDate,
+  formatWallClockTime,
+  parseWallClock,
+  replaceTime,
+} from '../utils/calendar/wallClock';
+import { getDeviceTimeZone } from './localization';
 
 // Times are shown on a date without a clock change, so that every wall-clock time exists.
-const REFERENCE_DATE = new Date(2024, 0, 10);
+const REFERENCE_DAY_MS = Date.UTC(2024, 0, 10);
 
-const parseValue = (value, mode) => parse(value, VALUE_FORMATS[mode], REFERENCE_DATE);
-const formatValue = (date, mode) => format(date, VALUE_FORMATS[mode]);
+function parseValue(value, mode) {
+  const wallClockMs =
+    mode === 'date' ? parseWallClock(value) : replaceTime(REFERENCE_DAY_MS, value);
+  return convertToInstant(wallClockMs, getDeviceTimeZone());
+}
+
+function formatValue(date, mode) {
+  const wallClockMs = convertToWallClock(date, getDeviceTimeZone());
+  return mode === 'date' ? formatWallClockDate(wallClockMs) : formatWallClockTime(wallClockMs);
+}
 
 function buildValueProps({ mode, value, minimumValue }) {
   const minimumDate = minimumValue ? parseValue(minimumValue, mode) : undefined;

@@ -11,6 +11,11 @@ export function getVoiceLocale(language) {
   return `${language}-${regions.includes(regionCode) ? regionCode : regions[0]}`;
 }
 
+/** Returns the zone that native code uses. Hermes caches the zone of Date's local methods. */
+export function getDeviceTimeZone() {
+  return resolveTimeZone(getCalendars()[0].timeZone ?? 'UTC');
+}
+
 export const localization = {
   /**
    * Synchronous. `language` is the first of the device's languages that the app supports.
@@ -24,7 +29,7 @@ export const localization = {
         locales.find((locale) => locale.languageCode in VOICE_REGIONS)?.languageCode ?? 'en',
       // A numeric region such as 419 (Latin America) is not a country code.
       region: /^[A-Z]{2}$/.test(regionCode) ? regionCode : null,
-      timeZone: resolveTimeZone(getCalendars()[0].timeZone ?? 'UTC'),
+      timeZone: getDeviceTimeZone(),
     };
   },
 };

@@ -27,14 +27,14 @@ function pickDate(date) {
   }
 }
 
-test('shows a date as that local day', () => {
+test('shows a date as that day in the native time zone', () => {
   render(buildPicker({ mode: 'date', value: '2027-02-01' }));
-  expect(getShownDate()).toEqual(new Date(2027, 1, 1));
+  expect(getShownDate()).toEqual(new Date('2027-02-01T00:00-05:00'));
 });
 
-test('shows a time as that local time', () => {
+test('shows a time as that time in the native time zone', () => {
   render(buildPicker());
-  expect([getShownDate().getHours(), getShownDate().getMinutes()]).toEqual([2, 30]);
+  expect(getShownDate()).toEqual(new Date('2024-01-10T02:30-05:00'));
 });
 
 test.each([
@@ -43,7 +43,7 @@ test.each([
 ])('reports a picked %s as a wall-clock string', (mode, value, expectedValue) => {
   const onChange = jest.fn();
   render(buildPicker({ mode, value, onChange }));
-  pickDate(new Date(2027, 2, 14, 23, 5));
+  pickDate(new Date('2027-03-14T23:05-04:00'));
   expect(onChange).toHaveBeenCalledWith(expectedValue);
 });
 
@@ -51,7 +51,7 @@ test('a re-render replaces the handler without reopening the dialog', () => {
   const onChange = jest.fn();
   render(buildPicker());
   screen.rerender(buildPicker({ onChange }));
-  pickDate(new Date(2027, 0, 1, 9, 0));
+  pickDate(new Date('2027-01-01T09:00-05:00'));
   expect(onChange).toHaveBeenCalledWith('09:00');
   expect(openDialog).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
 });

@@ -48,7 +48,7 @@ test('an instance has its instants and its calendar, and none of its notes', asy
 test('an all-day event of two days has its two dates', async () => {
   const [start, end] = Platform.select({
     android: [new Date('2027-01-15'), new Date('2027-01-17')],
-    ios: [new Date(2027, 0, 15), new Date(2027, 0, 16, 23, 59, 59)],
+    ios: [new Date('2027-01-15T00:00-05:00'), new Date('2027-01-16T23:59:59-05:00')],
   });
 
   const [instance] = await readInstances({

@@ -1,22 +1,17 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { CalendarType, EntityTypes, EventStatus, getCalendars, listEvents } from 'expo-calendar';
 import { Platform } from 'react-native';
-
-function formatLocalDate(date) {
-  const dayMs = Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
-  return new Date(dayMs).toISOString().slice(0, 10);
-}
+import { convertToWallClock, getDayStart } from '../../utils/calendar/wallClock';
+import { getDeviceTimeZone } from '../localization';
 
 /**
  * Android's all-day event runs from midnight UTC to the midnight after its last day. That of iOS
  * runs from local midnight to the last second of its last day.
  */
-function parseAllDayRange(start, end) {
-  const lastInstant = new Date(Math.max(start, end - 1));
-  const formatDate =
-    Platform.OS === 'android' ? (date) => date.toISOString().slice(0, 10) : formatLocalDate;
-  const startMs = Date.parse(formatDate(start));
-  return { startMs, endMs: Date.parse(formatDate(lastInstant)) + millisecondsInDay };
+function parseAllDayRange(start, end, timeZone) {
+  const getDayMs = (instant) => getDayStart(convertToWallClock(instant, timeZone));
+  const lastDayMs = getDayMs(Math.max(start, end - 1));
+  return { startMs: getDayMs(start), endMs: lastDayMs + millisecondsInDay };
 }
 
 /** Android reports no weekdays or days of the month, so no platform's are passed on. */
@@ -29,7 +24,7 @@ function parseRule({ frequency, interval, endDate, occurrence }) {
   };
 }
 
-function parseInstance(event, calendar) {
+function parseInstance(event, calendar, allDayTimeZone) {
   const { id, allDay, recurrenceRule, isDetached, originalStartDate } = event;
   const [start, end] = [new Date(event.startDate), new Date(event.endDate)];
   return {
@@ -39,7 +34,9 @@ function parseInstance(event, calendar) {
     calendarTitle: calendar?.title ?? null,
     isBirthday: calendar?.type === CalendarType.BIRTHDAYS,
     allDay,
-    ...(allDay ? parseAllDayRange(start, end) : { startMs: Number(start), endMs: Number(end) }),
+    ...(allDay
+      ? parseAllDayRange(start, end, allDayTimeZone)
+      : { startMs: Number(start), endMs: Number(end) }),
     rule: recurrenceRule && !isDetached ? parseRule(recurrenceRule) : null,
   };
 }
@@ -55,8 +52,9 @@ export const phoneCalendar = {
     const calendars = await getCalendars(EntityTypes.EVENT);
     const calendarsById = new Map(calendars.map((calendar) => [calendar.id, calendar]));
     const events = await listEvents(calendars, from, to);
+    const allDayTimeZone = Platform.OS === 'android' ? 'UTC' : getDeviceTimeZone();
     return events
       .filter(({ status }) => status !== EventStatus.CANCELED)
-      .map((event) => parseInstance(event, calendarsById.get(event.calendarId)));
+      .map((event) => parseInstance(event, calendarsById.get(event.calendarId), allDayTimeZone));
   },
 };

@@ -19,6 +19,7 @@ jest.mock('expo', () => ({
   isRunningInExpoGo: () => false,
   reloadAppAsync: jest.fn(async () => {}),
 }));
+// The native zone differs from that of Date, which is UTC, as on Hermes after a zone change.
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
   getLocales: jest.fn(),
