@@ -40,7 +40,7 @@ export default function AlbumHeader({ album, items, actions }) {
         </AdaptiveRow>
       )}
       <OfflineBanner />
-      {/* With large text it would push the photos off screen. The Upload screen also has it. */}
+      {/* With large text it would push the photos off screen, so AlbumMenu has its action. */}
       {!shouldStack && <ShowAlbumCard albumId={albumId} />}
       <AttentionRows
         albumId={albumId}

@@ -11,12 +11,14 @@ import { useAppNavigation } from '../../context/AppNavigationContext';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
+import { useSnackbar } from '../../context/SnackbarContext';
 import { useAlbumMedia } from '../../hooks/albums/useAlbumMedia';
 import { spacing } from '../../theme';
 import AlbumHeader, { hasLongTitle } from './AlbumHeader';
 import AlbumItemTile from './AlbumItemTile';
 import AlbumLoader from './AlbumLoader';
 import AlbumMenu from './AlbumMenu';
+import { useShowAlbumOffer } from './ShowAlbumCard';
 
 const MIN_TILE_SIZES = { phone: 104, tablet: 180 };
 
@@ -37,6 +39,16 @@ function useAlbumActions(albumId, hasItems) {
     onPress: () => openRoute('UploadLink', { albumId }),
   };
   return isSenior ? [storyAction] : [storyAction, linkAction];
+}
+
+/** Returns ShowAlbumCard's action for the menu, confirmed by a snackbar, or an empty array. */
+function useShowAlbumActions({ id, title }) {
+  const { translate } = useLocale();
+  const showSnackbar = useSnackbar();
+  const { action, isCreating } = useShowAlbumOffer(id, () =>
+    showSnackbar({ message: translate('send.album.shown', { title }) }),
+  );
+  return action ? [{ ...action, isDisabled: isCreating }] : [];
 }
 
 function AlbumGrid({ album, mediaQuery, header }) {
@@ -94,8 +106,11 @@ function AlbumContent({ album, onDeleted }) {
   const { shouldStack } = useLayout();
   const mediaQuery = useAlbumMedia(album.id);
   const actions = useAlbumActions(album.id, mediaQuery.items.length > 0);
+  const showAlbumActions = useShowAlbumActions(album);
   // With large text, these actions would push the photos off screen.
-  const [menuActions, headerActions] = shouldStack ? [actions, []] : [[], actions];
+  const [menuActions, headerActions] = shouldStack
+    ? [[...showAlbumActions, ...actions], []]
+    : [[], actions];
 
   return (
     <ScreenFrame

@@ -8,15 +8,32 @@ import { spacing } from '../../theme';
 import StoryDelivery from '../sent/StoryDelivery';
 import StoryStatus from '../stories/list/StoryStatus';
 
-/** Offers to make a group album a story in one tap, and then shows how far that story has got. */
-export default function ShowAlbumCard({ albumId }) {
+/**
+ * Returns the album's story, or else the action that creates it and then calls onCreated.
+ * Both are absent on the senior's device and in a group without a senior.
+ */
+export function useShowAlbumOffer(albumId, onCreated) {
   const { translate } = useLocale();
   const { isSenior } = useSession();
   const { senior } = useGroup();
   const { story, canCreateStory, createStory, isCreating } = useAlbumStory(albumId);
-  if (!senior || isSenior || !(story || canCreateStory)) return null;
+  if (!senior || isSenior) return {};
 
   const name = senior.displayName;
+  const action = canCreateStory && {
+    icon: 'paper-plane',
+    label: translate('send.album.show', { name }),
+    onPress: () => createStory(undefined, { onSuccess: onCreated }),
+  };
+  return { name, story, action, isCreating };
+}
+
+/** Offers to make a group album a story in one tap, and then shows that story's status. */
+export default function ShowAlbumCard({ albumId }) {
+  const { translate } = useLocale();
+  const { name, story, action, isCreating } = useShowAlbumOffer(albumId);
+  if (!story && !action) return null;
+
   return (
     <SurfaceCard style={styles.card}>
       <ScaledText variant="secondary">
@@ -30,14 +47,7 @@ export default function ShowAlbumCard({ albumId }) {
           <StoryDelivery story={story} />
         </>
       ) : (
-        <Button
-          variant="tinted"
-          shape="compact"
-          icon="paper-plane"
-          label={translate('send.album.show', { name })}
-          isLoading={isCreating}
-          onPress={createStory}
-        />
+        <Button variant="tinted" shape="compact" isLoading={isCreating} {...action} />
       )}
     </SurfaceCard>
   );

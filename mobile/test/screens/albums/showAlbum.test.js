@@ -7,17 +7,19 @@ import { waitForStoredStory } from '../stories/editorSteps';
 
 const OFFER_NAME = 'Show this album to Margaret';
 
-async function renderAlbum(addAlbumId) {
+async function renderAlbum(addAlbumId, settings) {
   const server = createFakeServer();
   const { owner } = server.addFamily();
   const params = { albumId: addAlbumId(server, owner) };
-  return { ...params, ...(await renderScreen({ server, user: owner, route: 'Album', params })) };
+  const app = await renderScreen({ server, user: owner, route: 'Album', params, settings });
+  return { ...params, ...app };
 }
 
+const addAlbumWithPhotos = (server, owner) => server.addAlbum(owner, { itemCount: 2 }).id;
+const addAlbumWithStory = (server, owner) => server.addStory(owner, { mode: 'album' }).albumId;
+
 test('one tap makes a story that follows the album', async () => {
-  const { server, albumId } = await renderAlbum(
-    (fakeServer, owner) => fakeServer.addAlbum(owner, { itemCount: 2 }).id,
-  );
+  const { server, albumId } = await renderAlbum(addAlbumWithPhotos);
 
   await pressControl(OFFER_NAME);
 
@@ -26,10 +28,34 @@ test('one tap makes a story that follows the album', async () => {
 });
 
 test('an album that a story already follows is not offered again', async () => {
-  await renderAlbum((server, owner) => server.addStory(owner, { mode: 'album' }).albumId);
+  await renderAlbum(addAlbumWithStory);
 
   await screen.findByText(/^The story “A day at the lake” shows this album/);
   expect(screen.queryByRole('button', { name: OFFER_NAME })).toBeNull();
+});
+
+describe('with large text', () => {
+  const settings = { fontScale: 200 };
+
+  test('the album’s menu makes the story and confirms it', async () => {
+    const { server, albumId } = await renderAlbum(addAlbumWithPhotos, settings);
+    await pressControl('Album options');
+
+    await pressControl(OFFER_NAME);
+
+    await screen.findByText(/^The story “Summer” shows this album/);
+    await waitForStoredStory(server, { albumId, mode: 'album', slides: [{}, {}] });
+  });
+
+  test('the menu of an album that a story already follows has no offer', async () => {
+    await renderAlbum(addAlbumWithStory, settings);
+    await screen.findByLabelText('Photo 1');
+
+    await pressControl('Album options');
+
+    expect(screen.getByRole('button', { name: 'Rename album' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: OFFER_NAME })).toBeNull();
+  });
 });
 
 test('the offer follows an upload to an empty album', async () => {
