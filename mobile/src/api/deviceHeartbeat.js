@@ -1,8 +1,8 @@
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
 
 /**
- * Tells the server that the device's last report still holds. Resolves with false when it has to be
- * sent in full.
+ * Tells the server that the device's last report is unchanged. Resolves with false when the report
+ * must be sent in full.
  */
 export async function sendDeviceHeartbeat(socket) {
   if (!socket.connected) return false;

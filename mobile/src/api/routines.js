@@ -5,7 +5,7 @@ import { defineResource } from './resource';
 
 export const ROUTINES = defineResource({ name: 'routines', path: '/routines' });
 
-/** The server refuses only the replay of a completion that was undone, which needs no message. */
+/** Disposable, because the server rejects only the replay of a completion that was deleted. */
 export const ROUTINE_COMPLETIONS = defineResource({
   name: 'routineCompletions',
   path: '/routine-completions',

@@ -10,7 +10,7 @@ export const STORIES = defineResource({
   hasIdFilter: true,
 });
 
-// Someone waits for this list before a confirmation, and the cache can stand in for it.
+// This request blocks a confirmation dialog, which falls back to the cache after the timeout.
 const LOOKUP_TIMEOUT_MS = 5000;
 
 /** Builds the query for the summaries of the stories that show a media item. */

@@ -25,7 +25,8 @@ function validateSliceText(text, slice, version) {
   const state = { ...template, ...Object.fromEntries(entries) };
   // An earlier version can have another shape.
   const isValid = state._persist.version < version || hasSameShape(state, template);
-  if (entries.length === 0 || !isValid) throw new Error(`Slice ${slice.name} has the wrong shape`);
+  if (entries.length === 0 || !isValid)
+    throw new Error(`Stored slice ${slice.name} does not match the shape of version ${version}`);
 }
 
 /** Creates the Redux store. `rehydration` resolves when the persisted slices have been read. */

@@ -81,7 +81,7 @@ export function startDeviceReporter(context, getAppState) {
     const systemState = await readSystemState(services);
     if (!canReport()) return;
     const report = buildReport(context, { ...systemState, ...getAppState() });
-    // A heartbeat names its socket by arriving on it.
+    // socketId is not compared, because the server takes it from the heartbeat's connection.
     const content = JSON.stringify({ ...report, socketId: null });
     if (content === acceptedContent && (await sendDeviceHeartbeat(socket))) return;
     if (!canReport()) return;

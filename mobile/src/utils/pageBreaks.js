@@ -7,7 +7,7 @@
  * @property {number} [lineHeight] A text has it, and can break between its lines.
  */
 
-const TOLERANCE = 1;
+const OFFSET_TOLERANCE = 1;
 // A row is split between its lines when keeping it whole would leave a page emptier than this.
 const MIN_PAGE_FRACTION = 0.5;
 
@@ -27,7 +27,9 @@ function listBreaks(spans, minOffset, maxOffset) {
     .concat(minOffset, maxOffset)
     .filter((offset) => offset >= minOffset && offset <= maxOffset);
   const isOutside = (boxes) => (offset) =>
-    boxes.every(({ top, bottom }) => offset <= top + TOLERANCE || offset >= bottom - TOLERANCE);
+    boxes.every(
+      ({ top, bottom }) => offset <= top + OFFSET_TOLERANCE || offset >= bottom - OFFSET_TOLERANCE,
+    );
 
   const lineBreaks = offsets.filter(isOutside(lines));
   const rowBreaks = lineBreaks.filter(isOutside(rows));

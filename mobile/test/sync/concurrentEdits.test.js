@@ -21,7 +21,7 @@ async function launchPhone() {
   const { server, cards, group, phone } = createHousehold();
   const card = cards.storeRow(group.id, buildCardRow({ label: 'Title', value: 'Text' }));
   const app = await launchRuntime(phone);
-  const waitAfter = async (write) => {
+  const flushWrite = async (write) => {
     await write;
     await advanceTime();
   };
@@ -33,9 +33,9 @@ async function launchPhone() {
     card,
     getStoredCard: () => cards.getRow(card.id),
     editLocally: (changes, baseRow) =>
-      waitAfter(saveRow(app, NOTICE_CARDS, { id: card.id, ...changes }, baseRow)),
-    deleteLocally: (baseRow) => waitAfter(deleteRow(app, NOTICE_CARDS, card.id, baseRow)),
-    editRemotely: (changes) => waitAfter(cards.storeRow(group.id, { id: card.id, ...changes })),
+      flushWrite(saveRow(app, NOTICE_CARDS, { id: card.id, ...changes }, baseRow)),
+    deleteLocally: (baseRow) => flushWrite(deleteRow(app, NOTICE_CARDS, card.id, baseRow)),
+    editRemotely: (changes) => flushWrite(cards.storeRow(group.id, { id: card.id, ...changes })),
     async reconnect() {
       phone.setOnline(true);
       await advanceTime(MAX_RETRY_DELAY_MS);
@@ -220,7 +220,7 @@ describe("a device's own writes", () => {
 });
 
 describe('deletions', () => {
-  test('one that did not see a later edit does not happen', async () => {
+  test('a deletion based on an outdated version becomes a conflict', async () => {
     const { app, deleteLocally, editRemotely, reconnect } = await launchOffline();
     await deleteLocally();
     await editRemotely({ value: 'Theirs' });
@@ -231,7 +231,7 @@ describe('deletions', () => {
     expect(app.getEntries()).toMatchObject([{ status: 'conflict', method: 'DELETE' }]);
   });
 
-  test("one happens despite the server's own change to the row", async () => {
+  test("a deletion succeeds despite the server's own change to the row", async () => {
     const { card, deleteLocally, editRemotely, reconnect, getStoredCard } = await launchOffline();
     await deleteLocally();
     await editRemotely({ order: 2048, updatedAt: card.updatedAt });

@@ -97,7 +97,7 @@ test('a later event does not hide a lost one', async () => {
   expect(app.getRows(STORIES)).toHaveLength(3);
 });
 
-test('a revision that falls, as after a restored backup, causes a refetch', async () => {
+test('a revision that decreases, as after a restored backup, causes a refetch', async () => {
   const { server, listRequestedPaths } = await launchDevice();
   server.addRoute(`GET ${REVISIONS_PATH}`, () => ({ revisions: {} }));
 

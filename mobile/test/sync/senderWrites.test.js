@@ -75,7 +75,7 @@ test('a name does not conflict with an attempt whose response was lost', async (
   expect(app.getEntries()).toEqual([]);
 });
 
-test('a deletion that did not see a block does not happen', async () => {
+test('a deletion that predates a remote block becomes a conflict', async () => {
   const { app, listRetries, baseSender } = await launchAfterRemoteEdit({ isBlocked: true });
 
   await deleteSender(app, baseSender);

@@ -223,7 +223,7 @@ describe('sign-out', () => {
     expect(listSignOutTokens(server)).toEqual([token, token]);
   });
 
-  test('that is sent late spares the next session', async () => {
+  test('that is sent late does not revoke the next session', async () => {
     const { app, server, phone, owner, token } = await signOutOffline();
     server.failNext('POST /auth/sign-out', { status: 503, code: 'service_unavailable' });
     phone.setOnline(true);

@@ -25,7 +25,7 @@ export async function renewToken(client) {
   return (await client.post('/auth/renew')).data.token;
 }
 
-/** token is explicit, because the device has already left its session. */
+/** token is a parameter because the client has none after a sign-out. */
 export async function revokeSession(client, token) {
   await client.post('/auth/sign-out', undefined, { headers: { Authorization: `Bearer ${token}` } });
 }

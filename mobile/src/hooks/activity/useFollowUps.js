@@ -7,7 +7,7 @@ import { usePersistedState } from '../sync/usePersistedState';
 // The server keeps at most this many items open for a member.
 const MAX_CLOSED_ID_COUNT = 100;
 
-/** An item never reopens, and its outbox entry can be gone before the refetch that shows it closed. */
+/** Persisted because an item's outbox entry can be removed before the refetch that closes it. */
 function useClosedIds() {
   return usePersistedState('closedActivityIds', []);
 }

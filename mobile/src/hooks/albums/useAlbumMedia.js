@@ -13,7 +13,7 @@ import { getLoadState } from '../sync/useAccountQuery';
 import { useOutboxEntries } from '../sync/useCollection';
 import { useAlbumUploads } from './useAlbumUploads';
 
-/** Puts each upload that pages lack before the upload that was picked next, or else last. */
+/** Inserts each upload that pages lack before the next listed upload, or else at the end. */
 function mergeItems(pages, uploads) {
   const serverItems = pages.flatMap((page) => page.items);
   const serverIds = new Set(serverItems.map(({ id }) => id));

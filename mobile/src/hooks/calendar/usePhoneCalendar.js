@@ -45,7 +45,7 @@ function useInstanceQuery() {
 }
 
 /**
- * Returns the phone's coming entries, each with its `status` (see getCopyStatus), and
+ * Returns the phone's upcoming entries, each with its `status` (see getCopyStatus), and
  * copyEntries(entries). It needs the `calendar` permission.
  */
 export function usePhoneCalendar() {

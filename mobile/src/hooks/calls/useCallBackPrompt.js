@@ -19,20 +19,20 @@ export function useCallBackPrompt() {
   const canAnnounce = useCanAnnounce();
   const [offeredCallIds, setOfferedCallIds] = usePersistedState('offeredCallIds', []);
 
-  const waitingCalls = missedCalls.filter(
+  const unofferedCalls = missedCalls.filter(
     ({ id, startedAt }) =>
       !offeredCallIds.includes(id) && differenceInHours(now, startedAt) < MAX_CALL_AGE_HOURS,
   );
   const canOffer = simpleMode && canCall && canAnnounce;
-  if (!canOffer || waitingCalls.length === 0) return null;
+  if (!canOffer || unofferedCalls.length === 0) return null;
 
   // The oldest call selects the relative, so that a new call does not replace the open prompt.
-  const { callerId } = waitingCalls.at(-1);
+  const { callerId } = unofferedCalls.at(-1);
   const isOffered = (call) => call.callerId === callerId || offeredCallIds.includes(call.id);
   return {
     key: callerId,
     caller: findMember(callerId),
-    call: waitingCalls.find((call) => call.callerId === callerId),
+    call: unofferedCalls.find((call) => call.callerId === callerId),
     onClose: () => setOfferedCallIds(missedCalls.filter(isOffered).map(({ id }) => id)),
   };
 }

@@ -26,8 +26,8 @@ function useCanAutoAnswer(callerId) {
 
 /**
  * Rings, speaks announcement, listens for an answer, and repeats; the three never overlap. With
- * auto-answer it rings once, and then counts remainingSec down while it listens. Any "no" ends the
- * countdown at once, and unless it was a whole answer, the call rings on.
+ * auto-answer it rings once, and then counts remainingSec down while it listens. onRefusal cancels
+ * the countdown, and the call keeps ringing unless onDecline follows.
  * @returns {{voiceHint: string|null, isListening: boolean, remainingSec: number|null}}
  */
 export function useRingCycle({ callerId, announcement }) {

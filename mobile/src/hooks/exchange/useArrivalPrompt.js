@@ -17,8 +17,8 @@ import { useDownloadedStories } from './useDownloads';
 import { useUnseenStoryIds } from './useUnseenStoryIds';
 
 /**
- * Returns the unseen stories outside the backlog: the device's first list, and whatever came while
- * announcements were off.
+ * Returns the unseen stories outside the backlog: the first fetched list, and the stories published
+ * while announcesArrivals was false.
  */
 function useArrivals() {
   const { user } = useSession();

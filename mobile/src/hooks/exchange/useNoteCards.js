@@ -8,6 +8,7 @@ import { useSeniorNotes } from './useSeniorNotes';
 // The limit of a noticeboard card's value. A press shows the rest.
 const MAX_EXCERPT_LENGTH = 120;
 
+/** Unlike shortenText, it preserves line breaks. */
 function buildExcerpt(text) {
   const characters = [...text];
   if (characters.length <= MAX_EXCERPT_LENGTH) return text;
@@ -15,7 +16,7 @@ function buildExcerpt(text) {
   return `${excerpt.replace(/\s+\S*$/, '')}…`;
 }
 
-/** Unlike useNoteCards, it does not follow the clock, so it counts a note that expired offline. */
+/** It does not subscribe to the clock, so it counts a note that expired offline. */
 export function useHasNotes() {
   return useCollection(NOTES).rows.length > 0;
 }

@@ -15,10 +15,10 @@ export function useNotePrompt({ isActive }) {
   const canAnnounce = useCanAnnounce();
   const now = useCurrentMinute();
   const { notes, updateNoteState } = useSeniorNotes();
-  // A reply goes on to its result although its note is seen by then, expires or is withdrawn.
+  // Keeps the prompt open during a reply, even if the note becomes seen, expires or is withdrawn.
   const [replyNote, setReplyNote] = useState(null);
   if (replyNote && !isActive) setReplyNote(null);
-  // `{note, recording}` while the recorder is open. A higher priority unmounts the prompt, not this.
+  // `{note, recording}` while the recorder is open. It outlives a preemption of the prompt.
   const [voiceDraft, setVoiceDraft] = useState(null);
   const savedRecording = voiceDraft?.recording ?? null;
 

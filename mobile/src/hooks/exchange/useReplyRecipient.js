@@ -17,7 +17,7 @@ export function useReplyRecipient(authorId) {
   };
 }
 
-/** True on the senior's device without a plan, where a face under Call makes a call request. */
+/** True on the senior's device without a plan, where selecting a contact sends a call request. */
 export function useCanRequestCall() {
   const { isSenior } = useSession();
   const { group, hasActivePlan } = useGroup();

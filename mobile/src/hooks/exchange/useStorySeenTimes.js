@@ -4,7 +4,7 @@ import { getServerTimeMs } from '../../sync/session/serverClock';
 import { usePersistedState } from '../sync/usePersistedState';
 import { useStoryReceipts } from './useStoryReceipts';
 
-// A local entry matters only until the receipt has its time.
+// An entry is needed only until the receipt's lastSeenAt includes its play.
 const MAX_RECENT_PLAY_COUNT = 200;
 
 /** Each entry is `[storyId, startedAtMs]`, oldest first. */

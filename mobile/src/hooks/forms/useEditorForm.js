@@ -5,7 +5,7 @@ import { useDraft } from '../sync/useDraft';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useRequestForm } from './useRequestForm';
 
-/** A draft resumes on the latest row, unless saving must find that both changed one field. */
+/** Returns row, or draft.baseRow if both changed one field, so that a save detects the conflict. */
 function selectBaseRow(row, draft, buildValues) {
   if (!row || !draft?.baseRow) return row;
   const remoteChanges = pickChangedKeys(buildValues(row), buildValues(draft.baseRow));

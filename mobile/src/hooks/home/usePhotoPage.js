@@ -4,12 +4,12 @@ import { useIsPromptShown } from '../../context/ActivityContext';
 import { groupPhotos } from '../../utils/home/photoSlots';
 import { useTimeout } from '../ui/useTimeout';
 
-// The rotation's minute is not a multiple of it, so a fade never starts just as the story changes.
+// Not a divisor of the 60 s story rotation, so a fade does not coincide with a change of story.
 const PAGE_DURATION_MS = 10_200;
 
 /**
  * Returns the page of groupPhotos to show now. It advances while Home is in view, and a story that
- * returns to the tile goes on from where it was, so that all of a long story appears in time.
+ * returns to the tile resumes at its pageIndex, so that every page of a long story is shown.
  */
 export function usePhotoPage(storyId, photos, frameSize) {
   const [pageIndexes, setPageIndexes] = useState({});

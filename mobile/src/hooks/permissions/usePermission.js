@@ -4,7 +4,7 @@ import { useServices } from '../../context/ServicesContext';
 import { createEmitter } from '../../utils/createEmitter';
 
 // A request on one screen also changes what the screens behind it show.
-const requests = createEmitter();
+const requestEmitter = createEmitter();
 
 /**
  * Returns the status of the permission `name`, which is null until it has been read. It is read
@@ -19,7 +19,7 @@ export function usePermission(name) {
     const refreshStatus = () => permissions.getStatus(name).then(setStatus);
     refreshStatus();
     const subscription = AppState.addEventListener('change', refreshStatus);
-    const unsubscribe = requests.subscribe(refreshStatus);
+    const unsubscribe = requestEmitter.subscribe(refreshStatus);
     return () => {
       subscription.remove();
       unsubscribe();
@@ -29,7 +29,7 @@ export function usePermission(name) {
   const requestPermission = useCallback(async () => {
     const newStatus = await permissions.requestPermission(name);
     setStatus(newStatus);
-    requests.notifyListeners();
+    requestEmitter.notifyListeners();
     return newStatus;
   }, [permissions, name]);
 

@@ -59,7 +59,7 @@ export function useFramePages() {
   const { page, previousPage, history } = state;
   useHistoryPersistence(history, storeHistory);
 
-  // A page whose photos do not load is never seen: the one before it stays until another has.
+  // A page that has not loaded by LOAD_TIMEOUT_MS is skipped, and previousPage stays visible.
   const pageTimeoutMs = page?.isLoaded ? PAGE_DURATION_MS : LOAD_TIMEOUT_MS;
   useTimeout(() => setState(buildNextState(state)), page ? pageTimeoutMs : null, page?.key);
   useTimeout(

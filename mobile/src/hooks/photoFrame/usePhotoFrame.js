@@ -9,7 +9,7 @@ import { useKeyedState } from '../ui/useKeyedState';
 
 const IDLE_TIMEOUT_MS = 120_000;
 
-/** Offers the photo frame, where it is chosen, on an idle Home outside quiet hours. */
+/** With showsPhotoFrame, offers the photo frame on an idle Home outside quiet hours. */
 export function usePhotoFrame({ isActive }) {
   const { name } = useCurrentRoute();
   const { showsPhotoFrame } = useDeviceSettings().settings;

@@ -10,7 +10,7 @@ import { usePersistedState } from '../sync/usePersistedState';
 import { useSyncStatus } from '../sync/useSyncStatus';
 
 /** Read again on a return to the app, because a model can be installed outside it. */
-function useSupport(language) {
+function useRecognitionSupport(language) {
   const { recognition } = useServices();
   const { data: support, refetch } = useQuery({
     queryKey: ['recognitionSupport', language],
@@ -55,7 +55,7 @@ export function useRecognition() {
   const { language } = useLocale();
   const { settings } = useDeviceSettings();
   const { isOnline } = useSyncStatus();
-  const { support, downloadModel } = useSupport(language);
+  const { support, downloadModel } = useRecognitionSupport(language);
   const permissions = [usePermission('microphone'), usePermission('speechRecognition')];
   const permissionStatuses = permissions.map(({ status }) => status);
   const allowsServer = settings.allowsServerRecognition;
@@ -64,7 +64,7 @@ export function useRecognition() {
     null,
   );
 
-  /** Resolves with whether all of them are granted. */
+  /** Resolves with whether every one of permissions is granted. */
   async function requestPermissions() {
     for (const { requestPermission } of permissions) {
       if ((await requestPermission()) !== 'granted') return false;

@@ -36,7 +36,7 @@ export function useSpokenPrompt({
   const isForeground = useIsForeground();
   const [hasStoppedListening, setHasStoppedListening] = useKeyedState(text, false);
   const instruction = translate(`prompts.voiceHints.${vocabulary}`);
-  // A recognizer that is untried or has failed still listens, but unannounced until it has worked.
+  // An untried or failed recognizer still listens, but without the spoken instruction.
   const isReliable = status === 'ready' && (hasWorked ?? !support.needsTrial);
   // Decided once for each reading, because a change of text would start the narration again.
   const [speaksInstruction] = useKeyedState(`${isPaused}:${status}:${text}`, isReliable);

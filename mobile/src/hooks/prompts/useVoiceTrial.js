@@ -19,7 +19,7 @@ export function useVoiceTrial({ status, startListening, recordResult, requestPer
 
   function finishTrial(lastPhase) {
     setPhase(lastPhase);
-    // Silence can be the speaker's, so it says nothing about the recognizer.
+    // `silent` can mean that the user did not speak, so it is not recorded as a failure.
     if (lastPhase !== 'silent') recordResult(lastPhase === 'heard');
   }
 

@@ -10,7 +10,7 @@ import { useRoutinePlan } from './useRoutines';
 
 /**
  * Returns `{status, text, onOpen}` for RoutineLine, or null on a day without routines. While the
- * routine is due, onOpen brings back its deferred prompt.
+ * routine is due, onOpen clears the deferral of its prompt.
  */
 export function useRoutineLine() {
   const locale = useLocale();

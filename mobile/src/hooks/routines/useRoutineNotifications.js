@@ -12,7 +12,7 @@ const LOOKAHEAD_DAY_COUNT = 14;
 // The system keeps 64 notifications, so a later occurrence has one and no repetitions.
 const REPETITION_LOOKAHEAD_MS = millisecondsInDay;
 
-/** Returns a local notification for each coming prompt. The clock changes the array once an hour. */
+/** Returns a local notification for each upcoming prompt. The clock recomputes them once an hour. */
 export function useRoutineNotifications() {
   const locale = useLocale();
   const { plan } = useRoutinePlan();
@@ -25,12 +25,14 @@ export function useRoutineNotifications() {
         const { title, timeOfDay } = prompt.occurrence.routine;
         const time = describeTimeOfDay(timeOfDay, locale);
         const body = locale.translate('routines.prompt.notification', { time });
-        const isSoon = prompt.dueAtMs - fromAtMs < REPETITION_LOOKAHEAD_MS;
-        return (isSoon ? listPromptTimes(prompt) : [prompt.dueAtMs]).map((timestampMs) => ({
-          title,
-          body,
-          trigger: { type: 'date', timestampMs },
-        }));
+        const includesRepetitions = prompt.dueAtMs - fromAtMs < REPETITION_LOOKAHEAD_MS;
+        return (includesRepetitions ? listPromptTimes(prompt) : [prompt.dueAtMs]).map(
+          (timestampMs) => ({
+            title,
+            body,
+            trigger: { type: 'date', timestampMs },
+          }),
+        );
       }),
     [deferrals, fromAtMs, locale, plan],
   );

@@ -1,18 +1,18 @@
 import { useCallback, useMemo } from 'react';
 import { isQuietTimeOfDay } from '../../utils/care/quietHours';
-import { selectWhateverIsNew } from '../../utils/exchange/whateverIsNew';
+import { selectLeastRecentlySeen } from '../../utils/exchange/leastRecentlySeen';
 import { useStorySeenTimes } from '../exchange/useStorySeenTimes';
 import { useStories } from '../stories/useStories';
 import { useSchedules } from './useSchedules';
 
-/** Returns findStory(storyId), for a schedule's storyId. A null one finds whatever is new. */
+/** Returns findStory(storyId), for a schedule's storyId. For null, it is the least recently seen. */
 export function useScheduledStoryLookup() {
   const { stories } = useStories();
   const seenTimes = useStorySeenTimes();
   return useCallback(
     (storyId) =>
       storyId === null
-        ? selectWhateverIsNew(stories, seenTimes ?? new Map())
+        ? selectLeastRecentlySeen(stories, seenTimes ?? new Map())
         : stories.find(({ id }) => id === storyId),
     [stories, seenTimes],
   );

@@ -25,7 +25,7 @@ export function useScheduleNotifications() {
       listFirings({ schedules, timeZone, startMs, endMs: startMs + HORIZON_MS }).map(
         ({ key, schedule: { story, storyId }, dueAtMs }) => ({
           title: translate('prompts.story.question'),
-          // Whatever is new is chosen when the notification is tapped.
+          // Without a storyId, the story is selected when the notification is tapped.
           body: storyId
             ? translate('prompts.story.summary', { title: story.title, name: story.authorName })
             : translate('schedules.whateverIsNew.title'),

@@ -9,7 +9,7 @@ import { usePlayableSchedules } from './usePlayableSchedules';
 
 /**
  * Returns findWarning(schedule), for a saved schedule or a form's values. Its result is null, or
- * `{message, isNeverOffered}` when quiet hours or another schedule are in the way.
+ * `{message, isNeverOffered}` when schedule overlaps quiet hours or another schedule.
  */
 export function useScheduleWarning() {
   const locale = useLocale();

@@ -30,9 +30,9 @@ export function useIncomingShare(onShare) {
 
   useEffect(() => {
     // A launch can report its share twice. The second read waits, and finds it cleared.
-    let lastReceipt = receiveShare();
+    let pendingRead = receiveShare();
     return incomingShares.subscribe(() => {
-      lastReceipt = lastReceipt.then(() => receiveShare());
+      pendingRead = pendingRead.then(() => receiveShare());
     });
   }, [incomingShares]);
 }

@@ -15,10 +15,10 @@ export function useRecentSlides({ asksOnMount }) {
   const isReadable = READABLE_STATUSES.includes(status);
   const pages = usePhotoSourceSlides(ALL_PHOTOS_ALBUM, { isEnabled: isReadable });
 
-  const shouldAsk = asksOnMount && status === 'undetermined';
+  const shouldRequestPermission = asksOnMount && status === 'undetermined';
   useEffect(() => {
-    if (shouldAsk) requestPermission();
-  }, [shouldAsk, requestPermission]);
+    if (shouldRequestPermission) requestPermission();
+  }, [shouldRequestPermission, requestPermission]);
 
   return { ...pages, isLoading: status === null || (isReadable && pages.isLoading), permission };
 }

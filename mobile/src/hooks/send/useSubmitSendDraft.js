@@ -49,6 +49,6 @@ export function useSubmitSendDraft(onSent) {
     await onSent(failures);
   });
 
-  // A sent draft stays in this state while its screen fades out.
+  // isSending stays true after onSent, so that the closing screen cannot submit the draft again.
   return [submitDraft, isPending || isSent];
 }

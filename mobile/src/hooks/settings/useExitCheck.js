@@ -4,7 +4,7 @@ import { useDeviceSettings } from './useDeviceSettings';
 
 /**
  * Returns checkExit(), which resolves with whether the user may sign out, delete the account or
- * change groups. On a pinned phone and on the senior's device, that takes the PIN.
+ * change groups. On a pinned phone and on the senior's device, it requires the PIN.
  */
 export function useExitCheck() {
   const { isSenior } = useSession();

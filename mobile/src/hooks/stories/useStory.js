@@ -16,7 +16,7 @@ function selectUnsentEdit(state, storyId) {
 }
 
 /**
- * Returns a story with its slides: its unsent edit laid over the cached detail, which is
+ * Returns a story with its slides: its unsent edit applied to the cached detail, which is
  * refetched only when the summary's contentVersion changes. `isRefreshing` is true while a newer
  * version is on its way, which an editor should wait for. `story` is null for a null storyId.
  */
@@ -50,7 +50,7 @@ export function useStory(storyId) {
   };
 }
 
-/** Returns whether the story has left the list. One that the list has not received yet has not. */
+/** Returns whether storyId was listed since the caller mounted, and no longer is. */
 export function useIsStoryDeleted(storyId) {
   const isListed = useCollection(STORIES).rows.some(({ id }) => id === storyId);
   const [wasListed, setWasListed] = useKeyedState(storyId, false);

@@ -37,7 +37,7 @@ function selectKind({ method, error }, isDeleted) {
 }
 
 /**
- * Describes an outbox entry whose status is 'conflict', and returns the ways to settle it.
+ * Describes an outbox entry whose status is 'conflict', and returns the actions that resolve it.
  *
  * | kind            | localRow            | remoteRow           | Action              |
  * | --------------- | ------------------- | ------------------- | ------------------- |

@@ -3,7 +3,7 @@ import { SYNC_INTERVAL_MS } from '../../sync/syncEngine';
 
 /**
  * Returns refetchUnobserved(). Synchronization refetches only what a mounted component observes,
- * so damaged data that stops its component from mounting would otherwise stay for good.
+ * so damaged data that stops its component from mounting would otherwise never be replaced.
  */
 export function useUnobservedRefetch() {
   const queryClient = useQueryClient();

@@ -4,7 +4,7 @@ import { createCacheFiles, isPersistedQuery } from './cacheFiles';
 import { isDetailQuery } from './queries';
 
 export const CACHE_SAVE_DELAY_MS = 1000;
-// A download waits for every detail, and a batch is still too short to delay a frame.
+// Downloads await all details, so files are read concurrently, in batches shorter than a frame.
 const RESTORE_BATCH_SIZE = 20;
 
 function logRestoreFailure(error) {

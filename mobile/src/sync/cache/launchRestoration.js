@@ -15,8 +15,8 @@ function waitForHome(signal) {
 }
 
 /**
- * Restores what Home needs, and returns `detailRestoration`, a promise of the rest. Years of stories
- * have thousands of files, which are then listed after Home has looked up the few that it shows.
+ * Restores what Home needs, and returns `detailRestoration`, a promise of the rest. With a long
+ * story list, the listing of its thousands of files is deferred by RESTORATION_DELAY_MS.
  */
 export async function restoreAccountData(context, { restoreLists, restoreDetails }) {
   const { queryClient, localMedia, store, signal } = context;

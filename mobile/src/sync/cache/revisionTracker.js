@@ -39,7 +39,7 @@ export function createRevisionTracker(context) {
 
   function isResourceOutdated(resourceName, revision) {
     const checkpoint = getCheckpoint(resourceName);
-    // Not "less than": a revision falls when a backup is restored, and so can the device's clock.
+    // Both values can decrease: revision after a backup is restored, and Date.now() at any time.
     return (
       checkpoint?.revision !== revision ||
       Math.abs(Date.now() - checkpoint.refreshedAtMs) >= getMaxAgeMs(resourceName, user)

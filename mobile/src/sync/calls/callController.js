@@ -36,7 +36,7 @@ export function createCallController({ socket, services, userId }) {
     if (!callId) return;
     finishCall(outcome);
     endRequests.addRequest(callId, outcome);
-    // It sends the request, and then finds a call that was ignored during the `starting` phase.
+    // syncCall sends the end request, then fetches any call ignored during the `starting` phase.
     syncCall();
   }
 

@@ -93,8 +93,8 @@ export function startMediaDownloader(context) {
     await context.detailRestoration;
     isPlanStale = false;
     const { downloads, isComplete } = await buildPlan(context);
-    // A downloaded story then survives a kill. A long list would delay the download, so it is
-    // saved by its timer, and a kill before that costs a second download.
+    // Saved first, so that the next launch's cleanup keeps the files if the process is killed.
+    // Saving a long list would delay the download, so that is left to the save timer.
     if (!isLongList(context.queryClient, STORIES.name)) await context.saveCache();
     if (signal.aborted) return;
     if (isComplete) await deleteUnreferencedFiles(context, downloads);

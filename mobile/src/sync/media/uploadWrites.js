@@ -60,7 +60,7 @@ export async function importMediaFile({ services, localMedia }, file) {
   }
 }
 
-/** Continues the batch of a file that still waits, which the next files could otherwise overtake. */
+/** Reuses the batch of a queued upload, so that the server lists the new files after it. */
 function resolveBatch({ store, services }) {
   const state = store.getState();
   return (

@@ -20,7 +20,7 @@ export function applyVersion({ resource, row, remoteRow }, side, currentRow) {
 export async function chooseVersion(runtime, conflict, side, currentRow) {
   const { id: entryId, resource, remoteRow } = conflict;
   const row = applyVersion(conflict, side, currentRow);
-  // A conflict that storage version 1 wrote has been comparing with the row that now changes.
+  // A conflict of storage version 1 has no remoteRow, so it is stored before the row changes.
   runtime.store.dispatch(entryUpdated({ entryId, remoteRow }));
   if (resource.name === SENDERS.name) await saveSender(runtime, row, currentRow);
   else await saveRow(runtime, resource, row, currentRow);

@@ -18,7 +18,7 @@ export function listEdits({ id, method, baseRow, row, supersededEdits }) {
   return method === 'PUT' ? [...supersededEdits, { id, baseRow, row }] : supersededEdits;
 }
 
-/** Lays edits over remoteRow in order. winner is as in mergeRows. */
+/** Applies edits to remoteRow in order. winner is as in mergeRows. */
 export function applyEdits(edits, remoteRow, resource, winner) {
   return edits.reduce(
     (mergedRow, { baseRow, row }) => mergeRows(baseRow, row, mergedRow, resource, winner),

@@ -148,9 +148,9 @@ async function resolveUploadAlbumId(runtime, { albumId, title }) {
 }
 
 /**
- * Queues a story with its files, which join no group album. Resolves once all of it is on disk, and rejects with
- * DeviceStorageError. `story` is null, and nothing is queued, when no slide's file was readable
- * or options.signal aborted during the copying.
+ * Queues a story with its files, which join no group album. Resolves once all of it is on disk, and
+ * rejects with DeviceStorageError. `story` is null, and nothing is queued, when no slide's file was
+ * readable or options.signal aborted during the copying.
  * @param {StoryDraft} draft
  * @param {{onProgress?: (fraction: number) => void, signal?: AbortSignal}} [options]
  * @returns {Promise<{story: object | null, failures: {sourceItem: object, code: string}[]}>}
@@ -190,8 +190,8 @@ export async function saveStory(
 }
 
 /**
- * Queues a story's deletion and drops its draft. An unsent story takes its uploads, albums and
- * dependents with it.
+ * Queues a story's deletion and drops its draft. For an unsent story, it also removes the uploads,
+ * albums and dependent entries.
  */
 export async function deleteStory(runtime, storyId) {
   const { store } = runtime;

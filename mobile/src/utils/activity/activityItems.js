@@ -20,7 +20,7 @@ function isUrgent({ kind, recording }) {
 /**
  * Chooses the rows of the Today card. Every item that awaits a call is shown. Missed routines
  * come next, then the voice replies that the reader can play, which keep their rows once played.
- * A change of settings is not the senior's doing, so only the history has it.
+ * A `settings_change` is not an action of the senior, so it is omitted.
  * @param {TZDate} now Items cached on an earlier day in its time zone are left out unless open.
  */
 export function selectTodayRows({ openItems, items }, now) {

@@ -37,7 +37,7 @@ function quoteText(text, { translate }) {
   return translate('activity.quotation', { text: excerpt + ellipsis });
 }
 
-/** Another member's story that has lost its photos is not listed either, so it need not be deleted. */
+/** The warning does not say "deleted": another member's story without slides is also unlisted. */
 function describeStoryLink({ storyId }, { translate, findStory, areStoriesLoaded }) {
   if (findStory(storyId) || (storyId && !areStoriesLoaded)) {
     return { destination: { routeName: 'StoryPlayer', params: { storyId, trigger: 'manual' } } };
@@ -148,7 +148,7 @@ function describeNotification({ notification }, context) {
   };
 }
 
-const DESCRIBERS = {
+const DESCRIBERS_BY_KIND = {
   acknowledgement: describeAcknowledgement,
   voice: describeVoiceReply,
   call_request: describeCallRequest,
@@ -162,7 +162,7 @@ const DESCRIBERS = {
 
 /** A newer server can send a kind that this version of the app cannot show. */
 export function isKnownItem({ kind, notification }) {
-  return kind in DESCRIBERS && (!notification || notification.kind in NOTIFICATION_KINDS);
+  return kind in DESCRIBERS_BY_KIND && (!notification || notification.kind in NOTIFICATION_KINDS);
 }
 
 /**
@@ -171,6 +171,6 @@ export function isKnownItem({ kind, notification }) {
  * @param {object} context The locale, with userId, findMember, findStory, areStoriesLoaded and timeZone.
  */
 export function describeActivityItem(item, context) {
-  const description = DESCRIBERS[item.kind](item, context);
+  const description = DESCRIBERS_BY_KIND[item.kind](item, context);
   return { ...description, details: description.details.filter(Boolean) };
 }

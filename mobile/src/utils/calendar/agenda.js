@@ -6,7 +6,7 @@ import { countDays, getDayStart } from './wallClock';
 
 export const AGENDA_PAGE_SIZE = 40;
 
-/** Returns whether occurrence is a birthday or the like. */
+/** Returns whether occurrence is all-day and yearly, such as a birthday. */
 export function isAnniversary({ allDay, event }) {
   return allDay && event.recurrence === 'yearly';
 }

@@ -21,7 +21,7 @@ import {
 const DEFAULT_REMINDER = 'default';
 export const DEFAULT_REMINDER_MIN = 30;
 const DEFAULT_REPEAT_COUNT = 4;
-// A shorter event that runs past midnight is one evening, not two days.
+// A shorter event that spans midnight keeps only its first date when it becomes all-day.
 const MIN_TWO_DAY_DURATION_MS = 12 * millisecondsInHour;
 
 /** Returns the values of a new event of an hour: on date, or else from the next full hour. */

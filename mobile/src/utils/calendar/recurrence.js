@@ -48,12 +48,15 @@ function countDaysBetween(fromWeekday, toWeekday) {
 /** Weeks begin on Monday, as in RFC 5545, which decides the weeks of a biweekly rule. */
 function findStartByDays({ weekdays }, dayCount, seriesStartMs, minMs) {
   const intervalMs = dayCount * millisecondsInDay;
-  const advance = (timeMs) => timeMs + Math.ceil((minMs - timeMs) / intervalMs) * intervalMs;
-  if (!weekdays) return advance(seriesStartMs);
+  const advanceToMinTime = (timeMs) =>
+    timeMs + Math.ceil((minMs - timeMs) / intervalMs) * intervalMs;
+  if (!weekdays) return advanceToMinTime(seriesStartMs);
   const mondayMs =
     seriesStartMs - countDaysBetween(1, getWeekday(seriesStartMs)) * millisecondsInDay;
   return Math.min(
-    ...weekdays.map((day) => advance(mondayMs + countDaysBetween(1, day) * millisecondsInDay)),
+    ...weekdays.map((day) =>
+      advanceToMinTime(mondayMs + countDaysBetween(1, day) * millisecondsInDay),
+    ),
   );
 }
 

@@ -31,7 +31,7 @@ function findClosure(closures, occurrence) {
     .find(Boolean);
 }
 
-/** An edit of the whole series is no move: the senior may already have done what it reminds of. */
+/** A series-wide time change does not count, because the senior may have acted on the reminder. */
 function hasMoved({ event, date, startMs }, closure) {
   return startMs !== closure.startMs && (closure.hadOwnStart || hasOwnStart(event, date));
 }

@@ -44,7 +44,7 @@ function buildReminder(occurrence) {
   return { key: `${key}:${startMs}`, dueMs: startMs - computeLeadMs(occurrence), occurrence };
 }
 
-function getExpiry({ allDay, startMs, endMs }) {
+function getExpiryMs({ allDay, startMs, endMs }) {
   if (allDay) return startMs + millisecondsInDay;
   return Math.min(Math.max(endMs, startMs + MIN_EVENT_DURATION_MS), startMs + MAX_DELAY_MS);
 }
@@ -58,14 +58,14 @@ function findQuietHoursEnd(quietHours, nowMs) {
 
 /**
  * Returns when a reminder that has not been shown by nowMs is announced, or null if its event is
- * over by then. One that is late waits for the end of quietHours, or of the night if they are null.
+ * over by then. One that is late is deferred to the end of quietHours, or of DEFAULT_QUIET_HOURS.
  */
 export function findAnnouncementTime({ dueMs, occurrence }, nowMs, quietHours) {
   if (dueMs >= nowMs) return dueMs;
   const latestMs = occurrence.allDay ? Infinity : occurrence.startMs - MIN_DEFERRED_LEAD_MS;
-  const morningMs = findQuietHoursEnd(quietHours ?? DEFAULT_QUIET_HOURS, nowMs);
-  const timeMs = Math.max(nowMs, Math.min(morningMs, latestMs));
-  return timeMs < getExpiry(occurrence) ? timeMs : null;
+  const quietHoursEndMs = findQuietHoursEnd(quietHours ?? DEFAULT_QUIET_HOURS, nowMs);
+  const timeMs = Math.max(nowMs, Math.min(quietHoursEndMs, latestMs));
+  return timeMs < getExpiryMs(occurrence) ? timeMs : null;
 }
 
 /** Returns the `{dueMs, timeMs, occurrence}` of the next announcement for event, or undefined. */

@@ -1,4 +1,4 @@
-// Fits photos to a tile so that none loses over 40% and none needs a blurred background.
+// Fits photos to a tile without cropping more than MAX_CROPPED_FRACTION or blurring a background.
 import { MAX_CROPPED_FRACTION } from '../imageFit';
 
 const MIN_VISIBLE_FRACTION = 1 - MAX_CROPPED_FRACTION;
@@ -8,7 +8,7 @@ export function getAspectRatio(size) {
   return size?.width > 0 && size.height > 0 ? size.width / size.height : null;
 }
 
-/** Returns the largest size within frameSize that photo can cover, losing at most 40% of itself. */
+/** Returns the largest size within frameSize that photo covers within MAX_CROPPED_FRACTION. */
 export function computeSlotSize(photo, frameSize) {
   const aspectRatio = getAspectRatio(photo);
   if (!aspectRatio || !getAspectRatio(frameSize)) return frameSize;

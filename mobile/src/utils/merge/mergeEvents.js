@@ -5,7 +5,7 @@ import { omitKeys, pickKeys } from '../objectKeys';
 import { mapSides, mergeFields } from './mergeFields';
 import { serializeFields } from './writeFields';
 
-const RULES = {
+const EVENT_RULES = {
   fieldGroups: [TIMING_FIELDS],
   listKeys: { exceptions: 'date' },
   objectNames: ['override'],
@@ -50,7 +50,7 @@ function alignSides(events, series) {
 
 /** Merges the series, then its exceptions by date. */
 export function mergeEvents(sides, fields, winner) {
-  const options = { ...RULES, winner };
+  const options = { ...EVENT_RULES, winner };
   const events = mapSides(sides, (event) => ({ exceptions: [], ...event }));
   // Without a remote edit, the sides need no alignment, whose cost grows with the exceptions.
   if (serializeFields(events.base, fields) === serializeFields(events.remote, fields)) {

@@ -48,7 +48,7 @@ function groupRemainingPhotos(photos, { cycle, lastCycles }, now) {
   return groups;
 }
 
-/** Also forgets the photos that have left the frame, so that the history does not grow. */
+/** Also drops the ids that are not in photos, so that the history does not grow. */
 function startNextCycle({ cycle }, photos) {
   const entries = photos.map(({ mediaItem }) => [mediaItem.id, cycle]);
   return { cycle: cycle + 1, lastCycles: Object.fromEntries(entries) };

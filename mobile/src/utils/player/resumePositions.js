@@ -6,7 +6,7 @@ const MAX_POSITION_AGE_MS = millisecondsInWeek;
 
 /** @typedef {{storyId: string, slideKey: string, savedAtMs: number}} ResumePosition */
 
-function isMidway(slides, slideIndex) {
+function isResumableIndex(slides, slideIndex) {
   return (
     slides.length >= MIN_RESUMABLE_SLIDE_COUNT &&
     slideIndex >= MIN_RESUME_INDEX &&
@@ -22,7 +22,7 @@ function listRecentPositions(positions, nowMs) {
 export function findResumeIndex(positions, { storyId, slides, nowMs }) {
   const position = listRecentPositions(positions, nowMs).find((item) => item.storyId === storyId);
   const slideIndex = slides.findIndex(({ key }) => key === position?.slideKey);
-  return isMidway(slides, slideIndex) ? slideIndex : null;
+  return isResumableIndex(slides, slideIndex) ? slideIndex : null;
 }
 
 /** Returns positions after the story was left on slideIndex, without those that have expired. */
@@ -30,6 +30,6 @@ export function updateResumePositions(positions, { storyId, slides, slideIndex, 
   const otherPositions = listRecentPositions(positions, nowMs).filter(
     (position) => position.storyId !== storyId,
   );
-  if (!isMidway(slides, slideIndex)) return otherPositions;
+  if (!isResumableIndex(slides, slideIndex)) return otherPositions;
   return [...otherPositions, { storyId, slideKey: slides[slideIndex].key, savedAtMs: nowMs }];
 }

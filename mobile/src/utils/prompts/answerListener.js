@@ -4,7 +4,8 @@ import { containsRefusal, listExpectedPhrases, parseVoiceAnswer } from './voiceA
 // Prevents a busy loop when the recognizer ends as soon as it starts.
 const RESTART_DELAY_MS = 250;
 // iOS finalizes a result seconds late, so an interim result counts once it has stopped changing. The
-// delay outlasts a slow speaker's pause in "okay… but not now", and is longer where an error is worse.
+// delay outlasts a slow speaker's pause in "okay… but not now", and is longer for doneLater, whose
+// false accept records a completion.
 const INTERIM_DEBOUNCE_MS = 1800;
 const DONE_LATER_DEBOUNCE_MS = 3000;
 // iOS reports a missing model, or that Dictation is off, just after its `start` event.

@@ -1,5 +1,5 @@
 /**
- * Returns how far a story or note has got. A note is its own receipt; a story may have none.
+ * Returns the delivery state of a story or note. A note is its own receipt; a story may have none.
  * @returns {'failed' | 'sending' | 'sent' | 'delivered' | 'seen'}
  */
 export function getDeliveryState({ isFailed, isPending }, receipt) {

@@ -94,7 +94,7 @@ describe('an album that is deleted with waiting uploads', () => {
     return view;
   }
 
-  test('gets them when the server refuses the deletion', async () => {
+  test('receives the uploads when the server refuses the deletion', async () => {
     const { server, phone, album, result } = await renderWaitingUploads();
     server.failNext('DELETE /albums/:id', { status: 422, code: 'media_in_use' });
     await performAction(() => result.current.deleteAlbum(album.id));
@@ -104,7 +104,7 @@ describe('an album that is deleted with waiting uploads', () => {
     expect(server.mediaItems.size).toBe(2);
   });
 
-  test('drops them unsent once the server has deleted it', async () => {
+  test('discards the uploads once the server has deleted it', async () => {
     const { server, phone, album, result } = await renderWaitingUploads();
     await performAction(() => result.current.deleteAlbum(album.id));
     const handleUpload = jest.spyOn(phone.services.files.transferHandler, 'handleUpload');

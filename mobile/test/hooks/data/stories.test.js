@@ -92,7 +92,7 @@ describe('an unsent story', () => {
     expect(result.current.summary.cover.id).toBe(items[1].id);
   });
 
-  test('can go without a photo that another member removed meanwhile', async () => {
+  test('can omit a photo that another member removed meanwhile', async () => {
     const { server, items, result } = await saveStoryOfRemovedPhoto();
 
     await performAction(() => result.current.omitRejectedMedia(result.current.summary));

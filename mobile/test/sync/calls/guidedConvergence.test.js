@@ -134,7 +134,7 @@ test.each([
 });
 
 test(
-  'after any gestures and outages, the senior’s view settles on the host’s',
+  'after any gestures and outages, the senior’s view converges to the host’s',
   async () => {
     const stepArbitrary = record({
       action: constantFrom('next', 'back', 'zoom', 'pinch', 'drag', ...Object.keys(ACTIONS)),

@@ -101,12 +101,13 @@ describe('a late reminder at night', () => {
   });
 });
 
-test('a queued reminder expires once the queue has stood still for three hours', () => {
+test('a queued reminder expires once the queue has been unchanged for three hours', () => {
   const event = buildEventRow({ reminderMin: 0 });
   const [{ key, dueMs }] = listDueReminders([event], parseWallClock(event.start));
   const queue = { keys: [key], updatedAtMs: dueMs };
 
-  const countDue = (time) => listDueReminders([event], parseWallClock(time), { queue }).length;
+  const countDueReminders = (time) =>
+    listDueReminders([event], parseWallClock(time), { queue }).length;
 
-  expect(['2027-01-12T17:30', '2027-01-12T17:31'].map(countDue)).toEqual([1, 0]);
+  expect(['2027-01-12T17:30', '2027-01-12T17:31'].map(countDueReminders)).toEqual([1, 0]);
 });

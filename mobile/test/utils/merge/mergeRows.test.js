@@ -8,7 +8,7 @@ const EARLIER_TIME = '2027-03-01T10:00:00.000Z';
 const LATER_TIME = '2027-03-01T11:00:00.000Z';
 const SIDES = ['local', 'remote'];
 
-/** Returns merge(localChanges, remoteChanges, newerSide) for edits of baseRow. */
+/** Returns mergeChanges(localChanges, remoteChanges, newerSide) for edits of baseRow. */
 function createMerger(resource, baseRow) {
   return (localChanges, remoteChanges, newerSide = 'local') => {
     const getTime = (side) => (side === newerSide ? LATER_TIME : EARLIER_TIME);
@@ -20,10 +20,10 @@ function createMerger(resource, baseRow) {
 
 describe('fields', () => {
   const card = { id: 'card', version: 1, label: 'Doctor', value: '555-0100', order: 2048 };
-  const merge = createMerger(NOTICE_CARDS, card);
+  const mergeChanges = createMerger(NOTICE_CARDS, card);
 
   test.each(SIDES)('changes to different fields survive when %s is newer', (newerSide) => {
-    expect(merge({ order: 512 }, { value: '555-0199' }, newerSide)).toMatchObject({
+    expect(mergeChanges({ order: 512 }, { value: '555-0199' }, newerSide)).toMatchObject({
       order: 512,
       value: '555-0199',
       version: 2,
@@ -31,7 +31,7 @@ describe('fields', () => {
   });
 
   test.each(SIDES)('%s wins one field when it is newer', (newerSide) => {
-    expect(merge({ value: 'local' }, { value: 'remote' }, newerSide).value).toBe(newerSide);
+    expect(mergeChanges({ value: 'local' }, { value: 'remote' }, newerSide).value).toBe(newerSide);
   });
 
   test('without a base row, the newer row stays whole', () => {
@@ -47,14 +47,18 @@ describe('slides', () => {
     [...ids].map((id) => ({ mediaItemId: id, mediaItem: { id }, caption: captions[id] ?? '' }));
   const listIds = (story) => story.slides.map(({ mediaItemId }) => mediaItemId).join('');
   const story = { title: 'Lake', recordingId: null, recording: null, slides: buildSlides('abcd') };
-  const merge = createMerger(STORIES, story);
+  const mergeChanges = createMerger(STORIES, story);
   const mergeIds = (localIds, remoteIds, newerSide) =>
     listIds(
-      merge({ slides: buildSlides(localIds) }, { slides: buildSlides(remoteIds) }, newerSide),
+      mergeChanges(
+        { slides: buildSlides(localIds) },
+        { slides: buildSlides(remoteIds) },
+        newerSide,
+      ),
     );
 
   test('captions of different slides survive', () => {
-    const { slides } = merge(
+    const { slides } = mergeChanges(
       { slides: buildSlides('abcd', { a: 'First' }) },
       { slides: buildSlides('abcd', { b: 'Second' }) },
     );
@@ -65,7 +69,7 @@ describe('slides', () => {
   test("a slide's caption and its recording survive", () => {
     const recordedSlide = { ...story.slides[0], recordingId: 'voice', recording: { id: 'voice' } };
 
-    const { slides } = merge(
+    const { slides } = mergeChanges(
       { slides: buildSlides('abcd', { a: 'First' }) },
       { slides: [recordedSlide, ...story.slides.slice(1)] },
     );
@@ -96,11 +100,13 @@ describe('slides', () => {
   test('a slide that was captioned after its removal stays', () => {
     const remoteChanges = { slides: buildSlides('abcd', { b: 'Second' }) };
 
-    expect(listIds(merge({ slides: buildSlides('acd') }, remoteChanges, 'remote'))).toBe('abcd');
+    expect(listIds(mergeChanges({ slides: buildSlides('acd') }, remoteChanges, 'remote'))).toBe(
+      'abcd',
+    );
   });
 
   test('the cover and the slide count follow the merged slides', () => {
-    const merged = merge({ slides: buildSlides('xabcd') }, { slides: buildSlides('abcdy') });
+    const merged = mergeChanges({ slides: buildSlides('xabcd') }, { slides: buildSlides('abcdy') });
 
     expect(merged).toMatchObject({ cover: { id: 'x' }, slideCount: 6 });
   });
@@ -134,16 +140,19 @@ describe('events', () => {
     lastDate: null,
     exceptions: [],
   };
-  const merge = createMerger(EVENTS, series);
+  const mergeChanges = createMerger(EVENTS, series);
 
   test('a move and a note survive', () => {
     const times = buildTimes('2027-03-03');
 
-    expect(merge({ note: 'Ring twice' }, times)).toMatchObject({ note: 'Ring twice', ...times });
+    expect(mergeChanges({ note: 'Ring twice' }, times)).toMatchObject({
+      note: 'Ring twice',
+      ...times,
+    });
   });
 
   test('the start and the end come from one side', () => {
-    const merged = merge({ end: '2027-03-02T12:00:00' }, buildTimes('2027-03-03'));
+    const merged = mergeChanges({ end: '2027-03-02T12:00:00' }, buildTimes('2027-03-03'));
 
     expect(merged).toMatchObject({ start: series.start, end: '2027-03-02T12:00:00' });
   });
@@ -154,14 +163,14 @@ describe('events', () => {
   ])('a rule with %s comes from one side', (_description, rule) => {
     const dailyRule = { recurrence: 'daily', weekdays: null, weekOfMonth: null };
 
-    expect(merge(dailyRule, rule)).toMatchObject(dailyRule);
+    expect(mergeChanges(dailyRule, rule)).toMatchObject(dailyRule);
   });
 
   test('exceptions of different dates survive, sorted by date', () => {
     const moved = changeDate('2027-03-09', buildTimes('2027-03-10'));
     const cancelled = cancelDate('2027-03-16');
 
-    const merged = merge({ exceptions: [moved] }, { exceptions: [cancelled] });
+    const merged = mergeChanges({ exceptions: [moved] }, { exceptions: [cancelled] });
 
     expect(merged.exceptions).toEqual([moved, cancelled]);
   });
@@ -169,7 +178,7 @@ describe('events', () => {
   test.each(SIDES)('different changes to one date survive when %s is newer', (newerSide) => {
     const times = buildTimes('2027-03-09', 14);
 
-    const merged = merge(
+    const merged = mergeChanges(
       { exceptions: [changeDate('2027-03-09', times)] },
       { exceptions: [changeDate('2027-03-09', { note: 'Flu shot' })] },
       newerSide,
@@ -181,7 +190,10 @@ describe('events', () => {
   test('a moved date follows the new title of its series', () => {
     const times = buildTimes('2027-03-10');
 
-    const merged = merge({ exceptions: [changeDate('2027-03-09', times)] }, { title: 'Nurse Ana' });
+    const merged = mergeChanges(
+      { exceptions: [changeDate('2027-03-09', times)] },
+      { title: 'Nurse Ana' },
+    );
 
     expect(merged.exceptions).toEqual([changeDate('2027-03-09', { ...times, title: 'Nurse Ana' })]);
   });
@@ -192,7 +204,7 @@ describe('events', () => {
   ])('an exception conflicts with the end of its series, and %s wins', (newerSide, expected) => {
     const localChanges = { exceptions: [cancelDate('2027-03-09')] };
 
-    expect(merge(localChanges, { recurrence: null }, newerSide)).toMatchObject(expected);
+    expect(mergeChanges(localChanges, { recurrence: null }, newerSide)).toMatchObject(expected);
   });
 
   test('a cancelled date stays when the timing that dropped it loses', () => {

@@ -67,7 +67,7 @@ test('a single photo stays', () => {
   expect(showPages([buildPhoto('a')], 2).pages).toEqual([['a'], ['a']]);
 });
 
-test('a new cycle forgets the photos that have left', () => {
+test('a new cycle drops removed photos from the history', () => {
   const { history } = showPages([buildPhoto('removed'), buildPhoto('kept')], 2);
   const { lastCycles } = showPages([buildPhoto('kept')], 1, { history }).history;
   expect(Object.keys(lastCycles)).toEqual(['kept']);
@@ -89,7 +89,7 @@ describe('portraits', () => {
     ]);
   });
 
-  test('show alone on an upright screen', () => {
+  test('show alone on a portrait screen', () => {
     expect(showPages(photos, 1, { isLandscape: false }).pages).toEqual([['first']]);
   });
 });

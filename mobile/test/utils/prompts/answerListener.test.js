@@ -51,7 +51,7 @@ test('an interim "done" counts only after three seconds', () => {
   expect(onAnswer).toHaveBeenCalledWith('accept');
 });
 
-test('an empty final result leaves the interim answer standing', () => {
+test('an empty final result does not cancel the interim answer', () => {
   const { onAnswer, recognition, emitInterim } = startListener('yesNo');
 
   emitInterim('yes');
@@ -61,7 +61,7 @@ test('an empty final result leaves the interim answer standing', () => {
   expect(onAnswer).toHaveBeenCalledWith('accept');
 });
 
-test('an answer counts after a phrase that was none', () => {
+test('an answer is recognized after an unrecognized phrase', () => {
   const { onAnswer, recognition } = startListener('yesNo');
 
   recognition.emitTranscript('are you sure');

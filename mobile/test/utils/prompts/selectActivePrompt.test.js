@@ -4,12 +4,12 @@ function buildCandidates(...priorities) {
   return priorities.map((priority, index) => ({ priority, index }));
 }
 
-function selectAmong(candidates, overrides) {
+function selectCandidate(candidates, overrides) {
   return selectActivePrompt({ candidates, activePrompt: null, hasPlayback: false, ...overrides });
 }
 
 test('nothing is active without a candidate', () => {
-  expect(selectAmong([])).toBeNull();
+  expect(selectCandidate([])).toBeNull();
 });
 
 test.each([
@@ -22,39 +22,41 @@ test.each([
 ])('%s replaces an active %s', (higherPriority, lowerPriority) => {
   const [lower, higher] = buildCandidates(lowerPriority, higherPriority);
 
-  expect(selectAmong([lower, higher], { activePrompt: lower })).toBe(higher);
+  expect(selectCandidate([lower, higher], { activePrompt: lower })).toBe(higher);
 });
 
 test('of two equal candidates the lower index opens, whichever was offered first', () => {
   const [first, second] = buildCandidates('prompt', 'prompt');
 
-  expect(selectAmong([second, first])).toBe(first);
+  expect(selectCandidate([second, first])).toBe(first);
 });
 
 test('an equal candidate does not replace the active prompt', () => {
   const [first, second] = buildCandidates('prompt', 'prompt');
 
-  expect(selectAmong([first, second], { activePrompt: second })).toBe(second);
+  expect(selectCandidate([first, second], { activePrompt: second })).toBe(second);
 });
 
 test('a waiting candidate follows a withdrawn prompt', () => {
   const [withdrawn, waiting] = buildCandidates('call', 'note');
 
-  expect(selectAmong([waiting], { activePrompt: withdrawn })).toBe(waiting);
+  expect(selectCandidate([waiting], { activePrompt: withdrawn })).toBe(waiting);
 });
 
 test.each(['note', 'prompt', 'idle'])('%s does not open during playback', (priority) => {
-  expect(selectAmong(buildCandidates(priority), { hasPlayback: true })).toBeNull();
+  expect(selectCandidate(buildCandidates(priority), { hasPlayback: true })).toBeNull();
 });
 
 test.each(['call', 'routine', 'reminder', 'story'])('%s opens during playback', (priority) => {
   const [candidate] = buildCandidates(priority);
 
-  expect(selectAmong([candidate], { hasPlayback: true })).toBe(candidate);
+  expect(selectCandidate([candidate], { hasPlayback: true })).toBe(candidate);
 });
 
 test('the active prompt stays during its own speech', () => {
   const [candidate] = buildCandidates('prompt');
 
-  expect(selectAmong([candidate], { activePrompt: candidate, hasPlayback: true })).toBe(candidate);
+  expect(selectCandidate([candidate], { activePrompt: candidate, hasPlayback: true })).toBe(
+    candidate,
+  );
 });

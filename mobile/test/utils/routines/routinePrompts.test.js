@@ -17,16 +17,16 @@ const parseTime = (timeOfDay) => parseWallClock(`2027-01-12T${timeOfDay}`);
 const buildPlan = (routines, completions = []) => buildRoutinePlan(routines, completions, 'UTC');
 
 /** Returns the times at which plan prompts during hourCount hours, when each answer is Later. */
-function listAskedTimes(plan, fromAtMs, hourCount = 5) {
-  const askedTimes = [];
+function simulatePromptTimes(plan, fromAtMs, hourCount = 5) {
+  const promptTimes = [];
   let deferrals = {};
   for (let atMs = fromAtMs; atMs < fromAtMs + hourCount * 60 * MINUTE_MS; atMs += MINUTE_MS) {
     const prompt = findDuePrompt(plan, deferrals, atMs);
     if (!prompt) continue;
-    askedTimes.push(new Date(atMs).toISOString().slice(11, 16));
+    promptTimes.push(new Date(atMs).toISOString().slice(11, 16));
     deferrals = deferPrompt(deferrals, prompt, atMs);
   }
-  return askedTimes.join(' ');
+  return promptTimes.join(' ');
 }
 
 test.each([
@@ -36,7 +36,7 @@ test.each([
   ['09:31', '09:31 09:45'],
   ['10:00', ''],
 ])('a device that is free from %s asks at "%s"', (startTime, expectedTimes) => {
-  expect(listAskedTimes(buildPlan([MORNING]), parseTime(startTime))).toBe(expectedTimes);
+  expect(simulatePromptTimes(buildPlan([MORNING]), parseTime(startTime))).toBe(expectedTimes);
 });
 
 test.each([
@@ -44,7 +44,7 @@ test.each([
   ['for other days', { days: [1, 3] }],
   ['added after its time', { activeSince: '2027-01-12T08:01:00Z' }],
 ])('a routine that is %s does not ask', (_description, changes) => {
-  expect(listAskedTimes(buildPlan([{ ...MORNING, ...changes }]), parseTime('07:00'))).toBe('');
+  expect(simulatePromptTimes(buildPlan([{ ...MORNING, ...changes }]), parseTime('07:00'))).toBe('');
 });
 
 test('after midnight, a late-evening routine keeps its own date', () => {
@@ -67,7 +67,7 @@ test.each([
 ])('a time that the clock change %s has one series of prompts', (_, date, timeOfDay, expected) => {
   const plan = buildRoutinePlan([{ ...MORNING, timeOfDay }], [], 'America/Toronto');
 
-  expect(listAskedTimes(plan, Date.parse(`${date}T05:00Z`))).toBe(expected);
+  expect(simulatePromptTimes(plan, Date.parse(`${date}T05:00Z`))).toBe(expected);
 });
 
 test.each([

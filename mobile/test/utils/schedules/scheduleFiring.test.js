@@ -88,7 +88,7 @@ describe('findOverlap', () => {
     expect(findOverlap(buildSchedule('10:04'), schedules)).toBeNull();
   });
 
-  test('agrees with the device on two at one minute, in any order', () => {
+  test('agrees with listFirings on two schedules of the same minute', () => {
     const schedules = ['b', 'a'].map((id) => buildSchedule('10:00', TUESDAY, { id }));
     const startMs = Date.parse('2027-01-12T00:00Z');
 

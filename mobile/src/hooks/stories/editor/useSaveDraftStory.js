@@ -21,7 +21,7 @@ export function useSaveDraftStory() {
   const showSnackbar = useSnackbar();
   const { saveStory } = useStoryActions();
   const { clearDraft } = useDraftStorage();
-  // A deleted id never returns. A deletion after the editor opened is shown as a conflict instead.
+  // The server rejects a deleted id. A deletion after the editor mounted becomes a conflict.
   const [needsNewId] = useState(useIsDraftOrphaned(useDraftStore().getState()));
   const [copiedFraction, setCopiedFraction] = useState(null);
   const [isSaved, setIsSaved] = useState(false);

@@ -40,7 +40,7 @@ export function createCopyFinder(events, eventIds) {
   };
 }
 
-function describeComingYear(event, nowMs) {
+function serializeUpcomingYear(event, nowMs) {
   const occurrences = listOccurrences([event], { afterMs: nowMs, beforeMs: nowMs + YEAR_MS });
   return JSON.stringify([
     event.recurrence ?? null,
@@ -55,7 +55,7 @@ function describeComingYear(event, nowMs) {
 export function getCopyStatus({ fields }, copy, nowMs) {
   if (!fields) return 'unsupported';
   if (!copy) return 'new';
-  return describeComingYear(fields, nowMs) === describeComingYear(copy, nowMs)
+  return serializeUpcomingYear(fields, nowMs) === serializeUpcomingYear(copy, nowMs)
     ? 'copied'
     : 'changed';
 }

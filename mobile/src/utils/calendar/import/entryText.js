@@ -1,7 +1,7 @@
 import { describeRule } from '../occurrenceText';
 import { convertToDisplayDate, convertToDisplayTime, parseWallClock } from '../wallClock';
 
-/** Ends "it repeats": "every 3 weeks". With the interval 1, it says that the dates are the cause. */
+/** Returns the text after "it repeats", such as "every 3 weeks". Interval 1 has its own wording. */
 function describePhoneRule({ frequency, interval }, { translate }) {
   return translate(`phoneCalendar.rules.${frequency}`, {
     count: interval,
@@ -23,7 +23,7 @@ function describeNotice({ status, fields, isTruncated, phoneRule }, locale) {
 }
 
 /**
- * Words an entry of usePhoneCalendar: `day` ("Friday, January 15"), `details` ("9:30 a.m. · Mon,
+ * Formats an entry of usePhoneCalendar: `day` ("Friday, January 15"), `details` ("9:30 a.m. · Mon,
  * Wed, Fri · Family") and a `notice` on its status. The last two can be empty.
  */
 export function describeEntry(entry, nowMs, locale) {

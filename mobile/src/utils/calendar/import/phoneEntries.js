@@ -41,7 +41,7 @@ export function getPhoneCalendarRange(instantMs) {
   return [new Date(instantMs - marginMs), new Date(instantMs + RANGE_MS + marginMs)];
 }
 
-function cleanTitle({ title, isBirthday }, maxLength) {
+function sanitizeTitle({ title, isBirthday }, maxLength) {
   const text = isBirthday ? capitalizeFirstLetter(title.replace(AGE_PATTERN, '').trim()) : title;
   return [...text.replace(/[\s\p{Cc}]+/gu, ' ').trim()].slice(0, maxLength).join('').trim();
 }
@@ -82,7 +82,7 @@ function convertInstance(instance, timeZone, maxTitleLength) {
   const hasEnd = Boolean(rule?.untilMs) && rule.untilMs < MAX_UNTIL_MS;
   return {
     ...instance,
-    title: cleanTitle(instance, maxTitleLength),
+    title: sanitizeTitle(instance, maxTitleLength),
     startMs,
     // When the clocks go back, an end can read earlier than its start.
     endMs: Math.max(startMs, convertTime(instance.endMs)),
@@ -91,7 +91,7 @@ function convertInstance(instance, timeZone, maxTitleLength) {
 }
 
 /** Removes what several of the phone's calendars hold, such as a contact's birthday. */
-function removeRepeatedEntries(entries) {
+function removeDuplicateEntries(entries) {
   const signatures = new Set();
   return entries.filter(({ next, fields }) => {
     const signature = JSON.stringify([formatDetails(next), fields]);
@@ -106,18 +106,18 @@ function removeRepeatedEntries(entries) {
  */
 export function buildPhoneEntries(instances, { nowMs, timeZone, maxTitleLength }) {
   const rangeEndMs = getDayStart(nowMs) + RANGE_MS;
-  const comingInstances = instances
+  const upcomingInstances = instances
     .map((instance) => convertInstance(instance, timeZone, maxTitleLength))
     .filter(({ title, startMs, endMs }) => title && endMs > nowMs && startMs <= rangeEndMs)
     .sort((first, second) => first.startMs - second.startMs);
 
-  const entries = [...groupBy(comingInstances, ({ sourceId }) => sourceId).values()]
+  const entries = [...groupBy(upcomingInstances, ({ sourceId }) => sourceId).values()]
     .filter(([next]) => next.startMs < getDayStart(nowMs) + YEAR_MS)
     .map((seriesInstances) => {
       const [next] = seriesInstances;
       const { sourceId, calendarTitle, rule: phoneRule } = next;
-      const copy = buildFields(seriesInstances, phoneRule, rangeEndMs);
-      return { sourceId, calendarTitle, next, phoneRule, ...copy };
+      const { fields, isTruncated } = buildFields(seriesInstances, phoneRule, rangeEndMs);
+      return { sourceId, calendarTitle, next, phoneRule, fields, isTruncated };
     });
-  return removeRepeatedEntries(entries);
+  return removeDuplicateEntries(entries);
 }

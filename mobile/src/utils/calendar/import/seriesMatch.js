@@ -111,7 +111,7 @@ export function matchSeries(instances, phoneRule, rangeEndMs) {
     : irregularStartsMs.filter((ms) => ms > rangeEndMs - YEAR_MS);
   if (patternStartsMs.some((startMs) => !instancesByStart.has(startMs))) return null;
 
-  // The phone does not say how much of a count is left, so one that reaches rangeEndMs can go on.
+  // phoneRule has no remaining count, so a series that reaches rangeEndMs may continue after it.
   const reachesRangeEnd = findNextStart(match.rule, startsMs[0], lastMs + 1) > rangeEndMs;
   const isTruncated = patternStartsMs.length > 0 || (hasCount && reachesRangeEnd);
   const timeOfDayMs = startsMs[0] - getDayStart(startsMs[0]);
