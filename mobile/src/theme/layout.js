@@ -13,24 +13,31 @@ function getSizeClass(width) {
   return width < MIN_WIDE_WIDTH ? 'regular' : 'wide';
 }
 
-function computeWidthLayout(width, textScale) {
-  return { width, sizeClass: getSizeClass(width), shouldStack: width / textScale < MIN_ROW_WIDTH };
+function computeWidthLayout(width, { textScale, isShort }) {
+  const sizeClass = getSizeClass(width);
+  return {
+    width,
+    sizeClass,
+    isSmall: isShort || sizeClass === 'compact',
+    shouldStack: width / textScale < MIN_ROW_WIDTH,
+  };
 }
 
 export function computeLayout({ width, height, fontScale, systemFontScale }) {
   const textScale = Math.min(MAX_TEXT_SCALE, (fontScale / 100) * Math.max(1, systemFontScale));
   const isTablet = Math.min(width, height) >= MIN_TABLET_EDGE;
+  const isShort = width > height && height < MIN_TALL_HEIGHT;
   return {
-    ...computeWidthLayout(width, textScale),
+    ...computeWidthLayout(width, { textScale, isShort }),
     height,
     isTablet,
     isLandscape: width > height,
-    isShort: width > height && height < MIN_TALL_HEIGHT,
+    isShort,
     textScale,
     screenPadding: isTablet ? spacing.xxl : spacing.lg,
   };
 }
 
 export function computePaneLayout(windowLayout, width) {
-  return { ...windowLayout, ...computeWidthLayout(width, windowLayout.textScale) };
+  return { ...windowLayout, ...computeWidthLayout(width, windowLayout) };
 }

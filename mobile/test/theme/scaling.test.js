@@ -82,3 +82,11 @@ test('a pane stacks its controls by its own width', () => {
 
   expect(computePaneLayout(windowLayout, 340)).toMatchObject({ shouldStack: true, isShort: true });
 });
+
+test.each([
+  [390, 844, false],
+  [320, 568, true],
+  [844, 390, true],
+])('a window of %i × %i has isSmall %s', (width, height, expectedIsSmall) => {
+  expect(buildLayout({ width, height }).isSmall).toBe(expectedIsSmall);
+});

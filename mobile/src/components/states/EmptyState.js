@@ -35,8 +35,8 @@ function StateIcon({ icon, tone, isSmall }) {
  * and whatever still does not fit scrolls.
  */
 export default function EmptyState({ icon, tone = 'accent', title, message, action, children }) {
-  const { isShort, shouldStack, sizeClass } = useLayout();
-  const isCompact = isShort || shouldStack || sizeClass === 'compact';
+  const { isShort, shouldStack, isSmall } = useLayout();
+  const isCompact = isSmall || shouldStack;
   const hasIcon = !isShort && !(shouldStack && action);
   return (
     <ScrollView

@@ -8,9 +8,8 @@ import ReplyButton from '../replies/ReplyButton';
 
 /** Half of a phone's width. Its text grows little, which leaves the height to the note. */
 function HalfButton({ label, icon, fittedText, onPress }) {
-  const { isShort, sizeClass } = useLayout();
+  const { isSmall } = useLayout();
   const [{ width }, handleLayout] = useMeasuredSize();
-  const isSmall = isShort || sizeClass === 'compact';
   return (
     <ButtonSurface
       label={label}

@@ -43,9 +43,9 @@ function Author({ author, faceSize, isColumn, size }) {
 export default function NoteSubject({ note, author, time, onReplay }) {
   const { translate } = useLocale();
   const palette = usePalette();
-  const { isTablet, isLandscape, isShort, sizeClass } = useLayout();
+  const { isTablet, isLandscape, isSmall } = useLayout();
   const [{ width }, handleLayout] = useMeasuredSize();
-  const phoneSize = isShort || sizeClass === 'compact' ? 'small' : 'phone';
+  const phoneSize = isSmall ? 'small' : 'phone';
   const size = isTablet ? 'tablet' : phoneSize;
   const lengthIndex = MAX_TEXT_LENGTHS.findIndex((maxLength) => note.text.length <= maxLength);
   const padding = isTablet ? spacing.xxl + spacing.sm : spacing.lg;

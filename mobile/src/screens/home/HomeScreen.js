@@ -63,14 +63,14 @@ function SeniorHome() {
   const Noticeboard = hasNotes ? NoticeboardWithNotes : NoticeCardGrid;
   const timeZone = useHomeTimeZone();
   const openWeek = useCallback(() => openRoute('MyWeek'), [openRoute]);
-  const { height, shouldStack, isShort, isTablet, sizeClass, textScale } = useLayout();
+  const { height, shouldStack, isShort, isTablet, isSmall, textScale } = useLayout();
   const hasFeatured = featuredStories.length > 0;
   const hasVeryLargeText = shouldStack || (isShort && textScale > MAX_SHORT_WINDOW_TEXT_SCALE);
   // With larger text the next event comes first, and the lesser details follow the stories.
   const hasDeferredEvents = textScale >= MIN_DEFERRED_EVENTS_TEXT_SCALE && hasFeatured && !isSimple;
   const hasDeferredWeather = hasVeryLargeText && hasDeferredEvents;
   // In these windows, a large clock would push the next event off screen.
-  const hasLimitedHeight = hasVeryLargeText && (isShort || sizeClass === 'compact');
+  const hasLimitedHeight = hasVeryLargeText && isSmall;
   const deferredOccurrences = hasDeferredEvents
     ? occurrences.slice(1).filter((occurrence) => !isOngoing(occurrence, nowMs))
     : [];

@@ -16,9 +16,9 @@ const BORDER_WIDTH = 1;
 /** A story's cover with its title, author and day, in a card of the given size. */
 export default function CoverCard({ story, isNew, size, now, onPress }) {
   const { translate, formatPastDay } = useLocale();
-  const { isShort, isTablet, sizeClass } = useLayout();
+  const { isTablet, isSmall } = useLayout();
   const hasLongTitle = isLongTitle(story.title);
-  const isCompact = hasLongTitle || isShort || sizeClass === 'compact';
+  const isCompact = hasLongTitle || isSmall;
   const isRow = size.width > size.height * MAX_COLUMN_ASPECT_RATIO;
   const rowTextWidth = isTablet ? size.width - size.height : size.width / 2;
   const textWidth = isRow ? rowTextWidth : size.width;

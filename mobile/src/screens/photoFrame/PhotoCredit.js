@@ -18,13 +18,12 @@ const listUnique = (values) => [...new Set(values)];
 
 /** Returns the ScaledText props of the band, whose text takes its space from the photo. */
 export function useBandTextProps() {
-  const { isShort, isTablet, sizeClass } = useLayout();
-  const isCompact = isShort || sizeClass === 'compact';
-  const maxScale = (isCompact && 1.1) || (isTablet ? 1.4 : 1.25);
+  const { isTablet, isSmall } = useLayout();
+  const maxScale = (isSmall && 1.1) || (isTablet ? 1.4 : 1.25);
   return {
-    primary: { variant: isCompact ? 'body' : 'heading', weight: 'semibold', maxScale },
+    primary: { variant: isSmall ? 'body' : 'heading', weight: 'semibold', maxScale },
     longPrimary: { variant: isTablet ? 'body' : 'secondary', weight: 'semibold', maxScale },
-    secondary: { variant: isCompact ? 'label' : 'secondary', maxScale },
+    secondary: { variant: isSmall ? 'label' : 'secondary', maxScale },
   };
 }
 
@@ -44,13 +43,12 @@ function getPhotoDate({ mediaItem, story }) {
 /** The caption of one or two photos, who sent them and, if they share it, their day. */
 export default function PhotoCredit({ photos }) {
   const { translate, formatPastDay } = useLocale();
-  const { isShort, isTablet, sizeClass } = useLayout();
+  const { isTablet, isSmall } = useLayout();
   const { findMember } = useGroup();
   const textProps = useBandTextProps();
   const now = useCurrentMinute();
   const [{ width }, handleLayout] = useMeasuredSize();
-  const isCompact = isShort || sizeClass === 'compact';
-  const text = describePhotos(photos, MAX_CAPTION_LENGTHS[isCompact ? 'compact' : 'regular']);
+  const text = describePhotos(photos, MAX_CAPTION_LENGTHS[isSmall ? 'compact' : 'regular']);
   const names = listUnique(photos.map(({ story }) => story.authorName));
   const days = listUnique(photos.map((photo) => formatPastDay(getPhotoDate(photo), now)));
   const author = names.length === 1 && findMember(photos[0].story.authorId);
@@ -58,7 +56,7 @@ export default function PhotoCredit({ photos }) {
 
   return (
     <View accessible style={styles.credit}>
-      {author && !isCompact && <MemberAvatar member={author} size={isTablet ? 68 : 48} />}
+      {author && !isSmall && <MemberAvatar member={author} size={isTablet ? 68 : 48} />}
       <View onLayout={handleLayout} style={styles.text}>
         <ScaledText
           {...textProps[isLongTitle(text) ? 'longPrimary' : 'primary']}

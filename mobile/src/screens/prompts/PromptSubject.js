@@ -19,11 +19,9 @@ const METRICS = {
 const LONG_NOTE_LENGTH = 90;
 
 /** The icon and the largest type give way to a long text, so that it shows without scrolling. */
-function selectMetrics({ isTablet, isShort, shouldStack, sizeClass }, isLong) {
+function selectMetrics({ isTablet, shouldStack, isSmall }, isLong) {
   if (isTablet) return isLong ? METRICS.phone : METRICS.tablet;
-  return isLong || isShort || shouldStack || sizeClass === 'compact'
-    ? METRICS.small
-    : METRICS.phone;
+  return isLong || isSmall || shouldStack ? METRICS.small : METRICS.phone;
 }
 
 /**

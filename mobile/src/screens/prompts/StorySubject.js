@@ -18,10 +18,10 @@ const MIN_MARKED_COVER_HEIGHT = 72;
  * The cover takes only the height that the text leaves, so the title is never pushed out of view.
  */
 export default function StorySubject({ cover, isNew, author, title, subtitle }) {
-  const { isTablet, isShort, sizeClass } = useLayout();
+  const { isTablet, isSmall } = useLayout();
   const [coverSize, handleCoverLayout] = useMeasuredSize();
   const [{ width: availableWidth }, handleTextLayout] = useMeasuredSize();
-  const phoneMetrics = isShort || sizeClass === 'compact' ? METRICS.small : METRICS.phone;
+  const phoneMetrics = isSmall ? METRICS.small : METRICS.phone;
   const { avatarSize, variants, maxScale } = isTablet ? METRICS.tablet : phoneMetrics;
   const textProps = { maxScale, availableWidth };
   const hasMarkRoom = coverSize.width === 0 || coverSize.height >= MIN_MARKED_COVER_HEIGHT;

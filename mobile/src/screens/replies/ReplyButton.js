@@ -8,8 +8,8 @@ const MIN_HEIGHTS = { small: 72, phone: 92, tablet: 136 };
 
 /** A full-width answer. Its text is already large, so it grows little and three always fit. */
 export default function ReplyButton({ label, icon, variant = 'primary', onPress }) {
-  const { isTablet, isShort, sizeClass } = useLayout();
-  const phoneSize = isShort || sizeClass === 'compact' ? 'small' : 'phone';
+  const { isTablet, isSmall } = useLayout();
+  const phoneSize = isSmall ? 'small' : 'phone';
   const size = isTablet ? 'tablet' : phoneSize;
   const color = BUTTON_VARIANTS[variant].content;
   return (

@@ -28,10 +28,9 @@ function Picture({ renderPicture }) {
  * renderPicture(size) gets the square that the rest leaves free. header is in the top left corner.
  */
 export default function ReplyLayout({ header, renderPicture, title, message, actions, children }) {
-  const { isLandscape, isTablet, isShort, sizeClass } = useLayout();
+  const { isLandscape, isTablet, isShort, isSmall } = useLayout();
   const maxWidth = isLandscape ? Infinity : sizes.readableWidth;
   const { contentWidth } = useScreenInsets(maxWidth);
-  const isSmall = isShort || sizeClass === 'compact';
   const textProps = {
     align: 'center',
     maxScale: isSmall ? 1 : 1.15,

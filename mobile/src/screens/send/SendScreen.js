@@ -36,7 +36,7 @@ function describeSendButton({ slides, text, recording }, translate) {
 /** params.sharedContent is `{text, mediaItems}` from another app, and is added to the draft once. */
 export default function SendScreen({ navigation, route }) {
   const { translate } = useLocale();
-  const { isTablet, isShort, shouldStack, sizeClass } = useLayout();
+  const { isTablet, isShort, shouldStack, isSmall } = useLayout();
   const showSnackbar = useSnackbar();
   const { senior } = useGroup();
   const { draft, actions, hasSaveFailed, clearDraft, flushDraft } = useSendDraft();
@@ -89,7 +89,7 @@ export default function SendScreen({ navigation, route }) {
   const length = countCharacters(draft.text);
   const isTooLong = length > maxLength;
   const isValid = (!isNote || hasMessage(draft)) && !isTooLong;
-  const hasAvatar = senior && !shouldStack && !isShort && sizeClass !== 'compact';
+  const hasAvatar = senior && !shouldStack && !isSmall;
   const footer = (
     <>
       {isTooLong && (

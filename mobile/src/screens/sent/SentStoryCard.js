@@ -15,11 +15,11 @@ const THUMBNAIL_SIZE = 64;
 /** With isLatest, the cover is large wherever that leaves the state on screen. */
 export default function SentStoryCard({ story, sentAtMs, isLatest, onOpenMenu }) {
   const { translate, formatRelativeTime } = useLocale();
-  const { shouldStack, isShort, sizeClass } = useLayout();
+  const { shouldStack, isSmall } = useLayout();
   const now = useCurrentMinute();
   const [{ width }, handleLayout] = useMeasuredSize();
   const { id, title, cover } = story;
-  const hasLargeCover = isLatest && !isShort && !shouldStack && sizeClass !== 'compact';
+  const hasLargeCover = isLatest && !isSmall && !shouldStack;
 
   return (
     <SurfaceCard isPadded={false}>

@@ -31,12 +31,11 @@ export default function CaptionPanel({
   hasToolRow,
 }) {
   const { translate, describeMember } = useLocale();
-  const { width, sizeClass, isLandscape, isShort, isTablet, textScale } = useLayout();
+  const { width, isSmall, isLandscape, isShort, isTablet, textScale } = useLayout();
   const { isNarrow } = usePlayerMetrics();
   const [textSize, handleTextLayout] = useMeasuredSize();
-  const isCompact = sizeClass === 'compact' || isShort;
   const textStyle = resolveTextStyle({
-    ...TEXT_STYLES[isCompact ? 'compact' : 'regular'],
+    ...TEXT_STYLES[isSmall ? 'compact' : 'regular'],
     textScale,
     isTablet,
     text,

@@ -19,12 +19,12 @@ const MAX_SCALES = { regular: 1.3, compact: 1.1 };
  */
 export default function StoryHeading({ story, caption }) {
   const { translate, formatPastTime } = useLocale();
-  const { isShort, shouldStack, sizeClass } = useLayout();
+  const { shouldStack, isSmall } = useLayout();
   const [{ width }, handleLayout] = useMeasuredSize();
   const now = useCurrentMinute();
   const { displayName } = useStoryAuthor(story);
   const hasOwnTitle = Boolean(story.title) && story.title !== suggestTitle(caption ?? '', null);
-  const isCompact = isShort || shouldStack || sizeClass === 'compact';
+  const isCompact = isSmall || shouldStack;
   const textProps = {
     maxScale: MAX_SCALES[isCompact ? 'compact' : 'regular'],
     availableWidth: width,
