@@ -5,6 +5,7 @@ import pytest
 from app.services.accounts.sign_in_service import CODES_PER_EMAIL, MAX_FAILED_ATTEMPT_COUNT
 from app.unit_of_work import open_unit_of_work
 from tests.accounts.requests import fetch_group
+from tests.exchange.requests import fetch_note, put_delivery, save_note
 from tests.media.requests import fetch_items, list_item_directories
 from tests.stories.requests import create_story
 from tests.support.responses import get_error
@@ -77,6 +78,25 @@ async def test_revoking_a_paired_senior_shows_the_owner_no_device(run_cli, house
     await run_cli("revoke-sessions", str(household.senior.id), input="y\n")
 
     assert not (await fetch_members(household.owner))[str(household.senior.id)]["isPaired"]
+
+
+async def test_revoking_a_paired_senior_resets_its_deliveries(run_cli, household):
+    note = await save_note(household.owner)
+    await put_delivery(household.senior, noteIds=[note["id"]])
+
+    await run_cli("revoke-sessions", str(household.senior.id), "--yes")
+
+    assert (await fetch_note(household.owner, note))["deliveredAt"] is None
+
+
+async def test_revoking_a_paired_senior_invalidates_the_device_status(
+    run_cli, household, connect_socket
+):
+    socket = await connect_socket(household.owner.token)
+
+    await run_cli("revoke-sessions", str(household.senior.id), "--yes")
+
+    assert await socket.drain_changed_resources() == {"group", "seniorDevice", "activityToday"}
 
 
 @pytest.mark.parametrize("command", ["revoke-sessions", "delete-account"])

@@ -108,10 +108,16 @@ async def unpair_senior_device(unit_of_work: UnitOfWork, member: Member) -> None
     group = await lock_owned_group(unit_of_work, member)
     await _delete_group_codes(unit_of_work, group.id)
     senior = await _find_senior(unit_of_work, group)
-    if senior is None or not senior.is_paired:
-        return
+    if senior is not None and senior.is_paired:
+        await end_pairing(unit_of_work, group, senior, RevocationReason.UNPAIRED)
+
+
+async def end_pairing(
+    unit_of_work: UnitOfWork, group: Group, senior: User, reason: RevocationReason
+) -> None:
+    """Revoke the sessions of senior and reset its deliveries. The caller holds lock_group."""
     senior.is_paired = False
-    await revoke_user_sessions(unit_of_work, senior.id, RevocationReason.UNPAIRED)
+    await revoke_user_sessions(unit_of_work, senior.id, reason)
     await reset_deliveries(unit_of_work, group.id)
     unit_of_work.emit_resource_changed(group.id, "group", DEVICE_RESOURCE_NAME, TODAY_RESOURCE_NAME)
 

@@ -14,6 +14,7 @@ from app.models.user import User
 from app.services.accounts.access_service import Identity, require_enrolment
 from app.services.accounts.group_service import list_members, lock_group
 from app.services.accounts.membership_service import lock_membership, transfer_ownership
+from app.services.accounts.pairing_service import end_pairing
 from app.services.accounts.session_service import revoke_user_sessions
 from app.services.accounts.sign_in_service import is_sign_in_blocked
 from app.services.privacy import account_deletion_service
@@ -63,12 +64,11 @@ async def build_account_report(unit_of_work: UnitOfWork, account: str | UUID) ->
 
 async def revoke_sessions(unit_of_work: UnitOfWork, user_id: UUID) -> None:
     user = await get_user(unit_of_work, user_id)
+    reason = RevocationReason.REVOKED_BY_OPERATOR
     if user.is_paired and user.group_id is not None:
-        # The owner's app then offers to pair a device.
-        await lock_group(unit_of_work, user.group_id)
-        user.is_paired = False
-        unit_of_work.emit_resource_changed(user.group_id, "group")
-    await revoke_user_sessions(unit_of_work, user.id, RevocationReason.REVOKED_BY_OPERATOR)
+        await end_pairing(unit_of_work, await lock_group(unit_of_work, user.group_id), user, reason)
+    else:
+        await revoke_user_sessions(unit_of_work, user.id, reason)
 
 
 async def delete_account(
