@@ -6,12 +6,14 @@ from sqlalchemy import delete, select, update
 
 from app.database import allow_long_statements
 from app.models.base import Base, GroupContent
+from app.models.exchange.note import Note
 from app.models.group import Group, Plan, PlanStatus
 from app.models.media.media_item import MediaItem
 from app.models.messages.inbox import Inbox
 from app.models.stories.story import Story, StorySlide
 from app.services.calendar.event_zone_service import convert_group_events
 from app.services.limits.album_slide_limit_service import require_album_slides_within_limit
+from app.services.limits.note_limit_service import require_unexpired_notes_within_limit
 from app.services.limits.row_limit_service import require_usage_within
 from app.services.limits.storage_limit_service import require_group_storage
 from app.services.messages.number_withholding_service import (
@@ -96,6 +98,8 @@ async def _require_merged_limits(
     await require_usage_within(unit_of_work, model, group_id, MERGED_LIMIT_FACTOR)
     if model is MediaItem:
         await require_group_storage(unit_of_work, group_id, 0, MERGED_LIMIT_FACTOR)
+    if model is Note:
+        await require_unexpired_notes_within_limit(unit_of_work, group_id, MERGED_LIMIT_FACTOR)
     if model is Story:
         await require_usage_within(unit_of_work, StorySlide, group_id, MERGED_LIMIT_FACTOR)
         await require_album_slides_within_limit(unit_of_work, group_id, MERGED_LIMIT_FACTOR)

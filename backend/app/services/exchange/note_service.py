@@ -9,6 +9,7 @@ from app.models.media.media_item import MediaItem
 from app.schemas.exchange.note import NoteRead, NoteWrite
 from app.services.accounts.access_service import Member, require_author_or_owner
 from app.services.accounts.group_service import get_member
+from app.services.limits.note_limit_service import require_unexpired_notes_within_limit
 from app.services.media.media_service import lock_group_media, reference_media
 from app.services.media.signed_url_service import build_optional_item_read
 from app.services.resource_service import (
@@ -42,15 +43,19 @@ async def put_note(
     if not any(content.values()):
         raise UnprocessableError("validation_failed", "a note needs text or a recordingId")
     await reference_media(unit_of_work, group_id, recording_ids=[content["recording_id"]])
+    now = get_current_time()
     if not has_values(note, content):
         values |= {
-            "sent_at": min(write.body.updated_at, get_current_time()),
+            "sent_at": min(write.body.updated_at, now),
             "sent_version": note.version + 1 if note else 1,
             "delivered_at": None,
             "seen_at": None,
         }
+    was_listed = note is not None and note.expires_at > now
     note = note or Note(id=write.resource_id, group_id=group_id, author_id=member.user.id)
     await save_resource(unit_of_work, note, write, values)
+    if not was_listed and note.expires_at > now:
+        await require_unexpired_notes_within_limit(unit_of_work, group_id)
     # After the insert, which waits for a parallel removal of the author.
     await get_member(unit_of_work, group_id, member.user.id)
 

@@ -12,6 +12,8 @@ export default {
     stories: 'A group can have up to {{limit}} stories. Delete an old one, then try again.',
     story_slides:
       'A group’s stories can show up to {{limit}} photos in all. Delete some stories, then try again.',
+    unexpired_notes:
+      'A group can show up to {{limit}} notes at a time. Withdraw some, then try again.',
     upload_links: 'A group can make up to {{limit}} upload links.',
     users: 'A group can have up to {{limit}} members.',
   },

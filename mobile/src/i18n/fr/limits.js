@@ -16,6 +16,8 @@ export default {
       'Un groupe peut avoir jusqu’à {{limit}} histoires. Supprimez-en une ancienne, puis réessayez.',
     story_slides:
       'Les histoires d’un groupe peuvent montrer jusqu’à {{limit}} photos en tout. Supprimez des histoires, puis réessayez.',
+    unexpired_notes:
+      'Un groupe peut afficher jusqu’à {{limit}} petits mots à la fois. Retirez-en, puis réessayez.',
     upload_links: 'Un groupe peut créer jusqu’à {{limit}} liens d’envoi.',
     users: 'Un groupe peut avoir jusqu’à {{limit}} membres.',
   },

@@ -24,6 +24,7 @@ async function uploadPhoto(refusal) {
 test.each([
   ['en', 'row_limit_exceeded', 'events', 10_000, 'up to 10,000 events'],
   ['fr', 'row_limit_exceeded', 'events', 10_000, 'jusqu’à 10\u202F000 événements'],
+  ['en', 'row_limit_exceeded', 'unexpired_notes', 500, 'up to 500 notes at a time'],
   ['en', 'row_limit_exceeded', 'recipes', 5000, 'up to 5,000 of these'],
   ['en', 'text_limit_exceeded', 'events', 8e6, 'up to 8 MB'],
 ])('%s: %s of %s names the limit', (language, code, resource, limit, expectedText) => {
