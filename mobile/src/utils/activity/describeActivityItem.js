@@ -1,6 +1,6 @@
 import { classifyCall, getDurationMin } from '../calls/callHistory';
 import { getDestination, NOTIFICATION_KINDS } from '../notifications/notificationKinds';
-import { capitalizeFirstLetter } from '../text';
+import { capitalizeFirstLetter, shortenText } from '../text';
 import { describeRoutineDone, describeRoutineMissed } from './describeRoutineItem';
 
 const MAX_QUOTATION_LENGTH = 60;
@@ -31,10 +31,7 @@ function describeCount(count, { translate }) {
 }
 
 function quoteText(text, { translate }) {
-  const characters = [...text.replace(/\s+/g, ' ')];
-  const excerpt = characters.slice(0, MAX_QUOTATION_LENGTH).join('').trim();
-  const ellipsis = characters.length > MAX_QUOTATION_LENGTH ? '…' : '';
-  return translate('activity.quotation', { text: excerpt + ellipsis });
+  return translate('activity.quotation', { text: shortenText(text, MAX_QUOTATION_LENGTH) });
 }
 
 /** The warning does not say "deleted": another member's story without slides is also unlisted. */

@@ -1,4 +1,5 @@
 import { daysInWeek, millisecondsInDay } from 'date-fns/constants';
+import { joinSentences } from '../text';
 import { getLastDayStart, listOccurrences } from './occurrences';
 import { describeTimeSpan } from './occurrenceText';
 import { convertToDisplayDate, getDayStart } from './wallClock';
@@ -24,8 +25,6 @@ export function describeWeekTime(occurrence, dayMs, locale) {
   return describeTimeSpan(occurrence, dayMs, locale, { includesEndTime: false });
 }
 
-const endSentence = (text) => (/[.!?…]$/.test(text) ? text : `${text}.`);
-
 /** Returns the sentences that read a day of listWeekDays aloud. */
 export function buildSpokenDay({ dayMs, occurrences }, nowMs, locale) {
   const heading = locale.formatDayHeading(convertToDisplayDate(dayMs), convertToDisplayDate(nowMs));
@@ -34,5 +33,5 @@ export function buildSpokenDay({ dayMs, occurrences }, nowMs, locale) {
     occurrence.note?.trim(),
   ]);
   const body = occurrences.length > 0 ? sentences : [locale.translate('home.week.emptyToday')];
-  return [heading, ...body].filter(Boolean).map(endSentence).join(' ');
+  return joinSentences([heading, ...body]);
 }
