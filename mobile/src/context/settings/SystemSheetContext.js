@@ -1,5 +1,6 @@
 import { createContext, useContext, useMemo, useState } from 'react';
 import { ServicesProvider, useServices } from '../ServicesContext';
+import { useInputLock } from './InputLockContext';
 
 const SystemSheetContext = createContext(false);
 
@@ -9,6 +10,7 @@ const SystemSheetContext = createContext(false);
  */
 export function SystemSheetProvider({ children }) {
   const services = useServices();
+  const { lockWindow } = useInputLock();
   const [openCount, setOpenCount] = useState(0);
 
   const trackedServices = useMemo(() => {
@@ -16,7 +18,11 @@ export function SystemSheetProvider({ children }) {
 
     function trackSheet(result) {
       setOpenCount((count) => count + 1);
-      return result.finally(() => setOpenCount((count) => count - 1));
+      return result.finally(() => {
+        setOpenCount((count) => count - 1);
+        // The position of the tap that closed the sheet is unknown, so the whole window is locked.
+        lockWindow();
+      });
     }
 
     return {
@@ -28,7 +34,7 @@ export function SystemSheetProvider({ children }) {
       },
       sharing: { ...sharing, shareText: (text) => trackSheet(sharing.shareText(text)) },
     };
-  }, [services]);
+  }, [services, lockWindow]);
 
   return (
     <SystemSheetContext value={openCount > 0}>

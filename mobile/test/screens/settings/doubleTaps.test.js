@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildPickedFiles } from '../../standIns';
 import { renderWithCalendar } from '../../support/calendar';
 import {
   fillField,
@@ -12,6 +13,8 @@ import { advanceSeconds, renderPlayer, renderWithStory, setActivity } from '../.
 import { renderApp } from '../../support/renderApp';
 import { renderScreen } from '../../support/renderScreen';
 import { createAlbumFamily } from '../albums/albumFamily';
+import { createPlansFamily } from '../plans/support';
+import { renderSend } from '../send/support';
 import { renderNewStory, renderStory } from '../stories/editorSteps';
 import { createServicesWithPin, PIN } from './support';
 
@@ -98,6 +101,38 @@ describe('a second tap on a family phone', () => {
     await tapControl('Play “Picnic”');
 
     expect(getCurrentRoute().name).toBe('Stories');
+  });
+
+  test('does not reach the screen behind the system picker that it closed', async () => {
+    const { services } = await renderSend();
+    let closePicker;
+    jest
+      .spyOn(services.mediaPicker, 'pickMedia')
+      .mockReturnValue(new Promise((resolve) => (closePicker = resolve)));
+    await tapControl('All photos');
+    await advanceTime(5000);
+    await act(async () => closePicker([]));
+    await advanceTime(200);
+
+    await tapControl('Photo 1', { role: 'checkbox', ...DISTANT_POINT });
+
+    expect(screen.getByRole('checkbox', { name: 'Photo 1' })).not.toBeChecked();
+  });
+
+  test('does not offer the picker again while a member’s photo is being saved', async () => {
+    const { server, owner } = createPlansFamily();
+    const photo = server.addMediaItem(owner);
+    server.addRoute('POST /group/members/:id/photo', () => photo);
+    const { device, services } = await renderScreen({ server, user: owner, route: 'GroupPlan' });
+    services.mediaPicker.pickedFiles = buildPickedFiles(1);
+    device.holdNextResponse('POST /group/members/:id/photo');
+    await pressControl(/^Margaret/);
+    await pressControl('Add a photo');
+    await advanceTime(5000);
+
+    await tapControl(/^Margaret/);
+
+    expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull();
   });
 
   test('does not reach Settings after the last digit of the PIN', async () => {

@@ -115,6 +115,7 @@ export default function MemberRow({ member, ownerId }) {
             isManageable && <Icon name="ellipsis-horizontal" color="accentText" />
           )
         }
+        isDisabled={isSaving}
         onPress={isManageable ? () => setIsMenuOpen(true) : undefined}
       />
       <ActionSheet
