@@ -1,5 +1,6 @@
 import { STORIES } from '../../src/api/stories';
 import { useStory } from '../../src/hooks/stories/useStory';
+import { buildDetailQuery } from '../../src/sync/cache/queries';
 import { SYNC_INTERVAL_MS } from '../../src/sync/syncEngine';
 import {
   advanceTime,
@@ -123,4 +124,16 @@ test('a detail whose read ends after sign-out does not enter the cache', async (
   await advanceTime();
 
   expect(nextApp.queryClient.getQueriesData({ queryKey: ['detail'] })).toEqual([]);
+});
+
+test("saving a story's detail does not iterate over the other queries", async () => {
+  const { app, stories, files } = await launchWithTwoStories();
+  const { queryKey } = buildDetailQuery(app.client, STORIES, stories[0].id);
+  app.queryClient.setQueryData(queryKey, (story) => ({ ...story, title: 'Renamed' }));
+  const getAll = jest.spyOn(app.queryClient.getQueryCache(), 'getAll');
+
+  await waitForCacheSave();
+
+  expect(files.contents.get(getDetailPath(stories[0]))).toContain('Renamed');
+  expect(getAll).not.toHaveBeenCalled();
 });

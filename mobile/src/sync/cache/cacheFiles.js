@@ -1,8 +1,6 @@
-import {
-  persistQueryClientRestore,
-  persistQueryClientSave,
-} from '@tanstack/react-query-persist-client';
-import { isDetailQuery } from './queries';
+import { dehydrateQuery } from '@tanstack/react-query';
+import { persistQueryClientRestore } from '@tanstack/react-query-persist-client';
+import { getQuery, isDetailQuery } from './queries';
 
 // A file with another version is discarded and its data is fetched again.
 const CACHE_FORMAT_VERSION = '1';
@@ -37,37 +35,45 @@ export function createCacheFiles({ queryClient, fileStorage, signal }, userId) {
       : mainFileKey;
   }
 
-  function buildOptions(fileKey) {
-    const removeClient = () => fileStorage.removeItem(fileKey);
-    return {
+  function restoreFile(fileKey) {
+    return persistQueryClientRestore({
       queryClient,
       buster: CACHE_FORMAT_VERSION,
       maxAge: Infinity,
-      dehydrateOptions: {
-        shouldDehydrateQuery: (query) => getFileKey(query) === fileKey && isPersistedQuery(query),
-        shouldDehydrateMutation: () => false,
-      },
-      // The library's throttled persister resolves before its write, but the outbox must await it.
       persister: {
-        removeClient,
-        persistClient: (snapshot) =>
-          snapshot.clientState.queries.length > 0
-            ? fileStorage.setItem(fileKey, JSON.stringify(snapshot))
-            : removeClient(),
+        removeClient: () => fileStorage.removeItem(fileKey),
         async restoreClient() {
           const text = await fileStorage.getItem(fileKey);
           // A sign-out during the read has cleared the cache, which must stay empty.
           return signal.aborted ? null : parseSnapshot(text);
         },
       },
-    };
+    });
+  }
+
+  /** Lists the cached queries that belong in the file of query, which may have been removed. */
+  function listFileQueries(query) {
+    return isDetailQuery(query)
+      ? [getQuery(queryClient, query.queryKey)].filter(Boolean)
+      : queryClient.getQueryCache().findAll({ predicate: (other) => !isDetailQuery(other) });
+  }
+
+  /** Writes the file of query. persistQueryClientSave would iterate over all details for each. */
+  function saveFile(query) {
+    const queries = listFileQueries(query)
+      .filter(isPersistedQuery)
+      .map((fileQuery) => dehydrateQuery(fileQuery));
+    if (queries.length === 0) return fileStorage.removeItem(getFileKey(query));
+    const clientState = { mutations: [], queries };
+    const snapshot = { buster: CACHE_FORMAT_VERSION, timestamp: Date.now(), clientState };
+    return fileStorage.setItem(getFileKey(query), JSON.stringify(snapshot));
   }
 
   return {
     mainFileKey,
     getFileKey,
     listDetailFileKeys: () => fileStorage.listKeys(DETAIL_DIRECTORY),
-    restoreFile: (fileKey) => persistQueryClientRestore(buildOptions(fileKey)),
-    saveFile: (fileKey) => persistQueryClientSave(buildOptions(fileKey)),
+    restoreFile,
+    saveFile,
   };
 }

@@ -15,7 +15,7 @@ function logRestoreFailure(error) {
 export function createCachePersistence(context, userId) {
   const { queryClient, signal } = context;
   const files = createCacheFiles(context, userId);
-  const dirtyFileKeys = new Set();
+  const dirtyQueriesByFileKey = new Map();
   const previousDataByQuery = new WeakMap();
   const restoreFile = (fileKey) => files.restoreFile(fileKey).catch(logRestoreFailure);
   let timeoutId = null;
@@ -29,12 +29,12 @@ export function createCachePersistence(context, userId) {
   const saveCache = coalesceCalls(async () => {
     clearTimeout(timeoutId);
     timeoutId = null;
-    for (const fileKey of [...dirtyFileKeys]) {
-      dirtyFileKeys.delete(fileKey);
+    for (const [fileKey, query] of [...dirtyQueriesByFileKey]) {
+      dirtyQueriesByFileKey.delete(fileKey);
       try {
-        await files.saveFile(fileKey);
+        await files.saveFile(query);
       } catch (error) {
-        dirtyFileKeys.add(fileKey);
+        dirtyQueriesByFileKey.set(fileKey, query);
         logWarning(`Saving query cache file ${fileKey} failed`, error);
       }
     }
@@ -44,8 +44,8 @@ export function createCachePersistence(context, userId) {
     // Structural sharing keeps the identity of the data when a refetch returns the same content.
     const hasChanged = isRemoved || previousDataByQuery.get(query) !== query.state.data;
     previousDataByQuery.set(query, query.state.data);
-    if (hasChanged) dirtyFileKeys.add(files.getFileKey(query));
-    if (dirtyFileKeys.size > 0) timeoutId ??= setTimeout(saveCache, CACHE_SAVE_DELAY_MS);
+    if (hasChanged) dirtyQueriesByFileKey.set(files.getFileKey(query), query);
+    if (dirtyQueriesByFileKey.size > 0) timeoutId ??= setTimeout(saveCache, CACHE_SAVE_DELAY_MS);
   }
 
   function handleCacheEvent({ type, query, action }) {
