@@ -80,7 +80,7 @@ async def check_storage_at_startup(runtime: Runtime) -> None:
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     set_default_shutdown_timeout()
-    # The build takes seconds, which no request waits for: uvicorn listens only after the yield.
+    # Building the index takes seconds. uvicorn listens only after the yield, so no request waits.
     load_city_index()
     async with aclosing(app.state.runtime) as runtime:
         await check_storage_at_startup(runtime)

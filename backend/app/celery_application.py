@@ -25,7 +25,7 @@ def register_task(
     celery: Celery, definition: TaskDefinition, settings: Settings, gateways: Gateways
 ) -> None:
     is_video_task = definition.name == VIDEO_TASK_NAME
-    # A timeout would discard a finished conversion, and a waiting one delays only other videos.
+    # A lock timeout would discard a finished conversion. A blocked one delays only other videos.
     session_settings = UNTIMED_SESSION_SETTINGS if is_video_task else TASK_SESSION_SETTINGS
 
     async def run_in_unit_of_work(function: TaskFunction, arguments: dict[str, object]) -> None:
@@ -41,8 +41,8 @@ def register_task(
         autoretry_for=CONNECTION_ERRORS,
         retry_backoff=FIRST_RETRY_DELAY_SEC,
         retry_backoff_max=MAX_RETRY_DELAY_SEC,
-        # The next run of a periodic task is its retry. So is requeue_unconverted_videos for a
-        # video, because a delayed retry would start regardless of limit_video_consumer.
+        # A periodic task is retried by its next run, and a video by requeue_unconverted_videos,
+        # because Celery's delayed retry would bypass limit_video_consumer.
         max_retries=0 if definition.interval or is_video_task else MAX_RETRY_COUNT,
     )
     def run_task(**arguments: object) -> None:

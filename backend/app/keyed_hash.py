@@ -22,7 +22,7 @@ def is_accepted(candidate: str, accepted_values: list[str]) -> bool:
 
 
 def compute_key_id(key: str) -> str:
-    """Return a name for key that can be stored."""
+    """Return a fingerprint of key that is safe to store."""
     return _compute_hmac(key, "key-id", "")[:KEY_ID_LENGTH]
 
 

@@ -31,15 +31,15 @@ current_request_id = ContextVar[str | None]("request_id", default=None)
 
 
 def describe_error(error: BaseException) -> str:
-    facts = [getattr(error, name, None) for name in ERROR_ATTRIBUTE_NAMES]
+    details = [getattr(error, name, None) for name in ERROR_ATTRIBUTE_NAMES]
     if isinstance(error, ApiError):
         is_server_fault = error.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR
-        facts = [error.code, is_server_fault and error.detail]
+        details = [error.code, is_server_fault and error.detail]
     elif isinstance(error, StatementError):
-        facts = [error.statement]
+        details = [error.statement]
     elif isinstance(error, CONNECTION_ERRORS):
-        facts = [str(error)]
-    return ": ".join([type(error).__name__, *map(str, filter(None, facts))])
+        details = [str(error)]
+    return ": ".join([type(error).__name__, *map(str, filter(None, details))])
 
 
 def format_traceback(error: BaseException) -> str:

@@ -14,7 +14,7 @@ from app.services.media.erasure_service import delete_group_files, erase_deleted
 from app.services.media.trash_service import delete_orphaned_files
 from app.services.media.video_conversion_service import (
     convert_uploaded_video,
-    refund_conversion_attempt,
+    decrement_attempt_count,
     requeue_unconverted_videos,
 )
 from app.services.messages.number_release_service import (
@@ -63,7 +63,7 @@ TASKS = [
     TaskDefinition(purge_idempotency_records, interval=timedelta(hours=6)),
     TaskDefinition(send_pending_email),
     TaskDefinition(requeue_pending_emails, interval=timedelta(seconds=30)),
-    TaskDefinition(convert_uploaded_video, on_worker_stop=refund_conversion_attempt),
+    TaskDefinition(convert_uploaded_video, on_worker_stop=decrement_attempt_count),
     TaskDefinition(requeue_unconverted_videos, interval=timedelta(minutes=1)),
     TaskDefinition(delete_group_files),
     TaskDefinition(erase_deleted_files, interval=timedelta(minutes=1)),

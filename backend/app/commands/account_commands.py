@@ -24,7 +24,7 @@ commands = typer.Typer()
 
 
 def describe_user(user: User, group: Group | None) -> str:
-    facts = [
+    attributes = [
         str(user.id),
         user.email,
         # repr keeps a name's control characters out of the terminal.
@@ -33,7 +33,7 @@ def describe_user(user: User, group: Group | None) -> str:
         "owner" if group and group.owner_id == user.id else None,
         "paired" if user.is_paired else None,
     ]
-    return ", ".join(filter(None, facts))
+    return ", ".join(filter(None, attributes))
 
 
 @commands.command()

@@ -1,4 +1,4 @@
-"""What the commands share: their arguments' types, and the call of a service."""
+"""Argument parsing and service execution, shared by the CLI commands."""
 
 import asyncio
 import sys
@@ -34,7 +34,7 @@ def load_settings() -> Settings:
 
 
 def run_service(function: Callable[..., Awaitable[ResultT]], *arguments: object) -> ResultT:
-    """Run function in one transaction. A refusal or an outage exits with its cause."""
+    """Run function in one transaction. An API or connection error exits with its message."""
 
     async def run_in_unit_of_work(settings: Settings) -> ResultT:
         async with open_standalone_unit_of_work(settings, build_gateways(settings)) as unit_of_work:

@@ -14,8 +14,8 @@ commands = typer.Typer()
 def show_status() -> None:
     """Check every part of the server. Exits with 1 when a check fails."""
     results = run_service(status_service.run_checks)
-    for name, has_passed, finding in results:
-        typer.echo(f"{'ok' if has_passed else 'FAIL':<5}{name:<9}{finding}")
+    for name, has_passed, summary in results:
+        typer.echo(f"{'ok' if has_passed else 'FAIL':<5}{name:<9}{summary}")
     if not all(result.has_passed for result in results):
         raise typer.Exit(1)
 

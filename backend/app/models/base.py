@@ -69,7 +69,7 @@ class EditableResource(GroupContent):
 
     __abstract__ = True
 
-    # Every change to a field that clients write raises it, also one that the server makes itself.
+    # Incremented by every change to a client-writable field, the server's own changes included.
     version: Mapped[int] = mapped_column(server_default="1")
     updated_at: Mapped[datetime]
     # A deleted row stays as a tombstone, so that a replayed PUT cannot restore it.

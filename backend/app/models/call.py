@@ -12,7 +12,7 @@ RING_TIMEOUT = timedelta(seconds=60)
 # A device in a call sends call:sync every 10 seconds.
 HEARTBEAT_TIMEOUT = timedelta(seconds=45)
 MAX_HEARTBEAT_GAP = timedelta(seconds=20)
-# When both heartbeats stop together, the server may be the one that is away, while media flows.
+# When both heartbeats stop together, the server can be down while peer-to-peer media continues.
 OUTAGE_TIMEOUT = timedelta(hours=1)
 
 
@@ -101,6 +101,9 @@ class Call(GroupScoped):
 
     def has_user(self, user_id: UUID) -> bool:
         return user_id in (self.caller_id, self.callee_id)
+
+    def get_peer_id(self, user_id: UUID) -> UUID:
+        return self.callee_id if self.caller_id == user_id else self.caller_id
 
     def has_session(self, session_id: UUID) -> bool:
         return session_id in (self.caller_session_id, self.callee_session_id)

@@ -37,7 +37,7 @@ class Group(Base):
     is_awaiting_device: Mapped[bool] = mapped_column(default=False, server_default=false())
     plan: Mapped[Plan] = mapped_column(default=Plan.NONE)
     plan_expires_at: Mapped[datetime | None]
-    # Of a Share plan that a merge displaced. That plan resumes when the current one expires.
+    # The expiry of a Share plan that a merge replaced. It resumes when the current plan expires.
     deferred_share_expires_at: Mapped[datetime | None]
     # The status that the owner was last told about. Access checks read plan_status.
     stored_plan_status: Mapped[PlanStatus] = mapped_column(server_default=PlanStatus.NONE)

@@ -12,7 +12,7 @@ class IdempotencyRecord(Base):
     """An Idempotency-Key whose write to resource_id has been committed."""
 
     __tablename__ = "idempotency_records"
-    # For each resource_id.
+    # The limit applies per resource_id, not per group.
     row_limit = HistoryLimit(1000, "created_at")
 
     resource_id: Mapped[UUID] = mapped_column(primary_key=True)

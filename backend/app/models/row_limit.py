@@ -1,4 +1,4 @@
-"""What a model states as its row_limit. docs/operations.md lists the values."""
+"""The types of a model's row_limit attribute. docs/operations.md lists the values."""
 
 from dataclasses import dataclass
 
@@ -19,7 +19,7 @@ class RowLimit:
 
 @dataclass
 class HistoryLimit:
-    """Refuses nothing: past max_row_count, the rows that are lowest in order_column are deleted."""
+    """Accepts every insert, and deletes the rows past max_row_count, lowest order_column first."""
 
     max_row_count: int
     order_column: str

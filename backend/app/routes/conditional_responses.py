@@ -1,4 +1,4 @@
-"""Lets a phone's HTTP cache revalidate a response in place of downloading it again."""
+"""Lets a phone's HTTP cache revalidate a response instead of downloading it again."""
 
 import hashlib
 from http import HTTPStatus

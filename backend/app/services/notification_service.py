@@ -58,7 +58,7 @@ async def list_family_recipients(
 
 
 async def trim_notifications(unit_of_work: UnitOfWork, group_id: UUID) -> None:
-    """Call it after the notify_user calls for a change that a member can repeat at will."""
+    """Apply the HistoryLimit. Call it after notify_user wherever a member can repeat the cause."""
     await trim_history(unit_of_work, Notification, Notification.group_id == group_id)
 
 

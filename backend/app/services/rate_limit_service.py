@@ -16,10 +16,12 @@ class RateLimit:
 
     async def count_attempt(self, unit_of_work: UnitOfWork, key: object) -> None:
         """Count one attempt, or raise 429 when key has none left."""
-        if not await self.try_attempts(unit_of_work, key, 1):
+        if not await self.try_count_attempts(unit_of_work, key, 1):
             raise await self._build_error(unit_of_work, key)
 
-    async def try_attempts(self, unit_of_work: UnitOfWork, key: object, attempt_count: int) -> bool:
+    async def try_count_attempts(
+        self, unit_of_work: UnitOfWork, key: object, attempt_count: int
+    ) -> bool:
         """Count attempt_count attempts, or return False when key has fewer left."""
         rate_limiter = unit_of_work.runtime.rate_limiter
         return await rate_limiter.hit(self.rate, self.name, str(key), cost=attempt_count)

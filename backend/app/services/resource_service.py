@@ -73,7 +73,7 @@ async def get_resource(
 async def get_resource_or_tombstone(
     unit_of_work: UnitOfWork, model: type[ResourceT], group_id: UUID, resource_id: UUID
 ) -> ResourceT:
-    """A device that was offline can refer to a row that has since been deleted."""
+    """Return the row even if deleted, because a queued offline write can still reference it."""
     row = await unit_of_work.session.get(model, resource_id)
     if row is None or row.group_id != group_id:
         raise NotFoundError(model.__name__, resource_id)

@@ -1,4 +1,4 @@
-"""What Claire and Marc have just sent, Rose's answers, and a story time of whatever is new."""
+"""Recent notes and a story for Rose, her replies, and a schedule without a story."""
 
 import io
 import math
@@ -32,7 +32,7 @@ MELODY += [(262, 0.4), (262, 0.2), (294, 0.6), (262, 0.6), (392, 0.6), (349, 1.2
 
 
 def encode_melody() -> bytes:
-    """It stands in for a voice."""
+    """Return a WAV file of MELODY, as a placeholder for a voice recording."""
     samples = array("h")
     for frequency, duration_sec in MELODY:
         sample_count = int(duration_sec * SAMPLE_RATE)
@@ -74,7 +74,7 @@ async def send_reply(household: Household, kind: str, age_min: int, **references
     await household.get_client("rose").put(f"/replies/{uuid4()}", json=body)
 
 
-async def seed_answers(household: Household) -> None:
+async def seed_replies(household: Household) -> None:
     senior_client = household.get_client("rose")
     text = household.select_text(
         "I’m running 20 minutes late. Put the kettle on!",
@@ -112,7 +112,7 @@ async def seed_arrivals(household: Household) -> None:
 async def seed_demo_data(household: Household) -> None:
     if "rose" not in household.accounts:
         return
-    await seed_answers(household)
+    await seed_replies(household)
     await seed_arrivals(household)
     # No prompt is due within an hour of seeding.
     time_of_day = "14:00" if household.get_local_time().hour in (18, 19) else "19:00"

@@ -1,4 +1,4 @@
-"""Add what retried sign-ins, revocations and changes of group need to know."""
+"""Add the columns for retried sign-ins, revocation reasons and changes of group."""
 
 import sqlalchemy as sa
 from alembic import op

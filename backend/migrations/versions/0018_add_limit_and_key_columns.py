@@ -1,4 +1,4 @@
-"""Add what the storage and history limits need, and which key signed each token and link."""
+"""Add the columns for storage and history limits, and the key ids of tokens and links."""
 
 import sqlalchemy as sa
 from alembic import op

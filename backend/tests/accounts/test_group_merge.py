@@ -43,7 +43,7 @@ async def join_by_invite(invitee, inviter):
         ((Plan.SHARE, 10), (Plan.SHARE_MESSAGING, -30), (Plan.SHARE, 10)),
     ],
 )
-async def test_group_keeps_the_better_plan(
+async def test_group_keeps_the_higher_ranked_plan(
     factory, owner, invitee, group_plan, joiner_plan, expected_plan
 ):
     groups_by_plan = {}

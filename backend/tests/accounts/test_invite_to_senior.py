@@ -18,7 +18,7 @@ async def enrol_as_senior(user):
     (await user.client.put("/me", json=build_profile_body(role="senior"))).raise_for_status()
 
 
-async def test_owner_learns_that_the_invitee_is_a_senior(factory, inviter):
+async def test_sent_invite_flags_a_senior_invitee(factory, inviter):
     senior = await factory.create_senior_owner()
 
     assert (await create_invite(inviter, senior.email))["isInviteeSenior"] is True
@@ -52,9 +52,7 @@ async def test_senior_sees_the_invite_without_an_address(factory, inviter):
     ]
 
 
-async def test_owner_learns_that_the_invitee_enrolled_as_a_senior(
-    inviter, invited_user, connect_socket
-):
+async def test_enrolment_as_a_senior_flags_the_sent_invite(inviter, invited_user, connect_socket):
     socket = await connect_socket(inviter.token)
 
     await enrol_as_senior(invited_user)
@@ -72,7 +70,7 @@ async def test_invitee_who_enrols_as_a_senior_is_emailed(invited_user, task_queu
     assert "pairing code" in smtp_sink.get_latest_body(invited_user.email)
 
 
-async def test_pairing_ends_the_invite(factory, inviter):
+async def test_pairing_deletes_the_invite(factory, inviter):
     senior = await factory.create_senior_owner()
     await create_invite(inviter, senior.email)
 

@@ -63,7 +63,7 @@ async def test_code_works_once_even_in_parallel(client, owner):
     assert sorted(response.status_code for response in responses) == [200, 422, 422, 422]
 
 
-async def test_new_code_ends_the_earlier_one(client, owner):
+async def test_new_code_invalidates_the_earlier_one(client, owner):
     earlier_code = await create_pairing_code(owner)
 
     await create_pairing_code(owner)

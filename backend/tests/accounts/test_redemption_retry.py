@@ -58,7 +58,7 @@ async def test_used_code_is_refused_for_another_device(redeem_code, fields):
     assert get_error(await redeem_code(**fields)) == (422, "invalid_code")
 
 
-async def test_device_key_is_useless_without_the_code(redeem_code):
+async def test_device_key_is_refused_without_its_code(redeem_code):
     await redeem_code(deviceKey=DEVICE_KEY)
 
     response = await redeem_code(deviceKey=DEVICE_KEY, code="00000000")

@@ -28,7 +28,7 @@ async def test_signing_out_other_devices_disconnects_their_sockets(factory, owne
     assert socket.events == [("session:revoked", {"reason": "signed_out_remotely"})]
 
 
-async def test_signing_out_other_devices_spares_the_caller_and_other_members(household):
+async def test_signing_out_other_devices_keeps_sessions_of_caller_and_other_members(household):
     (await household.owner.client.post("/auth/sign-out-others")).raise_for_status()
 
     for account in (household.owner, household.relative, household.senior):
@@ -41,26 +41,26 @@ async def test_paired_device_cannot_sign_out_other_devices(household):
     assert get_error(response) == (403, "paired_device_forbidden")
 
 
-async def test_removed_members_learn_of_the_removal(household):
+async def test_removal_gives_reason_removed(household):
     for member in (household.relative, household.senior):
         await household.owner.client.delete(f"/group/members/{member.id}")
 
         assert await fetch_revocation_reason(member) == "removed"
 
 
-async def test_unpaired_device_learns_of_the_unpairing(household):
+async def test_unpairing_gives_reason_unpaired(household):
     await household.owner.client.delete("/group/senior-device")
 
     assert await fetch_revocation_reason(household.senior) == "unpaired"
 
 
-async def test_replaced_device_learns_of_the_replacement(build_client, household):
+async def test_replacement_gives_reason_replaced(build_client, household):
     await pair_new_device(build_client, household.owner)
 
     assert await fetch_revocation_reason(household.senior) == "replaced"
 
 
-async def test_paired_device_learns_of_the_group_deletion(build_client, owner):
+async def test_group_deletion_gives_reason_group_deleted(build_client, owner):
     device = await pair_new_device(build_client, owner)
 
     await owner.client.delete("/me")
@@ -68,7 +68,7 @@ async def test_paired_device_learns_of_the_group_deletion(build_client, owner):
     assert await fetch_revocation_reason(device) == "group_deleted"
 
 
-async def test_other_device_learns_of_the_account_deletion(factory, owner):
+async def test_account_deletion_gives_reason_account_deleted(factory, owner):
     other_phone = await factory.create_session(owner)
 
     await owner.client.delete("/me")

@@ -1,4 +1,4 @@
-"""What the senior keeps when a device is paired, replaced or unpaired."""
+"""The senior's data when a device is paired, replaced or unpaired."""
 
 import pytest
 from sqlalchemy import select
@@ -52,7 +52,7 @@ async def fetch_senior(owner):
     return next(member for member in members if member["role"] == Role.SENIOR)
 
 
-async def test_owner_awaits_the_first_report_of_a_paired_device(build_client, household):
+async def test_pairing_sets_is_awaiting_device(build_client, household):
     await send_report(household.senior)
 
     await pair_new_device(build_client, household.owner)
@@ -60,7 +60,7 @@ async def test_owner_awaits_the_first_report_of_a_paired_device(build_client, ho
     assert (await fetch_senior(household.owner))["isAwaitingDevice"] is True
 
 
-async def test_first_report_ends_the_wait(build_client, owner):
+async def test_first_report_clears_is_awaiting_device(build_client, owner):
     await send_report(await pair_new_device(build_client, owner))
 
     assert (await fetch_senior(owner))["isAwaitingDevice"] is False
@@ -113,7 +113,7 @@ async def test_unpairing_signs_the_device_out(senior, owner):
     assert get_error(await senior.client.get("/me")) == (401, "session_revoked")
 
 
-async def test_unpaired_senior_finds_stories_and_cards_again(senior, owner, sign_in_by_email):
+async def test_unpaired_senior_keeps_stories_and_cards(senior, owner, sign_in_by_email):
     story = await create_story(senior)
     card = await save_row(senior, "/notice-cards", build_notice_card_body())
     await join_group(senior, owner)

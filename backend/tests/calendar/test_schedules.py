@@ -61,7 +61,7 @@ async def test_invalid_schedule_is_rejected(owner, changes):
     assert get_error(response) == (422, "validation_failed")
 
 
-async def test_schedule_of_whatever_is_new_outlives_its_former_story(owner):
+async def test_schedule_with_null_story_id_stays_enabled_after_story_deletion(owner):
     story = await create_empty_story(owner)
     schedule = await save_row(owner, "/schedules", build_schedule_body(story))
     await save_row(owner, "/schedules", schedule | {"storyId": None})

@@ -48,7 +48,7 @@ async def test_call_outlasts_a_server_outage(caller, callee, backdate_call, task
     assert [call["state"] for call in calls] == ["active"] * 3
 
 
-async def test_media_stands_in_for_the_heartbeat_of_the_peer(
+async def test_connected_media_renews_the_heartbeat_of_the_peer(
     caller, callee, backdate_call, fetch_rows
 ):
     call_id = await connect_call(caller, callee)

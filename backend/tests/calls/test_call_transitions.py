@@ -120,7 +120,9 @@ async def test_answer_needs_the_plan(caller, callee, household, factory):
     assert (await callee.send_event("call:answer", call_id))["code"] == "plan_required"
 
 
-async def test_answer_without_the_plan_tells_the_caller(caller, callee, household, factory):
+async def test_answer_without_a_plan_ends_the_call_with_plan_expired(
+    caller, callee, household, factory
+):
     call_id = await caller.start_call(callee.account)
     await factory.grant_plan(household.group_id, expires_in=timedelta(days=-8))
 

@@ -57,7 +57,7 @@ async def test_outage_sends_one_alert_and_one_recovery(
 @pytest.mark.parametrize(
     ("is_charging", "expected_title"), [(True, RECHARGING_TITLE), (False, LOW_BATTERY_TITLE)]
 )
-async def test_device_that_returns_nearly_empty_is_normal_only_once_recharged(
+async def test_device_that_reconnects_with_low_battery_is_normal_only_once_recharged(
     household, run_offline_check, list_owner_titles, is_charging, expected_title
 ):
     await send_report(household.senior)

@@ -29,13 +29,13 @@ async def test_any_member_reads_the_reported_state(household):
     assert (await fetch_status(household.relative)).items() >= (state | {"isOnline": True}).items()
 
 
-async def test_status_says_when_spoken_answers_do_not_work(household):
+async def test_status_includes_spoken_answers_state(household):
     await send_report(household.senior, state={"spokenAnswers": "not_working"})
 
     assert (await fetch_status(household.relative))["spokenAnswers"] == "not_working"
 
 
-async def test_status_says_whether_veranda_is_the_home_app(household):
+async def test_status_includes_is_home_app(household):
     await send_report(household.senior, state={"isHomeApp": True})
 
     assert (await fetch_status(household.relative))["isHomeApp"] is True

@@ -75,7 +75,7 @@ async def test_later_change_at_the_device_replaces_the_pending_one(household):
     assert settings["overriddenValues"] == {"fontScale": 140}
 
 
-async def test_earlier_change_at_the_device_yields_to_the_pending_one(household):
+async def test_earlier_change_at_the_device_keeps_the_pending_one(household):
     changed_at = get_current_time() - timedelta(minutes=1)
     await change_settings(household.owner, fontScale=140)
 
@@ -117,7 +117,7 @@ async def test_change_clears_only_the_overridden_values_that_it_names(
     assert (await fetch_settings(household.owner))["overriddenValues"] == expected_values
 
 
-async def test_nothing_is_applied_before_a_member_changes_something(household):
+async def test_applied_at_is_null_before_the_first_remote_change(household):
     await send_report(household.senior, settings={"language": "en"}, isNewDevice=True)
     await send_report(household.senior)
 

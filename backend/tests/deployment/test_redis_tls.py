@@ -39,7 +39,7 @@ async def redis_port(certificate):
 
 
 @pytest.fixture
-def connect_to(settings, gateways, use_redis):
+def connect_to_redis(settings, gateways, use_redis):
     async def use_redis_at(redis_url):
         tls_settings = settings.model_copy(update={"redis_url": redis_url})
         async with aclosing(Runtime(tls_settings, gateways)) as runtime:
@@ -48,23 +48,25 @@ def connect_to(settings, gateways, use_redis):
     return use_redis_at
 
 
-async def test_certificate_of_unknown_authority_is_refused(connect_to, redis_port):
+async def test_certificate_of_unknown_authority_is_refused(connect_to_redis, redis_port):
     with pytest.raises(Exception, match="certificate verify failed: self-signed"):
-        await connect_to(f"rediss://{HOST}:{redis_port}/0")
+        await connect_to_redis(f"rediss://{HOST}:{redis_port}/0")
 
 
-async def test_certificate_of_another_host_is_refused(connect_to, redis_port, certificate):
+async def test_certificate_of_another_host_is_refused(connect_to_redis, redis_port, certificate):
     with pytest.raises(Exception, match="certificate verify failed: Hostname mismatch"):
-        await connect_to(f"rediss://localhost:{redis_port}/0?ssl_ca_certs={certificate.path}")
+        await connect_to_redis(f"rediss://localhost:{redis_port}/0?ssl_ca_certs={certificate.path}")
 
 
-async def test_certificate_of_private_authority_is_accepted(connect_to, redis_port, certificate):
-    assert await connect_to(f"rediss://{HOST}:{redis_port}/0?ssl_ca_certs={certificate.path}")
+async def test_certificate_of_private_authority_is_accepted(
+    connect_to_redis, redis_port, certificate
+):
+    assert await connect_to_redis(f"rediss://{HOST}:{redis_port}/0?ssl_ca_certs={certificate.path}")
 
 
 async def test_certificate_of_system_authority_is_accepted(
-    connect_to, redis_port, certificate, monkeypatch
+    connect_to_redis, redis_port, certificate, monkeypatch
 ):
     monkeypatch.setenv("SSL_CERT_FILE", str(certificate.path))
 
-    assert await connect_to(f"rediss://{HOST}:{redis_port}/0")
+    assert await connect_to_redis(f"rediss://{HOST}:{redis_port}/0")

@@ -74,7 +74,7 @@ async def fetch_open_ids(account):
     return [item["id"] for item in (await fetch_today(account))["openItems"]]
 
 
-async def close_item(account, item_id):
+async def close_follow_up(account, item_id):
     (await account.client.delete(f"/follow-ups/{item_id}")).raise_for_status()
 
 

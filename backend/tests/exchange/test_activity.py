@@ -23,13 +23,13 @@ LOW_BATTERY = {"batteryPercent": 10}
 
 
 @pytest.fixture
-def evening(clock):
+def clock_before_midnight(clock):
     """23:30 on March 9 in the group's zone, America/Toronto."""
     clock.move_to(datetime(2027, 3, 10, 4, 30, tzinfo=UTC))
 
 
 @pytest.fixture
-async def household(evening, household):
+async def household(clock_before_midnight, household):
     return household
 
 
@@ -74,7 +74,7 @@ async def test_pages_have_each_item_once_also_at_equal_times(household, story, l
     assert items == await fetch_items(household.relative, "/activity")
 
 
-async def test_plays_and_heart_of_one_date_are_one_item(household, story):
+async def test_plays_and_reaction_of_one_date_are_one_item(household, story):
     first_time = format_time(hours=-2)
     await create_reaction(household.senior, story)
     await log_play(household.senior, story, isCompleted=True)
@@ -104,7 +104,7 @@ async def test_midnight_in_the_groups_zone_separates_plays(household, story, clo
     assert len((await fetch_today(household.owner))["items"]) == 1
 
 
-async def test_heart_made_offline_keeps_its_time(household, story):
+async def test_reaction_made_offline_keeps_its_time(household, story):
     body = {"storyId": story["id"], "createdAt": format_time(days=-1)}
 
     await household.senior.client.put(f"/story-reactions/{uuid4()}", json=body)
@@ -131,7 +131,7 @@ async def test_withdrawn_note_leaves_its_reply_without_text(household):
     assert (await fetch_activity(household.owner, "acknowledgement"))[0]["noteText"] is None
 
 
-async def test_history_says_who_changed_which_settings(household):
+async def test_settings_change_item_has_member_id_and_setting_names(household):
     await send_report(household.senior)
 
     await change_settings(household.owner, fontScale=150)
@@ -161,7 +161,7 @@ async def test_open_item_of_an_earlier_date_stays_on_today(household):
     assert ([item["id"] for item in today["openItems"]], today["items"]) == ([reply["id"]], [])
 
 
-async def test_attention_counts_open_items_and_device_trouble(household):
+async def test_attention_count_includes_open_items_and_device_alert(household):
     await send_voice_reply(household.senior)
     await request_call(household.senior, household.owner)
     await send_report(household.senior, state=LOW_BATTERY)
@@ -171,7 +171,7 @@ async def test_attention_counts_open_items_and_device_trouble(household):
     assert (today["attentionCount"], today["deviceHealth"]) == (3, "low_battery")
 
 
-async def test_unpaired_device_has_no_trouble(household):
+async def test_unpaired_device_has_null_health(household):
     await send_report(household.senior, state=LOW_BATTERY)
 
     await household.owner.client.delete("/group/senior-device")
@@ -179,7 +179,7 @@ async def test_unpaired_device_has_no_trouble(household):
     assert (await fetch_today(household.owner))["deviceHealth"] is None
 
 
-async def test_replacement_device_does_not_inherit_trouble(household, build_client):
+async def test_replacement_device_does_not_inherit_health(household, build_client):
     await send_report(household.senior, state=LOW_BATTERY)
 
     await pair_new_device(build_client, household.owner)
@@ -196,7 +196,7 @@ async def test_last_touch_never_moves_back(household):
     assert parse_time((await fetch_today(household.owner))["lastTouchAt"]) == parse_time(touch_time)
 
 
-async def test_fast_clock_cannot_date_a_touch_in_the_future(household):
+async def test_future_last_touch_at_is_capped(household):
     await send_report(household.senior, lastTouchAt=format_time(days=1))
 
     last_touch_at = (await fetch_today(household.owner))["lastTouchAt"]

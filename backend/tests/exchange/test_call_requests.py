@@ -8,7 +8,7 @@ import pytest
 from app.models.user import Language, User
 from tests.calls.devices import Device, connect_call
 from tests.exchange.requests import (
-    close_item,
+    close_follow_up,
     fetch_activity,
     fetch_notification_titles,
     fetch_open_ids,
@@ -32,10 +32,10 @@ def count_alerts(task_queue, smtp_sink):
 
 
 @pytest.fixture
-def make_call(factory, connect_socket):
-    """await make_call(caller, callee) ends a call, answered unless outcome says otherwise."""
+def complete_call(factory, connect_socket):
+    """await complete_call(caller, callee) ends a call, answered unless outcome says otherwise."""
 
-    async def make_ended_call(caller, callee, outcome="answered"):
+    async def start_and_end_call(caller, callee, outcome="answered"):
         await factory.grant_plan(caller.group_id)
         devices = [Device(user, await connect_socket(user.token)) for user in (caller, callee)]
         if outcome == "answered":
@@ -45,7 +45,7 @@ def make_call(factory, connect_socket):
         await devices[outcome == "declined"].send_event("call:end", call_id)
         return call_id
 
-    return make_ended_call
+    return start_and_end_call
 
 
 async def test_request_alerts_only_its_recipient_without_a_plan(household, count_alerts):
@@ -99,7 +99,7 @@ async def test_requests_that_arrive_together_from_the_outbox_alert_once(househol
     assert await count_alerts(household.owner) == (1, 1)
 
 
-async def test_hour_is_counted_for_each_relative(household, count_alerts):
+async def test_alert_interval_applies_per_recipient(household, count_alerts):
     await request_call(household.senior, household.owner)
 
     await send_reply(household.senior, "call_request")
@@ -116,7 +116,7 @@ async def test_repeated_requests_are_one_item(household):
     assert (item["id"], item["count"], item["isOpen"]) == (replies[-1]["id"], 3, True)
 
 
-async def test_newest_open_request_stands_for_earlier_ones(household):
+async def test_only_the_newest_open_request_is_listed(household):
     await request_call(household.senior, household.owner, createdAt=format_time(hours=-3))
 
     reply = await request_call(household.senior, household.owner)
@@ -124,11 +124,11 @@ async def test_newest_open_request_stands_for_earlier_ones(household):
     assert await fetch_open_ids(household.owner) == [reply["id"]]
 
 
-async def test_relative_closes_a_request_and_the_earlier_missed_call(household, make_call):
-    await make_call(household.senior, household.owner, "missed")
+async def test_relative_closes_a_request_and_the_earlier_missed_call(household, complete_call):
+    await complete_call(household.senior, household.owner, "missed")
     reply = await request_call(household.senior, household.owner)
 
-    await close_item(household.owner, reply["id"])
+    await close_follow_up(household.owner, reply["id"])
 
     assert await fetch_open_ids(household.owner) == []
 
@@ -137,7 +137,7 @@ async def test_closing_a_request_leaves_a_later_one_open(household):
     first_reply = await request_call(household.senior, household.owner)
     later_reply = await request_call(household.senior, household.owner)
 
-    await close_item(household.owner, first_reply["id"])
+    await close_follow_up(household.owner, first_reply["id"])
 
     assert await fetch_open_ids(household.owner) == [later_reply["id"]]
 
@@ -145,13 +145,15 @@ async def test_closing_a_request_leaves_a_later_one_open(household):
 async def test_other_member_cannot_close_a_request(household):
     reply = await request_call(household.senior, household.relative)
 
-    await close_item(household.owner, reply["id"])
+    await close_follow_up(household.owner, reply["id"])
 
     assert await fetch_open_ids(household.relative) == [reply["id"]]
 
 
 async def test_request_after_a_closed_one_opens_without_a_second_alert(household, count_alerts):
-    await close_item(household.owner, (await request_call(household.senior, household.owner))["id"])
+    await close_follow_up(
+        household.owner, (await request_call(household.senior, household.owner))["id"]
+    )
 
     await request_call(household.senior, household.owner)
 
@@ -161,35 +163,35 @@ async def test_request_after_a_closed_one_opens_without_a_second_alert(household
 
 
 @pytest.mark.parametrize("names", [("owner", "senior"), ("senior", "owner")])
-async def test_conversation_closes_only_that_relatives_request(household, make_call, names):
+async def test_answered_call_closes_only_that_relatives_request(household, complete_call, names):
     reply = await send_reply(household.senior, "call_request")
 
-    await make_call(*(getattr(household, name) for name in names))
+    await complete_call(*(getattr(household, name) for name in names))
 
     assert await fetch_open_ids(household.owner) == []
     assert await fetch_open_ids(household.relative) == [reply["id"]]
 
 
-async def test_unanswered_call_back_leaves_the_request_open(household, make_call):
+async def test_unanswered_call_back_leaves_the_request_open(household, complete_call):
     reply = await request_call(household.senior, household.owner)
 
-    await make_call(household.owner, household.senior, "missed")
+    await complete_call(household.owner, household.senior, "missed")
 
     assert await fetch_open_ids(household.owner) == [reply["id"]]
 
 
-async def test_conversation_leaves_a_voice_reply_open(household, make_call):
+async def test_answered_call_leaves_a_voice_reply_open(household, complete_call):
     reply = await send_voice_reply(household.senior)
 
-    await make_call(household.owner, household.senior)
+    await complete_call(household.owner, household.senior)
 
     assert await fetch_open_ids(household.owner) == [reply["id"]]
 
 
-async def test_request_that_arrives_after_the_conversation_is_settled(
-    household, make_call, count_alerts
+async def test_request_that_arrives_after_an_answered_call_is_not_opened(
+    household, complete_call, count_alerts
 ):
-    await make_call(household.owner, household.senior)
+    await complete_call(household.owner, household.senior)
 
     await request_call(household.senior, household.owner, createdAt=format_time(minutes=-5))
 
@@ -197,39 +199,39 @@ async def test_request_that_arrives_after_the_conversation_is_settled(
     assert await count_alerts(household.owner) == (0, 0)
 
 
-async def test_missed_call_from_the_senior_is_open_for_its_callee(household, make_call):
-    call_id = await make_call(household.senior, household.owner, "missed")
+async def test_missed_call_from_the_senior_is_open_for_its_callee(household, complete_call):
+    call_id = await complete_call(household.senior, household.owner, "missed")
 
     assert await fetch_open_ids(household.owner) == [call_id]
     assert await fetch_open_ids(household.relative) == []
 
 
-async def test_declined_call_is_not_open(household, make_call):
-    await make_call(household.senior, household.owner, "declined")
+async def test_declined_call_is_not_open(household, complete_call):
+    await complete_call(household.senior, household.owner, "declined")
 
     assert await fetch_open_ids(household.owner) == []
 
 
-async def test_conversation_closes_a_missed_call(household, make_call):
-    await make_call(household.senior, household.owner, "missed")
+async def test_answered_call_closes_a_missed_call(household, complete_call):
+    await complete_call(household.senior, household.owner, "missed")
 
-    await make_call(household.owner, household.senior)
+    await complete_call(household.owner, household.senior)
 
     assert await fetch_open_ids(household.owner) == []
 
 
-async def test_history_has_only_the_seniors_calls(household, make_call):
-    await make_call(household.relative, household.senior)
-    await make_call(household.relative, household.owner)
+async def test_history_has_only_the_seniors_calls(household, complete_call):
+    await complete_call(household.relative, household.senior)
+    await complete_call(household.relative, household.owner)
 
     [item] = await fetch_activity(household.owner, "call")
 
     assert (item["memberId"], item["call"]["state"]) == (str(household.relative.id), "ended")
 
 
-async def test_ended_call_reaches_the_other_members(household, make_call, connect_socket):
+async def test_ended_call_reaches_the_other_members(household, complete_call, connect_socket):
     socket = await connect_socket(household.owner.token)
 
-    await make_call(household.relative, household.senior)
+    await complete_call(household.relative, household.senior)
 
     assert "activity" in await socket.drain_changed_resources()

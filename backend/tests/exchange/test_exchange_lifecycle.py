@@ -167,7 +167,9 @@ async def test_removed_senior_leaves_no_voice_reply(household, settings):
     assert list_item_directories(settings) == []
 
 
-async def test_next_senior_has_seen_nothing_that_a_removed_one_saw(factory, owner, build_client):
+async def test_next_senior_inherits_no_receipts_or_activity_from_a_removed_one(
+    factory, owner, build_client
+):
     senior = await factory.create_senior_owner()
     await join_group(senior, owner)
     story = await create_story(owner)

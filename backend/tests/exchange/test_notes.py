@@ -128,7 +128,7 @@ async def test_delivered_note_is_not_yet_seen(household):
     assert note["seenAt"] is None
 
 
-async def test_first_reply_is_when_a_note_was_seen(household):
+async def test_first_reply_sets_seen_at(household):
     note = await save_note(household.owner)
 
     reply = await send_reply(household.senior, "acknowledgement", noteId=note["id"])

@@ -5,7 +5,7 @@ import pytest
 
 from tests.exchange.requests import (
     NOTE_TEXT,
-    close_item,
+    close_follow_up,
     fetch_activity,
     fetch_notification_titles,
     fetch_open_ids,
@@ -128,7 +128,7 @@ async def test_other_member_sees_a_voice_reply_without_its_recording(household):
 async def test_each_member_closes_a_voice_reply_separately(household):
     reply = await send_voice_reply(household.senior)
 
-    await close_item(household.owner, reply["id"])
+    await close_follow_up(household.owner, reply["id"])
 
     assert await fetch_open_ids(household.owner) == []
     assert await fetch_open_ids(household.relative) == [reply["id"]]
@@ -152,7 +152,7 @@ async def test_reply_made_offline_keeps_its_time(household):
     assert parse_time(item["occurredAt"]) == parse_time(created_at)
 
 
-async def test_fast_clock_cannot_date_a_reply_in_the_future(household):
+async def test_future_created_at_is_capped(household):
     reply = await send_reply(household.senior, "call_request", createdAt=format_time(days=1))
 
     assert parse_time(reply["createdAt"]) <= parse_time(format_time())
@@ -168,14 +168,14 @@ async def test_reply_reaches_an_open_phone_on_another_process(
     assert await socket.drain_changed_resources() == {"activity", "activityToday"}
 
 
-async def test_heart_on_the_seniors_own_story_reaches_the_whole_family(household):
+async def test_reaction_to_the_seniors_own_story_notifies_the_whole_family(household):
     await create_reaction(household.senior, await create_story(household.senior))
 
     for account in (household.owner, household.relative):
         assert await fetch_notification_titles(account, "reaction") == ["Odette loved a story"]
 
 
-async def test_heart_on_a_relatives_story_notifies_only_its_author(household):
+async def test_reaction_to_a_relatives_story_notifies_only_its_author(household):
     await create_reaction(household.senior, await create_story(household.relative))
 
     assert await fetch_notification_titles(household.owner, "reaction") == []

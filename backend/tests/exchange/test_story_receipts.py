@@ -80,14 +80,14 @@ async def test_reply_marks_its_story_as_seen(household, story):
     assert (await fetch_receipt(household.owner, story))["seenAt"] == reply["createdAt"]
 
 
-async def test_family_plays_and_hearts_are_not_the_seniors(household, story):
+async def test_family_plays_and_reactions_create_no_receipt(household, story):
     await log_play(household.relative, story)
     await create_reaction(household.relative, story)
 
     assert await fetch_receipt(household.owner, story) is None
 
 
-async def test_seen_survives_a_replaced_device(household, story, build_client):
+async def test_device_replacement_keeps_seen_at(household, story, build_client):
     note = await save_note(household.owner)
     await log_play(household.senior, story)
     await send_reply(household.senior, "acknowledgement", noteId=note["id"])
@@ -98,7 +98,7 @@ async def test_seen_survives_a_replaced_device(household, story, build_client):
     assert (await fetch_note(senior, note))["seenAt"] is not None
 
 
-async def test_delivery_ends_with_the_replaced_device(household, story, build_client):
+async def test_device_replacement_resets_deliveries(household, story, build_client):
     note = await save_note(household.owner)
     await put_delivery(household.senior, storyIds=[story["id"]], noteIds=[note["id"]])
 

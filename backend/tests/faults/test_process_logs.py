@@ -1,4 +1,4 @@
-"""What the production processes print."""
+"""The log output of the production processes."""
 
 import re
 from contextlib import asynccontextmanager

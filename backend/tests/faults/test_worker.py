@@ -49,7 +49,7 @@ async def test_conversion_interrupted_by_kill_is_finished_by_next_worker(
 
 
 @pytest.mark.parametrize("send_signal", [os.kill, os.killpg], ids=["main process", "all processes"])
-async def test_stopped_worker_does_not_use_up_an_attempt(
+async def test_worker_shutdown_does_not_count_as_an_attempt(
     owner, album, settings, start_worker, fetch_rows, send_signal
 ):
     await upload_video(owner, album)

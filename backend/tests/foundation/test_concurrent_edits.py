@@ -128,7 +128,7 @@ async def card(owner):
     return stored_row
 
 
-async def test_edit_raises_version_in_response_and_list(row):
+async def test_edit_increments_version_in_response_and_list(row):
     response = await row.put(row.case.edits[0], baseVersion=1)
 
     [listed_row] = (await row.client.get(row.case.path)).json()["items"]
@@ -250,7 +250,7 @@ async def test_null_recurrence_clears_omitted_series_fields(owner):
     assert (event["lastDate"], event["exceptions"]) == (None, [])
 
 
-async def test_story_deletion_raises_version_of_disabled_schedule(owner):
+async def test_story_deletion_increments_version_of_disabled_schedule(owner):
     story = await create_story(owner)
     schedule = await save_row(owner, "/schedules", build_schedule_body(story))
 
@@ -259,7 +259,7 @@ async def test_story_deletion_raises_version_of_disabled_schedule(owner):
     assert (await fetch_json(owner, f"/schedules/{schedule['id']}"))["version"] == 2
 
 
-async def test_photo_removal_raises_version_of_its_story(owner):
+async def test_photo_removal_increments_version_of_its_story(owner):
     story = await create_story(owner)
 
     await owner.client.delete(f"/media/{story['slides'][0]['mediaItemId']}")

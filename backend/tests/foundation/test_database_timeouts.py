@@ -17,7 +17,7 @@ SHORT_TIMEOUT = "300ms"
 TIMEOUTS_QUERY = text(
     "SELECT current_setting('lock_timeout'), current_setting('statement_timeout')"
 )
-OUTLASTING_WAITS = text(
+LONG_TABLE_LOCK_WAITS = text(
     "SELECT pid FROM pg_stat_activity WHERE datname = current_database() "
     f"AND wait_event = 'relation' AND query_start < now() - interval '{SHORT_TIMEOUT}'"
 )
@@ -72,7 +72,7 @@ async def test_bulk_request_outlasts_statement_timeout(
 
     async with lock_table(runtime.engine, "media_items"):
         request = asyncio.create_task(short_timeout_client.request(method, path.format_map(album)))
-        await wait_until(lambda: request.done() or fetch_rows(OUTLASTING_WAITS))
+        await wait_until(lambda: request.done() or fetch_rows(LONG_TABLE_LOCK_WAITS))
 
     assert (await request).is_success
 

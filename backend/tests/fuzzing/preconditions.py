@@ -77,7 +77,7 @@ async def select_pending_photos(scenario):
     return Precondition({"media_ids": await fetch_pending_ids(scenario.household.relative)})
 
 
-async def address_call_request(scenario):
+async def select_call_request(scenario):
     """A reply names at most one of a story and a note, and only a voice reply has a recording."""
     household = scenario.household
     values = {"kind": "call_request", "recipient_id": str(household.owner.id)}
@@ -98,5 +98,5 @@ PRECONDITIONS = {
     "POST /me/invites/{invite_id}/accept": issue_invite,
     "POST /pin-reset/verify": issue_pin_reset_code,
     "PUT /albums/{album_id}": create_group_album,
-    "PUT /replies/{reply_id}": address_call_request,
+    "PUT /replies/{reply_id}": select_call_request,
 }

@@ -26,7 +26,7 @@ def references_any(row, row_ids):
 
 
 def is_invite_counter(row):
-    """Another group raises this counter when it invites a member, whose device must refetch."""
+    """Another group increments this counter when it invites a member, whose device must refetch."""
     return row["table"] == "resource_revisions" and row["resource_name"] == "receivedInvites"
 
 

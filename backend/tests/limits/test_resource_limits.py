@@ -1,4 +1,4 @@
-"""The limits that a resource enforces in a way of its own."""
+"""The limits that have resource-specific enforcement."""
 
 from datetime import timedelta
 from uuid import uuid4
@@ -109,7 +109,7 @@ async def test_whole_album_stories_count_their_albums_photos(owner, album, monke
     assert get_limit_error(response) == (422, "row_limit_exceeded", "story_slides", 2)
 
 
-async def test_full_group_neither_invites_nor_admits(factory, owner, set_limit):
+async def test_group_at_the_member_limit_refuses_invite_and_acceptance(factory, owner, set_limit):
     await factory.grant_plan(owner.group_id)
     invitee = await factory.create_owner()
     invite = await create_invite(owner, invitee.email)

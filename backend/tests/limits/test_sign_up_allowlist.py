@@ -7,7 +7,7 @@ from app.config import Settings
 from tests.accounts.requests import create_invite
 from tests.support.responses import get_error
 
-STRANGER_EMAIL = "lea@example.com"
+UNLISTED_EMAIL = "lea@example.com"
 REFUSAL = (403, "sign_up_restricted")
 
 
@@ -24,7 +24,7 @@ def restrict_sign_up(settings, monkeypatch):
 @pytest.fixture
 async def invite(factory, owner):
     await factory.grant_plan(owner.group_id)
-    return await create_invite(owner, STRANGER_EMAIL)
+    return await create_invite(owner, UNLISTED_EMAIL)
 
 
 def request_code(client, email):
@@ -43,7 +43,7 @@ async def test_listed_address_or_domain_signs_up(client, smtp_sink, email):
     assert (await verify_latest_code(client, smtp_sink, email)).status_code == 200
 
 
-@pytest.mark.parametrize("email", [STRANGER_EMAIL, "tom@la-famille-roy.example.org"])
+@pytest.mark.parametrize("email", [UNLISTED_EMAIL, "tom@la-famille-roy.example.org"])
 async def test_other_address_is_refused_and_gets_no_email(client, smtp_sink, email):
     assert get_error(await request_code(client, email)) == REFUSAL
     assert smtp_sink.messages == []
@@ -56,25 +56,25 @@ async def test_existing_account_signs_in(client, smtp_sink, owner):
 
 
 async def test_invited_address_signs_up(client, smtp_sink, invite):
-    await request_code(client, STRANGER_EMAIL)
+    await request_code(client, UNLISTED_EMAIL)
 
-    assert (await verify_latest_code(client, smtp_sink, STRANGER_EMAIL)).status_code == 200
+    assert (await verify_latest_code(client, smtp_sink, UNLISTED_EMAIL)).status_code == 200
 
 
-async def test_expired_invite_allows_nothing(client, invite, clock):
+async def test_expired_invite_does_not_allow_sign_up(client, invite, clock):
     clock.shift(timedelta(days=8))
 
-    assert get_error(await request_code(client, STRANGER_EMAIL)) == REFUSAL
+    assert get_error(await request_code(client, UNLISTED_EMAIL)) == REFUSAL
 
 
 async def test_code_is_refused_once_its_invite_is_revoked(client, smtp_sink, owner, invite):
-    await request_code(client, STRANGER_EMAIL)
+    await request_code(client, UNLISTED_EMAIL)
 
     await owner.client.delete(f"/group/invites/{invite['id']}")
 
-    assert get_error(await verify_latest_code(client, smtp_sink, STRANGER_EMAIL)) == REFUSAL
+    assert get_error(await verify_latest_code(client, smtp_sink, UNLISTED_EMAIL)) == REFUSAL
 
 
-def test_entry_that_is_neither_address_nor_domain_stops_the_start(settings):
+def test_entry_that_is_neither_address_nor_domain_fails_validation(settings):
     with pytest.raises(ValidationError, match=r"sign_up_allowlist\s+.*@-sign"):
         parse_allowlist(settings, "example.com")

@@ -126,7 +126,7 @@ async def test_file_that_would_enter_the_reserve_is_refused_before_its_end(
     assert (get_error(response), read_chunk_count) == ((507, "storage_unavailable"), 2)
 
 
-async def test_upload_stops_when_others_take_the_space(owner, disk, settings):
+async def test_upload_is_aborted_when_free_space_drops_below_the_reserve(owner, disk, settings):
     def generate_chunks():
         yield from (ID_PART, FILE_PART, bytes(1024**2))
         disk.free = GIBIBYTE

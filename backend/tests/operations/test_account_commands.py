@@ -39,13 +39,13 @@ async def test_show_account_gives_the_lock_and_the_id_of_a_senior(run_cli, house
     assert f"Member: {household.senior.id}, 'Odette', senior, paired" in result.output
 
 
-async def test_show_account_before_enrolment(run_cli, factory):
+async def test_show_account_reports_an_unenrolled_user(run_cli, factory):
     result = await run_cli("show-account", (await factory.create_user()).email)
 
     assert (result.exit_code, "not enrolled" in result.output) == (0, True)
 
 
-async def test_unlocked_address_uses_the_code_that_it_has(run_cli, owner, client, smtp_sink):
+async def test_unlock_keeps_the_pending_code_valid(run_cli, owner, client, smtp_sink):
     await lock_sign_in(client, owner.email)
 
     await run_cli("unlock-sign-in", owner.email)
@@ -56,7 +56,9 @@ async def test_unlocked_address_uses_the_code_that_it_has(run_cli, owner, client
 
 async def test_unlocked_address_can_request_codes_again(run_cli, owner, client, runtime):
     async with open_unit_of_work(runtime) as unit_of_work:
-        await CODES_PER_EMAIL.try_attempts(unit_of_work, owner.email, CODES_PER_EMAIL.rate.amount)
+        await CODES_PER_EMAIL.try_count_attempts(
+            unit_of_work, owner.email, CODES_PER_EMAIL.rate.amount
+        )
 
     result = await run_cli("unlock-sign-in", owner.email)
 
@@ -74,7 +76,7 @@ async def test_revoke_sessions_ends_only_that_accounts_access(run_cli, household
     assert (await household.owner.client.get("/me")).status_code == 200
 
 
-async def test_revoking_a_paired_senior_shows_the_owner_no_device(run_cli, household):
+async def test_revoking_a_paired_senior_clears_is_paired(run_cli, household):
     await run_cli("revoke-sessions", str(household.senior.id), input="y\n")
 
     assert not (await fetch_members(household.owner))[str(household.senior.id)]["isPaired"]
@@ -134,7 +136,9 @@ async def test_paired_senior_is_deleted_by_id(run_cli, household):
 
 
 @pytest.mark.parametrize(("options", "story_count"), [([], 1), (["--remove-stories"], 0)])
-async def test_deleted_members_stories(run_cli, household, options, story_count):
+async def test_delete_account_removes_stories_only_with_remove_stories(
+    run_cli, household, options, story_count
+):
     await create_story(household.relative)
 
     await run_cli("delete-account", household.relative.email, "--yes", *options)

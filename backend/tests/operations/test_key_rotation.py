@@ -27,7 +27,9 @@ async def renew_token(account):
     return (await account.client.post("/auth/renew")).raise_for_status().json()["token"]
 
 
-async def test_everything_from_before_the_rotation_works(owner, smtp_sink, rotate_key):
+async def test_secrets_of_the_previous_key_are_accepted_after_rotation(
+    owner, smtp_sink, rotate_key
+):
     requests_by_secret = await build_requests_by_secret(owner, smtp_sink)
 
     rotate_key()
@@ -36,7 +38,7 @@ async def test_everything_from_before_the_rotation_works(owner, smtp_sink, rotat
     assert [path for path, is_success in results if not is_success] == []
 
 
-async def test_nothing_from_before_works_once_the_key_is_dropped(
+async def test_secrets_of_the_previous_key_are_refused_once_it_is_dropped(
     owner, smtp_sink, rotate_key, drop_previous_key
 ):
     requests_by_secret = await build_requests_by_secret(owner, smtp_sink)
@@ -48,7 +50,7 @@ async def test_nothing_from_before_works_once_the_key_is_dropped(
     assert [path for path, is_success in results if is_success] == []
 
 
-async def test_everything_from_after_the_rotation_outlasts_the_previous_key(
+async def test_secrets_of_the_new_key_are_accepted_once_the_previous_one_is_dropped(
     factory, smtp_sink, rotate_key, drop_previous_key
 ):
     rotate_key()

@@ -59,7 +59,7 @@ async def test_show_storage_lists_the_largest_group_first(run_cli, factory, owne
     ]
 
 
-async def test_check_media_passes_sound_items_of_every_kind(run_cli, owner, photo, task_queue):
+async def test_check_media_passes_intact_items_of_every_kind(run_cli, owner, photo, task_queue):
     album = await create_album(owner)
     await upload_video(owner, album)
     await task_queue.run_queued_tasks()

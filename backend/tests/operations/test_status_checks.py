@@ -24,14 +24,18 @@ async def queued_email(factory, owner):
     ("name", "age_minutes", "is_healthy"),
     [("queues", 4, True), ("queues", 6, False), ("e-mails", 29, True), ("e-mails", 31, False)],
 )
-async def test_age_of_an_unsent_email(queued_email, runtime, clock, name, age_minutes, is_healthy):
+async def test_check_fails_when_an_unsent_email_exceeds_its_max_age(
+    queued_email, runtime, clock, name, age_minutes, is_healthy
+):
     clock.shift(timedelta(minutes=age_minutes))
 
     assert await has_passed(runtime, name) == is_healthy
 
 
 @pytest.mark.parametrize(("age_minutes", "is_healthy"), [(59, True), (61, False)])
-async def test_oldest_video_decides_its_queues_age(owner, runtime, clock, age_minutes, is_healthy):
+async def test_queue_check_uses_the_age_of_the_oldest_video_task(
+    owner, runtime, clock, age_minutes, is_healthy
+):
     album = await create_album(owner)
     await upload_video(owner, album)
     clock.shift(timedelta(minutes=age_minutes))
@@ -40,7 +44,7 @@ async def test_oldest_video_decides_its_queues_age(owner, runtime, clock, age_mi
     assert await has_passed(runtime, "queues") == is_healthy
 
 
-async def test_disk_fails_while_uploads_still_work(owner, runtime, settings, monkeypatch):
+async def test_disk_check_fails_before_uploads_are_refused(owner, runtime, settings, monkeypatch):
     free_byte_size, _ = await measure_disk_space(settings)
     monkeypatch.setattr(settings, "min_free_disk_bytes", int(free_byte_size * 0.7))
 
@@ -55,4 +59,4 @@ async def test_media_fails_without_its_marker(owner, runtime, settings):
     (settings.media_directory / "deployment-id").unlink()
 
     result = await run_check(runtime, "media")
-    assert (result.has_passed, "deployment-id is missing" in result.finding) == (False, True)
+    assert (result.has_passed, "deployment-id is missing" in result.summary) == (False, True)

@@ -127,7 +127,7 @@ def test_no_service_emits_a_change_without_its_counter():
 
 
 @pytest.mark.parametrize("workflow", REPEATABLE_WORKFLOWS)
-async def test_every_visible_change_raises_its_counter(scenario, workflow):
+async def test_every_visible_change_increments_its_counter(scenario, workflow):
     auditors = []
     for name in ("claire", "rose"):
         client = scenario.build_client(scenario.seeded.household.accounts[name].token)

@@ -34,7 +34,7 @@ def fetch_changed_names(household):
     return fetch_names_changed_since
 
 
-async def test_change_raises_only_its_own_counter(household, commit_change):
+async def test_change_increments_only_its_own_counter(household, commit_change):
     await commit_change("stories", "events")
     previous_revisions = await fetch_revisions(household.owner.client)
 
@@ -45,7 +45,7 @@ async def test_change_raises_only_its_own_counter(household, commit_change):
     assert list_changed_names(previous_revisions, revisions) == {"stories"}
 
 
-async def test_change_in_another_group_raises_no_counter(
+async def test_change_in_another_group_increments_no_counter(
     household, owner, commit_change, fetch_changed_names
 ):
     revisions = await fetch_revisions(household.owner.client)
@@ -55,7 +55,7 @@ async def test_change_in_another_group_raises_no_counter(
     assert await fetch_changed_names(revisions) == set()
 
 
-async def test_rollback_raises_no_counter(runtime, household, fetch_changed_names):
+async def test_rollback_increments_no_counter(runtime, household, fetch_changed_names):
     revisions = await fetch_revisions(household.owner.client)
 
     async def fail_after_change():
@@ -98,7 +98,7 @@ async def test_changes_to_two_rows_share_one_event_without_row_id(
     assert "rowId" not in payload
 
 
-async def test_change_for_one_user_raises_the_counter_and_reaches_only_that_user(
+async def test_change_for_one_user_increments_the_counter_and_reaches_only_that_user(
     runtime, household, connect_socket, fetch_changed_names
 ):
     revisions = await fetch_revisions(household.owner.client)

@@ -81,7 +81,7 @@ async def test_undo_of_a_second_completion_keeps_the_first(household, routine):
     assert await fetch_items(household.owner, COMPLETIONS_PATH) == [first_completion]
 
 
-async def test_one_undo_removes_a_repeated_tap(household, routine):
+async def test_one_undo_removes_a_duplicate_completion(household, routine):
     completion = await save_completion(household.owner, routine)
     await save_completion(household.owner, routine)
 

@@ -63,7 +63,7 @@ async def test_parallel_tasks_send_one_notice(household, routine, set_local_time
     assert len(await fetch_titles(household.owner)) == 1
 
 
-async def test_offline_device_is_told_from_no_answer(household, routine, run_check):
+async def test_offline_device_gets_the_offline_notice(household, routine, run_check):
     await send_report(household.senior)
 
     await run_check("09:00", is_online=False)
@@ -230,7 +230,7 @@ async def test_time_that_the_clock_change_skips_is_missed_an_hour_after_the_gap(
     assert await fetch_titles(household.owner) == [NO_ANSWER_TITLE]
 
 
-async def test_unpaired_device_misses_nothing(household, routine, run_check):
+async def test_no_miss_is_reported_for_an_unpaired_device(household, routine, run_check):
     await household.owner.client.delete(DEVICE_PATH)
 
     await run_check("09:00", is_online=False)
@@ -242,11 +242,11 @@ async def test_merged_routine_moves_without_a_miss_for_a_past_time(
     household, factory, set_local_time, run_check
 ):
     await factory.grant_plan(household.group_id)
-    newcomer = await factory.create_owner()
-    routine = await save_routine(newcomer)
+    invitee = await factory.create_owner()
+    routine = await save_routine(invitee)
     set_local_time("12:00")
-    invite = await create_invite(household.owner, newcomer.email)
-    (await newcomer.client.post(f"/me/invites/{invite['id']}/accept")).raise_for_status()
+    invite = await create_invite(household.owner, invitee.email)
+    (await invitee.client.post(f"/me/invites/{invite['id']}/accept")).raise_for_status()
 
     await run_check("12:01")
 

@@ -1,4 +1,4 @@
-"""An operator's mistakes, made on a deployment that has photos."""
+"""Fixtures that unmount the disk, or reset the database, of a deployment that has photos."""
 
 from datetime import timedelta
 

@@ -1,4 +1,4 @@
-"""A directory that no row explains stays in the trash for 30 days. A deleted item does not."""
+"""A directory without a row stays in the trash for 30 days. A deleted item does not."""
 
 import shutil
 from uuid import uuid4
@@ -152,7 +152,7 @@ async def test_deleted_group_is_erased_when_its_task_is_lost(
     assert count_originals(settings) == 0
 
 
-async def test_queued_group_erasure_spares_the_items_of_a_restored_backup(
+async def test_queued_group_erasure_keeps_the_items_of_a_restored_backup(
     owner, photos, settings, runtime, task_queue
 ):
     restore_backup = await take_database_snapshot(runtime.engine)

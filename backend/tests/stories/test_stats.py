@@ -98,7 +98,7 @@ async def test_top_story_has_its_cover(owner):
     assert top_story["cover"]["id"] == story["cover"]["id"]
 
 
-async def test_seniors_plays_are_counted_apart(household):
+async def test_seniors_plays_are_counted_separately(household):
     story = await create_story(household.owner)
     for account in (household.senior, household.owner, household.relative):
         await log_play(account, story)

@@ -36,7 +36,7 @@ ACCOUNT_DELETION = f"DELETE FROM users WHERE id = '{FOUNDER_ID}';"
 
 
 @pytest.fixture
-async def upgrade_after():
+async def run_upgrade_after():
     """Run statements on a database of revision 0010, upgrade it and return its link and invite."""
     name = await databases.create_database()
     config = databases.build_alembic_config(name)
@@ -57,20 +57,20 @@ async def upgrade_after():
     await databases.drop_database(name)
 
 
-async def test_link_and_invite_of_owner_stay(upgrade_after):
-    result = await upgrade_after()
+async def test_link_and_invite_of_owner_stay(run_upgrade_after):
+    result = await run_upgrade_after()
 
     assert (result.is_revoked, result.is_expired, result.sender_id) == (False, False, FOUNDER_ID)
 
 
-async def test_invite_from_before_or_after_transfer_has_unknown_sender(upgrade_after):
-    result = await upgrade_after(TRANSFER)
+async def test_invite_from_before_or_after_transfer_has_unknown_sender(run_upgrade_after):
+    result = await run_upgrade_after(TRANSFER)
 
     assert (result.is_expired, result.sender_id) == (False, None)
 
 
 @pytest.mark.parametrize("departure", [REMOVAL, ACCOUNT_DELETION], ids=["removal", "deletion"])
-async def test_link_and_invite_of_departed_owner_end(upgrade_after, departure):
-    result = await upgrade_after(TRANSFER, departure)
+async def test_link_and_invite_of_departed_owner_end(run_upgrade_after, departure):
+    result = await run_upgrade_after(TRANSFER, departure)
 
     assert (result.is_revoked, result.is_expired) == (True, True)

@@ -10,7 +10,7 @@ from app.models.base import Base
 
 
 class RevocationReason(StrEnum):
-    """The app explains it on the sign-in screen."""
+    """Why a session was revoked. The app shows it on the sign-in screen."""
 
     SIGNED_OUT = auto()
     SIGNED_OUT_REMOTELY = auto()
@@ -34,7 +34,7 @@ class DeviceSession(Base):
     )
     # Lets the device that used a code repeat its request: see redemption_service.
     redemption_hash: Mapped[str | None] = mapped_column(index=True)
-    # Of the token that the device last sent. Null until a session from 1.1.0 is used again.
+    # The claims of the device's latest token. Null until a session from 1.1.0 is used again.
     token_key_id: Mapped[str | None]
     token_issued_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -10,7 +10,7 @@ from app.models.row_limit import RowLimit
 
 
 class Note(EditableResource):
-    """A text, a recording or both, for the senior. An expired note stays for the history."""
+    """A text, a recording or both, for the senior. An expired note is kept for the activity."""
 
     __tablename__ = "notes"
     __table_args__ = (Index(None, "group_id", "expires_at"),)

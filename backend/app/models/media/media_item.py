@@ -38,7 +38,7 @@ class MediaItem(GroupContent):
     resource_names = ("albums", "albumMedia")
     row_limit = RowLimit(100_000, max_text_byte_size=None)
 
-    # The album order. Each generated value leaves room for the other items of its batch.
+    # The album order. Each generated value reserves MAX_BATCH_SIZE numbers for its batch.
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity(increment=MAX_BATCH_SIZE))
     # Files that were picked together share a batch_id, and batch_index is the order picked.
     batch_id: Mapped[UUID | None]

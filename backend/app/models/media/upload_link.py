@@ -20,7 +20,7 @@ class UploadLink(GroupContent):
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
     expires_at: Mapped[datetime]
-    # Names the SECRET_KEY at the link's creation. Null for a link from 1.1.0.
+    # The fingerprint of SECRET_KEY at the link's creation. Null for a link from 1.1.0.
     key_id: Mapped[str | None]
     is_revoked: Mapped[bool] = mapped_column(default=False)
 

@@ -8,7 +8,7 @@ from app.models.base import Base
 
 
 class WithheldNumber(Base):
-    """A number that a group has given up. Only that group can get it before expires_at."""
+    """A number that a group has released. Until expires_at, only that group can be assigned it."""
 
     __tablename__ = "withheld_numbers"
 

@@ -10,7 +10,7 @@ from app.models.row_limit import HistoryLimit
 
 
 class RoutineCompletion(GroupContent):
-    """One member's statement that a routine is done for a date in the group's time zone."""
+    """One member's record that a routine is done, for a date in the group's time zone."""
 
     __tablename__ = "routine_completions"
     __table_args__ = (

@@ -27,5 +27,5 @@ class RoutineMiss(GroupContent):
     date: Mapped[dt.date]
     due_at: Mapped[dt.datetime]
     reason: Mapped[MissReason]
-    # True from the notice to the family until its correction.
+    # True after the miss notification is sent, until a completion triggers its correction.
     has_uncorrected_notice: Mapped[bool]

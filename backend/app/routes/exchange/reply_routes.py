@@ -1,4 +1,4 @@
-"""What the senior's device sends back: replies and deliveries."""
+"""The replies and delivery reports of the senior's device, and story receipts."""
 
 from uuid import UUID
 

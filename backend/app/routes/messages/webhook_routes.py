@@ -16,7 +16,7 @@ from app.schemas.messages.webhook import MessageDeliveryRequest
 from app.services.messages import delivery_service, webhook_signature
 
 MAX_WEBHOOK_BODY_BYTES = 16 * 1024**2
-# A delivery holds about three copies of its body, so larger ones wait on disk and take turns.
+# A delivery holds about three copies of its body, so larger ones are spooled and serialized.
 MAX_UNQUEUED_BODY_BYTES = 2 * 1024**2
 
 # The body is parsed only after its signature is verified, so it is not a parameter of the route.

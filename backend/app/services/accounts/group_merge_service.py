@@ -24,12 +24,15 @@ from app.services.revision_service import delete_revisions
 from app.services.routines.routine_service import expire_past_occurrences
 from app.unit_of_work import UnitOfWork
 
-# Two groups that are within their limits can always merge, but merges cannot add up without end.
+# Two groups that are within their limits can always merge, and repeated merges stay bounded.
 MERGED_LIMIT_FACTOR = 2
 
 
 async def merge_group(unit_of_work: UnitOfWork, source_group: Group, target_group: Group) -> None:
-    """Delete source_group. Its number moves when target_group has none, and its plan if better."""
+    """Move the content of source_group to target_group, and delete source_group.
+
+    Its phone number moves if target_group has none, and its plan if _rank_plan ranks it higher.
+    """
     session = unit_of_work.session
     await allow_long_statements(session)
     await convert_group_events(
@@ -61,7 +64,7 @@ def _rank_plan(group: Group) -> tuple[object, ...]:
 
 
 def _merge_plans(source_group: Group, target_group: Group) -> None:
-    """Keep the better plan. A Share plan that outlasts it resumes afterwards."""
+    """Keep the higher-ranked plan. A Share plan with a later expiry resumes when it ends."""
     groups = source_group, target_group
     share_expiries = [group.deferred_share_expires_at for group in groups]
     share_expiries += [group.plan_expires_at for group in groups if group.plan is Plan.SHARE]

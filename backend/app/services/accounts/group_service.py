@@ -73,7 +73,7 @@ async def set_country(unit_of_work: UnitOfWork, member: Member, country: str) ->
 
 
 async def adopt_owner_time_zone(unit_of_work: UnitOfWork, group: Group) -> None:
-    """A group without a senior follows its owner. Its events keep their wall-clock times."""
+    """Give a group without a senior its owner's time zone. Events keep their wall-clock times."""
     if group.senior_user_id is None:
         owner = await unit_of_work.session.get_one(User, group.owner_id)
         group.time_zone = owner.time_zone or group.time_zone

@@ -61,7 +61,7 @@ async def send_invite(
 
 
 async def announce_invites_to_senior(unit_of_work: UnitOfWork, senior: User) -> None:
-    """Tell both sides that the invites which senior had before enrolment cannot be accepted."""
+    """Notify senior and each inviting group that invites from before enrolment are unusable."""
     for received in await list_received_invites(unit_of_work, senior):
         invite = await unit_of_work.session.get_one(Invite, received.id)
         await _announce_invite(

@@ -26,7 +26,7 @@ from app.services.accounts.invite_service import delete_invite_of_member
 from app.services.accounts.profile_service import rename_user
 from app.services.accounts.session_service import revoke_user_sessions
 from app.services.care.senior_device_service import RESOURCE_NAME as DEVICE_RESOURCE_NAME
-from app.services.care.senior_handover_service import hand_over_senior
+from app.services.care.senior_handover_service import transfer_senior_data
 from app.services.exchange.receipt_service import reset_deliveries
 from app.services.rate_limit_service import RateLimit
 from app.unit_of_work import UnitOfWork
@@ -164,7 +164,7 @@ async def _replace_senior(unit_of_work: UnitOfWork, group: Group, successor: Use
         raise UnprocessableError(
             "ownership_transfer_required", "the group's senior owns it and cannot be replaced"
         )
-    await hand_over_senior(unit_of_work, group, successor)
+    await transfer_senior_data(unit_of_work, group, successor)
     if previous_senior := await _find_senior(unit_of_work, group):
         await remove_member(unit_of_work, group, previous_senior, RevocationReason.REPLACED)
 
@@ -183,7 +183,7 @@ async def _record_pairing(unit_of_work: UnitOfWork, group: Group, senior: User) 
     senior.is_paired = senior.id != group.owner_id
     group.last_paired_at = get_current_time()
     group.is_awaiting_device = True
-    # A device that kept its session has no other reason to report now.
+    # Triggers a report from a device that kept its session.
     unit_of_work.emit_to_user(senior.id, "settings:pending", {})
     await reset_deliveries(unit_of_work, group.id)
     unit_of_work.emit_resource_changed(

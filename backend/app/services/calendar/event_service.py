@@ -30,7 +30,7 @@ async def put_event(
     event = stored_event or Event(id=write.resource_id, group_id=group.id)
     if await accept_write(unit_of_work, stored_event, write, is_identical=is_identical):
         await save_resource(unit_of_work, event, write, values)
-        # These rules involve stored values that the body can omit. A refusal rolls back.
+        # These rules involve stored values that the body can omit. An error rolls back.
         _validate_event(event, write.body.exceptions)
     return event
 

@@ -34,7 +34,7 @@ async def start_call(
     open_calls = await lock_open_calls(unit_of_work, member.group.id)
     await _validate_ring(unit_of_work, member, request)
 
-    # A call that has no heartbeats is kept for its devices, but makes nobody busy.
+    # An overdue call stays open during an outage, but must not block a new call.
     for user_id in (member.user.id, request.callee_id):
         open_call = _find_user_call(open_calls, user_id)
         if open_call and open_call.overdue_at <= get_current_time():
@@ -122,11 +122,11 @@ def _select_end_reason(request: EndRequest, is_ringing: bool) -> CallEndReason:
 
 
 def _extend_peer_heartbeat(member: Member, call: Call, is_media_connected: bool) -> None:
-    """Media shows that the peer is there. After an outage, the peer needs time to reconnect too."""
+    """Renew both heartbeats while media is connected, or when member returns after an outage."""
     now = get_current_time()
     seen_at = call.caller_seen_at if call.caller_id == member.user.id else call.callee_seen_at
-    was_cut_off = seen_at is not None and now - seen_at > MAX_HEARTBEAT_GAP
-    if call.state is CallState.ACTIVE and (is_media_connected or was_cut_off):
+    had_outage = seen_at is not None and now - seen_at > MAX_HEARTBEAT_GAP
+    if call.state is CallState.ACTIVE and (is_media_connected or had_outage):
         call.caller_seen_at = call.callee_seen_at = now
 
 

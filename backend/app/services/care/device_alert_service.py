@@ -83,9 +83,9 @@ def _has_low_battery(device: SeniorDevice) -> bool:
         return False
     if device.health is DeviceHealth.LOW_BATTERY:
         return device.battery_percent < RECOVERED_BATTERY_PERCENT
-    # A device that returns nearly empty is not back to normal, even while it charges.
-    is_concern = device.health is DeviceHealth.OFFLINE or not device.is_charging
-    return is_concern and device.battery_percent <= LOW_BATTERY_PERCENT
+    # A device that was offline counts as low on battery even while it charges.
+    can_be_low = device.health is DeviceHealth.OFFLINE or not device.is_charging
+    return can_be_low and device.battery_percent <= LOW_BATTERY_PERCENT
 
 
 def _announce_health(

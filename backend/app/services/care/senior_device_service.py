@@ -23,7 +23,7 @@ from app.services.exchange.activity_sources import record_activity
 from app.unit_of_work import UnitOfWork
 
 RESOURCE_NAME = "seniorDevice"
-# Each press on a stepper and each stop of a time wheel is a request.
+# The app sends a request for each step of a control, so consecutive changes share one entry.
 HISTORY_MERGE_INTERVAL = timedelta(minutes=10)
 
 
@@ -32,7 +32,7 @@ def select_device(group: Group) -> Select[SeniorDevice]:
 
 
 async def has_current_report(unit_of_work: UnitOfWork, group: Group) -> bool:
-    """The last report of a device that was unpaired or replaced is out of date."""
+    """Return whether the stored report is from the group's current device."""
     if group.senior_user_id is None or group.is_awaiting_device:
         return False
     senior = await unit_of_work.session.get_one(User, group.senior_user_id)

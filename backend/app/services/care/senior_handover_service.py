@@ -16,24 +16,24 @@ from app.services.care.senior_device_service import select_device
 from app.services.revision_service import announce_membership_change
 from app.unit_of_work import UnitOfWork
 
-# These end with the user who made them: see departure_service.
+# These are not transferred, because departure_service revokes them.
 ACCESS_GRANT_MODELS = (Invite, UploadLink)
 
 
-async def hand_over_senior(unit_of_work: UnitOfWork, group: Group, successor: User) -> None:
+async def transfer_senior_data(unit_of_work: UnitOfWork, group: Group, successor: User) -> None:
     """Call it before the current senior of group, if any, leaves and successor joins."""
-    await _hand_over_device(unit_of_work, group, successor)
+    await _transfer_device(unit_of_work, group, successor)
     if group.senior_user_id is not None:
-        await _hand_over_rows(unit_of_work, group.id, group.senior_user_id, successor.id)
+        await _transfer_rows(unit_of_work, group.id, group.senior_user_id, successor.id)
     announce_membership_change(unit_of_work, group.id)
 
 
-async def _hand_over_device(unit_of_work: UnitOfWork, group: Group, successor: User) -> None:
+async def _transfer_device(unit_of_work: UnitOfWork, group: Group, successor: User) -> None:
     session = unit_of_work.session
-    # The row of an earlier time as this group's senior.
+    # successor has a stale row if it was this group's senior before.
     await session.execute(delete(SeniorDevice).filter_by(group_id=group.id, user_id=successor.id))
     if device := await session.scalar(select_device(group).with_for_update()):
-        # A setting that nobody chose must not reset one that the new device's setup chose.
+        # Defaults are excluded, so that they do not overwrite the values of the new device's setup.
         settings = SettingValues.model_validate(device.target_settings)
         device.pending_settings = settings.model_dump(exclude_defaults=True)
     else:
@@ -44,7 +44,7 @@ async def _hand_over_device(unit_of_work: UnitOfWork, group: Group, successor: U
         )
 
 
-async def _hand_over_rows(
+async def _transfer_rows(
     unit_of_work: UnitOfWork, group_id: UUID, previous_id: UUID, successor_id: UUID
 ) -> None:
     """Reassign every row of the group that names previous_id."""

@@ -46,7 +46,7 @@ TODAY_SOURCES = (*FOLLOW_UP_SOURCES, *ROUTINE_SOURCES, list_story_view_items, li
 HISTORY_SOURCES = (*TODAY_SOURCES, list_notification_items)
 
 MAX_TODAY_ITEM_COUNT = 50
-# A cursor has no sign, so it counts from the earliest time that Python can represent.
+# A cursor is unsigned, so it counts from the earliest time that Python can represent.
 CURSOR_EPOCH = datetime.min.replace(tzinfo=UTC)
 
 
@@ -71,13 +71,13 @@ async def get_today(unit_of_work: UnitOfWork, member: Member) -> TodayRead:
         MAX_TODAY_ITEM_COUNT, since=datetime.combine(today, time.min, time_zone)
     )
     device_health = await _fetch_device_health(unit_of_work, member.group)
-    has_device_trouble = device_health not in (None, DeviceHealth.NORMAL)
+    has_device_alert = device_health not in (None, DeviceHealth.NORMAL)
     return TodayRead(
         last_touch_at=await _fetch_last_touch_time(unit_of_work, member.group),
         device_health=device_health,
         open_items=open_items,
         items=await _list_items(unit_of_work, member, TODAY_SOURCES, today_filter, follow_ups),
-        attention_count=len(open_items) + has_device_trouble,
+        attention_count=len(open_items) + has_device_alert,
     )
 
 
@@ -99,7 +99,7 @@ async def _list_items(
 
 
 def _select_shown_ids(follow_ups: list[FollowUp]) -> list[UUID]:
-    """Of the call requests, and of the missed calls, the newest stands for the others."""
+    """Return the item ids of follow_ups, with only the newest of each of CALL_BACK_KINDS."""
     shown_ids = []
     shown_kinds: set[ActivityKind] = set()
     for follow_up in follow_ups:
@@ -118,7 +118,10 @@ async def _fetch_device_health(unit_of_work: UnitOfWork, group: Group) -> Device
 
 
 async def _fetch_last_touch_time(unit_of_work: UnitOfWork, group: Group) -> datetime | None:
-    """A play or an answer counts too: a 1.1.0 device reports no touch, nor does a spoken one."""
+    """Return the time of the senior's latest reported touch, reply, play or routine completion.
+
+    Neither a 1.1.0 device nor a spoken answer reports a touch.
+    """
     if group.senior_user_id is None:
         return None
     reported_time = select_device(group).with_only_columns(SeniorDevice.last_touch_at)

@@ -1,4 +1,4 @@
-"""The tables that hold activity items. Each function lists one table's, as a member sees them."""
+"""The sources of activity items. Each list function reads one table for one member."""
 
 from collections.abc import Awaitable, Callable, Collection
 from dataclasses import dataclass
@@ -54,7 +54,7 @@ async def list_reply_items(
     unit_of_work: UnitOfWork, member: Member, item_filter: ActivityFilter
 ) -> list[ActivityItemRead]:
     """Every member sees a reply, but only its sender and recipients get its recording."""
-    can_listen = or_(
+    can_read_recording = or_(
         Reply.recipient_id.is_(None),
         Reply.recipient_id == member.user.id,
         Reply.sender_id == member.user.id,
@@ -64,7 +64,7 @@ async def list_reply_items(
         .where(Reply.sender_id == member.group.senior_user_id, ~Reply.is_superseded)
         .add_columns(Note.text, MediaItem)
         .outerjoin(Note, (Note.id == Reply.note_id) & Note.deleted_at.is_(None))
-        .outerjoin(MediaItem, (MediaItem.id == Reply.recording_id) & can_listen)
+        .outerjoin(MediaItem, (MediaItem.id == Reply.recording_id) & can_read_recording)
     )
     rows = await unit_of_work.session.execute(item_filter.apply(query, Reply.created_at))
     return [
@@ -105,6 +105,8 @@ async def list_call_items(
     unit_of_work: UnitOfWork, member: Member, item_filter: ActivityFilter
 ) -> list[ActivityItemRead]:
     senior_id = member.group.senior_user_id
+    if senior_id is None:
+        return []
     query = select_resources(Call, member.group.id).where(
         or_(Call.caller_id == senior_id, Call.callee_id == senior_id), Call.ended_at.is_not(None)
     )
@@ -113,7 +115,7 @@ async def list_call_items(
             id=call.id,
             kind=ActivityKind.CALL,
             occurred_at=call.started_at,
-            member_id=call.callee_id if call.caller_id == senior_id else call.caller_id,
+            member_id=call.get_peer_id(senior_id),
             story_id=call.story_id,
             call=call,
         )

@@ -1,9 +1,9 @@
-"""What becomes of notes, replies and receipts when a member departs or is deleted."""
+"""Erases notes, replies and receipts when a member leaves the group or is deleted."""
 
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, delete, literal, update
+from sqlalchemy import ColumnElement, delete, update
 
 from app.clock import get_current_time
 from app.models.exchange.follow_up import FollowUp
@@ -14,12 +14,13 @@ from app.models.exchange.story_view import StoryView
 from app.models.media.media_item import MediaItem
 from app.services.media.cleanup_service import IS_REFERENCED
 from app.services.media.media_service import delete_media_items
+from app.services.query_conditions import build_any_condition
 from app.services.resource_service import select_resources
 from app.unit_of_work import UnitOfWork
 
 
 async def end_member_exchange(unit_of_work: UnitOfWork, group_id: UUID, user_id: UUID) -> None:
-    """Erase the notes of a departing member, and the state that describes that member."""
+    """Erase the notes, follow-ups, story receipts and story views of user_id in the group."""
     session = unit_of_work.session
     note_query = select_resources(Note, group_id).filter_by(author_id=user_id)
     recording_ids = (await session.scalars(note_query.with_only_columns(Note.recording_id))).all()
@@ -46,6 +47,6 @@ async def erase_replies(unit_of_work: UnitOfWork, condition: ColumnElement[bool]
 
 
 async def _erase_recordings(unit_of_work: UnitOfWork, recording_ids: Sequence[UUID | None]) -> None:
-    """A recording that a story, or another note or reply, also uses stays."""
-    is_listed = MediaItem.id == any_(literal(list(filter(None, recording_ids)), ARRAY(Uuid)))
+    """Delete each of recording_ids that no story, note or reply still references."""
+    is_listed = build_any_condition(MediaItem.id, filter(None, recording_ids))
     await delete_media_items(unit_of_work, is_listed & ~IS_REFERENCED)

@@ -14,7 +14,7 @@ from app.services.limits.row_limit_service import add_row
 from app.services.resource_service import select_resources
 from app.unit_of_work import UnitOfWork
 
-# One conversation settles every earlier item of these kinds.
+# An answered call closes every earlier follow-up of these kinds.
 CALL_BACK_KINDS = (ActivityKind.CALL_REQUEST, ActivityKind.CALL)
 MAX_OPEN_ITEM_COUNT = 100
 
@@ -44,12 +44,12 @@ async def close_follow_up(unit_of_work: UnitOfWork, member: Member, item_id: UUI
 
 
 async def record_ended_call(unit_of_work: UnitOfWork, call: Call, ended_at: datetime) -> None:
-    """A missed call from the senior opens a follow-up. A conversation closes the earlier ones."""
+    """A missed call from the senior opens a follow-up. An answered call closes earlier ones."""
     senior_id = (await unit_of_work.session.get_one(Group, call.group_id)).senior_user_id
     if senior_id is None or not call.has_user(senior_id):
         return
     unit_of_work.emit_resource_changed(call.group_id, *ACTIVITY_RESOURCE_NAMES)
-    relative_id = call.callee_id if call.caller_id == senior_id else call.caller_id
+    relative_id = call.get_peer_id(senior_id)
     if call.answered_at is not None:
         condition = _build_call_back_condition(ended_at)
         await _delete_follow_ups(unit_of_work, call.group_id, relative_id, condition)

@@ -29,7 +29,7 @@ CONTENT_FIELD_NAMES = ("text", "recording_id")
 async def put_note(
     unit_of_work: UnitOfWork, member: Member, write: ResourceWrite[NoteWrite]
 ) -> None:
-    """A note that has already expired is accepted too: its sender can have been offline."""
+    """Create or update a note. A past expiresAt is accepted, because the write can be queued."""
     group_id = member.group.id
     await lock_group_media(unit_of_work, group_id)
     note = await lock_resource(unit_of_work, Note, group_id, write.resource_id)

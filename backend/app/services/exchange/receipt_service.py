@@ -24,7 +24,7 @@ from app.unit_of_work import UnitOfWork
 async def list_story_receipts(
     unit_of_work: UnitOfWork, group_id: UUID, story_id: UUID | None
 ) -> list[StoryReceiptRead]:
-    """A deleted story keeps its receipt."""
+    """List the receipts of the group, those of deleted stories included."""
     query = select_resources(StoryReceipt, group_id).order_by(StoryReceipt.id)
     if story_id is not None:
         query = query.filter_by(id=story_id)
@@ -56,7 +56,7 @@ async def record_delivery(unit_of_work: UnitOfWork, senior: Member, body: Delive
 
 
 async def reset_deliveries(unit_of_work: UnitOfWork, group_id: UUID) -> None:
-    """Downloads end with an unpaired or replaced device. What the senior has seen stays seen."""
+    """Mark unseen stories and notes as undelivered, after a device is unpaired or replaced."""
     story_ids = await unit_of_work.session.scalars(
         delete(StoryReceipt).filter_by(group_id=group_id, seen_at=None).returning(StoryReceipt.id)
     )
@@ -125,7 +125,5 @@ async def _lock_receipts(unit_of_work: UnitOfWork, group_id: UUID) -> None:
 def _emit_changed_rows(
     unit_of_work: UnitOfWork, group_id: UUID, resource_name: str, row_ids: Sequence[UUID]
 ) -> None:
-    if len(row_ids) == 1:
-        unit_of_work.emit_row_changed(group_id, resource_name, row_ids[0])
-    elif row_ids:
-        unit_of_work.emit_resource_changed(group_id, resource_name)
+    for row_id in row_ids:
+        unit_of_work.emit_row_changed(group_id, resource_name, row_id)

@@ -1,4 +1,4 @@
-"""Stores the senior's replies, and tells the family members that they address."""
+"""Stores the senior's replies, and notifies their recipients."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -33,7 +33,7 @@ from app.unit_of_work import UnitOfWork
 
 CALL_REQUEST_INTERVAL = timedelta(hours=1)
 # The e-mail of an older call request says that it was delayed.
-MAX_UNMENTIONED_DELAY = timedelta(minutes=10)
+DELAYED_REQUEST_THRESHOLD = timedelta(minutes=10)
 
 VOICE_TITLES = {Language.EN: "{name} answered you", Language.FR: "{name} vous a répondu"}
 VOICE_BODIES = {Language.EN: "Voice message", Language.FR: "Message vocal"}
@@ -134,7 +134,7 @@ async def _supersede_previous_request(unit_of_work: UnitOfWork, reply: Reply) ->
 async def _deliver_call_request(
     unit_of_work: UnitOfWork, reply: Reply, senior: User, recipient: User
 ) -> None:
-    if await _has_talked_since(unit_of_work, reply, recipient):
+    if await _has_answered_call_since(unit_of_work, reply, recipient):
         return
     await _open_follow_up(unit_of_work, reply, recipient)
     now = get_current_time()
@@ -147,7 +147,7 @@ async def _deliver_call_request(
     )
     if await unit_of_work.session.scalar(select(recent_notification)):
         return
-    is_delayed = now - reply.created_at > MAX_UNMENTIONED_DELAY
+    is_delayed = now - reply.created_at > DELAYED_REQUEST_THRESHOLD
     variables = {"name": senior.display_name, "is_delayed": is_delayed}
     content = render_email("call_request", recipient.language, variables)
     body = CALL_REQUEST_BODIES[recipient.language]
@@ -156,16 +156,16 @@ async def _deliver_call_request(
         enqueue_email(unit_of_work, reply.group_id, recipient.email, content)
 
 
-async def _has_talked_since(unit_of_work: UnitOfWork, reply: Reply, recipient: User) -> bool:
-    """A request that waited in the outbox can arrive after the call that settled it."""
+async def _has_answered_call_since(unit_of_work: UnitOfWork, reply: Reply, recipient: User) -> bool:
+    """A call request that was queued offline can arrive after its call was answered."""
     user_ids = (reply.sender_id, recipient.id)
-    conversation = exists().where(
+    answered_call = exists().where(
         Call.group_id == reply.group_id,
         Call.caller_id.in_(user_ids),
         Call.callee_id.in_(user_ids),
         Call.answered_at > reply.created_at,
     )
-    return bool(await unit_of_work.session.scalar(select(conversation)))
+    return bool(await unit_of_work.session.scalar(select(answered_call)))
 
 
 async def _open_follow_up(unit_of_work: UnitOfWork, reply: Reply, recipient: User) -> None:

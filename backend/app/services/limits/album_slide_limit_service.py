@@ -1,4 +1,4 @@
-"""Whole-album stories show their album's items without a StorySlide row for each."""
+"""Limits the slides of whole-album stories, which have no StorySlide rows to count."""
 
 from uuid import UUID
 
@@ -16,7 +16,7 @@ MAX_ALBUM_SLIDE_COUNT = 250_000
 async def require_album_slides_within_limit(
     unit_of_work: UnitOfWork, group_id: UUID, limit_factor: int = 1
 ) -> None:
-    """Call it after adding such a story or an item of its album, under lock_group_media."""
+    """Call it after adding a whole-album story or an item of its album, under lock_group_media."""
     item_count = (
         select(func.count())
         .where(MediaItem.album_id == Album.id, MediaItem.deleted_at.is_(None))

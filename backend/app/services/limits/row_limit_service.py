@@ -33,7 +33,7 @@ from app.unit_of_work import UnitOfWork
 # A deleted row stays as a tombstone, so a table also refuses new rows after this many deletions.
 MAX_DELETION_COUNT = 50_000
 DELETION_WINDOW = timedelta(days=365)
-# A group that is past max_text_byte_size can still correct its rows. Counted in started kilobytes.
+# The kilobytes, rounded up per write, that edits can add once a group is past max_text_byte_size.
 GROWTH_PAST_LIMIT = RateLimit("text-growth-past-limit", "50/day")
 
 
@@ -66,9 +66,9 @@ async def require_capacity(
     added_row_count: int,
     added_byte_size: int = 0,
 ) -> None:
-    """Raise 422 unless the group can grow by that much. Call it before the write.
+    """Raise 422 unless added_row_count and added_byte_size fit. Call it before the write.
 
-    A write that adds nothing always passes. The lock holds parallel writes until the commit.
+    A write that adds nothing always passes. The lock blocks parallel writes until the commit.
     """
     limit = model.row_limit
     if not isinstance(limit, RowLimit) or (added_row_count <= 0 and added_byte_size <= 0):
@@ -87,7 +87,7 @@ async def require_capacity(
     if max_byte_size is None or byte_size <= max_byte_size or added_byte_size <= 0:
         return
     kilobyte_count = math.ceil(added_byte_size / 1000)
-    if added_row_count > 0 or not await GROWTH_PAST_LIMIT.try_attempts(
+    if added_row_count > 0 or not await GROWTH_PAST_LIMIT.try_count_attempts(
         unit_of_work, group_id, kilobyte_count
     ):
         raise LimitExceededError("text_limit_exceeded", table_name, byte_size, max_byte_size)

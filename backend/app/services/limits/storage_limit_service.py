@@ -11,7 +11,7 @@ from app.models.media.media_item import MediaItem
 from app.models.user import User
 from app.unit_of_work import UnitOfWork
 
-# An address passes from one household to another, so later sign-ups start a new pool.
+# IP addresses are reassigned, so a sign-up after this duration starts a new pool.
 POOL_OPEN_DURATION = timedelta(days=7)
 
 
@@ -28,14 +28,16 @@ async def assign_storage_pool(unit_of_work: UnitOfWork, client_address: str) -> 
 async def require_storage(unit_of_work: UnitOfWork, group_id: UUID, added_byte_size: int) -> None:
     """Raise 413 unless added_byte_size fits in the group's quota and in its pool's."""
     await require_group_storage(unit_of_work, group_id, added_byte_size)
-    free_groups = select(Group.id).join(User, User.id == Group.owner_id).where(~HAS_ACTIVE_PLAN)
+    groups_without_plan = (
+        select(Group.id).join(User, User.id == Group.owner_id).where(~HAS_ACTIVE_PLAN)
+    )
     pool_id = await unit_of_work.session.scalar(
-        free_groups.with_only_columns(User.storage_pool_id).where(Group.id == group_id)
+        groups_without_plan.with_only_columns(User.storage_pool_id).where(Group.id == group_id)
     )
     if pool_id is None:
         return
     # No lock, so that groups never wait for each other. Parallel uploads can each pass the limit.
-    is_in_pool = MediaItem.group_id.in_(free_groups.where(User.storage_pool_id == pool_id))
+    is_in_pool = MediaItem.group_id.in_(groups_without_plan.where(User.storage_pool_id == pool_id))
     byte_size = await _sum_stored_bytes(unit_of_work, is_in_pool) + added_byte_size
     settings = unit_of_work.settings
     limit = max(settings.client_storage_limit_bytes, settings.group_storage_limit_bytes)

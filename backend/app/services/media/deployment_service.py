@@ -86,7 +86,7 @@ async def _adopt_if_safe(unit_of_work: UnitOfWork) -> UUID:
     sample_query = LIVE_KEY_QUERY.order_by(MediaItem.storage_key).limit(MAX_SAMPLED_KEY_COUNT)
     keys = (await unit_of_work.session.scalars(sample_query)).all()
     if keys:
-        # Release 1.1.0 wrote uploads to a bare mount point, so a few matches prove nothing.
+        # Release 1.1.0 could write uploads to an empty mount point, so most keys must match.
         found_count = len(await asyncio.to_thread(storage.list_directories, settings, keys))
         if found_count <= len(keys) / 2:
             raise MediaUnavailableError(
@@ -106,7 +106,7 @@ async def _adopt_if_safe(unit_of_work: UnitOfWork) -> UUID:
 
 
 async def _store_id(unit_of_work: UnitOfWork, deployment_id: UUID) -> None:
-    """The marker comes first, because a database that has an id never adopts by itself."""
+    """Write the marker before the row, because a database with an id never adopts again."""
     try:
         await asyncio.to_thread(storage.write_marker, unit_of_work.settings, deployment_id)
     except OSError as error:

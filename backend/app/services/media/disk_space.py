@@ -1,4 +1,4 @@
-"""Stops uploads while the media disk still has room for conversions and for its other users."""
+"""Refuses uploads that would use the disk space reserved for conversions and other programs."""
 
 import asyncio
 import shutil

@@ -4,7 +4,7 @@ import asyncio
 from collections.abc import Sequence
 from functools import partial
 
-from sqlalchemy import ARRAY, Text, any_, delete, func, literal, select
+from sqlalchemy import ARRAY, Text, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from app.models.media.media_item import MediaItem
@@ -12,6 +12,7 @@ from app.models.media.pending_erasure import PendingErasure
 from app.runtime import Runtime
 from app.services.media import storage
 from app.services.media.deployment_service import check_media_directory
+from app.services.query_conditions import build_any_condition
 from app.unit_of_work import UnitOfWork, open_unit_of_work
 
 
@@ -23,22 +24,22 @@ async def erase_after_commit(unit_of_work: UnitOfWork, storage_keys: Sequence[st
 
 
 async def enqueue_erasure(unit_of_work: UnitOfWork, storage_keys: Sequence[str]) -> None:
-    """For a whole group's files, whose erasure can outlast a request."""
+    """Erase in a Celery task, for a whole group's files, which can take longer than a request."""
     await _record_erasures(unit_of_work, storage_keys)
     unit_of_work.enqueue_task(delete_group_files, storage_keys=storage_keys)
 
 
 async def delete_group_files(unit_of_work: UnitOfWork, storage_keys: list[str]) -> None:
-    """Redis keeps this task across the restore of a backup, which can have the items again."""
+    """Erase the files of storage_keys, except those whose rows a restored backup has again."""
     restored_key_query = select(MediaItem.storage_key).where(
-        MediaItem.storage_key == any_(literal(storage_keys, ARRAY(Text)))
+        build_any_condition(MediaItem.storage_key, storage_keys)
     )
     restored_keys = set(await unit_of_work.session.scalars(restored_key_query))
     await _erase_files(unit_of_work, [key for key in storage_keys if key not in restored_keys])
 
 
 async def erase_deleted_files(unit_of_work: UnitOfWork) -> None:
-    """Erase what a lost task, a killed process or an unavailable disk has left."""
+    """Retry every PendingErasure, after a lost task, a killed process or an unavailable disk."""
     if keys := (await unit_of_work.session.scalars(select(PendingErasure.storage_key))).all():
         await _erase_files(unit_of_work, keys)
 
@@ -63,7 +64,5 @@ async def _erase_files(unit_of_work: UnitOfWork, storage_keys: Sequence[str]) ->
     remaining_keys = {path.name for path in await asyncio.to_thread(list_directories)}
     erased_keys = [key for key in storage_keys if key not in remaining_keys]
     await unit_of_work.session.execute(
-        delete(PendingErasure).where(
-            PendingErasure.storage_key == any_(literal(erased_keys, ARRAY(Text)))
-        )
+        delete(PendingErasure).where(build_any_condition(PendingErasure.storage_key, erased_keys))
     )

@@ -7,7 +7,7 @@ MAX_RECORDING_BYTE_SIZE = 64 * 1024**2
 
 MAX_PHOTO_PIXEL_COUNT = 250_000_000
 MAX_VIDEO_PIXEL_COUNT = 8192 * 4320
-# For all of a process's pipelines together. It leaves 100 MB of 1.5 GB to the requests themselves.
+# The memory of all pipelines of one process. It leaves 100 MB of 1.5 GB for request handling.
 MAX_PIPELINE_BYTE_COUNT = 1_400_000_000
 
 MAX_VIDEO_DURATION_MS = 10 * 60 * 1000

@@ -1,6 +1,6 @@
-"""The trash holds directories that no row explains.
+"""The trash holds item directories that have no MediaItem row.
 
-A killed upload leaves one, but so does every upload that a restored backup does not know.
+A killed upload leaves one. So does each upload that is newer than a restored database backup.
 """
 
 import asyncio
@@ -9,7 +9,7 @@ from contextlib import suppress
 from datetime import timedelta
 from pathlib import Path
 
-from sqlalchemy import ARRAY, Text, any_, literal, select
+from sqlalchemy import select
 
 from app.clock import get_current_time
 from app.config import Settings
@@ -18,6 +18,7 @@ from app.models.media.media_item import MediaItem
 from app.services.media import storage
 from app.services.media.deployment_service import check_media_directory, require_media_directory
 from app.services.media.erasure_service import erase_deleted_files
+from app.services.query_conditions import build_any_condition
 from app.unit_of_work import UnitOfWork
 
 logger = logging.getLogger(__name__)
@@ -52,7 +53,9 @@ async def restore_trash(unit_of_work: UnitOfWork) -> int:
 
 async def _sweep_items(unit_of_work: UnitOfWork, prefix_directory: Path) -> None:
     trash_directory = storage.get_trash_directory(unit_of_work.settings)
-    directories = await asyncio.to_thread(_list_older_than, prefix_directory, ORPHAN_GRACE_PERIOD)
+    directories = await asyncio.to_thread(
+        _list_directories_older_than, prefix_directory, ORPHAN_GRACE_PERIOD
+    )
     is_deleted_by_key = await _fetch_deletion_states(unit_of_work, directories)
     for directory in directories:
         if directory.name not in is_deleted_by_key:
@@ -77,7 +80,9 @@ async def _sweep_trash(unit_of_work: UnitOfWork) -> None:
         else:
             await _restore_directory(unit_of_work.settings, trash_directory / key)
             logger.warning("restored %s from the trash, because its media item is back", key)
-    for directory in await asyncio.to_thread(_list_older_than, trash_directory, TRASH_RETENTION):
+    for directory in await asyncio.to_thread(
+        _list_directories_older_than, trash_directory, TRASH_RETENTION
+    ):
         await storage.delete_directories([directory])
         logger.warning("erased %s after %d days in the trash", directory, TRASH_RETENTION.days)
 
@@ -91,7 +96,7 @@ async def _fetch_deletion_states(unit_of_work: UnitOfWork, paths: list[Path]) ->
     """Map the storage key of each of paths that has a row to whether that row is a tombstone."""
     rows = await unit_of_work.session.execute(
         select(MediaItem.storage_key, MediaItem.deleted_at).where(
-            MediaItem.storage_key == any_(literal([path.name for path in paths], ARRAY(Text)))
+            build_any_condition(MediaItem.storage_key, [path.name for path in paths])
         )
     )
     return {key: deleted_at is not None for key, deleted_at in rows}
@@ -101,7 +106,7 @@ def _list_trash(settings: Settings) -> list[Path]:
     return list(storage.get_trash_directory(settings).glob("*/"))
 
 
-def _list_older_than(parent_directory: Path, age: timedelta) -> list[Path]:
+def _list_directories_older_than(parent_directory: Path, age: timedelta) -> list[Path]:
     cutoff = get_current_time() - age
     directories = []
     for path in parent_directory.glob("*/"):

@@ -32,7 +32,7 @@ logger = logging.getLogger(__name__)
 
 MAX_CONVERSION_ATTEMPT_COUNT = 3
 MIN_REQUEUE_AGE = timedelta(minutes=1)
-# What a 1080p video takes. Below it, a failure is put down to memory and not to the file.
+# The memory of a 1080p conversion. With less available, a failure raises OutOfMemoryError.
 CONVERSION_COST = PipelineCost(500_000_000)
 
 CHANGED_RESOURCE_NAMES = (*MediaItem.resource_names, *Story.resource_names)
@@ -59,8 +59,8 @@ async def requeue_unconverted_videos(unit_of_work: UnitOfWork) -> None:
         unit_of_work.enqueue_task(convert_uploaded_video, media_id=media_id)
 
 
-async def refund_conversion_attempt(unit_of_work: UnitOfWork, media_id: str) -> None:
-    """The worker was told to stop, so the video is not at fault if its conversion is cut short."""
+async def decrement_attempt_count(unit_of_work: UnitOfWork, media_id: str) -> None:
+    """Run at worker shutdown, so that an interrupted conversion does not count as an attempt."""
     await unit_of_work.session.execute(
         update(MediaItem)
         .where(MediaItem.id == UUID(media_id), MediaItem.conversion_attempt_count > 0)

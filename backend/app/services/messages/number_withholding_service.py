@@ -1,4 +1,4 @@
-"""Keeps a freed number from other groups, because people go on sending texts to it."""
+"""Keeps a freed number from other groups, because senders keep using it."""
 
 from datetime import timedelta
 from uuid import UUID

@@ -1,4 +1,4 @@
-"""What the operator can do to an account."""
+"""The account operations of the operator's CLI."""
 
 from collections.abc import Sequence
 from typing import NamedTuple
@@ -88,7 +88,7 @@ async def delete_account(
 
 
 async def _build_identity(unit_of_work: UnitOfWork, account: str | UUID) -> Identity:
-    """The operator acts on no device, so the session id names no session."""
+    """Return an Identity with a random session id, because the operator has no session."""
     user = await get_user(unit_of_work, account)
     group = await unit_of_work.session.get(Group, user.group_id) if user.group_id else None
     return Identity(user, group, uuid4())

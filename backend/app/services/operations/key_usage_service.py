@@ -1,4 +1,4 @@
-"""What still depends on PREVIOUS_SECRET_KEY during a rotation."""
+"""Finds the sessions and upload links that depend on PREVIOUS_SECRET_KEY during a rotation."""
 
 from datetime import datetime
 from typing import NamedTuple
@@ -31,7 +31,7 @@ class KeyUsage(NamedTuple):
 
 
 async def find_key_usage(unit_of_work: UnitOfWork, key: str) -> KeyUsage:
-    """A row from 1.1.0 names no key, so it counts too."""
+    """Find what key signed. A row from 1.1.0 has no key id, and is included."""
     session, now, key_id = unit_of_work.session, get_current_time(), compute_key_id(key)
     session_query = (
         select(User.id)

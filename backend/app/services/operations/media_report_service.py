@@ -6,7 +6,7 @@ from pathlib import Path
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, Text, any_, func, literal, select
+from sqlalchemy import BigInteger, func, select
 
 from app.config import Settings
 from app.models.group import Group
@@ -16,6 +16,7 @@ from app.services.media import storage
 from app.services.media.deployment_service import require_media_directory
 from app.services.media.pipelines.renditions import ORIGINAL_FILE_NAME
 from app.services.media.signed_url_service import FILE_NAMES_BY_KIND
+from app.services.query_conditions import build_any_condition
 from app.unit_of_work import UnitOfWork
 
 BATCH_SIZE = 2000
@@ -62,7 +63,7 @@ async def check_media(unit_of_work: UnitOfWork) -> MediaCheck:
         item_count += len(items)
         faults += await asyncio.to_thread(_find_faults, unit_of_work.settings, items)
     # A member can delete an item while the check runs.
-    live_keys = await _select_live_keys(unit_of_work, [fault.directory for fault in faults])
+    live_keys = await _fetch_live_keys(unit_of_work, [fault.directory for fault in faults])
     faults = [fault for fault in faults if fault.directory.name in live_keys]
     return MediaCheck(item_count, faults, await _list_orphaned_directories(unit_of_work))
 
@@ -90,12 +91,12 @@ async def _list_orphaned_directories(unit_of_work: UnitOfWork) -> list[Path]:
     orphaned_directories = []
     for prefix_directory in await asyncio.to_thread(sorted, items_directory.glob("??/")):
         directories: list[Path] = await asyncio.to_thread(list, prefix_directory.glob("*/"))
-        live_keys = await _select_live_keys(unit_of_work, directories)
+        live_keys = await _fetch_live_keys(unit_of_work, directories)
         orphaned_directories += [path for path in directories if path.name not in live_keys]
     return orphaned_directories
 
 
-async def _select_live_keys(unit_of_work: UnitOfWork, directories: list[Path]) -> set[str]:
-    keys = literal([directory.name for directory in directories], ARRAY(Text))
-    query = select(MediaItem.storage_key).where(IS_LIVE, MediaItem.storage_key == any_(keys))
+async def _fetch_live_keys(unit_of_work: UnitOfWork, directories: list[Path]) -> set[str]:
+    has_key = build_any_condition(MediaItem.storage_key, [path.name for path in directories])
+    query = select(MediaItem.storage_key).where(IS_LIVE, has_key)
     return set(await unit_of_work.session.scalars(query))

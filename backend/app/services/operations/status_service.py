@@ -1,4 +1,4 @@
-"""The checks of the status command. Each returns what it found, or raises CheckFailedError."""
+"""The checks of the status command. Each returns a summary, or raises CheckFailedError."""
 
 import asyncio
 import json
@@ -30,7 +30,7 @@ CHECK_TIMEOUT_SEC = 20
 WORKER_REPLY_TIMEOUT_SEC = 2
 MAX_QUEUE_AGES = {DEFAULT_QUEUE_NAME: timedelta(minutes=5), VIDEO_QUEUE_NAME: timedelta(hours=1)}
 MAX_PENDING_EMAIL_AGE = timedelta(minutes=30)
-# The check fails before uploads stop, which they do at the reserve itself.
+# check_disk fails below this multiple of the reserve, before uploads are refused.
 DISK_RESERVE_FACTOR = 2
 
 
@@ -41,12 +41,12 @@ class CheckFailedError(Exception):
 class CheckResult(NamedTuple):
     name: str
     has_passed: bool
-    finding: str
+    summary: str
 
 
 async def check_database(unit_of_work: UnitOfWork) -> str:
     revision = await require_schema(unit_of_work)
-    return _require(
+    return _require_condition(
         revision == CODE_REVISION, f"revision {revision}; this code has {CODE_REVISION}"
     )
 
@@ -57,11 +57,11 @@ async def check_redis(unit_of_work: UnitOfWork) -> str:
 
 
 async def check_workers(unit_of_work: UnitOfWork) -> str:
-    # Celery would try to connect without end.
+    # Fail early, because Celery would retry its connection indefinitely.
     await unit_of_work.redis.ping()
     queue_names = await asyncio.to_thread(_fetch_consumed_queues, unit_of_work.runtime.celery)
-    if idle_names := [name for name in QUEUE_NAMES if name not in queue_names]:
-        raise CheckFailedError(f"no worker consumes {' or '.join(idle_names)}")
+    if unconsumed_names := [name for name in QUEUE_NAMES if name not in queue_names]:
+        raise CheckFailedError(f"no worker consumes {' or '.join(unconsumed_names)}")
     return f"consume {' and '.join(QUEUE_NAMES)}"
 
 
@@ -73,16 +73,16 @@ async def check_beat(unit_of_work: UnitOfWork) -> str:
 
 
 async def check_queues(unit_of_work: UnitOfWork) -> str:
-    findings, is_timely = [], True
+    summaries, is_within_max_age = [], True
     for queue_name, max_age in MAX_QUEUE_AGES.items():
         key = build_broker_key(unit_of_work.runtime.celery, queue_name)
         oldest_message = await unit_of_work.redis.lindex(key, -1)
         headers = json.loads(oldest_message)["headers"] if oldest_message else {}
         age_sec = time.time() - headers.get(ENQUEUE_TIME_HEADER, time.time())
         task_count = await unit_of_work.redis.llen(key)
-        findings.append(f"{queue_name}: {task_count} waiting, for up to {max(age_sec, 0):.0f} s")
-        is_timely &= age_sec <= max_age.total_seconds()
-    return _require(is_timely, "; ".join(findings))
+        summaries.append(f"{queue_name}: {task_count} waiting, for up to {max(age_sec, 0):.0f} s")
+        is_within_max_age &= age_sec <= max_age.total_seconds()
+    return _require_condition(is_within_max_age, "; ".join(summaries))
 
 
 async def check_smtp(unit_of_work: UnitOfWork) -> str:
@@ -94,14 +94,14 @@ async def check_pending_emails(unit_of_work: UnitOfWork) -> str:
     """A server that accepts a connection can still refuse MAIL_FROM."""
     is_overdue = PendingEmail.created_at < get_current_time() - MAX_PENDING_EMAIL_AGE
     email_count = await unit_of_work.session.scalar(select(func.count()).where(is_overdue))
-    return _require(
+    return _require_condition(
         not email_count, f"{email_count} unsent for over {MAX_PENDING_EMAIL_AGE.seconds} s"
     )
 
 
 async def check_disk(unit_of_work: UnitOfWork) -> str:
     free_byte_size, reserve_byte_size = await measure_disk_space(unit_of_work.settings)
-    return _require(
+    return _require_condition(
         free_byte_size >= reserve_byte_size * DISK_RESERVE_FACTOR,
         f"{free_byte_size / 1024**3:.1f} GiB free; "
         f"uploads stop at {reserve_byte_size / 1024**3:.1f} GiB",
@@ -144,10 +144,10 @@ async def run_check(runtime: Runtime, name: str) -> CheckResult:
         return CheckResult(name, False, describe_error(error))
 
 
-def _require(condition: bool, finding: str) -> str:
+def _require_condition(condition: bool, summary: str) -> str:
     if not condition:
-        raise CheckFailedError(finding)
-    return finding
+        raise CheckFailedError(summary)
+    return summary
 
 
 def _fetch_consumed_queues(celery: Celery) -> set[str]:
@@ -155,7 +155,7 @@ def _fetch_consumed_queues(celery: Celery) -> set[str]:
     queues_by_worker = inspector.active_queues() or {}
     queue_names = {queue["name"] for queues in queues_by_worker.values() for queue in queues}
     if queues_by_worker and VIDEO_QUEUE_NAME not in queue_names:
-        # VideoConsumerLimit leaves the queue while its worker is full of videos.
+        # VideoConsumerLimit stops consuming the queue while its worker has no free video slot.
         tasks_by_worker = inspector.active() or {}
         if any(
             task["name"] == VIDEO_TASK_NAME for tasks in tasks_by_worker.values() for task in tasks

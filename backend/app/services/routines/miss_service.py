@@ -28,7 +28,7 @@ async def enqueue_routine_miss_reports(unit_of_work: UnitOfWork) -> None:
     session = unit_of_work.session
     # A date in any time zone is at most one day before the UTC date.
     first_date = (get_current_time() - MAX_REPORT_DELAY).date() - timedelta(days=1)
-    settled_rows = await session.execute(
+    recorded_rows = await session.execute(
         union(
             select(RoutineMiss.routine_id, RoutineMiss.date).where(RoutineMiss.date >= first_date),
             select(RoutineCompletion.routine_id, RoutineCompletion.date).where(
@@ -36,10 +36,10 @@ async def enqueue_routine_miss_reports(unit_of_work: UnitOfWork) -> None:
             ),
         )
     )
-    settled_occurrences = set(map(tuple, settled_rows))
+    recorded_occurrences = set(map(tuple, recorded_rows))
     for routine, group in await session.execute(_select_prompted_routines()):
         for due_date, _ in _list_overdue_occurrences(routine, group):
-            if (routine.id, due_date) not in settled_occurrences:
+            if (routine.id, due_date) not in recorded_occurrences:
                 unit_of_work.enqueue_task(
                     report_routine_miss, routine_id=routine.id, iso_date=due_date
                 )
@@ -77,7 +77,7 @@ async def report_routine_miss(unit_of_work: UnitOfWork, routine_id: str, iso_dat
 
 
 def _select_prompted_routines() -> Select[Routine, Group]:
-    """Nothing prompts in a group without a senior, or whose owner has unpaired the device."""
+    """Select the enabled routines of groups whose senior is paired or is the owner."""
     return (
         select(Routine, Group)
         .join(Group, Group.id == Routine.group_id)

@@ -78,7 +78,7 @@ async def correct_miss_notice(
 async def _notify_family(
     unit_of_work: UnitOfWork, group: Group, routine: Routine, key: str, actor: User, time: datetime
 ) -> None:
-    """The text names actor, who gets no notice."""
+    """Notify and e-mail every family member except actor, whom the text names."""
     local_time = time.astimezone(ZoneInfo(group.time_zone))
     is_correction = key == CORRECTION_KEY
     kind = NotificationKind.ROUTINE_DONE if is_correction else NotificationKind.ROUTINE_MISSED

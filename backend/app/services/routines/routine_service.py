@@ -31,7 +31,7 @@ async def put_routine(
 
 
 async def expire_past_occurrences(unit_of_work: UnitOfWork, group_id: UUID) -> None:
-    """Call it before the routines move to a group whose senior was never prompted for them."""
+    """Advance active_since before a merge, so that past occurrences are not reported as missed."""
     cutoff = get_current_time() - ANSWER_PERIOD
     await unit_of_work.session.execute(
         update(Routine)
@@ -41,7 +41,7 @@ async def expire_past_occurrences(unit_of_work: UnitOfWork, group_id: UUID) -> N
 
 
 def _compute_active_since(routine: Routine | None, values: Mapping[str, Any]) -> datetime:
-    """A new or resumed routine does not prompt for a past time, which can be done already.
+    """A new or resumed routine does not prompt for a time that has passed.
 
     A rescheduled one keeps an occurrence that is still within its ANSWER_PERIOD.
     """

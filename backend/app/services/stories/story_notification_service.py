@@ -43,7 +43,7 @@ async def announce_playable_stories(unit_of_work: UnitOfWork, group_id: UUID) ->
 
 
 async def announce_reaction(unit_of_work: UnitOfWork, story: Story, member: Member) -> None:
-    """Notify the author. The senior's reaction goes to the whole family if no relative is that."""
+    """Notify the author, or all family members if the senior reacts and none is the author."""
     if member.is_senior:
         recipients = await list_family_recipients(unit_of_work, story.group_id, story.author_id)
     else:

@@ -55,7 +55,7 @@ async def put_story(
     if not await accept_write(unit_of_work, story, write, is_identical=is_identical):
         return
 
-    # The album can be a tombstone: deleting it leaves an unsent story its text and its own files.
+    # The album can be a tombstone: a queued story still keeps its text and its own files.
     album = await unit_of_work.session.get(Album, body.album_id)
     if album is None or album.group_id != group_id:
         raise NotFoundError("Album", body.album_id)
@@ -135,7 +135,7 @@ async def _keep_omitted_slide_fields(
 async def _omit_removed_album_items(
     unit_of_work: UnitOfWork, group_id: UUID, body: StoryWrite
 ) -> StoryWrite:
-    """A whole-album story follows its group album, also when an editor read it before a removal."""
+    """Drop the slides whose items were removed from the group album after the client read it."""
     removed_ids = set(
         await unit_of_work.session.scalars(
             select(MediaItem.id)

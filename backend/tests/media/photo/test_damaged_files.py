@@ -66,7 +66,7 @@ DAMAGED_TIFF_TAGS = {
 
 
 @pytest.fixture
-def assert_picture_is_whole(render_photo, read_rendition):
+def assert_image_is_intact(render_photo, read_rendition):
     def assert_content(content):
         render_photo(content)
 
@@ -78,34 +78,34 @@ def assert_picture_is_whole(render_photo, read_rendition):
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "HEIF", "AVIF"])
 @pytest.mark.parametrize("header", [b"damaged!", b"MM\0*\xff\xff\0\0", b"MM\0*\0\0\0\x09"])
-def test_damaged_exif_is_ignored(assert_picture_is_whole, image_format, header):
+def test_damaged_exif_is_ignored(assert_image_is_intact, image_format, header):
     content = encode_photo(image_format=image_format, exif=build_exif())
     assert b"MM\0*\0\0\0\x08" in content
 
-    assert_picture_is_whole(content.replace(b"MM\0*\0\0\0\x08", header))
+    assert_image_is_intact(content.replace(b"MM\0*\0\0\0\x08", header))
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "HEIF", "AVIF", "TIFF"])
-def test_damaged_profile_is_ignored(assert_picture_is_whole, image_format):
-    assert_picture_is_whole(encode_photo(image_format=image_format, icc_profile=b"damaged"))
+def test_damaged_profile_is_ignored(assert_image_is_intact, image_format):
+    assert_image_is_intact(encode_photo(image_format=image_format, icc_profile=b"damaged"))
 
 
 @pytest.mark.parametrize("damage", DAMAGED_JPEG_SEGMENTS)
-def test_damaged_jpeg_segment_is_ignored(assert_picture_is_whole, damage):
-    assert_picture_is_whole(insert_bytes(encode_photo(), 2, DAMAGED_JPEG_SEGMENTS[damage]))
+def test_damaged_jpeg_segment_is_ignored(assert_image_is_intact, damage):
+    assert_image_is_intact(insert_bytes(encode_photo(), 2, DAMAGED_JPEG_SEGMENTS[damage]))
 
 
 @pytest.mark.parametrize("offset", [PNG_HEADER_END, PNG_END_CHUNK_START])
 @pytest.mark.parametrize("damage", DAMAGED_PNG_CHUNKS)
-def test_damaged_png_chunk_is_ignored(assert_picture_is_whole, damage, offset):
+def test_damaged_png_chunk_is_ignored(assert_image_is_intact, damage, offset):
     content = encode_photo(image_format="PNG")
 
-    assert_picture_is_whole(insert_bytes(content, offset, DAMAGED_PNG_CHUNKS[damage]))
+    assert_image_is_intact(insert_bytes(content, offset, DAMAGED_PNG_CHUNKS[damage]))
 
 
 @pytest.mark.parametrize("damage", DAMAGED_TIFF_TAGS)
-def test_damaged_tiff_tag_is_ignored(assert_picture_is_whole, damage):
-    assert_picture_is_whole(build_tiff(describe_rgb_image((64, 48)) | DAMAGED_TIFF_TAGS[damage]))
+def test_damaged_tiff_tag_is_ignored(assert_image_is_intact, damage):
+    assert_image_is_intact(build_tiff(describe_rgb_image((64, 48)) | DAMAGED_TIFF_TAGS[damage]))
 
 
 @pytest.mark.parametrize("tags", [{Tag.Orientation: 0}, {Tag.ExifOffset: 10**9}])
@@ -120,8 +120,8 @@ def test_truncated_large_tiff_is_refused(render_photo):
         render_photo(content[: len(content) // 2])
 
 
-def test_webp_that_ends_inside_its_exif_is_accepted(assert_picture_is_whole):
-    assert_picture_is_whole(encode_photo(image_format="WEBP", exif=build_exif())[:-20])
+def test_webp_that_ends_inside_its_exif_is_accepted(assert_image_is_intact):
+    assert_image_is_intact(encode_photo(image_format="WEBP", exif=build_exif())[:-20])
 
 
 def test_damaged_exif_subdirectory_keeps_the_orientation(render_photo):
@@ -155,9 +155,9 @@ def test_jpeg_without_its_end_marker_has_the_same_pixels(
 
 @pytest.mark.parametrize(("image_format", "marker_byte_count"), [("PNG", 12), ("GIF", 1)])
 def test_other_missing_end_marker_is_accepted(
-    assert_picture_is_whole, image_format, marker_byte_count
+    assert_image_is_intact, image_format, marker_byte_count
 ):
-    assert_picture_is_whole(encode_photo(image_format=image_format)[:-marker_byte_count])
+    assert_image_is_intact(encode_photo(image_format=image_format)[:-marker_byte_count])
 
 
 @pytest.mark.parametrize("fraction", [0.02, 0.5, 0.9])

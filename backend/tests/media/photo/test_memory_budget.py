@@ -57,7 +57,7 @@ def estimate_cost(tmp_path):
     return estimate_content
 
 
-async def test_jobs_that_do_not_fit_together_run_in_turn(jobs):
+async def test_jobs_that_together_exceed_the_budget_run_sequentially(jobs):
     jobs.start_job(LARGE_COST)
     jobs.start_job(LARGE_COST)
     await wait_until(lambda: jobs.started_count)

@@ -34,7 +34,7 @@ def build_nef(jpeg_size, tags=None):
     return build_tiff(THUMBNAIL | subdirectories | (tags or {}))
 
 
-FILES_WITH_A_FULL_PICTURE = {
+FILES_WITH_FULL_SIZE_JPEG = {
     "NEF": build_nef(FULL_SIZE),
     "CR2": build_tiff(describe_jpeg_strip(FULL_SIZE), THUMBNAIL, magic=CR2_MAGIC),
     "DNG": build_tiff(
@@ -42,7 +42,7 @@ FILES_WITH_A_FULL_PICTURE = {
     ),
     "PEF": build_tiff(SENSOR_DATA, describe_jpeg((160, 120)), describe_jpeg(FULL_SIZE)),
 }
-FILES_WITHOUT_A_FULL_PICTURE = {
+FILES_WITHOUT_FULL_SIZE_JPEG = {
     "DNG": build_tiff(THUMBNAIL | {Tag.DNGVersion: 1, Tag.SubIFDs: SENSOR_DATA}),
     "DNG with an unmarked thumbnail": build_tiff(
         describe_rgb_image((160, 120)) | {Tag.DNGVersion: 1}
@@ -65,21 +65,21 @@ FILES_WITHOUT_A_FULL_PICTURE = {
 }
 
 
-@pytest.mark.parametrize("layout", FILES_WITH_A_FULL_PICTURE)
-def test_raw_file_gives_its_full_picture(render_photo, read_rendition, layout):
-    properties = render_photo(FILES_WITH_A_FULL_PICTURE[layout])
+@pytest.mark.parametrize("layout", FILES_WITH_FULL_SIZE_JPEG)
+def test_raw_file_renders_its_full_size_jpeg(render_photo, read_rendition, layout):
+    properties = render_photo(FILES_WITH_FULL_SIZE_JPEG[layout])
 
     assert (properties.width, properties.height) == FULL_SIZE
     assert read_rendition().size == (1920, 1280)
 
 
-def test_embedded_picture_takes_the_raw_file_orientation(render_photo, read_rendition):
+def test_embedded_jpeg_takes_the_raw_file_orientation(render_photo, read_rendition):
     render_photo(build_nef(FULL_SIZE, {Tag.Orientation: 6}))
 
     assert find_red_quadrant(read_rendition()) == "top-right"
 
 
-def test_embedded_picture_takes_the_raw_file_capture_time(render_photo):
+def test_embedded_jpeg_takes_the_raw_file_capture_time(render_photo):
     camera_tags = {Tag.DateTimeOriginal: (2, 20, b"2012:03:04 17:20:59\0")}
 
     properties = render_photo(build_nef(FULL_SIZE, {Tag.ExifOffset: camera_tags}))
@@ -87,9 +87,9 @@ def test_embedded_picture_takes_the_raw_file_capture_time(render_photo):
     assert properties.taken_at == datetime(2012, 3, 4, 17, 20, 59)
 
 
-@pytest.mark.parametrize("layout", FILES_WITHOUT_A_FULL_PICTURE)
-async def test_raw_file_without_a_full_picture_is_refused_as_raw(owner, media_path, layout):
-    response = await post_upload(owner, media_path, FILES_WITHOUT_A_FULL_PICTURE[layout])
+@pytest.mark.parametrize("layout", FILES_WITHOUT_FULL_SIZE_JPEG)
+async def test_raw_file_without_a_full_size_jpeg_is_refused_as_raw(owner, media_path, layout):
+    response = await post_upload(owner, media_path, FILES_WITHOUT_FULL_SIZE_JPEG[layout])
 
     assert get_error(response) == (415, "unsupported_media")
     assert "RAW" in response.json()["detail"]
@@ -103,7 +103,9 @@ async def test_raw_file_without_a_full_picture_is_refused_as_raw(owner, media_pa
     ],
     ids=["next page", "subdirectory"],
 )
-def test_tiff_with_a_thumbnail_first_gives_its_full_picture(render_photo, read_rendition, pages):
+def test_tiff_with_a_thumbnail_first_renders_its_full_size_image(
+    render_photo, read_rendition, pages
+):
     render_photo(build_tiff(*pages))
 
     assert read_rendition().size == (640, 480)

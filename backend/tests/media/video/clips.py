@@ -15,9 +15,9 @@ MARK_START_SEC, MARK_END_SEC = 0.4, 0.6
 
 
 class Playback(NamedTuple):
-    """What a player presents. It plays the samples one after another, whatever their timestamps."""
+    """Simulated playback, in which audio samples are sequential regardless of their timestamps."""
 
-    picture_sec: float
+    video_duration_sec: float
     flash_times: list[float]
     beep_times: list[float]
 
@@ -117,5 +117,5 @@ def play_rendition(video_path):
             if max(array("f", bytes(frame.planes[0]))[: frame.samples]) > 0.1:
                 loud_times.append(elapsed_sec)
             elapsed_sec += frame.samples / frame.sample_rate
-    picture_sec = frames[-1].time + 1 / FRAME_RATE
-    return Playback(picture_sec, list_onsets(bright_times), list_onsets(loud_times))
+    video_duration_sec = frames[-1].time + 1 / FRAME_RATE
+    return Playback(video_duration_sec, list_onsets(bright_times), list_onsets(loud_times))

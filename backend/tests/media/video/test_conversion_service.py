@@ -134,7 +134,7 @@ async def test_retry_makes_devices_refetch(owner, failed_video, connect_socket):
     assert await socket.drain_changed_resources() >= {"albumMedia", "stories"}
 
 
-async def test_repeated_retry_leaves_a_converted_video_alone(owner, failed_video, task_queue):
+async def test_repeated_retry_does_not_enqueue_a_converted_video(owner, failed_video, task_queue):
     await post_retry(owner, failed_video)
     await task_queue.run_queued_tasks()
 

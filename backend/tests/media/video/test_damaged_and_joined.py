@@ -26,12 +26,12 @@ MPEG_PS = {"container_format": "mpeg", "codec": "mpeg2video", "audio_codec": "mp
 VIDEO_PES_PATTERN = re.compile(rb"\x00\x00\x01\xe0")
 
 
-def assert_plays_in_full(directory, content, duration_sec, beep_seconds=None):
+def assert_playback_is_complete(directory, content, duration_sec, beep_seconds=None):
     """Every flash is on time, and so is the beep of each of beep_seconds."""
     playback = play_rendition(convert_content(directory, content))
     flash_times = playback.flash_times
 
-    assert playback.picture_sec == pytest.approx(duration_sec, abs=0.15)
+    assert playback.video_duration_sec == pytest.approx(duration_sec, abs=0.15)
     assert flash_times == pytest.approx([s + MARK_START_SEC for s in range(duration_sec)], abs=0.15)
     expected_beep_times = [flash_times[second] for second in beep_seconds or range(duration_sec)]
     assert playback.beep_times == pytest.approx(expected_beep_times, abs=0.08)
@@ -52,7 +52,7 @@ def assert_plays_in_full(directory, content, duration_sec, beep_seconds=None):
 def test_damaged_packets_are_skipped(tmp_path, clip_options, stream_type, indexes):
     content = damage_packets(encode_clip(**clip_options), stream_type, indexes)
 
-    assert_plays_in_full(tmp_path, content, 2)
+    assert_playback_is_complete(tmp_path, content, 2)
 
 
 def test_damaged_packet_of_a_recording_is_skipped(tmp_path):
@@ -64,7 +64,9 @@ def test_damaged_packet_of_a_recording_is_skipped(tmp_path):
 
 
 def test_bytes_that_are_no_packet_are_skipped(tmp_path):
-    assert_plays_in_full(tmp_path, encode_clip() + bytes(188_000) + encode_clip(start_sec=2), 4)
+    assert_playback_is_complete(
+        tmp_path, encode_clip() + bytes(188_000) + encode_clip(start_sec=2), 4
+    )
 
 
 @pytest.mark.parametrize("shift_sec", [-5, 3, 5000])
@@ -78,7 +80,7 @@ def test_one_damaged_timestamp_does_not_move_the_rest(tmp_path, shift_sec):
 
     playback = play_rendition(convert_content(tmp_path, bytes(content)))
 
-    assert playback.picture_sec == pytest.approx(6, abs=0.15)
+    assert playback.video_duration_sec == pytest.approx(6, abs=0.15)
     assert playback.flash_times[-1] == pytest.approx(playback.beep_times[-1], abs=0.08)
 
 
@@ -96,19 +98,19 @@ def test_one_damaged_timestamp_does_not_move_the_rest(tmp_path, shift_sec):
     ids=["TS", "PS", "short", "Matroska", "forward", "backward", "other packet ids"],
 )
 def test_joined_clips_play_one_after_another(tmp_path, clips):
-    assert_plays_in_full(tmp_path, b"".join(encode_clip(**options) for options in clips), 4)
+    assert_playback_is_complete(tmp_path, b"".join(encode_clip(**options) for options in clips), 4)
 
 
 @pytest.mark.parametrize(
     ("first_options", "expected_beep_seconds"),
     [({"audio_duration_sec": 1}, [0, 3, 4]), ({"audio_codec": None}, [3, 4])],
 )
-def test_sound_stays_in_step_after_a_clip_that_lacks_some(
+def test_audio_stays_synchronized_after_a_clip_with_missing_audio(
     tmp_path, first_options, expected_beep_seconds
 ):
     content = encode_clip(duration_sec=3, **first_options) + encode_clip()
 
-    assert_plays_in_full(tmp_path, content, 5, expected_beep_seconds)
+    assert_playback_is_complete(tmp_path, content, 5, expected_beep_seconds)
 
 
 def test_duration_limit_counts_every_joined_clip(tmp_path):
@@ -125,7 +127,7 @@ def test_duration_limit_counts_every_joined_clip(tmp_path):
 def test_format_may_change_midway(tmp_path, changes):
     content = encode_clip(audio_codec="ac3") + encode_clip(audio_codec="ac3", **changes)
 
-    assert_plays_in_full(tmp_path, content, 4)
+    assert_playback_is_complete(tmp_path, content, 4)
 
 
 def test_other_aspect_ratio_midway_gets_black_bars(tmp_path):
@@ -135,7 +137,7 @@ def test_other_aspect_ratio_midway_gets_black_bars(tmp_path):
     assert image.point(lambda level: level > 45).getbbox() == (20, 0, 44, 48)
 
 
-def test_change_of_codec_midway_is_not_a_success(tmp_path):
+def test_change_of_codec_midway_raises_media_corrupt(tmp_path):
     content = encode_clip() + encode_clip(codec="mpeg2video")
 
     with pytest.raises(MediaCorruptError):
@@ -143,14 +145,14 @@ def test_change_of_codec_midway_is_not_a_success(tmp_path):
 
 
 @pytest.mark.parametrize("indexes", [range(25, 50), range(5, 45)], ids=["second half", "middle"])
-def test_mostly_undecodable_picture_is_not_a_success(tmp_path, indexes):
+def test_mostly_undecodable_video_raises_media_corrupt(tmp_path, indexes):
     content = damage_packets(encode_clip(**MJPEG_AVI), "video", indexes)
 
     with pytest.raises(MediaCorruptError):
         convert_content(tmp_path, content)
 
 
-def test_demuxer_that_asks_for_a_damaged_size_reports_damage():
+def test_demuxer_allocation_failure_raises_media_corrupt():
     container = Mock(**{"demux.side_effect": av.MemoryError(errno.ENOMEM, "Cannot allocate")})
 
     with pytest.raises(MediaCorruptError):

@@ -16,7 +16,7 @@ def limit_decoder_to_12_frames(monkeypatch):
 
 
 @pytest.mark.parametrize(("reference_count", "expected_thread_count"), [(1, 8), (9, 1)])
-def test_threads_get_the_memory_that_references_leave(
+def test_thread_count_decreases_with_reference_count(
     tmp_path, reference_count, expected_thread_count
 ):
     content = encode_clip(codec_options={"refs": reference_count, "bf": 0})

@@ -50,7 +50,9 @@ def test_streams_that_meet_the_rules_are_copied(tmp_path, container_format):
     ("clip_options", "is_expected_copied"),
     [({}, True), ({"layout": "5.1"}, False), ({"audio_codec": "mp3"}, False)],
 )
-def test_sound_is_copied_or_encoded_by_its_own_rules(tmp_path, clip_options, is_expected_copied):
+def test_audio_is_copied_or_encoded_independently_of_video(
+    tmp_path, clip_options, is_expected_copied
+):
     content = encode_clip("mp4", **clip_options)
 
     video_path = convert_content(tmp_path, content)

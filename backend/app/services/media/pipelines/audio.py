@@ -21,7 +21,7 @@ from app.services.media.pipelines.timeline import Timeline
 
 SAMPLE_RATE = 48_000
 BIT_RATE_PER_CHANNEL = 64_000
-# Sound that is further from its timestamp is padded with silence or trimmed.
+# Audio that drifts further from its timestamp is padded with silence or trimmed.
 MAX_DRIFT_SEC = 0.05
 
 

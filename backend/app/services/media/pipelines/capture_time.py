@@ -1,4 +1,4 @@
-"""Finds the time at which a photo or video was taken. Where it is in doubt, the result is None.
+"""Finds the time at which a photo or video was taken. An ambiguous value gives None.
 
 A naive datetime is the camera's wall-clock time. An aware one is an instant whose zone is unknown.
 """
@@ -109,7 +109,7 @@ def find_file_name_capture_time(file_name: str) -> datetime | None:
 def select_taken_at(
     embedded_time: datetime | None, file_name: str, time_zone: str
 ) -> datetime | None:
-    """Return a wall-clock time, in time_zone for an instant. A future time is a wrong clock's."""
+    """Return a wall-clock time, in time_zone for an instant. A future time is ignored."""
     latest_time = get_current_time().replace(tzinfo=None) + FUTURE_TOLERANCE
     for capture_time in (embedded_time, find_file_name_capture_time(file_name)):
         if capture_time is not None and capture_time.replace(tzinfo=None) <= latest_time:

@@ -22,7 +22,7 @@ DECODER_OPTIONS = {"max_pixels": str(round(MAX_VIDEO_PIXEL_COUNT * 1.1))}
 
 
 def raise_resource_error(error: av.FFmpegError) -> None:
-    """Raise OSError or MemoryError when the machine caused error, and return when the file did."""
+    """Raise OSError or MemoryError when error is a resource failure, and otherwise return."""
     if error.errno in STORAGE_ERRNOS:
         raise OSError(error.errno, error.strerror) from error
     # A thread that cannot start gives EAGAIN, and x264 reports a failed allocation as external.
@@ -34,14 +34,14 @@ def raise_resource_error(error: av.FFmpegError) -> None:
 def open_input_container(source_path: Path, **probe_options: str) -> Iterator[InputContainer]:
     """Open source_path with an allowed demuxer. Opening decodes a few frames with probe_options.
 
-    An FFmpeg error inside the block becomes MediaCorruptError, unless the machine caused it.
+    An FFmpeg error inside the block becomes MediaCorruptError, unless it is a resource failure.
     """
     demuxer_name = find_demuxer_name(read_header(source_path))
     if demuxer_name is None:
         raise UnsupportedFormatError("file signature matches no supported container format")
     container_options = {"protocol_whitelist": "file"}
     if demuxer_name == "mpegts":
-        # A clip that was joined on continues the same streams, even under other packet ids.
+        # A concatenated clip continues the same streams, even under other packet ids.
         container_options["merge_pmt_versions"] = "1"
         # A recorder can leave any number of unused bytes, between packets or at the end.
         container_options["resync_size"] = str(MAX_VIDEO_BYTE_SIZE)

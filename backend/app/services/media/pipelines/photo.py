@@ -56,7 +56,7 @@ AXIS_SWAPPING_ORIENTATIONS = (5, 6, 7, 8)
 
 
 def estimate_photo_cost(source_path: Path) -> PipelineCost:
-    """Read the header, and return what create_photo_renditions will need."""
+    """Read the header, and return the cost of create_photo_renditions."""
     return _compute_cost(_open_photo(source_path))
 
 
@@ -95,8 +95,8 @@ def _open_photo(source_path: Path) -> PhotoSource:
 
     cost = _compute_cost(source)
     # A layout that must be held in memory whole has a lower limit.
-    affordable_pixel_count = cost.pixel_count * MAX_PIPELINE_BYTE_COUNT // cost.byte_count
-    pixel_limit = min(MAX_PHOTO_PIXEL_COUNT, affordable_pixel_count)
+    budget_pixel_count = cost.pixel_count * MAX_PIPELINE_BYTE_COUNT // cost.byte_count
+    pixel_limit = min(MAX_PHOTO_PIXEL_COUNT, budget_pixel_count)
     if cost.pixel_count > pixel_limit:
         raise TooManyPixelsError(cost.pixel_count, pixel_limit)
     return source

@@ -21,7 +21,7 @@ from typing import TypeVar
 from app.services.media.errors import MediaCorruptError, OutOfMemoryError
 from app.services.media.limits import MAX_PIPELINE_BYTE_COUNT
 
-Result = TypeVar("Result")
+ResultT = TypeVar("ResultT")
 
 THREAD_COUNT = min(4, os.cpu_count() or 1)
 SMALL_QUEUE_BYTE_COUNT = 400_000_000
@@ -37,7 +37,7 @@ M_ARENA_MAX = -8
 
 @dataclass(frozen=True)
 class PipelineCost:
-    """byte_count bounds a job's memory, and pixel_count stands for its CPU time."""
+    """byte_count bounds a job's memory, and pixel_count approximates its CPU time."""
 
     byte_count: int
     pixel_count: int = 0
@@ -47,7 +47,7 @@ class MemoryBudget:
     def __init__(self, byte_count: int) -> None:
         self.free_byte_count = byte_count
         self._condition = threading.Condition()
-        # Held by the first waiting thread, so that smaller reservations cannot keep overtaking it.
+        # Held by the first waiting thread, so that smaller reservations cannot starve it.
         self._queue_lock = threading.Lock()
 
     @contextmanager
@@ -75,14 +75,14 @@ small_budget = MemoryBudget(SMALL_QUEUE_BYTE_COUNT)
 large_budget = MemoryBudget(LARGE_QUEUE_BYTE_COUNT)
 
 
-async def run_pipeline(cost: PipelineCost, pipeline: Callable[[], Result]) -> Result:
+async def run_pipeline(cost: PipelineCost, pipeline: Callable[[], ResultT]) -> ResultT:
     """Raises OutOfMemoryError, which is retryable, when the process cannot get cost.byte_count."""
     is_small = cost.byte_count <= MAX_SMALL_BYTE_COUNT and cost.pixel_count <= MAX_SMALL_PIXEL_COUNT
     large_byte_count = 0 if is_small else min(cost.byte_count, LARGE_QUEUE_BYTE_COUNT)
     # The very largest jobs also take part of the small queue's share.
     small_byte_count = min(cost.byte_count - large_byte_count, SMALL_QUEUE_BYTE_COUNT)
 
-    def run_within_budget() -> Result:
+    def run_within_budget() -> ResultT:
         with (
             large_budget.reserve_bytes(large_byte_count) if large_byte_count else nullcontext(),
             small_budget.reserve_bytes(small_byte_count) if small_byte_count else nullcontext(),
@@ -93,7 +93,7 @@ async def run_pipeline(cost: PipelineCost, pipeline: Callable[[], Result]) -> Re
     return await asyncio.get_running_loop().run_in_executor(executor, run_within_budget)
 
 
-def _run_job(cost: PipelineCost, pipeline: Callable[[], Result]) -> Result:
+def _run_job(cost: PipelineCost, pipeline: Callable[[], ResultT]) -> ResultT:
     try:
         return pipeline()
     except Exception as error:

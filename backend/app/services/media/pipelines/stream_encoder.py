@@ -71,19 +71,21 @@ class StreamEncoder(ABC, Generic[FrameT]):
 
     def require_complete(self, source_duration_sec: float) -> None:
         """Refuse a result that is much shorter than its source, or that is mostly filled gaps."""
-        packet_count, damaged = self._decoder.packet_count, self._decoder.damaged_packet_indexes
+        packet_count = self._decoder.packet_count
+        damaged_indexes = self._decoder.damaged_packet_indexes
         # After a change of codec, a few packets decode to noise and seem to reach the end.
         tail_count = max(MIN_TAIL_PACKET_COUNT, packet_count // 4)
-        damaged_tail_count = sum(index >= packet_count - tail_count for index in damaged)
+        damaged_tail_count = sum(index >= packet_count - tail_count for index in damaged_indexes)
         if (
             self.duration_sec == 0
             or is_much_shorter(self.duration_sec, source_duration_sec)
-            or len(damaged) > packet_count * MAX_DAMAGED_PACKET_FRACTION
+            or len(damaged_indexes) > packet_count * MAX_DAMAGED_PACKET_FRACTION
             or damaged_tail_count > tail_count * MAX_DAMAGED_PACKET_FRACTION
         ):
             raise MediaCorruptError(
                 f"{self._output_stream.type} stream decodes to {self.duration_sec:.1f} s of "
-                f"{source_duration_sec:.1f} s; {len(damaged)} of {packet_count} packets failed"
+                f"{source_duration_sec:.1f} s; "
+                f"{len(damaged_indexes)} of {packet_count} packets failed"
             )
 
     def _flush_graph(self) -> None:

@@ -1,7 +1,7 @@
 """Moves a container's packets onto one timeline that starts at 0, and measures it.
 
 Timestamps restart or jump where clips were joined, and where a header is damaged. The streams take
-the same offset after a jump, which keeps sound and picture in step.
+the same offset after a jump, which keeps audio and video synchronized.
 """
 
 from collections.abc import Iterator
@@ -17,7 +17,7 @@ from app.services.media.pipelines.containers import read_packets
 
 # A recorder that is stopped at the limit overshoots it, and headers round their duration.
 DURATION_TOLERANCE_SEC = 2
-# A longer gap in every stream is a jump, unless the declared duration has room for it.
+# A longer gap in every stream is a jump, unless it fits in the declared duration.
 MAX_GAP_SEC = 10
 MAX_JITTER_SEC = 0.25
 # How far a muxer lets one stream run ahead of another, and how long a damaged timestamp lasts.
@@ -96,7 +96,7 @@ class Timeline:
 
     def _add_clock(self, stream_index: int) -> StreamClock:
         time_sec = -self._max_gap_sec
-        # A stream that first appears far into such a file belongs to a clip that was joined on.
+        # A stream that first appears far into such a file belongs to a concatenated clip.
         read_sec = max((clock.time_sec for clock in self._clocks.values()), default=0)
         if not self._declared_sec and read_sec > 2 * MAX_SKEW_SEC:
             time_sec = read_sec - 2 * MAX_SKEW_SEC
@@ -136,7 +136,7 @@ class Timeline:
             and abs(clock.time_sec - jump.to_sec) < MAX_SKEW_SEC
             and 0 <= source_sec + jump.previous_offset_sec - jump.from_sec < MAX_SKEW_SEC
         ):
-            # The stream is back where it left off, so the last jump was a damaged timestamp.
+            # The previous timestamps resume, so the last jump was a damaged timestamp.
             clock.offset_sec, clock.end_sec, clock.last_jump = jump.previous_offset_sec, 0, None
             return
 

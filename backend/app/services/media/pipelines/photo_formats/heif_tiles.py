@@ -20,7 +20,7 @@ from app.services.media.pipelines.renditions import Size
 CODEC_BY_ITEM_TYPE = {b"hvc1": ("hevc", b"hvcC"), b"av01": ("libdav1d", b"av1C")}
 # An encoder pads a picture to whole blocks, and FFmpeg pads its rows.
 MAX_CODING_PADDING = 128
-# Three 16-bit planes and the decoder's tables. The container's own description is not binding.
+# Three 16-bit planes and the decoder's tables. The container's declared depth can be wrong.
 TILE_PIXEL_BYTE_COUNT = 7
 UNSPECIFIED_CODE = 2
 SAMPLE_BYTE_COUNT = 2

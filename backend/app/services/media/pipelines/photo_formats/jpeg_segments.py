@@ -1,4 +1,4 @@
-"""Splits a JPEG's header into segments, past any whose length is wrong."""
+"""Splits a JPEG's header into segments, and resynchronizes after an invalid length."""
 
 import mmap
 import re
@@ -50,7 +50,7 @@ def iterate_header_segments(data: mmap.mmap, image_offset: int) -> Iterator[Segm
             yield segment
             if segment.marker == START_OF_SCAN:
                 return
-        # Unless a marker follows metadata, its length is in doubt and its content is searched.
+        # Unless a marker follows metadata, its length is unreliable and its content is searched.
         is_synchronized = ends_at_marker or (is_synchronized and not segment.is_metadata)
         offset = segment.end if is_synchronized else match.end()
     raise ValueError("the JPEG header has no START_OF_SCAN segment")

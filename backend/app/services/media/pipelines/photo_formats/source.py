@@ -1,4 +1,4 @@
-"""What every format's module returns for a photo, from its header alone."""
+"""PhotoSource, which each format's module builds from a photo's header."""
 
 import mmap
 import struct

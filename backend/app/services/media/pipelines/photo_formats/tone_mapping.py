@@ -6,7 +6,6 @@ from typing import NamedTuple
 
 import pyvips
 
-SRGB_TRANSFER = 13
 PQ_TRANSFER = 16
 HLG_TRANSFER = 18
 HDR_TRANSFERS = (PQ_TRANSFER, HLG_TRANSFER)
@@ -33,7 +32,7 @@ PQ_PEAK_NITS = 10_000
 HLG_PEAK_NITS = 1000
 # Tone mapping leaves light below this fraction of reference white unchanged.
 KNEE = 0.55
-# The peak is that of blocks of this size, so that noise and single sparkles do not dim the image.
+# The peak is that of blocks of this size, so that isolated bright pixels do not dim the image.
 PEAK_BLOCK_SIZE = 8
 
 # The value of an ICC profile's cicp tag: its type, four reserved bytes, and the codes.

@@ -61,7 +61,7 @@ def select_matrix(frame: av.VideoFrame) -> int:
 
 
 def find_codes_to_convert(frame: av.VideoFrame) -> ColorCodes | None:
-    """Return None for a frame that looks right as BT.709."""
+    """Return None for a frame that displays correctly as BT.709."""
     primaries, transfer = frame.color_primaries, frame.color_trc
     if transfer in HDR_TRANSFERS:
         is_known = primaries in (BT709, DISPLAY_P3_PRIMARIES)

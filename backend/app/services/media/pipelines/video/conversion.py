@@ -88,7 +88,7 @@ def _write_video(
 
         if isinstance(video_writer, H264Encoder):
             video_writer.require_complete(timeline.get_stream_end_sec(video_stream))
-        # A clip that was joined on can have streams of its own, which are not written.
+        # A concatenated clip can have streams of its own, which are not written.
         duration_sec = max(writer.duration_sec for writer in writers.values())
         if is_much_shorter(duration_sec, timeline.duration_sec):
             raise MediaCorruptError(

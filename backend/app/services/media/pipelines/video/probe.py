@@ -25,7 +25,7 @@ OPENING_COST = PipelineCost(DEMUXER_BYTE_COUNT + MAX_VIDEO_PIXEL_COUNT * FRAME_P
 
 
 def estimate_probe_cost(source_path: Path) -> PipelineCost:
-    """Return what probe_video will need. This itself takes up to OPENING_COST."""
+    """Return the cost of probe_video. The estimate itself costs up to OPENING_COST."""
     # Opening a file decodes a frame of each stream, so the declared sizes are checked first.
     _count_frame_pixels(source_path, codec_whitelist="none")
     frame_byte_count = _count_frame_pixels(source_path) * FRAME_PIXEL_BYTE_COUNT

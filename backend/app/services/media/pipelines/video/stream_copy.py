@@ -131,7 +131,7 @@ class AacCheck(CopyCheck[av.AudioFrame]):
         super().check_packet(packet)
 
     def check_frame(self, frame: av.AudioFrame) -> Hashable:
-        # Players ignore a gap in the sound, which then runs ahead of the picture.
+        # Players ignore a gap in the audio, which then runs ahead of the video.
         self.is_passing &= (
             abs((frame.time or 0) - self._decoded_sec) <= MAX_DRIFT_SEC
             and frame.layout.name in AAC_LAYOUTS
