@@ -149,7 +149,7 @@ test('schedules', async ({ createHousehold, openDevice, translate }) => {
   await captureScreenVariants(page, 'schedules');
 
   await tapMatchingButton(page, translate('schedules.add'));
-  await tapMatchingButton(page, translate('schedules.whateverIsNew.title'));
+  await tapMatchingButton(page, translate('schedules.automaticStory.title'));
   await captureScreen(page, 'schedule-story-sheet');
   await tapMatchingButton(page, /, Claire$/);
   await tapMatchingButton(page, `${translate('schedules.editor.time')},`);

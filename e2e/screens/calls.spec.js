@@ -18,7 +18,7 @@ function buildCurrentQuietHours(timeZone) {
 }
 
 test('contacts, and a voice call', async ({ createHousehold, openDevice, translate }) => {
-  const { answerCall, getButton, hangUp, openContacts, placeCall, pressFace } =
+  const { answerCall, getButton, hangUp, openContacts, placeCall, pressContactCard } =
     createCallActions(translate);
   const { claire, marc, rose } = await createHousehold({ demoData: ['profiles', 'calls'] });
   const [familyPage, secondCallerPage, seniorPage] = await Promise.all(
@@ -33,7 +33,7 @@ test('contacts, and a voice call', async ({ createHousehold, openDevice, transla
     .scrollIntoViewIfNeeded();
   await captureScreen(familyPage, 'contacts-recent-calls');
   await getButton(seniorPage, 'home.actions.call').tap();
-  await pressFace(seniorPage, 'Claire');
+  await pressContactCard(seniorPage, 'Claire');
   await captureAfterText(seniorPage, translate('calls.status.calling'), 'call-outgoing');
   await captureAfterText(familyPage, translate('calls.answer'), 'call-incoming-family');
   await hangUp(seniorPage);

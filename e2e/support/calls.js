@@ -13,7 +13,7 @@ export function createCallActions(translate) {
     hangUp: (page) => getButton(page, 'calls.hangUp').tap(),
     placeCall: (page, kind, name) => getButton(page, `calls.${kind}CallTo`, name).tap(),
 
-    pressFace: (seniorPage, name) =>
+    pressContactCard: (seniorPage, name) =>
       seniorPage.getByRole('button', { name: translate('calls.callMember', { name }) }).tap(),
 
     async openContacts(familyPage) {

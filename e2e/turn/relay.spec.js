@@ -23,7 +23,7 @@ const test = baseTest.extend({
 
 /** Connects a video call through the relay, and returns the senior's page. */
 async function expectRelayedCall({ createHousehold, openDevice, translate }) {
-  const { answerCall, getButton, pressFace } = createCallActions(translate);
+  const { answerCall, getButton, pressContactCard } = createCallActions(translate);
   const { claire, rose } = await createHousehold({ demoData: [] });
   const pages = await Promise.all(
     [rose, claire].map((account, apiIndex) =>
@@ -32,7 +32,7 @@ async function expectRelayedCall({ createHousehold, openDevice, translate }) {
   );
   const [seniorPage, familyPage] = pages;
   await getButton(seniorPage, 'home.actions.call').tap();
-  await pressFace(seniorPage, 'Claire');
+  await pressContactCard(seniorPage, 'Claire');
   await answerCall(familyPage);
 
   for (const page of pages) {

@@ -8,7 +8,7 @@ import { createInputLock, LOCK_RADIUS } from '../../utils/settings/inputLock';
  * Takes the touches in the locked area, including those on text fields and gesture handlers. The
  * timer starts in an effect, so a slow render does not use up the lock's duration.
  */
-function LockCover() {
+function LockOverlay() {
   const { subscribe, getLock, releaseLock } = useInputLock();
   const lock = useSyncExternalStore(subscribe, getLock);
   useTimeout(releaseLock, lock?.durationMs ?? null, lock);
@@ -26,7 +26,7 @@ export default function InputLockProvider({ children }) {
   return (
     <InputLockContext value={inputLock}>
       {children}
-      <LockCover />
+      <LockOverlay />
     </InputLockContext>
   );
 }

@@ -28,7 +28,7 @@ export function useScheduleNotifications() {
           // Without a storyId, the story is selected when the notification is tapped.
           body: storyId
             ? translate('prompts.story.summary', { title: story.title, name: story.authorName })
-            : translate('schedules.whateverIsNew.title'),
+            : translate('schedules.automaticStory.title'),
           data: { firingKey: key, scheduledStoryId: storyId },
           trigger: { type: 'date', timestampMs: dueAtMs },
         }),

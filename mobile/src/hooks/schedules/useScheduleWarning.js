@@ -34,7 +34,7 @@ export function useScheduleWarning() {
     const { other, isSkipped, days } = overlap;
     const message = locale.translate(`schedules.warnings.${isSkipped ? 'skipped' : 'preferred'}`, {
       days: describeDays(days, locale),
-      title: other.storyId ? other.story.title : locale.translate('schedules.whateverIsNew.title'),
+      title: other.storyId ? other.story.title : locale.translate('schedules.automaticStory.title'),
       time: describeTimeOfDay(other.timeOfDay, locale),
     });
     return { message, isNeverOffered: isSkipped && days.length === schedule.days.length };

@@ -42,7 +42,7 @@ export default {
     relativeTitle: 'About you',
     relativeIntroduction: 'Your face appears when you call or send a photo.',
     relationship: 'Next, who are you to them?',
-    comfortTitle: 'Almost done',
+    settingsTitle: 'Almost done',
     paired: '{{name}}’s device is paired.',
     textSize: 'Last, press the text that {{name}} reads best',
     sizes: { 100: 'Large', 130: 'Larger', 160: 'Largest' },

@@ -10,7 +10,7 @@ export default {
     closeCalls: 'Already called',
     attentionCount: { one: '1 needs attention', other: '{{count}} need attention' },
   },
-  trouble: {
+  deviceAlerts: {
     offline: 'The device is offline',
     low_battery: 'The battery is low',
     plugIn: 'It needs plugging in',

@@ -11,7 +11,7 @@ export default {
   storyUnavailable: 'This story has nothing to play',
   storyDeleted: 'This story was deleted',
   chooseAnotherStory: 'Choose another story',
-  whateverIsNew: {
+  automaticStory: {
     title: 'Whatever is new',
     description: 'Or else the story not seen for the longest',
   },

@@ -45,7 +45,7 @@ export default {
     relativeTitle: 'Qui êtes-vous\u00A0?',
     relativeIntroduction: 'Votre visage s’affiche quand vous appelez ou envoyez une photo.',
     relationship: 'Ensuite, quel est votre lien avec cette personne\u00A0?',
-    comfortTitle: 'Presque fini',
+    settingsTitle: 'Presque fini',
     paired: '{{name}} a maintenant son appareil.',
     textSize: 'Pour finir, touchez le texte que {{name}} lit le mieux',
     sizes: { 100: 'Grand', 130: 'Plus grand', 160: 'Très grand' },

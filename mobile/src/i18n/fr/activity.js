@@ -10,7 +10,7 @@ export default {
     closeCalls: 'J’ai déjà appelé',
     attentionCount: { one: '1 point à voir', other: '{{count}} points à voir' },
   },
-  trouble: {
+  deviceAlerts: {
     offline: 'L’appareil est hors ligne',
     low_battery: 'La batterie est faible',
     plugIn: 'Il faut le brancher',

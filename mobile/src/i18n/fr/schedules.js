@@ -11,7 +11,7 @@ export default {
   storyUnavailable: 'Cette histoire n’a rien à montrer',
   storyDeleted: 'Cette histoire a été supprimée',
   chooseAnotherStory: 'Choisir une autre histoire',
-  whateverIsNew: {
+  automaticStory: {
     title: 'Ce qui est nouveau',
     description: 'Ou sinon, l’histoire vue il y a le plus longtemps',
   },

@@ -21,7 +21,7 @@ import ActivityRow from './ActivityRow';
 import ActivityRowFrame from './ActivityRowFrame';
 
 const MAX_RECENT_TOUCH_HOURS = 3;
-const TROUBLE_ICONS = { offline: 'cloud-offline', low_battery: 'battery-dead' };
+const DEVICE_ALERT_ICONS = { offline: 'cloud-offline', low_battery: 'battery-dead' };
 const CHEVRON = <Icon name="chevron-forward" size={24} color="secondaryText" />;
 
 function TitleRow({ senior, today: { lastTouchAt, isLoading, error }, now }) {
@@ -50,7 +50,7 @@ function TitleRow({ senior, today: { lastTouchAt, isLoading, error }, now }) {
   );
 }
 
-function DeviceTroubleRow({ health, now }) {
+function DeviceAlertRow({ health, now }) {
   const { translate, formatRelativeTime } = useLocale();
   const { openRoute } = useAppNavigation();
   const { status } = useSeniorDevice();
@@ -62,9 +62,9 @@ function DeviceTroubleRow({ health, now }) {
 
   return (
     <ActivityRowFrame
-      leading={<IconTile icon={TROUBLE_ICONS[health]} tone="danger" size={48} />}
-      title={translate(`activity.trouble.${health}`)}
-      subtitle={health === 'offline' ? lastSeenText : translate('activity.trouble.plugIn')}
+      leading={<IconTile icon={DEVICE_ALERT_ICONS[health]} tone="danger" size={48} />}
+      title={translate(`activity.deviceAlerts.${health}`)}
+      subtitle={health === 'offline' ? lastSeenText : translate('activity.deviceAlerts.plugIn')}
       subtitleColor="dangerText"
       trailing={CHEVRON}
       onPress={() => openRoute('DeviceStatus')}
@@ -98,8 +98,8 @@ function SeniorDayCard({ senior }) {
   const describeItem = useDescribeItem();
   const { callItems, otherItems, hiddenCount } = selectTodayRows(today, now);
   const playback = useReplyPlayback(otherItems);
-  const hasTrouble = today.deviceHealth in TROUBLE_ICONS;
-  const hasRows = hasTrouble || callItems.length + otherItems.length > 0;
+  const hasDeviceAlert = today.deviceHealth in DEVICE_ALERT_ICONS;
+  const hasRows = hasDeviceAlert || callItems.length + otherItems.length > 0;
 
   function renderItem(item) {
     const date = getItemTime(item, timeZone);
@@ -119,7 +119,7 @@ function SeniorDayCard({ senior }) {
   return (
     <RowGroup testID="today-card">
       <TitleRow senior={senior} today={today} now={now} />
-      {hasTrouble && <DeviceTroubleRow health={today.deviceHealth} now={now} />}
+      {hasDeviceAlert && <DeviceAlertRow health={today.deviceHealth} now={now} />}
       {callItems.map(renderItem)}
       {callItems.length > 0 && <CloseCallsButton callItems={callItems} />}
       {otherItems.map(renderItem)}

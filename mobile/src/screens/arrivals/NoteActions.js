@@ -7,7 +7,7 @@ import { radius, spacing } from '../../theme';
 import ReplyButton from '../replies/ReplyButton';
 
 /** Half of a phone's width. Its text grows little, which leaves the height to the note. */
-function HalfButton({ label, icon, fittedText, onPress }) {
+function HalfWidthButton({ label, icon, fittedText, onPress }) {
   const { isSmall } = useLayout();
   const [{ width }, handleLayout] = useMeasuredSize();
   return (
@@ -17,7 +17,7 @@ function HalfButton({ label, icon, fittedText, onPress }) {
       borderRadius={radius.sheet}
       onLayout={handleLayout}
       onPress={onPress}
-      style={styles.halfButton}
+      style={styles.halfWidthButton}
     >
       <Icon name={icon} size={isSmall ? 22 : 28} />
       <ScaledText
@@ -45,14 +45,14 @@ export default function NoteActions({ onRequestCall, onRecord, onAcknowledge }) 
     },
     { icon: 'mic', label: translate('prompts.replies.actions.voice'), onPress: onRecord },
   ].filter(({ onPress }) => onPress);
-  const okay = {
+  const acknowledgeAction = {
     icon: 'checkmark',
     label: translate('prompts.replies.okay'),
     onPress: onAcknowledge,
   };
   const fittedText = replies.map(({ label }) => label).join(' ');
   const stackedProps = { shape: 'answer', fittedText };
-  const ReplyControl = isTablet ? StackedButton : HalfButton;
+  const ReplyControl = isTablet ? StackedButton : HalfWidthButton;
   const isOneRow = isTablet && isLandscape;
 
   return (
@@ -61,9 +61,9 @@ export default function NoteActions({ onRequestCall, onRecord, onAcknowledge }) 
         {replies.map((reply) => (
           <ReplyControl key={reply.icon} variant="outline" {...stackedProps} {...reply} />
         ))}
-        {isOneRow && <StackedButton variant="primary" {...stackedProps} {...okay} />}
+        {isOneRow && <StackedButton variant="primary" {...stackedProps} {...acknowledgeAction} />}
       </View>
-      {!isOneRow && <ReplyButton {...okay} />}
+      {!isOneRow && <ReplyButton {...acknowledgeAction} />}
     </View>
   );
 }
@@ -71,5 +71,5 @@ export default function NoteActions({ onRequestCall, onRecord, onAcknowledge }) 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.lg },
   tabletRow: { minHeight: 168, gap: spacing.xl },
-  halfButton: { flex: 1, paddingVertical: spacing.sm },
+  halfWidthButton: { flex: 1, paddingVertical: spacing.sm },
 });

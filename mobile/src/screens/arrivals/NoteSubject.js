@@ -6,7 +6,7 @@ import { usePalette } from '../../context/PaletteContext';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { radius, spacing } from '../../theme';
 import { capitalizeFirstLetter } from '../../utils/text';
-import RecipientFace from '../replies/RecipientFace';
+import RecipientAvatar from '../replies/RecipientAvatar';
 
 // Each list has the type for a short, a medium and a long text.
 const TEXT_VARIANTS = {
@@ -15,16 +15,16 @@ const TEXT_VARIANTS = {
   tablet: ['display', 'title', 'heading'],
 };
 const MAX_TEXT_LENGTHS = [70, 140, Infinity];
-const FACE_SIZES = { small: [48, 48, 48], phone: [120, 88, 64], tablet: [280, 200, 140] };
+const AVATAR_SIZES = { small: [48, 48, 48], phone: [120, 88, 64], tablet: [280, 200, 140] };
 
-function Author({ author, faceSize, isColumn, size }) {
+function Author({ author, avatarSize, isColumn, size }) {
   const { translate, describeRelationship } = useLocale();
   const [{ width }, handleLayout] = useMeasuredSize();
   const textProps = { align: isColumn ? 'center' : 'left', availableWidth: width, maxScale: 1.15 };
   const [nameVariant, detailVariant] = size === 'small' ? ['heading'] : ['title', 'heading'];
   return (
     <View style={isColumn ? styles.authorColumn : styles.authorRow}>
-      <RecipientFace recipient={author} size={faceSize} />
+      <RecipientAvatar recipient={author} size={avatarSize} />
       <View onLayout={handleLayout} style={isColumn ? styles.stretched : styles.flexible}>
         <ScaledText role="heading" aria-level={1} variant={nameVariant} {...textProps}>
           {author?.displayName ?? translate('calls.unknownMember')}
@@ -59,7 +59,7 @@ export default function NoteSubject({ note, author, time, onReplay }) {
     <View style={isRow ? [styles.row, isShortText && styles.centered] : styles.column}>
       <Author
         author={author}
-        faceSize={FACE_SIZES[size][lengthIndex]}
+        avatarSize={AVATAR_SIZES[size][lengthIndex]}
         isColumn={isRow}
         size={size}
       />

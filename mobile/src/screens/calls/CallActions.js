@@ -4,7 +4,7 @@ import { PaneLayoutProvider, useLayout } from '../../context/LayoutContext';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { spacing } from '../../theme';
 
-function Cell({ children }) {
+function ActionCell({ children }) {
   const [{ width }, handleLayout] = useMeasuredSize();
   const { width: windowWidth } = useLayout();
   return (
@@ -23,7 +23,7 @@ export default function CallActions({ children }) {
   return (
     <View style={styles.row}>
       {Children.toArray(children).map((child) => (
-        <Cell key={child.key}>{child}</Cell>
+        <ActionCell key={child.key}>{child}</ActionCell>
       ))}
     </View>
   );

@@ -16,12 +16,12 @@ export default function CallBackPrompt({ caller, call, onClose }) {
   const name = caller.relationship ? `${describeMember(caller)},` : caller.displayName;
   const summary = translate('calls.callBackPrompt.spoken', { name, time });
 
-  function callBack() {
+  function returnCall() {
     onClose();
     startCall(caller, getCallBackKind(call));
   }
 
-  const answers = { onAccept: callBack, onDecline: onClose };
+  const answers = { onAccept: returnCall, onDecline: onClose };
   const { isListening, voiceHint } = useSpokenPrompt({
     // An English time already ends in a full stop.
     text: `${summary.replace(/\.?$/, '.')} ${question}`,

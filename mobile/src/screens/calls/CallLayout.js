@@ -8,10 +8,10 @@ import PromptLayout from '../prompts/PromptLayout';
 import MemberAvatar from '../shared/MemberAvatar';
 
 // Fractions of the window's height.
-const PHONE_FACE_RATIOS = { regular: 0.275, short: 0.24, landscape: 0.36 };
-const TABLET_FACE_RATIOS = { portrait: 0.38, landscape: 0.5 };
-// Large text takes less from the face on a tablet than on a phone.
-const TABLET_FACE_SHRINK_EXPONENT = 0.25;
+const PHONE_AVATAR_RATIOS = { regular: 0.275, short: 0.24, landscape: 0.36 };
+const TABLET_AVATAR_RATIOS = { portrait: 0.38, landscape: 0.5 };
+// Large text takes less from the avatar on a tablet than on a phone.
+const TABLET_AVATAR_SHRINK_EXPONENT = 0.25;
 const HALO_RATIO = 0.07;
 const SHORT_WINDOW_HEIGHT = 700;
 // A longer name in the largest type would push the status line off screen.
@@ -22,7 +22,7 @@ const PULSE_KEYFRAMES = {
   to: { transform: [{ scale: 0.92 }] },
 };
 
-function Face({ member, size, isRinging }) {
+function Avatar({ member, size, isRinging }) {
   const palette = usePalette();
   return (
     <View style={{ padding: size * HALO_RATIO }}>
@@ -47,7 +47,7 @@ function PhoneLayout({ member, status, question, isRinging, actions, children })
   const availableWidth = isLandscape ? (contentWidth - spacing.xl) / 2 : contentWidth;
   const isShort = height < SHORT_WINDOW_HEIGHT;
   const portraitShape = isShort ? 'short' : 'regular';
-  const faceRatio = PHONE_FACE_RATIOS[isLandscape ? 'landscape' : portraitShape];
+  const avatarRatio = PHONE_AVATAR_RATIOS[isLandscape ? 'landscape' : portraitShape];
   const nameProps =
     member.displayName.length > MAX_SHORT_NAME_LENGTH
       ? { variant: 'subtitle', maxScale: 1.2 }
@@ -56,9 +56,9 @@ function PhoneLayout({ member, status, question, isRinging, actions, children })
   return (
     <PromptLayout question={question} actions={actions}>
       <View style={styles.identity}>
-        <Face
+        <Avatar
           member={member}
-          size={(height * faceRatio) / Math.sqrt(textScale)}
+          size={(height * avatarRatio) / Math.sqrt(textScale)}
           isRinging={isRinging}
         />
         <ScaledText
@@ -88,11 +88,11 @@ function PhoneLayout({ member, status, question, isRinging, actions, children })
 function TabletLayout({ member, status, question, isRinging, actions, children }) {
   const { height, textScale, isLandscape } = useLayout();
   const { contentWidth } = useScreenInsets();
-  const faceRatio = TABLET_FACE_RATIOS[isLandscape ? 'landscape' : 'portrait'];
-  const faceSize = (height * faceRatio) / textScale ** TABLET_FACE_SHRINK_EXPONENT;
-  const faceWidth = faceSize * (1 + 2 * HALO_RATIO) + spacing.xxl;
+  const avatarRatio = TABLET_AVATAR_RATIOS[isLandscape ? 'landscape' : 'portrait'];
+  const avatarSize = (height * avatarRatio) / textScale ** TABLET_AVATAR_SHRINK_EXPONENT;
+  const avatarWidth = avatarSize * (1 + 2 * HALO_RATIO) + spacing.xxl;
   const textProps = isLandscape
-    ? { align: 'left', availableWidth: contentWidth - faceWidth }
+    ? { align: 'left', availableWidth: contentWidth - avatarWidth }
     : { align: 'center', availableWidth: contentWidth };
   const hasLongName = member.displayName.length > MAX_SHORT_NAME_LENGTH;
   const footer = <View style={isLandscape && styles.wideActions}>{actions}</View>;
@@ -100,7 +100,7 @@ function TabletLayout({ member, status, question, isRinging, actions, children }
   return (
     <ScreenFrame body="cued" maxWidth={Infinity} contentStyle={styles.centered} footer={footer}>
       <View style={isLandscape ? styles.row : styles.identity}>
-        <Face member={member} size={faceSize} isRinging={isRinging} />
+        <Avatar member={member} size={avatarSize} isRinging={isRinging} />
         <View style={[styles.texts, { maxWidth: textProps.availableWidth }]}>
           <ScaledText
             role="heading"
@@ -126,7 +126,7 @@ function TabletLayout({ member, status, question, isRinging, actions, children }
   );
 }
 
-/** member's face and name, a status line, an optional question and children, above actions. */
+/** member's avatar and name, a status line, an optional question and children, above actions. */
 export default function CallLayout({ isRinging = false, ...props }) {
   const Layout = useLayout().isTablet ? TabletLayout : PhoneLayout;
   return <Layout isRinging={isRinging} {...props} />;

@@ -16,7 +16,7 @@ export default function ReaderControls({ isReadingAloud, onToggleReading, onBack
   const { translate } = useLocale();
   const { isLandscape, isTablet } = useLayout();
   const isColumn = isLandscape && !isTablet;
-  const hasOthers = Boolean(onBack ?? onNext);
+  const hasOtherMessages = Boolean(onBack ?? onNext);
   const Control = isColumn ? Button : StackedButton;
   const labels = {
     back: translate('common.back'),
@@ -32,7 +32,7 @@ export default function ReaderControls({ isReadingAloud, onToggleReading, onBack
 
   return (
     <View style={isColumn ? styles.column : styles.row}>
-      {hasOthers && (
+      {hasOtherMessages && (
         <Control
           {...sharedProps}
           icon="chevron-back"
@@ -48,7 +48,7 @@ export default function ReaderControls({ isReadingAloud, onToggleReading, onBack
         label={isReadingAloud ? labels.stop : labels.read}
         onPress={onToggleReading}
       />
-      {hasOthers && (
+      {hasOtherMessages && (
         <Control
           {...sharedProps}
           icon="chevron-forward"

@@ -17,19 +17,19 @@ export default function StorySequence({ onFinish, ...pageProps }) {
   const { isSenior } = useSession();
   const { canReply } = useReplyRecipient(story.authorId);
   const { resumeIndex, saveResumeIndex } = useResumePosition(story.id, slides);
-  const [chosenIndex, setChosenIndex] = useState(null);
+  const [startIndex, setStartIndex] = useState(null);
   const [isAnswering, setIsAnswering] = useState(false);
   const hasAnswerPage = Boolean(trigger) && isSenior && canReply;
   useActivity('story', useIsFocused());
 
   if (isAnswering) return <AnswerPage story={story} exitButton={exitButton} onFinish={onFinish} />;
-  if (trigger && resumeIndex !== null && chosenIndex === null) {
-    return <ResumeOffer {...pageProps} resumeIndex={resumeIndex} onChoose={setChosenIndex} />;
+  if (trigger && resumeIndex !== null && startIndex === null) {
+    return <ResumeOffer {...pageProps} resumeIndex={resumeIndex} onChoose={setStartIndex} />;
   }
   return (
     <StoryPlayback
       {...pageProps}
-      startIndex={chosenIndex ?? 0}
+      startIndex={startIndex ?? 0}
       hasAnswerPage={hasAnswerPage}
       onFinish={hasAnswerPage ? () => setIsAnswering(true) : onFinish}
       onLeave={trigger && saveResumeIndex}

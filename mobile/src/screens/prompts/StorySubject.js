@@ -14,7 +14,7 @@ const METRICS = {
 const MIN_MARKED_COVER_HEIGHT = 72;
 
 /**
- * A story's cover above its author's face, a title and a subtitle, as the child of a PromptLayout.
+ * A story's cover above its author's avatar, a title and a subtitle, as the child of a PromptLayout.
  * The cover takes only the height that the text leaves, so the title is never pushed out of view.
  */
 export default function StorySubject({ cover, isNew, author, title, subtitle }) {
@@ -24,13 +24,13 @@ export default function StorySubject({ cover, isNew, author, title, subtitle }) 
   const phoneMetrics = isSmall ? METRICS.small : METRICS.phone;
   const { avatarSize, variants, maxScale } = isTablet ? METRICS.tablet : phoneMetrics;
   const textProps = { maxScale, availableWidth };
-  const hasMarkRoom = coverSize.width === 0 || coverSize.height >= MIN_MARKED_COVER_HEIGHT;
+  const fitsNewMark = coverSize.width === 0 || coverSize.height >= MIN_MARKED_COVER_HEIGHT;
 
   return (
     <SurfaceCard isPadded={false} style={styles.growing}>
       <View onLayout={handleCoverLayout} style={styles.growing}>
         <CoverPhoto mediaItem={cover} rendition="poster" style={StyleSheet.absoluteFill} />
-        {isNew && hasMarkRoom && <NewMark isOverlaid variant={isTablet ? 'heading' : 'body'} />}
+        {isNew && fitsNewMark && <NewMark isOverlaid variant={isTablet ? 'heading' : 'body'} />}
       </View>
       <View style={styles.byline}>
         <MemberAvatar member={author} size={avatarSize} />

@@ -9,7 +9,7 @@ import { useStoryReaction } from '../../hooks/stories/useStoryReaction';
 import { useKeepAwake } from '../../hooks/ui/useKeepAwake';
 import CoverPhoto from '../shared/CoverPhoto';
 import PageTimeout from './PageTimeout';
-import RecipientFace from './RecipientFace';
+import RecipientAvatar from './RecipientAvatar';
 import ReplyButton from './ReplyButton';
 import ReplyLayout from './ReplyLayout';
 import ReplyResult from './ReplyResult';
@@ -18,7 +18,7 @@ import VoiceReply from './VoiceReply';
 export const ANSWER_TIMEOUT_MS = 15_000;
 const ACTIVITY = 'story';
 
-/** The story's cover as a tilted print, with the recipient's face over its corner. */
+/** The story's cover as a tilted print, with the recipient's avatar over its corner. */
 function Collage({ cover, recipient, size }) {
   const printStyle = {
     width: size * 0.62,
@@ -35,14 +35,14 @@ function Collage({ cover, recipient, size }) {
         contentFit="cover"
         style={[styles.print, printStyle]}
       />
-      <View style={styles.face}>
-        <RecipientFace recipient={recipient} size={Math.round(size * 0.58)} />
+      <View style={styles.avatar}>
+        <RecipientAvatar recipient={recipient} size={Math.round(size * 0.58)} />
       </View>
     </View>
   );
 }
 
-function Question({ cover, recipient, header, answers, onTimeout }) {
+function QuestionStep({ cover, recipient, header, answers, onTimeout }) {
   const { translate } = useLocale();
   const question = recipient
     ? translate('prompts.replies.question', { name: recipient.displayName })
@@ -105,7 +105,9 @@ export default function AnswerPage({ story, exitButton, onFinish }) {
         />
       </>
     );
-    return <Question {...stepProps} cover={story.cover} answers={answers} onTimeout={onFinish} />;
+    return (
+      <QuestionStep {...stepProps} cover={story.cover} answers={answers} onTimeout={onFinish} />
+    );
   }
 
   return <PaletteProvider theme="dark">{renderStep()}</PaletteProvider>;
@@ -113,5 +115,5 @@ export default function AnswerPage({ story, exitButton, onFinish }) {
 
 const styles = StyleSheet.create({
   print: { position: 'absolute', top: '6%', left: '4%', transform: [{ rotate: '-7deg' }] },
-  face: { position: 'absolute', right: 0, bottom: '10%' },
+  avatar: { position: 'absolute', right: 0, bottom: '10%' },
 });

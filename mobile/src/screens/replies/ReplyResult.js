@@ -1,7 +1,7 @@
 import { useLocale } from '../../context/LocaleContext';
 import { useNarration } from '../../hooks/narration/useNarration';
 import PageTimeout from './PageTimeout';
-import RecipientFace from './RecipientFace';
+import RecipientAvatar from './RecipientAvatar';
 import ReplyButton from './ReplyButton';
 import ReplyLayout from './ReplyLayout';
 
@@ -38,7 +38,7 @@ export default function ReplyResult({ reply, recipient, activity, header, onClos
   return (
     <ReplyLayout
       header={header}
-      renderPicture={(size) => <RecipientFace recipient={recipient} size={size} badge={badge} />}
+      renderPicture={(size) => <RecipientAvatar recipient={recipient} size={size} badge={badge} />}
       title={title}
       message={message}
       actions={

@@ -8,7 +8,7 @@ import { useNarration } from '../../hooks/narration/useNarration';
 import { PROMPT_TIMEOUT_MS } from '../../utils/prompts/promptTimeout';
 import LevelBars from '../stories/recorder/LevelBars';
 import PageTimeout from './PageTimeout';
-import RecipientFace from './RecipientFace';
+import RecipientAvatar from './RecipientAvatar';
 import ReplyLayout from './ReplyLayout';
 
 const BADGES = {
@@ -18,7 +18,7 @@ const BADGES = {
   unavailable: { icon: 'mic-off', background: 'declineBackground' },
 };
 
-function Meter({ progress: { levels, durationMs } }) {
+function RecordingMeter({ progress: { levels, durationMs } }) {
   const { translate, formatTimer } = useLocale();
   return (
     <>
@@ -71,14 +71,14 @@ export default function VoiceReply({ recipient, activity, header, onCancel, ...r
     <ReplyLayout
       header={header}
       renderPicture={(size) => (
-        <RecipientFace recipient={recipient} size={size} badge={BADGES[status]} />
+        <RecipientAvatar recipient={recipient} size={size} badge={BADGES[status]} />
       )}
       title={title}
       message={message}
       actions={actions}
     >
       {isRecording ? (
-        <Meter progress={progress} />
+        <RecordingMeter progress={progress} />
       ) : (
         <PageTimeout activity={activity} timeoutMs={PROMPT_TIMEOUT_MS} onTimeout={onCancel} />
       )}

@@ -58,8 +58,8 @@ export default function RoutineOccurrenceRow({ occurrence, nowMs, timeZone, dayL
       onPress={() => (completion ? confirmUndo(completion) : runMarkDone(occurrence))}
     />
   );
-  const hasRoom = !shouldStack && textScale <= MAX_SIDE_BY_SIDE_TEXT_SCALE;
-  const isButtonBeside = hasRoom && (isTablet || Boolean(completion));
+  const fitsButton = !shouldStack && textScale <= MAX_SIDE_BY_SIDE_TEXT_SCALE;
+  const isButtonBeside = fitsButton && (isTablet || Boolean(completion));
 
   return (
     <View>

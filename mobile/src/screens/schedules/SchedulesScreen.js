@@ -19,8 +19,8 @@ export default function SchedulesScreen() {
   // Until the stories have loaded, every schedule would look as if its story were deleted.
   const hasLoadedStories = !storyQuery.isLoading && !storyQuery.error;
   const query = hasLoadedStories ? scheduleQuery : storyQuery;
-  const whateverIsNew = {
-    title: translate('schedules.whateverIsNew.title'),
+  const automaticStory = {
+    title: translate('schedules.automaticStory.title'),
     slideCount: stories.find(({ slideCount }) => slideCount > 0)?.slideCount ?? 0,
   };
   const addAction = {
@@ -32,7 +32,7 @@ export default function SchedulesScreen() {
   function renderSchedule({ item: schedule }) {
     const story = schedule.storyId
       ? stories.find(({ id }) => id === schedule.storyId)
-      : whateverIsNew;
+      : automaticStory;
     return (
       <ScheduleRow
         schedule={schedule}

@@ -56,7 +56,7 @@ function StorySheet({ stories, selectedId, onSelect, onClose }) {
 export default function StoryField({ control, stories }) {
   const { translate } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
-  const options = [{ id: null, ...translate('schedules.whateverIsNew') }, ...stories];
+  const options = [{ id: null, ...translate('schedules.automaticStory') }, ...stories];
   const findStory = (storyId) => options.find(({ id }) => id === storyId);
   const { field, fieldState } = useController({
     control,

@@ -46,8 +46,8 @@ export default function NoteCard({ note, playback }) {
   const expiryText = useExpiryText(note);
   const [{ width }, handleLayout] = useMeasuredSize();
 
-  const [retry] = useAsyncAction(() => retryNote(note.id));
-  const [withdraw] = useConfirmedAction(
+  const [retryWrite] = useAsyncAction(() => retryNote(note.id));
+  const [confirmWithdrawal] = useConfirmedAction(
     {
       title: translate('send.note.withdrawTitle'),
       message: translate(note.seenAt ? 'send.note.withdrawSeen' : 'send.note.withdrawMessage'),
@@ -59,7 +59,7 @@ export default function NoteCard({ note, playback }) {
       showSnackbar({ message: translate('send.note.withdrawn') });
     },
   );
-  const withdrawAction = { label: translate('send.note.withdraw'), onPress: withdraw };
+  const withdrawAction = { label: translate('send.note.withdraw'), onPress: confirmWithdrawal };
   const authorName = author?.id !== user?.id && author?.displayName;
 
   return (
@@ -79,7 +79,7 @@ export default function NoteCard({ note, playback }) {
       {note.isFailed ? (
         <WriteFailureNotice
           error={note.syncError}
-          retryAction={{ label: translate('common.retry'), onPress: retry }}
+          retryAction={{ label: translate('common.retry'), onPress: retryWrite }}
           discardAction={withdrawAction}
         />
       ) : (

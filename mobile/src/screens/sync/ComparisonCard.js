@@ -27,7 +27,7 @@ export default function ComparisonCard({ icon, title, message, versions, closeAc
   const closeButton = (
     <Button variant="surface" shape="compact" style={styles.button} {...closeAction} />
   );
-  const hasRoomForClose = actions.length < 2;
+  const isCloseInRow = actions.length < 2;
 
   return (
     <SurfaceCard>
@@ -42,7 +42,7 @@ export default function ComparisonCard({ icon, title, message, versions, closeAc
       </ScaledText>
       <VersionComparison versions={versions} />
       <AdaptiveRow gap={spacing.sm}>
-        {hasRoomForClose && closeButton}
+        {isCloseInRow && closeButton}
         {actions.map((action) => (
           <Button
             key={action.label}
@@ -53,7 +53,7 @@ export default function ComparisonCard({ icon, title, message, versions, closeAc
           />
         ))}
       </AdaptiveRow>
-      {!hasRoomForClose && closeButton}
+      {!isCloseInRow && closeButton}
     </SurfaceCard>
   );
 }

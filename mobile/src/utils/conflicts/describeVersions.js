@@ -78,7 +78,7 @@ function describeRoutine(routine, otherRoutine, { locale }) {
 function describeSchedule({ storyId, timeOfDay, days, enabled }, otherSchedule, context) {
   const { locale, stories } = context;
   const { translate } = locale;
-  const fallbackKey = storyId ? 'schedules.storyDeleted' : 'schedules.whateverIsNew.title';
+  const fallbackKey = storyId ? 'schedules.storyDeleted' : 'schedules.automaticStory.title';
   return [
     {
       label: translate('schedules.editor.story'),

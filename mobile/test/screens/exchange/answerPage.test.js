@@ -195,7 +195,7 @@ describe('a voice reply', () => {
   });
 });
 
-test('without a plan, a face under Call asks that relative to call', async () => {
+test('without a plan, an avatar under Call asks that relative to call', async () => {
   const { server, owner } = await renderScreen({ member: 'senior', route: 'Contacts' });
 
   await pressAndWait(/Ask Claire to call you/);

@@ -43,7 +43,7 @@ export default function SeniorSettingsStep({ senior: { displayName: name }, prog
 
   return (
     <ScreenFrame
-      title={translate('account.firstRun.comfortTitle')}
+      title={translate('account.firstRun.settingsTitle')}
       action={<SkipButton onPress={onDone} />}
     >
       {progress}

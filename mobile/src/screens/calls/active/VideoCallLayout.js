@@ -19,7 +19,7 @@ export default function VideoCallLayout({ media, peer, status, notice, actions }
     <View
       style={[
         styles.header,
-        isTablet && [styles.nameplate, { backgroundColor: palette.screenBackground }],
+        isTablet && [styles.nameOverlay, { backgroundColor: palette.screenBackground }],
       ]}
     >
       <ScaledText
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.lg,
   },
-  nameplate: {
+  nameOverlay: {
     position: 'absolute',
     left: spacing.md,
     bottom: spacing.md,

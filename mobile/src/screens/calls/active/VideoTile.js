@@ -11,7 +11,7 @@ import MemberAvatar from '../../shared/MemberAvatar';
 
 const AVATAR_RATIO = 0.76;
 
-/** The video of peer, or the self view without one. It shows the face while the camera is off. */
+/** The video of peer, or the self view without one. It shows the avatar while the camera is off. */
 export default function VideoTile({ media, peer, isInset = false, style }) {
   const { VideoView } = useServices().callMedia;
   const { translate } = useLocale();

@@ -10,7 +10,7 @@ import CallButtons from '../CallButtons';
 
 const AVATAR_SIZE = 64;
 
-/** On a family phone: a member's face and name, which start a video call, above the call buttons. */
+/** On a family phone: a member's avatar and name, which start a video call, above the call buttons. */
 export default function ContactCard({ member, hasMissedCall }) {
   const { translate } = useLocale();
   const { shouldStack } = useLayout();

@@ -11,8 +11,8 @@ import { useReplySender } from '../../../hooks/exchange/useReplySender';
 import { usePlanGate } from '../../../hooks/plans/usePlanGate';
 import { useSyncStatus } from '../../../hooks/sync/useSyncStatus';
 import ReplyResult from '../../replies/ReplyResult';
+import AvatarPages from './AvatarPages';
 import ContactCard from './ContactCard';
-import FacePages from './FacePages';
 import RecentCalls from './RecentCalls';
 
 /** Returns the members other than userId, with the senior first. */
@@ -26,7 +26,7 @@ function AvailabilityBanner() {
   const { isSenior } = useSession();
   const { isOnline } = useSyncStatus();
   const { hasPlan, openPlanOffer } = usePlanGate();
-  // The senior's screen does not scroll, so a banner takes its space from the faces.
+  // The senior's screen does not scroll, so a banner takes its space from the avatars.
   const maxScale = isSenior ? 1.2 : undefined;
 
   if (!isOnline) {
@@ -118,7 +118,7 @@ export default function ContactsScreen() {
       >
         {!canRequestCall && <AvailabilityBanner />}
         {isSenior ? (
-          <FacePages
+          <AvatarPages
             contacts={contacts}
             missedCalls={missedCalls}
             onRequestCall={canRequestCall ? setRequestRecipient : null}

@@ -13,16 +13,16 @@ import PlayTracker from '../../player/PlayTracker';
 import ActiveCall from '../active/ActiveCall';
 import CallNotice from '../active/CallNotice';
 import HangUpButton from '../active/HangUpButton';
-import FacePanel from './FacePanel';
 import GuidedCaption from './GuidedCaption';
 import VideoInsets from './VideoInsets';
+import VideoPanel from './VideoPanel';
 
 // On iOS, expo-video sets the `playback` audio category even for a muted player, which takes the
 // microphone from the call. A video slide there shows its poster.
 const VIDEO_PLAYBACK = Platform.OS === 'ios' ? null : { isPlaying: true, isInCall: true };
 // The notice takes its space from the photo, which is smaller for the host.
 const MAX_NOTICE_SCALES = { host: 1.3, follower: 1.6 };
-const FACE_PANEL_WIDTH_RATIO = 0.35;
+const VIDEO_PANEL_WIDTH_RATIO = 0.35;
 
 function StoryPane({ story, slides, slideIndex, insets, notice, media, guidedState, isCaller }) {
   const { translate } = useLocale();
@@ -66,7 +66,7 @@ function GuidedPlayer({ story, slides, ...callProps }) {
 
   // On a phone, the host's buttons need the whole width.
   const hasPanel = isLandscape && (isTablet || !isCaller);
-  const panelWidth = hasPanel ? Math.round(width * FACE_PANEL_WIDTH_RATIO) : 0;
+  const panelWidth = hasPanel ? Math.round(width * VIDEO_PANEL_WIDTH_RATIO) : 0;
   const notice = (
     <CallNotice
       {...callProps}
@@ -95,7 +95,7 @@ function GuidedPlayer({ story, slides, ...callProps }) {
         />
       </PaneLayoutProvider>
       {hasPanel && (
-        <FacePanel media={media} peer={peer} width={panelWidth} notice={isTablet && notice} />
+        <VideoPanel media={media} peer={peer} width={panelWidth} notice={isTablet && notice} />
       )}
     </View>
   );

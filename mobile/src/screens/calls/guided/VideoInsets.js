@@ -12,7 +12,7 @@ const HEIGHT_RATIOS = {
 };
 const SELF_VIEW_RATIO = 0.6;
 
-/** Both members' video, in a guided session without a FacePanel. In landscape it floats in a corner. */
+/** Both members' video, in a guided session without a VideoPanel. In landscape it floats in a corner. */
 export default function VideoInsets({ media, peer, isHost }) {
   const { width, height, isLandscape, isTablet, shouldStack } = useLayout();
   const { horizontal } = useScreenInsets();

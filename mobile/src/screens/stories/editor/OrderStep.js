@@ -55,9 +55,9 @@ export default function OrderStep({ followsAlbum, onClose }) {
   const scrollRef = useAnimatedRef();
   const slideKeys = useDraftSelector((draft) => draft.slideKeys);
   const [sheet, setSheet] = useState(null);
-  const [chosenIndex, setChosenIndex] = useState(0);
-  // Removing slides can empty the chosen page.
-  const firstIndex = chosenIndex < slideKeys.length ? chosenIndex : 0;
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  // Removing slides can empty the selected page.
+  const firstIndex = selectedIndex < slideKeys.length ? selectedIndex : 0;
   const pageKeys = useMemo(
     () => slideKeys.slice(firstIndex, firstIndex + PAGE_SIZE),
     [slideKeys, firstIndex],
@@ -108,7 +108,7 @@ export default function OrderStep({ followsAlbum, onClose }) {
           <PageField
             slideCount={slideKeys.length}
             firstIndex={firstIndex}
-            onChange={setChosenIndex}
+            onChange={setSelectedIndex}
           />
         )}
         <Sortable.Grid

@@ -16,10 +16,10 @@ function Glyph({ name, size }) {
 }
 
 /**
- * The face of recipient, or a group of people for the whole family. The optional badge is
+ * The avatar of recipient, or a group of people for the whole family. The optional badge is
  * `{icon, background, isPulsing}`, where background is a palette token.
  */
-export default function RecipientFace({ recipient, size, badge }) {
+export default function RecipientAvatar({ recipient, size, badge }) {
   const palette = usePalette();
   const badgeSize = Math.round(size * BADGE_RATIO);
   const badgeStyle = {

@@ -7,8 +7,8 @@ import { useStartCall } from '../../../hooks/calls/useStartCall';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
 import { capitalizeFirstLetter } from '../../../utils/text';
-import FaceCard from './FaceCard';
-import { computeFaceGrid, GRID_GAP, PAGE_BUTTON_SIZES } from './faceGrid';
+import AvatarCard from './AvatarCard';
+import { computeAvatarGrid, GRID_GAP, PAGE_BUTTON_SIZES } from './avatarGrid';
 
 function PageButton({ isLastPage, onPress }) {
   const { translate } = useLocale();
@@ -29,10 +29,10 @@ function PageButton({ isLastPage, onPress }) {
 }
 
 /**
- * The senior's contacts as large faces. It opens on the page of the newest of missedCalls. A face
+ * The senior's contacts as large avatars. It opens on the page of the newest of missedCalls. An avatar
  * starts a video call, or calls onRequestCall(member) where that is given.
  */
-export default function FacePages({ contacts, missedCalls, onRequestCall }) {
+export default function AvatarPages({ contacts, missedCalls, onRequestCall }) {
   const { describeRelationship } = useLocale();
   const layout = useLayout();
   const startCall = useStartCall();
@@ -47,7 +47,11 @@ export default function FacePages({ contacts, missedCalls, onRequestCall }) {
     relationship ? capitalizeFirstLetter(describeRelationship(relationship)) : '',
   );
   const area = measuredSize.height > 0 ? measuredSize : layout;
-  const { pageSize, card, lastPageCard } = computeFaceGrid(area, { names, relationships }, layout);
+  const { pageSize, card, lastPageCard } = computeAvatarGrid(
+    area,
+    { names, relationships },
+    layout,
+  );
   const startIndex = shownIndex - (shownIndex % pageSize);
   const endIndex = startIndex + pageSize;
   const isLastPage = endIndex >= contacts.length;
@@ -58,7 +62,7 @@ export default function FacePages({ contacts, missedCalls, onRequestCall }) {
       <View style={[StyleSheet.absoluteFill, styles.pages, layout.isShort && styles.row]}>
         <View style={styles.cards}>
           {contacts.slice(startIndex, endIndex).map((member, index) => (
-            <FaceCard
+            <AvatarCard
               key={member.id}
               member={member}
               relationship={relationships[startIndex + index]}

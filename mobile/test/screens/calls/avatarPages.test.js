@@ -12,7 +12,7 @@ beforeEach(() => {
 });
 
 /** Claire is the first relative. With missedCallTime, the last relative called then. */
-async function renderFaces({ relativeCount = 1, missedCallTime } = {}) {
+async function renderAvatars({ relativeCount = 1, missedCallTime } = {}) {
   const server = createFakeServer();
   const { owner, senior, group } = server.addFamily(FAMILY_WITH_PLAN);
   const relatives = RELATIVE_NAMES.slice(0, relativeCount - 1).map((displayName) =>
@@ -27,11 +27,11 @@ async function renderFaces({ relativeCount = 1, missedCallTime } = {}) {
   return { server, owner };
 }
 
-const listFaceLabels = () =>
+const listAvatarLabels = () =>
   screen.getAllByRole('button', { name: /^Call / }).map(({ props }) => props.accessibilityLabel);
 
-test('one press on a face makes one video call', async () => {
-  const { server, owner } = await renderFaces();
+test('one press on an avatar makes one video call', async () => {
+  const { server, owner } = await renderAvatars();
 
   await pressControl('Call Claire, Your daughter');
   await advanceTime(0);
@@ -44,25 +44,25 @@ test.each([
   ['2027-01-11T09:40:00Z', 'Called you yesterday'],
   ['2027-01-08T09:40:00Z', 'Called you on January 8'],
 ])('a call missed at %s is marked "%s"', async (missedCallTime, expectedText) => {
-  await renderFaces({ missedCallTime });
+  await renderAvatars({ missedCallTime });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('the senior gets no call history', async () => {
-  await renderFaces({ missedCallTime: '2027-01-12T09:40:00Z' });
+  await renderAvatars({ missedCallTime: '2027-01-12T09:40:00Z' });
   await screen.findByText(/^Called you/);
 
   expect(screen.queryByText('Recent calls')).toBeNull();
 });
 
 test('the pages show each of eight relatives once', async () => {
-  await renderFaces({ relativeCount: 8 });
-  const labels = listFaceLabels();
+  await renderAvatars({ relativeCount: 8 });
+  const labels = listAvatarLabels();
 
   while (screen.queryByRole('button', { name: 'More' })) {
     await pressControl('More');
-    labels.push(...listFaceLabels());
+    labels.push(...listAvatarLabels());
     await advanceTime(600);
   }
 
@@ -73,7 +73,7 @@ test('the pages show each of eight relatives once', async () => {
 });
 
 test('the screen opens on the page of a missed call', async () => {
-  await renderFaces({ relativeCount: 8, missedCallTime: '2027-01-12T09:40:00Z' });
+  await renderAvatars({ relativeCount: 8, missedCallTime: '2027-01-12T09:40:00Z' });
 
   expect(await screen.findByRole('button', { name: /^Call Lucie, Called you/ })).toBeOnTheScreen();
 });

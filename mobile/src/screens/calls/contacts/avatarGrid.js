@@ -1,37 +1,37 @@
 import { estimateTextWidth, resolveTextStyle, spacing } from '../../../theme';
 
 export const GRID_GAP = spacing.lg;
-// Keeps a missed call's badge, on the card's top edge, off the face and the name.
+// Keeps a missed call's badge, on the card's top edge, off the avatar and the name.
 export const BADGE_CLEARANCE = spacing.md;
 export const PAGE_BUTTON_SIZES = { width: 112, height: 64 };
 
 const MAX_TEXT_SCALE = 1.6;
-// The face's share of the width of a card with its text beside it; null puts the text below it.
-const FACE_FRACTIONS = [null, 0.46, 0.42, 0.38];
+// The avatar's share of the width of a card with its text beside it; null puts the text below it.
+const AVATAR_FRACTIONS = [null, 0.46, 0.42, 0.38];
 // A word that has to shrink below this size needs a wider card.
 const MIN_WORD_SIZES = { phone: 18, tablet: 22 };
 // Wide enough for the button's label, and for more than one word on a line of large text.
 const MIN_TEXT_WIDTH = 140;
 const MIN_TEXT_WIDTH_EM = 5.4;
-const MIN_FACE_SIZES = { phone: 96, tablet: 136 };
-// The largest first. Each needs a face of minFaceSize, so that text never outgrows the face.
+const MIN_AVATAR_SIZES = { phone: 96, tablet: 136 };
+// The largest first. Each needs an avatar of minAvatarSize, so that text never outgrows the avatar.
 const CARD_SIZES = [
   {
-    minFaceSize: 380,
+    minAvatarSize: 380,
     padding: 32,
     gap: 24,
     buttonHeight: 128,
     variants: ['largeDisplay', 'subtitle', 'title'],
   },
   {
-    minFaceSize: 220,
+    minAvatarSize: 220,
     padding: 20,
     gap: 16,
     buttonHeight: 96,
     variants: ['prompt', 'subheading', 'heading'],
   },
   {
-    minFaceSize: 0,
+    minAvatarSize: 0,
     padding: 12,
     gap: 8,
     buttonHeight: 56,
@@ -70,19 +70,23 @@ export function resolveCardText(variant, { textScale, isTablet }, text, availabl
   return resolveTextStyle({ variant, textScale: cardScale, isTablet, text, availableWidth });
 }
 
-function measureCard({ width, height, faceFraction, cardSize }, { names, relationships }, layout) {
+function measureCard(
+  { width, height, avatarFraction, cardSize },
+  { names, relationships },
+  layout,
+) {
   const { padding, gap, buttonHeight } = cardSize;
-  const isRow = faceFraction !== null;
+  const isRow = avatarFraction !== null;
   const innerWidth = width - 2 * padding;
   const innerHeight = height - 2 * padding - BADGE_CLEARANCE;
-  const rowFaceSize = Math.min(innerHeight, innerWidth * faceFraction);
-  const textWidth = isRow ? innerWidth - rowFaceSize - padding : innerWidth;
+  const rowAvatarSize = Math.min(innerHeight, innerWidth * avatarFraction);
+  const textWidth = isRow ? innerWidth - rowAvatarSize - padding : innerWidth;
   const [nameVariant, relationshipVariant] = cardSize.variants;
   const textHeight =
     estimateHeight(names, nameVariant, textWidth, layout) +
     estimateHeight(relationships, relationshipVariant, textWidth, layout);
   const freeHeight = innerHeight - textHeight - gap - buttonHeight;
-  const faceSize = Math.floor(isRow ? rowFaceSize : Math.min(innerWidth, freeHeight - gap));
+  const avatarSize = Math.floor(isRow ? rowAvatarSize : Math.min(innerWidth, freeHeight - gap));
   const minWordSize = MIN_WORD_SIZES[layout.isTablet ? 'tablet' : 'phone'];
   const minTextWidth = Math.max(
     MIN_TEXT_WIDTH,
@@ -99,41 +103,43 @@ function measureCard({ width, height, faceFraction, cardSize }, { names, relatio
     width,
     height,
     isRow,
-    faceSize,
+    avatarSize,
     textWidth,
     textHeight,
-    spareHeight: isRow ? Math.min(freeHeight, innerHeight - faceSize) : freeHeight - gap - faceSize,
-    isValid: isWideEnough && freeHeight >= 0 && faceSize >= cardSize.minFaceSize,
+    spareHeight: isRow
+      ? Math.min(freeHeight, innerHeight - avatarSize)
+      : freeHeight - gap - avatarSize,
+    isValid: isWideEnough && freeHeight >= 0 && avatarSize >= cardSize.minAvatarSize,
   };
 }
 
-/** Returns the card with the largest face that lets pageSize cards fill area. */
+/** Returns the card with the largest avatar that lets pageSize cards fill area. */
 function selectCard(pageSize, area, texts, layout) {
   const cards = listCounts(pageSize).flatMap((columnCount) => {
     const rowCount = Math.ceil(pageSize / columnCount);
     const width = Math.floor((area.width - (columnCount - 1) * GRID_GAP) / columnCount);
     const height = Math.floor((area.height - (rowCount - 1) * GRID_GAP) / rowCount);
-    return FACE_FRACTIONS.map((faceFraction) => {
+    return AVATAR_FRACTIONS.map((avatarFraction) => {
       const sizedCards = CARD_SIZES.map((cardSize) =>
-        measureCard({ width, height, faceFraction, cardSize }, texts, layout),
+        measureCard({ width, height, avatarFraction, cardSize }, texts, layout),
       );
       return sizedCards.find(({ isValid }) => isValid) ?? sizedCards.at(-1);
     });
   });
   return cards.sort(
-    (first, second) => second.isValid - first.isValid || second.faceSize - first.faceSize,
+    (first, second) => second.isValid - first.isValid || second.avatarSize - first.avatarSize,
   )[0];
 }
 
 /**
- * Fills area with one whole card for each of texts.names, on as few pages as keep the faces large.
+ * Fills area with one whole card for each of texts.names, on as few pages as keep the avatars large.
  * With several pages it leaves space for the page button: beside the cards in a short window, and
  * otherwise below them.
  * @param {{names: string[], relationships: string[]}} texts
  * @returns {{pageSize: number, card: object, lastPageCard: object}}
  */
-export function computeFaceGrid(area, texts, layout) {
-  const minFaceSize = MIN_FACE_SIZES[layout.isTablet ? 'tablet' : 'phone'];
+export function computeAvatarGrid(area, texts, layout) {
+  const minAvatarSize = MIN_AVATAR_SIZES[layout.isTablet ? 'tablet' : 'phone'];
   const axis = layout.isShort ? 'width' : 'height';
   const pagedArea = { ...area, [axis]: area[axis] - PAGE_BUTTON_SIZES[axis] - GRID_GAP };
 
@@ -141,7 +147,7 @@ export function computeFaceGrid(area, texts, layout) {
     const pageSize = Math.ceil(texts.names.length / pageCount);
     const cardArea = pageCount > 1 ? pagedArea : area;
     const card = selectCard(pageSize, cardArea, texts, layout);
-    if (pageSize === 1 || (card.isValid && card.faceSize >= minFaceSize)) {
+    if (pageSize === 1 || (card.isValid && card.avatarSize >= minAvatarSize)) {
       const lastPageSize = texts.names.length % pageSize || pageSize;
       return { pageSize, card, lastPageCard: selectCard(lastPageSize, cardArea, texts, layout) };
     }

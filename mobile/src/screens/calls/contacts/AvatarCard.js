@@ -6,12 +6,12 @@ import { usePalette } from '../../../context/PaletteContext';
 import { useDescribeCallTime } from '../../../hooks/calls/useDescribeCallTime';
 import { estimateTextWidth, fontFamilies, radius, spacing } from '../../../theme';
 import MemberAvatar from '../../shared/MemberAvatar';
-import { BADGE_CLEARANCE, resolveCardText } from './faceGrid';
+import { BADGE_CLEARANCE, resolveCardText } from './avatarGrid';
 
 // The width of the button's padding, icon and gap.
 const BUTTON_RESERVED_WIDTH = 66;
 const MAX_BADGE_SCALE = 1.25;
-// The content is centred, so half of it is above the face.
+// The content is centred, so half of it is above the avatar.
 const MIN_SPARE_HEIGHT_FOR_BADGE = 56;
 
 function CardText({ variant, weight, width, children, ...textProps }) {
@@ -80,10 +80,10 @@ function MissedCallBadge({ text, card }) {
 }
 
 /**
- * A relative's face, name and relationship, as one button that calls or, with isRequest, asks for a
- * call. card is from computeFaceGrid.
+ * A relative's avatar, name and relationship, as one button that calls or, with isRequest, asks for a
+ * call. card is from computeAvatarGrid.
  */
-export default function FaceCard({
+export default function AvatarCard({
   member,
   relationship,
   names,
@@ -94,7 +94,7 @@ export default function FaceCard({
 }) {
   const { translate } = useLocale();
   const describeCallTime = useDescribeCallTime();
-  const { width, height, isRow, faceSize, textWidth, textHeight, variants, padding, gap } = card;
+  const { width, height, isRow, avatarSize, textWidth, textHeight, variants, padding, gap } = card;
   const [nameVariant, relationshipVariant] = variants;
   const name = member.displayName;
   const missedText =
@@ -110,7 +110,7 @@ export default function FaceCard({
       onPress={onPress}
       style={[styles.card, isRow && styles.row, { width, height, gap: isRow ? padding : gap }]}
     >
-      {faceSize > 0 && <MemberAvatar member={member} size={faceSize} hasRing />}
+      {avatarSize > 0 && <MemberAvatar member={member} size={avatarSize} hasRing />}
       <View style={{ width: textWidth, gap }}>
         <View style={[styles.texts, !isRow && { minHeight: textHeight }]}>
           <CardText variant={nameVariant} {...textProps}>

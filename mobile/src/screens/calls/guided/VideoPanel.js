@@ -9,7 +9,7 @@ import VideoTile from '../active/VideoTile';
 const SELF_VIEW_RATIO = 0.42;
 
 /** A column beside the story: peer's video, the self view and notice. */
-export default function FacePanel({ media, peer, width, notice }) {
+export default function VideoPanel({ media, peer, width, notice }) {
   const palette = usePalette();
   const { isTablet } = useLayout();
   const { top, bottom, horizontal } = useScreenInsets();
@@ -24,7 +24,7 @@ export default function FacePanel({ media, peer, width, notice }) {
           {peer.displayName}
         </ScaledText>
       )}
-      <VideoTile media={media} peer={peer} isInset style={styles.face} />
+      <VideoTile media={media} peer={peer} isInset style={styles.peerVideo} />
       {media.isCameraOn && (
         <VideoTile media={media} isInset style={[styles.selfView, { height: selfViewSize }]} />
       )}
@@ -35,6 +35,6 @@ export default function FacePanel({ media, peer, width, notice }) {
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.md, paddingLeft: spacing.lg },
-  face: { flex: 1 },
+  peerVideo: { flex: 1 },
   selfView: { alignSelf: 'flex-end', aspectRatio: 4 / 3 },
 });
