@@ -53,7 +53,7 @@ function parseEvent(event) {
       seriesStartMs: startMs,
       seriesEndMs: event.lastDate ? parseWallClock(event.lastDate) + millisecondsInDay : Infinity,
       durationMs: endMs - startMs,
-      exceptionDaysMs: new Set(exceptions.map(({ date }) => parseWallClock(date))),
+      exceptionDates: new Set(exceptions.map(({ date }) => date)),
       changedOccurrences: exceptions
         .filter(({ override }) => override)
         .map(({ date, override }) => buildOccurrence(event, date, override, parseTimes(override))),
@@ -77,18 +77,21 @@ export function isSeriesDate(event, date) {
 }
 
 function listEventOccurrences(event, { afterMs, beforeMs, maxCount }) {
-  const { durationMs, exceptionDaysMs, changedOccurrences } = parseEvent(event);
+  const { durationMs, exceptionDates, changedOccurrences } = parseEvent(event);
   const occurrences = [];
   let startMs = findEventStart(event, afterMs - durationMs + 1);
   while (startMs < beforeMs && occurrences.length < maxCount) {
-    if (!exceptionDaysMs.has(getDayStart(startMs))) {
+    const date = formatWallClockDate(startMs);
+    if (!exceptionDates.has(date)) {
       const times = { startMs, endMs: startMs + durationMs };
-      occurrences.push(buildOccurrence(event, formatWallClockDate(startMs), event, times));
+      occurrences.push(buildOccurrence(event, date, event, times));
     }
     startMs = findEventStart(event, startMs + 1);
   }
-  const isInRange = (occurrence) => occurrence.endMs > afterMs && occurrence.startMs < beforeMs;
-  return occurrences.concat(changedOccurrences.filter(isInRange));
+  for (const occurrence of changedOccurrences) {
+    if (occurrence.endMs > afterMs && occurrence.startMs < beforeMs) occurrences.push(occurrence);
+  }
+  return occurrences;
 }
 
 function compareOccurrences(first, second) {
