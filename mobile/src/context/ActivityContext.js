@@ -30,7 +30,7 @@ function createActivityStore() {
   };
 }
 
-/** Tracks what competes for the screen and the speaker, and which candidate has them. */
+/** Tracks the activities that need the screen or the speaker, and the activePrompt among them. */
 export function ActivityProvider({ children }) {
   const [store] = useState(createActivityStore);
   return <ActivityContext value={store}>{children}</ActivityContext>;

@@ -23,8 +23,8 @@ import RoutinePrompt from '../screens/routines/RoutinePrompt';
 
 /**
  * useCandidate({isActive}) returns the props of component for as long as it has something to show,
- * and otherwise null. A new `key` among them remounts component. Of two waiting candidates with one
- * priority, the earlier line opens first.
+ * and otherwise null. A new `key` among them remounts component. Among candidates of equal
+ * priority, the lower index opens first.
  */
 const PROMPTS = [
   { priority: 'call', useCandidate: useCurrentCall, component: CallOverlay, isForFamily: true },

@@ -22,8 +22,8 @@ const HOME_FALLBACK = (
 );
 
 /**
- * Confines a render error to one screen, so that calls, reminders and prompts go on. A focused
- * screen other than Home is left for Home; any other screen is remounted.
+ * Confines a render error to one screen, so that calls, reminders and prompts continue. An error in
+ * a focused screen other than Home navigates to Home; any other screen is remounted.
  */
 function ScreenBoundary({ navigation, route, children }) {
   const { returnHome } = useAppNavigation();

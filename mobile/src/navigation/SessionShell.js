@@ -52,7 +52,9 @@ export function SignedInProviders({ children }) {
   );
 }
 
-/** Each child recovers by itself, so that its error neither removes Home nor ends a call. */
+/**
+ * Wraps each child in its own boundary, so that its error neither unmounts Home nor ends a call.
+ */
 function SeparateBoundaries({ children }) {
   return Children.map(children, (child) => <RefetchingBoundary>{child}</RefetchingBoundary>);
 }
@@ -83,7 +85,10 @@ function BackgroundComponents() {
   );
 }
 
-/** isReady is the navigator's; background components navigate as soon as they mount. */
+/**
+ * isReady is the navigator's ready state. Background components need it, because they navigate on
+ * mount.
+ */
 function SessionShell({ isReady }) {
   const isSignedIn = useAccessStatus() === 'signedIn';
   const content = (

@@ -21,7 +21,8 @@ export default function BasePressable({
 }) {
   const { acceptPress, reportReplacement } = useInputLock();
   const { reportInteraction } = useInteractions();
-  // Lists recycle a control for another row, and one button can go from Start to Stop.
+  // The key includes label, because lists recycle controls and a button can change from Start to
+  // Stop.
   const controlKey = `${useId()}:${label}`;
   const isBusy = Boolean(pressableProps['aria-busy']);
   useLayoutEffect(
@@ -31,7 +32,7 @@ export default function BasePressable({
   if (!label) throw new Error(`BasePressable with role ${role} requires a label`);
 
   function handlePress(event) {
-    // The lock's cover misses a touch that the platform dispatched before the cover was mounted.
+    // LockOverlay does not intercept a touch that the platform dispatched before it mounted.
     if (!acceptPress(event, { controlKey, isRepeatable })) return;
     reportInteraction();
     impactAsync(ImpactFeedbackStyle.Light);

@@ -12,7 +12,7 @@ import IconText from '../text/IconText';
 
 const MESSAGE_TIMEOUT_MS = 5000;
 const ACTION_TIMEOUT_MS = 12_000;
-// Clears the floating tab bar.
+// Keeps the snackbar above the floating tab bar.
 const MIN_BOTTOM_OFFSET = 104;
 
 const TONE_ICONS = {

@@ -40,7 +40,8 @@ export default function DateTimeField({
     setIsOpen(!isOpen);
   }
 
-  // The app does not learn where the tap that closed Android's dialog was.
+  // Android's dialog does not report the position of the closing tap, so the whole window is
+  // locked.
   function handleDialogClose() {
     lockWindow();
     setIsOpen(false);

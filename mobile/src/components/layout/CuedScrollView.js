@@ -31,13 +31,14 @@ export default function CuedScrollView({ ref, style, ...scrollProps }) {
   const hasCue = height > 0 && contentHeight > height + OVERFLOW_TOLERANCE && !isKeyboardVisible;
 
   const layout = { spans, contentHeight, viewportHeight: height - cueSize.height };
-  // Content that has shrunk can end above the page.
+  // page.top is out of range when contentHeight has decreased below it.
   const pageTop = page.top < contentHeight ? page.top : 0;
   const unusedHeight = hasCue
     ? pageTop + layout.viewportHeight - findPageBottom(layout, pageTop)
     : 0;
 
-  // The scroll follows the render, because the last page's top is in range only at its own height.
+  // Scrolls after the render, because the last page.top is reachable only once unusedHeight is
+  // applied.
   useEffect(() => {
     if (!page.needsScroll) return;
     scrollViewRef.current.scrollTo({ y: page.top, animated: !isMotionReduced });

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { usePageSpanRef } from '../../hooks/ui/usePageSpans';
 
-/** A row that a CuedScrollView shows whole, or leaves for its next page. */
+/** A view that a CuedScrollView does not split between pages. */
 export default function KeepTogetherView(viewProps) {
   return <View ref={usePageSpanRef()} testID="keep-together" {...viewProps} />;
 }

@@ -34,8 +34,8 @@ export default function FittedImage({
   const hasKnownSize = Boolean(imageSize?.width);
   const fit = contentFit ?? selectContentFit(hasKnownSize ? imageSize : loadedSize, frameSize);
   const backgroundColor = placeholderColor ?? palette.placeholderBackground;
-  // iOS otherwise decodes a camera's original whole, at about 100 MB. Early resizing fits the image
-  // inside its frame, which softens a crop, so a rendition goes without.
+  // Without enforceEarlyResizing, iOS decodes an original at full size, about 100 MB. The option
+  // scales the image to fit its frame, which blurs a crop, so it is off for a rendition.
   const imageProps = {
     source: { uri, cacheKey },
     recyclingKey,

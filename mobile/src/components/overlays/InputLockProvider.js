@@ -5,8 +5,8 @@ import { useTimeout } from '../../hooks/ui/useTimeout';
 import { createInputLock, LOCK_RADIUS } from '../../utils/settings/inputLock';
 
 /**
- * Takes the touches in the locked area, including those on text fields and gesture handlers. The
- * timer starts in an effect, so a slow render does not use up the lock's duration.
+ * Intercepts touches in the locked area, including those on text fields and gesture handlers. The
+ * timer starts in an effect, so a slow render does not shorten lock.durationMs.
  */
 function LockOverlay() {
   const { subscribe, getLock, releaseLock } = useInputLock();
@@ -20,7 +20,9 @@ function LockOverlay() {
   return <View testID="input-lock" collapsable={false} style={style} />;
 }
 
-/** Its parent view must fill the window, because the cover is placed in window coordinates. */
+/**
+ * The parent view must fill the window, because LockOverlay is positioned in window coordinates.
+ */
 export default function InputLockProvider({ children }) {
   const [inputLock] = useState(createInputLock);
   return (

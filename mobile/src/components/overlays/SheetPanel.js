@@ -145,7 +145,7 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   row: { flexDirection: 'row' },
-  // As high as its content, unless that does not fit.
+  // flex: -1 uses the content's height, and shrinks when that does not fit.
   body: { flex: -1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   fixedContent: { flex: 1 },

@@ -31,7 +31,7 @@ export function PinProvider({ children }) {
   const [isUnlocked, setIsUnlocked] = useState(false);
   const lockedUntilMs = record?.lockedUntilMs ?? null;
   const lockSettings = useCallback(() => setIsUnlocked(false), []);
-  // A record that is still loading counts as a PIN.
+  // record is undefined while loading, which counts as locked.
   const isLocked = record !== null && !isUnlocked;
   // {resolve, hasPassed} while checkPin() is pending.
   const pinCheckRef = useRef(null);

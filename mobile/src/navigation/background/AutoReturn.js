@@ -41,7 +41,7 @@ function AutoReturnCountdown({ timeoutMs }) {
   return null;
 }
 
-/** Returns to Home when the device is left alone. A new route or timeout restarts the countdown. */
+/** Returns to Home after an idle timeout. A new route or timeout restarts the countdown. */
 export default function AutoReturn() {
   const { name, autoReturn } = useCurrentRoute();
   const { returnHome } = useAppNavigation();

@@ -22,7 +22,7 @@ export function SeniorInputLock() {
   const { isUnlocked } = usePin();
   const { name } = useCurrentRoute();
   const openPrompt = useOpenPrompt();
-  // Behind the PIN, the user is a visiting relative.
+  // While isUnlocked, the user is a relative who entered the PIN.
   const isUsedBySenior = isSenior && !isUnlocked;
 
   useEffect(() => {
@@ -40,8 +40,8 @@ export function SeniorInputLock() {
 const PIN_CHECK_ROUTE_NAMES = ['PinCheck', 'PinReset'];
 
 /**
- * Resolves checkPin() once its screen is no longer the current route. Any sooner, the change of
- * route would dismiss a confirmation that the caller opens next.
+ * Resolves checkPin() once its screen is no longer the current route. If it resolved earlier, the
+ * route change would dismiss a confirmation that the caller opens next.
  */
 export function PinCheckResolver() {
   const { finishPinCheck } = usePin();
@@ -61,7 +61,7 @@ export function PinnedMode() {
   return null;
 }
 
-/** Only the senior's Settings can undo the home role, so it must not outlive the senior's use. */
+/** Releases the home role on a family device, whose Settings have no control for it. */
 export function HomeRoleRelease() {
   const { homeApp } = useServices();
 

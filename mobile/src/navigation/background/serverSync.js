@@ -29,7 +29,10 @@ export function PlayLogger() {
   return null;
 }
 
-/** Sends a paid receipt that never reached the server, as after a lost connection or a kill. */
+/**
+ * Sends a paid receipt that never reached the server, as after a lost connection or process
+ * termination.
+ */
 export function PurchaseRecovery() {
   const { group, isOwner } = useGroup();
   const { isOnline } = useSyncStatus();

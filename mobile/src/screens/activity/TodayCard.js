@@ -72,7 +72,7 @@ function DeviceAlertRow({ health, now }) {
   );
 }
 
-/** Veranda knows nothing of a call from an ordinary phone, so the relative reports it. */
+/** Closes callItems manually, because a call made outside the app cannot be detected. */
 function CloseCallsButton({ callItems }) {
   const { translate } = useLocale();
   const closeItem = useCloseItem();
@@ -140,7 +140,10 @@ function SeniorDayCard({ senior }) {
   );
 }
 
-/** What the senior did today and what awaits the user. Without a paired device, it offers pairing. */
+/**
+ * The senior's activity today and the user's open items. Without a paired device, it offers
+ * pairing.
+ */
 export default function TodayCard() {
   const { group, senior, isLoading } = useGroup();
   if (!group) return isLoading ? <Skeleton count={1} /> : null;

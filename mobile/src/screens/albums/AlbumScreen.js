@@ -22,7 +22,7 @@ import { useShowAlbumOffer } from './ShowAlbumCard';
 
 const MIN_TILE_SIZES = { phone: 104, tablet: 180 };
 
-/** Returns the ways to use an album, each as the props of a Button or of an ActionSheet action. */
+/** Returns the album's actions, each as the props of a Button or of an ActionSheet action. */
 function useAlbumActions(albumId, hasItems) {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();

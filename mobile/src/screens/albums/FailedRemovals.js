@@ -14,7 +14,8 @@ export default function FailedRemovals({ albumId, items }) {
   const { failedWrites, retryWrite, discardWrite } = useFailedWrites('mediaItems');
 
   return failedWrites.map((entry) => {
-    // items lacks one that is on an unloaded page, or that another member has since removed.
+    // entry.row is the fallback for an item on an unloaded page, or one that another member
+    // removed.
     const mediaItem = items.find(({ id }) => id === entry.rowId) ?? entry.row;
     if (mediaItem.albumId !== albumId) return null;
     return (

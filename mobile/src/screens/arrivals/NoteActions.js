@@ -6,7 +6,7 @@ import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { radius, spacing } from '../../theme';
 import ReplyButton from '../replies/ReplyButton';
 
-/** Half of a phone's width. Its text grows little, which leaves the height to the note. */
+/** A half-width button for a phone. A low maxScale preserves height for the note. */
 function HalfWidthButton({ label, icon, fittedText, onPress }) {
   const { isSmall } = useLayout();
   const [{ width }, handleLayout] = useMeasuredSize();

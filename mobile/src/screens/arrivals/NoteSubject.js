@@ -8,7 +8,7 @@ import { radius, spacing } from '../../theme';
 import { capitalizeFirstLetter } from '../../utils/text';
 import RecipientAvatar from '../replies/RecipientAvatar';
 
-// Each list has the type for a short, a medium and a long text.
+// Each array holds the ScaledText variant for each entry of MAX_TEXT_LENGTHS.
 const TEXT_VARIANTS = {
   small: ['heading', 'subheading', 'body'],
   phone: ['title', 'subtitle', 'subheading'],
@@ -50,7 +50,7 @@ export default function NoteSubject({ note, author, time, onReplay }) {
   const lengthIndex = MAX_TEXT_LENGTHS.findIndex((maxLength) => note.text.length <= maxLength);
   const padding = isTablet ? spacing.xxl + spacing.sm : spacing.lg;
   const isShortText = lengthIndex === 0;
-  // A short text on a tablet is already in the largest type that fits above the buttons.
+  // A short text on a tablet already has the largest font size that fits above the buttons.
   const maxScale = isTablet && isShortText ? 1 : 1.25;
   const textProps = { availableWidth: width - 2 * padding, maxScale };
   const isRow = isTablet && isLandscape;

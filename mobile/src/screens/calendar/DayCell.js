@@ -64,7 +64,7 @@ function DayCell({ events, dayMs, isToday, isSelected, width, onPress }) {
 export default memo(DayCell);
 
 const styles = StyleSheet.create({
-  // The strip clips a shadow.
+  // DayStrip's FlatList would clip a shadow.
   cell: { paddingVertical: spacing.sm, boxShadow: 'none' },
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radius.round },
 });

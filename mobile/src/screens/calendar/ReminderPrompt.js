@@ -20,7 +20,8 @@ export default function ReminderPrompt({ occurrence, nowMs, hasMoved, onAcknowle
   const movedText = hasMoved && locale.translate('calendar.reminder.moved');
   const { title, note } = occurrence;
   const { dayAndTime } = describeOccurrence(occurrence, nowMs, locale);
-  // A new text would be spoken from its start: "Tomorrow" becomes "Today" at midnight.
+  // Computed once, because a changed text restarts the speech: "Tomorrow" becomes "Today" at
+  // midnight.
   const [spokenText] = useState(() => joinSentences([label, title, movedText, dayAndTime, note]));
   const { voiceHint, isListening } = useSpokenPrompt({
     text: spokenText,

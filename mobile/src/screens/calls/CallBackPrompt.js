@@ -23,7 +23,7 @@ export default function CallBackPrompt({ caller, call, onClose }) {
 
   const answers = { onAccept: returnCall, onDecline: onClose };
   const { isListening, voiceHint } = useSpokenPrompt({
-    // An English time already ends in a full stop.
+    // summary already ends in a full stop when time is in English ("p.m.").
     text: `${summary.replace(/\.?$/, '.')} ${question}`,
     onTimeout: onClose,
     ...answers,

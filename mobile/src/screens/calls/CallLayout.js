@@ -10,11 +10,11 @@ import MemberAvatar from '../shared/MemberAvatar';
 // Fractions of the window's height.
 const PHONE_AVATAR_RATIOS = { regular: 0.275, short: 0.24, landscape: 0.36 };
 const TABLET_AVATAR_RATIOS = { portrait: 0.38, landscape: 0.5 };
-// Large text takes less from the avatar on a tablet than on a phone.
+// The avatar's size is divided by textScale to this power. A phone uses 0.5.
 const TABLET_AVATAR_SHRINK_EXPONENT = 0.25;
 const HALO_RATIO = 0.07;
 const SHORT_WINDOW_HEIGHT = 700;
-// A longer name in the largest type would push the status line off screen.
+// A longer name in the largest variant would push the status line off screen.
 const MAX_SHORT_NAME_LENGTH = 20;
 
 const PULSE_KEYFRAMES = {

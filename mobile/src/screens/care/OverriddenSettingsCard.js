@@ -2,7 +2,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { describeDifferences, ROW_DESCRIBERS } from '../../utils/conflicts/describeVersions';
 import ComparisonCard, { useDiscardAction } from '../sync/ComparisonCard';
 
-/** The family's changes that lost to later ones at the device. onChange({}) discards them. */
+/** The remote changes that later changes on the device overrode. onChange({}) discards them. */
 export default function OverriddenSettingsCard({ values, overriddenValues, onChange }) {
   const locale = useLocale();
   const { translate } = locale;

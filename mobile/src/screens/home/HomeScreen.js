@@ -66,7 +66,7 @@ function SeniorHome() {
   const { height, shouldStack, isShort, isTablet, isSmall, textScale } = useLayout();
   const hasFeatured = featuredStories.length > 0;
   const hasVeryLargeText = shouldStack || (isShort && textScale > MAX_SHORT_WINDOW_TEXT_SCALE);
-  // With larger text the next event comes first, and the lesser details follow the stories.
+  // With larger text the next event comes first, and deferredDetails follow the stories.
   const hasDeferredEvents = textScale >= MIN_DEFERRED_EVENTS_TEXT_SCALE && hasFeatured && !isSimple;
   const hasDeferredWeather = hasVeryLargeText && hasDeferredEvents;
   // In these windows, a large clock would push the next event off screen.

@@ -7,7 +7,7 @@ import { ClockDate, ClockTime } from './Clock';
 import HomeActions from './HomeActions';
 import HomeLayout from './HomeLayout';
 
-/** Stands in for a Home that fails to render. Its clock reads no cached data. */
+/** The fallback for a Home that fails to render. Its clock reads no cached data. */
 export default function ReducedHome() {
   const { isSenior } = useSession();
   const { timeZone } = useServices().localization.getLocaleInfo();

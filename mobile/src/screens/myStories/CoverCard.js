@@ -7,9 +7,9 @@ import { isLongTitle } from '../../utils/home/isLongTitle';
 import { getSentDate } from '../../utils/stories/getSentDate';
 import CoverPhoto from '../shared/CoverPhoto';
 
-// The card does not scroll, so its text takes its space from the cover.
+// The card has a fixed size, so larger text shrinks the cover.
 const MAX_TEXT_SCALES = { regular: 1.6, compact: 1.2 };
-// In a wider card, a cover above the text would be a strip.
+// Above this aspect ratio, the cover is beside the text, where it is cropped less.
 const MAX_COLUMN_ASPECT_RATIO = 1.6;
 const BORDER_WIDTH = 1;
 

@@ -15,7 +15,7 @@ import CoverCard from './CoverCard';
 import { computeCoverGrid, GRID_GAP } from './coverGrid';
 import PageButton from './PageButton';
 
-/** An edit does not move a story, so the order is that of the days on the cards. */
+/** Sorts by getSentDate, which the cards show, so that an edit does not reorder stories. */
 function listNewestSentFirst(stories) {
   return stories
     .filter(({ slideCount }) => slideCount > 0)

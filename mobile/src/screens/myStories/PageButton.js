@@ -10,7 +10,7 @@ const DIRECTIONS = {
 const MAX_LONG_LABEL_SCALE = 1.3;
 const SIDE_BUTTON_WIDTH = 124;
 
-/** Turns to the `newer` or `older` page. Without onPress, it only holds the button's space. */
+/** Shows the `newer` or `older` page. Without onPress, it renders an empty slot. */
 export default function PageButton({ direction, onPress }) {
   const { translate } = useLocale();
   const { isShort, isTablet, textScale } = useLayout();

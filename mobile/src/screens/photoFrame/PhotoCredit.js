@@ -16,7 +16,7 @@ const MAX_CAPTION_LENGTHS = { regular: 100, compact: 64 };
 
 const listUnique = (values) => [...new Set(values)];
 
-/** Returns the ScaledText props of the band, whose text takes its space from the photo. */
+/** Returns FrameBand's ScaledText props. maxScale is low, because larger text shrinks the photo. */
 export function useBandTextProps() {
   const { isTablet, isSmall } = useLayout();
   const maxScale = (isSmall && 1.1) || (isTablet ? 1.4 : 1.25);

@@ -14,8 +14,8 @@ const AUTOPLAY_ANSWER_TIMEOUT_MS = 10_000;
 const ANSWER_PANE_WIDTH_RATIO = 0.54;
 
 /**
- * Asks whether to go on from slides[resumeIndex], and calls onChoose with the index to start at.
- * Autoplay needs no answer: it goes on after a timeout.
+ * Asks whether to resume at slides[resumeIndex], and calls onChoose with the index to start at.
+ * With startsInAutoplay, it resumes after AUTOPLAY_ANSWER_TIMEOUT_MS.
  */
 export default function ResumeOffer({
   story,

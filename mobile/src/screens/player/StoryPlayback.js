@@ -17,7 +17,9 @@ import ToolButton from './controls/ToolButton';
 import PlayerLayout from './PlayerLayout';
 import PlayTracker from './PlayTracker';
 
-/** Returns the button that leaves the last slide. A single slide needs one only to be answered. */
+/**
+ * Returns the button that leaves the last slide. A single slide has one only with hasAnswerPage.
+ */
 function selectFinishButton({ hasAnswerPage, isSingleSlide }) {
   if (isSingleSlide) return hasAnswerPage && { icon: 'heart', labelKey: 'player.answer' };
   return hasAnswerPage
@@ -65,7 +67,8 @@ export default function StoryPlayback({
   const handleLeave = useEffectEvent(() => onLeave?.(slideIndex));
   useEffect(() => () => handleLeave(), []);
 
-  // In a narrow window it joins the tools, so that Back and Next have the width for large labels.
+  // In a narrow window the play button is a ToolButton, so that Back and Next have the width for
+  // large labels.
   const isPlayTool = isNarrow && !isSingleSlide;
   const PlayButton = isPlayTool ? ToolButton : PlayerButton;
   const playButton = (

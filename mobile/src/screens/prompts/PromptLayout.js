@@ -4,7 +4,7 @@ import { useLayout } from '../../context/LayoutContext';
 import { spacing } from '../../theme';
 import VoiceHint from './VoiceHint';
 
-// A longer question in the largest type would take the subject's height.
+// A longer question in the largest variant would leave too little height for children.
 const MAX_SHORT_QUESTION_LENGTH = 24;
 
 function selectQuestionType(question, { isSmall, isTablet }) {

@@ -18,7 +18,7 @@ const METRICS = {
 };
 const LONG_NOTE_LENGTH = 90;
 
-/** The icon and the largest type give way to a long text, so that it shows without scrolling. */
+/** With isLong, selects a smaller icon and variants, so that the text fits without scrolling. */
 function selectMetrics({ isTablet, shouldStack, isSmall }, isLong) {
   if (isTablet) return isLong ? METRICS.phone : METRICS.tablet;
   return isLong || isSmall || shouldStack ? METRICS.small : METRICS.phone;

@@ -12,8 +12,8 @@ function Countdown({ timeoutMs, onTimeout }) {
 }
 
 /**
- * Calls onTimeout after timeoutMs without a touch, in place of auto-return. It starts again after
- * a suspension of `activity`. A screen reader's user gets the time of a prompt.
+ * Calls onTimeout after timeoutMs without a touch, in place of auto-return. It starts again after a
+ * suspension of `activity`. With a screen reader, PROMPT_TIMEOUT_MS replaces timeoutMs.
  */
 export default function PageTimeout({ activity, timeoutMs, onTimeout }) {
   const hasScreenReader = useIsScreenReaderEnabled();

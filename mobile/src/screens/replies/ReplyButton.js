@@ -6,7 +6,7 @@ import { radius, spacing } from '../../theme';
 
 const MIN_HEIGHTS = { small: 72, phone: 92, tablet: 136 };
 
-/** A full-width answer. Its text is already large, so it grows little and three always fit. */
+/** A full-width answer. Its variant is already large, and a low maxScale lets three buttons fit. */
 export default function ReplyButton({ label, icon, variant = 'primary', onPress }) {
   const { isTablet, isSmall } = useLayout();
   const phoneSize = isSmall ? 'small' : 'phone';

@@ -25,7 +25,7 @@ function Picture({ renderPicture }) {
 
 /**
  * One step of a reply: a picture, a title with an optional message and children, and actions.
- * renderPicture(size) gets the square that the rest leaves free. header is in the top left corner.
+ * renderPicture(size) gets the side of the largest free square. header is in the top left corner.
  */
 export default function ReplyLayout({ header, renderPicture, title, message, actions, children }) {
   const { isLandscape, isTablet, isShort, isSmall } = useLayout();

@@ -27,7 +27,7 @@ function describeReply({ kind, status }, recipient, translate) {
   };
 }
 
-/** Shows and says whether reply, from useReplySender, has gone. activity is as in useNarration. */
+/** Shows and speaks the status of reply, from useReplySender. activity is as in useNarration. */
 export default function ReplyResult({ reply, recipient, activity, header, onClose }) {
   const { translate } = useLocale();
   const { title, message } = describeReply(reply, recipient, translate);

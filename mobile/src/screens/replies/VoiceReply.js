@@ -49,7 +49,7 @@ export default function VoiceReply({ recipient, activity, header, onCancel, ...r
   const name = recipient?.displayName ?? translate('prompts.replies.family');
   const title = translate(`prompts.replies.recorder.${status}.title`, { name });
   const message = isRecording ? null : translate(`prompts.replies.recorder.${status}.message`);
-  // The microphone would record the app's own voice.
+  // No narration while isRecording, because the microphone would capture it.
   useNarration({ text: isRecording ? null : `${title} ${message}`, activity });
   useActivity('playback', isRecording);
 

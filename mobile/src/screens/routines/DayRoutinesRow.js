@@ -5,7 +5,7 @@ import { useRoutinePlan } from '../../hooks/routines/useRoutines';
 import { listRoutineOccurrences } from '../../utils/routines/occurrences';
 import { describeRoutineDay } from '../../utils/routines/routineText';
 
-/** The routines of dayMs, folded into one row of the Calendar. It opens Routines on any day. */
+/** The routines of dayMs, summarized in one row of the Calendar. It opens Routines on any day. */
 export default function DayRoutinesRow({ dayMs, todayMs }) {
   const locale = useLocale();
   const { openRoute } = useAppNavigation();

@@ -9,7 +9,7 @@ import { capitalizeFirstLetter, joinSentences } from '../../utils/text';
 import PromptLayout from '../prompts/PromptLayout';
 import PromptSubject from '../prompts/PromptSubject';
 
-// Three unanswered routines of one time fit before the first repetition.
+// Three unanswered routines with the same timeOfDay all time out by the first repetition.
 const ROUTINE_TIMEOUT_MS = 5 * millisecondsInMinute;
 
 /** "Saturday morning, 8:00 a.m." */

@@ -28,7 +28,7 @@ function DayGroup({ title, occurrences, ...rowProps }) {
   );
 }
 
-/** What is done today and was done yesterday, and every routine. */
+/** Today's and yesterday's occurrences with their status, and every routine. */
 export default function RoutinesScreen() {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();

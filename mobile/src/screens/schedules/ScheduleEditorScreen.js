@@ -38,14 +38,15 @@ function WarningBanner({ control, id, enabled }) {
   return warning && <Banner message={warning.message} />;
 }
 
-/** Edits the schedule with params.scheduleId, or adds one for params.storyId or whatever is new. */
+/** Edits the schedule with params.scheduleId, or adds one for params.storyId, which can be null. */
 export default function ScheduleEditorScreen({ route }) {
   const { scheduleId, storyId = null } = route.params ?? {};
   const { translate } = useLocale();
   const { stories, ...storyQuery } = useStories();
   const { schedules, saveSchedule, deleteSchedule } = useSchedules();
   const { generateUuid } = useServices();
-  // The id decides between two schedules at one minute, so the warning needs it before saving.
+  // The id is the tie-breaker between schedules of one minute, so WarningBanner needs it before
+  // saving.
   const [newId] = useState(() => generateUuid());
   const hasStory = (schedule) =>
     schedule?.storyId === null || stories.some(({ id }) => id === schedule?.storyId);

@@ -22,7 +22,8 @@ const THUMBNAIL_SIZE = 84;
 
 /**
  * story is undefined when it was deleted, which disables the schedule, or when it has nothing to
- * play and the user is not one of its editors. For whatever is new, it has only title and slideCount.
+ * play and the user is not one of its editors. With a null schedule.storyId, it has only title and
+ * slideCount.
  */
 export default function ScheduleRow({ schedule, story, warning, onEdit, onToggle }) {
   const locale = useLocale();

@@ -9,7 +9,7 @@ import { spacing } from '../../theme';
 import { convertToDisplayTime, convertToWallClock } from '../../utils/calendar/wallClock';
 import { computeNoteExpiry, NOTE_DAY_COUNTS } from '../../utils/send/sendDraft';
 
-// With less time left, the senior is probably in bed until the note has expired.
+// With fewer hours before expiry, the senior is probably asleep, so the sender gets a warning.
 const MIN_REMAINING_HOURS = 3;
 
 /** Says how long a note is shown, and lets the sender choose longer. */

@@ -4,7 +4,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useGroup } from '../../hooks/account/useGroup';
 import LatestSentRow from '../sent/LatestSentRow';
 
-/** The main action of the family's Home, above the state of what the user sent last. */
+/** The main action of the family's Home, above the delivery status of the user's latest item. */
 export default function SendAction() {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();

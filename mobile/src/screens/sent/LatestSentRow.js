@@ -20,7 +20,7 @@ function selectShownItem(items, now) {
   return items.find(({ story, note }) => (story ?? note).isFailed) ?? items.find(isCurrent);
 }
 
-/** The state of what the user sent last, which opens the list of all of it. */
+/** The delivery status of the user's latest story or note. It opens the Sent screen. */
 export default function LatestSentRow() {
   const { translate } = useLocale();
   const { shouldStack } = useLayout();

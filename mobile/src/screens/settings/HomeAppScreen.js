@@ -5,7 +5,10 @@ import { usePin } from '../../context/settings/PinContext';
 import { useIsHomeApp } from '../../hooks/settings/useIsHomeApp';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 
-/** The setup checklist opens this screen without the PIN, so each way out of the app asks for it. */
+/**
+ * The setup checklist opens this screen without the PIN, so each action that leaves the app calls
+ * checkPin.
+ */
 function usePinProtectedAction(action) {
   const { checkPin } = usePin();
   const [runAction] = useAsyncAction(action);

@@ -21,7 +21,10 @@ export function useDiscardAction(side, discard) {
   return { label: translate(`conflicts.discard.${side}`), onPress: confirmDiscard };
 }
 
-/** Two versions of something. closeAction ends the comparison; each action holds Button props. */
+/**
+ * Two versions of a row or of settings. closeAction ends the comparison; each action holds Button
+ * props.
+ */
 export default function ComparisonCard({ icon, title, message, versions, closeAction, actions }) {
   const { shouldStack } = useLayout();
   const closeButton = (

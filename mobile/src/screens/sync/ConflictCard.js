@@ -89,7 +89,7 @@ const CARDS_BY_KIND = {
   refusedDeletion: RefusedDeletionCard,
 };
 
-/** Shows an outbox entry whose status is 'conflict', with the ways to settle it. */
+/** Shows an outbox entry whose status is 'conflict', with the actions that resolve it. */
 export default function ConflictCard({ entry }) {
   const locale = useLocale();
   const conflict = useConflict(entry);

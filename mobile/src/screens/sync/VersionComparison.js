@@ -10,7 +10,7 @@ import ListenButton from '../shared/ListenButton';
 import MediaTile from '../shared/MediaTile';
 
 const LINES_PER_PAGE = 12;
-// Two versions stand side by side where each gets this width at 100% text.
+// Two versions are side by side where each gets this width at 100% text.
 const MIN_PANEL_WIDTH = 240;
 
 function ValueLine({ line: { label, text, mediaItems = [], recording }, playback }) {

@@ -11,7 +11,10 @@ import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 import { formatPairingCode } from './PairingCodeStep';
 
-/** Follows the use of the code. The device can have lost its token, so success awaits its report. */
+/**
+ * The step after code is redeemed. The token response can be lost, so success requires a device
+ * report.
+ */
 export default function PairingResultStep({ senior, code, onRenew, onDone }) {
   const { translate } = useLocale();
   const [renewCode, isRenewing] = useAsyncAction(onRenew);

@@ -18,7 +18,7 @@ const MARKERS = {
   offline: { icon: 'cloud-offline', tone: 'warning' },
 };
 
-/** It lies over the picture, so that progress does not render the picture again. */
+/** A sibling of UploadTile, so that a progress update does not re-render the image. */
 function ProgressOverlay({ upload, name, isOnline, onPress }) {
   const locale = useLocale();
   const palette = usePalette();

@@ -9,7 +9,7 @@ import UploadTile from './UploadTile';
 
 const TILE_SIZE = 160;
 
-/** One upload with its file name and status, and what can be done about it. */
+/** One upload's file name and status, with its retry and discard actions. */
 export default function UploadSheet({ upload, name, isOnline, onRetry, onDiscard, onClose }) {
   const locale = useLocale();
   const { translate } = locale;

@@ -52,7 +52,8 @@ export default function ItemViewer({ onRemove, ...layoutProps }) {
   const { mediaItem } = slide;
   const canRemove = useIsAuthorOrOwner(mediaItem.uploaderId);
   const videoProps = useVideoControls(slide);
-  // The item is kept from the press, so that one that arrives meanwhile is never the one removed.
+  // Set on press, so that a change of mediaItem while RemovalSheet is open does not change the
+  // target.
   const [itemToRemove, setItemToRemove] = useState(null);
   const [removeItem] = useAsyncAction(onRemove);
 

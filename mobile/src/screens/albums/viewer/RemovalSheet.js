@@ -23,7 +23,10 @@ function StoryRows({ stories }) {
   );
 }
 
-/** Shows the stories that lose mediaItem before it calls onConfirm, or those that prevent that. */
+/**
+ * Lists the stories that contain mediaItem and asks for confirmation, or lists those that block
+ * removal.
+ */
 export default function RemovalSheet({ mediaItem, onConfirm, onClose }) {
   const { translate } = useLocale();
   const { user } = useSession();

@@ -71,7 +71,8 @@ function SeriesWeekdayField({ control, values }) {
       hint={
         firstStartMs > values.timing.startMs && translate('calendar.editor.firstDate', { date })
       }
-      // Null follows the date, so that picking another date moves a series of one weekday.
+      // null means the start date's weekday, so that changing the date also moves a one-weekday
+      // series.
       onChange={(days) => field.onChange(days.join() === startWeekdays.join() ? null : days)}
     />
   );

@@ -39,7 +39,10 @@ function useAnnouncementText(event, hadReminder) {
   );
 }
 
-/** buildPreview(values) returns the event as it would be saved. hadReminder is of the stored one. */
+/**
+ * buildPreview(values) returns the event as it would be saved. hadReminder refers to the stored
+ * event.
+ */
 export default function ReminderField({ control, buildPreview, hadReminder }) {
   const locale = useLocale();
   const values = useWatch({ control });

@@ -2,7 +2,9 @@ import { Button } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 
-/** Not on the senior's device, whose calendar is not the visiting relative's. */
+/**
+ * Hidden on the senior's device, because its system calendar does not hold the relative's events.
+ */
 export default function PhoneCalendarButton({ onPress }) {
   const { translate } = useLocale();
   const { isSenior } = useSession();

@@ -22,7 +22,7 @@ function getCategory({ fields }) {
   return fields?.allDay && fields.recurrence === 'yearly' ? 'birthdays' : 'events';
 }
 
-/** Lists the phone's coming events and birthdays, and copies those that the member ticks. */
+/** Lists the phone's upcoming events and birthdays, and copies the checked entries. */
 export default function PhoneEntryPicker({ title }) {
   const { translate } = useLocale();
   const navigation = useNavigation();

@@ -5,7 +5,7 @@ import { useSession } from '../../../context/SessionContext';
 import { useCallControls } from '../../../hooks/calls/useCallControls';
 import { sizes, spacing } from '../../../theme';
 
-/** A family member gets every control. The senior gets two, with words. */
+/** A family member gets every control. The senior gets two, with text labels. */
 export default function CallControls({ media }) {
   const { isSenior } = useSession();
   const { sizeClass, isTablet } = useLayout();

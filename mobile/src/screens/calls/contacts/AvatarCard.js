@@ -11,7 +11,7 @@ import { BADGE_CLEARANCE, resolveCardText } from './avatarGrid';
 // The width of the button's padding, icon and gap.
 const BUTTON_RESERVED_WIDTH = 66;
 const MAX_BADGE_SCALE = 1.25;
-// The content is centred, so half of it is above the avatar.
+// The content is centred, so half of card.spareHeight is above the avatar.
 const MIN_SPARE_HEIGHT_FOR_BADGE = 56;
 
 function CardText({ variant, weight, width, children, ...textProps }) {
@@ -23,7 +23,7 @@ function CardText({ variant, weight, width, children, ...textProps }) {
   );
 }
 
-/** Looks like a button; the whole card is the control. It has a name if all names fit. */
+/** Looks like a button; the whole card is the control. The label includes name if all names fit. */
 function CallLabel({ name, names, isRequest, card: { variants, textWidth, buttonHeight } }) {
   const { translate } = useLocale();
   const palette = usePalette();
@@ -54,7 +54,7 @@ function CallLabel({ name, names, isRequest, card: { variants, textWidth, button
   );
 }
 
-/** It is inside a card with spare height, and otherwise on the card's top edge. */
+/** Positioned inside a card with enough spareHeight, and otherwise on the card's top edge. */
 function MissedCallBadge({ text, card }) {
   const { translate } = useLocale();
   const palette = usePalette();

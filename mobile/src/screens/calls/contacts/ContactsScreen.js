@@ -26,7 +26,7 @@ function AvailabilityBanner() {
   const { isSenior } = useSession();
   const { isOnline } = useSyncStatus();
   const { hasPlan, openPlanOffer } = usePlanGate();
-  // The senior's screen does not scroll, so a banner takes its space from the avatars.
+  // The senior's screen does not scroll, so a taller banner shrinks the avatars.
   const maxScale = isSenior ? 1.2 : undefined;
 
   if (!isOnline) {
@@ -61,7 +61,7 @@ function NoContacts({ canInvite }) {
   );
 }
 
-/** Queues a call request to recipient when it mounts, and says whether that has gone. */
+/** Queues a call request to recipient on mount, and shows its delivery status. */
 function CallRequest({ recipient }) {
   const { returnHome } = useAppNavigation();
   const { reply, sendCallRequest } = useReplySender({ recipientId: recipient.id });

@@ -88,7 +88,8 @@ export default function FeaturedArea({ stories, unseenStories = [], slotCount, i
               <SmallTile
                 // A slot keeps its tile, which cross-fades from one story to the next.
                 key={slotIndex}
-                // Otherwise a page that lacks room for this tile would also lose the large one's title.
+                // Otherwise a page break above this tile would also move LargeTile's title to the
+                // next page.
                 canSpanPages={isBeside}
                 isHorizontal={kind === 'rows'}
                 minPhotoHeight={Math.max(

@@ -20,9 +20,9 @@ import { computeSlotSize, getAspectRatio } from '../../../utils/home/photoSlots'
 import MemberAvatar from '../../shared/MemberAvatar';
 import TilePhotos from './TilePhotos';
 
-// The tile's widths from which a title of ordinary length leaves room for each detail.
+// The minimum tile width for each optional element, given a title that is not isLongTitle.
 const MIN_WIDTH_EM = { watchButton: 14, unstackedButton: 20, avatar: 22, sideCaption: 20 };
-// From this shape of the tile, portraits are shown at full height with the caption beside them.
+// From this aspect ratio, portrait photos are shown at full height with the caption beside them.
 const MIN_SIDE_CAPTION_ASPECT_RATIO = 1;
 const SIDE_CAPTION_WIDTH_EM = 10;
 // Above this scale, a title larger than body text would leave the photo too little height.
@@ -72,7 +72,8 @@ export default function LargeTile({
     watchButton || isTablet
       ? { horizontal: isTablet ? 20 : spacing.md, vertical: hasSideCaption ? 20 : spacing.md }
       : { horizontal: spacing.md, vertical: 6 };
-  // A lone photo keeps a shape that it can fill, and the caption takes the remaining height.
+  // A single photo is limited to an aspect ratio that it can fill, and the caption takes the
+  // remaining height.
   const maxPhotoHeight =
     photos.length === 1 && tileSize.width > 0
       ? computeSlotSize(photos[0], tileSize).height
@@ -134,7 +135,7 @@ export default function LargeTile({
           </FadeInView>
         </KeepTogetherView>
       </BasePressable>
-      {/* A screen reader cannot reach a button within a button, so it lies over a spacer. */}
+      {/* A screen reader cannot reach a nested button, so this is a sibling positioned over a spacer. */}
       {watchButton && (
         <Button
           icon="play"

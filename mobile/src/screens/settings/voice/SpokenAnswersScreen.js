@@ -37,7 +37,9 @@ function OnlineRecognitionGroup({ provider }) {
   );
 }
 
-/** Tries a spoken yes, says what to turn on, and takes the consent to online recognition. */
+/**
+ * Runs a speech recognition trial, shows setup advice, and records consent to online recognition.
+ */
 export default function SpokenAnswersScreen() {
   const { translate } = useLocale();
   const { allowsServerRecognition } = useDeviceSettings().settings;

@@ -25,7 +25,7 @@ function listRejectedFiles({ recording, slides, rejectedMediaIds }, translate) {
   ].filter(({ mediaItem }) => rejectedIds.has(mediaItem?.id));
 }
 
-/** Why the server rejected an element of useStories() or its files, and the ways to go on. */
+/** Why the server rejected an element of useStories() or its files, and the recovery actions. */
 export default function FailedStatus({ story }) {
   const { translate, describeError } = useLocale();
   const { retryStory, omitRejectedMedia, discardStoryWrite } = useStoryActions();
@@ -51,7 +51,7 @@ export default function FailedStatus({ story }) {
     label: translate('stories.status.omitMedia', { count }),
     onPress: omitMedia,
   };
-  // A deleted photo never returns, so going without it takes the place of Retry.
+  // A retry cannot succeed for deleted media, so omitAction replaces retryAction.
   const isMediaDeleted = messageKey === 'mediaDeleted';
 
   return (

@@ -74,7 +74,7 @@ function Meter({ recorder: { isRecording, progress }, recording }) {
 /**
  * Records, plays, replaces or removes one recording. `script` is the text to read, shown beside the
  * optional slide. onChange gets each new recording at once, so closing the sheet loses nothing.
- * isMessage words it for the Send screen, where a recording can stand alone.
+ * isMessage selects the Send screen's texts, where a recording needs no slide.
  */
 export default function RecorderSheet({
   recording,
