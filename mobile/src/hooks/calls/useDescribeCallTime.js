@@ -1,14 +1,15 @@
+import { TZDate } from '@date-fns/tz';
 import { differenceInCalendarDays } from 'date-fns';
 import { useLocale } from '../../context/LocaleContext';
-import { useCurrentMinute } from '../ui/useCurrentMinute';
+import { useDeviceMinute } from '../ui/useDeviceMinute';
 
 /** Returns describeCallTime(call): "at 9:40 a.m.", "yesterday" or "on January 12". */
 export function useDescribeCallTime() {
   const { translate, formatDate, formatTime } = useLocale();
-  const now = useCurrentMinute();
+  const now = useDeviceMinute();
 
   return function describeCallTime({ startedAt }) {
-    const date = new Date(startedAt);
+    const date = new TZDate(startedAt, now.timeZone);
     const ageInDays = differenceInCalendarDays(now, date);
     if (ageInDays < 1) return translate('calls.times.today', { time: formatTime(date) });
     if (ageInDays === 1) return translate('calls.times.yesterday');

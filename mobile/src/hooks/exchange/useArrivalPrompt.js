@@ -12,7 +12,7 @@ import { useCanAnnounce } from '../prompts/useCanAnnounce';
 import { useDeviceSettings } from '../settings/useDeviceSettings';
 import { useCollection } from '../sync/useCollection';
 import { usePersistedState } from '../sync/usePersistedState';
-import { useCurrentMinute } from '../ui/useCurrentMinute';
+import { useDeviceMinute } from '../ui/useDeviceMinute';
 import { useDownloadedStories } from './useDownloads';
 import { useUnseenStoryIds } from './useUnseenStoryIds';
 
@@ -44,7 +44,7 @@ function useArrivals() {
 export function useArrivalPrompt() {
   const { openRoute } = useAppNavigation();
   const canAnnounce = useCanAnnounce();
-  const now = useCurrentMinute();
+  const now = useDeviceMinute();
   const arrivals = useArrivals();
   const [offers, setOffers] = usePersistedState('arrivalOffers', {});
   const dueArrivals = useMemo(

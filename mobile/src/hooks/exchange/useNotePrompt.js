@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { useState } from 'react';
 import { isRepeatDue } from '../../utils/prompts/repeatTime';
 import { useCanAnnounce } from '../prompts/useCanAnnounce';
-import { useCurrentMinute } from '../ui/useCurrentMinute';
+import { useDeviceMinute } from '../ui/useDeviceMinute';
 import { getNoteKey, useSeniorNotes } from './useSeniorNotes';
 
 export const NOTE_REPEAT_DELAY_MS = millisecondsInHour;
@@ -13,7 +13,7 @@ export const NOTE_REPEAT_DELAY_MS = millisecondsInHour;
  */
 export function useNotePrompt({ isActive }) {
   const canAnnounce = useCanAnnounce();
-  const now = useCurrentMinute();
+  const now = useDeviceMinute();
   const { notes, updateNoteState } = useSeniorNotes();
   // Keeps the prompt open during a reply, even if the note becomes seen, expires or is withdrawn.
   const [replyNote, setReplyNote] = useState(null);

@@ -3,14 +3,14 @@ import { useAppNavigation } from '../../context/AppNavigationContext';
 import { buildDeferral, findMessageToOffer } from '../../utils/messages/promptDeferral';
 import { useCanAnnounce } from '../prompts/useCanAnnounce';
 import { usePersistedState } from '../sync/usePersistedState';
-import { useCurrentMinute } from '../ui/useCurrentMinute';
+import { useDeviceMinute } from '../ui/useDeviceMinute';
 import { useMessages } from './useMessages';
 
 /** Offers the unread messages, oldest first. A yes opens them all; a no postpones them all. */
 export function useMessagePrompt({ isActive }) {
   const { openRoute } = useAppNavigation();
   const { messages, unreadCount, loadNextPage } = useMessages();
-  const currentMinute = useCurrentMinute();
+  const currentMinute = useDeviceMinute();
   const canAnnounce = useCanAnnounce();
   const [deferral, setDeferral] = usePersistedState('messagePromptDeferral', null);
   // Keeps the open prompt on its message when an older one is loaded.

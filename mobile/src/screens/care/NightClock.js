@@ -6,7 +6,7 @@ import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useServices } from '../../context/ServicesContext';
-import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
+import { useDeviceMinute } from '../../hooks/ui/useDeviceMinute';
 import { spacing } from '../../theme';
 import { capitalizeFirstLetter } from '../../utils/text';
 
@@ -31,7 +31,7 @@ export default function NightClock({ onWake }) {
   const { backlight } = useServices();
   const { isLandscape, isTablet } = useLayout();
   const palette = usePalette();
-  const now = useCurrentMinute();
+  const now = useDeviceMinute();
   const { time, period } = formatClock(now);
   const dayPart = getDayPart(now);
   const title = translate(`care.night.titles.${dayPart}`);

@@ -1,8 +1,9 @@
+import { TZDate } from '@date-fns/tz';
 import { StyleSheet, View } from 'react-native';
 import { Banner, CuedScrollView, IconText, ScaledText, SurfaceCard } from '../../components';
 import { PaneLayoutProvider, useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
-import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
+import { useDeviceMinute } from '../../hooks/ui/useDeviceMinute';
 import { radius, spacing } from '../../theme';
 import { describeRejectedAttachments } from '../../utils/messages/rejectedAttachments';
 import CoverPhoto from '../shared/CoverPhoto';
@@ -15,8 +16,8 @@ const MAX_SHORT_BODY_LENGTH = 120;
 
 function Byline({ message: { sender, receivedAt }, isLarge = false }) {
   const { translate, formatRelativeDay, formatTime } = useLocale();
-  const now = useCurrentMinute();
-  const date = new Date(receivedAt);
+  const now = useDeviceMinute();
+  const date = new TZDate(receivedAt, now.timeZone);
   const detailProps = {
     variant: isLarge ? 'body' : 'secondary',
     color: 'secondaryText',

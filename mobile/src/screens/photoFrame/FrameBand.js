@@ -4,7 +4,7 @@ import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useUpcomingEvents } from '../../hooks/calendar/useUpcomingEvents';
-import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
+import { useDeviceMinute } from '../../hooks/ui/useDeviceMinute';
 import { useScreenInsets } from '../../hooks/ui/useScreenInsets';
 import { radius, spacing } from '../../theme';
 import { describeOccurrence } from '../../utils/calendar/occurrenceText';
@@ -21,7 +21,7 @@ function Clock() {
   const { formatClock, formatDate, formatDayPart } = useLocale();
   const { isShort } = useLayout();
   const textProps = useBandTextProps();
-  const now = useCurrentMinute();
+  const now = useDeviceMinute();
   return (
     <View accessible style={styles.clock}>
       <View style={styles.timeRow}>

@@ -8,7 +8,7 @@ import { FAMILY_WITH_PLAN } from './callScenarios';
 const RELATIVE_NAMES = ['Marc', 'Julie', 'Paul', 'Anne', 'Sophie', 'Emma', 'Lucie'];
 
 beforeEach(() => {
-  jest.setSystemTime(new Date('2027-01-12T14:00:00Z'));
+  jest.setSystemTime(new Date('2027-01-12T14:00:00-05:00'));
 });
 
 /** Claire is the first relative. With missedCallTime, the last relative called then. */
@@ -40,9 +40,9 @@ test('one press on an avatar makes one video call', async () => {
 });
 
 test.each([
-  ['2027-01-12T09:40:00Z', 'Called you at 9:40 a.m.'],
-  ['2027-01-11T09:40:00Z', 'Called you yesterday'],
-  ['2027-01-08T09:40:00Z', 'Called you on January 8'],
+  ['2027-01-12T09:40:00-05:00', 'Called you at 9:40 a.m.'],
+  ['2027-01-11T09:40:00-05:00', 'Called you yesterday'],
+  ['2027-01-08T09:40:00-05:00', 'Called you on January 8'],
 ])('a call missed at %s is marked "%s"', async (missedCallTime, expectedText) => {
   await renderAvatars({ missedCallTime });
 
@@ -50,7 +50,7 @@ test.each([
 });
 
 test('the senior gets no call history', async () => {
-  await renderAvatars({ missedCallTime: '2027-01-12T09:40:00Z' });
+  await renderAvatars({ missedCallTime: '2027-01-12T09:40:00-05:00' });
   await screen.findByText(/^Called you/);
 
   expect(screen.queryByText('Recent calls')).toBeNull();
@@ -73,7 +73,7 @@ test('the pages show each of eight relatives once', async () => {
 });
 
 test('the screen opens on the page of a missed call', async () => {
-  await renderAvatars({ relativeCount: 8, missedCallTime: '2027-01-12T09:40:00Z' });
+  await renderAvatars({ relativeCount: 8, missedCallTime: '2027-01-12T09:40:00-05:00' });
 
   expect(await screen.findByRole('button', { name: /^Call Lucie, Called you/ })).toBeOnTheScreen();
 });

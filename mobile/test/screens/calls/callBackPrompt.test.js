@@ -9,7 +9,7 @@ import { FAMILY_WITH_PLAN, runAndFlush } from './callScenarios';
 const QUESTION = 'Call back now?';
 
 beforeEach(() => {
-  jest.setSystemTime(new Date('2027-01-12T14:00:00Z'));
+  jest.setSystemTime(new Date('2027-01-12T14:00:00-05:00'));
 });
 
 async function renderMissedCall({ settings, callFields } = {}) {

@@ -12,7 +12,7 @@ const CALLER_ID = randomUUID();
 const AUTO_ANSWER_SETTINGS = { autoAnswerUserIds: [CALLER_ID] };
 
 beforeEach(() => {
-  jest.setSystemTime(new Date(2027, 0, 12, 14));
+  jest.setSystemTime(new Date('2027-01-12T14:00:00-05:00'));
 });
 
 async function renderIncomingCall(options) {

@@ -10,11 +10,11 @@ import { MINUTE_MS } from '../settings/support';
 
 const queryNightClock = () => screen.queryByText('Touch the screen to wake it');
 
-function renderQuietHours(time, settings) {
+function renderQuietHours(time, settings, timeZone = 'UTC') {
   jest.setSystemTime(Date.parse(`2027-01-12T${time}Z`));
   return renderPrompts({
     family: { ...FAMILY_WITH_PLAN, group: { ...FAMILY_WITH_PLAN.group, timeZone: 'UTC' } },
-    services: { localization: createLocalizationStandIn({ timeZone: 'UTC' }) },
+    services: { localization: createLocalizationStandIn({ timeZone }) },
     settings: { quietHours: DEFAULT_QUIET_HOURS, ...settings },
   });
 }
@@ -29,6 +29,13 @@ test.each([
   await renderQuietHours(time, { language: 'fr', quietHours: { start: '00:01', end: '00:00' } });
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+});
+
+// Hermes keeps the zone of the launch for Date, which is UTC here.
+test('it opens and shows the time in the zone that the device has moved to', async () => {
+  await renderQuietHours('14:10', {}, 'Asia/Tokyo');
+
+  expect(screen.getByRole('button', { name: /^It’s night-time, 11:10/ })).toBeOnTheScreen();
 });
 
 test('a touch hides it until the device is idle again', async () => {

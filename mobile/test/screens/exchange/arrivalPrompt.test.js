@@ -8,7 +8,7 @@ import { renderPrompts } from '../../support/renderScreen';
 const QUESTION = 'Claire sent you a photo. See it now?';
 
 async function renderSeniorDevice(options) {
-  jest.setSystemTime(new Date('2027-01-12T15:00:00Z'));
+  jest.setSystemTime(new Date('2027-01-12T15:00:00-05:00'));
   const app = await renderWithStory({ render: renderPrompts, ...options });
   async function sendStory(author = app.owner) {
     const story = await act(async () => app.server.addStory(author, { slideCount: 1 }));

@@ -8,7 +8,7 @@ import { emitSound, listReplies } from './replySupport';
 const TEXT = 'Put the kettle on!';
 
 async function renderWithNote({ hasRecording, note: fields, ...options } = {}) {
-  jest.setSystemTime(new Date('2027-01-12T14:12:00Z'));
+  jest.setSystemTime(new Date('2027-01-12T14:12:00-05:00'));
   const app = await renderWithStory({ render: renderPrompts, ...options });
   const { server, owner } = app;
   const recording = hasRecording && server.addMediaItem(owner, { kind: 'audio', durationMs: 4000 });
@@ -96,7 +96,7 @@ test('an unanswered note is offered again an hour later', async () => {
 
 test('a note that expires in quiet hours is never announced, offline too', async () => {
   const { device, listSpokenTexts } = await renderWithNote({
-    note: { expiresAt: '2027-01-12T14:30:00Z' },
+    note: { expiresAt: '2027-01-12T14:30:00-05:00' },
     settings: { quietHours: { start: '14:00', end: '15:00' } },
   });
   await act(async () => device.setOnline(false));
@@ -128,7 +128,7 @@ test('Please call me stays open to say that it has gone', async () => {
 
 test('a voice reply is sent although the note expires during it', async () => {
   const { server, services } = await renderWithNote({
-    note: { expiresAt: '2027-01-12T14:13:00Z' },
+    note: { expiresAt: '2027-01-12T14:13:00-05:00' },
   });
   await pressAndWait('Say something');
   await emitSound(services);
@@ -199,7 +199,7 @@ test('a note on the noticeboard is not split between pages', async () => {
 });
 
 test('a note leaves the noticeboard when it expires', async () => {
-  await renderWithNote({ route: 'Home', note: { expiresAt: '2027-01-12T14:13:00Z' } });
+  await renderWithNote({ route: 'Home', note: { expiresAt: '2027-01-12T14:13:00-05:00' } });
   await pressAndWait('Okay');
   expect(screen.getByText(TEXT)).toBeOnTheScreen();
 

@@ -10,7 +10,7 @@ export const MESSAGING_GROUP = {
 
 /** renderWithStory at noon. messages are oldest first, each `{hasPhoto?, ...fields}`. */
 export function renderWithMessages(messages, { group, ...options } = {}) {
-  jest.setSystemTime(new Date(2027, 0, 12, 12));
+  jest.setSystemTime(new Date('2027-01-12T12:00:00-05:00'));
   return renderWithStory({
     render: renderScreen,
     family: { group: { ...MESSAGING_GROUP, ...group } },

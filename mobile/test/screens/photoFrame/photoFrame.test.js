@@ -69,6 +69,12 @@ test('time on another screen does not count', async () => {
   expect(queryFrame()).toBeNull();
 });
 
+test('its clock is in the zone that the device has moved to', async () => {
+  const localization = createLocalizationStandIn({ timeZone: 'Asia/Tokyo' });
+  await renderFrame({ services: { localization } });
+  expect(screen.getByText('7:02')).toBeOnTheScreen();
+});
+
 test('its band has the time, day, next event, caption and sender', async () => {
   await renderFrame({
     prepareServer: (app) => storeEvent(app, { title: 'Tea', start: '2027-01-12T14:30:00' }),

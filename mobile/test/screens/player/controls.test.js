@@ -33,7 +33,7 @@ test('a story of one photo has no counter, Back or Next', async () => {
 
 test('the first slide has the title, who sent the story and when', async () => {
   jest.setSystemTime(new Date('2027-01-14T16:00:00Z'));
-  await renderPlayer({ story: { title: 'The lake', publishedAt: '2027-01-13T14:12:00Z' } });
+  await renderPlayer({ story: { title: 'The lake', publishedAt: '2027-01-13T14:12:00-05:00' } });
   expect(screen.getByRole('heading', { name: 'The lake' })).toBeOnTheScreen();
   expect(screen.getByText('From Claire · Yesterday at 2:12 p.m.')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { TZDate } from '@date-fns/tz';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -14,7 +15,7 @@ import { useLocale } from '../../../context/LocaleContext';
 import { usePalette } from '../../../context/PaletteContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
-import { useCurrentMinute } from '../../../hooks/ui/useCurrentMinute';
+import { useDeviceMinute } from '../../../hooks/ui/useDeviceMinute';
 import { radius, spacing } from '../../../theme';
 import { buildPairingLink } from '../../../utils/links';
 
@@ -57,8 +58,8 @@ export default function PairingCodeStep({
 }) {
   const { translate } = useLocale();
   const { sharing } = useServices();
-  const now = useCurrentMinute();
-  const expiryDate = new Date(expiresAt);
+  const now = useDeviceMinute();
+  const expiryDate = new TZDate(expiresAt, now.timeZone);
   const name = seniorDetails.displayName.trim();
   const title = translate('account.pairingCode');
 

@@ -1,10 +1,11 @@
+import { TZDate } from '@date-fns/tz';
 import { IconTile, Row, RowGroup } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
 import { useGroup } from '../../../hooks/account/useGroup';
 import { useStartCall } from '../../../hooks/calls/useStartCall';
-import { useCurrentMinute } from '../../../hooks/ui/useCurrentMinute';
+import { useDeviceMinute } from '../../../hooks/ui/useDeviceMinute';
 import {
   classifyCall,
   getCallBackKind,
@@ -21,14 +22,14 @@ export default function RecentCalls({ calls }) {
   const { shouldStack } = useLayout();
   const { findMember } = useGroup();
   const startCall = useStartCall();
-  const now = useCurrentMinute();
+  const now = useDeviceMinute();
 
   function renderCall(call) {
     const member = findMember(getPeerId(call, user.id));
     const category = classifyCall(call, user.id);
     const kind = getCallBackKind(call);
     const tone = isMissedBy(call, user.id) ? 'danger' : 'accent';
-    const startedAt = new Date(call.startedAt);
+    const startedAt = new TZDate(call.startedAt, now.timeZone);
     const summary = translate(`calls.history.${category}`, { minutes: getDurationMin(call) });
     const time = `${formatRelativeDay(startedAt, now)}, ${formatTime(startedAt)}`;
 

@@ -1,9 +1,10 @@
+import { TZDate } from '@date-fns/tz';
 import { StyleSheet, View } from 'react-native';
 import { ScaledText } from '../../../components';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useStoryAuthor } from '../../../hooks/stories/useStoryAuthor';
-import { useCurrentMinute } from '../../../hooks/ui/useCurrentMinute';
+import { useDeviceMinute } from '../../../hooks/ui/useDeviceMinute';
 import { useMeasuredSize } from '../../../hooks/ui/useMeasuredSize';
 import { spacing } from '../../../theme';
 import { isLongTitle } from '../../../utils/home/isLongTitle';
@@ -21,7 +22,7 @@ export default function StoryHeading({ story, caption }) {
   const { translate, formatPastTime } = useLocale();
   const { shouldStack, isSmall } = useLayout();
   const [{ width }, handleLayout] = useMeasuredSize();
-  const now = useCurrentMinute();
+  const now = useDeviceMinute();
   const { displayName } = useStoryAuthor(story);
   const hasOwnTitle = Boolean(story.title) && story.title !== suggestTitle(caption ?? '', null);
   const isCompact = isSmall || shouldStack;
@@ -32,7 +33,7 @@ export default function StoryHeading({ story, caption }) {
   };
   const bylineParts = [
     translate('player.sender', { name: displayName }),
-    story.updatedAt && formatPastTime(getSentDate(story), now),
+    story.updatedAt && formatPastTime(new TZDate(getSentDate(story), now.timeZone), now),
   ];
 
   return (
