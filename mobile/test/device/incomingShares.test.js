@@ -39,6 +39,16 @@ test('takes a link as text, without requesting it', async () => {
   expect(await incomingShares.readShare()).toEqual({ text: 'https://example.com/a', files: [] });
 });
 
+test('the key changes only when another share replaces the stored one', () => {
+  share.payloads = [{ shareType: 'image', value: 'content://media/7', mimeType: 'image/jpeg' }];
+  const firstKey = incomingShares.getShareKey();
+  expect(incomingShares.getShareKey()).toBe(firstKey);
+
+  share.payloads = [{ shareType: 'image', value: 'content://media/8', mimeType: 'image/jpeg' }];
+
+  expect(incomingShares.getShareKey()).not.toBe(firstKey);
+});
+
 test.each([
   ['veranda://expo-sharing', 1],
   ['veranda://pair/ABCD2345', 0],

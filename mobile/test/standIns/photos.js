@@ -113,6 +113,7 @@ export function createIncomingSharesStandIn({ share = null } = {}) {
     share,
     subscribe,
     readShare: async () => incomingShares.share && { text: '', files: [], ...incomingShares.share },
+    getShareKey: () => JSON.stringify(incomingShares.share),
     clearShare() {
       incomingShares.share = null;
     },

@@ -51,6 +51,9 @@ export const incomingShares = {
     };
   },
 
+  /** Returns a string that changes when another share replaces the stored one. */
+  getShareKey: () => JSON.stringify(getSharedPayloads()),
+
   /** Also deletes the shared files, so copy them first. */
   clearShare: clearSharedPayloads,
 };

@@ -38,6 +38,21 @@ test('a share that is reported twice is added once', async () => {
   expect(await screen.findByRole('button', { name: 'Send 1 photo' })).toBeOnTheScreen();
 });
 
+test('a share that arrives during the import of another is added too', async () => {
+  const { services } = await renderApp();
+  const [firstFile, secondFile] = buildPickedFiles(2);
+  const { importFile } = services.files;
+  jest.spyOn(services.files, 'importFile').mockImplementationOnce((uri, path) => {
+    services.incomingShares.emitShare({ files: [secondFile] });
+    return importFile(uri, path);
+  });
+
+  await emitShare(services, { files: [firstFile] });
+
+  expect(await screen.findByRole('button', { name: 'Send 2 photos' })).toBeOnTheScreen();
+  expect(services.incomingShares.share).toBeNull();
+});
+
 test('a shared file over the limit is left out with its reason', async () => {
   const { services } = await renderApp();
   const [smallFile, largeFile] = buildPickedFiles(2);
