@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { NOTES } from '../../src/api/exchange/notes';
-import { REPLIES } from '../../src/api/exchange/replies';
+import { DELIVERIES, REPLIES } from '../../src/api/exchange/replies';
+import { selectUploads } from '../../src/store/uploadsSlice';
+import { sendNote } from '../../src/sync/exchange/noteWrites';
+import { sendReply } from '../../src/sync/exchange/replyWrites';
 import { importMediaFile, queueUploads } from '../../src/sync/media/uploadWrites';
 import { saveRow } from '../../src/sync/outbox/outboxWrites';
 import {
@@ -8,14 +11,16 @@ import {
   createHousehold,
   launchRuntime,
   setUpDataTests,
+  silenceStorageErrors,
 } from '../support/dataRuntime';
 
 setUpDataTests();
 
+const RECORDED_FILE = { uri: 'file:///cache/voice.m4a', kind: 'audio', mimeType: 'audio/mp4' };
+
 async function saveWithRecording(device, resource, fields) {
   const runtime = await launchRuntime(device, NOTES);
-  const file = { uri: 'file:///cache/voice.m4a', kind: 'audio', mimeType: 'audio/mp4' };
-  const recording = await importMediaFile(runtime, file);
+  const recording = await importMediaFile(runtime, RECORDED_FILE);
   await queueUploads(runtime, null, [recording]);
   await saveRow(runtime, resource, { ...fields, recordingId: recording.id });
   await advanceTime();
@@ -43,4 +48,42 @@ test('a voice reply is sent after its recording', async () => {
   await saveWithRecording(tablet, REPLIES, { kind: 'voice', noteId: randomUUID() });
 
   expect(uploadedStates).toEqual([true]);
+});
+
+describe('when the outbox cannot be written', () => {
+  beforeEach(silenceStorageErrors);
+
+  function rejectOutboxWrites({ services: { files } }) {
+    const { writeText } = files;
+    files.writeText = async (path, text) => {
+      if (path.includes('outbox')) throw new Error(`No space left for path ${path}`);
+      await writeText(path, text);
+    };
+  }
+
+  test.each([
+    ['note', sendNote, { text: '', expiresAt: '2027-03-02T05:00:00Z' }],
+    ['reply', sendReply, { kind: 'voice' }],
+  ])('the recording of a %s does not stay queued', async (_, sendRow, fields) => {
+    const { tablet } = createHousehold();
+    const runtime = await launchRuntime(tablet);
+    tablet.setOnline(false);
+    const recording = await importMediaFile(runtime, RECORDED_FILE);
+    rejectOutboxWrites(tablet);
+
+    await expect(sendRow(runtime, { ...fields, recording })).rejects.toThrow('outbox');
+
+    expect(selectUploads(runtime.store.getState())).toEqual([]);
+  });
+
+  test('a delivery report resolves, and is sent from memory', async () => {
+    const { server, tablet } = createHousehold();
+    const runtime = await launchRuntime(tablet);
+    rejectOutboxWrites(tablet);
+
+    await saveRow(runtime, DELIVERIES, { storyIds: [randomUUID()], noteIds: [] });
+    await advanceTime();
+
+    expect(server.getRequests('PUT /deliveries/:id')).toHaveLength(1);
+  });
 });

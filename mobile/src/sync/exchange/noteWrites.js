@@ -1,15 +1,10 @@
 import { NOTES } from '../../api/exchange/notes';
 import { entryRetried, selectRowEntry } from '../../store/outboxSlice';
 import { selectUser } from '../../store/sessionSlice';
-import { selectUploads, uploadRetried, uploadsRemoved } from '../../store/uploadsSlice';
-import { queueUploads } from '../media/uploadWrites';
-import { deleteRow, findLatestRow, saveRow } from '../outbox/outboxWrites';
+import { selectUploads, uploadRetried } from '../../store/uploadsSlice';
+import { deleteRow, findLatestRow } from '../outbox/outboxWrites';
 import { getServerTimeMs } from '../session/serverClock';
-
-function cancelUpload({ store }, mediaItemId) {
-  const isQueued = selectUploads(store.getState()).some(({ id }) => id === mediaItemId);
-  if (isQueued) store.dispatch(uploadsRemoved([mediaItemId]));
-}
+import { cancelUpload, saveRowWithRecording } from './recordingWrites';
 
 /**
  * Queues a new note in the shape of the server's Note, after its recording. Resolves with the note
@@ -19,22 +14,17 @@ function cancelUpload({ store }, mediaItemId) {
  */
 export async function sendNote(runtime, { text, recording = null, expiresAt }) {
   const { store } = runtime;
-  if (recording) await queueUploads(runtime, null, [recording]);
-  try {
-    return await saveRow(runtime, NOTES, {
-      authorId: selectUser(store.getState()).id,
-      text: text.trim(),
-      recordingId: recording?.id ?? null,
-      recording,
-      expiresAt,
-      sentAt: new Date(getServerTimeMs(store)).toISOString(),
-      deliveredAt: null,
-      seenAt: null,
-    });
-  } catch (error) {
-    cancelUpload(runtime, recording?.id);
-    throw error;
-  }
+  const note = {
+    authorId: selectUser(store.getState()).id,
+    text: text.trim(),
+    recordingId: recording?.id ?? null,
+    recording,
+    expiresAt,
+    sentAt: new Date(getServerTimeMs(store)).toISOString(),
+    deliveredAt: null,
+    seenAt: null,
+  };
+  return saveRowWithRecording(runtime, NOTES, note, recording);
 }
 
 /** Queues a note's deletion, and cancels the upload of its recording. */
