@@ -13,7 +13,8 @@ export function useReplyRecipient(authorId) {
   return {
     recipient: relatives.find(({ id }) => id === authorId) ?? null,
     canReply: !group || relatives.length > 0,
-    canRecord: microphone.status !== 'denied',
+    // With `undetermined`, recording would open the system's permission dialog.
+    canRecord: microphone.status === 'granted',
   };
 }
 

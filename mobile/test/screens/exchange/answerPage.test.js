@@ -185,14 +185,17 @@ describe('a voice reply', () => {
     expect(screen.getByText('Your message didn’t go.')).toBeOnTheScreen();
   });
 
-  test('is not offered when the microphone is denied', async () => {
-    const permissions = createPermissionsStandIn({ statuses: { microphone: 'denied' } });
+  test.each(['denied', 'undetermined'])(
+    'is not offered when the microphone is %s',
+    async (status) => {
+      const permissions = createPermissionsStandIn({ statuses: { microphone: status } });
 
-    await renderAnswerPage({ services: { permissions } });
+      await renderAnswerPage({ services: { permissions } });
 
-    expect(screen.getByRole('button', { name: 'I love it' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Say something' })).toBeNull();
-  });
+      expect(screen.getByRole('button', { name: 'I love it' })).toBeOnTheScreen();
+      expect(screen.queryByRole('button', { name: 'Say something' })).toBeNull();
+    },
+  );
 });
 
 test('without a plan, an avatar under Call asks that relative to call', async () => {
