@@ -18,8 +18,8 @@ function isUrgent({ kind, recording }) {
 }
 
 /**
- * Chooses the rows of the Today card. Every item that awaits a call is shown. Missed routines
- * come next, then the voice replies that the reader can play, which keep their rows once played.
+ * Chooses the rows of the Today card. Every item that awaits a call and every missed routine is
+ * shown. Next are the voice replies that the reader can play, which keep their rows once played.
  * A `settings_change` is not an action of the senior, so it is omitted.
  * @param {TZDate} now Items cached on an earlier day in its time zone are left out unless open.
  */
@@ -43,6 +43,7 @@ export function selectTodayRows({ openItems, items }, now) {
     MIN_OTHER_ROW_COUNT,
     TODAY_ROW_COUNT - callItems.length,
     Math.min(urgentCount, TODAY_ROW_COUNT),
+    otherItems.filter(({ kind }) => kind === 'routine_missed').length,
   );
   return {
     callItems,

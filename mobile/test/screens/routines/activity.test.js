@@ -50,3 +50,12 @@ test('later items do not push a miss off the Today card', async () => {
 
   expect(screen.getByText('Morning pills')).toBeOnTheScreen();
 });
+
+test('the Today card shows every miss, also beyond its four rows', async () => {
+  const { addItem } = await renderActivity('Home');
+
+  for (const timeOfDay of ['05:00', '06:00', '07:00', '07:30', '08:00'])
+    await addItem(buildItem('routine_missed', timeOfDay, { missReason: 'no_answer' }));
+
+  expect(screen.getAllByText('Morning pills')).toHaveLength(5);
+});
