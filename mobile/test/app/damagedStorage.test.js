@@ -14,8 +14,8 @@ beforeEach(() => {
 
 afterEach(() => jest.restoreAllMocks());
 
-/** Returns a senior's device that was shut down offline, with a full Home and one unsent card. */
-async function prepareDevice() {
+/** Returns a senior's device that was shut down offline, with a cached story and event and one unsent card. */
+async function createOfflineDevice() {
   const events = [buildEventRow({ title: 'Dentist', start: '2027-01-12T16:00:00' })];
   const { server, senior } = createHousehold({ storyCount: 1, events });
   const device = server.createDevice({ user: senior, settings: { fontScale: 110 } });
@@ -29,12 +29,12 @@ async function prepareDevice() {
   await runtime.stop();
 
   const { files, keyValueStorage } = device.services;
-  function damageValue(name, change) {
+  function corruptStoredValue(name, transformValue) {
     const values = keyValueStorage.values.has(name) ? keyValueStorage.values : files.contents;
     const key = [name, `account/${name}.json`, `account/${name}-${senior.id}.json`].find(
       (candidate) => values.has(candidate),
     );
-    values.set(key, change(values.get(key)));
+    values.set(key, transformValue(values.get(key)));
   }
 
   async function reconnect() {
@@ -42,18 +42,18 @@ async function prepareDevice() {
     await advanceSeconds(10);
   }
 
-  return { server, device, damageValue, reconnect };
+  return { server, device, corruptStoredValue, reconnect };
 }
 
 const truncateText = (text) => text.slice(0, text.length / 2);
 const replaceValues = (text) =>
   JSON.stringify(Object.fromEntries(Object.keys(JSON.parse(text)).map((key) => [key, '7'])));
 
-function changeQueryData(name, change) {
+function createQueryDataTransform(name, transformValue) {
   return (text) => {
     const snapshot = JSON.parse(text);
     const { state } = snapshot.clientState.queries.find(({ queryKey }) => queryKey[0] === name);
-    state.data = change(state.data);
+    state.data = transformValue(state.data);
     return JSON.stringify(snapshot);
   };
 }
@@ -61,12 +61,12 @@ function changeQueryData(name, change) {
 describe.each([
   ['truncated', truncateText],
   ['of the wrong shape', replaceValues],
-])('a state file that is %s', (_description, change) => {
+])('a state file that is %s', (_description, transformValue) => {
   test.each(['session', 'settings', 'outbox', 'uploads', 'userState'])(
-    '%s: Home is whole offline, with the unsent card',
+    '%s: Home renders its cached rows and the unsent card offline',
     async (name) => {
-      const { server, device, damageValue } = await prepareDevice();
-      damageValue(name, change);
+      const { server, device, corruptStoredValue } = await createOfflineDevice();
+      corruptStoredValue(name, transformValue);
 
       await renderApp({ server, device });
       await advanceSeconds(1);
@@ -78,11 +78,11 @@ describe.each([
   );
 });
 
-test('a damaged file is repaired at launch, so its copy can be damaged next', async () => {
-  const { server, device, damageValue } = await prepareDevice();
-  damageValue('outbox', truncateText);
+test('a corrupt file is rewritten at launch, so later corruption of its copy loses nothing', async () => {
+  const { server, device, corruptStoredValue } = await createOfflineDevice();
+  corruptStoredValue('outbox', truncateText);
   await (await launchRuntime(device)).stop();
-  damageValue('outboxCopy', truncateText);
+  corruptStoredValue('outboxCopy', truncateText);
 
   await renderApp({ server, device });
 
@@ -91,14 +91,20 @@ test('a damaged file is repaired at launch, so its copy can be damaged next', as
 
 describe.each([
   ['truncated', truncateText],
-  ['with a number for a list', changeQueryData('stories', () => 7)],
-  ['with a null row', changeQueryData('noticeCards', () => [null])],
-  ['with an event without a start', changeQueryData('events', ([row]) => [{ ...row, start: 7 }])],
-  ['with a group without members', changeQueryData('group', (group) => ({ ...group, members: 7 }))],
-])('a cache file %s', (_description, change) => {
+  ['with a number for a list', createQueryDataTransform('stories', () => 7)],
+  ['with a null row', createQueryDataTransform('noticeCards', () => [null])],
+  [
+    'with an event without a start',
+    createQueryDataTransform('events', ([row]) => [{ ...row, start: 7 }]),
+  ],
+  [
+    'with a group without members',
+    createQueryDataTransform('group', (group) => ({ ...group, members: 7 })),
+  ],
+])('a cache file %s', (_description, transformValue) => {
   test('shows the clock offline, then all of Home, and sends the unsent card', async () => {
-    const { server, device, damageValue, reconnect } = await prepareDevice();
-    damageValue('queryCache', change);
+    const { server, device, corruptStoredValue, reconnect } = await createOfflineDevice();
+    corruptStoredValue('queryCache', transformValue);
 
     await renderApp({ server, device });
     await advanceSeconds(1);
@@ -110,9 +116,9 @@ describe.each([
   });
 });
 
-test('a stored rotation of the wrong shape starts again', async () => {
-  const { server, device, damageValue } = await prepareDevice();
-  damageValue('userState', (text) =>
+test('a stored rotation of the wrong shape is reset', async () => {
+  const { server, device, corruptStoredValue } = await createOfflineDevice();
+  corruptStoredValue('userState', (text) =>
     JSON.stringify({ ...JSON.parse(text), values: '{"featuredRotation":{"slots":7}}' }),
   );
 

@@ -62,7 +62,7 @@ test('the device returns to Home by itself after an error in a screen', async ()
   expect(screen.getByRole('timer')).toBeOnTheScreen();
 });
 
-test('a Home that keeps failing still has its clock, Call button and way into Settings', async () => {
+test('a Home that keeps failing still has its clock, Call button and Settings button', async () => {
   injectHookError(upcomingEventsModule, 'useUpcomingEvents');
   await renderApp({ member: 'senior', family: FAMILY_WITH_PLAN });
 
@@ -74,14 +74,14 @@ test('a Home that keeps failing still has its clock, Call button and way into Se
 });
 
 test('Home is remounted until it renders', async () => {
-  const fault = injectHookError(upcomingEventsModule, 'useUpcomingEvents');
+  const hookSpy = injectHookError(upcomingEventsModule, 'useUpcomingEvents');
   const settings = { announcesArrivals: false };
   const { server, owner } = await renderApp({ member: 'senior', settings });
   await runAndFlush(() => server.addStory(owner, { title: 'Picnic' }));
   await advanceSeconds(3);
   expect(screen.queryByText('Picnic')).toBeNull();
 
-  fault.mockRestore();
+  hookSpy.mockRestore();
   await advanceSeconds(10);
 
   expect(screen.getByText('Picnic')).toBeOnTheScreen();

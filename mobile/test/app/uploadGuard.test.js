@@ -40,7 +40,7 @@ test('leaving the app during an upload shows a notification', async () => {
   ]);
 });
 
-test('the notification goes when the upload ends in the background', async () => {
+test('the notification is dismissed when the upload ends in the background', async () => {
   const { services, releaseResponse } = await startStoryUpload();
   await setAppState('background');
 

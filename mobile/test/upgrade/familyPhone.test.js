@@ -46,7 +46,7 @@ describe('offline', () => {
   });
 
   test.each([
-    ['a lost edit', 'Noticeboard', /Taxi/],
+    ['a conflicting edit', 'Noticeboard', /Taxi/],
     ['an edit of a deleted event', 'Calendar', /Hairdresser/],
     ['a failed story', 'Stories', /Attic finds/],
   ])('%s is still listed', async (_, route, expectedText) => {
@@ -75,7 +75,7 @@ describe('offline', () => {
 });
 
 describe('after reconnecting', () => {
-  test('calendar and noticeboard writes are stored, and lost edits are not', async () => {
+  test('calendar and noticeboard writes are stored, and conflicting edits are not', async () => {
     const { listServerRows } = await launchAndReconnect();
 
     const events = listServerRows('events');
@@ -124,10 +124,12 @@ describe('after reconnecting', () => {
   test('album writes and uploads are stored', async () => {
     const { server, listServerRows } = await launchAndReconnect();
 
-    const countItems = (album) =>
+    const countMediaItems = (album) =>
       [...server.mediaItems.values()].filter(({ albumId }) => albumId === album.id).length;
     expect(
-      Object.fromEntries(listServerRows('albums').map((album) => [album.title, countItems(album)])),
+      Object.fromEntries(
+        listServerRows('albums').map((album) => [album.title, countMediaItems(album)]),
+      ),
     ).toEqual({ Attic: 0, 'Summer 2026': 5, 'The lake house': 2, Winter: 2, Picnic: 2 });
   });
 
@@ -154,7 +156,7 @@ describe('after reconnecting', () => {
     expect(server.readMediaItem(slides[0].recordingId).kind).toBe('audio');
   });
 
-  test('the draft of an edited story has no base row, and is sent whole', async () => {
+  test('the draft of an edited story has no base row, and is sent without baseVersion', async () => {
     const { server } = await launchAndReconnect();
 
     await openRoute('StoryEditor', { storyId: BEST_OF_SUMMER_ID });
@@ -168,7 +170,7 @@ describe('after reconnecting', () => {
     );
   });
 
-  test('a lost edit can still be restored', async () => {
+  test('a conflicting edit can still be restored', async () => {
     const { listServerRows } = await launchAndReconnect();
 
     await openRoute('Noticeboard');
@@ -180,7 +182,7 @@ describe('after reconnecting', () => {
     );
   });
 
-  test('notices that were seen are neither announced nor counted again', async () => {
+  test('seen notifications are neither announced nor counted again', async () => {
     const { services } = await launchAndReconnect();
 
     await openRoute('Family');

@@ -24,8 +24,8 @@ const LAUNCH_TIME = new Date('2027-03-01T16:40:00Z');
 export function readStorage(deviceName) {
   const directory = join(RELEASE_DIRECTORY, deviceName);
   const documentDirectory = join(directory, 'documents');
-  const readValues = (name) =>
-    new Map(Object.entries(JSON.parse(readFileSync(join(directory, name)))));
+  const readValues = (fileName) =>
+    new Map(Object.entries(JSON.parse(readFileSync(join(directory, fileName)))));
   const files = readdirSync(documentDirectory, { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isFile())
     .map(({ parentPath, name }) => [
@@ -39,24 +39,24 @@ export function readStorage(deviceName) {
   };
 }
 
-/** Gives server the rows that the device had confirmed, and accepts the device's token. */
+/** Stores the device's cached rows in server, and registers the device's token. */
 function seedServer(server, { secureValues, files }) {
   const queries = [...files]
     .filter(([path]) => /queryCache|details/.test(path))
     .flatMap(([, text]) => JSON.parse(text).clientState.queries);
-  const listData = (name) =>
+  const listQueryData = (name) =>
     queries.filter(({ queryKey }) => queryKey[0] === name).map(({ state }) => state.data);
   const listPagedItems = (name) =>
-    listData(name).flatMap(({ pages }) => pages.flatMap(({ items }) => items));
+    listQueryData(name).flatMap(({ pages }) => pages.flatMap(({ items }) => items));
 
-  const { members, ...group } = listData('group').find((data) => data.members);
+  const { members, ...group } = listQueryData('group').find((data) => data.members);
   server.groups.set(group.id, group);
   members.forEach((member) => server.addUser({ ...member, groupId: group.id }));
   const token = secureValues.get('sessionToken');
   const user = server.users.get(jwtDecode(token).sub);
   server.acceptToken(token, user);
 
-  const details = listData('detail');
+  const details = listQueryData('detail');
   [
     ...listPagedItems('albumMedia'),
     ...details
@@ -66,11 +66,11 @@ function seedServer(server, { secureValues, files }) {
     .filter(Boolean)
     .forEach((item) => server.addMediaItem(user, item));
   for (const name of ['albums', 'events', 'noticeCards', 'schedules']) {
-    listData(name)
+    listQueryData(name)
       .flat()
       .forEach((row) => server.collections[name].storeRow(group.id, row));
   }
-  for (const summary of listData('stories').flat()) {
+  for (const summary of listQueryData('stories').flat()) {
     const detail = details.find(({ id }) => id === summary.id) ?? {
       ...summary,
       narration: '',

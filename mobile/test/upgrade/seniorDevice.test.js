@@ -25,7 +25,7 @@ test('the rotation keeps its position', async () => {
   ]);
 });
 
-test('an acknowledged reminder does not return', async () => {
+test('an acknowledged reminder is not shown again', async () => {
   await launchTablet();
 
   expect(screen.queryByRole('button', { name: 'Okay' })).toBeNull();
@@ -95,7 +95,7 @@ test('the downloads are kept, and not fetched again', async () => {
   expect(requestedPaths.filter((path) => path.includes('/display.'))).toEqual([]);
 });
 
-test('online speech recognition starts out not allowed', async () => {
+test('online speech recognition is disabled by default', async () => {
   await launchTablet('SpokenAnswers');
 
   expect(await screen.findByRole('switch', { name: 'Allow online recognition' })).not.toBeChecked();
