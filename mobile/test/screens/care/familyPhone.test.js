@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subHours } from 'date-fns';
+import { createLocalizationStandIn } from '../../standIns';
 import { pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
 import { createFakeServer } from '../../support/fakeServer';
@@ -8,7 +9,7 @@ import { serveSeniorDevice } from '../../support/seniorDevice';
 
 const SETTINGS_ROUTE = 'PATCH /group/senior-device/settings';
 
-async function renderWithReport({ route, status, values, isOwner = true }) {
+async function renderWithReport({ route, status, values, services, isOwner = true }) {
   const server = createFakeServer();
   const { owner, group } = server.addFamily();
   serveSeniorDevice(server, group, { status, values });
@@ -22,7 +23,7 @@ async function renderWithReport({ route, status, values, isOwner = true }) {
     }),
   );
   const user = isOwner ? owner : server.addUser({ groupId: group.id });
-  return { group, ...(await renderScreen({ server, user, route })) };
+  return { group, ...(await renderScreen({ server, user, route, services })) };
 }
 
 test('the senior’s card follows the device’s reports', async () => {
@@ -154,6 +155,14 @@ describe('quiet hours', () => {
     await pickTime('Until', '08:00');
 
     expect(listBodies(server)).toEqual([{ quietHours: { end: '08:00' } }]);
+  });
+
+  test('a phone in another zone says whose time they are in', async () => {
+    const localization = createLocalizationStandIn({ timeZone: 'Europe/London' });
+
+    await renderWithReport({ route: 'RemoteSettings', values, services: { localization } });
+
+    expect(await screen.findByText('Times are Margaret’s, in Toronto')).toBeOnTheScreen();
   });
 
   test('equal times show an error and are not sent', async () => {

@@ -4,6 +4,7 @@ import { DateTimeField, RowGroup, SwitchRow } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { spacing } from '../../../theme';
 import { DEFAULT_QUIET_HOURS } from '../../../utils/care/quietHours';
+import TimeZoneNote from '../../calendar/TimeZoneNote';
 
 export default function QuietHoursGroup({ quietHours, onChange }) {
   const { translate } = useLocale();
@@ -41,6 +42,7 @@ export default function QuietHoursGroup({ quietHours, onChange }) {
             error={times.start === times.end ? translate('care.quietHours.sameTime') : null}
             onChange={(end) => changeTimes({ ...times, end })}
           />
+          <TimeZoneNote />
         </View>
       )}
     </RowGroup>
