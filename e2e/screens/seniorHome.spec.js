@@ -117,6 +117,20 @@ test(
 );
 
 test(
+  'a week of one day',
+  SENIOR_TAG,
+  async ({ createHousehold, openDevice, timezoneId, translate }) => {
+    const { claire, rose } = await createHousehold({ demoData: [] });
+    await createEvent(claire, { title: 'Paul', allDay: true, start: formatDay(timezoneId, 0) });
+    const page = await openDevice({ account: rose });
+
+    await tapMatchingButton(page, 'Paul');
+    await expect(page.getByText(translate('home.week.read'))).toBeVisible();
+    await captureSeniorScreen(page, 'my-week-one-day');
+  },
+);
+
+test(
   'an empty week',
   SENIOR_TAG,
   async ({ createHousehold, openDevice, timezoneId, translate }) => {

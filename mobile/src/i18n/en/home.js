@@ -22,6 +22,7 @@ export default {
     read: 'Read to me',
     stopReading: 'Stop reading',
     emptyToday: 'Nothing planned for the rest of today',
+    nothingElse: 'Nothing else is planned for the next seven days.',
     empty: { title: 'A quiet week', message: 'Nothing is planned for the next seven days.' },
   },
   noticeboard: {

@@ -22,6 +22,7 @@ export default {
     read: 'Écouter',
     stopReading: 'Arrêter',
     emptyToday: 'Rien de prévu d’ici la fin de la journée',
+    nothingElse: 'Rien d’autre n’est prévu pour les sept prochains jours.',
     empty: {
       title: 'Une semaine tranquille',
       message: 'Rien n’est prévu pour les sept prochains jours.',

@@ -1,6 +1,13 @@
 import { useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button, CuedScrollView, EmptyState, QueryState, ScreenFrame } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  CuedScrollView,
+  EmptyState,
+  QueryState,
+  ScaledText,
+  ScreenFrame,
+} from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useEvents } from '../../hooks/calendar/useEvents';
@@ -9,6 +16,9 @@ import { useNarration } from '../../hooks/narration/useNarration';
 import { spacing } from '../../theme';
 import { buildSpokenDay, listWeekDays } from '../../utils/calendar/week';
 import WeekDayCard from './WeekDayCard';
+
+// On a tablet the days grow to fill the screen, each to at most one of this many rows.
+const MIN_TABLET_ROW_COUNT = 3;
 
 /** The senior's next seven days. "Read to me" speaks one day at a time, and scrolls to it. */
 export default function MyWeekScreen() {
@@ -23,6 +33,7 @@ export default function MyWeekScreen() {
   const dayOffsetsRef = useRef(new Map());
   const spokenDay = days.find(({ dayMs }) => dayMs === spokenDayMs);
   const isEmpty = days.every(({ occurrences }) => occurrences.length === 0);
+  const emptyRowCount = isTablet ? MIN_TABLET_ROW_COUNT - days.length : 0;
 
   /** An undefined day stops the reading. */
   function readDay(day) {
@@ -73,6 +84,18 @@ export default function MyWeekScreen() {
               }
             />
           ))}
+          {emptyRowCount > 0 && (
+            <View style={[styles.emptyRows, { flexGrow: emptyRowCount }]}>
+              <ScaledText
+                variant="subheading"
+                weight="regular"
+                color="secondaryText"
+                align="center"
+              >
+                {translate('home.week.nothingElse')}
+              </ScaledText>
+            </View>
+          )}
         </CuedScrollView>
       </QueryState>
     </ScreenFrame>
@@ -82,4 +105,5 @@ export default function MyWeekScreen() {
 const styles = StyleSheet.create({
   readButton: { paddingHorizontal: spacing.xl },
   days: { flexGrow: 1 },
+  emptyRows: { justifyContent: 'center' },
 });

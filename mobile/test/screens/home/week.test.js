@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createSpeechStandIn } from '../../standIns';
 import { pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
@@ -7,6 +8,7 @@ import { createHousehold } from './homeHousehold';
 
 const TEA = { title: 'Tea', start: '2027-01-12T14:30:00' };
 const CARDIOLOGIST = { title: 'Cardiologist', start: '2027-01-15T09:30:00', note: 'No breakfast.' };
+const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 };
 
 async function renderWeek(events, options) {
   const { server, senior } = createHousehold({ events });
@@ -54,6 +56,22 @@ test('a week without events says so, and has nothing to read', async () => {
 
   expect(screen.getByText('Nothing is planned for the next seven days.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Read to me' })).toBeNull();
+});
+
+describe('on a tablet', () => {
+  beforeEach(() => Dimensions.set({ window: TABLET_WINDOW, screen: TABLET_WINDOW }));
+
+  test('a single day is followed by a sentence that nothing else is planned', async () => {
+    await renderWeek([TEA]);
+
+    expect(screen.getByText('Nothing else is planned for the next seven days.')).toBeOnTheScreen();
+  });
+
+  test('a full week has no such sentence', async () => {
+    await renderWeek([{ ...TEA, recurrence: 'daily' }]);
+
+    expect(screen.queryByText(/^Nothing else/)).toBeNull();
+  });
 });
 
 test('Read to me speaks each day, and then can be pressed again', async () => {
