@@ -5,7 +5,7 @@ import { useIdleTimer } from '../settings/useIdleTimer';
 import { useIsQuietHours } from './useIsQuietHours';
 
 /** Offers the night clock on an idle Home during quiet hours. */
-export function useNightClock() {
+export function useNightClock({ isActive }) {
   const { name } = useCurrentRoute();
   const { autoReturnSec } = useDeviceSettings().settings;
   const isQuietHours = useIsQuietHours();
@@ -16,7 +16,7 @@ export function useNightClock() {
     timeoutMs: autoReturnSec * 1000,
     onIdle: () => setIsInUse(false),
     // The clock closes when the finger lifts, so that the waking touch cannot press a tile on Home.
-    onInteraction: () => !isOffered && setIsInUse(true),
+    onInteraction: () => !isActive && setIsInUse(true),
   });
 
   return isOffered ? { onWake: () => setIsInUse(true) } : null;

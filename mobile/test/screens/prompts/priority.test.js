@@ -160,12 +160,13 @@ test('a reminder replaces the night clock', async () => {
   expect(listMountedPrompts()).toEqual(['reminder']);
 });
 
-test('the night clock returns after a reminder', async () => {
+test('the night clock returns once the device is idle after a reminder', async () => {
   const { addReminder } = await renderSimpleMode(QUIET_AT_DUE_TIME);
   await addReminder('10:00');
   await waitUntilDue();
 
   await pressAndWait('Okay');
+  await advanceSeconds(90);
 
   expect(listMountedPrompts()).toEqual(['nightClock']);
 });

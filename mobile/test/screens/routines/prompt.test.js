@@ -114,6 +114,18 @@ test('in quiet hours it asks, with the backlight restored', async () => {
   expect(services.backlight.isDimmed).toBe(false);
 });
 
+test('in quiet hours pressing Done keeps the backlight on, so that Home can confirm it', async () => {
+  const settings = { quietHours: { start: '00:00', end: '23:59' } };
+  const { services } = await renderSenior('07:59', { settings });
+  await passMinutes(1);
+
+  await pressControl('Done');
+  await advanceTime(3000);
+
+  expect(queryPrompt()).not.toBeOnTheScreen();
+  expect(services.backlight.isDimmed).toBe(false);
+});
+
 test('it comes before a reminder of the same time, which follows it', async () => {
   const times = { start: `${TODAY}T08:00:00`, end: `${TODAY}T09:00:00`, reminderMin: 0 };
   await renderSenior('07:59', {
