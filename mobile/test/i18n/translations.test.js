@@ -40,6 +40,12 @@ test('English and French have the same keys and placeholders', () => {
   expect(mapKeysToPlaceholders(fr)).toEqual(mapKeysToPlaceholders(en));
 });
 
+test('no French message has a word before a name that a vowel would elide', () => {
+  const elisionPattern = /\b(de|que|lorsque|puisque) \{\{\w*name\}\}/i;
+
+  expect(listMessages(fr).filter(([, message]) => elisionPattern.test(message))).toEqual([]);
+});
+
 test('every key literal in the source has a translation', () => {
   const keys = listKeyLiterals();
 

@@ -42,12 +42,12 @@ export default {
     start: 'Préparer son appareil',
     progress: 'Étape {{completedCount}} sur {{segmentCount}}',
     skip: 'Passer',
-    relativeTitle: 'Qui êtes-vous\u00A0?',
+    relativeTitle: 'Votre profil',
     relativeIntroduction: 'Votre visage s’affiche quand vous appelez ou envoyez une photo.',
     relationship: 'Ensuite, quel est votre lien avec cette personne\u00A0?',
     settingsTitle: 'Presque fini',
     paired: '{{name}} a maintenant son appareil.',
-    textSize: 'Pour finir, touchez le texte que {{name}} lit le mieux',
+    textSize: 'Pour finir, touchez le texte le plus lisible pour {{name}}',
     sizes: { 100: 'Grand', 130: 'Plus grand', 160: 'Très grand' },
   },
   profile: {
@@ -116,7 +116,7 @@ export default {
       'Le code a été accepté, mais l’appareil ne s’est pas encore connecté. S’il affiche une erreur, vérifiez son Wi-Fi et saisissez de nouveau le même code.',
     successTitle: 'Tout est prêt pour {{name}}',
     successMessage:
-      'Vos histoires, événements et fiches arrivent désormais tout seuls sur cet appareil.',
+      'Vos histoires, événements et fiches arrivent désormais tout seuls sur son appareil.',
     pairedTitle: 'Appareil jumelé',
     pairedSince: 'Appareil jumelé le {{date}}',
     replace: 'Remplacer l’appareil',

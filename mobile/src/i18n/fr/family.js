@@ -24,7 +24,7 @@ export default {
     members: { one: '1 membre · {{plan}}', other: '{{count}} membres · {{plan}}' },
   },
   invitation: {
-    title: 'Rapprochez-vous',
+    title: 'Pour une personne aînée',
     unpairedTitle: '{{name}} n’a pas d’appareil',
     message: 'Une tablette ou un téléphone devient sa fenêtre sur la famille. C’est gratuit.',
     askOwner: '{{name}} peut jumeler une tablette ou un téléphone depuis l’onglet Famille.',

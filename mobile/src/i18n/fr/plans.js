@@ -49,7 +49,7 @@ export default {
     message:
       '{{name}} ne recevra plus d’histoires, de rappels ni d’appels, et son appareil sera vidé tout de suite. Vos histoires restent ici.',
     messageWithEmail:
-      'Son appareil sera vidé tout de suite, et son compte repartira de zéro. Les histoires, événements et fiches restent ici, y compris ceux que {{name}} a apportés.',
+      'Son appareil sera vidé tout de suite, et son compte repartira de zéro. Les histoires, événements et fiches restent ici, y compris ceux apportés par {{name}}.',
     done: '{{name}} ne fait plus partie du groupe.',
   },
   leave: {

@@ -67,7 +67,7 @@ export default {
   },
   sent: {
     title: 'Vos envois',
-    latestStory: 'Votre dernière histoire',
+    latestStory: 'Votre dernier envoi',
     latestNote: 'Votre dernier mot',
     empty: 'Vos photos et vos mots s’affichent ici, avec l’heure où ils ont été vus.',
   },
