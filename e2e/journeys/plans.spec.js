@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { signInByEmail } from '../support/account.js';
-import { fillTextbox, openTab, tapButton } from '../support/controls.js';
+import { fillTextbox, openTab, tapButton, tapRadio } from '../support/controls.js';
 import { expect, test } from '../support/fixtures.js';
 import { createApiClient, waitForEmailText } from '../support/server.js';
 
@@ -35,9 +35,11 @@ test('the owner buys a plan and invites a relative, who joins and sees the stori
     .tap();
   await fillTextbox(page, translate('account.yourName'), 'Léa');
   await tapButton(page, translate('common.continue'));
+  await tapButton(page, /^Introduce yourself to Rose/);
+  await tapRadio(page, translate('family.relationships.niece'));
 
   await openTab(page, translate('common.tabs.stories'));
   const [story] = (await claire.api.get('/stories')).data.items;
   await expect(page.getByRole('button', { name: story.title }).first()).toBeVisible();
-  await expect(ownerPage.getByRole('button', { name: /^Léa/ })).toBeVisible();
+  await expect(ownerPage.getByRole('button', { name: /^Léa.*Niece/ })).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { fillTextbox, getButton, tapButton } from '../support/controls.js';
+import { tapMatchingButton } from '../support/screenActions.js';
 import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
 import { expect, test } from '../support/screenFixtures.js';
 
@@ -25,4 +26,17 @@ test('first run', async ({ createHousehold, openDevice, translate }) => {
   await captureScreenVariants(phone, 'first-run-settings');
   await tablet.getByText(translate('activity.visibility')).scrollIntoViewIfNeeded();
   await captureScreen(tablet, 'setup-visibility');
+});
+
+test('an invited relative’s introduction', async ({ createHousehold, openDevice, translate }) => {
+  const { marc } = await createHousehold({ demoData: [] });
+  const { data: user } = await marc.api.get('/me');
+  await marc.api.put('/me', { ...user, relationship: null, country: 'CA', timeZone: 'UTC' });
+  const phone = await openDevice({ account: marc });
+  const title = translate('account.introduction.title', { name: 'Rose' });
+  await expect(phone.getByText(title)).toBeVisible();
+  await captureScreenVariants(phone, 'introduction-home');
+
+  await tapMatchingButton(phone, title);
+  await captureScreen(phone, 'introduction');
 });

@@ -1,5 +1,6 @@
 import EnrolScreen from '../screens/account/EnrolScreen';
 import FirstRunScreen from '../screens/account/firstRun/FirstRunScreen';
+import IntroductionScreen from '../screens/account/firstRun/IntroductionScreen';
 import PairingScreen from '../screens/account/pairing/PairingScreen';
 import ProfileScreen from '../screens/account/profile/ProfileScreen';
 import PairingCodeEntryScreen from '../screens/account/signIn/PairingCodeEntryScreen';
@@ -162,6 +163,7 @@ const ROUTES = [
   // Account, group and plan
   { name: 'Profile', component: ProfileScreen, autoReturn: 'editor' },
   { name: 'FirstRun', component: FirstRunScreen, autoReturn: 'editor' },
+  { name: 'Introduction', component: IntroductionScreen, autoReturn: 'editor' },
   { name: 'Pairing', component: PairingScreen, autoReturn: 'editor' },
   { name: 'GroupPlan', component: GroupPlanScreen },
   { name: 'GroupCountry', component: GroupCountryScreen },

@@ -42,10 +42,15 @@ export default {
     relativeTitle: 'About you',
     relativeIntroduction: 'Your face appears when you call or send a photo.',
     relationship: 'Next, who are you to them?',
+    relationshipWithName: 'Next, who are you to {{name}}?',
     settingsTitle: 'Almost done',
     paired: '{{name}}’s device is paired.',
     textSize: 'Last, press the text that {{name}} reads best',
     sizes: { 100: 'Large', 130: 'Larger', 160: 'Largest' },
+  },
+  introduction: {
+    title: 'Introduce yourself to {{name}}',
+    subtitle: 'Your photo and relationship',
   },
   profile: {
     title: 'Your profile',

@@ -44,11 +44,16 @@ export default {
     skip: 'Passer',
     relativeTitle: 'Votre profil',
     relativeIntroduction: 'Votre visage s’affiche quand vous appelez ou envoyez une photo.',
-    relationship: 'Ensuite, quel est votre lien avec cette personne\u00A0?',
+    relationship: 'Ensuite, quel est votre lien avec la personne aînée\u00A0?',
+    relationshipWithName: 'Ensuite, qui êtes-vous pour {{name}}\u00A0?',
     settingsTitle: 'Presque fini',
     paired: '{{name}} a maintenant son appareil.',
     textSize: 'Pour finir, touchez le texte le plus lisible pour {{name}}',
     sizes: { 100: 'Grand', 130: 'Plus grand', 160: 'Très grand' },
+  },
+  introduction: {
+    title: 'Présentez-vous à {{name}}',
+    subtitle: 'Votre photo et votre lien',
   },
   profile: {
     title: 'Votre profil',

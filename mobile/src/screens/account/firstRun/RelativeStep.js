@@ -1,6 +1,7 @@
 import { ChipGroup, ScaledText, ScreenFrame } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
+import { useGroup } from '../../../hooks/account/useGroup';
 import { useProfile } from '../../../hooks/account/useProfile';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
@@ -12,6 +13,10 @@ export default function RelativeStep({ progress, onDone }) {
   const { language, translate } = useLocale();
   const { displayName, role, relationship: savedRelationship } = useSession().user;
   const { updateProfile } = useProfile();
+  const { senior } = useGroup();
+  const question = senior
+    ? translate('account.firstRun.relationshipWithName', { name: senior.displayName })
+    : translate('account.firstRun.relationship');
   const options = useFieldLimits('Relationship').enum.map((value) => ({
     value,
     label: translate(`family.relationships.${value}`),
@@ -32,7 +37,7 @@ export default function RelativeStep({ progress, onDone }) {
       </ScaledText>
       <ProfilePhotoPicker />
       <ChipGroup
-        label={translate('account.firstRun.relationship')}
+        label={question}
         options={options}
         value={savedRelationship}
         onChange={saveRelationship}

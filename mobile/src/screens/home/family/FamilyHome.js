@@ -11,6 +11,7 @@ import OfflineBanner from '../../shared/OfflineBanner';
 import HomePane from '../HomePane';
 import CompactHeader from './CompactHeader';
 import ConflictsLink from './ConflictsLink';
+import IntroductionLink from './IntroductionLink';
 import { EventsSection, FeaturedSection, NoticeboardSection } from './sections';
 
 const STORY_SLOT_COUNT = 3;
@@ -50,6 +51,7 @@ export default function FamilyHome() {
       <CompactHeader hasWeather={!isSimple} />
       <OfflineBanner />
       <ConflictsLink />
+      <IntroductionLink />
       {!isSimple && <TodayCard />}
       {!isSimple && <SendAction />}
     </>
