@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from app.services.exchange import note_service
 from tests.exchange.requests import (
     NOTE_TEXT,
     build_note_body,
@@ -70,6 +71,35 @@ async def test_expired_note_is_not_listed(household, clock):
     clock.shift(timedelta(hours=1))
 
     assert await fetch_items(household.senior, "/notes") == []
+
+
+async def test_expired_unseen_note_is_listed_for_its_author_only(household):
+    note = await save_note(household.relative, expiresAt=format_time(hours=-1))
+
+    [listed_note] = await fetch_items(household.relative, "/notes")
+
+    assert listed_note["id"] == note["id"]
+    assert await fetch_items(household.owner, "/notes") == []
+
+
+async def test_expired_seen_note_is_not_listed_for_its_author(household, clock):
+    note = await save_note(household.owner, expiresAt=format_time(hours=1))
+    await send_reply(household.senior, "acknowledgement", noteId=note["id"])
+
+    clock.shift(timedelta(hours=1))
+
+    assert await fetch_items(household.owner, "/notes") == []
+
+
+async def test_only_the_latest_expired_notes_are_listed(owner, monkeypatch):
+    monkeypatch.setattr(note_service, "MAX_LISTED_EXPIRED_NOTE_COUNT", 1)
+    latest_note = await save_note(owner, expiresAt=format_time(hours=-1))
+    await save_note(owner, expiresAt=format_time(hours=-2))
+    unexpired_note = await save_note(owner)
+
+    notes = await fetch_items(owner, "/notes")
+
+    assert {note["id"] for note in notes} == {latest_note["id"], unexpired_note["id"]}
 
 
 async def test_note_that_expired_in_the_outbox_is_accepted(owner):

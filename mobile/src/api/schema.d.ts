@@ -723,7 +723,7 @@ export interface paths {
         };
         /**
          * List Notes
-         * @description List the notes that have not expired, oldest first.
+         * @description List the unexpired notes and the caller's latest that expired unseen, oldest first.
          */
         get: operations["list_notes"];
         put?: never;

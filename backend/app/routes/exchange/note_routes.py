@@ -12,8 +12,8 @@ router = APIRouter(prefix="/notes", tags=["exchange"])
 
 @router.get("")
 async def list_notes(unit_of_work: CurrentUnitOfWork, member: CurrentMember) -> NoteList:
-    """List the notes that have not expired, oldest first."""
-    return NoteList(items=await note_service.list_notes(unit_of_work, member.group.id))
+    """List the unexpired notes and the caller's latest that expired unseen, oldest first."""
+    return NoteList(items=await note_service.list_notes(unit_of_work, member))
 
 
 @router.get("/{note_id}")

@@ -24,6 +24,7 @@ from app.services.resource_service import (
 from app.unit_of_work import UnitOfWork
 
 CONTENT_FIELD_NAMES = ("text", "recording_id")
+MAX_LISTED_EXPIRED_NOTE_COUNT = 20
 
 
 async def put_note(
@@ -51,10 +52,10 @@ async def put_note(
             "delivered_at": None,
             "seen_at": None,
         }
-    was_listed = note is not None and note.expires_at > now
+    was_unexpired = note is not None and note.expires_at > now
     note = note or Note(id=write.resource_id, group_id=group_id, author_id=member.user.id)
     await save_resource(unit_of_work, note, write, values)
-    if not was_listed and note.expires_at > now:
+    if not was_unexpired and note.expires_at > now:
         await require_unexpired_notes_within_limit(unit_of_work, group_id)
     # After the insert, which waits for a parallel removal of the author.
     await get_member(unit_of_work, group_id, member.user.id)
@@ -75,8 +76,18 @@ async def delete_note(
         note.recording_id = None
 
 
-async def list_notes(unit_of_work: UnitOfWork, group_id: UUID) -> list[NoteRead]:
-    return await _read_notes(unit_of_work, group_id, Note.expires_at > get_current_time())
+async def list_notes(unit_of_work: UnitOfWork, member: Member) -> list[NoteRead]:
+    """List the group's unexpired notes, and member's latest notes that expired unseen."""
+    now = get_current_time()
+    note_ids = select_resources(Note, member.group.id).with_only_columns(Note.id)
+    expired_unseen_ids = (
+        note_ids.where(Note.author_id == member.user.id, Note.seen_at.is_(None))
+        .where(Note.expires_at <= now)
+        .order_by(Note.expires_at.desc(), Note.sent_at.desc())
+        .limit(MAX_LISTED_EXPIRED_NOTE_COUNT)
+    )
+    listed_ids = note_ids.where(Note.expires_at > now).union_all(expired_unseen_ids)
+    return await _read_notes(unit_of_work, member.group.id, Note.id.in_(listed_ids))
 
 
 async def get_note(unit_of_work: UnitOfWork, group_id: UUID, note_id: UUID) -> NoteRead:

@@ -9,17 +9,21 @@ import { useCurrentMinute } from '../ui/useCurrentMinute';
 
 /**
  * Returns the notes that have not expired by the server's clock, newest first, with unsent ones.
- * The list is evaluated again every minute, so a note also expires offline.
+ * The list is evaluated again every minute, so a note also expires offline. With
+ * includesExpiredUnseen, it also has the notes that expired without `seenAt`, marked `isExpired`.
  */
-export function useNotes() {
+export function useNotes({ includesExpiredUnseen = false } = {}) {
   const { rows, isLoading, error, refetch } = useCollection(NOTES);
   const serverTimeMs = useCurrentMinute().getTime() + useSelector(selectClockOffsetMs);
   const notes = useMemo(
     () =>
       rows
-        .filter(({ expiresAt }) => Date.parse(expiresAt) > serverTimeMs)
+        .map((row) =>
+          Date.parse(row.expiresAt) > serverTimeMs ? row : { ...row, isExpired: true },
+        )
+        .filter(({ isExpired, seenAt }) => !isExpired || (includesExpiredUnseen && !seenAt))
         .sort((first, second) => Date.parse(second.sentAt) - Date.parse(first.sentAt)),
-    [rows, serverTimeMs],
+    [rows, serverTimeMs, includesExpiredUnseen],
   );
   return { notes, isLoading, error, refetch };
 }

@@ -11,6 +11,7 @@ import { useCurrentMinute } from '../ui/useCurrentMinute';
 
 const STATE_STYLES = {
   failed: { icon: 'alert-circle', color: 'dangerText' },
+  expired: { icon: 'alert-circle', color: 'warningText' },
   sending: { icon: 'time', color: 'accentText' },
   sent: { icon: 'checkmark', color: 'secondaryText' },
   delivered: { icon: 'checkmark-done', color: 'secondaryText' },
@@ -44,6 +45,7 @@ export function useDescribeDelivery() {
 
   function describeState(state, receipt) {
     if (state === 'failed') return translate('common.failed');
+    if (state === 'expired') return translate('send.states.expired');
     if (state === 'sending') return translate(`send.states.${isOnline ? 'sending' : 'offline'}`);
     if (state === 'seen') return describeSeenTime(new TZDate(Date.parse(receipt.seenAt), timeZone));
     if (!senior) return translate('send.states.noDevice');

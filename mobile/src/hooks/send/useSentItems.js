@@ -8,8 +8,8 @@ import { useNotes } from '../exchange/useNotes';
 import { useStories } from '../stories/useStories';
 
 /** Like useNotes, but a note whose recording was rejected has `isFailed` and `syncError` too. */
-export function useNotesWithUploadState() {
-  const { notes, ...loadState } = useNotes();
+export function useNotesWithUploadState(options) {
+  const { notes, ...loadState } = useNotes(options);
   const failedRecordings = useSelector(
     (state) =>
       selectUploads(state).filter(
@@ -33,11 +33,14 @@ function computeSentTimeMs({ publishedAt, updatedAt }) {
   return Math.min(Date.parse(publishedAt ?? updatedAt), Date.parse(updatedAt));
 }
 
-/** Returns the user's stories and unexpired notes as `{id, sentAtMs, story?, note?}`, newest first. */
+/**
+ * Returns the user's stories and notes as `{id, sentAtMs, story?, note?}`, newest first. An expired
+ * note is included only if it was never seen.
+ */
 export function useSentItems() {
   const userId = useSession().user?.id;
   const { stories, ...storiesState } = useStories();
-  const { notes, ...notesState } = useNotesWithUploadState();
+  const { notes, ...notesState } = useNotesWithUploadState({ includesExpiredUnseen: true });
 
   const items = useMemo(() => {
     const isOwn = ({ authorId }) => authorId === userId;

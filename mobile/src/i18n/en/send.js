@@ -53,6 +53,7 @@ export default {
     sent: 'Sent, waiting for {{name}}’s device',
     noDevice: 'Saved. No device is paired yet.',
     delivered: 'On {{name}}’s device',
+    expired: 'Expired with no sign that it was seen',
     seenToday: 'Seen at {{time}}',
     seenYesterday: 'Seen yesterday at {{time}}',
     seniorTime: '{{time}}, {{name}}’s time',

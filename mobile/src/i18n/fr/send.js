@@ -60,6 +60,7 @@ export default {
     sent: 'Envoyé, {{name}} ne l’a pas encore reçu',
     noDevice: 'Enregistré. Aucun appareil n’est encore jumelé.',
     delivered: 'Arrivé chez {{name}}',
+    expired: 'Expiré sans confirmation de lecture',
     seenToday: 'Vu à {{time}}',
     seenYesterday: 'Vu hier à {{time}}',
     seniorTime: '{{time}}, heure locale chez {{name}}',

@@ -13,10 +13,13 @@ import StoryThumbnail from '../shared/StoryThumbnail';
 
 const THUMBNAIL_SIZE = 48;
 
-/** A rejected item comes first. A story that the server has is left out after a day. */
+/**
+ * A rejected item comes first. A story that the server has is left out after a day, and a note a
+ * day after it expired.
+ */
 function selectShownItem(items, now) {
-  const isCurrent = ({ story, sentAtMs }) =>
-    !story || story.isPending || now - sentAtMs < millisecondsInDay;
+  const isCurrent = ({ story, note, sentAtMs }) =>
+    story?.isPending || now - (note ? Date.parse(note.expiresAt) : sentAtMs) < millisecondsInDay;
   return items.find(({ story, note }) => (story ?? note).isFailed) ?? items.find(isCurrent);
 }
 

@@ -22,11 +22,13 @@ import ListenButton from '../shared/ListenButton';
 import WriteFailureNotice from '../sync/WriteFailureNotice';
 import DeliveryStatus from './DeliveryStatus';
 
-/** "Until tonight", by the senior's calendar. */
-function useExpiryText({ expiresAt }) {
-  const { translate, formatDate } = useLocale();
+/** "Until tonight", by the senior's calendar. For an expired note, the time since it was sent. */
+function useTimeText({ expiresAt, isExpired, sentAt }) {
+  const { translate, formatDate, formatRelativeTime } = useLocale();
   const timeZone = useGroupTimeZone();
-  const nowMs = convertToWallClock(useCurrentMinute(), timeZone);
+  const now = useCurrentMinute();
+  if (isExpired) return formatRelativeTime(new Date(sentAt), now);
+  const nowMs = convertToWallClock(now, timeZone);
   const lastMs = convertToWallClock(Date.parse(expiresAt) - 1, timeZone);
   const dayCount = Math.max(1, countDays(nowMs, lastMs));
   if (dayCount <= 2) return translate(`send.duration.options.${dayCount}`);
@@ -43,7 +45,7 @@ export default function NoteCard({ note, playback }) {
   const author = useGroup().findMember(note.authorId);
   const canWithdraw = useIsAuthorOrOwner(note.authorId);
   const { withdrawNote, retryNote } = useNoteActions();
-  const expiryText = useExpiryText(note);
+  const timeText = useTimeText(note);
   const [{ width }, handleLayout] = useMeasuredSize();
 
   const [retryWrite] = useAsyncAction(() => retryNote(note.id));
@@ -71,7 +73,7 @@ export default function NoteCard({ note, playback }) {
             {note.text || translate('send.voiceMessage')}
           </ScaledText>
           <ScaledText variant="secondary" color="secondaryText">
-            {[authorName, expiryText].filter(Boolean).join('\u00A0· ')}
+            {[authorName, timeText].filter(Boolean).join('\u00A0· ')}
           </ScaledText>
         </View>
       </View>

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { getCurrentRoute, pressControl } from '../../support/controls';
+import { DAY_MS, HOUR_MS } from '../../support/dataRuntime';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderScreen } from '../../support/renderScreen';
 import { recordVoice, renderSend } from './support';
@@ -36,6 +37,43 @@ describe.each(['Sent', 'Noticeboard', 'Home'])('on %s', (route) => {
     await act(async () => server.collections.notes.storeRow(group.id, changes));
 
     expect(await screen.findByText(/^Seen yesterday at 9:30.p\.m\.$/)).toBeOnTheScreen();
+  });
+});
+
+describe('an expired note', () => {
+  const EXPIRED_TEXT = 'Expired with no sign that it was seen';
+
+  function renderWithExpiredNote(route, { ageMs = HOUR_MS, ...fields } = {}) {
+    return renderWithContent(route, (server, { owner }) => {
+      const formatPastTime = (offsetMs) => new Date(server.getTimeMs() - offsetMs).toISOString();
+      server.addNote(owner, { text: 'Unexpired', sentAt: formatPastTime(5 * DAY_MS) });
+      const times = { sentAt: formatPastTime(ageMs + HOUR_MS), expiresAt: formatPastTime(ageMs) };
+      return server.addNote(owner, { text: 'Expired', ...times, ...fields });
+    });
+  }
+
+  test.each(['Sent', 'Home'])('that was never seen says so on %s', async (route) => {
+    await renderWithExpiredNote(route);
+
+    expect(await screen.findByText(EXPIRED_TEXT)).toBeOnTheScreen();
+  });
+
+  test('shows when it was sent instead of its expiry', async () => {
+    await renderWithExpiredNote('Sent');
+
+    expect(await screen.findByText('2 hours ago')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Sent', 'once seen', { seenAt: '2027-03-01T02:30:00Z' }],
+    ['Home', 'after a day', { ageMs: DAY_MS + HOUR_MS }],
+    ['Noticeboard', 'at all', {}],
+  ])('is not shown on %s %s', async (route, _, options) => {
+    await renderWithExpiredNote(route, options);
+
+    await screen.findByText('Sent, waiting for Margaret’s device');
+
+    expect(screen.queryByText(/^Expired/)).toBeNull();
   });
 });
 
