@@ -1,19 +1,18 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { useStoryActions } from '../../src/hooks/stories/useStoryActions';
-import UploadGuard from '../../src/navigation/background/UploadGuard';
 import { buildSourceItems } from '../standIns/photos';
 import { advanceTime } from '../support/dataRuntime';
 import { setAppState } from '../support/playback';
-import { renderScreen } from '../support/renderScreen';
+import { renderApp } from '../support/renderApp';
 
 /** Saves a story whose upload does not end until releaseResponse() is called. */
 async function startStoryUpload() {
   let storyActions;
   function StoryActionsProbe() {
     storyActions = useStoryActions();
-    return <UploadGuard />;
+    return null;
   }
-  const app = await renderScreen({ element: <StoryActionsProbe /> });
+  const app = await renderApp({ element: <StoryActionsProbe /> });
   const releaseResponse = app.device.holdNextResponse('POST /albums/:id/media');
   const slides = buildSourceItems(1).map((sourceItem) => ({ sourceItem }));
   await act(() => storyActions.saveStory({ title: 'Lunch', mode: 'photo', slides }));
@@ -28,6 +27,14 @@ test('the screen stays on until a saved story has been sent', async () => {
   releaseResponse();
 
   await waitFor(() => expect(services.keepAwake.getActiveTags()).toEqual([]));
+});
+
+test('the screen may lock while the upload waits for a network', async () => {
+  const { device, services } = await startStoryUpload();
+
+  await act(async () => device.setOnline(false));
+
+  expect(services.keepAwake.getActiveTags()).toEqual([]);
 });
 
 test('leaving the app during an upload shows a notification', async () => {

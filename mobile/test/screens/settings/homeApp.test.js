@@ -12,8 +12,8 @@ async function getIsHomeApp({ homeApp }) {
   return (await homeApp.getState()).isHomeApp;
 }
 
-async function renderAsHomeApp() {
-  const homeApp = createHomeAppStandIn({ isHomeApp: true });
+async function renderWithPin({ isHomeApp = true } = {}) {
+  const homeApp = createHomeAppStandIn({ isHomeApp });
   const services = { homeApp, ...(await createServicesWithPin()) };
   return renderApp({ member: 'senior', route: 'HomeApp', services });
 }
@@ -40,8 +40,20 @@ test.each([
   expect(screen.queryByRole('button', { name: ROW_NAME })).toBeNull();
 });
 
-test('giving the Home button back needs the PIN', async () => {
-  const { services } = await renderAsHomeApp();
+test('requesting the home role needs the PIN', async () => {
+  const { services } = await renderWithPin({ isHomeApp: false });
+  await pressControl('Choose the home app');
+  expect(await getIsHomeApp(services)).toBe(false);
+
+  await advanceTime(600);
+  await enterPins(PIN);
+  await advanceTime();
+
+  expect(await getIsHomeApp(services)).toBe(true);
+});
+
+test('releasing the home role needs the PIN', async () => {
+  const { services } = await renderWithPin();
   await pressControl('Go back to the usual home screen');
   expect(await getIsHomeApp(services)).toBe(true);
 
@@ -53,7 +65,7 @@ test('giving the Home button back needs the PIN', async () => {
 });
 
 test('opening the system’s settings needs the PIN', async () => {
-  const { services } = await renderAsHomeApp();
+  const { services } = await renderWithPin();
   await pressControl('Open Android’s settings');
   expect(services.homeApp.getSettingsOpenCount()).toBe(0);
 
