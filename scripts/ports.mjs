@@ -1,4 +1,4 @@
-// Chooses ports, and waits until the process that was meant to listen on one does.
+// Reserves ports, and waits until the expected process listens on one.
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
@@ -32,7 +32,7 @@ async function waitForResponse(url, isExpected) {
     }
     await setTimeout(POLL_INTERVAL_MS);
   }
-  throw new Error(`${url} gave no expected response within ${TIMEOUT_MS} ms`);
+  throw new Error(`${url} returned no expected response within ${TIMEOUT_MS} ms`);
 }
 
 /** Resolves once the process with processId, and no other, serves a healthy API at apiUrl. */

@@ -21,7 +21,7 @@ async function createNumberedPhotos(page) {
 }
 
 /** Presses pickButton and holds the first upload to uploadUrl until all the others have arrived. */
-async function uploadWithFirstLast(pickButton, uploadUrl, photos) {
+async function uploadOutOfOrder(pickButton, uploadUrl, photos) {
   const page = pickButton.page();
   const heldRoutes = [];
   await page.route(uploadUrl, (route) =>
@@ -48,9 +48,9 @@ test('photos from a member and from a guest are listed in the order picked', asy
   await guestPage.goto((await claire.api.post(`/albums/${albumId}/upload-links`)).data.url);
 
   const memberButton = albums.getControl('button', 'albums.addPhotos');
-  await uploadWithFirstLast(memberButton, '**/albums/*/media', photos);
+  await uploadOutOfOrder(memberButton, '**/albums/*/media', photos);
   const guestButton = guestPage.getByRole('button', { name: 'Choose photos' });
-  await uploadWithFirstLast(guestButton, '**/guest/photos?*', photos);
+  await uploadOutOfOrder(guestButton, '**/guest/photos?*', photos);
 
   const albumItems = (await claire.api.get(`/albums/${albumId}/media`)).data.items;
   const guestPhotos = (await claire.api.get('/guest-photos')).data.items;

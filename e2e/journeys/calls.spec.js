@@ -205,7 +205,7 @@ test('after a zoom, Next and Back show both devices the whole photo', async ({
   }
 });
 
-test('a Decline during a network cut stops an auto-answer', async ({
+test('a Decline during a network outage stops an auto-answer', async ({
   createHousehold,
   openDevice,
   translate,

@@ -32,7 +32,7 @@ async function pickValue(page, label, value) {
   await page.locator('input[type=date], input[type=time]').fill(value);
 }
 
-test('captions and a recording from two story editors all survive', async ({
+test('captions and a recording from two story editors are all kept', async ({
   createHousehold,
   openPhones,
   translate,
@@ -125,7 +125,7 @@ test("an offline move and an offline deletion keep another member's card edits",
   await expect(offlinePage.getByText('“Dr. Roy” wasn’t deleted')).toBeVisible();
 });
 
-test("two members' changes to a series and to an event all survive", async ({
+test("two members' changes to a series and to an event are all kept", async ({
   createHousehold,
   openPhones,
 }) => {
@@ -203,7 +203,7 @@ test('a blocked sender stays blocked and named', async ({ createHousehold, openP
   await pollSenders().toMatchObject([{ name: 'Sales', isBlocked: true }]);
 });
 
-test("a later text size at the offline device outranks the owner's", async ({
+test("a later text size at the offline device overrides the owner's", async ({
   createHousehold,
   openDevice,
   translate,

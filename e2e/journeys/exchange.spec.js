@@ -14,24 +14,24 @@ const test = baseTest.extend({
   devices: async ({ createHousehold, openDevice, translate }, use, testInfo) => {
     testInfo.slow();
     const { claire, rose } = await createHousehold({ demoData: [], plan: 'none' });
-    let firstList;
+    let firstListResponse;
     const tablet = await openDevice({
       account: rose,
       apiIndex: 1,
       standIns,
       viewportName: 'tablet',
       beforeLaunch(page) {
-        firstList = page.waitForResponse((response) => response.url().endsWith('/stories'));
+        firstListResponse = page.waitForResponse((response) => response.url().endsWith('/stories'));
       },
     });
     // A story in the first list would be the device's backlog, which is not announced.
-    await firstList;
+    await firstListResponse;
     const phone = await openDevice({ account: claire, standIns, settings: { autoReturnSec: 600 } });
     await use({ phone, tablet, send: createSendActions(phone, translate) });
   },
 });
 
-const getState = (phone, text) => phone.getByText(text).last();
+const getDeliveryState = (phone, text) => phone.getByText(text).last();
 
 /** Takes the four taps, and returns to Home. */
 async function sendPhotoWithSentence({ phone, send }) {
@@ -53,7 +53,7 @@ async function watchAndAnswerAloud(tablet) {
   await tapButton(tablet, 'Send');
 }
 
-async function playReplyToItsEnd(phone) {
+async function playFullReply(phone) {
   await tapButton(phone, /^Play the voice message/);
   await expect(getButton(phone, 'Stop the voice message')).toBeVisible();
   await expect(getButton(phone, /^Play the voice message/)).toBeVisible({ timeout: 15_000 });
@@ -65,12 +65,12 @@ test('a photo is sent, watched after a spoken yes, and answered by voice', async
 
   await sendPhotoWithSentence(devices);
   await expect(tablet.getByText(QUESTION)).toBeVisible();
-  await expect(getState(phone, 'On Rose’s device')).toBeVisible();
+  await expect(getDeliveryState(phone, 'On Rose’s device')).toBeVisible();
 
   await watchAndAnswerAloud(tablet);
   await expect(tablet.getByText('Your message has gone to Claire.')).toBeVisible();
-  await expect(getState(phone, /^Seen at \d/)).toBeVisible();
-  await playReplyToItsEnd(phone);
+  await expect(getDeliveryState(phone, /^Seen at \d/)).toBeVisible();
+  await playFullReply(phone);
 });
 
 test('the exchange completes when the senior is offline for the arrival and the answer', async ({
@@ -79,21 +79,21 @@ test('the exchange completes when the senior is offline for the arrival and the 
   const { phone, tablet } = devices;
   await disconnectNetwork(tablet);
   await sendPhotoWithSentence(devices);
-  await expect(getState(phone, 'Sent, waiting for Rose’s device')).toBeVisible();
+  await expect(getDeliveryState(phone, 'Sent, waiting for Rose’s device')).toBeVisible();
 
   await reconnectNetwork(tablet);
-  await expect(getState(phone, 'On Rose’s device')).toBeVisible();
+  await expect(getDeliveryState(phone, 'On Rose’s device')).toBeVisible();
   await expect(tablet.getByText(QUESTION)).toBeVisible();
 
   await disconnectNetwork(tablet);
   await watchAndAnswerAloud(tablet);
   await expect(tablet.getByText(/^Your message hasn’t gone yet/)).toBeVisible();
-  await expect(getState(phone, 'On Rose’s device')).toBeVisible();
+  await expect(getDeliveryState(phone, 'On Rose’s device')).toBeVisible();
 
   await tablet.reload();
   await reconnectNetwork(tablet);
-  await expect(getState(phone, /^Seen at \d/)).toBeVisible();
-  await playReplyToItsEnd(phone);
+  await expect(getDeliveryState(phone, /^Seen at \d/)).toBeVisible();
+  await playFullReply(phone);
 });
 
 test('a note that was written offline is read, and then withdrawn', async ({ devices }) => {
@@ -102,11 +102,11 @@ test('a note that was written offline is read, and then withdrawn', async ({ dev
   await disconnectNetwork(phone);
   await send.typeMessage('20 minutes late');
   await tapButton(phone, 'Send note');
-  await expect(getState(phone, 'Will go when you’re online')).toBeVisible();
+  await expect(getDeliveryState(phone, 'Will go when you’re online')).toBeVisible();
 
   await reconnectNetwork(phone);
   await tapButton(tablet, 'Okay');
-  await expect(getState(phone, /^Seen at \d/)).toBeVisible();
+  await expect(getDeliveryState(phone, /^Seen at \d/)).toBeVisible();
   await expect(getButton(tablet, /20 minutes late/)).toBeVisible();
 
   await tapButton(phone, 'Withdraw');

@@ -30,8 +30,8 @@ async function typeIntoFocusedField(page, name, text) {
 
 /** Returns the number of taps in the system's picker, which the page does not see. */
 async function choosePortrait(page) {
-  const create = { width: 600, height: 600, channels: 3, background: '#c08457' };
-  const buffer = await sharp({ create }).jpeg().toBuffer();
+  const imageOptions = { width: 600, height: 600, channels: 3, background: '#c08457' };
+  const buffer = await sharp({ create: imageOptions }).jpeg().toBuffer();
   const fileChooser = page.waitForEvent('filechooser');
   await tapButton(page, 'Add a photo');
   await (await fileChooser).setFiles({ name: 'portrait.jpg', mimeType: 'image/jpeg', buffer });
@@ -39,7 +39,7 @@ async function choosePortrait(page) {
   return 1;
 }
 
-async function enrol(phone, email) {
+async function enrolOwner(phone, email) {
   await phone.getByRole('textbox', { name: 'E-mail address' }).tap();
   await typeIntoFocusedField(phone, 'E-mail address', email);
   await tapButton(phone, 'Send me a code');
@@ -67,7 +67,7 @@ test('the first photo is on the senior’s device within 25 taps of an empty acc
   const [phone, tablet] = [await openDevice(), await openDevice()];
   await Promise.all([phone, tablet].map(startCountingTaps));
 
-  await enrol(phone, email);
+  await enrolOwner(phone, email);
   await tapButton(phone, 'Set up their device');
   const pickerTapCount = await choosePortrait(phone);
   await phone.getByRole('radio', { name: 'Daughter', exact: true }).tap();

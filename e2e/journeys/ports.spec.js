@@ -1,4 +1,4 @@
-// What keeps npm run dev apart from a second checkout. These tests open no browser.
+// Port isolation between two checkouts that run npm run dev. These tests open no browser.
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { expect, test } from '@playwright/test';

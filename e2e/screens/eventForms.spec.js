@@ -7,7 +7,7 @@ import { createEvent } from '../support/server.js';
 
 const GRANTED_PERMISSIONS = { defaultStatus: 'granted' };
 
-async function captureAround(page, text, name) {
+async function captureCenteredText(page, text, name) {
   await page
     .getByText(text)
     .last()
@@ -39,7 +39,7 @@ test('repeat rules and a late reminder', async ({
   await page.getByTestId('date-picker').fill('2027-01-12');
   await tapMatchingButton(page, `${translate('calendar.reminder.label')},`);
   await tapRadio(page, translate('calendar.reminder.daysBefore', { count: 1 }));
-  await captureAround(
+  await captureCenteredText(
     page,
     translate('calendar.reminder.late').split('{{')[0],
     'event-editor-late-reminder',
@@ -50,7 +50,11 @@ test('repeat rules and a late reminder', async ({
   await tapRadio(page, translate('calendar.recurrences.weekly'));
   await page.getByRole('checkbox').nth(4).tap();
   await page.getByRole('switch', { name: translate('calendar.editor.hasLastDate') }).tap();
-  await captureAround(page, translate('calendar.editor.hasLastDate'), 'event-editor-weekdays');
+  await captureCenteredText(
+    page,
+    translate('calendar.editor.hasLastDate'),
+    'event-editor-weekdays',
+  );
 });
 
 test('a one-time change and a duplicate', async ({
@@ -96,7 +100,11 @@ test('the phone’s calendar', async ({ createHousehold, openDevice, translate }
 
   await tapMatchingButton(page, translate('common.add'));
   await openPhoneCalendar();
-  await captureAround(page, translate('phoneCalendar.statuses.copied'), 'phone-calendar-copied');
+  await captureCenteredText(
+    page,
+    translate('phoneCalendar.statuses.copied'),
+    'phone-calendar-copied',
+  );
   await tapRadio(page, translate('phoneCalendar.categories.birthdays'));
   await captureScreen(page, 'phone-calendar-birthdays');
 });

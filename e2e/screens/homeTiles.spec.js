@@ -4,8 +4,8 @@ import { waitForDownloads } from '../support/player.js';
 import { captureSeniorScreen } from '../support/screenCapture.js';
 import { expect, SENIOR_TAG, test } from '../support/screenFixtures.js';
 
-const PORTRAIT = { width: 900, height: 1200 };
-const WIDE = { width: 1600, height: 900 };
+const PORTRAIT_SIZE = { width: 900, height: 1200 };
+const LANDSCAPE_SIZE = { width: 1600, height: 900 };
 
 async function uploadCrop({ api }, albumId, [photoName, size]) {
   const form = new FormData();
@@ -24,13 +24,13 @@ async function createCroppedStory(account, title, crops) {
 }
 
 const STORIES = {
-  portrait: [['family', PORTRAIT]],
-  wide: [['family-play-02', WIDE]],
+  portrait: [['family', PORTRAIT_SIZE]],
+  wide: [['family-play-02', LANDSCAPE_SIZE]],
   mixed: [
-    ['family', PORTRAIT],
-    ['family-reading', PORTRAIT],
-    ['family-play-02', WIDE],
-    ['family-play-01', WIDE],
+    ['family', PORTRAIT_SIZE],
+    ['family-reading', PORTRAIT_SIZE],
+    ['family-play-02', LANDSCAPE_SIZE],
+    ['family-play-01', LANDSCAPE_SIZE],
   ],
 };
 
@@ -39,8 +39,8 @@ for (const [name, crops] of Object.entries(STORIES)) {
     const { claire, rose } = await createHousehold({
       demoData: ['profiles', 'events', 'notice_cards'],
     });
-    await createCroppedStory(claire, 'Julie', [['couple-moving-03', PORTRAIT]]);
-    await createCroppedStory(claire, 'New York', [['city-night-01', WIDE]]);
+    await createCroppedStory(claire, 'Julie', [['couple-moving-03', PORTRAIT_SIZE]]);
+    await createCroppedStory(claire, 'New York', [['city-night-01', LANDSCAPE_SIZE]]);
     const mediaItemIds = await createCroppedStory(claire, 'Le déménagement', crops);
 
     for (const simpleMode of [false, true]) {

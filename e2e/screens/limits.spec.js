@@ -9,10 +9,10 @@ import { getTestServer } from '../support/server.js';
 const ALBUM_MEDIA_URL = '**/albums/*/media';
 const SOCKET_LIMIT = 20;
 
-function rejectWrites(page, urlPattern, ...refusal) {
+function rejectWrites(page, urlPattern, ...errorResponse) {
   return page.route(urlPattern, (route) =>
     ['PUT', 'POST'].includes(route.request().method())
-      ? rejectRequest(route, ...refusal)
+      ? rejectRequest(route, ...errorResponse)
       : route.fallback(),
   );
 }

@@ -13,7 +13,7 @@ const TEXTS = {
   en: { caption: 'Léa lost her first tooth this morning!', note: 'I will be 20 minutes late.' },
   fr: { caption: 'Léa a perdu sa première dent ce matin !', note: 'J’aurai 20 minutes de retard.' },
 };
-const GRANTED = { permissions: { defaultStatus: 'granted' } };
+const GRANTED_PERMISSIONS = { permissions: { defaultStatus: 'granted' } };
 
 test('Send, and the state of a story', async ({
   createHousehold,
@@ -22,7 +22,7 @@ test('Send, and the state of a story', async ({
   translate,
 }) => {
   const { claire, rose } = await createHousehold({ demoData: ['profiles'] });
-  const page = await openDevice({ account: claire, standIns: GRANTED });
+  const page = await openDevice({ account: claire, standIns: GRANTED_PERMISSIONS });
   const send = createSendActions(page, translate);
 
   await send.openSend();
@@ -43,7 +43,7 @@ test('Send, and the state of a story', async ({
 
 test('A note', async ({ createHousehold, language, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: ['profiles', 'stories', 'exchange'] });
-  const page = await openDevice({ account: claire, standIns: GRANTED });
+  const page = await openDevice({ account: claire, standIns: GRANTED_PERMISSIONS });
   const send = createSendActions(page, translate);
 
   await send.openSend();
@@ -81,7 +81,7 @@ test('Send without the gallery', async ({ createHousehold, openDevice, translate
 test('An album that no story shows', async ({ createHousehold, openDevice, translate }) => {
   const { claire } = await createHousehold({ demoData: [] });
   await uploadPhoto(claire, await createAlbum(claire, 'Summer'), 'family');
-  const page = await openDevice({ account: claire, standIns: GRANTED });
+  const page = await openDevice({ account: claire, standIns: GRANTED_PERMISSIONS });
   const albums = createAlbumActions(page, translate);
   await albums.openAlbumList();
   await albums.openAlbum('Summer');

@@ -128,7 +128,7 @@ test('another family’s code without the PIN', async ({
   translate,
 }) => {
   const { rose } = await createHousehold({ demoData: [] });
-  const { claire: stranger } = await createHousehold({ demoData: [] });
+  const { claire: otherOwner } = await createHousehold({ demoData: [] });
   const page = await openDevice({ account: rose, settings: { isSetupComplete: false } });
   await completeSetup(page, translate);
   await page.route('**/me', (route) => rejectRequest(route, 401, 'invalid_token'));
@@ -136,7 +136,7 @@ test('another family’s code without the PIN', async ({
   await holdSettingsCorner(page, translate);
   await tapButton(page, translate('settings.pinReset.title'));
 
-  await page.getByRole('textbox').fill(await createPairingCode(stranger, language));
+  await page.getByRole('textbox').fill(await createPairingCode(otherOwner, language));
   await tapButton(page, translate('common.continue'));
 
   await captureAfterText(page, translate('errors.code_of_other_group'), 'pairing-other-family');

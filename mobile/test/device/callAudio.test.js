@@ -39,7 +39,7 @@ afterEach(async () => {
 });
 
 describe('the ringtone', () => {
-  test('is our own, and vibrates', async () => {
+  test('plays the bundled tone, and vibrates', async () => {
     const vibrate = jest.spyOn(Vibration, 'vibrate');
 
     await startRingtone();
@@ -73,7 +73,7 @@ describe('the ringtone', () => {
 });
 
 describe('the ringback', () => {
-  test('is a tone of its own, in a loop', async () => {
+  test('plays the bundled tone in a loop', async () => {
     const session = await startRingback();
 
     expect(AudioPlayer.lastInstance).toMatchObject({ source: RINGBACK, loop: true });
@@ -102,7 +102,7 @@ describe('the ringback', () => {
       session.close();
     });
 
-    test('leaves the call its microphone', async () => {
+    test('keeps the playAndRecord category', async () => {
       const session = await startRingback();
 
       expect(audioSession.category).toBe('playAndRecord');

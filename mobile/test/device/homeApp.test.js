@@ -33,7 +33,7 @@ if (Platform.OS === 'ios') {
     expect(await state).toEqual({ isHomeApp: true });
   });
 
-  test('a listener learns that the role was released', async () => {
+  test('a listener is called when the role is released', async () => {
     const listener = jest.fn();
     homeApp.subscribe(listener);
 

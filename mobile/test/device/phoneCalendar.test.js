@@ -23,7 +23,7 @@ async function readInstances(changes, calendar = { id: '1', title: 'Personal' })
   return phoneCalendar.listInstances(FROM, TO);
 }
 
-test('only event calendars are read, between two ISO texts', async () => {
+test('only event calendars are read, between two ISO strings', async () => {
   await readInstances();
 
   expect(CalendarNext.getCalendars).toHaveBeenCalledWith('event');
@@ -68,7 +68,7 @@ test('a rule without an interval has the interval 1', async () => {
   expect(rule).toEqual({ frequency: 'weekly', interval: 1, untilMs: null, hasCount: true });
 });
 
-test('a cancelled event is left out', async () => {
+test('a cancelled event is omitted', async () => {
   expect(await readInstances({ status: 'canceled' })).toEqual([]);
 });
 

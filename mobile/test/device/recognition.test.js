@@ -1,7 +1,7 @@
 import './native';
 import { Platform } from 'react-native';
 import { createRecognition } from '../../src/device/audio/recognition';
-import { phone } from './native/recognitionModules';
+import { recognizerState } from './native/recognitionModules';
 
 const { ExpoSpeechRecognition: recognizer } = globalThis.expo.modules;
 const recognition = createRecognition();
@@ -12,7 +12,7 @@ function setApiLevel(apiLevel) {
 
 beforeEach(() => {
   setApiLevel(34);
-  phone.modelLocales = ['fr-CA'];
+  recognizerState.modelLocales = ['fr-CA'];
 });
 
 afterEach(() => {
@@ -30,40 +30,40 @@ test.each([
   [['fr-FR', 'fr-CA'], 'fr-CA'],
   [['en-US', 'fr-FR'], 'fr-FR'],
 ])('with models for %j it recognizes %s on the device', async (modelLocales, expectedLocale) => {
-  phone.modelLocales = modelLocales;
+  recognizerState.modelLocales = modelLocales;
 
   await startListening({ allowsServer: true });
 
   expect(recognizer.start).toHaveBeenCalledWith(expect.objectContaining({ lang: expectedLocale }));
-  expect(phone.serverLocales).toEqual([]);
+  expect(recognizerState.serverLocales).toEqual([]);
 });
 
 describe('without a model for the language', () => {
   beforeEach(() => {
-    phone.modelLocales = ['en-US'];
+    recognizerState.modelLocales = ['en-US'];
   });
 
-  test('the support says so', async () => {
+  test('getSupport reports isOnDevice false', async () => {
     expect(await recognition.getSupport('fr')).toMatchObject({ isOnDevice: false });
   });
 
-  test('no sound goes to the vendor', async () => {
+  test('no audio is sent to the vendor', async () => {
     const { onEnd } = await startListening();
 
-    expect(phone.serverLocales).toEqual([]);
+    expect(recognizerState.serverLocales).toEqual([]);
     expect(onEnd).toHaveBeenCalledWith({ canRestart: false, hasFailed: true });
   });
 
   test('allowsServer uses the vendor', async () => {
     await startListening({ allowsServer: true });
 
-    expect(phone.serverLocales).toEqual(['fr-CA']);
+    expect(recognizerState.serverLocales).toEqual(['fr-CA']);
   });
 });
 
 describe('with a model that fails once it is used', () => {
   beforeEach(() => {
-    phone.isModelUsable = false;
+    recognizerState.isModelUsable = false;
   });
 
   test('the session cannot restart', async () => {
@@ -79,13 +79,13 @@ describe('with a model that fails once it is used', () => {
     await startListening({ allowsServer: true });
 
     expect(onEnd.mock.calls).toEqual([[{ canRestart: true, hasFailed: false }]]);
-    expect(phone.serverLocales).toEqual(['fr-CA']);
+    expect(recognizerState.serverLocales).toEqual(['fr-CA']);
   });
 });
 
 if (Platform.OS === 'android') {
   test('downloadModel installs the language’s model', async () => {
-    phone.modelLocales = [];
+    recognizerState.modelLocales = [];
 
     await recognition.downloadModel('fr');
 
@@ -101,7 +101,7 @@ if (Platform.OS === 'android') {
     });
   });
 
-  test('the support is known although the locale query never answers', async () => {
+  test('getSupport resolves when the locale query times out', async () => {
     recognizer.getSupportedLocales.mockReturnValueOnce(new Promise(() => {}));
 
     const support = recognition.getSupport('fr');
@@ -110,7 +110,7 @@ if (Platform.OS === 'android') {
     expect(await support).toMatchObject({ isOnDevice: false });
   });
 
-  test('no sound goes to the vendor when the locale query rejects', async () => {
+  test('no audio is sent to the vendor when the locale query rejects', async () => {
     recognizer.getSupportedLocales.mockRejectedValueOnce(new Error('error_14'));
 
     await startListening();

@@ -23,7 +23,7 @@ test('the camera starts uninterrupted', () => {
 });
 
 if (Platform.OS === 'ios') {
-  test('the camera goes on in split view', () => {
+  test('the camera keeps capturing in split view', () => {
     camera.setSplitView(true);
 
     expect(camera.isCapturing).toBe(true);

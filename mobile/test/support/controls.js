@@ -41,7 +41,7 @@ export async function pressControl(name, role = 'button') {
   await flushPromises();
 }
 
-/** Like pressControl, with the coordinates of a touch. Jest performs no layout, so any will do. */
+/** Like pressControl, with touch coordinates. Jest performs no layout, so they are arbitrary. */
 export async function tapControl(name, { role = 'button', ...point } = {}) {
   const nativeEvent = { ...TOUCH_POINT, ...point };
   fireEvent.press(await screen.findByRole(role, { name }), { nativeEvent });

@@ -72,7 +72,7 @@ const DEFAULT_SLIDES = [{ caption: 'First' }, { caption: 'Second' }, { caption: 
 
 /**
  * Calls render for a family with one synchronized story. Speech and recordings end only when the
- * test says so. prepareServer({server, owner, story}) runs before the launch.
+ * test finishes them. prepareServer({server, owner, story}) runs before the launch.
  */
 export async function renderWithStory({
   story: storyFields,

@@ -12,9 +12,9 @@ const PLAYBACK_MODE = {
 
 let sessionRelease = null;
 
-/** Makes the modes wait for release, the promise of another library leaving the audio session. */
-export function deferAudioModes(release) {
-  sessionRelease = Promise.allSettled([release]);
+/** Delays mode changes until releasePromise settles, when another library has left the session. */
+export function deferAudioModes(releasePromise) {
+  sessionRelease = Promise.allSettled([releasePromise]);
 }
 
 async function applyMode(mode) {

@@ -14,7 +14,7 @@ const isAndroid13OrLater = () =>
 
 async function listOnDeviceLocales(language) {
   // On iOS, installedLocales lists every supported locale, and for one without on-device support
-  // the library ignores requiresOnDeviceRecognition and sends the sound to Apple.
+  // the library ignores requiresOnDeviceRecognition and sends the audio to Apple.
   if (Platform.OS === 'ios') return OnDeviceSpeech.listLocales(language);
   const { installedLocales } = await Recognizer.getSupportedLocales({});
   return installedLocales.filter((locale) => locale.startsWith(`${language}-`));
@@ -122,7 +122,7 @@ export function createRecognition() {
       Recognizer.androidTriggerOfflineModelDownload({ locale: getVoiceLocale(language) }),
 
     /**
-     * Starts one session, which needs the `speechRecognition` permission. Its sound leaves the
+     * Starts one session, which needs the `speechRecognition` permission. Its audio leaves the
      * device only with `allowsServer`, and only when the device has no working model. `phrases` are
      * the expected answers. It calls `onStart()` when the microphone is open,
      * `onTranscript({transcript, isFinal})` for each result, and `onEnd({canRestart, hasFailed})`

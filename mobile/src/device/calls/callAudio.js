@@ -31,7 +31,7 @@ function stopRingback() {
   stopRingbackPlayer = null;
 }
 
-/** stop() returns before it has run. These promises resolve behind it, on the same native queue. */
+/** stop() returns before it has run. These promises resolve after it, on the same native queue. */
 function stopInCallManager() {
   InCallManager.stop();
   return Platform.OS === 'android'
@@ -47,7 +47,7 @@ export const callAudio = {
     ringtone.stopPlayback();
   },
 
-  // It plays within the call's audio session; the playback mode would take the microphone from it.
+  // It plays within the call's audio session; the playback mode would disable the microphone.
   startRingback() {
     try {
       stopRingbackPlayer ??= startPlayer(RINGBACK, { isLooping: true });
@@ -68,10 +68,10 @@ export const callAudio = {
 
   async stopAudioSession() {
     stopRingback();
-    const stop = stopInCallManager();
+    const stopPromise = stopInCallManager();
     // It deactivates iOS's audio session, which would silence the spoken outcome.
-    deferAudioModes(stop);
-    await stop;
+    deferAudioModes(stopPromise);
+    await stopPromise;
     // stop() clears the flag that pinned mode holds through expo-keep-awake. Set it again, and let
     // expo-keep-awake clear it when its last tag is released.
     InCallManager.setKeepScreenOn(true);

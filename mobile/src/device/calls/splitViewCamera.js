@@ -1,8 +1,8 @@
 import CallCapabilities from '../../../modules/call-capabilities';
 
 /**
- * Calls openSession() with the camera allowed in an iPad's split view. Where iOS interrupts it all
- * the same, react-native-webrtc reports nothing, so the session is told here.
+ * Calls openSession() with the camera allowed in an iPad's split view. When iOS interrupts the
+ * capture, react-native-webrtc emits no event, so this calls session.setCameraInterrupted.
  */
 export async function openWithSplitViewCamera(openSession) {
   if (!CallCapabilities) return openSession();

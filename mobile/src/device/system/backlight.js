@@ -35,9 +35,9 @@ function createIosControls(storage) {
       const storedLevel = await storage.getItem(PREVIOUS_LEVEL_KEY);
       if (storedLevel === null) return;
       const previousLevel = Number(storedLevel) || DEFAULT_LEVEL;
-      // Someone can have turned it up since.
+      // The user may have raised the level since dim().
       await setBrightnessAsync(Math.max(previousLevel, await getBrightnessAsync()));
-      // iOS can ignore an app that is leaving the screen, so it is set again on the return.
+      // iOS can ignore the call from an inactive app, so the key stays until the app is active.
       if (AppState.currentState === 'active') await storage.removeItem(PREVIOUS_LEVEL_KEY);
     },
   };
@@ -55,7 +55,7 @@ export function createBacklight(storage) {
   );
 
   AppState.addEventListener('change', applyLevel);
-  // Undoes what a crash or a reload of the JavaScript left.
+  // Restores a level that a crash or a JavaScript reload left at DIM_LEVEL.
   applyLevel();
 
   return {

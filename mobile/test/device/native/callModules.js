@@ -18,7 +18,7 @@ function buildDescriptionResult(sdpInfo) {
   return Promise.resolve({ sdpInfo, transceiversInfo: [] });
 }
 
-/** An iPad's camera. Without canMultitask, it stops in split view whatever the option says. */
+/** An iPad's camera. Without canMultitask, it stops in split view regardless of the option. */
 export const camera = {
   setSplitView(isSplitView, { canMultitask = true } = {}) {
     if (canMultitask && camera.hasMultitaskingAccess) return;
@@ -41,7 +41,7 @@ function captureTracks(constraints, onSuccess) {
   );
 }
 
-/** Its methods run in order on a native queue, after JavaScript has gone on. */
+/** Its methods run in order on a native queue, after the JavaScript call has returned. */
 function buildInCallManager() {
   let originalCategory;
   const enqueue = (action) =>

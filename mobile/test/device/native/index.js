@@ -5,7 +5,7 @@ import { buildAudioModules } from './audioModules';
 import { buildCalendarModules } from './calendarModules';
 import { buildCallExpoModules, buildCallModules } from './callModules';
 import { buildPhotoModules } from './photoModules';
-import { buildRecognitionModules, resetPhone } from './recognitionModules';
+import { buildRecognitionModules, resetRecognizerState } from './recognitionModules';
 import { buildSystemModules } from './systemModules';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -57,7 +57,7 @@ Object.assign(NativeModules, buildCallModules());
 
 beforeEach(() => {
   jest.clearAllMocks();
-  resetPhone();
+  resetRecognizerState();
   jest
     .requireMock('expo-localization')
     .getLocales.mockReturnValue([{ languageCode: 'en', regionCode: 'CA' }]);

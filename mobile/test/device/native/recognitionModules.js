@@ -4,57 +4,57 @@ import { Platform } from 'react-native';
 const SUPPORTED_LOCALES = ['en-GB', 'en-US', 'fr-CA', 'fr-FR'];
 
 /**
- * The state of the phone. modelLocales can be recognized on the device; with isModelUsable false,
+ * modelLocales can be recognized on the device; with isModelUsable false,
  * such a session fails after it has started, as on iOS with Dictation off. serverLocales records
- * each session whose sound went to the vendor.
+ * each session whose audio was sent to the vendor.
  */
-export const phone = {};
+export const recognizerState = {};
 
-export function resetPhone() {
-  Object.assign(phone, { modelLocales: [], isModelUsable: true, serverLocales: [] });
+export function resetRecognizerState() {
+  Object.assign(recognizerState, { modelLocales: [], isModelUsable: true, serverLocales: [] });
 }
 
 const isIos = () => Platform.OS === 'ios';
 const hasAndroidOnDeviceApi = () => Platform.Version >= 33;
 
-function emitLater(...events) {
+function emitDeferred(...events) {
   setTimeout(() =>
     events.forEach((event) => globalThis.expo.modules.ExpoSpeechRecognition.emit(...event)),
   );
 }
 
-function start({ lang, requiresOnDeviceRecognition }) {
-  const hasModel = phone.modelLocales.includes(lang);
+function startRecognition({ lang, requiresOnDeviceRecognition }) {
+  const hasModel = recognizerState.modelLocales.includes(lang);
   // iOS drops the option for a locale without on-device support. Before Android 13 it is a hint.
   const isOnDevice = requiresOnDeviceRecognition && (isIos() ? hasModel : hasAndroidOnDeviceApi());
   if (!isOnDevice) {
-    phone.serverLocales.push(lang);
-    emitLater(['start']);
+    recognizerState.serverLocales.push(lang);
+    emitDeferred(['start']);
   } else if (!hasModel) {
-    emitLater(['error', { error: 'language-not-supported' }], ['end']);
-  } else if (!phone.isModelUsable) {
-    emitLater(['start'], ['error', { error: 'service-not-allowed' }], ['end']);
+    emitDeferred(['error', { error: 'language-not-supported' }], ['end']);
+  } else if (!recognizerState.isModelUsable) {
+    emitDeferred(['start'], ['error', { error: 'service-not-allowed' }], ['end']);
   } else {
-    emitLater(['start']);
+    emitDeferred(['start']);
   }
 }
 
 async function getSupportedLocales() {
   if (isIos()) return { locales: SUPPORTED_LOCALES, installedLocales: SUPPORTED_LOCALES };
   if (!hasAndroidOnDeviceApi()) return { locales: [], installedLocales: [] };
-  return { locales: SUPPORTED_LOCALES, installedLocales: phone.modelLocales };
+  return { locales: SUPPORTED_LOCALES, installedLocales: recognizerState.modelLocales };
 }
 
 export function buildRecognitionModules() {
   return {
     ExpoSpeechRecognition: {
-      start: jest.fn(start),
+      start: jest.fn(startRecognition),
       abort: jest.fn(),
       isRecognitionAvailable: () => true,
       supportsOnDeviceRecognition: () => isIos() || Platform.Version >= 31,
       getSupportedLocales: jest.fn(getSupportedLocales),
       androidTriggerOfflineModelDownload: jest.fn(async ({ locale }) => {
-        phone.modelLocales.push(locale);
+        recognizerState.modelLocales.push(locale);
         return { status: 'download_success' };
       }),
       getPermissionsAsync: jest.fn(),
@@ -63,7 +63,7 @@ export function buildRecognitionModules() {
     ...(isIos() && {
       OnDeviceSpeech: {
         listLocales: async (language) =>
-          phone.modelLocales.filter((locale) => locale.startsWith(`${language}-`)),
+          recognizerState.modelLocales.filter((locale) => locale.startsWith(`${language}-`)),
       },
     }),
   };

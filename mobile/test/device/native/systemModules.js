@@ -50,7 +50,7 @@ export function buildSystemModules() {
     },
     ExpoNotificationScheduler: {
       scheduleNotificationAsync: jest.fn(async (identifier, _content, trigger) => {
-        // Without a date it is delivered at once, but after JavaScript has gone on.
+        // Without a date it is delivered at once, but after the JavaScript call has returned.
         await Promise.resolve();
         if (!trigger?.timestamp) deliveredIds.add(identifier);
       }),

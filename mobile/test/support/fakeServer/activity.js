@@ -45,12 +45,12 @@ export function addActivityRoutes(server, buildPage) {
   });
   server.addRoute('GET /activity/today', () => {
     const openItems = items.filter(({ isOpen }) => isOpen);
-    const hasTrouble = ![null, 'normal'].includes(summary.deviceHealth);
+    const isDeviceUnhealthy = ![null, 'normal'].includes(summary.deviceHealth);
     return {
       ...summary,
       openItems,
       items: items.filter(({ notification }) => !notification),
-      attentionCount: openItems.length + hasTrouble,
+      attentionCount: openItems.length + isDeviceUnhealthy,
     };
   });
   server.addRoute('DELETE /follow-ups/:id', ({ params }) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-/** Grants each call event of the app. A test acts as the other party through the added methods. */
+/** Acknowledges each call event. A test acts as the other party through the added methods. */
 export function addCallHandlers(server) {
   function updateCall(call, eventName, changes) {
     Object.assign(call, changes);

@@ -10,7 +10,7 @@ export { HttpError };
 
 /**
  * Creates an in-memory server that serves what a test stores in it. Its only rule is the write
- * contract in collections.js; a test states any other answer with addRoute or failNext.
+ * contract in collections.js; a test sets any other response with addRoute or failNext.
  *
  *     const server = createFakeServer();
  *     const { owner, senior } = server.addFamily();

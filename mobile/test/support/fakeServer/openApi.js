@@ -77,7 +77,7 @@ export function validateRequest(operation, { method, path, query, body, file }) 
 /** Returns the text of a response, and throws unless status and data match operation. */
 export function serializeResponse({ responses }, { status, data }) {
   const response = responses[status < 300 ? status : 'default'];
-  if (!response) throw new Error(`the route does not answer with status ${status}`);
+  if (!response) throw new Error(`the route has no response with status ${status}`);
   const schema = response.content?.['application/json']?.schema;
   if (!schema) return data ?? '';
   const body = JSON.parse(JSON.stringify(data));
