@@ -10,7 +10,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy.exc import DBAPIError
 
 from app.config import Settings
-from app.database import protect_pool
+from app.database import cancel_blocked_statements
 from app.errors import CONNECTION_ERRORS
 from app.gateways import Gateways
 from app.routes import (
@@ -85,10 +85,13 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     async with aclosing(app.state.runtime) as runtime:
         await check_storage_at_startup(runtime)
         poll_task = asyncio.create_task(app.state.socket_dispatcher.poll_connections())
-        pool_task = asyncio.create_task(protect_pool(runtime.engine, runtime.settings.database_url))
+        pool_task = asyncio.create_task(
+            cancel_blocked_statements(runtime.engine, runtime.settings.database_url)
+        )
         yield
         poll_task.cancel()
         pool_task.cancel()
+        app.state.socket_dispatcher.cancel_disconnect_callbacks()
         await runtime.socket_server.shutdown()
 
 

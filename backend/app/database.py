@@ -7,7 +7,9 @@ from typing import cast
 import asyncpg
 from sqlalchemy import ColumnElement, QueuePool, event, func, select, text
 from sqlalchemy.engine import ExceptionContext
+from sqlalchemy.exc import InvalidatePoolError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from app.errors import StatementTimeoutError
 
@@ -67,14 +69,14 @@ def build_engine(
         # Keeps users' text and code hashes out of logged exceptions.
         hide_parameters=True,
         max_overflow=MAX_CONNECTION_COUNT - POOL_SIZE,
-        pool_pre_ping=True,
         pool_size=POOL_SIZE,
     )
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
     event.listen(engine.sync_engine, "handle_error", _raise_statement_timeout)
     return engine
 
 
-async def protect_pool(engine: AsyncEngine, database_url: str) -> None:
+async def cancel_blocked_statements(engine: AsyncEngine, database_url: str) -> None:
     """Until cancelled, end the waits for a table lock while the API's engine is busy.
 
     lock_timeout alone frees MAX_CONNECTION_COUNT connections in each of its periods, so a backlog
@@ -116,6 +118,15 @@ async def try_acquire_lock(session: AsyncSession, lock_name: str) -> bool:
 
 def _build_lock_key(lock_name: str) -> ColumnElement[int]:
     return func.hashtextextended(lock_name, 0)
+
+
+def _reject_closed_connection(_adapter: object, entry: ConnectionPoolEntry, _proxy: object) -> None:
+    """Make the pool reconnect after a restart of PostgreSQL.
+
+    asyncpg notices a closed socket by itself, whereas pool_pre_ping costs three round trips.
+    """
+    if cast(asyncpg.Connection, entry.driver_connection).is_closed():
+        raise InvalidatePoolError("PostgreSQL closed a pooled connection")
 
 
 def _raise_statement_timeout(context: ExceptionContext) -> None:

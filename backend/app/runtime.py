@@ -20,6 +20,9 @@ DEFAULT_QUEUE_NAME = "default"
 VIDEO_QUEUE_NAME = "video"
 QUEUE_NAMES = (DEFAULT_QUEUE_NAME, VIDEO_QUEUE_NAME)
 VIDEO_TASK_NAME = "convert_uploaded_video"
+# Pings are most of an idle socket's cost. With the 20 s ping timeout, a device detects a half-open
+# socket within 55 s, which is less than a call rings and less than nginx's proxy_read_timeout.
+PING_INTERVAL_SEC = 35
 
 
 def build_celery_client(settings: Settings) -> Celery:
@@ -54,6 +57,7 @@ def build_socket_server(socket_manager: RedisSocketManager) -> AsyncServer:
         # A socket authenticates with a token and never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
         transports=["websocket"],
+        ping_interval=PING_INTERVAL_SEC,
         # The monitor wakes for each socket every 20 s. A silent WebSocket times out without it.
         monitor_clients=False,
         # The default loggers have handlers of their own, which would bypass RedactingFormatter.

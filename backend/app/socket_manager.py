@@ -105,6 +105,6 @@ class RedisSocketManager(AsyncPubSubManager):  # type: ignore[misc]
         if transport is None:
             return
         await self.server.eio.disconnect(transport_id)
-        # Engine.IO only asks the client to close, and waits 45 s for one that does not. None ends
+        # Engine.IO only asks the client to close, and waits 55 s for one that does not. None ends
         # the transport's writer, which closes the WebSocket.
         transport.queue.put_nowait(None)

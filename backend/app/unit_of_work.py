@@ -9,13 +9,13 @@ from typing import Concatenate
 from uuid import UUID
 
 from fastapi.encoders import jsonable_encoder
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from app.config import Settings
 from app.database import UNTIMED_SESSION_SETTINGS
 from app.gateways import Gateways
 from app.models.user import User
-from app.resource_changes import CHANGE_EVENT_NAME, ResourceChange, ResourceKey, raise_revisions
+from app.resource_changes import CHANGE_EVENT_NAME, ResourceChange, ResourceKey, increment_revisions
 from app.runtime import Runtime
 
 logger = logging.getLogger(__name__)
@@ -38,6 +38,14 @@ class UnitOfWork:
         self._after_commit_actions: list[AfterCommitAction] = []
         self._resource_changes: dict[ResourceKey, ResourceChange] = {}
 
+    async def enable_autocommit(self) -> AsyncConnection:
+        """Save the round trips of BEGIN and COMMIT. Call it before the first statement.
+
+        Each write then commits alone. Reads are unaffected: under READ COMMITTED, each has its own
+        snapshot either way.
+        """
+        return await self.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
     def run_after_commit(self, action: AfterCommitAction) -> None:
         """Await action after the commit. It is dropped on rollback, and its failure is logged."""
         self._after_commit_actions.append(action)
@@ -54,7 +62,7 @@ class UnitOfWork:
         self.emit_to_room(get_user_room(user_id), event_name, payload)
 
     def emit_resource_changed(self, group_id: UUID, *resource_names: str) -> None:
-        """Raise each resource's revision with the commit, and make the group's devices refetch.
+        """Increment each resource's revision with the commit, and make the devices refetch.
 
         A name is the first element of an app query key.
         """
@@ -110,7 +118,7 @@ class UnitOfWork:
         changes, self._resource_changes = self._resource_changes, {}
         if not changes:
             return
-        for user_ids, payload in await raise_revisions(self.session, changes):
+        for user_ids, payload in await increment_revisions(self.session, changes):
             self.emit_to_room(list(map(get_user_room, user_ids)), CHANGE_EVENT_NAME, payload)
 
 

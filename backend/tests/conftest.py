@@ -203,8 +203,9 @@ async def second_server_url(settings, gateways):
 
 
 @pytest.fixture
-async def connect_socket(runtime, server_url):
+async def connect_socket(runtime, server_url, monkeypatch):
     """await connect_socket(account.token) returns a RecordingSocket."""
+    monkeypatch.setattr("app.sockets.dispatcher.RECONNECTION_GRACE_SEC", 0)
     sockets = []
 
     async def connect_with_token(token, url=server_url):

@@ -30,6 +30,11 @@ async def provide_unit_of_work(request: Request) -> AsyncIterator[UnitOfWork]:
 CurrentUnitOfWork = Annotated[UnitOfWork, Depends(provide_unit_of_work, scope="function")]
 
 
+async def enable_autocommit(unit_of_work: CurrentUnitOfWork) -> None:
+    """For the dependencies of a route that idle devices poll, and that writes no row."""
+    await unit_of_work.enable_autocommit()
+
+
 async def authenticate_request(
     unit_of_work: CurrentUnitOfWork,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],

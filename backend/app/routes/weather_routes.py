@@ -1,9 +1,9 @@
 import asyncio
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 
-from app.routes.dependencies import CurrentMember, CurrentUnitOfWork
+from app.routes.dependencies import CurrentMember, CurrentUnitOfWork, enable_autocommit
 from app.schemas.weather import CityList, CityRead, CitySearchRequest, Coordinates, WeatherRead
 from app.services.weather import city_service, weather_service
 
@@ -12,7 +12,7 @@ router = APIRouter(tags=["weather"])
 CoordinatesQuery = Annotated[Coordinates, Query()]
 
 
-@router.get("/weather")
+@router.get("/weather", dependencies=[Depends(enable_autocommit)])
 async def get_weather(
     coordinates: CoordinatesQuery, unit_of_work: CurrentUnitOfWork, member: CurrentMember
 ) -> WeatherRead:

@@ -1,4 +1,4 @@
-"""The revision counters of a whole group. app/resource_changes.py raises them."""
+"""The revision counters of a whole group. app/resource_changes.py increments them."""
 
 from datetime import datetime, time
 from functools import partial

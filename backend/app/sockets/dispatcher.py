@@ -19,13 +19,15 @@ from app.services.accounts.session_service import (
     load_identity,
 )
 from app.services.accounts.token_service import decode_token
-from app.services.limits.row_limit_service import require_within
+from app.services.limits.row_limit_service import require_within_limit
 from app.sockets.router import DisconnectCallback, EventRoute, SocketConnection, SocketRouter
 from app.unit_of_work import get_user_room, open_unit_of_work
 
 logger = logging.getLogger(__name__)
 
 POLL_INTERVAL_SEC = 5
+# Socket.IO's client makes its first two attempts to reconnect within this time.
+RECONNECTION_GRACE_SEC = 5
 # In each process, whose memory the sockets take. A dead socket counts until its ping times out.
 MAX_USER_SOCKET_COUNT = 20
 
@@ -46,6 +48,7 @@ class SocketDispatcher:
         self._connections: dict[str, SocketConnection] = {}
         self._user_socket_counts = Counter[UUID]()
         self._disconnect_callbacks: list[DisconnectCallback] = []
+        self._disconnect_tasks: set[asyncio.Task[None]] = set()
         self._server.on("connect", self._handle_connect)
         self._server.on("disconnect", self._handle_disconnect)
 
@@ -53,6 +56,11 @@ class SocketDispatcher:
         self._disconnect_callbacks += router.disconnect_callbacks
         for route in router.event_routes:
             self._server.on(route.event_name, partial(self._handle_event, route))
+
+    def cancel_disconnect_callbacks(self) -> None:
+        """The devices of a stopping process reconnect to another, or time out."""
+        for task in self._disconnect_tasks:
+            task.cancel()
 
     async def poll_connections(self) -> None:
         """Until cancelled, close unused transports, and the revoked sockets that Redis missed."""
@@ -62,6 +70,7 @@ class SocketDispatcher:
             session_ids = [connection.session_id for connection in self._connections.values()]
             try:
                 async with open_unit_of_work(self._runtime) as unit_of_work:
+                    await unit_of_work.enable_autocommit()
                     await disconnect_revoked_sessions(unit_of_work, session_ids)
             except Exception:
                 logger.exception("revocation poll of %d sessions failed", len(session_ids))
@@ -71,7 +80,9 @@ class SocketDispatcher:
         try:
             connection = await self._authenticate_socket(socket_id, token)
             socket_count = self._user_socket_counts[connection.user_id] + 1
-            require_within("socket_limit_exceeded", "sockets", socket_count, MAX_USER_SOCKET_COUNT)
+            require_within_limit(
+                "socket_limit_exceeded", "sockets", socket_count, MAX_USER_SOCKET_COUNT
+            )
         except Exception as error:
             refusal = convert_handler_error("connect", error)
             logger.info("socket refused with %s", refusal.code)
@@ -88,6 +99,7 @@ class SocketDispatcher:
         # Entering the room first lets a revocation that commits after the check find this socket.
         await self._server.enter_room(socket_id, get_session_room(claims.session_id))
         async with open_unit_of_work(self._runtime) as unit_of_work:
+            await unit_of_work.enable_autocommit()
             await load_identity(unit_of_work, claims.session_id)
         return SocketConnection(socket_id, claims.user_id, claims.session_id)
 
@@ -96,6 +108,12 @@ class SocketDispatcher:
         self._user_socket_counts[connection.user_id] -= 1
         if not self._user_socket_counts[connection.user_id]:
             del self._user_socket_counts[connection.user_id]
+        task = asyncio.create_task(self._run_disconnect_callbacks(connection))
+        self._disconnect_tasks.add(task)
+        task.add_done_callback(self._disconnect_tasks.discard)
+
+    async def _run_disconnect_callbacks(self, connection: SocketConnection) -> None:
+        await asyncio.sleep(RECONNECTION_GRACE_SEC)
         for callback in self._disconnect_callbacks:
             try:
                 async with open_unit_of_work(self._runtime) as unit_of_work:

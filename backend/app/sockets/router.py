@@ -54,5 +54,6 @@ class SocketRouter:
         return register_handler
 
     def on_disconnect(self, callback: DisconnectCallback) -> DisconnectCallback:
+        """callback runs RECONNECTION_GRACE_SEC late, when the device can have a new socket."""
         self.disconnect_callbacks.append(callback)
         return callback

@@ -4,6 +4,8 @@ import pytest
 
 from app.models.group import Group
 from app.models.senior_device import ONLINE_TIMEOUT
+from app.services.care.device_report_service import record_disconnection
+from app.unit_of_work import open_unit_of_work
 from tests.care.requests import change_settings, fetch_device, send_report
 
 REPORT_INTERVAL = timedelta(minutes=5)
@@ -45,6 +47,29 @@ async def test_heartbeat_on_a_new_socket_announces_that_the_device_is_online(
     await send_heartbeat(await connect_socket(household.senior.token))
 
     assert await owner_socket.drain_changed_resources() == {"seniorDevice"}
+    assert (await fetch_device(household.owner))["status"]["isOnline"] is True
+
+
+async def test_reconnection_within_the_grace_period_causes_no_refetch(
+    household, socket, connect_socket, monkeypatch
+):
+    monkeypatch.setattr("app.sockets.dispatcher.RECONNECTION_GRACE_SEC", 3600)
+    owner_socket = await connect_socket(household.owner.token)
+    await socket.disconnect()
+
+    await send_heartbeat(await connect_socket(household.senior.token))
+
+    assert await owner_socket.drain_events() == []
+
+
+async def test_late_disconnection_of_a_replaced_socket_keeps_the_device_online(
+    runtime, household, socket, connect_socket
+):
+    await send_heartbeat(await connect_socket(household.senior.token))
+
+    async with open_unit_of_work(runtime) as unit_of_work:
+        await record_disconnection(unit_of_work, household.senior.id, socket.client.get_sid())
+
     assert (await fetch_device(household.owner))["status"]["isOnline"] is True
 
 

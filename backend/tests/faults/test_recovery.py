@@ -45,6 +45,16 @@ async def test_write_sent_during_and_after_outage_exists_once(
     assert sorted(event["title"] for event in events) == ["Before", "During"]
 
 
+async def test_first_request_after_postgresql_restarts_succeeds(remote_owner, proxies):
+    await remote_owner.client.get("/me")
+
+    async with proxies["database_url"].cause_outage():
+        # This route uses no database, and its response follows the closing of the connections.
+        await remote_owner.client.get("/unknown-path")
+
+    assert (await remote_owner.client.get("/me")).status_code == 200
+
+
 async def test_upload_that_loses_postgresql_is_stored_once_by_its_retry(
     remote_owner, album, proxies, settings
 ):

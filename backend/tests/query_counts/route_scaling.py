@@ -13,7 +13,7 @@ from app.config import Settings
 from app.runtime import Runtime
 from app.schemas.base import ApiModel
 from app.services.media.deployment_service import require_media_directory
-from app.unit_of_work import open_unit_of_work
+from app.unit_of_work import UnitOfWork, open_unit_of_work
 from dev.benchmarks.dataset import LARGE_STORY_COUNT, USUAL_STORY_COUNT, seed_household
 from dev.benchmarks.photo_templates import create_photo_template
 from dev.gateways import build_dev_gateways
@@ -30,7 +30,7 @@ REPEATABLE_WORKFLOWS: tuple[Workflow, ...] = (
     content.share_longest_story,
     content.manage_media,
     content.review_guest_photos,
-    exchange.answer_note,
+    exchange.reply_to_note,
     routines.complete_routine,
     messages.receive_message,
     accounts.add_family_member,
@@ -67,7 +67,11 @@ async def roll_back_writes(runtime: Runtime) -> AsyncIterator[None]:
     """A session that is bound to a connection in a transaction does not commit that transaction."""
     async with runtime.engine.connect() as connection:
         await connection.begin()
-        with patch.object(runtime, "engine", connection):
+        # A connection in a transaction cannot change its isolation level.
+        with (
+            patch.object(runtime, "engine", connection),
+            patch.object(UnitOfWork, "enable_autocommit"),
+        ):
             yield
 
 

@@ -37,7 +37,7 @@ async function sendCallRequest(socket, eventName, payload) {
   try {
     response = await socket.timeout(ACKNOWLEDGEMENT_TIMEOUT_MS).emitWithAck(eventName, payload);
   } catch (cause) {
-    // After a change of network, socket.io takes up to 45 s to detect a half-open connection.
+    // After a change of network, socket.io takes up to 55 s to detect a half-open connection.
     if (socket.connected) socket.disconnect().connect();
     throw new ApiError({ code: 'network_error', cause });
   }

@@ -1,9 +1,9 @@
 from uuid import UUID
 
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter, Depends, Request, Response
 
 from app.routes.conditional_responses import apply_etag
-from app.routes.dependencies import CurrentMember, CurrentUnitOfWork
+from app.routes.dependencies import CurrentMember, CurrentUnitOfWork, enable_autocommit
 from app.schemas.accounts.group import (
     CountryWrite,
     DepartureRequest,
@@ -24,7 +24,7 @@ async def get_group(unit_of_work: CurrentUnitOfWork, member: CurrentMember) -> G
     return await build_group_read(unit_of_work, member)
 
 
-@router.get("/group/revisions")
+@router.get("/group/revisions", dependencies=[Depends(enable_autocommit)])
 async def get_revisions(
     unit_of_work: CurrentUnitOfWork, member: CurrentMember, request: Request, response: Response
 ) -> RevisionsRead:

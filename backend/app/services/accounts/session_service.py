@@ -5,14 +5,10 @@ from functools import partial
 from uuid import UUID, uuid4
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
-    Uuid,
-    any_,
     bindparam,
     delete,
     func,
-    literal,
     select,
     update,
 )
@@ -30,6 +26,7 @@ from app.services.accounts.token_service import (
     decode_token,
     encode_token,
 )
+from app.services.query_conditions import build_any_condition
 from app.unit_of_work import UnitOfWork, open_unit_of_work
 
 # Built once, because every request runs it.
@@ -110,7 +107,7 @@ async def revoke_user_sessions(
 async def disconnect_revoked_sessions(unit_of_work: UnitOfWork, session_ids: list[UUID]) -> None:
     """Disconnect the sockets of each session in session_ids that is revoked."""
     query = select(DeviceSession).where(
-        DeviceSession.id == any_(literal(session_ids, ARRAY(Uuid))),
+        build_any_condition(DeviceSession.id, session_ids),
         DeviceSession.revoked_at.is_not(None),
     )
     _disconnect_sessions(unit_of_work, await unit_of_work.session.scalars(query))

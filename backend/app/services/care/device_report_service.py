@@ -19,14 +19,34 @@ from app.services.care.device_alert_service import update_health_from_report
 from app.services.care.senior_device_service import RESOURCE_NAME, select_device, serialize_settings
 from app.unit_of_work import UnitOfWork
 
-# Built once, because every senior's device runs it every five minutes.
-LOCK_REPORTED_DEVICE = (
-    select(SeniorDevice)
+# These are built once, because every senior's device runs them while it is idle or reconnects.
+DEVICE_WITH_CURRENT_REPORT = (
+    select(SeniorDevice.id, SeniorDevice.socket_id)
     .join(
         Group, (Group.id == SeniorDevice.group_id) & (Group.senior_user_id == SeniorDevice.user_id)
     )
-    .where(SeniorDevice.user_id == bindparam("user_id"), ~Group.is_awaiting_device)
+    .where(
+        SeniorDevice.user_id == bindparam("senior_id"),
+        ~Group.is_awaiting_device,
+        SeniorDevice.pending_settings == {},
+        SeniorDevice.health != DeviceHealth.OFFLINE,
+        # An older row can come from a restored backup, and hold an earlier report.
+        SeniorDevice.last_seen_at > bindparam("online_cutoff"),
+    )
     .with_for_update(of=SeniorDevice)
+    .subquery()
+)
+MARK_DEVICE_ONLINE = (
+    update(SeniorDevice)
+    .where(SeniorDevice.id == DEVICE_WITH_CURRENT_REPORT.c.id)
+    .values(socket_id=bindparam("new_socket_id"), last_seen_at=bindparam("now"))
+    .returning(SeniorDevice.group_id, DEVICE_WITH_CURRENT_REPORT.c.socket_id.label("old_socket_id"))
+)
+MARK_DEVICE_OFFLINE = (
+    update(SeniorDevice)
+    .filter_by(user_id=bindparam("senior_id"), socket_id=bindparam("old_socket_id"))
+    .values(socket_id=None, last_seen_at=bindparam("now"))
+    .returning(SeniorDevice.group_id)
 )
 
 
@@ -64,28 +84,28 @@ async def record_report(
 
 async def record_heartbeat(unit_of_work: UnitOfWork, user_id: UUID, socket_id: str) -> bool:
     """Keep the last report current. Return False when only a full report can do that."""
-    device = await unit_of_work.session.scalar(LOCK_REPORTED_DEVICE, {"user_id": user_id})
+    # The revision need not be atomic with the row: the family refetches it at every revision check.
+    connection = await unit_of_work.enable_autocommit()
     now = get_current_time()
-    if device is None or device.pending_settings or device.health is DeviceHealth.OFFLINE:
+    parameters = {
+        "senior_id": user_id,
+        "online_cutoff": now - ONLINE_TIMEOUT,
+        "new_socket_id": socket_id,
+        "now": now,
+    }
+    row = (await connection.execute(MARK_DEVICE_ONLINE, parameters)).one_or_none()
+    if row is None:
         return False
-    # A row that old can come from a restored backup, and hold an earlier report.
-    if now - device.last_seen_at >= ONLINE_TIMEOUT:
-        return False
-    if not device.is_online:
-        unit_of_work.emit_resource_changed(device.group_id, RESOURCE_NAME)
-    device.socket_id = socket_id
-    device.last_seen_at = now
+    if row.old_socket_id is None:
+        unit_of_work.emit_resource_changed(row.group_id, RESOURCE_NAME)
     return True
 
 
 async def record_disconnection(unit_of_work: UnitOfWork, user_id: UUID, socket_id: str) -> None:
     """Mark the device offline, unless it has already reported from a newer socket."""
-    group_id = await unit_of_work.session.scalar(
-        update(SeniorDevice)
-        .filter_by(user_id=user_id, socket_id=socket_id)
-        .values(socket_id=None, last_seen_at=get_current_time())
-        .returning(SeniorDevice.group_id)
-    )
+    connection = await unit_of_work.enable_autocommit()
+    parameters = {"senior_id": user_id, "old_socket_id": socket_id, "now": get_current_time()}
+    group_id = await connection.scalar(MARK_DEVICE_OFFLINE, parameters)
     if group_id is not None:
         unit_of_work.emit_resource_changed(group_id, RESOURCE_NAME)
 
@@ -146,7 +166,7 @@ def _cancel_overridden_changes(device: SeniorDevice, change_times: dict[str, dat
     pending_settings = dict(device.pending_settings)
     for key, changed_at in change_times.items():
         name = to_snake(key)
-        # A value that a new device inherits has no time, and yields to any change at that device.
+        # An inherited value has no change time, so any change at the new device overrides it.
         queued_at = device.pending_change_times.get(name)
         is_later = queued_at is None or datetime.fromisoformat(queued_at) < changed_at
         if name not in pending_settings or not is_later:

@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 from app.models.media.album import Album, AlbumSource
 from app.models.media.media_item import MediaItem
 from app.models.stories.story import MAX_SLIDE_COUNT, Story, StoryMode
-from app.services.limits.row_limit_service import require_within
+from app.services.limits.row_limit_service import require_within_limit
 from app.unit_of_work import UnitOfWork
 
 MAX_ALBUM_SLIDE_COUNT = 250_000
@@ -30,4 +30,4 @@ async def require_album_slides_within_limit(
         .group_by(Album.id)
     )
     limit = MAX_ALBUM_SLIDE_COUNT * limit_factor
-    require_within("row_limit_exceeded", "story_slides", sum(album_slide_counts), limit)
+    require_within_limit("row_limit_exceeded", "story_slides", sum(album_slide_counts), limit)

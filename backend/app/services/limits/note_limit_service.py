@@ -6,7 +6,7 @@ from sqlalchemy import func
 
 from app.clock import get_current_time
 from app.models.exchange.note import Note
-from app.services.limits.row_limit_service import require_within
+from app.services.limits.row_limit_service import require_within_limit
 from app.services.resource_service import select_resources
 from app.unit_of_work import UnitOfWork
 
@@ -23,4 +23,4 @@ async def require_unexpired_notes_within_limit(
         .with_only_columns(func.count())
     )
     limit = MAX_UNEXPIRED_NOTE_COUNT * limit_factor
-    require_within("row_limit_exceeded", "unexpired_notes", note_count or 0, limit)
+    require_within_limit("row_limit_exceeded", "unexpired_notes", note_count or 0, limit)

@@ -78,9 +78,11 @@ async def require_capacity(
     usage = await _fetch_usage(unit_of_work, model, limit, group_id)
     if added_row_count > 0:
         row_count = usage.row_count + added_row_count
-        require_within("row_limit_exceeded", table_name, row_count, limit.max_row_count)
+        require_within_limit("row_limit_exceeded", table_name, row_count, limit.max_row_count)
         deletion_count = usage.deletion_count + 1
-        require_within("deletion_limit_exceeded", table_name, deletion_count, MAX_DELETION_COUNT)
+        require_within_limit(
+            "deletion_limit_exceeded", table_name, deletion_count, MAX_DELETION_COUNT
+        )
 
     byte_size = usage.text_byte_size + added_byte_size
     max_byte_size = limit.max_text_byte_size
@@ -103,12 +105,12 @@ async def require_usage_within(
     table_name = model.__tablename__
     usage = await _fetch_usage(unit_of_work, model, limit, group_id)
     max_row_count = limit.max_row_count * limit_factor
-    require_within("row_limit_exceeded", table_name, usage.row_count, max_row_count)
+    require_within_limit("row_limit_exceeded", table_name, usage.row_count, max_row_count)
     max_byte_size = (limit.max_text_byte_size or 0) * limit_factor
-    require_within("text_limit_exceeded", table_name, usage.text_byte_size, max_byte_size)
+    require_within_limit("text_limit_exceeded", table_name, usage.text_byte_size, max_byte_size)
 
 
-def require_within(code: str, resource: str, value: int, limit: int) -> None:
+def require_within_limit(code: str, resource: str, value: int, limit: int) -> None:
     if value > limit:
         raise LimitExceededError(code, resource, value, limit)
 

@@ -5,7 +5,7 @@ from tests.query_counts.scenario import Scenario, fetch_items, put_edit, upload_
 from tests.query_counts.workflows.content import encode_silent_recording
 
 
-async def answer_note(scenario: Scenario) -> None:
+async def reply_to_note(scenario: Scenario) -> None:
     owner, senior = scenario.owner, scenario.senior
     note_id = str(uuid4())
     await put_edit(owner, f"/notes/{note_id}", build_note_body())
