@@ -45,7 +45,7 @@ export default {
     relationshipWithName: 'Next, who are you to {{name}}?',
     settingsTitle: 'Almost done',
     paired: '{{name}}’s device is paired.',
-    textSize: 'Last, press the text that {{name}} reads best',
+    textSize: 'Finally, press the size that {{name}} reads best',
     sizes: { 100: 'Large', 130: 'Larger', 160: 'Largest' },
   },
   introduction: {
@@ -78,7 +78,7 @@ export default {
     hint: 'For a lost phone',
     title: 'Sign out your other devices?',
     message:
-      'Changes that they have not sent are lost. They are emptied as soon as they are online. This device stays signed in.',
+      'Those devices are emptied as soon as they are online, and their unsent changes are lost. This device stays signed in.',
     confirm: 'Sign them out',
     done: 'Your other devices are signed out.',
   },

@@ -64,7 +64,7 @@ export default {
     hasLastDate: 'Stop on a date',
     lastDate: 'Last date',
     lastDateBeforeStart: 'The last date can’t be before the start.',
-    noUpcomingDate: 'With this last date, no date is left to come.',
+    noUpcomingDate: 'With this last date, there are no upcoming dates.',
     note: 'Note (optional)',
     noteHint: 'Shown and read aloud with the reminder.',
     save: 'Save event',

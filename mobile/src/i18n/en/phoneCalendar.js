@@ -8,8 +8,8 @@ export default {
   deniedMessage: 'Allow Veranda to read your calendar in this phone’s settings.',
   categories: { events: 'Events', birthdays: 'Birthdays' },
   empty: {
-    events: 'This phone’s calendar has no event in the coming year.',
-    birthdays: 'This phone’s calendar has no birthday.',
+    events: 'This phone’s calendar has no events in the coming year.',
+    birthdays: 'This phone’s calendar has no birthdays.',
   },
   statuses: {
     copied: 'Already in Veranda.',
@@ -20,11 +20,11 @@ export default {
   rules: {
     daily: { one: 'on certain days only', other: 'every {{count}} days' },
     weekly: {
-      one: 'on dates of the week that Veranda can’t follow',
+      one: 'on days of the week that Veranda can’t follow',
       other: 'every {{count}} weeks',
     },
     monthly: {
-      one: 'on dates of the month that Veranda can’t follow',
+      one: 'on days of the month that Veranda can’t follow',
       other: 'every {{count}} months',
     },
     yearly: {

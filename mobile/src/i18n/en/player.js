@@ -12,7 +12,7 @@ export default {
   captionMore: 'More',
   captionStart: 'Top',
   sender: 'From {{name}}',
-  resume: { question: 'Go on from this photo?', accept: 'Go on', restart: 'Restart' },
+  resume: { question: 'Continue from this photo?', accept: 'Continue', restart: 'Restart' },
   answer: 'Answer',
   photoUnavailable: 'This photo isn’t here yet.',
   videoUnavailable: 'This video can’t play right now.',

@@ -13,7 +13,7 @@ export default {
   chooseAnotherStory: 'Choose another story',
   automaticStory: {
     title: 'Whatever is new',
-    description: 'Or else the story not seen for the longest',
+    description: 'Otherwise, the story seen longest ago',
   },
   warnings: {
     quietHours: 'Never offered: quiet hours are from {{start}} until {{end}}',

@@ -14,7 +14,7 @@ export default {
     voice: 'Send voice message',
     photo: { one: 'Send 1 photo', other: 'Send {{count}} photos' },
     video: { one: 'Send 1 video', other: 'Send {{count}} videos' },
-    mixed: 'Send all {{count}}',
+    mixed: 'Send {{count}} items',
   },
   recorder: {
     hint: 'Say it in your own words, as you would on the phone.',

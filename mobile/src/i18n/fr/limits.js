@@ -32,6 +32,6 @@ export default {
     client_storage_exceeded:
       'L’espace que partage ce groupe gratuit est plein. Retirez des photos, ou prenez le forfait Partage.',
     sign_up_restricted:
-      'Cette adresse a besoin d’une invitation. Vérifiez-la, ou demandez à votre famille de vous inviter.',
+      'Il faut une invitation pour cette adresse. Vérifiez son orthographe, ou demandez à votre famille de vous inviter.',
   },
 };

@@ -19,13 +19,13 @@ export default {
   unsupported: 'Copie impossible\u00A0: Veranda ne gère pas cette répétition ({{rule}}).',
   rules: {
     daily: { one: 'certains jours', other: 'tous les {{count}} jours' },
-    weekly: { one: 'certaines dates de chaque semaine', other: 'toutes les {{count}} semaines' },
-    monthly: { one: 'certaines dates de chaque mois', other: 'tous les {{count}} mois' },
-    yearly: { one: 'certaines dates de chaque année', other: 'tous les {{count}} ans' },
+    weekly: { one: 'certains jours de la semaine', other: 'toutes les {{count}} semaines' },
+    monthly: { one: 'certains jours du mois', other: 'tous les {{count}} mois' },
+    yearly: { one: 'certaines dates de l’année', other: 'tous les {{count}} ans' },
     other: 'plusieurs fois par jour',
   },
   copy: {
-    zero: 'Cochez quoi copier',
+    zero: 'Faites votre choix',
     one: 'Copier 1 événement',
     other: 'Copier {{count}} événements',
   },

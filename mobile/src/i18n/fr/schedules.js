@@ -13,7 +13,7 @@ export default {
   chooseAnotherStory: 'Choisir une autre histoire',
   automaticStory: {
     title: 'Ce qui est nouveau',
-    description: 'Ou sinon, l’histoire vue il y a le plus longtemps',
+    description: 'Sinon, l’histoire vue il y a le plus longtemps',
   },
   warnings: {
     quietHours: 'Jamais proposée\u00A0: les heures calmes vont de {{start}} à {{end}}',

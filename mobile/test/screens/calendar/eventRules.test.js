@@ -71,7 +71,7 @@ describe('the last date', () => {
 
     await pickValue('Last date', '2027-01-11');
 
-    expect(screen.getByText('With this last date, no date is left to come.')).toBeOnTheScreen();
+    expect(screen.getByText('With this last date, there are no upcoming dates.')).toBeOnTheScreen();
   });
 
   test('cannot precede the first chosen weekday', async () => {

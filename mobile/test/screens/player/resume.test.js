@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { openRoute } from '../../support/controls';
 import { advanceSeconds, pressAndWait, renderPlayer } from '../../support/playback';
 
-const QUESTION = 'Go on from this photo?';
+const QUESTION = 'Continue from this photo?';
 const EIGHT_DAYS_MS = 8 * 24 * 3600 * 1000;
 
 /** Leaves a story on slideNumber, and returns the app with reopenStory(params). */
@@ -25,7 +25,7 @@ test('a long story that was left midway asks aloud whether to go on', async () =
 });
 
 test.each([
-  ['Go on', '3 of 8'],
+  ['Continue', '3 of 8'],
   ['Restart', '1 of 8'],
 ])('%s shows slide %s', async (label, expectedPosition) => {
   const { reopenStory } = await leaveStory();
