@@ -32,3 +32,8 @@ export async function pickValue(label, value) {
 export function advanceMinutes(minuteCount) {
   return advanceTime(minuteCount * 60_000);
 }
+
+/** Unlike advanceMinutes, renders after each minute, as a device does. */
+export async function advanceEachMinute(minuteCount) {
+  for (let index = 0; index < minuteCount; index += 1) await advanceMinutes(1);
+}

@@ -1,5 +1,4 @@
 import { act } from '@testing-library/react-native';
-import { advanceMinutes } from './calendar';
 import { advanceTime } from './dataRuntime';
 import { createFakeServer } from './fakeServer';
 import { renderScreen } from './renderScreen';
@@ -30,9 +29,4 @@ export async function renderWithRoutines(
 export async function changeRemotely(change) {
   await act(async () => change());
   await advanceTime(1000);
-}
-
-/** Renders each minute, as a device does. */
-export async function passMinutes(minuteCount) {
-  for (let index = 0; index < minuteCount; index += 1) await advanceMinutes(1);
 }

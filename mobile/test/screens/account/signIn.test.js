@@ -210,7 +210,7 @@ test('a restart after the code has expired offers the address again', async () =
   expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('claire@example.com');
 });
 
-test('the address is forgotten once it has signed in', async () => {
+test('the stored address is cleared after sign-in', async () => {
   await renderSignIn();
   await requestCode();
   await submitCode(SIGN_IN_CODE);

@@ -52,7 +52,7 @@ test('a story notification opens its story', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'StoryPlayer', params: { storyId } });
 });
 
-test('a story that is not listed is called unavailable, and is not a button', async () => {
+test('a story that is not listed is shown as unavailable, and is not a button', async () => {
   await addNotification(await renderActivity('History'), { storyId: randomUUID() });
 
   expect(screen.getByText('Story no longer available')).toBeOnTheScreen();

@@ -99,7 +99,7 @@ test('items beyond the fourth are counted, and a voice reply is not among them',
   expect(screen.getByRole('button', { name: '2 more' })).toBeOnTheScreen();
 });
 
-test('device trouble opens the device’s status', async () => {
+test('a device alert opens the device’s status', async () => {
   const { server, group } = await renderActivity('Home');
   await act(async () => server.updateToday(group.id, { deviceHealth: 'low_battery' }));
 

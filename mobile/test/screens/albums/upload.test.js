@@ -29,7 +29,7 @@ describe('a damaged file', () => {
     expect(await screen.findByText('2 of 3 sent')).toBeOnTheScreen();
   });
 
-  test('is called by its file name', () => {
+  test('shows its file name', () => {
     expect(screen.getByText('photo-1.jpg')).toBeOnTheScreen();
   });
 
@@ -200,7 +200,7 @@ test('a failed video shows its first frame', async () => {
   expect(player).toMatchObject({ playing: false, source: expect.stringMatching(/\.mp4$/) });
 });
 
-test('the uploads of a deleted album are called by their file names', async () => {
+test('the uploads of a deleted album show their file names', async () => {
   const { server } = await renderUpload();
   server.failNext(UPLOAD_ROUTE, { status: 404, code: 'not_found' });
   await pressControl('Choose photos');

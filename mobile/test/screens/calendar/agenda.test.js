@@ -55,7 +55,7 @@ test('a series names its rule, and a changed occurrence says that it is a one-ti
   expect(screen.getByText('2:30 p.m. · Second Tuesday')).toBeOnTheScreen();
 });
 
-test('a long note is cut between words', async () => {
+test('a long note is truncated between words', async () => {
   const event = buildEventRow({ note: 'Fasting.\n'.repeat(20) });
   await renderWithCalendar({ route: 'Calendar', events: [event] });
 

@@ -113,19 +113,22 @@ describe('the reminder', () => {
       { start: '19:00', end: '08:00' },
       'That time has passed, so Margaret will be reminded aloud tomorrow at 8:00 a.m.',
     ],
-  ])('chosen at %s with quiet hours %j says when it comes', async (time, quietHours, text) => {
-    jest.setSystemTime(new Date(`2027-01-12T${time}:00-05:00`));
-    const event = buildEventRow({ start: '2027-01-13T09:30:00', end: '2027-01-13T10:00:00' });
-    const { server, group } = await renderEditor(event);
-    await act(async () => serveSeniorDevice(server, group, { values: { quietHours } }));
-    await advanceTime(1000);
+  ])(
+    'chosen at %s with quiet hours %j shows the announcement time',
+    async (time, quietHours, text) => {
+      jest.setSystemTime(new Date(`2027-01-12T${time}:00-05:00`));
+      const event = buildEventRow({ start: '2027-01-13T09:30:00', end: '2027-01-13T10:00:00' });
+      const { server, group } = await renderEditor(event);
+      await act(async () => serveSeniorDevice(server, group, { values: { quietHours } }));
+      await advanceTime(1000);
 
-    await chooseOption('Reminder', 'The day before');
+      await chooseOption('Reminder', 'The day before');
 
-    expect(screen.getByText(text)).toBeOnTheScreen();
-  });
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    },
+  );
 
-  test('of a past event says that it will not come', async () => {
+  test('of a past event says that it is too late', async () => {
     await renderEditor();
 
     await pickValue('Date', '2027-01-11');

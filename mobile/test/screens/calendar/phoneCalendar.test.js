@@ -35,7 +35,7 @@ async function copyEntry(name) {
   await pressControl('Copy 1 event');
 }
 
-test('only the ticked events and birthdays are copied, in the senior’s zone', async () => {
+test('only the checked events and birthdays are copied, in the senior’s zone', async () => {
   const { listEvents } = await renderPhoneCalendar([...DENTIST, ...MEETING, ...BIRTHDAY]);
 
   await pressControl(/^Dentist, Friday, January 15, 9:30/, 'checkbox');
@@ -108,7 +108,7 @@ test('a lost response leaves one copy', async () => {
   expect(listEvents()).toHaveLength(1);
 });
 
-test('a rule that Veranda lacks is named, and cannot be ticked', async () => {
+test('an unsupported rule is named, and cannot be checked', async () => {
   const starts = ['2027-01-15T15:00Z', '2027-02-05T15:00Z'];
 
   await renderPhoneCalendar(

@@ -4,7 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { useActivity } from '../../../src/context/ActivityContext';
 import { useReminderNotifications } from '../../../src/hooks/calendar/useReminderNotifications';
 import { useCurrentMinute } from '../../../src/hooks/ui/useCurrentMinute';
-import { advanceMinutes, renderWithCalendar } from '../../support/calendar';
+import { advanceEachMinute, advanceMinutes, renderWithCalendar } from '../../support/calendar';
 import { pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
 import { buildEventRow, buildException } from '../../support/events';
@@ -40,11 +40,6 @@ async function renderAt(time, events, options) {
       await advanceTime(1000);
     },
   };
-}
-
-/** Renders each minute, as a device does. */
-async function passMinutes(minuteCount) {
-  for (let index = 0; index < minuteCount; index += 1) await advanceMinutes(1);
 }
 
 const queryReminder = () => screen.queryByRole('button', { name: 'Okay' });
@@ -170,14 +165,14 @@ describe('a reminder that has to wait', () => {
   test('behind two unanswered ones is announced', async () => {
     const { listSpokenTexts } = await renderAt('08:00', ['A', 'B', 'C'].map(buildBriefEvent));
 
-    await passMinutes(30);
+    await advanceEachMinute(30);
 
     expect(new Set(listSpokenTexts()).size).toBe(3);
   });
 
   test('behind others survives a restart', async () => {
     const { server, device, unmount } = await renderAt('08:00', ['A', 'B'].map(buildBriefEvent));
-    await passMinutes(16);
+    await advanceEachMinute(16);
 
     unmount();
     await renderPrompts({ server, device });
@@ -192,7 +187,7 @@ describe('a reminder that has to wait', () => {
     }
     await renderAt('08:00', [buildBriefEvent('A')], { element: <TimedCall /> });
 
-    await passMinutes(20);
+    await advanceEachMinute(20);
 
     expect(queryReminder()).toBeOnTheScreen();
   });

@@ -39,7 +39,7 @@ test('a schedule is saved with its story, time and days', async () => {
   ]);
 });
 
-test('a new schedule plays whatever is new', async () => {
+test('a new schedule has a null storyId', async () => {
   const { schedules } = await renderSchedules();
 
   await pressControl('Add a story time');
@@ -58,7 +58,7 @@ test('a schedule whose story was deleted needs another', async () => {
   expect(screen.getByText('Please choose a story.')).toBeOnTheScreen();
 });
 
-test('an edit of the time keeps a schedule of whatever is new switched off', async () => {
+test('an edit of the time keeps a schedule with a null storyId disabled', async () => {
   const { schedules } = await renderSchedules({ storyId: null, enabled: false });
 
   await pressControl(/Whatever is new/);
@@ -106,7 +106,7 @@ test('a schedule says that its story has no photo left', async () => {
   expect(await screen.findByText('No photos left')).toBeOnTheScreen();
 });
 
-test('an enabled schedule does not call its unlisted story deleted', async () => {
+test('an enabled schedule does not show its unlisted story as deleted', async () => {
   await renderSchedules({ storyId: randomUUID() });
 
   expect(await screen.findByText('This story has nothing to play')).toBeOnTheScreen();

@@ -97,7 +97,7 @@ test('a call in the background raises a notification', async () => {
 test.each([
   ['the call ends', ({ server, call }) => runAndFlush(() => server.endCall(call, 'no_answer'))],
   ['the app opens', () => setAppState('active')],
-])('the notification goes when %s', async (_description, changeState) => {
+])('the notification is dismissed when %s', async (_description, changeState) => {
   AppState.currentState = 'background';
   const app = await renderIncomingCall();
 

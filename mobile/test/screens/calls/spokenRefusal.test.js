@@ -38,7 +38,7 @@ test('an interim "no" in the last second declines', async () => {
   expect(call.state).toBe('declined');
 });
 
-test('a "no" inside other words stops the countdown, and the call rings on without one', async () => {
+test('a "no" inside other words stops the countdown, and the call keeps ringing', async () => {
   const { call, services, emitTranscript } = await renderCountdown();
 
   await emitTranscript('oh no, where are my glasses');
@@ -49,7 +49,7 @@ test('a "no" inside other words stops the countdown, and the call rings on witho
   expect(services.speech.utterances.at(-1).text).not.toMatch(/Answering in/);
 });
 
-test('other talk leaves the countdown running', async () => {
+test('an unrelated transcript leaves the countdown running', async () => {
   const { call, emitTranscript } = await renderCountdown();
 
   await emitTranscript('and now the weather');

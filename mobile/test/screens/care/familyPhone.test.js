@@ -174,7 +174,7 @@ describe('quiet hours', () => {
     expect(listBodies(server)).toEqual([]);
   });
 
-  test('a time that was held back is sent once the other one differs', async () => {
+  test('an unsent equal time is sent once the other one differs', async () => {
     const { server } = await renderWithReport({ route: 'RemoteSettings', values });
     await pickTime('From', '07:00');
 

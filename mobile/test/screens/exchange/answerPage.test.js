@@ -35,7 +35,7 @@ test('the page asks aloud, and finishes after 15 s without a touch', async () =>
   expect(onFinish).toHaveBeenCalledTimes(1);
 });
 
-test('a heart names the relative that it went to', async () => {
+test('a reaction’s confirmation names its recipient', async () => {
   const { server } = await renderAnswerPage();
 
   await pressAndWait('I love it');
@@ -44,7 +44,7 @@ test('a heart names the relative that it went to', async () => {
   expect(server.getRequests('PUT /story-reactions/:id')).toHaveLength(1);
 });
 
-test('a heart on a story from the senior’s own device goes to the family', async () => {
+test('a reaction to the senior’s own story is sent to the family', async () => {
   await renderAnswerPage({
     prepareServer: ({ server, story, senior }) =>
       server.collections.stories.storeRow(senior.groupId, { id: story.id, authorId: senior.id }),
@@ -65,7 +65,7 @@ describe('a call request', () => {
     expect(listSpokenTexts().at(-1)).toBe('We’ve asked Claire to call you.');
   });
 
-  test('made offline says that it has not gone, until it has', async () => {
+  test('made offline shows as queued until it is sent', async () => {
     const { device } = await renderAnswerPage();
     await act(async () => device.setOnline(false));
     await pressAndWait('Please call me');
@@ -175,7 +175,7 @@ describe('a voice reply', () => {
     expect(listReplies(server)).toEqual([]);
   });
 
-  test('whose upload is refused says that it did not go', async () => {
+  test('whose upload is refused shows as failed', async () => {
     const { server, services } = await startRecording();
     server.failNext('POST /recordings', { status: 413, code: 'storage_quota_exceeded' });
     await emitSound(services);

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { getCurrentRoute, openRoute, returnHome } from '../../support/controls';
-import { HOUR_MS } from '../../support/dataRuntime';
 import { advanceSeconds, pressAndWait, renderWithStory, setActivity } from '../../support/playback';
 import { renderApp } from '../../support/renderApp';
 import { renderPrompts } from '../../support/renderScreen';
+import { advanceClockByHours } from './replySupport';
 
 const QUESTION = 'Claire sent you a photo. See it now?';
 
@@ -20,11 +20,6 @@ async function renderSeniorDevice(options) {
 
 function queryPrompt() {
   return screen.queryByText(/sent you/, { includeHiddenElements: true });
-}
-
-async function skipHours(hourCount) {
-  jest.setSystemTime(Date.now() + hourCount * HOUR_MS);
-  await advanceSeconds(61);
 }
 
 test('the stories of a device’s first launch are not announced', async () => {
@@ -75,10 +70,10 @@ test('after No it asks once more, hours later', async () => {
   const { sendStory } = await renderSeniorDevice();
   await sendStory();
   await pressAndWait('No');
-  await skipHours(3);
+  await advanceClockByHours(3);
   await pressAndWait('No');
 
-  await skipHours(24);
+  await advanceClockByHours(24);
 
   expect(queryPrompt()).toBeNull();
 });
@@ -98,7 +93,7 @@ test('a story that was seen is not offered again', async () => {
   await pressAndWait('Yes');
   await returnHome();
 
-  await skipHours(3);
+  await advanceClockByHours(3);
 
   expect(queryPrompt()).toBeNull();
 });

@@ -1,9 +1,8 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { MAX_VOICE_REPLY_DURATION_MS } from '../../../src/hooks/exchange/useVoiceReply';
-import { HOUR_MS } from '../../support/dataRuntime';
 import { advanceSeconds, pressAndWait, renderWithStory, setActivity } from '../../support/playback';
 import { renderPrompts } from '../../support/renderScreen';
-import { emitSound, listReplies } from './replySupport';
+import { advanceClockByHours, emitSound, listReplies } from './replySupport';
 
 const TEXT = 'Put the kettle on!';
 
@@ -25,11 +24,6 @@ async function renderWithNote({ hasRecording, note: fields, ...options } = {}) {
 
 function queryNote() {
   return screen.queryByRole('button', { name: 'Please call me', includeHiddenElements: true });
-}
-
-async function skipHours(hourCount) {
-  jest.setSystemTime(Date.now() + hourCount * HOUR_MS);
-  await advanceSeconds(61);
 }
 
 test.each([true, false])('a note is read aloud with simpleMode %s', async (simpleMode) => {
@@ -69,7 +63,7 @@ test('a note acknowledged offline is not announced again', async () => {
   await act(async () => device.setOnline(false));
   await pressAndWait('Okay');
 
-  await skipHours(1);
+  await advanceClockByHours(1);
 
   expect(queryNote()).toBeNull();
 });
@@ -89,7 +83,7 @@ test('an unanswered note is offered again an hour later', async () => {
   await advanceSeconds(150);
   expect(queryNote()).toBeNull();
 
-  await skipHours(1);
+  await advanceClockByHours(1);
 
   expect(queryNote()).toBeOnTheScreen();
 });
@@ -101,7 +95,7 @@ test('a note that expires in quiet hours is never announced, offline too', async
   });
   await act(async () => device.setOnline(false));
 
-  await skipHours(1);
+  await advanceClockByHours(1);
 
   expect(listSpokenTexts()).toEqual([]);
 });
@@ -117,7 +111,7 @@ test('two notes are offered oldest first', async () => {
   expect(screen.getByText('Two cups')).toBeOnTheScreen();
 });
 
-test('Please call me stays open to say that it has gone', async () => {
+test('Please call me keeps the prompt open for its confirmation', async () => {
   const { server, note } = await renderWithNote();
 
   await pressAndWait('Please call me');

@@ -1,4 +1,12 @@
 import { act } from '@testing-library/react-native';
+import { HOUR_MS } from '../../support/dataRuntime';
+import { advanceSeconds } from '../../support/playback';
+
+/** Moves the clock without running the skipped timers, then runs the next minute tick. */
+export async function advanceClockByHours(hourCount) {
+  jest.setSystemTime(Date.now() + hourCount * HOUR_MS);
+  await advanceSeconds(61);
+}
 
 export function listReplies(server) {
   return server.getRequests('PUT /replies/:id').map(({ body }) => body);

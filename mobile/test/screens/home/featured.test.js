@@ -64,7 +64,7 @@ describe('the large tile', () => {
 
   async function renderLongStory(options) {
     const { server, owner, senior } = createHousehold(options);
-    // The newest story has the first turn.
+    // The rotation starts with the newest story.
     await advanceTime(1000);
     const { slides } = server.addStory(owner, { title: 'Story long', slideCount: 9 });
     await renderScreen({ server, user: senior, route: 'Home', settings: { simpleMode: true } });
@@ -85,7 +85,7 @@ describe('the large tile', () => {
     expect(shownIds).toEqual(photoIds.slice(0, 3));
   });
 
-  test('goes on from the same photo when its story returns', async () => {
+  test('resumes at the same photo when its story returns', async () => {
     const photoIds = await renderLongStory({ storyCount: 1 });
 
     for (let second = 0; second < 124; second += 1) await advanceTime(1000);

@@ -75,7 +75,7 @@ test('its clock is in the zone that the device has moved to', async () => {
   expect(screen.getByText('7:02')).toBeOnTheScreen();
 });
 
-test('its band has the time, day, next event, caption and sender', async () => {
+test('FrameBand has the time, day, next event, caption and sender', async () => {
   await renderFrame({
     prepareServer: (app) => storeEvent(app, { title: 'Tea', start: '2027-01-12T14:30:00' }),
   });

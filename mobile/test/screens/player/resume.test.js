@@ -18,7 +18,7 @@ async function leaveStory({ slideCount = 8, slideNumber = 3 } = {}) {
   return { ...app, reopenStory };
 }
 
-test('a long story that was left midway asks aloud whether to go on', async () => {
+test('a long story that was left midway asks aloud whether to resume', async () => {
   const { reopenStory, listSpokenTexts } = await leaveStory();
   await reopenStory();
   expect(listSpokenTexts()).toEqual([QUESTION]);
@@ -34,7 +34,7 @@ test.each([
   expect(screen.getByText(expectedPosition)).toBeOnTheScreen();
 });
 
-test('autoplay goes on without an answer', async () => {
+test('autoplay resumes without an answer', async () => {
   const { reopenStory, finishSpeaking } = await leaveStory();
   await reopenStory({ autoplay: true });
   await finishSpeaking();

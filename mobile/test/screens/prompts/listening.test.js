@@ -161,7 +161,7 @@ describe('a recognizer that needs a trial', () => {
       services: { recognition: createRecognitionStandIn({ needsTrial: true, ...options }) },
     });
 
-  test('is not promised aloud, and shows no hint when it fails', async () => {
+  test('is not mentioned in the spoken question, and shows no hint when it fails', async () => {
     const { listSpokenTexts } = await renderUntried({ isFailing: true });
     await flushPromises();
 

@@ -29,7 +29,7 @@ setUpDataTests();
 const SEED = 20270112;
 const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 30);
 const MINUTE_MS = 60_000;
-// In the second, Toronto repeats the hour from 1:00.
+// On the second date, daylight saving time ends and Toronto repeats the hour from 1:00.
 const START_TIMES = [buildInstant('08:00'), buildInstant('00:30', '2027-11-07')];
 const TIME_ZONES = ['America/Toronto', 'America/Halifax', 'America/Winnipeg', 'Pacific/Auckland'];
 

@@ -137,7 +137,7 @@ describe('the list', () => {
     expect(screen.getByText('8:00 a.m. · Not marked done yet')).toBeOnTheScreen();
   });
 
-  test('an offline completion yields to the one that the senior made meanwhile', async () => {
+  test('an offline completion is replaced by the one that the senior made meanwhile', async () => {
     const app = await renderList('09:00');
     await act(async () => app.device.setOnline(false));
     await pressControl('Mark done, Morning pills, Today');
@@ -150,7 +150,7 @@ describe('the list', () => {
 });
 
 describe('the Calendar', () => {
-  test('folds the routines of a day into one row, which opens them', async () => {
+  test('summarizes the routines of a day in one row, which opens them', async () => {
     await renderWithRoutines('09:00', {
       routines: [{}, { title: 'Evening pills', timeOfDay: '20:00' }, { days: [0] }],
       route: 'Calendar',

@@ -1,17 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { SeniorNotifications } from '../../../src/navigation/background/notifications';
+import { advanceEachMinute } from '../../support/calendar';
 import { pressControl, tapControl } from '../../support/controls';
 import { advanceTime, waitForCacheSave } from '../../support/dataRuntime';
 import { buildEventRow } from '../../support/events';
 import { setAppState } from '../../support/playback';
 import { renderPrompts } from '../../support/renderScreen';
-import {
-  buildInstant,
-  changeRemotely,
-  passMinutes,
-  renderWithRoutines,
-  TODAY,
-} from '../../support/routines';
+import { buildInstant, changeRemotely, renderWithRoutines, TODAY } from '../../support/routines';
 
 const renderSenior = (timeOfDay, options) =>
   renderWithRoutines(timeOfDay, { render: renderPrompts, member: 'senior', ...options });
@@ -19,7 +14,7 @@ const renderSenior = (timeOfDay, options) =>
 const queryPrompt = () => screen.queryByRole('button', { name: 'Done' });
 const listSpokenTexts = ({ services }) => services.speech.utterances.map(({ text }) => text);
 
-async function sayAnswer({ services }, transcript) {
+async function emitAnswer({ services }, transcript) {
   await advanceTime(30_000);
   await act(async () => services.recognition.emitTranscript(transcript));
   await advanceTime(3000);
@@ -29,7 +24,7 @@ test('at its time the routine is shown and spoken', async () => {
   const app = await renderSenior('07:59', { routines: [{ note: 'The blue box' }] });
   expect(queryPrompt()).not.toBeOnTheScreen();
 
-  await passMinutes(1);
+  await advanceEachMinute(1);
 
   expect(screen.getByRole('heading', { name: 'Morning pills' })).toBeOnTheScreen();
   expect(listSpokenTexts(app)[0]).toMatch(
@@ -41,7 +36,7 @@ test('Done records a completion and ends the questions', async () => {
   const app = await renderSenior('08:04');
 
   await pressControl('Done');
-  await passMinutes(30);
+  await advanceEachMinute(30);
 
   expect(app.server.completions).toMatchObject([{ routineId: app.routine.id, date: TODAY }]);
   expect(listSpokenTexts(app)).toHaveLength(1);
@@ -53,7 +48,7 @@ test.each([
 ])('saying "%s" closes the prompt with %i completions', async (transcript, expectedCount) => {
   const app = await renderSenior('08:00');
 
-  await sayAnswer(app, transcript);
+  await emitAnswer(app, transcript);
 
   expect(queryPrompt()).not.toBeOnTheScreen();
   expect(app.server.completions).toHaveLength(expectedCount);
@@ -62,7 +57,7 @@ test.each([
 test('saying "okay" does not mark it done', async () => {
   const app = await renderSenior('08:00');
 
-  await sayAnswer(app, 'okay');
+  await emitAnswer(app, 'okay');
 
   expect(queryPrompt()).toBeOnTheScreen();
 });
@@ -74,9 +69,9 @@ test('Later asks again after 15 minutes, also across a restart', async () => {
   unmount();
   await renderPrompts({ device });
 
-  await passMinutes(14);
+  await advanceEachMinute(14);
   expect(queryPrompt()).not.toBeOnTheScreen();
-  await passMinutes(1);
+  await advanceEachMinute(1);
 
   expect(queryPrompt()).toBeOnTheScreen();
 });
@@ -84,7 +79,7 @@ test('Later asks again after 15 minutes, also across a restart', async () => {
 test('without an answer it asks five times', async () => {
   const app = await renderSenior('08:00');
 
-  await passMinutes(125);
+  await advanceEachMinute(125);
 
   expect(listSpokenTexts(app)).toHaveLength(5);
   expect(queryPrompt()).not.toBeOnTheScreen();
@@ -93,10 +88,10 @@ test('without an answer it asks five times', async () => {
 test('offline it asks, and sends the completion once connected', async () => {
   const { device, server } = await renderSenior('07:59');
   await act(async () => device.setOnline(false));
-  await passMinutes(1);
+  await advanceEachMinute(1);
 
   await pressControl('Done');
-  await passMinutes(20);
+  await advanceEachMinute(20);
   expect(queryPrompt()).not.toBeOnTheScreen();
   await changeRemotely(() => device.setOnline(true));
 
@@ -108,7 +103,7 @@ test('in quiet hours it asks, with the backlight restored', async () => {
   const { services } = await renderSenior('07:59', { settings });
   expect(services.backlight.isDimmed).toBe(true);
 
-  await passMinutes(1);
+  await advanceEachMinute(1);
 
   expect(queryPrompt()).toBeOnTheScreen();
   expect(services.backlight.isDimmed).toBe(false);
@@ -117,7 +112,7 @@ test('in quiet hours it asks, with the backlight restored', async () => {
 test('in quiet hours pressing Done keeps the backlight on, so that Home can confirm it', async () => {
   const settings = { quietHours: { start: '00:00', end: '23:59' } };
   const { services } = await renderSenior('07:59', { settings });
-  await passMinutes(1);
+  await advanceEachMinute(1);
 
   await pressControl('Done');
   await advanceTime(3000);
@@ -132,7 +127,7 @@ test('it comes before a reminder of the same time, which follows it', async () =
     prepare: ({ server, group }) =>
       server.collections.events.storeRow(group.id, buildEventRow(times)),
   });
-  await passMinutes(1);
+  await advanceEachMinute(1);
 
   await pressControl('Done');
 
@@ -167,7 +162,7 @@ test('a device that has not loaded the completions does not ask', async () => {
   });
   expect(queryPrompt()).not.toBeOnTheScreen();
 
-  await passMinutes(1);
+  await advanceEachMinute(1);
 
   expect(queryPrompt()).toBeOnTheScreen();
 });
@@ -183,7 +178,7 @@ test('a launch does not ask about what a relative marked done while the app was 
   await renderPrompts({ device });
   await advanceTime(1000);
   await changeRemotely(releaseResponse);
-  await passMinutes(1);
+  await advanceEachMinute(1);
 
   expect(listSpokenTexts(device)).toEqual([]);
 });
@@ -191,7 +186,7 @@ test('a launch does not ask about what a relative marked done while the app was 
 test('in the background it waits, and asks on return', async () => {
   await renderSenior('07:59');
   await setAppState('background');
-  await passMinutes(20);
+  await advanceEachMinute(20);
   expect(queryPrompt()).not.toBeOnTheScreen();
 
   await setAppState('active');
@@ -243,10 +238,10 @@ describe('the line on Home', () => {
     expect(screen.queryAllByText('Morning pills at 8:00 a.m.')).toHaveLength(expectedCount);
   });
 
-  test('brings back a deferred prompt', async () => {
+  test('reopens a deferred prompt', async () => {
     await renderSenior('08:00', { route: 'Home' });
     await pressControl('Later');
-    await passMinutes(3);
+    await advanceEachMinute(3);
 
     await pressControl('Morning pills: due at 8:00 a.m.');
 

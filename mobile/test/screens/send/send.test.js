@@ -96,7 +96,7 @@ describe('a story', () => {
     await waitForStoredStory(server, { slides: [{}] });
   });
 
-  test('goes without a photo that is not on the device, and says so', async () => {
+  test('omits a photo that is not on the device, and says so', async () => {
     const { server, services } = await renderSend();
     services.photoSources.local.unavailableRefs.add('photo-1');
     await selectPhoto(1);

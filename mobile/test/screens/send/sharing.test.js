@@ -17,7 +17,7 @@ test('a share that launched the app opens Send with its photos and text', async 
   expect(incomingShares.share).toBeNull();
 });
 
-test('a share joins what is already typed on the Send screen', async () => {
+test('a share is appended to the text on the Send screen', async () => {
   const { services } = await renderApp({ route: 'Send' });
   await fillField('Message', 'Look');
 

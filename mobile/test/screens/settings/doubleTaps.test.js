@@ -258,7 +258,7 @@ test.each(['call', 'reminder', 'prompt'])(
   },
 );
 
-test('a family phone ignores no touch', async () => {
+test('a family phone has no input lock after a screen opens', async () => {
   await renderPlayer({ render: renderApp, member: 'owner' });
 
   expect(queryInputLock()).toBeNull();

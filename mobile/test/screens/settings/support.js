@@ -16,7 +16,7 @@ export async function createServicesWithPin(recordOverrides) {
   return { secureStorage };
 }
 
-/** Waits out the input lock, which a PIN's last digit starts, before each further PIN. */
+/** Before each further PIN, waits for the input lock that the previous PIN's last digit started. */
 export async function enterPins(...pins) {
   for (const [index, pin] of pins.entries()) {
     if (index > 0) await advanceTime(600);

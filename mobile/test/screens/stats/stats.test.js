@@ -65,7 +65,7 @@ test('the chart opens the count of every day as text', async () => {
   expect(screen.getByText('7 plays by Margaret')).toBeOnTheScreen();
 });
 
-test('the tiles count the senior’s plays, and the family’s apart', async () => {
+test('the tiles count the senior’s plays, and the family’s separately', async () => {
   await renderStats();
 
   await screen.findByText('Margaret’s plays today');
@@ -75,7 +75,7 @@ test('the tiles count the senior’s plays, and the family’s apart', async () 
   expect(screen.getAllByText('+2 by the family')).toHaveLength(2);
 });
 
-test('without a senior, every play counts alike', async () => {
+test('without a senior, the counts include every play', async () => {
   const server = createFakeServer();
   server.addRoute('GET /stats', () => STATS);
 

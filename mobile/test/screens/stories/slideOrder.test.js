@@ -94,7 +94,7 @@ test('a photo can be removed from the grid', async () => {
   expect(await saveAndReadCaptions(server)).toEqual([...'ac']);
 });
 
-test('a drag in the second part of a long story stays in that part', async () => {
+test('a drag on the second page of a long story stays on that page', async () => {
   const { server } = await renderOrderStep(
     Array.from({ length: 123 }, (_value, index) => `${index + 1}`),
   );

@@ -78,7 +78,7 @@ test('an upload waits with its reason while the server’s disk is low', async (
   expect(screen.getByText('1 of 1 sent')).toBeOnTheScreen();
 });
 
-test('a socket past the limit is explained instead of being called offline', async () => {
+test('a socket past the limit shows the limit instead of the offline banner', async () => {
   const { server } = await renderWithCalendar({ route: 'Noticeboard', cards: [] });
   const [socket] = server.sockets;
   const data = { code: 'socket_limit_exceeded', limit: 20 };

@@ -11,7 +11,7 @@ import { isLongTitle } from '../../../utils/home/isLongTitle';
 import { getSentDate } from '../../../utils/stories/getSentDate';
 import { suggestTitle } from '../../../utils/stories/storyTitle';
 
-// It shares the space below the photo with the caption, which grows further.
+// Lower than the caption's maxScale, because both share the space below the photo.
 const MAX_SCALES = { regular: 1.3, compact: 1.1 };
 
 /**

@@ -8,7 +8,7 @@ import TimeZoneNote from '../../calendar/TimeZoneNote';
 
 export default function QuietHoursGroup({ quietHours, onChange }) {
   const { translate } = useLocale();
-  // Equal times are shown but not saved, so that the user can pass through them.
+  // Equal times are shown but not saved, because they can be an intermediate state of an edit.
   const [equalTimes, setEqualTimes] = useState(null);
   const times = equalTimes ?? quietHours;
 
