@@ -15,8 +15,18 @@ from tests.exchange.requests import (
     save_note,
     send_reply,
 )
-from tests.media.requests import create_album, fetch_items, upload_photo, upload_recording
+from tests.media.requests import (
+    create_album,
+    fetch_items,
+    fetch_json,
+    upload_photo,
+    upload_recording,
+)
 from tests.support.responses import get_error
+
+
+async def fetch_notes_with_expired(account):
+    return (await fetch_json(account, "/notes", includeExpiredUnseen=True))["items"]
 
 
 async def test_senior_lists_a_note_with_its_author(household):
@@ -73,13 +83,19 @@ async def test_expired_note_is_not_listed(household, clock):
     assert await fetch_items(household.senior, "/notes") == []
 
 
+async def test_expired_unseen_note_is_not_listed_by_default(owner):
+    await save_note(owner, expiresAt=format_time(hours=-1))
+
+    assert await fetch_items(owner, "/notes") == []
+
+
 async def test_expired_unseen_note_is_listed_for_its_author_only(household):
     note = await save_note(household.relative, expiresAt=format_time(hours=-1))
 
-    [listed_note] = await fetch_items(household.relative, "/notes")
+    [listed_note] = await fetch_notes_with_expired(household.relative)
 
     assert listed_note["id"] == note["id"]
-    assert await fetch_items(household.owner, "/notes") == []
+    assert await fetch_notes_with_expired(household.owner) == []
 
 
 async def test_expired_seen_note_is_not_listed_for_its_author(household, clock):
@@ -88,7 +104,7 @@ async def test_expired_seen_note_is_not_listed_for_its_author(household, clock):
 
     clock.shift(timedelta(hours=1))
 
-    assert await fetch_items(household.owner, "/notes") == []
+    assert await fetch_notes_with_expired(household.owner) == []
 
 
 async def test_only_the_latest_expired_notes_are_listed(owner, monkeypatch):
@@ -97,7 +113,7 @@ async def test_only_the_latest_expired_notes_are_listed(owner, monkeypatch):
     await save_note(owner, expiresAt=format_time(hours=-2))
     unexpired_note = await save_note(owner)
 
-    notes = await fetch_items(owner, "/notes")
+    notes = await fetch_notes_with_expired(owner)
 
     assert {note["id"] for note in notes} == {latest_note["id"], unexpired_note["id"]}
 

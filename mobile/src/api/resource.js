@@ -8,6 +8,7 @@ import WRITE_FIELDS from './writeFields.json';
  * @property {import('../utils/merge/writeFields').WriteFields} fields What a PUT to path sends,
  *   according to openapi.json. With `baseVersion` among them, concurrent edits are merged.
  * @property {string[]} methods The supported methods. Without GET, no list is cached.
+ * @property {object} [listParams] The query parameters of every `GET ${path}`.
  * @property {string[]} detailFields The keys that the list omits and `GET ${path}/${id}` has.
  * @property {string[]} affectedNames Other resources to refetch after a write.
  * @property {{resourceName: string, idField: string}} [affectedRow] One row of another resource to
@@ -31,7 +32,8 @@ export function defineResource(options) {
 }
 
 export async function fetchRows(client, resource, { params, signal } = {}) {
-  return (await client.get(resource.path, { params, signal })).data.items;
+  const config = { params: { ...resource.listParams, ...params }, signal };
+  return (await client.get(resource.path, config)).data.items;
 }
 
 export async function fetchRow(client, resource, rowId) {

@@ -723,7 +723,7 @@ export interface paths {
         };
         /**
          * List Notes
-         * @description List the unexpired notes and the caller's latest that expired unseen, oldest first.
+         * @description List the notes that have not expired, oldest first.
          */
         get: operations["list_notes"];
         put?: never;
@@ -5228,7 +5228,10 @@ export interface operations {
     };
     list_notes: {
         parameters: {
-            query?: never;
+            query?: {
+                /** @description Adds the caller's latest notes that expired unseen. */
+                includeExpiredUnseen?: boolean;
+            };
             header?: never;
             path?: never;
             cookie?: never;

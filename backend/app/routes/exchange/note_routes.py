@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from app.routes.dependencies import BaseVersion, CurrentMember, CurrentUnitOfWork, IdempotencyKey
 from app.schemas.exchange.note import NoteList, NoteRead, NoteWrite
@@ -9,11 +10,24 @@ from app.services.resource_service import ResourceWrite
 
 router = APIRouter(prefix="/notes", tags=["exchange"])
 
+IncludeExpiredUnseen = Annotated[
+    bool,
+    Query(
+        alias="includeExpiredUnseen",
+        description="Adds the caller's latest notes that expired unseen.",
+    ),
+]
+
 
 @router.get("")
-async def list_notes(unit_of_work: CurrentUnitOfWork, member: CurrentMember) -> NoteList:
-    """List the unexpired notes and the caller's latest that expired unseen, oldest first."""
-    return NoteList(items=await note_service.list_notes(unit_of_work, member))
+async def list_notes(
+    unit_of_work: CurrentUnitOfWork,
+    member: CurrentMember,
+    include_expired_unseen: IncludeExpiredUnseen = False,
+) -> NoteList:
+    """List the notes that have not expired, oldest first."""
+    notes = await note_service.list_notes(unit_of_work, member, include_expired_unseen)
+    return NoteList(items=notes)
 
 
 @router.get("/{note_id}")

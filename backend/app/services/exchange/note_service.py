@@ -76,9 +76,13 @@ async def delete_note(
         note.recording_id = None
 
 
-async def list_notes(unit_of_work: UnitOfWork, member: Member) -> list[NoteRead]:
-    """List the group's unexpired notes, and member's latest notes that expired unseen."""
+async def list_notes(
+    unit_of_work: UnitOfWork, member: Member, include_expired_unseen: bool
+) -> list[NoteRead]:
+    """List the group's unexpired notes, and optionally member's latest that expired unseen."""
     now = get_current_time()
+    if not include_expired_unseen:
+        return await _read_notes(unit_of_work, member.group.id, Note.expires_at > now)
     note_ids = select_resources(Note, member.group.id).with_only_columns(Note.id)
     expired_unseen_ids = (
         note_ids.where(Note.author_id == member.user.id, Note.seen_at.is_(None))

@@ -17,8 +17,10 @@ export function getMaxAgeMs(resourceName, user) {
   return MAX_AGES_MS[resourceName] ?? DEFAULT_MAX_AGE_MS;
 }
 
-/** The server drops a note, an invite or an upload link from its list at expiresAt. */
-function hasExpiredRow({ state: { data } }, serverTimeMs) {
+/** The server drops an invite or an upload link from its list at expiresAt. */
+function hasExpiredRow({ queryKey, state: { data } }, serverTimeMs) {
+  // That list keeps some expired rows, and useNotes compares expiresAt itself.
+  if (queryKey[0] === 'notes') return false;
   return Array.isArray(data) && data.some((row) => Date.parse(row?.expiresAt) <= serverTimeMs);
 }
 
