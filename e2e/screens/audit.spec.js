@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { VIEWPORTS } from '../support/device.js';
-import { findHalfShownRows, findLayoutViolations } from '../support/layoutAudit.js';
+import { findClippedRows, findLayoutViolations } from '../support/layoutAudit.js';
 import { findAxeViolations } from '../support/screenCapture.js';
 
 const TARGET_STYLE = 'width: 56px; height: 56px';
@@ -102,15 +102,15 @@ const LINE_HTML = '<div>Hairdresser</div>';
 
 // Each line is 20 px high.
 const SCROLL_VIEWS = [
-  { name: 'a line cut by the bottom edge', html: LINE_HTML, height: 210, expectedCount: 1 },
+  { name: 'a line clipped by the bottom edge', html: LINE_HTML, height: 210, expectedCount: 1 },
   {
-    name: 'a line cut by the top edge',
+    name: 'a line clipped by the top edge',
     html: LINE_HTML,
     height: 210,
     offset: 10,
     expectedCount: 1,
   },
-  { name: 'a row cut between its lines', html: ROW_HTML, height: 220, expectedCount: 1 },
+  { name: 'a row clipped between its lines', html: ROW_HTML, height: 220, expectedCount: 1 },
   { name: 'whole lines', html: LINE_HTML, height: 220, expectedCount: 0 },
   { name: 'whole rows', html: ROW_HTML, height: 200, offset: 40, expectedCount: 0 },
 ];
@@ -140,12 +140,12 @@ for (const { name, html } of VALID_LAYOUTS) {
 }
 
 for (const { name, html, height, offset = 0, expectedCount } of SCROLL_VIEWS) {
-  test(`the audit finds ${expectedCount} half-shown rows with ${name}`, async ({ page }) => {
+  test(`the audit finds ${expectedCount} clipped rows with ${name}`, async ({ page }) => {
     const style = `height: ${height}px; line-height: 20px; overflow-y: auto`;
     await setBody(page, `<main style="${style}">${html.repeat(20)}</main>`);
     await page.getByRole('main').evaluate((main, top) => main.scrollTo({ top }), offset);
 
-    expect(await page.evaluate(findHalfShownRows)).toHaveLength(expectedCount);
+    expect(await page.evaluate(findClippedRows)).toHaveLength(expectedCount);
   });
 }
 

@@ -2,7 +2,7 @@ import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays, format } from 'date-fns';
 import { tapButton } from '../support/controls.js';
 import { setViewport } from '../support/device.js';
-import { findHalfShownRows } from '../support/layoutAudit.js';
+import { findClippedRows } from '../support/layoutAudit.js';
 import { keepNewestStory, updateStory } from '../support/player.js';
 import { tapMatchingButton } from '../support/screenActions.js';
 import { captureScreen, captureSeniorScreen } from '../support/screenCapture.js';
@@ -95,7 +95,7 @@ test(
 
     await tapButton(page, translate('common.scrollDown'));
     await captureScreen(page, 'senior-home-second-page');
-    expect(await page.evaluate(findHalfShownRows)).toEqual([]);
+    expect(await page.evaluate(findClippedRows)).toEqual([]);
 
     await tapMatchingButton(page, NEXT_EVENT_PATTERN);
     await tapMatchingButton(page, translate('home.week.read'));

@@ -167,9 +167,9 @@ export function findLayoutViolations() {
 
 /**
  * Runs in the page and returns one description for each line of text, and each KeepTogetherView,
- * that the top or bottom edge of a scroll view cuts.
+ * that the top or bottom edge of a scroll view clips.
  */
-export function findHalfShownRows() {
+export function findClippedRows() {
   const ROW_TOLERANCE_PX = 2;
   // A taller row may be split between its lines.
   const MAX_WHOLE_ROW_FRACTION = 0.4;
@@ -183,11 +183,11 @@ export function findHalfShownRows() {
     }
     if (!scrollView || element.closest('[aria-hidden=true], [inert]')) return;
     const viewport = scrollView.getBoundingClientRect();
-    const isCut = [viewport.top, viewport.bottom].some(
+    const isClipped = [viewport.top, viewport.bottom].some(
       (edge) => top + tolerance < edge && edge < bottom - tolerance,
     );
-    if (isCut && height < viewport.height * MAX_WHOLE_ROW_FRACTION) {
-      violations.add(`row is half shown: "${element.textContent.slice(0, 60)}"`);
+    if (isClipped && height < viewport.height * MAX_WHOLE_ROW_FRACTION) {
+      violations.add(`row is clipped: "${element.textContent.slice(0, 60)}"`);
     }
   }
 

@@ -3,7 +3,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../scripts/paths.mjs';
 import { setViewport, VIEWPORTS } from './device.js';
-import { findHalfShownRows, findLayoutViolations } from './layoutAudit.js';
+import { findClippedRows, findLayoutViolations } from './layoutAudit.js';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const SERIOUS_IMPACTS = ['serious', 'critical'];
@@ -114,8 +114,8 @@ export async function captureScreenVariants(page, name) {
 }
 
 /**
- * Like captureScreen, for a screen of the senior's: on a phone and on a tablet both ways. It also
- * fails on a half-shown row. A test with SENIOR_TAG repeats the tablet's captures at 150% text.
+ * Like captureScreen, for a screen of the senior's: on a phone and on a tablet in both orientations. It also
+ * fails on a clipped row. A test with SENIOR_TAG repeats the tablet's captures at 150% text.
  */
 export async function captureSeniorScreen(page, name, options) {
   const { seniorViewportNames = SENIOR_VIEWPORT_NAMES } = test.info().project.use;
@@ -125,7 +125,7 @@ export async function captureSeniorScreen(page, name, options) {
     const fileName = viewportName === 'phone' ? name : `${name}--${viewportName}`;
     await setViewport(page, viewportName);
     await captureLayout(page, fileName, options);
-    expect.soft(await page.evaluate(findHalfShownRows), `rows of ${fileName}`).toEqual([]);
+    expect.soft(await page.evaluate(findClippedRows), `rows of ${fileName}`).toEqual([]);
   }
   expect.soft(await findAxeViolations(page), `axe findings of ${name}`).toEqual([]);
   await setViewport(page, initialViewportName);
