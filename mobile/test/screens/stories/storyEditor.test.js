@@ -158,6 +158,7 @@ describe('Cancel during a slow copy', () => {
     await cancelSlowCopy();
 
     expect(await screen.findByRole('button', { name: 'Save story' })).toBeEnabled();
+    expect(screen.queryByText(/went wrong/)).toBeNull();
   });
 
   test('copies no further photo and sends nothing', async () => {
