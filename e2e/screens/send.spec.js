@@ -13,6 +13,7 @@ const TEXTS = {
   en: { caption: 'Léa lost her first tooth this morning!', note: 'I will be 20 minutes late.' },
   fr: { caption: 'Léa a perdu sa première dent ce matin !', note: 'J’aurai 20 minutes de retard.' },
 };
+const HOUR_MS = 60 * 60 * 1000;
 const GRANTED_PERMISSIONS = { permissions: { defaultStatus: 'granted' } };
 
 test('Send, and the state of a story', async ({
@@ -66,6 +67,27 @@ test('A note', async ({ createHousehold, language, openDevice, translate }) => {
     .first()
     .tap();
   await captureScreen(page, 'sent-withdraw');
+});
+
+test('A note that expired unseen', async ({ createHousehold, language, openDevice, translate }) => {
+  const { claire } = await createHousehold({ demoData: ['profiles'] });
+  const formatPastTime = (hourCount) => new Date(Date.now() - hourCount * HOUR_MS).toISOString();
+  const note = {
+    text: TEXTS[language].note,
+    updatedAt: formatPastTime(9),
+    expiresAt: formatPastTime(1),
+  };
+  await claire.api.put(`/notes/${crypto.randomUUID()}`, note);
+  const page = await openDevice({ account: claire });
+  const state = page.getByText(translate('send.states.expired'));
+  await state.evaluate((text) => text.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'sent-expired-on-home');
+
+  await state.tap();
+
+  await captureAfterText(page, translate('send.sent.title'), 'sent-expired');
+  await tapButton(page, translate('send.expiredNote.withdraw'));
+  await captureScreen(page, 'sent-expired-deletion');
 });
 
 test('Send without the gallery', async ({ createHousehold, openDevice, translate }) => {

@@ -76,6 +76,13 @@ export default {
     withdrawConfirm: 'Withdraw note',
     withdrawn: 'Note withdrawn',
   },
+  expiredNote: {
+    withdraw: 'Delete',
+    withdrawTitle: 'Delete this note?',
+    withdrawMessage: 'It has expired. It will leave this list.',
+    withdrawConfirm: 'Delete note',
+    withdrawn: 'Note deleted',
+  },
   album: {
     offer: '{{name}} sees an album’s photos once they are in a story.',
     show: 'Show this album to {{name}}',

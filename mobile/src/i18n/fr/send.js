@@ -83,6 +83,13 @@ export default {
     withdrawConfirm: 'Retirer le mot',
     withdrawn: 'Mot retiré',
   },
+  expiredNote: {
+    withdraw: 'Supprimer',
+    withdrawTitle: 'Supprimer ce mot\u00A0?',
+    withdrawMessage: 'Il a expiré. Il disparaîtra de cette liste.',
+    withdrawConfirm: 'Supprimer le mot',
+    withdrawn: 'Mot supprimé',
+  },
   album: {
     offer: '{{name}} voit les photos d’un album une fois qu’elles sont dans une histoire.',
     show: 'Montrer cet album à {{name}}',

@@ -18,6 +18,7 @@ import {
   convertToWallClock,
   countDays,
 } from '../../utils/calendar/wallClock';
+import { capitalizeFirstLetter } from '../../utils/text';
 import ListenButton from '../shared/ListenButton';
 import WriteFailureNotice from '../sync/WriteFailureNotice';
 import DeliveryStatus from './DeliveryStatus';
@@ -27,7 +28,7 @@ function useTimeText({ expiresAt, isExpired, sentAt }) {
   const { translate, formatDate, formatRelativeTime } = useLocale();
   const timeZone = useGroupTimeZone();
   const now = useCurrentMinute();
-  if (isExpired) return formatRelativeTime(new Date(sentAt), now);
+  if (isExpired) return capitalizeFirstLetter(formatRelativeTime(new Date(sentAt), now));
   const nowMs = convertToWallClock(now, timeZone);
   const lastMs = convertToWallClock(Date.parse(expiresAt) - 1, timeZone);
   const dayCount = Math.max(1, countDays(nowMs, lastMs));
@@ -49,19 +50,20 @@ export default function NoteCard({ note, playback }) {
   const [{ width }, handleLayout] = useMeasuredSize();
 
   const [retryWrite] = useAsyncAction(() => retryNote(note.id));
+  const keyPrefix = note.isExpired ? 'send.expiredNote' : 'send.note';
   const [confirmWithdrawal] = useConfirmedAction(
     {
-      title: translate('send.note.withdrawTitle'),
-      message: translate(note.seenAt ? 'send.note.withdrawSeen' : 'send.note.withdrawMessage'),
-      confirmLabel: translate('send.note.withdrawConfirm'),
+      title: translate(`${keyPrefix}.withdrawTitle`),
+      message: translate(note.seenAt ? 'send.note.withdrawSeen' : `${keyPrefix}.withdrawMessage`),
+      confirmLabel: translate(`${keyPrefix}.withdrawConfirm`),
       isDestructive: true,
     },
     async () => {
       await withdrawNote(note.id);
-      showSnackbar({ message: translate('send.note.withdrawn') });
+      showSnackbar({ message: translate(`${keyPrefix}.withdrawn`) });
     },
   );
-  const withdrawAction = { label: translate('send.note.withdraw'), onPress: confirmWithdrawal };
+  const withdrawAction = { label: translate(`${keyPrefix}.withdraw`), onPress: confirmWithdrawal };
   const authorName = author?.id !== user?.id && author?.displayName;
 
   return (

@@ -5,6 +5,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { spacing } from '../../theme';
+import { capitalizeFirstLetter } from '../../utils/text';
 import CoverPhoto from '../shared/CoverPhoto';
 import StoryThumbnail from '../shared/StoryThumbnail';
 import StoryStatus from '../stories/list/StoryStatus';
@@ -32,7 +33,7 @@ export default function SentStoryCard({ story, sentAtMs, isLatest, onOpenMenu })
               {title}
             </ScaledText>
             <ScaledText variant="secondary" color="secondaryText" availableWidth={width}>
-              {formatRelativeTime(new Date(sentAtMs), now)}
+              {capitalizeFirstLetter(formatRelativeTime(new Date(sentAtMs), now))}
             </ScaledText>
           </View>
           <IconButton

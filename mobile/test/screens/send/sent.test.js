@@ -64,6 +64,16 @@ describe('an expired note', () => {
     expect(await screen.findByText('2 hours ago')).toBeOnTheScreen();
   });
 
+  test('offers deletion instead of withdrawal', async () => {
+    await renderWithExpiredNote('Sent');
+
+    await pressControl('Delete');
+    await pressControl('Delete note');
+
+    expect(await screen.findByText('Note deleted')).toBeOnTheScreen();
+    expect(screen.queryByText(EXPIRED_TEXT)).toBeNull();
+  });
+
   test.each([
     ['Sent', 'once seen', { seenAt: '2027-03-01T02:30:00Z' }],
     ['Home', 'after a day', { ageMs: DAY_MS + HOUR_MS }],
