@@ -63,10 +63,12 @@ export function MessagesRow() {
   const { translate, formatRelativeTime } = useLocale();
   const { isSenior } = useSession();
   const now = useCurrentMinute();
+  const { group } = useGroup();
   const { hasPlan } = usePlanGate('share_messaging');
   const { messages, unreadCount: count, ...query } = useMessages();
 
   function buildPreview() {
+    if (!group) return null;
     if (!hasPlan && !isSenior) return translate('family.previews.withMessagingPlan');
     if (count > 0) return translate('family.previews.unreadMessages', { count });
     if (messages.length === 0) return translate('family.previews.noMessages');

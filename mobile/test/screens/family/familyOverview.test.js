@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { getCurrentRoute, pressControl } from '../../support/controls';
-import { createFakeServer } from '../../support/fakeServer';
+import { createFakeServer, HttpError } from '../../support/fakeServer';
 import { renderScreen } from '../../support/renderScreen';
 
 test('the senior’s card shows the time in the senior’s zone', async () => {
@@ -45,4 +45,17 @@ test('an offline phone shows a banner', async () => {
   await act(async () => device.setOnline(false));
 
   expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+});
+
+test('no plan is offered when the group did not load', async () => {
+  const server = createFakeServer();
+  const { owner } = server.addFamily();
+  server.addRoute('GET /group', () => {
+    throw new HttpError(404, 'not_found');
+  });
+
+  await renderScreen({ server, user: owner, route: 'Family' });
+
+  await screen.findByText('This didn’t load');
+  expect(screen.queryByText('With Share + Messaging')).toBeNull();
 });
