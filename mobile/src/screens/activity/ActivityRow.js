@@ -56,7 +56,7 @@ export default function ActivityRow({ item, description, timeText, playback, isN
     playbackStatus === 'idle'
       ? capitalizeFirstLetter([...details, timeDetail].join(separator))
       : translate(`activity.voice.${playbackStatus}`);
-  const newLabel = isNew && translate('activity.new');
+  const newLabel = isNew && !warning && translate('activity.new');
 
   function renderLeading() {
     if (needsCall) return null;
@@ -76,11 +76,10 @@ export default function ActivityRow({ item, description, timeText, playback, isN
       title={title}
       subtitle={subtitle}
       badge={
-        (isNew || warning) && (
-          <>
-            {isNew && <Badge icon="sparkles" label={newLabel} />}
-            {warning && <Badge icon="eye-off" tone="warning" label={warning} />}
-          </>
+        warning ? (
+          <Badge icon="eye-off" tone="warning" label={warning} />
+        ) : (
+          newLabel && <Badge icon="sparkles" label={newLabel} />
         )
       }
       trailing={story && icon === 'heart' && <Icon name="heart" color="dangerText" />}

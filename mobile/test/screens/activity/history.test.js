@@ -59,6 +59,15 @@ test('a story that is not listed is shown as unavailable, and is not a button', 
   expect(screen.queryByRole('button', { name: /Picnic by Marc/ })).toBeNull();
 });
 
+test('an unavailable story is not marked as new', async () => {
+  await addNotification(await renderActivity('Family'), { storyId: randomUUID() });
+
+  await pressControl('History');
+
+  await screen.findByText('Story no longer available');
+  expect(screen.queryByText('New')).toBeNull();
+});
+
 test('a failed next page can be retried', async () => {
   const { server, group } = await renderActivity('Family');
   await act(async () => {
