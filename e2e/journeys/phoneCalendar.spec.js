@@ -13,7 +13,7 @@ test('events copied from a phone’s calendar reach the senior’s Home, once', 
     });
     await openTab(page, 'Calendar');
     await tapButton(page, 'Add');
-    await tapButton(page, 'Add from this phone’s calendar');
+    await tapButton(page, 'From my own calendar');
     return page;
   }
   const phone = await openPhoneCalendar(claire);

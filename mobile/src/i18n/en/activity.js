@@ -7,7 +7,7 @@ export default {
     empty: 'Stories seen and answers will appear here.',
     failed: 'Today’s news didn’t load.',
     moreCount: '{{count}} more',
-    closeCalls: 'Already called',
+    closeCalls: 'I already called',
     attentionCount: { one: '1 needs attention', other: '{{count}} need attention' },
   },
   deviceAlerts: {

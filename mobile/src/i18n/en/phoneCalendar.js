@@ -1,5 +1,5 @@
 export default {
-  open: 'Add from this phone’s calendar',
+  open: 'From my own calendar',
   title: 'Phone’s calendar',
   permissionTitle: 'Copy from your calendar',
   permissionMessage:

@@ -1,5 +1,5 @@
 export default {
-  open: 'Ajouter depuis l’agenda de ce téléphone',
+  open: 'Depuis l’agenda du téléphone',
   title: 'Agenda du téléphone',
   permissionTitle: 'Copier depuis votre agenda',
   permissionMessage:

@@ -51,7 +51,8 @@ export default function CalendarScreen() {
     >
       <PhoneCalendarButton onPress={() => openRoute('PhoneCalendar')} />
       <Button
-        variant="tinted"
+        variant="surface"
+        shape="compact"
         icon="checkmark-done"
         label={translate('routines.title')}
         onPress={() => openRoute('Routines')}

@@ -64,12 +64,12 @@ test('a closed item leaves the card at the senior’s midnight', async () => {
   expect(screen.queryByText('Read your note')).toBeNull();
 });
 
-test('Already called closes a request offline, and tells the server later', async () => {
+test('I already called closes a request offline, and tells the server later', async () => {
   const { server, device, addItem } = await renderActivity('Home');
   await addItem({ kind: 'call_request', isOpen: true });
   await act(async () => device.setOnline(false));
 
-  await pressControl('Already called');
+  await pressControl('I already called');
   await screen.findByText('Asked you to call');
   await act(async () => device.setOnline(true));
   await advanceTime(2000);
@@ -83,7 +83,7 @@ test('a closed request stays closed while the server’s summary still lists it'
   await addItem({ kind: 'call_request', isOpen: true });
   server.addRoute('DELETE /follow-ups/:id');
 
-  await pressControl('Already called');
+  await pressControl('I already called');
   await advanceTime(2000);
 
   expect(screen.queryByRole('button', { name: 'Call Margaret' })).toBeNull();
@@ -115,7 +115,7 @@ test('the Home tab counts what needs attention', async () => {
   const getTab = () => screen.getByRole('tab', { name: 'Home' });
   expect(getTab()).toHaveAccessibilityValue({ text: '2 need attention' });
 
-  await pressControl('Already called');
+  await pressControl('I already called');
   await advanceTime();
 
   expect(getTab()).toHaveAccessibilityValue({ text: '1 needs attention' });

@@ -16,7 +16,7 @@ beforeEach(() => jest.setSystemTime(CURRENT_TIME));
 
 async function openPhoneCalendar() {
   await pressControl('Add');
-  await pressControl('Add from this phone’s calendar');
+  await pressControl('From my own calendar');
 }
 
 async function renderPhoneCalendar(instances, { events, isFailing, ...services } = {}) {

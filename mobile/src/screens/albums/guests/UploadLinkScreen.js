@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import {
   Banner,
   EmptyState,
@@ -33,10 +34,10 @@ function UploadLinkCard({ link, albumTitle }) {
       <ScaledText variant="subheading" weight="semibold" align="center">
         {albumTitle}
       </ScaledText>
-      <IconText icon="time-outline">
+      <IconText icon="time-outline" style={styles.detail}>
         {translate('albums.link.expiry', { date: formatDate(new Date(expiresAt), 'monthDay') })}
       </IconText>
-      <IconText icon="images-outline">
+      <IconText icon="images-outline" style={styles.detail}>
         {translate('albums.link.usage', { photoCount, maxPhotoCount })}
       </IconText>
     </SurfaceCard>
@@ -155,3 +156,7 @@ export default function UploadLinkScreen({ route }) {
     </AlbumLoader>
   );
 }
+
+const styles = StyleSheet.create({
+  detail: { alignSelf: 'center', maxWidth: '100%' },
+});

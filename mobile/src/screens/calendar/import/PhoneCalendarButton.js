@@ -11,7 +11,7 @@ export default function PhoneCalendarButton({ onPress }) {
   if (isSenior) return null;
   return (
     <Button
-      variant="tinted"
+      variant="surface"
       shape="compact"
       icon="download"
       label={translate('phoneCalendar.open')}

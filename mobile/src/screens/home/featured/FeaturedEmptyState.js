@@ -9,6 +9,7 @@ export default function FeaturedEmptyState({ query }) {
   const { openRoute } = useAppNavigation();
   const { hasAnyStory } = query;
   const action = {
+    variant: 'tinted',
     icon: hasAnyStory ? 'images' : 'add',
     label: translate(hasAnyStory ? 'home.featured.openStories' : 'home.featured.addFirstStory'),
     onPress: () => openRoute(hasAnyStory ? 'Stories' : 'StoryEditor'),
