@@ -2,7 +2,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { countFamilyPlays } from '../../utils/stats/dailyPlayCounts';
 import { useGroup } from '../account/useGroup';
 
-/** Returns describePlays({playCount, seniorPlayCount}): "1 play by Rose · 2 by the family". */
+/** Returns describePlays({playCount, seniorPlayCount}): "1 play by Rose\n2 by the family". */
 export function useDescribePlays() {
   const { translate } = useLocale();
   const { senior } = useGroup();
@@ -13,6 +13,6 @@ export function useDescribePlays() {
     const seniorValues = { count: counts.seniorPlayCount, name: senior.displayName };
     const seniorText = translate('stats.senior.playCount', seniorValues);
     if (familyCount === 0) return seniorText;
-    return `${seniorText} · ${translate('stats.family.playCount', { count: familyCount })}`;
+    return `${seniorText}\n${translate('stats.family.playCount', { count: familyCount })}`;
   };
 }

@@ -87,7 +87,7 @@ test('without a senior, the counts include every play', async () => {
 test('a top story opens in the player', async () => {
   await renderStats();
 
-  await pressControl('Picnic, 10 plays by Margaret · 2 by the family');
+  await pressControl('Picnic, 10 plays by Margaret\n2 by the family');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'StoryPlayer', params: { storyId } });
 });
