@@ -4,8 +4,8 @@ export default {
   playsInPeriod: 'En 30 jours',
   playCount: { zero: 'Aucune lecture', one: '1 lecture', other: '{{count}} lectures' },
   senior: {
-    today: 'Par {{name}} aujourd’hui',
-    period: 'Par {{name}} en 30 jours',
+    today: 'Lectures par {{name}} aujourd’hui',
+    period: 'Lectures par {{name}} en 30 jours',
     playCount: {
       zero: 'Aucune lecture par {{name}}',
       one: '1 lecture par {{name}}',
