@@ -4,7 +4,6 @@ import { useDescribeCallTime } from '../../hooks/calls/useDescribeCallTime';
 import { useStartCall } from '../../hooks/calls/useStartCall';
 import { useSpokenPrompt } from '../../hooks/prompts/useSpokenPrompt';
 import { getCallBackKind } from '../../utils/calls/callHistory';
-import VoiceHint from '../prompts/VoiceHint';
 import CallLayout from './CallLayout';
 
 /** "Call back now?" for call, which the senior missed. */
@@ -35,10 +34,10 @@ export default function CallBackPrompt({ caller, call, onClose }) {
         member={caller}
         status={translate('calls.contacts.missed', { time })}
         question={question}
+        voiceHint={voiceHint}
+        isListening={isListening}
         actions={<AnswerButtons {...answers} />}
-      >
-        {voiceHint ? <VoiceHint text={voiceHint} isListening={isListening} /> : null}
-      </CallLayout>
+      />
     </FullScreenOverlay>
   );
 }

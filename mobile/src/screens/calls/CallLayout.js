@@ -5,6 +5,7 @@ import { usePalette } from '../../context/PaletteContext';
 import { useScreenInsets } from '../../hooks/ui/useScreenInsets';
 import { radius, spacing } from '../../theme';
 import PromptLayout from '../prompts/PromptLayout';
+import VoiceHint from '../prompts/VoiceHint';
 import MemberAvatar from '../shared/MemberAvatar';
 
 // Fractions of the window's height.
@@ -40,7 +41,7 @@ function Avatar({ member, size, isRinging }) {
   );
 }
 
-function PhoneLayout({ member, status, question, isRinging, actions, children }) {
+function PhoneLayout({ member, status, isRinging, children, ...promptProps }) {
   const { height, textScale, isLandscape } = useLayout();
   const { contentWidth } = useScreenInsets();
   // In landscape, PromptLayout gives the name one of two columns.
@@ -54,7 +55,7 @@ function PhoneLayout({ member, status, question, isRinging, actions, children })
       : { variant: isShort ? 'prompt' : 'display' };
 
   return (
-    <PromptLayout question={question} actions={actions}>
+    <PromptLayout {...promptProps}>
       <View style={styles.identity}>
         <Avatar
           member={member}
@@ -85,7 +86,16 @@ function PhoneLayout({ member, status, question, isRinging, actions, children })
   );
 }
 
-function TabletLayout({ member, status, question, isRinging, actions, children }) {
+function TabletLayout({
+  member,
+  status,
+  question,
+  voiceHint,
+  isListening,
+  isRinging,
+  actions,
+  children,
+}) {
   const { height, textScale, isLandscape } = useLayout();
   const { contentWidth } = useScreenInsets();
   const avatarRatio = TABLET_AVATAR_RATIOS[isLandscape ? 'landscape' : 'portrait'];
@@ -118,6 +128,7 @@ function TabletLayout({ member, status, question, isRinging, actions, children }
             </ScaledText>
           ) : null}
           <View style={[styles.details, styles.name, isLandscape && styles.leading]}>
+            {voiceHint ? <VoiceHint text={voiceHint} isListening={isListening} /> : null}
             {children}
           </View>
         </View>
@@ -126,7 +137,10 @@ function TabletLayout({ member, status, question, isRinging, actions, children }
   );
 }
 
-/** member's avatar and name, a status line, an optional question and children, above actions. */
+/**
+ * member's avatar and name, a status line and children, above actions. An optional question is
+ * followed by its voiceHint.
+ */
 export default function CallLayout({ isRinging = false, ...props }) {
   const Layout = useLayout().isTablet ? TabletLayout : PhoneLayout;
   return <Layout isRinging={isRinging} {...props} />;

@@ -38,6 +38,14 @@ test('a missed call is spoken in simple mode, with an offer to call back', async
   );
 });
 
+test('the voice hint follows the question', async () => {
+  await renderMissedCall();
+
+  const texts = screen.getAllByText(/^(Call back|Say )/).map(({ props }) => props.children);
+
+  expect(texts).toEqual([QUESTION, 'Say “yes” or “no”']);
+});
+
 test('a spoken yes calls back in the same kind', async () => {
   const { server, services, owner } = await renderMissedCall({ callFields: { kind: 'voice' } });
 
