@@ -31,6 +31,7 @@ const textVariants = {
   largeDisplay: { size: 80, weight: 'bold', lineHeightRatio: 1.2, maxScale: 1.1 },
   clock: { size: 60, weight: 'bold', lineHeightRatio: 1.1, maxScale: 1.2 },
   largeClock: { size: 88, weight: 'bold', lineHeightRatio: 1.1, maxScale: 1.1 },
+  fullScreenClock: { size: 136, weight: 'bold', lineHeightRatio: 1.1, maxScale: 1 },
 };
 
 const TABLET_SIZE_RATIO = 1.25;

@@ -18,6 +18,25 @@ const DAY_PART_ICONS = {
   night: 'moon',
 };
 
+const METRICS = {
+  phone: {
+    iconSize: 56,
+    timeVariant: 'largeClock',
+    periodVariant: 'heading',
+    titleVariant: 'title',
+    dateVariant: 'body',
+    hintVariant: 'secondary',
+  },
+  tablet: {
+    iconSize: 80,
+    timeVariant: 'fullScreenClock',
+    periodVariant: 'prompt',
+    titleVariant: 'display',
+    dateVariant: 'subtitle',
+    hintVariant: 'subheading',
+  },
+};
+
 function NightText(textProps) {
   return <ScaledText color="nightText" weight="regular" align="center" {...textProps} />;
 }
@@ -30,6 +49,7 @@ export default function NightClock({ onWake }) {
   const { translate, formatClock, formatDate, formatTime, getDayPart } = useLocale();
   const { backlight } = useServices();
   const { isLandscape, isTablet } = useLayout();
+  const metrics = isTablet ? METRICS.tablet : METRICS.phone;
   const palette = usePalette();
   const now = useDeviceMinute();
   const { time, period } = formatClock(now);
@@ -54,25 +74,25 @@ export default function NightClock({ onWake }) {
           style={styles.content}
         >
           {(isTablet || !isLandscape) && (
-            <Icon name={DAY_PART_ICONS[dayPart]} size={56} color="nightText" />
+            <Icon name={DAY_PART_ICONS[dayPart]} size={metrics.iconSize} color="nightText" />
           )}
           <View style={styles.timeRow}>
-            <NightText variant="largeClock" weight="medium">
+            <NightText variant={metrics.timeVariant} weight="medium">
               {time}
             </NightText>
             {period && (
-              <NightText variant="heading" maxScale={1.2}>
+              <NightText variant={metrics.periodVariant} maxScale={1.2}>
                 {period}
               </NightText>
             )}
           </View>
-          <NightText variant="title" weight="medium">
+          <NightText variant={metrics.titleVariant} weight="medium">
             {title}
           </NightText>
-          <NightText maxScale={1.4}>
+          <NightText variant={metrics.dateVariant} maxScale={1.4}>
             {capitalizeFirstLetter(formatDate(now, 'weekdayMonthDay'))}
           </NightText>
-          <NightText variant="secondary" maxScale={1.3} style={styles.hint}>
+          <NightText variant={metrics.hintVariant} maxScale={1.3} style={styles.hint}>
             {hint}
           </NightText>
         </BasePressable>

@@ -5,6 +5,7 @@ import { pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
 import { buildEventRow } from '../../support/events';
 import { renderPrompts } from '../../support/renderScreen';
+import { setTabletWindow } from '../../support/windows';
 import { FAMILY_WITH_PLAN, runAndFlush } from '../calls/callScenarios';
 import { MINUTE_MS } from '../settings/support';
 
@@ -36,6 +37,13 @@ test('it opens and shows the time in the zone that the device has moved to', asy
   await renderQuietHours('14:10', {}, 'Asia/Tokyo');
 
   expect(screen.getByRole('button', { name: /^It’s night-time, 11:10/ })).toBeOnTheScreen();
+});
+
+test('on a tablet the time is large enough to read from across a room', async () => {
+  setTabletWindow();
+  await renderQuietHours('03:00');
+
+  expect(screen.getByText('3:00')).toHaveStyle({ fontSize: 170 });
 });
 
 test('a touch hides it until the device is idle again', async () => {

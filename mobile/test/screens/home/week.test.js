@@ -1,14 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { createSpeechStandIn } from '../../standIns';
 import { pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
 import { renderScreen } from '../../support/renderScreen';
+import { setTabletWindow } from '../../support/windows';
 import { createHousehold } from './homeHousehold';
 
 const TEA = { title: 'Tea', start: '2027-01-12T14:30:00' };
 const CARDIOLOGIST = { title: 'Cardiologist', start: '2027-01-15T09:30:00', note: 'No breakfast.' };
-const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 };
 
 async function renderWeek(events, options) {
   const { server, senior } = createHousehold({ events });
@@ -59,7 +58,7 @@ test('a week without events says so, and has nothing to read', async () => {
 });
 
 describe('on a tablet', () => {
-  beforeEach(() => Dimensions.set({ window: TABLET_WINDOW, screen: TABLET_WINDOW }));
+  beforeEach(setTabletWindow);
 
   test('a single day is followed by a sentence that nothing else is planned', async () => {
     await renderWeek([TEA]);
