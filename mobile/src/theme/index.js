@@ -10,6 +10,7 @@ export const sizes = {
   button: 64,
   answerButton: 128,
   iconTile: 48,
+  cardBorder: 1,
   readableWidth: 680,
 };
 

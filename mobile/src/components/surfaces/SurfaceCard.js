@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
-import { radius, spacing } from '../../theme';
+import { radius, sizes, spacing } from '../../theme';
 import BasePressable from '../buttons/BasePressable';
 
 /** A rounded card. With onPress and label, the whole card is one button. */
@@ -21,7 +21,7 @@ export default function SurfaceCard({ isPadded = true, style, ...containerProps 
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.card, borderWidth: 1 },
+  card: { borderRadius: radius.card, borderWidth: sizes.cardBorder },
   padded: { padding: spacing.lg, gap: spacing.md },
   clipped: { overflow: 'hidden' },
 });

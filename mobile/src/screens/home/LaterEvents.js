@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
   },
   text: { maxWidth: '100%' },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { NewMark, ScaledText, SurfaceCard } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { isLongTitle } from '../../utils/home/isLongTitle';
 import { getSentDate } from '../../utils/stories/getSentDate';
 import CoverPhoto from '../shared/CoverPhoto';
@@ -11,7 +11,6 @@ import CoverPhoto from '../shared/CoverPhoto';
 const MAX_TEXT_SCALES = { regular: 1.6, compact: 1.2 };
 // Above this aspect ratio, the cover is beside the text, where it is cropped less.
 const MAX_COLUMN_ASPECT_RATIO = 1.6;
-const BORDER_WIDTH = 1;
 
 /** A story's cover with its title, author and day, in a card of the given size. */
 export default function CoverCard({ story, isNew, size, now, onPress }) {
@@ -24,7 +23,7 @@ export default function CoverCard({ story, isNew, size, now, onPress }) {
   const textWidth = isRow ? rowTextWidth : size.width;
   const textProps = {
     maxScale: MAX_TEXT_SCALES[isCompact ? 'compact' : 'regular'],
-    availableWidth: textWidth - 2 * (spacing.lg + BORDER_WIDTH),
+    availableWidth: textWidth - 2 * (spacing.lg + sizes.cardBorder),
   };
   const bylineParts = [story.authorName, formatPastDay(getSentDate(story), now)].filter(Boolean);
 
@@ -38,7 +37,7 @@ export default function CoverCard({ story, isNew, size, now, onPress }) {
       style={[size, isRow && styles.row]}
     >
       <CoverPhoto mediaItem={story.cover} rendition="poster" style={styles.cover}>
-        {isNew && <NewMark isOverlaid />}
+        {isNew && <NewMark />}
       </CoverPhoto>
       <View style={[styles.text, isRow && { width: textWidth }]}>
         <ScaledText

@@ -18,7 +18,7 @@ const MIN_MARKED_COVER_HEIGHT = 72;
  * The cover takes only the height that the text leaves, so the title is never pushed out of view.
  */
 export default function StorySubject({ cover, isNew, author, title, subtitle }) {
-  const { isTablet, isSmall } = useLayout();
+  const { isTablet, isSmall, shouldStack } = useLayout();
   const [coverSize, handleCoverLayout] = useMeasuredSize();
   const [{ width: availableWidth }, handleTextLayout] = useMeasuredSize();
   const phoneMetrics = isSmall ? METRICS.small : METRICS.phone;
@@ -30,7 +30,9 @@ export default function StorySubject({ cover, isNew, author, title, subtitle }) 
     <SurfaceCard isPadded={false} style={styles.growing}>
       <View onLayout={handleCoverLayout} style={styles.growing}>
         <CoverPhoto mediaItem={cover} rendition="poster" style={StyleSheet.absoluteFill} />
-        {isNew && fitsNewMark && <NewMark isOverlaid variant={isTablet ? 'heading' : 'body'} />}
+        {isNew && fitsNewMark && (
+          <NewMark edge={shouldStack ? 'bottom' : 'top'} variant={isTablet ? 'heading' : 'body'} />
+        )}
       </View>
       <View style={styles.byline}>
         <MemberAvatar member={author} size={avatarSize} />

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { NewMark } from '../../../src/components';
 import { createScreenReaderStandIn } from '../../standIns';
 import { getCurrentRoute, pressControl } from '../../support/controls';
 import { advanceTime } from '../../support/dataRuntime';
@@ -110,6 +111,13 @@ describe.each([false, true])('an unseen story, with simpleMode %s,', (simpleMode
     expect(screen.getByRole('button', { name: 'Story new, From Claire, New' })).toBeOnTheScreen();
     expect(screen.getAllByText('New')).toHaveLength(1);
     expect(screen.queryByRole('button', { name: BUTTON_NAME })).toBeNull();
+  });
+
+  test('has its mark at the bottom of the photo on a phone, clear of the faces', async () => {
+    await renderUnseenStory();
+
+    const markView = screen.UNSAFE_getByType(NewMark).findByType('View');
+    expect(markView).toHaveStyle({ position: 'absolute', bottom: 12 });
   });
 
   test('has a button once it has rotated away, until it has been seen', async () => {

@@ -28,6 +28,7 @@ const SIDE_CAPTION_WIDTH_EM = 10;
 // Above this scale, a title larger than body text would leave the photo too little height.
 const MAX_LARGE_TITLE_TEXT_SCALE = 1.3;
 const BUTTON_ICON_WIDTH = 42;
+const BUTTON_PADDING_EM = 0.6;
 
 /** Returns the Watch button's props, or null where the title needs its space. */
 function useWatchButton({ title }, { widthEm, hasSideCaption }) {
@@ -36,7 +37,8 @@ function useWatchButton({ title }, { widthEm, hasSideCaption }) {
   const label = translate('home.featured.watch');
   const isStacked = widthEm < MIN_WIDTH_EM.unstackedButton;
   if (widthEm < MIN_WIDTH_EM.watchButton || (isStacked && isLongTitle(title))) return null;
-  const width = estimateTextWidth(label, em) + 2 * spacing.md + (isStacked ? 0 : BUTTON_ICON_WIDTH);
+  const iconWidth = isStacked ? 0 : BUTTON_ICON_WIDTH;
+  const width = estimateTextWidth(label, em) + 2 * BUTTON_PADDING_EM * em + iconWidth;
   const height = Math.max(sizes.button, (isStacked ? 3.1 : 2.8) * em);
   return {
     label,
@@ -74,9 +76,10 @@ export default function LargeTile({
       : { horizontal: spacing.md, vertical: 6 };
   // A single photo is limited to an aspect ratio that it can fill, and the caption takes the
   // remaining height.
+  const photoFrameSize = { ...tileSize, width: tileSize.width - 2 * sizes.cardBorder };
   const maxPhotoHeight =
     photos.length === 1 && tileSize.width > 0
-      ? computeSlotSize(photos[0], tileSize).height
+      ? Math.floor(computeSlotSize(photos[0], photoFrameSize).height)
       : undefined;
   const hasLargeTitle =
     (watchButton || isTablet) &&
@@ -97,7 +100,7 @@ export default function LargeTile({
           ]}
         >
           <TilePhotos storyId={story.id} photos={photos} style={styles.growing} />
-          {isNew && <NewMark isOverlaid />}
+          {isNew && <NewMark />}
         </View>
         <KeepTogetherView
           style={hasSideCaption ? { width: SIDE_CAPTION_WIDTH_EM * em } : styles.growing}

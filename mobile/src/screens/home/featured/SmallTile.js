@@ -41,7 +41,9 @@ export default function SmallTile({
           storyId={story.id}
           photos={photos}
           style={[isHorizontal ? styles.sidePhoto : styles.growing, { minHeight: minPhotoHeight }]}
-        />
+        >
+          {isNew && <NewMark variant="label" inset={spacing.sm} />}
+        </TilePhotos>
         <FadeInView
           key={story.id}
           style={[
@@ -59,7 +61,6 @@ export default function SmallTile({
             {story.title}
           </ScaledText>
         </FadeInView>
-        {isNew && <NewMark isOverlaid variant="label" style={styles.mark} />}
       </SurfaceCard>
     </Container>
   );
@@ -72,5 +73,4 @@ const styles = StyleSheet.create({
   caption: { paddingHorizontal: spacing.md, paddingVertical: 6 },
   largeCaption: { paddingHorizontal: 20, paddingVertical: spacing.md },
   sideCaption: { flex: 1, justifyContent: 'center' },
-  mark: { top: spacing.sm, left: spacing.sm, paddingHorizontal: spacing.sm },
 });

@@ -56,7 +56,7 @@ const PhotoPage = memo(function PhotoPage({ page: { photos, direction }, frameSi
 });
 
 /** Fills the frame that style defines, and fades through photos, which belong to storyId. */
-export default function TilePhotos({ storyId, photos, style }) {
+export default function TilePhotos({ storyId, photos, style, children }) {
   const [frameSize, handleLayout] = useMeasuredSize();
   const page = usePhotoPage(storyId, photos, frameSize);
   const pageId = page.photos.map((photo) => photo?.id).join();
@@ -74,6 +74,7 @@ export default function TilePhotos({ storyId, photos, style }) {
           <PhotoPage page={layer === topLayer ? page : layer.page} frameSize={frameSize} />
         </FadeInView>
       ))}
+      {children}
     </View>
   );
 }
