@@ -100,17 +100,27 @@ test('Send without the gallery', async ({ createHousehold, openDevice, translate
   await captureAfterText(page, translate('send.gallery.denied'), 'send-denied');
 });
 
-test('An album that no story shows', async ({ createHousehold, openDevice, translate }) => {
+test('An album that no story shows', async ({
+  createHousehold,
+  fontScale,
+  openDevice,
+  translate,
+}) => {
   const { claire } = await createHousehold({ demoData: [] });
   await uploadPhoto(claire, await createAlbum(claire, 'Summer'), 'family');
   const page = await openDevice({ account: claire, standIns: GRANTED_PERMISSIONS });
   const albums = createAlbumActions(page, translate);
   await albums.openAlbumList();
   await albums.openAlbum('Summer');
+  const hasLargeText = fontScale > 100;
+  if (hasLargeText) await albums.pressButton('albums.album.menu');
   const offerLabel = translate('send.album.show', { name: 'Rose' });
   await captureAfterText(page, offerLabel, 'album-show-offer');
 
   await tapButton(page, offerLabel);
 
-  await captureAfterText(page, translate('send.states.sent', { name: 'Rose' }), 'album-shown');
+  const confirmation = hasLargeText
+    ? translate('send.album.shown', { title: 'Summer' })
+    : translate('send.states.sent', { name: 'Rose' });
+  await captureAfterText(page, confirmation, 'album-shown');
 });
