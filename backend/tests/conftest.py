@@ -188,6 +188,14 @@ def record_queries(runtime):
     return record_statements
 
 
+@pytest.fixture(scope="session", autouse=True)
+def disable_reconnection_grace():
+    """A delayed disconnect callback would run its query during a later test."""
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setattr("app.sockets.dispatcher.RECONNECTION_GRACE_SEC", 0)
+        yield
+
+
 @pytest.fixture(scope="session")
 async def server_url(app):
     async with serve_app(app) as url:
@@ -203,9 +211,8 @@ async def second_server_url(settings, gateways):
 
 
 @pytest.fixture
-async def connect_socket(runtime, server_url, monkeypatch):
+async def connect_socket(runtime, server_url):
     """await connect_socket(account.token) returns a RecordingSocket."""
-    monkeypatch.setattr("app.sockets.dispatcher.RECONNECTION_GRACE_SEC", 0)
     sockets = []
 
     async def connect_with_token(token, url=server_url):
