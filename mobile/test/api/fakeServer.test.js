@@ -37,7 +37,7 @@ test.each([
 test.each([
   [{}, "response must have required property 'url'"],
   [{ url: null }, 'response/url must be string'],
-  [undefined, 'does not answer with status 204'],
+  [undefined, 'has no response with status 204'],
 ])('the response %j is a violation', async (data, expectedText) => {
   const { server, client } = createClient();
   server.addRoute('POST /group/export/links', () => data);
