@@ -164,8 +164,11 @@ test('schedules', async ({ createHousehold, openDevice, translate }) => {
   await expect(page.getByText(translate('schedules.storyDeleted')).first()).toBeAttached();
   await captureScreen(page, 'schedules-overlap-and-deleted-story');
 
-  const { data: savedData } = await claire.api.get('/schedules');
-  await Promise.all(savedData.items.map(({ id }) => claire.api.delete(`/schedules/${id}`)));
+  const fetchSchedules = async () => (await claire.api.get('/schedules')).data.items;
+  // The screen shows the new schedule before the outbox has sent it.
+  await expect.poll(fetchSchedules).toHaveLength(data.items.length + 1);
+  const schedules = await fetchSchedules();
+  await Promise.all(schedules.map(({ id }) => claire.api.delete(`/schedules/${id}`)));
   await expect(page.getByText(translate('schedules.empty.title'))).toBeVisible();
   await captureScreen(page, 'schedules-empty');
 
