@@ -86,12 +86,12 @@ test('a paused recording resumes shortly before the pause', async () => {
 test('with a screen reader, a caption is queued there and the speech engine is silent', async () => {
   const { services } = await renderWithScreenReader();
   expect(services.screenReader.announcedTexts.at(-1)).toBe('First');
-  expect(services.speech.isSpeaking()).toBe(false);
+  expect(services.speech.utterances).toEqual([]);
 });
 
 test('with a screen reader, a recording waits for the focus announcement', async () => {
   const { services } = await renderWithScreenReader(RECORDED_STORY);
-  expect(services.audioPlayer.isPlaying()).toBe(false);
+  expect(services.audioPlayer.playedUris).toEqual([]);
   await advanceSeconds(2);
   expect(services.audioPlayer.isPlaying()).toBe(true);
 });
