@@ -4,6 +4,7 @@ import {
   createCloudSourceStandIn,
   createPermissionsStandIn,
   createPhotoSourceStandIn,
+  createScreenReaderStandIn,
 } from '../../standIns';
 import { getCurrentRoute, openRoute, pressControl } from '../../support/controls';
 import { setAppState } from '../../support/playback';
@@ -125,4 +126,14 @@ test('a cloud album needs no plan on the senior’s device', async () => {
   await openCloudAlbum();
 
   expect(await screen.findByText('Select all')).toBeOnTheScreen();
+});
+
+test('a screen reader announces the number of selected photos', async () => {
+  const screenReader = createScreenReaderStandIn({ isEnabled: true });
+  await renderNewStory({ services: { screenReader } });
+  await pressControl(/^All photos/);
+
+  await pressControl('Select all');
+
+  expect(screenReader.announcedTexts.at(-1)).toMatch(/^\d+ selected$/);
 });

@@ -14,6 +14,7 @@ import { useLocale } from '../../../context/LocaleContext';
 import { useAlbumSlides } from '../../../hooks/stories/editor/useAlbumSlides';
 import { useDraftActions, useDraftSelector } from '../../../hooks/stories/editor/useEditorDraft';
 import { useSlideSelection } from '../../../hooks/stories/editor/useSlideSelection';
+import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { spacing } from '../../../theme';
 import MediaTile from '../../shared/MediaTile';
 import SelectableTile from './SelectableTile';
@@ -46,11 +47,11 @@ function ModePicker({ mode }) {
 function SelectionBar({ selection, isLoading }) {
   const { translate } = useLocale();
   const { selectedCount, isAllSelected, selectAll, clearSelection } = selection;
+  const countText = translate('stories.photos.selectedCount', { count: selectedCount });
+  useAnnouncement(selectedCount > 0 ? countText : null);
   return (
     <View style={styles.selectionBar}>
-      <ScaledText weight="semibold" aria-live="polite">
-        {translate('stories.photos.selectedCount', { count: selectedCount })}
-      </ScaledText>
+      <ScaledText weight="semibold">{countText}</ScaledText>
       <Button
         variant="surface"
         shape="pill"
