@@ -1,10 +1,12 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { logWarning } from '../utils/logWarning';
 import { createMutex } from '../utils/taskScheduling';
 
 const CHANNEL_ID = 'default';
 const SCHEDULED_ID_PREFIX = 'scheduled-';
 const MAX_SCHEDULED_COUNT = 64; // iOS discards pending notifications beyond this count.
+const SECOND_DISMISSAL_DELAY_MS = 1000;
 
 /**
  * @typedef {{type: 'date', timestampMs: number}} Trigger
@@ -54,6 +56,7 @@ async function getForegroundBehavior({ request }) {
 /** Local notifications. Without the `notifications` permission the system shows none of them. */
 export function createNotifications() {
   const runExclusive = createMutex();
+  const dismissalTimeoutIds = new Map();
   Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
 
   return {
@@ -67,6 +70,7 @@ export function createNotifications() {
 
     /** @param {Content & {id?: string}} content Shown at once, also in the foreground. */
     async presentNotification({ id, ...content }) {
+      clearTimeout(dismissalTimeoutIds.get(id));
       await runExclusive(() =>
         Notifications.scheduleNotificationAsync({
           identifier: id,
@@ -77,7 +81,18 @@ export function createNotifications() {
     },
 
     /** Removes the presented notification with id, which the system otherwise keeps until a tap. */
-    dismissNotification: (id) => runExclusive(() => Notifications.dismissNotificationAsync(id)),
+    dismissNotification(id) {
+      const runDismissal = () => runExclusive(() => Notifications.dismissNotificationAsync(id));
+      // presentNotification resolves before the delivery, and a dismissal in between has no effect.
+      const repeatDismissal = () =>
+        runDismissal().catch((error) => logWarning(`Dismissing notification ${id} failed`, error));
+      clearTimeout(dismissalTimeoutIds.get(id));
+      dismissalTimeoutIds.set(id, setTimeout(repeatDismissal, SECOND_DISMISSAL_DELAY_MS));
+      return runDismissal();
+    },
+
+    /** Removes every delivered notification. Pending ones stay. */
+    dismissAllNotifications: () => runExclusive(Notifications.dismissAllNotificationsAsync),
 
     /**
      * Replaces every pending notification with the 64 that fire first. Calls run in order.

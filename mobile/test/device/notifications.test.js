@@ -82,7 +82,21 @@ test('shows an immediate notification in the foreground', async () => {
 
 test('a presented notification stays', async () => {
   await notifications.presentNotification({ id: 'kept', ...CONTENT });
+  await jest.runAllTimersAsync();
   expect(presenter.deliveredIds).toContain('kept');
+});
+
+test('a notification that is presented after its dismissal stays', async () => {
+  await notifications.dismissNotification('upload');
+  await notifications.presentNotification({ id: 'upload', ...CONTENT });
+  await jest.runAllTimersAsync();
+  expect(presenter.deliveredIds).toContain('upload');
+});
+
+test('dismisses every delivered notification', async () => {
+  presenter.deliveredIds.add('scheduled-1');
+  await notifications.dismissAllNotifications();
+  expect(presenter.deliveredIds.size).toBe(0);
 });
 
 test('dismisses a notification that is still being presented', async () => {
@@ -90,6 +104,7 @@ test('dismisses a notification that is still being presented', async () => {
     notifications.presentNotification({ id: 'call', ...CONTENT }),
     notifications.dismissNotification('call'),
   ]);
+  await jest.runAllTimersAsync();
   expect(presenter.deliveredIds).not.toContain('call');
 });
 

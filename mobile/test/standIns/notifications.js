@@ -19,6 +19,9 @@ export function createNotificationsStandIn() {
         ({ id }) => id !== dismissedId,
       );
     },
+    async dismissAllNotifications() {
+      notifications.presentedNotifications = [];
+    },
     async replaceScheduledNotifications(scheduledNotifications) {
       notifications.scheduledNotifications = scheduledNotifications;
     },

@@ -7,11 +7,18 @@ import { useReminderNotifications } from '../calendar/useReminderNotifications';
 import { usePermission } from '../permissions/usePermission';
 import { useRoutineNotifications } from '../routines/useRoutineNotifications';
 import { useScheduleNotifications } from '../schedules/useScheduleNotifications';
+import { useIsForeground } from '../ui/useIsForeground';
 
 function replaceNotifications(notifications, scheduledNotifications) {
   notifications
     .replaceScheduledNotifications(scheduledNotifications)
     .catch((error) => logWarning('replaceScheduledNotifications failed', error));
+}
+
+function dismissNotifications(notifications) {
+  notifications
+    .dismissAllNotifications()
+    .catch((error) => logWarning('dismissAllNotifications failed', error));
 }
 
 /**
@@ -21,6 +28,7 @@ function replaceNotifications(notifications, scheduledNotifications) {
 export function useBackgroundNotifications() {
   const { notifications } = useServices();
   const store = useStore();
+  const isForeground = useIsForeground();
   const { status: permissionStatus } = usePermission('notifications');
   const routineNotifications = useRoutineNotifications();
   const scheduleNotifications = useScheduleNotifications();
@@ -41,11 +49,19 @@ export function useBackgroundNotifications() {
       replaceNotifications(notifications, JSON.parse(serializedSet));
   }, [notifications, permissionStatus, serializedSet]);
 
+  // The system keeps a delivered notification until it is tapped, also after its routine is done.
+  // In the foreground, prompts show whatever is still due.
+  useEffect(() => {
+    if (isForeground) dismissNotifications(notifications);
+  }, [notifications, isForeground]);
+
   // An unpaired device must not go on showing the group's titles. Android also unmounts the app
   // when the user closes it, and the notifications must then stay.
   useEffect(
     () => () => {
-      if (!selectIsSignedIn(store.getState())) replaceNotifications(notifications, []);
+      if (selectIsSignedIn(store.getState())) return;
+      replaceNotifications(notifications, []);
+      dismissNotifications(notifications);
     },
     [notifications, store],
   );

@@ -1,5 +1,7 @@
 import { AppState, Platform } from 'react-native';
 
+const NOTIFICATION_DELIVERY_DELAY_MS = 100;
+
 function buildNotificationsEmitter() {
   const state = { lastResponse: null };
   return {
@@ -47,12 +49,13 @@ export function buildSystemModules() {
     ExpoNotificationPresenter: {
       deliveredIds,
       dismissNotificationAsync: async (identifier) => deliveredIds.delete(identifier),
+      dismissAllNotificationsAsync: async () => deliveredIds.clear(),
     },
     ExpoNotificationScheduler: {
       scheduleNotificationAsync: jest.fn(async (identifier, _content, trigger) => {
-        // Without a date it is delivered at once, but after the JavaScript call has returned.
-        await Promise.resolve();
-        if (!trigger?.timestamp) deliveredIds.add(identifier);
+        // The promise resolves before the delivery: Android posts from a later broadcast's coroutine.
+        if (trigger?.timestamp) return;
+        setTimeout(() => deliveredIds.add(identifier), NOTIFICATION_DELIVERY_DELAY_MS);
       }),
       cancelAllScheduledNotificationsAsync: jest.fn(),
     },

@@ -158,3 +158,26 @@ test('unpairing the device cancels its scheduled notifications', async () => {
   await advanceSeconds(1);
   expect(services.notifications.scheduledNotifications).toEqual([]);
 });
+
+describe('a notification that was delivered in the background', () => {
+  async function renderDeliveredNotification() {
+    const app = await renderBeforeSchedule({ render: renderApp });
+    const { notifications } = app.services;
+    await setAppState('background');
+    await notifications.presentNotification(notifications.scheduledNotifications[0]);
+    return app;
+  }
+
+  test('is dismissed when the app returns', async () => {
+    const { services } = await renderDeliveredNotification();
+    await setAppState('active');
+    expect(services.notifications.presentedNotifications).toEqual([]);
+  });
+
+  test('is dismissed when the device is unpaired', async () => {
+    const { server, services, senior } = await renderDeliveredNotification();
+    await act(async () => server.rejectSessions(senior, 'session_revoked'));
+    await advanceSeconds(1);
+    expect(services.notifications.presentedNotifications).toEqual([]);
+  });
+});
