@@ -86,7 +86,8 @@ test('the first photo is on the senior’s device within 25 taps of an empty acc
     relationship: 'daughter',
     photo: { id: expect.any(String) },
   });
-  expect((await api.get('/group/senior-device')).data.settings).toMatchObject({
+  const fetchSettings = async () => (await api.get('/group/senior-device')).data.settings;
+  await expect.poll(fetchSettings).toMatchObject({
     isPending: false,
     values: { fontScale: 130, quietHours: { start: expect.any(String) } },
   });

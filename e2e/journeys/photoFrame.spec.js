@@ -2,6 +2,7 @@ import { disconnectNetwork } from '../support/device.js';
 import { expect, test } from '../support/fixtures.js';
 import { getFramePage, getPhotoFrame, openPhotoFrame } from '../support/photoFrame.js';
 import { getSlide, keepNewestStory, waitForDownloads } from '../support/player.js';
+import { waitForStableScreen } from '../support/screenCapture.js';
 
 const PAGE_DURATION_MS = 20_000;
 
@@ -21,6 +22,7 @@ test('a remotely chosen photo frame shows every photo offline, and a touch press
     story.slides.map(({ mediaItemId }) => mediaItemId),
   );
   const tile = page.getByRole('button', { name: story.title }).first();
+  await waitForStableScreen(page);
   const { x, y, width, height } = await tile.boundingBox();
   await disconnectNetwork(page);
 

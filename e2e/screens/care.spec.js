@@ -43,6 +43,9 @@ test('device status and remote settings', async ({
   await page.getByText(translate('care.remote.deviceOnlyNote')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'remote-settings-waiting');
 
+  // The screen shows the change as waiting before the server has received it.
+  const fetchSettings = async () => (await claire.api.get('/group/senior-device')).data.settings;
+  await expect.poll(fetchSettings).toMatchObject({ isPending: true });
   await rose.api.put('/group/senior-device/report', {
     state: FAULTY_STATE,
     settings: { language, quietHours: { start: '22:00', end: '07:00' } },

@@ -131,6 +131,10 @@ test('another family’s code without the PIN', async ({
   const { claire: otherOwner } = await createHousehold({ demoData: [] });
   const page = await openDevice({ account: rose, settings: { isSetupComplete: false } });
   await completeSetup(page, translate);
+  // Home opens before redux-persist has stored the setting.
+  const readStoredSettings = () =>
+    page.evaluate(() => globalThis.verandaStandIns.keyValueStorage.getItem('settings'));
+  await expect.poll(readStoredSettings).toContain('"isSetupComplete":"true"');
   await page.route('**/me', (route) => rejectRequest(route, 401, 'invalid_token'));
   await page.reload();
   await holdSettingsCorner(page, translate);

@@ -1,7 +1,11 @@
 import { createAlbum, createStory, uploadPhoto } from '../support/albums.js';
 import { disconnectNetwork } from '../support/device.js';
 import { rejectRequest } from '../support/screenActions.js';
-import { captureScreen, captureScreenVariants } from '../support/screenCapture.js';
+import {
+  captureScreen,
+  captureScreenVariants,
+  waitForStableScreen,
+} from '../support/screenCapture.js';
 import { expect, test } from '../support/screenFixtures.js';
 import { createStoryEditor, GRANTED_PERMISSIONS } from '../support/storyEditor.js';
 
@@ -211,6 +215,7 @@ test('in phone landscape, a story’s cover is beside its menu', async ({
   const editor = createStoryEditor(page, translate);
 
   await editor.openList();
+  await waitForStableScreen(page);
 
   const cover = await editor.getControl('button', 'stories.list.playStory', story).boundingBox();
   const menu = await editor.getControl('button', 'stories.list.storyMenu', story).boundingBox();

@@ -72,7 +72,7 @@ export async function findAxeViolations(page) {
     );
 }
 
-function waitForStableScreen(page, options) {
+export function waitForStableScreen(page, options) {
   return expect.poll(() => page.evaluate(findPendingWork, options), { intervals: [0] }).toBeNull();
 }
 

@@ -23,6 +23,8 @@ async function moveTouches(locator, paths) {
     });
   }
   await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  // Reanimated applies the transform of the last touchMove in the next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
 }
 
 /** Drags one finger from the centre of locator by offset, `{x?, y?}`. */
