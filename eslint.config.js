@@ -53,6 +53,11 @@ const NATIVE_RENDERER_RULES = [
     message: 'React Native accepts a string, even a space, only inside a text component.',
   },
   {
+    selector:
+      'CallExpression[callee.name=/^format(?!RelativeTime)/] > NewExpression[callee.name="Date"]',
+    message: 'Hermes caches the zone of a Date; use a TZDate in the zone of useDeviceMinute().',
+  },
+  {
     selector: 'MemberExpression[property.name="announceForAccessibility"]',
     message: 'It interrupts a prompt; use useAnnouncement or useAnnounceText.',
   },

@@ -5,6 +5,7 @@ import { listFramePhotos } from '../../sync/stories/framePhotos';
 import { EMPTY_FRAME_HISTORY, selectNextPage } from '../../utils/photoFrame/framePages';
 import { useStories } from '../stories/useStories';
 import { usePersistedState } from '../sync/usePersistedState';
+import { useDeviceMinute } from '../ui/useDeviceMinute';
 import { useTimeout } from '../ui/useTimeout';
 
 export const PAGE_FADE_DURATION_MS = 1200;
@@ -34,6 +35,7 @@ export function useFramePages() {
   const runtime = useDataRuntime();
   const { isLandscape } = useLayout();
   const { stories } = useStories();
+  const now = useDeviceMinute();
   const [storedHistory, storeHistory] = usePersistedState('frameHistory', EMPTY_FRAME_HISTORY);
 
   function buildNextState({ page, previousPage, history }) {
@@ -45,7 +47,7 @@ export function useFramePages() {
       history,
       visibleIds: visiblePage?.photos.map(({ mediaItem }) => mediaItem.id) ?? [],
       isLandscape,
-      now: new Date(),
+      now,
       random: Math.random,
     });
     return {

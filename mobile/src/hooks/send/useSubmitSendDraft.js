@@ -7,6 +7,7 @@ import { useGroupTimeZone } from '../calendar/useGroupTimeZone';
 import { useNoteActions } from '../exchange/useNotes';
 import { useStoryActions } from '../stories/useStoryActions';
 import { useAsyncAction } from '../ui/useAsyncAction';
+import { useDeviceMinute } from '../ui/useDeviceMinute';
 
 /**
  * Returns [submitDraft, isSending]. submitDraft(draft) queues a SendDraft as a story or a note, and
@@ -15,6 +16,7 @@ import { useAsyncAction } from '../ui/useAsyncAction';
 export function useSubmitSendDraft(onSent) {
   const { store } = useDataRuntime();
   const { translate, formatDate } = useLocale();
+  const now = useDeviceMinute();
   const timeZone = useGroupTimeZone();
   const { saveStory } = useStoryActions();
   const { sendNote } = useNoteActions();
@@ -31,7 +33,7 @@ export function useSubmitSendDraft(onSent) {
   async function queueStory(draft) {
     controllerRef.current = new AbortController();
     // On the senior's Home, a date alone would read as a second, wrong date for today.
-    const fallbackTitle = translate('send.fallbackTitle', { date: formatDate(new Date()) });
+    const fallbackTitle = translate('send.fallbackTitle', { date: formatDate(now) });
     const { story, failures } = await saveStory(buildSentStory(draft, fallbackTitle), {
       signal: controllerRef.current.signal,
     });

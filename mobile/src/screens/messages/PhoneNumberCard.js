@@ -1,3 +1,4 @@
+import { TZDate } from '@date-fns/tz';
 import { StyleSheet, View } from 'react-native';
 import {
   Banner,
@@ -16,6 +17,7 @@ import { useGroup } from '../../hooks/account/useGroup';
 import { useInbox } from '../../hooks/messages/useInbox';
 import { usePlanGate } from '../../hooks/plans/usePlanGate';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useDeviceMinute } from '../../hooks/ui/useDeviceMinute';
 import { spacing } from '../../theme';
 import OnlineActionButton from '../shared/OnlineActionButton';
 
@@ -30,6 +32,7 @@ function NumberNote({ name }) {
 
 function AssignedNumber({ inbox: { displayNumber, numberReleaseAt } }) {
   const { translate, formatDate } = useLocale();
+  const { timeZone } = useDeviceMinute();
   const { sharing } = useServices();
   const { isSenior } = useSession();
   const { hasPlan, openPlanOffer } = usePlanGate('share_messaging');
@@ -37,7 +40,9 @@ function AssignedNumber({ inbox: { displayNumber, numberReleaseAt } }) {
     sharing.shareText(translate('messages.number.shareText', { number: displayNumber })),
   );
   const pauseMessage = numberReleaseAt
-    ? translate('messages.number.release', { date: formatDate(new Date(numberReleaseAt)) })
+    ? translate('messages.number.release', {
+        date: formatDate(new TZDate(numberReleaseAt, timeZone)),
+      })
     : translate('messages.number.paused');
   const buttonProps = hasPlan
     ? { icon: 'share-outline', label: translate('messages.number.share'), onPress: shareNumber }

@@ -1,3 +1,4 @@
+import { TZDate } from '@date-fns/tz';
 import { StyleSheet, View } from 'react-native';
 import { NewMark, ScaledText, SurfaceCard } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
@@ -25,7 +26,8 @@ export default function CoverCard({ story, isNew, size, now, onPress }) {
     maxScale: MAX_TEXT_SCALES[isCompact ? 'compact' : 'regular'],
     availableWidth: textWidth - 2 * (spacing.lg + sizes.cardBorder),
   };
-  const bylineParts = [story.authorName, formatPastDay(getSentDate(story), now)].filter(Boolean);
+  const sentDay = formatPastDay(new TZDate(getSentDate(story), now.timeZone), now);
+  const bylineParts = [story.authorName, sentDay].filter(Boolean);
 
   return (
     <SurfaceCard

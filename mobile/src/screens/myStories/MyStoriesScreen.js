@@ -7,7 +7,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useUnseenStoryIds } from '../../hooks/exchange/useUnseenStoryIds';
 import { useStories } from '../../hooks/stories/useStories';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
+import { useDeviceMinute } from '../../hooks/ui/useDeviceMinute';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { spacing } from '../../theme';
 import { getSentDate } from '../../utils/stories/getSentDate';
@@ -29,7 +29,7 @@ export default function MyStoriesScreen() {
   const { translate } = useLocale();
   const { openRoute } = useAppNavigation();
   const layout = useLayout();
-  const now = useCurrentMinute();
+  const now = useDeviceMinute();
   const { stories: summaries, isLoading } = useStories();
   const stories = useMemo(() => listNewestSentFirst(summaries), [summaries]);
   const unseenStoryIds = useUnseenStoryIds();

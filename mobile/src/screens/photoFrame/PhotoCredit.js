@@ -1,10 +1,11 @@
+import { tz, TZDate } from '@date-fns/tz';
 import { parseISO } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 import { ScaledText } from '../../components';
 import { useLayout } from '../../context/LayoutContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useGroup } from '../../hooks/account/useGroup';
-import { useCurrentMinute } from '../../hooks/ui/useCurrentMinute';
+import { useDeviceMinute } from '../../hooks/ui/useDeviceMinute';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { spacing } from '../../theme';
 import { isLongTitle } from '../../utils/home/isLongTitle';
@@ -36,8 +37,10 @@ function describePhotos(photos, maxLength) {
   return texts.map((text) => shortenText(text, maxLength / texts.length)).join('\n');
 }
 
-function getPhotoDate({ mediaItem, story }) {
-  return mediaItem.takenAt ? parseISO(mediaItem.takenAt) : getSentDate(story);
+function getPhotoDate({ mediaItem, story }, { timeZone }) {
+  return mediaItem.takenAt
+    ? parseISO(mediaItem.takenAt, { in: tz(timeZone) })
+    : new TZDate(getSentDate(story), timeZone);
 }
 
 /** The caption of one or two photos, who sent them and, if they share it, their day. */
@@ -46,11 +49,11 @@ export default function PhotoCredit({ photos }) {
   const { isTablet, isSmall } = useLayout();
   const { findMember } = useGroup();
   const textProps = useBandTextProps();
-  const now = useCurrentMinute();
+  const now = useDeviceMinute();
   const [{ width }, handleLayout] = useMeasuredSize();
   const text = describePhotos(photos, MAX_CAPTION_LENGTHS[isSmall ? 'compact' : 'regular']);
   const names = listUnique(photos.map(({ story }) => story.authorName));
-  const days = listUnique(photos.map((photo) => formatPastDay(getPhotoDate(photo), now)));
+  const days = listUnique(photos.map((photo) => formatPastDay(getPhotoDate(photo, now), now)));
   const author = names.length === 1 && findMember(photos[0].story.authorId);
   const sender = translate('player.sender', { name: names.join(', ') });
 

@@ -4,6 +4,7 @@ import { useStories } from '../../hooks/stories/useStories';
 import { useConflict } from '../../hooks/sync/useConflict';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useConfirmedAction } from '../../hooks/ui/useConfirmedAction';
+import { useDeviceMinute } from '../../hooks/ui/useDeviceMinute';
 import { describeDifferences, ROW_DESCRIBERS } from '../../utils/conflicts/describeVersions';
 import ComparisonCard, { useDiscardAction } from './ComparisonCard';
 
@@ -93,7 +94,13 @@ const CARDS_BY_KIND = {
 export default function ConflictCard({ entry }) {
   const locale = useLocale();
   const conflict = useConflict(entry);
-  const context = { locale, cards: useNoticeCards().cards, stories: useStories().stories };
+  const { timeZone } = useDeviceMinute();
+  const context = {
+    locale,
+    timeZone,
+    cards: useNoticeCards().cards,
+    stories: useStories().stories,
+  };
   const { kind, localRow, remoteRow } = conflict;
   const resourceName = entry.resource.name;
   const { icon, getName } = ROW_DESCRIBERS[resourceName];

@@ -1,4 +1,5 @@
 // Puts two versions of a row into users' words, for the conflict card.
+import { TZDate } from '@date-fns/tz';
 import { sortCards } from '../noticeboard/cardOrder';
 import { describeDays, describeTimeOfDay } from '../schedules/scheduleText';
 import { describeEvent } from './describeEvent';
@@ -43,9 +44,13 @@ function describeCard(card, otherCard, { locale: { translate }, cards }) {
   ];
 }
 
-function describeNote({ text, recordingId, recording, expiresAt }, otherNote, { locale }) {
+function describeNote(
+  { text, recordingId, recording, expiresAt },
+  otherNote,
+  { locale, timeZone },
+) {
   const { translate, formatDate, formatTime } = locale;
-  const expiry = new Date(expiresAt);
+  const expiry = new TZDate(expiresAt, timeZone);
   return [
     { label: translate('conflicts.fields.note'), text },
     { label: translate('conflicts.fields.voice'), identity: recordingId ?? null, recording },

@@ -153,3 +153,13 @@ test('it returns when quiet hours end', async () => {
   await advanceSeconds(60);
   expect(queryFrame()).toBeOnTheScreen();
 });
+
+// Hermes keeps the zone of the launch for Date, which is UTC here. In Tokyo it is January 13.
+test.each([
+  ['sent', { publishedAt: '2027-01-12T10:00:00Z' }],
+  ['taken', { slides: [{ takenAt: '2027-01-12T20:00:00' }] }],
+])("the day a photo was %s is counted in the device's zone", async (_name, story) => {
+  const localization = createLocalizationStandIn({ timeZone: 'Asia/Tokyo' });
+  await renderFrame({ time: '16:00', story, services: { localization } });
+  expect(screen.getByText('From Claire · Yesterday')).toBeOnTheScreen();
+});

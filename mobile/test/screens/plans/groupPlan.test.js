@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildPickedFiles } from '../../standIns';
+import { buildPickedFiles, createLocalizationStandIn } from '../../standIns';
 import { fillField, getCurrentRoute, pressControl } from '../../support/controls';
 import { renderScreen } from '../../support/renderScreen';
 import { ACTIVE_PLAN, createPlansFamily } from './support';
@@ -68,6 +68,18 @@ test('an invite that the server answers with plan_required opens the offer', asy
   await submitInvite();
 
   expect(await screen.findByText('One plan for the whole family.')).toBeOnTheScreen();
+});
+
+// Hermes keeps the zone of the launch for Date, which is UTC here.
+test('dates are in the zone that the device has moved to', async () => {
+  const { server, owner } = createPlansFamily();
+  serveSentInvite(server);
+  const localization = createLocalizationStandIn({ timeZone: 'Pacific/Auckland' });
+
+  await renderScreen({ server, user: owner, route: 'GroupPlan', services: { localization } });
+
+  expect(await screen.findByText(/covered until February 9, 2027/)).toBeOnTheScreen();
+  expect(await screen.findByText('Can join until Jan 17')).toBeOnTheScreen();
 });
 
 test('a sent invite is listed', async () => {

@@ -38,6 +38,12 @@ test('a card says who sent the story and when', async () => {
   expect(screen.getByText('Claire · Tuesday')).toBeOnTheScreen();
 });
 
+// Hermes keeps the zone of the launch for Date, which is UTC here. The device is in Toronto.
+test('the day is that of the zone that the device has moved to', async () => {
+  await renderMyStories([{ title: 'Tooth', publishedAt: '2027-01-14T02:00:00Z' }]);
+  expect(screen.getByText('Claire · Yesterday')).toBeOnTheScreen();
+});
+
 test('only a story that has not been seen is marked New', async () => {
   const { server, stories } = await renderMyStories();
   const lastSeenAt = server.getTimestamp();

@@ -4,6 +4,7 @@ import { describeDifferences } from '../../../src/utils/conflicts/describeVersio
 
 const CONTEXT = {
   locale: createLocale('en'),
+  timeZone: 'Asia/Tokyo',
   cards: [{ id: 'other', order: 1024 }],
   stories: [{ id: 'lake', title: 'Lake' }],
 };
@@ -81,6 +82,12 @@ test.each([
   ],
   ['messageSenders', { isBlocked: true }, 'Blocked', 'Yes'],
   ['notes', { text: 'On my way' }, 'Note', 'On my way'],
+  [
+    'notes',
+    { expiresAt: '2027-03-03T23:00:00Z' },
+    'Shown until',
+    'Thursday, March 4, 2027 8:00 a.m.',
+  ],
   ['noticeCards', { order: 512 }, 'Position', 'Card 1 of 2'],
   ['schedules', { storyId: 'lake' }, 'Story', 'Lake'],
   ['schedules', { days: [0, 6] }, 'Days', 'Weekends'],

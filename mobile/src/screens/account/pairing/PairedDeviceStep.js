@@ -1,3 +1,4 @@
+import { TZDate } from '@date-fns/tz';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -13,17 +14,20 @@ import { useLocale } from '../../../context/LocaleContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { usePairing } from '../../../hooks/account/usePairing';
 import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
+import { useDeviceMinute } from '../../../hooks/ui/useDeviceMinute';
 import { spacing } from '../../../theme';
 
 export default function PairedDeviceStep({ senior, onReplace }) {
   const navigation = useNavigation();
   const { translate, formatDate } = useLocale();
+  const { timeZone } = useDeviceMinute();
   const { unpairSeniorDevice } = usePairing();
   const showSnackbar = useSnackbar();
   const { isAwaitingDevice, pairedAt, displayName: name } = senior;
   // pairedAt is null for a senior who transferred ownership without ever using a pairing code.
   const pairedText =
-    pairedAt && translate('account.pairing.pairedSince', { date: formatDate(new Date(pairedAt)) });
+    pairedAt &&
+    translate('account.pairing.pairedSince', { date: formatDate(new TZDate(pairedAt, timeZone)) });
   const statusText = isAwaitingDevice ? translate('account.pairing.waitingMessage') : pairedText;
 
   const [unpairDevice, isUnpairing] = useConfirmedAction(

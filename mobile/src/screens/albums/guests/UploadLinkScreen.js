@@ -1,3 +1,4 @@
+import { TZDate } from '@date-fns/tz';
 import { StyleSheet } from 'react-native';
 import {
   Banner,
@@ -19,12 +20,14 @@ import { useGroup } from '../../../hooks/account/useGroup';
 import { useUploadLinks } from '../../../hooks/albums/useUploadLinks';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
 import { useConfirmedAction } from '../../../hooks/ui/useConfirmedAction';
+import { useDeviceMinute } from '../../../hooks/ui/useDeviceMinute';
 import OfflineBanner from '../../shared/OfflineBanner';
 import AlbumLoader from '../AlbumLoader';
 import AttentionRows from '../AttentionRows';
 
 function UploadLinkCard({ link, albumTitle }) {
   const { translate, formatDate } = useLocale();
+  const { timeZone } = useDeviceMinute();
   const { url, expiresAt, photoCount, maxPhotoCount, isFull } = link;
   if (isFull) return <Banner message={translate('albums.link.full')} />;
 
@@ -35,7 +38,9 @@ function UploadLinkCard({ link, albumTitle }) {
         {albumTitle}
       </ScaledText>
       <IconText icon="time-outline" style={styles.detail}>
-        {translate('albums.link.expiry', { date: formatDate(new Date(expiresAt), 'monthDay') })}
+        {translate('albums.link.expiry', {
+          date: formatDate(new TZDate(expiresAt, timeZone), 'monthDay'),
+        })}
       </IconText>
       <IconText icon="images-outline" style={styles.detail}>
         {translate('albums.link.usage', { photoCount, maxPhotoCount })}

@@ -1,3 +1,4 @@
+import { TZDate } from '@date-fns/tz';
 import { StyleSheet, View } from 'react-native';
 import {
   Badge,
@@ -11,6 +12,7 @@ import {
 import { useAppNavigation } from '../../../context/AppNavigationContext';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLocale } from '../../../context/LocaleContext';
+import { useDeviceMinute } from '../../../hooks/ui/useDeviceMinute';
 import { radius, spacing } from '../../../theme';
 
 const STATUS_BADGES = {
@@ -21,12 +23,13 @@ const STATUS_BADGES = {
 
 export default function PlanCard({ group }) {
   const { translate, formatDate } = useLocale();
+  const { timeZone } = useDeviceMinute();
   const { openRoute } = useAppNavigation();
   const { shouldStack } = useLayout();
   const { plan, planStatus } = group;
   const isActive = planStatus === 'active';
   const endsAt = isActive ? group.planExpiresAt : group.planGraceEndsAt;
-  const date = endsAt && formatDate(new Date(endsAt));
+  const date = endsAt && formatDate(new TZDate(endsAt, timeZone));
   const badge = STATUS_BADGES[planStatus];
 
   return (

@@ -1,3 +1,4 @@
+import { TZDate } from '@date-fns/tz';
 import { useState } from 'react';
 import { ActionSheet, Banner, Icon, Row, RowGroup } from '../../../components';
 import { useAppNavigation } from '../../../context/AppNavigationContext';
@@ -6,6 +7,7 @@ import { useSnackbar } from '../../../context/SnackbarContext';
 import { usePlanGate } from '../../../hooks/plans/usePlanGate';
 import { useSentInvites } from '../../../hooks/plans/useSentInvites';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import { useDeviceMinute } from '../../../hooks/ui/useDeviceMinute';
 
 const STATUS_ICONS = { pending: 'mail', expired: 'hourglass', senior: 'warning' };
 
@@ -16,10 +18,11 @@ function getInviteStatus({ isInviteeSenior, isExpired }) {
 
 function SentInviteRow({ invite, onRevoke }) {
   const { translate, formatDate } = useLocale();
+  const { timeZone } = useDeviceMinute();
   const { openRoute } = useAppNavigation();
   const { requirePlan } = usePlanGate();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const date = formatDate(new Date(invite.expiresAt), 'short');
+  const date = formatDate(new TZDate(invite.expiresAt, timeZone), 'short');
   const status = getInviteStatus(invite);
   const pairAction = {
     icon: 'link',

@@ -6,6 +6,7 @@ import {
   useDraftSelector,
   useDraftStorage,
 } from '../../../hooks/stories/editor/useEditorDraft';
+import { useDeviceMinute } from '../../../hooks/ui/useDeviceMinute';
 import { suggestTitle } from '../../../utils/stories/storyTitle';
 import RecordingButton from '../recorder/RecordingButton';
 import DraftTextField from './DraftTextField';
@@ -33,11 +34,12 @@ function selectLeadingText({ mode, narration, slideKeys, slidesByKey }) {
 /** While the title is empty, offers one from the story's text, its album or today's date. */
 function TitleSuggestion() {
   const { translate, formatDate } = useLocale();
+  const now = useDeviceMinute();
   const draftActions = useDraftActions();
   const title = useDraftSelector((draft) =>
     draft.title.trim()
       ? null
-      : suggestTitle(selectLeadingText(draft), draft.album.title ?? formatDate(new Date())),
+      : suggestTitle(selectLeadingText(draft), draft.album.title ?? formatDate(now)),
   );
   if (!title) return null;
   return (
