@@ -47,6 +47,17 @@ function closeSocketsWhenOffline() {
   };
 }
 
+/** Runs in the page. During a reload, Chromium can end the old document's offline mode. */
+function blockRequestsDuringOfflineUnload() {
+  addEventListener('beforeunload', () => {
+    if (navigator.onLine) return;
+    const policy = document.createElement('meta');
+    policy.httpEquiv = 'Content-Security-Policy';
+    policy.content = "connect-src 'none'";
+    document.head.append(policy);
+  });
+}
+
 /** Runs in the page. page.clock's Date ignores new.target, which makes a TZDate a plain Date. */
 function allowDateSubclasses() {
   globalThis.Date = new Proxy(Date, {
@@ -103,6 +114,7 @@ export async function launchDevice(
     viewport: VIEWPORTS[viewportName],
   });
   await context.addInitScript(closeSocketsWhenOffline);
+  await context.addInitScript(blockRequestsDuringOfflineUnload);
   await context.addInitScript(prepareLaunch, {
     apiUrl: apiUrls[apiIndex],
     settings: { isSetupComplete: Boolean(account), ...settings },
