@@ -9,6 +9,11 @@ async function getCenter(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+/** react-native-sortables ignores touches until it positions its cells, 100 ms after measuring them. */
+async function waitUntilDraggable(tile) {
+  await expect(tile.locator('../..')).toHaveCSS('position', 'absolute');
+}
+
 async function holdAndDrag(page, from, to) {
   const session = await page.context().newCDPSession(page);
   const sendTouch = (type, touchPoints) =>
@@ -36,7 +41,7 @@ test('one drag moves a photo, with its caption, across the story', async ({
   const getTile = (number) => editor.getControl('button', 'stories.slides.menu', { number });
   await editor.composeStory({ title: 'Sunday', captions: ['Moved', 'Now first'] });
   await editor.pressButton('stories.order.open');
-  await getTile(10).hover();
+  await waitUntilDraggable(getTile(1));
 
   await holdAndDrag(page, await getCenter(getTile(1)), await getCenter(getTile(10)));
   await editor.pressButton('common.done');
