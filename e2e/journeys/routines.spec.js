@@ -64,13 +64,13 @@ test('a missed routine reaches the family, and a late answer corrects it', async
   await reportMisses(routineId);
 
   await waitForEmailText(claire.email, /is not marked done\. Rose’s device is\s+online/);
-  await expect(phone.getByText(/^No answer\s· /)).toBeVisible();
+  await expect(phone.getByText(/^Not marked done\s· /)).toBeVisible();
 
   await tapButton(seniorDevice, 'Done');
 
   await waitForEmailText(claire.email, /Rose marked it done/);
   await expect(phone.getByText(/^Marked done at /)).toBeVisible();
-  await expect(phone.getByText(/^No answer\s· /)).toBeHidden();
+  await expect(phone.getByText(/^Not marked done\s· /)).toBeHidden();
 });
 
 test('a routine marked done offline stays done after a restart, and then reaches the family', async ({

@@ -10,7 +10,7 @@ from tests.exchange.requests import fetch_activity
 from tests.media.requests import fetch_items
 from tests.routines.requests import save_completion, save_routine, undo_completion
 
-NO_ANSWER_TITLE = "Morning pills: no answer from Odette"
+NOT_DONE_TITLE = "Morning pills: not marked done"
 OFFLINE_TITLE = "Morning pills: Odette’s device is offline"
 CORRECTION_TITLE = "Morning pills: marked done"
 
@@ -48,9 +48,9 @@ async def test_miss_sends_each_relative_one_notice_and_one_email(
         await run_check(time_of_day)
 
     for account in (household.owner, household.relative):
-        assert await fetch_titles(account) == [NO_ANSWER_TITLE]
+        assert await fetch_titles(account) == [NOT_DONE_TITLE]
         [message] = smtp_sink.find_messages(account.email)
-        assert message["Subject"] == NO_ANSWER_TITLE
+        assert message["Subject"] == NOT_DONE_TITLE
     assert await fetch_titles(household.senior) == []
 
 
@@ -90,6 +90,15 @@ async def test_notices_are_in_the_recipient_language(
     assert correction["body"] == "Odette l’a marqué comme fait lundi à 9\u00a0h\u00a000."
 
 
+async def test_french_title_says_not_marked_done(household, routine, run_check, factory):
+    await factory.update_row(User, household.owner.id, language=Language.FR)
+
+    await run_check("09:00")
+
+    [title] = await fetch_titles(household.owner)
+    assert title.endswith("pas marqué comme fait")
+
+
 async def test_completed_routine_sends_nothing(household, routine, run_check):
     await save_completion(household.senior, routine)
 
@@ -104,7 +113,7 @@ async def test_undone_completion_does_not_prevent_the_notice(household, routine,
 
     await run_check("09:00")
 
-    assert await fetch_titles(household.owner) == [NO_ANSWER_TITLE]
+    assert await fetch_titles(household.owner) == [NOT_DONE_TITLE]
 
 
 async def test_late_completion_corrects_the_notice_once(
@@ -126,8 +135,8 @@ async def test_relative_who_marks_it_done_gets_no_correction(household, routine,
 
     await save_completion(household.owner, routine)
 
-    assert await fetch_titles(household.owner) == [NO_ANSWER_TITLE]
-    assert await fetch_titles(household.relative) == [NO_ANSWER_TITLE, CORRECTION_TITLE]
+    assert await fetch_titles(household.owner) == [NOT_DONE_TITLE]
+    assert await fetch_titles(household.relative) == [NOT_DONE_TITLE, CORRECTION_TITLE]
 
 
 async def test_miss_is_one_activity_item_until_it_is_completed(household, routine, run_check):
@@ -194,7 +203,7 @@ async def test_edit_during_the_answer_period_keeps_the_notice(
 
     await run_check("09:15")
 
-    assert await fetch_titles(household.owner) == [NO_ANSWER_TITLE]
+    assert await fetch_titles(household.owner) == [NOT_DONE_TITLE]
 
 
 async def test_routine_moved_later_after_a_miss_sends_no_second_notice(
@@ -205,7 +214,7 @@ async def test_routine_moved_later_after_a_miss_sends_no_second_notice(
 
     await run_check("11:00")
 
-    assert await fetch_titles(household.owner) == [NO_ANSWER_TITLE]
+    assert await fetch_titles(household.owner) == [NOT_DONE_TITLE]
 
 
 async def test_late_evening_routine_is_missed_for_its_own_date(household, run_check):
@@ -227,7 +236,7 @@ async def test_time_that_the_clock_change_skips_is_missed_an_hour_after_the_gap(
     assert await fetch_titles(household.owner) == []
     await run_check("04:30", "2027-03-14")
 
-    assert await fetch_titles(household.owner) == [NO_ANSWER_TITLE]
+    assert await fetch_titles(household.owner) == [NOT_DONE_TITLE]
 
 
 async def test_no_miss_is_reported_for_an_unpaired_device(household, routine, run_check):

@@ -8,7 +8,7 @@ export default {
   empty: {
     title: 'No routines yet',
     message:
-      'For pills, meals or a walk. Veranda asks aloud at the time you choose, and tells you if nobody answers.',
+      'For pills, meals or a walk. Veranda asks aloud at the time you choose, and tells you if it isn’t marked done.',
   },
   prompt: {
     done: 'Done',
@@ -30,7 +30,7 @@ export default {
     due: '{{time}} · Not marked done yet',
     missed: '{{time}} · Not marked done',
   },
-  missReasons: { no_answer: 'No answer', device_offline: 'Device offline, so we can’t tell' },
+  missReasons: { no_answer: 'Not marked done', device_offline: 'Device offline, so we can’t tell' },
   day: {
     count: { one: '{{count}} routine', other: '{{count}} routines' },
     twoTimes: '{{start}} and {{end}}',
@@ -66,7 +66,7 @@ export default {
   },
   offer: {
     title: 'For pills, use a routine',
-    message: 'A routine asks again for an hour, and tells the family if nobody answers.',
+    message: 'A routine asks again for an hour, and tells the family if it isn’t marked done.',
     action: 'Make it a routine',
     question: 'Make “{{title}}” a routine?',
     schedule: 'From now on, Veranda asks at {{time}} every day, with no last date.',

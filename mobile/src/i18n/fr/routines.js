@@ -9,7 +9,7 @@ export default {
   empty: {
     title: 'Aucune routine',
     message:
-      'Pour les pilules, les repas ou une promenade. Veranda pose la question à voix haute à l’heure choisie, et vous prévient si personne ne répond.',
+      'Pour les pilules, les repas ou une promenade. Veranda pose la question à voix haute à l’heure choisie, et vous prévient si ce n’est pas marqué comme fait.',
   },
   prompt: {
     done: 'C’est fait',
@@ -32,7 +32,7 @@ export default {
     missed: '{{time}} · Pas marqué comme fait',
   },
   missReasons: {
-    no_answer: 'Sans réponse',
+    no_answer: 'Pas marqué comme fait',
     device_offline: 'Appareil hors ligne, impossible de savoir',
   },
   day: {
@@ -76,7 +76,7 @@ export default {
   offer: {
     title: 'Pour des pilules, préférez une routine',
     message:
-      'Une routine repose la question pendant une heure, et prévient la famille si personne ne répond.',
+      'Une routine repose la question pendant une heure, et prévient la famille si ce n’est pas marqué comme fait.',
     action: 'En faire une routine',
     question: 'Faire de « {{title}} » une routine ?',
     schedule: 'Désormais, Veranda posera la question à {{time}} tous les jours, sans date de fin.',

@@ -29,7 +29,7 @@ test.each([
 });
 
 test.each([
-  ['no_answer', 'No answer · 8:00 a.m.'],
+  ['no_answer', 'Not marked done · 8:00 a.m.'],
   ['device_offline', 'Device offline, so we can’t tell · 8:00 a.m.'],
 ])('a miss for %s reads "%s" and opens the routines', async (missReason, expectedText) => {
   const { addItem } = await renderActivity('History');
