@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, Platform } from 'react-native';
 import { LISTENING_DURATION_MS, RINGTONE_DURATION_MS } from '../../../src/hooks/calls/useRingCycle';
-import { createSpeechStandIn } from '../../standIns';
+import { createPermissionsStandIn, createSpeechStandIn } from '../../standIns';
 import { advanceTime } from '../../support/dataRuntime';
 import { advanceSeconds, setAppState } from '../../support/playback';
 import { getCurrentRoute, pressControl, renderSeniorApp } from '../../support/renderApp';
@@ -34,6 +34,16 @@ async function finishRingtone() {
 test('the caller is shown with the relationship', async () => {
   await renderIncomingCall();
   expect(screen.getByText('Your daughter is calling')).toBeOnTheScreen();
+});
+
+test('Answer requests the microphone if setup skipped it', async () => {
+  const permissions = createPermissionsStandIn({ statuses: { microphone: 'undetermined' } });
+  await renderIncomingCall({ services: { permissions } });
+  expect(permissions.requestedNames).toEqual([]);
+
+  await pressControl('Answer');
+
+  expect(permissions.requestedNames).toContain('microphone');
 });
 
 test('the caller is named aloud', async () => {
