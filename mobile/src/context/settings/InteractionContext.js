@@ -3,8 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { createEmitter } from '../../utils/createEmitter';
 
 function createInteractionEmitter() {
-  const { subscribe, notifyListeners } = createEmitter();
-  return { reportInteraction: notifyListeners, subscribeToInteractions: subscribe };
+  const interactions = createEmitter();
+  const touches = createEmitter();
+  return {
+    reportInteraction() {
+      touches.notifyListeners();
+      interactions.notifyListeners();
+    },
+    // Not a touch, because it can come from a television and must not tell the family "Active".
+    reportSpokenAnswer: interactions.notifyListeners,
+    subscribeToInteractions: interactions.subscribe,
+    subscribeToTouches: touches.subscribe,
+  };
 }
 
 // The default value serves the signed-out screens, where nothing subscribes.

@@ -10,16 +10,16 @@ const RESOLUTION_MS = 60_000;
 /** Returns when this device was last touched, by the server's clock, or null. */
 export function useLastTouchTime() {
   const store = useStore();
-  const { subscribeToInteractions } = useInteractions();
+  const { subscribeToTouches } = useInteractions();
   const [touchTimeMs, setTouchTimeMs] = usePersistedState('lastTouchTimeMs', 0);
 
   useEffect(
     () =>
-      subscribeToInteractions(() => {
+      subscribeToTouches(() => {
         const nowMs = getServerTimeMs(store);
         if (Math.abs(nowMs - touchTimeMs) >= RESOLUTION_MS) setTouchTimeMs(nowMs);
       }),
-    [store, subscribeToInteractions, touchTimeMs, setTouchTimeMs],
+    [store, subscribeToTouches, touchTimeMs, setTouchTimeMs],
   );
 
   return touchTimeMs > 0 ? new Date(touchTimeMs).toISOString() : null;

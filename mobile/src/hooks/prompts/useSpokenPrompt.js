@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useLocale } from '../../context/LocaleContext';
+import { useInteractions } from '../../context/settings/InteractionContext';
 import { PROMPT_TIMEOUT_MS } from '../../utils/prompts/promptTimeout';
 import { useNarration } from '../narration/useNarration';
 import { useIsForeground } from '../ui/useIsForeground';
@@ -33,6 +34,7 @@ export function useSpokenPrompt({
 }) {
   const { translate } = useLocale();
   const { status, support, hasWorked, recordResult, startListening } = useRecognition();
+  const { reportSpokenAnswer } = useInteractions();
   const isForeground = useIsForeground();
   const [hasStoppedListening, setHasStoppedListening] = useKeyedState(text, false);
   const instruction = translate(`prompts.voiceHints.${vocabulary}`);
@@ -56,6 +58,7 @@ export function useSpokenPrompt({
   const handleAnswer = useEffectEvent((answer) => {
     recordResult(true);
     setHasStoppedListening(true);
+    reportSpokenAnswer();
     if (answer === 'accept') onAccept();
     else onDecline?.();
   });

@@ -5,6 +5,7 @@ import { pressControl, tapControl } from '../../support/controls';
 import { advanceTime, waitForCacheSave } from '../../support/dataRuntime';
 import { buildEventRow } from '../../support/events';
 import { setAppState } from '../../support/playback';
+import { renderApp } from '../../support/renderApp';
 import { renderPrompts } from '../../support/renderScreen';
 import { buildInstant, changeRemotely, renderWithRoutines, TODAY } from '../../support/routines';
 
@@ -119,6 +120,30 @@ test('in quiet hours pressing Done keeps the backlight on, so that Home can conf
 
   expect(queryPrompt()).not.toBeOnTheScreen();
   expect(services.backlight.isDimmed).toBe(false);
+});
+
+test.each([
+  ['the night clock', { quietHours: { start: '00:00', end: '23:59' } }],
+  ['the photo frame', { showsPhotoFrame: true }],
+])('saying "done" closes %s, so that Home can confirm it', async (_name, settings) => {
+  const prepare = ({ server, owner }) => server.addStory(owner);
+  const app = await renderSenior('07:57', { render: renderApp, settings, prepare });
+  await advanceEachMinute(3);
+
+  await emitAnswer(app, 'done');
+
+  expect(screen.getByText(/^Morning pills: done at/)).toBeOnTheScreen();
+});
+
+test('a spoken answer is not reported to the family as a touch', async () => {
+  const app = await renderSenior('08:00', { render: renderApp });
+
+  await emitAnswer(app, 'done');
+
+  expect(app.server.completions).toHaveLength(1);
+  expect(app.server.getRequests('PUT /group/senior-device/report').at(-1).body).toMatchObject({
+    lastTouchAt: null,
+  });
 });
 
 test('it comes before a reminder of the same time, which follows it', async () => {
