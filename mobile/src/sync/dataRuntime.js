@@ -6,6 +6,7 @@ import { logWarning } from '../utils/logWarning';
 import { createMutex } from '../utils/taskScheduling';
 import { createQueryClient } from './cache/queries';
 import { createLocalMedia } from './media/localMedia';
+import { createPriorityStories } from './media/priorityDownloader';
 import { measureClockOffset } from './session/serverClock';
 import { createSessionManager } from './session/sessionManager';
 
@@ -33,6 +34,7 @@ export function createDataRuntime(services) {
     runOutboxCommit: createMutex(),
     queryClient: createQueryClient(),
     localMedia: createLocalMedia(services.files),
+    priorityStories: createPriorityStories(),
     client: createApiClient(services, { getToken, onResponse }),
     anonymousClient: createApiClient(services, { onResponse }),
     socket: createApiSocket(services, getToken),

@@ -16,11 +16,11 @@ export async function startSyncEngine(runtime, user) {
   const { signal } = controller;
   const restorationContext = { ...runtime, signal };
   const persistence = createCachePersistence(restorationContext, user.id);
-  const { saveCache } = persistence;
-  const { detailRestoration } = await restoreAccountData(restorationContext, persistence);
+  const { restoreQuery, saveCache } = persistence;
+  const restorations = await restoreAccountData(restorationContext, persistence);
 
-  // Home needs no detail, so only the workers that read details await detailRestoration.
-  const context = { ...runtime, user, signal, saveCache, detailRestoration };
+  // Home needs no detail, so only the workers that read all details await detailRestoration.
+  const context = { ...runtime, ...restorations, user, signal, restoreQuery, saveCache };
   const workers = [
     startOutboxSender(context),
     startUploadSender(context),

@@ -1,6 +1,6 @@
 import { STORIES } from '../../src/api/stories';
 import { ORIGINAL_RETENTION_MS } from '../../src/sync/media/mediaCleanup';
-import { RESERVED_BYTE_COUNT } from '../../src/sync/media/mediaDownloader';
+import { RESERVED_BYTE_COUNT } from '../../src/sync/media/offlinePlan';
 import { getCachedStoryDetail } from '../../src/sync/stories/storyDetails';
 import { saveStory } from '../../src/sync/stories/storyWrites';
 import { SYNC_INTERVAL_MS } from '../../src/sync/syncEngine';

@@ -13,7 +13,7 @@ import { useDeviceSettings } from '../settings/useDeviceSettings';
 import { useCollection } from '../sync/useCollection';
 import { usePersistedState } from '../sync/usePersistedState';
 import { useDeviceMinute } from '../ui/useDeviceMinute';
-import { useDownloadedStories } from './useDownloads';
+import { useDownloadedStories, usePriorityDownloads } from './useDownloads';
 import { useUnseenStoryIds } from './useUnseenStoryIds';
 
 /**
@@ -51,6 +51,7 @@ export function useArrivalPrompt() {
     () => listDueArrivals(arrivals, offers, now),
     [arrivals, offers, now],
   );
+  usePriorityDownloads(dueArrivals);
   const stories = useDownloadedStories(dueArrivals);
   if (!canAnnounce || stories.length === 0) return null;
 

@@ -1,6 +1,6 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useDataRuntime } from '../../context/SessionContext';
-import { subscribeToQueryActions } from '../../sync/cache/queries';
+import { getDetailRowId } from '../../sync/cache/queries';
 import { describeNoteDownloads, describeStoryDownloads } from '../../sync/media/downloadPlan';
 import { getCachedStoryDetail } from '../../sync/stories/storyDetails';
 
@@ -27,16 +27,21 @@ function useDownloadedRows(rows, isDownloaded) {
   const runtime = useDataRuntime();
   const subscribe = useCallback(
     (listener) => {
-      const controller = new AbortController();
-      const { queryClient, localMedia } = runtime;
-      subscribeToQueryActions({ queryClient, signal: controller.signal }, 'success', listener);
-      const unsubscribe = localMedia.subscribe(listener);
+      const rowsById = new Map(rows.map((row) => [row.id, row]));
+      function handleCacheEvent({ query, action }) {
+        const row = rowsById.get(getDetailRowId(query));
+        // A restored detail has no 'success' action. A launch restores thousands, so only one that
+        // completes its row is worth a snapshot.
+        if (row && (action?.type === 'success' || isDownloaded(runtime, row))) listener();
+      }
+      const unsubscribeFromCache = runtime.queryClient.getQueryCache().subscribe(handleCacheEvent);
+      const unsubscribeFromFiles = runtime.localMedia.subscribe(listener);
       return () => {
-        controller.abort();
-        unsubscribe();
+        unsubscribeFromCache();
+        unsubscribeFromFiles();
       };
     },
-    [runtime],
+    [runtime, rows, isDownloaded],
   );
   // A snapshot is compared by identity, so it is a string with one digit for each row.
   const flags = useSyncExternalStore(subscribe, () =>
@@ -51,6 +56,15 @@ export function useDownloadedStories(summaries) {
   return useDownloadedRows(summaries, isStoryDownloaded).map(({ id }) =>
     getCachedStoryDetail(runtime, id),
   );
+}
+
+/** Restores or downloads the stories of summaries before all others. Only one caller can be mounted. */
+export function usePriorityDownloads(summaries) {
+  const { priorityStories } = useDataRuntime();
+  useEffect(() => {
+    priorityStories.setSummaries(summaries);
+    return () => priorityStories.setSummaries([]);
+  }, [priorityStories, summaries]);
 }
 
 /** Returns those of notes that can be shown and played without a connection. */

@@ -4,7 +4,7 @@ import { createCacheFiles, isPersistedQuery } from './cacheFiles';
 import { isDetailQuery } from './queries';
 
 export const CACHE_SAVE_DELAY_MS = 1000;
-// Downloads await all details, so files are read concurrently, in batches shorter than a frame.
+// The backlog's downloads await all details, so files are read concurrently, in batches shorter than a frame.
 const RESTORE_BATCH_SIZE = 20;
 
 function logRestoreFailure(error) {
@@ -18,6 +18,7 @@ export function createCachePersistence(context, userId) {
   const dirtyQueriesByFileKey = new Map();
   const previousDataByQuery = new WeakMap();
   const restoreFile = (fileKey) => files.restoreFile(fileKey).catch(logRestoreFailure);
+  const restoreQuery = (query) => restoreFile(files.getFileKey(query));
   let timeoutId = null;
 
   async function restoreDetails() {
@@ -56,12 +57,17 @@ export function createCachePersistence(context, userId) {
       if (isRemoved || action?.type === 'success') scheduleSave(query, isRemoved);
     } else if (type === 'observerAdded' && isDetailQuery(query)) {
       // A screen can need a detail before restoreDetails has reached its file.
-      restoreFile(files.getFileKey(query));
+      restoreQuery(query);
     }
   }
 
   runOnAbort(signal, queryClient.getQueryCache().subscribe(handleCacheEvent));
   runOnAbort(signal, () => clearTimeout(timeoutId));
 
-  return { restoreLists: () => restoreFile(files.mainFileKey), restoreDetails, saveCache };
+  return {
+    restoreLists: () => restoreFile(files.mainFileKey),
+    restoreDetails,
+    restoreQuery,
+    saveCache,
+  };
 }

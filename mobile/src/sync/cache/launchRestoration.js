@@ -15,8 +15,9 @@ function waitForHome(signal) {
 }
 
 /**
- * Restores what Home needs, and returns `detailRestoration`, a promise of the rest. With a long
- * story list, the listing of its thousands of files is deferred by RESTORATION_DELAY_MS.
+ * Restores what Home needs, and returns two promises: `indexRestoration` of the media index, and
+ * `detailRestoration` of that and every detail. With a long story list, the listing of its thousands
+ * of files is deferred by RESTORATION_DELAY_MS.
  */
 export async function restoreAccountData(context, { restoreLists, restoreDetails }) {
   const { queryClient, localMedia, store, signal } = context;
@@ -24,14 +25,10 @@ export async function restoreAccountData(context, { restoreLists, restoreDetails
   // The upload sender needs the size of each original.
   if (!isLongList(queryClient, STORIES.name) || selectUploads(store.getState()).length > 0) {
     await localMedia.loadIndex(signal);
-    return { detailRestoration: restoreDetails() };
+    return { indexRestoration: Promise.resolve(), detailRestoration: restoreDetails() };
   }
 
-  async function restoreAfterHome() {
-    await waitForHome(signal);
-    await localMedia.loadIndex(signal);
-    await restoreDetails();
-  }
   localMedia.deferIndex();
-  return { detailRestoration: restoreAfterHome() };
+  const indexRestoration = waitForHome(signal).then(() => localMedia.loadIndex(signal));
+  return { indexRestoration, detailRestoration: indexRestoration.then(restoreDetails) };
 }

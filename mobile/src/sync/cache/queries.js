@@ -45,11 +45,17 @@ export function isDetailQuery(query) {
   return query.queryKey[0] === DETAIL_KEY;
 }
 
+/** Returns null for a query that is not a detail. */
+export function getDetailRowId(query) {
+  return isDetailQuery(query) ? query.queryKey[2] : null;
+}
+
 /** Removes the unobserved details of the rows of resource that retainedRowIds lacks. */
 export function removeOtherDetails(queryClient, resource, retainedRowIds) {
   queryClient.removeQueries({
     queryKey: [DETAIL_KEY, resource.name],
-    predicate: (query) => query.getObserversCount() === 0 && !retainedRowIds.has(query.queryKey[2]),
+    predicate: (query) =>
+      query.getObserversCount() === 0 && !retainedRowIds.has(getDetailRowId(query)),
   });
 }
 

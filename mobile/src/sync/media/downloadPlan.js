@@ -38,10 +38,15 @@ export function describeNoteDownloads({ recording }) {
   return describeDownloads(recording, ['display']);
 }
 
+/** An element is null for a story or slide without a recording. */
+export function listStoryMediaItems({ recording, slides }) {
+  return [recording, ...slides.flatMap((slide) => [slide.mediaItem, slide.recording])];
+}
+
 /** Memoized, because every synchronization plans all stories and few of them change. */
 export const describeStoryDownloads = weakMapMemoize((story) =>
-  [story.recording, ...story.slides.flatMap((slide) => [slide.mediaItem, slide.recording])].flatMap(
-    (mediaItem) => describeDownloads(mediaItem, ['poster', 'display']),
+  listStoryMediaItems(story).flatMap((mediaItem) =>
+    describeDownloads(mediaItem, ['poster', 'display']),
   ),
 );
 

@@ -21,8 +21,8 @@ function buildPath(mediaItemId, variant, extension) {
  */
 export function createLocalMedia(files) {
   const filesByKey = new Map();
-  // Until the listing is complete, maps a media item's id to whether its lookup has ended.
-  let lookupStates = null;
+  // Until the listing is complete, maps a media item's id to its `{completion, hasEnded}`.
+  let lookups = null;
   const { subscribe, notifyListeners } = createEmitter();
 
   function indexFile(fileEntry, importTimeMs) {
@@ -31,6 +31,20 @@ export function createLocalMedia(files) {
     const key = buildMediaKey(mediaItemId, variant);
     const importedAtMs = importTimeMs ?? filesByKey.get(key)?.importedAtMs ?? 0;
     filesByKey.set(key, { ...fileEntry, key, mediaItemId, variant, importedAtMs });
+  }
+
+  async function lookUpItem(mediaItemId, displayExtension) {
+    const initialLookups = lookups;
+    const extensions = { display: displayExtension, thumbnail: 'jpg', poster: 'jpg' };
+    const results = await Promise.allSettled(
+      Object.entries(extensions).map(([variant, extension]) =>
+        files.findFile(buildPath(mediaItemId, variant, extension)),
+      ),
+    );
+    if (lookups !== initialLookups) return;
+    for (const { value: fileEntry } of results) if (fileEntry) indexFile(fileEntry);
+    lookups.get(mediaItemId).hasEnded = true;
+    notifyListeners();
   }
 
   return {
@@ -42,26 +56,18 @@ export function createLocalMedia(files) {
 
     /** Until the next loadIndex() ends, findFile knows only the items passed to indexItem. */
     deferIndex() {
-      lookupStates = new Map();
+      lookups = new Map();
     },
 
-    isItemIndexed: (mediaItemId) => lookupStates === null || lookupStates.get(mediaItemId) === true,
+    isItemIndexed: (mediaItemId) => lookups === null || lookups.get(mediaItemId)?.hasEnded === true,
 
     /** Looks up the renditions of one item without listing the directory. Never rejects. */
     async indexItem(mediaItemId, displayExtension) {
-      const states = lookupStates;
-      if (!states || states.has(mediaItemId)) return;
-      states.set(mediaItemId, false);
-      const extensions = { display: displayExtension, thumbnail: 'jpg', poster: 'jpg' };
-      const results = await Promise.allSettled(
-        Object.entries(extensions).map(([variant, extension]) =>
-          files.findFile(buildPath(mediaItemId, variant, extension)),
-        ),
-      );
-      if (states !== lookupStates) return;
-      for (const { value: fileEntry } of results) if (fileEntry) indexFile(fileEntry);
-      states.set(mediaItemId, true);
-      notifyListeners();
+      if (lookups && !lookups.has(mediaItemId)) {
+        const completion = lookUpItem(mediaItemId, displayExtension);
+        lookups.set(mediaItemId, { completion, hasEnded: false });
+      }
+      await lookups?.get(mediaItemId).completion;
     },
 
     async loadIndex(signal) {
@@ -72,13 +78,13 @@ export function createLocalMedia(files) {
       } catch (error) {
         logWarning(`Listing ${MEDIA_DIRECTORY} failed`, error);
       }
-      lookupStates = null;
+      lookups = null;
       notifyListeners();
     },
 
     clearIndex() {
       filesByKey.clear();
-      lookupStates = null;
+      lookups = null;
       notifyListeners();
     },
 

@@ -46,15 +46,19 @@ function listUnreferencedFiles(context, plannedDownloads) {
   ];
 }
 
-/** Deletes the downloads outside plannedDownloads and the originals that nothing needs. */
-export async function deleteUnreferencedFiles(context, plannedDownloads) {
-  const { store, localMedia, saveCache, signal } = context;
+/**
+ * Deletes the downloads outside plannedDownloads and the originals that nothing needs. shouldStop()
+ * must be true once plannedDownloads can lack a file that a newer row needs.
+ */
+export async function deleteUnreferencedFiles(context, plannedDownloads, shouldStop) {
+  const { store, localMedia, saveCache } = context;
   expireCompletedUploads(store);
   if (listUnreferencedFiles(context, plannedDownloads).length === 0) return;
   // After a kill, the saved cache must not list a story whose files are gone.
   await saveCache();
-  if (signal.aborted) return;
   // Listed again, because a draft can have taken an original during the save.
-  for (const file of listUnreferencedFiles(context, plannedDownloads))
+  for (const file of listUnreferencedFiles(context, plannedDownloads)) {
+    if (shouldStop()) return;
     await localMedia.deleteFile(file);
+  }
 }

@@ -45,7 +45,7 @@ test('a spoken yes plays the new story', async () => {
 
 test('a story is announced only once it is downloaded', async () => {
   const { sendStory, device } = await renderSeniorDevice();
-  const releaseResponse = device.holdNextResponse('GET /media/:id/:fileName');
+  const releaseResponse = device.holdNextResponse('GET /media/:id/display.jpg');
   await sendStory();
   expect(queryPrompt()).toBeNull();
 
