@@ -1,4 +1,5 @@
 import { createStore, delMany, get, getMany, keys, set } from 'idb-keyval';
+import { mapInTimeSlices } from 'veranda-mobile/src/utils/taskScheduling';
 
 async function fetchBlob(url, signal) {
   const response = await fetch(url, { signal });
@@ -81,15 +82,15 @@ export function createBrowserFiles(databaseName) {
       const blob = await get(path, store);
       return blob ? buildFileEntry(path, blob) : null;
     },
-    async listFiles(directory) {
+    async listFiles(directory, { isTimeSliced = false } = {}) {
       const paths = (await listDescendantPaths(directory)).filter(
         (path) => path.lastIndexOf('/') === directory.length,
       );
       const blobs = await getMany(paths, store);
       // A file can be deleted between the two reads.
-      return paths.flatMap((path, index) =>
-        blobs[index] ? buildFileEntry(path, blobs[index]) : [],
-      );
+      const indexes = [...paths.keys()].filter((index) => blobs[index]);
+      const buildEntry = (index) => buildFileEntry(paths[index], blobs[index]);
+      return isTimeSliced ? mapInTimeSlices(indexes, buildEntry) : indexes.map(buildEntry);
     },
     deleteFile: (path) => deletePaths([path]),
     deleteDirectory: async (directory) => deletePaths(await listDescendantPaths(directory)),

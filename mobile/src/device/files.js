@@ -1,6 +1,7 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import BackupExclusion from '../../modules/backup-exclusion';
 import { logWarning } from '../utils/logWarning';
+import { mapInTimeSlices } from '../utils/taskScheduling';
 
 const STAGING_DIRECTORY = 'staging';
 
@@ -99,12 +100,18 @@ export function createFiles() {
     /** @returns {Promise<FileEntry | null>} */
     findFile: async (path) => (getFile(path).exists ? buildFileEntry(path) : null),
 
-    /** @returns {Promise<FileEntry[]>} The files directly inside `directoryPath`. */
-    async listFiles(directoryPath) {
+    /**
+     * Each file's size is a synchronous native call. With isTimeSliced, the listing takes longer but
+     * lets other tasks run between those calls.
+     * @returns {Promise<FileEntry[]>} The files directly inside `directoryPath`.
+     */
+    async listFiles(directoryPath, { isTimeSliced = false } = {}) {
       const directory = getDirectory(directoryPath);
-      return (directory.exists ? directory.list() : [])
-        .filter((child) => child instanceof File)
-        .map((file) => buildFileEntry(`${directoryPath}/${file.name}`, file));
+      const files = (directory.exists ? directory.list() : []).filter(
+        (child) => child instanceof File,
+      );
+      const buildEntry = (file) => buildFileEntry(`${directoryPath}/${file.name}`, file);
+      return isTimeSliced ? mapInTimeSlices(files, buildEntry) : files.map(buildEntry);
     },
 
     deleteFile: async (path) => [getRecoveryFile(path), getFile(path)].forEach(deleteIfPresent),

@@ -22,7 +22,9 @@ export function createFileStorage(files) {
     getItem: (key) => files.readText(getPath(key)),
     removeItem: (key) => files.deleteFile(getPath(key)),
     async listKeys(directory) {
-      const fileEntries = await files.listFiles(`${ACCOUNT_DIRECTORY}/${directory}`);
+      const fileEntries = await files.listFiles(`${ACCOUNT_DIRECTORY}/${directory}`, {
+        isTimeSliced: true,
+      });
       return fileEntries.map(({ name }) => `${directory}/${name.split('.')[0]}`);
     },
     // Writes to one key never overlap, so an older text cannot replace a newer one.

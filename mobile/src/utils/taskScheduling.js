@@ -1,5 +1,7 @@
 const BASE_RETRY_DELAY_MS = 1000;
 export const MAX_RETRY_DELAY_MS = 60_000;
+// Shorter than a frame.
+const TIME_SLICE_MS = 10;
 
 const cleanupsBySignal = new WeakMap();
 
@@ -46,6 +48,20 @@ export function createRetryTimer(onRetry, signal) {
 
   runOnAbort(signal, reset);
   return { scheduleRetry, retryNow, reset, isWaiting: () => timeoutId !== null };
+}
+
+/** Maps items, and lets other tasks run after every TIME_SLICE_MS of work. */
+export async function mapInTimeSlices(items, mapItem) {
+  const results = [];
+  let sliceStartMs = Date.now();
+  for (const item of items) {
+    if (Date.now() - sliceStartMs >= TIME_SLICE_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStartMs = Date.now();
+    }
+    results.push(mapItem(item));
+  }
+  return results;
 }
 
 /** Returns runExclusive(task), which starts each task after the previous one has settled. */

@@ -54,6 +54,37 @@ test('listFiles returns downloaded files and omits directories', async () => {
   expect(await files.listFiles('user/media')).toEqual([entry]);
 });
 
+describe('a listing in which each file takes 100 ms', () => {
+  beforeEach(async () => {
+    await files.writeText('user/media/first.txt', 'text');
+    await files.writeText('user/media/second.txt', 'text');
+    jest.spyOn(File.prototype, 'size', 'get').mockImplementation(() => {
+      jest.setSystemTime(Date.now() + 100);
+      return 4;
+    });
+  });
+
+  /** Returns whether a timer that is due at the start of the listing runs before its end. */
+  async function isListingInterrupted(options) {
+    const onTimeout = jest.fn();
+    setTimeout(onTimeout, 0);
+    const result = files.listFiles('user/media', options).then((entries) => {
+      expect(entries).toHaveLength(2);
+      return onTimeout.mock.calls.length > 0;
+    });
+    await jest.runAllTimersAsync();
+    return result;
+  }
+
+  test('lets other tasks run with isTimeSliced', async () => {
+    expect(await isListingInterrupted({ isTimeSliced: true })).toBe(true);
+  });
+
+  test('is one task by default', async () => {
+    expect(await isListingInterrupted()).toBe(false);
+  });
+});
+
 test('findFile returns a downloaded file', async () => {
   const entry = await files.downloadFile('https://veranda.test/photo', PHOTO_PATH);
   expect(await files.findFile(PHOTO_PATH)).toEqual(entry);

@@ -128,6 +128,19 @@ test('a launch with a long list keeps its files and downloads the missing one', 
   expect(nextApp.localMedia.listFiles()).toHaveLength(2);
 });
 
+test('the deferred listings are time-sliced', async () => {
+  const { app, tablet } = await launchWithLongList();
+  const listFiles = jest.spyOn(tablet.services.files, 'listFiles');
+
+  await app.restart();
+  await advanceTime(RESTORATION_DELAY_MS);
+
+  expect(listFiles.mock.calls).toEqual([
+    ['account/media', { isTimeSliced: true }],
+    ['account/details', { isTimeSliced: true }],
+  ]);
+});
+
 test('a sign-out before the deferred listing leaves no file in the index', async () => {
   const { app } = await launchWithLongList();
   const nextApp = await app.restart();

@@ -72,7 +72,9 @@ export function createLocalMedia(files) {
 
     async loadIndex(signal) {
       try {
-        const fileEntries = await files.listFiles(MEDIA_DIRECTORY);
+        // Home is on screen during a deferred listing, and awaits any other.
+        const isTimeSliced = lookups !== null;
+        const fileEntries = await files.listFiles(MEDIA_DIRECTORY, { isTimeSliced });
         if (signal.aborted) return;
         for (const fileEntry of fileEntries) indexFile(fileEntry);
       } catch (error) {
