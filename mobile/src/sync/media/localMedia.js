@@ -59,6 +59,8 @@ export function createLocalMedia(files) {
       lookups = new Map();
     },
 
+    isIndexDeferred: () => lookups !== null,
+
     isItemIndexed: (mediaItemId) => lookups === null || lookups.get(mediaItemId)?.hasEnded === true,
 
     /** Looks up the renditions of one item without listing the directory. Never rejects. */

@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
 import { useDeliveryReporter } from '../../../src/hooks/exchange/useDeliveryReporter';
+import { useIsNewestStoryDownloaded } from '../../../src/hooks/stories/useIsNewestStoryDownloaded';
 import { RESTORATION_DELAY_MS } from '../../../src/sync/cache/launchRestoration';
 import { LONG_LIST_ROW_COUNT } from '../../../src/sync/cache/queries';
 import { RESERVED_BYTE_COUNT } from '../../../src/sync/media/offlinePlan';
-import { advanceTime, createHousehold, setUpDataTests } from '../../support/dataRuntime';
+import {
+  advanceTime,
+  createHousehold,
+  renderDataHook,
+  setUpDataTests,
+} from '../../support/dataRuntime';
 import { advanceSeconds } from '../../support/playback';
 import { renderPrompts } from '../../support/renderScreen';
 
@@ -314,4 +320,23 @@ test('a cleanup that was planned before an arrival keeps its file', async () => 
   await finishRequests();
 
   expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+});
+
+describe('the status of the newest story after a launch with a long list', () => {
+  test('is unknown until the files are listed', async () => {
+    const { tablet } = await synchronizeBacklog();
+
+    const { result } = await renderDataHook(tablet, useIsNewestStoryDownloaded);
+
+    expect(result.current).toBeNull();
+  });
+
+  test('is downloaded once the files are listed', async () => {
+    const { tablet } = await synchronizeBacklog();
+    const { result } = await renderDataHook(tablet, useIsNewestStoryDownloaded);
+
+    await advanceTime(RESTORATION_DELAY_MS);
+
+    expect(result.current).toBe(true);
+  });
 });
