@@ -59,9 +59,9 @@ export default {
   },
   story: {
     watched: 'A regardé «\u00A0{{title}}\u00A0»',
-    loved: 'A aimé «\u00A0{{title}}\u00A0»',
+    loved: 'A adoré «\u00A0{{title}}\u00A0»',
     watchedUntitled: 'A regardé une histoire',
-    lovedUntitled: 'A aimé une histoire',
+    lovedUntitled: 'A adoré une histoire',
     completed: 'Jusqu’au bout',
     unavailable: 'Histoire devenue indisponible',
   },
