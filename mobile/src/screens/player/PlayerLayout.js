@@ -6,7 +6,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
 import { MIN_INTENDED_ZOOM } from '../../utils/player/viewport';
 import LandscapeControls from './controls/LandscapeControls';
-import PlayerButton from './controls/PlayerButton';
+import PlayerButton, { FinishLabelContext } from './controls/PlayerButton';
 import PlayerHeader, { SlideProgress } from './controls/PlayerHeader';
 import PortraitControls from './controls/PortraitControls';
 import SlideViewer from './viewer/SlideViewer';
@@ -120,6 +120,7 @@ export default function PlayerLayout({
   };
 
   const hasOneRow = isLandscape && !(isTablet && textScale > MAX_ONE_ROW_TABLET_SCALE);
+  const Controls = hasOneRow ? LandscapeControls : PortraitControls;
 
   // The viewer keeps its position in the tree, so rotating the device does not restart a video.
   return (
@@ -148,7 +149,9 @@ export default function PlayerLayout({
       {isLandscape && hasSeveralSlides && (
         <SlideProgress slideNumber={slideIndex + 1} slideCount={slides.length} />
       )}
-      {hasOneRow ? <LandscapeControls {...controlProps} /> : <PortraitControls {...controlProps} />}
+      <FinishLabelContext value={showsFinish ? finishButton.label : ''}>
+        <Controls {...controlProps} />
+      </FinishLabelContext>
     </ScreenBackground>
   );
 }

@@ -26,7 +26,7 @@ export default function ResumeOffer({
   onChoose,
 }) {
   const { translate } = useLocale();
-  const { width, isLandscape, isShort, isTablet, shouldStack } = useLayout();
+  const { width, isLandscape, isShort, isSmall, isTablet, shouldStack } = useLayout();
   const { contentWidth } = useScreenInsets();
   const question = translate('player.resume.question');
   const { isFinished } = useNarration({ text: question, activity: 'story' });
@@ -49,7 +49,7 @@ export default function ResumeOffer({
         <View style={[styles.answerPane, isTablet && styles.tabletPane, { width: paneWidth }]}>
           <StoryHeading story={story} />
           <ScaledText
-            variant={isShort || shouldStack ? 'heading' : 'title'}
+            variant={isShort || (isSmall && shouldStack) ? 'heading' : 'title'}
             maxScale={1.2}
             availableWidth={paneWidth}
           >

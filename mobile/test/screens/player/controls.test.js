@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { renderPlayer } from '../../support/playback';
 
 function reportLayout(element, layout) {
@@ -51,4 +52,27 @@ test('at 200%, the label of Next is twice as large in half of the row', async ()
   reportLayout(screen.getByRole('button', { name: 'Next' }), { width: 175, height: 92 });
 
   expect(screen.getByText('Next')).toHaveStyle({ fontSize: 40 });
+});
+
+test('at 200%, the title and the sender grow', async () => {
+  await renderPlayer({ settings: { fontScale: 200 }, story: { title: 'The lake' } });
+
+  expect(screen.getByText('The lake')).toHaveStyle({ fontSize: 28 });
+  expect(screen.getByText(/^From Claire/)).toHaveStyle({ fontSize: 22 });
+});
+
+test('the button that leaves the story has the label size of its row', async () => {
+  await renderPlayer({ settings: { fontScale: 200 }, story: { slides: [{}] } });
+
+  for (const name of ['Play', 'Answer']) {
+    reportLayout(screen.getByRole('button', { name }), { width: 140, height: 92 });
+  }
+
+  const { fontSize } = StyleSheet.flatten(screen.getByText('Answer').props.style);
+  expect(screen.getByText('Play')).toHaveStyle({ fontSize });
+});
+
+test('the counter does not shrink, so it stays on one line', async () => {
+  await renderPlayer();
+  expect(screen.getByText('1 of 3')).not.toHaveStyle({ flexShrink: 1 });
 });

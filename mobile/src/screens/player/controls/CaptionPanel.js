@@ -63,7 +63,7 @@ export default function CaptionPanel({
     />
   );
   const authorName = (
-    <ScaledText color="secondaryText" maxScale={1.15}>
+    <ScaledText color="secondaryText" maxScale={isNarrow && !isSmall ? 1.4 : 1.15}>
       {hasPages ? author.displayName : describeMember(author)}
     </ScaledText>
   );

@@ -23,7 +23,7 @@ export function SlideProgress({ slideNumber, slideCount }) {
  */
 export default function PlayerHeader({ slideNumber, slideCount, exitButton, children }) {
   const { translate } = useLocale();
-  const { isLandscape } = useLayout();
+  const { isLandscape, isSmall } = useLayout();
   const { isNarrow } = usePlayerMetrics();
   const { top, horizontal } = useScreenInsets();
   const padding = { paddingTop: top, paddingHorizontal: horizontal };
@@ -37,24 +37,20 @@ export default function PlayerHeader({ slideNumber, slideCount, exitButton, chil
     );
   }
 
-  const position = slideCount > 1 && (
-    <ScaledText color="secondaryText" align="center" maxScale={1.2} style={styles.position}>
-      {translate('player.position', { number: slideNumber, total: slideCount })}
-    </ScaledText>
-  );
   return (
     <View style={[styles.header, isNarrow && styles.narrowHeader, padding]}>
-      {position && (
+      {slideCount > 1 && (
         <View style={styles.row}>
           <View style={styles.progress}>
             <SlideProgress slideNumber={slideNumber} slideCount={slideCount} />
           </View>
-          {isNarrow && position}
+          <ScaledText color="secondaryText" maxScale={isSmall ? 1.2 : 1.4}>
+            {translate('player.position', { number: slideNumber, total: slideCount })}
+          </ScaledText>
         </View>
       )}
       <View style={styles.row}>
         {exitButton}
-        {!isNarrow && position}
         {children}
       </View>
     </View>
@@ -62,16 +58,15 @@ export default function PlayerHeader({ slideNumber, slideCount, exitButton, chil
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingBottom: spacing.md },
+  header: { gap: spacing.xs, paddingBottom: spacing.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  narrowHeader: { gap: spacing.xs, paddingBottom: spacing.sm },
+  narrowHeader: { paddingBottom: spacing.sm },
   progress: { flex: 1 },
-  position: { flexShrink: 1 },
   floatingRow: {
     zIndex: 1,
     flexDirection: 'row',

@@ -12,7 +12,13 @@ import { getSentDate } from '../../../utils/stories/getSentDate';
 import { suggestTitle } from '../../../utils/stories/storyTitle';
 
 // Lower than the caption's maxScale, because both share the space below the photo.
-const MAX_SCALES = { regular: 1.3, compact: 1.1 };
+const MAX_SCALES = { regular: 1.3, stacked: 1.4, small: 1.2 };
+const TITLE_VARIANTS = { regular: 'heading', stacked: 'body', small: 'secondary' };
+
+function selectSize({ isSmall, shouldStack }, title) {
+  if (isSmall || (shouldStack && isLongTitle(title))) return 'small';
+  return shouldStack ? 'stacked' : 'regular';
+}
 
 /**
  * A story's title, with who sent it and when. An editor's draft has no time yet. A title that was
@@ -20,14 +26,13 @@ const MAX_SCALES = { regular: 1.3, compact: 1.1 };
  */
 export default function StoryHeading({ story, caption }) {
   const { translate, formatPastTime } = useLocale();
-  const { shouldStack, isSmall } = useLayout();
+  const size = selectSize(useLayout(), story.title ?? '');
   const [{ width }, handleLayout] = useMeasuredSize();
   const now = useDeviceMinute();
   const { displayName } = useStoryAuthor(story);
   const hasOwnTitle = Boolean(story.title) && story.title !== suggestTitle(caption ?? '', null);
-  const isCompact = isSmall || shouldStack;
   const textProps = {
-    maxScale: MAX_SCALES[isCompact ? 'compact' : 'regular'],
+    maxScale: MAX_SCALES[size],
     availableWidth: width,
     style: styles.text,
   };
@@ -41,7 +46,7 @@ export default function StoryHeading({ story, caption }) {
       {hasOwnTitle ? (
         <ScaledText
           role="heading"
-          variant={isCompact || isLongTitle(story.title) ? 'secondary' : 'heading'}
+          variant={isLongTitle(story.title) ? 'secondary' : TITLE_VARIANTS[size]}
           weight="bold"
           color="accentText"
           {...textProps}
@@ -49,7 +54,11 @@ export default function StoryHeading({ story, caption }) {
           {story.title}
         </ScaledText>
       ) : null}
-      <ScaledText variant={isCompact ? 'label' : 'secondary'} color="secondaryText" {...textProps}>
+      <ScaledText
+        variant={size === 'regular' ? 'secondary' : 'label'}
+        color="secondaryText"
+        {...textProps}
+      >
         {bylineParts.filter(Boolean).join(' · ')}
       </ScaledText>
     </View>
