@@ -11,7 +11,7 @@ test('first run', async ({ createHousehold, openDevice, translate }) => {
 
   await tapButton(phone, translate('account.firstRun.start'));
   await captureScreenVariants(phone, 'first-run-relative');
-  await tapButton(phone, translate('account.firstRun.skip'));
+  await tapButton(phone, translate('common.continue'));
   await fillTextbox(phone, translate('account.pairing.seniorName'), 'Rose');
   await captureScreen(phone, 'first-run-senior');
   await tapButton(phone, translate('account.pairing.createCode'));

@@ -23,7 +23,7 @@ async function startFirstRun() {
 async function reachLastStep() {
   const { server, owner } = await startFirstRun();
   const group = server.groups.get(owner.groupId);
-  await pressControl('Skip');
+  await pressControl('Continue');
   await fillField('Their name', 'Rose');
   await pressControl('Get a pairing code');
   await screen.findByTestId('pairing-code');

@@ -29,11 +29,11 @@ test('an invited relative chooses a relationship from Home, and returns there', 
   expect(getCurrentRoute().name).toBe('Home');
 });
 
-test('Skip removes the link from Home', async () => {
+test('Continue without a relationship removes the link from Home', async () => {
   await renderInviteeHome();
   await pressControl(LINK_NAME);
 
-  await pressControl('Skip');
+  await pressControl('Continue');
   await advanceTime(1000);
 
   expect(getCurrentRoute().name).toBe('Home');

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { ChipGroup, ScaledText, ScreenFrame } from '../../../components';
 import { useLocale } from '../../../context/LocaleContext';
 import { useSession } from '../../../context/SessionContext';
@@ -5,10 +6,10 @@ import { useGroup } from '../../../hooks/account/useGroup';
 import { useProfile } from '../../../hooks/account/useProfile';
 import { useFieldLimits } from '../../../hooks/forms/useFieldLimits';
 import { useAsyncAction } from '../../../hooks/ui/useAsyncAction';
+import { spacing } from '../../../theme';
 import ProfilePhotoPicker from '../profile/ProfilePhotoPicker';
-import SkipButton from './SkipButton';
 
-/** Asks for the user's photo and relationship. Choosing the relationship ends the step. */
+/** Asks for the user's photo and relationship, both optional. Choosing the latter also ends the step. */
 export default function RelativeStep({ progress, onDone }) {
   const { language, translate } = useLocale();
   const { displayName, role, relationship: savedRelationship } = useSession().user;
@@ -21,7 +22,7 @@ export default function RelativeStep({ progress, onDone }) {
     value,
     label: translate(`family.relationships.${value}`),
   }));
-  const [saveRelationship] = useAsyncAction(async (relationship) => {
+  const [saveRelationship, isSaving] = useAsyncAction(async (relationship) => {
     await updateProfile({ displayName, role, language, relationship });
     onDone();
   });
@@ -29,7 +30,8 @@ export default function RelativeStep({ progress, onDone }) {
   return (
     <ScreenFrame
       title={translate('account.firstRun.relativeTitle')}
-      action={<SkipButton onPress={onDone} />}
+      mainAction={{ label: translate('common.continue'), isLoading: isSaving, onPress: onDone }}
+      contentStyle={styles.form}
     >
       {progress}
       <ScaledText color="secondaryText">
@@ -45,3 +47,7 @@ export default function RelativeStep({ progress, onDone }) {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.lg },
+});
