@@ -119,8 +119,5 @@ test('An album that no story shows', async ({
 
   await tapButton(page, offerLabel);
 
-  const confirmation = hasLargeText
-    ? translate('send.album.shown', { title: 'Summer' })
-    : translate('send.states.sent', { name: 'Rose' });
-  await captureAfterText(page, confirmation, 'album-shown');
+  await captureAfterText(page, translate('send.states.sent', { name: 'Rose' }), 'album-shown');
 });

@@ -8,7 +8,7 @@ import { countUploads } from '../../utils/albums/itemStatus';
 import OfflineBanner from '../shared/OfflineBanner';
 import AttentionRows from './AttentionRows';
 import FailedRemovals from './FailedRemovals';
-import ShowAlbumCard from './ShowAlbumCard';
+import ShowAlbumCard, { AlbumStoryStatus } from './ShowAlbumCard';
 
 // The screen's header does not scroll and has three lines, which a longer title can exceed.
 const MAX_SCREEN_TITLE_LENGTH = 24;
@@ -17,8 +17,8 @@ export function hasLongTitle({ title }) {
   return title.length > MAX_SCREEN_TITLE_LENGTH;
 }
 
-/** An album's actions and notices, which scroll with its grid. */
-export default function AlbumHeader({ album, items, actions }) {
+/** An album's actions and notices, which scroll with its grid. With isCompact, AlbumMenu has the actions. */
+export default function AlbumHeader({ album, items, actions, isCompact }) {
   const { id: albumId, title, itemCount } = album;
   const { translate } = useLocale();
   const { shouldStack, sizeClass } = useLayout();
@@ -32,7 +32,7 @@ export default function AlbumHeader({ album, items, actions }) {
           {title}
         </SectionHeading>
       )}
-      {actions.length > 0 && (
+      {!isCompact && (
         <AdaptiveRow>
           {actions.map((action) => (
             <ActionButton key={action.label} variant="surface" style={styles.button} {...action} />
@@ -40,8 +40,7 @@ export default function AlbumHeader({ album, items, actions }) {
         </AdaptiveRow>
       )}
       <OfflineBanner />
-      {/* With large text it would push the photos off screen, so AlbumMenu has its action. */}
-      {!shouldStack && <ShowAlbumCard albumId={albumId} />}
+      {isCompact ? <AlbumStoryStatus albumId={albumId} /> : <ShowAlbumCard albumId={albumId} />}
       <AttentionRows
         albumId={albumId}
         queuedCount={countUploads(uploads, 'queued')}

@@ -108,9 +108,7 @@ function AlbumContent({ album, onDeleted }) {
   const actions = useAlbumActions(album.id, mediaQuery.items.length > 0);
   const showAlbumActions = useShowAlbumActions(album);
   // With large text, these actions would push the photos off screen.
-  const [menuActions, headerActions] = shouldStack
-    ? [[...showAlbumActions, ...actions], []]
-    : [[], actions];
+  const menuActions = shouldStack ? [...showAlbumActions, ...actions] : [];
 
   return (
     <ScreenFrame
@@ -127,7 +125,14 @@ function AlbumContent({ album, onDeleted }) {
       <AlbumGrid
         album={album}
         mediaQuery={mediaQuery}
-        header={<AlbumHeader album={album} items={mediaQuery.items} actions={headerActions} />}
+        header={
+          <AlbumHeader
+            album={album}
+            items={mediaQuery.items}
+            actions={actions}
+            isCompact={shouldStack}
+          />
+        }
       />
     </ScreenFrame>
   );

@@ -28,6 +28,18 @@ export function useShowAlbumOffer(albumId, onCreated) {
   return { name, story, action, isCreating };
 }
 
+/** The status of the story that shows an album, without ShowAlbumCard's offer and explanation. */
+export function AlbumStoryStatus({ albumId }) {
+  const { story } = useShowAlbumOffer(albumId);
+  if (!story) return null;
+  return (
+    <>
+      <StoryStatus story={story} />
+      <StoryDelivery story={story} />
+    </>
+  );
+}
+
 /** Offers to make a group album a story in one tap, and then shows that story's status. */
 export default function ShowAlbumCard({ albumId }) {
   const { translate } = useLocale();
@@ -42,10 +54,7 @@ export default function ShowAlbumCard({ albumId }) {
           : translate('send.album.offer', { name })}
       </ScaledText>
       {story ? (
-        <>
-          <StoryStatus story={story} />
-          <StoryDelivery story={story} />
-        </>
+        <AlbumStoryStatus albumId={albumId} />
       ) : (
         <Button variant="tinted" shape="compact" isLoading={isCreating} {...action} />
       )}

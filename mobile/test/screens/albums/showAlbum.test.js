@@ -3,6 +3,7 @@ import { buildPickedFiles, createMediaPickerStandIn } from '../../standIns';
 import { pressControl } from '../../support/controls';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderScreen } from '../../support/renderScreen';
+import { setLandscapeWindow } from '../../support/windows';
 import { waitForStoredStory } from '../stories/editorSteps';
 
 const OFFER_NAME = 'Show this album to Margaret';
@@ -45,6 +46,19 @@ describe('with large text', () => {
 
     await screen.findByText(/^The story “Summer” shows this album/);
     await waitForStoredStory(server, { albumId, mode: 'album', slides: [{}, {}] });
+  });
+
+  test('the album shows its story’s delivery status', async () => {
+    await renderAlbum(addAlbumWithStory, settings);
+
+    expect(await screen.findByText('Sent, waiting for Margaret’s device')).toBeOnTheScreen();
+  });
+
+  test('the side pane of a phone in landscape has the offer', async () => {
+    setLandscapeWindow();
+    await renderAlbum(addAlbumWithPhotos, settings);
+
+    expect(await screen.findByRole('button', { name: OFFER_NAME })).toBeOnTheScreen();
   });
 
   test('the menu of an album that a story already follows has no offer', async () => {
