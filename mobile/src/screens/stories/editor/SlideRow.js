@@ -27,12 +27,13 @@ function CaptionField({ slide, number }) {
       limits={useFieldLimits('SlideWrite').caption}
       value={slide.caption}
       onChangeText={(caption) => draftActions.slideChanged({ key: slide.key, caption })}
+      style={styles.caption}
       inputStyle={styles.captionInput}
     />
   );
 }
 
-/** A slide's picture, with a caption that starts at one line and grows, and its recording. */
+/** A slide's picture, with a caption that fills the height beside it and grows, and its recording. */
 function SlideRow({ slideKey, index, onOpenSheet }) {
   const { shouldStack, sizeClass, isTablet } = useLayout();
   const slide = useDraftSelector((draft) => draft.slidesByKey[slideKey]);
@@ -71,9 +72,11 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md },
   row: { flexDirection: 'row' },
   tile: { alignSelf: 'flex-start' },
-  fields: { justifyContent: 'space-between', gap: spacing.sm },
+  fields: { gap: spacing.sm },
   fill: { flex: 1 },
+  caption: { flexGrow: 1 },
   captionInput: {
+    flexGrow: 1,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     paddingVertical: 14,
