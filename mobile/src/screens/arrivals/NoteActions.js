@@ -50,7 +50,8 @@ export default function NoteActions({ onRequestCall, onRecord, onAcknowledge }) 
     label: translate('prompts.replies.okay'),
     onPress: onAcknowledge,
   };
-  const fittedText = replies.map(({ label }) => label).join(' ');
+  // Each label is measured as one word, because a second line would take height from the note.
+  const fittedText = replies.map(({ label }) => label.replace(/[ -]/g, '\u00A0')).join(' ');
   const stackedProps = { shape: 'answer', fittedText };
   const ReplyControl = isTablet ? StackedButton : HalfWidthButton;
   const isOneRow = isTablet && isLandscape;
@@ -71,5 +72,5 @@ export default function NoteActions({ onRequestCall, onRecord, onAcknowledge }) 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.lg },
   tabletRow: { minHeight: 168, gap: spacing.xl },
-  halfWidthButton: { flex: 1, paddingVertical: spacing.sm },
+  halfWidthButton: { flex: 1, padding: spacing.sm },
 });

@@ -1,7 +1,10 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { MAX_VOICE_REPLY_DURATION_MS } from '../../../src/hooks/exchange/useVoiceReply';
+import { estimateTextWidth } from '../../../src/theme';
 import { advanceSeconds, pressAndWait, renderWithStory, setActivity } from '../../support/playback';
 import { renderPrompts } from '../../support/renderScreen';
+import { setTabletWindow } from '../../support/windows';
 import { advanceClockByHours, emitSound, listReplies } from './replySupport';
 
 const TEXT = 'Put the kettle on!';
@@ -33,6 +36,19 @@ test.each([true, false])('a note is read aloud with simpleMode %s', async (simpl
   expect(listSpokenTexts()).toEqual([
     expect.stringMatching(/^A note from Claire, today at 2:12\sp\.m\. Put the kettle on!$/),
   ]);
+});
+
+test('at 200% on a tablet, a reply’s label shrinks to fit one line', async () => {
+  setTabletWindow();
+  await renderWithNote({ settings: { fontScale: 200 } });
+  const layout = { width: 328, height: 168 };
+
+  fireEvent(screen.getByRole('button', { name: 'Say something' }), 'layout', {
+    nativeEvent: { layout },
+  });
+
+  const { fontSize } = StyleSheet.flatten(screen.getByText('Say something').props.style);
+  expect(estimateTextWidth('Say something', fontSize)).toBeLessThan(layout.width);
 });
 
 test('a spoken okay acknowledges the version that was shown', async () => {
