@@ -18,7 +18,7 @@ const MIN_MARKED_COVER_HEIGHT = 72;
  * The cover takes only the height that the text leaves, so the title is never pushed out of view.
  */
 export default function StorySubject({ cover, isNew, author, title, subtitle }) {
-  const { isTablet, isSmall, shouldStack } = useLayout();
+  const { isTablet, isSmall, isShort, shouldStack } = useLayout();
   const [coverSize, handleCoverLayout] = useMeasuredSize();
   const [{ width: availableWidth }, handleTextLayout] = useMeasuredSize();
   const phoneMetrics = isSmall ? METRICS.small : METRICS.phone;
@@ -31,7 +31,10 @@ export default function StorySubject({ cover, isNew, author, title, subtitle }) 
       <View onLayout={handleCoverLayout} style={styles.growing}>
         <CoverPhoto mediaItem={cover} rendition="poster" style={StyleSheet.absoluteFill} />
         {isNew && fitsNewMark && (
-          <NewMark edge={shouldStack ? 'bottom' : 'top'} variant={isTablet ? 'heading' : 'body'} />
+          <NewMark
+            edge={shouldStack || isShort ? 'bottom' : 'top'}
+            variant={isTablet ? 'heading' : 'body'}
+          />
         )}
       </View>
       <View style={styles.byline}>
