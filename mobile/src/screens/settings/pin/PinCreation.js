@@ -34,7 +34,7 @@ export default function PinCreation({ onSaved }) {
   }
 
   return (
-    <ScreenFrame title={title}>
+    <ScreenFrame title={title} maxWidth={Infinity}>
       <PinInput
         hint={translate(`settings.pin.${step}Hint`)}
         error={errorMessage}

@@ -9,7 +9,7 @@ import { radius, spacing } from '../../../theme';
 import PinKeypad from './PinKeypad';
 
 const PIN_LENGTH = 4;
-const COLUMN_WIDTH = 340;
+const COLUMN_WIDTHS = { phone: 340, tablet: 460 };
 
 function PinDots({ enteredCount }) {
   const { translate } = useLocale();
@@ -35,9 +35,14 @@ function PinDots({ enteredCount }) {
 
 /** Awaits onComplete(pin) after the last digit, then starts again. error replaces hint. */
 export default function PinInput({ hint, error, action, onComplete }) {
-  const { isLandscape } = useLayout();
+  const { isLandscape, isTablet } = useLayout();
   const [digits, setDigits] = useState('');
   const isComplete = digits.length === PIN_LENGTH;
+  const columnStyle = [
+    styles.column,
+    { maxWidth: COLUMN_WIDTHS[isTablet ? 'tablet' : 'phone'] },
+    isLandscape && styles.landscapeColumn,
+  ];
   useAnnouncement(error);
 
   async function changeDigits(newDigits) {
@@ -50,7 +55,7 @@ export default function PinInput({ hint, error, action, onComplete }) {
 
   return (
     <View style={[styles.container, isLandscape && styles.landscapeContainer]}>
-      <View style={[styles.column, styles.summary, isLandscape && styles.landscapeColumn]}>
+      <View style={[columnStyle, styles.summary]}>
         <ScaledText
           role={error ? 'alert' : undefined}
           align="center"
@@ -64,7 +69,7 @@ export default function PinInput({ hint, error, action, onComplete }) {
         <PinDots enteredCount={digits.length} />
         {isLandscape && action}
       </View>
-      <View style={[styles.column, isLandscape && styles.landscapeColumn]}>
+      <View style={columnStyle}>
         <PinKeypad
           isLastDigit={digits.length === PIN_LENGTH - 1}
           onDigit={(digit) => changeDigits(digits + digit)}
@@ -79,7 +84,7 @@ export default function PinInput({ hint, error, action, onComplete }) {
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
   landscapeContainer: { flexDirection: 'row', gap: spacing.xl },
-  column: { width: '100%', maxWidth: COLUMN_WIDTH },
+  column: { width: '100%' },
   landscapeColumn: { flex: 1 },
   summary: { flexGrow: 1, maxHeight: 240, justifyContent: 'center', gap: spacing.lg },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl, padding: spacing.xs },

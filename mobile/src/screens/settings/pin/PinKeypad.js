@@ -5,15 +5,17 @@ import { useLocale } from '../../../context/LocaleContext';
 import { sizes, spacing } from '../../../theme';
 
 const DIGIT_ROWS = ['123', '456', '789'];
-const KEY_HEIGHT = 76;
+const KEY_HEIGHTS = { phone: 76, tablet: 112 };
 const MIN_TALL_WINDOW_HEIGHT = 760;
 
 /** isLastDigit: the next digit completes the PIN, so a repeat of it would start another entry. */
 export default function PinKeypad({ isLastDigit, onDigit, onDelete }) {
   const { translate } = useLocale();
-  const isTall = useLayout().height >= MIN_TALL_WINDOW_HEIGHT;
+  const { height, isTablet } = useLayout();
+  const isTall = height >= MIN_TALL_WINDOW_HEIGHT;
+  const keyHeight = KEY_HEIGHTS[isTablet ? 'tablet' : 'phone'];
   const gapStyle = { gap: isTall ? spacing.md : spacing.xs };
-  const keyStyle = [styles.key, { height: isTall ? KEY_HEIGHT : sizes.touchTarget }];
+  const keyStyle = [styles.key, { height: isTall ? keyHeight : sizes.touchTarget }];
 
   const renderDigitKey = (digit) => (
     <View key={digit} style={styles.cell}>

@@ -50,6 +50,7 @@ export default function PinUnlock({ lockoutTitle, hint }) {
   return (
     <ScreenFrame
       title={lockedUntilMs === null ? translate('settings.pin.unlockTitle') : lockoutTitle}
+      maxWidth={Infinity}
     >
       {lockedUntilMs === null ? (
         <PinInput
