@@ -20,7 +20,7 @@ export default function HangUpButton({ isCompact = false, isStacked = false }) {
       label={translate('calls.hangUp')}
       isStacked={isStacked}
       onPress={hangUp}
-      style={isCompact ? styles.compact : isTall && styles.tall}
+      style={isCompact ? styles.compact : [isTall && styles.tall, isTablet && styles.fill]}
     />
   );
 }
@@ -28,4 +28,6 @@ export default function HangUpButton({ isCompact = false, isStacked = false }) {
 const styles = StyleSheet.create({
   compact: { alignSelf: 'flex-start' },
   tall: { minHeight: 92 },
+  // Matches the height of the CallControls beside it.
+  fill: { flexGrow: 1 },
 });

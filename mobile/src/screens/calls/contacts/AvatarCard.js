@@ -112,7 +112,7 @@ export default function AvatarCard({
     >
       {avatarSize > 0 && <MemberAvatar member={member} size={avatarSize} hasRing />}
       <View style={{ width: textWidth, gap }}>
-        <View style={[styles.texts, !isRow && { minHeight: textHeight }]}>
+        <View style={{ minHeight: textHeight }}>
           <CardText variant={nameVariant} {...textProps}>
             {name}
           </CardText>
@@ -142,7 +142,6 @@ const styles = StyleSheet.create({
     paddingTop: BADGE_CLEARANCE,
   },
   row: { flexDirection: 'row' },
-  texts: { justifyContent: 'center' },
   button: {
     flexDirection: 'row',
     alignItems: 'center',
