@@ -19,7 +19,7 @@ function useStackIndex() {
   );
 }
 
-function BackButton({ hasVisibleLabel, onPress }) {
+function BackButton({ hasVisibleLabel, labelProps, onPress }) {
   const { translate } = useLocale();
   const { shouldStack } = useLayout();
   const buttonProps = {
@@ -29,7 +29,7 @@ function BackButton({ hasVisibleLabel, onPress }) {
     onPress,
   };
   return hasVisibleLabel ? (
-    <Button shape="compact" isStacked={shouldStack} {...buttonProps} />
+    <Button shape="compact" isStacked={shouldStack} {...labelProps} {...buttonProps} />
   ) : (
     <IconButton {...buttonProps} />
   );
@@ -41,6 +41,7 @@ function BackButton({ hasVisibleLabel, onPress }) {
  */
 export default function ScreenHeader({ title, mainButton, action, onBack, maxWidth }) {
   const navigation = useNavigation();
+  const { translate } = useLocale();
   const stackIndex = useStackIndex();
   const { isSenior } = useSession();
   const { shouldStack, sizeClass } = useLayout();
@@ -52,7 +53,12 @@ export default function ScreenHeader({ title, mainButton, action, onBack, maxWid
   const hasTitleRow = controlCount > 1 && (hasHome ? sizeClass !== 'wide' : shouldStack);
   const isActionInTitleRow = hasTitleRow && hasHome && hasBack;
   // Home stays in the window's corner, as in the Story Player, however narrow the body is.
-  const { horizontal } = useScreenInsets(hasHome ? Infinity : maxWidth);
+  const { horizontal, contentWidth } = useScreenInsets(hasHome ? Infinity : maxWidth);
+  // Home and Back share one row and one label size. spacing.md is a Button's padding.
+  const labelProps = hasBack && {
+    fittedText: `${translate('common.home')} ${translate('common.back')}`,
+    availableWidth: (contentWidth - spacing.sm) / 2 - 2 * spacing.md,
+  };
   const heading = (
     <View style={styles.title}>
       <ScaledText
@@ -79,8 +85,14 @@ export default function ScreenHeader({ title, mainButton, action, onBack, maxWid
   return (
     <View style={[styles.header, { paddingHorizontal: horizontal }]}>
       <View style={[styles.row, styles.controlRow, hasTitleRow && styles.wrappingRow]}>
-        {hasHome && <HomeButton />}
-        {hasBack && <BackButton hasVisibleLabel={hasHome} onPress={onBack ?? navigation.goBack} />}
+        {hasHome && <HomeButton {...labelProps} />}
+        {hasBack && (
+          <BackButton
+            hasVisibleLabel={hasHome}
+            labelProps={labelProps}
+            onPress={onBack ?? navigation.goBack}
+          />
+        )}
         {!hasTitleRow && heading}
         {!isActionInTitleRow && actions}
       </View>
