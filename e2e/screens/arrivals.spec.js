@@ -41,6 +41,9 @@ test('arrival and answer', SENIOR_TAG, async ({ createHousehold, openDevice, tra
   await captureAllSizes(page, 'answer');
 
   await voiceButton.tap();
+  // A shorter recording can hold too few of the fake microphone's beeps to count as sound.
+  const timerText = translate('prompts.replies.recorder.timer', { time: '0:04' });
+  await expect(page.getByText(timerText)).toBeVisible();
   await captureAllSizes(page, 'answer-recording', { isAnimated: true });
   await tapButton(page, translate('prompts.replies.recorder.send'));
   const sentText = translate('prompts.replies.sent.voice', { name: 'Claire' });
