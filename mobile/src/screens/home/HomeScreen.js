@@ -63,11 +63,12 @@ function SeniorHome() {
   const Noticeboard = hasNotes ? NoticeboardWithNotes : NoticeCardGrid;
   const timeZone = useHomeTimeZone();
   const openWeek = useCallback(() => openRoute('MyWeek'), [openRoute]);
-  const { height, shouldStack, isShort, isTablet, isSmall, textScale } = useLayout();
+  const { height, shouldStack, isShort, isTablet, isSmall, sizeClass, textScale } = useLayout();
   const hasFeatured = featuredStories.length > 0;
   const hasVeryLargeText = shouldStack || (isShort && textScale > MAX_SHORT_WINDOW_TEXT_SCALE);
-  // With larger text the next event comes first, and deferredDetails follow the stories.
-  const hasDeferredEvents = textScale >= MIN_DEFERRED_EVENTS_TEXT_SCALE && hasFeatured && !isSimple;
+  // Where event rows wrap, the next event comes first, and deferredDetails follow the stories.
+  const hasWrappingRows = textScale >= MIN_DEFERRED_EVENTS_TEXT_SCALE || sizeClass === 'compact';
+  const hasDeferredEvents = hasWrappingRows && hasFeatured && !isSimple;
   const hasDeferredWeather = hasVeryLargeText && hasDeferredEvents;
   // In these windows, a large clock would push the next event off screen.
   const hasLimitedHeight = hasVeryLargeText && isSmall;

@@ -6,6 +6,7 @@ import { advanceTime } from '../../support/dataRuntime';
 import { renderApp } from '../../support/renderApp';
 import { renderScreen } from '../../support/renderScreen';
 import { renderWithRoutines } from '../../support/routines';
+import { setSmallWindow } from '../../support/windows';
 import { advanceTimeTo, createHousehold, MONTREAL } from './homeHousehold';
 
 // The real component, wrapped to record each text that is rendered.
@@ -154,6 +155,20 @@ test('at 200%, only the clock and the next event precede the senior’s stories'
     story,
     story,
     expect.stringMatching(/°C/),
+    'Hairdresser',
+  ]);
+});
+
+test('at 320 pt, the later events follow the senior’s stories', async () => {
+  setSmallWindow();
+  await renderFullHome('senior');
+
+  const story = expect.stringMatching(/^Story/);
+  expect(getTexts(/^(Tea|Story \d|Hairdresser)$/)).toEqual([
+    'Tea',
+    story,
+    story,
+    story,
     'Hairdresser',
   ]);
 });
