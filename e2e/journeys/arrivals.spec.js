@@ -3,6 +3,7 @@ import { getButton, tapButton } from '../support/controls.js';
 import { disconnectNetwork, reconnectNetwork } from '../support/device.js';
 import { expect, test } from '../support/fixtures.js';
 import { getSlide, keepNewestStory, speakAnswer } from '../support/player.js';
+import { waitForRecordedSeconds } from '../support/recorder.js';
 import { waitForEmailText } from '../support/server.js';
 
 const standIns = { permissions: { defaultStatus: 'granted' } };
@@ -31,7 +32,7 @@ test('two arrivals make one prompt, play in turn, and are each answered', async 
 
   await expect(page.getByText('Answer Marc?')).toBeVisible({ timeout: 60_000 });
   await tapButton(page, 'Say something');
-  await expect(page.getByText('Recording 0:04')).toBeVisible();
+  await waitForRecordedSeconds(page, 4);
   await tapButton(page, 'Send');
   await expect(page.getByText('Your message has gone to Marc.')).toBeVisible();
   expect(await listActivityKinds(marc)).toContain('voice');

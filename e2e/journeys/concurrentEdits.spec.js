@@ -1,6 +1,7 @@
 import { fillTextbox, getButton, openTab, tapButton } from '../support/controls.js';
 import { disconnectNetwork, reconnectNetwork } from '../support/device.js';
 import { expect, test as baseTest } from '../support/fixtures.js';
+import { waitForRecordedSeconds } from '../support/recorder.js';
 import { tapMatchingButton } from '../support/screenActions.js';
 import { createEvent } from '../support/server.js';
 import { holdSettingsCorner } from '../support/settings.js';
@@ -64,7 +65,7 @@ test('captions and a recording from two story editors are all kept', async ({
   await openEditor(ownerPage);
   await tapButton(ownerPage, 'Record, Photo 1');
   await tapButton(ownerPage, 'Start recording');
-  await expect(ownerPage.getByText('0:02')).toBeVisible();
+  await waitForRecordedSeconds(ownerPage, 2);
   await tapButton(ownerPage, 'Stop');
   await tapButton(ownerPage, 'Done');
   await ownerEditor.saveStory();

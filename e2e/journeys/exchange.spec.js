@@ -2,6 +2,7 @@ import { getButton, openTab, tapButton } from '../support/controls.js';
 import { disconnectNetwork, reconnectNetwork } from '../support/device.js';
 import { expect, test as baseTest } from '../support/fixtures.js';
 import { getSlide, speakAnswer } from '../support/player.js';
+import { waitForRecordedSeconds } from '../support/recorder.js';
 import { createSendActions } from '../support/send.js';
 
 const SENTENCE = 'Léa lost her first tooth!';
@@ -49,7 +50,7 @@ async function watchAndAnswerAloud(tablet) {
   await expect(tablet.getByText(SENTENCE).last()).toBeVisible();
   await expect(tablet.getByText('Answer Claire?')).toBeVisible({ timeout: STORY_END_TIMEOUT_MS });
   await tapButton(tablet, 'Say something');
-  await expect(tablet.getByText('Recording 0:04')).toBeVisible();
+  await waitForRecordedSeconds(tablet, 4);
   await tapButton(tablet, 'Send');
 }
 

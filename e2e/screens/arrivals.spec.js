@@ -2,6 +2,7 @@ import { sendNote, sendPhoto, waitForBacklog } from '../support/arrivals.js';
 import { getButton, tapButton } from '../support/controls.js';
 import { disconnectNetwork, setViewport } from '../support/device.js';
 import { keepNewestStory } from '../support/player.js';
+import { waitForRecordedSeconds } from '../support/recorder.js';
 import { tapMatchingButton } from '../support/screenActions.js';
 import { captureScreen, captureSeniorScreen } from '../support/screenCapture.js';
 import { expect, LONG_WORD_TITLE, SENIOR_TAG, test } from '../support/screenFixtures.js';
@@ -42,8 +43,7 @@ test('arrival and answer', SENIOR_TAG, async ({ createHousehold, openDevice, tra
 
   await voiceButton.tap();
   // A shorter recording can hold too few of the fake microphone's beeps to count as sound.
-  const timerText = translate('prompts.replies.recorder.timer', { time: '0:04' });
-  await expect(page.getByText(timerText)).toBeVisible();
+  await waitForRecordedSeconds(page, 4);
   await captureAllSizes(page, 'answer-recording', { isAnimated: true });
   await tapButton(page, translate('prompts.replies.recorder.send'));
   const sentText = translate('prompts.replies.sent.voice', { name: 'Claire' });

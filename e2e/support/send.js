@@ -1,5 +1,5 @@
-import { expect } from '@playwright/test';
 import { fillTextbox, tapButton } from './controls.js';
+import { waitForRecordedSeconds } from './recorder.js';
 
 /** Returns the actions of the Send screen on a family member's page. */
 export function createSendActions(page, translate) {
@@ -19,7 +19,7 @@ export function createSendActions(page, translate) {
     async recordVoice() {
       await pressButton('send.voice');
       await pressButton('stories.recorder.start');
-      await expect(page.getByRole('timer')).toHaveText('0:02');
+      await waitForRecordedSeconds(page, 2);
       await pressButton('stories.recorder.stop');
       await pressButton('common.done');
     },
